@@ -1,0 +1,67 @@
+// How each part of dist/ is made. `ready.mjs` decides which of them to run.
+import { execSync } from 'node:child_process';
+import { copyFileSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { build } from 'esbuild';
+
+const filesUnder = (folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
+
+function run(command, cwd) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  execSync(`npm exec --no -- ${command}`, { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] });
+}
+
+/** The server sends these copies as they are, so that no request waits for compression. */
+async function precompress(folder) {
+  const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 7 } };
+  const files = filesUnder(folder).filter((file) => /\.(m?js|css|html|json|geojson|svg|ttf|pbf)$/.test(file));
+  await Promise.all(
+    files.map(async (file) => {
+      const bytes = readFileSync(file);
+      writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+      writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, brotliOptions));
+    }),
+  );
+}
+
+async function buildServer() {
+  const workers = filesUnder('apps/server/src').filter((file) => file.endsWith('.worker.ts'));
+  for (const folder of ['dist/workers', 'dist/chunks']) rmSync(folder, { recursive: true, force: true });
+  await build({
+    entryPoints: [
+      { in: 'apps/server/src/cli.ts', out: 'cli' },
+      ...workers.map((file) => ({ in: file, out: `workers/${basename(file, '.worker.ts')}` })),
+    ],
+    outdir: 'dist',
+    chunkNames: 'chunks/[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
+    logLevel: 'warning',
+  });
+}
+
+async function buildWebPart(command, source, output) {
+  run(command, source);
+  copyFileSync('node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs', `${output}/maplibre-gl-worker.mjs`);
+  await precompress(output);
+}
+
+export const builders = {
+  server: { output: 'dist/cli.js', run: buildServer },
+  console: {
+    output: 'dist/console/index.html',
+    run: () =>
+      buildWebPart('vite build --outDir ../../dist/console --emptyOutDir', 'apps/console', 'dist/console'),
+  },
+  app: {
+    output: 'dist/app/index.html',
+    run: () =>
+      buildWebPart('expo export --platform web --output-dir ../../dist/app', 'apps/mobile', 'dist/app'),
+  },
+};
