@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type LatLon } from './point.ts';
+
+/** GeoJSON order: longitude, then latitude. */
+export const Position = z.tuple([z.number(), z.number()], z.number());
+export type Position = z.infer<typeof Position>;
+
+const Path = z.array(Position);
+const shape = <Type extends string, Coordinates extends z.ZodType>(type: Type, coordinates: Coordinates) =>
+  z.object({ type: z.literal(type), coordinates });
+
+export const Point = shape('Point', Position);
+export const Line = z.discriminatedUnion('type', [
+  shape('LineString', Path),
+  shape('MultiLineString', z.array(Path)),
+]);
+export const Area = z
+  .discriminatedUnion('type', [
+    shape('Polygon', z.array(Path)),
+    shape('MultiPolygon', z.array(z.array(Path))),
+  ])
+  .meta({ id: 'Area' });
+export const Geometry = z.union([Point, Line, Area]).meta({ id: 'Geometry' });
+
+export type Point = z.infer<typeof Point>;
+export type Line = z.infer<typeof Line>;
+export type Area = z.infer<typeof Area>;
+export type Geometry = z.infer<typeof Geometry>;
+
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+export const toPosition = ({ lat, lon }: LatLon): Position => [lon, lat];
+export const toLatLon = ([lon, lat]: Position): LatLon => ({ lat, lon });
+
+/** Each polygon is an outer ring followed by its holes. */
+export function polygonsOf(area: Area): Position[][][] {
+  return area.type === 'Polygon' ? [area.coordinates] : area.coordinates;
+}
+
+/** Every ring or line of a geometry. A point is a path of one position. */
+export function pathsOf(geometry: Geometry): Position[][] {
+  switch (geometry.type) {
+    case 'Point':
+      return [[geometry.coordinates]];
+    case 'LineString':
+      return [geometry.coordinates];
+    case 'MultiLineString':
+    case 'Polygon':
+      return geometry.coordinates;
+    case 'MultiPolygon':
+      return geometry.coordinates.flat();
+  }
+}
+
+export function boundsOf(geometry: Geometry): Bounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const path of pathsOf(geometry)) {
+    for (const [lon, lat] of path) {
+      west = Math.min(west, lon);
+      south = Math.min(south, lat);
+      east = Math.max(east, lon);
+      north = Math.max(north, lat);
+    }
+  }
+  return [west, south, east, north];
+}
+
+/** A box that holds everything within `km` of the point. */
+export function boundsAround({ lat, lon }: LatLon, km: number): Bounds {
+  const north = km / KM_PER_DEGREE;
+  const east = north / Math.cos(Math.min(89, Math.abs(lat) + north) * RADIANS_PER_DEGREE);
+  return [lon - east, lat - north, lon + east, lat + north];
+}
+
+/** Even-odd test. Official outlines sometimes cross themselves or are left unclosed, and both are accepted. */
+export function contains(area: Area, { lat, lon }: LatLon): boolean {
+  return polygonsOf(area).some((rings) => {
+    let inside = false;
+    for (const ring of rings) {
+      for (let i = 0, previous = ring.length - 1; i < ring.length; previous = i++) {
+        const a = ring[previous]!;
+        const b = ring[i]!;
+        if (a[1] > lat === b[1] > lat) continue;
+        if (lon < a[0] + ((lat - a[1]) / (b[1] - a[1])) * (b[0] - a[0])) inside = !inside;
+      }
+    }
+    return inside;
+  });
+}
+
+/** The nearest spot on a geometry's lines or outline. The earth is taken as flat, which holds within a state. */
+export function nearestOn(geometry: Geometry, from: LatLon): { point: LatLon; distanceKm: number } {
+  const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE);
+  let [least, east, north] = [Infinity, 0, 0];
+  for (const path of pathsOf(geometry)) {
+    for (let i = 0; i < path.length; i++) {
+      const a = path[Math.max(0, i - 1)]!;
+      const b = path[i]!;
+      const ax = (a[0] - from.lon) * narrowing;
+      const ay = a[1] - from.lat;
+      const dx = (b[0] - a[0]) * narrowing;
+      const dy = b[1] - a[1];
+      const along = Math.max(0, Math.min(1, -(ax * dx + ay * dy) / (dx * dx + dy * dy) || 0));
+      const x = ax + along * dx;
+      const y = ay + along * dy;
+      if (x * x + y * y < least) [least, east, north] = [x * x + y * y, x, y];
+    }
+  }
+  return {
+    point: { lat: from.lat + north, lon: from.lon + east / narrowing },
+    distanceKm: Math.sqrt(least) * KM_PER_DEGREE,
+  };
+}
+
+/** Zero inside an area. */
+export function distanceToKm(geometry: Geometry, from: LatLon): number {
+  const isArea = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
+  return isArea && contains(geometry, from) ? 0 : nearestOn(geometry, from).distanceKm;
+}

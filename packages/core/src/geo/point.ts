@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+export const LatLon = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+export type LatLon = z.infer<typeof LatLon>;
+
+const EARTH_RADIUS_KM = 6371.0088;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
+/** Great-circle distance, by the haversine formula. */
+export function distanceKm(from: LatLon, to: LatLon): number {
+  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
+  const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const chord = haversine(to.lat - from.lat) + narrowing * haversine(to.lon - from.lon);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
+}
+
+/** The direction in which `to` lies, clockwise from north, from 0 up to 360. */
+export function bearingDegrees(from: LatLon, to: LatLon): number {
+  const [start, end] = [from.lat * RADIANS_PER_DEGREE, to.lat * RADIANS_PER_DEGREE];
+  const across = (to.lon - from.lon) * RADIANS_PER_DEGREE;
+  const east = Math.sin(across) * Math.cos(end);
+  const north = Math.cos(start) * Math.sin(end) - Math.sin(start) * Math.cos(end) * Math.cos(across);
+  return (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
+}
+
+/** Where one arrives after `km` along a great circle that starts on `bearing`. */
+export function travel(from: LatLon, bearing: number, km: number): LatLon {
+  const [start, heading] = [from.lat * RADIANS_PER_DEGREE, bearing * RADIANS_PER_DEGREE];
+  const arc = km / EARTH_RADIUS_KM;
+  const end = Math.asin(
+    Math.sin(start) * Math.cos(arc) + Math.cos(start) * Math.sin(arc) * Math.cos(heading),
+  );
+  const across = Math.atan2(
+    Math.sin(heading) * Math.sin(arc) * Math.cos(start),
+    Math.cos(arc) - Math.sin(start) * Math.sin(end),
+  );
+  return { lat: end / RADIANS_PER_DEGREE, lon: from.lon + across / RADIANS_PER_DEGREE };
+}
+
+export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+export type CompassPoint = (typeof COMPASS_POINTS)[number];
+
+export function compassPoint(bearing: number): CompassPoint {
+  return COMPASS_POINTS.at(Math.round(bearing / 45) % 8)!;
+}
+
+/** Three decimals, about 100 m: all that ever leaves the phone. */
+export function roundPoint({ lat, lon }: LatLon): LatLon {
+  return { lat: Math.round(lat * 1000) / 1000, lon: Math.round(lon * 1000) / 1000 };
+}
