@@ -1,0 +1,56 @@
+import { serveAlerts } from './alerts/index.ts';
+import { serveCells } from './cells/index.ts';
+import { serveConditions } from './conditions/index.ts';
+import { serveConsole } from './console/index.ts';
+import type { Context } from './context.ts';
+import { serveEvac } from './evac/index.ts';
+import { serveFeeds } from './feeds/index.ts';
+import { serveHealth } from './health/index.ts';
+import { serveWebApps } from './http/web-apps.ts';
+import { serveLightning } from './lightning/index.ts';
+import { serveNowcast } from './nowcast/index.ts';
+import { openContext, type ServerOptions } from './open-context.ts';
+import { servePlaces } from './places/index.ts';
+import { servePush } from './push/index.ts';
+import { serveRadar } from './radar/index.ts';
+import { serveRadio } from './radio/index.ts';
+import { serveStorms } from './storms/index.ts';
+
+/** Builds each subject from the ones before it. */
+async function wire(context: Context) {
+  serveHealth(context);
+  await servePlaces(context);
+  await serveConditions(context);
+  const alerts = await serveAlerts(context);
+  const push = await servePush(context, { alerts });
+  const radar = await serveRadar(context);
+  await serveNowcast(context, { radar });
+  await serveLightning(context, { push, radar });
+  const cells = await serveCells(context, { push });
+  const storms = await serveStorms(context, { alerts, push });
+  const evac = await serveEvac(context, { alerts, storms });
+  await serveRadio(context);
+  const feeds = await serveFeeds(context, { alerts, storms, evac });
+  await serveConsole(context, { alerts, push, cells, storms, evac, feeds });
+  await serveWebApps(context.api, context.distDir);
+  return { alerts, push, radar, cells, storms, evac, feeds };
+}
+
+export interface App extends Context, Awaited<ReturnType<typeof wire>> {
+  close(): Promise<void>;
+}
+
+/** The whole server, not yet listening or polling. */
+export async function createApp(options: ServerOptions): Promise<App> {
+  const context = await openContext(options);
+  async function close(): Promise<void> {
+    await context.api.close();
+    await context.jobs.stop();
+  }
+  try {
+    return { ...context, ...(await wire(context)), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,27 @@
+import type { Mode } from '@storm/core/server-info';
+import { createApp } from '../app.ts';
+import type { ServerOptions } from '../open-context.ts';
+import { StartupError } from '../startup-error.ts';
+
+const SERVING: Record<Mode, string> = {
+  live: 'live weather',
+  replay: 'a REPLAY from the mirror',
+  drill: 'a DRILL with fictional weather',
+};
+
+/** Listens and polls until the process is told to stop. */
+export async function serve(options: ServerOptions): Promise<void> {
+  const app = await createApp(options);
+  const { host, port, mode } = app.settings;
+  const address = await app.api.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
+    await app.close();
+    throw new StartupError(
+      `Could not listen on HOST ${host} and PORT ${port} (${error.code}). Choose another.`,
+    );
+  });
+  app.jobs.start();
+  console.log(`Serving ${SERVING[mode]}. App: ${address}/app/  Console: ${address}/console/`);
+
+  await new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
+  await app.close();
+}

@@ -1,0 +1,3 @@
+import type { DrillPart } from '../scene.ts';
+
+export const playPlaces: DrillPart = () => {};

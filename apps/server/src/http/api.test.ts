@@ -1,0 +1,47 @@
+import { gunzipSync } from 'node:zlib';
+import { expect, test } from 'vitest';
+import { testContext } from '../../test/server.ts';
+import { PreparedReply } from './prepared-reply.ts';
+import { OptionalPointQuery, pointOf } from './query.ts';
+
+async function serving() {
+  const { api } = await testContext();
+  const source = { freshness: { state: 'fresh', checkedAt: '2024-10-09T20:50:00.000Z' } };
+  const prepared = new PreparedReply({ text: 'rain '.repeat(200) });
+  api.get('/rain', { schema: { querystring: OptionalPointQuery } }, ({ query }, reply) => {
+    pointOf(query);
+    return prepared.send(reply, source.freshness);
+  });
+  return { source, get: (url, headers) => api.inject({ url, headers }) };
+}
+
+test.each([
+  ['lat=&lon=-82', 'lat: expected a number from -90 to 90'],
+  ['lat=91&lon=-82', 'lat: expected a number from -90 to 90'],
+  ['lat=27&lon=0x10', 'lon: expected a number from -180 to 180'],
+  ['lat=27', 'lon: give both lat and lon'],
+])('?%s is a 400 that names the field', async (query, message) => {
+  const reply = await (await serving()).get(`/rain?${query}`);
+  expect([reply.statusCode, reply.json()]).toEqual([400, { code: 'invalid_request', message }]);
+});
+
+test('a new check of the same data is a 304 with the new time, but turning stale is not', async () => {
+  const { source, get } = await serving();
+  const known = { 'if-none-match': (await get('/rain')).headers.etag };
+  source.freshness = { state: 'fresh', checkedAt: '2024-10-09T20:50:30.000Z' };
+  const again = await get('/rain', known);
+  expect([again.statusCode, again.headers['x-freshness-checked-at']]).toEqual([
+    304,
+    source.freshness.checkedAt,
+  ]);
+  source.freshness = { ...source.freshness, state: 'stale' };
+  expect((await get('/rain', known)).json().freshness.state).toBe('stale');
+});
+
+test('the compressed reply is the plain one', async () => {
+  const { get } = await serving();
+  const plain = (await get('/rain')).body;
+  for (const _ of ['first', 'cached']) {
+    expect(String(gunzipSync((await get('/rain', { 'accept-encoding': 'gzip' })).rawPayload))).toBe(plain);
+  }
+});

@@ -1,0 +1,48 @@
+import { setMaxListeners } from 'node:events';
+import { pino, type Logger } from 'pino';
+import { Registry } from 'prom-client';
+import { clockFrom, type Clock } from './clock.ts';
+import type { Context } from './context.ts';
+import { startDrill } from './drill/start.ts';
+import { createApi } from './http/api.ts';
+import { Jobs } from './jobs.ts';
+import { readSettings, type Env } from './settings.ts';
+import { lookupsIn } from './sources/lookup.ts';
+import { Poller } from './sources/poller.ts';
+import { SOURCE_MIGRATIONS } from './sources/tables.ts';
+import { Upstream } from './sources/upstream.ts';
+import { openStore } from './store/store.ts';
+import { workersIn } from './workers.ts';
+
+export interface ServerOptions {
+  env: Env;
+  distDir: string;
+  drill?: boolean;
+  clock?: Clock;
+  log?: Logger;
+}
+
+/** Opens the store and everything else that subjects share. `context.jobs.stop()` closes it all. */
+export async function openContext({ env, distDir, drill, ...given }: ServerOptions): Promise<Context> {
+  const asked = readSettings(env, { drill });
+  const clock = given.clock ?? clockFrom(asked.clockStart);
+  const log =
+    given.log ?? pino({ level: asked.logLevel, base: null, timestamp: pino.stdTimeFunctions.isoTime });
+  const jobs = new Jobs(log);
+  setMaxListeners(0, jobs.signal);
+  const store = await openStore(asked, log);
+  jobs.onStop(() => store.close());
+
+  const settings = drill ? { ...asked, mirror: await startDrill({ distDir, store, clock, jobs }) } : asked;
+  const upstream = new Upstream(settings, jobs.signal);
+  const db = await store.tables('sources', SOURCE_MIGRATIONS);
+  const basics = { settings, env, distDir, clock, log, jobs, store, upstream };
+  return {
+    ...basics,
+    metrics: new Registry(),
+    sources: new Poller(db, basics),
+    lookup: lookupsIn(db, basics),
+    workers: workersIn(distDir, jobs),
+    api: await createApi(log),
+  };
+}

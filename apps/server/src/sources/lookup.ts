@@ -1,0 +1,94 @@
+import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
+import { HOUR, SECOND, toInstant } from '@storm/core/time';
+import type { Kysely } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Context } from '../context.ts';
+import { reasonOf } from './source.ts';
+import type { SourceTables } from './tables.ts';
+
+/** Something fetched on first need instead of on a schedule, such as one station's reports. */
+export interface LookupRules<Value> {
+  kind: string;
+  /** How long an answer is used without asking again. */
+  freshForMs: number;
+  /** How long it is still used, as stale, while the service fails. It is deleted after that. */
+  keepForMs: number;
+  /** Keys are stored and shared between users, so they must not be anyone's exact position. */
+  load(key: string): Promise<Value>;
+}
+
+export interface Looked<Value> {
+  value: Value | undefined;
+  freshness: Freshness;
+}
+
+/** Never rejects. Callers that ask for one key together share one request. */
+export type Lookup<Value> = (key: string) => Promise<Looked<Value>>;
+export type OpenLookup = <Value>(rules: LookupRules<Value>) => Lookup<Value>;
+
+interface Entry<Value> {
+  found?: { value: Value; fetchedAt: number };
+  askAgainAt: number;
+}
+
+const RETRY_AFTER_FAILURE_MS = 30 * SECOND;
+const KEYS_IN_MEMORY = 5000;
+
+export function lookupsIn(
+  db: Kysely<SourceTables>,
+  { settings, clock, log, jobs }: Pick<Context, 'settings' | 'clock' | 'log' | 'jobs'>,
+): OpenLookup {
+  return <Value>({ kind, keepForMs, load, ...rules }: LookupRules<Value>): Lookup<Value> => {
+    const freshForMs = Math.min(rules.freshForMs, settings.pollEveryMs ?? Infinity);
+    const retryMs = Math.min(RETRY_AFTER_FAILURE_MS, freshForMs);
+
+    async function stored(key: string): Promise<Entry<Value>['found']> {
+      const query = db.selectFrom('lookups').selectAll().where('kind', '=', kind).where('key', '=', key);
+      const row = await query.executeTakeFirst();
+      return row && { value: JSON.parse(row.value), fetchedAt: row.fetched_at };
+    }
+
+    async function refresh(key: string, known: Entry<Value> | undefined): Promise<Entry<Value>> {
+      // The database only spares requests here, so its failure must not fail the lookup.
+      let found = (await stored(key).catch(() => undefined)) ?? known?.found;
+      if (!found || clock.now() >= found.fetchedAt + freshForMs) {
+        try {
+          found = { value: await load(key), fetchedAt: Math.round(clock.now()) };
+        } catch (error) {
+          log.warn({ source: kind, problem: reasonOf(error) }, 'A lookup failed');
+          return { found, askAgainAt: clock.now() + retryMs };
+        }
+        const row = { value: JSON.stringify(found.value), fetched_at: found.fetchedAt };
+        await db
+          .insertInto('lookups')
+          .values({ kind, key, ...row })
+          .onConflict((conflict) => conflict.columns(['kind', 'key']).doUpdateSet(row))
+          .execute()
+          .catch((error: unknown) =>
+            log.warn({ source: kind, problem: reasonOf(error) }, 'Could not store a lookup'),
+          );
+      }
+      return { found, askAgainAt: found.fetchedAt + freshForMs };
+    }
+
+    const entries = new LRUCache<string, Entry<Value>>({
+      max: KEYS_IN_MEMORY,
+      fetchMethod: refresh,
+      ignoreFetchAbort: true,
+    });
+    jobs.every(`forget-${kind}`, HOUR, () => {
+      const oldest = Math.round(clock.now() - keepForMs);
+      return db.deleteFrom('lookups').where('kind', '=', kind).where('fetched_at', '<', oldest).execute();
+    });
+
+    return async (key) => {
+      const known = entries.get(key);
+      const current = known && clock.now() < known.askAgainAt;
+      const { found, askAgainAt } = current ? known : await entries.forceFetch(key, { forceRefresh: true });
+      if (!found || clock.now() > found.fetchedAt + keepForMs)
+        return { value: undefined, freshness: UNAVAILABLE };
+      const state = askAgainAt === found.fetchedAt + freshForMs ? 'fresh' : 'stale';
+      return { value: found.value, freshness: { state, checkedAt: toInstant(found.fetchedAt) } };
+    };
+  };
+}

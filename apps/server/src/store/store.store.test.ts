@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { emptyStore, testContext } from '../../test/server.ts';
+
+const createNotes = (db) => db.schema.createTable('notes').addColumn('text', 'text').execute();
+
+test('a replay store refuses to open as a drill', async () => {
+  const store = await emptyStore();
+  await testContext({ store });
+  await expect(testContext({ store, drill: true })).rejects.toThrow(
+    'holds replay data and cannot run as drill',
+  );
+});
+
+test('a later release adds its steps and keeps the rows', async () => {
+  const { store } = await testContext();
+  await (await store.tables('notes', [createNotes])).insertInto('notes').values({ text: 'kept' }).execute();
+  const addAuthor = (db) => db.schema.alterTable('notes').addColumn('author', 'text').execute();
+  const db = await store.tables('notes', [createNotes, addAuthor]);
+  expect(await db.selectFrom('notes').selectAll().execute()).toEqual([{ text: 'kept', author: null }]);
+});
+
+test('a migration that fails halfway leaves nothing behind', async () => {
+  const { store } = await testContext();
+  const broken = (db) => createNotes(db).then(() => Promise.reject(new Error('power cut')));
+  await expect(store.tables('notes', [broken])).rejects.toThrow('power cut');
+  const db = await store.tables('notes', [createNotes]);
+  expect(await db.selectFrom('notes').selectAll().execute()).toEqual([]);
+});

@@ -1,0 +1,37 @@
+import { join } from 'node:path';
+import { Piscina } from 'piscina';
+import type { Jobs } from './jobs.ts';
+
+type Task = (input: never) => unknown;
+type TaskName<Module> = { [Name in keyof Module]: Module[Name] extends Task ? Name : never }[keyof Module];
+
+export interface WorkerPool<Module> {
+  run<Name extends TaskName<Module> & string>(
+    task: Name,
+    input: Parameters<Extract<Module[Name], Task>>[0],
+    options?: { signal?: AbortSignal; transferList?: ArrayBuffer[] },
+  ): Promise<Awaited<ReturnType<Extract<Module[Name], Task>>>>;
+}
+
+export interface PoolOptions {
+  threads?: number;
+  /** An idle thread ends after this long and gives its memory back. */
+  idleMs?: number;
+  /** Tasks beyond this many waiting ones are refused. */
+  maxQueue?: number;
+}
+
+/**
+ * Opens a pool on the exports of `<name>.worker.ts`, which the build bundles into `dist/workers/`:
+ * `workers<typeof import('./tiles.worker.ts')>('tiles').run('render', input)`.
+ */
+export type OpenWorkers = <Module>(name: string, options?: PoolOptions) => WorkerPool<Module>;
+
+export function workersIn(distDir: string, jobs: Jobs): OpenWorkers {
+  return (name, { threads = 1, idleMs = 30_000, maxQueue = Infinity } = {}) => {
+    const filename = join(distDir, 'workers', `${name}.js`);
+    const pool = new Piscina({ filename, minThreads: 0, maxThreads: threads, idleTimeout: idleMs, maxQueue });
+    jobs.onStop(() => pool.destroy());
+    return { run: (task, input, options) => pool.run(input, { ...options, name: task }) };
+  };
+}

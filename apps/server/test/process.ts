@@ -1,0 +1,48 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export const DIST_DIR = join(import.meta.dirname, '../../../dist');
+
+/** Runs the built server as its own process on a free port: `start` behind a mirror, or `demo`. */
+export async function spawnServer(command, settings = {}) {
+  if (command !== 'demo' && !settings.UPSTREAM_MIRROR) throw new Error('A test server needs UPSTREAM_MIRROR');
+  const scratch = mkdtempSync(join(tmpdir(), 'storm-process-'));
+  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...settings };
+  const child = spawn(process.execPath, [join(DIST_DIR, 'cli.js'), command], { env });
+  const exited = once(child, 'close').then(() => rmSync(scratch, { recursive: true, force: true }));
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (text) => resolveOnAddress((output += text), resolve));
+    }
+    void exited.then(() => reject(new Error(`The server ended: ${output}`)));
+  });
+  return {
+    url,
+    env,
+    pid: child.pid,
+    output: () => output,
+    /** Resolves once each of these sources has answered. */
+    async sourcesReady(...ids) {
+      for (let tries = 0; tries < 900; tries++) {
+        const { sources } = await (await fetch(`${url}/health`)).json();
+        if (ids.every((id) => sources[id].state === 'fresh')) return;
+        await sleep(100);
+      }
+      throw new Error(`Not all of ${ids.join(', ')} became fresh: ${output}`);
+    },
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
+
+function resolveOnAddress(output, resolve) {
+  const [, address] = output.match(/App: (http:\S+)\/app\//) ?? [];
+  if (address) resolve(address);
+}
