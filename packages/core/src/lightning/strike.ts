@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { Freshness } from '../freshness.ts';
+import { distanceKm, LatLon } from '../geo/point.ts';
+import { Instant, MINUTE } from '../time.ts';
+
+export const LightningStrike = LatLon.extend({
+  id: z.string(),
+  time: Instant,
+  polarity: z.enum(['positive', 'negative', 'unknown']).describe('A satellite cannot tell'),
+  cloudToGround: z.boolean().nullable().describe('Null when it is not known'),
+}).meta({ id: 'LightningStrike' });
+export type LightningStrike = z.infer<typeof LightningStrike>;
+
+export const LightningProvider = z.enum(['glm', 'baron']);
+export type LightningProvider = z.infer<typeof LightningProvider>;
+
+export const LightningReply = z.object({
+  strikes: z.array(LightningStrike).describe('Of the last 30 minutes, newest first'),
+  provider: LightningProvider.nullable(),
+  freshness: Freshness,
+});
+export type LightningReply = z.infer<typeof LightningReply>;
+
+/** The weather service's advice is to stay indoors for this long after the last thunder. */
+export const STRIKE_LIFETIME_MS = 30 * MINUTE;
+/** Lightning can reach this far from its storm. */
+export const STRIKING_DISTANCE_MILES = 10;
+
+export function strikesSince(strikes: readonly LightningStrike[], time: number): LightningStrike[] {
+  return strikes.filter((strike) => Date.parse(strike.time) >= time);
+}
+
+export function nearestStrike(
+  strikes: readonly LightningStrike[],
+  point: LatLon,
+): { strike: LightningStrike; distanceKm: number } | undefined {
+  let nearest: { strike: LightningStrike; distanceKm: number } | undefined;
+  for (const strike of strikes) {
+    const km = distanceKm(point, strike);
+    if (!nearest || km < nearest.distanceKm) nearest = { strike, distanceKm: km };
+  }
+  return nearest;
+}
