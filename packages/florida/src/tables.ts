@@ -1,0 +1,36 @@
+// The shapes of the modules under generated/.
+import type { Area } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+
+/** Its point is the middle of its largest piece of land. */
+export interface County extends LatLon {
+  /** State and county, such as `12057`. */
+  fips: string;
+  /** Without the word "County". */
+  name: string;
+  timeZone: string;
+}
+
+export type CountyTable = County[];
+
+export interface OutlineTable {
+  /** By FIPS code. */
+  counties: Record<string, Area>;
+  centralTimeInGulf: Area;
+}
+
+export const TIME_ZONES = { E: 'America/New_York', C: 'America/Chicago' } as const;
+
+export type PlaceRow<Extra> = [
+  name: string,
+  lat: number,
+  lon: number,
+  fips: string,
+  timeZone: keyof typeof TIME_ZONES,
+  extra: Extra,
+];
+
+/** With each town's population, largest first. */
+export type TownTable = PlaceRow<number>[];
+/** With each ZIP code, in order. */
+export type ZipTable = PlaceRow<string>[];
