@@ -1,0 +1,61 @@
+import type { Bounds } from '@storm/core/geo/geometry';
+import { RADIANS_PER_DEGREE, type LatLon } from '@storm/core/geo/point';
+
+export interface Camera {
+  centre: LatLon;
+  zoom: number;
+}
+
+/** What to show: a point at a zoom, or all of a box. */
+export type MapView = Camera | { bounds: Bounds };
+
+/** Points of the map's edges that controls and sheets cover. */
+export interface Insets {
+  top?: number;
+  right?: number;
+  bottom?: number;
+  left?: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export const ZOOM = { least: 2, region: 7, county: 9, town: 11, street: 14, most: 17 } as const;
+
+/** The width of the whole world at zoom 0. */
+const WORLD_POINTS = 512;
+const MARGIN_POINTS = 24;
+
+/** Web Mercator, as shares of the world from its north-west corner. */
+const toX = (lon: number): number => (lon + 180) / 360;
+const toY = (lat: number): number => 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
+const fromXY = (x: number, y: number): LatLon => ({
+  lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
+  lon: x * 360 - 180,
+});
+
+function fit([west, south, east, north]: Bounds, { width, height }: Size): Camera {
+  const scale = Math.min(width / (toX(east) - toX(west)), height / (toY(south) - toY(north)));
+  return {
+    centre: fromXY(toX((west + east) / 2), (toY(south) + toY(north)) / 2),
+    zoom: Math.max(ZOOM.least, Math.min(ZOOM.town, Math.log2(scale / WORLD_POINTS))),
+  };
+}
+
+/** The camera that puts `view` in the middle of the uncovered part of a map. The renderers each pad differently. */
+export function cameraFor(view: MapView, size: Size, insets: Insets = {}): Camera {
+  const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
+  const room = (length: number): number => Math.max(2 * MARGIN_POINTS, length - 2 * MARGIN_POINTS);
+  const clear = { width: room(size.width - left - right), height: room(size.height - top - bottom) };
+  const { centre, zoom } = 'bounds' in view ? fit(view.bounds, clear) : view;
+  const world = WORLD_POINTS * 2 ** zoom;
+  return {
+    centre: fromXY(
+      toX(centre.lon) + (right - left) / 2 / world,
+      toY(centre.lat) + (bottom - top) / 2 / world,
+    ),
+    zoom,
+  };
+}

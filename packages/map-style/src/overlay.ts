@@ -1,0 +1,83 @@
+// What a feature gives the map. It is plain style-spec data, so that all three renderers draw it alike.
+import type {
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  GeoJSONSourceSpecification,
+  LineLayerSpecification,
+  RasterLayerSpecification,
+  RasterSourceSpecification,
+  SymbolLayerSpecification,
+  VectorSourceSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { Geometry } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+
+export type { ExpressionSpecification as Expression } from '@maplibre/maplibre-gl-style-spec';
+
+/**
+ * From the bottom up. The coast, borders and roads lie above `radar`, and the names of towns above `lines`.
+ * Broad fills belong in `ground`, where they cannot tint the radar's colours.
+ */
+export const LEVELS = ['ground', 'radar', 'areas', 'lines', 'marks', 'places'] as const;
+export type Level = (typeof LEVELS)[number];
+
+/** For `icon-image`: 24 points wide at `icon-size` 1, and coloured by `icon-color` and `icon-halo-color`. */
+export const ICON_NAMES = [
+  'arrow',
+  'bolt',
+  'cross',
+  'diamond',
+  'hurricane',
+  'minus',
+  'pin',
+  'plus',
+  'shelter',
+  'square',
+  'tornado',
+  'triangle',
+  'tropical-storm',
+] as const;
+export type IconName = (typeof ICON_NAMES)[number];
+
+type TileFields = 'type' | 'url' | 'tiles' | 'minzoom' | 'maxzoom';
+
+/** Only the fields that all three renderers take. Tile addresses must be absolute. */
+export type Source =
+  | Pick<GeoJSONSourceSpecification, 'type' | 'data' | 'maxzoom' | 'tolerance'>
+  | Pick<RasterSourceSpecification, TileFields | 'tileSize'>
+  | Pick<VectorSourceSpecification, TileFields>;
+
+export type Layer =
+  | CircleLayerSpecification
+  | FillLayerSpecification
+  | LineLayerSpecification
+  | RasterLayerSpecification
+  | SymbolLayerSpecification;
+
+/** Leave `text-font` out: the map has one font, with the letters of Latin-1. */
+export type OverlayLayer = Layer & { level: Level; pressable?: boolean };
+
+export type Properties = Record<string, string | number | boolean | null>;
+
+/**
+ * Ids are shared by the whole map, so start them with the feature's name. GeoJSON is sent to the renderer again
+ * only when `data` is a new object, and a tile source is kept for as long as its id and address stay.
+ */
+export interface Overlay {
+  sources: Record<string, Source>;
+  layers: OverlayLayer[];
+  /** Gets what its pressable layers have under the finger, top first, unless a higher layer was hit. */
+  onPress?: (hits: Properties[], point: LatLon) => void;
+}
+
+export const NO_OVERLAY: Overlay = { sources: {}, layers: [] };
+
+export function geoJsonSource(features: readonly { geometry: Geometry; properties?: Properties }[]): Source {
+  return {
+    type: 'geojson',
+    data: {
+      type: 'FeatureCollection',
+      features: features.map(({ geometry, properties = {} }) => ({ type: 'Feature', geometry, properties })),
+    },
+  };
+}
