@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { LatLon } from '../geo/point.ts';
+import { Instant } from '../time.ts';
+
+export const ClosestApproach = z.object({
+  time: Instant,
+  distanceKm: z.number(),
+  bearingDegrees: z.number().describe('From the place to the centre'),
+  when: z.enum(['ahead', 'moving_away', 'beyond_forecast']),
+});
+export type ClosestApproach = z.infer<typeof ClosestApproach>;
+
+/** Null where such winds are not in the forecast for the place. */
+export const WindWindow = z
+  .object({
+    from: Instant,
+    until: Instant,
+    isForecast: z
+      .boolean()
+      .describe('False if the storm passes near before the size of these winds is forecast'),
+  })
+  .nullable();
+export type WindWindow = z.infer<typeof WindWindow>;
+
+/** The official five-day chances of each wind speed in knots. Null is too small to be listed. */
+export const WindChanceSite = LatLon.extend({
+  name: z.string(),
+  percent: z.object({ 34: z.number().nullable(), 50: z.number().nullable(), 64: z.number().nullable() }),
+});
+export type WindChanceSite = z.infer<typeof WindChanceSite>;
+
+/** One hazard, in the words of the local weather office. */
+export const LocalThreat = z.object({
+  hazard: z.enum(['wind', 'surge', 'rain', 'tornado']),
+  level: z.enum(['none', 'elevated', 'moderate', 'high', 'extreme']).nullable(),
+  threat: z.string(),
+  forecast: z.array(z.string()),
+  act: z.string().nullable(),
+});
+export type LocalThreat = z.infer<typeof LocalThreat>;
+
+/** Each figure is null unless it changed by enough to matter. A negative one is weaker, farther or later. */
+export const ForecastChange = z.object({
+  sinceAdvisory: z.string(),
+  strongerMph: z.number().nullable(),
+  closerKm: z.number().nullable(),
+  soonerHours: z.number().nullable(),
+});
+export type ForecastChange = z.infer<typeof ForecastChange>;
+
+/**
+ * `distant`: storm winds miss the place even with the usual track error. `prepare`: they could reach it.
+ * `hurry`: the time to finish preparing is past. `winds`: they may have begun. `passed`: they should be over.
+ */
+export const Phase = z.enum(['distant', 'prepare', 'hurry', 'winds', 'passed']);
+export type Phase = z.infer<typeof Phase>;
+
+/** What a storm means for one place. The times and distances are our arithmetic on the official forecast. */
+export const StormImpact = z
+  .object({
+    phase: Phase,
+    prepareBy: Instant.nullable().describe('Null once storm winds may have begun'),
+    closestApproach: ClosestApproach,
+    winds: z.object({ 34: WindWindow, 50: WindWindow, 64: WindWindow }).describe('By wind speed in knots'),
+    isInCone: z.boolean().nullable(),
+    chances: WindChanceSite.extend({ distanceKm: z.number() }).nullable(),
+    threats: z.array(LocalThreat),
+    change: ForecastChange.nullable(),
+  })
+  .meta({ id: 'StormImpact' });
+export type StormImpact = z.infer<typeof StormImpact>;
