@@ -1,0 +1,83 @@
+import type { AlertText, WarningAlert } from '@storm/core/alerts/alert';
+import type { EndReason } from '@storm/core/alerts/status';
+import type { Freshness } from '@storm/core/freshness';
+import type { Area, Bounds } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import type { Instant } from '@storm/core/time';
+
+/** One message in effect. An event can have many at once, one for each group of zones. */
+export interface ActiveAlert {
+  alert: WarningAlert;
+  /** Every covered point is inside one of these or within `marginKm` of one. */
+  areas: Area[];
+  marginKm: number;
+  /** Holds every covered point. */
+  bounds: Bounds;
+  /** The matching rule, which `/alerts` and push share. */
+  covers(point: LatLon): boolean;
+}
+
+/** A true end. An alert that only went missing from the list has none. */
+export interface Ending {
+  eventKey: string;
+  event: string;
+  reason: EndReason;
+  endedAt: Instant;
+  /** Whether the end applies to a place that the event covered. A cancel can be for some counties only. */
+  appliesTo(point: LatLon): boolean;
+}
+
+export interface EvacuationOrder {
+  alert: WarningAlert;
+  /** False when the order names the point's county but its polygon leaves the point out. */
+  coversPoint: boolean;
+  /** The message has run out or left its feed, which does not lift the order. */
+  lapsed: boolean;
+  /** The message announces that an order is lifted. */
+  lifts: boolean;
+}
+
+/** An evacuation order or other local alert that staff entered. */
+export interface StaffAlert extends AlertText {
+  /** A new id for each edit. */
+  id: string;
+  eventKey: string;
+  /** "Evacuation Immediate" for an order. */
+  event: string;
+  senderName: string;
+  sent: Instant;
+  expires: Instant;
+  areaDesc: string;
+  /** Five-digit FIPS codes. */
+  counties: string[];
+  geometry: Area | null;
+}
+
+/** The weather service's names for where a point in or just off Florida lies. */
+export interface Jurisdiction {
+  /** Five-digit FIPS code. */
+  county: string | undefined;
+  /** Such as FLZ151. Undefined until the outlines have been fetched, like `office`. */
+  forecastZone: string | undefined;
+  /** Such as TBW. */
+  office: string | undefined;
+}
+
+/** Everything answers from memory, as of the server's clock. */
+export interface Alerts {
+  /** Most urgent first, each event once. */
+  at(point: LatLon): WarningAlert[];
+  /** Most urgent first. An entry stays the same object until its message or its outlines change. */
+  active(): readonly ActiveAlert[];
+  /** Those of the past hour. */
+  endings(): readonly Ending[];
+  /** For the point or its county, newest first, kept after their message has expired. */
+  ordersAt(point: LatLon): EvacuationOrder[];
+  /** Of the weather service's list, unless local authorities' is asked for. */
+  freshness(source?: WarningAlert['source']): Freshness;
+  jurisdictionAt(point: LatLon): Jurisdiction;
+  /** Calls `listener` in every process after a poll has changed `active` or `endings`. The poll awaits it. */
+  onChange(listener: () => unknown): void;
+  /** Replaces all that `owner` gave before. Memory only, so call it in every process. */
+  setStaffAlerts(owner: string, alerts: StaffAlert[]): Promise<void>;
+}

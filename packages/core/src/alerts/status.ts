@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { Freshness } from '../freshness.ts';
+import { Area } from '../geo/geometry.ts';
+import { LatLon } from '../geo/point.ts';
+import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
+import { Instant } from '../time.ts';
+import { WarningAlert } from './alert.ts';
+
+const Partial = z.boolean().describe('True outside Florida while zone outlines are still being fetched');
+
+export const AlertsReply = z.object({
+  alerts: z.array(WarningAlert),
+  partial: Partial.optional(),
+  freshness: Freshness,
+});
+export type AlertsReply = z.infer<typeof AlertsReply>;
+
+export const StatusRequest = z.object({
+  // The saved places, and the GPS place.
+  locations: z.array(LatLon).max(MOST_SAVED_LOCATIONS + 1),
+  geometry: z.boolean().default(false),
+});
+
+export const StatusReply = z.object({
+  locations: z
+    .array(
+      z.object({
+        alerts: z.array(z.int()).describe('Positions in `alerts`, most urgent first'),
+        approximate: z.array(z.int()).describe('Those of them that were matched only by county'),
+        partial: Partial,
+      }),
+    )
+    .describe('In the order of the request'),
+  alerts: z.array(WarningAlert),
+  localAlerts: Freshness.shape.state.describe("Of local authorities' alerts"),
+  freshness: Freshness.describe("Of the weather service's alerts"),
+});
+export type StatusReply = z.infer<typeof StatusReply>;
+
+export const EndReason = z.enum(['cancelled', 'expired', 'upgraded']);
+export type EndReason = z.infer<typeof EndReason>;
+
+export const EventReply = z.object({
+  alert: WarningAlert.nullable().describe('Null when the event is no longer in effect'),
+  ending: z.object({ event: z.string(), reason: EndReason, endedAt: Instant }).nullable(),
+  freshness: Freshness,
+});
+export type EventReply = z.infer<typeof EventReply>;
+
+/** An alert as the map draws it, without its text. */
+export const AlertShape = WarningAlert.pick({
+  id: true,
+  eventKey: true,
+  event: true,
+  hazard: true,
+  level: true,
+  damageThreat: true,
+  threat: true,
+  sent: true,
+  onset: true,
+  expires: true,
+  untilFurtherNotice: true,
+}).extend({ geometry: Area });
+export type AlertShape = z.infer<typeof AlertShape>;
+
+export const ShapesReply = z.object({ shapes: z.array(AlertShape), freshness: Freshness });
+export type ShapesReply = z.infer<typeof ShapesReply>;
