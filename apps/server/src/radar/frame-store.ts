@@ -1,0 +1,122 @@
+import { createHash } from 'node:crypto';
+import { MINUTE } from '@storm/core/time';
+import type { Kysely } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Clock } from '../clock.ts';
+import type { Migration, Store } from '../store/store.ts';
+import { PackedFrame } from './grid/packed-frame.ts';
+
+/** How a source's value names a frame. The id follows from the content, so its tiles never change. */
+export interface StoredFrame {
+  id: string;
+  validAt: number;
+}
+
+interface FrameTables {
+  radar_frames: { id: string; series: string; retired_at: number | null };
+  radar_blocks: { frame_id: string; bytes: Uint8Array };
+}
+
+const MIGRATIONS: Migration<FrameTables>[] = [
+  async (db, types) => {
+    await db.schema
+      .createTable('radar_frames')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('series', 'text', (column) => column.notNull())
+      .addColumn('retired_at', 'bigint')
+      .execute();
+    // Apart, because SQLite rewrites a whole row when one column changes.
+    await db.schema
+      .createTable('radar_blocks')
+      .addColumn('frame_id', 'text', (column) =>
+        column.primaryKey().references('radar_frames.id').onDelete('cascade'),
+      )
+      .addColumn('bytes', types.bytes, (column) => column.notNull())
+      .execute();
+  },
+];
+
+/** An open app may still ask for the tiles of a frame this long after it left the list. */
+export const RETIRED_FOR_MS = 15 * MINUTE;
+const FRAME_CACHE_BYTES = 64 * 2 ** 20;
+const BLOCKS_FOR_POINTS = 256;
+
+/** Frames in the database, so that any process can serve any tile, behind a bounded cache. */
+export class FrameStore {
+  readonly #db: Kysely<FrameTables>;
+  readonly #clock: Clock;
+  readonly #blocks = new LRUCache<string, Uint8Array>({ max: BLOCKS_FOR_POINTS });
+  readonly #frames = new LRUCache<string, PackedFrame>({
+    maxSize: FRAME_CACHE_BYTES,
+    sizeCalculation: ({ bytes }) => bytes.length,
+    fetchMethod: (id) => this.#load(id),
+    ignoreFetchAbort: true,
+  });
+
+  static async open(store: Store, clock: Clock): Promise<FrameStore> {
+    return new FrameStore(await store.tables('radar', MIGRATIONS), clock);
+  }
+
+  private constructor(db: Kysely<FrameTables>, clock: Clock) {
+    this.#db = db;
+    this.#clock = clock;
+  }
+
+  /** Stores what `packFrame` made. Follow it with `retain`, or the series grows without end. */
+  async put(series: string, validAt: number, bytes: Uint8Array): Promise<StoredFrame> {
+    const digest = createHash('sha1').update(`${validAt}`).update(bytes).digest('hex');
+    const id = `${series}-${digest.slice(0, 16)}`;
+    await this.#db.transaction().execute(async (transaction) => {
+      await transaction
+        .insertInto('radar_frames')
+        .values({ id, series })
+        .onConflict((conflict) => conflict.column('id').doUpdateSet({ retired_at: null }))
+        .execute();
+      await transaction
+        .insertInto('radar_blocks')
+        .values({ frame_id: id, bytes: Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length) })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    });
+    return { id, validAt };
+  }
+
+  /** Keeps these frames of a series, and lets the others go once no app can still be showing them. */
+  async retain(series: string, frames: readonly StoredFrame[]): Promise<void> {
+    const now = Math.round(this.#clock.now());
+    // The empty id keeps the list valid SQL when there are no frames.
+    const kept = ['', ...frames.map(({ id }) => id)];
+    await this.#db
+      .updateTable('radar_frames')
+      .set({ retired_at: now })
+      .where('series', '=', series)
+      .where('retired_at', 'is', null)
+      .where('id', 'not in', kept)
+      .execute();
+    await this.#db
+      .deleteFrom('radar_frames')
+      .where('series', '=', series)
+      .where('retired_at', '<', now - RETIRED_FOR_MS)
+      .where('id', 'not in', kept)
+      .execute();
+  }
+
+  /** Its `bytes` are shared memory: hand them to a worker, which opens them with `new PackedFrame(bytes)`. */
+  read(id: string): Promise<PackedFrame | undefined> {
+    return this.#frames.fetch(id);
+  }
+
+  /** The frame, if it is in memory already. */
+  cached(id: string): PackedFrame | undefined {
+    return this.#frames.get(id);
+  }
+
+  async #load(id: string): Promise<PackedFrame | undefined> {
+    const query = this.#db.selectFrom('radar_blocks').select('bytes').where('frame_id', '=', id);
+    const row = await query.executeTakeFirst();
+    if (!row) return undefined;
+    const shared = new Uint8Array(new SharedArrayBuffer(row.bytes.length));
+    shared.set(row.bytes);
+    return new PackedFrame(shared, { id, blocks: this.#blocks });
+  }
+}

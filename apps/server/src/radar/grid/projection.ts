@@ -1,0 +1,119 @@
+import { RADIANS_PER_DEGREE, type LatLon } from '@storm/core/geo/point';
+
+/** `first` is the centre of the first cell. A negative `latStep` means that rows run south. */
+export interface LatLonProjection {
+  kind: 'latlon';
+  first: LatLon;
+  latStep: number;
+  lonStep: number;
+}
+
+/** A cone that touches a sphere along one parallel. Rows run north. */
+export interface LambertProjection {
+  kind: 'lambert';
+  first: LatLon;
+  tangentLat: number;
+  meridian: number;
+  earthRadiusM: number;
+  stepM: number;
+}
+
+/** One row for each radial, clockwise from north, and one column for each gate. */
+export interface PolarProjection {
+  kind: 'polar';
+  site: LatLon;
+  radials: number;
+  gateM: number;
+}
+
+export type Projection = LatLonProjection | LambertProjection | PolarProjection;
+
+/** Fractional positions in a grid. Cell 0 spans from 0 up to 1. */
+export interface Cells {
+  cols: Float32Array;
+  rows: Float32Array;
+}
+
+function onLatLon(
+  { first, latStep, lonStep }: LatLonProjection,
+  lats: number[],
+  lons: number[],
+  cells: Cells,
+): void {
+  const west = first.lon - lonStep / 2;
+  const cols = Float32Array.from(lons.map((lon) => ((lon - west + 720) % 360) / lonStep));
+  lats.forEach((lat, y) => {
+    cells.cols.set(cols, y * lons.length);
+    cells.rows.fill((lat - first.lat) / latStep + 0.5, y * lons.length, (y + 1) * lons.length);
+  });
+}
+
+function onLambert(projection: LambertProjection, lats: number[], lons: number[], cells: Cells): void {
+  const { first, tangentLat, meridian, earthRadiusM, stepM } = projection;
+  const cone = Math.sin(tangentLat * RADIANS_PER_DEGREE);
+  const stretch = (lat: number): number => Math.tan((45 + lat / 2) * RADIANS_PER_DEGREE) ** cone;
+  const scale = (earthRadiusM / stepM / Math.tan(tangentLat * RADIANS_PER_DEGREE)) * stretch(tangentLat);
+  const angle = (lon: number): number => cone * (((lon - meridian + 540) % 360) - 180) * RADIANS_PER_DEGREE;
+  const poleCol = 0.5 - (scale / stretch(first.lat)) * Math.sin(angle(first.lon));
+  const poleRow = 0.5 + (scale / stretch(first.lat)) * Math.cos(angle(first.lon));
+  const sines = lons.map((lon) => Math.sin(angle(lon)));
+  const cosines = lons.map((lon) => Math.cos(angle(lon)));
+  lats.forEach((lat, y) => {
+    const fromPole = scale / stretch(lat);
+    for (let x = 0, at = y * lons.length; x < lons.length; x++, at++) {
+      cells.cols[at] = poleCol + fromPole * sines[x]!;
+      cells.rows[at] = poleRow - fromPole * cosines[x]!;
+    }
+  });
+}
+
+const WGS84 = { radiusM: 6378137, eccentricitySquared: 0.00669438 };
+const MEAN_RADIUS_M = 6371009;
+
+/** How far a parallel is from the earth's axis and from the plane of the equator. */
+function parallelAt(lat: number): { fromAxisM: number; heightM: number; sin: number; cos: number } {
+  const [sin, cos] = [Math.sin(lat * RADIANS_PER_DEGREE), Math.cos(lat * RADIANS_PER_DEGREE)];
+  const normalM = WGS84.radiusM / Math.sqrt(1 - WGS84.eccentricitySquared * sin * sin);
+  return { fromAxisM: normalM * cos, heightM: normalM * (1 - WGS84.eccentricitySquared) * sin, sin, cos };
+}
+
+// On a sphere, a point at long range would land several gates from where it is.
+function onPolar(
+  { site, radials, gateM }: PolarProjection,
+  lats: number[],
+  lons: number[],
+  cells: Cells,
+): void {
+  const origin = parallelAt(site.lat);
+  const sines = lons.map((lon) => Math.sin((lon - site.lon) * RADIANS_PER_DEGREE));
+  const cosines = lons.map((lon) => Math.cos((lon - site.lon) * RADIANS_PER_DEGREE));
+  lats.forEach((lat, y) => {
+    const { fromAxisM, heightM } = parallelAt(lat);
+    const rise = heightM - origin.heightM;
+    for (let x = 0, at = y * lons.length; x < lons.length; x++, at++) {
+      const east = fromAxisM * sines[x]!;
+      const outward = fromAxisM * cosines[x]! - origin.fromAxisM;
+      const chord = Math.sqrt(east * east + outward * outward + rise * rise);
+      const turns = Math.atan2(east, origin.cos * rise - origin.sin * outward) / (2 * Math.PI);
+      cells.cols[at] = (chord * (1 + (chord * chord) / (24 * MEAN_RADIUS_M * MEAN_RADIUS_M))) / gateM;
+      // A hair west of north must not round up to a radial that does not exist.
+      cells.rows[at] = Math.min((turns < 0 ? turns + 1 : turns) * radials, radials - 0.001);
+    }
+  });
+}
+
+/** Where each crossing of these parallels and meridians falls in a grid, one parallel after another. */
+export function locate(projection: Projection, lats: number[], lons: number[], into?: Cells): Cells {
+  const count = lats.length * lons.length;
+  const cells = into ?? { cols: new Float32Array(count), rows: new Float32Array(count) };
+  if (projection.kind === 'latlon') onLatLon(projection, lats, lons, cells);
+  else if (projection.kind === 'lambert') onLambert(projection, lats, lons, cells);
+  else onPolar(projection, lats, lons, cells);
+  return cells;
+}
+
+/** The cell that holds a point. It may lie outside the grid. */
+export function cellAt(projection: Projection, { lat, lon }: LatLon): { col: number; row: number } {
+  const { cols, rows } = locate(projection, [lat], [lon]);
+  return { col: Math.floor(cols[0]!), row: Math.floor(rows[0]!) };
+}
