@@ -1,0 +1,88 @@
+import type { Area, Bounds } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import type { PushKind, PushSource } from '@storm/core/push/kinds';
+import type { Wording } from '@storm/core/push/message';
+import type { Severity } from '@storm/core/severity';
+import type { Reader } from '@storm/strings/format';
+
+/** The places that a notice is for. With neither field it is for nobody. */
+export interface Coverage {
+  /** Every place inside one of these. */
+  inside?: readonly Area[];
+  /** Also each place in one of these boxes that passes the test, which may run a million times. */
+  nearby?: { boxes: readonly Bounds[]; covers(point: LatLon): boolean };
+}
+
+export interface NamedPlace extends LatLon {
+  id: string;
+  name: string;
+}
+
+/** How one kind of notice finds its places and its words. Both may run in any process, and after a restart. */
+export interface Composer<About> {
+  locate(about: About): Coverage | Promise<Coverage>;
+  /** The reader has the phone's language and the place's time zone. */
+  word(about: About, place: NamedPlace, reader: Reader): Wording;
+}
+
+export interface Notice<About> {
+  /** Sending an id again, from any process, does nothing. */
+  id: string;
+  /** Stored as JSON, and handed to the composer. */
+  about: About;
+  /** A name for the console's list of pushes. */
+  label: string;
+  /** What a tap opens, such as a storm's id. It travels as `alertId`. */
+  subjectId?: string;
+  /** Notices with the same key reach a phone once, so a wider one finds only new phones. The id by default. */
+  eventKey?: string;
+  /** Pushes with the same thread replace each other on the phone. The event key by default. */
+  thread?: string;
+  severity?: Severity;
+  expiresAt?: number;
+  /** In place of the composer's coverage, and whatever their preferences: those who got an event, or one phone. */
+  to?: { recipientsOf: string } | { phoneCode: string };
+}
+
+/** Resolves once the notice is stored. It then goes out even if this process dies. */
+export type SendNotice<About> = (notice: Notice<About>) => Promise<void>;
+
+export interface Progress {
+  id: string;
+  kind: PushKind;
+  source: PushSource;
+  label: string;
+  startedAt: number;
+  state: 'matching' | 'sending' | 'done' | 'stopped';
+  /** Phones found so far that are to get it. */
+  matched: number;
+  sent: number;
+  failed: number;
+  /** Places that it covers but did not notify, by reason. */
+  passedOver: Record<string, number>;
+}
+
+export interface ProviderCheck {
+  provider: string;
+  ok: boolean;
+  detail: string;
+}
+
+export interface Push {
+  /** Call it once for each kind, at start-up. `PUSH_KINDS` has the kind's source, sound, lifetime and limits. */
+  define<About>(kind: PushKind, composer: Composer<About>): SendNotice<About>;
+  /** How many phones a notice would reach now. */
+  count(kind: PushKind, coverage: Coverage, severity?: Severity): Promise<number>;
+  /** Whether a phone shows this code under "Will alerts reach me?". Case, spaces and dashes do not matter. */
+  knowsPhone(phoneCode: string): Promise<boolean>;
+  /** Drops whatever of a notice has not left yet. */
+  stop(id: string): Promise<void>;
+  /** Of these notices, or of the latest ones of every kind. Newest first. */
+  progress(ids?: readonly string[]): Promise<Progress[]>;
+  /** Tries each configured provider's credentials without notifying anyone. */
+  checkProviders(): Promise<ProviderCheck[]>;
+  /** Sends a notice through matching, ledger and queue to a mailbox. Resolves with its delay in milliseconds. */
+  canary(signal: AbortSignal): Promise<number>;
+  /** Finishes all matching and sending that is due now. For tests, which run no timers. */
+  drain(): Promise<void>;
+}
