@@ -8,6 +8,8 @@ import type { Instant } from '@storm/core/time';
 /** One message in effect. An event can have many at once, one for each group of zones. */
 export interface ActiveAlert {
   alert: WarningAlert;
+  /** Entered in the console, which sends its own pushes. */
+  byStaff: boolean;
   /** Every covered point is inside one of these or within `marginKm` of one. */
   areas: Area[];
   marginKm: number;
@@ -47,6 +49,7 @@ export interface StaffAlert extends AlertText {
   senderName: string;
   sent: Instant;
   expires: Instant;
+  untilFurtherNotice: boolean;
   areaDesc: string;
   /** Five-digit FIPS codes. */
   counties: string[];
@@ -71,7 +74,7 @@ export interface Alerts {
   active(): readonly ActiveAlert[];
   /** Those of the past hour. */
   endings(): readonly Ending[];
-  /** For the point or its county, newest first, kept after their message has expired. */
+  /** For the point or its county, newest first, kept after their message has expired. Staff's are left out. */
   ordersAt(point: LatLon): EvacuationOrder[];
   /** Of the weather service's list, unless local authorities' is asked for. */
   freshness(source?: WarningAlert['source']): Freshness;
