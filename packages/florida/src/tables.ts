@@ -34,3 +34,17 @@ export type PlaceRow<Extra> = [
 export type TownTable = PlaceRow<number>[];
 /** With each ZIP code, in order. */
 export type ZipTable = PlaceRow<string>[];
+
+export const STEPS_PER_DEGREE = 5000;
+/** Longitude and latitude by turns, in steps. Each point after the first is relative to the one before. */
+export type PackedPath = number[];
+
+export interface BaseMapTable {
+  /** Polygons: the sea, with the land as its holes, and lakes. */
+  water: PackedPath[][];
+  /** The borders of states and countries. */
+  states: PackedPath[];
+  counties: PackedPath[];
+  roads: [name: string, major: 0 | 1, lines: PackedPath[]][];
+  towns: [name: string, lat: number, lon: number, fromZoom: number][];
+}
