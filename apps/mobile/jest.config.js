@@ -1,0 +1,26 @@
+const NEEDS_BABEL =
+  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@maplibre|@gorhom|jotai|mingo|lucide-react-native';
+
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/test/setup.js'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${NEEDS_BABEL}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+};
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

@@ -1,0 +1,71 @@
+import { roundPoint, type LatLon } from '@storm/core/geo/point';
+import { ApiError } from '@storm/core/server-info';
+import { SECOND } from '@storm/core/time';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import type { z } from 'zod';
+
+/** The web app is served by its server. A phone in development looks on the computer that runs Expo. */
+export const SERVER_URL: string =
+  process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '') ??
+  (Platform.OS === 'web'
+    ? location.origin
+    : `http://${Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost'}:8080`);
+
+/** Long enough for one bar of signal, short enough that a silent server soon reads as offline. */
+const TIMEOUT_MS = 12 * SECOND;
+
+/** The server understood and said no. Any other error means that it could not be reached or read. */
+export class Refusal extends Error {
+  readonly status: number;
+  readonly code: string;
+
+  constructor(status: number, { code, message }: ApiError) {
+    super(message);
+    this.status = status;
+    this.code = code;
+  }
+}
+
+export interface ApiRequest<Reply> {
+  path: string;
+  schema: z.ZodType<Reply>;
+  /** POST when there is a body. */
+  method?: 'GET' | 'POST' | 'DELETE';
+  body?: unknown;
+  timeoutMs?: number;
+}
+
+/** `lat=…&lon=…`, rounded so that no exact position leaves the phone. */
+export function pointQuery(point: LatLon): string {
+  const { lat, lon } = roundPoint(point);
+  return `lat=${lat}&lon=${lon}`;
+}
+
+export async function callServer<Reply>({
+  path,
+  schema,
+  body,
+  ...options
+}: ApiRequest<Reply>): Promise<Reply> {
+  const exchange = new AbortController();
+  const timer = setTimeout(() => exchange.abort(), options.timeoutMs ?? TIMEOUT_MS);
+  try {
+    const response = await fetch(SERVER_URL + path, {
+      method: options.method ?? (body === undefined ? 'GET' : 'POST'),
+      signal: exchange.signal,
+      ...(body !== undefined && {
+        body: JSON.stringify(body),
+        headers: { 'content-type': 'application/json' },
+      }),
+    });
+    const reply = response.status === 204 ? undefined : await response.json();
+    if (response.status >= 500) throw new Error(`The server answered ${response.status}`);
+    if (!response.ok) throw new Refusal(response.status, ApiError.parse(reply));
+    // After a 304 the platform hands back the old body with the new headers.
+    const checkedAt = response.headers.get('x-freshness-checked-at');
+    return schema.parse(checkedAt ? { ...reply, freshness: { ...reply.freshness, checkedAt } } : reply);
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,46 @@
+import { settingsStrings } from '@storm/strings/settings';
+import { shellStrings } from '@storm/strings/shell';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { lowData } from '@/data/preferences.ts';
+import { Block, Section } from '@/ui/layout.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { Text } from '@/ui/text.tsx';
+import { ToggleRow } from '@/ui/toggle-row.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { DisplayChoices } from './display-choices.tsx';
+import { LanguageChoice } from './language-choice.tsx';
+
+export function SettingsScreen(): ReactNode {
+  const t = useStrings(settingsStrings);
+  return (
+    <Screen title={useStrings(shellStrings).settings}>
+      <Section title={t.language}>
+        <Block>
+          <LanguageChoice />
+          <Text variant="small" ink="quietInk">
+            {t.languageNote}
+          </Text>
+        </Block>
+      </Section>
+      <Section title={t.display}>
+        <DisplayChoices />
+        <ToggleRow
+          title={t.lowData}
+          detail={t.lowDataDetail}
+          value={useAtomValue(lowData.atom)}
+          onChange={lowData.set}
+        />
+      </Section>
+      <Section title={t.about}>
+        <Block>
+          {[t.keepEmergencyAlerts, t.privacy, t.credits].map((paragraph) => (
+            <Text key={paragraph} variant="small" ink="quietInk">
+              {paragraph}
+            </Text>
+          ))}
+        </Block>
+      </Section>
+    </Screen>
+  );
+}

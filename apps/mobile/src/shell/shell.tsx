@@ -1,0 +1,60 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { loadStoredData } from '@/data/load.ts';
+import { language } from '@/data/preferences.ts';
+import { queryClient, refreshWithDevice } from '@/data/query-client.ts';
+import { useFontsReady } from '@/ui/fonts.ts';
+import { useColors, useScheme } from '@/ui/theme.ts';
+import { ToastHost } from '@/ui/toast.tsx';
+import { ServerStrip } from './server-strip.tsx';
+import { toastTroubles } from './trouble-toasts.ts';
+
+function useStoredDataReady(): boolean {
+  const [ready, setReady] = useState(false);
+  // Storage that will not open must not keep anyone from a warning. Each save then reports its failure.
+  useEffect(
+    () =>
+      void loadStoredData()
+        .catch(() => {})
+        .then(() => setReady(true)),
+    [],
+  );
+  return ready;
+}
+
+function usePageLanguage(): void {
+  const chosen = useAtomValue(language.atom);
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = chosen;
+  }, [chosen]);
+}
+
+/** What surrounds every screen. */
+export function Shell(): ReactNode {
+  const { surface, ground } = useColors();
+  const scheme = useScheme();
+  const ready = [useStoredDataReady(), useFontsReady()].every(Boolean);
+  useEffect(() => refreshWithDevice(), []);
+  useEffect(() => toastTroubles(), []);
+  usePageLanguage();
+  if (!ready) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <View role="main" style={[styles.fill, { backgroundColor: surface }]}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+          <ServerStrip />
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+        </SafeAreaView>
+        <ToastHost />
+      </View>
+    </QueryClientProvider>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

@@ -1,0 +1,27 @@
+import { MINUTE } from '@storm/core/time';
+import { shellStrings } from '@storm/strings/shell';
+import { getDefaultStore } from 'jotai';
+import { deviceNow } from '@/data/clock.ts';
+import { language } from '@/data/preferences.ts';
+import { failedSavesAtom } from '@/data/saved-value.ts';
+import { troubleAtom } from '@/data/trouble.ts';
+import { showToast } from '@/ui/toast.tsx';
+
+/** Failures closer together than this are one outage. */
+const OUTAGE_GAP_MS = 6 * MINUTE;
+
+/** One toast for each outage, however many requests fail in it, and one for every failed save. */
+export function toastTroubles(): () => void {
+  const store = getDefaultStore();
+  const lastSeenAt = { server: -Infinity, source: -Infinity };
+  const stops = [
+    store.sub(failedSavesAtom, () => showToast(shellStrings[language.get()].saveFailed)),
+    store.sub(troubleAtom, () => {
+      const { kind } = store.get(troubleAtom)!;
+      if (deviceNow() - lastSeenAt[kind] > OUTAGE_GAP_MS)
+        showToast(shellStrings[language.get()].troubles[kind]);
+      lastSeenAt[kind] = deviceNow();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,96 @@
+import { SPACE, TOUCH } from '@storm/design/tokens';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './icon.tsx';
+import { Text } from './text.tsx';
+import { useColors, useRoom } from './theme.ts';
+import { Touchable, type TouchableProps } from './touchable.tsx';
+
+export interface RowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  /** A distance or a time, in bold at the right. */
+  figure?: string;
+  /** Tags or more text, under the title. */
+  children?: ReactNode;
+  /** Replaces the chevron. It is part of the row, so it must not be a control of its own. */
+  marker?: ReactNode;
+  /** Controls beside the row, tapped separately from it. */
+  actions?: ReactNode;
+  onPress?: () => void;
+}
+
+/** One full-width line of a list, with a rule under it. */
+export function Row({
+  title,
+  detail,
+  icon,
+  figure,
+  children,
+  marker,
+  actions,
+  onPress,
+  ...access
+}: RowProps): ReactNode {
+  const { surface, rule } = useColors();
+  const { cramped } = useRoom();
+  const figureText = figure !== undefined && <Text variant="heading">{figure}</Text>;
+  const content = (
+    <>
+      {icon && !cramped && <Icon glyph={icon} ink="quietInk" />}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {detail ? (
+          <Text variant="small" ink="quietInk">
+            {detail}
+          </Text>
+        ) : null}
+        {cramped && figureText}
+        {children}
+      </View>
+      {!cramped && figureText}
+      {marker === undefined
+        ? onPress && !actions && <Icon glyph={ChevronRight} size={20} ink="quietInk" />
+        : marker}
+    </>
+  );
+  return (
+    <View style={[styles.row, cramped && styles.stacked, { backgroundColor: surface, borderColor: rule }]}>
+      {onPress ? (
+        <Touchable {...access} onPress={onPress} style={[styles.main, !cramped && styles.filling]}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={[styles.main, !cramped && styles.filling]}>{content}</View>
+      )}
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', borderBottomWidth: 1 },
+  stacked: { flexDirection: 'column' },
+  main: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    minHeight: TOUCH + SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+  },
+  filling: { flex: 1 },
+  words: { flex: 1, gap: 2 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingRight: SPACE.s,
+  },
+});

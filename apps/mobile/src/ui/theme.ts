@@ -1,0 +1,36 @@
+import { COLORS, type Colors, type Scheme } from '@storm/design/tokens';
+import { useAtomValue } from 'jotai';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { appearance, textScale } from '@/data/preferences.ts';
+
+export function useScheme(): Scheme {
+  const chosen = useAtomValue(appearance.atom);
+  const system = useColorScheme();
+  if (chosen !== 'system') return chosen;
+  return system === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return COLORS[useScheme()];
+}
+
+// Phones apply the system's text size themselves. Browsers leave pixel sizes alone.
+const BROWSER_SCALE =
+  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
+
+/** What the app multiplies its font sizes by. */
+export function useTextScale(): number {
+  return useAtomValue(textScale.atom) * BROWSER_SCALE;
+}
+
+export interface Room {
+  /** A desktop or a tablet on its side. */
+  wide: boolean;
+  /** Text is large for this screen, so what would sit side by side should stack. */
+  cramped: boolean;
+}
+
+export function useRoom(): Room {
+  const { width, fontScale } = useWindowDimensions();
+  return { wide: width >= 900, cramped: width / (fontScale * useTextScale()) < 280 };
+}

@@ -1,0 +1,56 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { spawnServer } from '../apps/server/test/process.ts';
+import { startUpstream } from '../apps/server/test/recordings.ts';
+
+export * from '../apps/mobile/test/places.mjs';
+export { openApp } from './open-app.ts';
+export { expect };
+
+/** The real server behind the Milton recording. `arrange(upstream)` runs before its first poll. */
+export async function startMilton({ env = {}, arrange = async (_upstream) => {} } = {}) {
+  const upstream = await startUpstream();
+  await arrange(upstream);
+  const server = await spawnServer('start', {
+    UPSTREAM_MIRROR: upstream.url,
+    CLOCK_START: upstream.now,
+    ...env,
+  });
+  return { ...server, upstream, stop: () => server.stop().then(upstream.close) };
+}
+
+const shared = (start) => [
+  async ({}, provide) => {
+    const server = await start();
+    await provide(server);
+    await server.stop();
+  },
+  { scope: 'worker' },
+];
+
+/**
+ * `milton` and `drill` are servers that tests share, so leave them as you found them.
+ * `await ownMilton({ env, arrange })` starts one that a test may change; it stops with the test.
+ */
+export const test = base.extend({
+  milton: shared(startMilton),
+  drill: shared(() => spawnServer('demo')),
+  ownMilton: async ({}, provide) => {
+    const started = [];
+    await provide(async (options) => started[started.push(await startMilton(options)) - 1]);
+    await Promise.all(started.map((server) => server.stop()));
+  },
+  page: async ({ page }, provide) => {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error.message));
+    await provide(page);
+    expect(crashes).toEqual([]);
+  },
+});
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(
+    violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' | ')}`),
+  ).toEqual([]);
+}

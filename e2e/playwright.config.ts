@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { LAUNCH, PHONE } from './browser.ts';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  reporter: 'list',
+  fullyParallel: true,
+  workers: process.env.CI ? 2 : 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 150_000,
+  expect: { timeout: 30_000 },
+  use: {
+    ...PHONE,
+    launchOptions: LAUNCH,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    serviceWorkers: 'block',
+  },
+});
