@@ -1,45 +1,96 @@
-import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
-import type { LatLon } from '@storm/core/geo/point';
+import { distanceKm } from '@storm/core/geo/point';
+import { forecastImpact } from '@storm/core/storms/forecast-impact';
+import { threatsFor } from '@storm/core/storms/local-threats';
 import type { Storm, StormNote } from '@storm/core/storms/storm';
-import type { SurgeForecast } from '@storm/core/storms/surge';
-import type { Instant } from '@storm/core/time';
+import { MINUTE } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
 import type { Push } from '../push/index.ts';
+import { toStorm } from '../sources/nhc/convert.ts';
+import { readOutlook } from '../sources/nhc/public-texts.ts';
+import { stormsSource, textId, textsSource, type PublicText } from '../sources/nhc/sources.ts';
+import { stormPushes } from './pushes.ts';
+import { serveStormRoutes } from './routes.ts';
+import type { CenterText, Storms } from './storms.ts';
+import { surgeForecast } from './surge.ts';
+import { whileSame } from './while-same.ts';
 
-export interface CenterText {
-  id: string;
-  kind: 'advisory' | 'discussion' | 'update' | 'outlook';
-  title: string;
-  body: string;
-  publishedAt: Instant;
-  url: string | null;
+export type * from './storms.ts';
+
+const MID_FLORIDA = { lat: 28, lon: -82 };
+
+function byConcern(a: Storm, b: Storm): number {
+  const inPacific = (storm: Storm): number => Number(storm.basin === 'pacific');
+  return (
+    inPacific(a) - inPacific(b) || distanceKm(a.position, MID_FLORIDA) - distanceKm(b.position, MID_FLORIDA)
+  );
 }
 
-export interface Storms {
-  /** Atlantic storms first. The same array for as long as nothing changes. */
-  all(): Storm[];
-  /** Each storm with its `impact` on the point. */
-  at(point: LatLon): Storm[];
-  freshness(): Freshness;
-  /** Whether tropical-storm winds may have begun at the point, and are not yet over. */
-  windsMayHaveBegun(point: LatLon): boolean;
-  /** Its lists are the same arrays for as long as nothing changes. */
-  surge(): SurgeForecast;
-  /** The center's texts of the last days, newest first. The same array for as long as nothing changes. */
-  texts(): { texts: CenterText[]; freshness: Freshness };
-  /** Replaces all of the storm center's notes in this process. Each shows until it expires. */
-  setNotes(notes: StormNote[]): void;
+function toCenterText(bulletin: PublicText): CenterText {
+  const { kind, title, text: body, publishedAt, url } = bulletin;
+  return { id: textId(bulletin), kind, title, body, publishedAt, url };
 }
 
-export async function serveStorms(_context: Context, _uses: { alerts: Alerts; push: Push }): Promise<Storms> {
-  return {
-    all: () => [],
-    at: () => [],
-    freshness: () => UNAVAILABLE,
-    windsMayHaveBegun: () => false,
-    surge: () => ({ peaks: [], alertAreas: [], freshness: UNAVAILABLE }),
-    texts: () => ({ texts: [], freshness: UNAVAILABLE }),
-    setNotes: () => {},
+export async function serveStorms(
+  context: Context,
+  { alerts, push }: { alerts: Alerts; push: Push },
+): Promise<Storms> {
+  const { sources, workers, clock, jobs } = context;
+  const active = await sources.watch(stormsSource(workers('nhc-maps', { idleMs: 5000 })));
+  const feed = await sources.watch(textsSource);
+  let notes: StormNote[] = [];
+
+  const listed = whileSame(
+    () => [active.value],
+    () => active.value?.files.map(toStorm).sort(byConcern) ?? [],
+  );
+  const liveNotes = (): StormNote[] => notes.filter(({ expiresAt }) => Date.parse(expiresAt) > clock.now());
+  const all = whileSame(
+    () => [listed(), notes, liveNotes().length],
+    () =>
+      listed().map((storm) => ({ ...storm, notes: liveNotes().filter((note) => note.stormId === storm.id) })),
+  );
+  const surge = whileSame(
+    () => [active.value],
+    () => surgeForecast(active.value),
+  );
+  const texts = whileSame(
+    () => [feed.value],
+    () => feed.value?.map(toCenterText) ?? [],
+  );
+  const outlook = whileSame(
+    () => [feed.value],
+    () => {
+      const latest = feed.value?.find(({ kind }) => kind === 'outlook');
+      return latest ? readOutlook(latest) : null;
+    },
+  );
+
+  const storms: Storms = {
+    all,
+    at(point) {
+      const alertsThere = alerts.at(point);
+      return all().map((storm) => {
+        const impact = forecastImpact(storm, point, clock.now());
+        const threats = threatsFor(storm.id, alertsThere)?.threats ?? [];
+        return { ...storm, impact: impact && { ...impact, threats } };
+      });
+    },
+    freshness() {
+      const freshness = active.freshness();
+      return active.value?.isComplete === false ? { ...freshness, state: 'stale' } : freshness;
+    },
+    windsMayHaveBegun: (point) =>
+      all().some((storm) => forecastImpact(storm, point, clock.now())?.phase === 'winds'),
+    surge: () => surge()(active.freshness()),
+    texts: () => ({ texts: texts(), freshness: feed.freshness() }),
+    setNotes: (given) => void (notes = given),
   };
+
+  const pushNews = stormPushes(push);
+  active.onChange(() => pushNews(listed(), clock.now()));
+  // In case the database was away when the news came.
+  jobs.every('push-storm-news', MINUTE, () => pushNews(listed(), clock.now()));
+  serveStormRoutes(context, { storms, alerts, outlook });
+  return storms;
 }

@@ -1,0 +1,105 @@
+import { readdirSync } from 'node:fs';
+import { StormsReply } from '@storm/core/storms/storm';
+import { expect, onTestFinished, test } from 'vitest';
+import { recording, recordingPath, startUpstream } from '../../test/recordings.ts';
+import { testServer } from '../../test/server.ts';
+
+const TAMPA = { lat: 27.95, lon: -82.46 };
+
+async function replay() {
+  const upstream = await startUpstream();
+  onTestFinished(() => upstream.close());
+  const server = await testServer({ mirror: upstream.url });
+  async function show(moment) {
+    for (const name of ['CurrentStorms.json', 'index-at.xml']) {
+      upstream.put(`www.nhc.noaa.gov/${name}`, recording(`nhc/milton-2024/${moment}.${name}`));
+    }
+    server.clock.set(String(recording(`nhc/milton-2024/${moment}.index-at.xml`)).match(/<pubDate>(.*?)</)[1]);
+    await server.sources.poll('nhc-storms');
+    await server.sources.poll('nhc-texts');
+    return StormsReply.parse(await server.json(`/storms?lat=${TAMPA.lat}&lon=${TAMPA.lon}`)).storms[0];
+  }
+  return { ...server, upstream, show };
+}
+
+test('all 41 advisories replay in order', async () => {
+  const { show, storms } = await replay();
+  const moments = readdirSync(recordingPath('nhc/milton-2024')).flatMap(
+    (name) => name.match(/^(\w+)\.index-at/)?.[1] ?? [],
+  );
+  const seen = [];
+  for (const moment of moments.sort()) {
+    const milton = await show(moment);
+    expect(milton).toMatchObject({ id: 'al142024', advisory: moment.replace(/^0+/, '') });
+    expect(milton.advisoryText).toContain('AL142024');
+    expect(milton.forecast.advisory).toBe(String(parseInt(moment)));
+    expect(milton.previousForecast?.advisory).toBe(
+      moment === '001' ? undefined : String(parseInt(moment) - 1),
+    );
+    seen.push(milton);
+  }
+  const withoutRepeats = (list) => list.filter((item, index) => item !== list[index - 1]);
+  expect(seen).toHaveLength(41);
+  expect(withoutRepeats(seen.map(({ title }) => title))).toEqual([
+    'Tropical Depression Fourteen',
+    'Tropical Storm Milton',
+    'Hurricane Milton',
+    'Post-Tropical Cyclone Milton',
+  ]);
+  expect(withoutRepeats(seen.map(({ impact }) => impact.phase))).toEqual([
+    'prepare',
+    'hurry',
+    'winds',
+    'passed',
+    'distant',
+  ]);
+  const advisories = storms.texts().texts.filter(({ id }) => id.startsWith('nhc-al142024-advisory'));
+  expect(advisories.slice(0, 3).map(({ title }) => title.split(' ').at(-1))).toEqual(['23', '22A', '22']);
+});
+
+test('products that lag are labelled by their own advisory', async () => {
+  const { show } = await replay();
+  await show('016');
+  expect(await show('017')).toMatchObject({
+    advisory: '17',
+    forecast: { advisory: '17' },
+    cone: { advisory: '16A' },
+    impact: { phase: 'prepare', prepareBy: '2024-10-09T12:00:00.000Z', change: { sinceAdvisory: '16' } },
+  });
+});
+
+test('an update moves the storm without a new advisory', async () => {
+  const { show } = await replay();
+  const milton = await show('between-advisories/1010T0200Z');
+  expect(milton).toMatchObject({ advisory: '19A', category: 2, position: { lat: 27.5, lon: -82.3 } });
+  expect(milton.update.issuedAt).toBe('2024-10-10T02:00:00.000Z');
+  expect(milton.headline).toMatch(/^FLASH FLOOD EMERGENCY IN EFFECT/);
+});
+
+test('surge that only the text forecasts is "could not check", not "none"', async () => {
+  const { show, storms } = await replay();
+  await show('001');
+  expect(storms.surge()).toMatchObject({ peaks: [], freshness: { state: 'fresh' } });
+  await show('008');
+  expect(storms.surge()).toMatchObject({ peaks: [], freshness: { state: 'unavailable' } });
+  await show('017A');
+  expect(storms.surge().freshness.state).toBe('fresh');
+  expect(storms.surge().peaks).toHaveLength(27);
+});
+
+test('with the feed down, the texts come from their own pages', async () => {
+  const { upstream, sources, storms } = await replay();
+  upstream.fail('www.nhc.noaa.gov/index-at.xml', { status: 500 });
+  await sources.poll('nhc-storms');
+  expect(storms.all().map(({ name, advisory, forecast }) => [name, advisory, forecast.advisory])).toEqual([
+    ['Milton', '18A', '18'],
+    ['Leslie', '30', '30'],
+  ]);
+});
+
+test('on the afternoon of landfall, storm winds may have begun on Siesta Key but not in Jacksonville', async () => {
+  const { sources, storms } = await replay();
+  await sources.poll('nhc-storms');
+  expect(storms.windsMayHaveBegun({ lat: 27.27, lon: -82.55 })).toBe(true);
+  expect(storms.windsMayHaveBegun({ lat: 30.33, lon: -81.66 })).toBe(false);
+});

@@ -1,0 +1,30 @@
+import type { Freshness } from '@storm/core/freshness';
+import type { LatLon } from '@storm/core/geo/point';
+import type { Storm, StormNote } from '@storm/core/storms/storm';
+import type { SurgeForecast } from '@storm/core/storms/surge';
+import type { Instant } from '@storm/core/time';
+
+export interface CenterText {
+  id: string;
+  kind: 'advisory' | 'discussion' | 'update' | 'outlook';
+  title: string;
+  body: string;
+  publishedAt: Instant;
+  url: string | null;
+}
+
+export interface Storms {
+  /** Atlantic storms first, and the nearest to Florida first among them. The same array for as long as nothing changes. */
+  all(): Storm[];
+  /** Each storm with its `impact` on the point. */
+  at(point: LatLon): Storm[];
+  freshness(): Freshness;
+  /** Whether tropical-storm winds may have begun at the point, and are not yet over. */
+  windsMayHaveBegun(point: LatLon): boolean;
+  /** Its lists are the same arrays for as long as nothing changes. */
+  surge(): SurgeForecast;
+  /** The center's texts of the last days, newest first. The same array for as long as nothing changes. */
+  texts(): { texts: CenterText[]; freshness: Freshness };
+  /** Replaces all of the storm center's notes in this process. Each shows until it expires. */
+  setNotes(notes: StormNote[]): void;
+}

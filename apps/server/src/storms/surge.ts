@@ -1,0 +1,16 @@
+import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
+import type { SurgeForecast } from '@storm/core/storms/surge';
+import { surgeOf } from '../sources/nhc/convert.ts';
+import type { ActiveStorms } from '../sources/nhc/sources.ts';
+
+/** All storms' surge. Give the result the freshness of the storm list, which a missing map then lowers. */
+export function surgeForecast(active: ActiveStorms | undefined): (ofList: Freshness) => SurgeForecast {
+  const parts = active?.files.map(surgeOf) ?? [];
+  const peaks = parts.flatMap(({ peakSurge }) => peakSurge?.content ?? []);
+  const alertAreas = parts.flatMap(({ surgeAlerts }) => surgeAlerts?.content ?? []);
+  const isWhole = !!active?.isComplete && parts.every(({ isCurrent }) => isCurrent);
+  return (ofList) => {
+    if (isWhole) return { peaks, alertAreas, freshness: ofList };
+    return { peaks, alertAreas, freshness: peaks.length ? { ...ofList, state: 'stale' } : UNAVAILABLE };
+  };
+}

@@ -1,0 +1,89 @@
+import { contains } from '../geo/geometry.ts';
+import { distanceKm, type LatLon } from '../geo/point.ts';
+import { floorTo, HOUR, toInstant } from '../time.ts';
+import type { ForecastChange, StormImpact } from './impact.ts';
+import type { Storm } from './storm.ts';
+import { windMph } from './strength.ts';
+import { Passage } from './track.ts';
+
+/** Storms run early and late. Milton passed Tampa over five hours before advisory 17 had it there. */
+const TIMING_MARGIN_MS = 6 * HOUR;
+
+/** Beyond this, a listed city's wind chances say little about the place. */
+const CHANCES_REACH_KM = 60;
+
+/** Smaller changes between two forecasts are noise. */
+const LEAST_CHANGE = { mph: 5, km: 16, hours: 2 };
+
+export type ForecastImpact = Omit<StormImpact, 'threats'>;
+export type StormForecast = Pick<
+  Storm,
+  'windMph' | 'trackPoints' | 'previousForecast' | 'conePolygon' | 'windChances'
+>;
+type Course = Pick<StormImpact, 'winds' | 'closestApproach'>;
+type Timing = Pick<StormImpact, 'phase' | 'prepareBy'>;
+
+function timingOf(passage: Passage, { winds, closestApproach }: Course, now: number): Timing {
+  const cautious = passage.cautiousSpan();
+  if (!cautious) return { phase: 'distant', prepareBy: null };
+  // An advisory comes out before its nominal time, and winds that it starts with are already blowing.
+  if (winds[34] && Math.max(now, passage.start) >= Date.parse(winds[34].from)) {
+    const over = Math.min(cautious.until, Date.parse(winds[34].until) + TIMING_MARGIN_MS);
+    return { phase: now > over ? 'passed' : 'winds', prepareBy: null };
+  }
+  const hasGoneBy = !winds[34] && (closestApproach.when === 'moving_away' || now > cautious.until);
+  if (hasGoneBy) return { phase: 'passed', prepareBy: null };
+  const prepareBy = floorTo(cautious.from - TIMING_MARGIN_MS, HOUR);
+  return { phase: now < prepareBy ? 'prepare' : 'hurry', prepareBy: toInstant(prepareBy) };
+}
+
+function nearestChances({ windChances }: StormForecast, place: LatLon): StormImpact['chances'] {
+  const [nearest] = (windChances?.sites ?? [])
+    .map((site) => ({ ...site, distanceKm: Math.round(distanceKm(site, place)) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+  return nearest && nearest.distanceKm <= CHANCES_REACH_KM ? nearest : null;
+}
+
+function changeOf(storm: StormForecast, passage: Passage, place: LatLon, now: number): ForecastChange | null {
+  const { previousForecast } = storm;
+  if (!previousForecast) return null;
+  const earlier = new Passage(previousForecast.trackPoints, place);
+  const [was, is] = [earlier.closestApproach(now), passage.closestApproach(now)];
+  const [windsWere, windsAre] = [earlier.windWindow(34), passage.windWindow(34)];
+  // A time at the very end of a track says only where that forecast stops, so it cannot be compared.
+  const passesAhead = was.when === 'ahead' && is.when === 'ahead';
+  const windsAhead = windsWere && windsAre && Date.parse(windsAre.from) > Math.max(now, passage.start);
+  const ifAtLeast = (least: number, change: number): number | null =>
+    Math.abs(change) >= least ? Math.round(change) : null;
+  return {
+    sinceAdvisory: previousForecast.advisory,
+    strongerMph: ifAtLeast(
+      LEAST_CHANGE.mph,
+      storm.windMph - windMph(previousForecast.trackPoints[0]!.windKt),
+    ),
+    closerKm: passesAhead ? ifAtLeast(LEAST_CHANGE.km, was.distanceKm - is.distanceKm) : null,
+    soonerHours: windsAhead
+      ? ifAtLeast(LEAST_CHANGE.hours, (Date.parse(windsWere.from) - Date.parse(windsAre.from)) / HOUR)
+      : null,
+  };
+}
+
+/** What the center's forecast means for a place. Null if the storm has no forecast, which is not "no impact". */
+export function forecastImpact(storm: StormForecast, place: LatLon, now: number): ForecastImpact | null {
+  if (!storm.trackPoints.length) return null;
+  const passage = new Passage(storm.trackPoints, place);
+  const winds = { 34: passage.windWindow(34), 50: passage.windWindow(50), 64: passage.windWindow(64) };
+  const course = { closestApproach: passage.closestApproach(now), winds };
+  return {
+    ...timingOf(passage, course, now),
+    ...course,
+    isInCone: storm.conePolygon && contains(storm.conePolygon, place),
+    chances: nearestChances(storm, place),
+    change: changeOf(storm, passage, place, now),
+  };
+}
+
+/** A depression brings no storm winds, so a place in its cone counts too. */
+export function couldAffect(impact: ForecastImpact | null): boolean {
+  return !!impact && impact.phase !== 'passed' && (impact.phase !== 'distant' || impact.isInCone === true);
+}

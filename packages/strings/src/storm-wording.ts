@@ -1,0 +1,70 @@
+import type { Language } from '@storm/core/language';
+import type { ForecastChange, StormImpact } from '@storm/core/storms/impact';
+import type { Storm } from '@storm/core/storms/storm';
+import { floorTo, HOUR } from '@storm/core/time';
+import { formatDirection, formatMiles, formatSpan, formatWhen, type Reader } from './format.ts';
+import { stormImpactStrings } from './storm-impact.ts';
+import { stormStrings } from './storms.ts';
+
+/** "Hurricane Milton". */
+export function stormTitle(
+  { classification, name }: Pick<Storm, 'classification' | 'name'>,
+  language: Language,
+): string {
+  return `${stormStrings[language].classes[classification]} ${name}`;
+}
+
+/** "Category 4 · 155 mph", or only the speed. */
+export function stormStrength(
+  { category, windMph }: Pick<Storm, 'category' | 'windMph'>,
+  language: Language,
+): string {
+  return `${category ? `${stormStrings[language].category(category)} · ` : ''}${windMph} mph`;
+}
+
+/** "Northeast at 16 mph". */
+export function stormMovement({ motion }: Pick<Storm, 'motion'>, language: Language): string {
+  const { moving, stationary } = stormStrings[language];
+  if (!motion) return stationary;
+  const direction = formatDirection(motion.towardDegrees, { language });
+  return moving(direction[0]!.toUpperCase() + direction.slice(1), motion.speedMph);
+}
+
+/** "Thu 3 AM": the hour in which a time falls. Minutes would claim more than a forecast knows. */
+export function formatHour(time: string, reader: Reader, { zone = false } = {}): string {
+  return formatWhen(floorTo(Date.parse(time), HOUR), reader, { zone }).replace(':00', '');
+}
+
+/** The one line that answers "what does it mean for this place?". */
+export function impactAnswer(
+  impact: Pick<StormImpact, 'phase' | 'prepareBy'> | null,
+  reader: Reader,
+): string {
+  const { noForecast, finishBy, phases } = stormImpactStrings[reader.language];
+  if (!impact) return noForecast;
+  if (impact.phase !== 'prepare') return phases[impact.phase];
+  return finishBy(formatHour(impact.prepareBy!, reader, { zone: true }));
+}
+
+/** When storm winds may come, for as long as there is still time to prepare. */
+export function windOutlook(
+  { prepareBy, winds }: Pick<StormImpact, 'prepareBy' | 'winds'>,
+  reader: Reader,
+): string | undefined {
+  if (!prepareBy) return undefined;
+  const { windsAround, nearMiss } = stormImpactStrings[reader.language];
+  return winds[34] ? windsAround(formatHour(winds[34].from, reader)) : nearMiss;
+}
+
+/** ["15 mph stronger", "20 mi closer", "3 hr sooner"], without what has not changed. */
+export function changePhrases(
+  { strongerMph, closerKm, soonerHours }: ForecastChange,
+  language: Language,
+): string[] {
+  const { stronger, weaker, closer, farther, sooner, later } = stormImpactStrings[language];
+  return [
+    strongerMph && (strongerMph > 0 ? stronger : weaker)(Math.abs(strongerMph)),
+    closerKm && (closerKm > 0 ? closer : farther)(formatMiles(Math.abs(closerKm))),
+    soonerHours && (soonerHours > 0 ? sooner : later)(formatSpan(Math.abs(soonerHours) * HOUR, { language })),
+  ].filter((phrase) => typeof phrase === 'string');
+}
