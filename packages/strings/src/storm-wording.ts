@@ -1,10 +1,13 @@
 import type { Language } from '@storm/core/language';
 import type { ForecastChange, StormImpact } from '@storm/core/storms/impact';
-import type { Storm } from '@storm/core/storms/storm';
+import type { Outlook, Storm } from '@storm/core/storms/storm';
 import { floorTo, HOUR } from '@storm/core/time';
 import { formatDirection, formatMiles, formatSpan, formatWhen, type Reader } from './format.ts';
 import { stormImpactStrings } from './storm-impact.ts';
 import { stormStrings } from './storms.ts';
+
+/** In season an outlook comes every six hours. The last one of November stays in the feed all winter. */
+const OUTLOOK_LASTS_MS = 12 * HOUR;
 
 /** "Hurricane Milton". */
 export function stormTitle(
@@ -67,4 +70,14 @@ export function changePhrases(
     closerKm && (closerKm > 0 ? closer : farther)(formatMiles(Math.abs(closerKm))),
     soonerHours && (soonerHours > 0 ? sooner : later)(formatSpan(Math.abs(soonerHours) * HOUR, { language })),
   ].filter((phrase) => typeof phrase === 'string');
+}
+
+/** One line on what may form. It claims a quiet week only while the outlook is current and says so itself. */
+export function outlookSummary({ disturbances, text, issuedAt }: Outlook, reader: Reader): string {
+  const { areasToWatch, nothingForming, asOf } = stormStrings[reader.language];
+  const percents = disturbances.flatMap(({ chances }) => chances.map(({ percent }) => percent));
+  const isCurrent = reader.now - Date.parse(issuedAt) < OUTLOOK_LASTS_MS;
+  if (isCurrent && percents.length) return areasToWatch(disturbances.length, Math.max(...percents));
+  if (isCurrent && /formation\s+is\s+not\s+expected/.test(text)) return nothingForming;
+  return asOf(formatWhen(issuedAt, reader));
 }

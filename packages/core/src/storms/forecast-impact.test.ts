@@ -50,6 +50,7 @@ test('winds begin as their radius reaches the place, and preparing ends well bef
   expect(impact.winds[64]).toEqual({
     from: '2030-09-02T14:01:00.000Z',
     until: '2030-09-02T18:00:00.000Z',
+    isUnderWay: false,
     isForecast: true,
   });
   expect(impact.closestApproach).toMatchObject({

@@ -52,7 +52,7 @@ function changeOf(storm: StormForecast, passage: Passage, place: LatLon, now: nu
   const [windsWere, windsAre] = [earlier.windWindow(34), passage.windWindow(34)];
   // A time at the very end of a track says only where that forecast stops, so it cannot be compared.
   const passesAhead = was.when === 'ahead' && is.when === 'ahead';
-  const windsAhead = windsWere && windsAre && Date.parse(windsAre.from) > Math.max(now, passage.start);
+  const windsAhead = windsWere && windsAre && !windsAre.isUnderWay && Date.parse(windsAre.from) > now;
   const ifAtLeast = (least: number, change: number): number | null =>
     Math.abs(change) >= least ? Math.round(change) : null;
   return {

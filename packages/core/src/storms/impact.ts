@@ -15,6 +15,9 @@ export const WindWindow = z
   .object({
     from: Instant,
     until: Instant,
+    isUnderWay: z
+      .boolean()
+      .describe('True if they reach the place when the forecast begins, so may be older'),
     isForecast: z
       .boolean()
       .describe('False if the storm passes near before the size of these winds is forecast'),

@@ -5,6 +5,9 @@ import type { Classification } from './storm.ts';
 export const WIND_THRESHOLDS_KT = [34, 50, 64] as const;
 export type WindThresholdKt = (typeof WIND_THRESHOLDS_KT)[number];
 
+/** As the center words them. */
+export const WIND_THRESHOLD_MPH: Record<WindThresholdKt, number> = { 34: 39, 50: 58, 64: 74 };
+
 /** Where categories 1 to 5 begin. The scale is defined in knots, and rounded mph would misplace storms. */
 const CATEGORY_FLOORS_KT = [64, 83, 96, 113, 137];
 

@@ -4,6 +4,7 @@ import { WIND_THRESHOLDS_KT, type WindThresholdKt } from './strength.ts';
 
 type What =
   | { what: 'now' | 'prepare' | 'closest' | 'winds-end' }
+  | { what: 'winds-under-way'; kt: WindThresholdKt }
   | { what: 'winds-begin'; kt: WindThresholdKt; isForecast: boolean };
 
 export type Milestone = What & {
@@ -18,7 +19,8 @@ export function timelineOf({ prepareBy, closestApproach, winds }: ForecastImpact
   if (prepareBy) events.push([prepareBy, { what: 'prepare' }]);
   for (const kt of WIND_THRESHOLDS_KT) {
     const window = winds[kt];
-    if (window) events.push([window.from, { what: 'winds-begin', kt, isForecast: window.isForecast }]);
+    if (window?.isUnderWay) events.push([window.from, { what: 'winds-under-way', kt }]);
+    else if (window) events.push([window.from, { what: 'winds-begin', kt, isForecast: window.isForecast }]);
   }
   if (closestApproach.when !== 'moving_away') events.push([closestApproach.time, { what: 'closest' }]);
   if (winds[34]) events.push([winds[34].until, { what: 'winds-end' }]);

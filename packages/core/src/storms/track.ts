@@ -95,9 +95,14 @@ export class Passage {
     const isSized = ({ from, to, share }: Moment): boolean =>
       from.radiiNm[kt] !== null && (share === 0 || to.radiiNm[kt] !== null);
     const possible = this.#span((moment) => this.#reaches(moment, kt, 0));
-    const forecast = possible && this.#span((moment) => isSized(moment) && this.#reaches(moment, kt, 0));
     if (!possible) return null;
-    return { from: toInstant(possible.from), until: toInstant(possible.until), isForecast: !!forecast };
+    const forecast = this.#span((moment) => isSized(moment) && this.#reaches(moment, kt, 0));
+    return {
+      from: toInstant(possible.from),
+      until: toInstant(possible.until),
+      isUnderWay: possible.from === this.start,
+      isForecast: !!forecast,
+    };
   }
 
   /** When tropical-storm winds could be at the place, were the storm to stray as far as the cone's edge. */

@@ -1,0 +1,61 @@
+import type { SavedLocation } from '@storm/core/places/place';
+import { couldAffect } from '@storm/core/storms/forecast-impact';
+import type { Storm, StormsReply } from '@storm/core/storms/storm';
+import { formatWhen } from '@storm/strings/format';
+import { impactAnswer, stormMovement, stormStrength, stormTitle } from '@storm/strings/storm-wording';
+import { stormStrings } from '@storm/strings/storms';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import type { ServerData } from '@/data/server-data.ts';
+import { usePlaces } from '@/features/places/saved-places.ts';
+import { Row } from '@/ui/row.tsx';
+import { Tag } from '@/ui/sign.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { lookOf } from './look.ts';
+import { openStorm, useImpact } from './storms.ts';
+
+function PlaceTag({ storm, place }: { storm: Storm; place: SavedLocation }): ReactNode {
+  const reader = useReader(place.timeZone);
+  const impact = useImpact(storm, place);
+  if (!couldAffect(impact)) return null;
+  return <Tag {...lookOf(impact)} label={`${place.name}: ${impactAnswer(impact, reader)}`} />;
+}
+
+/** A storm, with a tag for each saved place that it could affect. */
+export function StormRow({ storm }: { storm: Storm }): ReactNode {
+  const { language } = useReader();
+  const places = usePlaces();
+  return (
+    <Row
+      title={stormTitle(storm, language)}
+      detail={`${stormStrength(storm, language)} · ${stormMovement(storm, language)}`}
+      onPress={() => openStorm(storm.id)}
+    >
+      {places.map((place) => (
+        <PlaceTag key={place.id} storm={storm} place={place} />
+      ))}
+    </Row>
+  );
+}
+
+/** The Atlantic's storms. It says that there are none only when a fresh list does. */
+export function AtlanticRows({
+  storms: { data, freshness, loading },
+}: {
+  storms: ServerData<StormsReply>;
+}): ReactNode {
+  const t = useStrings(stormStrings);
+  const reader = useReader();
+  const atlantic = data?.storms.filter(({ basin }) => basin === 'atlantic') ?? [];
+  const when = freshness.checkedAt && formatWhen(freshness.checkedAt, reader);
+  if (atlantic.length) return atlantic.map((storm) => <StormRow key={storm.id} storm={storm} />);
+  if (freshness.state === 'fresh') return <Row title={t.noStorms} />;
+  if (loading) return <Row title={t.checking} />;
+  return (
+    <Row
+      icon={CloudOff}
+      title={t.couldNotCheck}
+      detail={when ? t.noStormsWhenChecked(when) : t.tryElsewhere}
+    />
+  );
+}
