@@ -1,3 +1,53 @@
+import { BaseMapReply, LONGEST_SEARCH, PlacesReply } from '@storm/core/places/replies';
+import { floorTo, HOUR, toInstant } from '@storm/core/time';
+import { searchPlaces } from '@storm/florida/search';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
 import type { Context } from '../context.ts';
+import { PreparedReply } from '../http/prepared-reply.ts';
+import { httpUrl, readEnv } from '../settings.ts';
+import { serveAddresses } from './addresses.ts';
 
-export async function servePlaces(_context: Context): Promise<void> {}
+const OPEN_FREE_MAP = 'https://tiles.openfreemap.org/planet';
+
+const SearchQuery = z.object({
+  q: z
+    .string({ error: 'expected a town or a ZIP code' })
+    .max(LONGEST_SEARCH, `expected at most ${LONGEST_SEARCH} characters`),
+});
+
+function serveSearch({ api, clock }: Context): void {
+  const replies = new LRUCache<string, PreparedReply>({
+    maxSize: 4 * 2 ** 20,
+    sizeCalculation: (reply) => reply.size,
+    memoMethod: (typed) => new PreparedReply({ places: searchPlaces(typed) }, { sharedSeconds: 3600 }),
+  });
+  const schema = {
+    summary: "Search Florida's towns and ZIP codes",
+    querystring: SearchQuery,
+    response: { 200: PlacesReply },
+  };
+  api.get('/places', { schema }, ({ query }, reply) =>
+    // The table is part of the program, so it is always current.
+    replies.memo(query.q).send(reply, { state: 'fresh', checkedAt: toInstant(floorTo(clock.now(), HOUR)) }),
+  );
+}
+
+function serveBaseMap({ api, env, settings }: Context): void {
+  const { MAP_TILES_URL } = readEnv(env, {
+    MAP_TILES_URL: z
+      .union([z.literal('off'), httpUrl], 'expected "off" or an http:// or https:// address')
+      .default(OPEN_FREE_MAP),
+  });
+  // TileJSON names its own tile host, so passing it through a mirror would still send the app outside.
+  const tilesUrl = settings.mode === 'live' && MAP_TILES_URL !== 'off' ? MAP_TILES_URL : null;
+  const prepared = new PreparedReply({ tilesUrl });
+  const schema = { summary: 'Where the app gets street-level map tiles', response: { 200: BaseMapReply } };
+  api.get('/base-map', { schema }, (_, reply) => prepared.send(reply));
+}
+
+export async function servePlaces(context: Context): Promise<void> {
+  serveSearch(context);
+  serveBaseMap(context);
+  await serveAddresses(context);
+}

@@ -16,6 +16,8 @@ export const SavedLocation = LatLon.extend({
   /** Without the word "County". Null outside Florida. */
   county: z.string().nullable(),
   timeZone: z.string(),
+  /** It stays on the phone, which is why it is not the name: names go to the server, for pushes. */
+  streetAddress: z.string().optional(),
   isCurrentGps: z.boolean(),
   isActive: z.boolean(),
   createdAt: Instant,
