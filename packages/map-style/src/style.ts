@@ -8,7 +8,7 @@ import { PALETTES } from './palette.ts';
 export { loadBundledBase } from './bundled-base.ts';
 
 /** Browsers take this as a CSS font family. Phones take it as the folder that holds the glyphs. */
-export const FONT = 'Overpass_700Bold';
+export const FONT = 'Overpass700';
 
 export interface MapContents {
   scheme: Scheme;
@@ -24,6 +24,9 @@ export interface Drawing {
   layers: Layer[];
 }
 
+export const LAND_LAYER = 'base-land';
+export const NOTHING_DRAWN: Drawing = { sources: {}, layers: [] };
+
 const inOurFont = (layer: Layer): Layer =>
   layer.type === 'symbol' ? { ...layer, layout: { ...layer.layout, 'text-font': [FONT] } } : layer;
 
@@ -31,7 +34,7 @@ export function drawingOf({ scheme, base, online, overlays = [] }: MapContents):
   const { fills, lines, names } = baseLayers(PALETTES[scheme], online);
   const given = overlays.flatMap((overlay) => overlay.layers);
   const at = (wanted: Level): Layer[] =>
-    given.flatMap(({ level, pressable: _, ...layer }) => (level === wanted ? [layer] : []));
+    given.flatMap(({ level, pressable: _pressable, ...layer }) => (level === wanted ? [layer] : []));
   return {
     sources: Object.assign(
       { [BUNDLED_SOURCE]: base },
@@ -59,7 +62,7 @@ export function blankStyle(scheme: Scheme): StyleSpecification {
     // A radar frame must replace the one before it at once.
     transition: { duration: 0, delay: 0 },
     sources: {},
-    layers: [{ id: 'base-land', type: 'background', paint: { 'background-color': PALETTES[scheme].land } }],
+    layers: [{ id: LAND_LAYER, type: 'background', paint: { 'background-color': PALETTES[scheme].land } }],
   };
 }
 

@@ -1,0 +1,117 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Images,
+  Layer,
+  Map as MapLibreMap,
+  RasterSource,
+  VectorSource,
+  type CameraRef,
+  type LayerProps,
+  type MapRef,
+} from '@maplibre/maplibre-react-native';
+import { toLatLon } from '@storm/core/geo/geometry';
+import { ZOOM } from '@storm/map-style/camera';
+import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CanvasProps } from './canvas-props.ts';
+import {
+  groupsOf,
+  ICON_IMAGES,
+  isSameGroup,
+  keyOf,
+  phoneStyleJson,
+  type SourceGroup,
+} from './phone-style.ts';
+
+export const mapboxToken: string | undefined = undefined;
+
+const IMAGES = Object.fromEntries(ICON_IMAGES.map(({ name, image }) => [name, { source: image, sdf: true }]));
+
+const Group = memo(({ id, source, layers }: SourceGroup): ReactNode => {
+  const children = layers.map(({ layer, below }) => (
+    <Layer key={layer.id} {...(layer as LayerProps)} beforeId={below} />
+  ));
+  if (source.type === 'geojson') {
+    const { type: _, ...options } = source;
+    return (
+      <GeoJSONSource id={id} {...options}>
+        {children}
+      </GeoJSONSource>
+    );
+  }
+  const { type, ...options } = source;
+  const TileSource = type === 'raster' ? RasterSource : VectorSource;
+  return (
+    <TileSource id={id} {...options}>
+      {children}
+    </TileSource>
+  );
+}, isSameGroup);
+
+/** MapLibre Native, for phones with no Mapbox token. */
+export function MapCanvas({
+  label,
+  scheme,
+  drawing,
+  camera,
+  glideMs,
+  onPress,
+  onLongPress,
+  onMoved,
+}: CanvasProps): ReactNode {
+  const map = useRef<MapRef>(null);
+  const mover = useRef<CameraRef>(null);
+  const [loaded, setLoaded] = useState(false);
+  const style = useMemo(() => phoneStyleJson(scheme), [scheme]);
+  const view = useMemo(
+    () => ({ center: [camera.centre.lon, camera.centre.lat] as [number, number], zoom: camera.zoom }),
+    [camera],
+  );
+  const [initialView] = useState(view);
+  useEffect(() => {
+    if (loaded) mover.current?.easeTo({ ...view, duration: glideMs });
+  }, [loaded, view, glideMs]);
+
+  return (
+    <MapLibreMap
+      ref={map}
+      aria-label={label}
+      style={StyleSheet.absoluteFill}
+      mapStyle={style}
+      // A surface view would show through the sheets and screens that slide over it.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      onDidFinishLoadingStyle={() => setLoaded(true)}
+      onRegionDidChange={({ nativeEvent: { center, zoom } }) => onMoved({ centre: toLatLon(center), zoom })}
+      onLongPress={({ nativeEvent }) => onLongPress(toLatLon(nativeEvent.lngLat))}
+      onPress={({
+        nativeEvent: {
+          lngLat,
+          point: [x, y],
+        },
+      }) =>
+        onPress(toLatLon(lngLat), async (layerId, reach) => {
+          const found = await map.current?.queryRenderedFeatures(
+            [
+              [x - reach, y - reach],
+              [x + reach, y + reach],
+            ],
+            { layers: [layerId] },
+          );
+          return found?.map(({ properties }) => properties ?? {}) ?? [];
+        })
+      }
+    >
+      <Camera ref={mover} initialViewState={initialView} minZoom={ZOOM.least} maxZoom={ZOOM.most} />
+      <Images images={IMAGES} />
+      {groupsOf(drawing).map((group) => (
+        <Group key={keyOf(group)} {...group} />
+      ))}
+    </MapLibreMap>
+  );
+}

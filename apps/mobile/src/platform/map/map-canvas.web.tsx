@@ -1,0 +1,126 @@
+import { ONLINE_SOURCE } from '@storm/map-style/base-layers';
+import { ZOOM } from '@storm/map-style/camera';
+import icons from '@storm/map-style/generated/icons';
+import { PALETTES } from '@storm/map-style/palette';
+import { blankStyle, FONT, LAND_LAYER, NOTHING_DRAWN } from '@storm/map-style/style';
+import { Map as MapLibreMap, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import type { CanvasProps } from './canvas-props.ts';
+import { redraw } from './redraw.web.ts';
+
+setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
+
+/** Browsers make no request to Mapbox, whose library for them cannot draw without its servers. */
+export const mapboxToken: string | undefined = undefined;
+
+async function addIcons(map: MapLibreMap): Promise<void> {
+  await Promise.all(
+    Object.entries(icons).map(async ([name, src]) => {
+      const image = Object.assign(new Image(), { src });
+      await image.decode();
+      if (map.style) map.addImage(name, image, { sdf: true, pixelRatio: 2 });
+    }),
+  );
+}
+
+function createMap(container: HTMLElement, { scheme, camera }: CanvasProps): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    style: blankStyle(scheme),
+    center: [camera.centre.lon, camera.centre.lat],
+    zoom: camera.zoom,
+    minZoom: ZOOM.least,
+    maxZoom: ZOOM.most,
+    // North stays up, so that "moving northeast" means what it shows.
+    dragRotate: false,
+    maxPitch: 0,
+    attributionControl: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  // These stand in for the library's style sheet, which would be loaded before the first screen.
+  Object.assign(map.getCanvas().style, {
+    position: 'absolute',
+    touchAction: 'none',
+    cursor: 'grab',
+    outlineOffset: '-3px',
+  });
+  // For the browser tests, which cannot see into a canvas.
+  Object.assign(container, { map });
+  return map;
+}
+
+export function MapCanvas(props: CanvasProps): ReactNode {
+  const { label, scheme, drawing, camera, glideMs } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const drawn = useRef(NOTHING_DRAWN);
+  const [map, setMap] = useState<MapLibreMap>();
+  const latest = useEffectEvent(() => props);
+
+  useEffect(() => {
+    const created = createMap(container.current!, latest());
+    const pointOf = ({ lngLat }: MapMouseEvent) => ({ lat: lngLat.lat, lon: lngLat.wrap().lng });
+    created.on('click', (event) =>
+      latest().onPress(pointOf(event), (layerId, reach) => {
+        const { x, y } = event.point;
+        const found = created.queryRenderedFeatures(
+          [
+            [x - reach, y - reach],
+            [x + reach, y + reach],
+          ],
+          { layers: [layerId] },
+        );
+        return found.map(({ properties }) => properties);
+      }),
+    );
+    created.on('contextmenu', (event) => latest().onLongPress(pointOf(event)));
+    created.on('moveend', () => {
+      const { lat, lng } = created.getCenter().wrap();
+      latest().onMoved({ centre: { lat, lon: lng }, zoom: created.getZoom() });
+    });
+    created.on('error', (event) => {
+      if (!('sourceId' in event)) console.error(event.error);
+      else if (event.sourceId === ONLINE_SOURCE) latest().onOnlineTilesFailed();
+    });
+    // Letters are drawn once and kept, so the typeface has to be there first.
+    const font = document.fonts.load(`12px ${FONT}`);
+    let removed = false;
+    void created
+      .once('style.load')
+      .then(() => Promise.allSettled([font, addIcons(created)]))
+      .then(() => removed || setMap(created));
+    return () => {
+      removed = true;
+      drawn.current = NOTHING_DRAWN;
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!map) return;
+    redraw(map, drawn.current, drawing);
+    drawn.current = drawing;
+  }, [map, drawing]);
+  useEffect(
+    () => void map?.setPaintProperty(LAND_LAYER, 'background-color', PALETTES[scheme].land),
+    [map, scheme],
+  );
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  useEffect(
+    () =>
+      void map?.easeTo({
+        center: [camera.centre.lon, camera.centre.lat],
+        zoom: camera.zoom,
+        duration: glideMs,
+      }),
+    [map, camera, glideMs],
+  );
+
+  return (
+    <div
+      ref={container}
+      data-testid="map"
+      style={{ position: 'absolute', inset: 0, overflow: 'hidden', zIndex: 0 }}
+    />
+  );
+}
