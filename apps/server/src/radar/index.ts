@@ -1,20 +1,45 @@
+import { pickLoop } from '@storm/core/radar/loop';
 import type { Context } from '../context.ts';
+import { modelsSource } from '../sources/models/source.ts';
+import { mrmsBucket } from '../sources/mrms/bucket.ts';
+import { mrmsSource } from '../sources/mrms/source.ts';
+import { level3Bucket } from '../sources/nexrad/bucket.ts';
+import { nexradSource } from '../sources/nexrad/source.ts';
 import type { Watched } from '../sources/source.ts';
+import { watchBaron } from './baron-layers.ts';
 import { FrameStore, type StoredFrame } from './frame-store.ts';
+import { serveFrameList } from './frames-route.ts';
+import { Ingest } from './ingest.ts';
+import type { Layers } from './layers.ts';
+import { servePointReadings } from './point-route.ts';
+import { serveTiles } from './tiles/route.ts';
 
 export interface Radar {
-  /** NOAA's national frames of the past hour, oldest first, 2 to 6 minutes apart. */
+  /** NOAA's national frames of the past hour, oldest first, 2 to 8 minutes apart. */
   national: Watched<StoredFrame[]>;
   frames: FrameStore;
   /** Puts these frames on `/radar` and `/radar/point` as the nowcast. */
   showNowcast(frames: readonly StoredFrame[]): void;
 }
 
-export async function serveRadar({ store, clock, sources }: Context): Promise<Radar> {
-  const national = await sources.watch<StoredFrame[]>({
-    id: 'mrms',
-    pollEveryMs: 60_000,
-    poll: async () => [],
+export async function serveRadar(context: Context): Promise<Radar> {
+  const { env, store, clock, sources, workers } = context;
+  const frames = await FrameStore.open(store, clock);
+  const ingest = new Ingest(frames, workers);
+  const layers: Layers = {
+    national: await sources.watch(mrmsSource(mrmsBucket(env), ingest)),
+    local: await sources.watch(nexradSource(level3Bucket(env), ingest)),
+    future: await sources.watch(modelsSource(env, ingest)),
+    nowcast: [],
+    baron: await watchBaron(context),
+  };
+  // Read ahead of need, so that the national loop outlives a database outage.
+  layers.national.onChange(async (hour) => {
+    for (const { id } of pickLoop(hour)) await frames.read(id);
   });
-  return { national, frames: await FrameStore.open(store, clock), showNowcast() {} };
+
+  serveFrameList(context, layers);
+  servePointReadings(context, layers, frames);
+  serveTiles(context, layers, frames);
+  return { national: layers.national, frames, showNowcast: (steps) => void (layers.nowcast = steps) };
 }

@@ -13,6 +13,10 @@ export interface Grid<Where extends Projection = Projection> extends Raster {
   projection: Where;
 }
 
+export interface TimedGrid extends Grid {
+  validAt: number;
+}
+
 /** How many cells of a raster, each way, make one cell of its overview. */
 export const OVERVIEW_FACTOR = 4;
 

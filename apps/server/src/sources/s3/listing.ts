@@ -1,20 +1,18 @@
 import { DAY, floorTo, toInstant } from '@storm/core/time';
-import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { UpstreamError, type Upstream } from '../upstream.ts';
+import { readXml, repeated } from '../xml.ts';
 
 export const bucketUrl = (name: string): string => `https://${name}.s3.amazonaws.com`;
 
 const MOST_PAGES = 5;
 const PAGE_LIMIT_BYTES = 2 ** 20;
 
-const parser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'Contents' });
-
 const Page = z.object({
   ListBucketResult: z.object({
     IsTruncated: z.enum(['true', 'false']),
     NextContinuationToken: z.string().optional(),
-    Contents: z.array(z.object({ Key: z.string() })).default([]),
+    Contents: repeated(z.object({ Key: z.string() })).default([]),
   }),
 });
 
@@ -32,7 +30,7 @@ export async function listKeys(
   const keys: string[] = [];
   for (let count = 0; count < MOST_PAGES; count++) {
     const xml = await upstream.bytes(`${bucket}/?${query.toString()}`, { maxBytes: PAGE_LIMIT_BYTES });
-    const page = Page.safeParse(parser.parse(xml)).data?.ListBucketResult;
+    const page = Page.safeParse(readXml(String(xml))).data?.ListBucketResult;
     if (!page) throw new UpstreamError(bucket, 'sent something other than a listing');
     keys.push(...page.Contents.map(({ Key }) => Key));
     if (!page.NextContinuationToken) return keys;

@@ -1,0 +1,54 @@
+import { RadarProduct, RadarReply } from '@storm/core/radar/frame';
+import { siteById, SiteId } from '@storm/core/radar/sites';
+import { floorTo, MINUTE } from '@storm/core/time';
+import { z } from 'zod';
+import type { Context } from '../context.ts';
+import { PreparedReply } from '../http/prepared-reply.ts';
+import { OptionalPointQuery, pointOf } from '../http/query.ts';
+import { listFrames, scansNear, type Layers } from './layers.ts';
+
+const Query = OptionalPointQuery.extend({
+  site: SiteId.optional().describe('A radar to use instead of the nearest one'),
+  product: RadarProduct.default('reflectivity').describe('Of the local frames'),
+  provider: z.literal('noaa').optional().describe("Leaves Baron's frames out, whose colours are fixed"),
+});
+
+/** The radar nearest the middle of the state. */
+const DEFAULT_SITE = 'TBW';
+
+export function serveFrameList({ api, clock }: Context, layers: Layers): void {
+  const replies = new Map<string, PreparedReply>();
+  let madeFrom: unknown[] = [];
+
+  const schema = {
+    summary: 'Radar frames, past and future',
+    querystring: Query,
+    response: { 200: RadarReply },
+  };
+  api.get('/radar', { schema }, ({ query }, reply) => {
+    const now = clock.now();
+    const { national, local, future, nowcast } = layers;
+    const inputs = [
+      floorTo(now, MINUTE),
+      national.value,
+      local.value,
+      future.value,
+      nowcast,
+      layers.baron?.current(),
+    ];
+    if (inputs.some((input, index) => input !== madeFrom[index])) {
+      replies.clear();
+      madeFrom = inputs;
+    }
+
+    const point = pointOf(query);
+    const near = query.site || !point ? siteById(query.site ?? DEFAULT_SITE) : point;
+    const baron = query.provider ? undefined : layers.baron?.current();
+    const { site } = scansNear(layers, near, query.product, now);
+    const key = `${site} ${query.product} ${Boolean(baron)}`;
+    if (!replies.has(key)) {
+      replies.set(key, new PreparedReply(listFrames(layers, { near, product: query.product, baron, now })));
+    }
+    return replies.get(key)!.send(reply, (baron ? layers.baron!.watched : national).freshness());
+  });
+}

@@ -1,0 +1,80 @@
+import type { RadarProduct } from '@storm/core/radar/frame';
+import { LOOP_MS, LOOP_STEP_MS, pickLoop } from '@storm/core/radar/loop';
+import { MINUTE, SECOND } from '@storm/core/time';
+import type { TimedFile } from '../sources/s3/listing.ts';
+import { reasonOf, type Poll } from '../sources/source.ts';
+import type { OpenWorkers } from '../workers.ts';
+import type { FrameStore, StoredFrame } from './frame-store.ts';
+import type { FileFormat } from './radar-decode.worker.ts';
+
+/** Frames that are stored and retired together, such as one radar's velocity scans. */
+export interface Series {
+  name: string;
+  format: FileFormat;
+  product: RadarProduct;
+}
+
+export const FILE_LIMITS = { maxBytes: 12 * 2 ** 20, timeoutMs: 20 * SECOND };
+/** A poll leaves a series alone after this many bad files in a row, since each may have cost a whole timeout. */
+export const MOST_FAILURES = 4;
+/** How far a file's own time may be from the time in its name. Beyond it, old weather would pass for new. */
+const NAME_TOLERANCE_MS = 2 * MINUTE;
+
+/** The span of files worth listing for a loop. It allows for late files and for a clock that is a little slow. */
+export const listingSpan = (now: number): { since: number; until: number } => ({
+  since: now - LOOP_MS - 20 * MINUTE,
+  until: now + 10 * MINUTE,
+});
+
+/** Turns downloaded files into stored frames. */
+export class Ingest {
+  readonly frames: FrameStore;
+  readonly #decoder;
+
+  constructor(frames: FrameStore, workers: OpenWorkers) {
+    this.frames = frames;
+    this.#decoder = workers<typeof import('./radar-decode.worker.ts')>('radar-decode', {
+      idleMs: 5 * SECOND,
+    });
+  }
+
+  async store(series: Series, validAt: number, file: Uint8Array): Promise<StoredFrame> {
+    const decoded = await this.#decoder.run('decode', { format: series.format, file });
+    if (decoded.product !== series.product || Math.abs(decoded.validAt - validAt) > NAME_TOLERANCE_MS) {
+      throw new Error('a file is not what its name says');
+    }
+    return this.frames.put(series.name, validAt, decoded.packed);
+  }
+
+  /**
+   * Fetches the files that the loop lacks, newest first, and yields the hour's frames after each. A bad file is
+   * rejected and its nearest neighbour takes its place.
+   */
+  async *fillLoop(
+    series: Series,
+    files: readonly TimedFile[],
+    known: readonly StoredFrame[],
+    { upstream, reject }: Pick<Poll<unknown>, 'upstream' | 'reject'>,
+  ): AsyncGenerator<StoredFrame[]> {
+    let frames = [...known];
+    let failures = 0;
+    const untried = new Set(files.filter((file) => !known.some(({ validAt }) => validAt === file.validAt)));
+    for (;;) {
+      const file = pickLoop([...frames, ...untried]).findLast((item) => 'url' in item);
+      if (!file) return;
+      untried.delete(file);
+      try {
+        frames.push(await this.store(series, file.validAt, await upstream.bytes(file.url, FILE_LIMITS)));
+      } catch (error) {
+        reject(reasonOf(error));
+        if (++failures === MOST_FAILURES) return;
+        continue;
+      }
+      failures = 0;
+      // Frames between the marks stay too: each becomes the start of the loop an hour later.
+      const oldest = Math.max(...frames.map(({ validAt }) => validAt)) - LOOP_MS - LOOP_STEP_MS / 2;
+      frames = frames.filter(({ validAt }) => validAt >= oldest).sort((a, b) => a.validAt - b.validAt);
+      yield [...frames];
+    }
+  }
+}

@@ -1,0 +1,90 @@
+import type { LatLon } from '@storm/core/geo/point';
+import type { RadarFrame, RadarProduct, RadarReply } from '@storm/core/radar/frame';
+import { futureHours, pickLoop } from '@storm/core/radar/loop';
+import { nearestSite, RADAR_SITES, type RadarSite, type SiteId } from '@storm/core/radar/sites';
+import { toInstant } from '@storm/core/time';
+import type { BaronRadar } from '../sources/baron/radar.ts';
+import type { ForecastFrame } from '../sources/models/source.ts';
+import { hasRecentScan, scanSeries, type Scans } from '../sources/nexrad/source.ts';
+import type { Watched } from '../sources/source.ts';
+import type { BaronLayers } from './baron-layers.ts';
+import type { StoredFrame } from './frame-store.ts';
+
+/** Every frame that this process knows of. */
+export interface Layers {
+  national: Watched<StoredFrame[]>;
+  local: Watched<Scans>;
+  future: Watched<ForecastFrame[]>;
+  nowcast: readonly StoredFrame[];
+  baron: BaronLayers | undefined;
+}
+
+export interface LocalScans {
+  site: SiteId | null;
+  frames: StoredFrame[];
+  working: RadarSite[];
+}
+
+/** The scans of the nearest working radar. When none works, the last ones of the nearest that had any. */
+export function scansNear({ local }: Layers, point: LatLon, product: RadarProduct, now: number): LocalScans {
+  const framesOf = ({ id }: RadarSite): StoredFrame[] => local.value?.[scanSeries(id, product)] ?? [];
+  const working = RADAR_SITES.filter((site) => hasRecentScan(framesOf(site), now));
+  const site = nearestSite(
+    point,
+    working.length ? working : RADAR_SITES.filter((each) => framesOf(each).length),
+  );
+  return { site: site?.id ?? null, frames: site ? framesOf(site) : [], working };
+}
+
+/** A nowcast made from frames that have since stopped coming runs out step by step. */
+export const stillAhead = (frames: readonly StoredFrame[], now: number): StoredFrame[] =>
+  frames.filter(({ validAt }) => validAt > now);
+
+function recordOf(
+  { id, validAt }: StoredFrame,
+  layer: RadarFrame['layer'],
+  more?: Partial<RadarFrame>,
+): RadarFrame {
+  const tileUrlTemplate = `/radar/tiles/${id}/{z}/{x}/{y}.png`;
+  return {
+    layer,
+    validTime: toInstant(validAt),
+    tileUrlTemplate,
+    provider: 'noaa',
+    product: 'reflectivity',
+    ...more,
+  };
+}
+
+function futureRecords({ future }: Layers, baron: BaronRadar | undefined, now: number): RadarFrame[] {
+  return futureHours(now).flatMap((hour) => {
+    const fromBaron = baron?.future.find(({ validAt }) => validAt === hour);
+    if (fromBaron) return recordOf(fromBaron, 'future', { provider: 'baron', model: 'Baron' });
+    const fromNoaa = future.value?.find(({ validAt }) => validAt === hour);
+    return fromNoaa ? recordOf(fromNoaa, 'future', { model: fromNoaa.model }) : [];
+  });
+}
+
+export function listFrames(
+  layers: Layers,
+  {
+    near,
+    product,
+    baron,
+    now,
+  }: { near: LatLon; product: RadarProduct; baron: BaronRadar | undefined; now: number },
+): Omit<RadarReply, 'freshness'> {
+  const { site, frames: scans, working } = scansNear(layers, near, product, now);
+  const national = baron?.national ?? pickLoop(layers.national.value ?? []);
+  return {
+    frames: [
+      ...national.map((frame) => recordOf(frame, 'national', { provider: baron ? 'baron' : 'noaa' })),
+      ...pickLoop(scans).map((frame) => recordOf(frame, 'local', { product, site: site! })),
+      ...futureRecords(layers, baron, now),
+    ],
+    nowcast: stillAhead(layers.nowcast, now).map((frame) => recordOf(frame, 'future', { model: 'nowcast' })),
+    site,
+    workingSites: working.map(({ id }) => id),
+    baronLegend: baron?.legend,
+  };
+}

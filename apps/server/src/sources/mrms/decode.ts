@@ -1,0 +1,30 @@
+import { gunzipSync } from 'node:zlib';
+import { levelOfDbz, NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
+import { unpackField } from '../../radar/grib/field.ts';
+import { readGrib } from '../../radar/grib/message.ts';
+import type { TimedGrid } from '../../radar/grid/grid.ts';
+
+/** The national grid has 24.5 million. */
+const MOST_CELLS = 30_000_000;
+const LARGEST_MESSAGE_BYTES = 24 * 2 ** 20;
+const MRMS_DISCIPLINE = 209;
+const CODES = { noEcho: -99, noCoverage: -999 };
+
+function levelOf(dbz: number): number {
+  if (dbz > CODES.noEcho) return levelOfDbz(dbz);
+  return dbz > CODES.noCoverage ? NO_ECHO : NO_COVERAGE;
+}
+
+/** A gzipped MRMS reflectivity file. */
+export async function decodeMrms(file: Uint8Array): Promise<TimedGrid> {
+  const message = readGrib(
+    gunzipSync(file, { maxOutputLength: LARGEST_MESSAGE_BYTES, chunkSize: 2 ** 21 }),
+    MOST_CELLS,
+  );
+  const { parameter, width, height, projection, validAt } = message;
+  if (parameter[0] !== MRMS_DISCIPLINE || projection.kind !== 'latlon')
+    throw new Error('not an MRMS product');
+  const levels = new Uint8Array(width * height);
+  await unpackField(message, levelOf, levels);
+  return { product: 'reflectivity', validAt, projection, width, height, levels };
+}

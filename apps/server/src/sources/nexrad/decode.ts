@@ -1,0 +1,84 @@
+import Bzip2 from '@foxglove/wasm-bz2';
+import type { RadarProduct } from '@storm/core/radar/frame';
+import { levelOfDbz, levelOfVelocity, NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
+import type { TimedGrid } from '../../radar/grid/grid.ts';
+import { LEVEL3_HEADER_BYTES, readLevel3, type Level3 } from './level3.ts';
+
+/** By product code. The packet has a scale of its own, but it does not give the length of a gate. */
+const PRODUCTS: Record<number, { product: RadarProduct; gateM: number }> = {
+  94: { product: 'reflectivity', gateM: 1000 },
+  153: { product: 'reflectivity', gateM: 250 },
+  154: { product: 'velocity', gateM: 250 },
+};
+
+const MOST = { radials: 720, gates: 1840, inflatedBytes: 2 * 2 ** 20 };
+const RADIAL_PACKET = 16;
+const HEADER_BYTES = { symbology: 16, packet: 14, radial: 6 };
+const RAW = { belowThreshold: 0, rangeFolded: 1, lowest: 2 };
+
+let bzip2: Promise<Bzip2> | undefined;
+
+/** The first packet of the symbology block. */
+async function packetOf({ message, symbologyAt }: Level3): Promise<Buffer> {
+  if (symbologyAt === undefined || symbologyAt < LEVEL3_HEADER_BYTES)
+    throw new Error('the scan has no radials');
+  let body = message.subarray(LEVEL3_HEADER_BYTES);
+  if (message.readUInt16BE(100) === 1) {
+    const size = message.readUInt32BE(102);
+    if (size > MOST.inflatedBytes) throw new Error(`a scan of ${size} bytes is too large`);
+    const { buffer, byteOffset, length } = (await (bzip2 ??= Bzip2.init())).decompress(body, size);
+    body = Buffer.from(buffer, byteOffset, length);
+  }
+  return body.subarray(symbologyAt - LEVEL3_HEADER_BYTES + HEADER_BYTES.symbology);
+}
+
+/** The step is read from each file: velocity doubles it in a hurricane. */
+function levelsOfRaw(message: Buffer, product: RadarProduct): Uint8Array {
+  const [minimum, step] = [message.readInt16BE(60) / 10, message.readInt16BE(62) / 10];
+  const levelOf = product === 'velocity' ? levelOfVelocity : levelOfDbz;
+  const levels = Uint8Array.from({ length: 256 }, (_, raw) => levelOf(minimum + (raw - RAW.lowest) * step));
+  levels[RAW.belowThreshold] = NO_ECHO;
+  levels[RAW.rangeFolded] = NO_COVERAGE;
+  return levels;
+}
+
+/** Where in the packet the gates of each direction start, clockwise from north. A scan begins at any azimuth. */
+function startsByDirection(packet: Buffer, radials: number, gates: number): (number | undefined)[] {
+  const starts = Array.from<number | undefined>({ length: radials });
+  for (let radial = 0, at = HEADER_BYTES.packet; radial < radials; radial++) {
+    const [length, azimuth] = [packet.readUInt16BE(at), packet.readUInt16BE(at + 2) / 10];
+    at += HEADER_BYTES.radial;
+    if (length < gates || at + length > packet.length) throw new Error('a radial is cut off');
+    starts[Math.round((azimuth / 360) * radials) % radials] = at;
+    at += length;
+  }
+  // Azimuths wander a little, so two radials can round to one direction and leave the next without any.
+  return starts.map((start, direction) => start ?? starts.at(direction - 1));
+}
+
+/** A Level III scan of reflectivity or velocity, with every gate kept. */
+export async function decodeScan(file: Uint8Array): Promise<TimedGrid> {
+  const scan = readLevel3(file);
+  if (!(scan.productCode in PRODUCTS)) throw new Error(`product ${scan.productCode} is not supported`);
+  const { product, gateM } = PRODUCTS[scan.productCode]!;
+  const packet = await packetOf(scan);
+  const [gates, radials] = [packet.readUInt16BE(4), packet.readUInt16BE(12)];
+  if (
+    packet.readUInt16BE(0) !== RADIAL_PACKET ||
+    !gates ||
+    gates > MOST.gates ||
+    !radials ||
+    radials > MOST.radials
+  ) {
+    throw new Error('the scan has no usable radials');
+  }
+  const levelOfRaw = levelsOfRaw(scan.message, product);
+  const levels = new Uint8Array(radials * gates);
+  startsByDirection(packet, radials, gates).forEach((start, direction) => {
+    if (start === undefined) return;
+    for (let gate = 0, at = direction * gates; gate < gates; gate++)
+      levels[at++] = levelOfRaw[packet[start + gate]!]!;
+  });
+  const projection = { kind: 'polar', site: scan.site, radials, gateM } as const;
+  return { product, validAt: scan.scannedAt, projection, width: gates, height: radials, levels };
+}
