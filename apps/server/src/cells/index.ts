@@ -1,7 +1,15 @@
-import type { StormCell } from '@storm/core/cells/cell';
-import type { CellEdit } from '@storm/core/cells/edits';
+import { CellsReply, type StormCell } from '@storm/core/cells/cell';
+import { applyEdits, type CellEdit } from '@storm/core/cells/edits';
+import { combineFreshness, type Freshness } from '@storm/core/freshness';
+import { SECOND } from '@storm/core/time';
 import type { Context } from '../context.ts';
+import { PreparedReply } from '../http/prepared-reply.ts';
 import type { Push } from '../push/index.ts';
+import { probSevereSource } from '../sources/probsevere/source.ts';
+import { stormTrackingSource } from '../sources/storm-tracking/source.ts';
+import { openDecoders } from './decoders.ts';
+import { mergeCells } from './merge.ts';
+import { pushStrongStorms } from './pushes.ts';
 
 export interface Cells {
   /** The current cells as the algorithms give them, before any edit. */
@@ -10,6 +18,52 @@ export interface Cells {
   setEdits(edits: readonly CellEdit[]): void;
 }
 
-export async function serveCells(_context: Context, _uses: { push: Push }): Promise<Cells> {
-  return { detected: () => [], setEdits: () => {} };
+interface Picture {
+  madeAt: number;
+  detected: StormCell[];
+  edited: StormCell[];
+  reply: PreparedReply;
+}
+
+/** Cells and edits also end with time alone. */
+const REMAKE_AFTER_MS = 15 * SECOND;
+
+export async function serveCells(context: Context, { push }: { push: Push }): Promise<Cells> {
+  const { api, clock, env, sources, workers } = context;
+  const decoders = openDecoders(workers);
+  const probSevere = await sources.watch(probSevereSource(env, decoders));
+  const tracking = await sources.watch(stormTrackingSource(env, decoders));
+  let edits: readonly CellEdit[] = [];
+  let picture: Picture | undefined;
+  probSevere.onChange(() => (picture = undefined));
+  tracking.onChange(() => (picture = undefined));
+
+  function current(): Picture {
+    const now = clock.now();
+    if (picture && now - picture.madeAt < REMAKE_AFTER_MS) return picture;
+    const detected = mergeCells(probSevere.value?.cells ?? [], tracking.value ?? [], now);
+    const payload = applyEdits(detected, edits, now);
+    return (picture = { madeAt: now, detected, edited: payload.cells, reply: new PreparedReply(payload) });
+  }
+
+  /** ProbSevere covers the whole region by itself. The radars alone do not. */
+  function freshness(): Freshness {
+    const main = probSevere.freshness();
+    return main.state === 'fresh' ? main : combineFreshness([main, tracking.freshness()]);
+  }
+
+  api.get(
+    '/cells',
+    { schema: { summary: 'Every tracked storm in and around Florida', response: { 200: CellsReply } } },
+    (_, reply) => current().reply.send(reply, freshness()),
+  );
+  pushStrongStorms(context, push, () => current().edited);
+
+  return {
+    detected: () => current().detected,
+    setEdits(all) {
+      edits = all;
+      picture = undefined;
+    },
+  };
 }

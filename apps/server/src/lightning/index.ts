@@ -1,5 +1,33 @@
-import type { Push } from '../push/index.ts';
-import type { Radar } from '../radar/index.ts';
+import { LightningReply, STRIKE_LIFETIME_MS, strikesSince } from '@storm/core/lightning/strike';
+import type { LightningStrike } from '@storm/core/lightning/strike';
+import { floorTo, MINUTE } from '@storm/core/time';
 import type { Context } from '../context.ts';
+import { PreparedReply } from '../http/prepared-reply.ts';
+import type { Push } from '../push/index.ts';
+import { watchProviders } from './providers.ts';
+import { pushLightning } from './pushes.ts';
 
-export async function serveLightning(_context: Context, _uses: { push: Push; radar: Radar }): Promise<void> {}
+export async function serveLightning(
+  context: Context,
+  { push }: { push: Push; radar?: unknown },
+): Promise<void> {
+  const { api, clock } = context;
+  const current = await watchProviders(context);
+  let prepared: { from: readonly LightningStrike[]; minute: number; reply: PreparedReply } | undefined;
+
+  api.get(
+    '/lightning',
+    { schema: { summary: 'Recent lightning in and around Florida', response: { 200: LightningReply } } },
+    (_, reply) => {
+      const { provider, strikes, freshness } = current();
+      const minute = floorTo(clock.now(), MINUTE);
+      if (prepared?.from !== strikes || prepared.minute !== minute) {
+        const payload = { strikes: strikesSince(strikes, minute - STRIKE_LIFETIME_MS), provider };
+        prepared = { from: strikes, minute, reply: new PreparedReply(payload) };
+      }
+      return prepared.reply.send(reply, freshness);
+    },
+  );
+
+  pushLightning(context, push, () => current().strikes);
+}

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
 import { distanceKm, LatLon } from '../geo/point.ts';
 import { Instant, MINUTE } from '../time.ts';
+import { KM_PER_MILE } from '../units.ts';
 
 export const LightningStrike = LatLon.extend({
   id: z.string(),
@@ -24,7 +25,7 @@ export type LightningReply = z.infer<typeof LightningReply>;
 /** The weather service's advice is to stay indoors for this long after the last thunder. */
 export const STRIKE_LIFETIME_MS = 30 * MINUTE;
 /** Lightning can reach this far from its storm. */
-export const STRIKING_DISTANCE_MILES = 10;
+export const STRIKING_DISTANCE_KM = 10 * KM_PER_MILE;
 
 export function strikesSince(strikes: readonly LightningStrike[], time: number): LightningStrike[] {
   return strikes.filter((strike) => Date.parse(strike.time) >= time);

@@ -1,0 +1,2 @@
+export { parseProbSevere } from '../sources/probsevere/parse.ts';
+export { decodeNmd, decodeNst } from '../sources/storm-tracking/decode.ts';

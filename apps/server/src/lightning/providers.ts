@@ -1,0 +1,35 @@
+import { UNAVAILABLE } from '@storm/core/freshness';
+import type { LightningProvider, LightningReply, LightningStrike } from '@storm/core/lightning/strike';
+import type { Context } from '../context.ts';
+import { readFieldNames } from '../sources/baron-lightning/record.ts';
+import { baronLightningSource } from '../sources/baron-lightning/source.ts';
+import { readBaronAccount } from '../sources/baron/account.ts';
+import { glmSource } from '../sources/glm/source.ts';
+import type { Watched } from '../sources/source.ts';
+
+const NOTHING_YET: LightningReply = { strikes: [], provider: null, freshness: UNAVAILABLE };
+/** The drill plays Baron, so that it can show polarity. */
+const DRILL_SETTINGS = { BARON_KEY: 'drill', BARON_SECRET: 'drill' };
+
+/** Baron's lightning while it is fresh, and otherwise NOAA's, which is always kept ready to take over. */
+export async function watchProviders(context: Context): Promise<() => LightningReply> {
+  const { sources, settings } = context;
+  const isDrill = settings.mode === 'drill';
+  const env = isDrill ? DRILL_SETTINGS : context.env;
+  const account = readBaronAccount(env);
+  const providers: [LightningProvider, Watched<{ strikes: LightningStrike[] }>][] = [];
+  if (account)
+    providers.push(['baron', await sources.watch(baronLightningSource(account, readFieldNames(env)))]);
+  if (!isDrill) providers.push(['glm', await sources.watch(glmSource(context))]);
+
+  return () => {
+    let latest = NOTHING_YET;
+    for (const [provider, watched] of providers) {
+      if (!watched.value) continue;
+      const answer = { provider, strikes: watched.value.strikes, freshness: watched.freshness() };
+      if (answer.freshness.state === 'fresh') return answer;
+      if ((answer.freshness.checkedAt ?? '') > (latest.freshness.checkedAt ?? '')) latest = answer;
+    }
+    return latest;
+  };
+}

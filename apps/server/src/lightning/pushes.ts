@@ -1,0 +1,71 @@
+import { boundsAround, type Bounds } from '@storm/core/geo/geometry';
+import { distanceKm, type LatLon } from '@storm/core/geo/point';
+import { STRIKING_DISTANCE_KM, strikesSince, type LightningStrike } from '@storm/core/lightning/strike';
+import { floorTo, MINUTE, SECOND } from '@storm/core/time';
+import { formatOffset } from '@storm/strings/offset';
+import { lightningStrings } from '@storm/strings/lightning';
+import Flatbush from 'flatbush';
+import type { Context } from '../context.ts';
+import type { Composer, Push } from '../push/index.ts';
+
+/** An older strike is history, such as after a restart. */
+const NEWS_FOR_MS = 5 * MINUTE;
+const BOX_DEGREES = 0.25;
+
+const indexes = new WeakMap<LatLon[], Flatbush>();
+
+function strikesAround(strikes: LatLon[], point: LatLon): LatLon[] {
+  if (!indexes.has(strikes)) {
+    const index = new Flatbush(strikes.length);
+    for (const { lat, lon } of strikes) index.add(lon, lat);
+    index.finish();
+    indexes.set(strikes, index);
+  }
+  const found = indexes.get(strikes)!.search(...boundsAround(point, STRIKING_DISTANCE_KM));
+  return found.map((at) => strikes[at]!);
+}
+
+/** Squares of a fixed grid, since a box for each strike would cover the same town hundreds of times. */
+function boxesAround(strikes: LatLon[]): Bounds[] {
+  const boxes = new Map<string, Bounds>();
+  for (const strike of strikes) {
+    const [west, south, east, north] = boundsAround(strike, STRIKING_DISTANCE_KM);
+    for (let lon = floorTo(west, BOX_DEGREES); lon <= east; lon += BOX_DEGREES) {
+      for (let lat = floorTo(south, BOX_DEGREES); lat <= north; lat += BOX_DEGREES) {
+        boxes.set(`${lon} ${lat}`, [lon, lat, lon + BOX_DEGREES, lat + BOX_DEGREES]);
+      }
+    }
+  }
+  return [...boxes.values()];
+}
+
+const composer: Composer<LatLon[]> = {
+  locate: (strikes) => ({
+    nearby: {
+      boxes: boxesAround(strikes),
+      covers: (point) =>
+        strikesAround(strikes, point).some((strike) => distanceKm(point, strike) <= STRIKING_DISTANCE_KM),
+    },
+  }),
+  word(strikes, place, reader) {
+    const nearest = strikesAround(strikes, place).reduce((best, strike) =>
+      distanceKm(place, strike) < distanceKm(place, best) ? strike : best,
+    );
+    const { push } = lightningStrings[reader.language];
+    return { title: push.title(place.name), body: push.body(formatOffset(place, nearest, reader)) };
+  },
+};
+
+/** Offers the latest strikes once a minute. The cool-down and the daily cap are the push kind's. */
+export function pushLightning(
+  { jobs, clock }: Context,
+  push: Push,
+  strikes: () => readonly LightningStrike[],
+): void {
+  const send = push.define('lightning', composer);
+  jobs.every('push-lightning', 10 * SECOND, async () => {
+    const about = strikesSince(strikes(), clock.now() - NEWS_FOR_MS).map(({ lat, lon }) => ({ lat, lon }));
+    const id = `lightning-${floorTo(clock.now(), MINUTE)}`;
+    if (about.length) await send({ id, about, label: 'Lightning nearby', thread: 'lightning' });
+  });
+}

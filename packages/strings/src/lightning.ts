@@ -1,0 +1,80 @@
+import { defineStrings } from './define.ts';
+
+export const lightningStrings = defineStrings({
+  en: {
+    title: 'Lightning',
+    nearest: (offset: string) => `Lightning ${offset}`,
+    noneWithin: (miles: number) => `No lightning seen within ${miles} mi`,
+    lastHalfHour: 'In the last 30 minutes',
+    unknown: 'Could not check for lightning',
+    goIndoors: 'Close enough to strike you. Stay indoors until 30 minutes after the last thunder.',
+    kinds: { positive: 'Positive strike', negative: 'Negative strike', unknown: 'Lightning flash' },
+    inCloud: 'It stayed in the clouds.',
+    toGround: 'It reached the ground.',
+    positiveDanger: 'Positive strikes are the strongest, and can land far from the rain.',
+    noPolarity: 'This source cannot tell positive from negative, or whether a flash reached the ground.',
+    fromPlace: (offset: string, place: string) => `${offset} of ${place}`,
+    inCluster: (count: number) => `The newest of ${count} here. Zoom in to see each one.`,
+    providers: { glm: 'NOAA GOES satellite, good to about 5 mi', baron: 'Baron Weather' },
+    legend: {
+      any: 'Lightning',
+      positive: 'Positive',
+      noPolarity: 'Polarity unknown',
+      fades: 'Fades in 30 min',
+    },
+    push: {
+      title: (place: string) => `Lightning near ${place}`,
+      body: (offset: string) =>
+        `A flash was seen ${offset}. Go indoors if you can. This is automatic, not an official alert.`,
+    },
+  },
+  es: {
+    title: 'Rayos',
+    nearest: (offset) => `Rayos ${offset}`,
+    noneWithin: (miles) => `No se han visto rayos a menos de ${miles} mi`,
+    lastHalfHour: 'En los últimos 30 minutos',
+    unknown: 'No se pudo comprobar si hay rayos',
+    goIndoors: 'Pueden alcanzarle. Quédese adentro hasta 30 minutos después del último trueno.',
+    kinds: { positive: 'Rayo positivo', negative: 'Rayo negativo', unknown: 'Relámpago' },
+    inCloud: 'Se quedó en las nubes.',
+    toGround: 'Llegó al suelo.',
+    positiveDanger: 'Los rayos positivos son los más fuertes y pueden caer lejos de la lluvia.',
+    noPolarity: 'Esta fuente no distingue positivos de negativos, ni si un rayo llegó al suelo.',
+    fromPlace: (offset, place) => `${offset} de ${place}`,
+    inCluster: (count) => `El más reciente de ${count} aquí. Acerque el mapa para ver cada uno.`,
+    providers: { glm: 'Satélite GOES de NOAA, con precisión de unas 5 mi', baron: 'Baron Weather' },
+    legend: {
+      any: 'Rayos',
+      positive: 'Positivo',
+      noPolarity: 'Polaridad desconocida',
+      fades: 'Se borra en 30 min',
+    },
+    push: {
+      title: (place) => `Rayos cerca de ${place}`,
+      body: (offset) =>
+        `Se vio un rayo ${offset}. Vaya adentro si puede. Este mensaje es automático, no una alerta oficial.`,
+    },
+  },
+  ht: {
+    title: 'Zèklè',
+    nearest: (offset) => `Zèklè ${offset}`,
+    noneWithin: (miles) => `Yo pa wè zèklè a mwens pase ${miles} mi`,
+    lastHalfHour: 'Nan 30 dènye minit yo',
+    unknown: 'Nou pa t kapab tcheke pou zèklè',
+    goIndoors: 'Li ase pre pou l frape w. Rete andedan jiska 30 minit apre dènye kout loraj la.',
+    kinds: { positive: 'Zèklè pozitif', negative: 'Zèklè negatif', unknown: 'Kout zèklè' },
+    inCloud: 'Li te rete nan nyaj yo.',
+    toGround: 'Li te rive atè.',
+    positiveDanger: 'Zèklè pozitif yo pi fò, epi yo ka tonbe lwen lapli a.',
+    noPolarity: 'Sous sa a pa ka di si yon zèklè pozitif oswa negatif, ni si li rive atè.',
+    fromPlace: (offset, place) => `${offset} ${place}`,
+    inCluster: (count) => `Dènye a pami ${count} isit la. Rale kat la pi pre pou wè yo chak.`,
+    providers: { glm: 'Satelit GOES NOAA, presi a anviwon 5 mi', baron: 'Baron Weather' },
+    legend: { any: 'Zèklè', positive: 'Pozitif', noPolarity: 'Polarite enkoni', fades: 'Efase nan 30 min' },
+    push: {
+      title: (place) => `Zèklè toupre ${place}`,
+      body: (offset) =>
+        `Yo wè yon zèklè ${offset}. Antre andedan si w kapab. Mesaj sa a otomatik, li pa yon alèt ofisyèl.`,
+    },
+  },
+});
