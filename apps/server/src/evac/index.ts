@@ -1,20 +1,24 @@
-import type { FeatureStatus, RoadEvent } from '@storm/core/evac/features';
+import type { RoadEvent, Shelter } from '@storm/core/evac/features';
 import type { EvacReport } from '@storm/core/evac/report';
-import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
+import type { Freshness } from '@storm/core/freshness';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import { countyByFips } from '@storm/florida/counties';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
 import type { Storms } from '../storms/index.ts';
-import type { StaffOrder, StaffStatus } from './staff.ts';
+import { addPackRoute, addTileRoute, type Cutter } from './cut-routes.ts';
+import { derived } from './derived.ts';
+import { searchSummaries, summariesOf, type FeatureSummary } from './directory.ts';
+import { watchLayers } from './layers.ts';
+import { reportAt, type Facts } from './reporter.ts';
+import type { RouteStatuses } from './route-statuses.ts';
+import { addAnswerRoutes, addListRoutes } from './routes.ts';
+import type { Zone } from './shapes/zone-index.ts';
+import { StaffEntries, type StaffOrder, type StaffStatus } from './staff.ts';
+import { Surge } from './surge.ts';
 
-export interface FeatureSummary {
-  id: string;
-  kind: 'shelter' | 'route';
-  name: string;
-  county: string | null;
-  status: FeatureStatus;
-}
+export type { FeatureSummary };
 
 export interface Evac {
   /** What `GET /evac` answers. */
@@ -26,34 +30,48 @@ export interface Evac {
   feature(id: string): FeatureSummary | undefined;
   /** A county's zones, the first to leave first. Empty when the state's map has none. */
   zonesOf(countyFips: string): string[];
-  /** Those zones as one simplified area. */
+  /** Those zones as one area, true to about 40 m. */
   zoneArea(countyFips: string, zones: string[]): Promise<Area | undefined>;
   /** Each replaces the whole list, in this process only. */
   setStaffStatuses(statuses: StaffStatus[]): void;
   setStaffOrders(orders: StaffOrder[]): void;
 }
 
-export async function serveEvac(_context: Context, _uses: { alerts: Alerts; storms: Storms }): Promise<Evac> {
-  const unknown = 'unavailable';
+export async function serveEvac(
+  context: Context,
+  { alerts, storms }: { alerts: Alerts; storms: Storms },
+): Promise<Evac> {
+  const { api, clock, workers } = context;
+  const staff = new StaffEntries(clock);
+  const layers = await watchLayers(context, staff);
+  const facts: Facts = { clock, alerts, storms, layers, staff, surge: new Surge(alerts, storms) };
+  const cutter: Cutter = workers('evac-cut', { maxQueue: 500 });
+  addAnswerRoutes(api, facts);
+  addListRoutes(api, facts);
+  addTileRoute(api, layers, cutter);
+  addPackRoute(api, layers, cutter);
+
+  const summarise = derived((shelters: Shelter[], statuses: RouteStatuses) =>
+    summariesOf(shelters, layers.routes.loaded?.index.shapes.labels ?? [], statuses.all()),
+  );
+  const summaries = (): FeatureSummary[] => summarise(layers.shelters(), layers.routeStatuses());
+  const zonesIn = (fips: string): Zone[] =>
+    layers.zones.loaded?.index.shapes.labels.filter(({ county }) => county === countyByFips(fips)?.name) ??
+    [];
+
   return {
-    reportAt: () => ({
-      county: null,
-      zone: { result: 'unknown', zoneLetter: null, because: 'not-loaded' },
-      surge: { result: 'unknown' },
-      orders: [],
-      shelterCall: null,
-      winds: null,
-      routes: [],
-      shelters: [],
-      sources: { zones: unknown, routes: unknown, closures: unknown, openShelters: unknown, orders: unknown },
-      freshness: UNAVAILABLE,
-    }),
-    roadEvents: () => ({ events: [], freshness: UNAVAILABLE }),
-    search: () => [],
-    feature: () => undefined,
-    zonesOf: () => [],
-    zoneArea: async () => undefined,
-    setStaffStatuses() {},
-    setStaffOrders() {},
+    reportAt: (point) => reportAt(facts, point),
+    roadEvents: () => ({ events: layers.roadEvents(), freshness: layers.roadsFreshness() }),
+    search: (query) => searchSummaries(summaries(), query),
+    feature: (id) => summaries().find((summary) => summary.id === id),
+    zonesOf: (countyFips) => zonesIn(countyFips).map(({ name }) => name),
+    async zoneArea(countyFips, names) {
+      const shapes = layers.zones.loaded?.index.shapes;
+      const wanted = zonesIn(countyFips).filter(({ name }) => names.includes(name));
+      if (!shapes || !wanted.length) return undefined;
+      return cutter.run('areaOfZones', { shapes, labels: wanted.map((zone) => shapes.labels.indexOf(zone)) });
+    },
+    setStaffStatuses: (statuses) => staff.setStatuses(statuses),
+    setStaffOrders: (orders) => void (staff.orders = orders),
   };
 }

@@ -1,4 +1,5 @@
 import type { Instant } from '@storm/core/time';
+import type { Clock } from '../clock.ts';
 
 /** A shelter's or route's status as the storm center set it. It outranks the public lists until it expires. */
 export interface StaffStatus {
@@ -18,4 +19,28 @@ export interface StaffOrder {
   text: string;
   issuedAt: Instant;
   liftedAt: Instant | null;
+}
+
+/** What the console has handed to this process. */
+export class StaffEntries {
+  orders: readonly StaffOrder[] = [];
+  readonly #clock: Clock;
+  #statuses: ReadonlyMap<string, StaffStatus> = new Map();
+  #nextExpiry = Infinity;
+
+  constructor(clock: Clock) {
+    this.#clock = clock;
+  }
+
+  setStatuses(statuses: readonly StaffStatus[]): void {
+    const current = statuses.filter(({ expiresAt }) => Date.parse(expiresAt) > this.#clock.now());
+    this.#statuses = new Map(current.map((status) => [status.featureId, status]));
+    this.#nextExpiry = Math.min(...current.map(({ expiresAt }) => Date.parse(expiresAt)));
+  }
+
+  /** By feature id. The same object until one is set or expires. */
+  statuses(): ReadonlyMap<string, StaffStatus> {
+    if (this.#clock.now() >= this.#nextExpiry) this.setStatuses([...this.#statuses.values()]);
+    return this.#statuses;
+  }
 }

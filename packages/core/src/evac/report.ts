@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
-import { Language } from '../language.ts';
 import { Instant } from '../time.ts';
 import { NearRoute, NearShelter } from './features.ts';
 
@@ -16,7 +15,7 @@ export const ZoneAnswer = z.object({
 export type ZoneAnswer = z.infer<typeof ZoneAnswer>;
 
 /** Feet of water above ground, somewhere along a stretch of coast. */
-export const SurgeForecast = z.object({
+export const CoastSurge = z.object({
   coast: z.string(),
   lowFt: z.number(),
   highFt: z.number(),
@@ -24,12 +23,12 @@ export const SurgeForecast = z.object({
   stormName: z.string(),
   advisory: z.string(),
 });
-export type SurgeForecast = z.infer<typeof SurgeForecast>;
+export type CoastSurge = z.infer<typeof CoastSurge>;
 
 export const SurgeAnswer = z.object({
   result: z.enum(['in', 'outside', 'no_forecast', 'unknown']),
   decidedBy: z.enum(['warning', 'watch', 'peak-area', 'peak-coast', 'peak-zone']).optional(),
-  forecast: SurgeForecast.optional().describe("The hurricane center's peak surge for the nearest coast"),
+  forecast: CoastSurge.optional().describe("The hurricane center's peak surge for the nearest coast"),
 });
 export type SurgeAnswer = z.infer<typeof SurgeAnswer>;
 
@@ -39,7 +38,8 @@ export const EvacuationOrder = z.object({
   sender: z.string(),
   issuedAt: Instant,
   text: z.string(),
-  translations: z.partialRecord(Language, z.string()).optional().describe("The sender's own"),
+  spanish: z.string().optional().describe("The sender's own Spanish text"),
+  lifts: z.boolean().describe('It announces the end of an order'),
   zones: z.array(z.string()).describe('The zones that it names. It may cover more.'),
   kind: z.enum(['mandatory', 'voluntary']).optional().describe('Known when the storm center entered it'),
   expires: Instant.nullable().describe('Of the message. The order itself may stand for longer.'),
@@ -49,15 +49,20 @@ export type EvacuationOrder = z.infer<typeof EvacuationOrder>;
 /** A warning whose own words say that the time to travel is over. */
 export const ShelterCall = z.object({
   event: z.string(),
+  senderName: z.string(),
   lines: z.array(z.string()),
+  isBrief: z.boolean().describe('A tornado or the like, after which travel may be possible again'),
   until: Instant.nullable(),
 });
 export type ShelterCall = z.infer<typeof ShelterCall>;
 
+/** The storm whose winds come first. Its times let a phone that is offline follow the clock. */
 export const StormWinds = z.object({
   stormName: z.string(),
-  mayBeginAt: Instant,
-  finishPreparingBy: Instant.nullable(),
+  mayHaveBegun: z.boolean(),
+  from: Instant.nullable().describe('Null if they would reach the place only on a shift of the track'),
+  until: Instant.nullable(),
+  prepareBy: Instant.nullable(),
 });
 export type StormWinds = z.infer<typeof StormWinds>;
 
@@ -69,7 +74,7 @@ export const EvacReport = z.object({
   zone: ZoneAnswer,
   surge: SurgeAnswer,
   orders: z.array(EvacuationOrder).describe('Newest first. None listed does not mean that there is none.'),
-  shelterCall: ShelterCall.nullable(),
+  shelterCalls: z.array(ShelterCall),
   winds: StormWinds.nullable(),
   routes: z.array(NearRoute),
   shelters: z.array(NearShelter).describe('Every open one in Florida, and the nearest of the others'),

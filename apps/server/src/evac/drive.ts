@@ -1,0 +1,59 @@
+import { byUrgency } from '@storm/core/alerts/alert';
+import {
+  AlertBrief,
+  alongTheWay,
+  CORRIDOR_KM,
+  corridorBetween,
+  type DriveReport,
+  type Milestone,
+} from '@storm/core/evac/drive';
+import { combineFreshness } from '@storm/core/freshness';
+import { boundsAround, distanceToKm } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import { countyAt } from '@storm/florida/county-outlines';
+import type { ActiveAlert } from '../alerts/index.ts';
+import { zoneAt, type Facts } from './reporter.ts';
+import { overlaps } from './surge.ts';
+
+const mattersOnTheRoad = ({ alert }: ActiveAlert): boolean =>
+  alert.level !== 'advisory' && !['marine', 'rip-current', 'fire-weather'].includes(alert.hazard);
+
+/** Each event once, at the first milestone from which it is within reach. */
+function alertsAlong(corridor: Milestone[], active: readonly ActiveAlert[]): DriveReport['alerts'] {
+  const candidates = active.filter(mattersOnTheRoad);
+  const met = new Map<string, { entry: ActiveAlert; alongKm: number }>();
+  for (const milestone of corridor) {
+    const reach = boundsAround(milestone, CORRIDOR_KM);
+    for (const entry of candidates) {
+      if (met.has(entry.alert.eventKey) || !overlaps(entry.bounds, reach)) continue;
+      if (!entry.areas.some((area) => distanceToKm(area, milestone) <= CORRIDOR_KM)) continue;
+      met.set(entry.alert.eventKey, { entry, alongKm: Math.round(milestone.alongKm) });
+    }
+  }
+  return [...met.values()]
+    .sort((a, b) => byUrgency(a.entry.alert, b.entry.alert))
+    .map(({ entry, alongKm }) => ({ ...AlertBrief.parse(entry.alert), alongKm }));
+}
+
+export function driveBetween(facts: Facts, start: LatLon, end: LatLon): DriveReport {
+  const { clock, layers, surge } = facts;
+  const corridor = corridorBetween(start, end);
+  const [county, alerts] = [countyAt(end), facts.alerts.at(end)];
+  const zone = zoneAt(facts, end, county);
+  const [weather, roads] = [facts.alerts.freshness(), layers.roadsFreshness()];
+  return {
+    destination: {
+      county: county?.name ?? null,
+      zone,
+      surge: surge.answerAt(end, { alerts, zone }, clock.now()),
+      alerts: alerts.map((alert) => AlertBrief.parse(alert)),
+    },
+    alerts: alertsAlong(corridor, facts.alerts.active()),
+    closures: alongTheWay(
+      corridor,
+      layers.roadEvents().filter(({ kind }) => kind === 'closure'),
+    ),
+    sources: { alerts: weather.state, closures: roads.state },
+    freshness: combineFreshness([weather, roads]),
+  };
+}

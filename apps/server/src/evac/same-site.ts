@@ -1,0 +1,27 @@
+import { distanceKm } from '@storm/core/geo/point';
+import { plainWords } from '@storm/florida/spelling';
+import type { ShelterRow } from '../sources/arcgis/shelter-rows.ts';
+
+const SCHOOL_LEVELS = [/\b(es|elem|elementary)\b/i, /\b(ms|middle)\b/i, /\b(hs|high|shs)\b/i];
+const SAYS_NOTHING =
+  /^(.{1,2}|elem\w*|middle|high|senior|school|center|community|county|college|church|academy|pets?|special|needs|shelter|the|and)$/;
+
+const levelOf = (name: string): number => SCHOOL_LEVELS.findIndex((level) => level.test(name));
+const houseNumber = ({ address }: ShelterRow): string | undefined => address?.match(/^\d+/)?.[0];
+
+/**
+ * The lists share no ids and few spellings ("Booker HS", "Booker High School - Pets"), and their points for one
+ * campus lie hundreds of metres apart. Neighbouring schools often share a name, so their levels must agree.
+ */
+export function isSameSite(a: ShelterRow, b: ShelterRow): boolean {
+  if (Math.abs(a.lat - b.lat) > 0.01 || distanceKm(a, b) > 1) return false;
+  const levels = [levelOf(a.name), levelOf(b.name)];
+  if (!levels.includes(-1) && levels[0] !== levels[1]) return false;
+  const words = plainWords(a.name).filter((word) => !SAYS_NOTHING.test(word));
+  const sharesWord = plainWords(b.name).some((word) => words.includes(word));
+  const sharesNumber = houseNumber(a) !== undefined && houseNumber(a) === houseNumber(b);
+  // A town's name is shared by its school, its church and its hall, so a word alone is enough only between schools.
+  return (
+    a.name === b.name || sharesNumber || (sharesWord && (!levels.includes(-1) || distanceKm(a, b) < 0.25))
+  );
+}

@@ -1,0 +1,89 @@
+import type { Shelter } from '@storm/core/evac/features';
+import { shelterState } from '@storm/core/evac/shelters';
+import { toPosition } from '@storm/core/geo/geometry';
+import { toInstant } from '@storm/core/time';
+import type { ListedShelter, ShelterRow } from '../sources/arcgis/shelter-rows.ts';
+import type { LiveList, Reference } from '../sources/arcgis/sources.ts';
+import { stableId } from '../sources/arcgis/values.ts';
+import type { ShelterSite } from '../sources/fdem/shelters.ts';
+import { isSameSite } from './same-site.ts';
+import type { ZoneIndex } from './shapes/zone-index.ts';
+import type { StaffStatus } from './staff.ts';
+
+export interface OpenList extends LiveList<ListedShelter> {
+  by: 'state' | 'fema';
+}
+
+/** A site with what the lists say of it, the most trusted first. */
+export interface Site extends Omit<ShelterSite, 'county'> {
+  listings: { row: ListedShelter; list: OpenList }[];
+}
+
+/** Joins the live lists to the inventory. Two rows of one list are never taken for one site. */
+export function joinSites(inventory: Reference<ShelterSite> | undefined, lists: OpenList[]): Site[] {
+  const sites = (inventory?.items ?? []).map((site): Site => ({ ...site, listings: [] }));
+  for (const list of lists) {
+    for (const row of list.items) {
+      const id = stableId('s', row.name, row.lat.toFixed(3), row.lon.toFixed(3));
+      const isFree = ({ listings }: Site): boolean => listings.every((listing) => listing.list !== list);
+      const site =
+        sites.find(
+          (other) =>
+            other.id === id ||
+            other.listings.some((listing) => listing.row.name === row.name && isSameSite(listing.row, row)),
+        ) ?? sites.find((other) => isSameSite(other, row) && isFree(other));
+      if (site) site.listings.push({ row, list });
+      else sites.push({ ...row, id, zoneLetter: undefined, listings: [{ row, list }] });
+    }
+  }
+  return sites;
+}
+
+type Status = Pick<Shelter, 'status' | 'statusBy' | 'updatedAt' | 'note' | 'isFull'>;
+
+function statusOf({ listings: [listing] }: Site, staff: StaffStatus | undefined): Status | undefined {
+  if (staff)
+    return {
+      status: staff.status,
+      statusBy: 'storm_center',
+      updatedAt: staff.updatedAt,
+      note: staff.note || undefined,
+    };
+  if (!listing) return undefined;
+  const { row, list } = listing;
+  const status = row.status === 'closed' ? 'closed' : 'open';
+  return {
+    status,
+    statusBy: list.by,
+    updatedAt: toInstant(list.readAt),
+    isFull: row.status === 'full' || undefined,
+  };
+}
+
+export interface Surroundings {
+  zones: ZoneIndex | undefined;
+  staff: ReadonlyMap<string, StaffStatus>;
+  /** The date of a site that no list mentions. */
+  surveyedAt: string;
+  now: number;
+}
+
+/** What a live list says is what is shown: the name on the door, the address, and whether pets may come this time. */
+export function toShelter(site: Site, { zones, staff, surveyedAt, now }: Surroundings): Shelter {
+  const rows: ShelterRow[] = [...site.listings.map(({ row }) => row), site];
+  const first = <Key extends keyof ShelterRow>(key: Key): ShelterRow[Key] | undefined =>
+    rows.find((row) => row[key] !== undefined)?.[key];
+  const shown = rows[0]!;
+  const shelter: Shelter = {
+    id: site.id,
+    kind: 'shelter',
+    name: shown.name,
+    geometry: { type: 'Point', coordinates: toPosition(shown) },
+    address: first('address'),
+    zoneLetter: zones?.zoneAt(shown)?.name ?? site.zoneLetter,
+    takesPets: first('takesPets') || undefined,
+    specialNeeds: first('specialNeeds') || undefined,
+    ...(statusOf(site, staff.get(site.id)) ?? { status: 'unknown', updatedAt: surveyedAt }),
+  };
+  return shelterState(shelter, now) === 'was-open' ? { ...shelter, status: 'unknown' } : shelter;
+}

@@ -1,0 +1,149 @@
+import { SECOND } from '@storm/core/time';
+import { z } from 'zod';
+import { convertEach, type Poll } from '../source.ts';
+import type { Upstream } from '../upstream.ts';
+import { fieldsOf, readPage, readReply, type Fields, type Page } from './page.ts';
+
+const MEGABYTE = 2 ** 20;
+const LARGEST_PAGE_BYTES = 40 * MEGABYTE;
+const GOOD_PAGE_BYTES = 3 * MEGABYTE;
+const LARGEST_LAYER_BYTES = 600 * MEGABYTE;
+const MOST_ROWS = 300_000;
+const DEFAULT_PAGE_ROWS = 2000;
+
+const Count = z.object({ count: z.number() });
+const Description = z.object({
+  objectIdField: z.string().nullish(),
+  maxRecordCount: z.number().positive().nullish(),
+  editingInfo: z.object({ lastEditDate: z.number().nullish() }).nullish(),
+});
+
+export interface LayerOptions {
+  where?: string;
+  timeoutMs?: number;
+  /** Of each request. */
+  tries?: number;
+  /** For a layer whose rows may be huge. Later pages grow or shrink with the size of the last. */
+  firstPageRows?: number;
+}
+
+/** One layer of an ArcGIS REST service, for the length of one poll. */
+export class ArcgisLayer {
+  readonly #upstream: Upstream;
+  readonly #address: string;
+  readonly #options: LayerOptions;
+  #description: z.infer<typeof Description> | undefined;
+  #count: number | undefined;
+
+  constructor(upstream: Upstream, address: string, options: LayerOptions = {}) {
+    this.#upstream = upstream;
+    this.#address = address;
+    this.#options = options;
+  }
+
+  /** Changes when the layer is edited, as far as that can be told without reading it. */
+  async edition(): Promise<string> {
+    const { editingInfo } = await this.#describe();
+    return [this.#address, await this.#countRows(), editingInfo?.lastEditDate].join(' ');
+  }
+
+  /** Reads every page through `read`. Throws unless the pages add up to the whole layer. */
+  async pages<Content>(read: (bytes: Buffer) => Page<Content> | Promise<Page<Content>>): Promise<Content[]> {
+    const contents: Content[] = [];
+    let [rowsRead, bytesRead, pageRows] = [0, 0, this.#options.firstPageRows];
+    for (;;) {
+      const bytes = await this.#download(rowsRead, pageRows);
+      const { content, rowCount, hasMore } = await read(bytes);
+      contents.push(content);
+      rowsRead += rowCount;
+      bytesRead += bytes.length;
+      if (!hasMore && contents.length === 1) return contents;
+
+      const expected = await this.#countRows();
+      if (rowsRead === expected) return contents;
+      if (!hasMore || !rowCount || rowsRead > expected)
+        throw new Error(`read ${rowsRead} of ${expected} rows`);
+      if (bytesRead > LARGEST_LAYER_BYTES) throw new Error(`the layer is over ${LARGEST_LAYER_BYTES} bytes`);
+      const most = (await this.#describe()).maxRecordCount ?? DEFAULT_PAGE_ROWS;
+      pageRows = Math.min(most, 2 * rowCount, Math.ceil((rowCount * GOOD_PAGE_BYTES) / bytes.length));
+    }
+  }
+
+  /** Every row, converted. If none can be, the layer's fields have changed, and that is a failure. */
+  async rows<Converted>(
+    convert: (fields: Fields) => Converted | undefined,
+    reject: Poll<unknown>['reject'],
+  ): Promise<Converted[]> {
+    const rows = (await this.pages(readPage)).flat();
+    const reasons: string[] = [];
+    const converted = convertEach(
+      rows,
+      (row) => convert(fieldsOf(row)),
+      (reason) => reasons.push(reason),
+    );
+    if (rows.length > 1 && reasons.length === rows.length) throw new Error(`no row is usable: ${reasons[0]}`);
+    reasons.forEach((reason) => reject(reason));
+    return converted;
+  }
+
+  async #download(offset: number, rows: number | undefined): Promise<Buffer> {
+    const orderByFields = this.#description?.objectIdField;
+    const query = {
+      outFields: '*',
+      outSR: '4326',
+      geometryPrecision: '6',
+      f: 'geojson',
+      ...(rows && { resultOffset: String(offset), resultRecordCount: String(rows) }),
+      ...(orderByFields && { orderByFields }),
+    };
+    try {
+      return await this.#query(query);
+    } catch (error) {
+      // Rows range from a house lot to a whole county, so a page can be too large or too slow to send.
+      if (!this.#options.firstPageRows || !rows || rows === 1) throw error;
+      return this.#download(offset, Math.ceil(rows / 4));
+    }
+  }
+
+  async #countRows(): Promise<number> {
+    this.#count ??= Count.parse(readReply(await this.#query({ returnCountOnly: 'true', f: 'json' }))).count;
+    if (this.#count > MOST_ROWS) throw new Error(`the layer has over ${MOST_ROWS} rows`);
+    return this.#count;
+  }
+
+  async #describe(): Promise<z.infer<typeof Description>> {
+    return (this.#description ??= Description.parse(readReply(await this.#get('?f=json'))));
+  }
+
+  #query(query: Record<string, string>): Promise<Buffer> {
+    return this.#get(
+      `/query?${new URLSearchParams({ where: this.#options.where ?? '1=1', ...query }).toString()}`,
+    );
+  }
+
+  async #get(rest: string, triesLeft = this.#options.tries ?? 1): Promise<Buffer> {
+    const { timeoutMs = 20 * SECOND } = this.#options;
+    try {
+      return await this.#upstream.bytes(this.#address + rest, { timeoutMs, maxBytes: LARGEST_PAGE_BYTES });
+    } catch (error) {
+      if (triesLeft <= 1) throw error;
+      return this.#get(rest, triesLeft - 1);
+    }
+  }
+}
+
+/** Services move and are renamed, so a layer can have several addresses. Throws the first one's error. */
+export async function firstThatAnswers<Result>(
+  addresses: readonly string[],
+  read: (address: string) => Promise<Result>,
+): Promise<Result> {
+  const errors: unknown[] = [];
+  for (const address of addresses) {
+    try {
+      return await read(address);
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  throw errors[0];
+}

@@ -1,0 +1,56 @@
+import type { LatLon } from '@storm/core/geo/point';
+import { HOUR } from '@storm/core/time';
+import type { Fields } from './page.ts';
+import { pointOf, yesOrNo } from './values.ts';
+
+/** A shelter as one list has it. An undefined flag is not known. */
+export interface ShelterRow extends LatLon {
+  name: string;
+  address: string | undefined;
+  takesPets: boolean | undefined;
+  specialNeeds: boolean | undefined;
+}
+
+export interface ListedShelter extends ShelterRow {
+  status: 'open' | 'full' | 'closed';
+}
+
+/** After Hurricane Ian, FEMA's list went from 49 shelters to none and back within 25 minutes. */
+export const DOUBT_NO_SHELTERS_FOR_MS = HOUR;
+
+/** The names of one list's fields. */
+export interface ShelterFields {
+  name: string;
+  street: string;
+  pets: string;
+  specialNeeds?: string;
+}
+
+export function toShelterRow(fields: Fields, names: ShelterFields): ShelterRow {
+  const name = fields.text(names.name);
+  if (!name) throw new Error('a shelter has no name');
+  // The live lists mostly leave these fields blank and say it in the name: "Booker High School - Pets".
+  const isInName = (words: RegExp): true | undefined => words.test(name) || undefined;
+  return {
+    name,
+    ...pointOf(fields),
+    address: [fields.text(names.street), fields.text('city')].filter(Boolean).join(', ') || undefined,
+    takesPets: /\bno pets\b/i.test(name)
+      ? false
+      : (isInName(/\bpets?\b/i) ?? yesOrNo(fields.text(names.pets))),
+    specialNeeds:
+      isInName(/special needs|\bSpNS\b/i) ?? yesOrNo(names.specialNeeds && fields.text(names.specialNeeds)),
+  };
+}
+
+/** A row that is on standby, or in a state that we do not know, announces nothing. */
+export function toListedShelter(
+  fields: Fields,
+  names: ShelterFields & { status: string },
+): ListedShelter | undefined {
+  const written = fields.text(names.status);
+  if (!written) throw new Error('a listed shelter has no status');
+  const [status] =
+    written.toLowerCase().match(/\bfull\b|^closed\b/) ?? written.toLowerCase().match(/^open\b/) ?? [];
+  return status ? { ...toShelterRow(fields, names), status: status as ListedShelter['status'] } : undefined;
+}

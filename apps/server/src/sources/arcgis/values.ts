@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { Point, toLatLon, type Position } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import { FLORIDA_BOUNDS } from '@storm/florida/counties';
+import type { Fields } from './page.ts';
+
+const MARGIN_DEGREES = 0.5;
+
+/** False for Web Mercator metres, for 0,0 and for anything else that is not a position near Florida. */
+export function isNearFlorida(position: Position): boolean {
+  const [west, south, east, north] = FLORIDA_BOUNDS;
+  return (
+    position[0] > west - MARGIN_DEGREES &&
+    position[0] < east + MARGIN_DEGREES &&
+    position[1] > south - MARGIN_DEGREES &&
+    position[1] < north + MARGIN_DEGREES
+  );
+}
+
+/** A row's geometry comes first: many of FEMA's rows have that and no latitude field. Rounded to 10 m. */
+export function pointOf(fields: Fields): LatLon {
+  const written: Position = [Number(fields.text('longitude')), Number(fields.text('latitude'))];
+  const position = [Point.safeParse(fields.geometry).data?.coordinates, written].find(
+    (candidate) => candidate && isNearFlorida(candidate),
+  );
+  if (!position) throw new Error('a row has no position in Florida');
+  const { lat, lon } = toLatLon(position);
+  return { lat: Number(lat.toFixed(4)), lon: Number(lon.toFixed(4)) };
+}
+
+/** Undefined for a blank, which says nothing. */
+export function yesOrNo(text: string | undefined): boolean | undefined {
+  if (text === undefined || /^unk/i.test(text)) return undefined;
+  return !/^(n|no|none|false|0|n\/a)$/i.test(text);
+}
+
+/** An id that survives a layer being published again, which its row numbers do not. */
+export function stableId(prefix: string, ...parts: (string | null | undefined)[]): string {
+  return prefix + createHash('sha1').update(parts.join('|').toLowerCase()).digest('base64url').slice(0, 6);
+}

@@ -1,0 +1,26 @@
+import { SECOND } from '@storm/core/time';
+import { ArcgisLayer, firstThatAnswers } from '../arcgis/layer.ts';
+import { DOUBT_NO_SHELTERS_FOR_MS, toListedShelter, type ListedShelter } from '../arcgis/shelter-rows.ts';
+import { liveSource, type LiveList } from '../arcgis/sources.ts';
+import type { Source } from '../source.ts';
+
+const FIELDS = {
+  name: 'shelter_name',
+  street: 'address',
+  pets: 'pet_accommodations_code',
+  status: 'shelter_status',
+};
+
+// This server often hangs, and then answers a second try at once.
+const OPTIONS = { where: "state='FL'", timeoutMs: 8 * SECOND, tries: 3 };
+
+export function femaOpenShelters(addresses: readonly string[]): Source<LiveList<ListedShelter>> {
+  return liveSource({
+    id: 'fema-open-shelters',
+    doubtEmptyForMs: DOUBT_NO_SHELTERS_FOR_MS,
+    read: ({ upstream, reject }) =>
+      firstThatAnswers(addresses, (address) =>
+        new ArcgisLayer(upstream, address, OPTIONS).rows((row) => toListedShelter(row, FIELDS), reject),
+      ),
+  });
+}

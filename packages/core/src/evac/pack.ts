@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { Freshness } from '../freshness.ts';
+import { contains, nearestOn, type Area } from '../geo/geometry.ts';
+import { distanceKm, type LatLon } from '../geo/point.ts';
+import { Instant } from '../time.ts';
+import { Shelter } from './features.ts';
+import { decodePath } from './path-codec.ts';
+import type { EvacReport, ZoneAnswer } from './report.ts';
+import { routesFor, type Stretch } from './routes.ts';
+import { sheltersFor } from './shelters.ts';
+import { compareZones, ZONE_EDGE_KM, zoneAnswer } from './zones.ts';
+
+/** About a metre. */
+export const PACK_STEPS_PER_DEGREE = 1e5;
+
+const Path = z.array(z.number());
+
+/** What a phone keeps around a saved place. It holds nothing live, so it changes only with the state's maps. */
+export const EvacPack = z.object({
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).describe('The zones are cut to this box'),
+  zones: z
+    .array(z.object({ name: z.string(), polygons: z.array(z.array(Path)) }))
+    .describe('First to leave first'),
+  mappedCounties: z.array(z.string()),
+  roads: z.array(
+    z.object({ id: z.string(), name: z.string(), county: z.string().nullable(), paths: z.array(Path) }),
+  ),
+  roadsUpdatedAt: Instant,
+  shelters: z.array(Shelter),
+  freshness: Freshness,
+});
+export type EvacPack = z.infer<typeof EvacPack>;
+
+/** The point to ask a pack for. A GPS place that moves a little keeps its pack. */
+export function packPoint({ lat, lon }: LatLon): LatLon {
+  return { lat: Math.round(lat * 100) / 100, lon: Math.round(lon * 100) / 100 };
+}
+
+export function packCovers({ bounds: [west, south, east, north] }: EvacPack, { lat, lon }: LatLon): boolean {
+  return lon > west && lon < east && lat > south && lat < north;
+}
+
+export function zonesIn(pack: EvacPack): { name: string; area: Area }[] {
+  return pack.zones.map(({ name, polygons }) => ({
+    name,
+    area: {
+      type: 'MultiPolygon',
+      coordinates: polygons.map((rings) => rings.map((ring) => decodePath(ring, PACK_STEPS_PER_DEGREE))),
+    },
+  }));
+}
+
+export function stretchesIn(pack: EvacPack): Stretch[] {
+  return pack.roads.flatMap(({ paths, ...road }) =>
+    paths.map((path) => ({ road, path: decodePath(path, PACK_STEPS_PER_DEGREE) })),
+  );
+}
+
+function zoneFromPack(pack: EvacPack, point: LatLon, county: string | null): ZoneAnswer {
+  const zones = zonesIn(pack).sort((a, b) => compareZones(a.name, b.name));
+  return zoneAnswer({
+    zone: zones.find(({ area }) => contains(area, point))?.name,
+    closeBy: zones.find(({ area }) => nearestOn(area, point).distanceKm <= ZONE_EDGE_KM)?.name,
+    isCountyMapped: county === null ? undefined : pack.mappedCounties.includes(county),
+  });
+}
+
+/** A saved place's last report, and where that place is. */
+export interface Neighbour {
+  point: LatLon;
+  report: EvacReport;
+}
+
+/** Within this distance, a neighbour's place in the surge area is taken to be this point's too. */
+const SHARES_SURGE_KM = 3;
+
+/**
+ * A report for a point that the server was never asked about. Zone and distances come from the pack. The dangers
+ * in a neighbour's report carry over, and its reassurances do not.
+ */
+export function reportFromPack(
+  pack: EvacPack,
+  place: LatLon & { county: string | null },
+  neighbour: Neighbour | undefined,
+): EvacReport {
+  const known = neighbour?.report;
+  const sharesSurge = known?.surge.result === 'in' && distanceKm(place, neighbour!.point) <= SHARES_SURGE_KM;
+  const shelters = new Map(
+    [...pack.shelters, ...(known?.shelters ?? [])].map((shelter) => [shelter.id, shelter]),
+  );
+  const routes = routesFor(place, stretchesIn(pack), pack.roadsUpdatedAt).map((route) => {
+    const closed = known?.routes.find(({ id, status }) => id === route.id && status === 'closed');
+    return closed ? { ...closed, geometry: route.geometry, distanceKm: route.distanceKm } : route;
+  });
+  return {
+    county: place.county,
+    zone: zoneFromPack(pack, place, place.county),
+    surge: sharesSurge ? known.surge : { result: 'unknown' },
+    orders: known?.county === place.county ? known.orders : [],
+    shelterCalls: known?.shelterCalls ?? [],
+    winds: known?.winds ?? null,
+    routes,
+    shelters: sheltersFor(place, [...shelters.values()]),
+    sources: {
+      zones: 'stale',
+      routes: 'stale',
+      closures: 'unavailable',
+      openShelters: known ? 'stale' : 'unavailable',
+      orders: 'unavailable',
+    },
+    freshness: { state: 'stale', checkedAt: (known ?? pack).freshness.checkedAt },
+  };
+}
