@@ -69,7 +69,7 @@ test('a version 2 storm has its motion, hail and chances', () => {
     hailInches: 0.38,
     flashesPerMinute: 29,
     maxDbz: null,
-    chances: { severe: 3 },
+    chances: { severe: 1, hail: 0, wind: 1, tornado: 0 },
   });
 });
 

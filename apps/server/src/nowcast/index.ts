@@ -1,49 +1,23 @@
-import { MINUTE, SECOND } from '@storm/core/time';
 import type { Context } from '../context.ts';
-import type { StoredFrame } from '../radar/frame-store.ts';
 import type { Radar } from '../radar/index.ts';
 import { historyOf } from './history.ts';
-import type { TimedBytes } from './nowcast.worker.ts';
+import { nowcastSource } from './source.ts';
 
-interface Nowcast {
-  /** The ids of the national frames behind it. */
-  madeFrom: string;
-  frames: StoredFrame[];
-}
-
-const OLDEST_START_MS = 20 * MINUTE;
-
-/** The nowcast is a source, so that one process computes it and all of them serve it. */
 export async function serveNowcast(
   { sources, workers }: Context,
   { radar }: { radar: Radar },
 ): Promise<void> {
-  const pool = workers<typeof import('./nowcast.worker.ts')>('nowcast', { idleMs: SECOND });
-
-  async function load({ id, validAt }: StoredFrame): Promise<TimedBytes> {
-    const frame = await radar.frames.read(id);
-    if (!frame) throw new Error('a radar frame is no longer stored');
-    return { validAt, bytes: frame.bytes };
-  }
-
-  const nowcast = await sources.watch<Nowcast>({
-    id: 'nowcast',
-    pollEveryMs: 10 * SECOND,
-    staleAfterMs: 5 * MINUTE,
-    async poll({ previous, now }) {
-      const history = historyOf(radar.national.value ?? []);
-      if (now - (history.at(-1)?.validAt ?? 0) > OLDEST_START_MS) {
-        throw new Error('waiting for two recent radar frames');
-      }
-      const madeFrom = history.map(({ id }) => id).join();
-      if (madeFrom === previous?.madeFrom) return previous;
-      const frames: StoredFrame[] = [];
-      for (const { validAt, bytes } of await pool.run('nextHour', await Promise.all(history.map(load)))) {
-        frames.push(await radar.frames.put('nowcast', validAt, bytes));
-      }
-      await radar.frames.retain('nowcast', frames);
-      return { madeFrom, frames };
-    },
+  const source = nowcastSource(radar, workers);
+  let isWatched = false;
+  // It joins the schedule once there is motion to see. A first start would otherwise report it as failing.
+  radar.national.onChange(async (national) => {
+    if (isWatched || !historyOf(national).length) return;
+    isWatched = true;
+    try {
+      (await sources.watch(source)).onChange(({ frames }) => radar.showNowcast(frames));
+    } catch (error) {
+      isWatched = false;
+      throw error;
+    }
   });
-  nowcast.onChange(({ frames }) => radar.showNowcast(frames));
 }

@@ -25,7 +25,7 @@ const SYMBOLOGY_HEADER_BYTES = 16;
 const MOST_MARKS = 200;
 
 const MOVEMENT_ROW = / ([A-Z]\d) +\d{1,3}\/ *\d{1,3} +(\d{1,3})\/ *(\d{1,3}) /g;
-const CIRCULATION_ROW = /(\d{1,3}) +\d{1,3}\/ *\d{1,3} +(\d{1,2})L? +(\S\S) [ \d<>]{20,50} ([YN]) /g;
+const CIRCULATION_ROW = /(\d{1,3}) +\d{1,3}\/ *\d{1,3} +(\d{1,2})L? +(\S\S) [ \d<>]{20,50} ([A-Z]) /g;
 
 function open(file: Uint8Array, product: keyof typeof PRODUCT_CODES): Level3 & { text: string } {
   const level3 = readLevel3(file);
