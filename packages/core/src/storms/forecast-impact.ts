@@ -4,7 +4,7 @@ import { floorTo, HOUR, toInstant } from '../time.ts';
 import type { ForecastChange, StormImpact } from './impact.ts';
 import type { Storm } from './storm.ts';
 import { windMph } from './strength.ts';
-import { Passage } from './track.ts';
+import { Passage } from './passage.ts';
 
 /** Storms run early and late. Milton passed Tampa over five hours before advisory 17 had it there. */
 const TIMING_MARGIN_MS = 6 * HOUR;
@@ -27,7 +27,7 @@ function timingOf(passage: Passage, { winds, closestApproach }: Course, now: num
   const cautious = passage.cautiousSpan();
   if (!cautious) return { phase: 'distant', prepareBy: null };
   // An advisory comes out before its nominal time, and winds that it starts with are already blowing.
-  if (winds[34] && Math.max(now, passage.start) >= Date.parse(winds[34].from)) {
+  if (winds[34] && (winds[34].isUnderWay || now >= Date.parse(winds[34].from))) {
     const over = Math.min(cautious.until, Date.parse(winds[34].until) + TIMING_MARGIN_MS);
     return { phase: now > over ? 'passed' : 'winds', prepareBy: null };
   }
@@ -44,12 +44,12 @@ function nearestChances({ windChances }: StormForecast, place: LatLon): StormImp
   return nearest && nearest.distanceKm <= CHANCES_REACH_KM ? nearest : null;
 }
 
-function changeOf(storm: StormForecast, passage: Passage, place: LatLon, now: number): ForecastChange | null {
+function changeOf(storm: StormForecast, course: Course, place: LatLon, now: number): ForecastChange | null {
   const { previousForecast } = storm;
   if (!previousForecast) return null;
   const earlier = new Passage(previousForecast.trackPoints, place);
-  const [was, is] = [earlier.closestApproach(now), passage.closestApproach(now)];
-  const [windsWere, windsAre] = [earlier.windWindow(34), passage.windWindow(34)];
+  const [was, is] = [earlier.closestApproach(now), course.closestApproach];
+  const [windsWere, windsAre] = [earlier.windWindow(34), course.winds[34]];
   // A time at the very end of a track says only where that forecast stops, so it cannot be compared.
   const passesAhead = was.when === 'ahead' && is.when === 'ahead';
   const windsAhead = windsWere && windsAre && !windsAre.isUnderWay && Date.parse(windsAre.from) > now;
@@ -79,7 +79,7 @@ export function forecastImpact(storm: StormForecast, place: LatLon, now: number)
     ...course,
     isInCone: storm.conePolygon && contains(storm.conePolygon, place),
     chances: nearestChances(storm, place),
-    change: changeOf(storm, passage, place, now),
+    change: changeOf(storm, course, place, now),
   };
 }
 

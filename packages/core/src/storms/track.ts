@@ -1,7 +1,5 @@
-import { bearingDegrees, distanceKm, type LatLon } from '../geo/point.ts';
-import { HOUR, MINUTE, toInstant } from '../time.ts';
-import { KM_PER_NAUTICAL_MILE } from '../units.ts';
-import type { ClosestApproach, WindWindow } from './impact.ts';
+import type { LatLon } from '../geo/point.ts';
+import { HOUR, MINUTE } from '../time.ts';
 import type { Radii, TrackPoint } from './storm.ts';
 import type { WindThresholdKt } from './strength.ts';
 
@@ -38,123 +36,74 @@ function widestRadii({ radiiNm }: TrackPoint, kt: WindThresholdKt): Radii {
   return radiiNm[kt] ?? slower ?? [LARGE_STORM_NM, LARGE_STORM_NM, LARGE_STORM_NM, LARGE_STORM_NM];
 }
 
-/** The storm at one moment, as seen from a place. */
-interface Moment {
+interface Winds {
+  radiiNm: number[];
+  widestNm: number;
+  /** False where `radiiNm` only stands in for a size that is not forecast. */
+  isSized: boolean;
+}
+
+/** The storm at one time. Its position and wind radii change evenly between the forecast's points. */
+export interface Moment {
   time: number;
   centre: LatLon;
-  distanceNm: number;
-  from: TrackPoint;
-  to: TrackPoint;
-  share: number;
+  trackErrorNm: number;
+  winds: Record<WindThresholdKt, Winds>;
 }
 
-export interface Span {
-  from: number;
-  until: number;
+function windsBetween(from: TrackPoint, to: TrackPoint, share: number, kt: WindThresholdKt): Winds {
+  const after = widestRadii(to, kt);
+  const radiiNm = widestRadii(from, kt).map((before, quadrant) => between(before, after[quadrant]!, share));
+  const isSized = from.radiiNm[kt] !== null && (share === 0 || to.radiiNm[kt] !== null);
+  return { radiiNm, widestNm: Math.max(...radiiNm), isSized };
 }
 
-/** A forecast track going by one place. Position and wind radii change evenly between the forecast's points. */
-export class Passage {
-  readonly #track: readonly TrackPoint[];
+/** A forecast of at least one point, whose times increase. */
+export class Track {
+  readonly start: number;
+  readonly end: number;
+  /** Every quarter of an hour, and the end. */
+  readonly steps: Moment[] = [];
+  readonly #points: readonly TrackPoint[];
   readonly #times: number[];
-  readonly #place: LatLon;
-  /** A coarse walk along the whole track. Answers are refined to the minute from it. */
-  readonly #steps: Moment[] = [];
 
-  /** `track` has at least one point, and its times increase. */
-  constructor(track: readonly TrackPoint[], place: LatLon) {
-    this.#track = track;
-    this.#times = track.map(({ time }) => Date.parse(time));
-    this.#place = place;
-    for (let time = this.start; time < this.end; time += STEP_MS) this.#steps.push(this.#at(time));
-    this.#steps.push(this.#at(this.end));
+  constructor(points: readonly TrackPoint[]) {
+    this.#points = points;
+    this.#times = points.map(({ time }) => Date.parse(time));
+    this.start = this.#times[0]!;
+    this.end = this.#times.at(-1)!;
+    for (let time = this.start; time < this.end; time += STEP_MS) this.steps.push(this.at(time));
+    this.steps.push(this.at(this.end));
   }
 
-  get start(): number {
-    return this.#times[0]!;
-  }
-
-  get end(): number {
-    return this.#times.at(-1)!;
-  }
-
-  closestApproach(now: number): ClosestApproach {
-    const nearer = (a: Moment, b: Moment): Moment => (b.distanceNm < a.distanceNm ? b : a);
-    const { time, centre, distanceNm } = this.#minutesAround(this.#steps.reduce(nearer)).reduce(nearer);
-    const isPast = time === this.start || time <= now;
-    return {
-      time: toInstant(time),
-      distanceKm: Math.round(distanceNm * KM_PER_NAUTICAL_MILE * 10) / 10,
-      bearingDegrees: Math.round(bearingDegrees(this.#place, centre)),
-      when: isPast ? 'moving_away' : time === this.end ? 'beyond_forecast' : 'ahead',
-    };
-  }
-
-  /** When the place is inside winds of this speed, if the storm keeps to its track. */
-  windWindow(kt: WindThresholdKt): WindWindow {
-    const isSized = ({ from, to, share }: Moment): boolean =>
-      from.radiiNm[kt] !== null && (share === 0 || to.radiiNm[kt] !== null);
-    const possible = this.#span((moment) => this.#reaches(moment, kt, 0));
-    if (!possible) return null;
-    const forecast = this.#span((moment) => isSized(moment) && this.#reaches(moment, kt, 0));
-    return {
-      from: toInstant(possible.from),
-      until: toInstant(possible.until),
-      isUnderWay: possible.from === this.start,
-      isForecast: !!forecast,
-    };
-  }
-
-  /** When tropical-storm winds could be at the place, were the storm to stray as far as the cone's edge. */
-  cautiousSpan(): Span | undefined {
-    return this.#span((moment) => this.#reaches(moment, 34, trackErrorNm((moment.time - this.start) / HOUR)));
-  }
-
-  #reaches({ centre, distanceNm, from, to, share }: Moment, kt: WindThresholdKt, errorNm: number): boolean {
-    const [before, after] = [widestRadii(from, kt), widestRadii(to, kt)];
-    const radiusNm = (quadrant: number): number => between(before[quadrant]!, after[quadrant]!, share);
-    const widestNm = Math.max(radiusNm(0), radiusNm(1), radiusNm(2), radiusNm(3));
-    if (widestNm === 0 || distanceNm > widestNm + errorNm) return false;
-    // A storm that strays can turn any of its sides to the place.
-    return errorNm > 0 || distanceNm <= radiusNm(Math.floor(bearingDegrees(centre, this.#place) / 90));
-  }
-
-  #span(isInside: (moment: Moment) => boolean): Span | undefined {
-    const inside = this.#steps.filter(isInside);
-    if (!inside.length) return undefined;
-    return {
-      from: this.#minutesAround(inside[0]!).find(isInside)!.time,
-      until: this.#minutesAround(inside.at(-1)!).reverse().find(isInside)!.time,
-    };
-  }
-
-  #minutesAround({ time }: Moment): Moment[] {
-    const moments: Moment[] = [];
-    for (let minute = time - STEP_MS; minute <= time + STEP_MS; minute += MINUTE) {
-      if (minute >= this.start && minute <= this.end) moments.push(this.#at(minute));
-    }
-    return moments;
-  }
-
-  #at(time: number): Moment {
+  at(time: number): Moment {
     let leg = 0;
     while (this.#times[leg + 1]! <= time) leg++;
-    const from = this.#track[leg]!;
-    const to = this.#track[leg + 1] ?? from;
+    const from = this.#points[leg]!;
+    const to = this.#points[leg + 1] ?? from;
     const share = to === from ? 0 : (time - this.#times[leg]!) / (this.#times[leg + 1]! - this.#times[leg]!);
-    const centre = {
-      lat: between(from.lat, to.lat, share),
-      lon: between(from.lon, nearLon(to.lon, from.lon), share),
-    };
     return {
       time,
-      centre,
-      from,
-      to,
-      share,
-      distanceNm: distanceKm(centre, this.#place) / KM_PER_NAUTICAL_MILE,
+      centre: {
+        lat: between(from.lat, to.lat, share),
+        lon: between(from.lon, nearLon(to.lon, from.lon), share),
+      },
+      trackErrorNm: trackErrorNm((time - this.start) / HOUR),
+      winds: {
+        34: windsBetween(from, to, share, 34),
+        50: windsBetween(from, to, share, 50),
+        64: windsBetween(from, to, share, 64),
+      },
     };
   }
+}
+
+const tracks = new WeakMap<readonly TrackPoint[], Track>();
+
+/** Thousands of places ask about the same forecast, so its steps are worked out once. */
+export function trackOf(points: readonly TrackPoint[]): Track {
+  if (!tracks.has(points)) tracks.set(points, new Track(points));
+  return tracks.get(points)!;
 }
 
 /** The same meridian, numbered so that a line from `near` goes the short way across the date line. */

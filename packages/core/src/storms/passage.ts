@@ -1,0 +1,97 @@
+import { bearingDegrees, distanceKm, type LatLon } from '../geo/point.ts';
+import { floorTo, MINUTE, toInstant } from '../time.ts';
+import { KM_PER_NAUTICAL_MILE } from '../units.ts';
+import type { ClosestApproach, WindWindow } from './impact.ts';
+import type { TrackPoint } from './storm.ts';
+import type { WindThresholdKt } from './strength.ts';
+import { trackOf, type Moment, type Track } from './track.ts';
+
+interface Span {
+  from: number;
+  until: number;
+}
+
+type Test = (moment: Moment, distanceNm: number) => boolean;
+
+/** The last minute, going from `holds` toward `fails`, at which a condition is still true. */
+function lastMinute(holds: number, fails: number, isTrueAt: (time: number) => boolean): number {
+  while (Math.abs(fails - holds) > MINUTE) {
+    const middle = floorTo((holds + fails) / 2, MINUTE);
+    if (isTrueAt(middle)) holds = middle;
+    else fails = middle;
+  }
+  return holds;
+}
+
+/** A forecast track going by one place. Answers are found among the track's steps and refined to the minute. */
+export class Passage {
+  readonly #track: Track;
+  readonly #place: LatLon;
+  readonly #stepDistancesNm: number[];
+
+  constructor(points: readonly TrackPoint[], place: LatLon) {
+    this.#track = trackOf(points);
+    this.#place = place;
+    this.#stepDistancesNm = this.#track.steps.map((step) => this.#distanceNm(step));
+  }
+
+  closestApproach(now: number): ClosestApproach {
+    const track = this.#track;
+    const nearest = this.#stepDistancesNm.indexOf(Math.min(...this.#stepDistancesNm));
+    const time = lastMinute(
+      track.steps[nearest - 1]?.time ?? track.start,
+      track.steps[nearest + 1]?.time ?? track.end + MINUTE,
+      (minute) => this.#distanceNm(track.at(minute)) < this.#distanceNm(track.at(minute - MINUTE)),
+    );
+    const { centre } = track.at(time);
+    const isPast = time === track.start || time <= now;
+    return {
+      time: toInstant(time),
+      distanceKm: Math.round(distanceKm(centre, this.#place) * 10) / 10,
+      bearingDegrees: Math.round(bearingDegrees(this.#place, centre)),
+      when: isPast ? 'moving_away' : time === track.end ? 'beyond_forecast' : 'ahead',
+    };
+  }
+
+  /** When the place is inside winds of this speed, if the storm keeps to its track. */
+  windWindow(kt: WindThresholdKt): WindWindow {
+    const isInside: Test = ({ centre, winds }, distanceNm) =>
+      distanceNm < winds[kt].widestNm &&
+      distanceNm < winds[kt].radiiNm[Math.floor(bearingDegrees(centre, this.#place) / 90)]!;
+    const span = this.#span(isInside);
+    if (!span) return null;
+    return {
+      from: toInstant(span.from),
+      until: toInstant(span.until),
+      isUnderWay: span.from === this.#track.start,
+      isForecast: this.#track.steps.some(
+        (step, index) => step.winds[kt].isSized && isInside(step, this.#stepDistancesNm[index]!),
+      ),
+    };
+  }
+
+  /** When storm winds could be at the place, were the storm to stray to the cone's edge with its widest side. */
+  cautiousSpan(): Span | undefined {
+    return this.#span(
+      ({ winds, trackErrorNm }, distanceNm) =>
+        winds[34].widestNm > 0 && distanceNm < winds[34].widestNm + trackErrorNm,
+    );
+  }
+
+  #span(isInside: Test): Span | undefined {
+    const { steps } = this.#track;
+    const inside = steps.map((step, index) => isInside(step, this.#stepDistancesNm[index]!));
+    const [first, last] = [inside.indexOf(true), inside.lastIndexOf(true)];
+    if (first === -1) return undefined;
+    const edge = (within: Moment, without = within): number =>
+      lastMinute(within.time, without.time, (time) => {
+        const moment = this.#track.at(time);
+        return isInside(moment, this.#distanceNm(moment));
+      });
+    return { from: edge(steps[first]!, steps[first - 1]), until: edge(steps[last]!, steps[last + 1]) };
+  }
+
+  #distanceNm({ centre }: Moment): number {
+    return distanceKm(centre, this.#place) / KM_PER_NAUTICAL_MILE;
+  }
+}
