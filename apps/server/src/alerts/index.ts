@@ -1,18 +1,99 @@
-import { UNAVAILABLE } from '@storm/core/freshness';
+import type { Freshness } from '@storm/core/freshness';
+import { MINUTE, toInstant } from '@storm/core/time';
 import type { Context } from '../context.ts';
+import { httpUrl, readEnv } from '../settings.ts';
+import { IPAWS_RECENT, ipawsSource } from '../sources/ipaws/alerts.ts';
+import { nwsAlertSource, type NwsAlerts } from '../sources/nws/alerts.ts';
+import type { Watched } from '../sources/source.ts';
+import { openZones } from '../zones/index.ts';
+import { codeOf } from '../zones/zone.ts';
 import type { Alerts } from './alerts.ts';
+import type { Entry } from './ledger.ts';
+import { routeAlerts } from './routes.ts';
+import { Snapshot, type Ledgers } from './snapshot.ts';
+import { staffEntry } from './staff.ts';
 
 export type * from './alerts.ts';
 
-export async function serveAlerts(_context: Context): Promise<Alerts> {
-  return {
-    at: () => [],
-    active: () => [],
-    endings: () => [],
-    ordersAt: () => [],
-    freshness: () => UNAVAILABLE,
-    jurisdictionAt: () => ({ county: undefined, forecastZone: undefined, office: undefined }),
-    onChange: () => {},
-    setStaffAlerts: async () => {},
+/** The national list is rebuilt every minute or so. One that stands still for this long is a stuck cache. */
+const STUCK_AFTER_MS = 15 * MINUTE;
+
+export async function serveAlerts(context: Context): Promise<Alerts> {
+  const { clock, sources } = context;
+  const { IPAWS_URL } = readEnv(context.env, { IPAWS_URL: httpUrl.default(IPAWS_RECENT) });
+  // The thread outlives the wait between polls, so that no warning waits for one to start.
+  const pool = context.workers<typeof import('./alerts.worker.ts')>('alerts', { idleMs: 2 * MINUTE });
+  const zones = await openZones(context);
+  const nws: Watched<NwsAlerts> = await sources.watch(
+    nwsAlertSource(
+      (reply) => pool.run('readAlertList', reply),
+      () => ledgers().ipaws,
+    ),
+  );
+  const ipaws: Watched<Entry[]> = await sources.watch(
+    ipawsSource(
+      IPAWS_URL,
+      (reply) => pool.run('readIpawsFeed', reply),
+      () => ledgers().nws,
+    ),
+  );
+  const staff = new Map<string, Entry[]>();
+  const listeners: (() => unknown)[] = [];
+
+  function ledgers(): Ledgers {
+    return { nws: nws.value?.entries ?? [], ipaws: ipaws.value ?? [], staff: [...staff.values()].flat() };
+  }
+
+  let snapshot = new Snapshot(ledgers(), zones, clock.now());
+  const retake = (): Snapshot => (snapshot = new Snapshot(ledgers(), zones, clock.now(), snapshot));
+  const current = (): Snapshot => (snapshot.isGoodAt(clock.now()) ? snapshot : retake());
+
+  async function announce(): Promise<void> {
+    retake();
+    await Promise.all(listeners.map((listener) => listener()));
+  }
+
+  async function takeNewMessages(): Promise<void> {
+    // The new snapshot is served from this line on, whatever outlines are still to come.
+    const announced = announce();
+    await Promise.all([announced, zones.need(snapshot.zonesNeeded)]);
+  }
+
+  function nwsFreshness(): Freshness {
+    const { advancedAt = Infinity } = nws.value ?? {};
+    const isStuck = clock.now() - advancedAt > STUCK_AFTER_MS && nws.freshness().state === 'fresh';
+    return isStuck ? { state: 'stale', checkedAt: toInstant(advancedAt) } : nws.freshness();
+  }
+
+  zones.onChange(announce);
+  nws.onChange(takeNewMessages);
+  ipaws.onChange(takeNewMessages);
+  if (snapshot.zonesNeeded.length) await zones.need(snapshot.zonesNeeded);
+
+  const alerts: Alerts = {
+    at(point) {
+      const now = current();
+      return now.hitsAt(point).map((hit) => now.alertOf(hit));
+    },
+    active: () => current().active,
+    endings: () => current().endings,
+    ordersAt: (point) => current().ordersAt(point, clock.now()),
+    freshness: (source = 'nws') => (source === 'nws' ? nwsFreshness() : ipaws.freshness()),
+    jurisdictionAt(point) {
+      const where = zones.locate(point);
+      const zone = where.zone('forecast') ?? undefined;
+      return {
+        county: where.county,
+        forecastZone: zone && codeOf(zone),
+        office: zone && zones.get(zone)?.outline?.office,
+      };
+    },
+    onChange: (listener) => void listeners.push(listener),
+    async setStaffAlerts(owner, given) {
+      staff.set(owner, given.map(staffEntry));
+      await announce();
+    },
   };
+  routeAlerts(context.api, current, alerts);
+  return alerts;
 }

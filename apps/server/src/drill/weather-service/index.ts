@@ -1,3 +1,23 @@
+import { toInstant } from '@storm/core/time';
 import type { DrillPart } from '../scene.ts';
+import { ipawsFeed } from './ipaws.ts';
+import { toFeature } from './message.ts';
+import { playObservations } from './observations.ts';
+import { areaAlerts, stormWarnings } from './storm-warnings.ts';
+import { tropicalMessages } from './tropical.ts';
+import { playZones } from './zones.ts';
 
-export const playWeatherService: DrillPart = () => {};
+export const playWeatherService: DrillPart = (mirror, scene) => {
+  const list = (features: object[]): object => ({
+    type: 'FeatureCollection',
+    features,
+    updated: toInstant(scene.now()),
+  });
+  mirror.get('/api.weather.gov/alerts/active', () =>
+    list([stormWarnings, areaAlerts, tropicalMessages].flatMap((messages) => messages(scene)).map(toFeature)),
+  );
+  mirror.get('/api.weather.gov/alerts', () => list([]));
+  mirror.get('/apps.fema.gov/IPAWSOPEN_EAS_SERVICE/rest/public/recent/:since', () => ipawsFeed(scene));
+  playZones(mirror);
+  playObservations(mirror, scene);
+};

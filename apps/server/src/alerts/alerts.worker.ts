@@ -1,0 +1,2 @@
+export { readIpawsFeed } from '../sources/ipaws/feed.ts';
+export { readAlertList } from '../sources/nws/alert-list.ts';

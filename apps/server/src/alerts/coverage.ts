@@ -1,0 +1,137 @@
+// The one rule for whether a message covers a point.
+import type { Hazard } from '@storm/core/alerts/alert';
+import {
+  boundsAround,
+  boundsOf,
+  contains,
+  distanceToKm,
+  polygonsOf,
+  type Area,
+  type Bounds,
+} from '@storm/core/geo/geometry';
+import { countyByFips } from '@storm/florida/counties';
+import { outlineOf } from '@storm/florida/county-outlines';
+import type { Zones } from '../zones/index.ts';
+import { OFFSHORE_KM, overlaps, type Whereabouts } from '../zones/whereabouts.ts';
+import { floridaFipsOf, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
+import type { ActiveAlert } from './alerts.ts';
+import type { Entry } from './ledger.ts';
+
+export type Match = 'exact' | 'approximate' | undefined;
+
+export interface Coverage extends ActiveAlert {
+  match(where: Whereabouts): Match;
+}
+
+const TROPICAL: Hazard[] = ['hurricane', 'tropical-storm', 'surge'];
+
+/** Outside Florida we hold too few zones to tell the shore from the next county, so edges get only this. */
+const EDGE_KM = 0.5;
+/** The bundled counties reach a little further offshore than zones do. */
+const COUNTY_REACH_KM = 12;
+
+function boundsOfAll(areas: Area[], marginKm: number): Bounds {
+  const [west, south, east, north] = boundsOf({
+    type: 'MultiPolygon',
+    coordinates: areas.flatMap(polygonsOf),
+  });
+  const lat = Math.max(Math.abs(south), Math.abs(north));
+  const [, , wider, higher] = boundsAround({ lat, lon: 0 }, marginKm);
+  const taller = higher - lat;
+  return areas.length ? [west - wider, south - taller, east + wider, north + taller] : [0, 0, 0, 0];
+}
+
+/** Whether the point's county, forecast zone or fire zone in Florida is one of `keys`. */
+export function zoneTest(keys: ZoneKey[]): (where: Whereabouts) => boolean {
+  const florida = new Set<ZoneKey | null>(keys.filter(isInFlorida));
+  const kinds = ZONE_KINDS.filter((kind) => keys.some((key) => florida.has(key) && kindOf(key) === kind));
+  return (where) => kinds.some((kind) => florida.has(where.zone(kind)));
+}
+
+/** The Florida counties that stand in for zones whose outline we lack. */
+function standInCounties({ zones: keys, message }: Entry, zones: Zones): Set<string> {
+  const missing = keys.filter((key) => isInFlorida(key) && !zones.get(key)?.outline);
+  const codes = missing.flatMap((key) => (kindOf(key) === 'county' ? floridaFipsOf(key) : message.counties));
+  return new Set(codes.filter((fips) => countyByFips(fips)));
+}
+
+type Rule = Pick<Coverage, 'areas' | 'marginKm' | 'match'> & { drawing: Area | null };
+
+function byZones(entry: Entry, zones: Zones): Rule {
+  const outlinesOf = (keys: ZoneKey[]) => keys.flatMap((key) => zones.get(key)?.outline ?? []);
+  const outlines = outlinesOf(entry.zones);
+  const elsewhere = outlinesOf(entry.zones.filter((key) => !isInFlorida(key))).map(({ area }) => ({
+    area,
+    bounds: boundsOfAll([area], EDGE_KM),
+  }));
+  const isInZone = zoneTest(entry.zones);
+  const counties = standInCounties(entry, zones);
+  const countyAreas = [...counties].map((fips) => outlineOf(countyByFips(fips)!));
+  // Whole counties drawn over the zones that we do have would only double their shading.
+  const sketches = outlines.length ? outlines.map(({ sketch }) => sketch) : countyAreas;
+
+  function isInZoneElsewhere(where: Whereabouts): boolean {
+    const { lat, lon } = where.point;
+    const holds = ({ area, bounds }: (typeof elsewhere)[number]): boolean =>
+      overlaps(bounds, [lon, lat, lon, lat]) &&
+      !where.isOnFloridaLand &&
+      distanceToKm(area, where.point) <= EDGE_KM;
+    return elsewhere.some(holds);
+  }
+  return {
+    areas: [...outlines.map(({ area }) => area), ...countyAreas],
+    marginKm: counties.size ? COUNTY_REACH_KM : entry.zones.some(isInFlorida) ? OFFSHORE_KM : EDGE_KM,
+    drawing: sketches.length ? { type: 'MultiPolygon', coordinates: sketches.flatMap(polygonsOf) } : null,
+    match(where) {
+      if (isInZone(where) || isInZoneElsewhere(where)) return 'exact';
+      return counties.size && counties.has(where.county ?? '') ? 'approximate' : undefined;
+    },
+  };
+}
+
+function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
+  const { message } = entry;
+  const isInCancelledZone = zoneTest(message.zones.filter((key) => !entry.zones.includes(key)));
+  const box = boundsOf(polygon);
+  function isInside(where: Whereabouts): boolean {
+    const { lat, lon } = where.point;
+    return overlaps(box, [lon, lat, lon, lat]) && contains(polygon, where.point) && !isInCancelledZone(where);
+  }
+
+  const landZones = entry.zones.filter((key) => isInFlorida(key) && kindOf(key) !== 'county');
+  if (!landZones.length) {
+    const marginKm = TROPICAL.includes(message.alert.hazard) ? EDGE_KM : 0;
+    const isOnEdge = (where: Whereabouts): boolean =>
+      marginKm > 0 && !where.isOnFloridaLand && distanceToKm(polygon, where.point) <= marginKm;
+    const match = (where: Whereabouts): Match => (isInside(where) || isOnEdge(where) ? 'exact' : undefined);
+    return { areas: [polygon], marginKm, drawing: polygon, match };
+  }
+
+  const isInZone = zoneTest(landZones);
+  const counties = standInCounties(entry, zones);
+  return {
+    areas: [polygon, ...landZones.flatMap((key) => zones.get(key)?.outline?.area ?? [])],
+    marginKm: OFFSHORE_KM,
+    drawing: polygon,
+    match(where) {
+      if (isInside(where)) return 'exact';
+      if (where.isOnFloridaLand) return undefined;
+      // A zone's polygon follows the land, and would leave out a beach, a bridge or a boat.
+      if (isInZone(where)) return 'exact';
+      const isOffItsCoast = counties.has(where.county ?? '');
+      return isOffItsCoast && distanceToKm(polygon, where.point) <= OFFSHORE_KM ? 'approximate' : undefined;
+    },
+  };
+}
+
+export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverage {
+  const { geometry } = entry.message.alert;
+  const { drawing, ...rule } = geometry ? byPolygon(entry, geometry, zones) : byZones(entry, zones);
+  return {
+    ...rule,
+    alert: { ...entry.message.alert, eventKey: entry.eventKey, geometry: drawing },
+    byStaff,
+    bounds: boundsOfAll(rule.areas, rule.marginKm),
+    covers: (point) => rule.match(zones.locate(point)) !== undefined,
+  };
+}

@@ -1,0 +1,34 @@
+import { isCopy } from './civil.ts';
+import type { Entry } from './ledger.ts';
+import { digestOf, type Message } from './message.ts';
+
+const yearOf = ({ alert }: Message): string => alert.sent.slice(0, 4);
+
+/**
+ * Ties a message to the event of an earlier one, or names a new event. `known` holds the messages of its own
+ * source, oldest first, and `others` those of the source that may have carried a copy.
+ */
+export function eventKeyFor(message: Message, known: readonly Entry[], others: readonly Entry[]): string {
+  const { alert, series, references, zones, counties } = message;
+  const isReferenced = (entry: Entry): boolean => references.includes(entry.message.alert.id);
+
+  if (series.kind === 'single') {
+    if (alert.source === 'nws') return known.find(isReferenced)?.eventKey ?? `nws.${digestOf(alert.id)}`;
+    const local = others.filter((entry) => entry.message.alert.source === alert.source);
+    const earlier =
+      [...known, ...local].find(isReferenced) ?? local.find((entry) => isCopy(entry.message, message));
+    // Made from what copies share, so that two sources that meet a message in the same instant still agree.
+    return earlier?.eventKey ?? `local.${digestOf(`${alert.sent} ${counties.join()} ${alert.description}`)}`;
+  }
+
+  const relatives = known.filter(
+    ({ message: { series: other } }) => other.kind === series.kind && other.name === series.name,
+  );
+  const sharesZone = (entry: Entry): boolean => entry.message.zones.some((zone) => zones.includes(zone));
+  const closest = relatives.findLast(isReferenced) ?? relatives.findLast(sharesZone);
+  if (series.kind === 'reissued') return closest?.eventKey ?? `${series.name}.${digestOf(alert.id)}`;
+
+  // Numbers start over each January while running events keep theirs, so the year is fixed at first sight.
+  const running = series.isNew ? undefined : (closest ?? relatives.at(-1));
+  return running?.eventKey ?? `${series.name}.${yearOf(message)}`;
+}

@@ -1,0 +1,119 @@
+// What a source has said so far. A list alone cannot be believed: it drops live alerts and keeps dead ones.
+import { isOver } from '@storm/core/alerts/alert';
+import { DAY, HOUR } from '@storm/core/time';
+import type { ZoneKey } from '../zones/zone.ts';
+import { eventKeyFor } from './event-key.ts';
+import type { Message } from './message.ts';
+
+export interface Entry {
+  message: Message;
+  eventKey: string;
+  /** Those of its zones that no later message has taken over. */
+  zones: ZoneKey[];
+  /** Later messages have taken over all of it. It stays so that a lagging list cannot bring it back. */
+  replaced: boolean;
+  /** Whole lists in a row that left it out. */
+  misses: number;
+  missingSince: number | null;
+}
+
+/** The weather service's caches can hide a live alert for a poll or two. */
+export const MISSES_TO_END = 4;
+export const REMEMBERED_MS = HOUR;
+const ORDERS_KEPT_MS = 10 * DAY;
+
+/** Nothing has replaced or ended it, though it may have left the list. */
+export function isOpen({ message, replaced }: Entry, now: number): boolean {
+  return !replaced && !message.ends && !isOver(message.alert, now);
+}
+
+export const isInEffect = (entry: Entry, now: number): boolean =>
+  isOpen(entry, now) && entry.misses < MISSES_TO_END;
+
+/** It has left the list before its time and with no word why. */
+export const wentMissing = (entry: Entry, now: number): boolean => entry.misses > 0 && isInEffect(entry, now);
+
+/** An order's message lasts a day at most, and the order until it is lifted. */
+export function isKeptOrder({ message, replaced }: Entry, now: number): boolean {
+  return !!message.evacuation && !replaced && now < Date.parse(message.alert.sent) + ORDERS_KEPT_MS;
+}
+
+function isWorthKeeping(entry: Entry, now: number): boolean {
+  const isRecent = now < (entry.missingSince ?? now) + REMEMBERED_MS;
+  return isRecent || isInEffect(entry, now) || isKeptOrder(entry, now);
+}
+
+function retire(entry: Entry): Entry {
+  // Local messages keep their words, by which a late copy is recognised.
+  const description = entry.message.alert.source === 'nws' ? '' : entry.message.alert.description;
+  const alert = { ...entry.message.alert, description, instruction: null, geometry: null };
+  return { ...entry, message: { ...entry.message, alert }, zones: [], replaced: true };
+}
+
+/** Gives each zone to the event's newest message for it. A cancel takes its zones, never its polygon. */
+function yieldToLater(entry: Entry, event: Entry[], referenced: Set<string>): Entry {
+  const { alert, series } = entry.message;
+  const later = event
+    .map(({ message }) => message)
+    .filter((other) => other.alert.sent > alert.sent || other.references.includes(alert.id));
+  if (series.kind === 'single') {
+    return referenced.has(alert.id) || later.some(({ ends }) => ends) ? retire(entry) : entry;
+  }
+  if (!later.length) return entry;
+
+  const taken = new Set(later.flatMap(({ zones }) => zones));
+  const zones = entry.zones.filter((zone) => !taken.has(zone));
+  // An update's polygon is all that is still warned, even before the cancel for the rest has arrived.
+  const isRedrawn =
+    zones.length < entry.zones.length &&
+    later.some((other) => !other.ends && other.alert.geometry && other.references.includes(alert.id));
+  return !zones.length || isRedrawn ? retire(entry) : { ...entry, zones };
+}
+
+function supersede(entries: Entry[]): Entry[] {
+  const events = groupByEvent(entries);
+  const referenced = new Set(entries.flatMap(({ message }) => message.references));
+  return entries.map((entry) =>
+    entry.replaced ? entry : yieldToLater(entry, events.get(entry.eventKey)!, referenced),
+  );
+}
+
+export function groupByEvent(entries: readonly Entry[]): Map<string, Entry[]> {
+  const events = new Map<string, Entry[]>();
+  for (const entry of entries) events.set(entry.eventKey, [...(events.get(entry.eventKey) ?? []), entry]);
+  return events;
+}
+
+export function newEntry(message: Message, eventKey: string): Entry {
+  return { message, eventKey, zones: message.zones, replaced: false, misses: 0, missingSince: null };
+}
+
+interface Occasion {
+  now: number;
+  /** Whether the messages are all that is in effect, and not only the recent ones. */
+  isWholeList: boolean;
+  /** The entries of the other source, which may hold copies. */
+  others: readonly Entry[];
+}
+
+/** Adds a poll's messages to the entries so far. */
+export function record(
+  previous: readonly Entry[],
+  messages: Message[],
+  { now, isWholeList, others }: Occasion,
+): Entry[] {
+  const listed = new Map(messages.map((message) => [message.alert.id, message]));
+  const entries = previous.map((entry): Entry => {
+    const message = listed.get(entry.message.alert.id);
+    listed.delete(entry.message.alert.id);
+    if (message) {
+      const isRewritten = message.digest !== entry.message.digest && !entry.replaced;
+      return isRewritten ? newEntry(message, entry.eventKey) : { ...entry, misses: 0, missingSince: null };
+    }
+    const misses = Math.min(entry.misses + Number(isWholeList), MISSES_TO_END);
+    return { ...entry, misses, missingSince: entry.missingSince ?? now };
+  });
+  const arrivals = [...listed.values()].sort((a, b) => Date.parse(a.alert.sent) - Date.parse(b.alert.sent));
+  for (const message of arrivals) entries.push(newEntry(message, eventKeyFor(message, entries, others)));
+  return supersede(entries).filter((entry) => isWorthKeeping(entry, now));
+}

@@ -1,0 +1,95 @@
+import { AlertShape, type StatusReply } from '@storm/core/alerts/status';
+import type { Freshness } from '@storm/core/freshness';
+import type { Bounds } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import { LRUCache } from 'lru-cache';
+import { PreparedReply } from '../http/prepared-reply.ts';
+import { overlaps } from '../zones/whereabouts.ts';
+import type { Coverage } from './coverage.ts';
+import type { Hit, Snapshot } from './snapshot.ts';
+
+/** Florida and what a phone shows around it. */
+const NEAR_FLORIDA: Bounds = [-90, 23, -78, 33];
+const SHAPE_FIELDS = AlertShape.keyof().options;
+
+const nameOf = (hits: Hit[]): string =>
+  hits.map(({ position, approximate }) => (approximate ? `${position}?` : position)).join();
+
+/** Marine and minor alerts outnumber the rest and would hide the radar, unless they have a polygon to show. */
+function isDrawn({ alert }: Coverage): boolean {
+  if (!alert.geometry) return false;
+  return alert.motion !== null || (alert.hazard !== 'marine' && alert.level !== 'advisory');
+}
+
+/** One snapshot's replies. Everyone under the same alerts gets the same bytes, built once. */
+export class Replies {
+  readonly snapshot: Snapshot;
+  readonly #prepared = new LRUCache<string, PreparedReply>({
+    maxSize: 48 * 2 ** 20,
+    sizeCalculation: (reply) => reply.size,
+  });
+
+  constructor(snapshot: Snapshot) {
+    this.snapshot = snapshot;
+  }
+
+  all(): PreparedReply {
+    return this.#once(
+      'all',
+      () => new PreparedReply({ alerts: this.snapshot.active.map(({ alert }) => alert) }),
+    );
+  }
+
+  at(point: LatLon): PreparedReply {
+    const hits = this.snapshot.hitsAt(point);
+    const partial = this.snapshot.isPartialAt(point) || undefined;
+    return this.#once(
+      `at ${nameOf(hits)} ${partial}`,
+      () => new PreparedReply({ alerts: hits.map((hit) => this.snapshot.alertOf(hit)), partial }),
+    );
+  }
+
+  shapes(scope: 'florida' | 'nation'): PreparedReply {
+    return this.#once(`shapes ${scope}`, () => {
+      const shapes = this.snapshot.active
+        .filter(
+          (coverage) => isDrawn(coverage) && (scope === 'nation' || overlaps(coverage.bounds, NEAR_FLORIDA)),
+        )
+        .map(({ alert }) => Object.fromEntries(SHAPE_FIELDS.map((field) => [field, alert[field]])));
+      return new PreparedReply({ shapes });
+    });
+  }
+
+  status(points: LatLon[], withGeometry: boolean, localAlerts: Freshness['state']): PreparedReply {
+    const found = points.map((point) => ({
+      hits: this.snapshot.hitsAt(point),
+      partial: this.snapshot.isPartialAt(point),
+    }));
+    const names = found.map(({ hits, partial }) => `${nameOf(hits)} ${partial}`);
+    return this.#once(`status ${withGeometry} ${localAlerts} ${names.join(';')}`, () => {
+      const positions = [...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position)))].sort(
+        (a, b) => a - b,
+      );
+      const indexOf = ({ position }: Hit): number => positions.indexOf(position);
+      const status: Omit<StatusReply, 'freshness'> = {
+        locations: found.map(({ hits, partial }) => ({
+          alerts: hits.map(indexOf),
+          approximate: hits.filter(({ approximate }) => approximate).map(indexOf),
+          partial,
+        })),
+        alerts: positions.map((position) => {
+          const { alert } = this.snapshot.active[position]!;
+          return withGeometry ? alert : { ...alert, geometry: null };
+        }),
+        localAlerts,
+      };
+      return new PreparedReply(status, { sharedSeconds: 0 });
+    });
+  }
+
+  #once(name: string, prepare: () => PreparedReply): PreparedReply {
+    let reply = this.#prepared.get(name);
+    if (!reply) this.#prepared.set(name, (reply = prepare()));
+    return reply;
+  }
+}

@@ -1,0 +1,87 @@
+import { AlertsReply, EventReply, ShapesReply, StatusReply, StatusRequest } from '@storm/core/alerts/status';
+import type { LatLon } from '@storm/core/geo/point';
+import { z } from 'zod';
+import type { Api } from '../http/api.ts';
+import { PreparedReply } from '../http/prepared-reply.ts';
+import { OptionalPointQuery, pointOf } from '../http/query.ts';
+import type { Alerts } from './alerts.ts';
+import { Replies } from './replies.ts';
+import type { Snapshot } from './snapshot.ts';
+
+/** An event's messages differ from zone to zone, so the one for the reader's own point is best. */
+function eventAt(alerts: Alerts, eventKey: string, point: LatLon | undefined): Omit<EventReply, 'freshness'> {
+  const own = point && alerts.at(point).find((alert) => alert.eventKey === eventKey);
+  if (own) return { alert: own, ending: null };
+  const ending = alerts
+    .endings()
+    .find((end) => end.eventKey === eventKey && (!point || end.appliesTo(point)));
+  // With a point, another zone's message would pass for a warning that still covers the reader.
+  const alert = point
+    ? undefined
+    : alerts.active().find((active) => active.alert.eventKey === eventKey)?.alert;
+  if (alert || !ending) return { alert: alert ?? null, ending: null };
+  return { alert: null, ending: { event: ending.event, reason: ending.reason, endedAt: ending.endedAt } };
+}
+
+export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): void {
+  let latest = new Replies(current());
+  function replies(): Replies {
+    const snapshot = current();
+    return latest.snapshot === snapshot ? latest : (latest = new Replies(snapshot));
+  }
+
+  api.get(
+    '/alerts',
+    {
+      schema: {
+        summary: 'The alerts that cover a point, most urgent first. Without a point, all of them.',
+        querystring: OptionalPointQuery,
+        response: { 200: AlertsReply },
+      },
+    },
+    ({ query }, reply) => {
+      const point = pointOf(query);
+      return (point ? replies().at(point) : replies().all()).send(reply, alerts.freshness());
+    },
+  );
+
+  api.get(
+    '/alerts/shapes',
+    {
+      schema: {
+        summary: 'What the map draws, most urgent first, without text',
+        querystring: z.object({ scope: z.enum(['florida', 'nation']).default('florida') }),
+        response: { 200: ShapesReply },
+      },
+    },
+    ({ query }, reply) => replies().shapes(query.scope).send(reply, alerts.freshness()),
+  );
+
+  api.get(
+    '/alerts/event',
+    {
+      schema: {
+        summary: "An event's present message, for a point if one is given, or else how it ended",
+        querystring: OptionalPointQuery.extend({ key: z.string().min(1).max(200) }),
+        response: { 200: EventReply },
+      },
+    },
+    ({ query }, reply) =>
+      new PreparedReply(eventAt(alerts, query.key, pointOf(query))).send(reply, alerts.freshness()),
+  );
+
+  api.post(
+    '/status',
+    {
+      schema: {
+        summary: "The alerts of all of a phone's places, each alert once",
+        body: StatusRequest,
+        response: { 200: StatusReply },
+      },
+    },
+    ({ body }, reply) =>
+      replies()
+        .status(body.locations, body.geometry, alerts.freshness('emergency_mgmt').state)
+        .send(reply, alerts.freshness()),
+  );
+}

@@ -1,0 +1,119 @@
+import { byUrgency, endOf, type WarningAlert } from '@storm/core/alerts/alert';
+import type { LatLon } from '@storm/core/geo/point';
+import { MINUTE } from '@storm/core/time';
+import Flatbush from 'flatbush';
+import type { Zones } from '../zones/index.ts';
+import type { ZoneKey } from '../zones/zone.ts';
+import type { Ending, EvacuationOrder } from './alerts.ts';
+import { isCopy } from './civil.ts';
+import { coverageOf, type Coverage } from './coverage.ts';
+import { endingsOf } from './endings.ts';
+import { isInEffect, isKeptOrder, type Entry } from './ledger.ts';
+
+export interface Ledgers {
+  nws: Entry[];
+  ipaws: Entry[];
+  staff: Entry[];
+}
+
+export interface Hit {
+  /** Its place in `Snapshot.active`. */
+  position: number;
+  approximate: boolean;
+}
+
+/** IPAWS has the original of a local message, with its Spanish text and its cancel. */
+function withoutCopies({ nws, ipaws }: Ledgers): Entry[] {
+  const isCopied = ({ message, eventKey }: Entry): boolean =>
+    message.alert.source === 'emergency_mgmt' &&
+    ipaws.some(
+      (original) =>
+        isCopy(original.message, message) ||
+        (original.eventKey === eventKey && original.message.alert.sent >= message.alert.sent),
+    );
+  return [...nws.filter((entry) => !isCopied(entry)), ...ipaws];
+}
+
+/** Everything in effect at one moment, indexed. It stands until a source changes or an alert runs out. */
+export class Snapshot {
+  readonly active: Coverage[];
+  readonly endings: Ending[];
+  /** The zones of the alerts that have no polygon. */
+  readonly zonesNeeded: ZoneKey[];
+  readonly #takenAt: number;
+  readonly #goodUntil: number;
+  readonly #zones: Zones;
+  readonly #orders: { entry: Entry; coverage: Coverage }[];
+  readonly #coverages = new Map<string, Coverage>();
+  readonly #index: Flatbush | undefined;
+  readonly #lacksOutlines: boolean;
+
+  constructor(ledgers: Ledgers, zones: Zones, now: number, previous?: Snapshot) {
+    const cover = (entry: Entry): Coverage => {
+      const outlines = entry.zones.map((key) => key + zones.get(key)?.fetchedAt).join();
+      const version = `${entry.eventKey} ${entry.message.digest} ${outlines}`;
+      const known = this.#coverages.get(version) ?? (previous && previous.#coverages.get(version));
+      const coverage = known ?? coverageOf(entry, zones, ledgers.staff.includes(entry));
+      this.#coverages.set(version, coverage);
+      return coverage;
+    };
+    const official = withoutCopies(ledgers);
+    const inEffect = [...official, ...ledgers.staff].filter((entry) => isInEffect(entry, now));
+    this.active = inEffect.map(cover).sort((a, b) => byUrgency(a.alert, b.alert));
+    this.endings = endingsOf(official, this.active, zones, now);
+    this.zonesNeeded = inEffect.flatMap((entry) => (entry.message.alert.geometry ? [] : entry.zones));
+    this.#orders = official
+      .filter((entry) => isKeptOrder(entry, now))
+      .map((entry) => ({ entry, coverage: cover(entry) }));
+    this.#lacksOutlines = this.zonesNeeded.some((key) => !zones.get(key));
+    this.#zones = zones;
+    this.#takenAt = now;
+    this.#goodUntil = Math.min(now + MINUTE, ...this.active.map(({ alert }) => endOf(alert)));
+    if (!this.active.length) return;
+    this.#index = new Flatbush(this.active.length);
+    for (const { bounds } of this.active) this.#index.add(...bounds);
+    this.#index.finish();
+  }
+
+  isGoodAt(now: number): boolean {
+    return now >= this.#takenAt && now < this.#goodUntil;
+  }
+
+  /** Most urgent first, each event once: by its exact match if it has one. */
+  hitsAt(point: LatLon): Hit[] {
+    const where = this.#zones.locate(point);
+    const candidates = this.#index?.search(point.lon, point.lat, point.lon, point.lat) ?? [];
+    const hits = new Map<string, Hit>();
+    for (const position of candidates.sort((a, b) => a - b)) {
+      const coverage = this.active[position]!;
+      const earlier = hits.get(coverage.alert.eventKey);
+      if (earlier && !earlier.approximate) continue;
+      const match = coverage.match(where);
+      if (match === 'exact' || (match && !earlier)) {
+        hits.set(coverage.alert.eventKey, { position, approximate: match === 'approximate' });
+      }
+    }
+    return [...hits.values()];
+  }
+
+  alertOf({ position, approximate }: Hit): WarningAlert {
+    const { alert } = this.active[position]!;
+    return approximate ? { ...alert, approximate } : alert;
+  }
+
+  /** Whether an alert could cover the point unseen. In Florida the bundled counties rule that out. */
+  isPartialAt(point: LatLon): boolean {
+    return this.#lacksOutlines && !this.#zones.locate(point).county;
+  }
+
+  ordersAt(point: LatLon, now: number): EvacuationOrder[] {
+    const where = this.#zones.locate(point);
+    const orders = this.#orders.flatMap(({ entry, coverage }): EvacuationOrder[] => {
+      const coversPoint = coverage.match(where) !== undefined;
+      if (!coversPoint && !entry.message.counties.includes(where.county ?? '')) return [];
+      const lifts = entry.message.evacuation === 'lifted';
+      return [{ alert: coverage.alert, coversPoint, lapsed: !isInEffect(entry, now), lifts }];
+    });
+    return orders.sort((a, b) => Date.parse(b.alert.sent) - Date.parse(a.alert.sent));
+  }
+}

@@ -1,0 +1,1 @@
+export { readOutline } from '../sources/nws/outline.ts';

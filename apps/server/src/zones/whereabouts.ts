@@ -1,0 +1,85 @@
+import {
+  boundsAround,
+  boundsOf,
+  contains,
+  nearestOn,
+  type Area,
+  type Bounds,
+} from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import { countyAt, outlineOf } from '@storm/florida/county-outlines';
+import { kindOf, ZONE_KINDS, type ZoneKey, type ZoneKind } from './zone.ts';
+
+/** A beach, bridge or boat in no land zone belongs to the nearest one within this distance. */
+export const OFFSHORE_KM = 10;
+
+interface Shape {
+  key: ZoneKey;
+  area: Area;
+  bounds: Bounds;
+}
+
+export type FloridaShapes = Record<ZoneKind, Shape[]>;
+
+export function floridaShapes(areas: [ZoneKey, Area][]): FloridaShapes {
+  const shapes = areas.map(([key, area]) => ({ key, area, bounds: boundsOf(area) }));
+  const ofKind = (kind: ZoneKind) => [kind, shapes.filter(({ key }) => kindOf(key) === kind)];
+  return Object.fromEntries(ZONE_KINDS.map(ofKind));
+}
+
+export function overlaps(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
+}
+
+/** Where a point lies among Florida's zones. Each answer is worked out once, and only if it is asked for. */
+export class Whereabouts {
+  readonly point: LatLon;
+  readonly #shapes: FloridaShapes;
+  readonly #inside: Partial<Record<ZoneKind, ZoneKey | null>> = {};
+  readonly #nearest: Partial<Record<ZoneKind, ZoneKey | null>> = {};
+  #county: { found: ReturnType<typeof countyAt> } | undefined;
+
+  constructor(point: LatLon, shapes: FloridaShapes) {
+    this.point = point;
+    this.#shapes = shapes;
+  }
+
+  /** Its FIPS code, from the bundled outlines. Undefined outside Florida and its inshore waters. */
+  get county(): string | undefined {
+    return (this.#county ??= { found: countyAt(this.point) }).found?.fips;
+  }
+
+  get isOnFloridaLand(): boolean {
+    if (this.#shapes.forecast.length) return this.#zoneAround('forecast') !== null;
+    return !!this.county && contains(outlineOf(this.#county!.found!), this.point);
+  }
+
+  zone(kind: ZoneKind): ZoneKey | null {
+    return this.#zoneAround(kind) ?? this.#zoneNear(kind);
+  }
+
+  #zoneAround(kind: ZoneKind): ZoneKey | null {
+    const known = this.#inside[kind];
+    if (known !== undefined) return known;
+    const { lat, lon } = this.point;
+    const spot: Bounds = [lon, lat, lon, lat];
+    const shape = this.#shapes[kind].find(
+      ({ area, bounds }) => overlaps(bounds, spot) && contains(area, this.point),
+    );
+    return (this.#inside[kind] = shape?.key ?? null);
+  }
+
+  #zoneNear(kind: ZoneKind): ZoneKey | null {
+    const known = this.#nearest[kind];
+    if (known !== undefined) return known;
+    let [nearest, reachKm]: [ZoneKey | null, number] = [null, OFFSHORE_KM];
+    const around = boundsAround(this.point, reachKm);
+    // Across the state line a point is in no Florida zone either, but it is not offshore.
+    for (const { key, area, bounds } of this.county ? this.#shapes[kind] : []) {
+      if (!overlaps(bounds, around)) continue;
+      const { distanceKm } = nearestOn(area, this.point);
+      if (distanceKm <= reachKm) [nearest, reachKm] = [key, distanceKm];
+    }
+    return (this.#nearest[kind] = nearest);
+  }
+}
