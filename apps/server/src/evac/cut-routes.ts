@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import type { Shelter } from '@storm/core/evac/features';
+import { Shelter } from '@storm/core/evac/features';
 import { TILE_LAYERS, TILE_ZOOMS, type TileLayer } from '@storm/core/evac/map-data';
 import { EvacPack, PACK_STEPS_PER_DEGREE } from '@storm/core/evac/pack';
 import { encodePath } from '@storm/core/evac/path-codec';
@@ -111,7 +111,7 @@ export function addPackRoute(api: Api, layers: Layers, cutter: Cutter): void {
       mappedCounties: [...zones.index.counties].filter((county) => county !== null),
       roads: roadsOf(routes?.index.stretchesNear(centre) ?? []),
       roadsUpdatedAt: (routes ?? zones).changedAt,
-      shelters: sheltersFor(centre, shelters).map(({ distanceKm: _, ...shelter }) => shelter),
+      shelters: Shelter.array().parse(sheltersFor(centre, shelters)),
     };
   }
   const packsOf = derived(

@@ -1,4 +1,4 @@
-import { distanceKm } from '@storm/core/geo/point';
+import { distanceKm, KM_PER_DEGREE } from '@storm/core/geo/point';
 import { plainWords } from '@storm/florida/spelling';
 import type { ShelterRow } from '../sources/arcgis/shelter-rows.ts';
 
@@ -14,12 +14,15 @@ const houseNumber = ({ address }: ShelterRow): string | undefined => address?.ma
  * campus lie hundreds of metres apart. Neighbouring schools often share a name, so their levels must agree.
  */
 export function isSameSite(a: ShelterRow, b: ShelterRow): boolean {
-  if (Math.abs(a.lat - b.lat) > 0.01 || distanceKm(a, b) > 1) return false;
+  const isApproximate = a.isApproximate ?? b.isApproximate;
+  const reachKm = isApproximate ? 20 : 1;
+  if (Math.abs(a.lat - b.lat) * KM_PER_DEGREE > reachKm || distanceKm(a, b) > reachKm) return false;
   const levels = [levelOf(a.name), levelOf(b.name)];
   if (!levels.includes(-1) && levels[0] !== levels[1]) return false;
   const words = plainWords(a.name).filter((word) => !SAYS_NOTHING.test(word));
   const sharesWord = plainWords(b.name).some((word) => words.includes(word));
   const sharesNumber = houseNumber(a) !== undefined && houseNumber(a) === houseNumber(b);
+  if (isApproximate) return sharesWord && sharesNumber;
   // A town's name is shared by its school, its church and its hall, so a word alone is enough only between schools.
   return (
     a.name === b.name || sharesNumber || (sharesWord && (!levels.includes(-1) || distanceKm(a, b) < 0.25))

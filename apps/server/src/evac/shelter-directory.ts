@@ -73,14 +73,15 @@ export function toShelter(site: Site, { zones, staff, surveyedAt, now }: Surroun
   const rows: ShelterRow[] = [...site.listings.map(({ row }) => row), site];
   const first = <Key extends keyof ShelterRow>(key: Key): ShelterRow[Key] | undefined =>
     rows.find((row) => row[key] !== undefined)?.[key];
-  const shown = rows[0]!;
+  const placed = rows.find(({ isApproximate }) => !isApproximate) ?? site;
   const shelter: Shelter = {
     id: site.id,
     kind: 'shelter',
-    name: shown.name,
-    geometry: { type: 'Point', coordinates: toPosition(shown) },
+    name: rows[0]!.name,
+    geometry: { type: 'Point', coordinates: toPosition(placed) },
+    isApproximate: placed.isApproximate,
     address: first('address'),
-    zoneLetter: zones?.zoneAt(shown)?.name ?? site.zoneLetter,
+    zoneLetter: placed.isApproximate ? undefined : (zones?.zoneAt(placed)?.name ?? site.zoneLetter),
     takesPets: first('takesPets') || undefined,
     specialNeeds: first('specialNeeds') || undefined,
     ...(statusOf(site, staff.get(site.id)) ?? { status: 'unknown', updatedAt: surveyedAt }),

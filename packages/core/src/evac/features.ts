@@ -24,6 +24,7 @@ export const Shelter = EvacFeature.extend({
   zoneLetter: z.string().optional().describe('The evacuation zone that the shelter itself stands in'),
   takesPets: z.literal(true).optional(),
   specialNeeds: z.literal(true).optional(),
+  isApproximate: z.literal(true).optional().describe('The point is only its town, so go by the address'),
   isFull: z.literal(true).optional(),
 });
 export type Shelter = z.infer<typeof Shelter>;

@@ -45,7 +45,7 @@ export function sheltersFor(point: LatLon, shelters: readonly Shelter[]): NearSh
     })
     .map(({ shelter, distanceKm }, index) => ({
       ...shelter,
-      address: index < WITH_ADDRESS ? shelter.address : undefined,
+      address: index < WITH_ADDRESS || shelter.isApproximate ? shelter.address : undefined,
       distanceKm: roundKm(distanceKm),
     }));
 }

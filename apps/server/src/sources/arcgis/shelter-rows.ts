@@ -1,5 +1,6 @@
 import type { LatLon } from '@storm/core/geo/point';
 import { HOUR } from '@storm/core/time';
+import { searchPlaces } from '@storm/florida/search';
 import type { Fields } from './page.ts';
 import { pointOf, yesOrNo } from './values.ts';
 
@@ -9,6 +10,8 @@ export interface ShelterRow extends LatLon {
   address: string | undefined;
   takesPets: boolean | undefined;
   specialNeeds: boolean | undefined;
+  /** The point is only the middle of its town. */
+  isApproximate?: true;
 }
 
 export interface ListedShelter extends ShelterRow {
@@ -26,6 +29,15 @@ export interface ShelterFields {
   specialNeeds?: string;
 }
 
+/** FEMA has listed open Florida shelters at points in Idaho and Samoa. Their addresses were right. */
+function positionOf(fields: Fields): Pick<ShelterRow, 'lat' | 'lon' | 'isApproximate'> {
+  const point = pointOf(fields);
+  if (point) return point;
+  const [town] = searchPlaces(fields.text('zip', 'city') ?? '');
+  if (!town) throw new Error('a shelter has no position in Florida');
+  return { lat: town.lat, lon: town.lon, isApproximate: true };
+}
+
 export function toShelterRow(fields: Fields, names: ShelterFields): ShelterRow {
   const name = fields.text(names.name);
   if (!name) throw new Error('a shelter has no name');
@@ -33,7 +45,7 @@ export function toShelterRow(fields: Fields, names: ShelterFields): ShelterRow {
   const isInName = (words: RegExp): true | undefined => words.test(name) || undefined;
   return {
     name,
-    ...pointOf(fields),
+    ...positionOf(fields),
     address: [fields.text(names.street), fields.text('city')].filter(Boolean).join(', ') || undefined,
     takesPets: /\bno pets\b/i.test(name)
       ? false

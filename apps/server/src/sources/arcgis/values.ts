@@ -18,12 +18,12 @@ export function isNearFlorida(position: Position): boolean {
 }
 
 /** A row's geometry comes first: many of FEMA's rows have that and no latitude field. Rounded to 10 m. */
-export function pointOf(fields: Fields): LatLon {
+export function pointOf(fields: Fields): LatLon | undefined {
   const written: Position = [Number(fields.text('longitude')), Number(fields.text('latitude'))];
   const position = [Point.safeParse(fields.geometry).data?.coordinates, written].find(
     (candidate) => candidate && isNearFlorida(candidate),
   );
-  if (!position) throw new Error('a row has no position in Florida');
+  if (!position) return undefined;
   const { lat, lon } = toLatLon(position);
   return { lat: Number(lat.toFixed(4)), lon: Number(lon.toFixed(4)) };
 }

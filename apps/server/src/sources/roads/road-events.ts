@@ -42,6 +42,7 @@ function toRoadEvent(fields: Fields, { previous, now }: Poll<Events>, usualType 
   const description = fields.text('descriptionen', 'DESCRIPT', 'REMARKS') ?? type;
   if (!description) throw new Error('a road event has no description');
   const point = pointOf(fields);
+  if (!point) throw new Error('a road event has no position in Florida');
   const id = stableId('e', description, point.lat.toFixed(2), point.lon.toFixed(2));
   const stated = timeOf(fields.text('datalastupdatedat', 'UPDATED', 'REPORTED'));
   const firstSeen = previous?.items.find((event) => event.id === id)?.updatedAt ?? now;
