@@ -9,7 +9,11 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
 }));
 jest.mock('expo-sqlite', () => require('./sqlite.js'));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], FontDisplay: {} }));
-jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-audio', () => require('./audio.js'));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: () => ({ remove() {} }),
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+}));
 jest.mock('expo-crypto', () => {
   const { createHash, randomUUID } = require('node:crypto');
   return {

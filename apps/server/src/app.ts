@@ -25,15 +25,15 @@ async function wire(context: Context) {
   const push = await servePush(context, { alerts });
   const radar = await serveRadar(context);
   await serveNowcast(context, { radar });
-  await serveLightning(context, { push, radar });
+  await serveLightning(context, { push });
   const cells = await serveCells(context, { push });
   const storms = await serveStorms(context, { alerts, push });
   const evac = await serveEvac(context, { alerts, storms });
-  await serveRadio(context);
+  const radio = await serveRadio(context);
   const feeds = await serveFeeds(context, { alerts, storms, evac });
   await serveConsole(context, { alerts, push, cells, storms, evac, feeds });
   await serveWebApps(context.api, context.distDir);
-  return { alerts, push, radar, cells, storms, evac, feeds };
+  return { alerts, push, radar, cells, storms, evac, radio, feeds };
 }
 
 export interface App extends Context, Awaited<ReturnType<typeof wire>> {

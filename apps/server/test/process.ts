@@ -21,20 +21,27 @@ export async function spawnServer(command, settings = {}) {
     }
     void exited.then(() => reject(new Error(`The server ended: ${output}`)));
   });
+  async function untilSources(are) {
+    let sources;
+    for (let tries = 0; tries < 1200; tries++) {
+      ({ sources } = await (await fetch(`${url}/health`)).json());
+      if (are(sources)) return;
+      await sleep(100);
+    }
+    throw new Error(`The sources never got there: ${JSON.stringify(sources)}\n${output}`);
+  }
   return {
     url,
     env,
     pid: child.pid,
     output: () => output,
     /** Resolves once each of these sources has answered. */
-    async sourcesReady(...ids) {
-      for (let tries = 0; tries < 900; tries++) {
-        const { sources } = await (await fetch(`${url}/health`)).json();
-        if (ids.every((id) => sources[id].state === 'fresh')) return;
-        await sleep(100);
-      }
-      throw new Error(`Not all of ${ids.join(', ')} became fresh: ${output}`);
-    },
+    sourcesReady: (...ids) => untilSources((sources) => ids.every((id) => sources[id].state === 'fresh')),
+    /** Resolves once every source has answered or failed. */
+    settled: () =>
+      untilSources((sources) =>
+        Object.values(sources).every(({ checkedAt, problem }) => checkedAt ?? problem),
+      ),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await exited;

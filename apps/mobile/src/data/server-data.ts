@@ -91,7 +91,7 @@ export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true
     const freshness: Freshness =
       own.state === 'fresh' && (offline || outdated) ? { ...own, state: 'stale' } : own;
     const loading = isFetching && !offline && (data === undefined || outdated);
-    return { data: data as Reply | undefined, freshness, offline, loading, refresh: () => refetch() };
+    return { data: data as Reply | undefined, freshness, offline, loading, refresh: refetch };
   }, [data, dataUpdatedAt, offline, outdated, isFetching, refetch]);
 }
 

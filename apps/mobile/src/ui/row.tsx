@@ -14,6 +14,8 @@ export interface RowProps extends Pick<
   title: string;
   detail?: string;
   icon?: Glyph;
+  /** Goes where the icon would, and unlike it stays when text is large. */
+  lead?: ReactNode;
   /** A distance or a time, in bold at the right. */
   figure?: string;
   /** Tags or more text, under the title. */
@@ -30,6 +32,7 @@ export function Row({
   title,
   detail,
   icon,
+  lead,
   figure,
   children,
   marker,
@@ -42,6 +45,7 @@ export function Row({
   const figureText = figure !== undefined && <Text variant="heading">{figure}</Text>;
   const content = (
     <>
+      {lead}
       {icon && !cramped && <Icon glyph={icon} ink="quietInk" />}
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>

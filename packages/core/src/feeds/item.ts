@@ -42,6 +42,9 @@ export const FeedItem = BasicItem.extend({
 }).meta({ id: 'FeedItem' });
 export type FeedItem = z.infer<typeof FeedItem>;
 
+/** On one page. */
+export const MOST_FEED_ITEMS = 200;
+
 export const FeedReply = z.object({
   items: z.array(FeedItem),
   total: z.number().describe('How many items there are on all pages'),

@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen.tsx';
-
-export default function FeedsRoute(): ReactNode {
-  return (
-    <Screen tab title="Feeds">
-      {null}
-    </Screen>
-  );
-}
+export { FeedsScreen as default } from '@/features/feeds/feeds-screen.tsx';

@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen.tsx';
-
-export default function RadioRoute(): ReactNode {
-  return (
-    <Screen tab title="Radio">
-      {null}
-    </Screen>
-  );
-}
+export { RadioScreen as default } from '@/features/radio/radio-screen.tsx';

@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen.tsx';
-
-export default function PrepareRoute(): ReactNode {
-  return (
-    <Screen tab title="Prepare">
-      {null}
-    </Screen>
-  );
-}
+export { PrepareScreen as default } from '@/features/prepare/prepare-screen.tsx';

@@ -1,0 +1,1 @@
+export { ChecklistScreen as default } from '@/features/prepare/checklist-screen.tsx';

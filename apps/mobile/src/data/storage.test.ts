@@ -1,0 +1,69 @@
+import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const folder = mkdtempSync(join(tmpdir(), 'storm-phone-'));
+let starts = 0;
+afterAll(() => rmSync(folder, { recursive: true }));
+
+/** The phone's files as they are this instant, which is all that a killed app leaves behind. */
+function diskNow() {
+  const copy = join(folder, `${++starts}.db`);
+  for (const ending of ['', '-wal']) copyFileSync(globalThis.phoneDisk + ending, copy + ending);
+  return copy;
+}
+
+/** Starts the app's storage anew, with nothing left in memory. */
+async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
+  globalThis.phoneDisk = disk;
+  jest.resetModules();
+  const { z } = require('zod');
+  const { savedValue, loadSavedValues, failedSavesAtom } = require('./saved-value.ts');
+  await loadSavedValues();
+  return {
+    list: savedValue({ key: 'list', schema: z.array(z.string()), initial: [], ...rules?.(z) }),
+    failedSaves: () => require('jotai').getDefaultStore().get(failedSavesAtom),
+  };
+}
+
+test('what was saved is there after a restart, also when saves overlap', async () => {
+  const { list } = await start();
+  await Promise.all(['water', 'radio', 'cash'].map((item) => list.update((items) => [...items, item])));
+  expect((await start({ disk: diskNow() })).list.get()).toEqual(['water', 'radio', 'cash']);
+});
+
+test('a kill after any step of a write leaves the value from before it', async () => {
+  const { list } = await start();
+  await list.set(['water']);
+  const db = globalThis.phoneSqlite;
+  const [prepare, disks] = [db.prepare.bind(db), []];
+  db.prepare = (sql) => (db.inTransaction && disks.push(diskNow()), prepare(sql));
+  await list.set(['water', 'radio']);
+  expect(disks.length).toBeGreaterThan(2);
+  for (const disk of disks.slice(-4)) expect((await start({ disk })).list.get()).toEqual(['water']);
+});
+
+test('a full disk loses nothing, is reported, and saving works again once there is room', async () => {
+  const { list, failedSaves } = await start();
+  await list.set(['water']);
+  globalThis.phoneSqlite.pragma('max_page_count = 1');
+  expect(await list.set(['x'.repeat(100_000)])).toBe(false);
+  expect([list.get(), failedSaves()]).toEqual([['water'], 1]);
+  globalThis.phoneSqlite.pragma('max_page_count = 100000');
+  expect(await list.update((items) => [...items, 'radio'])).toBe(true);
+  expect((await start({ disk: diskNow() })).list.get()).toEqual(['water', 'radio']);
+});
+
+test("an older release's value is upgraded, once", async () => {
+  await (await start()).list.set(['water']);
+  const rules = (z) => ({
+    schema: z.array(z.object({ label: z.string() })),
+    upgrades: [(labels) => labels.map((label) => ({ label }))],
+  });
+  const { list } = await start({ disk: diskNow(), rules });
+  await list.update((items) => [...items, { label: 'radio' }]);
+  expect((await start({ disk: diskNow(), rules })).list.get()).toEqual([
+    { label: 'water' },
+    { label: 'radio' },
+  ]);
+});

@@ -1,0 +1,75 @@
+import { ARTICLE_IDS, ARTICLES, HELP_LINES } from '@storm/core/prepare/guide';
+import { SPACE } from '@storm/design/tokens';
+import { guideStrings } from '@storm/strings/guide';
+import { prepareStrings } from '@storm/strings/prepare';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { language } from '@/data/preferences.ts';
+import { ReadAloud } from '@/features/radio/read-aloud.tsx';
+import { Block, Section, Wrap } from '@/ui/layout.tsx';
+import { Row } from '@/ui/row.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { Sign } from '@/ui/sign.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useStrings } from '@/ui/wording.ts';
+
+/** A tablet cannot dial, and the number is on the screen anyway. */
+const open = (url: string): void => void Linking.openURL(url).catch(() => {});
+
+export function ArticleScreen(): ReactNode {
+  const t = useStrings(prepareStrings);
+  const guide = useStrings(guideStrings);
+  const lang = useAtomValue(language.atom);
+  const params = useLocalSearchParams<{ id: string }>();
+  const id = ARTICLE_IDS.find((known) => known === params.id);
+  if (!id) return <Redirect href="/prepare" />;
+  const { title, lead, steps } = guide[id];
+  const { calls, sources } = ARTICLES[id];
+  return (
+    <Screen title={title}>
+      <Block>
+        <Sign tone="service">
+          <Text variant="title">{lead}</Text>
+        </Sign>
+        <View role="list" style={styles.steps}>
+          {steps.map((step) => (
+            <View key={step} role="listitem" style={styles.step}>
+              <Text variant="strong" aria-hidden>
+                •
+              </Text>
+              <Text style={styles.words}>{step}</Text>
+            </View>
+          ))}
+        </View>
+        <Wrap>
+          <ReadAloud text={[lead, ...steps].join('\n')} lang={lang} />
+        </Wrap>
+      </Block>
+      {calls.map((line) => (
+        <Row
+          key={line}
+          role="link"
+          icon={Phone}
+          title={t.call(HELP_LINES[line])}
+          detail={t.helpLines[line]}
+          onPress={() => open(`tel:${HELP_LINES[line].replaceAll('-', '')}`)}
+        />
+      ))}
+      <Section title={t.sources}>
+        {sources.map(({ name, url }) => (
+          <Row key={url} role="link" icon={ExternalLink} title={name} onPress={() => open(url)} />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: SPACE.m },
+  step: { flexDirection: 'row', gap: SPACE.s },
+  words: { flex: 1 },
+});

@@ -1,0 +1,77 @@
+import { Household, kitFor, MOST_IN_HOUSEHOLD } from '@storm/core/prepare/kit';
+import { prepareStrings } from '@storm/strings/prepare';
+import { useAtomValue } from 'jotai';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { savedValue } from '@/data/saved-value.ts';
+import { Button, IconButton } from '@/ui/button.tsx';
+import { goBack } from '@/ui/header.tsx';
+import { Block } from '@/ui/layout.tsx';
+import { Row } from '@/ui/row.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { showToast } from '@/ui/toast.tsx';
+import { ToggleRow } from '@/ui/toggle-row.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { addKit, hasRoomFor } from './checklist.ts';
+
+const household = savedValue<Household>({
+  key: 'household',
+  schema: Household,
+  initial: { people: 2, infants: 0, pets: 0, medicalPower: false },
+});
+
+function CountRow({ of, least }: { of: 'people' | 'infants' | 'pets'; least: number }): ReactNode {
+  const t = useStrings(prepareStrings);
+  const count = useAtomValue(household.atom)[of];
+  const title = t.household[of];
+  const step = (by: number): Promise<boolean> =>
+    household.update((members) => ({
+      ...members,
+      [of]: Math.max(least, Math.min(MOST_IN_HOUSEHOLD, members[of] + by)),
+    }));
+  const steppers = (
+    <>
+      <IconButton label={t.fewer(title)} icon={Minus} disabled={count <= least} onPress={() => step(-1)} />
+      <IconButton
+        label={t.more(title)}
+        icon={Plus}
+        disabled={count >= MOST_IN_HOUSEHOLD}
+        onPress={() => step(1)}
+      />
+    </>
+  );
+  return <Row title={title} figure={String(count)} actions={steppers} />;
+}
+
+export function KitScreen(): ReactNode {
+  const t = useStrings(prepareStrings);
+  const members = useAtomValue(household.atom);
+  const supplies = kitFor(members).map(({ supply, quantity }) => ({ label: t.supplies[supply], quantity }));
+
+  async function add(): Promise<void> {
+    if (!hasRoomFor(supplies.length)) return showToast(t.problems.full);
+    if (!(await addKit(supplies))) return;
+    showToast(t.kitAdded);
+    goBack();
+  }
+
+  return (
+    <Screen title={t.kit}>
+      <CountRow of="people" least={1} />
+      <CountRow of="infants" least={0} />
+      <CountRow of="pets" least={0} />
+      <ToggleRow
+        title={t.household.medicalPower}
+        value={members.medicalPower}
+        onChange={(medicalPower) => household.update((others) => ({ ...others, medicalPower }))}
+      />
+      <Block>
+        <Button look="solid" label={t.addKit} onPress={add} />
+      </Block>
+      {supplies.map(({ label, quantity }) => (
+        <Row key={label} title={label} figure={String(quantity)} />
+      ))}
+    </Screen>
+  );
+}

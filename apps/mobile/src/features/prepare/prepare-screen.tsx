@@ -1,0 +1,66 @@
+import { ARTICLE_IDS, ARTICLES, PHASES } from '@storm/core/prepare/guide';
+import { formatWhen } from '@storm/strings/format';
+import { guideStrings } from '@storm/strings/guide';
+import { prepareStrings } from '@storm/strings/prepare';
+import { shellStrings } from '@storm/strings/shell';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import MessageSquare from 'lucide-react-native/icons/message-square-text';
+import type { ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+import { Block, Section } from '@/ui/layout.tsx';
+import { Row } from '@/ui/row.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { Sign } from '@/ui/sign.tsx';
+import { Text } from '@/ui/text.tsx';
+import { showToast } from '@/ui/toast.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { checklist } from './checklist.ts';
+
+/** The two platforms start the body of an sms: link differently. */
+const messageLink = (text: string): string =>
+  `sms:${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`;
+
+/** `?phase=after` puts that phase's guidance first. */
+export function PrepareScreen(): ReactNode {
+  const t = useStrings(prepareStrings);
+  const guide = useStrings(guideStrings);
+  const reader = useReader();
+  const items = useAtomValue(checklist.atom);
+  const { phase: first } = useLocalSearchParams<{ phase?: string }>();
+
+  function sayImSafe(): void {
+    const text = t.safeMessage(formatWhen(reader.now, reader, { zone: true }));
+    Linking.openURL(messageLink(text)).catch(() => showToast(t.shareFailed));
+  }
+
+  const guidance = (phases: readonly (typeof PHASES)[number][]): ReactNode =>
+    phases.map((phase) => (
+      <Section key={phase} title={t.phases[phase]}>
+        {ARTICLE_IDS.filter((id) => ARTICLES[id].phase === phase).map((id) => (
+          <Row
+            key={id}
+            title={guide[id].title}
+            detail={guide[id].lead}
+            onPress={() => router.push(`/prepare/guide/${id}`)}
+          />
+        ))}
+      </Section>
+    ));
+
+  return (
+    <Screen title={useStrings(shellStrings).prepare}>
+      {guidance(PHASES.filter((phase) => phase === first))}
+      <Block>
+        <Sign tone="service" onPress={() => router.push('/prepare/checklist')}>
+          <Text variant="title">{t.checklist}</Text>
+          <Text>
+            {items.length ? t.ready(items.filter(({ checked }) => checked).length, items.length) : t.empty}
+          </Text>
+        </Sign>
+      </Block>
+      <Row icon={MessageSquare} title={t.imSafe} detail={t.imSafeDetail} onPress={sayImSafe} />
+      {guidance(PHASES.filter((phase) => phase !== first))}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { nearestPartner, StationsReply, type Station } from '@storm/core/radio/station';
+import type { SavedLocation } from '@storm/core/places/place';
+import { HOUR } from '@storm/core/time';
+import { atom, useAtomValue } from 'jotai';
+import { z } from 'zod';
+import { savedValue } from '@/data/saved-value.ts';
+import { useServerData, type ServerData } from '@/data/server-data.ts';
+import { useActivePlace, usePlaces } from '@/features/places/saved-places.ts';
+import { playerAtom, playStation, stopRadio } from './player.ts';
+
+export function useStations(): ServerData<{ stations: Station[] }> {
+  return useServerData({ path: '/stations', schema: StationsReply, refreshMs: HOUR });
+}
+
+/** Where the listener is: the GPS place, or without one the active place. */
+export function useListenerPlace(): SavedLocation | undefined {
+  const active = useActivePlace();
+  return usePlaces().find((place) => place.isCurrentGps) ?? active;
+}
+
+/** Whether opening the Radio tab starts it. Someone who last pressed Stop gets no surprise. */
+export const playsOnOpen = savedValue({ key: 'radio-plays-on-open', schema: z.boolean(), initial: true });
+
+/** The station that the user picked, which stays selected while the radio is off. */
+export const pickedStationAtom = atom<Station | undefined>(undefined);
+
+export function useSelectedStation(): Station | undefined {
+  const { data } = useStations();
+  const place = useListenerPlace();
+  const picked = useAtomValue(pickedStationAtom);
+  return (
+    useAtomValue(playerAtom)?.station ?? picked ?? (place && data && nearestPartner(place, data.stations))
+  );
+}
+
+export function turnOn(station: Station): void {
+  playStation(station);
+  void playsOnOpen.set(true);
+}
+
+export function turnOff(): void {
+  stopRadio();
+  void playsOnOpen.set(false);
+}

@@ -1,0 +1,16 @@
+import type { FeedItem } from '@storm/core/feeds/item';
+import type { Freshness } from '@storm/core/freshness';
+
+/** One tab's feed as it stands for one reader. Cheap to make: `items` runs only when `inputs` have changed. */
+export interface FeedView {
+  /** Readers with the same area get the same items. */
+  area: string;
+  /** What the items are made from, compared by identity. */
+  inputs: unknown[];
+  items(): FeedItem[];
+  freshness: Freshness;
+}
+
+export function newestFirst(items: FeedItem[]): FeedItem[] {
+  return items.toSorted((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
+}
