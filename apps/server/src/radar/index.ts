@@ -12,6 +12,7 @@ import { serveFrameList } from './frames-route.ts';
 import { Ingest } from './ingest.ts';
 import type { Layers } from './layers.ts';
 import { servePointReadings } from './point-route.ts';
+import { serveSketch } from './sketch-route.ts';
 import { serveTiles } from './tiles/route.ts';
 
 export interface Radar {
@@ -40,6 +41,7 @@ export async function serveRadar(context: Context): Promise<Radar> {
 
   serveFrameList(context, layers);
   servePointReadings(context, layers, frames);
+  serveSketch(context, layers.national, frames);
   serveTiles(context, layers, frames);
   return { national: layers.national, frames, showNowcast: (steps) => void (layers.nowcast = steps) };
 }

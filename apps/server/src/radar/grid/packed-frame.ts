@@ -5,7 +5,7 @@ import type { Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { NO_COVERAGE } from '@storm/core/radar/levels';
-import { overviewOf, type Grid, type Raster } from './grid.ts';
+import { OVERVIEW_FACTOR, overviewOf, type Grid, type Raster } from './grid.ts';
 import { cellAt, type LatLonProjection, type Projection } from './projection.ts';
 
 const SIDE = 256;
@@ -119,10 +119,15 @@ export class PackedFrame {
   }
 
   /** The cells of a national frame within `bounds`, as a grid of their own. */
-  crop([west, south, east, north]: Bounds): Grid<LatLonProjection> {
+  crop([west, south, east, north]: Bounds, scale = 0): Grid<LatLonProjection> {
     const { product, projection } = this.header;
     if (projection.kind !== 'latlon') throw new Error('Only a latitude and longitude grid can be cropped');
-    const { first, latStep, lonStep } = projection;
+    const factor = OVERVIEW_FACTOR ** scale;
+    const [latStep, lonStep] = [projection.latStep * factor, projection.lonStep * factor];
+    const first = {
+      lat: projection.first.lat + (latStep - projection.latStep) / 2,
+      lon: projection.first.lon + (lonStep - projection.lonStep) / 2,
+    };
     const left = Math.round((west - first.lon) / lonStep + 0.5);
     const top = Math.round(((latStep < 0 ? north : south) - first.lat) / latStep + 0.5);
     const width = Math.round((east - west) / lonStep);
@@ -130,10 +135,12 @@ export class PackedFrame {
     return {
       product,
       projection: {
-        ...projection,
+        kind: 'latlon',
+        latStep,
+        lonStep,
         first: { lat: first.lat + top * latStep, lon: first.lon + left * lonStep },
       },
-      ...this.read({ left, top, width, height }),
+      ...this.read({ left, top, width, height }, scale),
     };
   }
 

@@ -22,7 +22,7 @@ export async function decodeMrms(file: Uint8Array): Promise<TimedGrid> {
     MOST_CELLS,
   );
   const { parameter, width, height, projection, validAt } = message;
-  if (parameter[0] !== MRMS_DISCIPLINE || projection.kind !== 'latlon')
+  if (parameter[0] !== MRMS_DISCIPLINE || projection.kind !== 'latlon' || projection.latStep > 0)
     throw new Error('not an MRMS product');
   const levels = new Uint8Array(width * height);
   await unpackField(message, levelOf, levels);

@@ -1,0 +1,27 @@
+import { siteById } from '@storm/core/radar/sites';
+import type { Step } from '@storm/core/radar/timeline';
+import { HOUR, MINUTE } from '@storm/core/time';
+import { calendarStrings } from '@storm/strings/calendar';
+import { formatAge, formatWhen, type Reader } from '@storm/strings/format';
+import { radarStrings } from '@storm/strings/radar';
+
+/** In hours all the way to 48, where `formatSpan` would turn to days. */
+export function formatLead(ms: number, { language }: Reader): string {
+  const { minutes, hours } = calendarStrings[language];
+  return ms < HOUR ? minutes(Math.ceil(ms / MINUTE)) : hours(Math.round(ms / HOUR));
+}
+
+/** A frame's time, and under it how old or how far ahead it is and where it came from. */
+export function describeStep(
+  { frame, validAt, direction }: Step,
+  reader: Reader,
+): { when: string; detail: string } {
+  const t = radarStrings[reader.language];
+  const when = formatWhen(validAt, reader);
+  if (direction === 'future') {
+    const maker = frame.model === 'nowcast' ? t.nowcast : t.model(frame.model ?? '');
+    return { when, detail: `${t.ahead(formatLead(validAt - reader.now, reader))} · ${maker}` };
+  }
+  const radar = frame.site ? siteById(frame.site).name : frame.provider === 'baron' ? 'Baron' : t.national;
+  return { when, detail: `${formatAge(validAt, reader)} · ${radar}` };
+}

@@ -1,0 +1,82 @@
+import { loopOf, stepsAfter, type Direction, type Step, type Timeline } from '@storm/core/radar/timeline';
+import { SECOND } from '@storm/core/time';
+import { useFocusEffect } from 'expo-router';
+import { useAtom, useSetAtom } from 'jotai';
+import { useCallback, useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { browsingAtom, cursorAtom, playingAtom } from './radar-view.ts';
+
+/** The rest at the end of a loop marks where it ends, and gives its first frames time to load. */
+const FRAME_MS = { past: 280, future: 340, last: 900 };
+const BROWSING_ENDS_AFTER_MS = 30 * SECOND;
+
+export interface Playback {
+  direction: Direction;
+  playing: boolean;
+  /** A loop needs two frames. */
+  canPlay: boolean;
+  toggle(): void;
+  /** Stops at this step. */
+  seek(step: Step): void;
+  /** Goes to the end of that loop which is nearest now. */
+  turn(direction: Direction): void;
+}
+
+export function usePlayback(timeline: Timeline, step: Step | undefined): Playback {
+  const [cursor, setCursor] = useAtom(cursorAtom);
+  const [wantsPlaying, setPlaying] = useAtom(playingAtom);
+  const setBrowsing = useSetAtom(browsingAtom);
+  const direction = cursor?.direction ?? 'past';
+  const loop = loopOf(timeline, direction);
+  const canPlay = loop.length >= 2;
+  const playing = wantsPlaying && canPlay;
+
+  function show(next: Step): void {
+    const isNewest = next === loopOf(timeline, 'past').at(-1);
+    setCursor(isNewest ? null : { direction: next.direction, validAt: next.validAt });
+  }
+
+  const advance = useEffectEvent(() => stepsAfter(timeline, step!, 1).forEach(show));
+  const waitMs = step === loop.at(-1) ? FRAME_MS.last : FRAME_MS[direction];
+  useEffect(() => {
+    const timer = playing
+      ? setTimeout(() => advance(), waitMs)
+      : setTimeout(() => setBrowsing(false), BROWSING_ENDS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [playing, step?.validAt, waitMs, setBrowsing]);
+
+  // Whoever comes back to the map must not take an old frame or a forecast for the present.
+  useFocusEffect(
+    useCallback(() => {
+      function reset(): void {
+        setPlaying(false);
+        setBrowsing(false);
+        setCursor(null);
+      }
+      const watching = AppState.addEventListener('change', (state) => state === 'background' && reset());
+      return () => {
+        watching.remove();
+        reset();
+      };
+    }, [setPlaying, setBrowsing, setCursor]),
+  );
+
+  return {
+    direction,
+    playing,
+    canPlay,
+    toggle() {
+      setBrowsing(true);
+      setPlaying(!playing);
+    },
+    seek(next) {
+      setBrowsing(true);
+      setPlaying(false);
+      show(next);
+    },
+    turn(next) {
+      setBrowsing(true);
+      setCursor(next === 'past' ? null : { direction: next, validAt: 0 });
+    },
+  };
+}

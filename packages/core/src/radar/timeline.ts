@@ -1,0 +1,89 @@
+import { HOUR } from '../time.ts';
+import type { RadarFrame } from './frame.ts';
+import { FUTURE_HOURS, nearestInTime } from './loop.ts';
+
+/** The two loops of the time bar: what radar saw, and what is forecast. */
+export type Direction = 'past' | 'future';
+
+export interface Step {
+  frame: RadarFrame;
+  validAt: number;
+  direction: Direction;
+  /** Along the time bar, from 0 to 1. */
+  position: number;
+}
+
+export interface Timeline {
+  steps: Step[];
+  /** Where the newest observed frame and the last step of the nowcast stand on the bar. */
+  nowPosition: number;
+  nowcastEndPosition: number | undefined;
+}
+
+/** A step that the user chose. It is a time, not an index, so that it survives a refresh. */
+export type Cursor = Pick<Step, 'validAt' | 'direction'>;
+
+/** The bar is not to scale: the two hours around now would otherwise be a few pixels wide. */
+const NOW_POSITION = 0.36;
+const NOWCAST_END_POSITION = 0.56;
+
+const timeOf = (frame: RadarFrame): number => Date.parse(frame.validTime);
+
+function spread(frames: RadarFrame[], direction: Direction, positionOf: (index: number) => number): Step[] {
+  return frames.map((frame, index) => ({
+    frame,
+    validAt: timeOf(frame),
+    direction,
+    position: positionOf(index),
+  }));
+}
+
+/** One bar from an hour ago, through the nowcast, to 48 hours ahead. Missing frames take no room on it. */
+export function buildTimeline(
+  frames: { past: RadarFrame[]; nowcast: RadarFrame[]; hourly: RadarFrame[] },
+  now: number,
+): Timeline {
+  const { past } = frames;
+  const nowcast = frames.nowcast.filter((frame) => timeOf(frame) > now);
+  const nowcastEnd = Math.max(now, ...nowcast.map(timeOf));
+  const hourly = frames.hourly.filter(
+    (frame) => timeOf(frame) > nowcastEnd && Math.round((timeOf(frame) - now) / HOUR) <= FUTURE_HOURS,
+  );
+  const hourlyFrom = nowcast.length ? NOWCAST_END_POSITION : NOW_POSITION;
+  return {
+    steps: [
+      ...spread(past, 'past', (index) => NOW_POSITION * (past.length > 1 ? index / (past.length - 1) : 1)),
+      ...spread(
+        nowcast,
+        'future',
+        (index) => NOW_POSITION + ((hourlyFrom - NOW_POSITION) * (index + 1)) / nowcast.length,
+      ),
+      ...spread(hourly, 'future', (index) => hourlyFrom + ((1 - hourlyFrom) * (index + 1)) / hourly.length),
+    ],
+    nowPosition: NOW_POSITION,
+    nowcastEndPosition: nowcast.length ? NOWCAST_END_POSITION : undefined,
+  };
+}
+
+export function loopOf({ steps }: Timeline, direction: Direction): Step[] {
+  return steps.filter((step) => step.direction === direction);
+}
+
+/** With no cursor, the newest observed frame. A forecast is never shown unless it was asked for. */
+export function stepAt(timeline: Timeline, cursor: Cursor | null): Step | undefined {
+  return cursor
+    ? nearestInTime(loopOf(timeline, cursor.direction), cursor.validAt)
+    : loopOf(timeline, 'past').at(-1);
+}
+
+export function stepNear({ steps }: Timeline, position: number): Step | undefined {
+  const gaps = steps.map((step) => Math.abs(step.position - position));
+  return steps[gaps.indexOf(Math.min(...gaps))];
+}
+
+/** Up to `count` steps that follow `step` as its loop plays, starting over at the end. */
+export function stepsAfter(timeline: Timeline, step: Step, count: number): Step[] {
+  const loop = loopOf(timeline, step.direction);
+  const next = loop.indexOf(step) + 1;
+  return [...loop.slice(next), ...loop.slice(0, next - 1)].slice(0, count);
+}
