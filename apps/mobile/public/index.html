@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <link rel="apple-touch-icon" href="/app/icons/apple-touch-icon.png" />
     <title>Storm Radar Alert</title>
     <style>
       html,

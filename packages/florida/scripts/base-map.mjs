@@ -4,7 +4,7 @@ import { pathsOf, polygonsOf } from '@storm/core/geo/geometry';
 import { distanceKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '@storm/core/geo/point';
 import { STEPS_PER_DEGREE } from '../src/tables.ts';
 import { TOWNS } from '../src/towns.ts';
-import { round, sourcePackage, sourcePath, worldCities, writeModule } from './sources.mjs';
+import { gazetteer, round, sourcePackage, sourcePath, worldCities, writeModule } from './sources.mjs';
 
 // Detail falls off with distance from Florida. Each box is west, south, east, north.
 const FLORIDA = [-88.4, 24.2, -79.6, 31.4];
@@ -67,8 +67,7 @@ const allLand = [
   `${land('far_land', WORLD, AMERICAS, 0.6)} WHERE ST_Area(geometry) > 3`,
 ].join(' UNION ALL ');
 
-const water = [
-  `SELECT ST_Difference(${box(WORLD)}, ST_Union(CollectionExtract(shape, 3))) FROM (${allLand})`,
+const lakes = [
   'SELECT SimplifyPreserveTopology(geometry, 0.0015) FROM near_lakes WHERE area > 8',
   `SELECT SimplifyPreserveTopology(geometry, 0.04) FROM far_lakes
    WHERE ST_Area(geometry) > 0.14 AND NOT Intersects(geometry, ${box(FLORIDA)})`,
@@ -87,6 +86,8 @@ function pack(path) {
   const steps = path.flat().map((degrees) => Math.round(degrees * STEPS_PER_DEGREE));
   return steps.map((step, index) => step - (steps[index - 2] ?? 0));
 }
+const packedPolygons = (features) =>
+  features.flatMap(({ geometry }) => polygonsOf(geometry).map((rings) => rings.map(pack)));
 const linesOf = (sql) => select(sql).flatMap(({ geometry }) => (geometry ? pathsOf(geometry).map(pack) : []));
 
 /** People find their way by these, though each has a neighbour with more residents. */
@@ -104,9 +105,23 @@ const LANDMARKS = [
   'Vero Beach',
   'Cedar Key',
   'Apalachicola',
+  'Lakeland',
+  'Ocala',
+  'Crystal River',
+  'Punta Gorda',
+  'Venice',
+  'Clearwater',
 ];
-const weighted = (town) =>
-  LANDMARKS.includes(town.name) ? { ...town, population: town.population * 5 + 10_000 } : town;
+const descriptions = new Set(gazetteer('places').map(({ description }) => description));
+
+/** Few people know a place that has no government by its name, however many live there. */
+function weighted(town) {
+  const isIncorporated = ['city', 'town', 'village'].some((kind) =>
+    descriptions.has(`${town.name} ${kind}, FL`),
+  );
+  if (LANDMARKS.includes(town.name)) return { ...town, population: town.population * 5 + 10_000 };
+  return isIncorporated ? town : { ...town, population: town.population / 5 };
+}
 
 /** Gives each town the first zoom at which it has room, so that Key West is named before Miami's suburbs. */
 function labels() {
@@ -120,9 +135,9 @@ function labels() {
   const named = [];
   for (let zoom = 3; zoom <= 11; zoom++) {
     const kmPerPoint = (360 * KM_PER_DEGREE * Math.cos(28 * RADIANS_PER_DEGREE)) / (512 * 2 ** zoom);
-    const leastPopulation = { 3: 500_000, 4: 150_000, 5: 20_000, 6: 8000, 7: 600 }[zoom] ?? 0;
+    const leastPopulation = { 3: 500_000, 4: 150_000, 5: 20_000, 6: 6000, 7: 2000, 8: 400 }[zoom] ?? 0;
     waiting = waiting.filter((town) => {
-      const isCrowded = zoom < 11 && named.some((other) => distanceKm(other, town) < 52 * kmPerPoint);
+      const isCrowded = zoom < 11 && named.some((other) => distanceKm(other, town) < 60 * kmPerPoint);
       if (isCrowded || town.population < leastPopulation) return zoom < 8 || 'county' in town;
       named.push({ ...town, zoom });
       return false;
@@ -135,7 +150,8 @@ writeModule('base-map', {
   credit: 'GSHHG (LGPL), Natural Earth, US Census Bureau and GeoNames (CC BY 4.0).',
   type: 'BaseMapTable',
   value: {
-    water: water.flatMap(({ geometry }) => polygonsOf(geometry).map((rings) => rings.map(pack))),
+    land: packedPolygons(select(`SELECT ST_Union(CollectionExtract(shape, 3)) FROM (${allLand})`)),
+    lakes: packedPolygons(lakes),
     states: [
       `SELECT Simplify(ST_Intersection(geometry, ${box(FLORIDA)}), 0.001) FROM states`,
       `SELECT Simplify(ST_Difference(geometry, ${box(FLORIDA)}), 0.02) FROM states`,

@@ -1,24 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-import { distanceKm, RADIANS_PER_DEGREE } from '@storm/core/geo/point';
+import { distanceKm } from '@storm/core/geo/point';
 import { countyAt } from '../src/county-outlines.ts';
 import { spellingKey } from '../src/spelling.ts';
-import { round, sourcePackage, sourcePath, worldCities, writeModule } from './sources.mjs';
+import { gazetteer, round, sourcePackage, worldCities, writeModule } from './sources.mjs';
 
 const { find: timeZonesAt } = sourcePackage('geo-tz');
 const SAME_PLACE_KM = 25;
-
-/** The Census gazetteers, as sections of an INI file with their points in radians. */
-function gazetteer(name) {
-  const text = gunzipSync(readFileSync(sourcePath(`weather-util/usr/share/weather-util/${name}.gz`)));
-  const section = /^\[(\w+)\]\ncentroid = \((.+), (.+)\)\n(?:description = (.+))?/gm;
-  return [...text.toString().matchAll(section)].map(([, id, lat, lon, description]) => ({
-    id,
-    description,
-    lat: lat / RADIANS_PER_DEGREE,
-    lon: lon / RADIANS_PER_DEGREE,
-  }));
-}
 
 const censusPlaces = gazetteer('places')
   .filter(({ id }) => /^fips12\d{5}$/.test(id))

@@ -2,6 +2,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { RADIANS_PER_DEGREE } from '@storm/core/geo/point';
 
 const scratch = process.argv[2];
 
@@ -9,6 +11,18 @@ export const sourcePath = (path) => join(scratch, path);
 export const sourcePackage = createRequire(sourcePath('package.json'));
 
 export const round = (value, decimals) => Number(value.toFixed(decimals));
+
+/** The Census gazetteers, as sections of an INI file with their points in radians. */
+export function gazetteer(name) {
+  const text = gunzipSync(readFileSync(sourcePath(`weather-util/usr/share/weather-util/${name}.gz`)));
+  const section = /^\[(\w+)\]\ncentroid = \((.+), (.+)\)\n(?:description = (.+))?/gm;
+  return [...text.toString().matchAll(section)].map(([, id, lat, lon, description]) => ({
+    id,
+    description,
+    lat: lat / RADIANS_PER_DEGREE,
+    lon: lon / RADIANS_PER_DEGREE,
+  }));
+}
 
 /** GeoNames' places of 500 people or more. */
 export function worldCities() {

@@ -5,7 +5,7 @@ import { STEPS_PER_DEGREE, type PackedPath } from './tables.ts';
 export interface BaseFeature {
   geometry: Geometry;
   properties:
-    | { kind: 'water' | 'state' | 'county' }
+    | { kind: 'sea' | 'land' | 'lake' | 'state' | 'county' }
     | { kind: 'highway' | 'road'; name: string }
     | { kind: 'town'; name: string; fromZoom: number; rank: number };
 }
@@ -25,13 +25,26 @@ const lines = (paths: PackedPath[]): Geometry => ({
   coordinates: paths.map(unpack),
 });
 
+const polygons = (packed: PackedPath[][], kind: 'land' | 'lake'): BaseFeature[] =>
+  packed.map((rings) => ({
+    geometry: { type: 'Polygon', coordinates: rings.map(unpack) },
+    properties: { kind },
+  }));
+
+const WHOLE_WORLD: Position[] = [
+  [-180, -85],
+  [180, -85],
+  [180, 85],
+  [-180, 85],
+  [-180, -85],
+];
+
 /** Florida in detail, the Gulf and the Caribbean in outline, and the rest of the world roughly. */
 export function baseMapFeatures(): BaseFeature[] {
   return [
-    ...table.water.map((rings): BaseFeature => ({
-      geometry: { type: 'Polygon', coordinates: rings.map(unpack) },
-      properties: { kind: 'water' },
-    })),
+    { geometry: { type: 'Polygon', coordinates: [WHOLE_WORLD] }, properties: { kind: 'sea' } },
+    ...polygons(table.land, 'land'),
+    ...polygons(table.lakes, 'lake'),
     { geometry: lines(table.states), properties: { kind: 'state' } },
     { geometry: lines(table.counties), properties: { kind: 'county' } },
     ...table.roads.map(([name, major, paths]): BaseFeature => ({

@@ -40,8 +40,8 @@ export const STEPS_PER_DEGREE = 5000;
 export type PackedPath = number[];
 
 export interface BaseMapTable {
-  /** Polygons: the sea, with the land as its holes, and lakes. */
-  water: PackedPath[][];
+  land: PackedPath[][];
+  lakes: PackedPath[][];
   /** The borders of states and countries. */
   states: PackedPath[];
   counties: PackedPath[];

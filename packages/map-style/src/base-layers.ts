@@ -9,7 +9,7 @@ export const ONLINE_SOURCE = 'base-online';
 /** Further out, the bundled map is as good, so watching the weather costs no tiles. */
 const ONLINE_FROM_ZOOM = 9;
 /** The bundled coast stays under the online one while that loads, until its error of 200 m or so would show. */
-const BUNDLED_WATER_TO_ZOOM = 11;
+const BUNDLED_COAST_TO_ZOOM = 11;
 
 /** The base map in three sheets, for the weather to be slid between. */
 export interface BaseLayers {
@@ -24,7 +24,7 @@ const byZoom = (...stops: number[]): Expression =>
 const kindIs = (...kinds: string[]): Expression => ['match', ['get', 'kind'], kinds, true, false];
 
 const WIDTHS = {
-  coast: byZoom(3, 0.4, 7, 0.7, 11, 1),
+  coast: byZoom(3, 0.4, 7, 0.55, 11, 1),
   highway: byZoom(5, 0.4, 8, 1.1, 12, 2.4, 17, 9),
   road: byZoom(7, 0.4, 9, 0.9, 12, 1.8, 17, 9),
   street: byZoom(11, 0.4, 14, 1.4, 17, 7),
@@ -65,18 +65,17 @@ const roadNames = (palette: Palette, name: Expression): Lettering => ({
 function bundledLayers(palette: Palette, givesWay: boolean): BaseLayers {
   const of = (...kinds: string[]) => ({ source: BUNDLED_SOURCE, filter: kindIs(...kinds) });
   const untilOnline = { maxzoom: givesWay ? ONLINE_FROM_ZOOM : 24 };
+  const fill = (kind: string, color: string): Layer => ({
+    id: `base-${kind}`,
+    type: 'fill',
+    ...of(kind),
+    maxzoom: givesWay ? BUNDLED_COAST_TO_ZOOM : 24,
+    paint: { 'fill-color': color },
+  });
   // The first towns to be named stay the largest as the map is zoomed in.
   const sizeFrom = (zoom: number): Expression => ['case', ['<=', ['get', 'fromZoom'], zoom], 14, 12];
   return {
-    fills: [
-      {
-        id: 'base-water',
-        type: 'fill',
-        ...of('water'),
-        maxzoom: givesWay ? BUNDLED_WATER_TO_ZOOM : 24,
-        paint: { 'fill-color': palette.water },
-      },
-    ],
+    fills: [fill('sea', palette.water), fill('land', palette.land), fill('lake', palette.water)],
     lines: [
       {
         id: 'base-counties',
@@ -94,7 +93,7 @@ function bundledLayers(palette: Palette, givesWay: boolean): BaseLayers {
         ...stroke(palette.highway, WIDTHS.highway),
       },
       { id: 'base-states', ...of('state'), maxzoom: 12, ...stroke(palette.state, byZoom(3, 0.5, 8, 1.4)) },
-      { id: 'base-coast', ...of('water'), ...untilOnline, ...stroke(palette.coast, WIDTHS.coast) },
+      { id: 'base-coast', ...of('land', 'lake'), ...untilOnline, ...stroke(palette.coast, WIDTHS.coast) },
     ],
     names: [
       {

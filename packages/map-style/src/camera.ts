@@ -6,8 +6,8 @@ export interface Camera {
   zoom: number;
 }
 
-/** What to show: a point at a zoom, or all of a box. */
-export type MapView = Camera | { bounds: Bounds };
+/** What to show: a point at a zoom, or all of a box. `exact` is a camera to take as it is, whatever covers the map. */
+export type MapView = Camera | { bounds: Bounds } | { exact: Camera };
 
 /** Points of the map's edges that controls and sheets cover. */
 export interface Insets {
@@ -22,7 +22,7 @@ export interface Size {
   height: number;
 }
 
-export const ZOOM = { least: 2, region: 7, county: 9, town: 11, street: 14, most: 17 } as const;
+export const ZOOM = { least: 2, region: 6.8, county: 9, town: 11, street: 14, most: 17 } as const;
 
 /** The width of the whole world at zoom 0. */
 const WORLD_POINTS = 512;
@@ -46,6 +46,7 @@ function fit([west, south, east, north]: Bounds, { width, height }: Size): Camer
 
 /** The camera that puts `view` in the middle of the uncovered part of a map. The renderers each pad differently. */
 export function cameraFor(view: MapView, size: Size, insets: Insets = {}): Camera {
+  if ('exact' in view) return view.exact;
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
   const room = (length: number): number => Math.max(2 * MARGIN_POINTS, length - 2 * MARGIN_POINTS);
   const clear = { width: room(size.width - left - right), height: room(size.height - top - bottom) };

@@ -4,10 +4,10 @@ import type { Scheme } from '@storm/design/tokens';
 export const PALETTES = {
   light: {
     land: '#F4F5F4',
-    water: '#D3DEE6',
+    water: '#D0DDE7',
     building: '#E4E6E6',
     /** Lines are translucent because they are drawn over the radar. */
-    coast: 'rgba(44, 62, 78, 0.5)',
+    coast: 'rgba(44, 62, 78, 0.42)',
     state: 'rgba(44, 56, 66, 0.42)',
     county: 'rgba(44, 56, 66, 0.16)',
     highway: 'rgba(60, 68, 76, 0.34)',

@@ -24,7 +24,7 @@ export interface Drawing {
   layers: Layer[];
 }
 
-export const LAND_LAYER = 'base-land';
+export const LAND_LAYER = 'base-ground';
 export const NOTHING_DRAWN: Drawing = { sources: {}, layers: [] };
 
 const inOurFont = (layer: Layer): Layer =>

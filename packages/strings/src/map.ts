@@ -13,7 +13,6 @@ export const mapStrings = defineStrings({
     alertsStillWork: 'Alerts and Evacuation work without it.',
     tilesFailed: 'Street detail could not be loaded. Showing the basic map.',
     jumpTo: { label: 'Show', state: 'All of Florida', basin: 'Gulf and Atlantic', country: 'United States' },
-    groups: { radar: 'Radar', hazards: 'Warnings and storms', evacuation: 'Evacuation' },
     layerNames: {
       nationalRadar: 'National radar',
       localRadar: 'Local high-res radar',
@@ -29,7 +28,6 @@ export const mapStrings = defineStrings({
     sheets: {
       layers: 'Layers',
       places: 'Your places',
-      point: 'This spot',
       alert: 'Alert',
       cell: 'Storm cell',
       strike: 'Lightning',
@@ -57,7 +55,6 @@ export const mapStrings = defineStrings({
       basin: 'Golfo y Atlántico',
       country: 'Estados Unidos',
     },
-    groups: { radar: 'Radar', hazards: 'Avisos y tormentas', evacuation: 'Evacuación' },
     layerNames: {
       nationalRadar: 'Radar nacional',
       localRadar: 'Radar local de alta resolución',
@@ -73,7 +70,6 @@ export const mapStrings = defineStrings({
     sheets: {
       layers: 'Capas',
       places: 'Sus lugares',
-      point: 'Este punto',
       alert: 'Alerta',
       cell: 'Celda de tormenta',
       strike: 'Rayos',
@@ -96,7 +92,6 @@ export const mapStrings = defineStrings({
     alertsStillWork: 'Alèt ak Evakyasyon mache san li.',
     tilesFailed: 'Detay lari yo pa ka chaje. Men kat debaz la.',
     jumpTo: { label: 'Montre', state: 'Tout Florid', basin: 'Gòlf ak Atlantik', country: 'Etazini' },
-    groups: { radar: 'Rada', hazards: 'Avètisman ak tanpèt', evacuation: 'Evakyasyon' },
     layerNames: {
       nationalRadar: 'Rada nasyonal',
       localRadar: 'Rada lokal ak plis detay',
@@ -112,7 +107,6 @@ export const mapStrings = defineStrings({
     sheets: {
       layers: 'Kouch',
       places: 'Kote ou yo',
-      point: 'Pwen sa a',
       alert: 'Alèt',
       cell: 'Selil loraj',
       strike: 'Zèklè',

@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen.tsx';
-
-export default function OnboardingRoute(): ReactNode {
-  return (
-    <Screen tab title="Onboarding">
-      {null}
-    </Screen>
-  );
-}
+export { OnboardingScreen as default } from '@/features/onboarding/onboarding-screen.tsx';

@@ -1,8 +1,9 @@
-import type { LatLon } from '@storm/core/geo/point';
-import type { MapView } from '@storm/map-style/camera';
+import { FLORIDA_BOUNDS } from '@storm/florida/counties';
+import { ZOOM, type MapView } from '@storm/map-style/camera';
 import type { Properties } from '@storm/map-style/overlay';
 import { router } from 'expo-router';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { activePlaceAtom } from '@/features/places/saved-places.ts';
 import { showLayer, type LayerId } from './layers.ts';
 
 /** Something on the map that has its sheet open. */
@@ -13,12 +14,38 @@ export interface MapSelection {
 }
 
 /** The map shows one sheet at a time: a selection's, or one of its own. */
-export type OpenSheet =
-  MapSelection | { kind: 'layers' } | { kind: 'places' } | { kind: 'point'; point: LatLon };
+export type OpenSheet = MapSelection | { kind: 'layers' } | { kind: 'places' };
 
 export const openSheetAtom = atom<OpenSheet | null>(null);
-/** Where the map was last sent. Null is the active place. */
-export const wantedViewAtom = atom<MapView | null>(null);
+
+/** Changes when another place is made active or the GPS place has gone a few miles, and not at every fix. */
+const whereaboutsAtom = atom((get) => {
+  const place = get(activePlaceAtom);
+  return `${place?.id} ${place?.lat.toFixed(1)} ${place?.lon.toFixed(1)}`;
+});
+
+const placeView = (): MapView => {
+  const place = getDefaultStore().get(activePlaceAtom);
+  return place ? { centre: place, zoom: ZOOM.region } : { bounds: FLORIDA_BOUNDS };
+};
+
+const sentAtom = atom<{ view: MapView; whereabouts: string } | null>(null);
+
+/** Where the Map tab should be: where it was last sent, until the active place changes. */
+export const viewAtom = atom((get) => {
+  const [sent, whereabouts] = [get(sentAtom), get(whereaboutsAtom)];
+  return sent?.whereabouts === whereabouts ? sent.view : placeView();
+});
+
+export function sendMapTo(view: MapView): void {
+  const store = getDefaultStore();
+  store.set(sentAtom, { view: { ...view }, whereabouts: store.get(whereaboutsAtom) });
+}
+
+export function returnToPlace(): void {
+  selectOnMap(null);
+  sendMapTo(placeView());
+}
 
 const selectionAtom = atom((get) => {
   const sheet = get(openSheetAtom);
@@ -46,7 +73,7 @@ export function showOnMap({
 }): void {
   if (layer) void showLayer(layer);
   selectOnMap(selection ?? null);
-  getDefaultStore().set(wantedViewAtom, { ...view });
+  sendMapTo(view);
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 }

@@ -1,0 +1,14 @@
+import { RADIUS } from '@storm/design/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useColors } from '@/ui/theme.ts';
+
+/** A face for things that float over the map. */
+export function Plate({ style, ...rest }: ViewProps): ReactNode {
+  const { surface, rule } = useColors();
+  return <View {...rest} style={[styles.plate, { backgroundColor: surface, borderColor: rule }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  plate: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.control },
+});

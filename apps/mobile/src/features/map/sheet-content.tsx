@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { LayersSheet } from './layers-sheet.tsx';
+import { PlacesSheet } from './places-sheet.tsx';
+import type { OpenSheet } from './selection.ts';
+
+export function SheetContent({ sheet }: { sheet: OpenSheet }): ReactNode {
+  switch (sheet.kind) {
+    case 'layers':
+      return <LayersSheet />;
+    case 'places':
+      return <PlacesSheet />;
+    default:
+      return null;
+  }
+}

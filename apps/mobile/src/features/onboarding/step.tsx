@@ -1,0 +1,35 @@
+import { SPACE } from '@storm/design/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from '@/ui/icon.tsx';
+import { Block } from '@/ui/layout.tsx';
+import { Sign } from '@/ui/sign.tsx';
+import { Text } from '@/ui/text.tsx';
+
+export interface StepProps {
+  icon: Glyph;
+  title: string;
+  reason: string;
+  /** The answers. */
+  children: ReactNode;
+}
+
+/** One question of onboarding, with the reason for asking it. */
+export function Step({ icon, title, reason, children }: StepProps): ReactNode {
+  return (
+    <Block>
+      <View aria-live="polite">
+        <Sign tone="service" style={styles.sign}>
+          <Icon glyph={icon} size={36} />
+          <Text variant="display" level={2}>
+            {title}
+          </Text>
+          <Text>{reason}</Text>
+        </Sign>
+      </View>
+      {children}
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({ sign: { marginBottom: SPACE.s } });

@@ -1,0 +1,41 @@
+import { MOST_SAVED_LOCATIONS } from '@storm/core/places/place';
+import { placeStrings } from '@storm/strings/places';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/ui/button.tsx';
+import { Section } from '@/ui/layout.tsx';
+import { Row } from '@/ui/row.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { startAdding } from './adding.ts';
+import { activatePlace, removePlace } from './change-places.ts';
+import { PlaceRow } from './place-row.tsx';
+import { usePlaces } from './saved-places.ts';
+
+/** The saved locations, for Settings. */
+export function PlacesSection(): ReactNode {
+  const t = useStrings(placeStrings);
+  const places = usePlaces();
+  return (
+    <Section title={t.savedLocations}>
+      {places.map((place) => (
+        <PlaceRow
+          key={place.id}
+          place={place}
+          onPress={() => activatePlace(place.id)}
+          actions={
+            places.length > 1 && (
+              <IconButton label={t.remove(place.name)} icon={Trash} onPress={() => removePlace(place)} />
+            )
+          }
+        />
+      ))}
+      <Row
+        icon={Plus}
+        title={t.add}
+        detail={t.count(places.length, MOST_SAVED_LOCATIONS)}
+        onPress={() => startAdding({ activate: false })}
+      />
+    </Section>
+  );
+}
