@@ -7,6 +7,9 @@ export const lightningStrings = defineStrings({
     noneWithin: (miles: number) => `No lightning seen within ${miles} mi`,
     lastHalfHour: 'In the last 30 minutes',
     unknown: 'Could not check for lightning',
+    checking: 'Checking for lightning',
+    ifThunder: 'If you hear thunder, go indoors.',
+    gone: 'This flash is no longer listed.',
     goIndoors: 'Close enough to strike you. Stay indoors until 30 minutes after the last thunder.',
     kinds: { positive: 'Positive strike', negative: 'Negative strike', unknown: 'Lightning flash' },
     inCloud: 'It stayed in the clouds.',
@@ -17,10 +20,8 @@ export const lightningStrings = defineStrings({
     inCluster: (count: number) => `The newest of ${count} here. Zoom in to see each one.`,
     providers: { glm: 'NOAA GOES satellite, good to about 5 mi', baron: 'Baron Weather' },
     legend: {
-      any: 'Lightning',
       positive: 'Positive',
       noPolarity: 'Polarity unknown',
-      fades: 'Fades in 30 min',
     },
     push: {
       title: (place: string) => `Lightning near ${place}`,
@@ -34,6 +35,9 @@ export const lightningStrings = defineStrings({
     noneWithin: (miles) => `No se han visto rayos a menos de ${miles} mi`,
     lastHalfHour: 'En los últimos 30 minutos',
     unknown: 'No se pudo comprobar si hay rayos',
+    checking: 'Buscando rayos',
+    ifThunder: 'Si oye truenos, vaya adentro.',
+    gone: 'Este rayo ya no está en la lista.',
     goIndoors: 'Pueden alcanzarle. Quédese adentro hasta 30 minutos después del último trueno.',
     kinds: { positive: 'Rayo positivo', negative: 'Rayo negativo', unknown: 'Relámpago' },
     inCloud: 'Se quedó en las nubes.',
@@ -44,10 +48,8 @@ export const lightningStrings = defineStrings({
     inCluster: (count) => `El más reciente de ${count} aquí. Acerque el mapa para ver cada uno.`,
     providers: { glm: 'Satélite GOES de NOAA, con precisión de unas 5 mi', baron: 'Baron Weather' },
     legend: {
-      any: 'Rayos',
       positive: 'Positivo',
       noPolarity: 'Polaridad desconocida',
-      fades: 'Se borra en 30 min',
     },
     push: {
       title: (place) => `Rayos cerca de ${place}`,
@@ -61,6 +63,9 @@ export const lightningStrings = defineStrings({
     noneWithin: (miles) => `Yo pa wè zèklè a mwens pase ${miles} mi`,
     lastHalfHour: 'Nan 30 dènye minit yo',
     unknown: 'Nou pa t kapab tcheke pou zèklè',
+    checking: 'N ap tcheke pou zèklè',
+    ifThunder: 'Si w tande loraj, antre andedan.',
+    gone: 'Zèklè sa a pa nan lis la ankò.',
     goIndoors: 'Li ase pre pou l frape w. Rete andedan jiska 30 minit apre dènye kout loraj la.',
     kinds: { positive: 'Zèklè pozitif', negative: 'Zèklè negatif', unknown: 'Kout zèklè' },
     inCloud: 'Li te rete nan nyaj yo.',
@@ -70,7 +75,7 @@ export const lightningStrings = defineStrings({
     fromPlace: (offset, place) => `${offset} ${place}`,
     inCluster: (count) => `Dènye a pami ${count} isit la. Rale kat la pi pre pou wè yo chak.`,
     providers: { glm: 'Satelit GOES NOAA, presi a anviwon 5 mi', baron: 'Baron Weather' },
-    legend: { any: 'Zèklè', positive: 'Pozitif', noPolarity: 'Polarite enkoni', fades: 'Efase nan 30 min' },
+    legend: { positive: 'Pozitif', noPolarity: 'Polarite enkoni' },
     push: {
       title: (place) => `Zèklè toupre ${place}`,
       body: (offset) =>

@@ -1,7 +1,7 @@
-import { contains, pathsOf, toPosition, type Area } from '../geo/geometry.ts';
+import { contains, distanceToKm, pathsOf, toPosition, type Area } from '../geo/geometry.ts';
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE, travel, type LatLon } from '../geo/point.ts';
 import { HOUR, MINUTE } from '../time.ts';
-import { KM_PER_NAUTICAL_MILE } from '../units.ts';
+import { KM_PER_NAUTICAL_MILE, kmToMiles } from '../units.ts';
 import type { StormCell } from './cell.ts';
 
 type Tracked = Pick<StormCell, 'lat' | 'lon' | 'observedAt' | 'motion'>;
@@ -93,18 +93,35 @@ export function placesInPath<Spot extends LatLon>(
     .sort((a, b) => a.arrivesAt - b.arrivesAt);
 }
 
+export interface Arrival {
+  cell: StormCell;
+  arrivesAt: number;
+}
+
 /** The storm that reaches a point first. */
-export function firstToArrive(
-  cells: readonly StormCell[],
-  point: LatLon,
-  now: number,
-): { cell: StormCell; arrivesAt: number } | undefined {
-  let first: { cell: StormCell; arrivesAt: number } | undefined;
+export function firstToArrive(cells: readonly StormCell[], point: LatLon, now: number): Arrival | undefined {
+  let first: Arrival | undefined;
   for (const cell of cells) {
     const arrivesAt = arrivalAt(cell, point, now);
     if (arrivesAt !== undefined && (!first || arrivesAt < first.arrivesAt)) first = { cell, arrivesAt };
   }
   return first;
+}
+
+export const CELL_RANGE_MILES = 50;
+
+/** The storms worth telling of at a point: those that will reach it, soonest first, then the near ones. */
+export function cellsAround(cells: readonly StormCell[], point: LatLon, now: number): StormCell[] {
+  const never = Number.MAX_SAFE_INTEGER;
+  return cells
+    .map((cell) => ({
+      cell,
+      at: arrivalAt(cell, point, now) ?? never,
+      km: distanceToKm(cell.outline, point),
+    }))
+    .filter(({ at, km }) => at !== never || kmToMiles(km) <= CELL_RANGE_MILES)
+    .sort((a, b) => a.at - b.at || a.km - b.km)
+    .map(({ cell }) => cell);
 }
 
 /** "About 20 minutes": no track is good to the minute. */

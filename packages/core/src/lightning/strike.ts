@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
 import { distanceKm, LatLon } from '../geo/point.ts';
+import { isWellInRegion } from '../nowcast/region.ts';
 import { Instant, MINUTE } from '../time.ts';
 import { KM_PER_MILE } from '../units.ts';
 
@@ -31,14 +32,26 @@ export function strikesSince(strikes: readonly LightningStrike[], time: number):
   return strikes.filter((strike) => Date.parse(strike.time) >= time);
 }
 
-export function nearestStrike(
-  strikes: readonly LightningStrike[],
+export type LightningNear =
+  { kind: 'unknown' } | { kind: 'none' } | { kind: 'close' | 'distant'; strike: LightningStrike };
+
+export const LIGHTNING_RANGE_MILES = 100;
+
+/** Old data may still say that lightning was close, but never that it is far or absent. */
+export function lightningNear(
+  { strikes, freshness }: Pick<LightningReply, 'strikes' | 'freshness'>,
   point: LatLon,
-): { strike: LightningStrike; distanceKm: number } | undefined {
-  let nearest: { strike: LightningStrike; distanceKm: number } | undefined;
-  for (const strike of strikes) {
-    const km = distanceKm(point, strike);
-    if (!nearest || km < nearest.distanceKm) nearest = { strike, distanceKm: km };
+  now: number,
+): LightningNear {
+  let [strike, leastKm]: [LightningStrike | undefined, number] = [
+    undefined,
+    LIGHTNING_RANGE_MILES * KM_PER_MILE,
+  ];
+  for (const each of strikesSince(strikes, now - STRIKE_LIFETIME_MS)) {
+    const km = distanceKm(point, each);
+    if (km < leastKm) [strike, leastKm] = [each, km];
   }
-  return nearest;
+  if (strike && leastKm <= STRIKING_DISTANCE_KM) return { kind: 'close', strike };
+  if (freshness.state !== 'fresh' || !isWellInRegion(point)) return { kind: 'unknown' };
+  return strike ? { kind: 'distant', strike } : { kind: 'none' };
 }

@@ -1,0 +1,20 @@
+import { CellsReply, type StormCell } from '@storm/core/cells/cell';
+import { isCurrent } from '@storm/core/cells/path';
+import { floorTo, MINUTE } from '@storm/core/time';
+import { useMemo } from 'react';
+import { useNow } from '@/data/clock.ts';
+import { useServerData, type ServerData } from '@/data/server-data.ts';
+
+/** `cells` leaves out what has grown too old in an offline copy. */
+export function useCells({ enabled = true } = {}): ServerData<CellsReply> & { cells: StormCell[] } {
+  const reply = useServerData({ path: '/cells', schema: CellsReply, refreshMs: 2 * MINUTE }, { enabled });
+  const minute = floorTo(useNow(), MINUTE);
+  const all = reply.data?.cells;
+  const cells = useMemo(() => all?.filter((cell) => isCurrent(cell, minute)) ?? [], [all, minute]);
+  return { ...reply, cells };
+}
+
+/** A storm keeps its sheet open when another tracker takes it over. */
+export function isCalled(cell: StormCell, id: string | undefined): boolean {
+  return id !== undefined && (cell.id === id || cell.otherIds.includes(id));
+}

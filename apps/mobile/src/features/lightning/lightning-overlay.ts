@@ -1,0 +1,107 @@
+import { toPosition } from '@storm/core/geo/geometry';
+import { clusterStrikes, type StrikeCluster } from '@storm/core/lightning/clusters';
+import { STRIKE_LIFETIME_MS, type LightningStrike } from '@storm/core/lightning/strike';
+import { MINUTE } from '@storm/core/time';
+import { geoJsonSource, NO_OVERLAY } from '@storm/map-style/overlay';
+import type { Expression, Overlay, OverlayLayer, Source } from '@storm/map-style/overlay';
+import { useMemo } from 'react';
+import { useNow } from '@/data/clock.ts';
+import { useLayerShown } from '@/features/map/layers.ts';
+import { selectOnMap } from '@/features/map/selection.ts';
+import { useLightning } from './lightning.ts';
+
+/** The same in both schemes, since they lie on the radar's colours and not on the land. */
+export const STRIKE_COLORS = { other: '#FFFFFF', positive: '#FF7AD9', edge: '#14181C' };
+
+/** Up to each zoom, strikes are gathered in squares of this size. Past the last, each is drawn by itself. */
+const CLUSTERS = [
+  { belowZoom: 5, degrees: 1.2 },
+  { belowZoom: 6, degrees: 0.7 },
+  { belowZoom: 7, degrees: 0.4 },
+  { belowZoom: 8, degrees: 0.2 },
+];
+const SINGLE_FROM_ZOOM = CLUSTERS.at(-1)!.belowZoom;
+
+/** Minutes since 1970 are small enough for the map's arithmetic. */
+const minuteOf = (time: number): number => Math.floor(time / MINUTE);
+
+function sourceOf(strikes: readonly LightningStrike[]): Source {
+  const feature = ({ newest, count, ...point }: StrikeCluster, fromZoom: number, belowZoom: number) => ({
+    geometry: { type: 'Point' as const, coordinates: toPosition(point) },
+    properties: {
+      id: newest.id,
+      isPositive: newest.polarity === 'positive',
+      minute: minuteOf(Date.parse(newest.time)),
+      count,
+      fromZoom,
+      belowZoom,
+    },
+  });
+  return geoJsonSource([
+    ...CLUSTERS.flatMap(({ belowZoom, degrees }, band) =>
+      clusterStrikes(strikes, degrees).map((each) =>
+        feature(each, CLUSTERS[band - 1]?.belowZoom ?? 0, belowZoom),
+      ),
+    ),
+    ...strikes.map((newest) => feature({ ...newest, count: 1, newest }, SINGLE_FROM_ZOOM, 99)),
+  ]);
+}
+
+function layerOf(kind: 'other' | 'positive', nowMinute: number): OverlayLayer {
+  const age: Expression = ['-', nowMinute, ['get', 'minute']];
+  const lifetime = STRIKE_LIFETIME_MS / MINUTE;
+  const opacity: Expression = ['interpolate', ['linear'], age, 2, 1, 10, 0.55, lifetime, 0.2];
+  const isPositive = kind === 'positive';
+  return {
+    id: `lightning-${kind}`,
+    source: 'lightning',
+    level: 'marks',
+    pressable: true,
+    type: 'symbol',
+    filter: [
+      'all',
+      ['==', ['get', 'isPositive'], isPositive],
+      ['>=', ['zoom'], ['get', 'fromZoom']],
+      ['<', ['zoom'], ['get', 'belowZoom']],
+      ['<=', age, lifetime],
+    ],
+    layout: {
+      'icon-image': isPositive ? 'plus' : 'bolt',
+      'icon-size': ['step', ['get', 'count'], 0.55, 5, 0.7, 25, 0.85],
+      'icon-allow-overlap': true,
+      'icon-ignore-placement': true,
+      'symbol-sort-key': ['get', 'minute'],
+      'text-field': ['step', ['get', 'count'], '', 5, ['to-string', ['get', 'count']]],
+      'text-size': 11,
+      'text-anchor': 'left',
+      'text-offset': [0.8, 0.3],
+      'text-optional': true,
+    },
+    paint: {
+      'icon-color': STRIKE_COLORS[kind],
+      'icon-halo-color': STRIKE_COLORS.edge,
+      'icon-halo-width': 1.25,
+      'icon-opacity': opacity,
+      'text-color': STRIKE_COLORS[kind],
+      'text-halo-color': STRIKE_COLORS.edge,
+      'text-halo-width': 1.25,
+      'text-opacity': opacity,
+    },
+  };
+}
+
+/** Strikes that fade with age. A positive one is a plus sign, and any other a bolt. */
+export function useLightningOverlay(): Overlay {
+  const enabled = useLayerShown('lightning');
+  const strikes = useLightning({ enabled }).data?.strikes;
+  const minute = minuteOf(useNow());
+  const source = useMemo(() => enabled && strikes && sourceOf(strikes), [enabled, strikes]);
+  return useMemo(() => {
+    if (!source) return NO_OVERLAY;
+    return {
+      sources: { lightning: source },
+      layers: [layerOf('other', minute), layerOf('positive', minute)],
+      onPress: ([hit]) => selectOnMap({ kind: 'strike', id: String(hit!.id), properties: hit }),
+    };
+  }, [source, minute]);
+}
