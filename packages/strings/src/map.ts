@@ -28,6 +28,7 @@ export const mapStrings = defineStrings({
     sheets: {
       layers: 'Layers',
       places: 'Your places',
+      point: 'This spot',
       alert: 'Alert',
       cell: 'Storm cell',
       strike: 'Lightning',
@@ -70,6 +71,7 @@ export const mapStrings = defineStrings({
     sheets: {
       layers: 'Capas',
       places: 'Sus lugares',
+      point: 'Este punto',
       alert: 'Alerta',
       cell: 'Celda de tormenta',
       strike: 'Rayos',
@@ -107,6 +109,7 @@ export const mapStrings = defineStrings({
     sheets: {
       layers: 'Kouch',
       places: 'Kote ou yo',
+      point: 'Pwen sa a',
       alert: 'Alèt',
       cell: 'Selil loraj',
       strike: 'Zèklè',

@@ -15,6 +15,7 @@ import Waves from 'lucide-react-native/icons/waves';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LocalRadarOptions } from '@/features/radar/local-radar-options.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
@@ -73,33 +74,36 @@ function LayerSwitch({ id }: { id: LayerId }): ReactNode {
 export function LayersSheet(): ReactNode {
   const t = useStrings(mapStrings);
   return (
-    <Block>
-      <View style={styles.switches}>
+    <>
+      <Block style={styles.switches}>
         {(Object.keys(ICONS) as LayerId[]).map((id) => (
           <LayerSwitch key={id} id={id} />
         ))}
-      </View>
-      <Text variant="legend" ink="quietInk" level={3}>
-        {t.jumpTo.label}
-      </Text>
-      <Wrap>
-        {(Object.keys(REGIONS) as (keyof typeof REGIONS)[]).map((region) => (
-          <Button
-            key={region}
-            label={t.jumpTo[region]}
-            onPress={() => showOnMap({ view: { bounds: REGIONS[region] } })}
-          />
-        ))}
-      </Wrap>
-      <Text variant="small" ink="quietInk">
-        {t.credit}
-      </Text>
-    </Block>
+      </Block>
+      <LocalRadarOptions />
+      <Block>
+        <Text variant="legend" ink="quietInk" level={3}>
+          {t.jumpTo.label}
+        </Text>
+        <Wrap>
+          {(Object.keys(REGIONS) as (keyof typeof REGIONS)[]).map((region) => (
+            <Button
+              key={region}
+              label={t.jumpTo[region]}
+              onPress={() => showOnMap({ view: { bounds: REGIONS[region] } })}
+            />
+          ))}
+        </Wrap>
+        <Text variant="small" ink="quietInk">
+          {t.credit}
+        </Text>
+      </Block>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  switches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  switches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, paddingBottom: 0 },
   switch: {
     flexDirection: 'row',
     flexBasis: '45%',

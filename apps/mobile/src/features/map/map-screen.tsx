@@ -1,4 +1,4 @@
-import { SPACE } from '@storm/design/tokens';
+import { SPACE, TOUCH } from '@storm/design/tokens';
 import type { Camera, Insets } from '@storm/map-style/camera';
 import { mapStrings } from '@storm/strings/map';
 import { placeStrings } from '@storm/strings/places';
@@ -8,7 +8,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { startPinning } from '@/features/places/adding.ts';
 import { refreshGpsPlace } from '@/features/places/gps-place.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { SHEET_SHARES } from '@/platform/map/sheet-props.ts';
@@ -20,11 +19,13 @@ import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { MapSheet } from './map-sheet.tsx';
 import { PlaceChip } from './place-chip.tsx';
+import { RadarPlate, RadarTimeTag } from './radar-plate.tsx';
 import { openSheetAtom, returnToPlace, selectOnMap, sendMapTo, viewAtom } from './selection.ts';
 import { WeatherMap } from './weather-map.tsx';
 import { ZoomButtons } from './zoom-buttons.tsx';
 
 const PANEL_WIDTH = 400;
+const TIME_BAR_WIDTH = 440;
 const GAP = SPACE.s;
 
 function useHeight(): [number, (event: LayoutChangeEvent) => void] {
@@ -67,8 +68,8 @@ export function MapScreen(): ReactNode {
         label={t.mapOf(place.name)}
         view={view}
         insets={insets}
-        onPress={() => selectOnMap(null)}
-        onLongPress={startPinning}
+        onPress={(point) => selectOnMap(sheet && sheet.kind !== 'point' ? null : { kind: 'point', point })}
+        onLongPress={(point) => selectOnMap({ kind: 'point', point })}
         onMoved={(moved) => (camera.current = moved)}
         style={StyleSheet.absoluteFill}
       />
@@ -98,9 +99,16 @@ export function MapScreen(): ReactNode {
               onPress={() => selectOnMap(sheet?.kind === 'layers' ? null : { kind: 'layers' })}
             />
           </View>
-          <View onLayout={measureBottom} />
+          <View onLayout={measureBottom} style={wide && styles.timeBar}>
+            <RadarPlate />
+          </View>
         </View>
       </View>
+      {covered && (
+        <View style={[styles.aboveSheet, { bottom: room * SHEET_SHARES.low + GAP }]}>
+          <RadarTimeTag />
+        </View>
+      )}
       {covered && sheetView}
     </View>
   );
@@ -116,5 +124,7 @@ const styles = StyleSheet.create({
   corner: { position: 'absolute', top: 0, right: 0 },
   lower: { position: 'absolute', right: 0, bottom: 0, left: 0, gap: GAP, pointerEvents: 'box-none' },
   buttons: { alignSelf: 'flex-end', gap: GAP },
+  timeBar: { position: 'absolute', right: TOUCH + 2 * GAP, bottom: 0, width: TIME_BAR_WIDTH },
+  aboveSheet: { position: 'absolute', right: GAP, left: GAP, pointerEvents: 'none' },
   hidden: { display: 'none' },
 });

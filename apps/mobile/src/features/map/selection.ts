@@ -1,3 +1,4 @@
+import type { LatLon } from '@storm/core/geo/point';
 import { FLORIDA_BOUNDS } from '@storm/florida/counties';
 import { ZOOM, type MapView } from '@storm/map-style/camera';
 import type { Properties } from '@storm/map-style/overlay';
@@ -14,7 +15,8 @@ export interface MapSelection {
 }
 
 /** The map shows one sheet at a time: a selection's, or one of its own. */
-export type OpenSheet = MapSelection | { kind: 'layers' } | { kind: 'places' };
+export type OpenSheet =
+  MapSelection | { kind: 'layers' } | { kind: 'places' } | { kind: 'point'; point: LatLon };
 
 export const openSheetAtom = atom<OpenSheet | null>(null);
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { LayersSheet } from './layers-sheet.tsx';
 import { PlacesSheet } from './places-sheet.tsx';
+import { PointSheet } from './point-sheet.tsx';
 import type { OpenSheet } from './selection.ts';
 
 export function SheetContent({ sheet }: { sheet: OpenSheet }): ReactNode {
@@ -9,6 +10,8 @@ export function SheetContent({ sheet }: { sheet: OpenSheet }): ReactNode {
       return <LayersSheet />;
     case 'places':
       return <PlacesSheet />;
+    case 'point':
+      return <PointSheet point={sheet.point} />;
     default:
       return null;
   }
