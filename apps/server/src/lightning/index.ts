@@ -7,10 +7,7 @@ import type { Push } from '../push/index.ts';
 import { watchProviders } from './providers.ts';
 import { pushLightning } from './pushes.ts';
 
-export async function serveLightning(
-  context: Context,
-  { push }: { push: Push; radar?: unknown },
-): Promise<void> {
+export async function serveLightning(context: Context, { push }: { push: Push }): Promise<void> {
   const { api, clock } = context;
   const current = await watchProviders(context);
   let prepared: { from: readonly LightningStrike[]; minute: number; reply: PreparedReply } | undefined;

@@ -41,8 +41,8 @@ const stepOf = ({ validTime, dbz }: RadarReading): RainStep => ({
 export function rainSteps({ national, nowcast }: Pick<RadarPointReply, 'national' | 'nowcast'>, now: number) {
   if (!national) return [];
   const known = [national, ...nowcast].map(stepOf);
-  const present = known.find(({ time }) => time <= now + MINUTE && now - time <= PRESENT_MS);
-  if (!present) return [];
+  const present = known.filter(({ time }) => time <= now + MINUTE).at(-1);
+  if (!present || now - present.time > PRESENT_MS) return [];
   const steps = [present];
   for (const step of known) {
     const last = Math.max(now, steps.at(-1)!.time);

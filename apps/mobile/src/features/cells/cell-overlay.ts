@@ -41,7 +41,7 @@ function featuresOf(cell: StormCell, isSelected: boolean, language: Language) {
     feature('centre', zooms.centre, pointAt(cell), {
       icon: signs[0] ? SIGN_ICONS[signs[0]] : '',
       radius: signs[0] ? 11 : isStrong(cell) ? 7 : 4.5,
-      label: signs.map((sign) => cellStrings[language].signs[sign]).join(' · '),
+      label: signs.map((sign) => cellStrings[language].signs[sign]).join(', '),
     }),
   ];
   const course = courseOf(cell);

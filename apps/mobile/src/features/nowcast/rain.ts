@@ -1,13 +1,13 @@
 import type { LatLon } from '@storm/core/geo/point';
 import { outlookOf, type Outlook } from '@storm/core/nowcast/outlook';
-import { RadarPointReply } from '@storm/core/radar/frame';
+import type { RadarPointReply } from '@storm/core/radar/frame';
 import { nowcastStrings } from '@storm/strings/nowcast';
 import { outlookWords } from '@storm/strings/outlook-wording';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import { pointQuery } from '@/data/api.ts';
-import { useServerData, type ServerData } from '@/data/server-data.ts';
+import type { ServerData } from '@/data/server-data.ts';
+import { useRadarPoint } from '@/features/radar/use-radar-point.ts';
 import type { Glyph } from '@/ui/icon.tsx';
 import { useReader } from '@/ui/wording.ts';
 
@@ -30,11 +30,7 @@ export interface RainAnswer {
 
 export function useRain(place: LatLon): RainAnswer {
   const reader = useReader();
-  const radar = useServerData({
-    path: `/radar/point?${pointQuery(place)}`,
-    schema: RadarPointReply,
-    refreshMs: 120_000,
-  });
+  const radar = useRadarPoint(place);
   const { national = null, nowcast = [] } = radar.data ?? {};
   const outlook = outlookOf({ national, nowcast, freshness: radar.freshness }, reader.now);
   const isKnown = outlook.kind !== 'unknown';
