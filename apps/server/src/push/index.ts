@@ -1,20 +1,73 @@
+import { HOUR, SECOND } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
-import type { Push } from './notice.ts';
+import { reasonOf } from '../sources/source.ts';
+import { catchUp } from './alerts/catch-up.ts';
+import { pushAlerts } from './alerts/index.ts';
+import { canaryOf } from './canary.ts';
+import { defineKind, pushableOfKind } from './define.ts';
+import { openMachinery } from './machinery.ts';
+import { countAudience } from './matching/audience.ts';
+import { Matcher } from './matching/matcher.ts';
+import { Rechecker } from './matching/rechecker.ts';
+import type { ProviderCheck, Push } from './notice.ts';
+import type { Provider } from './providers/provider.ts';
+import { routeDevices } from './routes.ts';
+import { readReceipts } from './sending/receipts.ts';
+import { Sender } from './sending/sender.ts';
+import { clearOld, weighExpoAudience } from './upkeep.ts';
 
 export type { Composer, Coverage, Notice, Progress, Push, SendNotice } from './notice.ts';
 
-const notBuilt = (): Promise<never> => Promise.reject(new Error('Push is not built yet'));
+const check = (provider: Provider): Promise<ProviderCheck> =>
+  provider.check().then(
+    (detail) => ({ provider: provider.name, ok: true, detail }),
+    (error: unknown) => ({ provider: provider.name, ok: false, detail: reasonOf(error) }),
+  );
 
-export async function servePush(_context: Context, _uses: { alerts: Alerts }): Promise<Push> {
+export async function servePush(context: Context, { alerts }: { alerts: Alerts }): Promise<Push> {
+  const machinery = await openMachinery(context);
+  const { jobs, bells, notices, devices, providers, settings } = machinery;
+  const matcher = new Matcher(machinery);
+  const sender = new Sender(machinery);
+  const rechecker = new Rechecker(machinery, async (looks) => {
+    // An alert stored before these phones registered may already have been matched without them.
+    await context.sources.sync();
+    await catchUp(machinery, alerts, looks);
+  });
+
+  const announce = pushAlerts(machinery, alerts, (eventKey) =>
+    notices.expire(eventKey).then(() => sender.dropStale()),
+  );
+  await routeDevices(context, machinery);
+
+  bells.match.drive(jobs, 'push-match', () => matcher.run());
+  bells.recheck.drive(jobs, 'push-recheck', () => rechecker.run());
+  bells.send.drive(jobs, 'push-send', () => sender.start());
+  jobs.every('push-drop-stale', SECOND, () => sender.dropStale());
+  jobs.every('push-receipts', settings.pollEveryMs ?? 30 * SECOND, () =>
+    readReceipts(machinery, providers.get('expo')!.receiptsFor!),
+  );
+  jobs.every('push-upkeep', HOUR, () => weighExpoAudience(machinery).then(() => clearOld(machinery)));
+  jobs.onStop(() => sender.finished());
+
   return {
-    define: () => notBuilt,
-    count: notBuilt,
-    knowsPhone: notBuilt,
-    stop: notBuilt,
-    progress: notBuilt,
-    checkProviders: notBuilt,
-    canary: notBuilt,
-    drain: notBuilt,
+    define: (kind, composer) => defineKind(machinery, kind, composer),
+    count: (kind, coverage, severity) => countAudience(machinery, pushableOfKind(kind, severity), coverage),
+    knowsPhone: async (phoneCode) => (await devices.find(phoneCode)) !== undefined,
+    stop: (id) => notices.stop(id).then(() => sender.dropStale()),
+    progress: (ids) => notices.progress(ids),
+    checkProviders: () =>
+      Promise.all([...providers.values()].filter(({ name }) => name !== 'mailbox').map(check)),
+    canary: canaryOf(machinery),
+    async drain() {
+      await announce();
+      for (let hadWork = true; hadWork; await sender.finished()) {
+        await matcher.run();
+        await sender.dropStale();
+        const rechecked = await rechecker.run();
+        hadWork = (await sender.start()) || rechecked;
+      }
+    },
   };
 }

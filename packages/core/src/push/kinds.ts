@@ -20,6 +20,7 @@ export const PushKind = z.enum([
   'lightning',
   'strong-storm',
   'storm-center',
+  'order',
   'order-lifted',
   'test',
   'canary',
@@ -69,6 +70,7 @@ export const PUSH_KINDS: Record<PushKind, KindPolicy> = {
   lightning:      RADAR,
   'strong-storm': RADAR,
   'storm-center': { source: 'storm_center',   severity: 'moderate', loudest: 'warning',   lifetimeMs: 6 * HOUR,    screen: 'feeds' },
+  order:          { source: 'emergency_mgmt', severity: 'extreme',  loudest: 'emergency', lifetimeMs: 12 * HOUR,   screen: 'evacuation' },
   'order-lifted': { source: 'emergency_mgmt', severity: 'severe',   loudest: 'watch',     lifetimeMs: 12 * HOUR,   screen: 'evacuation' },
   test:           { source: 'storm_center',   severity: 'severe',   loudest: 'watch',     lifetimeMs: 5 * MINUTE,  screen: 'reach' },
   canary:         { source: 'nws',            severity: 'extreme',  loudest: 'warning',   lifetimeMs: 5 * MINUTE,  screen: 'alerts' },
@@ -78,7 +80,7 @@ const TONE_BY_SEVERITY: Record<Severity, Tone> = {
   minor: 'quiet',
   moderate: 'watch',
   severe: 'watch',
-  extreme: 'warning',
+  extreme: 'emergency',
 };
 
 /** The tone of a notice that is not an official alert. */
@@ -86,3 +88,13 @@ export function toneOfKind(kind: PushKind, severity: Severity): Tone {
   const [wanted, { loudest }] = [TONE_BY_SEVERITY[severity], PUSH_KINDS[kind]];
   return Tone.options.indexOf(wanted) < Tone.options.indexOf(loudest) ? wanted : loudest;
 }
+
+/** The file that the app bundles for warnings. Watches use the phone's ordinary sound. */
+export const WARNING_SOUND = 'warning.wav';
+
+export const SOUND_OF_TONE: Record<Tone, string | undefined> = {
+  quiet: undefined,
+  watch: 'default',
+  warning: WARNING_SOUND,
+  emergency: WARNING_SOUND,
+};

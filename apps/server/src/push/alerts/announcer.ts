@@ -1,0 +1,97 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
+import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
+import type { Machinery } from '../machinery.ts';
+import { anyoneNear } from '../matching/scan.ts';
+import type { Coverage } from '../notice.ts';
+import { digestOf, groupBy } from '../support.ts';
+import { draftOf, likenessOf } from './drafts.ts';
+import { wordAlert } from './wording.ts';
+
+function widened([west, south, east, north]: Bounds, km: number): Bounds {
+  const corners = [south, north].flatMap((lat) => [west, east].map((lon) => boundsAround({ lat, lon }, km)));
+  const sides = (index: number): number[] => corners.map((corner) => corner[index]!);
+  return [Math.min(...sides(0)), Math.min(...sides(1)), Math.max(...sides(2)), Math.max(...sides(3))];
+}
+
+function coverageOf({ areas, marginKm, covers }: ActiveAlert): Coverage {
+  const inside: ActiveAlert['areas'] = [];
+  const unsure = marginKm ? areas : areas.filter((area) => !inside.includes(area));
+  return { inside, nearby: { boxes: unsure.map((area) => widened(boundsOf(area), marginKm)), covers } };
+}
+
+/** The same in every process, and different after any change to a message or to its outlines. */
+function nameOf(alike: ActiveAlert[]): string {
+  const versions = alike.map(({ alert, areas, bounds }) =>
+    [alert.id, alert.expires, areas.length, bounds].join(),
+  );
+  return `alert:${digestOf([likenessOf(alike[0]!.alert), ...versions.sort()].join())}`;
+}
+
+/** Stores a notice for each new or changed event. Every process does so, and the first to arrive wins. */
+export class Announcer {
+  readonly #machinery: Machinery;
+  readonly #alerts: Alerts;
+  #announced = new Set<string>();
+  #seen: readonly ActiveAlert[] | undefined;
+  #groups = new Map<string, ActiveAlert[]>();
+
+  constructor(machinery: Machinery, alerts: Alerts) {
+    this.#machinery = machinery;
+    this.#alerts = alerts;
+    machinery.kinds.set('alert', {
+      knows: ({ name }) => this.#current().has(name),
+      locate: ({ name, parts }) => {
+        const alike = this.#current().get(name) ?? [];
+        const messages = parts.map(({ subjectId }) => alike.find(({ alert }) => alert.id === subjectId));
+        return messages.map((message) => (message ? coverageOf(message) : {}));
+      },
+      word: wordAlert,
+    });
+  }
+
+  /** The active messages by the name of their notice, most urgent first. */
+  #current(): Map<string, ActiveAlert[]> {
+    const active = this.#alerts.active();
+    if (active !== this.#seen) {
+      const official = active.filter(({ byStaff }) => !byStaff);
+      const groups = [...groupBy(official, ({ alert }) => likenessOf(alert)).values()];
+      this.#groups = new Map(groups.map((alike) => [nameOf(alike), alike]));
+      this.#seen = active;
+    }
+    return this.#groups;
+  }
+
+  async announce(): Promise<void> {
+    const current = this.#current();
+    this.#announced = new Set([...this.#announced].filter((name) => current.has(name)));
+    const unannounced = [...current].filter(([name]) => !this.#announced.has(name));
+    for (const [eventKey, groups] of groupBy(unannounced, ([, alike]) => alike[0]!.alert.eventKey)) {
+      if (this.#machinery.jobs.signal.aborted) return;
+      const boxes = groups.flatMap(([, alike]) => alike.map(({ bounds }) => bounds));
+      // Whoever registers there later is caught up on registering.
+      if (await anyoneNear(this.#machinery.db, boxes)) await this.#store(eventKey, groups);
+      for (const [name] of groups) this.#announced.add(name);
+      await breathe();
+    }
+  }
+
+  async #store(eventKey: string, groups: [name: string, alike: ActiveAlert[]][]): Promise<void> {
+    const { ledger, notices, clock, bells } = this.#machinery;
+    await ledger.update([eventKey], async (db, bookOf) => {
+      const round = bookOf(eventKey).event.round + 1;
+      let isNews = false;
+      for (const [name, alike] of groups) {
+        const draft = draftOf(
+          name,
+          alike.map(({ alert }) => alert),
+          round,
+          clock.now(),
+        );
+        if (await notices.add(db, draft)) isNews = true;
+      }
+      if (isNews) await db.updateTable('push_events').set({ round }).where('key', '=', eventKey).execute();
+    });
+    bells.match.ring();
+  }
+}

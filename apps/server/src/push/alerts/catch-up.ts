@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import { byUrgency, type WarningAlert } from '@storm/core/alerts/alert';
+import { decide, goesOnItsOwn, pushableOf } from '@storm/core/push/decision';
+import type { ProviderName } from '@storm/core/push/registration';
+import type { Alerts } from '../../alerts/index.ts';
+import { placeNumber } from '../devices/grid.ts';
+import type { DevicePlace } from '../devices/record.ts';
+import type { Machinery } from '../machinery.ts';
+import type { OpenBook } from '../matching/ledger.ts';
+import { noteEvent } from '../matching/once.ts';
+import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
+import { CATCH_UP_LABEL, type Draft, type Part } from '../notices.ts';
+import { addTo, groupBy } from '../support.ts';
+import type { PushDb } from '../tables.ts';
+import { draftOf, partOf } from './drafts.ts';
+import { gistOf, type Summary } from './wording.ts';
+
+/** An active alert at a place whose owner wants it now. */
+interface Finding {
+  device: number;
+  place: DevicePlace;
+  provider: ProviderName;
+  alert: WarningAlert;
+  isNewPlace: boolean;
+}
+
+async function examine(
+  { devices, profiles, clock }: Machinery,
+  alerts: Alerts,
+  looks: Look[],
+): Promise<{ findings: Finding[]; held: Map<number, Look[]> }> {
+  const findings: Finding[] = [];
+  const held = new Map<number, Look[]>();
+  const records = await devices.load(looks.map(({ device }) => device));
+  const rulesById = await profiles.load(
+    [...records.values()].flatMap(({ places }) => places.map(({ profile }) => profile)),
+  );
+  const byStaff = new Set(alerts.active().flatMap(({ alert, byStaff }) => (byStaff ? alert.eventKey : [])));
+  for (const look of looks) {
+    const { device, newSlots } = look;
+    const wakings = new Set<number>();
+    for (const place of records.get(device)?.places ?? []) {
+      const rules = rulesById.get(place.profile)!;
+      for (const found of alerts.at(place)) {
+        // The console's own pushes of an order carry no threat, and this must not look like an escalation of them.
+        const alert = byStaff.has(found.eventKey) ? { ...found, threat: 0 } : found;
+        const decision = decide(pushableOf(alert), rules, clock.now());
+        const isNewPlace = (newSlots & (1 << place.slot)) !== 0;
+        if (decision.send) findings.push({ device, place, provider: rules.provider, alert, isNewPlace });
+        else if (decision.because === 'quiet-hours') wakings.add(decision.until);
+      }
+    }
+    for (const until of wakings) addTo(held, until, look);
+  }
+  // Worst first, and of one event's places the one where the person is.
+  return {
+    findings: findings.sort(
+      (a, b) => byUrgency(a.alert, { ...b.alert, sent: a.alert.sent }) || a.place.layer - b.place.layer,
+    ),
+    held,
+  };
+}
+
+function summaryPart(news: Finding[], now: number): Part {
+  const about: Summary = news.map(({ alert, place }) => ({ gist: gistOf(alert), placeName: place.name }));
+  // Once the worst has ended the text is wrong. The phone is then looked at again.
+  return { ...partOf(news[0]!.alert, now), about, eventKeys: news.map(({ alert }) => alert.eventKey) };
+}
+
+/** The pushes for what is news: one for each alert that cannot wait, and one for all the rest of a phone's. */
+function plan(news: Finding[], now: number): [Draft, Finding[]][] {
+  const alone = news.filter(({ alert }) => goesOnItsOwn(alert));
+  const summaries: Finding[][] = [];
+  const others = news.filter(({ alert }) => !goesOnItsOwn(alert));
+  for (const own of groupBy(others, ({ device }) => device).values()) {
+    if (own.length > 1) summaries.push(own);
+    else alone.push(...own);
+  }
+  const draftFor = ({ alert }: Finding): Draft => ({
+    ...draftOf(randomUUID(), [alert], 0, now),
+    label: CATCH_UP_LABEL,
+  });
+  const singles = [...groupBy(alone, ({ alert }) => alert.id).values()].map((alike): [Draft, Finding[]] => [
+    draftFor(alike[0]!),
+    alike,
+  ]);
+  const combined = [...groupBy(summaries, ([worst]) => worst!.alert.id).values()].map(
+    (alike): [Draft, Finding[]] => {
+      const draft = draftFor(alike[0]![0]!);
+      const parts = alike.map((own) => summaryPart(own, now));
+      return [
+        { ...draft, kind: 'summary', eventKey: draft.name, thread: `summary:${draft.name}`, parts },
+        alike.map(([worst]) => worst!),
+      ];
+    },
+  );
+  return [...singles, ...combined];
+}
+
+async function queue(
+  { notices, outbox }: Machinery,
+  db: PushDb,
+  draft: Draft,
+  findings: Finding[],
+): Promise<void> {
+  const queued = new Map<ProviderName, Recipient[]>();
+  findings.forEach(({ device, place, provider }, index) =>
+    addTo(queued, provider, {
+      place: placeNumber(device, place.slot),
+      part: draft.kind === 'summary' ? index : 0,
+    }),
+  );
+  await outbox.add(db, (await notices.add(db, draft, findings.length))!, queued);
+}
+
+function isNews({ device, place, alert, isNewPlace }: Finding, book: OpenBook): boolean {
+  return noteEvent(book, device, place.slot, { threat: alert.threat, round: book.event.round }, isNewPlace)
+    .send;
+}
+
+/** Tells phones of the active alerts that they have not heard of: after registering, moving, or quiet hours. */
+export async function catchUp(machinery: Machinery, alerts: Alerts, looks: Look[]): Promise<void> {
+  const { ledger, clock, bells } = machinery;
+  const { findings, held } = await examine(machinery, alerts, looks);
+  if (!findings.length && !held.size) return;
+  await ledger.update(
+    findings.map(({ alert }) => alert.eventKey),
+    async (db, bookOf) => {
+      const news = findings.filter((finding) => isNews(finding, bookOf(finding.alert.eventKey)));
+      for (const [draft, recipients] of plan(news, clock.now()))
+        await queue(machinery, db, draft, recipients);
+      const later = [...held].flatMap(([until, waiting]) => recheckRows(waiting, until));
+      if (later.length) await db.insertInto('push_rechecks').values(later).execute();
+    },
+  );
+  bells.send.ring();
+}

@@ -1,0 +1,183 @@
+import { HOUR, MINUTE } from '@storm/core/time';
+import { expect, test } from 'vitest';
+import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../../test/phones.ts';
+import { emptyStore } from '../../../test/server.ts';
+
+const BRANDON = { id: 'brandon', name: 'Brandon', lat: 27.94, lon: -82.29 };
+const BOTH = boxAround(TAMPA, 0.3);
+
+test('a push names the place, the hazard, the local end time and what to do, in the phone’s language', async () => {
+  const server = await pushServer();
+  const pensacola = { id: 'p', name: 'Pensacola', lat: 30.42, lon: -87.22 };
+  await server.register('ana', [ORLANDO, pensacola]);
+  await server.register('luis', [pensacola], { language: 'es' });
+  await server.register('far', [ORLANDO]);
+  const tornado = server.alert('TO.W', { geometry: boxAround(pensacola), zones: ['FLC033'] });
+
+  const [luis, ana, ...others] = await server.issue([tornado]);
+
+  expect(others).toEqual([]);
+  expect(luis.title).toBe('Aviso de tornado: Pensacola');
+  expect(ana).toMatchObject({
+    title: 'Tornado Warning: Pensacola',
+    body: 'Until 4:35 PM CDT. Take shelter now in an inside room on the lowest floor, away from windows.',
+    data: { alertId: tornado.properties.id, locationId: 'p', eventKey: 'KTBW.TO.W.0001.2024', kind: 'alert' },
+    ttl: 45 * 60,
+    priority: 'high',
+    sound: 'warning.wav',
+    channelId: 'warning',
+    interruptionLevel: 'time-sensitive',
+  });
+});
+
+test('watches never use the warning sound, and statements make none', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  const pushes = await server.issue([server.alert('RP.S'), server.alert('TO.A'), server.alert('FA.Y')]);
+  expect(pushes.map(({ title, sound, channelId }) => [title, sound, channelId])).toEqual([
+    ['Tornado Watch: Tampa', 'default', 'watch'],
+    ['Rip Current Statement: Tampa', undefined, 'quiet'],
+  ]);
+});
+
+test('an event is pushed once across places, updates, restarts and processes, and again when it escalates', async () => {
+  const store = await emptyStore();
+  const first = await pushServer({ store });
+  await first.register('ana', [BRANDON, { ...TAMPA, isCurrentGps: true }]);
+  const issued = first.alert('SV.W', { geometry: BOTH });
+  const [original] = await first.issue([issued]);
+  expect(original.title).toBe('Severe Thunderstorm Warning: Tampa');
+
+  const second = await pushServer({ store, after: first });
+  const update = (more) => ({ action: 'CON', geometry: BOTH, replaces: [issued], ...more });
+  first.clock.advance(5 * MINUTE);
+  expect(await second.issue([second.alert('SV.W', update())])).toEqual([]);
+  await first.sources.sync();
+  expect(await first.delivered()).toEqual([]);
+
+  first.clock.advance(5 * MINUTE);
+  const destructive = first.alert(
+    'SV.W',
+    update({ parameters: { thunderstormDamageThreat: ['DESTRUCTIVE'] } }),
+  );
+  const again = await first.issue([destructive]);
+  expect(again).toMatchObject([
+    { channelId: 'emergency', collapseId: original.collapseId, tag: original.tag },
+  ]);
+  expect(again[0].data.pushId).not.toBe(original.data.pushId);
+  expect(await second.issue([destructive])).toEqual([]);
+});
+
+test('an event that reaches another saved place later is pushed again, but not one that a place moves into', async () => {
+  const server = await pushServer();
+  await server.register('ana', [TAMPA, BRANDON]);
+  await server.register('bo', [TAMPA]);
+  const issued = server.alert('FA.A');
+  expect(titles(await server.issue([issued]))).toEqual(['ana: Flood Watch: Tampa', 'bo: Flood Watch: Tampa']);
+
+  server.clock.advance(MINUTE);
+  const wider = server.alert('FA.A', { action: 'EXA', geometry: BOTH, replaces: [issued] });
+  expect(titles(await server.issue([wider]))).toEqual(['ana: Flood Watch: Brandon']);
+
+  await server.register('bo', [TAMPA, BRANDON]);
+  expect(await server.delivered()).toEqual([]);
+  server.clock.advance(MINUTE);
+  expect(
+    await server.issue([server.alert('FA.A', { action: 'CON', geometry: BOTH, replaces: [wider] })]),
+  ).toEqual([]);
+});
+
+test('a phone that drives into alerts gets one summary, worst first, and the tornado warning on its own', async () => {
+  const server = await pushServer();
+  await server.register('ana', [{ ...ORLANDO, id: 'gps', isCurrentGps: true }]);
+  const list = ['HT.Y', 'TO.A', 'TO.W', 'HU.W', 'FA.Y'].map((code) => server.alert(code));
+  expect(await server.issue(list)).toEqual([]);
+
+  await server.register('ana', [{ ...TAMPA, id: 'gps', isCurrentGps: true }]);
+  const [tornado, summary, ...others] = await server.delivered();
+
+  expect([tornado.title, summary.title, others]).toEqual([
+    'Tornado Warning: Tampa',
+    'Hurricane Warning: Tampa, and 2 more',
+    [],
+  ]);
+  expect(summary.body.split('\n').slice(1)).toEqual(['Tornado Watch: Tampa', 'Heat Advisory: Tampa']);
+  await server.register('ana', [{ ...TAMPA, lat: 27.96, id: 'gps', isCurrentGps: true }]);
+  expect(await server.issue([...list, server.alert('FA.Y', { number: 2 })], { afterMinutes: 1 })).toEqual([]);
+});
+
+test('Acceptance 6: quiet hours hold a moderate alert and let an extreme one through', async () => {
+  const server = await pushServer();
+  const quiet = [{ locationId: 'tampa', source: 'nws', quietStart: '16:00', quietEnd: '18:00' }];
+  await server.register('ana', [TAMPA], { prefs: quiet });
+  const heat = server.alert('HT.Y', { minutes: 300 });
+  const ripCurrent = server.alert('RP.S', { minutes: 30 });
+
+  expect(await server.issue([heat, ripCurrent])).toEqual([]);
+  const tornado = server.alert('TO.W', { minutes: 200 });
+  expect(titles(await server.issue([heat, ripCurrent, tornado]))).toEqual(['ana: Tornado Warning: Tampa']);
+
+  server.clock.advance(HOUR + 9 * MINUTE);
+  expect(await server.delivered()).toEqual([]);
+  server.clock.advance(MINUTE);
+  expect(titles(await server.delivered())).toEqual(['ana: Heat Advisory: Tampa']);
+});
+
+test('each phone that stays quiet has its reason counted, and switching a source on catches up', async () => {
+  const server = await pushServer();
+  const pref = (more) => ({ prefs: [{ locationId: 'tampa', source: 'nws', ...more }] });
+  await server.register('off', [TAMPA], pref({ enabled: false }));
+  await server.register('picky', [TAMPA], pref({ minSeverity: 'severe' }));
+  await server.register('surfer', [TAMPA], { mutedHazards: ['rip-current'] });
+  await server.register('asleep', [TAMPA], {
+    ...pref({ quietStart: '13:00', quietEnd: '14:00' }),
+    timeZone: 'America/Los_Angeles',
+  });
+  await server.register('ana', [TAMPA, { ...TAMPA, id: 'work' }]);
+
+  expect(titles(await server.issue([server.alert('RP.S')]))).toEqual(['ana: Rip Current Statement: Tampa']);
+  expect(await server.push.progress()).toMatchObject([
+    {
+      state: 'done',
+      matched: 1,
+      sent: 1,
+      passedOver: { 'source-off': 1, 'below-minimum': 1, muted: 1, 'quiet-hours': 1, 'already-sent': 1 },
+    },
+  ]);
+  await server.register('off', [TAMPA]);
+  expect(titles(await server.delivered())).toEqual(['off: Rip Current Statement: Tampa']);
+});
+
+test('a quiet notice replaces a cancelled warning, only for those who got it', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  await server.register('off', [TAMPA], { prefs: [{ locationId: 'tampa', source: 'nws', enabled: false }] });
+  const [tornado, watch] = [server.alert('TO.W'), server.alert('TO.A')];
+  const [warning] = await server.issue([tornado, watch]);
+
+  server.clock.advance(10 * MINUTE);
+  const cancels = [
+    server.alert('TO.W', { action: 'CAN', replaces: [tornado] }),
+    server.alert('TO.A', { action: 'CAN', replaces: [watch] }),
+  ];
+  const ended = await server.issue(cancels);
+
+  expect(ended).toMatchObject([
+    { phone: 'ana', title: 'Ended: Tornado Warning, Tampa', channelId: 'quiet', tag: warning.tag },
+  ]);
+  expect(ended[0].body).toMatch(/^The weather service cancelled it at 5:00 PM EDT\./);
+  expect(await server.issue(cancels, { afterMinutes: 1 })).toEqual([]);
+});
+
+test('a warning that goes missing or outlasts a failing source is not called ended', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  await server.issue([server.alert('TO.W', { minutes: 20 })]);
+  for (let poll = 0; poll < 6; poll++) expect(await server.issue([], { afterMinutes: 1 })).toEqual([]);
+
+  server.mirror.fail('api.weather.gov/alerts/active');
+  server.clock.advance(15 * MINUTE);
+  await server.sources.poll('nws-alerts');
+  expect(await server.delivered()).toEqual([]);
+  expect(titles(await server.issue([]))).toEqual(['ana: Ended: Tornado Warning, Tampa']);
+});

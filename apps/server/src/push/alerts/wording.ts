@@ -1,0 +1,64 @@
+import type { WarningAlert } from '@storm/core/alerts/alert';
+import type { Wording } from '@storm/core/push/message';
+import { whatToDo } from '@storm/strings/alert-advice';
+import { eventName, eventPeriod, eventWords } from '@storm/strings/alert-events';
+import { formatWhen, type Reader } from '@storm/strings/format';
+import { pushStrings } from '@storm/strings/pushes';
+import type { Ending } from '../../alerts/index.ts';
+import type { NamedPlace } from '../notice.ts';
+
+/** As much of an alert as its push says. */
+export type Gist = Pick<
+  WarningAlert,
+  'event' | 'hazard' | 'level' | 'damageThreat' | 'sent' | 'onset' | 'expires' | 'untilFurtherNotice'
+> & {
+  /** A local authority's event names say little, and the same one can give an order or lift it. */
+  headline?: string;
+};
+
+export function gistOf(alert: WarningAlert): Gist {
+  const { event, hazard, level, damageThreat, sent, onset, expires, untilFurtherNotice } = alert;
+  const headline =
+    alert.source === 'emergency_mgmt' ? alert.headline.replace(/[.\s]+$/, '').slice(0, 160) : undefined;
+  return { event, hazard, level, damageThreat, sent, onset, expires, untilFurtherNotice, headline };
+}
+
+function bodyOf(gist: Gist, reader: Reader): string {
+  const damage = gist.damageThreat && eventWords[reader.language].damage[gist.damageThreat];
+  return [gist.headline, damage, eventPeriod(gist, reader), whatToDo(gist, reader.language)]
+    .filter(Boolean)
+    .join('. ');
+}
+
+/** A reader lasts for a thousand pushes, most of which differ only in the place's name. */
+const worded = new WeakMap<Reader, Map<Gist, { name: string; body: string }>>();
+
+export function wordAlert(gist: Gist, place: Pick<NamedPlace, 'name'>, reader: Reader): Wording {
+  let known = worded.get(reader);
+  if (!known) worded.set(reader, (known = new Map()));
+  let words = known.get(gist);
+  if (!words)
+    known.set(gist, (words = { name: eventName(gist, reader.language), body: bodyOf(gist, reader) }));
+  return { title: pushStrings[reader.language].atPlace(words.name, place.name), body: words.body };
+}
+
+/** Worst first. The first is at the place that the push is sent for. */
+export type Summary = { gist: Gist; placeName: string }[];
+
+export function wordSummary([worst, ...others]: Summary, place: NamedPlace, reader: Reader): Wording {
+  const { atPlace, summaryTitle } = pushStrings[reader.language];
+  const { title, body } = wordAlert(worst!.gist, place, reader);
+  const lines = others.map(({ gist, placeName }) => atPlace(eventName(gist, reader.language), placeName));
+  return { title: summaryTitle(title, others.length), body: [body, ...lines].join('\n') };
+}
+
+export type Ended = Pick<Ending, 'event' | 'reason' | 'endedAt'>;
+
+export function wordEnded(ended: Ended, place: NamedPlace, reader: Reader): Wording {
+  const words = pushStrings[reader.language];
+  const time = formatWhen(ended.endedAt, reader, { zone: true });
+  return {
+    title: words.endedTitle(eventName(ended, reader.language), place.name),
+    body: `${ended.reason === 'cancelled' ? words.cancelled(time) : words.expired(time)} ${words.afterwards}`,
+  };
+}

@@ -1,0 +1,44 @@
+import type { Pushable } from '@storm/core/push/decision';
+import { PUSH_KINDS, toneOfKind, type PushKind } from '@storm/core/push/kinds';
+import type { Severity } from '@storm/core/severity';
+import type { Machinery } from './machinery.ts';
+import type { Composer, SendNotice } from './notice.ts';
+import { priorityOf } from './priority.ts';
+
+export function pushableOfKind(
+  kind: PushKind,
+  severity: Severity = PUSH_KINDS[kind].severity,
+): Pushable & { kind: PushKind } {
+  return { kind, severity, source: PUSH_KINDS[kind].source, tone: toneOfKind(kind, severity) };
+}
+
+/** Teaches this process a kind of notice, and returns the way to send one. */
+export function defineKind<About>(
+  { kinds, notices, db, clock, bells }: Machinery,
+  kind: PushKind,
+  composer: Composer<About>,
+): SendNotice<About> {
+  kinds.set(kind, {
+    locate: async ({ parts }) => [await composer.locate(parts[0]!.about as About)],
+    word: composer.word,
+  });
+  return async (notice) => {
+    const { id, about, label, to, subjectId = id, eventKey = id, thread = eventKey } = notice;
+    const { expiresAt = clock.now() + PUSH_KINDS[kind].lifetimeMs } = notice;
+    const pushable = pushableOfKind(kind, notice.severity);
+    await notices.add(db, {
+      ...pushable,
+      name: id,
+      label,
+      // Those who are singled out get it whatever they have had before.
+      eventKey: to ? id : eventKey,
+      thread,
+      threat: 0,
+      round: 0,
+      priority: priorityOf(pushable),
+      parts: [{ subjectId, about, expiresAt }],
+      to,
+    });
+    bells.match.ring();
+  };
+}

@@ -1,0 +1,170 @@
+import { rulesAt, type ProviderName, type Registration } from '@storm/core/push/registration';
+import { SECOND } from '@storm/core/time';
+import { timeZoneAt } from '@storm/florida/county-outlines';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Engine } from '../../store/store.ts';
+import { recheckRows } from '../matching/rechecks.ts';
+import type { PushDb } from '../tables.ts';
+import { LAYERS, type Layer } from './grid.ts';
+import type { Profiles } from './profiles.ts';
+import {
+  hashOf,
+  pack,
+  PHONE_CODE_LENGTH,
+  placeRow,
+  unpack,
+  withSlots,
+  type Device,
+  type DevicePlace,
+  type StoredDevice,
+} from './record.ts';
+
+/** The process that takes the first look may not have heard yet of an alert that another has just matched. */
+const SECOND_LOOK_MS = 10 * SECOND;
+
+/** One parameter for a whole list, since binding a thousand costs more than the query. */
+const ID_IS_AMONG: Record<Engine, (ids: readonly number[]) => Expression<SqlBool>> = {
+  postgres: (ids) => sql`id = any(${`{${ids.join()}}`}::integer[])`,
+  sqlite: (ids) => sql`id in (select value from json_each(${`[${ids.join()}]`}))`,
+};
+
+async function unfile(db: PushDb, device: number, places: DevicePlace[]): Promise<void> {
+  if (!places.length) return;
+  const rows = places.map((place) => placeRow(device, place));
+  await db
+    .deleteFrom('push_places')
+    .where((is) => is.or(rows.map(({ cell, place }) => is.and({ cell, place }))))
+    .execute();
+}
+
+/** The registered phones, and the index of their places. */
+export class Devices {
+  readonly #db: PushDb;
+  readonly #profiles: Profiles;
+  readonly #context: Pick<Context, 'clock' | 'store'>;
+
+  constructor(db: PushDb, profiles: Profiles, context: Pick<Context, 'clock' | 'store'>) {
+    this.#db = db;
+    this.#profiles = profiles;
+    this.#context = context;
+  }
+
+  /** A registration's places as they are stored, those where the person is now first. */
+  async #placesOf(
+    registration: Registration,
+    provider: ProviderName,
+    only?: Layer,
+  ): Promise<Omit<DevicePlace, 'slot'>[]> {
+    const { locations } = registration;
+    const marked = locations.filter(({ isCurrentGps, isActive }) => isCurrentGps || isActive);
+    const here = marked.length ? marked : locations.slice(0, 1);
+    const places = [];
+    for (const location of locations) {
+      const { id, name, lat, lon, timeZone = timeZoneAt(location) } = location;
+      const profile = await this.#profiles.idOf({ provider, ...rulesAt(registration, id, timeZone) });
+      const layer = only ?? (here.includes(location) ? LAYERS.here : LAYERS.saved);
+      places.push({ id, name, lat, lon, timeZone, layer, profile });
+    }
+    return places.sort((a, b) => a.layer - b.layer);
+  }
+
+  /** Replaces a token's record. Whatever changed is then checked against the active alerts. */
+  async save(registration: Registration, provider: ProviderName, only?: Layer): Promise<void> {
+    const { pushToken: token, language } = registration;
+    const unslotted = await this.#placesOf(registration, provider, only);
+    const now = this.#context.clock.now();
+    await this.#db.transaction().execute(async (db) => {
+      const { id, record } = await this.#lock(db, token, provider, now);
+      const before = unpack(JSON.parse(record)).places;
+      const places = withSlots(unslotted, before);
+      const packed = pack({ token, language, places });
+      if (packed === record) return;
+      await db.updateTable('push_devices').set({ record: packed }).where('id', '=', id).execute();
+      await unfile(db, id, before);
+      if (!places.length) return;
+      const rows = places.map((place) => placeRow(id, place));
+      await db.insertInto('push_places').values(rows).execute();
+
+      const unchanged = new Set(before.map((place) => placeRow(id, place).entry));
+      const changed = places.filter((_, index) => !unchanged.has(rows[index]!.entry));
+      if (!changed.length || only === LAYERS.canary) return;
+      const newSlots = changed.reduce((slots, { slot }) => slots | (1 << slot), 0);
+      const looks = [
+        ...recheckRows([{ device: id, newSlots }], 0),
+        ...recheckRows([{ device: id, newSlots: 0 }], now + SECOND_LOOK_MS),
+      ];
+      await db.insertInto('push_rechecks').values(looks).execute();
+    });
+  }
+
+  /** Updates before it inserts, because on PostgreSQL each upsert uses up an id and the ledger needs them dense. */
+  async #lock(
+    db: PushDb,
+    token: string,
+    provider: ProviderName,
+    now: number,
+  ): Promise<{ id: number; record: string }> {
+    const [token_hash, seen] = [hashOf(token), { seen_at: now }];
+    const known = await db
+      .updateTable('push_devices')
+      .set(seen)
+      .where('token_hash', '=', token_hash)
+      .returning(['id', 'record'])
+      .executeTakeFirst();
+    return (
+      known ??
+      db
+        .insertInto('push_devices')
+        .values({ token_hash, provider, record: pack({ token, language: 'en', places: [] }), ...seen })
+        .onConflict((conflict) => conflict.column('token_hash').doUpdateSet(seen))
+        .returning(['id', 'record'])
+        .executeTakeFirstOrThrow()
+    );
+  }
+
+  /** Takes a whole hash, or a phone code as someone typed it. */
+  async find(code: string): Promise<number | undefined> {
+    const start = code.toLowerCase().replace(/[\s\p{Pd}]/gu, '');
+    if (start.length < PHONE_CODE_LENGTH || /[^0-9a-f]/.test(start)) return undefined;
+    const row = await this.#db
+      .selectFrom('push_devices')
+      .select('id')
+      .where((is) => is.between('token_hash', start, `${start}g`))
+      .executeTakeFirst();
+    return row?.id;
+  }
+
+  /** Leaves out any that have been deleted. One string crosses the driver, which is slow with many rows. */
+  async load(ids: readonly number[]): Promise<Map<number, Device>> {
+    const { records } = await this.#db
+      .selectFrom('push_devices')
+      .select(sql<string | null>`string_agg(concat_ws(',', id, record), ',')`.as('records'))
+      .where(ID_IS_AMONG[this.#context.store.engine](ids))
+      .executeTakeFirstOrThrow();
+    const flat: unknown[] = JSON.parse(`[${records ?? ''}]`);
+    const devices = new Map<number, Device>();
+    for (let at = 0; at < flat.length; at += 2)
+      devices.set(flat[at] as number, unpack(flat[at + 1] as StoredDevice));
+    return devices;
+  }
+
+  async removeToken(token: string): Promise<void> {
+    const id = await this.find(hashOf(token));
+    if (id !== undefined) await this.remove([id]);
+  }
+
+  /** Spares any that registered again after `unlessSeenAfter`: a provider's word about those is out of date. */
+  async remove(ids: readonly number[], unlessSeenAfter = Number.MAX_SAFE_INTEGER): Promise<void> {
+    if (!ids.length) return;
+    await this.#db.transaction().execute(async (db) => {
+      const removed = await db
+        .deleteFrom('push_devices')
+        .where(ID_IS_AMONG[this.#context.store.engine](ids))
+        .where('seen_at', '<=', unlessSeenAfter)
+        .returning(['id', 'record'])
+        .execute();
+      for (const { id, record } of removed) await unfile(db, id, unpack(JSON.parse(record)).places);
+    });
+  }
+}

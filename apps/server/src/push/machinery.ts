@@ -1,0 +1,54 @@
+import type { ProviderName } from '@storm/core/push/registration';
+import type { Context } from '../context.ts';
+import { Bell } from './bell.ts';
+import { Devices } from './devices/devices.ts';
+import { Profiles } from './devices/profiles.ts';
+import { Ledger } from './matching/ledger.ts';
+import { pushMetrics, type PushMetrics } from './metrics.ts';
+import { Notices, type Kinds } from './notices.ts';
+import { openProviders } from './providers/index.ts';
+import type { Provider } from './providers/provider.ts';
+import { createWebPushKeys, type WebPushKeys } from './providers/web-push.ts';
+import { Outbox } from './sending/outbox.ts';
+import { PUSH_MIGRATIONS, type PushDb } from './tables.ts';
+
+/** What the stages of a push share. */
+export interface Machinery extends Pick<Context, 'clock' | 'jobs' | 'log' | 'settings'> {
+  db: PushDb;
+  profiles: Profiles;
+  devices: Devices;
+  notices: Notices;
+  ledger: Ledger;
+  outbox: Outbox;
+  kinds: Kinds;
+  providers: Map<ProviderName, Provider>;
+  webPushKey: string;
+  metrics: PushMetrics;
+  bells: Record<'match' | 'recheck' | 'send', Bell>;
+}
+
+export async function openMachinery(context: Context): Promise<Machinery> {
+  const { store, clock, jobs, log, settings } = context;
+  const db = await store.tables('push', PUSH_MIGRATIONS);
+  const keys: WebPushKeys = JSON.parse(
+    await store.fact('web-push-keys', () => JSON.stringify(createWebPushKeys())),
+  );
+  const profiles = new Profiles(db, clock);
+  return {
+    clock,
+    jobs,
+    log,
+    settings,
+    db,
+    profiles,
+    devices: new Devices(db, profiles, context),
+    notices: new Notices(db, clock),
+    ledger: new Ledger(db, clock),
+    outbox: new Outbox(db, clock),
+    kinds: new Map(),
+    providers: openProviders(context, db, keys),
+    webPushKey: keys.publicKey,
+    metrics: pushMetrics(context.metrics, db),
+    bells: { match: new Bell(), recheck: new Bell(), send: new Bell() },
+  };
+}

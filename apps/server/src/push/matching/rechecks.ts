@@ -1,0 +1,31 @@
+import type { Insertable } from 'kysely';
+import { chunksOf } from '../support.ts';
+import type { PushTables } from '../tables.ts';
+
+/** A phone to hold against the active alerts. */
+export interface Look {
+  device: number;
+  /** A bit for each place that its owner has just added, moved or changed. */
+  newSlots: number;
+}
+
+/** A place to be told of a notice, and the part of the notice that covers it. */
+export interface Recipient {
+  place: number;
+  part: number;
+}
+
+/** Few enough that checking them does not hold up the event loop. */
+export const MOST_PER_RECHECK = 200;
+
+export function recheckRows(
+  entries: readonly (Look | Recipient)[],
+  dueAt: number,
+  noticeId: number | null = null,
+): Insertable<PushTables['push_rechecks']>[] {
+  return chunksOf(entries, MOST_PER_RECHECK).map((chunk) => ({
+    due_at: dueAt,
+    notice_id: noticeId,
+    entries: JSON.stringify(chunk),
+  }));
+}

@@ -1,0 +1,148 @@
+import type { Pushable } from '@storm/core/push/decision';
+import type { PushKind, PushSource } from '@storm/core/push/kinds';
+import type { Wording } from '@storm/core/push/message';
+import type { Reader } from '@storm/strings/format';
+import { LRUCache } from 'lru-cache';
+import type { Clock } from '../clock.ts';
+import type { DevicePlace } from './devices/record.ts';
+import type { News } from './matching/once.ts';
+import type { Coverage, NamedPlace, Notice, Progress } from './notice.ts';
+import type { PushDb } from './tables.ts';
+
+/** An event can have a message for each group of zones, and a summary has a text for each phone. */
+export interface Part {
+  subjectId: string;
+  about: unknown;
+  expiresAt: number;
+  /** The events that a summary stands for. */
+  eventKeys?: string[];
+}
+
+export interface Draft extends Pushable, News {
+  /** Unique, and the same in every process that drafts this notice. */
+  name: string;
+  kind: PushKind;
+  label: string;
+  eventKey: string;
+  thread: string;
+  /** The lowest goes first. */
+  priority: number;
+  parts: Part[];
+  to?: Notice<unknown>['to'];
+}
+
+export interface StoredNotice extends Draft {
+  id: number;
+  createdAt: number;
+}
+
+export interface KindRules {
+  /** False leaves the notice to a process that has heard of what it is about. */
+  knows?(notice: StoredNotice): boolean;
+  /** One coverage for each part. */
+  locate(notice: StoredNotice): Coverage[] | Promise<Coverage[]>;
+  word(about: unknown, place: NamedPlace, reader: Reader): Wording;
+  /** For a notice to an earlier one's recipients: which of the places they were told about gets it, if any. */
+  choose?(notice: StoredNotice, told: DevicePlace[]): DevicePlace | undefined;
+}
+
+export type Kinds = Map<PushKind, KindRules>;
+
+const LATEST_LISTED = 50;
+/** Each is for a few phones, and they would crowd out the pushes that staff want to follow. */
+const UNLISTED: PushKind[] = ['summary', 'test', 'canary'];
+export const CATCH_UP_LABEL = 'Catching up';
+
+export class Notices {
+  readonly #db: PushDb;
+  readonly #clock: Clock;
+  readonly #cache = new LRUCache<number, StoredNotice>({ maxSize: 16 * 2 ** 20 });
+
+  constructor(db: PushDb, clock: Clock) {
+    this.#db = db;
+    this.#clock = clock;
+  }
+
+  /** Undefined when a notice of this name exists. With `matched`, its recipients are the caller's to queue. */
+  async add(db: PushDb, draft: Draft, matched?: number): Promise<StoredNotice | undefined> {
+    const { name, kind, source, priority } = draft;
+    const createdAt = this.#clock.now();
+    const row = await db
+      .insertInto('push_notices')
+      .values({
+        name,
+        kind,
+        source,
+        priority,
+        matched: matched ?? 0,
+        // PostgreSQL refuses this one character.
+        label: draft.label.replaceAll('\0', ''),
+        event_key: draft.eventKey,
+        content: JSON.stringify(draft),
+        created_at: createdAt,
+        expires_at: Math.round(Math.max(...draft.parts.map(({ expiresAt }) => expiresAt))),
+        match_due_at: matched === undefined ? 0 : null,
+      })
+      .onConflict((conflict) => conflict.column('name').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    return row && { ...draft, id: row.id, createdAt };
+  }
+
+  async get(id: number): Promise<StoredNotice> {
+    const cached = this.#cache.get(id);
+    if (cached) return cached;
+    const query = this.#db.selectFrom('push_notices').select(['content', 'created_at']).where('id', '=', id);
+    const { content, created_at } = await query.executeTakeFirstOrThrow();
+    const notice: StoredNotice = { ...JSON.parse(content), id, createdAt: created_at };
+    this.#cache.set(id, notice, { size: content.length });
+    return notice;
+  }
+
+  async stop(name: string): Promise<void> {
+    await this.#db.updateTable('push_notices').set({ stopped: 1 }).where('name', '=', name).execute();
+  }
+
+  /** For an event that has ended before its time. */
+  async expire(eventKey: string): Promise<void> {
+    const now = this.#clock.now();
+    await this.#db
+      .updateTable('push_notices')
+      .set({ expires_at: now })
+      .where('event_key', '=', eventKey)
+      .where('expires_at', '>', now)
+      .execute();
+  }
+
+  async progress(names?: readonly string[]): Promise<Progress[]> {
+    if (names?.length === 0) return [];
+    const all = this.#db
+      .selectFrom('push_notices')
+      .select(['name', 'kind', 'source', 'label', 'created_at', 'expires_at', 'match_due_at', 'stopped'])
+      .select(['matched', 'sent', 'failed', 'passed_over'])
+      .orderBy('id', 'desc');
+    const query = names
+      ? all.where('name', 'in', names)
+      : all
+          .where('kind', 'not in', UNLISTED)
+          .where('label', '!=', CATCH_UP_LABEL)
+          .where('matched', '>', 0)
+          .limit(LATEST_LISTED);
+    return (await query.execute()).map(({ name, label, matched, sent, failed, ...row }) => {
+      const isMatching = row.match_due_at !== null && row.expires_at > this.#clock.now();
+      const running = isMatching ? 'matching' : sent + failed < matched ? 'sending' : 'done';
+      return {
+        id: name,
+        kind: row.kind as PushKind,
+        source: row.source as PushSource,
+        label,
+        startedAt: row.created_at,
+        state: row.stopped ? 'stopped' : running,
+        matched,
+        sent,
+        failed,
+        passedOver: JSON.parse(row.passed_over),
+      };
+    });
+  }
+}

@@ -1,0 +1,125 @@
+import { SOUND_OF_TONE } from '@storm/core/push/kinds';
+import { z } from 'zod';
+import { chunksOf, groupBy } from '../support.ts';
+import {
+  GONE,
+  interruptionLevel,
+  unanswered,
+  type Answer,
+  type Outcome,
+  type Outgoing,
+  type Provider,
+} from './provider.ts';
+import type { Transport } from './transports.ts';
+
+const API = 'https://exp.host/--/api/v2/push';
+
+export interface ExpoSettings {
+  accessToken: string | undefined;
+  perSecond: number;
+  criticalAlerts: boolean;
+}
+
+/** A ticket or a receipt. Read by hand, since there is one for every push. */
+interface Ticket {
+  status?: unknown;
+  id?: unknown;
+  details?: { error?: unknown };
+}
+
+const Refusal = z.object({
+  errors: z.tuple([z.object({ code: z.string(), details: z.unknown().optional() })], z.unknown()),
+});
+const TokensByProject = z.record(z.string(), z.array(z.string()));
+const Receipts = z.object({ data: z.record(z.string(), z.custom<Ticket | null>()) });
+
+function outcomeOf(ticket: Ticket | null): Outcome {
+  if (ticket?.status === 'ok')
+    return { result: 'sent', ticket: typeof ticket.id === 'string' ? ticket.id : undefined };
+  const reason = typeof ticket?.details?.error === 'string' ? ticket.details.error : 'an error ticket';
+  if (reason === 'DeviceNotRegistered') return GONE;
+  return { result: reason === 'MessageRateExceeded' ? 'retry' : 'refused', reason };
+}
+
+/** By project where Expo says which token belongs to which, and otherwise in halves. */
+function split(pushes: Outgoing[], details: unknown): Outgoing[][] {
+  const projects = Object.values(TokensByProject.safeParse(details).data ?? {});
+  const groups = groupBy(pushes, ({ to }) => projects.findIndex((tokens) => tokens.includes(to)));
+  return groups.size > 1 ? [...groups.values()] : chunksOf(pushes, Math.ceil(pushes.length / 2));
+}
+
+export function expoProvider(
+  transport: Transport,
+  { accessToken, perSecond, criticalAlerts }: ExpoSettings,
+): Provider {
+  const headers = {
+    'content-type': 'application/json',
+    ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+  };
+  const post = (path: string, body: unknown): Promise<Answer> =>
+    transport.post(`${API}/${path}`, headers, JSON.stringify(body));
+
+  function messageOf({ to, title, body, data, tone, collapseId, ttlSeconds }: Outgoing): object {
+    const level = interruptionLevel(tone, criticalAlerts);
+    const name = SOUND_OF_TONE[tone];
+    return {
+      to,
+      title,
+      body,
+      data,
+      ttl: ttlSeconds,
+      priority: 'high',
+      sound: level === 'critical' ? { critical: true, name, volume: 1 } : name,
+      channelId: tone,
+      interruptionLevel: level,
+      collapseId,
+      tag: collapseId,
+    };
+  }
+
+  async function attempt(pushes: Outgoing[]): Promise<Outcome[]> {
+    const { status, json, retryAfterMs } = await post('send', pushes.map(messageOf));
+    const tickets = (json as { data?: unknown } | null | undefined)?.data;
+    if (status === 200 && Array.isArray(tickets) && tickets.length === pushes.length)
+      return tickets.map(outcomeOf);
+
+    const refusal = Refusal.safeParse(json).data?.errors[0];
+    const reason = refusal?.code ?? `HTTP ${status}`;
+    if (status !== 400)
+      return pushes.map(() => ({
+        result: 'retry',
+        reason,
+        afterMs: retryAfterMs,
+        overQuota: status === 429,
+      }));
+    if (pushes.length === 1) return [{ result: 'refused', reason }];
+    // Anyone can register a token, and one bad or foreign token fails the whole request.
+    const groups = split(pushes, refusal?.details);
+    const [regrouped, outcomes] = [groups.flat(), (await Promise.all(groups.map(send))).flat()];
+    return pushes.map((push) => outcomes[regrouped.indexOf(push)]!);
+  }
+
+  const send = (pushes: Outgoing[]): Promise<Outcome[]> =>
+    attempt(pushes).catch((error: unknown) => pushes.map(() => unanswered(error)));
+
+  async function receiptsFor(ids: string[]): Promise<Map<string, Outcome>> {
+    const { status, json } = await post('getReceipts', { ids });
+    if (status !== 200) throw new Error(`Expo answered ${status}`);
+    return new Map(
+      Object.entries(Receipts.parse(json).data).map(([id, receipt]) => [id, outcomeOf(receipt)]),
+    );
+  }
+
+  return {
+    name: 'expo',
+    perSecond,
+    accepts: (token) => /^Expo(nent)?PushToken\[[!-~]{1,200}\]$/.test(token),
+    send,
+    receiptsFor,
+    async check() {
+      await receiptsFor(['00000000-0000-4000-8000-000000000000']);
+      return 'answered a request for receipts';
+    },
+    close: transport.close,
+  };
+}

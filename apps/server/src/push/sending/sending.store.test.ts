@@ -1,0 +1,192 @@
+import { HOUR, MINUTE, SECOND } from '@storm/core/time';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { nameOf, pushServer, TAMPA, titles } from '../../../test/phones.ts';
+import { emptyStore } from '../../../test/server.ts';
+
+/** Retries follow the wall clock. This moves it along with the weather's. */
+function timeTravel(server) {
+  const realNow = Date.now;
+  let ahead = 0;
+  const spy = vi.spyOn(Date, 'now').mockImplementation(() => realNow() + ahead);
+  onTestFinished(() => spy.mockRestore());
+  return (ms) => {
+    ahead += ms;
+    server.clock.advance(ms);
+    return server.delivered();
+  };
+}
+
+const failWith = (status, headers) => (_, response) => response.writeHead(status, headers).end('<html>');
+const phonesOf = (pushes) => pushes.map(({ phone }) => phone).sort();
+
+async function registerMany(server, count) {
+  for (let phone = 0; phone < count; phone++) await server.register(`phone-${phone}`);
+  await server.delivered();
+}
+
+test('one bad token never sinks a batch, and tokens that are not registered are deleted', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  for (const name of ['ana', 'malformed', 'gone', 'bo', 'foreign', 'busy', 'late-gone'])
+    await server.register(name);
+
+  const tornado = server.alert('TO.W');
+  expect(phonesOf(await server.issue([tornado]))).toEqual(['ana', 'bo', 'foreign', 'late-gone']);
+  expect(phonesOf(await wait(2 * SECOND))).toEqual(['busy']);
+  expect(await server.push.progress()).toMatchObject([{ state: 'done', matched: 7, sent: 5, failed: 2 }]);
+
+  // The first time, the receipts are not ready.
+  const receipts = server.expo.receipts;
+  for (server.expo.receipts of [new Map(), receipts]) {
+    await wait(15 * MINUTE);
+    await server.jobs.run('push-receipts');
+  }
+  server.expo.batches.length = 0;
+  await server.issue([tornado, server.alert('TO.A')]);
+  expect(server.expo.batches[0].map(({ to }) => nameOf(to))).toEqual([
+    'ana',
+    'malformed',
+    'bo',
+    'foreign',
+    'busy',
+  ]);
+  expect(JSON.stringify(server.logs)).not.toContain('ExponentPushToken');
+});
+
+test('a batch is retried with backoff under the same ids, and dropped ten minutes after its first attempt', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await server.register('ana');
+  server.expo.before = failWith(503);
+  await server.issue([server.alert('TO.W')]);
+  expect((await server.get('/metrics')).body).toContain('storm_push_queue_depth{provider="expo"} 1\n');
+
+  const triedAt = [0];
+  for (let seconds = 10; seconds <= 700; seconds += 10) {
+    await wait(10 * SECOND);
+    if (server.expo.batches.length > triedAt.length) triedAt.push(seconds);
+  }
+
+  expect(triedAt.length).toBeLessThan(16);
+  expect(triedAt.at(-1)).toBeGreaterThan(480);
+  expect(triedAt.at(-1)).toBeLessThanOrEqual(610);
+  expect(new Set(server.expo.batches.map(([push]) => push.collapseId + push.data.pushId)).size).toBe(1);
+  expect(server.logs).toContainEqual(
+    expect.objectContaining({ msg: 'Dropped pushes after ten minutes of retries', pushes: 1 }),
+  );
+});
+
+test('Retry-After holds back every batch, also in another process', async () => {
+  const store = await emptyStore();
+  const first = await pushServer({ store });
+  const second = await pushServer({ store, after: first });
+  const wait = timeTravel(second);
+  await first.register('ana');
+  first.expo.before = failWith(429, { 'retry-after': '30' });
+  const watch = first.alert('TO.A');
+  await first.issue([watch]);
+  first.expo.before = () => undefined;
+
+  expect(await wait(25 * SECOND)).toEqual([]);
+  second.serveList([watch, second.alert('TO.W')]);
+  await second.sources.poll('nws-alerts');
+  await second.jobs.run('push-match');
+  await second.jobs.run('push-send');
+  expect(first.expo.batches).toHaveLength(1);
+  expect(titles(await wait(6 * SECOND))).toEqual([
+    'ana: Tornado Warning: Tampa',
+    'ana: Tornado Watch: Tampa',
+  ]);
+});
+
+test('a waiting push is dropped when its alert ends, and sent in its new form when the alert was extended', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await server.register('ana');
+  server.expo.before = failWith(500);
+  const [brief, extended, cancelled] = [
+    server.alert('TO.W', { minutes: 2 }),
+    server.alert('FA.A', { minutes: 2 }),
+    server.alert('HU.W'),
+  ];
+  await server.issue([brief, extended, cancelled]);
+  await wait(MINUTE);
+  await server.issue([
+    brief,
+    server.alert('FA.A', { action: 'EXT', minutes: 69, replaces: [extended] }),
+    server.alert('HU.W', { action: 'CAN', replaces: [cancelled] }),
+  ]);
+
+  server.expo.before = () => undefined;
+  expect(await wait(2 * MINUTE)).toMatchObject([
+    { title: 'Flood Watch: Tampa', body: expect.stringContaining('Until 6:00 PM EDT') },
+  ]);
+});
+
+test('two processes share Expo’s rate, and a tornado warning overtakes a hurricane warning that is draining', async () => {
+  const [store, env] = [await emptyStore(), { EXPO_PUSHES_PER_SECOND: '200' }];
+  // The margin is for a busy machine. Without pacing, all 400 would arrive at once.
+  const first = await pushServer({ store, env, expo: { perSecond: 300 } });
+  const second = await pushServer({ store, env, after: first });
+  await registerMany(first, 400);
+  const farm = { id: 'farm', name: 'Farm', lat: 28.0, lon: -82.4 };
+  await first.register('farmer', [farm]);
+  await first.delivered();
+  const hurricane = first.alert('HU.W');
+  const tornado = first.alert('TO.W', {
+    geometry: {
+      type: 'Polygon',
+      coordinates: [
+        [
+          [-82.41, 27.99],
+          [-82.39, 27.99],
+          [-82.4, 28.02],
+        ],
+      ],
+    },
+  });
+
+  const drainingBegan = new Promise((began) => (first.expo.before = () => void began()));
+  first.serveList([hurricane]);
+  await first.sources.poll('nws-alerts');
+  const draining = first.push.drain();
+  await drainingBegan;
+  second.serveList([hurricane, tornado]);
+  await second.sources.poll('nws-alerts');
+  await Promise.all([draining, second.push.drain()]);
+
+  const order = first.expo.accepted.map(({ title }) => title);
+  expect(order).toHaveLength(402);
+  expect(order.indexOf('Tornado Warning: Farm')).toBeLessThan(order.lastIndexOf('Hurricane Warning: Tampa'));
+  expect(first.expo.refusals).toEqual([]);
+});
+
+test('stopping a notice drops what has not left, and a retraction reaches only those who got it', async () => {
+  const server = await pushServer({ env: { EXPO_PUSHES_PER_SECOND: '200' } });
+  await registerMany(server, 150);
+  const send = server.push.define('storm-center', {
+    locate: () => ({ nearby: { boxes: [[-83, 27, -82, 28]], covers: ({ lat }) => lat === TAMPA.lat } }),
+    word: (title) => ({ title, body: '' }),
+  });
+  server.expo.before = () => server.push.stop('mistake');
+  await send({ id: 'mistake', label: 'Mistake', about: 'Mistake', expiresAt: server.clock.now() + HOUR });
+  const reached = await server.delivered();
+
+  expect(await server.push.progress(['mistake'])).toMatchObject([
+    { state: 'stopped', matched: 150, sent: 100, failed: 50 },
+  ]);
+  await send({ id: 'retraction', label: 'Retraction', about: 'Sorry', to: { recipientsOf: 'mistake' } });
+  expect(phonesOf(await server.delivered())).toEqual(phonesOf(reached));
+});
+
+test('the operator is warned when the Expo audience exceeds a minute of sending', async () => {
+  const server = await pushServer({ env: { EXPO_PUSHES_PER_SECOND: '1' } });
+  const warnings = async () => {
+    await server.jobs.run('push-upkeep');
+    return server.logs.filter(({ msg }) => msg.includes('Set up FCM and APNs'));
+  };
+  await registerMany(server, 60);
+  expect(await warnings()).toEqual([]);
+  await server.register('one-more');
+  expect(await warnings()).toMatchObject([{ phones: 61, seconds: 61 }]);
+});

@@ -1,0 +1,35 @@
+import { defineStrings } from './define.ts';
+
+/** The server's words for a push. Event names and what to do come from the alerts' own strings. */
+export const pushStrings = defineStrings({
+  en: {
+    atPlace: (event: string, place: string) => `${event}: ${place}`,
+    summaryTitle: (worst: string, more: number) => `${worst}, and ${more} more`,
+    endedTitle: (event: string, place: string) => `Ended: ${event}, ${place}`,
+    cancelled: (time: string) => `The weather service cancelled it at ${time}.`,
+    expired: (time: string) => `It expired at ${time}.`,
+    afterwards: 'Watch for flooding, debris and fallen power lines. Other alerts may still apply.',
+    testTitle: 'Test: alerts reach this device',
+    testBody: 'You asked for this test. It is not a weather alert.',
+  },
+  es: {
+    atPlace: (event, place) => `${event}: ${place}`,
+    summaryTitle: (worst, more) => `${worst}, y ${more} más`,
+    endedTitle: (event, place) => `Terminó: ${event}, ${place}`,
+    cancelled: (time) => `El servicio meteorológico lo canceló. Hora: ${time}.`,
+    expired: (time) => `Ya venció. Hora: ${time}.`,
+    afterwards: 'Cuidado con inundaciones, escombros y cables caídos. Puede haber otras alertas vigentes.',
+    testTitle: 'Prueba: las alertas llegan a este dispositivo',
+    testBody: 'Usted pidió esta prueba. No es una alerta del tiempo.',
+  },
+  ht: {
+    atPlace: (event, place) => `${event}: ${place}`,
+    summaryTitle: (worst, more) => `${worst}, ak ${more} lòt`,
+    endedTitle: (event, place) => `Fini: ${event}, ${place}`,
+    cancelled: (time) => `Sèvis meteyo a anile l a ${time}.`,
+    expired: (time) => `Li fini a ${time}.`,
+    afterwards: 'Veye inondasyon, debri ak fil kouran ki tonbe. Ka toujou gen lòt alèt.',
+    testTitle: 'Tès: alèt yo rive sou aparèy sa a',
+    testBody: 'Se ou ki te mande tès sa a. Se pa yon alèt move tan.',
+  },
+});
