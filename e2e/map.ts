@@ -32,3 +32,6 @@ export async function tapMap(page, point) {
   const { x, y } = await onScreen(page, point);
   await page.mouse.click(x, y);
 }
+
+export const moveMap = (page, { lat, lon }, zoom) =>
+  onMap(page, ({ map }, camera) => void map.jumpTo(camera), { center: [lon, lat], zoom });

@@ -15,6 +15,8 @@ import Waves from 'lucide-react-native/icons/waves';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LightningLegend } from '@/features/lightning/lightning-legend.tsx';
+import { RadarLegend } from '@/features/radar/radar-legend.tsx';
 import { LocalRadarOptions } from '@/features/radar/local-radar-options.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
@@ -72,6 +74,7 @@ function LayerSwitch({ id }: { id: LayerId }): ReactNode {
 }
 
 export function LayersSheet(): ReactNode {
+  const { cramped } = useRoom();
   const t = useStrings(mapStrings);
   return (
     <>
@@ -82,6 +85,8 @@ export function LayersSheet(): ReactNode {
       </Block>
       <LocalRadarOptions />
       <Block>
+        {cramped && <RadarLegend />}
+        <LightningLegend />
         <Text variant="legend" ink="quietInk" level={3}>
           {t.jumpTo.label}
         </Text>

@@ -25,7 +25,7 @@ import { WeatherMap } from './weather-map.tsx';
 import { ZoomButtons } from './zoom-buttons.tsx';
 
 const PANEL_WIDTH = 400;
-const TIME_BAR_WIDTH = 440;
+const TIME_BAR_WIDTH = 520;
 const GAP = SPACE.s;
 
 function useHeight(): [number, (event: LayoutChangeEvent) => void] {
@@ -100,7 +100,7 @@ export function MapScreen(): ReactNode {
             />
           </View>
           <View onLayout={measureBottom} style={wide && styles.timeBar}>
-            <RadarPlate />
+            <RadarPlate place={place} />
           </View>
         </View>
       </View>
@@ -124,7 +124,13 @@ const styles = StyleSheet.create({
   corner: { position: 'absolute', top: 0, right: 0 },
   lower: { position: 'absolute', right: 0, bottom: 0, left: 0, gap: GAP, pointerEvents: 'box-none' },
   buttons: { alignSelf: 'flex-end', gap: GAP },
-  timeBar: { position: 'absolute', right: TOUCH + 2 * GAP, bottom: 0, width: TIME_BAR_WIDTH },
+  timeBar: {
+    position: 'absolute',
+    left: PANEL_WIDTH + GAP,
+    right: TOUCH + GAP,
+    bottom: 0,
+    maxWidth: TIME_BAR_WIDTH,
+  },
   aboveSheet: { position: 'absolute', right: GAP, left: GAP, pointerEvents: 'none' },
   hidden: { display: 'none' },
 });

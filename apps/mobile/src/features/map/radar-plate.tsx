@@ -1,24 +1,35 @@
+import type { SavedLocation } from '@storm/core/places/place';
 import { SPACE } from '@storm/design/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { NearbySummary } from '@/features/nowcast/nearby-summary.tsx';
 import { RadarLegend } from '@/features/radar/radar-legend.tsx';
 import { useRadarView } from '@/features/radar/radar-view.ts';
 import { describeStep } from '@/features/radar/step-words.ts';
 import { TimeBar } from '@/features/radar/time-bar.tsx';
 import { Text } from '@/ui/text.tsx';
+import { useColors, useRoom } from '@/ui/theme.ts';
 import { useReader } from '@/ui/wording.ts';
 import { useLayerShown } from './layers.ts';
 import { Plate } from './plate.tsx';
 
-export function RadarPlate(): ReactNode {
-  const shown = [useLayerShown('nationalRadar'), useLayerShown('localRadar')].includes(true);
+/** What is coming for the place in words, the radar's time, and what the colours mean. */
+export function RadarPlate({ place }: { place: SavedLocation }): ReactNode {
+  const { rule } = useColors();
+  const { cramped } = useRoom();
+  const hasRadar = [useLayerShown('nationalRadar'), useLayerShown('localRadar')].includes(true);
   return (
-    shown && (
-      <Plate style={styles.plate}>
-        <TimeBar />
-        <RadarLegend />
-      </Plate>
-    )
+    <Plate>
+      <View style={styles.summary}>
+        <NearbySummary place={place} />
+      </View>
+      {hasRadar && (
+        <View style={[styles.radar, { borderColor: rule }]}>
+          <TimeBar />
+          {!cramped && <RadarLegend />}
+        </View>
+      )}
+    </Plate>
   );
 }
 
@@ -35,6 +46,7 @@ export function RadarTimeTag(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plate: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  summary: { paddingHorizontal: SPACE.m },
+  radar: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, borderTopWidth: 1 },
   tag: { alignSelf: 'flex-end', paddingHorizontal: SPACE.s, paddingVertical: 2 },
 });

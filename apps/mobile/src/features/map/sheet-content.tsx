@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { CellSheet } from '@/features/cells/cell-sheet.tsx';
+import { StrikeSheet } from '@/features/lightning/strike-sheet.tsx';
 import { LayersSheet } from './layers-sheet.tsx';
 import { PlacesSheet } from './places-sheet.tsx';
 import { PointSheet } from './point-sheet.tsx';
@@ -12,6 +14,10 @@ export function SheetContent({ sheet }: { sheet: OpenSheet }): ReactNode {
       return <PlacesSheet />;
     case 'point':
       return <PointSheet point={sheet.point} />;
+    case 'cell':
+      return <CellSheet selection={sheet} />;
+    case 'strike':
+      return <StrikeSheet selection={sheet} />;
     default:
       return null;
   }

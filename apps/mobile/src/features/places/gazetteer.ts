@@ -4,6 +4,7 @@ import { countyAt, timeZoneAt } from '@storm/florida/county-outlines';
 import { nearestTown } from '@storm/florida/towns';
 
 export { searchPlaces } from '@storm/florida/search';
+export { TOWNS } from '@storm/florida/towns';
 
 const NEAR_KM = 40;
 

@@ -1,0 +1,63 @@
+import { geoJsonSource } from '@storm/map-style/overlay';
+import { drawingOf } from '@storm/map-style/style';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { MapCanvas as MapboxCanvas } from './map-canvas.mapbox.tsx';
+import { MapCanvas as MapLibreCanvas } from './map-canvas.tsx';
+
+const mockFiles = new Map();
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+      this.exists = mockFiles.has(this.uri);
+    }
+    create() {}
+    write(text) {
+      mockFiles.set(this.uri, text);
+    }
+  }
+  return { Directory: Entry, File: Entry, Paths: { cache: 'file:///cache' } };
+});
+
+const radar = {
+  sources: { frame: { type: 'raster', tiles: ['https://server.test/{z}/{x}/{y}.png'], tileSize: 512 } },
+  layers: [
+    { id: 'radar', source: 'frame', type: 'raster', level: 'radar', paint: { 'raster-opacity': 0.8 } },
+  ],
+};
+const props = {
+  label: 'Map',
+  scheme: 'dark',
+  drawing: drawingOf({ scheme: 'dark', base: geoJsonSource([]), overlays: [radar] }),
+  camera: { centre: { lat: 28, lon: -82 }, zoom: 7 },
+  glideMs: 0,
+  insets: {},
+  onPress: jest.fn(),
+};
+const elementWith = (wanted) => screen.UNSAFE_getAllByProps(wanted).at(-1);
+
+test('MapLibre gets the radar under the lines, and letters from the device', () => {
+  render(<MapLibreCanvas {...props} />);
+  expect(screen.getByTestId('frame').props.tiles).toEqual(radar.sources.frame.tiles);
+  expect(screen.getByTestId('radar').props.beforeId).toBe('base-counties');
+
+  const { glyphs } = JSON.parse(screen.getByTestId('maplibre-Map').props.mapStyle);
+  const [font] = screen.getByTestId('base-towns').props.layout['text-font'];
+  const range = (name) => mockFiles.get(glyphs.replace('{fontstack}', font).replace('{range}', name));
+  expect(Buffer.from(range('0-255'), 'base64').toString('latin1')).toContain('Overpass');
+  expect(range('19968-20223')).toBe('');
+});
+
+test('Mapbox gets the same drawing in its own words', () => {
+  render(<MapboxCanvas {...props} />);
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  expect(elementWith({ id: 'frame' }).props).toMatchObject({
+    tileUrlTemplates: radar.sources.frame.tiles,
+    tileSize: 512,
+  });
+  expect(elementWith({ id: 'radar' }).props).toMatchObject({
+    sourceID: 'frame',
+    belowLayerID: 'base-counties',
+    reactStyle: { rasterOpacity: { stylevalue: { value: 0.8 } } },
+  });
+});
