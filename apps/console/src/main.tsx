@@ -1,3 +1,23 @@
+import '@fontsource-variable/overpass';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
+import { Router } from 'wouter';
+import { queryClient } from './data/api.ts';
+import { App } from './shell/app.tsx';
+import './styles/base.css';
+import './styles/controls.css';
+import './styles/layout.css';
+import './styles/parts.css';
+import { followScheme } from './theme.ts';
 
-createRoot(document.getElementById('root')!).render(<h1>Storm center console</h1>);
+followScheme();
+createRoot(document.getElementById('root')!).render(
+  <StrictMode>
+    <QueryClientProvider client={queryClient}>
+      <Router base="/console">
+        <App />
+      </Router>
+    </QueryClientProvider>
+  </StrictMode>,
+);

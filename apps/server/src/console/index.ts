@@ -1,12 +1,76 @@
-import type { Alerts } from '../alerts/index.ts';
-import type { Push } from '../push/index.ts';
-import type { Cells } from '../cells/index.ts';
-import type { Storms } from '../storms/index.ts';
-import type { Evac } from '../evac/index.ts';
-import type { Feeds } from '../feeds/index.ts';
+import { ApprovalPolicy } from '@storm/core/console/safeguards';
+import { HOUR, SECOND } from '@storm/core/time';
 import type { Context } from '../context.ts';
+import type { Api } from '../http/api.ts';
+import type { Push } from '../push/index.ts';
+import { readEnv } from '../settings.ts';
+import { pruneAudit } from './audit.ts';
+import { Board } from './board.ts';
+import { Gateway } from './bulletins/gateway.ts';
+import { Publisher } from './bulletins/publisher.ts';
+import { serveBulletins } from './bulletins/routes.ts';
+import { Clips } from './clips.ts';
+import { serveEdits } from './edits.ts';
+import { serveOverview } from './overview.ts';
+import type { StaffBoard } from './records.ts';
+import { share, type Audiences } from './share.ts';
+import { limitAttempts } from './staff/attempts.ts';
+import { printDemoSignIn } from './staff/demo-sign-in.ts';
+import { serveOwnAccount } from './staff/own-account.ts';
+import { guard, serveSessions } from './staff/sessions.ts';
+import { pruneTokens } from './staff/tokens.ts';
+import { consoleTables } from './tables.ts';
 
-export async function serveConsole(
-  _context: Context,
-  _uses: { alerts: Alerts; push: Push; cells: Cells; storms: Storms; evac: Evac; feeds: Feeds },
-): Promise<void> {}
+export async function serveConsole(context: Context, uses: Audiences & { push: Push }): Promise<void> {
+  const { api, clock, jobs, settings } = context;
+  const { CONSOLE_SECOND_APPROVER: policy } = readEnv(context.env, {
+    CONSOLE_SECOND_APPROVER: ApprovalPolicy.default('off'),
+  });
+  const db = await consoleTables(context.store);
+  const board: StaffBoard = new Board(db, () => share(board, uses));
+  const gateway = new Gateway(uses.push, board);
+  const clips = new Clips(db, settings.dataDir);
+  const publisher = new Publisher({
+    board,
+    gateway,
+    clips,
+    evac: uses.evac,
+    clock,
+    mode: settings.mode,
+    policy,
+  });
+  await board.sync();
+
+  jobs.every('console-sync', SECOND / 2, async () => {
+    await board.sync();
+    await gateway.flush();
+  });
+  jobs.every('console-retention', HOUR, async () => {
+    await board.prune(clock.now());
+    await clips.prune(new Set(board.all('update').map(({ content }) => content.clipId)));
+    await pruneTokens(db);
+    await pruneAudit(db);
+  });
+
+  clips.serveToPublic(api, (id) =>
+    board.all('update').some(({ content, retraction }) => content.clipId === id && !retraction),
+  );
+  await api.register(
+    async (staffApi: Api) => {
+      // The public contract leaves these routes out: only the console's own pages call them.
+      staffApi.addHook('onRoute', (route) => void (route.schema = { ...route.schema, hide: true }));
+      await guard(staffApi, db, context);
+      // A balancer may send the next request to a process that has not yet seen the last one's change.
+      staffApi.addHook('preHandler', () => board.sync());
+      const attempt = await limitAttempts(staffApi, db);
+      serveSessions(staffApi, db, attempt);
+      serveOwnAccount(staffApi, db, attempt);
+      serveBulletins(staffApi, db, publisher, gateway);
+      serveEdits(staffApi, board, clock, uses);
+      serveOverview(staffApi, db, board, clock, uses.push);
+      clips.serveToStaff(staffApi);
+    },
+    { prefix: '/console/api' },
+  );
+  if (settings.mode === 'drill') printDemoSignIn(api, db);
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { useSchemaForm } from '../ui/form.tsx';
+import { useMode, useStaff } from './queries.ts';
+
+/** `crypto.randomUUID` is missing on a plain-HTTP page, such as a demo on the office network. */
+export const newBulletinId = (): string =>
+  Array.from(crypto.getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, '0')).join(
+    '',
+  );
+
+export interface KeptDraft {
+  /** The id that the draft is submitted under. It survives a reload, so a retry after one is still a retry. */
+  id: string;
+  renewId(): void;
+  discard(): void;
+}
+
+/** A form whose contents stay in this browser until they are sent or discarded. */
+export function useDraft<Input extends FieldValues, Output>(
+  name: string,
+  schema: z.ZodType<Output, Input>,
+  blank: DefaultValues<Input>,
+): { form: UseFormReturn<Input, unknown, Output>; kept: KeptDraft } {
+  // With the mode in the key, words written for a drill never turn up in the live console.
+  const key = `storm-console-draft-1 ${useMode()} ${useStaff().username} ${name}`;
+  const [stored] = useState<{ id: string; values: DefaultValues<Input> } | null>(() =>
+    JSON.parse(localStorage.getItem(key) ?? 'null'),
+  );
+  const [id, setId] = useState(() => stored?.id ?? newBulletinId());
+  const form = useSchemaForm(schema, stored?.values ?? blank);
+  const store = (under: string): void =>
+    localStorage.setItem(key, JSON.stringify({ id: under, values: form.getValues() }));
+
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: () => store(id) }));
+
+  return {
+    form,
+    kept: {
+      id,
+      renewId() {
+        const next = newBulletinId();
+        setId(next);
+        store(next);
+      },
+      discard() {
+        form.reset(blank);
+        localStorage.removeItem(key);
+        setId(newBulletinId());
+      },
+    },
+  };
+}

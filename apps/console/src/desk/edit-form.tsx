@@ -1,0 +1,69 @@
+import { LONGEST_EDIT_HOURS, LONGEST_NOTE, type Edit, type EditRequest } from '@storm/core/console/edit';
+import type { ReactNode } from 'react';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { send, useChange } from '../data/api.ts';
+import { useDesk, useStaff } from '../data/queries.ts';
+import { useDraft } from '../data/use-draft.ts';
+import { useAnnounce } from '../shell/notice.tsx';
+import { durationsUpTo, SelectField, TextField } from '../ui/fields.tsx';
+import { Form } from '../ui/form.tsx';
+import { Problem } from '../ui/signs.tsx';
+
+interface EditFormProps<Request extends EditRequest & FieldValues> {
+  schema: z.ZodType<Request, Request>;
+  blank: DefaultValues<Request> & Pick<Request, 'kind' | 'subjectId'>;
+  onDone: () => void;
+  children?: ReactNode;
+}
+
+/** The form for any kind of edit. It starts from the subject's present edit, which saving replaces. */
+export function EditForm<Request extends EditRequest>({
+  schema,
+  blank,
+  onDone,
+  children,
+}: EditFormProps<Request>): ReactNode {
+  const { name } = useStaff();
+  const announce = useAnnounce();
+  const { kind, subjectId } = blank;
+  const present = useDesk().data?.edits.find((edit) => edit.kind === kind && edit.subjectId === subjectId);
+  const { form, kept } = useDraft(`${kind} ${subjectId}`, schema, { ...blank, ...present });
+  function close(): void {
+    kept.discard();
+    onDone();
+  }
+  const save = useChange(
+    (request: Request) => send<Edit>('PUT', '/edits', request),
+    ({ subjectName }) => {
+      announce(`The app now shows your edit of ${subjectName}.`);
+      close();
+    },
+  );
+  return (
+    <Form form={form} onValid={save.mutate}>
+      {children}
+      <TextField
+        name="note"
+        label="Note"
+        hint={`The app shows it to the public${kind === 'status' ? '' : ` as from ${name}`}.`}
+        most={LONGEST_NOTE}
+        rows={3}
+      />
+      <SelectField
+        name="lastsHours"
+        label="Expires after"
+        options={durationsUpTo(LONGEST_EDIT_HOURS[kind])}
+      />
+      <Problem error={save.error} />
+      <div className="buttons">
+        <button className="main" disabled={save.isPending}>
+          Show in the app
+        </button>
+        <button type="button" onClick={close}>
+          Cancel
+        </button>
+      </div>
+    </Form>
+  );
+}

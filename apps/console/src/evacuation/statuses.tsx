@@ -1,0 +1,98 @@
+import type { FeatureMatch } from '@storm/core/console/desk';
+import { StatusReport } from '@storm/core/console/edit';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useId, useState, type ReactNode } from 'react';
+import { request } from '../data/api.ts';
+import { EditForm } from '../desk/edit-form.tsx';
+import { Dialog } from '../ui/dialog.tsx';
+import { ChoiceField, type Option } from '../ui/fields.tsx';
+import { Loaded, Row, Rows } from '../ui/page.tsx';
+import { Tag } from '../ui/signs.tsx';
+
+const STATUSES: Option[] = [
+  { value: 'open', label: 'Open' },
+  { value: 'closed', label: 'Closed' },
+];
+const TONES = { open: 'guide', closed: 'work', unknown: 'plain' } as const;
+
+function Matches({
+  words,
+  onChoose,
+}: {
+  words: string;
+  onChoose: (feature: FeatureMatch) => void;
+}): ReactNode {
+  const path = `/console/api/features?q=${encodeURIComponent(words)}`;
+  const matches = useQuery({
+    queryKey: [path],
+    queryFn: () => request<FeatureMatch[]>(path),
+    placeholderData: keepPreviousData,
+  });
+  return (
+    <Loaded query={matches}>
+      {(features) => (
+        <Rows empty="No shelter or route has that name. Try fewer words, or the county.">
+          {features.map((feature) => (
+            <Row
+              key={feature.id}
+              title={feature.name}
+              tags={<Tag tone={TONES[feature.status]}>{feature.status}</Tag>}
+              actions={
+                <button
+                  type="button"
+                  aria-label={`Set status of ${feature.name}`}
+                  onClick={() => onChoose(feature)}
+                >
+                  Set status
+                </button>
+              }
+            >
+              <p className="quiet">
+                {feature.kind === 'shelter' ? 'Shelter' : 'Route'}
+                {feature.county && ` in ${feature.county} County`}
+              </p>
+            </Row>
+          ))}
+        </Rows>
+      )}
+    </Loaded>
+  );
+}
+
+export function StatusFinder(): ReactNode {
+  const id = useId();
+  const [words, setWords] = useState('');
+  const [chosen, choose] = useState<FeatureMatch>();
+  const close = (): void => choose(undefined);
+  return (
+    <>
+      <div className="field">
+        <label htmlFor={id}>Find a shelter or route by name or county</label>
+        <input
+          id={id}
+          type="search"
+          maxLength={100}
+          value={words}
+          onChange={({ target }) => setWords(target.value)}
+        />
+      </div>
+      {words.trim().length > 1 && <Matches words={words.trim()} onChoose={choose} />}
+      {chosen && (
+        <Dialog title={chosen.name} onClose={close}>
+          <EditForm
+            schema={StatusReport}
+            blank={{ kind: 'status', subjectId: chosen.id, note: '', lastsHours: 12 }}
+            onDone={close}
+          >
+            <ChoiceField
+              name="status"
+              label="Status"
+              hint="It outranks the public lists until it expires."
+              options={STATUSES}
+            />
+          </EditForm>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ShapesReply } from '@storm/core/alerts/status';
+import type { Geometry } from '@storm/core/geo/geometry';
+import type { RadarFrame } from '@storm/core/radar/frame';
+import { COLORS, type Scheme } from '@storm/design/tokens';
+import { geoJsonSource, NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
+
+export function radarOverlay(frame: RadarFrame | undefined): Overlay {
+  if (!frame) return NO_OVERLAY;
+  const id = `radar-${frame.validTime}`;
+  return {
+    sources: {
+      [id]: { type: 'raster', tiles: [location.origin + frame.tileUrlTemplate], tileSize: 256, maxzoom: 10 },
+    },
+    layers: [{ id, source: id, type: 'raster', level: 'radar', paint: { 'raster-opacity': 0.7 } }],
+  };
+}
+
+/** Only the warnings that follow single storms. The outlines of a hurricane's would bury the map. */
+export function warningsOverlay(shapes: ShapesReply['shapes'], scheme: Scheme): Overlay {
+  const stormBased = shapes.filter(
+    ({ level, hazard }) =>
+      level !== 'watch' && ['tornado', 'thunderstorm', 'flash-flood', 'extreme-wind'].includes(hazard),
+  );
+  const paint = { 'line-color': COLORS[scheme].danger, 'line-width': 2 };
+  return {
+    sources: { warnings: geoJsonSource(stormBased.map(({ geometry }) => ({ geometry }))) },
+    layers: [{ id: 'warnings', source: 'warnings', type: 'line', level: 'lines', paint }],
+  };
+}
+
+/** What is chosen: an audience, or the cell or storm at hand. Its casing keeps it clear of any radar colour. */
+export function chosenOverlay(geometries: readonly Geometry[], scheme: Scheme): Overlay {
+  const { link, surface } = COLORS[scheme];
+  const [source, layout] = ['chosen', { 'line-join': 'round' } as const];
+  return {
+    sources: { chosen: geoJsonSource(geometries.map((geometry) => ({ geometry }))) },
+    layers: [
+      {
+        id: 'chosen-fill',
+        source,
+        type: 'fill',
+        level: 'areas',
+        filter: ['==', ['geometry-type'], 'Polygon'],
+        paint: { 'fill-color': link, 'fill-opacity': 0.3 },
+      },
+      {
+        id: 'chosen-casing',
+        source,
+        type: 'line',
+        level: 'lines',
+        layout,
+        paint: { 'line-color': surface, 'line-width': 5 },
+      },
+      {
+        id: 'chosen-edge',
+        source,
+        type: 'line',
+        level: 'lines',
+        layout,
+        paint: { 'line-color': link, 'line-width': 2.5 },
+      },
+    ],
+  };
+}
+
+/** Things that can be chosen but are not. */
+export function othersOverlay(geometries: readonly Geometry[], scheme: Scheme): Overlay {
+  const paint = { 'line-color': COLORS[scheme].ink, 'line-width': 1.25 };
+  return {
+    sources: { others: geoJsonSource(geometries.map((geometry) => ({ geometry }))) },
+    layers: [{ id: 'others', source: 'others', type: 'line', level: 'areas', paint }],
+  };
+}

@@ -1,0 +1,67 @@
+import type { ShapesReply } from '@storm/core/alerts/status';
+import type { Geometry } from '@storm/core/geo/geometry';
+import type { RadarReply } from '@storm/core/radar/frame';
+import { SECOND } from '@storm/core/time';
+import { formatAge } from '@storm/strings/format';
+import { Component, lazy, Suspense, useMemo, type ReactNode } from 'react';
+import { useNow, usePolled } from '../data/queries.ts';
+import { useScheme } from '../theme.ts';
+import { chosenOverlay, othersOverlay, radarOverlay, warningsOverlay } from './overlays.ts';
+import type { RendererProps } from './renderer.tsx';
+
+const Renderer = lazy(() => import('./renderer.tsx'));
+
+/** A browser without WebGL must still be able to publish. */
+class UnlessBroken extends Component<{ children: ReactNode }, { isBroken: boolean }> {
+  override state = { isBroken: false };
+
+  static getDerivedStateFromError(): { isBroken: boolean } {
+    return { isBroken: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.isBroken) return this.props.children;
+    return (
+      <p className="empty">The map could not be drawn. Everything but drawing an area works without it.</p>
+    );
+  }
+}
+
+interface RadarMapProps extends Omit<RendererProps, 'overlays'> {
+  chosen: readonly Geometry[];
+  others?: readonly Geometry[];
+}
+
+/** The latest radar and the storm warnings, under whatever is being worked on. */
+export function RadarMap({ chosen, others, ...renderer }: RadarMapProps): ReactNode {
+  const scheme = useScheme();
+  const now = useNow();
+  const frame = usePolled<RadarReply>('/radar', 30 * SECOND).data?.frames.findLast(
+    ({ layer }) => layer === 'national',
+  );
+  const shapes = usePolled<ShapesReply>('/alerts/shapes', 30 * SECOND).data?.shapes;
+  const overlays = useMemo(
+    () => [
+      radarOverlay(frame),
+      othersOverlay(others ?? [], scheme),
+      warningsOverlay(shapes ?? [], scheme),
+      chosenOverlay(chosen, scheme),
+    ],
+    [frame, shapes, chosen, others, scheme],
+  );
+  return (
+    <figure className="map">
+      <div className="map-frame">
+        <UnlessBroken>
+          <Suspense>
+            <Renderer overlays={overlays} {...renderer} />
+          </Suspense>
+        </UnlessBroken>
+      </div>
+      <figcaption className="quiet">
+        {frame ? `Radar from ${formatAge(frame.validTime, { language: 'en', now })}.` : 'No radar picture.'}{' '}
+        Red outlines are official storm warnings.
+      </figcaption>
+    </figure>
+  );
+}

@@ -1,0 +1,234 @@
+.sign {
+  display: flex;
+  gap: var(--l);
+  align-items: center;
+  padding: var(--l) var(--xl);
+  border-radius: var(--radius-sign);
+  outline: 2px solid;
+  outline-offset: -7px;
+
+  > .lucide {
+    font-size: 1.75rem;
+  }
+  .sign-title {
+    font-size: 1.625rem;
+    font-weight: 800;
+    line-height: 1.2;
+  }
+}
+
+.tag {
+  display: inline-block;
+  padding: 3px 6px 1px;
+  border-radius: var(--radius-tag);
+  font-size: 0.75rem;
+  font-weight: 800;
+  letter-spacing: 0.05em;
+  text-transform: uppercase;
+  white-space: nowrap;
+
+  & + .tag {
+    margin-left: var(--xs);
+  }
+}
+
+.tag-plain {
+  box-shadow: inset 0 0 0 1px var(--outline);
+}
+
+.problem {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--s);
+  align-items: center;
+  padding: var(--m);
+  border: 2px solid var(--danger);
+  border-radius: var(--radius-control);
+  background: var(--surface);
+  color: var(--danger);
+  font-weight: 700;
+
+  p {
+    flex: 1 1 12rem;
+  }
+}
+
+.notice {
+  position: fixed;
+  bottom: var(--xl);
+  left: var(--xl);
+  z-index: 7;
+  display: flex;
+  gap: var(--s);
+  max-width: min(36rem, 85vw);
+  border-radius: var(--radius-control);
+  background: var(--ink);
+  color: var(--surface);
+  font-weight: 700;
+  pointer-events: none;
+
+  &:not(:empty) {
+    padding: var(--m) var(--l);
+  }
+}
+
+.rows,
+table {
+  border-block: 1px solid var(--rule);
+  background: var(--surface);
+}
+ul.rows {
+  padding: 0;
+  list-style: none;
+}
+:is(ul, div).rows > * + *,
+tbody tr {
+  border-top: 1px solid var(--rule);
+}
+.empty {
+  padding: var(--l);
+  color: var(--quietInk);
+}
+
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--s) var(--l);
+  align-items: center;
+  padding: var(--m) var(--l);
+}
+.row-text {
+  display: grid;
+  flex: 1 1 16rem;
+  gap: 2px;
+}
+.row-title h3 {
+  display: inline;
+}
+.row-title .tag:last-of-type {
+  margin-right: var(--xs);
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+th,
+td {
+  padding: var(--s) var(--m);
+  text-align: left;
+  vertical-align: baseline;
+}
+thead th,
+td time {
+  overflow-wrap: normal;
+}
+
+dialog {
+  width: 34rem;
+  max-width: calc(100vw - var(--l));
+  max-height: calc(100dvh - var(--l));
+  margin: auto;
+  padding: 0;
+  border: 1px solid var(--outline);
+  border-radius: var(--radius-sign);
+  background: var(--ground);
+  color: var(--ink);
+  scroll-padding-bottom: 8rem;
+
+  &.wide {
+    width: 64rem;
+  }
+  &::backdrop {
+    background: rgb(0 0 0 / 65%);
+  }
+  .dialog-body {
+    padding: var(--l) var(--xl);
+  }
+  .map-frame {
+    height: 15rem;
+  }
+}
+
+.release {
+  margin: 0 calc(-1 * var(--xl)) calc(-1 * var(--l));
+  padding: var(--m) var(--xl) var(--l);
+  border-top: 1px solid var(--rule);
+  background: var(--surface);
+
+  .field-and-button {
+    justify-content: end;
+  }
+}
+
+/* A phone's notification, not one of our signs, hence the softer corners. */
+.notification {
+  display: flex;
+  gap: var(--m);
+  padding: var(--m) var(--l);
+  border: 1px solid var(--rule);
+  border-radius: 1.125rem;
+  background: var(--surface);
+
+  > .lucide {
+    width: 2.25rem;
+    height: 2.25rem;
+    padding: 6px;
+    border-radius: var(--radius-control);
+    background: var(--service-face);
+    color: var(--service-ink);
+  }
+}
+
+.feed-preview > *,
+p.feed-preview {
+  padding: var(--m) var(--l);
+}
+
+.map {
+  display: grid;
+  gap: var(--xs);
+}
+.map-frame {
+  height: clamp(18rem, 100dvh - 27rem, 40rem);
+  overflow: hidden;
+  border: 1px solid var(--outline);
+  border-radius: var(--radius-control);
+  background: var(--surface);
+  isolation: isolate;
+}
+.map-canvas {
+  height: 100%;
+}
+.map-canvas canvas:focus-visible {
+  outline-offset: -3px;
+}
+.map-canvas[data-picking='true'] canvas {
+  cursor: crosshair;
+}
+
+/* Marks the spot that Enter picks. */
+.map-canvas[data-picking='true']:has(canvas:focus-visible)::after {
+  content: '';
+  position: absolute;
+  inset: calc(50% - 8px);
+  border: 2px solid var(--ink);
+  border-radius: 50%;
+  pointer-events: none;
+}
+
+.map-handle {
+  width: 1rem;
+  height: 1rem;
+  border: 3px solid var(--link);
+  background: var(--surface);
+  cursor: move;
+}
+
+/* Black on white in both schemes: not every scanner reads an inverted code. */
+.qr-code {
+  width: 13rem;
+  background: white;
+  fill: black;
+  shape-rendering: crispEdges;
+}

@@ -1,0 +1,47 @@
+import type { Update } from '@storm/core/console/update';
+import type { ReactNode } from 'react';
+import { Link } from 'wouter';
+import { useNow } from '../data/queries.ts';
+import { Row, When } from '../ui/page.tsx';
+import { SEVERITY_TONES, Tag } from '../ui/signs.tsx';
+
+export function UpdateRow({ update, readOnly }: { update: Update; readOnly?: boolean }): ReactNode {
+  const { id, content, retraction, correctedAt, expiresAt } = update;
+  const { title, body } = content.en;
+  const hasExpired = Date.parse(expiresAt) <= useNow();
+  return (
+    <Row
+      title={title}
+      tags={
+        <>
+          {retraction ? (
+            <Tag tone="unknown">Retracted</Tag>
+          ) : (
+            <Tag tone={SEVERITY_TONES[content.severity]}>{content.severity}</Tag>
+          )}
+          {correctedAt && !retraction && <Tag>Corrected</Tag>}
+        </>
+      }
+      actions={
+        !readOnly &&
+        !retraction && (
+          <>
+            <Link className="button" href={`/updates/${id}/correct`} aria-label={`Correct ${title}`}>
+              Correct
+            </Link>
+            <Link className="button" href={`/updates/${id}/retract`} aria-label={`Retract ${title}`}>
+              Retract
+            </Link>
+          </>
+        )
+      }
+    >
+      <p className="written excerpt">{retraction ? `Reason: ${retraction.reason}` : body}</p>
+      <p className="quiet">
+        {update.areaDesc} · {update.pushIds.length ? 'Pushed' : 'Feed only'} · {update.author},{' '}
+        <When time={correctedAt ?? update.publishedAt} /> · {hasExpired ? 'Expired' : 'Until'}{' '}
+        <When time={expiresAt} />
+      </p>
+    </Row>
+  );
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { isUnderWay } from '@storm/core/console/desk';
+import { polygonThrough } from '@storm/core/console/target';
+import { boundsAround, boundsOf, type Area, type Bounds } from '@storm/core/geo/geometry';
+import { COUNTIES } from '@storm/florida/counties';
+import { countyAt, outlineOf } from '@storm/florida/county-outlines';
+import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
+import { HttpError } from '../../http/errors.ts';
+import type { Composer, Coverage, Push, SendNotice } from '../../push/index.ts';
+import type { StaffBoard } from '../records.ts';
+import { inEachLanguage, type PlannedPush } from './plan.ts';
+
+type About = Pick<PlannedPush, 'wordings' | 'audience'>;
+
+/** Wider than the reach that `countyAt` gives a county over the water. */
+const COAST_KM = 15;
+
+function boundsWithCoast(outline: Area): Bounds {
+  const [west, south, east, north] = boundsOf(outline);
+  const low = boundsAround({ lat: south, lon: west }, COAST_KM);
+  const high = boundsAround({ lat: north, lon: east }, COAST_KM);
+  return [low[0], low[1], high[2], high[3]];
+}
+
+function coverageOf(audience: About['audience']): Coverage {
+  if (audience.kind === 'earlier-recipients') return {};
+  if (audience.kind === 'zones') return { inside: [audience.area] };
+  if (audience.kind === 'polygon') return { inside: [polygonThrough(audience.corners)] };
+  const counties = COUNTIES.filter(
+    ({ fips }) => audience.kind === 'state' || audience.counties.includes(fips),
+  );
+  const inside = counties.map(outlineOf);
+  // Outlines follow the land, and would leave out the beaches, bridges and keys that need it most.
+  return {
+    inside,
+    nearby: { boxes: inside.map(boundsWithCoast), covers: (point) => counties.includes(countyAt(point)!) },
+  };
+}
+
+const COMPOSER: Composer<About> = {
+  locate: ({ audience }) => coverageOf(audience),
+  word: ({ wordings }, _place, { language }) => wordings[language],
+};
+
+/** The console's side of the push gateway. */
+export class Gateway {
+  readonly #push: Push;
+  readonly #board: StaffBoard;
+  readonly #send: Record<PlannedPush['kind'], SendNotice<About>>;
+
+  constructor(push: Push, board: StaffBoard) {
+    this.#push = push;
+    this.#board = board;
+    this.#send = {
+      'storm-center': push.define('storm-center', COMPOSER),
+      order: push.define('order', COMPOSER),
+      'order-lifted': push.define('order-lifted', COMPOSER),
+    };
+  }
+
+  async countPhones({ kind, audience, severity }: PlannedPush): Promise<number> {
+    if (audience.kind !== 'earlier-recipients') return this.#push.count(kind, coverageOf(audience), severity);
+    return (await this.#push.progress(audience.pushIds)).reduce((sum, { sent }) => sum + sent, 0);
+  }
+
+  async isSending(ids: string[]): Promise<boolean> {
+    return (
+      ids.some((id) => this.#board.get('outgoing', id)) || (await this.#push.progress(ids)).some(isUnderWay)
+    );
+  }
+
+  async sendTest({ kind, severity, wordings, audience }: PlannedPush, phoneCode: string): Promise<void> {
+    if (!(await this.#push.knowsPhone(phoneCode))) {
+      throw new HttpError(
+        404,
+        'unknown_phone',
+        'No phone has that code. Check it in the app, on this server.',
+      );
+    }
+    const marked = inEachLanguage((language) => ({
+      ...wordings[language],
+      title: strings[language].test(wordings[language].title),
+    }));
+    const about = { wordings: marked, audience };
+    await this.#send[kind]({ id: randomUUID(), about, label: marked.en.title, severity, to: { phoneCode } });
+  }
+
+  /**
+   * Hands released pushes over. A push is stored with its release and removed only afterwards, so a crash in
+   * between loses nothing, and the gateway ignores an id that it has seen.
+   */
+  async flush(): Promise<void> {
+    for (const outgoing of this.#board.all('outgoing').sort((a, b) => a.position - b.position)) {
+      const { id, eventKey, kind, wordings, audience, subjectId, severity, expiresAt } = outgoing;
+      for (const superseded of outgoing.supersedes) await this.#push.stop(superseded);
+      await this.#send[kind]({
+        id,
+        eventKey,
+        about: { wordings, audience },
+        label: wordings.en.title,
+        subjectId,
+        severity,
+        expiresAt,
+        ...(audience.kind === 'earlier-recipients' && {
+          to: { recipientsOf: audience.of },
+          thread: audience.of,
+        }),
+      });
+      await this.#board.change(() => ({ writes: [{ kind: 'outgoing', id, value: null }] }));
+    }
+  }
+}

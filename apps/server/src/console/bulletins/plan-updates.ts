@@ -1,0 +1,127 @@
+import type { DraftOf } from '@storm/core/console/bulletin';
+import { wordingIn, type Update } from '@storm/core/console/update';
+import { isAtLeast } from '@storm/core/severity';
+import { DAY, HOUR, toInstant } from '@storm/core/time';
+import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
+import { HttpError } from '../../http/errors.ts';
+import type { Write } from '../board.ts';
+import type { Records } from '../records.ts';
+import type { Gateway } from './gateway.ts';
+import { inEachLanguage, type Occasion, type Plan, type PlannedPush } from './plan.ts';
+import { reachOf } from './reach.ts';
+
+const KEPT_AFTER_EXPIRY_MS = 30 * DAY;
+
+function save(update: Update): Write<Records>[] {
+  const keepUntil = Date.parse(update.expiresAt) + KEPT_AFTER_EXPIRY_MS;
+  return [{ kind: 'update', id: update.id, value: update, keepUntil }];
+}
+
+function standingUpdate({ board }: Occasion, id: string): Update {
+  const update = board.get('update', id);
+  if (!update) throw new HttpError(404, 'not_found', 'There is no such update.');
+  if (update.retraction) throw new HttpError(409, 'retracted', 'This update was retracted. Write a new one.');
+  return update;
+}
+
+function pushToArea(id: string, update: Update): PlannedPush {
+  return {
+    id,
+    eventKey: update.id,
+    kind: 'storm-center',
+    severity: update.content.severity,
+    wordings: inEachLanguage((language) => wordingIn(update.content, language)),
+    subjectId: update.id,
+    expiresAt: Date.parse(update.expiresAt),
+    audience: update.target,
+    supersedes: [],
+  };
+}
+
+/** A push to those who got the original, which it replaces on their phones. None if it was never pushed. */
+function followUp(original: Update, push: Pick<PlannedPush, 'id' | 'severity' | 'wordings'>): PlannedPush[] {
+  const { id, pushIds, followUpIds } = original;
+  if (pushIds.length === 0) return [];
+  const audience = { kind: 'earlier-recipients', of: id, pushIds } as const;
+  return [
+    { ...push, kind: 'storm-center', subjectId: id, audience, supersedes: [...pushIds, ...followUpIds] },
+  ];
+}
+
+export function planUpdate(draft: DraftOf<'update'>, { id, author, now }: Occasion): Plan {
+  const { content, target } = draft;
+  const reach = reachOf(target);
+  const update: Update = {
+    id,
+    content,
+    target,
+    areaDesc: reach.areaDesc,
+    author,
+    publishedAt: toInstant(now),
+    expiresAt: toInstant(now + draft.lastsHours * HOUR),
+    correctedAt: null,
+    retraction: null,
+    pushIds: draft.push ? [id] : [],
+    followUpIds: [],
+  };
+  return {
+    summary: content.en.title,
+    reach,
+    writes: save(update),
+    pushes: draft.push ? [pushToArea(id, update)] : [],
+  };
+}
+
+export async function planCorrection(
+  draft: DraftOf<'correction'>,
+  occasion: Occasion,
+  gateway: Gateway,
+): Promise<Plan> {
+  const { content, lastsHours } = draft;
+  const { id, author, now } = occasion;
+  const original = standingUpdate(occasion, draft.updateId);
+  const { severity } = original.content;
+  const followUps = followUp(original, {
+    id,
+    // Never quieter than the original: whoever it woke has to hear that it was wrong.
+    severity: isAtLeast(content.severity, severity) ? content.severity : severity,
+    wordings: inEachLanguage((language) => {
+      const { title, body } = wordingIn(content, language);
+      return { title: strings[language].correction(title), body };
+    }),
+  });
+  // The wrong words stop going out, and the phones that were still to get them get the right ones.
+  const restIds = (await gateway.isSending(original.pushIds)) ? [`${id}-rest`] : [];
+  const corrected: Update = {
+    ...original,
+    content,
+    author,
+    expiresAt: lastsHours === null ? original.expiresAt : toInstant(now + lastsHours * HOUR),
+    correctedAt: toInstant(now),
+    pushIds: [...original.pushIds, ...restIds],
+    followUpIds: [...original.followUpIds, ...followUps.map((push) => push.id)],
+  };
+  return {
+    summary: strings.en.correction(content.en.title),
+    reach: reachOf(original.target),
+    writes: save(corrected),
+    pushes: [...followUps, ...restIds.map((restId) => pushToArea(restId, corrected))],
+  };
+}
+
+export function planRetraction({ updateId, reason }: DraftOf<'retraction'>, occasion: Occasion): Plan {
+  const original = standingUpdate(occasion, updateId);
+  return {
+    summary: strings.en.retraction(original.content.en.title),
+    reach: reachOf(original.target),
+    writes: save({ ...original, retraction: { at: toInstant(occasion.now), reason } }),
+    pushes: followUp(original, {
+      id: occasion.id,
+      severity: original.content.severity,
+      wordings: inEachLanguage((language) => ({
+        title: strings[language].retraction(wordingIn(original.content, language).title),
+        body: `${strings[language].disregard} ${reason}`,
+      })),
+    }),
+  };
+}

@@ -1,0 +1,194 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Bulletin, Draft, Review, Submission } from '@storm/core/console/bulletin';
+import { confirms, isWaiting, safeguardsFor, type ApprovalPolicy } from '@storm/core/console/safeguards';
+import { toneOfKind } from '@storm/core/push/kinds';
+import { finishWording } from '@storm/core/push/message';
+import type { Mode } from '@storm/core/server-info';
+import { DAY, toInstant } from '@storm/core/time';
+import type { Clock } from '../../clock.ts';
+import type { Evac } from '../../evac/index.ts';
+import { HttpError } from '../../http/errors.ts';
+import type { Change, Write } from '../board.ts';
+import type { Clips } from '../clips.ts';
+import type { Records, StaffBoard } from '../records.ts';
+import type { Gateway } from './gateway.ts';
+import { planLifting, planOrder } from './plan-orders.ts';
+import { planCorrection, planRetraction, planUpdate } from './plan-updates.ts';
+import { inEachLanguage, type Plan } from './plan.ts';
+
+type Person = Bulletin['author'];
+type GuardedPlan = Plan & Pick<Review, 'phrase' | 'needsApprover'>;
+
+interface Parts {
+  board: StaffBoard;
+  gateway: Gateway;
+  clips: Clips;
+  evac: Evac;
+  clock: Clock;
+  mode: Mode;
+  policy: ApprovalPolicy;
+}
+
+/** For this long a retry is known for what it is. */
+const BULLETIN_KEPT_MS = 30 * DAY;
+
+function save(bulletin: Bulletin): Write<Records> {
+  const keepUntil = Date.parse(bulletin.submittedAt) + BULLETIN_KEPT_MS;
+  return { kind: 'bulletin', id: bulletin.id, value: bulletin, keepUntil };
+}
+
+function requireConfirmation(typed: string, { phrase }: GuardedPlan): void {
+  if (!confirms(typed, phrase)) throw new HttpError(400, 'not_confirmed', `Type ${phrase} to send this.`);
+}
+
+function detailOf({ id, draft }: Bulletin, { summary, reach, pushes: [push] }: Plan): string {
+  const how = push ? `${push.severity} push` : 'feed only';
+  return `${summary} (${draft.kind}, ${how}, ${reach.areaDesc}, id ${id})`;
+}
+
+/** Takes a draft through review, confirmation and approval to its release. Each step can be repeated safely. */
+export class Publisher {
+  readonly #parts: Parts;
+
+  constructor(parts: Parts) {
+    this.#parts = parts;
+  }
+
+  async review(draft: Draft, author: Person): Promise<Review> {
+    const { gateway, mode } = this.#parts;
+    const { summary, reach, pushes, phrase, needsApprover } = await this.plan(draft, author);
+    const [push, rest] = pushes;
+    return {
+      summary,
+      areaDesc: reach.areaDesc,
+      area: reach.area,
+      push: push
+        ? {
+            phones: await gateway.countPhones(push),
+            to: push.audience.kind !== 'earlier-recipients' ? 'area' : rest ? 'both' : 'earlier-recipients',
+            tone: toneOfKind(push.kind, push.severity),
+            notifications: inEachLanguage((language) => finishWording(push.wordings[language], mode)),
+          }
+        : null,
+      phrase,
+      needsApprover,
+    };
+  }
+
+  submit({ id, draft, confirmation }: Submission, author: Person): Promise<Bulletin> {
+    return this.#change(id, async (earlier) => {
+      if (earlier && earlier.author.username === author.username && isDeepStrictEqual(earlier.draft, draft)) {
+        return undefined;
+      }
+      if (earlier) {
+        const message = `This draft was already submitted as "${earlier.summary}". Your later changes were not sent.`;
+        throw new HttpError(409, 'already_submitted', message);
+      }
+      const plan = await this.plan(draft, author, id);
+      requireConfirmation(confirmation, plan);
+      const submittedAt = toInstant(this.#parts.clock.now());
+      const bulletin: Bulletin = {
+        id,
+        draft,
+        summary: plan.summary,
+        author,
+        submittedAt,
+        state: 'waiting',
+        decidedBy: null,
+      };
+      const log = { actor: author.username, detail: detailOf(bulletin, plan) };
+      return plan.needsApprover
+        ? { writes: [save(bulletin)], log: { ...log, action: 'Asked for approval' } }
+        : { writes: this.#release(bulletin, plan), log: { ...log, action: 'Published' } };
+    });
+  }
+
+  approve(id: string, confirmation: string, approver: Person): Promise<Bulletin> {
+    return this.#change(id, async (found) => {
+      if (found?.state === 'released') return undefined;
+      const bulletin = this.#requireWaiting(found);
+      if (bulletin.author.username === approver.username) {
+        throw new HttpError(403, 'own_bulletin', 'Someone else has to approve what you wrote.');
+      }
+      const plan = await this.plan(bulletin.draft, bulletin.author, id);
+      requireConfirmation(confirmation, plan);
+      return {
+        writes: this.#release({ ...bulletin, decidedBy: approver.name }, plan),
+        log: { actor: approver.username, action: 'Approved and published', detail: detailOf(bulletin, plan) },
+      };
+    });
+  }
+
+  /** By a colleague, or by its author to withdraw it. */
+  decline(id: string, by: Person): Promise<Bulletin> {
+    return this.#change(id, async (found) => {
+      if (found?.state === 'declined') return undefined;
+      const bulletin = this.#requireWaiting(found);
+      return {
+        writes: [save({ ...bulletin, state: 'declined', decidedBy: by.name })],
+        log: { actor: by.username, action: 'Declined', detail: `${bulletin.summary} (id ${id})` },
+      };
+    });
+  }
+
+  /** What releasing the draft now would do, and what it takes. Throws if it cannot be released. */
+  async plan(draft: Draft, author: Person, id = 'preview'): Promise<GuardedPlan> {
+    const { clips, mode, policy } = this.#parts;
+    if ('content' in draft && draft.content.clipId && !(await clips.has(draft.content.clipId))) {
+      throw new HttpError(400, 'unknown_clip', 'The audio clip is no longer stored. Upload it again.');
+    }
+    const plan = await this.#planByKind(draft, author, id);
+    const stakes = {
+      kind: draft.kind,
+      isPushed: plan.pushes.length > 0,
+      isExtreme: plan.pushes.some(({ severity }) => severity === 'extreme'),
+      isStatewide: plan.reach.isStatewide,
+    };
+    return { ...plan, ...safeguardsFor(stakes, mode, policy) };
+  }
+
+  #planByKind(draft: Draft, author: Person, id: string): Plan | Promise<Plan> {
+    const { board, clock, evac, gateway } = this.#parts;
+    const occasion = { board, id, author: author.name, now: clock.now() };
+    switch (draft.kind) {
+      case 'update':
+        return planUpdate(draft, occasion);
+      case 'correction':
+        return planCorrection(draft, occasion, gateway);
+      case 'retraction':
+        return planRetraction(draft, occasion);
+      case 'order':
+        return planOrder(draft, occasion, evac);
+      case 'lifting':
+        return planLifting(draft, occasion);
+    }
+  }
+
+  #release(bulletin: Bulletin, { writes, pushes }: Plan): Write<Records>[] {
+    const next = 1 + Math.max(0, ...this.#parts.board.all('outgoing').map(({ position }) => position));
+    const queued = pushes.map((push, index): Write<Records> => ({
+      kind: 'outgoing',
+      id: push.id,
+      value: { ...push, position: next + index },
+    }));
+    return [save({ ...bulletin, state: 'released' }), ...writes, ...queued];
+  }
+
+  #requireWaiting(bulletin: Bulletin | undefined): Bulletin {
+    if (!bulletin) throw new HttpError(404, 'not_found', 'There is no such bulletin.');
+    if (isWaiting(bulletin, this.#parts.clock.now())) return bulletin;
+    const fate =
+      bulletin.state === 'waiting' ? 'waited too long. Submit it again' : `was already ${bulletin.state}`;
+    throw new HttpError(409, 'not_waiting', `This bulletin ${fate}.`);
+  }
+
+  async #change(
+    id: string,
+    decide: (bulletin: Bulletin | undefined) => Promise<Change<Records> | undefined>,
+  ): Promise<Bulletin> {
+    const { board, gateway } = this.#parts;
+    await board.change(() => decide(board.get('bulletin', id)));
+    await gateway.flush();
+    return board.get('bulletin', id)!;
+  }
+}

@@ -1,0 +1,29 @@
+import type { Bulletin } from '@storm/core/console/bulletin';
+import type { Edit } from '@storm/core/console/edit';
+import type { ZoneOrder } from '@storm/core/console/order';
+import type { Update } from '@storm/core/console/update';
+import type { Area } from '@storm/core/geo/geometry';
+import type { Board } from './board.ts';
+import type { PlannedPush } from './bulletins/plan.ts';
+
+export type Records = {
+  bulletin: Bulletin;
+  update: Update;
+  /** With the zone's outline, so that an order stands even while the state's map cannot be read. */
+  order: ZoneOrder & { area: Area };
+  edit: Edit;
+  /** A push that is released but not yet with the gateway. They are handed over by `position`. */
+  outgoing: PlannedPush & { position: number };
+};
+
+export type StaffBoard = Board<Records>;
+
+export function newestFirst<Item>(items: Item[], timeOf: (item: Item) => string): Item[] {
+  return items.toSorted((a, b) => timeOf(b).localeCompare(timeOf(a)));
+}
+
+const MOST_LISTED_UPDATES = 500;
+
+export function latestUpdates(board: StaffBoard): Update[] {
+  return newestFirst(board.all('update'), ({ publishedAt }) => publishedAt).slice(0, MOST_LISTED_UPDATES);
+}

@@ -1,0 +1,248 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+import { TOTP } from 'otpauth';
+import { DIST_DIR, spawnServer } from '../apps/server/test/process.ts';
+import { wavClip } from '../apps/server/test/staff.ts';
+import { DESKTOP } from './browser.ts';
+import { expect, expectAccessible, openApp, test } from './fixtures.ts';
+
+test.use(DESKTOP);
+
+const PASSWORD = 'heron señal overpass';
+const TAMPA = { lat: 27.95, lon: -82.46 };
+
+const button = (page, name) => page.getByRole('button', { name });
+const field = (page, label) => page.getByLabel(label, { exact: true });
+const goTo = (page, name) => page.getByRole('navigation').getByRole('link', { name }).click();
+
+/** Makes an account as an operator would, and follows its link to choose a password. */
+async function joinStaff(page, server, username, name) {
+  const command = [join(DIST_DIR, 'cli.js'), 'accounts', 'add', username, '--name', name];
+  const output = execFileSync(process.execPath, command, { env: { ...server.env, PUBLIC_URL: server.url } });
+  await page.goto(String(output).match(/http\S+/)[0]);
+  await button(page, 'Sign in').click();
+  await field(page, 'New password').fill(PASSWORD);
+  await field(page, 'New password again').fill(PASSWORD);
+  await button(page, 'Save the password').click();
+  await expect(page.getByRole('heading', { name: 'Desk' })).toBeVisible();
+}
+
+async function signIn(page, username, password = PASSWORD) {
+  await field(page, 'Username').fill(username);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+/** Registers a phone. `pushes()` gives the titles of all that the storm center has pushed to it. */
+async function phoneAt(request, server, name, point, prefs = []) {
+  const pushToken = `mailbox:${name.padEnd(16, '-')}`;
+  const data = { pushToken, locations: [{ id: 'home', name, ...point }], prefs };
+  const { phoneCode } = await (await request.post(`${server.url}/devices`, { data })).json();
+  const titles = [];
+  async function pushes() {
+    const reply = await request.post(`${server.url}/devices/mailbox`, { data: { pushToken } });
+    const ours = (await reply.json()).messages.filter(({ data: { kind } }) => kind === 'storm-center');
+    titles.push(...ours.map(({ title }) => title));
+    return titles;
+  }
+  return { phoneCode, pushes };
+}
+
+async function write(page, title, body = 'Stay off the bridges.') {
+  await goTo(page, 'Write');
+  await field(page, 'Title').fill(title);
+  await field(page, 'Text').fill(body);
+  await page.getByLabel('Feed and push').check();
+}
+
+async function chooseCounties(page, ...names) {
+  await page.getByText('choose from the list').click();
+  for (const name of names) await page.getByRole('checkbox', { name }).check();
+}
+
+test('Acceptance 12: an update for two counties is pushed to the right phones only, and is in Feeds', async ({
+  page,
+  request,
+  ownMilton,
+}) => {
+  const server = await ownMilton();
+  const off = [{ locationId: 'home', source: 'storm_center', enabled: false, minSeverity: 'moderate' }];
+  const tampa = await phoneAt(request, server, 'tampa', TAMPA);
+  const stPete = await phoneAt(request, server, 'st-pete', { lat: 27.77, lon: -82.64 });
+  const orlando = await phoneAt(request, server, 'orlando', { lat: 28.54, lon: -81.38 });
+  const switchedOff = await phoneAt(request, server, 'switched-off', TAMPA, off);
+  const [title, body] = [
+    'Bands by 6 <b>PM</b> 🌀',
+    '“Cuidado”: stay off the bridges.\n\n<img src=x> is only text.',
+  ];
+
+  await joinStaff(page, server, 'ana', 'Ana Ruiz');
+  await button(page, 'Sign out').click();
+  await signIn(page, 'ana', 'a wrong guess');
+  await expect(page.getByRole('alert')).toHaveText('The username or password is wrong.');
+  await expectAccessible(page);
+  await signIn(page, 'ana');
+
+  await write(page, title, body);
+  await button(page, 'Review').click();
+  await expect(page.getByRole('alert')).toHaveText('Choose at least one county.');
+  await chooseCounties(page, 'Pinellas', 'Hillsborough');
+  await page
+    .getByLabel('Audio clip')
+    .setInputFiles({ name: 'clip.wav', mimeType: 'audio/wav', buffer: wavClip() });
+  await expect(button(page, 'Remove the clip')).toBeVisible();
+  await page.reload();
+  await expect(field(page, 'Text')).toHaveValue(body);
+  await expectAccessible(page);
+
+  await button(page, 'Review').click();
+  const review = page.getByRole('dialog');
+  await expect(review.getByText('Hillsborough and Pinellas counties')).toBeVisible();
+  await expect(review.getByRole('figure', { name: 'Notification in English' })).toContainText(title);
+  await expect.poll(() => review.locator('audio').evaluate(({ duration }) => duration)).toBe(1);
+  await expectAccessible(page);
+  await field(page, "Your phone's code").fill(orlando.phoneCode);
+  await button(page, 'Send to my phone first').click();
+  await expect.poll(orlando.pushes).toEqual([`TEST: ${title}`]);
+
+  // The server takes the first press, but its answer never arrives.
+  await page.route('**/api/bulletins', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Send REPLAY push to 2 phones').click();
+  await expect(review.getByText('It is safe to press again')).toBeVisible();
+  await button(page, 'Send REPLAY push to 2 phones').dblclick();
+  await expect(page.getByRole('listitem').filter({ hasText: 'Sent to 2 of 2 phones' })).toHaveCount(1);
+  expect(await Promise.all([tampa, stPete, orlando, switchedOff].map((phone) => phone.pushes()))).toEqual([
+    [title],
+    [title],
+    [`TEST: ${title}`],
+    [],
+  ]);
+  await goTo(page, 'Write');
+  await expect(field(page, 'Title')).toHaveValue('');
+
+  await openApp(page, server, '/feeds?source=storm_center');
+  await expect(page.getByText(title)).toHaveCount(1);
+});
+
+test('an extreme push to a drawn area takes a typed phrase and a colleague, and can be taken back', async ({
+  page,
+  request,
+  browser,
+  ownMilton,
+}) => {
+  const server = await ownMilton({ env: { CONSOLE_SECOND_APPROVER: 'critical' } });
+  const tampa = await phoneAt(request, server, 'tampa', TAMPA);
+  await phoneAt(request, server, 'pensacola', { lat: 30.42, lon: -87.22 });
+  const colleague = await browser.newPage(DESKTOP);
+  await joinStaff(colleague, server, 'bo', 'Bo Pierre');
+  await joinStaff(page, server, 'ana', 'Ana Ruiz');
+
+  await write(page, 'Shelter now');
+  await page.getByLabel('Extreme').check();
+  await page.getByLabel('Draw an area').check();
+  // The map starts on all of Florida, with Tampa a little east of its middle.
+  const map = page.getByRole('region', { name: 'Map for choosing the area' });
+  const { width, height } = await map.boundingBox();
+  for (const [east, south] of [
+    [25, -50],
+    [85, 15],
+    [25, 15],
+  ]) {
+    await map.click({ position: { x: width / 2 + east, y: height / 2 + south } });
+  }
+  await button(page, 'Review').click();
+  await expect(page.getByText(/^Parts of .*Hillsborough/)).toBeVisible();
+  await expect(button(page, 'Ask for approval')).toBeDisabled();
+  await page.getByLabel('Type REPLAY EXTREME to confirm').fill('replay extreme');
+  await button(page, 'Ask for approval').click();
+  await expect(button(page, 'Withdraw')).toBeVisible();
+  expect(await tampa.pushes()).toEqual([]);
+
+  await button(colleague, 'Review').click();
+  await colleague.getByLabel('Type REPLAY EXTREME to confirm').fill('REPLAY EXTREME');
+  await button(colleague, 'Send REPLAY push to 1 phone').click();
+  await expect.poll(tampa.pushes).toEqual(['Shelter now']);
+  await colleague.close();
+
+  await page.getByRole('link', { name: 'Retract Shelter now' }).click();
+  await field(page, 'Reason').fill('The circulation has died.');
+  await button(page, 'Review').click();
+  await button(page, 'Send REPLAY push to 1 phone').click();
+  await expect.poll(tampa.pushes).toEqual(['Shelter now', 'Retracted: Shelter now']);
+  await goTo(page, 'Log');
+  await expect(page.getByRole('row', { name: 'bo Approved and published' })).toBeVisible();
+
+  await goTo(page, 'Ana Ruiz');
+  await button(page, 'Set up an authenticator app').click();
+  const totp = new TOTP({ secret: (await page.locator('code').innerText()).replaceAll(' ', '') });
+  await field(page, 'Code from the app').fill(totp.generate());
+  await field(page, 'Your password').fill(PASSWORD);
+  await expectAccessible(page);
+  await button(page, 'Turn on').click();
+  await expect(button(page, 'Turn off')).toBeVisible();
+  await button(page, 'Sign out').click();
+  await signIn(page, 'ana');
+  await field(page, 'Code').fill(totp.generate({ timestamp: Date.now() + 30_000 }));
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('heading', { name: 'Desk' })).toBeVisible();
+});
+
+test("the demo's one-time link opens a drill where edits and orders reach the desk, in the dark and at 320 px", async ({
+  page,
+}) => {
+  const server = await spawnServer('demo');
+  try {
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await server.sourcesReady('probsevere', 'nhc-storms', 'fdem-zones', 'fdem-shelter-inventory');
+    await page.goto(server.output().match(/sign-in: (\S+)/)[1]);
+    await button(page, 'Sign in').click();
+    await expect(page).toHaveTitle('DRILL: Desk');
+
+    await goTo(page, 'Storms');
+    await button(page, /^Judge/)
+      .first()
+      .click();
+    await page.getByLabel('Correct the track').check();
+    await page.getByLabel('Moving toward').fill('90');
+    await page.getByLabel('Speed').fill('12');
+    await expectAccessible(page);
+    await button(page, 'Show in the app').click();
+    await button(page, 'Annotate Hurricane Drill').click();
+    await field(page, 'Note').fill('Wobbling north.');
+    await button(page, 'Show in the app').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await goTo(page, 'Evacuation');
+    await page.getByLabel('Find a shelter or route').fill('tampa shelter');
+    await button(page, 'Set status of Tampa Drill Shelter').click();
+    await page.getByLabel('Closed').check();
+    await button(page, 'Show in the app').click();
+    await field(page, 'County').selectOption('Pinellas');
+    await page.getByLabel('Zone C').check();
+    await page.getByLabel('Mandatory').check();
+    await page.getByLabel("The county's instructions").fill('Leave by 8 PM.');
+    await expectAccessible(page);
+    await button(page, 'Review').click();
+    await expect(page.getByRole('dialog')).toContainText(
+      'DRILL: Mandatory evacuation: Pinellas County zone C',
+    );
+    await page.getByLabel('Type DRILL EVACUATE to confirm').fill('DRILL EVACUATE');
+    await button(page, 'Send DRILL push').click();
+
+    await expect(page.getByRole('region', { name: 'Evacuation orders' })).toContainText(
+      'Pinellas County zone C',
+    );
+    const edits = page.getByRole('region', { name: 'Edits in effect' }).getByRole('listitem');
+    await expect(edits).toContainText(['Marked closed', 'Wobbling north.', 'Track set toward 90° at 12 kt']);
+
+    await page.setViewportSize({ width: 320, height: 640 });
+    for (const name of ['Write', 'Updates', 'Storms', 'Evacuation', 'Status', 'Log', 'Desk']) {
+      await goTo(page, name);
+      await expect(page.getByText('Loading…')).toHaveCount(0);
+      expect([name, await page.evaluate(() => document.documentElement.scrollWidth)]).toEqual([name, 320]);
+      await expectAccessible(page);
+    }
+  } finally {
+    await server.stop();
+  }
+});
