@@ -103,6 +103,7 @@ export function reportAt(facts: Facts, point: LatLon): EvacReport {
   const { loaded } = layers.routes;
   const routes = loaded ? routesFor(point, loaded.index.stretchesNear(point), loaded.changedAt) : [];
   return {
+    point: { lat: point.lat, lon: point.lon },
     county: county?.name ?? null,
     zone,
     surge: surge.answerAt(point, { alerts, zone }, now),

@@ -65,26 +65,31 @@ function zoneFromPack(pack: EvacPack, point: LatLon, county: string | null): Zon
   });
 }
 
-/** A saved place's last report, and where that place is. */
-export interface Neighbour {
-  point: LatLon;
-  report: EvacReport;
+/**
+ * The server is told a rounded point, and the pack can be asked about the exact one. Where they differ, the zone
+ * that leaves first counts.
+ */
+export function withZoneFromPack(report: EvacReport, pack: EvacPack, point: LatLon): EvacReport {
+  const [told, exact] = [report.zone, zoneFromPack(pack, point, report.county)];
+  const leavesSooner =
+    exact.zoneLetter !== null &&
+    (told.zoneLetter === null || compareZones(exact.zoneLetter, told.zoneLetter) < 0);
+  return leavesSooner || told.because === 'not-loaded' ? { ...report, zone: exact } : report;
 }
 
-/** Within this distance, a neighbour's place in the surge area is taken to be this point's too. */
+/** Within this distance, one point in the surge area is taken to put the other in it too. */
 const SHARES_SURGE_KM = 3;
 
 /**
  * A report for a point that the server was never asked about. Zone and distances come from the pack. The dangers
- * in a neighbour's report carry over, and its reassurances do not.
+ * in a `known` report from nearby carry over, and its reassurances do not.
  */
 export function reportFromPack(
   pack: EvacPack,
   place: LatLon & { county: string | null },
-  neighbour: Neighbour | undefined,
+  known: EvacReport | undefined,
 ): EvacReport {
-  const known = neighbour?.report;
-  const sharesSurge = known?.surge.result === 'in' && distanceKm(place, neighbour!.point) <= SHARES_SURGE_KM;
+  const sharesSurge = known?.surge.result === 'in' && distanceKm(place, known.point) <= SHARES_SURGE_KM;
   const shelters = new Map(
     [...pack.shelters, ...(known?.shelters ?? [])].map((shelter) => [shelter.id, shelter]),
   );
@@ -93,6 +98,7 @@ export function reportFromPack(
     return closed ? { ...closed, geometry: route.geometry, distanceKm: route.distanceKm } : route;
   });
   return {
+    point: { lat: place.lat, lon: place.lon },
     county: place.county,
     zone: zoneFromPack(pack, place, place.county),
     surge: sharesSurge ? known.surge : { result: 'unknown' },

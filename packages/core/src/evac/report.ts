@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
+import { LatLon } from '../geo/point.ts';
 import { Instant } from '../time.ts';
 import { NearRoute, NearShelter } from './features.ts';
 
@@ -70,6 +71,7 @@ const SourceState = Freshness.shape.state;
 
 /** The reply of `GET /evac`: the facts about one point, from which `plainAnswer` draws its conclusion. */
 export const EvacReport = z.object({
+  point: LatLon,
   county: z.string().nullable(),
   zone: ZoneAnswer,
   surge: SurgeAnswer,

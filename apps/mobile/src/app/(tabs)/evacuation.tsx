@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen.tsx';
-
-export default function EvacuationRoute(): ReactNode {
-  return (
-    <Screen tab title="Evacuation">
-      {null}
-    </Screen>
-  );
-}
+export { EvacuationScreen as default } from '@/features/evacuation/evacuation-screen.tsx';

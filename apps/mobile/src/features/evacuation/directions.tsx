@@ -1,0 +1,39 @@
+import type { Shelter } from '@storm/core/evac/features';
+import { toLatLon } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import { evacuationStrings } from '@storm/strings/evacuation';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/button.tsx';
+import { Sign } from '@/ui/sign.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { openDirections } from './links.ts';
+
+export function destinationOf({ isApproximate, address, geometry }: Shelter): LatLon | string {
+  return isApproximate && address ? `${address}, FL` : toLatLon(geometry.coordinates);
+}
+
+export function DriveCaution(): ReactNode {
+  return (
+    <Sign tone="emergency" compact>
+      <Text variant="strong">{useStrings(evacuationStrings).driveCaution}</Text>
+    </Sign>
+  );
+}
+
+/** The button, and before it the caution once it may be too late to drive. */
+export function Directions({ to, isTooLate }: { to: LatLon | string; isTooLate: boolean }): ReactNode {
+  const t = useStrings(evacuationStrings);
+  return (
+    <>
+      {isTooLate && <DriveCaution />}
+      <Button
+        icon={Navigation}
+        look={isTooLate ? 'outline' : 'solid'}
+        label={isTooLate ? t.directionsAnyway : t.directions}
+        onPress={() => openDirections(to)}
+      />
+    </>
+  );
+}

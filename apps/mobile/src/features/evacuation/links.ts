@@ -1,0 +1,29 @@
+import type { LatLon } from '@storm/core/geo/point';
+import { evacuationStrings } from '@storm/strings/evacuation';
+import { Linking, Platform } from 'react-native';
+import { language } from '@/data/preferences.ts';
+import { showToast } from '@/ui/toast.tsx';
+
+export const LINKS = {
+  orders: 'https://www.floridadisaster.org/evacuation-orders/',
+  knowYourZone: 'https://www.floridadisaster.org/knowyourzone/',
+  specialNeedsRegistry: 'https://snr.flhealthresponse.com',
+  emergency: 'tel:911',
+};
+
+export function openLink(url: string): void {
+  Linking.openURL(url).catch(() => showToast(evacuationStrings[language.get()].couldNotOpen));
+}
+
+/** Hands a point or an address to the phone's maps app. Where the trip starts is left to that app. */
+export function openDirections(to: LatLon | string): void {
+  const destination =
+    typeof to === 'string' ? encodeURIComponent(to) : `${to.lat.toFixed(5)},${to.lon.toFixed(5)}`;
+  openLink(
+    Platform.select({
+      ios: `https://maps.apple.com/?daddr=${destination}&dirflg=d`,
+      android: `geo:0,0?q=${destination}`,
+      default: `https://www.google.com/maps/dir/?api=1&destination=${destination}`,
+    }),
+  );
+}

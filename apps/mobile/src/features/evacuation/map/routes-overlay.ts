@@ -1,0 +1,87 @@
+import type { ClosuresReply } from '@storm/core/evac/map-data';
+import { stretchesIn, type EvacPack } from '@storm/core/evac/pack';
+import type { Scheme } from '@storm/design/tokens';
+import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
+import { selectOnMap } from '@/features/map/selection.ts';
+import { closureMarks } from './closure-marks.ts';
+import { byZoom, inksFor, labelPaint } from './look.ts';
+import { tileSource } from './map-data.ts';
+
+export interface RoutesState {
+  /** Drawn instead of the server's tiles. */
+  pack: EvacPack | undefined;
+  closed: ClosuresReply | undefined;
+  selectedId: string | undefined;
+}
+
+export function routesOverlay(scheme: Scheme, { pack, closed, selectedId }: RoutesState): Overlay {
+  const { route, shut, halo } = inksFor(scheme);
+  const id = pack ? 'evac-saved-routes' : 'evac-routes';
+  const from = { source: id, ...(!pack && { 'source-layer': 'routes' }), level: 'lines' as const };
+  const saved =
+    pack &&
+    stretchesIn(pack).map(({ road, path }) => ({
+      geometry: { type: 'LineString' as const, coordinates: path },
+      properties: { ...road },
+    }));
+  const closedIds =
+    closed?.routes.filter(({ status }) => status === 'closed').map((status) => status.id) ?? [];
+  const isClosed: Expression = ['match', ['get', 'id'], ['none', ...closedIds], true, false];
+  const width = (far: number, near: number): Expression => {
+    const widened = (points: number): Expression => [
+      'case',
+      ['==', ['get', 'id'], selectedId ?? ''],
+      points + 4,
+      points,
+    ];
+    return byZoom(widened(far), widened(near));
+  };
+  const round = { 'line-cap': 'round', 'line-join': 'round' } as const;
+  const marks = closureMarks('evac-closures', closed?.closures ?? [], scheme);
+  return {
+    sources: { [id]: saved ? geoJsonSource(saved) : tileSource('routes'), [marks.layer.id]: marks.source },
+    layers: [
+      {
+        ...from,
+        id: `${id}-casing`,
+        type: 'line',
+        pressable: true,
+        layout: round,
+        paint: { 'line-color': halo, 'line-width': width(2.5, 8) },
+      },
+      {
+        ...from,
+        id: `${id}-line`,
+        type: 'line',
+        filter: ['!', isClosed],
+        layout: round,
+        paint: { 'line-color': route, 'line-width': width(1.2, 4.5) },
+      },
+      {
+        ...from,
+        id: `${id}-closed`,
+        type: 'line',
+        filter: isClosed,
+        paint: { 'line-color': shut, 'line-width': width(2, 4.5), 'line-dasharray': [1.5, 1] },
+      },
+      {
+        ...from,
+        id: `${id}-names`,
+        type: 'symbol',
+        minzoom: 9,
+        layout: {
+          'symbol-placement': 'line',
+          'text-field': ['get', 'name'],
+          'text-size': 12,
+          'text-offset': [0, -1.1],
+        },
+        paint: labelPaint(scheme),
+      },
+      { ...marks.layer, pressable: true },
+    ],
+    onPress(hits, point) {
+      const hit = hits.find(({ name }) => name) ?? hits[0]!;
+      selectOnMap({ kind: 'route', id: String(hit.id), properties: { ...hit, ...point } });
+    },
+  };
+}

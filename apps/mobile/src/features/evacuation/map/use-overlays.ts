@@ -1,0 +1,52 @@
+import type { SavedLocation } from '@storm/core/places/place';
+import { floorTo, MINUTE } from '@storm/core/time';
+import { NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { useNow } from '@/data/clock.ts';
+import { lowData } from '@/data/preferences.ts';
+import { useLayerShown } from '@/features/map/layers.ts';
+import { useMapSelection } from '@/features/map/selection.ts';
+import { useScheme } from '@/ui/theme.ts';
+import { usePackAt } from '../offline-packs.ts';
+import { useEvacuation } from '../use-evacuation.ts';
+import { useClosures, useShelters, useSurgeAreas } from './map-data.ts';
+import { routesOverlay } from './routes-overlay.ts';
+import { sheltersOverlay } from './shelters-overlay.ts';
+import { surgeOverlay } from './surge-overlay.ts';
+import { zonesOverlay } from './zones-overlay.ts';
+
+/** Surge, zones, routes and shelters, bottom to top. Offline, the active place's pack stands in for the tiles. */
+export function useEvacuationOverlays(place: SavedLocation): Overlay[] {
+  const scheme = useScheme();
+  const [surge, zones, routes, shelters] = [
+    useLayerShown('surge'),
+    useLayerShown('zones'),
+    useLayerShown('routes'),
+    useLayerShown('shelters'),
+  ];
+  const selection = useMapSelection();
+  const [routeId, shelterId] = ['route', 'shelter'].map((kind) =>
+    selection?.kind === kind ? selection.id : undefined,
+  );
+  const { data: report, offline } = useEvacuation(place, { enabled: zones || routes || shelters });
+  const [ownPack, isLowData] = [usePackAt(place), useAtomValue(lowData.atom)];
+  const pack = offline || isLowData ? ownPack : undefined;
+  const areas = useSurgeAreas(surge).data?.areas;
+  const closed = useClosures(routes).data;
+  const sites = useShelters(report?.shelters, shelters && !isLowData);
+  const now = floorTo(useNow(), 10 * MINUTE);
+  return [
+    useMemo(() => (surge && areas ? surgeOverlay(scheme, areas) : NO_OVERLAY), [surge, scheme, areas]),
+    useMemo(() => (zones ? zonesOverlay(scheme, pack) : NO_OVERLAY), [zones, scheme, pack]),
+    useMemo(
+      () => (routes ? routesOverlay(scheme, { pack, closed, selectedId: routeId }) : NO_OVERLAY),
+      [routes, scheme, pack, closed, routeId],
+    ),
+    useMemo(
+      () =>
+        shelters ? sheltersOverlay(scheme, { shelters: sites, selectedId: shelterId, now }) : NO_OVERLAY,
+      [shelters, scheme, sites, shelterId, now],
+    ),
+  ];
+}

@@ -1,0 +1,51 @@
+import { zonesIn, type EvacPack } from '@storm/core/evac/pack';
+import { zoneRank } from '@storm/core/evac/zones';
+import type { Scheme } from '@storm/design/tokens';
+import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
+import { selectOnMap } from '@/features/map/selection.ts';
+import { labelPaint, ZONE_COLORS } from './look.ts';
+import { tileSource } from './map-data.ts';
+
+const [FIRST, ...LATER] = ZONE_COLORS;
+const COLOR: Expression = [
+  'step',
+  ['get', 'rank'],
+  FIRST!,
+  ...LATER.flatMap((color, index) => [index + 1, color]),
+];
+
+/** From the server's tiles, or from an offline pack if one is given. */
+export function zonesOverlay(scheme: Scheme, pack: EvacPack | undefined): Overlay {
+  const id = pack ? 'evac-saved-zones' : 'evac-zones';
+  const from = { source: id, ...(!pack && { 'source-layer': 'zones' }) };
+  const saved =
+    pack &&
+    zonesIn(pack).map(({ name, area }) => ({ geometry: area, properties: { name, rank: zoneRank(name) } }));
+  return {
+    sources: { [id]: saved ? geoJsonSource(saved.reverse()) : tileSource('zones') },
+    layers: [
+      {
+        ...from,
+        id: `${id}-fill`,
+        type: 'fill',
+        level: 'areas',
+        pressable: true,
+        paint: { 'fill-color': COLOR, 'fill-opacity': 0.55, 'fill-antialias': false },
+      },
+      {
+        ...from,
+        id: `${id}-letters`,
+        type: 'symbol',
+        level: 'lines',
+        minzoom: 10,
+        layout: { 'text-field': ['get', 'name'], 'text-size': 16, 'text-padding': 22 },
+        paint: labelPaint(scheme),
+      },
+    ],
+    onPress(hits) {
+      // Where a county's zones are nested, the one that leaves first counts.
+      const [zone] = [...hits].sort((a, b) => Number(a.rank) - Number(b.rank));
+      selectOnMap({ kind: 'zone', id: String(zone!.name), properties: zone });
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { EvacPack, packCovers, packPoint } from '@storm/core/evac/pack';
+import { EvacReport } from '@storm/core/evac/report';
+import { distanceKm, travel, type LatLon } from '@storm/core/geo/point';
+import type { SavedLocation } from '@storm/core/places/place';
+import { DAY, MINUTE, SECOND } from '@storm/core/time';
+import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+import type { z } from 'zod';
+import { pointQuery } from '@/data/api.ts';
+import { deviceNow, now } from '@/data/clock.ts';
+import { lowData } from '@/data/preferences.ts';
+import { cachedReply } from '@/data/reply-cache.ts';
+import { keepServerData, type ServerQuery } from '@/data/server-data.ts';
+import { savedPlaces, usePlaces } from '@/features/places/saved-places.ts';
+
+// A place that moves keeps its slots. That cannot mislead: a report names its point, and a pack its bounds.
+const reportSlot = ({ id }: SavedLocation): string => `evac ${id}`;
+const packSlot = ({ id }: SavedLocation): string => `evac-pack ${id}`;
+
+export function reportQuery(place: SavedLocation): ServerQuery<EvacReport> {
+  return {
+    path: `/evac?${pointQuery(place)}`,
+    schema: EvacReport,
+    refreshMs: MINUTE,
+    cacheAs: reportSlot(place),
+  };
+}
+
+const parsed = new WeakMap<object, unknown>();
+
+function saved<Reply>(slot: string, schema: z.ZodType<Reply>): Reply | undefined {
+  const entry = cachedReply(slot);
+  if (!entry) return undefined;
+  if (!parsed.has(entry)) parsed.set(entry, schema.safeParse(JSON.parse(entry.json)).data);
+  return parsed.get(entry) as Reply | undefined;
+}
+
+/** When the place's report arrived, by the server's clock. */
+export function reportReceivedAt(place: SavedLocation): number {
+  return (cachedReply(reportSlot(place))?.stamp ?? 0) + now() - deviceNow();
+}
+
+/** Storm winds, warnings and open shelters are much the same over this distance. */
+const NEIGHBOUR_KM = 15;
+
+/** The nearest report that any saved place holds. */
+export function savedReportNear(point: LatLon): EvacReport | undefined {
+  return savedPlaces
+    .get()
+    .flatMap((place) => saved(reportSlot(place), EvacReport) ?? [])
+    .filter((report) => distanceKm(report.point, point) <= NEIGHBOUR_KM)
+    .sort((a, b) => distanceKm(a.point, point) - distanceKm(b.point, point))[0];
+}
+
+const renewalsAtom = atom(0);
+const packsAtom = atom((get) => {
+  get(renewalsAtom);
+  return get(savedPlaces.atom).flatMap((place) => saved(packSlot(place), EvacPack) ?? []);
+});
+
+/** The pack that holds the point, whichever saved place it was kept for. */
+export function usePackAt(point: LatLon | undefined): EvacPack | undefined {
+  return useAtomValue(packsAtom).find((pack) => point && packCovers(pack, point));
+}
+
+const KEEP_REPORT_MS = 30 * MINUTE;
+/** A place that has come this close to the edge of its pack gets a new one. */
+const PACK_MARGIN_KM = 2;
+
+async function keepPack(place: SavedLocation): Promise<void> {
+  const pack = saved(packSlot(place), EvacPack);
+  const surrounds =
+    pack && [0, 90, 180, 270].every((bearing) => packCovers(pack, travel(place, bearing, PACK_MARGIN_KM)));
+  await keepServerData({
+    path: `/evac/pack?${pointQuery(packPoint(place))}`,
+    schema: EvacPack,
+    refreshMs: surrounds && pack.freshness.state === 'fresh' ? DAY : 0,
+    cacheAs: packSlot(place),
+    timeoutMs: MINUTE,
+  });
+  if (saved(packSlot(place), EvacPack) !== pack) getDefaultStore().set(renewalsAtom, (count) => count + 1);
+}
+
+/** Renews what is out of date, one request at a time so that a warning never waits behind them. */
+export async function keepEvacuationPacks(): Promise<void> {
+  if (lowData.get()) return;
+  for (const place of savedPlaces.get()) {
+    await keepServerData({ ...reportQuery(place), refreshMs: KEEP_REPORT_MS });
+    if (place.county) await keepPack(place);
+  }
+}
+
+const FIRST_KEEP_AFTER_MS = 2 * SECOND;
+const KEEP_EVERY_MS = 5 * MINUTE;
+
+/** Mounted once, at the root. */
+export function useEvacuationPacks(): void {
+  const points = usePlaces()
+    .map((place) => `${place.id} ${pointQuery(packPoint(place))}`)
+    .join();
+  const isLowData = useAtomValue(lowData.atom);
+  useEffect(() => {
+    const first = setTimeout(keepEvacuationPacks, FIRST_KEEP_AFTER_MS);
+    const later = setInterval(keepEvacuationPacks, KEEP_EVERY_MS);
+    return () => {
+      clearTimeout(first);
+      clearInterval(later);
+    };
+  }, [points, isLowData]);
+}

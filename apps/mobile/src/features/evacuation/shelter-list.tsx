@@ -1,0 +1,65 @@
+import type { NearShelter } from '@storm/core/evac/features';
+import { passesFilter, type ShelterFilter } from '@storm/core/evac/shelters';
+import { evacuationStrings } from '@storm/strings/evacuation';
+import House from 'lucide-react-native/icons/house';
+import { useState, type ReactNode } from 'react';
+import { useNow } from '@/data/clock.ts';
+import { Button } from '@/ui/button.tsx';
+import { Chip } from '@/ui/choice.tsx';
+import { Block, Section, Wrap } from '@/ui/layout.tsx';
+import { Message } from '@/ui/message.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { LinkRow } from './answer-details.tsx';
+import { DriveCaution } from './directions.tsx';
+import { ShelterRow } from './feature-rows.tsx';
+import { LINKS } from './links.ts';
+
+const FIRST_SHOWN = 4;
+const MORE_SHOWN = 12;
+const NO_FILTER: ShelterFilter = { open: false, pets: false, specialNeeds: false };
+
+export interface ShelterListProps {
+  shelters: NearShelter[];
+  isCurrent: boolean;
+  isTooLate: boolean;
+}
+
+export function ShelterList({ shelters, ...conditions }: ShelterListProps): ReactNode {
+  const t = useStrings(evacuationStrings);
+  const now = useNow();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [count, setCount] = useState(FIRST_SHOWN);
+  const matching = shelters.filter((shelter) => passesFilter(shelter, filter, now));
+  // However many nearer ones are shut, the nearest that is open is in view.
+  const nearestOpen = matching.find((shelter) => passesFilter(shelter, { ...NO_FILTER, open: true }, now));
+  const shown = matching.filter((shelter, index) => index < count || shelter === nearestOpen);
+  return (
+    <Section title={t.shelters}>
+      <Block>
+        {conditions.isTooLate && <DriveCaution />}
+        <Wrap>
+          {(Object.keys(NO_FILTER) as (keyof ShelterFilter)[]).map((name) => (
+            <Chip
+              key={name}
+              label={t.filters[name]}
+              selected={filter[name]}
+              onPress={() => setFilter({ ...filter, [name]: !filter[name] })}
+            />
+          ))}
+        </Wrap>
+        {!conditions.isCurrent && <Text variant="small">{t.openUnchecked}</Text>}
+      </Block>
+      {filter.specialNeeds && (
+        <LinkRow title={t.registry} detail={t.registryAdvice} url={LINKS.specialNeedsRegistry} />
+      )}
+      {shown.map((shelter) => (
+        <ShelterRow key={shelter.id} shelter={shelter} {...conditions} />
+      ))}
+      {matching.length === 0 && <Message icon={House} {...(shelters.length ? t.noMatch : t.noShelters)} />}
+      {matching.length > shown.length && (
+        <Button look="quiet" label={t.showMore} onPress={() => setCount(count + MORE_SHOWN)} />
+      )}
+    </Section>
+  );
+}
