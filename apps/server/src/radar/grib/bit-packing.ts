@@ -1,3 +1,4 @@
+import { BitReader, WIDEST_BITS } from '../bit-reader.ts';
 import { readSigned } from './message.ts';
 
 export type Cells = Uint8Array | Float32Array;
@@ -9,41 +10,16 @@ export interface Scale {
   missing: number;
 }
 
-/** One 32-bit read must hold a value wherever in a byte it starts. */
-const WIDEST_BITS = 25;
+function checkWidth(bits: number): void {
+  if (bits > WIDEST_BITS) throw new Error(`values of ${bits} bits are not supported`);
+}
 
-class BitReader {
-  readonly #view: DataView;
-  readonly #end: number;
-  #at = 0;
-
-  constructor(data: Buffer) {
-    const padded = new Uint8Array(data.length + 4);
-    padded.set(data);
-    this.#view = new DataView(padded.buffer);
-    this.#end = data.length * 8;
-  }
-
-  /** Call it before reading `count` values. */
-  expect(count: number, bits: number): void {
-    if (bits > WIDEST_BITS) throw new Error(`values of ${bits} bits are not supported`);
-    if (this.#at + count * bits > this.#end) throw new Error('the values are cut off');
-  }
-
-  read(bits: number): number {
-    const at = this.#at;
-    this.#at = at + bits;
-    return bits === 0 ? 0 : (this.#view.getInt32(at >> 3) << (at & 7)) >>> (32 - bits);
-  }
-
-  /** A list that is padded to a whole byte. */
-  list(count: number, bits: number): Int32Array {
-    this.expect(count, bits);
-    const values = new Int32Array(count);
-    for (let index = 0; index < count; index++) values[index] = this.read(bits);
-    this.#at = (this.#at + 7) & ~7;
-    return values;
-  }
+function readList(reader: BitReader, count: number, bits: number): Int32Array {
+  checkWidth(bits);
+  const values = new Int32Array(count);
+  for (let index = 0; index < count; index++) values[index] = reader.read(bits);
+  reader.skipToWholeByte();
+  return values;
 }
 
 const valueOf = (scale: Scale, packed: number): number =>
@@ -52,7 +28,7 @@ const valueOf = (scale: Scale, packed: number): number =>
 /** Template 5.0: every value in the same number of bits. */
 export function unpackSimple(data: Buffer, bits: number, scale: Scale, values: Cells): void {
   const reader = new BitReader(data);
-  reader.expect(values.length, bits);
+  checkWidth(bits);
   for (let at = 0; at < values.length; at++) values[at] = valueOf(scale, reader.read(bits));
 }
 
@@ -75,9 +51,9 @@ export function unpackComplex(
   const seeds = Array.from({ length: order }, (_, index) => readSigned(data, index * seedBytes, seedBytes));
   const leastDifference = order && readSigned(data, order * seedBytes, seedBytes);
   const reader = new BitReader(data.subarray((order + 1) * seedBytes));
-  const bases = reader.list(groups, baseBits);
-  const widths = reader.list(groups, packing.readUInt8(36));
-  const lengths = reader.list(groups, packing.readUInt8(46));
+  const bases = readList(reader, groups, baseBits);
+  const widths = readList(reader, groups, packing.readUInt8(36));
+  const lengths = readList(reader, groups, packing.readUInt8(46));
   const [leastWidth, leastLength, lengthStep] = [packing[35]!, packing.readUInt32BE(37), packing[41]!];
 
   let [at, seeded, last, slope] = [0, 0, 0, 0];
@@ -86,7 +62,7 @@ export function unpackComplex(
     const end =
       at + (group === groups - 1 ? packing.readUInt32BE(42) : leastLength + lengths[group]! * lengthStep);
     if (end > values.length) throw new Error('the groups hold more values than the grid');
-    reader.expect(end - at, bits);
+    checkWidth(bits);
     // The highest one or two codes of a group mean "missing". A constant group says so with its base.
     const firstMissing = (1 << (bits || baseBits)) - missingCodes;
     const base = bases[group]!;

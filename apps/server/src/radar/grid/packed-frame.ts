@@ -1,26 +1,12 @@
-// A frame as it is stored: the length of a JSON header, the header, then square blocks of levels. Each block is
-// compressed alone, so a tile or a point inflates only the few that it touches.
-import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
+import { inflateRawSync } from 'node:zlib';
 import type { Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
-import type { RadarProduct } from '@storm/core/radar/frame';
 import { NO_COVERAGE } from '@storm/core/radar/levels';
-import { OVERVIEW_FACTOR, overviewOf, type Grid, type Raster } from './grid.ts';
-import { cellAt, type LatLonProjection, type Projection } from './projection.ts';
+import type { Grid, Raster } from './grid.ts';
+import { LENGTH_BYTES, OVERVIEW_FACTOR, SIDE, type Header } from './pack.ts';
+import { cellAt, type LatLonProjection } from './projection.ts';
 
-const SIDE = 256;
-const BLOCK_BYTES = SIDE * SIDE;
-const LENGTH_BYTES = 4;
-
-/** The level that fills a block, or where its compressed bytes start and end. */
-type Block = number | [start: number, end: number];
-
-interface Header {
-  product: RadarProduct;
-  projection: Projection;
-  /** The full grid, then each overview of the one before. */
-  scales: { width: number; height: number; blocks: Block[] }[];
-}
+export { packFrame } from './pack.ts';
 
 export interface Window {
   left: number;
@@ -35,46 +21,7 @@ export interface BlockCache {
   set(key: string, block: Uint8Array): unknown;
 }
 
-function* blocksOf({ width, height, levels }: Raster): Generator<Buffer> {
-  const block = Buffer.alloc(BLOCK_BYTES);
-  for (let top = 0; top < height; top += SIDE) {
-    for (let left = 0; left < width; left += SIDE) {
-      const [across, down] = [Math.min(SIDE, width - left), Math.min(SIDE, height - top)];
-      if (across < SIDE || down < SIDE) block.fill(levels[top * width + left]!);
-      for (let row = 0, from = top * width + left; row < down; row++, from += width) {
-        block.set(levels.subarray(from, from + across), row * SIDE);
-      }
-      yield block;
-    }
-  }
-}
-
-/** Too slow for the main thread: call it in a worker. */
-export function packFrame(grid: Grid): Uint8Array {
-  const rasters: Raster[] = [grid];
-  // Radials narrow toward the radar, so a patch of them is no square on the map.
-  while (grid.projection.kind !== 'polar' && rasters.at(-1)!.width > 2 * SIDE) {
-    rasters.push(overviewOf(rasters.at(-1)!));
-  }
-  const parts: Buffer[] = [];
-  let end = 0;
-  function pack(block: Buffer): Block {
-    if (block.subarray(1).equals(block.subarray(0, -1))) return block[0]!;
-    const bytes = deflateRawSync(block, { strategy: constants.Z_RLE });
-    parts.push(bytes);
-    return [end, (end += bytes.length)];
-  }
-  const scales = rasters.map((raster) => ({
-    width: raster.width,
-    height: raster.height,
-    blocks: Array.from(blocksOf(raster), pack),
-  }));
-  const header = Buffer.from(JSON.stringify({ product: grid.product, projection: grid.projection, scales }));
-  const length = Buffer.alloc(LENGTH_BYTES);
-  length.writeUInt32BE(header.length);
-  return Buffer.concat([length, header, ...parts]);
-}
-
+/** Reads what `packFrame` made, inflating only the blocks that it needs. */
 export class PackedFrame {
   readonly bytes: Uint8Array;
   readonly header: Header;
@@ -152,7 +99,7 @@ export class PackedFrame {
     const known = this.#cache?.blocks.get(key);
     if (known) return known;
     // With a byte to spare, zlib finishes without allocating a second buffer.
-    const levels = inflateRawSync(this.#data.subarray(...block), { chunkSize: BLOCK_BYTES + 1 });
+    const levels = inflateRawSync(this.#data.subarray(...block), { chunkSize: SIDE * SIDE + 1 });
     this.#cache?.blocks.set(key, levels);
     return levels;
   }

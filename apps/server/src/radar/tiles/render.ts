@@ -2,7 +2,8 @@ import { RADIANS_PER_DEGREE } from '@storm/core/geo/point';
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { dbzOfLevel, levelOfDbz, NO_COVERAGE, NO_ECHO, velocityOfLevel } from '@storm/core/radar/levels';
 import { channelsOf, colorAt, NO_COVERAGE_COLOR, PALETTES, type Palette } from '@storm/core/radar/palette';
-import { OVERVIEW_FACTOR, type Raster } from '../grid/grid.ts';
+import type { Raster } from '../grid/grid.ts';
+import { OVERVIEW_FACTOR } from '../grid/pack.ts';
 import type { PackedFrame, Window } from '../grid/packed-frame.ts';
 import { locate, type Cells } from '../grid/projection.ts';
 import { encodePng, paletteChunks } from './png.ts';
@@ -15,7 +16,14 @@ export interface Tile {
 
 const SIDE = 256;
 const ROW_BYTES = SIDE + 1;
+const NO_FILTER = 0;
 const HATCH_SPACING = 8;
+const EDGE_PIXELS = Array.from({ length: SIDE }, (_, at) => [
+  at,
+  SIDE * (SIDE - 1) + at,
+  SIDE * at,
+  SIDE * at + SIDE - 1,
+]).flat();
 
 /** A tile's pixels are levels, so a palette is only a table of colours in front of them. */
 function paletteOf(product: RadarProduct, palette: Palette): Buffer {
@@ -57,68 +65,62 @@ function scaleFor({ header }: PackedFrame): number {
   return Math.max(0, Math.min(scale || 0, header.scales.length - 1));
 }
 
-/** The cells that the tile's pixels touch, with a margin to blend from. */
-function windowOf(frame: PackedFrame, scale: number): Window {
-  const { cols, rows } = cells;
-  const { width, height } = frame.header.scales[0]!;
+/** The cells that the tile's pixels touch, with a margin to blend from. Its edges reach furthest. */
+function windowOf({ header }: PackedFrame, scale: number): Window {
+  const { width, height } = header.scales[0]!;
   let [west, east, first, last] = [width, 0, height, 0];
-  for (let at = 0; at < cols.length; at++) {
-    const col = cols[at]!;
-    const row = rows[at]!;
-    if (!(col >= 0 && col < width && row >= 0 && row < height)) continue;
-    if (col < west) west = col;
-    if (col > east) east = col;
-    if (row < first) first = row;
-    if (row > last) last = row;
+  for (const at of EDGE_PIXELS) {
+    west = Math.min(west, cells.cols[at]!);
+    east = Math.max(east, cells.cols[at]!);
+    first = Math.min(first, cells.rows[at]!);
+    last = Math.max(last, cells.rows[at]!);
   }
-  const cellOf = (position: number): number => Math.floor(position / OVERVIEW_FACTOR ** scale);
-  const [left, top] = [cellOf(west) - 1, cellOf(first) - 1];
-  return {
-    left,
-    top,
-    width: Math.max(0, cellOf(east) + 2 - left),
-    height: Math.max(0, cellOf(last) + 2 - top),
-  };
+  // A tile that holds the radar, or lies due north of it, touches both ends of the scan.
+  if (header.projection.kind === 'polar' && last - first > height / 3) [west, first, last] = [0, 0, height];
+  const cellOf = (position: number, most: number): number =>
+    Math.floor(Math.max(0, Math.min(most, position)) / OVERVIEW_FACTOR ** scale);
+  const [left, top] = [cellOf(west, width) - 1, cellOf(first, height) - 1];
+  return { left, top, width: cellOf(east, width) + 2 - left, height: cellOf(last, height) + 2 - top };
 }
 
+const mix = (from: number, to: number, share: number): number =>
+  Math.max(from, FLOOR) * (256 - share) + Math.max(to, FLOOR) * share;
+
+/** Blends the four cells around each pixel, unless `weakest` is 0. Positions are in 256ths of a cell. */
 function paint(
   { levels, width, height }: Raster,
   { left, top }: Window,
   shrink: number,
-  weakest: number | undefined,
+  weakest: number,
 ): void {
   const { cols, rows } = cells;
+  const [factor, firstCol, firstRow] = [256 * shrink, 256 * left + 128, 256 * top + 128];
+  const [lastCol, lastRow] = [256 * (width - 1), 256 * (height - 1)];
+  pixels.fill(NO_ECHO);
   for (let y = 0; y < SIDE; y++) {
+    pixels[y * ROW_BYTES] = NO_FILTER;
     for (let x = 0, at = y * SIDE, to = y * ROW_BYTES + 1; x < SIDE; x++, at++, to++) {
-      const col = cols[at]! * shrink - left;
-      const row = rows[at]! * shrink - top;
-      const isInside = col >= 1 && col < width - 1 && row >= 1 && row < height - 1;
-      const nearest = isInside ? levels[(row | 0) * width + (col | 0)]! : NO_COVERAGE;
-      if (nearest === NO_COVERAGE) {
-        pixels[to] = (x + y) % HATCH_SPACING ? NO_ECHO : NO_COVERAGE;
-        continue;
+      const col = (cols[at]! * factor - firstCol) | 0;
+      const row = (rows[at]! * factor - firstRow) | 0;
+      let nearest = NO_COVERAGE;
+      if (col >= 0 && col < lastCol && row >= 0 && row < lastRow) {
+        const corner = (row >> 8) * width + (col >> 8);
+        const a = levels[corner]!;
+        const b = levels[corner + 1]!;
+        const c = levels[corner + width]!;
+        const d = levels[corner + width + 1]!;
+        if (a === NO_ECHO && b === NO_ECHO && c === NO_ECHO && d === NO_ECHO) continue;
+        nearest = row & 128 ? (col & 128 ? d : c) : col & 128 ? b : a;
+        if (nearest !== NO_COVERAGE && weakest) {
+          // A neighbour that no radar sees must not pull an echo down.
+          const upper = mix(a || nearest, b || nearest, col & 255);
+          const lower = mix(c || nearest, d || nearest, col & 255);
+          // Whole dBZ look the same as halves and make a much smaller file.
+          const level = ((upper * 256 + (lower - upper) * (row & 255) + 65536) >> 16) & ~1;
+          nearest = level < weakest ? NO_ECHO : Math.min(level, 254);
+        }
       }
-      if (weakest === undefined) {
-        pixels[to] = nearest;
-        continue;
-      }
-      const corner = ((row - 0.5) | 0) * width + ((col - 0.5) | 0);
-      const a = levels[corner]!;
-      const b = levels[corner + 1]!;
-      const c = levels[corner + width]!;
-      const d = levels[corner + width + 1]!;
-      if ((a | b | c | d) <= NO_ECHO) {
-        pixels[to] = NO_ECHO;
-        continue;
-      }
-      // A neighbour that no radar sees must not pull an echo down.
-      const across = col - 0.5 - ((col - 0.5) | 0);
-      const down = row - 0.5 - ((row - 0.5) | 0);
-      const upper = Math.max(a || nearest, FLOOR) * (1 - across) + Math.max(b || nearest, FLOOR) * across;
-      const lower = Math.max(c || nearest, FLOOR) * (1 - across) + Math.max(d || nearest, FLOOR) * across;
-      // Whole dBZ look the same as halves and make a much smaller file.
-      const level = (upper + (lower - upper) * down + 1) & ~1;
-      pixels[to] = level < weakest ? NO_ECHO : Math.min(level, 254);
+      if (nearest !== NO_COVERAGE || (x + y) % HATCH_SPACING === 0) pixels[to] = nearest;
     }
   }
 }
@@ -130,8 +132,7 @@ export function renderTile(frame: PackedFrame, tile: Tile, palette: Palette): Bu
   const scale = scaleFor(frame);
   const window = windowOf(frame, scale);
   // Blending velocity would average away the opposite winds that mark a rotation.
-  const weakest =
-    product === 'velocity' ? undefined : projection.kind === 'polar' ? WEAKEST_IN_SCAN : WEAKEST_DRAWN;
+  const weakest = product === 'velocity' ? 0 : projection.kind === 'polar' ? WEAKEST_IN_SCAN : WEAKEST_DRAWN;
   paint(frame.read(window, scale), window, 1 / OVERVIEW_FACTOR ** scale, weakest);
 
   const key = `${product} ${palette}`;

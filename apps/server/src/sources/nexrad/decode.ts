@@ -1,7 +1,7 @@
-import Bzip2 from '@foxglove/wasm-bz2';
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { levelOfDbz, levelOfVelocity, NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
 import type { TimedGrid } from '../../radar/grid/grid.ts';
+import { bunzip2 } from './bunzip2.ts';
 import { LEVEL3_HEADER_BYTES, readLevel3, type Level3 } from './level3.ts';
 
 /** By product code. The packet has a scale of its own, but it does not give the length of a gate. */
@@ -14,20 +14,18 @@ const PRODUCTS: Record<number, { product: RadarProduct; gateM: number }> = {
 const MOST = { radials: 720, gates: 1840, inflatedBytes: 2 * 2 ** 20 };
 const RADIAL_PACKET = 16;
 const HEADER_BYTES = { symbology: 16, packet: 14, radial: 6 };
-const RAW = { belowThreshold: 0, rangeFolded: 1, lowest: 2 };
-
-let bzip2: Promise<Bzip2> | undefined;
+/** A gate is also missing where it is range folded. */
+const RAW = { belowThreshold: 0, missing: 1, lowest: 2 };
 
 /** The first packet of the symbology block. */
-async function packetOf({ message, symbologyAt }: Level3): Promise<Buffer> {
+function packetOf({ message, symbologyAt }: Level3): Buffer {
   if (symbologyAt === undefined || symbologyAt < LEVEL3_HEADER_BYTES)
     throw new Error('the scan has no radials');
   let body = message.subarray(LEVEL3_HEADER_BYTES);
   if (message.readUInt16BE(100) === 1) {
     const size = message.readUInt32BE(102);
     if (size > MOST.inflatedBytes) throw new Error(`a scan of ${size} bytes is too large`);
-    const { buffer, byteOffset, length } = (await (bzip2 ??= Bzip2.init())).decompress(body, size);
-    body = Buffer.from(buffer, byteOffset, length);
+    body = bunzip2(body, size);
   }
   return body.subarray(symbologyAt - LEVEL3_HEADER_BYTES + HEADER_BYTES.symbology);
 }
@@ -38,8 +36,12 @@ function levelsOfRaw(message: Buffer, product: RadarProduct): Uint8Array {
   const levelOf = product === 'velocity' ? levelOfVelocity : levelOfDbz;
   const levels = Uint8Array.from({ length: 256 }, (_, raw) => levelOf(minimum + (raw - RAW.lowest) * step));
   levels[RAW.belowThreshold] = NO_ECHO;
-  levels[RAW.rangeFolded] = NO_COVERAGE;
+  levels[RAW.missing] = NO_COVERAGE;
   return levels;
+}
+
+function translate(cells: Uint8Array, table: Uint8Array): void {
+  for (let at = 0; at < cells.length; at++) cells[at] = table[cells[at]!]!;
 }
 
 /** Where in the packet the gates of each direction start, clockwise from north. A scan begins at any azimuth. */
@@ -57,11 +59,11 @@ function startsByDirection(packet: Buffer, radials: number, gates: number): (num
 }
 
 /** A Level III scan of reflectivity or velocity, with every gate kept. */
-export async function decodeScan(file: Uint8Array): Promise<TimedGrid> {
+export function decodeScan(file: Uint8Array): TimedGrid {
   const scan = readLevel3(file);
   if (!(scan.productCode in PRODUCTS)) throw new Error(`product ${scan.productCode} is not supported`);
   const { product, gateM } = PRODUCTS[scan.productCode]!;
-  const packet = await packetOf(scan);
+  const packet = packetOf(scan);
   const [gates, radials] = [packet.readUInt16BE(4), packet.readUInt16BE(12)];
   if (
     packet.readUInt16BE(0) !== RADIAL_PACKET ||
@@ -72,13 +74,11 @@ export async function decodeScan(file: Uint8Array): Promise<TimedGrid> {
   ) {
     throw new Error('the scan has no usable radials');
   }
-  const levelOfRaw = levelsOfRaw(scan.message, product);
-  const levels = new Uint8Array(radials * gates);
+  const levels = new Uint8Array(radials * gates).fill(RAW.missing);
   startsByDirection(packet, radials, gates).forEach((start, direction) => {
-    if (start === undefined) return;
-    for (let gate = 0, at = direction * gates; gate < gates; gate++)
-      levels[at++] = levelOfRaw[packet[start + gate]!]!;
+    if (start !== undefined) levels.set(packet.subarray(start, start + gates), direction * gates);
   });
+  translate(levels, levelsOfRaw(scan.message, product));
   const projection = { kind: 'polar', site: scan.site, radials, gateM } as const;
   return { product, validAt: scan.scannedAt, projection, width: gates, height: radials, levels };
 }
