@@ -10,6 +10,8 @@ export interface ActiveAlert {
   alert: WarningAlert;
   /** Entered in the console, which sends its own pushes. */
   byStaff: boolean;
+  /** Every point in these is covered. */
+  inside: Area[];
   /** Every covered point is inside one of these or within `marginKm` of one. */
   areas: Area[];
   marginKm: number;

@@ -4,7 +4,7 @@ import {
   boundsAround,
   boundsOf,
   contains,
-  distanceToKm,
+  nearestOn,
   polygonsOf,
   type Area,
   type Bounds,
@@ -55,35 +55,39 @@ function standInCounties({ zones: keys, message }: Entry, zones: Zones): Set<str
   return new Set(codes.filter((fips) => countyByFips(fips)));
 }
 
-type Rule = Pick<Coverage, 'areas' | 'marginKm' | 'match'> & { drawing: Area | null };
+/** Whether the point is in an area, or within `edgeKm` of it and not in a Florida zone, which settles its own. */
+function reaches(
+  { area, bounds, edgeKm }: { area: Area; bounds: Bounds; edgeKm: number },
+  where: Whereabouts,
+): boolean {
+  const { point } = where;
+  if (!overlaps(bounds, [point.lon, point.lat, point.lon, point.lat])) return false;
+  if (contains(area, point)) return true;
+  return edgeKm > 0 && !where.isOnFloridaLand && nearestOn(area, point).distanceKm <= edgeKm;
+}
+
+type Rule = Pick<Coverage, 'inside' | 'areas' | 'marginKm' | 'match'> & { drawing: Area | null };
 
 function byZones(entry: Entry, zones: Zones): Rule {
-  const outlinesOf = (keys: ZoneKey[]) => keys.flatMap((key) => zones.get(key)?.outline ?? []);
-  const outlines = outlinesOf(entry.zones);
-  const elsewhere = outlinesOf(entry.zones.filter((key) => !isInFlorida(key))).map(({ area }) => ({
-    area,
-    bounds: boundsOfAll([area], EDGE_KM),
-  }));
+  const outlines = entry.zones.flatMap((key) => {
+    const outline = zones.get(key)?.outline;
+    const edgeKm = isInFlorida(key) ? 0 : EDGE_KM;
+    return outline ? [{ ...outline, edgeKm, bounds: boundsOfAll([outline.area], edgeKm) }] : [];
+  });
   const isInZone = zoneTest(entry.zones);
   const counties = standInCounties(entry, zones);
   const countyAreas = [...counties].map((fips) => outlineOf(countyByFips(fips)!));
   // Whole counties drawn over the zones that we do have would only double their shading.
   const sketches = outlines.length ? outlines.map(({ sketch }) => sketch) : countyAreas;
 
-  function isInZoneElsewhere(where: Whereabouts): boolean {
-    const { lat, lon } = where.point;
-    const holds = ({ area, bounds }: (typeof elsewhere)[number]): boolean =>
-      overlaps(bounds, [lon, lat, lon, lat]) &&
-      !where.isOnFloridaLand &&
-      distanceToKm(area, where.point) <= EDGE_KM;
-    return elsewhere.some(holds);
-  }
+  const areas = [...outlines.map(({ area }) => area), ...countyAreas];
   return {
-    areas: [...outlines.map(({ area }) => area), ...countyAreas],
+    inside: areas,
+    areas,
     marginKm: counties.size ? COUNTY_REACH_KM : entry.zones.some(isInFlorida) ? OFFSHORE_KM : EDGE_KM,
     drawing: sketches.length ? { type: 'MultiPolygon', coordinates: sketches.flatMap(polygonsOf) } : null,
     match(where) {
-      if (isInZone(where) || isInZoneElsewhere(where)) return 'exact';
+      if (isInZone(where) || outlines.some((outline) => reaches(outline, where))) return 'exact';
       return counties.size && counties.has(where.county ?? '') ? 'approximate' : undefined;
     },
   };
@@ -91,35 +95,37 @@ function byZones(entry: Entry, zones: Zones): Rule {
 
 function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
   const { message } = entry;
-  const isInCancelledZone = zoneTest(message.zones.filter((key) => !entry.zones.includes(key)));
-  const box = boundsOf(polygon);
-  function isInside(where: Whereabouts): boolean {
-    const { lat, lon } = where.point;
-    return overlaps(box, [lon, lat, lon, lat]) && contains(polygon, where.point) && !isInCancelledZone(where);
-  }
-
   const landZones = entry.zones.filter((key) => isInFlorida(key) && kindOf(key) !== 'county');
+  const edgeKm = !landZones.length && TROPICAL.includes(message.alert.hazard) ? EDGE_KM : 0;
+  const shape = { area: polygon, edgeKm, bounds: boundsOfAll([polygon], edgeKm) };
+  const cancelled = message.zones.filter((key) => isInFlorida(key) && !entry.zones.includes(key));
+  const isInCancelledZone = zoneTest(cancelled);
+  const isInside = (where: Whereabouts): boolean => reaches(shape, where) && !isInCancelledZone(where);
+  const drawn = { inside: cancelled.length ? [] : [polygon], drawing: polygon };
   if (!landZones.length) {
-    const marginKm = TROPICAL.includes(message.alert.hazard) ? EDGE_KM : 0;
-    const isOnEdge = (where: Whereabouts): boolean =>
-      marginKm > 0 && !where.isOnFloridaLand && distanceToKm(polygon, where.point) <= marginKm;
-    const match = (where: Whereabouts): Match => (isInside(where) || isOnEdge(where) ? 'exact' : undefined);
-    return { areas: [polygon], marginKm, drawing: polygon, match };
+    return {
+      ...drawn,
+      areas: [polygon],
+      marginKm: edgeKm,
+      match: (where) => (isInside(where) ? 'exact' : undefined),
+    };
   }
 
   const isInZone = zoneTest(landZones);
   const counties = standInCounties(entry, zones);
   return {
+    ...drawn,
     areas: [polygon, ...landZones.flatMap((key) => zones.get(key)?.outline?.area ?? [])],
     marginKm: OFFSHORE_KM,
-    drawing: polygon,
     match(where) {
       if (isInside(where)) return 'exact';
       if (where.isOnFloridaLand) return undefined;
       // A zone's polygon follows the land, and would leave out a beach, a bridge or a boat.
       if (isInZone(where)) return 'exact';
       const isOffItsCoast = counties.has(where.county ?? '');
-      return isOffItsCoast && distanceToKm(polygon, where.point) <= OFFSHORE_KM ? 'approximate' : undefined;
+      return isOffItsCoast && nearestOn(polygon, where.point).distanceKm <= OFFSHORE_KM
+        ? 'approximate'
+        : undefined;
     },
   };
 }

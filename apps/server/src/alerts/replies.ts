@@ -1,6 +1,5 @@
-import { AlertShape, type StatusReply } from '@storm/core/alerts/status';
+import { AlertShape, NEAR_FLORIDA, type StatusReply } from '@storm/core/alerts/status';
 import type { Freshness } from '@storm/core/freshness';
-import type { Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { LRUCache } from 'lru-cache';
 import { PreparedReply } from '../http/prepared-reply.ts';
@@ -8,8 +7,6 @@ import { overlaps } from '../zones/whereabouts.ts';
 import type { Coverage } from './coverage.ts';
 import type { Hit, Snapshot } from './snapshot.ts';
 
-/** Florida and what a phone shows around it. */
-const NEAR_FLORIDA: Bounds = [-90, 23, -78, 33];
 const SHAPE_FIELDS = AlertShape.keyof().options;
 
 const nameOf = (hits: Hit[]): string =>

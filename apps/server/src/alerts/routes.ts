@@ -1,5 +1,4 @@
 import { AlertsReply, EventReply, ShapesReply, StatusReply, StatusRequest } from '@storm/core/alerts/status';
-import type { LatLon } from '@storm/core/geo/point';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
@@ -8,19 +7,28 @@ import type { Alerts } from './alerts.ts';
 import { Replies } from './replies.ts';
 import type { Snapshot } from './snapshot.ts';
 
+const EventQuery = OptionalPointQuery.extend({
+  key: z.string().min(1).max(200),
+  id: z.string().max(200).optional().describe('A message to fall back on when none covers the point'),
+});
+
 /** An event's messages differ from zone to zone, so the one for the reader's own point is best. */
-function eventAt(alerts: Alerts, eventKey: string, point: LatLon | undefined): Omit<EventReply, 'freshness'> {
-  const own = point && alerts.at(point).find((alert) => alert.eventKey === eventKey);
-  if (own) return { alert: own, ending: null };
-  const ending = alerts
-    .endings()
-    .find((end) => end.eventKey === eventKey && (!point || end.appliesTo(point)));
-  // With a point, another zone's message would pass for a warning that still covers the reader.
-  const alert = point
-    ? undefined
-    : alerts.active().find((active) => active.alert.eventKey === eventKey)?.alert;
-  if (alert || !ending) return { alert: alert ?? null, ending: null };
-  return { alert: null, ending: { event: ending.event, reason: ending.reason, endedAt: ending.endedAt } };
+function findEvent(
+  alerts: Alerts,
+  { key, id, ...place }: z.infer<typeof EventQuery>,
+): Omit<EventReply, 'freshness'> {
+  const point = pointOf(place);
+  const orders = point ? alerts.ordersAt(point).filter(({ coversPoint }) => coversPoint) : [];
+  const candidates = [
+    ...(point ? alerts.at(point) : []),
+    ...orders.map(({ alert }) => alert),
+    // Given a point, another zone's message would pass for a warning that still covers the reader.
+    ...alerts.active().flatMap(({ alert }) => (!point || alert.id === id ? alert : [])),
+  ];
+  const alert = candidates.find(({ eventKey }) => eventKey === key) ?? null;
+  const ending = alerts.endings().find((end) => end.eventKey === key && (!point || end.appliesTo(point)));
+  if (alert || !ending) return { alert, ending: null };
+  return { alert, ending: { event: ending.event, reason: ending.reason, endedAt: ending.endedAt } };
 }
 
 export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): void {
@@ -62,12 +70,11 @@ export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): 
     {
       schema: {
         summary: "An event's present message, for a point if one is given, or else how it ended",
-        querystring: OptionalPointQuery.extend({ key: z.string().min(1).max(200) }),
+        querystring: EventQuery,
         response: { 200: EventReply },
       },
     },
-    ({ query }, reply) =>
-      new PreparedReply(eventAt(alerts, query.key, pointOf(query))).send(reply, alerts.freshness()),
+    ({ query }, reply) => new PreparedReply(findEvent(alerts, query)).send(reply, alerts.freshness()),
   );
 
   api.post(

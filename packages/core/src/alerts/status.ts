@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
-import { Area } from '../geo/geometry.ts';
+import { Area, type Bounds } from '../geo/geometry.ts';
 import { LatLon } from '../geo/point.ts';
 import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
 import { Instant } from '../time.ts';
@@ -62,6 +62,9 @@ export const AlertShape = WarningAlert.pick({
   untilFurtherNotice: true,
 }).extend({ geometry: Area });
 export type AlertShape = z.infer<typeof AlertShape>;
+
+/** What a phone shows around Florida. Shapes beyond it are sent only to a map that has gone there. */
+export const NEAR_FLORIDA: Bounds = [-92, 20, -76, 36];
 
 export const ShapesReply = z.object({ shapes: z.array(AlertShape), freshness: Freshness });
 export type ShapesReply = z.infer<typeof ShapesReply>;

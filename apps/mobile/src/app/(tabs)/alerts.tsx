@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen.tsx';
-
-export default function AlertsRoute(): ReactNode {
-  return (
-    <Screen tab title="Alerts">
-      {null}
-    </Screen>
-  );
-}
+export { AlertsScreen as default } from '@/features/alerts/alerts-screen.tsx';

@@ -1,0 +1,1 @@
+export { SplitView as default } from '@/features/alerts/split-view.tsx';

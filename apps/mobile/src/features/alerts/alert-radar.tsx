@@ -1,0 +1,51 @@
+import type { WarningAlert } from '@storm/core/alerts/alert';
+import { boundsAround, boundsOf, type Area } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import { FLORIDA_BOUNDS } from '@storm/florida/counties';
+import type { MapView } from '@storm/map-style/camera';
+import { alertStrings } from '@storm/strings/alerts';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmbeddedMap } from '@/features/map/embedded-map.tsx';
+import { useScheme } from '@/ui/theme.ts';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { alertOverlay } from './alert-overlay.ts';
+
+/** Enough to see what is coming. */
+const AROUND_PLACE_KM = 40;
+
+function viewOf(area: Area | null | undefined, point: LatLon | undefined): MapView {
+  const boxes = [area && boundsOf(area), point && boundsAround(point, AROUND_PLACE_KM)].filter(
+    (box) => !!box,
+  );
+  if (!boxes.length) return { bounds: FLORIDA_BOUNDS };
+  const side = (index: number): number[] => boxes.map((box) => box[index]!);
+  return { bounds: [Math.min(...side(0)), Math.min(...side(1)), Math.max(...side(2)), Math.max(...side(3))] };
+}
+
+interface Props {
+  name: string;
+  alert: WarningAlert | null | undefined;
+  point: LatLon | undefined;
+}
+
+/** The radar loop, with one alert's area on it. */
+export function AlertRadar({ name, alert, point }: Props): ReactNode {
+  const t = useStrings(alertStrings);
+  const [scheme, { language }] = [useScheme(), useReader()];
+  const area = useMemo(
+    () => alertOverlay(alert?.geometry ? [{ ...alert, geometry: alert.geometry }] : [], scheme, language),
+    [alert, scheme, language],
+  );
+  const overlays = useMemo(() => [area], [area]);
+  return (
+    <EmbeddedMap
+      label={t.radarOf(name)}
+      view={viewOf(alert?.geometry, point)}
+      overlays={overlays}
+      style={styles.map}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -1,0 +1,63 @@
+import { contains } from '@storm/core/geo/geometry';
+import { LatLon } from '@storm/core/geo/point';
+import { SPACE } from '@storm/design/tokens';
+import { eventName } from '@storm/strings/alert-events';
+import { alertStrings } from '@storm/strings/alerts';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { selectOnMap, type MapSelection } from '@/features/map/selection.ts';
+import { Chip } from '@/ui/choice.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { AlertText } from './alert-text.tsx';
+import { useShapes } from './alerts-layer.ts';
+import { useEvent } from './event.ts';
+import { useStatus } from './status.ts';
+
+const Tap = LatLon.extend({ messageId: z.string(), scope: z.enum(['florida', 'nation']) });
+
+/** The text of the alert that was tapped on the map. The others that lie under the finger are one tap away. */
+export function AlertSheet({ selection }: { selection: MapSelection }): ReactNode {
+  const t = useStrings(alertStrings);
+  const { language } = useReader();
+  const tap = Tap.parse(selection.properties);
+  const event = useEvent({ eventKey: selection.id, point: tap, messageId: tap.messageId });
+  const here = useShapes(tap.scope)
+    .filter(({ id, geometry }) => id === tap.messageId || contains(geometry, tap))
+    .filter(({ eventKey }, index, all) => all.findIndex((other) => other.eventKey === eventKey) === index);
+  // Offline, the phone may hold this very message for one of its places.
+  const held = useStatus().data?.alerts.find(({ id }) => id === tap.messageId);
+  return (
+    <>
+      {here.length > 1 && (
+        <ScrollView horizontal role="tablist" aria-label={t.alertsHere} contentContainerStyle={styles.chips}>
+          {here.map((shape) => (
+            <Chip
+              key={shape.eventKey}
+              role="tab"
+              label={eventName(shape, language)}
+              selected={shape.eventKey === selection.id}
+              onPress={() =>
+                selectOnMap({
+                  kind: 'alert',
+                  id: shape.eventKey,
+                  properties: { ...tap, messageId: shape.id },
+                })
+              }
+            />
+          ))}
+        </ScrollView>
+      )}
+      <AlertText
+        source={event}
+        alert={event.data ? event.data.alert : held}
+        ending={event.data?.ending}
+        timeZone={undefined}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingTop: SPACE.xs },
+});

@@ -1,0 +1,117 @@
+import { actionsOf } from '@storm/core/alerts/actions';
+import { isOver, type WarningAlert } from '@storm/core/alerts/alert';
+import type { EventReply } from '@storm/core/alerts/status';
+import { knotsToMph } from '@storm/core/units';
+import { SPACE } from '@storm/design/tokens';
+import { eventName } from '@storm/strings/alert-events';
+import { alertStrings } from '@storm/strings/alerts';
+import { formatDirection, formatWhen } from '@storm/strings/format';
+import { shellStrings } from '@storm/strings/shell';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Clock from 'lucide-react-native/icons/clock';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ServerData } from '@/data/server-data.ts';
+import { Button } from '@/ui/button.tsx';
+import { Block } from '@/ui/layout.tsx';
+import { Loading } from '@/ui/message.tsx';
+import { Sign } from '@/ui/sign.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { AlertSign, SignTitle } from './alert-sign.tsx';
+import { Blocks, Bulletin } from './bulletin.tsx';
+import { officialText } from './official-text.ts';
+
+function Heading({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="heading" level={2} style={styles.heading}>
+      {children}
+    </Text>
+  );
+}
+
+function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string | undefined }): ReactNode {
+  const t = useStrings(alertStrings);
+  const { inEnglish } = useStrings(shellStrings);
+  const reader = useReader(timeZone);
+  const text = useMemo(() => officialText(alert, reader.language), [alert, reader.language]);
+  const actions = useMemo(() => actionsOf(text), [text]);
+  const { motion } = alert;
+  return (
+    <Block>
+      <AlertSign alert={alert} timeZone={timeZone} />
+      {isOver(alert, reader.now) && <Text variant="strong">{t.orderLapsed}</Text>}
+      {motion && motion.speedKt > 0 && (
+        <Text variant="strong">
+          {t.moving(
+            formatDirection(motion.headingDegrees, reader),
+            Math.round(knotsToMph(motion.speedKt) / 5) * 5 || 1,
+          )}
+        </Text>
+      )}
+      {text.lang !== reader.language && (
+        <Text variant="legend" ink="quietInk">
+          {inEnglish}
+        </Text>
+      )}
+      {actions.length > 0 && (
+        <>
+          <Heading>{t.whatToDo}</Heading>
+          <Blocks blocks={actions} lang={text.lang} />
+        </>
+      )}
+      <Heading>{t.fullText}</Heading>
+      <Bulletin text={text.description || text.headline} lang={text.lang} />
+      <Text variant="small" ink="quietInk">
+        {`${t.issued(formatWhen(alert.sent, reader, { zone: true }))}. ${t.area}: ${alert.areaDesc}`}
+      </Text>
+    </Block>
+  );
+}
+
+export interface AlertTextProps {
+  /** Where the answer came from. */
+  source: ServerData<unknown>;
+  alert: WarningAlert | null | undefined;
+  ending: EventReply['ending'] | undefined;
+  timeZone: string | undefined;
+}
+
+/** An alert in full with what to do first, or else how it ended, or else that we cannot tell. */
+export function AlertText({ source, alert, ending: told, timeZone }: AlertTextProps): ReactNode {
+  const t = useStrings(alertStrings);
+  const { couldNotCheck, tryAgain } = useStrings(shellStrings);
+  const reader = useReader(timeZone);
+  // An evacuation order outlasts its message.
+  if (alert && (!isOver(alert, reader.now) || alert.hazard === 'evacuation')) {
+    return <FullAlert alert={alert} timeZone={timeZone} />;
+  }
+  const ending = alert ? { event: alert.event, reason: 'expired' as const, endedAt: alert.expires } : told;
+  if (ending || source.freshness.state === 'fresh') {
+    return (
+      <Block>
+        <Sign tone="plain">
+          <SignTitle glyph={Clock} title={ending ? eventName(ending, reader.language) : t.notListed} />
+          {ending && (
+            <Text variant="strong">
+              {t.ended[ending.reason](formatWhen(ending.endedAt, reader, { zone: true }))}
+            </Text>
+          )}
+          <Text>{t.dangerMayRemain}</Text>
+        </Sign>
+      </Block>
+    );
+  }
+  if (source.loading) return <Loading />;
+  return (
+    <Block>
+      <Sign tone="unknown">
+        <SignTitle glyph={CloudOff} title={couldNotCheck} />
+        <Text>{t.notKnown}</Text>
+        <Button label={tryAgain} onPress={() => void source.refresh()} />
+      </Sign>
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACE.xs } });

@@ -1,0 +1,71 @@
+import { isOver } from '@storm/core/alerts/alert';
+import { NEAR_FLORIDA, ShapesReply, type AlertShape } from '@storm/core/alerts/status';
+import type { Camera } from '@storm/map-style/camera';
+import { NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { useNow } from '@/data/clock.ts';
+import { language, lowData } from '@/data/preferences.ts';
+import { useServerData } from '@/data/server-data.ts';
+import { useLayerShown } from '@/features/map/layers.ts';
+import { selectOnMap } from '@/features/map/selection.ts';
+import { useScheme } from '@/ui/theme.ts';
+import { alertOverlay } from './alert-overlay.ts';
+import { ALERTS_REFRESH_MS } from './status.ts';
+
+export type Scope = 'florida' | 'nation';
+
+const NO_SHAPES: AlertShape[] = [];
+/** At this zoom or closer, a screen reaches about this many degrees from its middle. */
+const [CLOSE_ZOOM, REACH_DEGREES] = [5, 4];
+
+function scopeOf(camera: Camera | undefined): Scope {
+  if (!camera) return 'florida';
+  const [west, south, east, north] = NEAR_FLORIDA;
+  const { lat, lon } = camera.centre;
+  const room = Math.min(lon - west, east - lon, lat - south, north - lat);
+  return camera.zoom >= CLOSE_ZOOM && room >= REACH_DEGREES ? 'florida' : 'nation';
+}
+
+/** The areas in effect, most urgent first. Low-data mode fetches none. */
+export function useShapes(scope: Scope, wanted = true): AlertShape[] {
+  const enabled = !useAtomValue(lowData.atom) && wanted;
+  const { data } = useServerData(
+    {
+      path: `/alerts/shapes?scope=${scope}`,
+      schema: ShapesReply,
+      refreshMs: ALERTS_REFRESH_MS,
+      cacheAs: '/alerts/shapes',
+    },
+    { enabled },
+  );
+  const all = (enabled && data?.shapes) || NO_SHAPES;
+  const now = useNow();
+  // The map gets new data only when a shape runs out, and not at every tick of the clock.
+  const lastEnded = all.reduce(
+    (last, shape) => (isOver(shape, now) ? Math.max(last, Date.parse(shape.expires)) : last),
+    0,
+  );
+  return useMemo(() => all.filter((shape) => !isOver(shape, lastEnded)), [all, lastEnded]);
+}
+
+/** The map's warnings layer. `camera` is where the map now is, so that other states load only when looked at. */
+export function useAlertsOverlay(camera?: Camera): Overlay {
+  const shown = useLayerShown('warnings');
+  const scope = scopeOf(camera);
+  const shapes = useShapes(scope, shown);
+  const [scheme, chosen] = [useScheme(), useAtomValue(language.atom)];
+  const overlay = useMemo(() => alertOverlay(shapes, scheme, chosen), [shapes, scheme, chosen]);
+  return useMemo((): Overlay => {
+    if (!shown) return NO_OVERLAY;
+    return {
+      ...overlay,
+      onPress: ([hit], { lat, lon }) =>
+        selectOnMap({
+          kind: 'alert',
+          id: String(hit!.eventKey),
+          properties: { messageId: hit!.id!, lat, lon, scope },
+        }),
+    };
+  }, [shown, overlay, scope]);
+}

@@ -1,0 +1,37 @@
+import { alertStrings } from '@storm/strings/alerts';
+import { formatWhen } from '@storm/strings/format';
+import { shellStrings } from '@storm/strings/shell';
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { Footnote } from '@/features/storms/footnote.tsx';
+import { TropicsSection } from '@/features/storms/tropics-section.tsx';
+import { Button } from '@/ui/button.tsx';
+import { Message } from '@/ui/message.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { PlaceSection } from './place-section.tsx';
+import { useStatus } from './status.ts';
+
+export function AlertsScreen(): ReactNode {
+  const t = useStrings(alertStrings);
+  const { tabs } = useStrings(shellStrings);
+  const reader = useReader();
+  const status = useStatus();
+  const { places, freshness, data, loading } = status;
+  const sources = data?.localAlerts === 'fresh' ? t.checked : t.localUnknown;
+  return (
+    <Screen tab title={tabs.alerts} data={places.length ? status : undefined}>
+      {!places.length && (
+        <Message icon={MapPin} title={t.noPlaces}>
+          <Button look="solid" label={t.addPlace} onPress={() => router.push('/settings')} />
+        </Message>
+      )}
+      {places.map((each) => (
+        <PlaceSection key={each.place.id} of={each} loading={loading} />
+      ))}
+      {freshness.checkedAt && <Footnote>{sources(formatWhen(freshness.checkedAt, reader))}</Footnote>}
+      <TropicsSection />
+    </Screen>
+  );
+}

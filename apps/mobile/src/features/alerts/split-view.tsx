@@ -1,0 +1,115 @@
+import { SPACE } from '@storm/design/tokens';
+import { eventName } from '@storm/strings/alert-events';
+import { alertStrings } from '@storm/strings/alerts';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Radar from 'lucide-react-native/icons/radar';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { lowData } from '@/data/preferences.ts';
+import { Button, IconButton } from '@/ui/button.tsx';
+import { Block, Section } from '@/ui/layout.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { useColors, useRoom } from '@/ui/theme.ts';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { AlertRadar } from './alert-radar.tsx';
+import { AlertRow } from './alert-sign.tsx';
+import { AlertText } from './alert-text.tsx';
+import { useEvent } from './event.ts';
+import { useStatus, type PlaceAlerts } from './status.ts';
+
+/** Finds an event's latest message: in the places' status, which works offline, or else from the server. */
+function useAlertToRead(eventKey: string, placeId: string | undefined, wantsOutline: boolean) {
+  const status = useStatus();
+  const heldIn = (each: PlaceAlerts | undefined) => each?.alerts.find((alert) => alert.eventKey === eventKey);
+  const own = status.places.find(({ place }) => place.id === placeId) ?? status.places.find(heldIn);
+  const held = heldIn(own);
+  const event = useEvent({ eventKey, point: own?.place }, wantsOutline || !held);
+  const isEventNewer = (event.freshness.checkedAt ?? '') >= (own?.freshness.checkedAt ?? '');
+  const prefersEvent = !held || (isEventNewer && !!event.freshness.checkedAt);
+  return {
+    own,
+    source: prefersEvent ? event : status,
+    alert: prefersEvent ? event.data?.alert : held,
+    outlined: event.data?.alert,
+    ending: event.data?.ending,
+  };
+}
+
+/** An alert's text above the radar, or beside it on a wide screen. */
+export function SplitView(): ReactNode {
+  const { eventKey, place: placeId } = useLocalSearchParams<{ eventKey: string; place?: string }>();
+  const t = useStrings(alertStrings);
+  const { language } = useReader();
+  const { surface, outline } = useColors();
+  const { wide } = useRoom();
+  const { bottom } = useSafeAreaInsets();
+  const [radarAsked, setRadarAsked] = useState(false);
+  const [radarLarge, setRadarLarge] = useState(false);
+  const showsRadar = !useAtomValue(lowData.atom) || radarAsked;
+  const { own, source, alert, outlined, ending } = useAlertToRead(eventKey, placeId, showsRadar);
+  const others = own?.alerts.filter((other) => other.eventKey !== eventKey) ?? [];
+  const name = alert ? eventName(alert, language) : t.alert;
+
+  return (
+    <Screen fixed title={own?.place.name ?? t.alert} data={source}>
+      <View
+        style={[styles.panes, wide && styles.sideBySide, { backgroundColor: surface, paddingBottom: bottom }]}
+      >
+        <ScrollView
+          tabIndex={0}
+          role="region"
+          aria-label={name}
+          style={wide ? styles.column : { flex: radarLarge ? 1 : 3 }}
+        >
+          <AlertText source={source} alert={alert} ending={ending} timeZone={own?.place.timeZone} />
+          {own && others.length > 0 && (
+            <Section title={t.inEffectFor(own.place.name)}>
+              {others.map((other) => (
+                <AlertRow key={other.eventKey} alert={other} place={own.place} />
+              ))}
+            </Section>
+          )}
+          <Block>
+            <Button label={t.allAlerts} onPress={() => router.dismissTo('/alerts')} />
+          </Block>
+        </ScrollView>
+        {showsRadar ? (
+          <View
+            style={[
+              wide ? styles.besideText : styles.underText,
+              { flex: radarLarge ? 3 : 2.2, borderColor: outline },
+            ]}
+          >
+            <AlertRadar name={name} alert={outlined} point={own?.place} />
+            {!wide && (
+              <IconButton
+                raised
+                label={radarLarge ? t.biggerText : t.biggerRadar}
+                icon={radarLarge ? ChevronsDown : ChevronsUp}
+                onPress={() => setRadarLarge(!radarLarge)}
+                style={styles.resize}
+              />
+            )}
+          </View>
+        ) : (
+          <Block>
+            <Button label={t.showRadar} icon={Radar} onPress={() => setRadarAsked(true)} />
+          </Block>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  column: { width: 480, flexGrow: 0 },
+  underText: { borderTopWidth: 1 },
+  besideText: { borderLeftWidth: 1 },
+  resize: { position: 'absolute', top: SPACE.s, right: SPACE.s },
+});
