@@ -1,8 +1,7 @@
 import { HOUR, toInstant } from '@storm/core/time';
 import { coastsKmz, coneKmz, peakSurgeKml } from '../src/drill/hurricane-center/maps.ts';
 import { feedOf } from '../src/drill/hurricane-center/texts.ts';
-import { testMirror } from './mirror.ts';
-import { testServer } from './server.ts';
+import { pushServer } from './phones.ts';
 
 export const NHC = 'www.nhc.noaa.gov';
 const FIRST_ADVISORY_AT = Date.parse('2024-10-09T21:00Z');
@@ -40,8 +39,8 @@ export function listed({ stormId, number, issuedAt, points: [centre] }, changes 
 
 /** A whole server, and a hurricane center that `issue` makes publish an advisory for it to poll. */
 export async function serverWithCenter(given = {}) {
-  const mirror = given.mirror ?? (await testMirror());
-  const server = await testServer({ ...given, mirror: mirror.url });
+  const server = await pushServer(given);
+  const { mirror } = server;
   async function poll() {
     await server.sources.poll('nhc-storms');
     await server.sources.poll('nhc-texts');
@@ -57,5 +56,5 @@ export async function serverWithCenter(given = {}) {
     server.clock.set(Math.max(server.clock.now(), issued.issuedAt));
     await poll();
   }
-  return { ...server, mirror, poll, issue };
+  return { ...server, poll, issue };
 }

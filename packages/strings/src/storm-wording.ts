@@ -21,8 +21,9 @@ export function stormTitle(
 export function stormStrength(
   { category, windMph }: Pick<Storm, 'category' | 'windMph'>,
   language: Language,
+  separator = ' · ',
 ): string {
-  return `${category ? `${stormStrings[language].category(category)} · ` : ''}${windMph} mph`;
+  return `${category ? `${stormStrings[language].category(category)}${separator}` : ''}${windMph} mph`;
 }
 
 /** "Northeast at 16 mph". */

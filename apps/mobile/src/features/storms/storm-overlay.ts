@@ -5,7 +5,13 @@ import { nearLon } from '@storm/core/storms/track';
 import { windField } from '@storm/core/storms/wind-field';
 import { floorTo, HOUR } from '@storm/core/time';
 import type { Colors } from '@storm/design/tokens';
-import { geoJsonSource, type Overlay, type OverlayLayer, type Properties } from '@storm/map-style/overlay';
+import {
+  geoJsonSource,
+  type Expression,
+  type Overlay,
+  type OverlayLayer,
+  type Properties,
+} from '@storm/map-style/overlay';
 import type { Reader } from '@storm/strings/format';
 import { formatHour, stormStrength } from '@storm/strings/storm-wording';
 import { useMemo } from 'react';
@@ -55,12 +61,17 @@ function featuresOf(storm: Storm, reader: Reader): Feature[] {
       { type: 'Point', coordinates: toPosition(position) },
       {
         icon: storm.category ? 'hurricane' : 'tropical-storm',
-        label: `${storm.name}\n${stormStrength(storm, reader.language)}`,
+        label: `${storm.name}\n${stormStrength(storm, reader.language, ', ')}`,
       },
     ),
   ].flat();
 }
 
+function byZoom(farZoom: number, far: number, nearZoom: number, near: number): Expression {
+  return ['interpolate', ['linear'], ['zoom'], farZoom, far, nearZoom, near];
+}
+
+/** Close in, the storm gives way to the radar and to the warnings' own outlines. */
 function layersFor({ ink, surface }: Colors): OverlayLayer[] {
   const of = (part: Part, suffix = '') =>
     ({
@@ -68,20 +79,27 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       source: 'storms',
       filter: ['==', ['get', 'part'], part],
     }) satisfies Partial<OverlayLayer>;
+  // The center joins points on the coast with straight lines, which cut across bays.
+  const coastOpacity = byZoom(6, 1, 6.8, 0);
   const lettering = { 'text-color': ink, 'text-halo-color': surface, 'text-halo-width': 1.5 };
   return [
-    { ...of('cone'), level: 'ground', type: 'fill', paint: { 'fill-color': ink, 'fill-opacity': 0.1 } },
+    {
+      ...of('cone'),
+      level: 'ground',
+      type: 'fill',
+      paint: { 'fill-color': ink, 'fill-opacity': byZoom(5.5, 0.08, 8, 0) },
+    },
     {
       ...of('wind'),
       level: 'ground',
       type: 'fill',
-      paint: { 'fill-color': ['get', 'color'], 'fill-opacity': 0.28 },
+      paint: { 'fill-color': ['get', 'color'], 'fill-opacity': byZoom(5.5, 0.28, 7.5, 0) },
     },
     {
       ...of('wind', '-edge'),
       level: 'lines',
       type: 'line',
-      paint: { 'line-color': ['get', 'color'], 'line-width': 1.25 },
+      paint: { 'line-color': ['get', 'color'], 'line-width': 1, 'line-opacity': byZoom(5.5, 1, 7, 0.5) },
     },
     {
       ...of('cone', '-edge'),
@@ -94,14 +112,19 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       ...of('watch'),
       level: 'lines',
       type: 'line',
-      paint: { 'line-color': ['get', 'color'], 'line-width': 8, 'line-dasharray': [1, 0.5] },
+      paint: {
+        'line-color': ['get', 'color'],
+        'line-width': 8,
+        'line-dasharray': [1, 0.5],
+        'line-opacity': coastOpacity,
+      },
     },
     {
       ...of('warning'),
       level: 'lines',
       type: 'line',
       layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': ['get', 'color'], 'line-width': 4 },
+      paint: { 'line-color': ['get', 'color'], 'line-width': 4, 'line-opacity': coastOpacity },
     },
     { ...of('track'), level: 'lines', type: 'line', paint: { 'line-color': ink, 'line-width': 2 } },
     {
@@ -142,7 +165,7 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       type: 'symbol',
       layout: {
         'icon-image': ['get', 'icon'],
-        'icon-size': 1.5,
+        'icon-size': byZoom(5.5, 1.5, 7, 0.9),
         'icon-allow-overlap': true,
         'text-field': ['get', 'label'],
         'text-size': 13,

@@ -1,0 +1,1 @@
+export { StormScreen as default } from '@/features/storms/storm-screen.tsx';

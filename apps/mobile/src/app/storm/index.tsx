@@ -1,0 +1,1 @@
+export { TropicsScreen as default } from '@/features/storms/tropics-screen.tsx';

@@ -1,0 +1,53 @@
+import { expect, expectAccessible, openApp, ORLANDO, PENSACOLA, TAMPA, test } from './fixtures.ts';
+
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+test('from Alerts, Storm Detail tells each place what Milton means for it', async ({ page, milton }) => {
+  await openApp(page, milton, '/alerts', { places: [TAMPA, ORLANDO, PENSACOLA] });
+  await page.getByRole('button', { name: /^Hurricane Milton/ }).click();
+  await expect(heading(page, 'Hurricane Milton')).toBeVisible();
+  await expect(page.getByText('Category 3 · 125 mph', { exact: true }).first()).toBeVisible();
+  await expect(heading(page, 'Storm winds may have begun')).toBeVisible();
+  await expect(page.getByText(/^Harm reaches far beyond the cone/)).toBeVisible();
+  await expect(page.getByText('Cone: Advisory 18A. Forecast track: Advisory 18.')).toBeVisible();
+  await expect(page.getByRole('listitem').filter({ hasText: 'Hurricane winds may begin' })).toBeVisible();
+  await expect(page.getByText('Potential for wind greater than 110 mph')).toBeVisible();
+  await expect(page.getByText(/Hurricane Milton Intermediate Advisory Number 18A/)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'Orlando' }).click();
+  await expect(heading(page, 'Finish preparing now')).toBeVisible();
+  await page.getByRole('radio', { name: 'Pensacola' }).click();
+  await expect(heading(page, 'Storm winds are not in this forecast')).toBeVisible();
+  await expect(page.getByRole('listitem').filter({ hasText: /Now.*CDT/ })).toBeVisible();
+});
+
+test('with no storm, the outlook shows and an old link says that the storm is over', async ({
+  page,
+  ownMilton,
+}) => {
+  const server = await ownMilton({
+    arrange: (upstream) => upstream.put('www.nhc.noaa.gov/CurrentStorms.json', '{"activeStorms":[]}'),
+  });
+  await openApp(page, server, '/storm/al142024');
+  await expect(page.getByText('This storm is no longer tracked')).toBeVisible();
+  await page.getByRole('button', { name: 'See the tropics' }).click();
+  await expect(page.getByText('No active storms in the Atlantic')).toBeVisible();
+  await expect(page.getByText(/chance of forming within 7 days/).first()).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("the drill's hurricane fits a small screen in Spanish at double size", async ({ page, drill }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, drill, '/storm', { saved: { language: 'es', 'text-scale': 2 } });
+  await page.getByRole('button', { name: /^Huracán Drill/ }).click();
+  await expect(page.getByRole('heading', { name: /^Termine de prepararse/ })).toBeVisible();
+  const overflowing = await page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]')]
+      .filter(
+        (text) => text.getBoundingClientRect().right > innerWidth || text.scrollWidth > text.clientWidth + 1,
+      )
+      .map((text) => text.textContent),
+  );
+  expect(overflowing).toEqual([]);
+});
