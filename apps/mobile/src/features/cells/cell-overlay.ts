@@ -14,6 +14,7 @@ import { useMemo } from 'react';
 import { language as chosenLanguage } from '@/data/preferences.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { selectOnMap, useMapSelection } from '@/features/map/selection.ts';
+import { useShowsPresent } from '@/features/nowcast/shows-present.ts';
 import { useColors } from '@/ui/theme.ts';
 import { isCalled, useCells } from './cells.ts';
 
@@ -23,8 +24,8 @@ const SIGN_ICONS: Record<CellSign, IconName> = { rotation: 'tornado', hail: 'tri
 /** Detail comes with zoom, so that a stormy afternoon does not bury the state in lines. */
 const FROM_ZOOM = {
   selected: { centre: 0, track: 0, outline: 0 },
-  strong: { centre: 4, track: 6, outline: 8 },
-  ordinary: { centre: 6, track: 7, outline: 9 },
+  strong: { centre: 5, track: 6, outline: 8 },
+  ordinary: { centre: 7, track: 7, outline: 9 },
 };
 
 const pointAt = (point: LatLon): Geometry => ({ type: 'Point', coordinates: toPosition(point) });
@@ -40,7 +41,7 @@ function featuresOf(cell: StormCell, isSelected: boolean, language: Language) {
     feature('outline', zooms.outline, cell.outline),
     feature('centre', zooms.centre, pointAt(cell), {
       icon: signs[0] ? SIGN_ICONS[signs[0]] : '',
-      radius: signs[0] ? 11 : isStrong(cell) ? 7 : 4.5,
+      radius: signs[0] ? 10 : isStrong(cell) ? 7 : 4.5,
       label: signs.map((sign) => cellStrings[language].signs[sign]).join(', '),
     }),
   ];
@@ -143,15 +144,16 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
 export function useCellOverlay(): Overlay {
   const enabled = useLayerShown('cells');
   const { cells } = useCells({ enabled });
+  const isPresent = useShowsPresent();
   const [colors, language, selection] = [useColors(), useAtomValue(chosenLanguage.atom), useMapSelection()];
   const selectedId = selection?.kind === 'cell' ? selection.id : undefined;
   return useMemo(() => {
-    if (!enabled) return NO_OVERLAY;
+    if (!enabled || !isPresent) return NO_OVERLAY;
     const features = cells.flatMap((cell) => featuresOf(cell, isCalled(cell, selectedId), language));
     return {
       sources: { cells: geoJsonSource(features) },
       layers: layersFor(colors),
       onPress: ([hit]) => selectOnMap({ kind: 'cell', id: String(hit!.id) }),
     };
-  }, [enabled, cells, selectedId, colors, language]);
+  }, [enabled, isPresent, cells, selectedId, colors, language]);
 }

@@ -68,7 +68,7 @@ export function CellSheet({ selection }: { selection: MapSelection }): ReactNode
       <Measurements cell={cell} />
       <Block>
         <Text variant="small" ink="quietInk">
-          {`${t.guidance} NOAA ${cell.trackedBy.join(', ')} · ${formatAge(cell.observedAt, reader)}`}
+          {`${t.guidance} NOAA ${cell.trackedBy.join(', ')}, ${formatAge(cell.observedAt, reader)}`}
         </Text>
       </Block>
     </>

@@ -2,9 +2,9 @@ import type { StormCell } from '@storm/core/cells/cell';
 import { placesInPath } from '@storm/core/cells/path';
 import { cellStrings } from '@storm/strings/cells';
 import { formatClock } from '@storm/strings/format';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { usePlaces } from '@/features/places/saved-places.ts';
+import { useGazetteer } from '@/features/places/use-gazetteer.ts';
 import { Loading } from '@/ui/message.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
@@ -22,22 +22,17 @@ export function TownsInPath({ cell }: { cell: StormCell }): ReactNode {
   const t = useStrings(cellStrings);
   const { now } = useReader();
   const saved = usePlaces();
-  const { data: towns, isPending } = useQuery({
-    queryKey: ['towns'],
-    queryFn: async () => (await import('@storm/florida/towns')).TOWNS,
-    staleTime: Infinity,
-    networkMode: 'always',
-  });
+  const { data: gazetteer, isPending } = useGazetteer();
   if (isPending) return <Loading />;
 
   const own = placesInPath(cell, saved, now).map((stop) => ({ ...stop, detail: t.yourPlace }));
-  const others = placesInPath(cell, towns ?? [], now)
+  const others = placesInPath(cell, gazetteer?.TOWNS ?? [], now)
     .filter(({ place }) => !own.some((stop) => stop.place.name === place.name))
     .sort((a, b) => b.place.population - a.place.population)
     .slice(0, MOST_TOWNS)
     .map((stop) => ({ ...stop, detail: t.county(stop.place.county) }));
   const stops = [...own, ...others].sort((a, b) => a.arrivesAt - b.arrivesAt);
-  if (!stops.length) return <Row title={towns && cell.motion ? t.noTowns : t.pathUnknown} />;
+  if (!stops.length) return <Row title={gazetteer && cell.motion ? t.noTowns : t.pathUnknown} />;
   return stops.map(({ place, arrivesAt, detail }) => (
     <Row
       key={`${place.lat} ${place.lon} ${place.name}`}

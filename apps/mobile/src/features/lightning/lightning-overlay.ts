@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { selectOnMap } from '@/features/map/selection.ts';
+import { useShowsPresent } from '@/features/nowcast/shows-present.ts';
 import { useLightning } from './lightning.ts';
 
 /** The same in both schemes, since they lie on the radar's colours and not on the land. */
@@ -67,41 +68,33 @@ function layerOf(kind: 'other' | 'positive', nowMinute: number): OverlayLayer {
     ],
     layout: {
       'icon-image': isPositive ? 'plus' : 'bolt',
-      'icon-size': ['step', ['get', 'count'], 0.55, 5, 0.7, 25, 0.85],
+      'icon-size': ['step', ['get', 'count'], 0.5, 5, 0.6, 25, 0.72],
       'icon-allow-overlap': true,
       'icon-ignore-placement': true,
       'symbol-sort-key': ['get', 'minute'],
-      'text-field': ['step', ['get', 'count'], '', 5, ['to-string', ['get', 'count']]],
-      'text-size': 11,
-      'text-anchor': 'left',
-      'text-offset': [0.8, 0.3],
-      'text-optional': true,
     },
     paint: {
       'icon-color': STRIKE_COLORS[kind],
       'icon-halo-color': STRIKE_COLORS.edge,
-      'icon-halo-width': 1.25,
+      'icon-halo-width': 1,
       'icon-opacity': opacity,
-      'text-color': STRIKE_COLORS[kind],
-      'text-halo-color': STRIKE_COLORS.edge,
-      'text-halo-width': 1.25,
-      'text-opacity': opacity,
     },
   };
 }
 
-/** Strikes that fade with age. A positive one is a plus sign, and any other a bolt. */
+/** Strikes that fade with age. A positive one is a plus sign, and any other a bolt. Clusters are larger. */
 export function useLightningOverlay(): Overlay {
   const enabled = useLayerShown('lightning');
+  const isPresent = useShowsPresent();
   const strikes = useLightning({ enabled }).data?.strikes;
   const minute = minuteOf(useNow());
   const source = useMemo(() => enabled && strikes && sourceOf(strikes), [enabled, strikes]);
   return useMemo(() => {
-    if (!source) return NO_OVERLAY;
+    if (!source || !isPresent) return NO_OVERLAY;
     return {
       sources: { lightning: source },
       layers: [layerOf('other', minute), layerOf('positive', minute)],
       onPress: ([hit]) => selectOnMap({ kind: 'strike', id: String(hit!.id), properties: hit }),
     };
-  }, [source, minute]);
+  }, [source, minute, isPresent]);
 }

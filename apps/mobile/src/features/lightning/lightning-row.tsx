@@ -19,14 +19,14 @@ export function LightningRow({ place }: { place: LatLon }): ReactNode {
   if (near.kind === 'unknown') return <Row icon={CloudOff} title={near.words} detail={t.ifThunder} />;
   const source = t.providers[lightning.data?.provider ?? 'glm'];
   if (near.kind === 'none')
-    return <Row icon={Zap} title={near.words} detail={`${t.lastHalfHour} · ${source}`} />;
+    return <Row icon={Zap} title={near.words} detail={`${t.lastHalfHour}, ${source}`} />;
   const { id, lat, lon, time } = near.strike;
   const view = { centre: { lat, lon }, zoom: ZOOM.county };
   return (
     <Row
       icon={Zap}
       title={near.words}
-      detail={`${formatAge(time, reader)} · ${source}`}
+      detail={`${formatAge(time, reader)}, ${source}`}
       onPress={() => showOnMap({ view, layer: 'lightning', selection: { kind: 'strike', id } })}
     >
       {near.kind === 'close' && <Text>{t.goIndoors}</Text>}

@@ -37,7 +37,7 @@ export function StrikeSheet({ selection }: { selection: MapSelection }): ReactNo
       {place && <Text variant="strong">{t.fromPlace(formatOffset(place, strike, reader), place.name)}</Text>}
       <Text>{notes.filter(Boolean).join(' ')}</Text>
       <Text variant="small" ink="quietInk">
-        {`${formatClock(strike.time, reader)}, ${formatAge(strike.time, reader)} · ${t.providers[data.provider]}`}
+        {`${formatClock(strike.time, reader)}, ${formatAge(strike.time, reader)}. ${t.providers[data.provider]}`}
       </Text>
     </Block>
   );

@@ -7,6 +7,7 @@ import { lightningStrings } from '@storm/strings/lightning';
 import { nowcastStrings } from '@storm/strings/nowcast';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
+import { WorstAlertSign } from '@/features/alerts/worst-alert-sign.tsx';
 import { CellRows } from '@/features/cells/cell-rows.tsx';
 import { LightningRow } from '@/features/lightning/lightning-row.tsx';
 import { useActivePlace } from '@/features/places/saved-places.ts';
@@ -28,7 +29,7 @@ function NextHour({ rain: { radar, isKnown, glyph, title, next } }: { rain: Rain
   const steps = radar.data && isKnown ? rainSteps(radar.data, reader.now) : [];
   const seenAt = radar.data?.national?.validTime;
   return (
-    <Block>
+    <>
       <Sign tone={isKnown ? 'plain' : 'unknown'}>
         <Icon glyph={glyph} size={32} />
         <Text variant="display" level={2}>
@@ -42,7 +43,7 @@ function NextHour({ rain: { radar, isKnown, glyph, title, next } }: { rain: Rain
           {t.basis(formatAge(seenAt, reader))}
         </Text>
       )}
-    </Block>
+    </>
   );
 }
 
@@ -56,7 +57,10 @@ function Around({ place }: { place: SavedLocation }): ReactNode {
   const storms = useStorms();
   return (
     <Screen title={t.around(place.name)} data={rain.radar}>
-      <NextHour rain={rain} />
+      <Block>
+        <WorstAlertSign place={place} />
+        <NextHour rain={rain} />
+      </Block>
       {isWellInRegion(place) ? (
         <>
           <Section title={lightning.title}>

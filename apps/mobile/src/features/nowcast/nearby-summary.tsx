@@ -22,7 +22,7 @@ import { useReader, useStrings } from '@/ui/wording.ts';
 import { useRain } from './rain.ts';
 
 /** What matters most comes first. */
-function useLines(place: SavedLocation): { glyph: Glyph; words: string }[] {
+function useLines(place: SavedLocation): { glyph: Glyph; words: string; next?: string }[] {
   const reader = useReader();
   const enabled = !useAtomValue(lowData.atom);
   const { glyph, title, next } = useRain(place);
@@ -31,7 +31,7 @@ function useLines(place: SavedLocation): { glyph: Glyph; words: string }[] {
   return [
     ...(due ? [{ glyph: CloudLightning, words: cellDue(due, reader) }] : []),
     ...(lightning.kind === 'close' ? [{ glyph: Zap, words: lightning.words }] : []),
-    { glyph, words: next ? `${title}. ${next}` : title },
+    { glyph, words: title, next },
   ];
 }
 
@@ -39,20 +39,26 @@ function useLines(place: SavedLocation): { glyph: Glyph; words: string }[] {
 export function NearbySummary({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(nowcastStrings);
   const lines = useLines(place);
-  const shown = lines.slice(0, useRoom().cramped ? 1 : 2);
+  const { cramped } = useRoom();
+  const shown = lines.slice(0, cramped ? 1 : 2);
   return (
     <Touchable
       role="link"
-      aria-label={[...lines.map(({ words }) => words), t.mapInWords].join('. ')}
+      aria-label={[...lines.flatMap(({ words, next }) => (next ? [words, next] : words)), t.mapInWords].join(
+        '. ',
+      )}
       onPress={() => router.push('/nearby')}
-      style={styles.line}
+      style={[styles.line, styles.link]}
     >
       <View style={styles.lines}>
-        {shown.map(({ glyph, words }) => (
+        {shown.map(({ glyph, words, next }) => (
           <View key={words} style={styles.line}>
             <Icon glyph={glyph} size={20} />
             <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.lines}>
               {words}
+              {next && shown.length === 1 && !cramped && (
+                <Text variant="small" ink="quietInk">{`\n${next}`}</Text>
+              )}
             </Text>
           </View>
         ))}
@@ -65,4 +71,5 @@ export function NearbySummary({ place }: { place: SavedLocation }): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   lines: { flex: 1 },
+  link: { paddingVertical: SPACE.xs },
 });
