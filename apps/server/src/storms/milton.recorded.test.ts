@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs';
+import { localThreats } from '@storm/core/storms/local-threats';
 import { StormsReply } from '@storm/core/storms/storm';
 import { expect, onTestFinished, test } from 'vitest';
-import { recording, recordingPath, startUpstream } from '../../test/recordings.ts';
+import { recordedJson, recording, recordingPath, startUpstream } from '../../test/recordings.ts';
 import { testServer } from '../../test/server.ts';
 
 const TAMPA = { lat: 27.95, lon: -82.46 };
@@ -22,8 +23,13 @@ async function replay() {
   return { ...server, upstream, show };
 }
 
-test('all 41 advisories replay in order', async () => {
-  const { show, storms } = await replay();
+test('all 41 advisories replay in order, and only news is pushed', async () => {
+  const { show, storms, post, push, upstream } = await replay();
+  await post('/devices', {
+    pushToken: 'ExponentPushToken[ana]',
+    locations: [{ id: 'tampa', name: 'Tampa', ...TAMPA }],
+  });
+  const pushed = [];
   const moments = readdirSync(recordingPath('nhc/milton-2024')).flatMap(
     (name) => name.match(/^(\w+)\.index-at/)?.[1] ?? [],
   );
@@ -37,9 +43,13 @@ test('all 41 advisories replay in order', async () => {
       moment === '001' ? undefined : String(parseInt(moment) - 1),
     );
     seen.push(milton);
+    await push.drain();
+    pushed.push(...upstream.pushes.slice(pushed.length).map(() => milton.advisory));
   }
   const withoutRepeats = (list) => list.filter((item, index) => item !== list[index - 1]);
   expect(seen).toHaveLength(41);
+  // Milton became a hurricane at 5A, and category 5 at 10A. By 22 it had left Tampa.
+  expect(pushed.join(' ')).toBe('1 2 3 4 5 5A 6 7 8 9 10 10A 11 12 13 14 15 16 17 18 19 20 21');
   expect(withoutRepeats(seen.map(({ title }) => title))).toEqual([
     'Tropical Depression Fourteen',
     'Tropical Storm Milton',
@@ -102,4 +112,24 @@ test('on the afternoon of landfall, storm winds may have begun on Siesta Key but
   await sources.poll('nhc-storms');
   expect(storms.windsMayHaveBegun({ lat: 27.27, lon: -82.55 })).toBe(true);
   expect(storms.windsMayHaveBegun({ lat: 30.33, lon: -81.66 })).toBe(false);
+});
+
+test("the local office's threats come from the place's own warning", async () => {
+  const { sources, json } = await replay();
+  for (const id of ['nhc-storms', 'nws-alerts', 'nws-zones']) await sources.poll(id);
+  const [milton, leslie] = (await json('/storms?lat=27.268&lon=-82.545')).storms;
+  expect(milton.impact.threats.map(({ hazard, level }) => `${hazard} ${level}`)).toEqual([
+    'surge extreme',
+    'wind extreme',
+    'rain extreme',
+    'tornado high',
+  ]);
+  expect(milton.impact.threats[0].act).toMatch(/^Remain sheltered in a safe location\./);
+  expect(leslie.impact).toMatchObject({ phase: 'distant', threats: [] });
+});
+
+test('every recorded threat has a level', () => {
+  const { features } = recordedJson('nws/alerts/active-florida-2024-10-09T2050Z-hurricane-milton.json.gz');
+  const threats = features.flatMap(({ properties }) => localThreats(properties.description ?? ''));
+  expect(threats.filter(({ level }) => level)).toHaveLength(3 * 134 + 93);
 });

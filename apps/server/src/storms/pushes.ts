@@ -2,7 +2,7 @@ import { boundsAround, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Wording } from '@storm/core/push/message';
 import { couldAffect, forecastImpact, type ForecastImpact } from '@storm/core/storms/forecast-impact';
-import { newsKey } from '@storm/core/storms/news';
+import { newsOf } from '@storm/core/storms/news';
 import type { Storm } from '@storm/core/storms/storm';
 import type { Reader } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
@@ -75,8 +75,10 @@ export function stormPushes(push: Push): (storms: Storm[], now: number) => Promi
 
   return async (storms, now) => {
     for (const storm of storms) {
-      const key = newsKey(storm, now);
-      if (!key) continue;
+      const news = newsOf(storm, now);
+      if (!news) continue;
+      const { key, strongerKeys } = news;
+      if (strongerKeys.length && (await push.progress(strongerKeys)).length) continue;
       const withoutTexts = { ...storm, advisoryText: '', update: null, discussion: null, windChances: null };
       await send({
         id: key,
