@@ -24,7 +24,7 @@ const byZoom = (...stops: number[]): Expression =>
 const kindIs = (...kinds: string[]): Expression => ['match', ['get', 'kind'], kinds, true, false];
 
 const WIDTHS = {
-  coast: byZoom(3, 0.4, 7, 0.55, 11, 1),
+  coast: byZoom(3, 0.4, 7, 0.7, 11, 1),
   highway: byZoom(5, 0.4, 8, 1.1, 12, 2.4, 17, 9),
   road: byZoom(7, 0.4, 9, 0.9, 12, 1.8, 17, 9),
   street: byZoom(11, 0.4, 14, 1.4, 17, 7),

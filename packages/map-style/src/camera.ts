@@ -22,7 +22,7 @@ export interface Size {
   height: number;
 }
 
-export const ZOOM = { least: 2, region: 6.8, county: 9, town: 11, street: 14, most: 17 } as const;
+export const ZOOM = { least: 2, region: 6.6, county: 9, town: 11, street: 14, most: 17 } as const;
 
 /** The width of the whole world at zoom 0. */
 const WORLD_POINTS = 512;

@@ -7,7 +7,7 @@ export const PALETTES = {
     water: '#D0DDE7',
     building: '#E4E6E6',
     /** Lines are translucent because they are drawn over the radar. */
-    coast: 'rgba(44, 62, 78, 0.42)',
+    coast: 'rgba(30, 46, 60, 0.55)',
     state: 'rgba(44, 56, 66, 0.42)',
     county: 'rgba(44, 56, 66, 0.16)',
     highway: 'rgba(60, 68, 76, 0.34)',
@@ -20,7 +20,7 @@ export const PALETTES = {
     land: '#232A30',
     water: '#0E161E',
     building: '#2D353C',
-    coast: 'rgba(190, 208, 222, 0.45)',
+    coast: 'rgba(222, 234, 244, 0.62)',
     state: 'rgba(200, 210, 220, 0.4)',
     county: 'rgba(200, 210, 220, 0.15)',
     highway: 'rgba(206, 214, 222, 0.3)',

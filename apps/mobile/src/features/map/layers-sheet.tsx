@@ -9,7 +9,6 @@ import House from 'lucide-react-native/icons/house';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Radar from 'lucide-react-native/icons/radar';
 import Route from 'lucide-react-native/icons/route';
-import Tornado from 'lucide-react-native/icons/tornado';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Waves from 'lucide-react-native/icons/waves';
 import Zap from 'lucide-react-native/icons/zap';
@@ -25,6 +24,7 @@ import { InkContext, Text } from '@/ui/text.tsx';
 import { useColors, useRoom } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
+import { HurricaneGlyph } from './hurricane-glyph.tsx';
 import { showLayer, useLayerShown, type LayerId } from './layers.ts';
 import { showOnMap } from './selection.ts';
 
@@ -32,7 +32,7 @@ const ICONS: Record<LayerId, Glyph> = {
   nationalRadar: CloudRain,
   localRadar: Radar,
   warnings: TriangleAlert,
-  stormTracks: Tornado,
+  stormTracks: HurricaneGlyph,
   lightning: Zap,
   cells: CloudHail,
   surge: Waves,

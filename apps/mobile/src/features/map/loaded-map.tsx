@@ -5,7 +5,7 @@ import { PALETTES } from '@storm/map-style/palette';
 import { deliverPress } from '@storm/map-style/press';
 import { drawingOf, NOTHING_DRAWN, type Drawing } from '@storm/map-style/style';
 import { keepingUnchanged } from '@storm/map-style/unchanged';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { MapCanvas, mapboxToken } from '@/platform/map/map-canvas';
 import { Text } from '@/ui/text.tsx';
@@ -55,6 +55,10 @@ export function LoadedMap({
   const [aim, setAim] = useState(() => ({ view, camera: cameraFor(view, size, insets) }));
   if (aim.view !== view) setAim({ view, camera: cameraFor(view, size, insets) });
 
+  // Not every renderer reports where it starts.
+  const report = useEffectEvent(() => events.onMoved?.(aim.camera));
+  useEffect(() => report(), []);
+
   const corner = { left: (insets.left ?? 0) + SPACE.s, bottom: (insets.bottom ?? 0) + SPACE.xs };
   return (
     <>
@@ -66,7 +70,7 @@ export function LoadedMap({
         glideMs={useGlideMs()}
         insets={insets}
         onPress={(point, query) =>
-          void deliverPress(overlays, point, query).then((hit) => hit || events.onPress?.(point))
+          void deliverPress(overlays, point, query).then((taken) => events.onPress?.(point, taken))
         }
         onLongPress={(point) => events.onLongPress?.(point)}
         onMoved={(camera) => events.onMoved?.(camera)}

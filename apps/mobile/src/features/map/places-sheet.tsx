@@ -1,12 +1,17 @@
+import { formatAge } from '@storm/strings/format';
+import { mapStrings } from '@storm/strings/map';
 import { placeStrings } from '@storm/strings/places';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useConditions } from '@/features/conditions/conditions.ts';
 import { startAdding } from '@/features/places/adding.ts';
 import { activatePlace } from '@/features/places/change-places.ts';
 import { PlaceRow } from '@/features/places/place-row.tsx';
-import { usePlaces } from '@/features/places/saved-places.ts';
+import { useActivePlace, usePlaces } from '@/features/places/saved-places.ts';
+import { Block } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
-import { useStrings } from '@/ui/wording.ts';
+import { Text } from '@/ui/text.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
 import { returnToPlace, selectOnMap } from './selection.ts';
 
 async function switchTo(id: string): Promise<void> {
@@ -19,6 +24,20 @@ function add(): void {
   startAdding();
 }
 
+/** Where the chip's temperature and wind come from. */
+function ConditionsSource(): ReactNode {
+  const [t, reader] = [useStrings(mapStrings), useReader()];
+  const { stationName, observedAt } = useConditions(useActivePlace()) ?? {};
+  if (!stationName || !observedAt) return null;
+  return (
+    <Block>
+      <Text variant="small" ink="quietInk">
+        {t.measuredAt(stationName, formatAge(observedAt, reader))}
+      </Text>
+    </Block>
+  );
+}
+
 export function PlacesSheet(): ReactNode {
   return (
     <>
@@ -26,6 +45,7 @@ export function PlacesSheet(): ReactNode {
         <PlaceRow key={place.id} place={place} onPress={() => switchTo(place.id)} />
       ))}
       <Row icon={Plus} title={useStrings(placeStrings).add} onPress={add} />
+      <ConditionsSource />
     </>
   );
 }

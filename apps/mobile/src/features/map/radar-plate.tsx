@@ -1,7 +1,7 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { SPACE } from '@storm/design/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { NearbySummary } from '@/features/nowcast/nearby-summary.tsx';
 import { RadarLegend } from '@/features/radar/radar-legend.tsx';
 import { useRadarView } from '@/features/radar/radar-view.ts';
@@ -14,12 +14,12 @@ import { useLayerShown } from './layers.ts';
 import { Plate } from './plate.tsx';
 
 /** What is coming for the place in words, the radar's time, and what the colours mean. */
-export function RadarPlate({ place }: { place: SavedLocation }): ReactNode {
+export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocation }): ReactNode {
   const { rule } = useColors();
   const { cramped } = useRoom();
   const hasRadar = [useLayerShown('nationalRadar'), useLayerShown('localRadar')].includes(true);
   return (
-    <Plate>
+    <Plate {...rest}>
       <View style={styles.summary}>
         <NearbySummary place={place} />
       </View>

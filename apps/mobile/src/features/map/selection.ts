@@ -79,6 +79,3 @@ export function showOnMap({
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 }
-
-export const useSelectOnMap = (): typeof selectOnMap => selectOnMap;
-export const useShowOnMap = (): typeof showOnMap => showOnMap;

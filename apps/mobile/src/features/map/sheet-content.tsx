@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { AlertSheet } from '@/features/alerts/alert-sheet.tsx';
 import { CellSheet } from '@/features/cells/cell-sheet.tsx';
+import { EvacuationSheet } from '@/features/evacuation/map/sheets.tsx';
 import { StrikeSheet } from '@/features/lightning/strike-sheet.tsx';
 import { LayersSheet } from './layers-sheet.tsx';
 import { PlacesSheet } from './places-sheet.tsx';
@@ -18,7 +20,12 @@ export function SheetContent({ sheet }: { sheet: OpenSheet }): ReactNode {
       return <CellSheet selection={sheet} />;
     case 'strike':
       return <StrikeSheet selection={sheet} />;
-    default:
-      return null;
+    case 'shelter':
+    case 'route':
+    case 'zone':
+    case 'surge':
+      return <EvacuationSheet selection={sheet} />;
+    case 'alert':
+      return <AlertSheet selection={sheet} />;
   }
 }

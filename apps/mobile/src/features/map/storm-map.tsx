@@ -20,8 +20,8 @@ export interface StormMapProps {
   view: MapView;
   insets?: Insets;
   overlays?: readonly Overlay[];
-  /** A press that no overlay took. */
-  onPress?: (point: LatLon) => void;
+  /** `taken` when an overlay has dealt with it. */
+  onPress?: (point: LatLon, taken: boolean) => void;
   onLongPress?: (point: LatLon) => void;
   onMoved?: (camera: Camera) => void;
   style?: StyleProp<ViewStyle>;

@@ -51,6 +51,8 @@ const LAYERS = {
   symbol: SymbolLayer,
 };
 const LOGO_WIDTH = 92;
+/** The camera is reported at every frame, and `onMapIdle` waits for tiles that may never come. */
+const SETTLED_MS = 120;
 
 const camelCase = (name: string): string =>
   name.replace(/-(.)/g, (_, letter: string) => letter.toUpperCase());
@@ -104,6 +106,7 @@ export function MapCanvas({
 }: CanvasProps): ReactNode {
   const map = useRef<MapView>(null);
   const mover = useRef<Camera>(null);
+  const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [loaded, setLoaded] = useState(false);
   const style = useMemo(() => phoneStyleJson(scheme), [scheme]);
   const view = useMemo(
@@ -131,7 +134,10 @@ export function MapCanvas({
       logoPosition={corner}
       attributionPosition={{ ...corner, left: corner.left + LOGO_WIDTH }}
       onDidFinishLoadingStyle={() => setLoaded(true)}
-      onCameraChanged={({ properties: { center, zoom } }) => onMoved({ centre: pointOf(center), zoom })}
+      onCameraChanged={({ properties: { center, zoom } }) => {
+        clearTimeout(settling.current);
+        settling.current = setTimeout(() => onMoved({ centre: pointOf(center), zoom }), SETTLED_MS);
+      }}
       onLongPress={({ geometry }) => onLongPress(pointOf(geometry.coordinates))}
       onPress={({ geometry, properties: { screenPointX: x, screenPointY: y } }) =>
         onPress(pointOf(geometry.coordinates), async (layerId, reach) => {

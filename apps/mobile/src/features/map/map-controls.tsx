@@ -1,0 +1,125 @@
+// What lies over the map, arranged for a phone and for a wide screen, and how much of the map each covers.
+import type { SavedLocation } from '@storm/core/places/place';
+import { SPACE } from '@storm/design/tokens';
+import type { Insets } from '@storm/map-style/camera';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WorstAlertSign } from '@/features/alerts/worst-alert-sign.tsx';
+import { SHEET_SHARES } from '@/platform/map/sheet-props.ts';
+import { Shortcuts } from '@/ui/header.tsx';
+import { useRoom } from '@/ui/theme.ts';
+import { LayersButton, RecentreButton, StormButton } from './map-buttons.tsx';
+import { MapSheet } from './map-sheet.tsx';
+import { PlaceChip } from './place-chip.tsx';
+import { RadarPlate, RadarTimeTag } from './radar-plate.tsx';
+import type { OpenSheet } from './selection.ts';
+import { ZoomButtons } from './zoom-buttons.tsx';
+
+const GAP = SPACE.s;
+const PANEL_WIDTH = 400;
+const TIME_BAR_WIDTH = 480;
+
+export type Heights = Record<'map' | 'top' | 'bottom', number>;
+
+interface ControlsProps {
+  place: SavedLocation;
+  sheet: OpenSheet | null;
+  heights: Heights;
+  onMeasured: (part: keyof Heights, height: number) => void;
+  onZoom: (step: number) => void;
+}
+
+export function narrowInsets({ map, top, bottom }: Heights, hasSheet: boolean): Insets {
+  return { top, bottom: hasSheet ? map * SHEET_SHARES.low : bottom };
+}
+
+export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsProps): ReactNode {
+  // With large text the plates leave a strip of map that is too low for a column.
+  const { cramped } = useRoom();
+  return (
+    <>
+      <View
+        style={[styles.stack, styles.top]}
+        onLayout={({ nativeEvent }) => onMeasured('top', nativeEvent.layout.height)}
+      >
+        <View style={styles.row}>
+          <PlaceChip place={place} />
+          <Shortcuts raised />
+        </View>
+        {!sheet && <WorstAlertSign place={place} />}
+      </View>
+      {/* Hidden and not removed, so that the loop plays on above the sheet. */}
+      <View style={[styles.bottom, sheet && styles.hidden]}>
+        <View style={[cramped ? styles.row : styles.stack, styles.buttons]}>
+          <StormButton place={place} />
+          <RecentreButton place={place} />
+          <LayersButton />
+        </View>
+        <RadarPlate
+          place={place}
+          style={styles.docked}
+          onLayout={({ nativeEvent }) => onMeasured('bottom', nativeEvent.layout.height)}
+        />
+      </View>
+      {sheet && (
+        <>
+          <View style={[styles.aboveSheet, { bottom: heights.map * SHEET_SHARES.low + GAP }]}>
+            <RadarTimeTag />
+          </View>
+          <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} />
+        </>
+      )}
+    </>
+  );
+}
+
+export function wideInsets(_: Heights, hasSheet: boolean): Insets {
+  return { left: hasSheet ? PANEL_WIDTH + GAP : 0 };
+}
+
+export function WideControls({ place, sheet, heights, onZoom }: ControlsProps): ReactNode {
+  return (
+    <View style={styles.wide}>
+      <View style={[styles.stack, styles.panel]}>
+        <View style={styles.row}>
+          <PlaceChip place={place} />
+        </View>
+        <WorstAlertSign place={place} />
+        {sheet && <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} />}
+      </View>
+      <View style={styles.beside}>
+        <View style={styles.row}>
+          <Shortcuts raised />
+        </View>
+        <View style={[styles.row, styles.lowerRight]}>
+          <RadarPlate place={place} style={styles.timeBar} />
+          <View style={styles.stack}>
+            <ZoomButtons onZoom={onZoom} />
+            <StormButton place={place} />
+            <RecentreButton place={place} />
+            <LayersButton />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+// Only the controls themselves take touches. The gaps between them belong to the map.
+const clear = { pointerEvents: 'box-none' } as const;
+
+const styles = StyleSheet.create({
+  stack: { ...clear, gap: GAP },
+  row: { ...clear, flexDirection: 'row', gap: GAP },
+  top: { padding: GAP },
+  bottom: { ...clear, position: 'absolute', right: 0, bottom: 0, left: 0 },
+  buttons: { alignSelf: 'flex-end', margin: GAP },
+  docked: { borderWidth: 0, borderTopWidth: 1, borderRadius: 0 },
+  hidden: { display: 'none' },
+  aboveSheet: { position: 'absolute', right: GAP, left: GAP, pointerEvents: 'none' },
+  wide: { ...clear, flex: 1, flexDirection: 'row', gap: GAP, padding: GAP },
+  panel: { width: PANEL_WIDTH },
+  beside: { ...clear, flex: 1, alignItems: 'flex-end', justifyContent: 'space-between' },
+  lowerRight: { alignItems: 'flex-end', justifyContent: 'flex-end', alignSelf: 'stretch' },
+  timeBar: { flex: 1, maxWidth: TIME_BAR_WIDTH },
+});
