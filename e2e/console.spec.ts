@@ -91,7 +91,12 @@ test('Acceptance 12: an update for two counties is pushed to the right phones on
     .getByLabel('Audio clip')
     .setInputFiles({ name: 'clip.wav', mimeType: 'audio/wav', buffer: wavClip() });
   await expect(button(page, 'Remove the clip')).toBeVisible();
+  // The draft survives a reload.
   await page.reload();
+  await expect(field(page, 'Text')).toHaveValue(body);
+  // And a session that ends in the middle of writing.
+  await page.context().clearCookies();
+  await signIn(page, 'ana');
   await expect(field(page, 'Text')).toHaveValue(body);
   await expectAccessible(page);
 

@@ -1,4 +1,5 @@
 import type { Draft } from '@storm/core/console/bulletin';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { KeptDraft } from '../data/use-draft.ts';
@@ -19,12 +20,15 @@ export function DraftForm<Input extends FieldValues, Output extends Draft>({
   children,
 }: DraftFormProps<Input, Output>): ReactNode {
   const [reviewing, setReviewing] = useState<Output>();
+  const isUploading = useIsMutating({ mutationKey: ['upload'] }) > 0;
   return (
     <>
       <Form form={form} onValid={setReviewing}>
         {children}
         <div className="buttons form-foot">
-          <button className="main">Review</button>
+          <button className="main" disabled={isUploading}>
+            Review
+          </button>
           <ConfirmButton
             label="Discard"
             question="Discard this draft?"

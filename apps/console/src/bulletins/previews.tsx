@@ -36,7 +36,7 @@ export function NotificationPreviews({ notifications, tone }: NonNullable<Review
           >
             <CloudLightning aria-hidden />
             <div>
-              <p className="quiet">Storm Radar Alert · {LANGUAGE_NAMES[language]}</p>
+              <p className="quiet">Storm Radar Alert • {LANGUAGE_NAMES[language]}</p>
               <p lang={language}>
                 <b>{notifications[language].title}</b>
               </p>

@@ -17,11 +17,7 @@ export function TestSendForm({ draft }: { draft: Draft }): ReactNode {
   return (
     <Form form={form} onValid={test.mutate} className="stack tight">
       <div className="field-and-button">
-        <TextField
-          name="phoneCode"
-          label="Your phone's code"
-          hint="In the app, under “Will alerts reach me?”"
-        />
+        <TextField name="phoneCode" label="Your phone's code" hint="See “Will alerts reach me?”" />
         <button disabled={test.isPending}>
           <Smartphone aria-hidden /> Send to my phone first
         </button>

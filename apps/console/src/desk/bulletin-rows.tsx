@@ -67,7 +67,7 @@ export function UnsentRow({
       {draft.kind === 'order' && <p className="written">{draft.text}</p>}
       {draft.kind === 'correction' && <p className="written">{draft.content.en.body}</p>}
       <p className="quiet">
-        {author.name}, <When time={submittedAt} /> ·{' '}
+        {author.name}, <When time={submittedAt} /> •{' '}
         {decidedBy ? `Declined by ${decidedBy}` : 'Nobody approved it in time'}
       </p>
     </Row>

@@ -24,7 +24,7 @@ function EditRow({ edit }: { edit: Edit }): ReactNode {
         <b>{effectOf(edit)}.</b> {edit.note}
       </p>
       <p className="quiet">
-        {edit.author}, <When time={edit.editedAt} /> · Until <When time={edit.expiresAt} />
+        {edit.author}, <When time={edit.editedAt} /> • Until <When time={edit.expiresAt} />
       </p>
       <Problem error={remove.error} />
     </Row>

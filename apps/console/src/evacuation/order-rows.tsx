@@ -25,7 +25,7 @@ export function OrderRows({ orders }: { orders: ZoneOrder[] }): ReactNode {
           >
             {!liftedAt && <p className="written excerpt">{text}</p>}
             <p className="quiet">
-              {author}, <When time={issuedAt} /> ·{' '}
+              {author}, <When time={issuedAt} /> •{' '}
               {liftedAt ? (
                 <>
                   Lifted <When time={liftedAt} />

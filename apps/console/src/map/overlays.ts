@@ -21,11 +21,8 @@ export function warningsOverlay(shapes: ShapesReply['shapes'], scheme: Scheme): 
     ({ level, hazard }) =>
       level !== 'watch' && ['tornado', 'thunderstorm', 'flash-flood', 'extreme-wind'].includes(hazard),
   );
-  const paint = { 'line-color': COLORS[scheme].danger, 'line-width': 2 };
-  return {
-    sources: { warnings: geoJsonSource(stormBased.map(({ geometry }) => ({ geometry }))) },
-    layers: [{ id: 'warnings', source: 'warnings', type: 'line', level: 'lines', paint }],
-  };
+  const outlines = stormBased.map(({ geometry }) => geometry);
+  return linesOverlay('warnings', outlines, COLORS[scheme].danger, 2);
 }
 
 /** What is chosen: an audience, or the cell or storm at hand. Its casing keeps it clear of any radar colour. */
@@ -63,11 +60,16 @@ export function chosenOverlay(geometries: readonly Geometry[], scheme: Scheme): 
   };
 }
 
-/** Things that can be chosen but are not. */
-export function othersOverlay(geometries: readonly Geometry[], scheme: Scheme): Overlay {
-  const paint = { 'line-color': COLORS[scheme].ink, 'line-width': 1.25 };
+export function linesOverlay(
+  id: string,
+  geometries: readonly Geometry[],
+  color: string,
+  width: number,
+): Overlay {
   return {
-    sources: { others: geoJsonSource(geometries.map((geometry) => ({ geometry }))) },
-    layers: [{ id: 'others', source: 'others', type: 'line', level: 'areas', paint }],
+    sources: { [id]: geoJsonSource(geometries.map((geometry) => ({ geometry }))) },
+    layers: [
+      { id, source: id, type: 'line', level: 'areas', paint: { 'line-color': color, 'line-width': width } },
+    ],
   };
 }

@@ -2,11 +2,12 @@ import type { ShapesReply } from '@storm/core/alerts/status';
 import type { Geometry } from '@storm/core/geo/geometry';
 import type { RadarReply } from '@storm/core/radar/frame';
 import { SECOND } from '@storm/core/time';
+import { COLORS } from '@storm/design/tokens';
 import { formatAge } from '@storm/strings/format';
 import { Component, lazy, Suspense, useMemo, type ReactNode } from 'react';
 import { useNow, usePolled } from '../data/queries.ts';
 import { useScheme } from '../theme.ts';
-import { chosenOverlay, othersOverlay, radarOverlay, warningsOverlay } from './overlays.ts';
+import { chosenOverlay, linesOverlay, radarOverlay, warningsOverlay } from './overlays.ts';
 import type { RendererProps } from './renderer.tsx';
 
 const Renderer = lazy(() => import('./renderer.tsx'));
@@ -29,11 +30,14 @@ class UnlessBroken extends Component<{ children: ReactNode }, { isBroken: boolea
 
 interface RadarMapProps extends Omit<RendererProps, 'overlays'> {
   chosen: readonly Geometry[];
+  /** What could be chosen instead. */
   others?: readonly Geometry[];
+  /** Faint lines to find one's way by. */
+  guides?: readonly Geometry[];
 }
 
 /** The latest radar and the storm warnings, under whatever is being worked on. */
-export function RadarMap({ chosen, others, ...renderer }: RadarMapProps): ReactNode {
+export function RadarMap({ chosen, others, guides, ...renderer }: RadarMapProps): ReactNode {
   const scheme = useScheme();
   const now = useNow();
   const frame = usePolled<RadarReply>('/radar', 30 * SECOND).data?.frames.findLast(
@@ -43,11 +47,12 @@ export function RadarMap({ chosen, others, ...renderer }: RadarMapProps): ReactN
   const overlays = useMemo(
     () => [
       radarOverlay(frame),
-      othersOverlay(others ?? [], scheme),
+      linesOverlay('guides', guides ?? [], COLORS[scheme].outline, 0.6),
+      linesOverlay('others', others ?? [], COLORS[scheme].ink, 1.25),
       warningsOverlay(shapes ?? [], scheme),
       chosenOverlay(chosen, scheme),
     ],
-    [frame, shapes, chosen, others, scheme],
+    [frame, shapes, chosen, others, guides, scheme],
   );
   return (
     <figure className="map">

@@ -79,7 +79,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
         </a>
         <ModeBand>
           <p className="clock">
-            {formatClock(now, {}, { zone: true })} · {utc}Z
+            {formatClock(now, {}, { zone: true })} • {utc}Z
           </p>
         </ModeBand>
       </header>

@@ -39,11 +39,11 @@ export function PushRow({ push }: { push: PushProgress }): ReactNode {
         <b>
           Sent to {sent.toLocaleString('en-US')} of {count(matched, 'phone')}
         </b>
-        {failed > 0 && <b className="danger"> · {failed.toLocaleString('en-US')} failed</b>}
+        {failed > 0 && <b className="danger"> • {failed.toLocaleString('en-US')} failed</b>}
       </p>
       <p className="quiet">
         Started <When time={startedAt} />
-        {reasons.length > 0 && ` · Places passed over: ${reasons.join(', ')}`}
+        {reasons.length > 0 && ` • Places passed over: ${reasons.join(', ')}`}
       </p>
       <Problem error={stop.error} />
     </Row>

@@ -34,7 +34,7 @@ export function Hurricanes({ storms, freshness }: StormsReply): ReactNode {
             }
           >
             <p className="quiet">
-              {storm.windKt} kt · {storm.movement} · Advisory of <When time={storm.advisoryTime} />
+              {storm.windKt} kt • {storm.movement} • Advisory of <When time={storm.advisoryTime} />
             </p>
           </Row>
         ))}
@@ -84,8 +84,8 @@ export function Cells({
                 </Tag>
               ))}{' '}
               {describeMotion(cell.motion)}
-              {cell.maxDbz !== null && ` · ${Math.round(cell.maxDbz)} dBZ`}
-              {cell.chances && ` · ${cell.chances.severe}% severe`}
+              {cell.maxDbz !== null && ` • ${Math.round(cell.maxDbz)} dBZ`}
+              {cell.chances && ` • ${cell.chances.severe}% severe`}
             </p>
           </Row>
         ))}

@@ -174,6 +174,15 @@ html {
     z-index: 3;
     background: var(--ground);
   }
+  .shell > nav {
+    position: sticky;
+    top: 3rem;
+    height: calc(100dvh - 3rem);
+    overflow-y: auto;
+  }
+  td time {
+    white-space: nowrap;
+  }
   .release {
     position: sticky;
     bottom: 0;

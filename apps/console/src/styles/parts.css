@@ -55,8 +55,8 @@
 
 .notice {
   position: fixed;
+  right: var(--xl);
   bottom: var(--xl);
-  left: var(--xl);
   z-index: 7;
   display: flex;
   gap: var(--s);
@@ -99,7 +99,7 @@ tbody tr {
 }
 .row-text {
   display: grid;
-  flex: 1 1 16rem;
+  flex: 1 1 19rem;
   gap: 2px;
 }
 .row-title h3 {

@@ -47,8 +47,9 @@ function CorrectionForm({ update: { id, content } }: { update: Update }): ReactN
   const start = { kind: 'correction', updateId: id, content, lastsHours: null } as const;
   return (
     <DraftForm {...useDraft(`correction ${id}`, Correction, start)}>
-      <ContentFields />
-      <SelectField name="lastsHours" label="Expires after" options={EXPIRIES} />
+      <ContentFields>
+        <SelectField name="lastsHours" label="Expires after" options={EXPIRIES} />
+      </ContentFields>
     </DraftForm>
   );
 }

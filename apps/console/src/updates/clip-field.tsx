@@ -15,7 +15,11 @@ async function upload(file: File): Promise<string> {
 export function ClipField(): ReactNode {
   const id = useId();
   const { field } = useController({ name: 'content.clipId' });
-  const uploading = useMutation({ mutationFn: upload, onSuccess: (clipId) => field.onChange(clipId) });
+  const uploading = useMutation({
+    mutationKey: ['upload'],
+    mutationFn: upload,
+    onSuccess: (clipId) => field.onChange(clipId),
+  });
   if (field.value) {
     return (
       <div className="buttons">

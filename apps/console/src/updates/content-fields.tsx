@@ -38,8 +38,8 @@ function Translation({ language }: { language: Language }): ReactNode {
   );
 }
 
-/** The fields that a new update and a correction share. */
-export function ContentFields(): ReactNode {
+/** The fields that a new update and a correction share. `children` come before the optional ones. */
+export function ContentFields({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <TextField name="content.en.title" label="Title" most={LONGEST_TITLE} />
@@ -50,12 +50,13 @@ export function ContentFields(): ReactNode {
         most={LONGEST_BODY}
         rows={6}
       />
+      <ChoiceField name="content.severity" label="Severity" options={SEVERITIES} />
+      {children}
       <div className="rows">
         <Translation language="es" />
         <Translation language="ht" />
       </div>
       <ClipField />
-      <ChoiceField name="content.severity" label="Severity" options={SEVERITIES} />
     </>
   );
 }

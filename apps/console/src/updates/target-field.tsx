@@ -17,6 +17,9 @@ const KINDS: { label: string; blank: Target }[] = [
   { label: 'All of Florida', blank: { kind: 'state' } },
 ];
 
+/** The base map leaves them out at the zoom of the whole state. */
+const COUNTY_LINES = COUNTIES.map(outlineOf);
+
 function shapesOf(target: Target): Geometry[] {
   if (target.kind !== 'polygon') {
     return COUNTIES.filter(({ fips }) => target.kind === 'state' || target.counties.includes(fips)).map(
@@ -103,6 +106,7 @@ export function TargetField(): ReactNode {
         label="Map for choosing the area"
         bounds={FLORIDA_BOUNDS}
         chosen={chosen}
+        guides={COUNTY_LINES}
         onPick={(point) => onChange(withPick(value, point))}
         handles={corners}
         onMoveHandle={(index, point) => setCorners(corners!.with(index, roundPoint(point)))}

@@ -30,15 +30,16 @@ function UpdateForm({ name, start }: { name: string; start: DraftOf<'update'> })
     <DraftForm {...useDraft(name, NewUpdate, start)}>
       <div className="columns">
         <div className="stack">
-          <ContentFields />
-          <div className="pair">
-            <ChoiceField name="push" label="Delivery" options={DELIVERIES} />
-            <SelectField
-              name="lastsHours"
-              label="Expires after"
-              options={durationsUpTo(LONGEST_UPDATE_HOURS)}
-            />
-          </div>
+          <ContentFields>
+            <div className="pair">
+              <ChoiceField name="push" label="Delivery" options={DELIVERIES} />
+              <SelectField
+                name="lastsHours"
+                label="Expires after"
+                options={durationsUpTo(LONGEST_UPDATE_HOURS)}
+              />
+            </div>
+          </ContentFields>
         </div>
         <TargetField />
       </div>
