@@ -76,6 +76,7 @@ const KINDS: Record<string, [es: string, ht: string]> = {
 export const eventWords = defineStrings({
   en: {
     evacuation: 'Evacuation Order',
+    evacuationLifted: 'Evacuation Update',
     damage: {
       considerable: 'Considerable damage threat',
       destructive: 'Destructive storm',
@@ -89,6 +90,7 @@ export const eventWords = defineStrings({
   },
   es: {
     evacuation: 'Orden de evacuación',
+    evacuationLifted: 'Novedad sobre la evacuación',
     damage: {
       considerable: 'Amenaza de daños considerables',
       destructive: 'Tormenta destructiva',
@@ -102,6 +104,7 @@ export const eventWords = defineStrings({
   },
   ht: {
     evacuation: 'Lòd evakyasyon',
+    evacuationLifted: 'Nouvèl sou evakyasyon',
     damage: {
       considerable: 'Menas gwo dega',
       destructive: 'Tanpèt ki ka detwi',
@@ -123,8 +126,8 @@ interface Named {
 
 /** "Tornado Warning", or "Tornado Emergency" when it is one. An event with no template keeps its English name. */
 export function eventName({ event, hazard, damageThreat }: Named, language: Language): string {
-  const isOrder = event === 'Evacuation Immediate' && (hazard ?? 'evacuation') === 'evacuation';
-  if (isOrder) return eventWords[language].evacuation;
+  const { evacuation, evacuationLifted } = eventWords[language];
+  if (event === 'Evacuation Immediate') return hazard === 'civil' ? evacuationLifted : evacuation;
   const name = damageThreat === 'catastrophic' ? event.replace(/Warning$/, 'Emergency') : event;
   if (language === 'en') return name;
   const [, subject = '', kind = ''] = /^(.*) (\w+)$/.exec(name) ?? [];

@@ -1,12 +1,15 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import { boundsAround, boundsOf, type Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import { SPACE } from '@storm/design/tokens';
 import { FLORIDA_BOUNDS } from '@storm/florida/counties';
 import type { MapView } from '@storm/map-style/camera';
 import { alertStrings } from '@storm/strings/alerts';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmbeddedMap } from '@/features/map/embedded-map.tsx';
+import { RadarCaption } from '@/features/radar/radar-caption.tsx';
+import { useLatestRadarOverlay } from '@/features/radar/radar-overlay.ts';
 import { useScheme } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { alertOverlay } from './alert-overlay.ts';
@@ -29,7 +32,7 @@ interface Props {
   point: LatLon | undefined;
 }
 
-/** The radar loop, with one alert's area on it. */
+/** The latest radar, with one alert's area on it. */
 export function AlertRadar({ name, alert, point }: Props): ReactNode {
   const t = useStrings(alertStrings);
   const [scheme, { language }] = [useScheme(), useReader()];
@@ -37,15 +40,24 @@ export function AlertRadar({ name, alert, point }: Props): ReactNode {
     () => alertOverlay(alert?.geometry ? [{ ...alert, geometry: alert.geometry }] : [], scheme, language),
     [alert, scheme, language],
   );
-  const overlays = useMemo(() => [area], [area]);
+  const radar = useLatestRadarOverlay();
+  const overlays = useMemo(() => [radar, area], [radar, area]);
   return (
-    <EmbeddedMap
-      label={t.radarOf(name)}
-      view={viewOf(alert?.geometry, point)}
-      overlays={overlays}
-      style={styles.map}
-    />
+    <>
+      <EmbeddedMap
+        label={t.radarOf(name)}
+        view={viewOf(alert?.geometry, point)}
+        overlays={overlays}
+        style={styles.map}
+      />
+      <View style={styles.caption}>
+        <RadarCaption />
+      </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+  caption: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+});

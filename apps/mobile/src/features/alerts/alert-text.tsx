@@ -1,6 +1,7 @@
 import { actionsOf } from '@storm/core/alerts/actions';
 import { isOver, type WarningAlert } from '@storm/core/alerts/alert';
 import type { EventReply } from '@storm/core/alerts/status';
+import { plainText, reflow } from '@storm/core/text/reflow';
 import { knotsToMph } from '@storm/core/units';
 import { SPACE } from '@storm/design/tokens';
 import { eventName } from '@storm/strings/alert-events';
@@ -12,8 +13,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ServerData } from '@/data/server-data.ts';
+import { GuidanceLink } from '@/features/prepare/guidance-link.tsx';
+import { ListenLive } from '@/features/radio/listen-live.tsx';
+import { ReadAloud } from '@/features/radio/read-aloud.tsx';
 import { Button } from '@/ui/button.tsx';
-import { Block } from '@/ui/layout.tsx';
+import { Block, Wrap } from '@/ui/layout.tsx';
 import { Loading } from '@/ui/message.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -36,6 +40,10 @@ function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string 
   const reader = useReader(timeZone);
   const text = useMemo(() => officialText(alert, reader.language), [alert, reader.language]);
   const actions = useMemo(() => actionsOf(text), [text]);
+  const spoken = useMemo(
+    () => [eventName(alert, text.lang), plainText(actions), plainText(reflow(text.description))].join('\n'),
+    [alert, text, actions],
+  );
   const { motion } = alert;
   return (
     <Block>
@@ -43,10 +51,7 @@ function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string 
       {isOver(alert, reader.now) && <Text variant="strong">{t.orderLapsed}</Text>}
       {motion && motion.speedKt > 0 && (
         <Text variant="strong">
-          {t.moving(
-            formatDirection(motion.headingDegrees, reader),
-            Math.round(knotsToMph(motion.speedKt) / 5) * 5 || 1,
-          )}
+          {t.moving(formatDirection(motion.headingDegrees, reader), Math.round(knotsToMph(motion.speedKt)))}
         </Text>
       )}
       {text.lang !== reader.language && (
@@ -60,6 +65,11 @@ function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string 
           <Blocks blocks={actions} lang={text.lang} />
         </>
       )}
+      <Wrap>
+        <ReadAloud text={spoken} lang={text.lang} />
+        <ListenLive />
+        <GuidanceLink alert={alert} />
+      </Wrap>
       <Heading>{t.fullText}</Heading>
       <Bulletin text={text.description || text.headline} lang={text.lang} />
       <Text variant="small" ink="quietInk">
