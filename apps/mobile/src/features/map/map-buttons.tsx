@@ -18,6 +18,7 @@ import { HurricaneGlyph } from './hurricane-glyph.tsx';
 import { openSheetAtom, returnToPlace, selectOnMap, showOnMap } from './selection.ts';
 
 const AROUND_STORM_KM = 160;
+const AROUND_PLACE_KM = 70;
 
 /** A hurricane is usually far outside the home view. This frames the nearest one together with the place. */
 export function StormButton({ place }: { place: SavedLocation }): ReactNode {
@@ -27,13 +28,14 @@ export function StormButton({ place }: { place: SavedLocation }): ReactNode {
     .filter(({ basin }) => basin === 'atlantic')
     .sort((a, b) => distanceKm(place, a.position) - distanceKm(place, b.position));
   if (!storm) return null;
-  const [west, south, east, north] = boundsAround(storm.position, AROUND_STORM_KM);
-  const coordinates: Position[] = [
+  const corners = [
+    boundsAround(storm.position, AROUND_STORM_KM),
+    boundsAround(place, AROUND_PLACE_KM),
+  ].flatMap(([west, south, east, north]): Position[] => [
     [west, south],
     [east, north],
-    [place.lon, place.lat],
-  ];
-  const view = { bounds: boundsOf({ type: 'LineString', coordinates }) };
+  ]);
+  const view = { bounds: boundsOf({ type: 'LineString', coordinates: corners }) };
   return (
     <IconButton
       raised

@@ -1,6 +1,6 @@
 // What lies over the map, arranged for a phone and for a wide screen, and how much of the map each covers.
 import type { SavedLocation } from '@storm/core/places/place';
-import { SPACE } from '@storm/design/tokens';
+import { SPACE, TOUCH } from '@storm/design/tokens';
 import type { Insets } from '@storm/map-style/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +17,6 @@ import { ZoomButtons } from './zoom-buttons.tsx';
 
 const GAP = SPACE.s;
 const PANEL_WIDTH = 400;
-const TIME_BAR_WIDTH = 480;
 
 export type Heights = Record<'map' | 'top' | 'bottom', number>;
 
@@ -30,7 +29,7 @@ interface ControlsProps {
 }
 
 export function narrowInsets({ map, top, bottom }: Heights, hasSheet: boolean): Insets {
-  return { top, bottom: hasSheet ? map * SHEET_SHARES.low : bottom };
+  return hasSheet ? { top: TOUCH + 2 * GAP, bottom: map * SHEET_SHARES.low } : { top, bottom };
 }
 
 export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsProps): ReactNode {
@@ -40,7 +39,7 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
     <>
       <View
         style={[styles.stack, styles.top]}
-        onLayout={({ nativeEvent }) => onMeasured('top', nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => sheet || onMeasured('top', nativeEvent.layout.height)}
       >
         <View style={styles.row}>
           <PlaceChip place={place} />
@@ -73,9 +72,7 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
   );
 }
 
-export function wideInsets(_: Heights, hasSheet: boolean): Insets {
-  return { left: hasSheet ? PANEL_WIDTH + GAP : 0 };
-}
+export const WIDE_INSETS: Insets = { left: PANEL_WIDTH + GAP };
 
 export function WideControls({ place, sheet, heights, onZoom }: ControlsProps): ReactNode {
   return (
@@ -84,21 +81,22 @@ export function WideControls({ place, sheet, heights, onZoom }: ControlsProps): 
         <View style={styles.row}>
           <PlaceChip place={place} />
         </View>
-        <WorstAlertSign place={place} />
-        {sheet && <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} />}
+        {sheet ? (
+          <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} />
+        ) : (
+          <WorstAlertSign place={place} />
+        )}
+        <RadarPlate place={place} style={styles.last} />
       </View>
-      <View style={styles.beside}>
+      <View style={styles.stack}>
         <View style={styles.row}>
           <Shortcuts raised />
         </View>
-        <View style={[styles.row, styles.lowerRight]}>
-          <RadarPlate place={place} style={styles.timeBar} />
-          <View style={styles.stack}>
-            <ZoomButtons onZoom={onZoom} />
-            <StormButton place={place} />
-            <RecentreButton place={place} />
-            <LayersButton />
-          </View>
+        <View style={[styles.stack, styles.last, styles.atRight]}>
+          <ZoomButtons onZoom={onZoom} />
+          <StormButton place={place} />
+          <RecentreButton place={place} />
+          <LayersButton />
         </View>
       </View>
     </View>
@@ -117,9 +115,8 @@ const styles = StyleSheet.create({
   docked: { borderWidth: 0, borderTopWidth: 1, borderRadius: 0 },
   hidden: { display: 'none' },
   aboveSheet: { position: 'absolute', right: GAP, left: GAP, pointerEvents: 'none' },
-  wide: { ...clear, flex: 1, flexDirection: 'row', gap: GAP, padding: GAP },
+  wide: { ...clear, flex: 1, flexDirection: 'row', justifyContent: 'space-between', padding: GAP },
   panel: { width: PANEL_WIDTH },
-  beside: { ...clear, flex: 1, alignItems: 'flex-end', justifyContent: 'space-between' },
-  lowerRight: { alignItems: 'flex-end', justifyContent: 'flex-end', alignSelf: 'stretch' },
-  timeBar: { flex: 1, maxWidth: TIME_BAR_WIDTH },
+  last: { marginTop: 'auto' },
+  atRight: { alignSelf: 'flex-end' },
 });

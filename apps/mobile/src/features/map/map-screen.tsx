@@ -1,5 +1,5 @@
 import type { LatLon } from '@storm/core/geo/point';
-import type { Camera, Insets } from '@storm/map-style/camera';
+import type { Camera } from '@storm/map-style/camera';
 import { mapStrings } from '@storm/strings/map';
 import { Redirect } from 'expo-router';
 import { getDefaultStore, useAtomValue } from 'jotai';
@@ -9,7 +9,7 @@ import { useActivePlace } from '@/features/places/saved-places.ts';
 import { Text } from '@/ui/text.tsx';
 import { useRoom } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
-import { NarrowControls, narrowInsets, WideControls, wideInsets, type Heights } from './map-controls.tsx';
+import { NarrowControls, narrowInsets, WideControls, WIDE_INSETS, type Heights } from './map-controls.tsx';
 import { openSheetAtom, selectOnMap, sendMapTo, viewAtom } from './selection.ts';
 import { WeatherMap } from './weather-map.tsx';
 
@@ -24,7 +24,7 @@ export function MapScreen(): ReactNode {
   // A hidden tab measures as nothing, and must be ready to be shown again.
   const measure = (part: keyof Heights, height: number): void =>
     setHeights((known) => (height ? { ...known, [part]: height } : known));
-  const insets: Insets = (wide ? wideInsets : narrowInsets)(heights, sheet !== null);
+  const insets = wide ? WIDE_INSETS : narrowInsets(heights, sheet !== null);
   const Controls = wide ? WideControls : NarrowControls;
 
   /** A phone's sheet opens over the lower half of the map, so what was pressed there is slid up into view. */
