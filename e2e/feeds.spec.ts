@@ -1,6 +1,6 @@
 import { expect, expectAccessible, openApp, test } from './fixtures.ts';
 
-test('Acceptance 10: after one load, Feeds shows its items offline under the banner', async ({
+test('an item opens and loses its unread mark, and stays when the phone goes offline', async ({
   page,
   milton,
   context,

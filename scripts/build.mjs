@@ -1,7 +1,8 @@
 // How each part of dist/ is made. `ready.mjs` decides which of them to run.
 import { execSync } from 'node:child_process';
-import { copyFileSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { createHash } from 'node:crypto';
+import { copyFileSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { basename, join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
@@ -26,6 +27,21 @@ async function precompress(folder) {
   );
 }
 
+/** Tells the service worker what to keep. A change to any file changes the list, which installs the new app. */
+function listOfflineFiles(folder) {
+  const files = filesUnder(folder).filter(
+    (file) => statSync(file).isFile() && !/metadata\.json$|\.pbf$/.test(file),
+  );
+  const version = files
+    .reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha1'))
+    .digest('hex');
+  const paths = files.map((file) => relative(folder, file).replaceAll(sep, '/'));
+  writeFileSync(
+    `${folder}/offline-files.js`,
+    `self.OFFLINE_FILES = ${JSON.stringify({ version, paths })};\n`,
+  );
+}
+
 async function buildServer() {
   const workers = filesUnder('apps/server/src').filter((file) => file.endsWith('.worker.ts'));
   for (const folder of ['dist/workers', 'dist/chunks']) rmSync(folder, { recursive: true, force: true });
@@ -46,9 +62,10 @@ async function buildServer() {
   });
 }
 
-async function buildWebPart(command, source, output) {
+async function buildWebPart(command, source, output, finish) {
   run(command, source);
   copyFileSync('node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs', `${output}/maplibre-gl-worker.mjs`);
+  finish?.(output);
   await precompress(output);
 }
 
@@ -62,6 +79,11 @@ export const builders = {
   app: {
     output: 'dist/app/index.html',
     run: () =>
-      buildWebPart('expo export --platform web --output-dir ../../dist/app', 'apps/mobile', 'dist/app'),
+      buildWebPart(
+        'expo export --platform web --output-dir ../../dist/app',
+        'apps/mobile',
+        'dist/app',
+        listOfflineFiles,
+      ),
   },
 };

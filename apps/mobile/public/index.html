@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <link rel="apple-touch-icon" href="/app/icons/apple-touch-icon.png" />
+    <link rel="manifest" href="/app/manifest.json" />
     <title>Storm Radar Alert</title>
     <style>
       html,

@@ -15,10 +15,12 @@ import { servePush } from './push/index.ts';
 import { serveRadar } from './radar/index.ts';
 import { serveRadio } from './radio/index.ts';
 import { serveStorms } from './storms/index.ts';
+import { serveText } from './text/index.ts';
+
+const CLOSING_GRACE_MS = 2000;
 
 /** Builds each subject from the ones before it. */
 async function wire(context: Context) {
-  serveHealth(context);
   await servePlaces(context);
   await serveConditions(context);
   const alerts = await serveAlerts(context);
@@ -32,7 +34,9 @@ async function wire(context: Context) {
   const radio = await serveRadio(context);
   const feeds = await serveFeeds(context, { alerts, storms, evac });
   await serveConsole(context, { alerts, push, cells, storms, evac, feeds });
-  await serveWebApps(context.api, context.distDir);
+  serveText(context, { alerts, storms, evac, radio });
+  serveHealth(context, { alerts, push });
+  await serveWebApps(context);
   return { alerts, push, radar, cells, storms, evac, radio, feeds };
 }
 
@@ -44,7 +48,10 @@ export interface App extends Context, Awaited<ReturnType<typeof wire>> {
 export async function createApp(options: ServerOptions): Promise<App> {
   const context = await openContext(options);
   async function close(): Promise<void> {
+    // Requests under way get a moment to finish. An open stream would otherwise hold the server for ever.
+    const patience = setTimeout(() => context.api.server.closeAllConnections(), CLOSING_GRACE_MS);
     await context.api.close();
+    clearTimeout(patience);
     await context.jobs.stop();
   }
   try {

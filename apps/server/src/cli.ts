@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { backUp, restore } from './commands/backup.ts';
+import { checkSources } from './commands/check.ts';
 import { serve } from './commands/serve.ts';
 import { accountCommands } from './console/commands.ts';
 import { StartupError } from './startup-error.ts';
@@ -15,6 +17,18 @@ program
   .command('demo')
   .description('serve a fictional hurricane drill, with no network')
   .action(() => serve({ ...where, drill: true }));
+program
+  .command('check')
+  .description('call each configured service once and report what it answered')
+  .action(async () => void (process.exitCode = (await checkSources(where, console.log)) ? 0 : 1));
+program
+  .command('backup <file>')
+  .description('copy the store to a new file, also while the server runs')
+  .action(async (file: string) => console.log(await backUp(process.env, file)));
+program
+  .command('restore <file>')
+  .description('fill an empty store from a backup')
+  .action(async (file: string) => console.log(await restore(process.env, file)));
 program.addCommand(accountCommands(where));
 
 try {

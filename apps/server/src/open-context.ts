@@ -1,11 +1,12 @@
 import { setMaxListeners } from 'node:events';
-import { pino, type Logger } from 'pino';
+import type { DestinationStream } from 'pino';
 import { Registry } from 'prom-client';
 import { clockFrom, type Clock } from './clock.ts';
 import type { Context } from './context.ts';
 import { startDrill } from './drill/start.ts';
 import { createApi } from './http/api.ts';
 import { Jobs } from './jobs.ts';
+import { openLog } from './log.ts';
 import { readSettings, type Env } from './settings.ts';
 import { lookupsIn } from './sources/lookup.ts';
 import { Poller } from './sources/poller.ts';
@@ -19,15 +20,15 @@ export interface ServerOptions {
   distDir: string;
   drill?: boolean;
   clock?: Clock;
-  log?: Logger;
+  /** Standard output by default. */
+  logTo?: DestinationStream;
 }
 
 /** Opens the store and everything else that subjects share. `context.jobs.stop()` closes it all. */
 export async function openContext({ env, distDir, drill, ...given }: ServerOptions): Promise<Context> {
   const asked = readSettings(env, { drill });
   const clock = given.clock ?? clockFrom(asked.clockStart);
-  const log =
-    given.log ?? pino({ level: asked.logLevel, base: null, timestamp: pino.stdTimeFunctions.isoTime });
+  const log = await openLog(asked, env, given.logTo);
   const jobs = new Jobs(log);
   setMaxListeners(0, jobs.signal);
   const store = await openStore(asked, log);
@@ -42,7 +43,7 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
     metrics: new Registry(),
     sources: new Poller(db, basics),
     lookup: lookupsIn(db, basics),
-    workers: workersIn(distDir, jobs),
-    api: await createApi(log),
+    workers: workersIn(basics),
+    api: await createApi(basics),
   };
 }

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { Piscina } from 'piscina';
-import type { Jobs } from './jobs.ts';
+import type { Context } from './context.ts';
 
 type Task = (input: never) => unknown;
 type TaskName<Module> = { [Name in keyof Module]: Module[Name] extends Task ? Name : never }[keyof Module];
@@ -27,10 +27,12 @@ export interface PoolOptions {
  */
 export type OpenWorkers = <Module>(name: string, options?: PoolOptions) => WorkerPool<Module>;
 
-export function workersIn(distDir: string, jobs: Jobs): OpenWorkers {
+export function workersIn({ distDir, jobs, log }: Pick<Context, 'distDir' | 'jobs' | 'log'>): OpenWorkers {
   return (name, { threads = 1, idleMs = 30_000, maxQueue = Infinity } = {}) => {
     const filename = join(distDir, 'workers', `${name}.js`);
     const pool = new Piscina({ filename, minThreads: 0, maxThreads: threads, idleTimeout: idleMs, maxQueue });
+    // Without a listener, a thread that dies between tasks takes the server with it.
+    pool.on('error', (error) => log.error({ job: name, err: error }, 'A worker thread failed'));
     jobs.onStop(() => pool.destroy());
     return { run: (task, input, options) => pool.run(input, { ...options, name: task }) };
   };

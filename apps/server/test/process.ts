@@ -36,7 +36,7 @@ export async function spawnServer(command, settings = {}) {
     pid: child.pid,
     output: () => output,
     /** Resolves once each of these sources has answered. */
-    sourcesReady: (...ids) => untilSources((sources) => ids.every((id) => sources[id].state === 'fresh')),
+    sourcesReady: (...ids) => untilSources((sources) => ids.every((id) => sources[id]?.state === 'fresh')),
     /** Resolves once every source has answered or failed. */
     settled: () =>
       untilSources((sources) =>

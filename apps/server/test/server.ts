@@ -1,7 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pino } from 'pino';
 import { inject, onTestFinished } from 'vitest';
 import { createApp } from '../src/app.ts';
 import { openContext } from '../src/open-context.ts';
@@ -30,9 +29,9 @@ export async function emptyStore() {
 
 async function optionsFor({ mirror = DEAD_MIRROR, store, env, clock = fakeClock(), drill } = {}) {
   const logs = [];
-  const log = pino({ level: 'info' }, { write: (line) => logs.push(JSON.parse(line)) });
+  const logTo = { write: (line) => logs.push(JSON.parse(line)) };
   const settings = { UPSTREAM_MIRROR: mirror, ...(store ?? (await emptyStore())), ...env };
-  return { env: settings, distDir: DIST_DIR, clock, log, logs, drill };
+  return { env: settings, distDir: DIST_DIR, clock, logTo, logs, drill };
 }
 
 /**

@@ -9,6 +9,10 @@ export const ServerInfo = z.object({
   mode: Mode,
   now: Instant.describe("The server's clock, which the app follows"),
   reachesSources: z.boolean().describe('False when every outside service has failed since start-up'),
+  errorReports: z
+    .object({ endpoint: z.string(), accessToken: z.string() })
+    .optional()
+    .describe('Where the app reports its errors'),
 });
 export type ServerInfo = z.infer<typeof ServerInfo>;
 

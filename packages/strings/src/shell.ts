@@ -26,6 +26,8 @@ export const shellStrings = defineStrings({
       server: 'Could not reach the server. Showing what was saved.',
       source: 'A weather source is not answering. Showing its last data.',
     },
+    crashed: 'This screen stopped working.',
+    textPage: 'Open the text-only page',
     saveFailed: 'Could not save that change. Free some space and try again.',
   },
   es: {
@@ -56,6 +58,8 @@ export const shellStrings = defineStrings({
       server: 'No se pudo contactar al servidor. Se muestra lo guardado.',
       source: 'Una fuente no responde. Se muestran sus últimos datos.',
     },
+    crashed: 'Esta pantalla dejó de funcionar.',
+    textPage: 'Abrir la página de solo texto',
     saveFailed: 'No se pudo guardar el cambio. Libere espacio e inténtelo de nuevo.',
   },
   ht: {
@@ -86,6 +90,8 @@ export const shellStrings = defineStrings({
       server: 'Nou pa ka jwenn sèvè a. Men sa ki te anrejistre.',
       source: 'Gen yon sous meteyo ki pa reponn. Men dènye done li yo.',
     },
+    crashed: 'Ekran sa a sispann mache.',
+    textPage: 'Louvri paj tèks sèlman an',
     saveFailed: 'Chanjman an pa anrejistre. Fè plas epi eseye ankò.',
   },
 });

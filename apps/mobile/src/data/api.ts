@@ -42,6 +42,9 @@ export function pointQuery(point: LatLon): string {
   return `lat=${lat}&lon=${lon}`;
 }
 
+/** Platforms revalidate a GET by themselves, but never a POST. This is each route's last reply that had an ETag. */
+const lastPosted = new Map<string, { etag: string; reply: object }>();
+
 export async function callServer<Reply>({
   path,
   schema,
@@ -50,19 +53,23 @@ export async function callServer<Reply>({
 }: ApiRequest<Reply>): Promise<Reply> {
   const exchange = new AbortController();
   const timer = setTimeout(() => exchange.abort(), options.timeoutMs ?? TIMEOUT_MS);
+  const known = lastPosted.get(path);
   try {
     const response = await fetch(SERVER_URL + path, {
       method: options.method ?? (body === undefined ? 'GET' : 'POST'),
       signal: exchange.signal,
       ...(body !== undefined && {
         body: JSON.stringify(body),
-        headers: { 'content-type': 'application/json' },
+        headers: { 'content-type': 'application/json', ...(known && { 'if-none-match': known.etag }) },
       }),
     });
-    const reply = response.status === 204 ? undefined : await response.json();
+    const isUnchanged = response.status === 304;
+    const reply = isUnchanged ? known?.reply : response.status === 204 ? undefined : await response.json();
     if (response.status >= 500) throw new Error(`The server answered ${response.status}`);
-    if (!response.ok) throw new Refusal(response.status, ApiError.parse(reply));
-    // After a 304 the platform hands back the old body with the new headers.
+    if (!response.ok && !isUnchanged) throw new Refusal(response.status, ApiError.parse(reply));
+    const etag = response.headers.get('etag');
+    if (etag && body !== undefined) lastPosted.set(path, { etag, reply });
+    // After a 304 the body is the old one, and only the headers are new.
     const checkedAt = response.headers.get('x-freshness-checked-at');
     return schema.parse(checkedAt ? { ...reply, freshness: { ...reply.freshness, checkedAt } } : reply);
   } finally {

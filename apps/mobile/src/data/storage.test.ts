@@ -17,6 +17,7 @@ function diskNow() {
 async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
   globalThis.phoneDisk = disk;
   jest.resetModules();
+  delete globalThis.__JOTAI_DEFAULT_STORE__;
   const { z } = require('zod');
   const { savedValue, loadSavedValues, failedSavesAtom } = require('./saved-value.ts');
   await loadSavedValues();

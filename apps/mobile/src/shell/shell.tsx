@@ -2,17 +2,21 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import { useEffect, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { loadStoredData } from '@/data/load.ts';
 import { language } from '@/data/preferences.ts';
 import { queryClient, refreshWithDevice } from '@/data/query-client.ts';
+import { NewWarningBanner } from '@/features/alerts/new-warning-banner.tsx';
 import { useFontsReady } from '@/ui/fonts.ts';
 import { useColors, useScheme } from '@/ui/theme.ts';
 import { ToastHost } from '@/ui/toast.tsx';
 import { ServerStrip } from './server-strip.tsx';
 import { toastTroubles } from './trouble-toasts.ts';
+
+// If its code cannot be fetched, the screens still work.
+const Upkeep = lazy(() => import('./upkeep.ts').catch(() => ({ default: () => null })));
 
 function useStoredDataReady(): boolean {
   const [ready, setReady] = useState(false);
@@ -49,9 +53,13 @@ export function Shell(): ReactNode {
       <View role="main" style={[styles.fill, { backgroundColor: surface }]}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
           <ServerStrip />
+          <NewWarningBanner />
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
         </SafeAreaView>
         <ToastHost />
+        <Suspense>
+          <Upkeep />
+        </Suspense>
       </View>
     </QueryClientProvider>
   );

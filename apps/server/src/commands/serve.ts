@@ -19,6 +19,8 @@ export async function serve(options: ServerOptions): Promise<void> {
       `Could not listen on HOST ${host} and PORT ${port} (${error.code}). Choose another.`,
     );
   });
+  // One stray promise must not stop the warnings.
+  process.on('unhandledRejection', (error) => app.log.error({ err: error }, 'A promise failed unnoticed'));
   app.jobs.start();
   console.log(`Serving ${SERVING[mode]}. App: ${address}/app/  Console: ${address}/console/`);
 

@@ -3,30 +3,22 @@ import { Mode, ServerInfo } from '@storm/core/server-info';
 import { SECOND, toInstant } from '@storm/core/time';
 import { Gauge } from 'prom-client';
 import { z } from 'zod';
+import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
+import { ROLLBAR_URL } from '../log.ts';
+import type { Push } from '../push/index.ts';
+import { readEnv } from '../settings.ts';
+import { Canary, startWatchdog } from './watchdog.ts';
 
 const Health = z.object({
+  status: z.enum(['ok', 'failing']).describe('Whether warnings are getting through'),
+  problems: z.array(z.string()),
+  canary: Canary.nullable(),
   mode: Mode,
   sources: z.record(z.string(), Freshness.extend({ problem: z.string().nullable() })),
 });
 
-export function serveHealth({ api, settings: { mode }, clock, sources, metrics, jobs, log }: Context): void {
-  function reachesSources(): boolean {
-    const all = Object.values(sources.health());
-    return all.some(({ state }) => state === 'fresh') || all.every(({ problem }) => problem === null);
-  }
-
-  let reached = true;
-  jobs.every('notice-isolation', 5 * SECOND, async () => {
-    const before = reached;
-    reached = reachesSources();
-    if (before && !reached) {
-      log.warn(
-        'No weather source can be reached. Check the network, or run `npm run demo` for a drill that needs none.',
-      );
-    }
-  });
-
+function registerMetrics({ metrics, sources, clock }: Context): void {
   new Gauge({
     name: 'storm_source_age_seconds',
     help: 'Time since each source last gave a usable answer',
@@ -38,21 +30,73 @@ export function serveHealth({ api, settings: { mode }, clock, sources, metrics, 
       }
     },
   });
+  new Gauge({
+    name: 'process_resident_memory_bytes',
+    help: 'Memory held by this process and its worker threads',
+    registers: [metrics],
+    collect() {
+      this.set(process.memoryUsage.rss());
+    },
+  });
+}
 
-  api.get(
-    '/info',
-    { schema: { summary: "The server's mode and clock", response: { 200: ServerInfo } } },
-    (_, reply) =>
-      void reply
-        .header('cache-control', 'no-store')
-        .send({ mode, now: toInstant(clock.now()), reachesSources: reachesSources() }),
+export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push }): void {
+  const { api, env, settings, clock, sources, metrics, jobs, log, upstream } = context;
+  const { mode } = settings;
+  const { ROLLBAR_APP_TOKEN: accessToken } = readEnv(env, { ROLLBAR_APP_TOKEN: z.string().optional() });
+  const errorReports =
+    accessToken && mode !== 'drill' ? { accessToken, endpoint: upstream.locate(ROLLBAR_URL) } : undefined;
+  const watchdog = startWatchdog(context, uses);
+  registerMetrics(context);
+
+  let reachesSources = true;
+  jobs.every('notice-isolation', SECOND, async () => {
+    const all = Object.values(sources.health());
+    const reached = reachesSources;
+    reachesSources =
+      all.some(({ state }) => state === 'fresh') ||
+      all.filter(({ problem }) => problem).length < all.length / 2;
+    if (reached && !reachesSources) {
+      log.warn(
+        'No weather source can be reached. Check the network, or run `npm run demo` for a drill that needs none.',
+      );
+    }
+  });
+
+  /** The answer of this moment, which no cache may keep. */
+  function answerNow<Reply>(
+    path: string,
+    summary: string,
+    schema: z.ZodType<Reply>,
+    answer: () => Reply,
+  ): void {
+    const response: Record<200, z.ZodType> = { 200: schema };
+    api.get(path, { schema: { summary, response } }, (_, reply) => {
+      void reply.type('application/json').header('cache-control', 'no-store').send(JSON.stringify(answer()));
+    });
+  }
+
+  answerNow(
+    '/live',
+    'Whether this process answers, whatever its sources do',
+    z.object({ live: z.boolean() }),
+    () => ({ live: true }),
   );
-  api.get(
-    '/health',
-    { schema: { summary: 'The freshness of every source', response: { 200: Health } } },
-    (_, reply) => void reply.header('cache-control', 'no-store').send({ mode, sources: sources.health() }),
-  );
+  answerNow('/info', "The server's mode and clock", ServerInfo, () => ({
+    mode,
+    now: toInstant(clock.now()),
+    reachesSources,
+    errorReports,
+  }));
+  answerNow('/health', 'Whether warnings get through, and the freshness of every source', Health, () => {
+    const problems = watchdog.problems();
+    const status = problems.length ? ('failing' as const) : ('ok' as const);
+    return { status, problems, canary: watchdog.canary(), mode, sources: sources.health() };
+  });
   api.get('/metrics', { schema: { summary: 'Prometheus metrics' } }, async (_, reply) =>
-    reply.type(metrics.contentType).send(await metrics.metrics()),
+    reply
+      .type(metrics.contentType)
+      .header('cache-control', 'no-store')
+      .send(await metrics.metrics()),
   );
 }

@@ -45,3 +45,16 @@ test('the compressed reply is the plain one', async () => {
     expect(String(gunzipSync((await get('/rain', { 'accept-encoding': 'gzip' })).rawPayload))).toBe(plain);
   }
 });
+
+test('an address past its limit is refused until the next window, and only a trusted proxy can name another', async () => {
+  const { api, clock } = await testContext({ env: { REQUESTS_PER_SECOND: '1', TRUST_PROXY: 'loopback' } });
+  api.get('/ping', () => 'pong');
+  const statusOf = async (remoteAddress, claimed) =>
+    (await api.inject({ url: '/ping', remoteAddress, headers: { 'x-forwarded-for': claimed } })).statusCode;
+  for (let count = 0; count < 10; count++) expect(await statusOf('127.0.0.1', '192.0.2.1')).toBe(200);
+  expect(await statusOf('127.0.0.1', '192.0.2.1')).toBe(429);
+  expect(await statusOf('192.0.2.1', '192.0.2.2')).toBe(429);
+  expect(await statusOf('127.0.0.1', '192.0.2.2')).toBe(200);
+  clock.advance(10_000);
+  expect(await statusOf('127.0.0.1', '192.0.2.1')).toBe(200);
+});

@@ -8,8 +8,11 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import type { Logger } from 'pino';
+import { z } from 'zod';
+import type { Context } from '../context.ts';
+import { readEnv, wholeNumber } from '../settings.ts';
 import { errorHandler, HttpError } from './errors.ts';
+import { limitRequests } from './rate-limit.ts';
 
 /** Routes declare zod schemas, which validate requests and generate /openapi.json. */
 export type Api = FastifyInstance<
@@ -21,15 +24,38 @@ export type Api = FastifyInstance<
 >;
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 60_000;
 
-export async function createApi(log: Logger): Promise<Api> {
+const Proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
+
+const SETTINGS = {
+  TRUST_PROXY: z
+    .string()
+    .transform((text) => text.split(/[\s,]+/))
+    .refine(
+      (proxies) => proxies.every((proxy) => Proxy.safeParse(proxy).success),
+      'expected addresses, ranges, "loopback" or "uniquelocal"',
+    )
+    .optional(),
+  // A carrier can put a whole town behind one address, and one radar loop is hundreds of tiles.
+  REQUESTS_PER_SECOND: wholeNumber(1, 1_000_000).default(2000),
+};
+
+export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env' | 'clock'>): Promise<Api> {
+  const { TRUST_PROXY, REQUESTS_PER_SECOND } = readEnv(env, SETTINGS);
   const onError = errorHandler(log);
   // Fastify's own logger stays off: it would write addresses, and those hold coordinates.
   const api = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
-    forceCloseConnections: true,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: TRUST_PROXY,
     frameworkErrors: onError,
   }).withTypeProvider<ZodTypeProvider>();
+  api.addHook('onRequest', (_, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
+  api.addHook('onRequest', limitRequests(REQUESTS_PER_SECOND, clock));
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(onError);

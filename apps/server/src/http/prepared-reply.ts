@@ -23,11 +23,13 @@ export class PreparedReply {
   readonly #json: Buffer;
   readonly #digest: string;
   readonly #cacheControl: string;
+  readonly #type: string;
   #edition: Edition | undefined;
 
-  /** `payload` may be JSON text already. Shared caches may keep the reply for `sharedSeconds`. */
-  constructor(payload: object | string, { sharedSeconds = 5 } = {}) {
+  /** `payload` may be text already, of JSON or of another `type`. Shared caches may keep the reply for `sharedSeconds`. */
+  constructor(payload: object | string, { sharedSeconds = 5, type = 'application/json' } = {}) {
     this.#json = Buffer.from(typeof payload === 'string' ? payload : JSON.stringify(payload));
+    this.#type = `${type}; charset=utf-8`;
     this.#digest = createHash('sha1').update(this.#json).digest('base64url').slice(0, 16);
     this.#cacheControl = sharedSeconds ? `public, max-age=0, s-maxage=${sharedSeconds}` : 'private, no-cache';
   }
@@ -63,7 +65,7 @@ export class PreparedReply {
     }
     const etag = freshness ? `"${this.#digest}-${freshness.state}"` : `"${this.#digest}"`;
     const headers = {
-      'content-type': 'application/json; charset=utf-8',
+      'content-type': this.#type,
       'cache-control': this.#cacheControl,
       vary: 'accept-encoding',
       etag: `W/${etag}`,

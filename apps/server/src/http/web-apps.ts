@@ -1,16 +1,42 @@
 import { join } from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import type { Api } from './api.ts';
+import type { Context } from '../context.ts';
 import { HttpError } from './errors.ts';
 
 /** Bundlers put a content hash in the names of these files. */
 const NEVER_CHANGES = /[\\/](_expo|assets)[\\/]/;
 const FILE_NAME = /\.(m?js|css|json|png|svg|ico|ttf|woff2|pbf|map)$/;
 
-async function serveWebApp(api: Api, distDir: string, name: string): Promise<void> {
+/** Scripts come only from this server. Base map tiles and radio streams come from elsewhere. */
+function contentPolicy(mirror: string | undefined): Record<string, string[]> {
+  const elsewhere = mirror ? new URL(mirror).origin : 'https:';
+  return {
+    defaultSrc: ["'self'"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    workerSrc: ["'self'", 'blob:'],
+    imgSrc: ["'self'", 'data:', 'blob:', elsewhere],
+    connectSrc: ["'self'", 'data:', 'blob:', elsewhere],
+    mediaSrc: ["'self'", 'blob:', elsewhere, ...(mirror ? [] : ['http:'])],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  };
+}
+
+async function serveWebApp({ api, distDir, settings }: Context, name: string): Promise<void> {
   api.get(`/${name}`, { schema: { hide: true } }, (_, reply) => reply.redirect(`/${name}/`));
   await api.register(
     async (scope) => {
+      await scope.register(helmet, {
+        contentSecurityPolicy: { useDefaults: false, directives: contentPolicy(settings.mirror) },
+        // A map token that is tied to this site needs the origin. The path and query are never sent.
+        referrerPolicy: { policy: 'strict-origin' },
+        strictTransportSecurity: settings.publicUrl?.startsWith('https:') === true && {
+          includeSubDomains: false,
+        },
+      });
       await scope.register(fastifyStatic, {
         root: join(distDir, name),
         preCompressed: true,
@@ -34,8 +60,8 @@ async function serveWebApp(api: Api, distDir: string, name: string): Promise<voi
 }
 
 /** Serves the built app at /app/ and the console at /console/. */
-export async function serveWebApps(api: Api, distDir: string): Promise<void> {
-  api.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
-  await serveWebApp(api, distDir, 'app');
-  await serveWebApp(api, distDir, 'console');
+export async function serveWebApps(context: Context): Promise<void> {
+  context.api.get('/', { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
+  await serveWebApp(context, 'app');
+  await serveWebApp(context, 'console');
 }

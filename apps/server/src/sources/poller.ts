@@ -70,6 +70,11 @@ export class Poller {
     );
   }
 
+  /** A source's present value, for the source check to describe. */
+  latest(id: string): unknown {
+    return this.#watched.get(id)?.value;
+  }
+
   /** Polls now, whatever the schedule says, unless another process is doing so. A failure shows in `health`. */
   async poll(id: string): Promise<void> {
     const watched = this.#watched.get(id);

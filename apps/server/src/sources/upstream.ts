@@ -9,6 +9,8 @@ export interface RequestOptions {
   timeoutMs?: number;
   /** After decompression. */
   maxBytes?: number;
+  /** Hangs up without reading the body, as for an endless stream. */
+  headersOnly?: boolean;
 }
 
 export interface UpstreamReply {
@@ -49,6 +51,11 @@ function describe(error: unknown): string {
   return name === 'AbortError' ? 'did not answer in time' : `could not be read (${cause?.code ?? name})`;
 }
 
+export function locate(url: string, mirror: string | undefined): string {
+  if (!mirror || url.startsWith(`${mirror}/`)) return url;
+  return `${mirror}/${url.replace(/^[a-z]+:\/\//i, '')}`;
+}
+
 /** The only way out of the server. With a mirror set, nothing leaves for any other host. */
 export class Upstream {
   readonly #mirror: string | undefined;
@@ -67,8 +74,7 @@ export class Upstream {
 
   /** Where an outside address is really reached. Use it for addresses handed to the app, too. */
   locate(url: string): string {
-    if (!this.#mirror || url.startsWith(`${this.#mirror}/`)) return url;
-    return `${this.#mirror}/${url.replace(/^[a-z]+:\/\//i, '')}`;
+    return locate(url, this.#mirror);
   }
 
   /** Any status is an answer. Throws when there is none, or when it is too slow or too large. */
@@ -92,11 +98,9 @@ export class Upstream {
         });
         const location = response.headers.get('location');
         if (method !== 'GET' || !location || !REDIRECTS.has(response.status)) {
-          return {
-            status: response.status,
-            headers: response.headers,
-            body: await readBody(url, response, maxBytes),
-          };
+          if (options.headersOnly) await response.body?.cancel();
+          const bytes = options.headersOnly ? Buffer.alloc(0) : await readBody(url, response, maxBytes);
+          return { status: response.status, headers: response.headers, body: bytes };
         }
         await response.body?.cancel();
         target = this.locate(new URL(location, target).href);

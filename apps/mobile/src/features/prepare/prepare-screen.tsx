@@ -3,7 +3,7 @@ import { formatWhen } from '@storm/strings/format';
 import { guideStrings } from '@storm/strings/guide';
 import { prepareStrings } from '@storm/strings/prepare';
 import { shellStrings } from '@storm/strings/shell';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import MessageSquare from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
@@ -15,19 +15,19 @@ import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
+import { useIsAfterStorm } from './after-storm.tsx';
 import { checklist } from './checklist.ts';
 
 /** The two platforms start the body of an sms: link differently. */
 const messageLink = (text: string): string =>
   `sms:${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`;
 
-/** `?phase=after` puts that phase's guidance first. */
 export function PrepareScreen(): ReactNode {
   const t = useStrings(prepareStrings);
   const guide = useStrings(guideStrings);
   const reader = useReader();
   const items = useAtomValue(checklist.atom);
-  const { phase: first } = useLocalSearchParams<{ phase?: string }>();
+  const first = useIsAfterStorm() && 'after';
 
   function sayImSafe(): void {
     const text = t.safeMessage(formatWhen(reader.now, reader, { zone: true }));

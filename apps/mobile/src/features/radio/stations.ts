@@ -8,8 +8,10 @@ import { useServerData, type ServerData } from '@/data/server-data.ts';
 import { useActivePlace, usePlaces } from '@/features/places/saved-places.ts';
 import { playerAtom, playStation, stopRadio } from './player.ts';
 
+export const STATIONS = { path: '/stations', schema: StationsReply, refreshMs: HOUR };
+
 export function useStations(): ServerData<{ stations: Station[] }> {
-  return useServerData({ path: '/stations', schema: StationsReply, refreshMs: HOUR });
+  return useServerData(STATIONS);
 }
 
 /** Where the listener is: the GPS place, or without one the active place. */

@@ -3,6 +3,8 @@ import { shellStrings } from '@storm/strings/shell';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
+import { PlacesSection } from '@/features/places/places-section.tsx';
+import { PaletteRow } from '@/features/radar/palette-row.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -15,6 +17,7 @@ export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   return (
     <Screen title={useStrings(shellStrings).settings}>
+      <PlacesSection />
       <Section title={t.language}>
         <Block>
           <LanguageChoice />
@@ -25,6 +28,7 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title={t.display}>
         <DisplayChoices />
+        <PaletteRow />
         <ToggleRow
           title={t.lowData}
           detail={t.lowDataDetail}

@@ -1,0 +1,39 @@
+import { MINUTE, SECOND } from '@storm/core/time';
+import { useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+import { lowData, onboarded } from '@/data/preferences.ts';
+import { keepServerData } from '@/data/server-data.ts';
+import { useEvacuationPacks } from '@/features/evacuation/offline-packs.ts';
+import { followGps } from '@/features/places/gps-place.ts';
+import { useHurricaneMemory } from '@/features/prepare/after-storm.tsx';
+import { keepLastRadar } from '@/features/radar/radar-data.ts';
+import { STATIONS } from '@/features/radio/stations.ts';
+import { keepAppOffline } from '@/platform/install';
+import { useErrorReports } from './error-reports.ts';
+
+const FIRST_PACK_AFTER_MS = 2 * SECOND;
+const PACK_EVERY_MS = 5 * MINUTE;
+
+function keepForOffline(): void {
+  keepAppOffline();
+  void keepServerData(STATIONS);
+  void keepLastRadar();
+}
+
+/** What the app does without being asked. It shows nothing, and loads after the first screen. */
+export default function Upkeep(): null {
+  const [isOnboarded, isLowData] = [useAtomValue(onboarded.atom), useAtomValue(lowData.atom)];
+  useErrorReports();
+  useEvacuationPacks();
+  useHurricaneMemory();
+  useEffect(() => followGps(), []);
+  useEffect(() => {
+    if (!isOnboarded || isLowData) return;
+    const timers = [
+      setTimeout(keepForOffline, FIRST_PACK_AFTER_MS),
+      setInterval(keepForOffline, PACK_EVERY_MS),
+    ];
+    return () => timers.forEach(clearInterval);
+  }, [isOnboarded, isLowData]);
+  return null;
+}

@@ -1,0 +1,30 @@
+import { statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { emptyStore, testContext } from '../../test/server.ts';
+import { backUp, restore } from './backup.ts';
+
+async function backedUp() {
+  const store = await emptyStore();
+  await (await testContext({ store })).store.fact('key', () => 'the original');
+  const file = join(store.DATA_DIR, 'backups', 'monday');
+  await backUp(store, file);
+  return { store, file };
+}
+
+test('a backup of a running store is private, and restores into an empty one', async () => {
+  const [{ file }, store] = [await backedUp(), await emptyStore()];
+  expect(statSync(file).mode & 0o777).toBe(0o600);
+  await restore(store, file);
+  expect(await (await testContext({ store })).store.fact('key', () => 'a new one')).toBe('the original');
+});
+
+test('nothing is written over, and a file that is no backup is refused', async () => {
+  const { store, file } = await backedUp();
+  await expect(backUp(store, file)).rejects.toThrow('exists already');
+  await expect(restore(store, file)).rejects.toThrow(/already (has a store|exists)/);
+  writeFileSync(file, 'a shopping list '.repeat(100));
+  await expect(restore(await emptyStore(), file)).rejects.toThrow(
+    /not a database|not appear to be a valid archive/,
+  );
+});

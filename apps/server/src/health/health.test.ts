@@ -1,0 +1,89 @@
+import { MINUTE } from '@storm/core/time';
+import { expect, test, vi } from 'vitest';
+import { testMirror } from '../../test/mirror.ts';
+import { testServer } from '../../test/server.ts';
+
+// Away from the line that throws, because Rollbar quotes the code around it.
+const PRIVATE_MESSAGE = 'ExponentPushToken[secret] at 27.951,-82.457';
+const ALERTS = 'api.weather.gov/alerts';
+
+async function watched(env = {}) {
+  const mirror = await testMirror();
+  const server = await testServer({
+    mirror: mirror.url,
+    env: { OPERATOR_WEBHOOK: 'https://pager.example/hook', ...env },
+  });
+  const listAlerts = () =>
+    mirror.serve(ALERTS, { features: [], updated: new Date(server.clock.now()).toISOString() });
+  const posted = (address) =>
+    mirror.requests
+      .filter((request) => request.address.startsWith(address))
+      .map(({ body }) => JSON.parse(body));
+  mirror.serve('pager.example', 'ok');
+  return { mirror, server, listAlerts, posted };
+}
+
+test('stale alerts show in /health and call the operator once, and so does their return', async () => {
+  const { mirror, server, listAlerts, posted } = await watched();
+  listAlerts();
+  await server.sources.poll('nws-alerts');
+  mirror.fail(ALERTS);
+  server.clock.advance(3 * MINUTE);
+  await server.jobs.run('call-operator');
+  await server.jobs.run('call-operator');
+  expect(await server.json('/health')).toMatchObject({
+    status: 'failing',
+    problems: ['Weather service alerts are stale.'],
+  });
+  expect((await server.get('/live')).statusCode).toBe(200);
+  listAlerts();
+  await server.sources.poll('nws-alerts');
+  await server.jobs.run('call-operator');
+  expect(posted('pager.example').map(({ status }) => status)).toEqual(['failing', 'ok']);
+});
+
+test('the canary crosses the pipeline, and fails when the database does', async () => {
+  const { server, listAlerts, posted } = await watched();
+  const flight = server.jobs.run('canary');
+  await vi.waitFor(
+    async () => (await server.push.drain(), expect((await server.json('/health')).canary?.ok).toBe(true)),
+    20_000,
+  );
+  await flight;
+  server.clock.advance(5 * MINUTE);
+  listAlerts();
+  await server.sources.poll('nws-alerts');
+  await server.store.close();
+  await server.jobs.run('canary');
+  await server.jobs.run('call-operator');
+  expect(await server.json('/health')).toMatchObject({ status: 'failing', canary: { ok: false } });
+  expect(posted('pager.example')).toMatchObject([
+    { problems: ['The canary alert did not get through the push pipeline.'] },
+  ]);
+});
+
+test('a server that reaches nothing says so, and points to the demo', async () => {
+  const server = await testServer();
+  await Promise.all(Object.keys(server.sources.health()).map((id) => server.sources.poll(id)));
+  await server.jobs.run('notice-isolation');
+  expect((await server.json('/info')).reachesSources).toBe(false);
+  expect(server.logs.at(-1).msg).toContain('npm run demo');
+});
+
+test('Rollbar hears of failures with their source, and of no coordinate or token', async () => {
+  const { mirror, server, posted } = await watched({ ROLLBAR_TOKEN: 'example-token' });
+  mirror.fail('api.rollbar.com');
+  await server.sources.poll('nws-alerts');
+  server.log.error({ route: '/devices', err: new Error(PRIVATE_MESSAGE) }, 'A request failed');
+  await vi.waitFor(() => expect(posted('api.rollbar.com')).toHaveLength(2), 20_000);
+  const reports = posted('api.rollbar.com').map(({ data }) => data.custom);
+  expect(reports).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ source: 'nws-alerts' }),
+      expect.objectContaining({ screen: '/devices' }),
+    ]),
+  );
+  const sent = JSON.stringify([posted('api.rollbar.com'), server.logs]);
+  expect(sent).toContain('[token] at [number],[number]');
+  expect(sent).not.toContain(PRIVATE_MESSAGE.slice(0, 25));
+});

@@ -1,0 +1,76 @@
+import { Instant, MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { z } from 'zod';
+import type { Alerts } from '../alerts/index.ts';
+import type { Context } from '../context.ts';
+import type { Push } from '../push/index.ts';
+import { httpUrl, readEnv } from '../settings.ts';
+import { reasonOf } from '../sources/source.ts';
+
+const CANARY_EVERY_MS = 5 * MINUTE;
+const CANARY_PATIENCE_MS = MINUTE;
+/** One failed poll is ordinary. Four in a row mean that warnings are being missed. */
+const ALERTS_LATE_AFTER_MS = 2 * MINUTE;
+
+export const Canary = z.object({ ok: z.boolean(), at: Instant, delayMs: z.number().nullable() });
+
+export interface Watchdog {
+  /** Null until the first one has come back. */
+  canary(): z.infer<typeof Canary> | null;
+  /** What keeps warnings from reaching people now. */
+  problems(): string[];
+}
+
+/** Proves again and again that a warning would get through, and calls the operator when it would not. */
+export function startWatchdog(
+  { env, clock, jobs, log, upstream, settings }: Context,
+  { alerts, push }: { alerts: Alerts; push: Push },
+): Watchdog {
+  const { OPERATOR_WEBHOOK } = readEnv(env, { OPERATOR_WEBHOOK: httpUrl.optional() });
+  const startedAt = clock.now();
+  let canary: ReturnType<Watchdog['canary']> = null;
+  let told = '';
+
+  function problems(): string[] {
+    const { checkedAt } = alerts.freshness();
+    const alertsAreLate =
+      clock.now() - (checkedAt ? Date.parse(checkedAt) : startedAt) > ALERTS_LATE_AFTER_MS;
+    return [
+      ...(alertsAreLate ? ['Weather service alerts are stale.'] : []),
+      ...(canary?.ok === false ? ['The canary alert did not get through the push pipeline.'] : []),
+    ];
+  }
+
+  jobs.every('canary', CANARY_EVERY_MS, async () => {
+    const giveUp = new AbortController();
+    const abort = (): void => giveUp.abort();
+    const timer = setTimeout(abort, CANARY_PATIENCE_MS);
+    jobs.signal.addEventListener('abort', abort);
+    try {
+      canary = { ok: true, delayMs: await push.canary(giveUp.signal), at: toInstant(clock.now()) };
+    } catch (error) {
+      if (jobs.signal.aborted) return;
+      canary = { ok: false, delayMs: null, at: toInstant(clock.now()) };
+      log.error({ source: 'canary', problem: reasonOf(error) }, 'The canary alert did not get through');
+    } finally {
+      clearTimeout(timer);
+      jobs.signal.removeEventListener('abort', abort);
+    }
+  });
+
+  // A call that fails is made again, because `told` moves on only after it.
+  jobs.every('call-operator', 10 * SECOND, async () => {
+    const current = problems();
+    // After a restart the stored alerts are old until the first poll.
+    if (!OPERATOR_WEBHOOK || current.join(' ') === told || clock.now() - startedAt < 30 * SECOND) return;
+    const text = `Storm Radar Alert (${settings.publicUrl ?? settings.mode}): ${current.join(' ') || 'Working again.'}`;
+    const body = JSON.stringify({ text, status: current.length ? 'failing' : 'ok', problems: current });
+    await upstream.bytes(OPERATOR_WEBHOOK, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body,
+    });
+    told = current.join(' ');
+  });
+
+  return { canary: () => canary, problems };
+}
