@@ -28,7 +28,8 @@ async function rollbarReporter(
     environment: settings.mode,
     endpoint: locate(ROLLBAR_URL, settings.mirror),
     captureIp: false,
-    logLevel: 'disable',
+    // Its logger takes this value, though its types leave it out.
+    logLevel: 'disable' as Rollbar.Level,
     nodeSourceMaps: false,
     // Rollbar would add the machine's name and the command line.
     transform: (payload) => void delete payload.server,
