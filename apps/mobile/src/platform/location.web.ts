@@ -1,6 +1,6 @@
 // expo-location for the web needs the Permissions API, which older Safari lacks, and takes a fix of any age.
 import type { LatLon } from '@storm/core/geo/point';
-import { MINUTE, SECOND } from '@storm/core/time';
+import { SECOND } from '@storm/core/time';
 
 export async function mayLocate(): Promise<boolean> {
   const permission = await navigator.permissions?.query({ name: 'geolocation' });
@@ -12,7 +12,7 @@ export function locate(): Promise<LatLon | 'denied' | 'no-fix'> {
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
       (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'no-fix'),
-      { enableHighAccuracy: true, timeout: 15 * SECOND, maximumAge: MINUTE / 2 },
+      { enableHighAccuracy: true, timeout: 15 * SECOND },
     ),
   );
 }
