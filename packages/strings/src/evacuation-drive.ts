@@ -13,7 +13,10 @@ export const driveStrings = defineStrings({
     from: (distance: string, place: string) => `About ${distance} from ${place}`,
     change: 'Change destination',
     tooFar: 'That is too far to plan here. Choose a stop on the way.',
-    couldNotCheck: 'Could not check this drive. Listen to local radio, and dial 511 for road closures.',
+    couldNotCheck: {
+      title: 'Could not check this drive',
+      detail: 'Listen to local radio, and dial 511 for road closures.',
+    },
     atDestination: 'At the destination',
     ofCityCentre: 'For the middle of the city. Check the exact address.',
     noAlertsThere: 'No watch or warning is in effect there now',
@@ -41,8 +44,10 @@ export const driveStrings = defineStrings({
     from: (distance, place) => `A unas ${distance} de ${place}`,
     change: 'Cambiar de destino',
     tooFar: 'Está demasiado lejos para planearlo aquí. Elija una parada en el camino.',
-    couldNotCheck:
-      'No se pudo comprobar este viaje. Escuche la radio local y marque el 511 para saber de cierres.',
+    couldNotCheck: {
+      title: 'No se pudo comprobar este viaje',
+      detail: 'Escuche la radio local y marque el 511 para saber de cierres.',
+    },
     atDestination: 'En el destino',
     ofCityCentre: 'Para el centro de la ciudad. Compruebe la dirección exacta.',
     noAlertsThere: 'Ahora no hay vigilancias ni avisos vigentes allí',
@@ -70,7 +75,10 @@ export const driveStrings = defineStrings({
     from: (distance, place) => `Anviwon ${distance} de ${place}`,
     change: 'Chanje destinasyon',
     tooFar: 'Sa twò lwen pou planifye isit la. Chwazi yon kote pou kanpe sou wout la.',
-    couldNotCheck: 'Nou pa t ka verifye vwayaj sa a. Koute radyo lokal, epi rele 511 pou wout ki fèmen.',
+    couldNotCheck: {
+      title: 'Nou pa t ka verifye vwayaj sa a',
+      detail: 'Koute radyo lokal, epi rele 511 pou wout ki fèmen.',
+    },
     atDestination: 'Kote w prale a',
     ofCityCentre: 'Pou mitan vil la. Tcheke adrès egzak la.',
     noAlertsThere: 'Pa gen siveyans ni avètisman an vigè la kounye a',

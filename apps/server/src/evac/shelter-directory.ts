@@ -23,17 +23,14 @@ export interface Site extends Omit<ShelterSite, 'county'> {
 export function joinSites(inventory: Reference<ShelterSite> | undefined, lists: OpenList[]): Site[] {
   const sites = (inventory?.items ?? []).map((site): Site => ({ ...site, listings: [] }));
   for (const list of lists) {
+    const isTaken = ({ listings }: Site): boolean => listings.some((listing) => listing.list === list);
     for (const row of list.items) {
+      const alike = sites.filter((site) => isSameSite(site, row) && !isTaken(site));
+      const site = alike.find(({ listings }) => listings[0]?.row.name === row.name) ?? alike[0];
       const id = stableId('s', row.name, row.lat.toFixed(3), row.lon.toFixed(3));
-      const isFree = ({ listings }: Site): boolean => listings.every((listing) => listing.list !== list);
-      const site =
-        sites.find(
-          (other) =>
-            other.id === id ||
-            other.listings.some((listing) => listing.row.name === row.name && isSameSite(listing.row, row)),
-        ) ?? sites.find((other) => isSameSite(other, row) && isFree(other));
       if (site) site.listings.push({ row, list });
-      else sites.push({ ...row, id, zoneLetter: undefined, listings: [{ row, list }] });
+      else if (!sites.some((other) => other.id === id))
+        sites.push({ ...row, id, zoneLetter: undefined, listings: [{ row, list }] });
     }
   }
   return sites;

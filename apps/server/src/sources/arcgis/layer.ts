@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
 import { convertEach, type Poll } from '../source.ts';
@@ -10,6 +11,8 @@ const GOOD_PAGE_BYTES = 3 * MEGABYTE;
 const LARGEST_LAYER_BYTES = 600 * MEGABYTE;
 const MOST_ROWS = 300_000;
 const DEFAULT_PAGE_ROWS = 2000;
+/** Requests are answered between batches of this many. */
+const ROWS_PER_TURN = 100;
 
 const Count = z.object({ count: z.number() });
 const Description = z.object({
@@ -76,11 +79,18 @@ export class ArcgisLayer {
   ): Promise<Converted[]> {
     const rows = (await this.pages(readPage)).flat();
     const reasons: string[] = [];
-    const converted = convertEach(
-      rows,
-      (row) => convert(fieldsOf(row)),
-      (reason) => reasons.push(reason),
-    );
+    const converted: Converted[] = [];
+    for (let from = 0; from < rows.length; from += ROWS_PER_TURN) {
+      const some = rows.slice(from, from + ROWS_PER_TURN);
+      converted.push(
+        ...convertEach(
+          some,
+          (row) => convert(fieldsOf(row)),
+          (reason) => reasons.push(reason),
+        ),
+      );
+      await nextTurn();
+    }
     if (rows.length > 1 && reasons.length === rows.length) throw new Error(`no row is usable: ${reasons[0]}`);
     reasons.forEach((reason) => reject(reason));
     return converted;

@@ -1,4 +1,4 @@
-import type { LatLon } from '@storm/core/geo/point';
+import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import { HOUR } from '@storm/core/time';
 import { searchPlaces } from '@storm/florida/search';
 import type { Fields } from './page.ts';
@@ -29,13 +29,21 @@ export interface ShelterFields {
   specialNeeds?: string;
 }
 
-/** FEMA has listed open Florida shelters at points in Idaho and Samoa. Their addresses were right. */
+/** A rural ZIP code reaches nearly this far from its middle. */
+const FARTHEST_FROM_TOWN_KM = 40;
+
+/** The lists have put shelters in Idaho, in Samoa and at the wrong end of Florida. Their addresses were right. */
 function positionOf(fields: Fields): Pick<ShelterRow, 'lat' | 'lon' | 'isApproximate'> {
   const point = pointOf(fields);
+  let town: LatLon | undefined;
+  for (const written of [fields.text('zip'), fields.text('city')]) {
+    const found = written ? searchPlaces(written) : [];
+    if (point && found.some((place) => distanceKm(place, point) <= FARTHEST_FROM_TOWN_KM)) return point;
+    town ??= found[0];
+  }
+  if (town) return { lat: town.lat, lon: town.lon, isApproximate: true };
   if (point) return point;
-  const [town] = searchPlaces(fields.text('zip', 'city') ?? '');
-  if (!town) throw new Error('a shelter has no position in Florida');
-  return { lat: town.lat, lon: town.lon, isApproximate: true };
+  throw new Error('a shelter has no position in Florida');
 }
 
 export function toShelterRow(fields: Fields, names: ShelterFields): ShelterRow {

@@ -1,0 +1,1 @@
+export { DriveScreen as default } from '@/features/evacuation/drive/drive-screen.tsx';

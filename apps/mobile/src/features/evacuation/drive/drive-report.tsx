@@ -1,0 +1,147 @@
+import { CORRIDOR_KM, type AlertBrief, type DriveReport, type Milestone } from '@storm/core/evac/drive';
+import { isOver } from '@storm/core/alerts/alert';
+import { nearestSignal, type Station } from '@storm/core/radio/station';
+import { eventName, eventPeriod } from '@storm/strings/alert-events';
+import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';
+import { driveStrings } from '@storm/strings/evacuation-drive';
+import { formatAge, formatMiles } from '@storm/strings/format';
+import Ban from 'lucide-react-native/icons/ban';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import Radio from 'lucide-react-native/icons/radio';
+import Waves from 'lucide-react-native/icons/waves';
+import type { ReactNode } from 'react';
+import { GLYPHS, TONES } from '@/features/alerts/look.ts';
+import { openAlert } from '@/features/alerts/open-alert.ts';
+import { useStations } from '@/features/radio/stations.ts';
+import { Block, Section } from '@/ui/layout.tsx';
+import { Row } from '@/ui/row.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useColors } from '@/ui/theme.ts';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { StyleSheet, View } from 'react-native';
+
+function AlertRow({ alert, alongKm }: { alert: AlertBrief; alongKm?: number }): ReactNode {
+  const reader = useReader();
+  const { face } = useColors().signs[TONES[alert.level]];
+  return (
+    <View style={[styles.edged, { borderColor: face }]}>
+      <Row
+        icon={GLYPHS[alert.hazard]}
+        title={eventName(alert, reader.language)}
+        detail={eventPeriod(alert, reader)}
+        figure={alongKm === undefined ? undefined : formatMiles(alongKm)}
+        onPress={() => openAlert(alert.eventKey)}
+      />
+    </View>
+  );
+}
+
+function Footnote({ text }: { text: string }): ReactNode {
+  return (
+    <Block>
+      <Text variant="small" ink="quietInk">
+        {text}
+      </Text>
+    </Block>
+  );
+}
+
+export interface DriveSectionProps {
+  report: DriveReport;
+  /** False for a saved copy, in which an empty list says nothing. */
+  isLive: boolean;
+}
+
+export function AtDestination({
+  report,
+  isLive,
+  isCityCentre,
+}: DriveSectionProps & { isCityCentre: boolean }): ReactNode {
+  const t = useStrings(driveStrings);
+  const { language, now } = useReader();
+  const there = report.destination;
+  const zone = phraseZone(there.zone, language);
+  const surge = phraseSurge(
+    isLive || there.surge.result === 'in' ? there.surge : { result: 'unknown' },
+    isCityCentre,
+    language,
+  );
+  const alerts = there.alerts.filter((alert) => !isOver(alert, now));
+  const isCurrent = isLive && report.sources.alerts === 'fresh';
+  const zoneDetails = isCityCentre && there.zone.result !== 'unknown' ? [t.ofCityCentre] : zone.details;
+  return (
+    <Section title={t.atDestination}>
+      {alerts.map((alert) => (
+        <AlertRow key={alert.eventKey} alert={alert} />
+      ))}
+      {(!isCurrent || alerts.length === 0) && <Row title={isCurrent ? t.noAlertsThere : t.alertsUnchecked} />}
+      <Row icon={LandPlot} title={`${zone.label}: ${zone.value}`} detail={zoneDetails.join(' ')} />
+      <Row icon={Waves} title={`${surge.label}: ${surge.value}`} detail={surge.details.join(' ')} />
+    </Section>
+  );
+}
+
+export function OnTheWay({ report: { sources, closures, ...report }, isLive }: DriveSectionProps): ReactNode {
+  const t = useStrings(driveStrings);
+  const reader = useReader();
+  const alerts = report.alerts.filter((alert) => !isOver(alert, reader.now));
+  const [alertsAreCurrent, closuresAreCurrent] = [sources.alerts, sources.closures].map(
+    (state) => isLive && state === 'fresh',
+  );
+  return (
+    <>
+      <Section title={t.onTheWay}>
+        {alerts.map((alert) => (
+          <AlertRow key={alert.eventKey} alert={alert} alongKm={alert.alongKm} />
+        ))}
+        {(!alertsAreCurrent || alerts.length === 0) && (
+          <Row title={alertsAreCurrent ? t.noAlertsOnTheWay : t.alertsUnchecked} />
+        )}
+        <Footnote text={t.corridor(formatMiles(CORRIDOR_KM))} />
+      </Section>
+      <Section title={t.closures}>
+        {closures.map(({ id, description, updatedAt, alongKm }) => (
+          <Row
+            key={id}
+            icon={Ban}
+            title={description}
+            detail={formatAge(updatedAt, reader)}
+            figure={formatMiles(alongKm)}
+          />
+        ))}
+        {(!closuresAreCurrent || closures.length === 0) && (
+          <Row title={closuresAreCurrent ? t.noClosures : t.closuresUnchecked} />
+        )}
+        <Footnote text={t.floridaOnly} />
+      </Section>
+    </>
+  );
+}
+
+/** What to tune the car's radio to, and from where. It needs no signal once the stations are saved. */
+export function RadioOnTheWay({ corridor }: { corridor: Milestone[] }): ReactNode {
+  const t = useStrings(driveStrings);
+  const stations = useStations().data?.stations;
+  if (!stations) return null;
+  const fromKm = new Map<Station, number>();
+  for (const milestone of corridor) {
+    const station = nearestSignal(milestone, stations);
+    if (station && !fromKm.has(station)) fromKm.set(station, milestone.alongKm);
+  }
+  return (
+    <Section title={t.radio}>
+      {[...fromKm].map(([{ id, frequencyMhz, callSign, city }, km]) => (
+        <Row
+          key={id}
+          icon={Radio}
+          title={`${frequencyMhz.toFixed(1)} FM`}
+          detail={`${callSign}, ${city}`}
+          figure={formatMiles(km)}
+        />
+      ))}
+      {fromKm.size === 0 && <Row title={t.noStations} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ edged: { borderLeftWidth: 6 } });

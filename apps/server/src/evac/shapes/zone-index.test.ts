@@ -1,0 +1,54 @@
+import { decodePath, encodePath } from '@storm/core/evac/path-codec';
+import { contains, nearestOn } from '@storm/core/geo/geometry';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { unpack } from './shapes.ts';
+import { packZones, ZoneIndex } from './zone-index.ts';
+
+const degrees = (from, offset) =>
+  fc.integer({ min: 0, max: 2000 }).map((step) => from + (step + offset) / 1e5);
+const position = fc.tuple(degrees(-82, 0), degrees(27, 0));
+const ring = fc
+  .array(position, { minLength: 3, maxLength: 60, size: 'max' })
+  .map((path) => encodePath([...path, path[0]], 1e6));
+const polygons = fc.array(fc.array(ring, { minLength: 1, maxLength: 2 }), { minLength: 1, maxLength: 3 });
+// Off the grid of the outlines, where inside or outside would be a matter of rounding.
+const points = fc.array(fc.record({ lon: degrees(-82, 0.3137), lat: degrees(27, 0.7193) }), {
+  minLength: 30,
+  maxLength: 30,
+});
+
+const areaOf = (rings) => ({ type: 'Polygon', coordinates: rings.map((path) => decodePath(path, 1e6)) });
+const indexOf = (shapes) =>
+  new ZoneIndex(
+    packZones(() =>
+      shapes.map((rings, index) => ({ name: 'ABC'[index], county: null, parts: [rings] })).reverse(),
+    ),
+  );
+
+test('the index agrees with a plain scan on tangled outlines', () => {
+  const property = fc.property(polygons, points, (shapes, probes) => {
+    const [index, areas] = [indexOf(shapes), shapes.map(areaOf)];
+    for (const point of probes) {
+      expect(index.zoneAt(point)?.name).toBe('ABC'[areas.findIndex((area) => contains(area, point))]);
+      expect(index.zoneCloseTo(point, 0.05)?.name).toBe(
+        'ABC'[areas.findIndex((area) => nearestOn(area, point).distanceKm <= 0.05)],
+      );
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 60 });
+});
+
+test('cutting a shape short outside a box changes nothing inside it', () => {
+  const within = [-81.995, 27.005, -81.985, 27.015];
+  const property = fc.property(ring, points, (path, probes) => {
+    const cut = { type: 'Polygon', coordinates: unpack(indexOf([[path]]).shapes, 0, { within }) };
+    const inside = probes.filter(
+      ({ lat, lon }) => lon > within[0] && lon < within[2] && lat > within[1] && lat < within[3],
+    );
+    expect(inside.map((point) => contains(cut, point))).toEqual(
+      inside.map((point) => contains(areaOf([path]), point)),
+    );
+  });
+  fc.assert(property, { seed: 1, numRuns: 60 });
+});

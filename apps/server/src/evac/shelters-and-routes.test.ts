@@ -1,0 +1,227 @@
+import { HOUR, MINUTE, toInstant } from '@storm/core/time';
+import { describe, expect, test } from 'vitest';
+import { addressOf, arcgisLayer, arcgisMirror, pointRow, routeRow } from '../../test/arcgis.ts';
+import { testServer } from '../../test/server.ts';
+
+async function setUp() {
+  const mirror = await arcgisMirror();
+  const server = await testServer({ mirror: mirror.url });
+  return {
+    mirror,
+    server,
+    async load(source, setting, rows) {
+      mirror.layer(setting, rows);
+      await server.sources.poll(source);
+    },
+    report: () => server.json('/evac?lat=27.3&lon=-82.55'),
+    staffStatus(featureId, status, note) {
+      const [updatedAt, expiresAt] = [0, HOUR].map((ms) => toInstant(server.clock.now() + ms));
+      server.evac.setStaffStatuses([{ featureId, status, note, updatedAt, expiresAt }]);
+    },
+  };
+}
+
+describe('shelters', () => {
+  const building = (Name, position, more) =>
+    pointRow(position, { Name, COUNTY: 'SARASOTA', Address: ' ', Pet_Friendly: ' ', ...more });
+  const INVENTORY = [
+    building('Booker HS', [-82.538, 27.364]),
+    building('Booker HS', [-82.5382, 27.3641], { Pet_Friendly: 'Yes', Evacuation_Zone: 'E' }),
+    building('Booker MS', [-82.536, 27.366], { Evacuation_Zone: 'No' }),
+  ];
+  const BOOKER = pointRow([-82.5365, 27.3655], {
+    SHELTER_NAME: 'Booker High School',
+    ADDRESS: '3201 N Orange Ave',
+    SHELTER_STATUS: 'OPEN',
+    LATITUDE: null,
+  });
+
+  async function withShelters() {
+    const world = await setUp();
+    await world.load('fdem-shelter-inventory', 'SHELTER_INVENTORY_URL', INVENTORY);
+    const listed = (rows) => world.load('fema-open-shelters', 'FEMA_OPEN_SHELTERS_URL', rows);
+    const statuses = async () =>
+      (await world.report()).shelters.map(({ name, status }) => `${name}: ${status}`);
+    await listed([BOOKER]);
+    return { ...world, listed, statuses };
+  }
+
+  test('a campus is one row, and only the school that a list names is open', async () => {
+    const { report, load, statuses } = await withShelters();
+    expect((await report()).shelters).toMatchObject([
+      {
+        name: 'Booker High School',
+        status: 'open',
+        statusBy: 'fema',
+        takesPets: true,
+        zoneLetter: 'E',
+        updatedAt: '2024-10-09T20:50:00.000Z',
+      },
+      { name: 'Booker MS', status: 'unknown' },
+    ]);
+    await load('fdem-open-shelters', 'STATE_OPEN_SHELTERS_URL', [
+      pointRow([-82.538, 27.364], { label: 'Booker High Special Needs', status: 'Full', pet_friendly: 'No' }),
+      pointRow([-82.536, 27.366], { label: 'Booker Middle', status: 'Standby' }),
+    ]);
+    expect(await statuses()).toEqual(['Booker High Special Needs: open', 'Booker MS: unknown']);
+    const [shelter] = (await report()).shelters;
+    expect([shelter.isFull, shelter.specialNeeds, shelter.takesPets]).toEqual([true, true, undefined]);
+  });
+
+  test('a list that goes empty is doubted for an hour, and then means unknown, not closed', async () => {
+    const { server, listed, statuses } = await withShelters();
+    server.clock.advance(25 * MINUTE);
+    await listed([]);
+    expect((await statuses())[0]).toBe('Booker High School: open');
+    server.clock.advance(40 * MINUTE);
+    await listed([]);
+    expect(await statuses()).toEqual(['Booker HS: unknown', 'Booker MS: unknown']);
+  });
+
+  test('a list that stops answering stops vouching after six hours', async () => {
+    const { server, statuses } = await withShelters();
+    server.clock.advance(6 * HOUR + MINUTE);
+    expect((await statuses())[0]).toBe('Booker High School: unknown');
+  });
+
+  test("FEMA's server gets three tries, and a shelter that it misplaces stays listed", async () => {
+    const { mirror, server, report } = await withShelters();
+    const inIdaho = pointRow([-116.25, 46.48], {
+      shelter_name: 'Civic Hall',
+      address: '1 Main St',
+      city: 'Venice',
+      shelter_status: 'OPEN',
+    });
+    let dropped = 0;
+    mirror.serve(addressOf('FEMA_OPEN_SHELTERS_URL'), (request, response) =>
+      dropped++ < 2 ? void response.destroy() : arcgisLayer([inIdaho])(request),
+    );
+    await server.sources.poll('fema-open-shelters');
+    expect((await report()).shelters.at(-1)).toMatchObject({
+      name: 'Civic Hall',
+      status: 'open',
+      isApproximate: true,
+      address: '1 Main St, Venice',
+    });
+  });
+
+  test('staff outrank the lists until their entry expires', async () => {
+    const { server, report, staffStatus } = await withShelters();
+    const [found] = server.evac.search('booker high sarasota');
+    staffStatus(found.id, 'closed', 'Roof damage');
+    expect((await report()).shelters[0]).toMatchObject({
+      status: 'closed',
+      statusBy: 'storm_center',
+      note: 'Roof damage',
+    });
+    server.clock.advance(HOUR);
+    expect(server.evac.feature(found.id).status).toBe('open');
+  });
+});
+
+describe('routes', () => {
+  const ROUTES = [
+    routeRow('S US HIGHWAY 41', [
+      [-82.54, 27.1],
+      [-82.54, 27.5],
+    ]),
+    routeRow('US HIGHWAY 41 N', [
+      [-82.54, 27.6],
+      [-82.54, 27.5],
+    ]),
+    routeRow('E CLARK RD', [
+      [-82.6, 27.27],
+      [-82.4, 27.27],
+    ]),
+    routeRow('W I-75/CLARK EXIT RAMP', [
+      [-82.55, 27.3],
+      [-82.551, 27.301],
+    ]),
+    routeRow('NOWHERE ST', [
+      [-82.5, 27.3],
+      [-82.5, 27.3],
+    ]),
+  ];
+  const event = (position, highway, descriptionen, type = 'closure') =>
+    pointRow(position, { highway, descriptionen, type, status: 'active' });
+
+  test('are grouped by road, measured to the line, and closed only by a closure that lies on them', async () => {
+    const { server, load, report, staffStatus } = await setUp();
+    const statuses = async () => (await report()).routes.map(({ name, status }) => `${name}: ${status}`);
+    const events = (...rows) => load('fdot-road-events', 'FDOT_ROAD_EVENTS_URL', rows);
+    await load('fdem-routes', 'EVAC_ROUTES_URL', ROUTES);
+    expect((await report()).routes).toMatchObject([
+      { name: 'US 41', distanceKm: 0.99 },
+      { name: 'Clark Rd', distanceKm: 3.34 },
+    ]);
+
+    await events(
+      event([-82.54, 27.2], 'US-41', 'Right lane closed.'),
+      event([-82.54, 27.21], 'US-41', 'Crash. Left lane blocked.', 'crash'),
+      event([-82.53, 27.2], 'Oak St', 'Road closed for flooding.'),
+    );
+    expect(await statuses()).toEqual(['US 41: unknown', 'Clark Rd: unknown']);
+
+    await events(event([-82.5402, 27.27], 'US-41 N', 'Crash. All lanes closed.', 'crash'));
+    expect(await statuses()).toEqual(['US 41: closed', 'Clark Rd: unknown']);
+
+    server.clock.advance(MINUTE);
+    staffStatus(server.evac.search('US Highway 41')[0].id, 'open');
+    expect(await statuses()).toEqual(['US 41: open', 'Clark Rd: unknown']);
+
+    server.clock.advance(MINUTE);
+    await events(event([-82.54, 27.4], 'Tamiami Trail', 'Bridge closed.'));
+    expect((await report()).routes[0]).toMatchObject({
+      status: 'closed',
+      closure: { description: 'Bridge closed.' },
+    });
+    expect((await server.json('/evac/closures')).routes).toMatchObject([{ status: 'closed' }]);
+  });
+
+  test('road events are read from a moved service, and listed once across feeds', async () => {
+    const { mirror, server } = await setUp();
+    mirror.serve(addressOf('FDOT_ROAD_EVENTS_URL'), { error: { code: 400, message: 'Invalid URL' } });
+    mirror.serve(
+      addressOf('FDOT_ROAD_EVENTS_URL', 1),
+      arcgisLayer([
+        pointRow([-82.65, 27.62], {
+          DescriptionEn: 'High winds on the Skyway.',
+          Type: 'weather',
+          Highway: 'INTERSTATE 275 S',
+          DataLastUpdatedAt: 1728500000000,
+        }),
+        pointRow([-80.07, 26.68], { DescriptionEn: 'Cleared.', Status: 'resolved' }),
+      ]),
+    );
+    mirror.layer('STATE_ROAD_EVENTS_URL', []);
+    mirror.serve(
+      `${addressOf('STATE_ROAD_EVENTS_URL')}/0`,
+      arcgisLayer([pointRow([-82.651, 27.62], { REMARKS: 'High winds on the Skyway.' })]),
+    );
+    await Promise.all(['fdot-road-events', 'fdem-road-events'].map((id) => server.sources.poll(id)));
+    expect(server.evac.roadEvents()).toMatchObject({
+      events: [{ kind: 'closure', road: 'I-275', updatedAt: '2024-10-09T18:53:20.000Z' }],
+      freshness: { state: 'fresh' },
+    });
+  });
+});
+
+test("an order that staff enter reaches its county's answer at once, and so does its lifting", async () => {
+  const { server, report } = await setUp();
+  const order = {
+    id: '1',
+    countyFips: '12115',
+    zones: ['A'],
+    kind: 'mandatory',
+    text: 'Leave now.',
+    issuedAt: '2024-10-09T20:00:00.000Z',
+    liftedAt: null,
+  };
+  expect((await report()).orders).toEqual([]);
+  server.evac.setStaffOrders([order, { ...order, id: '2', countyFips: '12081' }]);
+  expect((await report()).orders).toMatchObject([
+    { sender: 'Sarasota County', text: 'Leave now.', zones: ['A'], lifts: false },
+  ]);
+  server.evac.setStaffOrders([{ ...order, liftedAt: '2024-10-09T20:30:00.000Z' }]);
+  expect((await report()).orders).toMatchObject([{ lifts: true, issuedAt: '2024-10-09T20:30:00.000Z' }]);
+});
