@@ -34,9 +34,19 @@ function quota(most, windowMs) {
   };
 }
 
-/** A token's name decides its fate: "gone", "late-gone", "busy" (once), "foreign" or "malformed". */
+/**
+ * A token's name decides its fate: "gone", "late-gone", "busy" (once), "foreign" or "malformed". A test can replace
+ * `before`, which may answer a batch itself, and `after`, which delays the answer to an accepted one.
+ */
 export function playExpo(mirror, { perSecond = Infinity, accessToken } = {}) {
-  const expo = { accepted: [], refusals: [], batches: [], receipts: new Map(), before: () => undefined };
+  const expo = {
+    accepted: [],
+    refusals: [],
+    batches: [],
+    receipts: new Map(),
+    before: async () => undefined,
+    after: async () => undefined,
+  };
   const fits = quota(perSecond, 1000);
   const slowedDown = new Set();
   const error = (name) => ({ status: 'error', message: name, details: { error: name } });
@@ -62,11 +72,11 @@ export function playExpo(mirror, { perSecond = Infinity, accessToken } = {}) {
   const guarded = (answer) => (request, response) =>
     accessToken && request.headers.authorization !== `Bearer ${accessToken}`
       ? refuse(response, 401, 'UNAUTHORIZED')
-      : answer(JSON.parse(request.body), response);
+      : answer(JSON.parse(request.body), response, request);
 
   mirror.serve(
     'exp.host/--/api/v2/push/send',
-    guarded(async (pushes, response) => {
+    guarded(async (pushes, response, request) => {
       expo.batches.push(pushes);
       if (await expo.before(pushes, response)) return response;
       const tokens = pushes.map(({ to }) => to);
@@ -77,9 +87,10 @@ export function playExpo(mirror, { perSecond = Infinity, accessToken } = {}) {
         const details = { '@them/app': foreign, '@us/app': tokens.filter((to) => !foreign.includes(to)) };
         return refuse(response, 400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', details);
       }
-      return fits(pushes.length)
-        ? { data: pushes.map(ticketFor) }
-        : refuse(response, 429, 'TOO_MANY_REQUESTS');
+      if (!fits(pushes.length)) return refuse(response, 429, 'TOO_MANY_REQUESTS');
+      const data = pushes.map(ticketFor);
+      await expo.after(pushes, request);
+      return { data };
     }),
   );
   mirror.serve(

@@ -14,8 +14,7 @@ function widened([west, south, east, north]: Bounds, km: number): Bounds {
   return [Math.min(...sides(0)), Math.min(...sides(1)), Math.max(...sides(2)), Math.max(...sides(3))];
 }
 
-function coverageOf({ areas, marginKm, covers }: ActiveAlert): Coverage {
-  const inside: ActiveAlert['areas'] = [];
+function coverageOf({ inside, areas, marginKm, covers }: ActiveAlert): Coverage {
   const unsure = marginKm ? areas : areas.filter((area) => !inside.includes(area));
   return { inside, nearby: { boxes: unsure.map((area) => widened(boundsOf(area), marginKm)), covers } };
 }

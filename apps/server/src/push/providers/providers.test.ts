@@ -78,7 +78,7 @@ describe('Expo', () => {
 
   test('a service that never answers costs a retry after ten seconds', async () => {
     const mirror = await testMirror();
-    const asked = new Promise((resolve) => mirror.serve('exp.host', () => void resolve()));
+    const asked = new Promise((resolve) => mirror.serve('exp.host', () => resolve()));
     const provider = closing(expoProvider(http1(upstreamTo(mirror)), {}));
     vi.useFakeTimers({ toFake: ['setTimeout'] });
     onTestFinished(() => vi.useRealTimers());

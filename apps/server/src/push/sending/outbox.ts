@@ -106,7 +106,7 @@ export class Outbox {
       const now = Date.now();
       const due = await db
         .selectFrom('push_batches')
-        .select(['id', 'size'])
+        .select(['id', 'size', 'priority'])
         .where('provider', '=', provider)
         .where('due_at', '<=', now)
         .where(this.#isLive)
@@ -118,7 +118,8 @@ export class Outbox {
 
       const ids: number[] = [];
       let pushes = 0;
-      for (const { id, size } of due) {
+      // A lease's batches leave together, so less urgent ones wait for the next.
+      for (const { id, size } of due.filter(({ priority }) => priority === due[0]!.priority)) {
         if (pushes && pushes + size > Math.max(perSecond * LEASED_SECONDS, BATCH_SIZES[provider])) break;
         ids.push(id);
         pushes += size;
@@ -134,7 +135,7 @@ export class Outbox {
         .where('id', 'in', ids)
         .returningAll()
         .execute();
-      return { batches: rows.sort((a, b) => a.priority - b.priority || a.id - b.id).map(batchOf), waitMs: 0 };
+      return { batches: rows.sort((a, b) => a.id - b.id).map(batchOf), waitMs: 0 };
     });
   }
 

@@ -146,7 +146,7 @@ test('two processes share Expo’s rate, and a tornado warning overtakes a hurri
     },
   });
 
-  const drainingBegan = new Promise((began) => (first.expo.before = () => void began()));
+  const drainingBegan = new Promise((began) => (first.expo.before = () => began()));
   first.serveList([hurricane]);
   await first.sources.poll('nws-alerts');
   const draining = first.push.drain();

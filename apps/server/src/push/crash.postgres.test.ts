@@ -1,0 +1,91 @@
+import { EventEmitter, once } from 'node:events';
+import { expect, onTestFinished, test } from 'vitest';
+import { storeCrowd, tokenOfNumber } from '../../test/crowd.ts';
+import { testMirror } from '../../test/mirror.ts';
+import { boxAround, nwsAlert, TAMPA } from '../../test/nws-alert.ts';
+import { spawnServer } from '../../test/process.ts';
+import { playExpo } from '../../test/push-providers.ts';
+import { emptyStore } from '../../test/server.ts';
+import { MOST_IN_FLIGHT } from './sending/sender.ts';
+
+const [STORED, JOINING] = [40_000, 300];
+const placeOf = (id) => ({
+  ...TAMPA,
+  lat: TAMPA.lat + (id % 200) / 1000,
+  lon: TAMPA.lon + (id % 170) / 1000,
+});
+const numbers = (first, count) => Array.from({ length: count }, (_, index) => first + index);
+
+test('with two of three processes killed mid-send, nobody is missed and only batches in flight repeat', async () => {
+  const mirror = await testMirror();
+  const expo = playExpo(mirror);
+  mirror.serve('api.weather.gov/alerts/active', { features: [] });
+  const { DATABASE_URL } = await emptyStore();
+  const env = {
+    DATABASE_URL,
+    UPSTREAM_MIRROR: mirror.url,
+    POLL_SECONDS: '1',
+    EXPO_PUSHES_PER_SECOND: '1000000',
+  };
+  // Each has its own access token, by which the gateway tells them apart.
+  const servers = await Promise.all(
+    [0, 1, 2].map((index) => spawnServer('start', { ...env, EXPO_ACCESS_TOKEN: String(index) })),
+  );
+  onTestFinished(() => Promise.all(servers.map((server) => server.stop())));
+  await storeCrowd(
+    DATABASE_URL,
+    numbers(1, STORED).map((id) => ({ id, places: [placeOf(id)] })),
+    Date.now(),
+  );
+
+  // The gateway takes batches but holds back its answers, until every process is waiting for some.
+  const gate = new EventEmitter().setMaxListeners(0);
+  const inFlight = [new Set(), new Set(), new Set()];
+  let isHolding = true;
+  expo.after = async (pushes, { headers }) => {
+    if (!isHolding) return;
+    for (const { to } of pushes) inFlight[headers.authorization.at(-1)].add(to);
+    if (inFlight.every(({ size }) => size)) gate.emit('all-sending');
+    await once(gate, 'open');
+  };
+  const allSending = once(gate, 'all-sending');
+  mirror.serve('api.weather.gov/alerts/active', {
+    features: [nwsAlert('TO.W', Date.now(), { geometry: boxAround(TAMPA, 0.5) })],
+  });
+
+  async function register(id, server) {
+    const body = JSON.stringify({ pushToken: tokenOfNumber(id), locations: [placeOf(id)] });
+    const reply = await fetch(`${server.url}/devices`, {
+      method: 'POST',
+      body,
+      headers: { 'content-type': 'application/json' },
+    });
+    if (!reply.ok) throw new Error(`Answered ${reply.status}`);
+  }
+  const joinThrough = async (server, first) => {
+    // Like the app, a phone that gets no answer tries again.
+    for (const id of numbers(first, JOINING / 3))
+      await register(id, server).catch(() => register(id, servers[2]));
+  };
+  await expect.poll(() => expo.accepted.length, { timeout: 30_000, interval: 5 }).toBeGreaterThan(0);
+  const joining = Promise.all(
+    servers.map((server, index) => joinThrough(server, STORED + 1 + (index * JOINING) / 3)),
+  );
+  await allSending;
+  await Promise.all([servers[0].stop('SIGKILL'), servers[1].stop('SIGKILL')]);
+  isHolding = false;
+  gate.emit('open');
+  await joining;
+
+  const lost = new Set([...inFlight[0], ...inFlight[1]]);
+  const depth = async () =>
+    /queue_depth{provider="expo"} (\d+)/.exec(await (await fetch(`${servers[2].url}/metrics`)).text())[1];
+  await expect.poll(depth, { timeout: 90_000, interval: 250 }).toBe('0');
+  const counts = new Map();
+  for (const { to } of expo.accepted) counts.set(to, (counts.get(to) ?? 0) + 1);
+
+  expect(numbers(1, STORED + JOINING).filter((id) => !counts.has(tokenOfNumber(id)))).toEqual([]);
+  expect([...counts].filter(([to, count]) => count !== (lost.has(to) ? 2 : 1))).toEqual([]);
+  expect(lost.size).toBeLessThanOrEqual(2 * MOST_IN_FLIGHT * 1000);
+  expect(new Set(expo.accepted.map(({ collapseId }) => collapseId)).size).toBe(1);
+}, 150_000);
