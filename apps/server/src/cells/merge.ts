@@ -1,9 +1,10 @@
 import type { StormCell } from '@storm/core/cells/cell';
-import { centreAt, circleAround, isCurrent } from '@storm/core/cells/path';
-import { boundsOf, distanceToKm } from '@storm/core/geo/geometry';
-import { distanceKm, type LatLon } from '@storm/core/geo/point';
+import { CELL_LIFETIME_MS, centreAt, circleAround, isCurrent } from '@storm/core/cells/path';
+import { boundsAround, boundsOf, distanceToKm, type Bounds } from '@storm/core/geo/geometry';
+import { distanceKm } from '@storm/core/geo/point';
 import { siteById, type SiteId } from '@storm/core/radar/sites';
-import { toInstant } from '@storm/core/time';
+import { HOUR, toInstant } from '@storm/core/time';
+import { KM_PER_NAUTICAL_MILE } from '@storm/core/units';
 import type { Circulation, TrackedCell } from '../sources/storm-tracking/decode.ts';
 import type { SiteTracking } from '../sources/storm-tracking/source.ts';
 
@@ -14,8 +15,6 @@ const SAME_STORM_KM = 5;
 /** Rotation sits at a storm's edge, away from its heaviest rain. */
 const ROTATION_REACH_KM = 12;
 const MESOCYCLONE_RANK = 5;
-/** More than either reach, for ruling most storms out cheaply. */
-const SEARCH_DEGREES = 0.2;
 
 function cellFrom(site: SiteId, scannedAt: number, { id, ...tracked }: TrackedCell): StormCell {
   return {
@@ -35,7 +34,7 @@ function cellFrom(site: SiteId, scannedAt: number, { id, ...tracked }: TrackedCe
 
 /** Storms so far, which other sightings join. */
 class Storms {
-  readonly #known: { storm: StormCell; bounds: ReturnType<typeof boundsOf>; observedAt: number }[] = [];
+  readonly #known: { storm: StormCell; bounds: Bounds; observedAt: number }[] = [];
 
   get all(): StormCell[] {
     return this.#known.map(({ storm }) => storm);
@@ -48,15 +47,17 @@ class Storms {
   }
 
   /** The storm nearest to where a sighting was at that storm's own time, since scans are minutes apart. */
-  nearest(sighting: StormCell, withinKm: number, isEligible = (_: StormCell) => true): StormCell | undefined {
-    const positions = new Map<number, LatLon>();
+  nearest(
+    sighting: StormCell,
+    withinKm: number,
+    isEligible: (storm: StormCell) => boolean = () => true,
+  ): StormCell | undefined {
+    const driftKm = ((sighting.motion?.speedKt ?? 0) * KM_PER_NAUTICAL_MILE * CELL_LIFETIME_MS) / HOUR;
+    const [west, south, east, north] = boundsAround(sighting, withinKm + driftKm);
     let [best, leastKm]: [StormCell | undefined, number] = [undefined, withinKm];
     for (const { storm, bounds, observedAt } of this.#known) {
-      if (!positions.has(observedAt)) positions.set(observedAt, centreAt(sighting, observedAt));
-      const { lat, lon } = positions.get(observedAt)!;
-      const outside = Math.max(bounds[0] - lon, bounds[1] - lat, lon - bounds[2], lat - bounds[3]);
-      if (outside > SEARCH_DEGREES || !isEligible(storm)) continue;
-      const km = distanceToKm(storm.outline, { lat, lon });
+      if (bounds[0] > east || bounds[1] > north || bounds[2] < west || bounds[3] < south) continue;
+      const km = isEligible(storm) ? distanceToKm(storm.outline, centreAt(sighting, observedAt)) : Infinity;
       if (km < leastKm) [best, leastKm] = [storm, km];
     }
     return best;

@@ -19,7 +19,10 @@ export async function watchProviders(context: Context): Promise<() => LightningR
   const account = readBaronAccount(env);
   const providers: [LightningProvider, Watched<{ strikes: LightningStrike[] }>][] = [];
   if (account)
-    providers.push(['baron', await sources.watch(baronLightningSource(account, readFieldNames(env)))]);
+    providers.push([
+      'baron',
+      await sources.watch(baronLightningSource(account, readFieldNames(env), context.workers)),
+    ]);
   if (!isDrill) providers.push(['glm', await sources.watch(glmSource(context))]);
 
   return () => {

@@ -1,5 +1,5 @@
 import { contains, distanceToKm, pathsOf, toPosition, type Area } from '../geo/geometry.ts';
-import { KM_PER_DEGREE, RADIANS_PER_DEGREE, travel, type LatLon } from '../geo/point.ts';
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE, roundPoint, travel, type LatLon } from '../geo/point.ts';
 import { HOUR, MINUTE } from '../time.ts';
 import { KM_PER_NAUTICAL_MILE, kmToMiles } from '../units.ts';
 import type { StormCell } from './cell.ts';
@@ -32,10 +32,18 @@ export function centreAt(cell: Tracked, time: number): LatLon {
   return travel(cell, course.headingDegrees, hours * course.speedKt * KM_PER_NAUTICAL_MILE);
 }
 
+const CLOCK_FACE = Array.from({ length: 13 }, (_, hour) => {
+  const angle = (hour % 12) * 30 * RADIANS_PER_DEGREE;
+  return { sin: Math.sin(angle), cos: Math.cos(angle) };
+});
+
 export function circleAround(centre: LatLon, radiusKm: number): Area {
-  const ring = Array.from({ length: 13 }, (_, step) => travel(centre, (step % 12) * 30, radiusKm));
-  const rounded = ring.map(({ lat, lon }) => ({ lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) }));
-  return { type: 'Polygon', coordinates: [rounded.map(toPosition)] };
+  const north = radiusKm / KM_PER_DEGREE;
+  const east = north / Math.cos(centre.lat * RADIANS_PER_DEGREE);
+  const ring = CLOCK_FACE.map(({ sin, cos }) =>
+    toPosition(roundPoint({ lat: centre.lat + north * cos, lon: centre.lon + east * sin })),
+  );
+  return { type: 'Polygon', coordinates: [ring] };
 }
 
 /** How far the storm has to go until its outline first reaches the point, and until it last does. */

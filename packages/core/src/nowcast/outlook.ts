@@ -38,7 +38,10 @@ const stepOf = ({ validTime, dbz }: RadarReading): RainStep => ({
 });
 
 /** The present, then each step ahead up to the first gap. Empty when the present is not known. */
-export function rainSteps({ national, nowcast }: Pick<RadarPointReply, 'national' | 'nowcast'>, now: number) {
+export function rainSteps(
+  { national, nowcast }: Pick<RadarPointReply, 'national' | 'nowcast'>,
+  now: number,
+): RainStep[] {
   if (!national) return [];
   const known = [national, ...nowcast].map(stepOf);
   const present = known.filter(({ time }) => time <= now + MINUTE).at(-1);

@@ -42,7 +42,7 @@ function featuresOf(cell: StormCell, isSelected: boolean, language: Language) {
     feature('centre', zooms.centre, pointAt(cell), {
       icon: signs[0] ? SIGN_ICONS[signs[0]] : '',
       radius: signs[0] ? 10 : isStrong(cell) ? 7 : 4.5,
-      label: signs.map((sign) => cellStrings[language].signs[sign]).join(', '),
+      label: signs[0] ? cellStrings[language].signs[signs[0]] : '',
     }),
   ];
   const course = courseOf(cell);

@@ -1,5 +1,5 @@
 import type { StormCell } from '@storm/core/cells/cell';
-import { cellsAround, CELL_RANGE_MILES, centreAt } from '@storm/core/cells/path';
+import { cellsAround, CELL_RANGE_MILES, centreAt, TRACK_MS } from '@storm/core/cells/path';
 import { distanceKm } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
 import { kmToMiles } from '@storm/core/units';
@@ -21,7 +21,7 @@ const MOST_ROWS = 8;
 function CellRow({ cell, place }: { cell: StormCell; place: SavedLocation }): ReactNode {
   const reader = useReader();
   const centre = centreAt(cell, reader.now);
-  const view = { centre, zoom: ZOOM.county - 1 };
+  const view = { centre: centreAt(cell, reader.now + TRACK_MS / 3), zoom: ZOOM.county - 1 };
   return (
     <Row
       title={`${cellName(cell, reader.language)} ${formatOffset(place, centre, reader)}`}

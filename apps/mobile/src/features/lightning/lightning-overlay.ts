@@ -16,10 +16,10 @@ export const STRIKE_COLORS = { other: '#FFFFFF', positive: '#FF7AD9', edge: '#14
 
 /** Up to each zoom, strikes are gathered in squares of this size. Past the last, each is drawn by itself. */
 const CLUSTERS = [
-  { belowZoom: 5, degrees: 1.2 },
-  { belowZoom: 6, degrees: 0.7 },
-  { belowZoom: 7, degrees: 0.4 },
-  { belowZoom: 8, degrees: 0.2 },
+  { belowZoom: 5, degrees: 0.8 },
+  { belowZoom: 6, degrees: 0.4 },
+  { belowZoom: 7, degrees: 0.2 },
+  { belowZoom: 8, degrees: 0.08 },
 ];
 const SINGLE_FROM_ZOOM = CLUSTERS.at(-1)!.belowZoom;
 

@@ -2,6 +2,7 @@ import { roundPoint } from '@storm/core/geo/point';
 import type { LightningStrike } from '@storm/core/lightning/strike';
 import { isInRegion } from '@storm/core/nowcast/region';
 import { MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { recentStrikes } from '../../lightning/recent-strikes.ts';
 import { decodeGlm } from './decode.ts';
 
 export function strikesIn({ bytes, startedAt }: { bytes: Uint8Array; startedAt: number }): LightningStrike[] {
@@ -19,4 +20,8 @@ export function strikesIn({ bytes, startedAt }: { bytes: Uint8Array; startedAt: 
       polarity: 'unknown',
       cloudToGround: null,
     }));
+}
+
+export function keepRecent({ strikes, now }: { strikes: LightningStrike[]; now: number }): LightningStrike[] {
+  return recentStrikes(strikes, now);
 }

@@ -1,7 +1,6 @@
 import { STRIKE_LIFETIME_MS, type LightningStrike } from '@storm/core/lightning/strike';
 import { MINUTE, SECOND } from '@storm/core/time';
 import type { Context } from '../../context.ts';
-import { recentStrikes } from '../../lightning/recent-strikes.ts';
 import { httpUrl, readEnv } from '../../settings.ts';
 import { bucketUrl } from '../s3/listing.ts';
 import { reasonOf, type Source } from '../source.ts';
@@ -46,7 +45,7 @@ export function glmSource({ env, workers }: Pick<Context, 'env' | 'workers'>): S
             .bytes(url, { maxBytes: FILE_LIMIT_BYTES })
             .catch((error) => reject(reasonOf(error))),
         }));
-        const doneBefore = read.length + unreadable.length;
+        const before = { read: read.length, unreadable: unreadable.length };
         for (const { startedAt, download } of batch) {
           const bytes = await download;
           if (!bytes) continue;
@@ -60,9 +59,9 @@ export function glmSource({ env, workers }: Pick<Context, 'env' | 'workers'>): S
           }
         }
         // The bucket is not answering. The rest can wait for the next poll.
-        if (read.length + unreadable.length === doneBefore) break;
-        strikes = recentStrikes(strikes, now);
-        if (read.length) await publish(value());
+        if (read.length === before.read && unreadable.length === before.unreadable) break;
+        strikes = await pool.run('keepRecent', { strikes, now });
+        if (read.length > before.read) await publish(value());
       }
       if (now - Math.max(...read) > LONGEST_SILENCE_MS) throw new Error('no recent GLM file could be read');
       return value();

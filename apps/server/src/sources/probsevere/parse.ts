@@ -2,12 +2,12 @@ import type { Motion, StormCell } from '@storm/core/cells/cell';
 import { Area, polygonsOf, toLatLon, type Position } from '@storm/core/geo/geometry';
 import { LatLon, RADIANS_PER_DEGREE, roundPoint } from '@storm/core/geo/point';
 import { isInRegion } from '@storm/core/nowcast/region';
-import { toInstant } from '@storm/core/time';
+import { toInstant, type Instant } from '@storm/core/time';
 import { KM_PER_NAUTICAL_MILE } from '@storm/core/units';
 import { z } from 'zod';
 import { convertEach } from '../source.ts';
 
-export const MOST_CELLS = 600;
+const MOST_CELLS = 600;
 const MOST_CORNERS = 2000;
 const FASTEST_KT = 120;
 
@@ -98,7 +98,12 @@ function cellOf(raw: unknown, observedAt: string): StormCell {
 }
 
 /** The region's storms in a ProbSevere file of version 2 or 3, and how many the whole country has. */
-export function parseProbSevere(bytes: Uint8Array) {
+export function parseProbSevere(bytes: Uint8Array): {
+  observedAt: Instant;
+  cells: StormCell[];
+  nationwide: number;
+  rejected: string[];
+} {
   const { validTime, features } = Collection.parse(JSON.parse(new TextDecoder().decode(bytes)));
   const observedAt = toInstant(validTime.replace(/(....)(..)(..)_(..)(..)(..) UTC/, '$1-$2-$3T$4:$5:$6Z'));
   const rejected: string[] = [];
