@@ -1,12 +1,22 @@
-import { expect, expectAccessible, openApp, ORLANDO, PENSACOLA, TAMPA, test } from './fixtures.ts';
+import { expect, expectAccessible, openApp, PENSACOLA, TAMPA, test } from './fixtures.ts';
+import { drawnIn, moveMap, tapMap } from './map.ts';
+
+const JACKSONVILLE = {
+  ...TAMPA,
+  id: 'jacksonville',
+  name: 'Jacksonville',
+  lat: 30.33,
+  lon: -81.66,
+  county: 'Duval',
+};
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('from Alerts, Storm Detail tells each place what Milton means for it', async ({ page, milton }) => {
-  await openApp(page, milton, '/alerts', { places: [TAMPA, ORLANDO, PENSACOLA] });
+  await openApp(page, milton, '/alerts', { places: [TAMPA, JACKSONVILLE, PENSACOLA] });
   await page.getByRole('button', { name: /^Hurricane Milton/ }).click();
   await expect(heading(page, 'Hurricane Milton')).toBeVisible();
-  await expect(page.getByText('Category 3 · 125 mph', { exact: true }).first()).toBeVisible();
+  await expect(page.getByText('Category 3, 125 mph', { exact: true }).first()).toBeVisible();
   await expect(heading(page, 'Storm winds may have begun')).toBeVisible();
   await expect(page.getByText(/^Harm reaches far beyond the cone/)).toBeVisible();
   await expect(page.getByText('Cone: Advisory 18A. Forecast track: Advisory 18.')).toBeVisible();
@@ -15,8 +25,8 @@ test('from Alerts, Storm Detail tells each place what Milton means for it', asyn
   await expect(page.getByText(/Hurricane Milton Intermediate Advisory Number 18A/)).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('radio', { name: 'Orlando' }).click();
-  await expect(heading(page, 'Finish preparing now')).toBeVisible();
+  await page.getByRole('radio', { name: 'Jacksonville' }).click();
+  await expect(heading(page, 'The warning says to shelter now')).toBeVisible();
   await page.getByRole('radio', { name: 'Pensacola' }).click();
   await expect(heading(page, 'Storm winds are not in this forecast')).toBeVisible();
   await expect(page.getByRole('listitem').filter({ hasText: /Now.*CDT/ })).toBeVisible();
@@ -50,4 +60,13 @@ test("the drill's hurricane fits a small screen in Spanish at double size", asyn
       .map((text) => text.textContent),
   );
   expect(overflowing).toEqual([]);
+});
+
+test('a tap on the storm on the map opens it', async ({ page, milton }) => {
+  await openApp(page, milton, '/');
+  await expect.poll(() => drawnIn(page, 'storms-track')).not.toEqual([]);
+  await moveMap(page, { lat: 26.9, lon: -83.5 }, 6);
+  await expect.poll(() => drawnIn(page, 'storms-centre')).toMatchObject([{ id: 'al142024' }]);
+  await tapMap(page, { lat: 26.9, lon: -83.5 });
+  await expect(heading(page, 'Hurricane Milton')).toBeVisible();
 });

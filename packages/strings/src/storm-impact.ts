@@ -7,6 +7,8 @@ export const stormImpactStrings = defineStrings({
     phases: {
       distant: 'Storm winds are not in this forecast',
       hurry: 'Finish preparing now',
+      warned: 'A watch or warning is in effect',
+      shelter: 'The warning says to shelter now',
       winds: 'Storm winds may have begun',
       passed: 'Storm winds should have passed',
     },
@@ -14,7 +16,8 @@ export const stormImpactStrings = defineStrings({
     advice: {
       distant: 'Surge, flooding rain and tornadoes can still reach here, and forecasts change. Check Alerts.',
       prepare: 'If officials tell you to leave, go when they say. Do not wait for this time.',
-      hurry: 'Storm winds can come early. If officials have told you to leave, go now.',
+      warned: 'Follow it, whatever the track shows. Harm reaches far from the center.',
+      hurry: 'If officials have told you to leave, go now.',
       winds: 'Stay off the roads, and shelter away from windows. Call 911 if a life is in danger.',
       passed:
         'Floods, downed power lines and generator fumes kill after a storm. Check Alerts before you go out.',
@@ -70,6 +73,8 @@ export const stormImpactStrings = defineStrings({
     phases: {
       distant: 'Este pronóstico no trae vientos de tormenta',
       hurry: 'Termine de prepararse ya',
+      warned: 'Hay una vigilancia o un aviso vigente',
+      shelter: 'El aviso indica refugiarse ya',
       winds: 'Los vientos de tormenta pueden haber comenzado',
       passed: 'Los vientos de tormenta deberían haber pasado',
     },
@@ -78,7 +83,8 @@ export const stormImpactStrings = defineStrings({
       distant:
         'La marejada, las inundaciones y los tornados aún pueden llegar aquí, y los pronósticos cambian. Consulte las alertas.',
       prepare: 'Si las autoridades le ordenan salir, salga cuando lo indiquen. No espere a esta hora.',
-      hurry: 'Los vientos pueden adelantarse. Si las autoridades le ordenaron salir, salga ya.',
+      warned: 'Siga sus indicaciones, sea cual sea la trayectoria. El peligro llega lejos del centro.',
+      hurry: 'Si las autoridades le ordenaron salir, salga ya.',
       winds:
         'No salga a la carretera y refúgiese lejos de las ventanas. Llame al 911 si hay una vida en peligro.',
       passed:
@@ -141,6 +147,8 @@ export const stormImpactStrings = defineStrings({
     phases: {
       distant: 'Pa gen van tanpèt nan previzyon sa a',
       hurry: 'Fin prepare kounye a',
+      warned: 'Gen yon veye oswa yon avètisman',
+      shelter: 'Avètisman an di pou abrite w kounye a',
       winds: 'Van tanpèt yo ka deja kòmanse',
       passed: 'Van tanpèt yo ta dwe fin pase',
     },
@@ -149,7 +157,8 @@ export const stormImpactStrings = defineStrings({
       distant:
         'Lanmè ki monte, inondasyon ak tònad ka toujou rive isit la, epi previzyon yo chanje. Gade alèt yo.',
       prepare: 'Si otorite yo di w pati, pati lè yo di a. Pa tann lè sa a.',
-      hurry: 'Van tanpèt yo ka rive pi bonè. Si otorite yo di w pati, pati kounye a.',
+      warned: 'Swiv li, kèlkeswa chemen tanpèt la. Danje a rive lwen sant lan.',
+      hurry: 'Si otorite yo di w pati, pati kounye a.',
       winds: 'Pa pran wout, epi abrite w lwen fenèt. Rele 911 si yon lavi an danje.',
       passed:
         'Inondasyon, fil kouran ki tonbe ak lafimen dèlko touye moun apre tanpèt. Gade alèt yo anvan w soti.',

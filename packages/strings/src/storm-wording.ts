@@ -17,13 +17,12 @@ export function stormTitle(
   return `${stormStrings[language].classes[classification]} ${name}`;
 }
 
-/** "Category 4 · 155 mph", or only the speed. */
+/** "Category 4, 155 mph", or only the speed. */
 export function stormStrength(
   { category, windMph }: Pick<Storm, 'category' | 'windMph'>,
   language: Language,
-  separator = ' · ',
 ): string {
-  return `${category ? `${stormStrings[language].category(category)}${separator}` : ''}${windMph} mph`;
+  return `${category ? `${stormStrings[language].category(category)}, ` : ''}${windMph} mph`;
 }
 
 /** "Northeast at 16 mph". */
@@ -48,6 +47,13 @@ export function impactAnswer(
   if (!impact) return noForecast;
   if (impact.phase !== 'prepare') return phases[impact.phase];
   return finishBy(formatHour(impact.prepareBy!, reader, { zone: true }));
+}
+
+/** What to do about it. */
+export function impactAdvice(impact: Pick<StormImpact, 'phase'> | null, language: Language): string {
+  const { advice, noForecastAdvice } = stormImpactStrings[language];
+  if (!impact) return noForecastAdvice;
+  return advice[impact.phase === 'shelter' ? 'winds' : impact.phase];
 }
 
 /** When storm winds may come, for as long as there is still time to prepare. */

@@ -1,6 +1,5 @@
 import { distanceKm } from '@storm/core/geo/point';
-import { forecastImpact } from '@storm/core/storms/forecast-impact';
-import { threatsFor } from '@storm/core/storms/local-threats';
+import { placeImpact } from '@storm/core/storms/place-impact';
 import type { Storm, StormNote } from '@storm/core/storms/storm';
 import { MINUTE } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
@@ -70,24 +69,21 @@ export async function serveStorms(
     all,
     at(point) {
       const alertsThere = alerts.at(point);
-      return all().map((storm) => {
-        const impact = forecastImpact(storm, point, clock.now());
-        const threats = threatsFor(storm.id, alertsThere)?.threats ?? [];
-        return { ...storm, impact: impact && { ...impact, threats } };
-      });
+      return all().map((storm) => ({
+        ...storm,
+        impact: placeImpact(storm, point, alertsThere, clock.now()),
+      }));
     },
     freshness() {
       const freshness = active.freshness();
       return active.value?.isComplete === false ? { ...freshness, state: 'stale' } : freshness;
     },
-    windsMayHaveBegun: (point) =>
-      all().some((storm) => forecastImpact(storm, point, clock.now())?.phase === 'winds'),
     surge: () => surge()(active.freshness()),
     texts: () => ({ texts: texts(), freshness: feed.freshness() }),
     setNotes: (given) => void (notes = given),
   };
 
-  const pushNews = stormPushes(push);
+  const pushNews = stormPushes({ push, alerts });
   active.onChange(() => pushNews(listed(), clock.now()));
   // In case the database was away when the news came.
   jobs.every('push-storm-news', MINUTE, () => pushNews(listed(), clock.now()));

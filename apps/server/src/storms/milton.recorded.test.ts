@@ -107,11 +107,20 @@ test('with the feed down, the texts come from their own pages', async () => {
   ]);
 });
 
-test('on the afternoon of landfall, storm winds may have begun on Siesta Key but not in Jacksonville', async () => {
+test("on the afternoon of landfall, the local warnings overrule the track's arithmetic", async () => {
   const { sources, storms } = await replay();
+  const timingAt = (lat, lon) => {
+    const { phase, prepareBy } = storms.at({ lat, lon })[0].impact;
+    return [phase, prepareBy !== null];
+  };
   await sources.poll('nhc-storms');
-  expect(storms.windsMayHaveBegun({ lat: 27.27, lon: -82.55 })).toBe(true);
-  expect(storms.windsMayHaveBegun({ lat: 30.33, lon: -81.66 })).toBe(false);
+  expect(timingAt(27.27, -82.55)).toEqual(['winds', false]);
+  expect(timingAt(30.33, -81.66)).toEqual(['hurry', true]);
+  for (const id of ['nws-alerts', 'nws-zones']) await sources.poll(id);
+  expect(timingAt(30.33, -81.66)).toEqual(['shelter', false]);
+  // The centre is moving away from Key West, which is still warned. Tallahassee's official chance is 3%.
+  expect(timingAt(24.56, -81.78)).toEqual(['warned', false]);
+  expect(timingAt(30.44, -84.28)).toEqual(['distant', false]);
 });
 
 test("the local office's threats come from the place's own warning", async () => {

@@ -31,9 +31,9 @@ test('each full advisory reaches a phone in its path once, in its language, with
 
   const pushes = await pushesAfter(advisory(2, { windKt: 100 }));
   expect(pushes).toHaveLength(2);
-  expect(pushes.find(({ phone }) => phone === 'luis').title).toBe('Huracán Test: Categoría 3 · 115 mph');
+  expect(pushes.find(({ phone }) => phone === 'luis').title).toBe('Huracán Test: Categoría 3, 115 mph');
   expect(pushes.find(({ phone }) => phone === 'ana')).toMatchObject({
-    title: 'Hurricane Test: Category 3 · 115 mph',
+    title: 'Hurricane Test: Category 3, 115 mph',
     body: 'Tampa: Finish preparing by Thu 8 PM EDT. Storm winds may begin around Fri 7 AM. Since advisory 1: 10 mph stronger, 42 mi closer. If officials tell you to leave, go when they say. Do not wait for this time.',
     data: { alertId: 'al142024', locationId: 'tampa' },
   });
@@ -57,7 +57,7 @@ test('a correction, a restart and weakening are silent, and a rise in category i
     });
   expect(await update(1, '75')).toEqual([]);
   expect(await update(2, '95')).toEqual([]);
-  expect(await update(3, '115')).toMatchObject([{ title: 'Hurricane Test: Category 4 · 130 mph' }]);
+  expect(await update(3, '115')).toMatchObject([{ title: 'Hurricane Test: Category 4, 130 mph' }]);
   expect(await update(4, '120')).toEqual([]);
   expect(await update(5, '100')).toEqual([]);
 });
@@ -67,7 +67,7 @@ test('a push waits until the list has caught up with the text', async () => {
   await pushesAfter(advisory(1));
   const next = advisory(2, { windKt: 115 });
   expect(await pushesAfter(next, { storms: [listed(advisory(1))] })).toEqual([]);
-  expect(await pushesAfter(next)).toMatchObject([{ title: 'Hurricane Test: Category 4 · 130 mph' }]);
+  expect(await pushesAfter(next)).toMatchObject([{ title: 'Hurricane Test: Category 4, 130 mph' }]);
 });
 
 test('neither a Pacific storm nor an old advisory is pushed', async () => {

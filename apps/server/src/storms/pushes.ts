@@ -1,19 +1,22 @@
 import { boundsAround, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Wording } from '@storm/core/push/message';
-import { couldAffect, forecastImpact, type ForecastImpact } from '@storm/core/storms/forecast-impact';
+import { couldAffect, type ForecastImpact } from '@storm/core/storms/forecast-impact';
 import { newsOf } from '@storm/core/storms/news';
+import { placeImpact } from '@storm/core/storms/place-impact';
 import type { Storm } from '@storm/core/storms/storm';
 import type { Reader } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import {
   changePhrases,
+  impactAdvice,
   impactAnswer,
   stormStrength,
   stormTitle,
   windOutlook,
 } from '@storm/strings/storm-wording';
 import { LRUCache } from 'lru-cache';
+import type { Alerts } from '../alerts/index.ts';
 import type { Push } from '../push/index.ts';
 
 interface News {
@@ -30,13 +33,13 @@ const SQUARES_PER_DEGREE = 20;
 
 function wordingOf(storm: Storm, impact: ForecastImpact, placeName: string, reader: Reader): Wording {
   const { language } = reader;
-  const { since, advice, inCone } = stormImpactStrings[language];
+  const { since, inCone } = stormImpactStrings[language];
   const changes = impact.change ? changePhrases(impact.change, language) : [];
   const sentences = [
     impact.phase === 'distant' ? `${placeName}: ${inCone}` : `${placeName}: ${impactAnswer(impact, reader)}.`,
     windOutlook(impact, reader),
     changes.length > 0 && `${since(impact.change!.sinceAdvisory)}: ${changes.join(', ')}.`,
-    advice[impact.phase],
+    impactAdvice(impact, language),
   ];
   return {
     title: `${stormTitle(storm, language)}: ${stormStrength(storm, language)}`,
@@ -45,7 +48,13 @@ function wordingOf(storm: Storm, impact: ForecastImpact, placeName: string, read
 }
 
 /** Returns a function that pushes whatever is news about the storms. Calling it again sends nothing twice. */
-export function stormPushes(push: Push): (storms: Storm[], now: number) => Promise<void> {
+export function stormPushes({
+  push,
+  alerts,
+}: {
+  push: Push;
+  alerts: Alerts;
+}): (storms: Storm[], now: number) => Promise<void> {
   const impacts = new LRUCache<string, ForecastImpact>({ max: 10_000 });
 
   function impactOn({ key, at, storm }: News, { lat, lon }: LatLon): ForecastImpact {
@@ -53,11 +62,8 @@ export function stormPushes(push: Push): (storms: Storm[], now: number) => Promi
     const square = `${key} ${row} ${column}`;
     let impact = impacts.get(square);
     if (!impact) {
-      impact = forecastImpact(
-        storm,
-        { lat: row / SQUARES_PER_DEGREE, lon: column / SQUARES_PER_DEGREE },
-        at,
-      )!;
+      const middle = { lat: row / SQUARES_PER_DEGREE, lon: column / SQUARES_PER_DEGREE };
+      impact = placeImpact(storm, middle, alerts.at(middle), at)!;
       impacts.set(square, impact);
     }
     return impact;
@@ -79,7 +85,7 @@ export function stormPushes(push: Push): (storms: Storm[], now: number) => Promi
       if (!news) continue;
       const { key, strongerKeys } = news;
       if (strongerKeys.length && (await push.progress(strongerKeys)).length) continue;
-      const withoutTexts = { ...storm, advisoryText: '', update: null, discussion: null, windChances: null };
+      const withoutTexts = { ...storm, advisoryText: '', update: null, discussion: null };
       await send({
         id: key,
         about: { key, at: now, storm: withoutTexts },

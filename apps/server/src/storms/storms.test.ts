@@ -1,8 +1,10 @@
 import { StormsReply } from '@storm/core/storms/storm';
-import { DAY, HOUR, toInstant } from '@storm/core/time';
+import { DAY, HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { advisory, listed, NHC, serverWithCenter } from '../../test/hurricane-center.ts';
 import { emptyStore, testServer } from '../../test/server.ts';
+import { advisoryOf } from '../drill/hurricane-center/advisories.ts';
+import { createScene } from '../drill/scene.ts';
 import { feedOf } from '../drill/hurricane-center/texts.ts';
 
 const AT_TAMPA = '/storms?lat=27.95&lon=-82.46';
@@ -168,4 +170,15 @@ test("the drill's hurricane crosses the same adapters", async () => {
     freshness: { state: 'fresh' },
   });
   expect(logs.filter(({ msg }) => msg === 'Left out records')).toEqual([]);
+});
+
+test("the drill's second advisory brings the storm closer and sooner", async () => {
+  const { issue, storms, clock } = await serverWithCenter();
+  const scene = createScene(clock.now(), clock.now);
+  await issue(advisoryOf(scene), { maps: false });
+  clock.advance(3 * MINUTE);
+  await issue(advisoryOf(scene), { maps: false });
+  const { change } = storms.at({ lat: 27.95, lon: -82.46 })[0].impact;
+  expect(change.closerKm).toBeGreaterThan(16);
+  expect(change.soonerHours).toBeGreaterThan(1);
 });

@@ -19,8 +19,6 @@ export interface Storms {
   /** Each storm with its `impact` on the point. */
   at(point: LatLon): Storm[];
   freshness(): Freshness;
-  /** Whether tropical-storm winds may have begun at the point, and are not yet over. */
-  windsMayHaveBegun(point: LatLon): boolean;
   /** Its lists are the same arrays for as long as nothing changes. */
   surge(): SurgeForecast;
   /** The center's texts of the last days, newest first. The same array for as long as nothing changes. */

@@ -168,3 +168,16 @@ test('anywhere, the deadline is six hours or more before the winds, and the draw
     { seed: 1, numRuns: 200 },
   );
 });
+
+test('a near miss gives way to the official chances of the same advisory', () => {
+  const place = travel(HOME, 90, 250);
+  const phaseWith = (advisory, chance) => {
+    const windChances = { advisory, sites: [{ ...place, percent: { 34: chance } }] };
+    return forecastImpact(storm({ forecast: { advisory: '8' }, windChances }), place, START).phase;
+  };
+  expect([phaseWith('8', 4), phaseWith('8', 5), phaseWith('7', 4)]).toEqual([
+    'distant',
+    'prepare',
+    'prepare',
+  ]);
+});

@@ -12,20 +12,25 @@ const TIMING_MARGIN_MS = 6 * HOUR;
 /** Beyond this, a listed city's wind chances say little about the place. */
 const CHANCES_REACH_KM = 60;
 
+/** A near miss with a smaller official chance of storm winds is no reason to prepare. */
+const LEAST_CHANCE_PERCENT = 5;
+
 /** Smaller changes between two forecasts are noise. */
 const LEAST_CHANGE = { mph: 5, km: 16, hours: 2 };
 
 export type ForecastImpact = Omit<StormImpact, 'threats'>;
 export type StormForecast = Pick<
   Storm,
-  'windMph' | 'trackPoints' | 'previousForecast' | 'conePolygon' | 'windChances'
+  'windMph' | 'forecast' | 'trackPoints' | 'previousForecast' | 'conePolygon' | 'windChances'
 >;
 type Course = Pick<StormImpact, 'winds' | 'closestApproach'>;
 type Timing = Pick<StormImpact, 'phase' | 'prepareBy'>;
 
+const DISTANT: Timing = { phase: 'distant', prepareBy: null };
+
 function timingOf(passage: Passage, { winds, closestApproach }: Course, now: number): Timing {
   const cautious = passage.cautiousSpan();
-  if (!cautious) return { phase: 'distant', prepareBy: null };
+  if (!cautious) return DISTANT;
   // An advisory comes out before its nominal time, and winds that it starts with are already blowing.
   if (winds[34] && (winds[34].isUnderWay || now >= Date.parse(winds[34].from))) {
     const over = Math.min(cautious.until, Date.parse(winds[34].until) + TIMING_MARGIN_MS);
@@ -74,11 +79,17 @@ export function forecastImpact(storm: StormForecast, place: LatLon, now: number)
   const passage = new Passage(storm.trackPoints, place);
   const winds = { 34: passage.windWindow(34), 50: passage.windWindow(50), 64: passage.windWindow(64) };
   const course = { closestApproach: passage.closestApproach(now), winds };
+  const chances = nearestChances(storm, place);
+  const isUnlikely =
+    !winds[34] &&
+    chances &&
+    storm.windChances?.advisory === storm.forecast?.advisory &&
+    (chances.percent[34] ?? 0) < LEAST_CHANCE_PERCENT;
   return {
-    ...timingOf(passage, course, now),
+    ...(isUnlikely ? DISTANT : timingOf(passage, course, now)),
     ...course,
     isInCone: storm.conePolygon && contains(storm.conePolygon, place),
-    chances: nearestChances(storm, place),
+    chances,
     change: changeOf(storm, course, place, now),
   };
 }

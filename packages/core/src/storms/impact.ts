@@ -51,18 +51,29 @@ export const ForecastChange = z.object({
 });
 export type ForecastChange = z.infer<typeof ForecastChange>;
 
-/**
- * `distant`: storm winds miss the place even with the usual track error. `prepare`: they could reach it.
- * `hurry`: the time to finish preparing is past. `winds`: they may have begun. `passed`: they should be over.
- */
-export const Phase = z.enum(['distant', 'prepare', 'hurry', 'winds', 'passed']);
+export const Phase = z.enum([
+  // Storm winds miss the place even with the usual track error.
+  'distant',
+  // They could reach it.
+  'prepare',
+  // The time to finish preparing is past.
+  'hurry',
+  // They may have begun.
+  'winds',
+  // They should be over.
+  'passed',
+  // By the track it would be distant or passed, but the place has a watch or warning for the storm.
+  'warned',
+  // The place's warning says to shelter.
+  'shelter',
+]);
 export type Phase = z.infer<typeof Phase>;
 
 /** What a storm means for one place. The times and distances are our arithmetic on the official forecast. */
 export const StormImpact = z
   .object({
     phase: Phase,
-    prepareBy: Instant.nullable().describe('Null once storm winds may have begun'),
+    prepareBy: Instant.nullable().describe('Null once it is too late to drive'),
     closestApproach: ClosestApproach,
     winds: z.object({ 34: WindWindow, 50: WindWindow, 64: WindWindow }).describe('By wind speed in knots'),
     isInCone: z.boolean().nullable(),

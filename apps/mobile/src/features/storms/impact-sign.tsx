@@ -3,7 +3,7 @@ import { couldAffect, type ForecastImpact } from '@storm/core/storms/forecast-im
 import type { Storm } from '@storm/core/storms/storm';
 import { formatWhen } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
-import { impactAnswer, windOutlook } from '@storm/strings/storm-wording';
+import { impactAdvice, impactAnswer, windOutlook } from '@storm/strings/storm-wording';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
@@ -25,7 +25,8 @@ export function ImpactSign({ storm: { forecast }, place, impact }: ImpactSignPro
   const t = useStrings(stormImpactStrings);
   const reader = useReader(place.timeZone);
   const { tone, icon } = lookOf(impact);
-  const advice = impact ? [windOutlook(impact, reader), t.advice[impact.phase]] : [t.noForecastAdvice];
+  const advice = [impact && windOutlook(impact, reader), impactAdvice(impact, reader.language)];
+  const isOfficeWord = impact?.phase === 'shelter' || impact?.phase === 'warned';
   return (
     <Sign tone={tone}>
       <Wrap>
@@ -36,7 +37,7 @@ export function ImpactSign({ storm: { forecast }, place, impact }: ImpactSignPro
         {impactAnswer(impact, reader)}
       </Text>
       <Text>{advice.filter(Boolean).join(' ')}</Text>
-      {forecast && (
+      {forecast && !isOfficeWord && (
         <Text variant="small">{t.estimate(forecast.advisory, formatWhen(forecast.issuedAt, reader))}</Text>
       )}
       {/* The Evacuation tab answers for the active place. */}

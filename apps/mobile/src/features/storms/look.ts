@@ -29,10 +29,14 @@ const PHASE_LOOKS: Record<Phase, SignLook> = {
   distant: { tone: 'plain', icon: Info },
   prepare: { tone: 'watch', icon: Clock },
   hurry: { tone: 'warning', icon: TriangleAlert },
+  warned: { tone: 'watch', icon: TriangleAlert },
+  shelter: { tone: 'warning', icon: TriangleAlert },
   winds: { tone: 'warning', icon: Wind },
   passed: { tone: 'plain', icon: Info },
 };
 
 export function lookOf(impact: ForecastImpact | null): SignLook {
-  return impact ? PHASE_LOOKS[impact.phase] : { tone: 'unknown', icon: CloudOff };
+  if (!impact) return { tone: 'unknown', icon: CloudOff };
+  // Red is kept for winds that are on the forecast track, and not only possible.
+  return PHASE_LOOKS[impact.phase === 'hurry' && !impact.winds[34] ? 'prepare' : impact.phase];
 }

@@ -21,7 +21,7 @@ export function StormSummary({ storm }: { storm: Storm }): ReactNode {
   const source = [
     t.center,
     storm.advisory && t.advisory(storm.advisory),
-    t.asOf(formatWhen(storm.observedAt, reader, { zone: true })),
+    formatWhen(storm.observedAt, reader, { zone: true }),
   ];
   return (
     <Block style={[styles.summary, { backgroundColor: surface, borderColor: rule }]}>
@@ -29,10 +29,10 @@ export function StormSummary({ storm }: { storm: Storm }): ReactNode {
       <Text>
         {[stormMovement(storm, reader.language), storm.pressureMb && `${storm.pressureMb} mb`]
           .filter(Boolean)
-          .join(' · ')}
+          .join(', ')}
       </Text>
       <Text variant="small" ink="quietInk">
-        {source.filter(Boolean).join(' · ')}
+        {source.filter(Boolean).join(', ')}
       </Text>
     </Block>
   );
@@ -69,7 +69,7 @@ export function TrackPoints({ storm: { forecast, trackPoints } }: { storm: Storm
         return (
           <Row
             key={time}
-            title={`${kind} · ${windMph(windKt)} mph`}
+            title={`${kind}, ${windMph(windKt)} mph`}
             detail={t.position(lat.toFixed(1), Math.abs(lon).toFixed(1), lon < 0)}
             figure={formatHour(time, reader)}
           />

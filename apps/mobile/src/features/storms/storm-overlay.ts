@@ -61,7 +61,7 @@ function featuresOf(storm: Storm, reader: Reader): Feature[] {
       { type: 'Point', coordinates: toPosition(position) },
       {
         icon: storm.category ? 'hurricane' : 'tropical-storm',
-        label: `${storm.name}\n${stormStrength(storm, reader.language, ', ')}`,
+        label: `${storm.name}\n${stormStrength(storm, reader.language)}`,
       },
     ),
   ].flat();
@@ -93,7 +93,7 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       ...of('wind'),
       level: 'ground',
       type: 'fill',
-      paint: { 'fill-color': ['get', 'color'], 'fill-opacity': byZoom(5.5, 0.28, 7.5, 0) },
+      paint: { 'fill-color': ['get', 'color'], 'fill-opacity': byZoom(5.5, 0.28, 6.3, 0) },
     },
     {
       ...of('wind', '-edge'),

@@ -28,7 +28,7 @@ export function StormRow({ storm }: { storm: Storm }): ReactNode {
   return (
     <Row
       title={stormTitle(storm, language)}
-      detail={`${stormStrength(storm, language)} · ${stormMovement(storm, language)}`}
+      detail={`${stormStrength(storm, language)}. ${stormMovement(storm, language)}`}
       onPress={() => openStorm(storm.id)}
     >
       {places.map((place) => (

@@ -1,11 +1,13 @@
-import type { LatLon } from '@storm/core/geo/point';
-import { forecastImpact, type ForecastImpact } from '@storm/core/storms/forecast-impact';
+import type { SavedLocation } from '@storm/core/places/place';
+import type { StormImpact } from '@storm/core/storms/impact';
+import { placeImpact } from '@storm/core/storms/place-impact';
 import { StormsReply, type Storm } from '@storm/core/storms/storm';
 import { MINUTE } from '@storm/core/time';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
 import { useServerData, type ServerData, type ServerQuery } from '@/data/server-data.ts';
+import { usePlaceAlerts } from '@/features/alerts/status.ts';
 
 export const STORMS_QUERY: ServerQuery<StormsReply> = {
   path: '/storms',
@@ -18,9 +20,10 @@ export function useStorms({ enabled = true } = {}): ServerData<StormsReply> {
 }
 
 /** Worked out on the phone, so one request serves every place and the answer keeps up with the clock offline. */
-export function useImpact(storm: Storm, place: LatLon): ForecastImpact | null {
+export function useImpact(storm: Storm, place: SavedLocation): StormImpact | null {
   const now = useNow();
-  return useMemo(() => forecastImpact(storm, place, now), [storm, place, now]);
+  const alerts = usePlaceAlerts(place)?.alerts;
+  return useMemo(() => placeImpact(storm, place, alerts ?? [], now), [storm, place, alerts, now]);
 }
 
 export function openStorm(id: string): void {

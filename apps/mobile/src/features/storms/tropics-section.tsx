@@ -25,7 +25,7 @@ export function TropicsSection(): ReactNode {
         detail={outlook ? outlookSummary(outlook, reader) : undefined}
         onPress={() => router.push('/storm')}
       />
-      {checkedAt && <Footnote>{`${t.center} · ${t.asOf(formatWhen(checkedAt, reader))}`}</Footnote>}
+      {checkedAt && <Footnote>{`${t.center}, ${formatWhen(checkedAt, reader)}`}</Footnote>}
     </Section>
   );
 }

@@ -1,5 +1,5 @@
-import type { LatLon } from '@storm/core/geo/point';
-import { floorTo, HOUR } from '@storm/core/time';
+import { travel, type LatLon } from '@storm/core/geo/point';
+import { floorTo, HOUR, MINUTE } from '@storm/core/time';
 import { STORM, type Scene } from '../scene.ts';
 
 export interface ForecastPoint extends LatLon {
@@ -30,15 +30,31 @@ function windAt(hoursPastLandfall: number): number {
   return Math.max(45, weakened);
 }
 
+/** A special advisory soon corrects a run's first forecast, so that there is a change to show. */
+const SPECIAL_AFTER_MS = 3 * MINUTE;
+const FIRST_FORECAST_ERROR = { kmPerHour: 1.2, pace: 0.75 };
+
 /** The advisory in force. */
 export function advisoryOf(scene: Scene): Advisory {
   const runStart = floorTo(scene.runStartedAt(), HOUR);
-  const index = Math.floor((scene.now() - runStart) / ADVISORY_EVERY_MS);
-  const issuedAt = runStart + index * ADVISORY_EVERY_MS;
+  const specialAt = floorTo(scene.runStartedAt() + SPECIAL_AFTER_MS, MINUTE);
+  const issueTimes = [runStart, specialAt, ...[1, 2].map((count) => runStart + count * ADVISORY_EVERY_MS)];
+  const index = Math.max(
+    0,
+    issueTimes.findLastIndex((time) => time <= scene.now()),
+  );
+  const issuedAt = issueTimes[index]!;
+  const { kmPerHour, pace } = index === 0 ? FIRST_FORECAST_ERROR : { kmPerHour: 0, pace: 1 };
   const points = FORECAST_HOURS.map((hours) => {
     const time = issuedAt + hours * HOUR;
-    const windKt = windAt((time - scene.runStartedAt() - STORM.landfallAfterMs) / HOUR);
-    return { ...scene.centreAt(time), time, windKt, radiiNm: RADII_NM.filter(([kt]) => windKt >= kt) };
+    const trueTime = issuedAt + pace * hours * HOUR;
+    const windKt = windAt((trueTime - scene.runStartedAt() - STORM.landfallAfterMs) / HOUR);
+    return {
+      ...travel(scene.centreAt(trueTime), STORM.headingDegrees + 90, kmPerHour * hours),
+      time,
+      windKt,
+      radiiNm: RADII_NM.filter(([kt]) => windKt >= kt),
+    };
   });
   // Real storms are numbered below 50.
   const stormId = `AL${50 + (scene.run() % 30)}${new Date(runStart).getUTCFullYear()}`;

@@ -1,0 +1,24 @@
+import type { WarningAlert } from '../alerts/alert.ts';
+import { shelterCallsIn } from '../evac/shelter-call.ts';
+import type { LatLon } from '../geo/point.ts';
+import { forecastImpact, type StormForecast } from './forecast-impact.ts';
+import type { StormImpact } from './impact.ts';
+import { threatsFor } from './local-threats.ts';
+
+/** The forecast and the place's own alerts together. The local office overrules our arithmetic. */
+export function placeImpact(
+  storm: StormForecast & { id: string },
+  place: LatLon,
+  alerts: readonly WarningAlert[],
+  now: number,
+): StormImpact | null {
+  const impact = forecastImpact(storm, place, now);
+  if (!impact) return null;
+  const local = threatsFor(storm.id, alerts);
+  if (!local) return { ...impact, threats: [] };
+  const { alert, threats } = local;
+  if (impact.phase !== 'winds' && shelterCallsIn([alert]).length)
+    return { ...impact, threats, phase: 'shelter', prepareBy: null };
+  const soundsClear = impact.phase === 'distant' || impact.phase === 'passed';
+  return { ...impact, threats, phase: soundsClear ? 'warned' : impact.phase };
+}
