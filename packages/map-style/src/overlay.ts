@@ -68,6 +68,8 @@ export interface Overlay {
   layers: OverlayLayer[];
   /** Gets what its pressable layers have under the finger, top first, unless a higher layer was hit. */
   onPress?: (hits: Properties[], point: LatLon) => void;
+  /** Called whenever the map has drawn all that it was waiting for, tiles included. */
+  onSettled?: () => void;
 }
 
 export const NO_OVERLAY: Overlay = { sources: {}, layers: [] };

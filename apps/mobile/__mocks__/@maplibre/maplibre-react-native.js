@@ -2,6 +2,6 @@
 const { createElement } = require('react');
 
 for (const name of ['Map', 'Camera', 'Images', 'Layer', 'GeoJSONSource', 'RasterSource', 'VectorSource']) {
-  exports[name] = ({ ref: _, ...props }) =>
+  exports[name] = ({ ref: _ref, ...props }) =>
     createElement(`MapLibre${name}`, { ...props, testID: props.id ?? `maplibre-${name}` });
 }

@@ -26,6 +26,7 @@ import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { HurricaneGlyph } from './hurricane-glyph.tsx';
 import { showLayer, useLayerShown, type LayerId } from './layers.ts';
+import { useMapRoom } from './map-room.ts';
 import { showOnMap } from './selection.ts';
 
 const ICONS: Record<LayerId, Glyph> = {
@@ -74,7 +75,7 @@ function LayerSwitch({ id }: { id: LayerId }): ReactNode {
 }
 
 export function LayersSheet(): ReactNode {
-  const { cramped } = useRoom();
+  const { tight } = useMapRoom();
   const t = useStrings(mapStrings);
   return (
     <>
@@ -85,7 +86,7 @@ export function LayersSheet(): ReactNode {
       </Block>
       <LocalRadarOptions />
       <Block>
-        {cramped && <RadarLegend />}
+        {tight && <RadarLegend />}
         <LightningLegend />
         <Text variant="legend" ink="quietInk" level={3}>
           {t.jumpTo.label}

@@ -74,6 +74,7 @@ export function LoadedMap({
         }
         onLongPress={(point) => events.onLongPress?.(point)}
         onMoved={(camera) => events.onMoved?.(camera)}
+        onSettled={() => overlays.forEach((overlay) => overlay.onSettled?.())}
         onOnlineTilesFailed={onFailed}
       />
       {online && (

@@ -1,5 +1,4 @@
 import { boundsAround, boundsOf, type Position } from '@storm/core/geo/geometry';
-import { distanceKm } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
 import { mapStrings } from '@storm/strings/map';
 import { placeStrings } from '@storm/strings/places';
@@ -10,10 +9,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { language } from '@/data/preferences.ts';
 import { refreshGpsPlace } from '@/features/places/gps-place.ts';
-import { useStorms } from '@/features/storms/storms.ts';
 import { IconButton } from '@/ui/button.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
+import { useNearestStorm } from './home-view.ts';
 import { HurricaneGlyph } from './hurricane-glyph.tsx';
 import { openSheetAtom, returnToPlace, selectOnMap, showOnMap } from './selection.ts';
 
@@ -24,9 +23,7 @@ const AROUND_PLACE_KM = 70;
 export function StormButton({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
   const chosen = useAtomValue(language.atom);
-  const [storm] = (useStorms().data?.storms ?? [])
-    .filter(({ basin }) => basin === 'atlantic')
-    .sort((a, b) => distanceKm(place, a.position) - distanceKm(place, b.position));
+  const storm = useNearestStorm(place);
   if (!storm) return null;
   const corners = [
     boundsAround(storm.position, AROUND_STORM_KM),

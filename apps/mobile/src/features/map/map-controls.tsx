@@ -5,10 +5,11 @@ import type { Insets } from '@storm/map-style/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WorstAlertSign } from '@/features/alerts/worst-alert-sign.tsx';
+import { AfterStorm } from '@/features/prepare/after-storm.tsx';
 import { SHEET_SHARES } from '@/platform/map/sheet-props.ts';
 import { Shortcuts } from '@/ui/header.tsx';
-import { useRoom } from '@/ui/theme.ts';
 import { LayersButton, RecentreButton, StormButton } from './map-buttons.tsx';
+import { useMapRoom } from './map-room.ts';
 import { MapSheet } from './map-sheet.tsx';
 import { PlaceChip } from './place-chip.tsx';
 import { RadarPlate, RadarTimeTag } from './radar-plate.tsx';
@@ -16,7 +17,7 @@ import type { OpenSheet } from './selection.ts';
 import { ZoomButtons } from './zoom-buttons.tsx';
 
 const GAP = SPACE.s;
-const PANEL_WIDTH = 400;
+const PANEL_WIDTH = 380;
 
 export type Heights = Record<'map' | 'top' | 'bottom', number>;
 
@@ -28,13 +29,21 @@ interface ControlsProps {
   onZoom: (step: number) => void;
 }
 
+function Signs({ place }: { place: SavedLocation }): ReactNode {
+  return (
+    <>
+      <WorstAlertSign place={place} />
+      <AfterStorm compact />
+    </>
+  );
+}
+
 export function narrowInsets({ map, top, bottom }: Heights, hasSheet: boolean): Insets {
   return hasSheet ? { top: TOUCH + 2 * GAP, bottom: map * SHEET_SHARES.low } : { top, bottom };
 }
 
 export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsProps): ReactNode {
-  // With large text the plates leave a strip of map that is too low for a column.
-  const { cramped } = useRoom();
+  const { tight } = useMapRoom();
   return (
     <>
       <View
@@ -45,11 +54,11 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
           <PlaceChip place={place} />
           <Shortcuts raised />
         </View>
-        {!sheet && <WorstAlertSign place={place} />}
+        {!sheet && <Signs place={place} />}
       </View>
       {/* Hidden and not removed, so that the loop plays on above the sheet. */}
       <View style={[styles.bottom, sheet && styles.hidden]}>
-        <View style={[cramped ? styles.row : styles.stack, styles.buttons]}>
+        <View style={[tight ? styles.row : styles.stack, styles.buttons]}>
           <StormButton place={place} />
           <RecentreButton place={place} />
           <LayersButton />
@@ -75,25 +84,22 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
 export const WIDE_INSETS: Insets = { left: PANEL_WIDTH + GAP };
 
 export function WideControls({ place, sheet, heights, onZoom }: ControlsProps): ReactNode {
+  const { tight } = useMapRoom();
   return (
     <View style={styles.wide}>
       <View style={[styles.stack, styles.panel]}>
         <View style={styles.row}>
           <PlaceChip place={place} />
         </View>
-        {sheet ? (
-          <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} />
-        ) : (
-          <WorstAlertSign place={place} />
-        )}
-        <RadarPlate place={place} style={styles.last} />
+        {sheet ? <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} /> : <Signs place={place} />}
+        <RadarPlate place={place} style={[styles.last, sheet && tight && styles.hidden]} />
       </View>
       <View style={styles.stack}>
         <View style={styles.row}>
           <Shortcuts raised />
         </View>
         <View style={[styles.stack, styles.last, styles.atRight]}>
-          <ZoomButtons onZoom={onZoom} />
+          {!tight && <ZoomButtons onZoom={onZoom} />}
           <StormButton place={place} />
           <RecentreButton place={place} />
           <LayersButton />

@@ -1,4 +1,5 @@
 import type { LatLon } from '@storm/core/geo/point';
+import type { SavedLocation } from '@storm/core/places/place';
 import type { Camera } from '@storm/map-style/camera';
 import { mapStrings } from '@storm/strings/map';
 import { Redirect } from 'expo-router';
@@ -7,30 +8,32 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { Text } from '@/ui/text.tsx';
-import { useRoom } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
+import { useHomeView } from './home-view.ts';
 import { NarrowControls, narrowInsets, WideControls, WIDE_INSETS, type Heights } from './map-controls.tsx';
-import { openSheetAtom, selectOnMap, sendMapTo, viewAtom } from './selection.ts';
+import { useMapRoom } from './map-room.ts';
+import { openSheetAtom, selectOnMap, sendMapTo, sentViewAtom } from './selection.ts';
 import { WeatherMap } from './weather-map.tsx';
 
-export function MapScreen(): ReactNode {
+function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
-  const { wide } = useRoom();
-  const [place, view, sheet] = [useActivePlace(), useAtomValue(viewAtom), useAtomValue(openSheetAtom)];
+  const { beside } = useMapRoom();
+  const [sentView, sheet] = [useAtomValue(sentViewAtom), useAtomValue(openSheetAtom)];
+  const [showing, setShowing] = useState(false);
+  const homeView = useHomeView(place, showing);
   const [heights, setHeights] = useState<Heights>({ map: 0, top: 0, bottom: 0 });
   const camera = useRef<Camera>(undefined);
-  if (!place) return <Redirect href="/onboarding" />;
 
   // A hidden tab measures as nothing, and must be ready to be shown again.
   const measure = (part: keyof Heights, height: number): void =>
     setHeights((known) => (height ? { ...known, [part]: height } : known));
-  const insets = wide ? WIDE_INSETS : narrowInsets(heights, sheet !== null);
-  const Controls = wide ? WideControls : NarrowControls;
+  const insets = beside ? WIDE_INSETS : narrowInsets(heights, sheet !== null);
+  const Controls = beside ? WideControls : NarrowControls;
 
   /** A phone's sheet opens over the lower half of the map, so what was pressed there is slid up into view. */
   function keepInView({ lat }: LatLon): void {
     const from = camera.current;
-    if (wide || !from || !getDefaultStore().get(openSheetAtom) || lat > from.centre.lat) return;
+    if (beside || !from || !getDefaultStore().get(openSheetAtom) || lat > from.centre.lat) return;
     sendMapTo({ centre: { lat, lon: from.centre.lon }, zoom: from.zoom });
   }
   function inspect(point: LatLon): void {
@@ -54,16 +57,24 @@ export function MapScreen(): ReactNode {
       <WeatherMap
         place={place}
         label={t.mapOf(place.name)}
-        view={view}
+        view={sentView ?? homeView}
         insets={insets}
         onPress={press}
         onLongPress={inspect}
-        onMoved={(moved) => (camera.current = moved)}
+        onMoved={(moved) => {
+          camera.current = moved;
+          setShowing(true);
+        }}
         style={StyleSheet.absoluteFill}
       />
       <Controls place={place} sheet={sheet} heights={heights} onMeasured={measure} onZoom={zoom} />
     </View>
   );
+}
+
+export function MapScreen(): ReactNode {
+  const place = useActivePlace();
+  return place ? <PlaceMap place={place} /> : <Redirect href="/onboarding" />;
 }
 
 const styles = StyleSheet.create({

@@ -11,8 +11,9 @@ import { BottomSheet } from '@/platform/map/bottom-sheet';
 import { onDismissal } from '@/platform/map/dismissal';
 import { IconButton } from '@/ui/button.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
+import { useMapRoom } from './map-room.ts';
 import { Plate } from './plate.tsx';
 import { selectOnMap, type OpenSheet } from './selection.ts';
 import { SheetContent } from './sheet-content.tsx';
@@ -30,8 +31,8 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
   const t = useStrings(mapStrings);
   const shell = useStrings(shellStrings);
   const { rule, outline } = useColors();
-  const { wide, cramped } = useRoom();
-  const [raised, setRaised] = useState(cramped);
+  const { beside, tight } = useMapRoom();
+  const [raised, setRaised] = useState(tight && (sheet.kind === 'layers' || sheet.kind === 'places'));
   const title = useRef<View>(null);
   useFocusEffect(
     useCallback(() => {
@@ -43,13 +44,13 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
 
   const header = (
     <View style={[styles.header, { borderColor: rule }]}>
-      {!wide && <View style={[styles.grip, { backgroundColor: outline }]} />}
+      {!beside && <View style={[styles.grip, { backgroundColor: outline }]} />}
       <View ref={title} accessible tabIndex={-1} style={styles.title}>
         <Text variant="heading" level={2} maxFontSizeMultiplier={1.3}>
           {t.sheets[sheet.kind]}
         </Text>
       </View>
-      {!wide && (
+      {!beside && (
         <IconButton
           label={raised ? t.shrink : t.enlarge}
           icon={raised ? ChevronDown : ChevronUp}
@@ -62,8 +63,8 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
   const content = <SheetContent sheet={sheet} />;
 
   return (
-    <View role="dialog" aria-label={t.sheets[sheet.kind]} style={wide ? styles.beside : styles.over}>
-      {wide ? (
+    <View role="dialog" aria-label={t.sheets[sheet.kind]} style={beside ? styles.beside : styles.over}>
+      {beside ? (
         <Plate style={styles.beside}>
           {header}
           <ScrollView tabIndex={0}>{content}</ScrollView>

@@ -4,6 +4,7 @@ import { placeStrings } from '@storm/strings/places';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useConditions } from '@/features/conditions/conditions.ts';
+import { NearbySummary } from '@/features/nowcast/nearby-summary.tsx';
 import { startAdding } from '@/features/places/adding.ts';
 import { activatePlace } from '@/features/places/change-places.ts';
 import { PlaceRow } from '@/features/places/place-row.tsx';
@@ -12,6 +13,7 @@ import { Block } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
+import { useMapRoom } from './map-room.ts';
 import { returnToPlace, selectOnMap } from './selection.ts';
 
 async function switchTo(id: string): Promise<void> {
@@ -39,8 +41,14 @@ function ConditionsSource(): ReactNode {
 }
 
 export function PlacesSheet(): ReactNode {
+  const [active, { tight }] = [useActivePlace(), useMapRoom()];
   return (
     <>
+      {tight && active && (
+        <Block>
+          <NearbySummary place={active} />
+        </Block>
+      )}
       {usePlaces().map((place) => (
         <PlaceRow key={place.id} place={place} onPress={() => switchTo(place.id)} />
       ))}

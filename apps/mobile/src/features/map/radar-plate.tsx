@@ -8,25 +8,28 @@ import { useRadarView } from '@/features/radar/radar-view.ts';
 import { describeStep } from '@/features/radar/step-words.ts';
 import { TimeBar } from '@/features/radar/time-bar.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors } from '@/ui/theme.ts';
 import { useReader } from '@/ui/wording.ts';
 import { useLayerShown } from './layers.ts';
+import { useMapRoom } from './map-room.ts';
 import { Plate } from './plate.tsx';
 
 /** What is coming for the place in words, the radar's time, and what the colours mean. */
 export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocation }): ReactNode {
   const { rule } = useColors();
-  const { cramped } = useRoom();
+  const { tight } = useMapRoom();
   const hasRadar = [useLayerShown('nationalRadar'), useLayerShown('localRadar')].includes(true);
   return (
     <Plate {...rest}>
-      <View style={styles.summary}>
-        <NearbySummary place={place} />
-      </View>
+      {!(tight && hasRadar) && (
+        <View style={[styles.summary, hasRadar && styles.ruled, { borderColor: rule }]}>
+          <NearbySummary place={place} />
+        </View>
+      )}
       {hasRadar && (
-        <View style={[styles.radar, { borderColor: rule }]}>
+        <View style={styles.radar}>
           <TimeBar />
-          {!cramped && <RadarLegend />}
+          {!tight && <RadarLegend />}
         </View>
       )}
     </Plate>
@@ -47,6 +50,7 @@ export function RadarTimeTag(): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: SPACE.m },
-  radar: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, borderTopWidth: 1 },
+  radar: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  ruled: { borderBottomWidth: 1 },
   tag: { alignSelf: 'flex-end', paddingHorizontal: SPACE.s, paddingVertical: 2 },
 });

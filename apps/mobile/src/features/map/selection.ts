@@ -1,5 +1,5 @@
 import type { LatLon } from '@storm/core/geo/point';
-import { FLORIDA_BOUNDS } from '@storm/florida/counties';
+import type { SavedLocation } from '@storm/core/places/place';
 import { ZOOM, type MapView } from '@storm/map-style/camera';
 import type { Properties } from '@storm/map-style/overlay';
 import { router } from 'expo-router';
@@ -20,33 +20,28 @@ export type OpenSheet =
 
 export const openSheetAtom = atom<OpenSheet | null>(null);
 
-/** Changes when another place is made active or the GPS place has gone a few miles, and not at every fix. */
-const whereaboutsAtom = atom((get) => {
-  const place = get(activePlaceAtom);
+/** Differs for another place, or when the GPS place has gone a few miles, and not at every fix. */
+export function whereaboutsOf(place: SavedLocation | undefined): string {
   return `${place?.id} ${place?.lat.toFixed(1)} ${place?.lon.toFixed(1)}`;
-});
-
-const placeView = (): MapView => {
-  const place = getDefaultStore().get(activePlaceAtom);
-  return place ? { centre: place, zoom: ZOOM.region } : { bounds: FLORIDA_BOUNDS };
-};
+}
 
 const sentAtom = atom<{ view: MapView; whereabouts: string } | null>(null);
 
-/** Where the Map tab should be: where it was last sent, until the active place changes. */
-export const viewAtom = atom((get) => {
-  const [sent, whereabouts] = [get(sentAtom), get(whereaboutsAtom)];
-  return sent?.whereabouts === whereabouts ? sent.view : placeView();
+/** Where the Map tab was last sent, until the active place changes. */
+export const sentViewAtom = atom((get) => {
+  const sent = get(sentAtom);
+  return sent?.whereabouts === whereaboutsOf(get(activePlaceAtom)) ? sent.view : null;
 });
 
 export function sendMapTo(view: MapView): void {
   const store = getDefaultStore();
-  store.set(sentAtom, { view: { ...view }, whereabouts: store.get(whereaboutsAtom) });
+  store.set(sentAtom, { view: { ...view }, whereabouts: whereaboutsOf(store.get(activePlaceAtom)) });
 }
 
 export function returnToPlace(): void {
+  const place = getDefaultStore().get(activePlaceAtom);
   selectOnMap(null);
-  sendMapTo(placeView());
+  if (place) sendMapTo({ centre: place, zoom: ZOOM.region });
 }
 
 const selectionAtom = atom((get) => {

@@ -18,5 +18,6 @@ export interface CanvasProps {
   onPress: (point: LatLon, query: Query) => void;
   onLongPress: (point: LatLon) => void;
   onMoved: (camera: Camera) => void;
+  onSettled: () => void;
   onOnlineTilesFailed: () => void;
 }

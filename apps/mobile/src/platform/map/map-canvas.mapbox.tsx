@@ -103,6 +103,7 @@ export function MapCanvas({
   onPress,
   onLongPress,
   onMoved,
+  onSettled,
 }: CanvasProps): ReactNode {
   const map = useRef<MapView>(null);
   const mover = useRef<Camera>(null);
@@ -134,6 +135,7 @@ export function MapCanvas({
       logoPosition={corner}
       attributionPosition={{ ...corner, left: corner.left + LOGO_WIDTH }}
       onDidFinishLoadingStyle={() => setLoaded(true)}
+      onMapIdle={onSettled}
       onCameraChanged={({ properties: { center, zoom } }) => {
         clearTimeout(settling.current);
         settling.current = setTimeout(() => onMoved({ centre: pointOf(center), zoom }), SETTLED_MS);

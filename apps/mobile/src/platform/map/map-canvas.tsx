@@ -59,6 +59,7 @@ export function MapCanvas({
   onPress,
   onLongPress,
   onMoved,
+  onSettled,
 }: CanvasProps): ReactNode {
   const map = useRef<MapRef>(null);
   const mover = useRef<CameraRef>(null);
@@ -87,6 +88,7 @@ export function MapCanvas({
       touchRotate={false}
       touchPitch={false}
       onDidFinishLoadingStyle={() => setLoaded(true)}
+      onDidFinishRenderingFrameFully={onSettled}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) => onMoved({ centre: toLatLon(center), zoom })}
       onLongPress={({ nativeEvent }) => onLongPress(toLatLon(nativeEvent.lngLat))}
       onPress={({

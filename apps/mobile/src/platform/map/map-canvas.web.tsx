@@ -78,6 +78,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
       const { lat, lng } = created.getCenter().wrap();
       latest().onMoved({ centre: { lat, lon: lng }, zoom: created.getZoom() });
     });
+    created.on('idle', () => latest().onSettled());
     created.on('error', (event) => {
       if (!('sourceId' in event)) console.error(event.error);
       else if (event.sourceId === ONLINE_SOURCE) latest().onOnlineTilesFailed();

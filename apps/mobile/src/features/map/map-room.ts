@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+import { useRoom } from '@/ui/theme.ts';
+
+export interface MapRoom {
+  /** The controls stand in a column beside the map: on a desktop, and on a phone turned on its side. */
+  beside: boolean;
+  /** A small screen or large text leaves little map, so what is not essential moves into a sheet. */
+  tight: boolean;
+}
+
+export function useMapRoom(): MapRoom {
+  const { wide, cramped } = useRoom();
+  const { width, height } = useWindowDimensions();
+  return { beside: wide || (width > height && width >= 640), tight: cramped || height < 620 };
+}
