@@ -2,6 +2,8 @@ const { version } = require('../../package.json');
 
 const APP_ID = process.env.APP_ID ?? 'org.stormradaralert.app';
 const SIGN_BLUE = '#0A4A9E';
+// Apple grants this entitlement only on request.
+const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
 module.exports = {
   name: 'Storm Radar Alert',
@@ -10,9 +12,17 @@ module.exports = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      ...(criticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
+    },
+  },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -21,6 +31,7 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
+  extra: { criticalAlerts, eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-router', { sitemap: false, asyncRoutes: { web: true, default: false } }],
     process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? '@rnmapbox/maps' : '@maplibre/maplibre-react-native',
@@ -33,8 +44,18 @@ module.exports = {
       {
         locationWhenInUsePermission:
           'Your location finds the warnings, shelters and radio station for where you are.',
+        locationAlwaysAndWhenInUsePermission:
+          'Follow me sends you the warnings for wherever you are, also while the app is closed.',
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: SIGN_BLUE, sounds: ['./assets/warning.wav'] },
+    ],
+    'expo-background-task',
     'expo-localization',
     'expo-sqlite',
   ],

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { lowData, onboarded } from '@/data/preferences.ts';
 import { keepServerData } from '@/data/server-data.ts';
 import { useEvacuationPacks } from '@/features/evacuation/offline-packs.ts';
+import { usePushes } from '@/features/notifications/use-pushes.ts';
 import { followGps } from '@/features/places/gps-place.ts';
 import { useHurricaneMemory } from '@/features/prepare/after-storm.tsx';
 import { keepLastRadar } from '@/features/radar/radar-data.ts';
@@ -24,6 +25,7 @@ function keepForOffline(): void {
 export default function Upkeep(): null {
   const [isOnboarded, isLowData] = [useAtomValue(onboarded.atom), useAtomValue(lowData.atom)];
   useErrorReports();
+  usePushes();
   useEvacuationPacks();
   useHurricaneMemory();
   useEffect(() => followGps(), []);

@@ -9,9 +9,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onboarded } from '@/data/preferences.ts';
+import { FollowMeStep } from '@/features/notifications/follow-me.tsx';
+import { askForNotifications } from '@/features/notifications/registration.ts';
 import { addGpsPlace } from '@/features/places/gps-place.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { LanguageChoice } from '@/features/settings/language-choice.tsx';
+import { canFollow } from '@/platform/push/background';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -49,11 +52,19 @@ function LocationStep({ onDone }: { onDone: () => void }): ReactNode {
   );
 }
 
+/** A phone that has allowed notifications and has a GPS place is then offered "follow me". */
 function NotificationsStep({ onDone }: { onDone: () => void }): ReactNode {
   const t = useStrings(onboardingStrings).notifications;
+  const couldFollow = useActivePlace()?.isCurrentGps && canFollow;
+  const [offersFollowing, setOffersFollowing] = useState(false);
+  async function allow(): Promise<void> {
+    if ((await askForNotifications()) && couldFollow) setOffersFollowing(true);
+    else onDone();
+  }
+  if (offersFollowing) return <FollowMeStep onDone={onDone} />;
   return (
     <Step icon={BellRing} title={t.title} reason={t.reason}>
-      <Button look="solid" label={t.allow} onPress={onDone} />
+      <Button look="solid" label={t.allow} onPress={() => void allow()} />
       <Button label={t.decline} onPress={onDone} />
     </Step>
   );

@@ -3,6 +3,7 @@ import { shellStrings } from '@storm/strings/shell';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
+import { NotificationsSection } from '@/features/notifications/notifications-section.tsx';
 import { PlacesSection } from '@/features/places/places-section.tsx';
 import { PaletteRow } from '@/features/radar/palette-row.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={useStrings(shellStrings).settings}>
       <PlacesSection />
+      <NotificationsSection />
       <Section title={t.language}>
         <Block>
           <LanguageChoice />

@@ -1,0 +1,4 @@
+module.exports = {
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+};

@@ -1,0 +1,45 @@
+// A phone that has not been asked about notifications. A test changes `phone` and calls its `emit`.
+const listeners = { received: new Set(), response: new Set(), token: new Set() };
+const fresh = () => ({
+  permission: 'undetermined',
+  answer: 'granted',
+  token: 'a'.repeat(64),
+  channels: {},
+  tray: [],
+  lastResponse: null,
+});
+const phone = {
+  ...fresh(),
+  reset: (given) => Object.assign(phone, fresh(), given),
+  emit: (name, event) => listeners[name].forEach((listener) => listener(event)),
+};
+
+const status = () => ({
+  granted: phone.permission === 'granted',
+  canAskAgain: phone.permission !== 'denied',
+});
+const listen = (name) => (listener) => (
+  listeners[name].add(listener),
+  { remove: () => listeners[name].delete(listener) }
+);
+
+module.exports = {
+  phone,
+  AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+  getPermissionsAsync: async () => status(),
+  requestPermissionsAsync: async () => ((phone.permission = phone.answer), status()),
+  getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[phone]' }),
+  getDevicePushTokenAsync: async () => (phone.emit('token', { data: phone.token }), { data: phone.token }),
+  setNotificationChannelAsync: async (id, channel) => void (phone.channels[id] = channel),
+  setNotificationHandler: (handler) => void (phone.handler = handler),
+  scheduleNotificationAsync: async (request) => void phone.tray.push({ request }),
+  getPresentedNotificationsAsync: async () => phone.tray,
+  dismissNotificationAsync: async (id) =>
+    void (phone.tray = phone.tray.filter(({ request }) => request.identifier !== id)),
+  getLastNotificationResponse: () => phone.lastResponse,
+  clearLastNotificationResponse: () => void (phone.lastResponse = null),
+  addNotificationReceivedListener: listen('received'),
+  addNotificationResponseReceivedListener: listen('response'),
+  addPushTokenListener: listen('token'),
+};

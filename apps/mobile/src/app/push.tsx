@@ -1,0 +1,1 @@
+export { PushLinkScreen as default } from '@/features/notifications/push-link-screen.tsx';

@@ -1,0 +1,1 @@
+export { PlaceNotificationsScreen as default } from '@/features/notifications/place-screen.tsx';

@@ -1,0 +1,1 @@
+export { ReachScreen as default } from '@/features/notifications/reach-screen.tsx';

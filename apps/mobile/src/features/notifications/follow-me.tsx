@@ -1,0 +1,77 @@
+import { formatWhen } from '@storm/strings/format';
+import { notificationStrings } from '@storm/strings/notifications';
+import { useQuery } from '@tanstack/react-query';
+import Car from 'lucide-react-native/icons/car';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { queryClient } from '@/data/query-client.ts';
+import { Step } from '@/features/onboarding/step.tsx';
+import { addGpsPlace } from '@/features/places/gps-place.ts';
+import { savedPlaces, usePlaces } from '@/features/places/saved-places.ts';
+import { canFollow, isFollowing, startFollowing, stopFollowing } from '@/platform/push/background';
+import { Button } from '@/ui/button.tsx';
+import { Row } from '@/ui/row.tsx';
+import { showToast } from '@/ui/toast.tsx';
+import { ToggleRow } from '@/ui/toggle-row.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+
+/** Asked of the system again on every resume, since its settings can end it. */
+const FOLLOWING = { queryKey: ['following'], queryFn: isFollowing };
+
+const hasGpsPlace = (): boolean => savedPlaces.get().some((place) => place.isCurrentGps);
+
+/** Resolves to whether the phone now does as asked. */
+async function setFollowing(wanted: boolean): Promise<boolean> {
+  if (wanted && !hasGpsPlace()) await addGpsPlace({ activate: false });
+  await (wanted && hasGpsPlace() ? startFollowing() : stopFollowing()).catch(() => {});
+  return (await queryClient.fetchQuery(FOLLOWING).catch(() => false)) === wanted;
+}
+
+function useFollowing(): boolean {
+  const hasPlace = usePlaces().some((place) => place.isCurrentGps);
+  return Boolean(useQuery(FOLLOWING).data) && hasPlace;
+}
+
+/** Without "follow me", says which place the alerts for one's location are for, and as of when. */
+export function GpsPlaceNote(): ReactNode {
+  const t = useStrings(notificationStrings).follow;
+  const reader = useReader();
+  const place = usePlaces().find(({ isCurrentGps }) => isCurrentGps);
+  if (useFollowing() || !place) return null;
+  return (
+    <Row
+      icon={Navigation}
+      title={t.alertsAreFor(place.name)}
+      detail={t.asOf(formatWhen(place.locatedAt, reader))}
+    />
+  );
+}
+
+export function FollowMe(): ReactNode {
+  const { follow: t, off } = useStrings(notificationStrings);
+  const following = useFollowing();
+  async function change(wanted: boolean): Promise<void> {
+    if (!(await setFollowing(wanted)))
+      showToast(t.refused, { label: off.openSettings, onPress: () => Linking.openSettings() });
+  }
+  return (
+    <>
+      {canFollow && (
+        <ToggleRow icon={Car} title={t.title} detail={t.reason} value={following} onChange={change} />
+      )}
+      <GpsPlaceNote />
+    </>
+  );
+}
+
+/** For onboarding, on a phone (`canFollow`) that has a GPS place. */
+export function FollowMeStep({ onDone }: { onDone: () => void }): ReactNode {
+  const t = useStrings(notificationStrings).follow;
+  return (
+    <Step icon={Car} title={t.question} reason={t.reason}>
+      <Button look="solid" label={t.title} onPress={() => void setFollowing(true).then(onDone)} />
+      <Button label={t.decline} onPress={onDone} />
+    </Step>
+  );
+}

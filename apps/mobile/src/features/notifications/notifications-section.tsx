@@ -1,0 +1,38 @@
+import { notificationStrings } from '@storm/strings/notifications';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import type { ReactNode } from 'react';
+import { Section } from '@/ui/layout.tsx';
+import { Row } from '@/ui/row.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { choices } from './choices.ts';
+import { FollowMe } from './follow-me.tsx';
+import { PermissionSign } from './permission-sign.tsx';
+import { showTime } from './time-of-day.ts';
+
+/** Notifications, as the Settings screen lists them. */
+export function NotificationsSection(): ReactNode {
+  const t = useStrings(notificationStrings);
+  const { minSeverity, hasQuietHours, quietStart, quietEnd } = useAtomValue(choices.atom);
+  const quiet = hasQuietHours ? t.quiet.between(showTime(quietStart), showTime(quietEnd)) : t.quiet.none;
+  return (
+    <Section title={t.title}>
+      <PermissionSign />
+      <Row
+        icon={BellRing}
+        title={t.choose}
+        detail={`${t.severity.atLeast[minSeverity]}. ${quiet}`}
+        onPress={() => router.push('/settings/notifications')}
+      />
+      <Row
+        icon={RadioTower}
+        title={t.reach.title}
+        detail={t.reach.invitation}
+        onPress={() => router.push('/settings/reach')}
+      />
+      <FollowMe />
+    </Section>
+  );
+}

@@ -1,0 +1,202 @@
+import { Registration } from '@storm/core/push/registration';
+import * as Location from 'expo-location';
+import { phone } from 'expo-notifications';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { tasks } from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
+import '@/shell/background-work';
+import { FRESH, NOW, openApp } from '../../../test/app.tsx';
+import { ORLANDO, SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
+import { readTime } from './time-of-day.ts';
+
+jest.mock('expo-location', () => {
+  const state = { following: false };
+  const granted = async () => ({ granted: true });
+  return {
+    Accuracy: {},
+    getForegroundPermissionsAsync: async () => ({ granted: false }),
+    requestForegroundPermissionsAsync: granted,
+    getBackgroundPermissionsAsync: granted,
+    requestBackgroundPermissionsAsync: granted,
+    getCurrentPositionAsync: async () => ({ coords: { latitude: 27.95, longitude: -82.46 } }),
+    hasStartedLocationUpdatesAsync: async () => state.following,
+    startLocationUpdatesAsync: async () => void (state.following = true),
+  };
+});
+
+const PATIENTLY = { timeout: 60_000, interval: 250 };
+const DATA = {
+  alertId: 'old-id',
+  locationId: 'tampa',
+  kind: 'alert',
+  eventKey: 'KTBW.TO.W.0001.2024',
+  pushId: 'p',
+};
+const notificationOf = (data, more) => ({
+  request: { identifier: data.eventKey, content: { title: 'Title', body: 'Body', data } },
+  ...more,
+});
+
+const routesWith = (providers = ['expo']) => ({
+  '/devices/config': { providers, webPushKey: 'key' },
+  '/devices': ({ method }) =>
+    method === 'POST' ? { phoneCode: 'AAAA-BBBB-CCCC', updatedAt: NOW } : undefined,
+  '/status': ({ body }) => ({
+    locations: body.locations.map(() => ({ alerts: [], approximate: [], partial: false })),
+    alerts: [],
+    localAlerts: 'fresh',
+    freshness: FRESH,
+  }),
+});
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }, PATIENTLY));
+const devicesCalls = ({ requests }, method = 'POST') =>
+  requests.filter((request) => request.path === '/devices' && request.method === method);
+const expectRegistered = (server, record) =>
+  waitFor(
+    () => expect(Registration.parse(devicesCalls(server).at(-1).body)).toMatchObject(record),
+    PATIENTLY,
+  );
+
+beforeEach(() => phone.reset({ permission: 'granted' }));
+
+test('registration follows choices and the token, rounds points, and catches up after being offline', async () => {
+  const server = await openApp('/settings/notifications', {
+    places: [SIESTA_KEY, ORLANDO],
+    routes: routesWith(['expo', 'fcm', 'apns']),
+  });
+  const prefix = Platform.OS === 'ios' ? 'apns' : 'fcm';
+  const pushToken = `${prefix}:${phone.token}`;
+  await expectRegistered(server, {
+    pushToken,
+    locations: [{ lat: 27.268, lon: -82.545, isActive: true }, { id: 'orlando' }],
+    prefs: [],
+  });
+  expect(Object.keys(phone.channels)).toEqual(
+    Platform.OS === 'ios' ? [] : ['quiet', 'watch', 'warning', 'emergency'],
+  );
+
+  const { '/devices': devices } = server.routes;
+  delete server.routes['/devices'];
+  await press(/Rip currents/, 'switch');
+  await press(/^Orlando/);
+  await press(/^Storm center/, 'switch');
+  await screen.findByText(/takes effect when the server can be reached/, {}, PATIENTLY);
+  server.requests.length = 0;
+  server.routes['/devices'] = devices;
+  await expectRegistered(server, {
+    mutedHazards: ['rip-current'],
+    prefs: [{ locationId: 'orlando', source: 'storm_center', enabled: false }],
+  });
+
+  await act(async () => phone.emit('token', { data: (phone.token = 'b'.repeat(64)) }));
+  await expectRegistered(server, { pushToken: `${prefix}:${phone.token}` });
+  await waitFor(() => expect(devicesCalls(server, 'DELETE')[0].body).toEqual({ pushToken }), PATIENTLY);
+});
+
+test('with permission denied, Settings links to the system’s settings and nothing is registered', async () => {
+  phone.reset({ permission: 'denied' });
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const server = await openApp('/settings', { routes: routesWith() });
+  await press('Open system settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(devicesCalls(server)).toEqual([]);
+});
+
+test('a tap opens the alert by its event from a cold start, repeats are dropped and leftovers are dismissed', async () => {
+  const date = (Date.parse(NOW) - 600_000) / (Platform.OS === 'ios' ? 1000 : 1);
+  const justShown = notificationOf(
+    { ...DATA, eventKey: 'new' },
+    { date: date + (Platform.OS === 'ios' ? 590 : 590_000) },
+  );
+  phone.reset({
+    permission: 'granted',
+    lastResponse: { notification: notificationOf(DATA) },
+    tray: [notificationOf(DATA, { date }), justShown],
+  });
+  await openApp('/settings', { routes: routesWith() });
+
+  await waitFor(
+    () => expect(screen).toHavePathnameWithParams('/alert/KTBW.TO.W.0001.2024?place=tampa'),
+    PATIENTLY,
+  );
+  await waitFor(() => expect(phone.tray).toEqual([justShown]), PATIENTLY);
+  const showsBanner = async () =>
+    (await phone.handler.handleNotification(notificationOf(DATA))).shouldShowBanner;
+  expect([await showsBanner(), await showsBanner()]).toEqual([true, false]);
+});
+
+test('a test push that never comes is not called a success', async () => {
+  await openApp('/settings/reach', { routes: { ...routesWith(), '/devices/test': { alertId: 'test:1' } } });
+  await press('Send a test notification');
+  await screen.findByText('Could not confirm', {}, PATIENTLY);
+
+  await press('Send a test notification');
+  await act(async () =>
+    phone.emit('received', notificationOf({ ...DATA, kind: 'test', alertId: 'test:1', pushId: 'test' })),
+  );
+  expect(await screen.findByText(/^The test arrived in/, {}, PATIENTLY)).toBeOnTheScreen();
+});
+
+test('onboarding offers follow me, and a move while the app is closed reaches the server', async () => {
+  phone.reset();
+  const server = await openApp('/onboarding', { places: [], routes: routesWith() });
+  await press(/Use my location/);
+  await press('Turn on notifications');
+  await press('Follow me');
+  await expectRegistered(server, {
+    pushToken: 'ExponentPushToken[phone]',
+    locations: [{ lat: TAMPA.lat, isCurrentGps: true }],
+  });
+  expect(await Location.hasStartedLocationUpdatesAsync('follow-me')).toBe(true);
+
+  screen.unmount();
+  await tasks['follow-me']({
+    data: { locations: [{ coords: { latitude: 28.54012, longitude: -81.38049 } }] },
+  });
+  expect(devicesCalls(server).at(-1).body.locations).toMatchObject([
+    { name: 'Near Orlando', lat: 28.54, lon: -81.38 },
+  ]);
+  server.requests.length = 0;
+  jest.setSystemTime(Date.now() + 900_000);
+  await tasks['refresh-alerts']();
+  expect(server.requests.map(({ path }) => path)).toContain('/status');
+});
+
+test('Acceptance 6: quiet hours hold a moderate alert and let an extreme one through, on the local channel', async () => {
+  process.env.EXPO_PUBLIC_PUSH_CHANNEL = 'local';
+  const shown = () => phone.tray.map(({ request }) => request.content.title);
+  await openApp('/settings/reach');
+  await press('Send a test notification');
+  await waitFor(
+    () => expect(shown()).toEqual(['TEST: a moderate alert', 'TEST: an extreme alert']),
+    PATIENTLY,
+  );
+
+  await press(/^Weather warnings/);
+  await press(/^Use quiet hours/, 'switch');
+  fireEvent.changeText(await screen.findByLabelText('From', {}, PATIENTLY), '7:01 am');
+  await screen.findByText('Quiet from 7:01 AM to 7:00 AM.', {}, PATIENTLY);
+  await press('Back');
+  phone.tray = [];
+  await press('Send a test notification');
+  await waitFor(() => expect(shown()).toEqual(['TEST: an extreme alert']), PATIENTLY);
+  delete process.env.EXPO_PUBLIC_PUSH_CHANNEL;
+});
+
+test('times are read as people type them', () => {
+  const typed = ['10 pm', '10:30 p. m.', '1030PM', '22.30', '730', '12am', '12:05 p', '7', '24:00'];
+  expect(typed.map(readTime)).toEqual([
+    '22:00',
+    '22:30',
+    '22:30',
+    '22:30',
+    '07:30',
+    '00:00',
+    '12:05',
+    '07:00',
+    '00:00',
+  ]);
+  expect(['', '13 pm', '7:60', '25', 'night', '7:5'].map(readTime)).toEqual(Array(6).fill(undefined));
+});

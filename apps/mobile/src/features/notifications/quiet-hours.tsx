@@ -1,0 +1,83 @@
+import { notificationStrings } from '@storm/strings/notifications';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Block, Section, Wrap } from '@/ui/layout.tsx';
+import { TextField } from '@/ui/text-field.tsx';
+import { Text } from '@/ui/text.tsx';
+import { ToggleRow } from '@/ui/toggle-row.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { choices, choose } from './choices.ts';
+import { readTime, showTime } from './time-of-day.ts';
+
+function TimeField({ label, name }: { label: string; name: 'quietStart' | 'quietEnd' }): ReactNode {
+  const { badTime } = useStrings(notificationStrings).quiet;
+  const saved = useAtomValue(choices.atom)[name];
+  const [draft, setDraft] = useState<{ typed: string; before: string; isLeft?: true }>();
+
+  // Saved at every key, so that leaving the screen loses nothing. What is not a time leaves the old one.
+  function type(typed: string): void {
+    const before = draft?.before ?? saved;
+    setDraft({ typed, before });
+    void choose({ [name]: readTime(typed) ?? before });
+  }
+  const leave = (): void =>
+    setDraft(draft && !readTime(draft.typed) ? { ...draft, isLeft: true } : undefined);
+  return (
+    <TextField
+      label={label}
+      value={draft?.typed ?? showTime(saved)}
+      error={draft?.isLeft && badTime}
+      onChangeText={type}
+      onBlur={leave}
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      selectTextOnFocus
+      maxLength={14}
+      style={styles.field}
+    />
+  );
+}
+
+export function QuietHours(): ReactNode {
+  const t = useStrings(notificationStrings).quiet;
+  const { hasQuietHours, quietStart, quietEnd, wakeForWarnings } = useAtomValue(choices.atom);
+  return (
+    <Section title={t.title}>
+      <ToggleRow
+        title={t.use}
+        detail={t.extremeAlwaysComes}
+        value={hasQuietHours}
+        onChange={(value) => choose({ hasQuietHours: value })}
+      />
+      {hasQuietHours && (
+        <>
+          <ToggleRow
+            title={t.wakeForWarnings}
+            detail={t.wakeDetail}
+            value={wakeForWarnings}
+            onChange={(value) => choose({ wakeForWarnings: value })}
+          />
+          <Block>
+            <Wrap style={styles.times}>
+              <TimeField label={t.from} name="quietStart" />
+              <TimeField label={t.until} name="quietEnd" />
+            </Wrap>
+            <Text variant="strong">
+              {quietStart === quietEnd ? t.sameTime : t.between(showTime(quietStart), showTime(quietEnd))}
+            </Text>
+            <Text>{wakeForWarnings ? t.holdsLittle : t.holdsWarnings}</Text>
+            <Text variant="small" ink="quietInk">
+              {t.afterwards}
+            </Text>
+          </Block>
+        </>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  times: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexBasis: 130 },
+});

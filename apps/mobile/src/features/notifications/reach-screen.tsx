@@ -1,0 +1,128 @@
+import { SECOND } from '@storm/core/time';
+import { formatAge } from '@storm/strings/format';
+import { notificationStrings } from '@storm/strings/notifications';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStatus } from '@/features/alerts/status.ts';
+import { usePlaces } from '@/features/places/saved-places.ts';
+import { Button } from '@/ui/button.tsx';
+import { Icon } from '@/ui/icon.tsx';
+import { Block, Section } from '@/ui/layout.tsx';
+import { Row, type RowProps } from '@/ui/row.tsx';
+import { Screen } from '@/ui/screen.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { registered } from './channels.ts';
+import { choices, choicesAt } from './choices.ts';
+import { FollowMe } from './follow-me.tsx';
+import { PermissionSign } from './permission-sign.tsx';
+import { permissionAtom, standingAtom, syncRegistration } from './registration.ts';
+import { useTestPush, type TestResult } from './test-push.ts';
+import { VerdictSign } from './verdict-sign.tsx';
+
+function Check({ passes, ...row }: RowProps & { passes: boolean }): ReactNode {
+  return (
+    <Row {...row} lead={<Icon glyph={passes ? CircleCheck : CircleX} ink={passes ? 'good' : 'danger'} />} />
+  );
+}
+
+/** The names of the places where weather warnings are switched off. */
+function useSilencedPlaces(): string {
+  const chosen = useAtomValue(choices.atom);
+  const silenced = usePlaces().filter(({ id }) => choicesAt(chosen, id).sourcesOff.includes('nws'));
+  return silenced.map(({ name }) => name).join(', ');
+}
+
+function Verdict({ test }: { test: TestResult | undefined }): ReactNode {
+  const t = useStrings(notificationStrings).reach;
+  const standing = useAtomValue(standingAtom);
+  const silenced = useSilencedPlaces();
+  const { freshness, loading } = useStatus();
+  const doubt = (title: string, detail: string): ReactNode => (
+    <VerdictSign tone="unknown" icon={CircleQuestionMark} title={title} detail={detail} />
+  );
+  if (standing === 'behind') return doubt(t.unsure, t.unsureDetail);
+  if (standing === 'checking' || loading) return doubt(t.checking, t.checkingDetail);
+  if (freshness.state !== 'fresh') return doubt(t.unsure, t.sourceDown);
+  if (test?.outcome === 'lost') return doubt(t.unsure, t.results.lost);
+  if (silenced)
+    return <VerdictSign tone="watch" icon={BellOff} title={t.partly} detail={t.silenced(silenced)} />;
+  return (
+    <VerdictSign
+      tone="guide"
+      icon={BellRing}
+      title={t.ready}
+      detail={test?.outcome === 'arrived' ? t.proven : t.readyDetail}
+    />
+  );
+}
+
+export function ReachScreen(): ReactNode {
+  const t = useStrings(notificationStrings).reach;
+  const reader = useReader();
+  const isAllowed = useAtomValue(permissionAtom) === 'granted';
+  const isCurrent = useAtomValue(standingAtom) === 'current' && isAllowed;
+  const record = useAtomValue(registered.atom);
+  const silenced = useSilencedPlaces();
+  const { data: test, isPending, mutate: sendTest } = useTestPush();
+  useEffect(() => void syncRegistration({ force: true }), []);
+
+  const registration = !record
+    ? t.notRegistered
+    : isCurrent
+      ? t.registeredFor(record.locationIds.length)
+      : t.notCurrent;
+  const result =
+    test &&
+    (test.outcome === 'arrived' ? t.arrived(Math.ceil(test.afterMs / SECOND)) : t.results[test.outcome]);
+  return (
+    <Screen title={t.title}>
+      <PermissionSign />
+      {isAllowed && (
+        <Block>
+          <Verdict test={test} />
+          <Button
+            look="solid"
+            label={isPending ? t.waiting : t.sendTest}
+            disabled={isPending}
+            onPress={sendTest}
+          />
+          <View role="status">{result ? <Text variant="strong">{result}</Text> : null}</View>
+        </Block>
+      )}
+      <Section title={t.checks}>
+        <Check passes={isAllowed} title={t.permission} detail={isAllowed ? t.allowed : t.notAllowed} />
+        <Check passes={isCurrent && !!record} title={t.registration} detail={registration} />
+        <Check
+          passes={isCurrent && !!record}
+          title={t.lastContact}
+          detail={record ? formatAge(record.updatedAt, reader) : t.never}
+        />
+        <Check
+          passes={!silenced}
+          title={t.warnings}
+          detail={silenced ? t.silenced(silenced) : t.warningsOn}
+          onPress={() => router.push('/settings/notifications')}
+        />
+        <FollowMe />
+      </Section>
+      <Block>
+        <Text variant="small" ink="quietInk">
+          {t.caution}
+        </Text>
+        {record && (
+          <Text variant="small" ink="quietInk" selectable>
+            {t.phoneCode(record.phoneCode)}
+          </Text>
+        )}
+      </Block>
+    </Screen>
+  );
+}

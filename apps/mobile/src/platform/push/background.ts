@@ -1,0 +1,65 @@
+import type { LatLon } from '@storm/core/geo/point';
+import { MINUTE } from '@storm/core/time';
+import { notificationStrings } from '@storm/strings/notifications';
+import * as BackgroundTask from 'expo-background-task';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { language } from '@/data/preferences.ts';
+
+const [REFRESH_TASK, FOLLOW_TASK] = ['refresh-alerts', 'follow-me'];
+
+export interface BackgroundWork {
+  refresh(): Promise<void>;
+  moved(to: LatLon): Promise<void>;
+}
+
+/** Call it while the bundle loads, since the system starts the app for a task without any screen. */
+export function defineBackgroundWork({ refresh, moved }: BackgroundWork): void {
+  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+  TaskManager.defineTask(REFRESH_TASK, () =>
+    refresh().then(
+      () => Success,
+      () => Failed,
+    ),
+  );
+  TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(FOLLOW_TASK, async ({ data }) => {
+    const coords = data?.locations?.at(-1)?.coords;
+    if (coords) await moved({ lat: coords.latitude, lon: coords.longitude });
+  });
+}
+
+/** Fifteen minutes is the least that can be asked for. The system decides when it really runs. */
+export async function scheduleRefresh(): Promise<void> {
+  await BackgroundTask.registerTaskAsync(REFRESH_TASK, { minimumInterval: 15 });
+}
+
+export const canFollow: boolean = true;
+
+/** The permission can be taken away in the system's settings while the task stays. */
+export async function isFollowing(): Promise<boolean> {
+  return (
+    (await Location.getBackgroundPermissionsAsync()).granted &&
+    Location.hasStartedLocationUpdatesAsync(FOLLOW_TASK)
+  );
+}
+
+/** Asks for permission if need be, and does nothing if it is refused. */
+export async function startFollowing(): Promise<void> {
+  if (!(await Location.requestForegroundPermissionsAsync()).granted) return;
+  if (!(await Location.requestBackgroundPermissionsAsync()).granted) return;
+  const { title, running } = notificationStrings[language.get()].follow;
+  await Location.startLocationUpdatesAsync(FOLLOW_TASK, {
+    accuracy: Location.Accuracy.Balanced,
+    distanceInterval: 1000,
+    timeInterval: MINUTE,
+    // iOS would not resume by itself after a pause.
+    pausesUpdatesAutomatically: false,
+    // Without this, Android gives a closed app only a few fixes an hour.
+    foregroundService: { notificationTitle: title, notificationBody: running },
+  });
+}
+
+export async function stopFollowing(): Promise<void> {
+  if (await Location.hasStartedLocationUpdatesAsync(FOLLOW_TASK))
+    await Location.stopLocationUpdatesAsync(FOLLOW_TASK);
+}

@@ -1,0 +1,32 @@
+import type { PushData, PushMessage } from '@storm/core/push/message';
+import type { PushConfig } from '@storm/core/push/registration';
+
+/** `unsupported` is a browser without Web Push, such as Safari on an iPhone outside the Home Screen. */
+export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
+
+export type Unsubscribe = () => void;
+
+/** How pushes reach this device. */
+export interface PushChannel {
+  /** Resolves to the device's token. `config` asks the server which push services it has. */
+  register(config: () => Promise<PushConfig>): Promise<string>;
+  /** For pushes that arrive while the app is running. */
+  onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+  onNewToken?(handler: () => void): Unsubscribe;
+  /** Only a channel that needs no server has this. It stands in for a test push. */
+  replay?(): void;
+}
+
+/** The device's own notifications, whichever channel brings them. */
+export interface Tray {
+  permission(): Promise<Permission>;
+  /** Call it straight from a tap: a browser asks only then. */
+  ask(): Promise<Permission>;
+  /** Missing in a browser, where no page may open the settings. */
+  openSettings?(): unknown;
+  show(message: PushMessage): Promise<void>;
+  /** Also hears of the tap that started the app. */
+  onTap(handler: (data: PushData) => void): Unsubscribe;
+  /** `shownAt` is by the device's clock. */
+  dismiss(isOver: (data: PushData, shownAt: number) => boolean): Promise<void>;
+}

@@ -1,0 +1,119 @@
+import { SOUND_OF_TONE, soundsAsWarning, Tone } from '@storm/core/push/kinds';
+import { PushData, PushMessage } from '@storm/core/push/message';
+import { notificationStrings } from '@storm/strings/notifications';
+import Constants from 'expo-constants';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import { language } from '@/data/preferences.ts';
+import type { Permission, PushChannel, Tray } from './channel.ts';
+
+const { AndroidImportance, AndroidNotificationVisibility } = Notifications;
+
+const IMPORTANCE: Record<Tone, Notifications.AndroidImportance> = {
+  quiet: AndroidImportance.LOW,
+  watch: AndroidImportance.DEFAULT,
+  warning: AndroidImportance.HIGH,
+  emergency: AndroidImportance.MAX,
+};
+const WARNING_VIBRATION_MS = [0, 900, 300, 400, 300, 400];
+
+/** Android shows nothing on a channel that the app has not made, and asks for permission only once there is one. */
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const tone of Tone.options) {
+    await Notifications.setNotificationChannelAsync(tone, {
+      name: notificationStrings[language.get()].tones[tone],
+      importance: IMPORTANCE[tone],
+      lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
+      // Leaving the sound out gives the phone's own.
+      ...(tone !== 'watch' && { sound: SOUND_OF_TONE[tone] ?? null }),
+      ...(soundsAsWarning(tone) && { enableVibrate: true, vibrationPattern: WARNING_VIBRATION_MS }),
+      ...(tone === 'emergency' && { bypassDnd: true }),
+    });
+  }
+}
+
+function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
+  return granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
+}
+
+const dataOf = ({ request }: Notifications.Notification): PushData | undefined =>
+  PushData.safeParse(request.content.data).data;
+
+/** A send that timed out is made again. While the app is closed, the repeat replaces the first by its tag. */
+const presented = new Set<string>();
+
+Notifications.setNotificationHandler({
+  async handleNotification(notification) {
+    const pushId = dataOf(notification)?.pushId;
+    const isNew = !pushId || !presented.has(pushId);
+    if (pushId) presented.add(pushId);
+    return { shouldShowBanner: isNew, shouldShowList: isNew, shouldPlaySound: isNew, shouldSetBadge: false };
+  },
+});
+
+export const tray: Tray = {
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  async ask() {
+    await createChannels();
+    const allowCriticalAlerts = Boolean(Constants.expoConfig?.extra?.criticalAlerts);
+    return permissionOf(
+      await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true, allowCriticalAlerts },
+      }),
+    );
+  },
+  openSettings: () => Linking.openSettings(),
+  async show(content) {
+    const trigger = Platform.OS === 'android' ? { channelId: 'watch' satisfies Tone } : null;
+    await createChannels();
+    await Notifications.scheduleNotificationAsync({ identifier: content.data.eventKey, content, trigger });
+  },
+  onTap(handler) {
+    function tapped(response: Notifications.NotificationResponse | null): void {
+      const data = response && dataOf(response.notification);
+      if (!data) return;
+      Notifications.clearLastNotificationResponse();
+      handler(data);
+    }
+    tapped(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(tapped);
+    return () => subscription.remove();
+  },
+  async dismiss(isOver) {
+    for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+      const data = dataOf(notification);
+      // iOS counts this date in seconds and Android in milliseconds.
+      const shownAt = notification.date * (Platform.OS === 'ios' ? 1000 : 1);
+      if (data && isOver(data, shownAt))
+        await Notifications.dismissNotificationAsync(notification.request.identifier);
+    }
+  },
+};
+
+export const deviceChannel: PushChannel = {
+  async register(config) {
+    await createChannels();
+    // Expo's service takes 600 pushes a second, so it is only for a server that has nothing faster.
+    const native = Platform.OS === 'ios' ? 'apns' : 'fcm';
+    if (!(await config()).providers.includes(native))
+      return (await Notifications.getExpoPushTokenAsync()).data;
+    return `${native}:${(await Notifications.getDevicePushTokenAsync()).data}`;
+  },
+  onMessage(handler) {
+    const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
+      const message = PushMessage.safeParse(request.content).data;
+      if (message) handler(message);
+    });
+    return () => subscription.remove();
+  },
+  onNewToken(handler) {
+    // Asking for the token also calls this listener, with the same one.
+    let known: unknown;
+    const subscription = Notifications.addPushTokenListener(({ data }) => {
+      if (data !== known) handler();
+      known = data;
+    });
+    return () => subscription.remove();
+  },
+};

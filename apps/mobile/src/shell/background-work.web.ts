@@ -1,0 +1,2 @@
+// A browser gives a closed page no time to run.
+export {};
