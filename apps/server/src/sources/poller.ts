@@ -29,7 +29,8 @@ export function retryDelayMs(pollEveryMs: number, failures: number, retryAfterMs
 export class Poller {
   readonly #db: Kysely<SourceTables>;
   readonly #needs: Needs;
-  readonly #holder = randomUUID();
+  /** The process id is for an operator who reads the table. */
+  readonly #holder = `${process.pid} ${randomUUID()}`;
   readonly #watched = new Map<string, AnySource>();
   readonly #polls = new Map<string, Promise<void>>();
 

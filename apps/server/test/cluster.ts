@@ -1,0 +1,59 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Agent, fetch } from 'undici';
+import { freePort } from './postgres.ts';
+
+const TEMPLATE = join(import.meta.dirname, '../../../deploy/nginx.conf.template');
+
+/** nginx on loopback with the shipped configuration and a throwaway certificate, in front of `servers`. */
+export async function startProxy(servers) {
+  const folder = mkdtempSync(join(tmpdir(), 'storm-proxy-'));
+  chmodSync(folder, 0o755);
+  const inFolder = (name) => join(folder, name);
+  const certify = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+  execFileSync('openssl', [...certify.split(' '), '-keyout', 'privkey.pem', '-out', 'fullchain.pem'], {
+    cwd: folder,
+    stdio: 'ignore',
+  });
+
+  const values = {
+    HTTP_LISTEN: `127.0.0.1:${await freePort()}`,
+    HTTPS_LISTEN: `127.0.0.1:${await freePort()}`,
+    SERVERS: servers.map(({ url }) => `server ${new URL(url).host};`).join(' '),
+    CERTIFICATES: folder,
+    CACHE: inFolder('cache'),
+    ACCESS_LOG: inFolder('access.log'),
+  };
+  const site = readFileSync(TEMPLATE, 'utf8').replace(/\$\{(\w+)\}/g, (_, name) => values[name]);
+  const temporary = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
+    (kind) => `${kind}_temp_path ${inFolder(kind)};`,
+  );
+  const main = `daemon off; pid ${inFolder('pid')}; events { worker_connections 4096; } http { access_log off; ${temporary.join(' ')} ${site} }`;
+  writeFileSync(inFolder('nginx.conf'), main);
+
+  const nginx = spawn('/usr/sbin/nginx', ['-e', 'stderr', '-c', inFolder('nginx.conf')]);
+  let errors = '';
+  nginx.stderr.on('data', (text) => (errors += text));
+  const url = `https://${values.HTTPS_LISTEN}`;
+  const dispatcher = new Agent({ connect: { ca: readFileSync(inFolder('fullchain.pem')) } });
+  const ask = (path, options) => fetch(url + path, { ...options, dispatcher });
+  while (!(await ask('/live').catch(() => false))) {
+    if (nginx.exitCode !== null) throw new Error(`nginx ended: ${errors}`);
+    await sleep(50);
+  }
+  return {
+    url,
+    ask,
+    logs: () => readFileSync(values.ACCESS_LOG, 'utf8') + errors,
+    async stop() {
+      await dispatcher.destroy();
+      nginx.kill();
+      await once(nginx, 'close');
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+# Three servers on PostgreSQL behind a caching proxy with TLS. docs/deploying.md has the steps.
+x-server: &server
+  build: .
+  image: storm-radar-alert
+  init: true
+  restart: unless-stopped
+  mem_limit: 2g
+  env_file: .env
+  environment:
+    DATABASE_URL: postgres://storm:${POSTGRES_PASSWORD:?set it in .env}@database/storm
+    PUBLIC_URL: ${PUBLIC_URL:?set it in .env}
+    TRUST_PROXY: uniquelocal
+  volumes:
+    - ./deploy/secrets:/secrets:ro
+  depends_on:
+    database: { condition: service_healthy }
+
+services:
+  server-1: *server
+  server-2: *server
+  server-3: *server
+
+  database:
+    image: postgres:17
+    restart: unless-stopped
+    # Its own log would quote a failed statement's values, which can be places and tokens.
+    command: postgres -c shared_buffers=1GB -c log_error_verbosity=terse -c log_min_error_statement=panic
+    shm_size: 512m
+    environment:
+      POSTGRES_USER: storm
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
+    volumes:
+      - database:/var/lib/postgresql/data
+    healthcheck:
+      test: pg_isready -h 127.0.0.1 -U storm
+      interval: 5s
+
+  proxy:
+    image: nginx:stable
+    restart: unless-stopped
+    ports: ['80:80', '443:443']
+    environment:
+      HTTP_LISTEN: '80'
+      HTTPS_LISTEN: '443'
+      SERVERS: server server-1:8080; server server-2:8080; server server-3:8080;
+      CERTIFICATES: /certificates
+      CACHE: /cache
+      ACCESS_LOG: /dev/stdout
+    volumes:
+      - ./deploy/nginx.conf.template:/etc/nginx/templates/default.conf.template:ro
+      - ./deploy/certificates:/certificates:ro
+    # Cache files name the address that they answer, coordinates included, so they never touch a disk.
+    tmpfs: /cache:size=1200m
+    depends_on: [server-1, server-2, server-3]
+
+volumes:
+  database:
