@@ -10,7 +10,7 @@ import { build } from 'esbuild';
 const filesUnder = (folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
 
 function run(command, cwd) {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', WEB_BASE_PATH: '/app' };
   execSync(`npm exec --no -- ${command}`, { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] });
 }
 

@@ -30,7 +30,8 @@ module.exports = {
     },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { baseUrl: '/app' },
+  // Only the web build lives under a path. On a phone it would get into deep links and asset folders.
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { criticalAlerts, eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     ['expo-router', { sitemap: false, asyncRoutes: { web: true, default: false } }],

@@ -2,6 +2,9 @@ import { join } from 'node:path';
 import { Piscina } from 'piscina';
 import type { Context } from './context.ts';
 
+/** V8's default lets each thread hold 48 MB of garbage. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8 };
+
 type Task = (input: never) => unknown;
 type TaskName<Module> = { [Name in keyof Module]: Module[Name] extends Task ? Name : never }[keyof Module];
 
@@ -14,6 +17,8 @@ export interface WorkerPool<Module> {
 }
 
 export interface PoolOptions {
+  /** Its tasks come now and then, keep nothing in between and can wait. All such pools share two threads. */
+  occasional?: boolean;
   threads?: number;
   /** An idle thread ends after this long and gives its memory back. */
   idleMs?: number;
@@ -28,12 +33,26 @@ export interface PoolOptions {
 export type OpenWorkers = <Module>(name: string, options?: PoolOptions) => WorkerPool<Module>;
 
 export function workersIn({ distDir, jobs, log }: Pick<Context, 'distDir' | 'jobs' | 'log'>): OpenWorkers {
-  return (name, { threads = 1, idleMs = 30_000, maxQueue = Infinity } = {}) => {
-    const filename = join(distDir, 'workers', `${name}.js`);
-    const pool = new Piscina({ filename, minThreads: 0, maxThreads: threads, idleTimeout: idleMs, maxQueue });
+  function openPool(
+    name: string,
+    { threads = 1, idleMs = 30_000, maxQueue = Infinity }: PoolOptions,
+  ): Piscina {
+    const pool = new Piscina({
+      minThreads: 0,
+      maxThreads: threads,
+      idleTimeout: idleMs,
+      maxQueue,
+      resourceLimits: RESOURCE_LIMITS,
+    });
     // Without a listener, a thread that dies between tasks takes the server with it.
     pool.on('error', (error) => log.error({ job: name, err: error }, 'A worker thread failed'));
     jobs.onStop(() => pool.destroy());
-    return { run: (task, input, options) => pool.run(input, { ...options, name: task }) };
+    return pool;
+  }
+  const shared = openPool('occasional', { threads: 2, idleMs: 2000 });
+  return (name, options = {}) => {
+    const pool = options.occasional ? shared : openPool(name, options);
+    const filename = join(distDir, 'workers', `${name}.js`);
+    return { run: (task, input, how) => pool.run(input, { ...how, filename, name: task }) };
   };
 }

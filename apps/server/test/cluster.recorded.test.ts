@@ -80,7 +80,7 @@ test('while the database is down, every read still has the last data', async () 
       const paths = [
         ...READS.map((route) => `/${route}?${TAMPA}`),
         ...frames.map((frame) => tileOf(frame, 7, 34, 53)),
-        '/evac/tiles/10/276/430.pbf',
+        '/evac/tiles/zones/8/69/107',
       ];
       const statuses = await Promise.all(
         paths.map(async (path) => `${path} ${(await fetch(url + path)).status}`),

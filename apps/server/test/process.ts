@@ -12,7 +12,7 @@ export async function spawnServer(command, settings = {}) {
   if (command !== 'demo' && !settings.UPSTREAM_MIRROR) throw new Error('A test server needs UPSTREAM_MIRROR');
   const scratch = mkdtempSync(join(tmpdir(), 'storm-process-'));
   const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...settings };
-  const child = spawn(process.execPath, [join(DIST_DIR, 'cli.js'), command], { env });
+  const child = spawn(join(DIST_DIR, 'cli.js'), [command], { env });
   const exited = once(child, 'close').then(() => rmSync(scratch, { recursive: true, force: true }));
   let output = '';
   const url = await new Promise((resolve, reject) => {
