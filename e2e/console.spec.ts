@@ -155,8 +155,15 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   ]) {
     await map.click({ position: { x: width / 2 + east, y: height / 2 + south } });
   }
+  await page
+    .locator('.map-handle')
+    .first()
+    .dragTo(map, { targetPosition: { x: width / 2 + 50, y: height / 2 - 90 } });
+  await map.press('Enter');
+  await expect(page.getByText('4 corners')).toBeVisible();
+  await button(page, 'Remove the last corner').click();
   await button(page, 'Review').click();
-  await expect(page.getByText(/^Parts of .*Hillsborough/)).toBeVisible();
+  await expect(page.getByText(/^Parts of .*Hillsborough.*Marion/)).toBeVisible();
   await expect(button(page, 'Ask for approval')).toBeDisabled();
   await page.getByLabel('Type REPLAY EXTREME to confirm').fill('replay extreme');
   await button(page, 'Ask for approval').click();
@@ -169,6 +176,14 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   await expect.poll(tampa.pushes).toEqual(['Shelter now']);
   await colleague.close();
 
+  await page.getByRole('link', { name: 'Correct Shelter now' }).click();
+  await field(page, 'Text').fill('Go to an inner room.');
+  await button(page, 'Review').click();
+  await expect(page.getByRole('dialog')).toContainText('Those that got the original');
+  await expect(page.getByRole('dialog')).toContainText('Correction: Shelter now');
+  await button(page, 'Close').click();
+
+  await goTo(page, 'Updates');
   await page.getByRole('link', { name: 'Retract Shelter now' }).click();
   await field(page, 'Reason').fill('The circulation has died.');
   await button(page, 'Review').click();

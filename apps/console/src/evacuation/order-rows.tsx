@@ -23,7 +23,7 @@ export function OrderRows({ orders }: { orders: ZoneOrder[] }): ReactNode {
               )
             }
           >
-            {!liftedAt && <p className="written excerpt">{text}</p>}
+            {!liftedAt && <p className="excerpt">{text}</p>}
             <p className="quiet">
               {author}, <When time={issuedAt} /> •{' '}
               {liftedAt ? (

@@ -4,6 +4,9 @@ import type { RadarFrame } from '@storm/core/radar/frame';
 import { COLORS, type Scheme } from '@storm/design/tokens';
 import { geoJsonSource, NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
 
+/** The dark scheme's red for text is too pale to read as red over radar. */
+const WARNING_RED: Record<Scheme, string> = { light: COLORS.light.danger, dark: '#FF453A' };
+
 export function radarOverlay(frame: RadarFrame | undefined): Overlay {
   if (!frame) return NO_OVERLAY;
   const id = `radar-${frame.validTime}`;
@@ -22,7 +25,7 @@ export function warningsOverlay(shapes: ShapesReply['shapes'], scheme: Scheme): 
       level !== 'watch' && ['tornado', 'thunderstorm', 'flash-flood', 'extreme-wind'].includes(hazard),
   );
   const outlines = stormBased.map(({ geometry }) => geometry);
-  return linesOverlay('warnings', outlines, COLORS[scheme].danger, 2);
+  return linesOverlay('warnings', outlines, WARNING_RED[scheme], 2);
 }
 
 /** What is chosen: an audience, or the cell or storm at hand. Its casing keeps it clear of any radar colour. */

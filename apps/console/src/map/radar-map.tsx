@@ -64,8 +64,8 @@ export function RadarMap({ chosen, others, guides, ...renderer }: RadarMapProps)
         </UnlessBroken>
       </div>
       <figcaption className="quiet">
-        {frame ? `Radar from ${formatAge(frame.validTime, { language: 'en', now })}.` : 'No radar picture.'}{' '}
-        Red outlines are official storm warnings.
+        {frame ? `Radar: ${formatAge(frame.validTime, { language: 'en', now })}.` : 'No radar picture.'} Red
+        outlines are official storm warnings.
       </figcaption>
     </figure>
   );

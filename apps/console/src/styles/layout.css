@@ -206,7 +206,8 @@ html {
       padding: var(--s);
       border-bottom: 1px solid var(--rule);
 
-      .brand {
+      .brand,
+      .lucide {
         display: none;
       }
       > a:last-of-type {

@@ -36,7 +36,7 @@ export function UpdateRow({ update, readOnly }: { update: Update; readOnly?: boo
         )
       }
     >
-      <p className="written excerpt">{retraction ? `Reason: ${retraction.reason}` : body}</p>
+      <p className="excerpt">{retraction ? `Reason: ${retraction.reason}` : body}</p>
       <p className="quiet">
         {update.areaDesc} • {update.pushIds.length ? 'Pushed' : 'Feed only'} • {update.author},{' '}
         <When time={correctedAt ?? update.publishedAt} /> • {hasExpired ? 'Expired' : 'Until'}{' '}

@@ -1,5 +1,6 @@
 import { isStaffPush, type Desk, type PushProgress } from '@storm/core/console/desk';
 import { isWaiting } from '@storm/core/console/safeguards';
+import { line } from '@storm/core/console/text';
 import { HOUR } from '@storm/core/time';
 import { z } from 'zod';
 import type { Clock } from '../clock.ts';
@@ -8,6 +9,7 @@ import { HttpError } from '../http/errors.ts';
 import { numberParam } from '../http/query.ts';
 import type { Push } from '../push/index.ts';
 import { audit, readAudit } from './audit.ts';
+import { restIdOf } from './bulletins/plan-updates.ts';
 import { latestUpdates, newestFirst, type StaffBoard } from './records.ts';
 import { accountOf } from './staff/sessions.ts';
 import type { Db } from './tables.ts';
@@ -30,15 +32,27 @@ function deskAt(board: StaffBoard, now: number): Desk {
   };
 }
 
+/** The shift's own are asked for by id: in an outbreak, warnings would crowd them and their stop button out. */
+async function pushesAt(board: StaffBoard, push: Push, now: number): Promise<PushProgress[]> {
+  const ownIds = board
+    .all('bulletin')
+    .filter(({ submittedAt }) => Date.parse(submittedAt) > now - SHIFT_MS)
+    .flatMap(({ id }) => [id, restIdOf(id)]);
+  const [own, latest] = await Promise.all([push.progress(ownIds), push.progress()]);
+  return [...own, ...latest.filter(({ id }) => !ownIds.includes(id))].sort(
+    (a, b) => b.startedAt - a.startedAt,
+  );
+}
+
 /** What is in effect, how far each push has come, and who did what. */
 export function serveOverview(api: Api, db: Db, board: StaffBoard, clock: Clock, push: Push): void {
   api.get('/desk', async () => deskAt(board, clock.now()));
   api.get('/updates', async () => latestUpdates(board));
-  api.get('/pushes', (): Promise<PushProgress[]> => push.progress());
+  api.get('/pushes', () => pushesAt(board, push, clock.now()));
 
   api.post(
     '/pushes/stop',
-    { schema: { body: z.object({ id: z.string().max(300) }) } },
+    { schema: { body: z.object({ id: line(300, 'expected the id of a push') }) } },
     async (request, reply) => {
       const [progress] = await push.progress([request.body.id]);
       if (!progress) throw new HttpError(404, 'not_found', 'There is no such push.');

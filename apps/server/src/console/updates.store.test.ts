@@ -168,7 +168,9 @@ describe('publishing', () => {
   test('a stopped push reaches nobody more, and its correction does not start it again', async () => {
     const { ana, pushed } = await stormCenter();
     const { id } = (await ana.submit(updateDraft())).json();
-    expect((await ana.post('/pushes/stop', { id })).statusCode).toBe(204);
+    expect(await ana.json('/pushes')).toMatchObject([{ id, state: 'matching', sent: 0 }]);
+    await ana.post('/pushes/stop', { id });
+    expect(await ana.json('/pushes')).toMatchObject([{ id, state: 'stopped', sent: 0 }]);
     await ana.submit({ kind: 'correction', updateId: id, content: updateDraft().content, lastsHours: null });
     expect(await pushed()).toEqual({});
   });

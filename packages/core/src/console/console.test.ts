@@ -24,7 +24,7 @@ describe('text', () => {
   test('the server finds nothing more to clean in what the form has cleaned', () => {
     const text = fc.string({
       unit: fc.oneof(
-        fc.constantFrom(...'\r\n\v\0\u0301\u200b e'),
+        fc.constantFrom('\r', '\n', '\v', '\0', '\u0301', '\u200b', ' ', 'e'),
         fc.string({ unit: 'binary', maxLength: 1 }),
       ),
     });

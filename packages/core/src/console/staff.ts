@@ -24,7 +24,7 @@ const Code = z
   .overwrite((code) => code.replace(/[\s-]/g, ''));
 
 export const SignIn = z.object({
-  username: z.string().trim().toLowerCase().min(1, 'Enter your username.').max(64, 'That is too long.'),
+  username: line(64, 'Enter your username.').toLowerCase(),
   password: Password.min(1, 'Enter your password.'),
   code: Code.optional(),
 });

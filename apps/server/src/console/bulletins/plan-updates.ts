@@ -12,6 +12,9 @@ import { reachOf } from './reach.ts';
 
 const KEPT_AFTER_EXPIRY_MS = 30 * DAY;
 
+/** A correction's second push, to the phones that the original had not reached. */
+export const restIdOf = (bulletinId: string): string => `${bulletinId}-rest`;
+
 function save(update: Update): Write<Records>[] {
   const keepUntil = Date.parse(update.expiresAt) + KEPT_AFTER_EXPIRY_MS;
   return [{ kind: 'update', id: update.id, value: update, keepUntil }];
@@ -91,7 +94,7 @@ export async function planCorrection(
     }),
   });
   // The wrong words stop going out, and the phones that were still to get them get the right ones.
-  const restIds = (await gateway.isSending(original.pushIds)) ? [`${id}-rest`] : [];
+  const restIds = (await gateway.isSending(original.pushIds)) ? [restIdOf(id)] : [];
   const corrected: Update = {
     ...original,
     content,
