@@ -24,6 +24,8 @@ export const driveStrings = defineStrings({
     onTheWay: 'Warnings on the way',
     corridor: (distance: string) =>
       `Within ${distance} of the line on the map, which is not a route. Distances are from the start.`,
+    atStart: 'Start',
+    andMore: (count: number) => `${count} more on the way`,
     noAlertsOnTheWay: 'None in the corridor now',
     closures: 'Closures on the way',
     noClosures: 'No closure reported',
@@ -55,6 +57,8 @@ export const driveStrings = defineStrings({
     onTheWay: 'Avisos en el camino',
     corridor: (distance) =>
       `A menos de ${distance} de la línea del mapa, que no es una ruta. Las distancias son desde la salida.`,
+    atStart: 'Salida',
+    andMore: (count) => `${count} más en el camino`,
     noAlertsOnTheWay: 'Ninguno en el corredor ahora',
     closures: 'Cierres en el camino',
     noClosures: 'Sin cierres informados',
@@ -86,6 +90,8 @@ export const driveStrings = defineStrings({
     onTheWay: 'Avètisman sou chemen an',
     corridor: (distance) =>
       `A mwens pase ${distance} de liy ki sou kat la, ki pa yon wout. Distans yo soti nan depa a.`,
+    atStart: 'Depa',
+    andMore: (count) => `${count} lòt sou chemen an`,
     noAlertsOnTheWay: 'Pa genyen sou chemen an kounye a',
     closures: 'Wout ki fèmen sou chemen an',
     noClosures: 'Yo pa rapòte okenn wout fèmen',

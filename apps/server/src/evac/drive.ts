@@ -12,8 +12,8 @@ import { boundsAround, distanceToKm } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { countyAt } from '@storm/florida/county-outlines';
 import type { ActiveAlert } from '../alerts/index.ts';
+import { overlaps } from '../zones/whereabouts.ts';
 import { zoneAt, type Facts } from './reporter.ts';
-import { overlaps } from './surge.ts';
 
 const mattersOnTheRoad = ({ alert }: ActiveAlert): boolean =>
   alert.level !== 'advisory' && !['marine', 'rip-current', 'fire-weather'].includes(alert.hazard);

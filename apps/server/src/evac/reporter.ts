@@ -29,7 +29,7 @@ export interface Facts {
 /** The winds that are here already, or else those that leave the least time. */
 function firstWinds(storms: Storm[]): StormWinds | null {
   const coming = storms.flatMap(({ name, impact }): StormWinds | [] => {
-    if (!impact || impact.phase === 'distant' || impact.phase === 'passed') return [];
+    if (!impact || impact.phase === 'passed') return [];
     const { from = null, until = null } = impact.winds[34] ?? {};
     return {
       stormName: name,
@@ -39,7 +39,10 @@ function firstWinds(storms: Storm[]): StormWinds | null {
       prepareBy: impact.prepareBy,
     };
   });
-  return coming.sort((a, b) => (a.prepareBy ?? '').localeCompare(b.prepareBy ?? ''))[0] ?? null;
+  const byDeadline = coming
+    .filter(({ prepareBy }) => prepareBy)
+    .sort((a, b) => a.prepareBy!.localeCompare(b.prepareBy!));
+  return coming.find(({ mayHaveBegun }) => mayHaveBegun) ?? byDeadline[0] ?? null;
 }
 
 export function zoneAt({ layers }: Facts, point: LatLon, county: County | undefined): ZoneAnswer {

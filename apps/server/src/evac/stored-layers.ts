@@ -130,7 +130,7 @@ export async function watchStoredLayers(
   addresses: Addresses,
 ): Promise<{ zones: StoredLayer<ZoneIndex>; routes: StoredLayer<RouteIndex> }> {
   const db = await context.store.tables('evac', MIGRATIONS);
-  const ingest: Ingest = context.workers('evac-ingest', { idleMs: 3 * SECOND });
+  const ingest: Ingest = context.workers('evac-ingest', { occasional: true });
   return {
     zones: await watchLayer(
       context,

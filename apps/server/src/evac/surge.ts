@@ -4,16 +4,14 @@ import { roundKm } from '@storm/core/evac/features';
 import type { SurgeAnswer, ZoneAnswer } from '@storm/core/evac/report';
 import { COAST_REACH_KM, surgeAnswer } from '@storm/core/evac/surge';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
-import { boundsAround, boundsOf, contains, distanceToKm, type Bounds } from '@storm/core/geo/geometry';
+import { boundsAround, boundsOf, contains, distanceToKm } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Storm } from '@storm/core/storms/storm';
 import type { PeakSurge, SurgeAlertArea } from '@storm/core/storms/surge';
 import type { ActiveAlert, Alerts } from '../alerts/index.ts';
 import type { Storms } from '../storms/index.ts';
+import { overlaps } from '../zones/whereabouts.ts';
 import { derived } from './derived.ts';
-
-export const overlaps = (a: Bounds, b: Bounds): boolean =>
-  a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
 
 function surgeLevel({ hazard, level }: WarningAlert): SurgeAlertArea['level'] | undefined {
   if (hazard !== 'surge' || level === 'advisory') return undefined;

@@ -79,6 +79,7 @@ export const AlertBrief = WarningAlert.pick({
   hazard: true,
   level: true,
   damageThreat: true,
+  sent: true,
   onset: true,
   expires: true,
   untilFurtherNotice: true,

@@ -95,7 +95,7 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
   ];
   return (
     <Screen tab title={useStrings(shellStrings).tabs.evacuation} data={evacuation}>
-      <PlaceSwitch place={place} detail={about.filter(Boolean).join(' · ')} />
+      <PlaceSwitch place={place} detail={about.filter(Boolean).join('. ')} />
       {report && answer ? (
         <Answered
           key={place.id}

@@ -21,7 +21,7 @@ export function Quotation({ quote, strong }: { quote: Quote; strong?: boolean })
         </Text>
       )}
       <Text variant="small" ink="quietInk">
-        {isForeign ? `${quote.byline} · ${inEnglish}` : quote.byline}
+        {isForeign ? `${quote.byline}. ${inEnglish}` : quote.byline}
       </Text>
     </View>
   );

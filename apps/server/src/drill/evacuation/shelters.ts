@@ -1,5 +1,5 @@
-import { contains, toPosition } from '@storm/core/geo/geometry';
-import { distanceKm, travel } from '@storm/core/geo/point';
+import { contains, nearestOn, toPosition, type Area } from '@storm/core/geo/geometry';
+import { distanceKm, travel, type LatLon } from '@storm/core/geo/point';
 import { countyNamed } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
 import { TOWNS } from '@storm/florida/towns';
@@ -8,11 +8,15 @@ import { STORM } from '../scene.ts';
 
 const OPEN_WITHIN_KM = 150;
 
+/** Clear of the made-up zones that the drill orders out. */
+const isWellInland = (county: Area, point: LatLon): boolean =>
+  contains(county, point) && nearestOn(county, point).distanceKm > 2.5;
+
 /** One on the east side of each larger town. Their names say that they are made up. */
 function sites() {
   return TOWNS.filter(({ population }) => population > 12_000)
     .map((town) => ({ town, point: travel(town, 80, 4) }))
-    .filter(({ town, point }) => contains(outlineOf(countyNamed(town.county)!), point))
+    .filter(({ town, point }) => isWellInland(outlineOf(countyNamed(town.county)!), point))
     .map(({ town, point }, index) => ({
       name: `${town.name} Drill Shelter`,
       street: `${100 + index} Practice Way`,

@@ -10,6 +10,7 @@ import LandPlot from 'lucide-react-native/icons/land-plot';
 import Radio from 'lucide-react-native/icons/radio';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GLYPHS, TONES } from '@/features/alerts/look.ts';
 import { openAlert } from '@/features/alerts/open-alert.ts';
 import { useStations } from '@/features/radio/stations.ts';
@@ -18,9 +19,17 @@ import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { StyleSheet, View } from 'react-native';
 
-function AlertRow({ alert, alongKm }: { alert: AlertBrief; alongKm?: number }): ReactNode {
+function AlertRow({
+  alert,
+  figure,
+  others = 0,
+}: {
+  alert: AlertBrief;
+  figure?: string;
+  others?: number;
+}): ReactNode {
+  const t = useStrings(driveStrings);
   const reader = useReader();
   const { face } = useColors().signs[TONES[alert.level]];
   return (
@@ -28,12 +37,28 @@ function AlertRow({ alert, alongKm }: { alert: AlertBrief; alongKm?: number }): 
       <Row
         icon={GLYPHS[alert.hazard]}
         title={eventName(alert, reader.language)}
-        detail={eventPeriod(alert, reader)}
-        figure={alongKm === undefined ? undefined : formatMiles(alongKm)}
+        detail={[eventPeriod(alert, reader), others > 0 && t.andMore(others)].filter(Boolean).join('. ')}
+        figure={figure}
         onPress={() => openAlert(alert.eventKey)}
       />
     </View>
   );
+}
+
+/** A hurricane brings a flood warning for each river. The first one that is met stands for the rest. */
+function firstOfEachName(
+  alerts: DriveReport['alerts'],
+): { alert: DriveReport['alerts'][number]; others: number }[] {
+  const nameOf = (alert: AlertBrief): string => eventName(alert, 'en');
+  return [...new Set(alerts.map(nameOf))].map((name) => {
+    const alike = alerts.filter((alert) => nameOf(alert) === name).sort((a, b) => a.alongKm - b.alongKm);
+    return { alert: alike[0]!, others: alike.length - 1 };
+  });
+}
+
+function useAlong(): (km: number) => string {
+  const { atStart } = useStrings(driveStrings);
+  return (km) => (km === 0 ? atStart : formatMiles(km));
 }
 
 function Footnote({ text }: { text: string }): ReactNode {
@@ -84,15 +109,16 @@ export function AtDestination({
 export function OnTheWay({ report: { sources, closures, ...report }, isLive }: DriveSectionProps): ReactNode {
   const t = useStrings(driveStrings);
   const reader = useReader();
-  const alerts = report.alerts.filter((alert) => !isOver(alert, reader.now));
+  const alerts = firstOfEachName(report.alerts.filter((alert) => !isOver(alert, reader.now)));
+  const along = useAlong();
   const [alertsAreCurrent, closuresAreCurrent] = [sources.alerts, sources.closures].map(
     (state) => isLive && state === 'fresh',
   );
   return (
     <>
       <Section title={t.onTheWay}>
-        {alerts.map((alert) => (
-          <AlertRow key={alert.eventKey} alert={alert} alongKm={alert.alongKm} />
+        {alerts.map(({ alert, others }) => (
+          <AlertRow key={alert.eventKey} alert={alert} others={others} figure={along(alert.alongKm)} />
         ))}
         {(!alertsAreCurrent || alerts.length === 0) && (
           <Row title={alertsAreCurrent ? t.noAlertsOnTheWay : t.alertsUnchecked} />
@@ -106,7 +132,7 @@ export function OnTheWay({ report: { sources, closures, ...report }, isLive }: D
             icon={Ban}
             title={description}
             detail={formatAge(updatedAt, reader)}
-            figure={formatMiles(alongKm)}
+            figure={along(alongKm)}
           />
         ))}
         {(!closuresAreCurrent || closures.length === 0) && (
@@ -121,6 +147,7 @@ export function OnTheWay({ report: { sources, closures, ...report }, isLive }: D
 /** What to tune the car's radio to, and from where. It needs no signal once the stations are saved. */
 export function RadioOnTheWay({ corridor }: { corridor: Milestone[] }): ReactNode {
   const t = useStrings(driveStrings);
+  const along = useAlong();
   const stations = useStations().data?.stations;
   if (!stations) return null;
   const fromKm = new Map<Station, number>();
@@ -136,7 +163,7 @@ export function RadioOnTheWay({ corridor }: { corridor: Milestone[] }): ReactNod
           icon={Radio}
           title={`${frequencyMhz.toFixed(1)} FM`}
           detail={`${callSign}, ${city}`}
-          figure={formatMiles(km)}
+          figure={along(km)}
         />
       ))}
       {fromKm.size === 0 && <Row title={t.noStations} />}

@@ -1,3 +1,4 @@
+import type { Route } from '@storm/core/evac/features';
 import type { ClosuresReply } from '@storm/core/evac/map-data';
 import { stretchesIn, type EvacPack } from '@storm/core/evac/pack';
 import type { Scheme } from '@storm/design/tokens';
@@ -11,10 +12,15 @@ export interface RoutesState {
   /** Drawn instead of the server's tiles. */
   pack: EvacPack | undefined;
   closed: ClosuresReply | undefined;
+  /** The active place's own routes, which are also closed by a closure just over the county line. */
+  nearby: readonly Route[] | undefined;
   selectedId: string | undefined;
 }
 
-export function routesOverlay(scheme: Scheme, { pack, closed, selectedId }: RoutesState): Overlay {
+export function routesOverlay(
+  scheme: Scheme,
+  { pack, closed, nearby = [], selectedId }: RoutesState,
+): Overlay {
   const { route, shut, halo } = inksFor(scheme);
   const id = pack ? 'evac-saved-routes' : 'evac-routes';
   const from = { source: id, ...(!pack && { 'source-layer': 'routes' }), level: 'lines' as const };
@@ -24,8 +30,9 @@ export function routesOverlay(scheme: Scheme, { pack, closed, selectedId }: Rout
       geometry: { type: 'LineString' as const, coordinates: path },
       properties: { ...road },
     }));
-  const closedIds =
-    closed?.routes.filter(({ status }) => status === 'closed').map((status) => status.id) ?? [];
+  const closedIds = new Set(
+    [...(closed?.routes ?? []), ...nearby].flatMap(({ id, status }) => (status === 'closed' ? id : [])),
+  );
   const isClosed: Expression = ['match', ['get', 'id'], ['none', ...closedIds], true, false];
   const width = (far: number, near: number): Expression => {
     const widened = (points: number): Expression => [

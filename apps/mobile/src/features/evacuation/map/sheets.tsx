@@ -35,7 +35,7 @@ function Title({ name, about }: { name: string; about: unknown[] }): ReactNode {
         {name}
       </Text>
       <Text variant="small" ink="quietInk">
-        {about.filter(Boolean).join(' · ')}
+        {about.filter(Boolean).join('. ')}
       </Text>
     </View>
   );

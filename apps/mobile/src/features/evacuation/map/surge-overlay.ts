@@ -35,10 +35,10 @@ export function surgeOverlay(scheme: Scheme, areas: readonly SurgeFeature[]): Ov
         id: `${ID}-fill`,
         source: ID,
         type: 'fill',
-        level: 'areas',
+        level: 'radar',
         pressable: true,
         filter: ['==', ['get', 'isArea'], true],
-        paint: { 'fill-color': COLOR, 'fill-opacity': 0.3 },
+        paint: { 'fill-color': COLOR, 'fill-opacity': 0.35 },
       },
       {
         ...edge,

@@ -14,6 +14,7 @@ import { useClosures, useShelters, useSurgeAreas } from './map-data.ts';
 import { routesOverlay } from './routes-overlay.ts';
 import { sheltersOverlay } from './shelters-overlay.ts';
 import { surgeOverlay } from './surge-overlay.ts';
+import { veilOverlay } from './veil-overlay.ts';
 import { zonesOverlay } from './zones-overlay.ts';
 
 /** Surge, zones, routes and shelters, bottom to top. Offline, the active place's pack stands in for the tiles. */
@@ -34,14 +35,16 @@ export function useEvacuationOverlays(place: SavedLocation): Overlay[] {
   const pack = offline || isLowData ? ownPack : undefined;
   const areas = useSurgeAreas(surge).data?.areas;
   const closed = useClosures(routes).data;
+  const nearby = report?.routes;
   const sites = useShelters(report?.shelters, shelters && !isLowData);
   const now = floorTo(useNow(), 10 * MINUTE);
   return [
+    useMemo(() => (surge || zones ? veilOverlay(scheme) : NO_OVERLAY), [surge, zones, scheme]),
     useMemo(() => (surge && areas ? surgeOverlay(scheme, areas) : NO_OVERLAY), [surge, scheme, areas]),
     useMemo(() => (zones ? zonesOverlay(scheme, pack) : NO_OVERLAY), [zones, scheme, pack]),
     useMemo(
-      () => (routes ? routesOverlay(scheme, { pack, closed, selectedId: routeId }) : NO_OVERLAY),
-      [routes, scheme, pack, closed, routeId],
+      () => (routes ? routesOverlay(scheme, { pack, closed, nearby, selectedId: routeId }) : NO_OVERLAY),
+      [routes, scheme, pack, closed, nearby, routeId],
     ),
     useMemo(
       () =>

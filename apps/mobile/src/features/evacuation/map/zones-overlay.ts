@@ -28,9 +28,9 @@ export function zonesOverlay(scheme: Scheme, pack: EvacPack | undefined): Overla
         ...from,
         id: `${id}-fill`,
         type: 'fill',
-        level: 'areas',
+        level: 'radar',
         pressable: true,
-        paint: { 'fill-color': COLOR, 'fill-opacity': 0.55, 'fill-antialias': false },
+        paint: { 'fill-color': COLOR, 'fill-opacity': 0.7, 'fill-antialias': false },
       },
       {
         ...from,
