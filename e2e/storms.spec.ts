@@ -20,7 +20,8 @@ test('from Alerts, Storm Detail tells each place what Milton means for it', asyn
   await expect(heading(page, 'Storm winds may have begun')).toBeVisible();
   await expect(page.getByText(/^Harm reaches far beyond the cone/)).toBeVisible();
   await expect(page.getByText('Cone: Advisory 18A. Forecast track: Advisory 18.')).toBeVisible();
-  await expect(page.getByRole('listitem').filter({ hasText: 'Hurricane winds may begin' })).toBeVisible();
+  await expect(page.getByRole('listitem').filter({ hasText: 'Damaging winds may begin' })).toBeVisible();
+  await expect(page.getByText(/^Hurricane winds miss here on this exact track/)).toBeVisible();
   await expect(page.getByText('Potential for wind greater than 110 mph')).toBeVisible();
   await expect(page.getByText(/Hurricane Milton Intermediate Advisory Number 18A/)).toBeVisible();
   await expectAccessible(page);

@@ -48,7 +48,14 @@ function WindChances({ storm: { windChances }, impact: { chances } }: Omit<Impac
 export function ImpactDetails({ storm, place, impact }: ImpactProps): ReactNode {
   const t = useStrings(stormImpactStrings);
   const reader = useReader(place.timeZone);
-  const { change, isInCone } = impact;
+  const { change, isInCone, winds, chances, closestApproach } = impact;
+  const isHurricaneNear =
+    chances?.percent[64] || (isInCone && storm.trackPoints.some(({ windKt }) => windKt >= 64));
+  const caveats = [
+    isHurricaneNear && !winds[64] && closestApproach.when !== 'moving_away' && t.hurricaneNearMiss,
+    t.canBeEarly,
+    isInCone !== null && (isInCone ? t.inCone : t.outsideCone),
+  ];
   return (
     <>
       <Section title={t.timelineFor(place.name)}>
@@ -60,9 +67,7 @@ export function ImpactDetails({ storm, place, impact }: ImpactProps): ReactNode 
           />
         )}
         <ImpactTimeline impact={impact} reader={reader} />
-        <Footnote>
-          {isInCone === null ? t.canBeEarly : `${t.canBeEarly} ${isInCone ? t.inCone : t.outsideCone}`}
-        </Footnote>
+        <Footnote>{caveats.filter(Boolean).join(' ')}</Footnote>
       </Section>
       <WindChances storm={storm} impact={impact} />
     </>
