@@ -1,0 +1,100 @@
+import { circleAround } from '@storm/core/cells/path';
+import { travel } from '@storm/core/geo/point';
+import { MINUTE, toInstant } from '@storm/core/time';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { FRESH, NOW, openApp } from '../../../test/app.tsx';
+import { TAMPA } from '../../../test/places.mjs';
+
+const inMinutes = (minutes) => toInstant(Date.parse(NOW) + minutes * MINUTE);
+const strike = (id, km, polarity) => ({
+  id,
+  ...travel(TAMPA, 225, km),
+  time: NOW,
+  polarity,
+  cloudToGround: true,
+});
+const review = {
+  author: 'Duty forecaster',
+  editedAt: NOW,
+  note: 'Turning toward the bay.',
+  correctedTrack: true,
+};
+const centre = travel(TAMPA, 270, 22);
+
+const weather = (freshness = FRESH) => ({
+  '/radar/point': {
+    national: { dbz: null, validTime: NOW },
+    local: null,
+    nowcast: [null, null, null, 48, 45].map((dbz, step) => ({ dbz, validTime: inMinutes(5 * step + 5) })),
+    freshness,
+  },
+  '/lightning': {
+    strikes: [strike('a', 30, 'positive'), strike('b', 9.7, 'negative')],
+    provider: 'baron',
+    freshness,
+  },
+  '/cells': {
+    cells: [
+      {
+        id: 'ps-1',
+        otherIds: [],
+        trackedBy: ['ProbSevere'],
+        observedAt: NOW,
+        ...centre,
+        outline: circleAround(centre, 5),
+        motion: { headingDegrees: 90, speedKt: 27 },
+        maxDbz: 60,
+        hailInches: 1,
+        flashesPerMinute: 12,
+        chances: null,
+        rotation: null,
+        reviews: [review],
+      },
+    ],
+    dismissed: [{ ...travel(TAMPA, 0, 16), review: { ...review, note: null, correctedTrack: false } }],
+    freshness,
+  },
+});
+
+test('the map in words says what is near, which way it moves, when it arrives and who edited it', async () => {
+  await openApp('/nearby', { routes: weather() });
+  for (const words of [
+    'Heavy rain in about 20 minutes',
+    'Lightning 6 mi southwest',
+    'Strong storm 14 mi west',
+    'Moving east at 31 mph',
+    'Reaches Tampa in about 20 minutes',
+    'Turning toward the bay.',
+    'Track corrected by a meteorologist.',
+    'False echo removed, 10 mi north',
+  ]) {
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+  }
+  expect(screen.getAllByText(/^Duty forecaster, storm center, \d+:50 /)).toHaveLength(2);
+  fireEvent.press(screen.getByText('Strong storm 14 mi west'));
+  expect(await screen.findByRole('heading', { name: 'In its path' })).toBeOnTheScreen();
+});
+
+test('sources that are down never read as a quiet sky', async () => {
+  const freshness = { ...FRESH, state: 'stale' };
+  await openApp('/nearby', {
+    routes: {
+      '/radar/point': { national: { dbz: null, validTime: NOW }, local: null, nowcast: [], freshness },
+      '/lightning': { strikes: [], provider: 'glm', freshness },
+      '/cells': { cells: [], dismissed: [], freshness },
+    },
+  });
+  for (const subject of ['rain', 'lightning', 'storms']) {
+    expect(await screen.findByText(`Could not check for ${subject}`)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText(/^No (rain|lightning|storm)/)).toBeNull();
+});
+
+test('Acceptance 8: positive strikes get a marker of their own', async () => {
+  await openApp('/', { routes: weather() });
+  const layout = { width: 390, height: 700 };
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', { nativeEvent: { layout } });
+  const iconOf = async (layer) =>
+    (await screen.findByTestId(layer, {}, { timeout: 30_000 })).props.layout['icon-image'];
+  expect([await iconOf('lightning-positive'), await iconOf('lightning-other')]).toEqual(['plus', 'bolt']);
+});
