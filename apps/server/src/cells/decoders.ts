@@ -1,6 +1,5 @@
-import { SECOND } from '@storm/core/time';
 import type { OpenWorkers, WorkerPool } from '../workers.ts';
 
 export type CellDecoders = WorkerPool<typeof import('./cells.worker.ts')>;
 
-export const openDecoders = (workers: OpenWorkers): CellDecoders => workers('cells', { idleMs: 2 * SECOND });
+export const openDecoders = (workers: OpenWorkers): CellDecoders => workers('cells', { occasional: true });

@@ -16,7 +16,7 @@ const OLDEST_START_MS = 20 * MINUTE;
 
 /** The nowcast is a source, so that one process computes it and all of them serve it. */
 export function nowcastSource(radar: Radar, workers: OpenWorkers): Source<Nowcast> {
-  const pool = workers<typeof import('./nowcast.worker.ts')>('nowcast', { idleMs: SECOND });
+  const pool = workers<typeof import('./nowcast.worker.ts')>('nowcast', { occasional: true });
 
   async function load({ id, validAt }: StoredFrame): Promise<TimedBytes> {
     const frame = await radar.frames.read(id);

@@ -1,6 +1,6 @@
 import { STRIKE_LIFETIME_MS, type LightningStrike } from '@storm/core/lightning/strike';
 import { REGION } from '@storm/core/nowcast/region';
-import { MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { MINUTE, toInstant } from '@storm/core/time';
 import type { OpenWorkers } from '../../workers.ts';
 import { signedUrl, type BaronAccount } from '../baron/account.ts';
 import type { Source } from '../source.ts';
@@ -22,7 +22,7 @@ export function baronLightningSource(
   workers: OpenWorkers,
 ): Source<BaronLightning> {
   const pool = workers<typeof import('./baron-lightning.worker.ts')>('baron-lightning', {
-    idleMs: 2 * SECOND,
+    occasional: true,
   });
   const [west, south, east, north] = REGION;
   return {

@@ -22,7 +22,7 @@ const FILES_AT_ONCE = 6;
 
 export function glmSource({ env, workers }: Pick<Context, 'env' | 'workers'>): Source<GlmLightning> {
   const { GLM_URL } = readEnv(env, { GLM_URL: httpUrl.default(bucketUrl('noaa-goes19')) });
-  const pool = workers<typeof import('./glm.worker.ts')>('glm', { idleMs: 2 * SECOND });
+  const pool = workers<typeof import('./glm.worker.ts')>('glm', { occasional: true });
   return {
     id: 'glm',
     pollEveryMs: MINUTE,
@@ -49,13 +49,14 @@ export function glmSource({ env, workers }: Pick<Context, 'env' | 'workers'>): S
         for (const { startedAt, download } of batch) {
           const bytes = await download;
           if (!bytes) continue;
+          const signal = AbortSignal.timeout(DECODE_LIMIT_MS);
           try {
-            const signal = AbortSignal.timeout(DECODE_LIMIT_MS);
             strikes = strikes.concat(await pool.run('strikesIn', { bytes, startedAt }, { signal }));
             read.push(startedAt);
           } catch (error) {
             reject(reasonOf(error));
-            unreadable.push(startedAt);
+            // The time may have gone in waiting for a thread, so that file gets another try.
+            if (!signal.aborted) unreadable.push(startedAt);
           }
         }
         // The bucket is not answering. The rest can wait for the next poll.
