@@ -48,6 +48,7 @@ test('Acceptance 5: an eleventh place is refused with a message', async ({ page,
     ...ORLANDO,
     id: `${index}`,
     name: `Place ${index}`,
+    lat: 28 + index / 10,
   }));
   await openApp(page, drill, '/settings', { places: [TAMPA, ...others] });
   await press(page, /^Add a place/);

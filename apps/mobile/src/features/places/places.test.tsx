@@ -28,7 +28,7 @@ test('Acceptance 2: with location denied a city must be picked, and the map cent
   await press('Use my location');
   await press('Not now');
   fireEvent.changeText(await screen.findByLabelText('City or ZIP code'), 'pensacola');
-  await press(/^Pensacola Escambia/);
+  await press('Pensacola');
 
   const [lon, lat] = (await showMap()).center;
   expect([lat.toFixed(2), lon.toFixed(2)]).toEqual(['30.42', '-87.22']);
@@ -56,7 +56,7 @@ test('Acceptance 5: an eleventh place is refused with a message', async () => {
     name: `Place ${index}`,
   }));
   await openApp('/places/add', { places: [TAMPA, ...others] });
-  await press(/^Miami Miami-Dade/);
+  await press('Miami');
   expect(await screen.findByText('You can save up to 10 places. Remove one first.')).toBeOnTheScreen();
   expect(savedPlaces.get()).toHaveLength(10);
 });

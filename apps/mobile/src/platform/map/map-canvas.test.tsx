@@ -1,8 +1,10 @@
 import { geoJsonSource } from '@storm/map-style/overlay';
 import { drawingOf } from '@storm/map-style/style';
+import { keepingUnchanged } from '@storm/map-style/unchanged';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { MapCanvas as MapboxCanvas } from './map-canvas.mapbox.tsx';
 import { MapCanvas as MapLibreCanvas } from './map-canvas.tsx';
+import { redraw } from './redraw.web.ts';
 
 const mockFiles = new Map();
 jest.mock('expo-file-system', () => {
@@ -19,6 +21,7 @@ jest.mock('expo-file-system', () => {
   return { Directory: Entry, File: Entry, Paths: { cache: 'file:///cache' } };
 });
 
+const base = geoJsonSource([]);
 const radar = {
   sources: { frame: { type: 'raster', tiles: ['https://server.test/{z}/{x}/{y}.png'], tileSize: 512 } },
   layers: [
@@ -28,7 +31,7 @@ const radar = {
 const props = {
   label: 'Map',
   scheme: 'dark',
-  drawing: drawingOf({ scheme: 'dark', base: geoJsonSource([]), overlays: [radar] }),
+  drawing: drawingOf({ scheme: 'dark', base, overlays: [radar] }),
   camera: { centre: { lat: 28, lon: -82 }, zoom: 7 },
   glideMs: 0,
   insets: {},
@@ -59,5 +62,38 @@ test('Mapbox gets the same drawing in its own words', () => {
     sourceID: 'frame',
     belowLayerID: 'base-counties',
     reactStyle: { rasterOpacity: { stylevalue: { value: 0.8 } } },
+  });
+});
+
+describe('the browser', () => {
+  /** The calls that take a map from showing `before` to showing `after`. */
+  function callsBetween(before, after) {
+    const calls = [];
+    const record = (name) => (first, second) =>
+      calls.push([name, first.id ?? first, ...(typeof second === 'string' ? [second] : [])]);
+    const map = new Proxy({}, { get: (_, name) => (name === 'getLayer' ? () => true : record(name)) });
+    const [was, is] = [before, after].map((overlay) =>
+      drawingOf({ scheme: 'dark', base, overlays: [overlay] }),
+    );
+    redraw(map, was, keepingUnchanged(was, is));
+    return calls;
+  }
+
+  test('takes a radar step with one change of paint', () => {
+    const hidden = { ...radar, layers: [{ ...radar.layers[0], paint: { 'raster-opacity': 0 } }] };
+    expect(callsBetween(radar, hidden)).toEqual([['setPaintProperty', 'radar', 'raster-opacity']]);
+  });
+
+  test('replaces a source whose address changed, and puts its layer back where it was', () => {
+    const moved = {
+      ...radar,
+      sources: { frame: { type: 'raster', tiles: ['https://server.test/new/{z}/{x}/{y}.png'] } },
+    };
+    expect(callsBetween(radar, moved)).toEqual([
+      ['removeLayer', 'radar'],
+      ['removeSource', 'frame'],
+      ['addSource', 'frame'],
+      ['addLayer', 'radar', 'base-counties'],
+    ]);
   });
 });
