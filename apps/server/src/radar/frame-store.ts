@@ -39,13 +39,14 @@ const MIGRATIONS: Migration<FrameTables>[] = [
 /** An open app may still ask for the tiles of a frame this long after it left the list. */
 export const RETIRED_FOR_MS = 15 * MINUTE;
 const FRAME_CACHE_BYTES = 64 * 2 ** 20;
-const BLOCKS_FOR_POINTS = 256;
+/** Enough for all of Florida in the newest frames and the nowcast, at 64 kB each. */
+const BLOCKS_FOR_POINTS = 384;
 
 /** Frames in the database, so that any process can serve any tile, behind a bounded cache. */
 export class FrameStore {
   readonly #db: Kysely<FrameTables>;
   readonly #clock: Clock;
-  readonly #blocks = new LRUCache<string, Uint8Array>({ max: BLOCKS_FOR_POINTS });
+  readonly #blocks = new LRUCache<object, Uint8Array>({ max: BLOCKS_FOR_POINTS });
   readonly #frames = new LRUCache<string, PackedFrame>({
     maxSize: FRAME_CACHE_BYTES,
     sizeCalculation: ({ bytes }) => bytes.length,
@@ -117,6 +118,6 @@ export class FrameStore {
     if (!row) return undefined;
     const shared = new Uint8Array(new SharedArrayBuffer(row.bytes.length));
     shared.set(row.bytes);
-    return new PackedFrame(shared, { id, blocks: this.#blocks });
+    return new PackedFrame(shared, this.#blocks);
   }
 }

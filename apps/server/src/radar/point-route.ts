@@ -2,16 +2,19 @@ import type { LatLon } from '@storm/core/geo/point';
 import { RadarPointReply, type RadarReading } from '@storm/core/radar/frame';
 import { dbzOfLevel, NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
 import { toInstant } from '@storm/core/time';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 import { PointQuery } from '../http/query.ts';
 import type { FrameStore, StoredFrame } from './frame-store.ts';
 import { scansNear, stillAhead, type Layers } from './layers.ts';
 
 export function servePointReadings({ api, clock }: Context, layers: Layers, frames: FrameStore): void {
+  const instants = new LRUCache<number, string>({ max: 64, memoMethod: (time) => toInstant(time) });
+
   function readingOf(frame: StoredFrame | undefined, point: LatLon): RadarReading | null {
     const level = (frame && frames.cached(frame.id)?.levelAt(point)) ?? NO_COVERAGE;
     if (level === NO_COVERAGE) return null;
-    return { dbz: level === NO_ECHO ? null : dbzOfLevel(level), validTime: toInstant(frame!.validAt) };
+    return { dbz: level === NO_ECHO ? null : dbzOfLevel(level), validTime: instants.memo(frame!.validAt) };
   }
 
   const schema = {

@@ -49,7 +49,7 @@ function ring(west: number, south: number, east: number, north: number): Positio
   ];
 }
 
-/** One shape for each band of 5 dBZ, named by its middle. The shape with no `dbz` is all that radar did not see. */
+/** One shape for each band of 5 dBZ, named by its lower edge. The shape with no `dbz` is all that radar did not see. */
 export function shapesOf({ north, west, stepDegrees, rows }: Sketch): { dbz: number | null; area: Area }[] {
   const polygons = new Map<number, Position[][][]>([[NO_COVERAGE, []]]);
   let east = west;
@@ -67,7 +67,7 @@ export function shapesOf({ north, west, stepDegrees, rows }: Sketch): { dbz: num
   const sketched = ring(west, north - rows.length * stepDegrees, east, north);
   polygons.get(NO_COVERAGE)!.push([ring(-180, -85, 180, 85), sketched.reverse()]);
   return [...polygons].map(([level, coordinates]) => ({
-    dbz: level === NO_COVERAGE ? null : dbzOfLevel(level) + STEP_DBZ / 2,
+    dbz: level === NO_COVERAGE ? null : dbzOfLevel(level),
     area: { type: 'MultiPolygon', coordinates },
   }));
 }

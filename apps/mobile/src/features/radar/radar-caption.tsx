@@ -30,7 +30,7 @@ export function RadarNotice({ view, ofLoop }: { view: RadarView; ofLoop?: boolea
   const t = useStrings(radarStrings);
   const reader = useReader();
   const ask = useSetAtom(askedForRadarAtom);
-  const loopNote = ofLoop ? ` · ${t.loopUnavailable}` : '';
+  const loopNote = ofLoop ? `. ${t.loopUnavailable}` : '';
   switch (view.kind) {
     case 'low-data':
       return (

@@ -17,14 +17,9 @@ function sourceOf({ layer, model, tileUrlTemplate }: RadarFrame, palette: Palett
   return { type: 'raster', tiles, tileSize: 256, maxzoom: layer === 'local' ? 13 : 11 };
 }
 
-/** Every frame of `loaded` has its tiles, so that a step of the loop changes only which can be seen. */
-export function frameLayers(
-  loaded: readonly RadarFrame[],
-  seen: readonly RadarFrame[],
-  palette: Palette,
-): Overlay {
-  const byId = new Map([...loaded, ...seen].map((frame) => [idOf(frame), frame]));
-  const seenIds = seen.map(idOf);
+/** Every frame of `held` has its tiles, so that a step of the loop changes only which can be seen. */
+export function frameLayers(held: readonly RadarFrame[], seen: RadarFrame, palette: Palette): Overlay {
+  const byId = new Map(held.map((frame) => [idOf(frame), frame]));
   return {
     sources: Object.fromEntries([...byId].map(([id, frame]) => [id, sourceOf(frame, palette)])),
     layers: [...byId.keys()].sort().map((id) => ({
@@ -33,7 +28,7 @@ export function frameLayers(
       type: 'raster',
       level: 'radar',
       paint: {
-        'raster-opacity': seenIds.includes(id) ? OPACITY : 0,
+        'raster-opacity': id === idOf(seen) ? OPACITY : 0,
         'raster-opacity-transition': { duration: 0 },
         'raster-fade-duration': 0,
       },

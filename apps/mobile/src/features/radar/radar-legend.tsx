@@ -114,7 +114,7 @@ export function RadarLegend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', gap: SPACE.m, minHeight: BAR_HEIGHT + 16 },
+  legend: { flexDirection: 'row', gap: SPACE.m, marginTop: SPACE.xs, minHeight: BAR_HEIGHT + 16 },
   scale: { flex: 1 },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   mark: { position: 'absolute', width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2, alignItems: 'center' },

@@ -1,73 +1,58 @@
-import type { RadarFrame } from '@storm/core/radar/frame';
-import { stepsAfter } from '@storm/core/radar/timeline';
+import { SECOND } from '@storm/core/time';
 import { NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
-import { useAtomValue } from 'jotai';
-import { useEffect, useMemo, useState } from 'react';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { radarPalette } from './choices.ts';
+import { isSettled, nextLoading, NOTHING_HELD } from './frame-loading.ts';
 import { frameLayers, sketchLayers } from './radar-layers.ts';
-import { browsingAtom, useLatestRadarView, useRadarView, type RadarView } from './radar-view.ts';
+import { browsingAtom, useLatestRadarView, useRadarView, waitingAtom, type RadarView } from './radar-view.ts';
 
-/** All of the past loop, or a few seconds of the forecast. */
-const FRAMES_AHEAD = 12;
-/** How long a frame stays under one whose tiles have only just been asked for, so that the map does not blink. */
-const HANDOVER_MS = 600;
+/** One tile that never comes, of any layer, must not stop the radar for good. */
+const LONGEST_WAIT_MS = 15 * SECOND;
 
-interface Loaded {
-  /** What `frames` was worked out for. */
-  view: RadarView;
-  browsing: boolean;
-  frames: RadarFrame[];
-  seen: RadarFrame | undefined;
-  leaving: RadarFrame | undefined;
-}
-
-const isSame = (a: RadarFrame, b: RadarFrame | undefined): boolean =>
-  a.tileUrlTemplate === b?.tileUrlTemplate;
-
-/** While the user browses, frames stay loaded once they are. Otherwise a pan would fetch tiles for all of them. */
-function nextLoaded(before: Loaded | undefined, view: RadarView, browsing: boolean): Loaded {
-  if (view.kind !== 'frames' || !view.step)
-    return { view, browsing, frames: [], seen: undefined, leaving: undefined };
-  const { timeline, step } = view;
-  const wasLoaded = (frame: RadarFrame): boolean =>
-    before?.frames.some((other) => isSame(frame, other)) ?? false;
-  const ahead = browsing ? stepsAfter(timeline, step, FRAMES_AHEAD) : [];
-  const kept = browsing ? timeline.steps.filter(({ frame }) => wasLoaded(frame)) : [];
-  const stillLeaving = isSame(step.frame, before?.seen) ? before?.leaving : undefined;
-  return {
+function useOverlayOf(view: RadarView, browsing: boolean): { overlay: Overlay; waiting: boolean } {
+  const palette = useAtomValue(radarPalette.atom);
+  const [state, setState] = useState(() => ({
     view,
     browsing,
-    frames: [...new Set([step, ...ahead, ...kept])].map(({ frame }) => frame),
-    seen: step.frame,
-    leaving: wasLoaded(step.frame) ? stillLeaving : before?.seen,
-  };
-}
-
-function useOverlayOf(view: RadarView, browsing: boolean): Overlay {
-  const palette = useAtomValue(radarPalette.atom);
-  const [loaded, setLoaded] = useState(() => nextLoaded(undefined, view, browsing));
-  if (loaded.view !== view || loaded.browsing !== browsing) setLoaded(nextLoaded(loaded, view, browsing));
-  const { frames, seen, leaving } = loaded;
+    loading: nextLoading(NOTHING_HELD, view, browsing),
+  }));
+  if (state.view !== view || state.browsing !== browsing) {
+    setState({ view, browsing, loading: nextLoading(state.loading, view, browsing) });
+  }
+  const onSettled = useCallback(() => {
+    setState((now) => {
+      if (isSettled(now.loading)) return now;
+      return {
+        ...now,
+        loading: nextLoading({ ...now.loading, ready: now.loading.held }, now.view, now.browsing),
+      };
+    });
+  }, []);
+  const { held, seen, waiting } = state.loading;
   useEffect(() => {
-    if (!leaving) return undefined;
-    const timer = setTimeout(() => setLoaded((now) => ({ ...now, leaving: undefined })), HANDOVER_MS);
+    const timer = waiting ? setTimeout(onSettled, LONGEST_WAIT_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [leaving]);
+  }, [waiting, onSettled]);
 
   const sketch = view.kind === 'sketch' ? view.sketch : undefined;
   const saved = useMemo(() => sketch && sketchLayers(sketch, palette), [sketch, palette]);
-  return useMemo(
-    () => saved ?? (seen ? frameLayers(frames, leaving ? [seen, leaving] : [seen], palette) : NO_OVERLAY),
-    [saved, frames, seen, leaving, palette],
+  const overlay = useMemo(
+    () => saved ?? (seen ? { ...frameLayers(held, seen, palette), onSettled } : NO_OVERLAY),
+    [saved, held, seen, palette, onSettled],
   );
+  return { overlay, waiting };
 }
 
 /** The radar of the Map tab, at the time that the time bar shows. */
 export function useRadarOverlay(): Overlay {
-  return useOverlayOf(useRadarView(), useAtomValue(browsingAtom));
+  const { overlay, waiting } = useOverlayOf(useRadarView(), useAtomValue(browsingAtom));
+  const setWaiting = useSetAtom(waitingAtom);
+  useEffect(() => setWaiting(waiting), [waiting, setWaiting]);
+  return overlay;
 }
 
 /** The newest national frame alone, for a map within another screen. Put `<RadarCaption />` beside that map. */
 export function useLatestRadarOverlay(): Overlay {
-  return useOverlayOf(useLatestRadarView(), false);
+  return useOverlayOf(useLatestRadarView(), false).overlay;
 }

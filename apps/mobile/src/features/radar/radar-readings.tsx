@@ -27,7 +27,7 @@ function Reading({
   return (
     <Row
       title={echoes[echo]}
-      detail={`${radar} · ${formatAge(validTime, useReader())}`}
+      detail={`${radar}, ${formatAge(validTime, useReader())}`}
       figure={dbz === null ? undefined : `${Math.round(dbz)} dBZ`}
     />
   );

@@ -15,6 +15,9 @@ export const playingAtom = atom(false);
 /** Whether the user has been using the time bar lately, so that the frames ahead are worth loading. */
 export const browsingAtom = atom(false);
 
+/** The frame at the cursor is not on the map yet, because its tiles are still coming. */
+export const waitingAtom = atom(false);
+
 /** What there is to show. With no picture, the reason is always one that can be told to the user. */
 export type RadarView =
   | { kind: 'off' | 'low-data' | 'loading' | 'unavailable' }

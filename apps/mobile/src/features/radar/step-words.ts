@@ -20,8 +20,8 @@ export function describeStep(
   const when = formatWhen(validAt, reader);
   if (direction === 'future') {
     const maker = frame.model === 'nowcast' ? t.nowcast : t.model(frame.model ?? '');
-    return { when, detail: `${t.ahead(formatLead(validAt - reader.now, reader))} · ${maker}` };
+    return { when, detail: `${t.ahead(formatLead(validAt - reader.now, reader))}, ${maker}` };
   }
   const radar = frame.site ? siteById(frame.site).name : frame.provider === 'baron' ? 'Baron' : t.national;
-  return { when, detail: `${formatAge(validAt, reader)} · ${radar}` };
+  return { when, detail: `${formatAge(validAt, reader)}, ${radar}` };
 }

@@ -58,7 +58,7 @@ function Controls({ timeline, step, list }: Extract<RadarView, { kind: 'frames' 
         maxFontSizeMultiplier={1.4}
         style={styles.figures}
       >
-        {detail}
+        {playback.waiting ? t.loading : detail}
       </Text>
     </View>
   );

@@ -133,7 +133,7 @@ const centredOnRail = (height: number): ViewStyle => ({
 });
 
 const styles = StyleSheet.create({
-  track: { height: TOUCH - 4, borderRadius: RADIUS.control },
+  track: { height: TOUCH, borderRadius: RADIUS.control },
   span: { flex: 1, marginHorizontal: THUMB.width / 2, pointerEvents: 'none' },
   rail: { ...centredOnRail(RAIL.height), left: 0, borderWidth: 1.5, borderRadius: 2 },
   tick: { ...centredOnRail(14), width: 2, marginLeft: -1 },
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: 6,
   },
-  mark: { position: 'absolute', bottom: -2, width: MARK_WIDTH, alignItems: 'center' },
+  mark: { position: 'absolute', bottom: 4, width: MARK_WIDTH, alignItems: 'center' },
   firstMark: { left: 0, alignItems: 'flex-start' },
   lastMark: { right: 0, alignItems: 'flex-end' },
   markText: { textTransform: 'none', letterSpacing: 0 },

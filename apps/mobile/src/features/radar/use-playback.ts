@@ -1,18 +1,19 @@
 import { loopOf, stepsAfter, type Direction, type Step, type Timeline } from '@storm/core/radar/timeline';
 import { SECOND } from '@storm/core/time';
 import { useFocusEffect } from 'expo-router';
-import { useAtom, useSetAtom } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { browsingAtom, cursorAtom, playingAtom } from './radar-view.ts';
+import { browsingAtom, cursorAtom, playingAtom, waitingAtom } from './radar-view.ts';
 
-/** The rest at the end of a loop marks where it ends, and gives its first frames time to load. */
+/** The rest at the end of a loop marks where it ends. */
 const FRAME_MS = { past: 280, future: 340, last: 900 };
 const BROWSING_ENDS_AFTER_MS = 30 * SECOND;
 
 export interface Playback {
   direction: Direction;
   playing: boolean;
+  waiting: boolean;
   /** A loop needs two frames. */
   canPlay: boolean;
   toggle(): void;
@@ -26,6 +27,7 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
   const [cursor, setCursor] = useAtom(cursorAtom);
   const [wantsPlaying, setPlaying] = useAtom(playingAtom);
   const setBrowsing = useSetAtom(browsingAtom);
+  const waiting = useAtomValue(waitingAtom);
   const direction = cursor?.direction ?? 'past';
   const loop = loopOf(timeline, direction);
   const canPlay = loop.length >= 2;
@@ -39,11 +41,12 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
   const advance = useEffectEvent(() => stepsAfter(timeline, step!, 1).forEach(show));
   const waitMs = step === loop.at(-1) ? FRAME_MS.last : FRAME_MS[direction];
   useEffect(() => {
+    if (waiting) return undefined;
     const timer = playing
       ? setTimeout(() => advance(), waitMs)
       : setTimeout(() => setBrowsing(false), BROWSING_ENDS_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [playing, step?.validAt, waitMs, setBrowsing]);
+  }, [playing, waiting, step?.validAt, waitMs, setBrowsing]);
 
   // Whoever comes back to the map must not take an old frame or a forecast for the present.
   useFocusEffect(
@@ -64,6 +67,7 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
   return {
     direction,
     playing,
+    waiting,
     canPlay,
     toggle() {
       setBrowsing(true);

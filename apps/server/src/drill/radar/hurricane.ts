@@ -13,7 +13,7 @@ const SPIN = { bands: 0.1, showers: 0.3, core: 1.3 };
 
 /** `phase` places a band around the storm, and it rains between `fromKm` and `toKm` of the eye. */
 const BANDS = [
-  { phase: 3.05, width: 0.62, dbz: 43, fromKm: 40, toKm: 430 },
+  { phase: 3.05, width: 0.62, dbz: 41, fromKm: 40, toKm: 430 },
   { phase: 1.45, width: 0.42, dbz: 40, fromKm: 55, toKm: 290 },
   { phase: 4.55, width: 0.3, dbz: 39, fromKm: 90, toKm: 420 },
   { phase: 6.05, width: 0.46, dbz: 37, fromKm: 35, toKm: 250 },

@@ -17,8 +17,8 @@ export interface Window {
 
 /** Keeps inflated blocks between reads. */
 export interface BlockCache {
-  get(key: string): Uint8Array | undefined;
-  set(key: string, block: Uint8Array): unknown;
+  get(key: object): Uint8Array | undefined;
+  set(key: object, block: Uint8Array): unknown;
 }
 
 /** Reads what `packFrame` made, inflating only the blocks that it needs. */
@@ -26,9 +26,9 @@ export class PackedFrame {
   readonly bytes: Uint8Array;
   readonly header: Header;
   readonly #data: Buffer;
-  readonly #cache: { id: string; blocks: BlockCache } | undefined;
+  readonly #cache: BlockCache | undefined;
 
-  constructor(bytes: Uint8Array, cache?: { id: string; blocks: BlockCache }) {
+  constructor(bytes: Uint8Array, cache?: BlockCache) {
     const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
     const dataAt = LENGTH_BYTES + buffer.readUInt32BE(0);
     this.bytes = bytes;
@@ -95,12 +95,11 @@ export class PackedFrame {
     const { width, blocks } = this.header.scales[scale]!;
     const block = blocks[down * Math.ceil(width / SIDE) + across]!;
     if (typeof block === 'number') return block;
-    const key = `${this.#cache?.id} ${block[0]}`;
-    const known = this.#cache?.blocks.get(key);
+    const known = this.#cache?.get(block);
     if (known) return known;
     // With a byte to spare, zlib finishes without allocating a second buffer.
     const levels = inflateRawSync(this.#data.subarray(...block), { chunkSize: SIDE * SIDE + 1 });
-    this.#cache?.blocks.set(key, levels);
+    this.#cache?.set(block, levels);
     return levels;
   }
 }

@@ -41,11 +41,11 @@ function onLatLon(
   cells: Cells,
 ): void {
   const west = first.lon - lonStep / 2;
-  const cols = Float32Array.from(lons.map((lon) => ((lon - west + 720) % 360) / lonStep));
-  lats.forEach((lat, y) => {
-    cells.cols.set(cols, y * lons.length);
-    cells.rows.fill((lat - first.lat) / latStep + 0.5, y * lons.length, (y + 1) * lons.length);
-  });
+  for (let x = 0; x < lons.length; x++) cells.cols[x] = ((lons[x]! - west + 720) % 360) / lonStep;
+  for (let y = 0; y < lats.length; y++) {
+    if (y) cells.cols.copyWithin(y * lons.length, 0, lons.length);
+    cells.rows.fill((lats[y]! - first.lat) / latStep + 0.5, y * lons.length, (y + 1) * lons.length);
+  }
 }
 
 function onLambert(projection: LambertProjection, lats: number[], lons: number[], cells: Cells): void {
@@ -103,17 +103,16 @@ function onPolar(
 }
 
 /** Where each crossing of these parallels and meridians falls in a grid, one parallel after another. */
-export function locate(projection: Projection, lats: number[], lons: number[], into?: Cells): Cells {
-  const count = lats.length * lons.length;
-  const cells = into ?? { cols: new Float32Array(count), rows: new Float32Array(count) };
-  if (projection.kind === 'latlon') onLatLon(projection, lats, lons, cells);
-  else if (projection.kind === 'lambert') onLambert(projection, lats, lons, cells);
-  else onPolar(projection, lats, lons, cells);
-  return cells;
+export function locate(projection: Projection, lats: number[], lons: number[], into: Cells): void {
+  if (projection.kind === 'latlon') onLatLon(projection, lats, lons, into);
+  else if (projection.kind === 'lambert') onLambert(projection, lats, lons, into);
+  else onPolar(projection, lats, lons, into);
 }
+
+const oneCell: Cells = { cols: new Float32Array(1), rows: new Float32Array(1) };
 
 /** The cell that holds a point. It may lie outside the grid. */
 export function cellAt(projection: Projection, { lat, lon }: LatLon): { col: number; row: number } {
-  const { cols, rows } = locate(projection, [lat], [lon]);
-  return { col: Math.floor(cols[0]!), row: Math.floor(rows[0]!) };
+  locate(projection, [lat], [lon], oneCell);
+  return { col: Math.floor(oneCell.cols[0]!), row: Math.floor(oneCell.rows[0]!) };
 }

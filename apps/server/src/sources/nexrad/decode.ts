@@ -51,11 +51,17 @@ function startsByDirection(packet: Buffer, radials: number, gates: number): (num
     const [length, azimuth] = [packet.readUInt16BE(at), packet.readUInt16BE(at + 2) / 10];
     at += HEADER_BYTES.radial;
     if (length < gates || at + length > packet.length) throw new Error('a radial is cut off');
-    starts[Math.round((azimuth / 360) * radials) % radials] = at;
+    // Azimuths wander a little, so two radials can round to one direction. One of them moves to the free side.
+    let direction = Math.round((azimuth / 360) * radials) % radials;
+    if (starts[direction] !== undefined) {
+      const before = (direction + radials - 1) % radials;
+      if (starts[before] === undefined) starts[before] = starts[direction];
+      else direction = (direction + 1) % radials;
+    }
+    starts[direction] = at;
     at += length;
   }
-  // Azimuths wander a little, so two radials can round to one direction and leave the next without any.
-  return starts.map((start, direction) => start ?? starts.at(direction - 1));
+  return starts;
 }
 
 /** A Level III scan of reflectivity or velocity, with every gate kept. */
