@@ -4,12 +4,11 @@ import { TOTP } from 'otpauth';
 import { DIST_DIR, spawnServer } from '../apps/server/test/process.ts';
 import { wavClip } from '../apps/server/test/staff.ts';
 import { DESKTOP } from './browser.ts';
-import { expect, expectAccessible, openApp, test } from './fixtures.ts';
+import { expect, expectAccessible, openApp, TAMPA, test } from './fixtures.ts';
 
 test.use(DESKTOP);
 
 const PASSWORD = 'heron señal overpass';
-const TAMPA = { lat: 27.95, lon: -82.46 };
 
 const button = (page, name) => page.getByRole('button', { name });
 const field = (page, label) => page.getByLabel(label, { exact: true });
@@ -33,19 +32,38 @@ async function signIn(page, username, password = PASSWORD) {
   await button(page, 'Sign in').click();
 }
 
-/** Registers a phone. `pushes()` gives the titles of all that the storm center has pushed to it. */
-async function phoneAt(request, server, name, point, prefs = []) {
-  const pushToken = `mailbox:${name.padEnd(16, '-')}`;
-  const data = { pushToken, locations: [{ id: 'home', name, ...point }], prefs };
-  const { phoneCode } = await (await request.post(`${server.url}/devices`, { data })).json();
+/** `pushes()` gives the titles of all that the storm center has pushed to a registered phone. */
+function phoneWith(request, server, pushToken) {
   const titles = [];
-  async function pushes() {
-    const reply = await request.post(`${server.url}/devices/mailbox`, { data: { pushToken } });
-    const ours = (await reply.json()).messages.filter(({ data: { kind } }) => kind === 'storm-center');
-    titles.push(...ours.map(({ title }) => title));
-    return titles;
-  }
-  return { phoneCode, pushes };
+  return {
+    async pushes() {
+      const reply = await request.post(`${server.url}/devices/mailbox`, { data: { pushToken } });
+      const ours = (await reply.json()).messages.filter(({ data: { kind } }) => kind === 'storm-center');
+      titles.push(...ours.map(({ title }) => title));
+      return titles;
+    },
+  };
+}
+
+async function phoneAt(request, server, name, { lat, lon }) {
+  const pushToken = `mailbox:${name.padEnd(16, '-')}`;
+  const data = { pushToken, locations: [{ id: 'home', name, lat, lon }] };
+  const { phoneCode } = await (await request.post(`${server.url}/devices`, { data })).json();
+  return { phoneCode, ...phoneWith(request, server, pushToken) };
+}
+
+/** Opens the app in Tampa and switches the storm center off there. Returns the app's push token. */
+async function switchOffInApp(page, server) {
+  await page.context().grantPermissions(['notifications']);
+  await openApp(page, server, `/settings/notifications/${TAMPA.id}`);
+  const registered = page.waitForResponse(
+    (reply) =>
+      reply.url().endsWith('/devices') &&
+      reply.ok() &&
+      reply.request().postData().includes('"enabled":false'),
+  );
+  await page.getByRole('switch', { name: /Storm center/ }).click();
+  return (await registered).request().postDataJSON().pushToken;
 }
 
 async function write(page, title, body = 'Stay off the bridges.') {
@@ -66,11 +84,10 @@ test('Acceptance 12: an update for two counties is pushed to the right phones on
   ownMilton,
 }) => {
   const server = await ownMilton();
-  const off = [{ locationId: 'home', source: 'storm_center', enabled: false, minSeverity: 'moderate' }];
   const tampa = await phoneAt(request, server, 'tampa', TAMPA);
   const stPete = await phoneAt(request, server, 'st-pete', { lat: 27.77, lon: -82.64 });
   const orlando = await phoneAt(request, server, 'orlando', { lat: 28.54, lon: -81.38 });
-  const switchedOff = await phoneAt(request, server, 'switched-off', TAMPA, off);
+  const switchedOff = phoneWith(request, server, await switchOffInApp(page, server));
   const [title, body] = [
     'Bands by 6 <b>PM</b> 🌀',
     '“Cuidado”: stay off the bridges.\n\n<img src=x> is only text.',
@@ -125,7 +142,7 @@ test('Acceptance 12: an update for two counties is pushed to the right phones on
   await goTo(page, 'Write');
   await expect(field(page, 'Title')).toHaveValue('');
 
-  await openApp(page, server, '/feeds?source=storm_center');
+  await page.goto(`${server.url}/app/feeds?source=storm_center`);
   await expect(page.getByText(title)).toHaveCount(1);
 });
 
