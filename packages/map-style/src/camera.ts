@@ -7,7 +7,7 @@ export interface Camera {
 }
 
 /** What to show: a point at a zoom, or all of a box. `exact` is a camera to take as it is, whatever covers the map. */
-export type MapView = Camera | { bounds: Bounds } | { exact: Camera };
+export type MapView = Camera | { bounds: Bounds; mostZoom?: number } | { exact: Camera };
 
 /** Points of the map's edges that controls and sheets cover. */
 export interface Insets {
@@ -36,11 +36,21 @@ const fromXY = (x: number, y: number): LatLon => ({
   lon: x * 360 - 180,
 });
 
-function fit([west, south, east, north]: Bounds, { width, height }: Size): Camera {
+/** To within what a renderer rounds away. */
+export function isSameCamera(a: Camera, b: Camera): boolean {
+  const differences = [a.zoom - b.zoom, a.centre.lat - b.centre.lat, a.centre.lon - b.centre.lon];
+  return differences.every((difference) => Math.abs(difference) < 0.001);
+}
+
+function fit(
+  [west, south, east, north]: Bounds,
+  { width, height }: Size,
+  mostZoom: number = ZOOM.town,
+): Camera {
   const scale = Math.min(width / (toX(east) - toX(west)), height / (toY(south) - toY(north)));
   return {
     centre: fromXY(toX((west + east) / 2), (toY(south) + toY(north)) / 2),
-    zoom: Math.max(ZOOM.least, Math.min(ZOOM.town, Math.log2(scale / WORLD_POINTS))),
+    zoom: Math.max(ZOOM.least, Math.min(mostZoom, Math.log2(scale / WORLD_POINTS))),
   };
 }
 
@@ -50,7 +60,7 @@ export function cameraFor(view: MapView, size: Size, insets: Insets = {}): Camer
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
   const room = (length: number): number => Math.max(2 * MARGIN_POINTS, length - 2 * MARGIN_POINTS);
   const clear = { width: room(size.width - left - right), height: room(size.height - top - bottom) };
-  const { centre, zoom } = 'bounds' in view ? fit(view.bounds, clear) : view;
+  const { centre, zoom } = 'bounds' in view ? fit(view.bounds, clear, view.mostZoom) : view;
   const world = WORLD_POINTS * 2 ** zoom;
   return {
     centre: fromXY(

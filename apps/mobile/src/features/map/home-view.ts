@@ -9,7 +9,6 @@ import { whereaboutsOf } from './selection.ts';
 /** A storm this close has its rain bands over the place, and is why the app was opened. */
 const CLOSE_STORM_KM = 400;
 const PAST_THE_EYE_DEGREES = 0.4;
-const LEAST_REACH_DEGREES = 1.4;
 
 export function useNearestStorm(place: LatLon): Storm | undefined {
   const storms = useStorms().data?.storms.filter(({ basin }) => basin === 'atlantic');
@@ -18,17 +17,19 @@ export function useNearestStorm(place: LatLon): Storm | undefined {
 
 function homeViewOf(place: LatLon, eye: LatLon | undefined): MapView {
   if (!eye || distanceKm(place, eye) > CLOSE_STORM_KM) return { centre: place, zoom: ZOOM.region };
-  const reach = (axis: keyof LatLon): number =>
-    Math.max(LEAST_REACH_DEGREES, Math.abs(eye[axis] - place[axis]) + PAST_THE_EYE_DEGREES);
+  const reach = (axis: keyof LatLon): number => Math.abs(eye[axis] - place[axis]) + PAST_THE_EYE_DEGREES;
   const [east, north] = [reach('lon'), reach('lat')];
-  return { bounds: [place.lon - east, place.lat - north, place.lon + east, place.lat + north] };
+  return {
+    bounds: [place.lon - east, place.lat - north, place.lon + east, place.lat + north],
+    mostZoom: ZOOM.region,
+  };
 }
 
 /**
- * The place in the middle, from far enough out to show the eye of a storm that is close. Once the map is
- * `showing`, only another place changes it: news of a storm must not pull the map from under a finger.
+ * The place in the middle, from far enough out to show the eye of a storm that is close. Once the map has
+ * been `touched`, only another place changes it: news of a storm must not pull the map from under a finger.
  */
-export function useHomeView(place: SavedLocation, showing: boolean): MapView {
+export function useHomeView(place: SavedLocation, touched: boolean): MapView {
   const storm = useNearestStorm(place);
   const next = {
     whereabouts: whereaboutsOf(place),
@@ -36,6 +37,6 @@ export function useHomeView(place: SavedLocation, showing: boolean): MapView {
     view: homeViewOf(place, storm?.position),
   };
   const [home, setHome] = useState(next);
-  if (home.whereabouts !== next.whereabouts || (!showing && home.stormId !== next.stormId)) setHome(next);
+  if (home.whereabouts !== next.whereabouts || (!touched && home.stormId !== next.stormId)) setHome(next);
   return home.view;
 }

@@ -1,5 +1,5 @@
 import { RADIUS, SPACE } from '@storm/design/tokens';
-import { cameraFor, type Size } from '@storm/map-style/camera';
+import { cameraFor, isSameCamera, type Size } from '@storm/map-style/camera';
 import type { Source } from '@storm/map-style/overlay';
 import { PALETTES } from '@storm/map-style/palette';
 import { deliverPress } from '@storm/map-style/press';
@@ -56,7 +56,7 @@ export function LoadedMap({
   if (aim.view !== view) setAim({ view, camera: cameraFor(view, size, insets) });
 
   // Not every renderer reports where it starts.
-  const report = useEffectEvent(() => events.onMoved?.(aim.camera));
+  const report = useEffectEvent(() => events.onMoved?.(aim.camera, false));
   useEffect(() => report(), []);
 
   const corner = { left: (insets.left ?? 0) + SPACE.s, bottom: (insets.bottom ?? 0) + SPACE.xs };
@@ -73,7 +73,7 @@ export function LoadedMap({
           void deliverPress(overlays, point, query).then((taken) => events.onPress?.(point, taken))
         }
         onLongPress={(point) => events.onLongPress?.(point)}
-        onMoved={(camera) => events.onMoved?.(camera)}
+        onMoved={(camera) => events.onMoved?.(camera, !isSameCamera(camera, aim.camera))}
         onSettled={() => overlays.forEach((overlay) => overlay.onSettled?.())}
         onOnlineTilesFailed={onFailed}
       />

@@ -19,8 +19,8 @@ function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
   const { beside } = useMapRoom();
   const [sentView, sheet] = [useAtomValue(sentViewAtom), useAtomValue(openSheetAtom)];
-  const [showing, setShowing] = useState(false);
-  const homeView = useHomeView(place, showing);
+  const [touched, setTouched] = useState(false);
+  const homeView = useHomeView(place, touched || sheet !== null);
   const [heights, setHeights] = useState<Heights>({ map: 0, top: 0, bottom: 0 });
   const camera = useRef<Camera>(undefined);
 
@@ -61,9 +61,9 @@ function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
         insets={insets}
         onPress={press}
         onLongPress={inspect}
-        onMoved={(moved) => {
+        onMoved={(moved, byUser) => {
           camera.current = moved;
-          setShowing(true);
+          if (byUser) setTouched(true);
         }}
         style={StyleSheet.absoluteFill}
       />

@@ -23,7 +23,8 @@ export interface StormMapProps {
   /** `taken` when an overlay has dealt with it. */
   onPress?: (point: LatLon, taken: boolean) => void;
   onLongPress?: (point: LatLon) => void;
-  onMoved?: (camera: Camera) => void;
+  /** `byUser` when the map is no longer where `view` put it. */
+  onMoved?: (camera: Camera, byUser: boolean) => void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -17,9 +17,9 @@ export function WeatherMap({
   ...props
 }: StormMapProps & { place: SavedLocation }): ReactNode {
   const [camera, setCamera] = useState<Camera>();
-  function move(to: Camera): void {
+  function move(to: Camera, byUser: boolean): void {
     setCamera(to);
-    onMoved?.(to);
+    onMoved?.(to, byUser);
   }
   // Within a level, later ones are drawn on top and get a press first.
   const overlays = [
