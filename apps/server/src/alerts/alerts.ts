@@ -81,7 +81,7 @@ export interface Alerts {
   /** Of the weather service's list, unless local authorities' is asked for. */
   freshness(source?: WarningAlert['source']): Freshness;
   jurisdictionAt(point: LatLon): Jurisdiction;
-  /** Calls `listener` in every process after a poll has changed `active` or `endings`. The poll awaits it. */
+  /** Calls `listener` in every process when `active` or `endings` may have changed. The poll awaits it. */
   onChange(listener: () => unknown): void;
   /** Replaces all that `owner` gave before. Memory only, so call it in every process. */
   setStaffAlerts(owner: string, alerts: StaffAlert[]): Promise<void>;

@@ -52,5 +52,5 @@ export function isCopy(a: Message, b: Message): boolean {
   if (Math.abs(Date.parse(a.alert.sent) - Date.parse(b.alert.sent)) > RELAY_DELAY_MS) return false;
   if (!a.counties.some((county) => b.counties.includes(county))) return false;
   const [shorter, longer] = [lettersOf(a.alert), lettersOf(b.alert)].sort((x, y) => x.length - y.length);
-  return shorter !== '' && longer!.includes(shorter!);
+  return shorter !== '' && longer!.endsWith(shorter!);
 }

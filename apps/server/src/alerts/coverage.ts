@@ -101,7 +101,7 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
   const cancelled = message.zones.filter((key) => isInFlorida(key) && !entry.zones.includes(key));
   const isInCancelledZone = zoneTest(cancelled);
   const isInside = (where: Whereabouts): boolean => reaches(shape, where) && !isInCancelledZone(where);
-  const drawn = { inside: cancelled.length ? [] : [polygon], drawing: polygon };
+  const drawn = { inside: cancelled.length ? [] : [polygon], drawing: message.alert.geometry };
   if (!landZones.length) {
     return {
       ...drawn,
@@ -132,7 +132,9 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
 
 export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverage {
   const { geometry } = entry.message.alert;
-  const { drawing, ...rule } = geometry ? byPolygon(entry, geometry, zones) : byZones(entry, zones);
+  const { drawing, ...rule } = geometry
+    ? byPolygon(entry, entry.exactArea ?? geometry, zones)
+    : byZones(entry, zones);
   return {
     ...rule,
     alert: { ...entry.message.alert, eventKey: entry.eventKey, geometry: drawing },

@@ -1,9 +1,10 @@
 import { endOf } from '@storm/core/alerts/alert';
+import { groupBy } from '@storm/core/group-by';
 import { toInstant } from '@storm/core/time';
 import type { Zones } from '../zones/index.ts';
 import type { Ending } from './alerts.ts';
 import { zoneTest, type Coverage } from './coverage.ts';
-import { groupByEvent, isOpen, REMEMBERED_MS, type Entry } from './ledger.ts';
+import { isOpen, REMEMBERED_MS, type Entry } from './ledger.ts';
 
 /** The cancels, upgrades and expiries of the past hour, newest first. */
 export function endingsOf(
@@ -12,7 +13,7 @@ export function endingsOf(
   zones: Zones,
   now: number,
 ): Ending[] {
-  const events = groupByEvent(entries);
+  const events = groupBy(entries, ({ eventKey }) => eventKey);
   const endings = entries.flatMap((entry): Ending[] => {
     const { eventKey, message } = entry;
     const endedAt = message.ends ? Date.parse(message.alert.sent) : endOf(message.alert);

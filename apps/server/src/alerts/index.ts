@@ -11,7 +11,7 @@ import type { Alerts } from './alerts.ts';
 import type { Entry } from './ledger.ts';
 import { routeAlerts } from './routes.ts';
 import { Snapshot, type Ledgers } from './snapshot.ts';
-import { staffEntry } from './staff.ts';
+import { StaffEntries } from './staff.ts';
 
 export type * from './alerts.ts';
 
@@ -37,11 +37,11 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       () => ledgers().nws,
     ),
   );
-  const staff = new Map<string, Entry[]>();
+  const staff = new StaffEntries(zones.sketch);
   const listeners: (() => unknown)[] = [];
 
   function ledgers(): Ledgers {
-    return { nws: nws.value?.entries ?? [], ipaws: ipaws.value ?? [], staff: [...staff.values()].flat() };
+    return { nws: nws.value?.entries ?? [], ipaws: ipaws.value ?? [], staff: staff.all() };
   }
 
   let snapshot = new Snapshot(ledgers(), zones, clock.now());
@@ -90,7 +90,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
     },
     onChange: (listener) => void listeners.push(listener),
     async setStaffAlerts(owner, given) {
-      staff.set(owner, given.map(staffEntry));
+      await staff.replace(owner, given);
       await announce();
     },
   };

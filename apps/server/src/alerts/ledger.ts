@@ -1,6 +1,8 @@
 // What a source has said so far. A list alone cannot be believed: it drops live alerts and keeps dead ones.
 import { isOver } from '@storm/core/alerts/alert';
+import type { Area } from '@storm/core/geo/geometry';
 import { DAY, HOUR } from '@storm/core/time';
+import { groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
 import { eventKeyFor } from './event-key.ts';
 import type { Message } from './message.ts';
@@ -15,6 +17,8 @@ export interface Entry {
   /** Whole lists in a row that left it out. */
   misses: number;
   missingSince: number | null;
+  /** To match by, when the message's own polygon is only a sketch of it. */
+  exactArea?: Area;
 }
 
 /** The weather service's caches can hide a live alert for a poll or two. */
@@ -71,17 +75,11 @@ function yieldToLater(entry: Entry, event: Entry[], referenced: Set<string>): En
 }
 
 function supersede(entries: Entry[]): Entry[] {
-  const events = groupByEvent(entries);
+  const events = groupBy(entries, ({ eventKey }) => eventKey);
   const referenced = new Set(entries.flatMap(({ message }) => message.references));
   return entries.map((entry) =>
     entry.replaced ? entry : yieldToLater(entry, events.get(entry.eventKey)!, referenced),
   );
-}
-
-export function groupByEvent(entries: readonly Entry[]): Map<string, Entry[]> {
-  const events = new Map<string, Entry[]>();
-  for (const entry of entries) events.set(entry.eventKey, [...(events.get(entry.eventKey) ?? []), entry]);
-  return events;
 }
 
 export function newEntry(message: Message, eventKey: string): Entry {

@@ -1,6 +1,6 @@
 import { DAY, HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
-import { alertServer, at, feature, IPAWS } from '../../test/alerts.ts';
+import { alertServer, at, box, feature, IPAWS } from '../../test/alerts.ts';
 import { readIpawsFeed } from '../sources/ipaws/feed.ts';
 import { evacuationIn } from './civil.ts';
 
@@ -160,3 +160,43 @@ test.each(['IPAWS', 'the weather service'])(
     expect([server.eventsAt(TAMPA), server.alerts.ordersAt(TAMPA)]).toEqual([[], []]);
   },
 );
+
+test('a later message that adds to the words of an order is not a copy of it', async () => {
+  const server = await alertServer({ outlines: false });
+  await server.ipaws(cap());
+  await server.list([relayed({ description: `${ORDER} Zone B must leave too.` })]);
+  expect(server.alerts.at(TAMPA)).toHaveLength(2);
+});
+
+test('a staff order is matched by its whole shape and sent as a sketch', async () => {
+  const server = await alertServer({ outlines: false });
+  const islet = box(-82.1205, 28.0095, -82.1195, 28.0105);
+  const geometry = {
+    type: 'MultiPolygon',
+    coordinates: [box(-82.5, 27.9, -82.4, 28).coordinates, islet.coordinates],
+  };
+  const text = {
+    event: 'Evacuation Immediate',
+    headline: 'Zone A',
+    description: ORDER,
+    instruction: null,
+    senderName: 'Staff',
+    areaDesc: 'Zone A',
+  };
+  await server.alerts.setStaffAlerts('console', [
+    {
+      ...text,
+      id: '1',
+      eventKey: 'order',
+      sent: at(0),
+      expires: at(0),
+      untilFurtherNotice: true,
+      counties: ['12057'],
+      geometry,
+    },
+  ]);
+  expect(server.alerts.at(PLANT_CITY).map((alert) => alert.geometry.coordinates.length)).toEqual([1]);
+  expect([server.alerts.active()[0].byStaff, server.alerts.ordersAt(TAMPA)]).toEqual([true, []]);
+  await server.alerts.setStaffAlerts('console', []);
+  expect(server.alerts.at(TAMPA)).toEqual([]);
+});

@@ -1,22 +1,13 @@
-import { AlertShape, NEAR_FLORIDA, type StatusReply } from '@storm/core/alerts/status';
+import type { ShapeScope, StatusReply } from '@storm/core/alerts/status';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import { LRUCache } from 'lru-cache';
 import { PreparedReply } from '../http/prepared-reply.ts';
-import { overlaps } from '../zones/whereabouts.ts';
-import type { Coverage } from './coverage.ts';
+import { shapesJson } from './shapes.ts';
 import type { Hit, Snapshot } from './snapshot.ts';
-
-const SHAPE_FIELDS = AlertShape.keyof().options;
 
 const nameOf = (hits: Hit[]): string =>
   hits.map(({ position, approximate }) => (approximate ? `${position}?` : position)).join();
-
-/** Marine and minor alerts outnumber the rest and would hide the radar, unless they have a polygon to show. */
-function isDrawn({ alert }: Coverage): boolean {
-  if (!alert.geometry) return false;
-  return alert.motion !== null || (alert.hazard !== 'marine' && alert.level !== 'advisory');
-}
 
 /** One snapshot's replies. Everyone under the same alerts gets the same bytes, built once. */
 export class Replies {
@@ -25,6 +16,8 @@ export class Replies {
     maxSize: 48 * 2 ** 20,
     sizeCalculation: (reply) => reply.size,
   });
+
+  readonly #shapes: Partial<Record<ShapeScope, Promise<PreparedReply>>> = {};
 
   constructor(snapshot: Snapshot) {
     this.snapshot = snapshot;
@@ -46,15 +39,10 @@ export class Replies {
     );
   }
 
-  shapes(scope: 'florida' | 'nation'): PreparedReply {
-    return this.#once(`shapes ${scope}`, () => {
-      const shapes = this.snapshot.active
-        .filter(
-          (coverage) => isDrawn(coverage) && (scope === 'nation' || overlaps(coverage.bounds, NEAR_FLORIDA)),
-        )
-        .map(({ alert }) => Object.fromEntries(SHAPE_FIELDS.map((field) => [field, alert[field]])));
-      return new PreparedReply({ shapes });
-    });
+  shapes(scope: ShapeScope): Promise<PreparedReply> {
+    return (this.#shapes[scope] ??= shapesJson(this.snapshot.active, scope).then(
+      (json) => new PreparedReply(json),
+    ));
   }
 
   status(points: LatLon[], withGeometry: boolean, localAlerts: Freshness['state']): PreparedReply {

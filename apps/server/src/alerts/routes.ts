@@ -1,4 +1,11 @@
-import { AlertsReply, EventReply, ShapesReply, StatusReply, StatusRequest } from '@storm/core/alerts/status';
+import {
+  AlertsReply,
+  EventReply,
+  ShapeScope,
+  ShapesReply,
+  StatusReply,
+  StatusRequest,
+} from '@storm/core/alerts/status';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
@@ -58,11 +65,14 @@ export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): 
     {
       schema: {
         summary: 'What the map draws, most urgent first, without text',
-        querystring: z.object({ scope: z.enum(['florida', 'nation']).default('florida') }),
+        querystring: z.object({ scope: ShapeScope.default('florida') }),
         response: { 200: ShapesReply },
       },
     },
-    ({ query }, reply) => replies().shapes(query.scope).send(reply, alerts.freshness()),
+    async ({ query }, reply) => {
+      await (await replies().shapes(query.scope)).send(reply, alerts.freshness());
+      return reply;
+    },
   );
 
   api.get(

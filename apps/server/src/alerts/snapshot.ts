@@ -3,7 +3,7 @@ import type { LatLon } from '@storm/core/geo/point';
 import { MINUTE } from '@storm/core/time';
 import Flatbush from 'flatbush';
 import type { Zones } from '../zones/index.ts';
-import type { ZoneKey } from '../zones/zone.ts';
+import { isInFlorida, type ZoneKey } from '../zones/zone.ts';
 import type { Ending, EvacuationOrder } from './alerts.ts';
 import { isCopy } from './civil.ts';
 import { coverageOf, type Coverage } from './coverage.ts';
@@ -38,7 +38,7 @@ function withoutCopies({ nws, ipaws }: Ledgers): Entry[] {
 export class Snapshot {
   readonly active: Coverage[];
   readonly endings: Ending[];
-  /** The zones of the alerts that have no polygon. */
+  /** The zones of the alerts that have no polygon, most urgent first. */
   readonly zonesNeeded: ZoneKey[];
   readonly #takenAt: number;
   readonly #goodUntil: number;
@@ -61,11 +61,16 @@ export class Snapshot {
     const inEffect = [...official, ...ledgers.staff].filter((entry) => isInEffect(entry, now));
     this.active = inEffect.map(cover).sort((a, b) => byUrgency(a.alert, b.alert));
     this.endings = endingsOf(official, this.active, zones, now);
-    this.zonesNeeded = inEffect.flatMap((entry) => (entry.message.alert.geometry ? [] : entry.zones));
+    const zoned = inEffect
+      .filter(({ message }) => !message.alert.geometry)
+      .sort((a, b) => byUrgency(a.message.alert, b.message.alert));
+    this.zonesNeeded = zoned.flatMap((entry) => entry.zones);
     this.#orders = official
       .filter((entry) => isKeptOrder(entry, now))
       .map((entry) => ({ entry, coverage: cover(entry) }));
-    this.#lacksOutlines = this.zonesNeeded.some((key) => !zones.get(key));
+    this.#lacksOutlines = zoned
+      .filter(({ message }) => message.alert.hazard !== 'marine')
+      .some((entry) => entry.zones.some((key) => !isInFlorida(key) && !zones.get(key)));
     this.#zones = zones;
     this.#takenAt = now;
     this.#goodUntil = Math.min(now + MINUTE, ...this.active.map(({ alert }) => endOf(alert)));

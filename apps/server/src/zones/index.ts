@@ -1,5 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
+import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import { SECOND } from '@storm/core/time';
 import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
 import { zoneSource } from './source.ts';
@@ -21,18 +23,21 @@ export interface Zones {
   /** Replaces the list of zones to hold. Stored ones are loaded now, and the others by a coming poll. */
   need(keys: Iterable<ZoneKey>): Promise<void>;
   onChange(listener: () => unknown): void;
+  /** Any area, as coarse as a zone on the map. */
+  sketch: (area: Area) => Promise<Area>;
 }
 
 const ROWS_AT_ONCE = 25;
 
 export async function openZones(context: Context): Promise<Zones> {
   const db = await context.store.tables('zones', ZONE_MIGRATIONS);
+  const pool = context.workers<typeof import('./outlines.worker.ts')>('outlines', { idleMs: 15 * SECOND });
   const listeners: (() => unknown)[] = [];
   const oneAtATime = pLimit(1);
   let needed = new Set<ZoneKey>();
   let held = new Map<ZoneKey, FetchedZone>();
   let shapes = floridaShapes([]);
-  const catalogue = await context.sources.watch(zoneSource(context, db, () => needed));
+  const catalogue = await context.sources.watch(zoneSource(context, pool, db, () => needed));
 
   /** Brings memory in line with the table, and says whether that changed it. */
   async function load(): Promise<boolean> {
@@ -74,6 +79,7 @@ export async function openZones(context: Context): Promise<Zones> {
       needed = new Set(keys);
       await sync();
     },
+    sketch: (area) => pool.run('sketchOf', area),
     onChange: (listener) => void listeners.push(listener),
   };
 }

@@ -1,1 +1,1 @@
-export { readOutline } from '../sources/nws/outline.ts';
+export { readOutline, sketchOf } from '../sources/nws/outline.ts';

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
 import { downloadZone, listFloridaZones } from '../sources/nws/zones.ts';
 import type { Source } from '../sources/source.ts';
+import type { WorkerPool } from '../workers.ts';
 import { fetchTimes, type ZoneTables } from './tables.ts';
 import { isInFlorida, type ZoneKey } from './zone.ts';
 
@@ -23,11 +24,11 @@ const MOST_FAILURES_PER_POLL = 4;
 
 /** Fetches all of Florida's outlines, and those elsewhere that `needed` names. Most polls ask for nothing. */
 export function zoneSource(
-  { upstream, workers, log }: Context,
+  { upstream, log }: Context,
+  pool: WorkerPool<typeof import('./outlines.worker.ts')>,
   db: Kysely<ZoneTables>,
   needed: () => Iterable<ZoneKey>,
 ): Source<ZoneCatalogue> {
-  const pool = workers<typeof import('./outlines.worker.ts')>('outlines', { idleMs: 15 * SECOND });
   /** These go last, so that a zone that always fails cannot hold up the others. */
   const failedBefore = new Set<ZoneKey>();
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
-import { Area, type Bounds } from '../geo/geometry.ts';
+import { Area, Line, type Bounds } from '../geo/geometry.ts';
 import { LatLon } from '../geo/point.ts';
 import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
 import { Instant } from '../time.ts';
@@ -60,8 +60,16 @@ export const AlertShape = WarningAlert.pick({
   onset: true,
   expires: true,
   untilFurtherNotice: true,
-}).extend({ geometry: Area });
+}).extend({
+  geometry: Area,
+  edge: Line.nullable().describe(
+    'Its share of the line around the whole event. Null when that is all its outline.',
+  ),
+});
 export type AlertShape = z.infer<typeof AlertShape>;
+
+export const ShapeScope = z.enum(['florida', 'nation']);
+export type ShapeScope = z.infer<typeof ShapeScope>;
 
 /** What a phone shows around Florida. Shapes beyond it are sent only to a map that has gone there. */
 export const NEAR_FLORIDA: Bounds = [-92, 20, -76, 36];

@@ -1,6 +1,7 @@
 import type { AlertLevel, Hazard } from '@storm/core/alerts/alert';
 import type { AlertShape } from '@storm/core/alerts/status';
-import { boundsOf } from '@storm/core/geo/geometry';
+import { boundsOf, toPosition, type Bounds } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
 import type { Language } from '@storm/core/language';
 import type { Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Expression, type Overlay, type OverlayLayer } from '@storm/map-style/overlay';
@@ -25,20 +26,35 @@ const INKS: Record<Scheme, Record<AlertLevel | 'casing', string>> = {
 };
 
 /** These are drawn around one storm and leave minutes to act. The others cover whole counties for hours. */
-const SUDDEN: Hazard[] = ['tornado', 'extreme-wind', 'thunderstorm', 'flash-flood', 'marine'];
+const SUDDEN: Hazard[] = ['tornado', 'extreme-wind', 'thunderstorm'];
 
-type Edge = 'emergency' | 'sudden' | 'broad' | 'watch' | 'advisory';
+type Feature = Parameters<typeof geoJsonSource>[0][number];
+type Edge = 'emergency' | 'sudden' | 'flash' | 'broad' | 'watch' | 'advisory';
 
 function edgeOf({ level, hazard }: AlertShape): Edge {
   if (level === 'watch' || level === 'advisory') return level;
+  if (hazard === 'flash-flood' || hazard === 'marine') return level === 'emergency' ? level : 'flash';
   if (!SUDDEN.includes(hazard)) return 'broad';
   return level === 'emergency' ? level : 'sudden';
 }
 
-/** How strongly an area is tinted. A surge warning lies on a hurricane warning, so the coast is darkest. */
-function shadeOf({ level, hazard }: AlertShape): number {
-  if (level === 'advisory') return 0.05;
-  return level === 'watch' || hazard === 'tropical-storm' || hazard === 'flood' ? 0.08 : 0.17;
+/** Tints add up, and a hurricane can put six on one spot. */
+const SHADES: Record<Edge, number> = {
+  emergency: 0.22,
+  sudden: 0.2,
+  flash: 0.05,
+  broad: 0.05,
+  watch: 0.04,
+  advisory: 0.04,
+};
+const DEEPLY_SHADED: Hazard[] = ['hurricane', 'surge'];
+
+function shadeOf(shape: AlertShape): number {
+  return shape.level === 'warning' && DEEPLY_SHADED.includes(shape.hazard) ? 0.1 : SHADES[edgeOf(shape)];
+}
+
+export function middleOf([west, south, east, north]: Bounds): LatLon {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
 const isAny = (...edges: Edge[]): Expression => ['match', ['get', 'edge'], edges, true, false];
@@ -52,6 +68,8 @@ const widening = (far: number, near: number): Expression => [
   near,
 ];
 
+const UNDER_RADAR = ['watch', 'broad'];
+
 function layersFor(casing: string): OverlayLayer[] {
   const color: Expression = ['get', 'color'];
   const line = (
@@ -61,7 +79,7 @@ function layersFor(casing: string): OverlayLayer[] {
   ): OverlayLayer => ({
     id: `alerts-${id}`,
     source: 'alerts',
-    level: 'lines',
+    level: UNDER_RADAR.includes(id) ? 'ground' : 'lines',
     type: 'line',
     filter,
     layout: { 'line-join': 'round' },
@@ -74,11 +92,13 @@ function layersFor(casing: string): OverlayLayer[] {
       level: 'ground',
       pressable: true,
       type: 'fill',
+      filter: ['has', 'shade'],
       paint: { 'fill-color': color, 'fill-opacity': ['get', 'shade'], 'fill-antialias': false },
     },
     line('advisory', isAny('advisory'), { 'line-width': 1.5, 'line-dasharray': [1, 1.5] }),
-    line('watch', isAny('watch'), { 'line-width': widening(1, 2.5), 'line-dasharray': [3, 2] }),
-    line('broad', isAny('broad'), { 'line-width': widening(0.75, 2) }),
+    line('watch', isAny('watch'), { 'line-width': widening(1.25, 2.5), 'line-dasharray': [3, 2] }),
+    line('broad', isAny('broad'), { 'line-width': widening(0.75, 1.5), 'line-opacity': 0.7 }),
+    line('flash', isAny('flash'), { 'line-width': widening(1, 2) }),
     // The casing keeps a red edge apart from a red storm.
     line('casing', isAny('sudden'), { 'line-color': casing, 'line-width': widening(4, 6.5) }),
     line('sudden', isAny('sudden'), { 'line-width': widening(2, 3.5) }),
@@ -92,11 +112,16 @@ function layersFor(casing: string): OverlayLayer[] {
       id: 'alerts-name',
       source: 'alerts',
       level: 'marks',
-      pressable: true,
       type: 'symbol',
       filter: ['has', 'name'],
       minzoom: 6.5,
-      layout: { 'text-field': ['get', 'name'], 'text-size': 12, 'text-max-width': 7 },
+      layout: {
+        'text-field': ['get', 'name'],
+        'text-size': 12,
+        'text-max-width': 7,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.4],
+      },
       paint: { 'text-color': color, 'text-halo-color': casing, 'text-halo-width': 2 },
     },
   ];
@@ -105,18 +130,22 @@ function layersFor(casing: string): OverlayLayer[] {
 /** Warnings have solid edges, watches dashed and emergencies double. `shapes` come most urgent first. */
 export function alertOverlay(shapes: readonly AlertShape[], scheme: Scheme, language: Language): Overlay {
   const inks = INKS[scheme];
-  const features = shapes.flatMap((shape) => {
+  const features = shapes.flatMap((shape): Feature[] => {
     const { id, eventKey, level, geometry } = shape;
     const edge = edgeOf(shape);
     const properties = { id, eventKey, color: inks[level] };
-    const area = { geometry, properties: { ...properties, edge, shade: shadeOf(shape) } };
-    if (edge !== 'sudden' && edge !== 'emergency') return [area];
-    const [west, south, east, north] = boundsOf(geometry);
-    const middle = {
-      type: 'Point' as const,
-      coordinates: [(west + east) / 2, (south + north) / 2] as [number, number],
-    };
-    return [area, { geometry: middle, properties: { ...properties, name: eventName(shape, language) } }];
+    const drawn: Feature[] = [
+      { geometry, properties: { ...properties, shade: shadeOf(shape) } },
+      { geometry: shape.edge ?? geometry, properties: { ...properties, edge } },
+    ];
+    if (edge !== 'sudden' && edge !== 'emergency') return drawn;
+    const bounds = boundsOf(geometry);
+    const below = toPosition({ ...middleOf(bounds), lat: bounds[1] });
+    const name = eventName(shape, language);
+    return [
+      ...drawn,
+      { geometry: { type: 'Point', coordinates: below }, properties: { ...properties, name } },
+    ];
   });
   // What comes last is drawn on top, and is the first thing that a finger hits.
   return { sources: { alerts: geoJsonSource(features.reverse()) }, layers: layersFor(inks.casing) };

@@ -12,34 +12,39 @@ import { RadarCaption } from '@/features/radar/radar-caption.tsx';
 import { useLatestRadarOverlay } from '@/features/radar/radar-overlay.ts';
 import { useScheme } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { alertOverlay } from './alert-overlay.ts';
+import { alertOverlay, middleOf } from './alert-overlay.ts';
+import { scopeAround, useShapes } from './alerts-layer.ts';
 
 /** Enough to see what is coming. */
-const AROUND_PLACE_KM = 40;
+const AROUND_KM = 40;
 
 function viewOf(area: Area | null | undefined, point: LatLon | undefined): MapView {
-  const boxes = [area && boundsOf(area), point && boundsAround(point, AROUND_PLACE_KM)].filter(
-    (box) => !!box,
-  );
+  const own = area && boundsOf(area);
+  const centre = point ?? (own && middleOf(own));
+  const boxes = [own, centre && boundsAround(centre, AROUND_KM)].filter((box) => !!box);
   if (!boxes.length) return { bounds: FLORIDA_BOUNDS };
   const side = (index: number): number[] => boxes.map((box) => box[index]!);
   return { bounds: [Math.min(...side(0)), Math.min(...side(1)), Math.max(...side(2)), Math.max(...side(3))] };
 }
 
 interface Props {
+  eventKey: string;
   name: string;
   alert: WarningAlert | null | undefined;
   point: LatLon | undefined;
 }
 
-/** The latest radar, with one alert's area on it. */
-export function AlertRadar({ name, alert, point }: Props): ReactNode {
+/** The latest radar, with all of one event's area on it. */
+export function AlertRadar({ eventKey, name, alert, point }: Props): ReactNode {
   const t = useStrings(alertStrings);
   const [scheme, { language }] = [useScheme(), useReader()];
-  const area = useMemo(
-    () => alertOverlay(alert?.geometry ? [{ ...alert, geometry: alert.geometry }] : [], scheme, language),
-    [alert, scheme, language],
-  );
+  const all = useShapes(scopeAround(point));
+  const area = useMemo(() => {
+    // One message may be for a single zone, and drawn alone it would make the next zone look safe.
+    const shapes = all.filter((shape) => shape.eventKey === eventKey);
+    if (!shapes.length && alert?.geometry) shapes.push({ ...alert, geometry: alert.geometry, edge: null });
+    return alertOverlay(shapes, scheme, language);
+  }, [all, eventKey, alert, scheme, language]);
   const radar = useLatestRadarOverlay();
   const overlays = useMemo(() => [radar, area], [radar, area]);
   return (

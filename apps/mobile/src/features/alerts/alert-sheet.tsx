@@ -1,3 +1,4 @@
+import { ShapeScope } from '@storm/core/alerts/status';
 import { contains } from '@storm/core/geo/geometry';
 import { LatLon } from '@storm/core/geo/point';
 import { SPACE } from '@storm/design/tokens';
@@ -14,7 +15,7 @@ import { useShapes } from './alerts-layer.ts';
 import { useEvent } from './event.ts';
 import { useStatus } from './status.ts';
 
-const Tap = LatLon.extend({ messageId: z.string(), scope: z.enum(['florida', 'nation']) });
+const Tap = LatLon.extend({ messageId: z.string(), scope: ShapeScope });
 
 /** The text of the alert that was tapped on the map. The others that lie under the finger are one tap away. */
 export function AlertSheet({ selection }: { selection: MapSelection }): ReactNode {

@@ -24,15 +24,17 @@ interface TitleProps {
   variant?: TypeStyle;
   /** The sign leads somewhere. */
   leads?: boolean;
+  /** How far large text may grow, where the sign covers something. */
+  mostScale?: number;
 }
 
 /** The first line of a sign. */
-export function SignTitle({ glyph, title, variant = 'title', leads }: TitleProps): ReactNode {
+export function SignTitle({ glyph, title, variant = 'title', leads, mostScale }: TitleProps): ReactNode {
   const { cramped } = useRoom();
   return (
     <View style={styles.line}>
       {!cramped && <Icon glyph={glyph} size={variant === 'title' ? 28 : 22} />}
-      <Text variant={variant} style={styles.filling}>
+      <Text variant={variant} maxFontSizeMultiplier={mostScale} style={styles.filling}>
         {title}
       </Text>
       {leads && !cramped && <Icon glyph={ChevronRight} />}
@@ -48,10 +50,10 @@ function LocalHeadline({ alert }: { alert: WarningAlert }): ReactNode {
 
 function Provenance({ alert }: { alert: WarningAlert }): ReactNode {
   const t = useStrings(alertStrings);
-  const source = `${t.severities[alert.severity]} · ${alert.senderName || t.sources[alert.source]}`;
+  const source = `${t.severities[alert.severity]}, ${alert.senderName || t.sources[alert.source]}`;
   return (
-    <Text variant="small" ink="quietInk" style={styles.shrinking}>
-      {alert.approximate ? `${source} · ${t.approximate}` : source}
+    <Text variant="small" ink="quietInk">
+      {alert.approximate ? `${source}. ${t.approximate}` : source}
     </Text>
   );
 }
@@ -82,16 +84,15 @@ export function AlertRow({ alert, place }: { alert: WarningAlert; place: SavedLo
   const t = useStrings(alertStrings);
   const reader = useReader(place.timeZone);
   return (
-    <Row
-      title={eventName(alert, reader.language)}
-      detail={eventPeriod(alert, reader)}
-      onPress={() => openAlert(alert.eventKey, place.id)}
-    >
+    <Row title={eventName(alert, reader.language)} onPress={() => openAlert(alert.eventKey, place.id)}>
       <LocalHeadline alert={alert} />
       <Wrap style={styles.tags}>
         <Tag tone={TONES[alert.level]} icon={GLYPHS[alert.hazard]} label={t.levels[alert.level]} />
-        <Provenance alert={alert} />
+        <Text variant="small" style={styles.shrinking}>
+          {eventPeriod(alert, reader)}
+        </Text>
       </Wrap>
+      <Provenance alert={alert} />
     </Row>
   );
 }
@@ -100,5 +101,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   filling: { flex: 1 },
   shrinking: { flexShrink: 1 },
-  tags: { marginTop: 2, rowGap: 2 },
+  tags: { marginVertical: 2, rowGap: 2 },
 });

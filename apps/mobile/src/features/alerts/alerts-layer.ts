@@ -1,5 +1,6 @@
 import { isOver } from '@storm/core/alerts/alert';
-import { NEAR_FLORIDA, ShapesReply, type AlertShape } from '@storm/core/alerts/status';
+import { NEAR_FLORIDA, ShapesReply, type AlertShape, type ShapeScope } from '@storm/core/alerts/status';
+import type { LatLon } from '@storm/core/geo/point';
 import type { Camera } from '@storm/map-style/camera';
 import { NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
 import { useAtomValue } from 'jotai';
@@ -13,22 +14,19 @@ import { useScheme } from '@/ui/theme.ts';
 import { alertOverlay } from './alert-overlay.ts';
 import { ALERTS_REFRESH_MS } from './status.ts';
 
-export type Scope = 'florida' | 'nation';
-
 const NO_SHAPES: AlertShape[] = [];
 /** At this zoom or closer, a screen reaches about this many degrees from its middle. */
-const [CLOSE_ZOOM, REACH_DEGREES] = [5, 4];
+const [CLOSE_ZOOM, REACH_DEGREES] = [4.5, 4];
 
-function scopeOf(camera: Camera | undefined): Scope {
-  if (!camera) return 'florida';
+export function scopeAround(centre: LatLon | undefined, zoom = CLOSE_ZOOM): ShapeScope {
+  if (!centre) return 'florida';
   const [west, south, east, north] = NEAR_FLORIDA;
-  const { lat, lon } = camera.centre;
-  const room = Math.min(lon - west, east - lon, lat - south, north - lat);
-  return camera.zoom >= CLOSE_ZOOM && room >= REACH_DEGREES ? 'florida' : 'nation';
+  const room = Math.min(centre.lon - west, east - centre.lon, centre.lat - south, north - centre.lat);
+  return zoom >= CLOSE_ZOOM && room >= REACH_DEGREES ? 'florida' : 'nation';
 }
 
 /** The areas in effect, most urgent first. Low-data mode fetches none. */
-export function useShapes(scope: Scope, wanted = true): AlertShape[] {
+export function useShapes(scope: ShapeScope, wanted = true): AlertShape[] {
   const enabled = !useAtomValue(lowData.atom) && wanted;
   const { data } = useServerData(
     {
@@ -52,7 +50,7 @@ export function useShapes(scope: Scope, wanted = true): AlertShape[] {
 /** The map's warnings layer. `camera` is where the map now is, so that other states load only when looked at. */
 export function useAlertsOverlay(camera?: Camera): Overlay {
   const shown = useLayerShown('warnings');
-  const scope = scopeOf(camera);
+  const scope = scopeAround(camera?.centre, camera?.zoom);
   const shapes = useShapes(scope, shown);
   const [scheme, chosen] = [useScheme(), useAtomValue(language.atom)];
   const overlay = useMemo(() => alertOverlay(shapes, scheme, chosen), [shapes, scheme, chosen]);

@@ -4,6 +4,7 @@ import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { AfterStorm } from '@/features/prepare/after-storm.tsx';
 import { Footnote } from '@/features/storms/footnote.tsx';
 import { TropicsSection } from '@/features/storms/tropics-section.tsx';
 import { Button } from '@/ui/button.tsx';
@@ -22,6 +23,7 @@ export function AlertsScreen(): ReactNode {
   const sources = data?.localAlerts === 'fresh' ? t.checked : t.localUnknown;
   return (
     <Screen tab title={tabs.alerts} data={places.length ? status : undefined}>
+      <AfterStorm />
       {!places.length && (
         <Message icon={MapPin} title={t.noPlaces}>
           <Button look="solid" label={t.addPlace} onPress={() => router.push('/settings')} />

@@ -6,6 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { GpsPlaceNote } from '@/features/notifications/follow-me.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Sign } from '@/ui/sign.tsx';
@@ -47,6 +48,7 @@ export function PlaceSection({ of, loading }: Props): ReactNode {
   return (
     <View role="region" aria-label={place.name}>
       <Section title={place.name}>
+        {place.isCurrentGps && <GpsPlaceNote />}
         {worst ? (
           <Block>
             <AlertSign

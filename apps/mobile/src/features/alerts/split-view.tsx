@@ -85,7 +85,7 @@ export function SplitView(): ReactNode {
               { flex: radarLarge ? 3 : 2.2, borderColor: outline },
             ]}
           >
-            <AlertRadar name={name} alert={outlined} point={own?.place} />
+            <AlertRadar eventKey={eventKey} name={name} alert={outlined} point={own?.place} />
             {!wide && (
               <IconButton
                 raised

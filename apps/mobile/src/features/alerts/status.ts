@@ -4,9 +4,10 @@ import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import { distanceKm, LatLon, roundPoint } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
 import { SECOND } from '@storm/core/time';
+import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { useNow } from '@/data/clock.ts';
+import { knownServer, useNow } from '@/data/clock.ts';
 import { useServerData, type ServerData, type ServerQuery } from '@/data/server-data.ts';
 import { usePlaces } from '@/features/places/saved-places.ts';
 
@@ -71,7 +72,10 @@ export function useStatus(): AlertStatus {
   const saved = usePlaces();
   const query = useMemo(() => statusQuery(saved), [saved]);
   const status = useServerData(query, { enabled: saved.length > 0 });
-  const now = useNow();
+  const clock = useNow();
+  // Until the server's clock is known, a phone that runs fast must not hide what the server has just listed.
+  const isClockKnown = useAtomValue(knownServer.atom) !== null;
+  const now = isClockKnown ? clock : Date.parse(status.freshness.checkedAt ?? '') || clock;
   return useMemo(() => {
     const activeFirst = [...saved].sort((a, b) => Number(b.isActive) - Number(a.isActive));
     return { ...status, places: activeFirst.map((place) => alertsOf(place, status, now)) };

@@ -30,6 +30,7 @@ export function WorstAlertSign({ place }: { place: SavedLocation }): ReactNode {
       <Sign compact tone="unknown" onPress={openList}>
         <SignTitle
           variant="strong"
+          mostScale={1.3}
           glyph={CloudOff}
           title={loading ? t.checking : `${tabs.alerts}: ${couldNotCheck}`}
           leads
@@ -47,12 +48,13 @@ export function WorstAlertSign({ place }: { place: SavedLocation }): ReactNode {
     <Sign compact tone={TONES[worst.level]} onPress={() => openAlert(worst.eventKey, place.id)}>
       <SignTitle
         variant="heading"
+        mostScale={1.3}
         glyph={GLYPHS[worst.hazard]}
         title={eventName(worst, reader.language)}
         leads
       />
-      <Text variant="small" maxFontSizeMultiplier={1.4}>
-        {details.filter(Boolean).join(' · ')}
+      <Text variant="small" maxFontSizeMultiplier={1.3}>
+        {details.filter(Boolean).join('. ')}
       </Text>
     </Sign>
   );

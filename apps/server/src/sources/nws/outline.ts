@@ -38,6 +38,8 @@ function coarsen(area: Area, tolerance: number): Area {
   return coordinates.length ? { type: 'MultiPolygon', coordinates } : area;
 }
 
+export const sketchOf = (area: Area): Area => coarsen(area, TOLERANCES.florida.sketch);
+
 /** Returns the `Outline` as JSON, ready to store. */
 export function readOutline({ key, reply }: { key: ZoneKey; reply: Uint8Array }): string {
   const zone = Zone.safeParse(parseReply(reply));

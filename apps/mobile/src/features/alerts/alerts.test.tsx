@@ -1,0 +1,114 @@
+import { classify } from '@storm/core/alerts/classify';
+import { HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { savedPlaces } from '@/features/places/saved-places.ts';
+import { FRESH, NOW, openApp } from '../../../test/app.tsx';
+import { ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
+
+const alertOf = (event, { damageThreat = null, ...more } = {}) => ({
+  id: event,
+  eventKey: event.replace(' ', '.'),
+  event,
+  ...classify({ event, severity: 'extreme', damageThreat }),
+  damageThreat,
+  source: 'nws',
+  senderName: 'NWS Tampa Bay Ruskin FL',
+  headline: event,
+  description: 'A storm was\nnear town.',
+  instruction: 'Go\nindoors.',
+  spanish: null,
+  sent: NOW,
+  effective: NOW,
+  onset: null,
+  expires: toInstant(Date.parse(NOW) + 25 * MINUTE),
+  untilFurtherNotice: false,
+  areaDesc: 'Hillsborough',
+  geometry: null,
+  motion: null,
+  ...more,
+});
+
+const TORNADO = alertOf('Tornado Warning');
+const HURRICANE = alertOf('Hurricane Warning', { untilFurtherNotice: true });
+
+/** Answers /status from `[place, ...its alerts]` rows. */
+const statusOf =
+  (...rows) =>
+  ({ body }) => {
+    const alerts = rows.flatMap(([, ...own]) => own);
+    const locations = body.locations.map(({ lat }) => {
+      const [, ...own] = rows.find(([place]) => place.lat === lat) ?? [];
+      return { alerts: own.map((alert) => alerts.indexOf(alert)), approximate: [], partial: false };
+    });
+    return { locations, alerts, localAlerts: 'fresh', freshness: FRESH };
+  };
+
+const under = (name) => within(screen.getByLabelText(name));
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+test('Acceptance 3: a warning opens with its text and the radar together', async () => {
+  await openApp('/alerts', { routes: { '/status': statusOf([TAMPA, TORNADO]) } });
+  fireEvent.press(await screen.findByRole('button', { name: /Tornado Warning/ }));
+  expect(await screen.findByText('A storm was near town.')).toBeOnTheScreen();
+  expect(screen.getByText('Go indoors.')).toBeOnTheScreen();
+  expect(screen.getByTestId('map-frame')).toBeOnTheScreen();
+});
+
+test("Acceptance 4: a second city's warning is listed under that city", async () => {
+  await openApp('/alerts', { places: [PENSACOLA], routes: { '/status': statusOf([ORLANDO, HURRICANE]) } });
+  await screen.findByText('No watches or warnings');
+  await act(() => savedPlaces.update((places) => [...places, ORLANDO]));
+  expect(await under('Orlando').findByText('Hurricane Warning')).toBeOnTheScreen();
+  expect(under('Pensacola').getByText('No watches or warnings')).toBeOnTheScreen();
+});
+
+test('offline, timed alerts leave, a hurricane warning stays, and no place reads as clear', async () => {
+  const routes = { '/status': statusOf([TAMPA, TORNADO, HURRICANE]) };
+  const server = await openApp('/alerts', { places: [TAMPA, PENSACOLA], routes });
+  await screen.findByText('No watches or warnings');
+  for (const route of ['/status', '/info']) delete server.routes[route];
+  jest.setSystemTime(Date.parse(NOW) + HOUR);
+  await wait(40 * SECOND);
+  expect(screen.getByText(/^Updated .*, offline$/)).toBeOnTheScreen();
+  expect(under('Tampa').getByText('Hurricane Warning')).toBeOnTheScreen();
+  expect(screen.queryByText('Tornado Warning')).toBeNull();
+  expect(under('Pensacola').getByText('Last checked 3:50 PM.')).toBeOnTheScreen();
+
+  // The saved answer was about other places.
+  await act(() =>
+    savedPlaces.update(([tampa]) => [
+      { ...ORLANDO, isActive: true },
+      { ...tampa, isActive: false },
+    ]),
+  );
+  expect(await under('Orlando').findByText('Could not check')).toBeOnTheScreen();
+  expect(under('Tampa').getByText('Hurricane Warning')).toBeOnTheScreen();
+  expect(screen.queryByText('No watches or warnings')).toBeNull();
+});
+
+test('the banner shows a warning once, and again only when it gets worse', async () => {
+  const server = await openApp('/settings', { routes: { '/status': statusOf([TAMPA, HURRICANE]) } });
+  async function next(...alerts) {
+    server.routes['/status'] = statusOf([TAMPA, ...alerts, HURRICANE]);
+    await wait(31 * SECOND);
+  }
+  await wait(SECOND);
+  await next(alertOf('Tornado Watch'));
+  expect(screen.queryByText('New for Tampa')).toBeNull();
+  await next(TORNADO);
+  expect(screen.getByText('New for Tampa')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+  await next({ ...TORNADO, id: 'update' });
+  expect(screen.queryByText('Tornado Warning')).toBeNull();
+  await next(alertOf('Tornado Warning', { damageThreat: 'catastrophic' }));
+  expect(screen.getByText('Now more dangerous for Tampa')).toBeOnTheScreen();
+  expect(screen.getByText('Tornado Emergency')).toBeOnTheScreen();
+});
+
+test('in low-data mode an alert is read with no request for outlines or radar', async () => {
+  const routes = { '/status': statusOf([TAMPA, HURRICANE]) };
+  const { requests } = await openApp('/alerts', { saved: { 'low-data': true }, routes });
+  fireEvent.press(await screen.findByRole('button', { name: /Hurricane Warning/ }));
+  expect(await screen.findByRole('button', { name: 'Show radar' })).toBeOnTheScreen();
+  expect(requests.filter(({ path }) => /^\/(alerts|radar)/.test(path))).toEqual([]);
+});

@@ -1,0 +1,58 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import {
+  boundsOf,
+  contains,
+  polygonsOf,
+  toLatLon,
+  type Area,
+  type Line,
+  type Position,
+} from '@storm/core/geo/geometry';
+import Flatbush from 'flatbush';
+
+/** Neighbouring outlines are simplified apart, which leaves gaps and overlaps narrower than this. */
+const SEAM_DEGREES = 0.02;
+
+type Covers = (position: Position) => boolean;
+
+function unionOf(areas: Area[]): Covers {
+  const polygons = areas.flatMap(polygonsOf).map((coordinates): Area => ({ type: 'Polygon', coordinates }));
+  const index = new Flatbush(polygons.length);
+  for (const polygon of polygons) index.add(...boundsOf(polygon));
+  index.finish();
+  return (position) => {
+    const [lon, lat] = position;
+    return index.search(lon, lat, lon, lat).some((found) => contains(polygons[found]!, toLatLon(position)));
+  };
+}
+
+function isSeam([ax, ay]: Position, [bx, by]: Position, covers: Covers): boolean {
+  const scale = SEAM_DEGREES / (Math.hypot(bx - ax, by - ay) || 1);
+  const [x, y, east, north] = [(ax + bx) / 2, (ay + by) / 2, (ay - by) * scale, (bx - ax) * scale];
+  return covers([x + east, y + north]) && covers([x - east, y - north]);
+}
+
+function withoutSeams(ring: Position[], covers: Covers): Position[][] {
+  const lines: Position[][] = [];
+  for (let at = 1; at < ring.length; at++) {
+    const [from, to] = [ring[at - 1]!, ring[at]!];
+    if (isSeam(from, to, covers)) continue;
+    if (lines.at(-1)?.at(-1) === from) lines.at(-1)!.push(to);
+    else lines.push([from, to]);
+  }
+  return lines;
+}
+
+/** Each area's share of the line around all of them. Drawn zone by zone, a hurricane warning is a net. */
+export async function outerEdges(areas: Area[]): Promise<Line[]> {
+  const covers = unionOf(areas);
+  const edges: Line[] = [];
+  for (const area of areas) {
+    const coordinates = polygonsOf(area).flatMap((rings) =>
+      rings.flatMap((ring) => withoutSeams(ring, covers)),
+    );
+    edges.push({ type: 'MultiLineString', coordinates });
+    await breathe();
+  }
+  return edges;
+}

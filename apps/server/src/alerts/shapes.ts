@@ -1,0 +1,48 @@
+import { AlertShape, NEAR_FLORIDA, type ShapeScope } from '@storm/core/alerts/status';
+import { polygonsOf } from '@storm/core/geo/geometry';
+import { groupBy } from '@storm/core/group-by';
+import { overlaps } from '../zones/whereabouts.ts';
+import type { ActiveAlert } from './alerts.ts';
+import { outerEdges } from './outer-edges.ts';
+
+const FIELDS = AlertShape.omit({ edge: true }).keyof().options;
+
+/** Marine and minor alerts outnumber the rest and would hide the radar, unless they follow a storm. */
+function isDrawn({ alert }: ActiveAlert): boolean {
+  if (!alert.geometry) return false;
+  return alert.motion !== null || (alert.hazard !== 'marine' && alert.level !== 'advisory');
+}
+
+/** Each message's `AlertShape` as JSON. */
+async function trace(event: ActiveAlert[]): Promise<string[]> {
+  const areas = event.map(({ alert }) => alert.geometry!);
+  const edges = areas.flatMap(polygonsOf).length > 1 ? await outerEdges(areas) : [];
+  return event.map(({ alert }, index) =>
+    JSON.stringify({
+      ...Object.fromEntries(FIELDS.map((field) => [field, alert[field]])),
+      edge: edges[index] ?? null,
+    }),
+  );
+}
+
+/** An event is traced again only when one of its messages has changed. Found by its first message. */
+const traced = new WeakMap<ActiveAlert, { event: ActiveAlert[]; shapes: Promise<string[]> }>();
+
+function shapesOf(event: ActiveAlert[]): Promise<string[]> {
+  const known = traced.get(event[0]!);
+  if (known?.event.length === event.length && known.event.every((part, at) => part === event[at]))
+    return known.shapes;
+  const shapes = trace(event);
+  traced.set(event[0]!, { event, shapes });
+  return shapes;
+}
+
+/** The body of a `ShapesReply`. */
+export async function shapesJson(active: readonly ActiveAlert[], scope: ShapeScope): Promise<string> {
+  const shapes: string[] = [];
+  for (const event of groupBy(active.filter(isDrawn), ({ alert }) => alert.eventKey).values()) {
+    const isWanted = scope === 'nation' || event.some(({ bounds }) => overlaps(bounds, NEAR_FLORIDA));
+    if (isWanted) shapes.push(...(await shapesOf(event)));
+  }
+  return `{"shapes":[${shapes.join()}]}`;
+}
