@@ -8,6 +8,7 @@ const SOURCES = [
   'fdem-routes',
   'fdem-shelter-inventory',
   'fema-open-shelters',
+  'fdot-road-events',
 ];
 const CAUTION = 'It may be too late to drive.';
 
@@ -90,7 +91,7 @@ test('offline, the zones are drawn from the pack, and a place that was never che
 });
 
 test('in the drill, a drive out of state lists what is on the way', async ({ page, drill }) => {
-  await drill.sourcesReady('nws-alerts', 'fdot-road-events');
+  await ready(drill);
   await openApp(page, drill, '/evacuation', { places: [TAMPA] });
   await expect(
     page.getByRole('heading', { name: /Evacuation order in Hillsborough County|Take cover now|Too late/ }),

@@ -20,9 +20,17 @@ function callOf(alert: WarningAlert): ShelterCall | undefined {
   return { event, senderName, lines, isBrief, until: alert.untilFurtherNotice ? null : alert.expires };
 }
 
+// A bulletin runs to pages, and every point under it asks the same question.
+const known = new WeakMap<WarningAlert, ShelterCall | undefined>();
+
+function rememberedCallOf(alert: WarningAlert): ShelterCall | undefined {
+  if (!known.has(alert)) known.set(alert, callOf(alert));
+  return known.get(alert);
+}
+
 /** What the alerts at a point say about sheltering now, most urgent first. Warnings that share a text count once. */
 export function shelterCallsIn(alerts: readonly WarningAlert[]): ShelterCall[] {
-  const calls = alerts.flatMap((alert) => callOf(alert) ?? []);
+  const calls = alerts.flatMap((alert) => rememberedCallOf(alert) ?? []);
   return calls.filter(
     (call, index) => calls.findIndex(({ lines }) => String(lines) === String(call.lines)) === index,
   );

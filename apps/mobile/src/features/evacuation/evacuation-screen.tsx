@@ -48,6 +48,7 @@ function Answered({ place, report, answer, isCurrent }: AnsweredProps): ReactNod
         ))}
       </Block>
       <AnswerDetails place={place} answer={answer} words={words} />
+      <Row icon={Car} title={drive.title} detail={drive.invitation} onPress={() => router.push('/drive')} />
       <ShelterList shelters={report.shelters} isCurrent={isCurrent('openShelters')} isTooLate={isTooLate} />
       <Section title={t.routes}>
         {report.routes.map((route) => (
@@ -60,7 +61,6 @@ function Answered({ place, report, answer, isCurrent }: AnsweredProps): ReactNod
           />
         ))}
         {report.routes.length === 0 && <Message icon={RouteIcon} {...t.noRoutes} />}
-        <Row icon={Car} title={drive.title} detail={drive.invitation} onPress={() => router.push('/drive')} />
       </Section>
     </>
   );
