@@ -13,6 +13,7 @@ test('a bad registration is refused by field, and leaves the stored record as it
     [{ locations: places(11) }, 'locations: expected at most 10 places'],
     [{ locations: [{ ...ORLANDO, lat: 91 }] }, 'locations.0.lat'],
     [{ locations: [{ ...ORLANDO, name: ' \n' }] }, 'locations.0.name'],
+    [{ locations: [{ ...ORLANDO, id: 'a\tb' }] }, 'locations.0.id: expected no control characters'],
     [{ locations: [ORLANDO, ORLANDO] }, 'locations.1.id'],
     [pref({ quietStart: '25:00', quietEnd: '07:00' }), 'prefs.0.quietStart: expected a time like 22:00'],
     [pref({ quietStart: '22:00' }), 'prefs.0: give both'],

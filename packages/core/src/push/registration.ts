@@ -12,9 +12,12 @@ import { NotificationPref, type PlaceRules } from './preferences.ts';
 export const ProviderName = z.enum(['expo', 'fcm', 'apns', 'webpush', 'mailbox']);
 export type ProviderName = z.infer<typeof ProviderName>;
 
+const ONE_LINE = [/^\P{Cc}*$/u, 'expected no control characters'] as const;
+
 export const PushToken = z
   .string()
   .trim()
+  .regex(...ONE_LINE)
   .min(1)
   .max(2048)
   .describe('ExponentPushToken[...], or fcm:, apns: or webpush: and then the token or subscription');
@@ -43,7 +46,11 @@ const TimeZone = z
   });
 
 const DeviceLocation = LatLon.extend({
-  id: z.string().min(1).max(64),
+  id: z
+    .string()
+    .min(1)
+    .max(64)
+    .regex(...ONE_LINE),
   name: z
     .string()
     .overwrite((name) => name.replace(/[\s\p{Cc}]+/gu, ' ').trim())

@@ -1,5 +1,5 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
+import { boundsAround, boundsOf, pathsOf, type Area, type Bounds } from '@storm/core/geo/geometry';
 import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
 import type { Machinery } from '../machinery.ts';
 import { anyoneNear } from '../matching/scan.ts';
@@ -14,9 +14,26 @@ function widened([west, south, east, north]: Bounds, km: number): Bounds {
   return [Math.min(...sides(0)), Math.min(...sides(1)), Math.max(...sides(2)), Math.max(...sides(3))];
 }
 
+const EDGES_PER_BOX = 16;
+
+function boxesAlong(area: Area): Bounds[] {
+  return pathsOf(area).flatMap((ring) => {
+    const closed = [...ring, ...ring.slice(0, 1)];
+    return Array.from({ length: Math.ceil(ring.length / EDGES_PER_BOX) }, (_, box) =>
+      boundsOf({
+        type: 'LineString',
+        coordinates: closed.slice(box * EDGES_PER_BOX, (box + 1) * EDGES_PER_BOX + 1),
+      }),
+    );
+  });
+}
+
+/** Where an area is certain, the alert's own slower test is needed only along its outline. */
 function coverageOf({ inside, areas, marginKm, covers }: ActiveAlert): Coverage {
-  const unsure = marginKm ? areas : areas.filter((area) => !inside.includes(area));
-  return { inside, nearby: { boxes: unsure.map((area) => widened(boundsOf(area), marginKm)), covers } };
+  const unsure = areas.flatMap((area) =>
+    inside.includes(area) ? (marginKm ? boxesAlong(area) : []) : [boundsOf(area)],
+  );
+  return { inside, nearby: { boxes: unsure.map((box) => widened(box, marginKm)), covers } };
 }
 
 /** The same in every process, and different after any change to a message or to its outlines. */

@@ -31,15 +31,13 @@ async function examine(
 ): Promise<{ findings: Finding[]; held: Map<number, Look[]> }> {
   const findings: Finding[] = [];
   const held = new Map<number, Look[]>();
-  const records = await devices.load(looks.map(({ device }) => device));
-  const rulesById = await profiles.load(
-    [...records.values()].flatMap(({ places }) => places.map(({ profile }) => profile)),
-  );
+  const places = await devices.places(looks.map(({ device }) => device));
+  const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
   const byStaff = new Set(alerts.active().flatMap(({ alert, byStaff }) => (byStaff ? alert.eventKey : [])));
   for (const look of looks) {
     const { device, newSlots } = look;
     const wakings = new Set<number>();
-    for (const place of records.get(device)?.places ?? []) {
+    for (const place of places.get(device) ?? []) {
       const rules = rulesById.get(place.profile)!;
       for (const found of alerts.at(place)) {
         // The console's own pushes of an order carry no threat, and this must not look like an escalation of them.

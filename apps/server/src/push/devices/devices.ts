@@ -13,11 +13,9 @@ import {
   pack,
   PHONE_CODE_LENGTH,
   placeRow,
-  unpack,
+  placesIn,
   withSlots,
-  type Device,
   type DevicePlace,
-  type StoredDevice,
 } from './record.ts';
 
 /** The process that takes the first look may not have heard yet of an alert that another has just matched. */
@@ -76,7 +74,7 @@ export class Devices {
     const now = this.#context.clock.now();
     await this.#db.transaction().execute(async (db) => {
       const { id, record } = await this.#lock(db, token, provider, now);
-      const before = unpack(JSON.parse(record)).places;
+      const before = placesIn(record);
       const places = withSlots(unslotted, before);
       const packed = pack({ token, language, places });
       if (packed === record) return;
@@ -136,17 +134,20 @@ export class Devices {
   }
 
   /** Leaves out any that have been deleted. One string crosses the driver, which is slow with many rows. */
-  async load(ids: readonly number[]): Promise<Map<number, Device>> {
-    const { records } = await this.#db
+  async records(ids: readonly number[]): Promise<Map<number, string>> {
+    const { lines } = await this.#db
       .selectFrom('push_devices')
-      .select(sql<string | null>`string_agg(concat_ws(',', id, record), ',')`.as('records'))
+      .select(sql<string | null>`string_agg(id || ' ' || record, ${'\n'})`.as('lines'))
       .where(ID_IS_AMONG[this.#context.store.engine](ids))
       .executeTakeFirstOrThrow();
-    const flat: unknown[] = JSON.parse(`[${records ?? ''}]`);
-    const devices = new Map<number, Device>();
-    for (let at = 0; at < flat.length; at += 2)
-      devices.set(flat[at] as number, unpack(flat[at + 1] as StoredDevice));
-    return devices;
+    const records = new Map<number, string>();
+    for (const line of lines?.split('\n') ?? [])
+      records.set(parseInt(line), line.slice(line.indexOf(' ') + 1));
+    return records;
+  }
+
+  async places(ids: readonly number[]): Promise<Map<number, DevicePlace[]>> {
+    return new Map([...(await this.records(ids))].map(([id, record]) => [id, placesIn(record)]));
   }
 
   async removeToken(token: string): Promise<void> {
@@ -164,7 +165,7 @@ export class Devices {
         .where('seen_at', '<=', unlessSeenAfter)
         .returning(['id', 'record'])
         .execute();
-      for (const { id, record } of removed) await unfile(db, id, unpack(JSON.parse(record)).places);
+      for (const { id, record } of removed) await unfile(db, id, placesIn(record));
     });
   }
 }

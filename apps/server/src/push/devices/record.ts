@@ -17,31 +17,66 @@ export interface Device {
   places: DevicePlace[];
 }
 
-// Stored without field names, which would double what is read and parsed for every push.
-type StoredPlace = [number, string, string, number, number, string, Layer, number];
-export type StoredDevice = [token: string, language: Language, ...places: StoredPlace[]];
-
-export function pack({ token, language, places }: Device): string {
-  const stored = places.map(({ slot, id, name, lat, lon, timeZone, layer, profile }): StoredPlace => [
-    slot,
-    id,
-    name,
-    lat,
-    lon,
-    timeZone,
-    layer,
-    profile,
-  ]);
-  return JSON.stringify([token, language, ...stored] satisfies StoredDevice);
+export interface Addressee extends Pick<Device, 'token' | 'language'> {
+  place: DevicePlace;
 }
 
-export function unpack(stored: StoredDevice): Device {
-  const places: DevicePlace[] = [];
-  for (let index = 2; index < stored.length; index++) {
-    const [slot, id, name, lat, lon, timeZone, layer, profile] = stored[index] as StoredPlace;
-    places.push({ slot, id, name, lat, lon, timeZone, layer, profile });
+// A record is separated by control characters, which no registration can hold. Each push reads one place of one
+// record, and parsing whole records as JSON took a quarter of the sender's time.
+const [FIELD, PLACE] = ['\t', '\v'];
+
+export function pack({ token, language, places }: Device): string {
+  const packed = places.map(({ slot, id, name, timeZone, lat, lon, layer, profile }) =>
+    [slot, id, name, timeZone, lat, lon, layer, profile].join(FIELD),
+  );
+  return [token + FIELD + language, ...packed].map((piece) => piece + FIELD).join(PLACE);
+}
+
+/** Reads the fields of a record one after another. */
+class Fields {
+  readonly #record: string;
+  #at: number;
+
+  constructor(record: string, at: number) {
+    this.#record = record;
+    this.#at = at;
   }
-  return { token: stored[0], language: stored[1], places };
+
+  next(): string {
+    const start = this.#at;
+    this.#at = this.#record.indexOf(FIELD, start) + 1;
+    return this.#record.slice(start, this.#at - 1);
+  }
+}
+
+function placeAt(record: string, at: number): DevicePlace {
+  const fields = new Fields(record, at);
+  return {
+    slot: Number(fields.next()),
+    id: fields.next(),
+    name: fields.next(),
+    timeZone: fields.next(),
+    lat: Number(fields.next()),
+    lon: Number(fields.next()),
+    layer: Number(fields.next()) as Layer,
+    profile: Number(fields.next()),
+  };
+}
+
+export function placesIn(record: string): DevicePlace[] {
+  return record
+    .split(PLACE)
+    .slice(1)
+    .map((packed) => placeAt(packed, 0));
+}
+
+const SLOT_MARKS = Array.from({ length: SLOTS }, (_, slot) => PLACE + slot + FIELD);
+
+export function addresseeIn(record: string, slot: number): Addressee | undefined {
+  const at = record.indexOf(SLOT_MARKS[slot]!);
+  if (at < 0) return undefined;
+  const fields = new Fields(record, 0);
+  return { token: fields.next(), language: fields.next() as Language, place: placeAt(record, at + 1) };
 }
 
 /** How many numbers an entry of `push_places` has. */

@@ -116,11 +116,11 @@ export class Matcher {
       yield* scan(db, notice.kind, await locate(notice));
     } else if ('phoneCode' in notice.to) {
       const id = await devices.find(notice.to.phoneCode);
-      if (id !== undefined) yield candidateAt(id, (await devices.load([id])).get(id)?.places[0]);
+      if (id !== undefined) yield candidateAt(id, (await devices.places([id])).get(id)?.[0]);
     } else {
       for await (const told of ledger.recipients(notice.to.recipientsOf, RECIPIENTS_PER_CHUNK)) {
         await breathe();
-        yield [...(await devices.load([...told.keys()]))].flatMap(([id, { places }]) => {
+        yield [...(await devices.places([...told.keys()]))].flatMap(([id, places]) => {
           const known = places.filter(({ slot }) => knewOfSlot(told.get(id)!, slot));
           return candidateAt(id, choose(notice, known.length ? known : places));
         });

@@ -89,11 +89,11 @@ export class Rechecker {
   /** Offers a notice again to the places whose quiet hours held it. */
   async #release(noticeId: number, recipients: Recipient[]): Promise<void> {
     const { notices, devices } = this.#machinery;
-    const records = await devices.load(recipients.map(({ place }) => deviceOf(place)));
+    const records = await devices.places(recipients.map(({ place }) => deviceOf(place)));
     const candidates = recipients.flatMap((recipient) => {
       const place = records
         .get(deviceOf(recipient.place))
-        ?.places.find(({ slot }) => slot === slotOf(recipient.place));
+        ?.find(({ slot }) => slot === slotOf(recipient.place));
       return place ? { ...recipient, profile: place.profile } : [];
     });
     await new Claim(await notices.get(noticeId), this.#machinery).take(candidates);

@@ -41,6 +41,41 @@ function outcomeOf(ticket: Ticket | null): Outcome {
   return { result: reason === 'MessageRateExceeded' ? 'retry' : 'refused', reason };
 }
 
+/** What a push has in common with others of its notice: the JSON of a message without its opening. */
+function sharedJson({ body, data, tone, collapseId, ttlSeconds }: Outgoing, criticalAlerts: boolean): string {
+  const level = interruptionLevel(tone, criticalAlerts);
+  const name = SOUND_OF_TONE[tone];
+  const message = {
+    data: { ...data, locationId: undefined },
+    body,
+    ttl: ttlSeconds,
+    priority: 'high',
+    sound: level === 'critical' ? { critical: true, name, volume: 1 } : name,
+    channelId: tone,
+    interruptionLevel: level,
+    collapseId,
+    tag: collapseId,
+  };
+  return JSON.stringify(message).slice('{"data":{'.length);
+}
+
+const areAlike = (a: Outgoing, b: Outgoing): boolean =>
+  a.body === b.body &&
+  a.ttlSeconds === b.ttlSeconds &&
+  a.data.alertId === b.data.alertId &&
+  a.data.pushId === b.data.pushId;
+
+/** Three quarters of a batch's text is the same in every message, so that part is serialised once. */
+function requestOf(pushes: Outgoing[], criticalAlerts: boolean): string {
+  const { stringify } = JSON;
+  let shared = '';
+  const messages = pushes.map((push, index) => {
+    if (!index || !areAlike(push, pushes[index - 1]!)) shared = sharedJson(push, criticalAlerts);
+    return `{"to":${stringify(push.to)},"title":${stringify(push.title)},"data":{"locationId":${stringify(push.data.locationId)},${shared}`;
+  });
+  return `[${messages.join()}]`;
+}
+
 /** By project where Expo says which token belongs to which, and otherwise in halves. */
 function split(pushes: Outgoing[], details: unknown): Outgoing[][] {
   const projects = Object.values(TokensByProject.safeParse(details).data ?? {});
@@ -56,29 +91,11 @@ export function expoProvider(
     'content-type': 'application/json',
     ...(accessToken && { authorization: `Bearer ${accessToken}` }),
   };
-  const post = (path: string, body: unknown): Promise<Answer> =>
-    transport.post(`${API}/${path}`, headers, JSON.stringify(body));
-
-  function messageOf({ to, title, body, data, tone, collapseId, ttlSeconds }: Outgoing): object {
-    const level = interruptionLevel(tone, criticalAlerts);
-    const name = SOUND_OF_TONE[tone];
-    return {
-      to,
-      title,
-      body,
-      data,
-      ttl: ttlSeconds,
-      priority: 'high',
-      sound: level === 'critical' ? { critical: true, name, volume: 1 } : name,
-      channelId: tone,
-      interruptionLevel: level,
-      collapseId,
-      tag: collapseId,
-    };
-  }
+  const post = (path: string, json: string): Promise<Answer> =>
+    transport.post(`${API}/${path}`, headers, Buffer.from(json));
 
   async function attempt(pushes: Outgoing[]): Promise<Outcome[]> {
-    const { status, json, retryAfterMs } = await post('send', pushes.map(messageOf));
+    const { status, json, retryAfterMs } = await post('send', requestOf(pushes, criticalAlerts));
     const tickets = (json as { data?: unknown } | null | undefined)?.data;
     if (status === 200 && Array.isArray(tickets) && tickets.length === pushes.length)
       return tickets.map(outcomeOf);
@@ -103,7 +120,7 @@ export function expoProvider(
     attempt(pushes).catch((error: unknown) => pushes.map(() => unanswered(error)));
 
   async function receiptsFor(ids: string[]): Promise<Map<string, Outcome>> {
-    const { status, json } = await post('getReceipts', { ids });
+    const { status, json } = await post('getReceipts', JSON.stringify({ ids }));
     if (status !== 200) throw new Error(`Expo answered ${status}`);
     return new Map(
       Object.entries(Receipts.parse(json).data).map(([id, receipt]) => [id, outcomeOf(receipt)]),

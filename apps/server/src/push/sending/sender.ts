@@ -1,26 +1,32 @@
 import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
-import { finishWording } from '@storm/core/push/message';
 import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
-import type { Reader } from '@storm/strings/format';
-import { deviceOf, slotOf } from '../devices/grid.ts';
-import type { Device } from '../devices/record.ts';
+import { deviceOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
-import type { StoredNotice } from '../notices.ts';
 import type { Outgoing, Provider } from '../providers/provider.ts';
-import { digestOf } from '../support.ts';
+import { composer } from './compose.ts';
 import type { Batch } from './outbox.ts';
 import { settle, WITHDRAWN, type Attempt } from './settle.ts';
 
 /** Leases that one process has out with one provider. Only these can repeat if it dies. */
 export const MOST_IN_FLIGHT = 6;
-/** Ids come from outside, and a push has only so much room. */
-const LONGEST_ID = 200;
+
+async function outcomesOf(
+  provider: Provider,
+  pushes: (Outgoing | undefined)[],
+): Promise<Attempt['outcomes']> {
+  const wanted = pushes.filter((push) => push !== undefined);
+  const outcomes = wanted.length ? await provider.send(wanted) : [];
+  let next = 0;
+  return pushes.map((push) => (push ? outcomes[next++]! : WITHDRAWN));
+}
 
 /** Sends the queue through the gateway's providers, each at its own pace. */
 export class Sender {
   readonly #machinery: Machinery;
   readonly #pumps = new Map<ProviderName, Promise<void>>();
+  /** Counts the calls of `start`. A pump that has missed one looks again before it ends. */
+  #starts = 0;
   readonly #inFlight = new Map<ProviderName, Set<Promise<void>>>();
 
   constructor(machinery: Machinery) {
@@ -31,6 +37,7 @@ export class Sender {
   /** Sets sending going where batches are due, without waiting for it. Resolves to whether it found any. */
   async start(): Promise<boolean> {
     const { outbox, providers, log } = this.#machinery;
+    this.#starts++;
     const due = (await outbox.providersWithWork()).flatMap((name) => providers.get(name) ?? []);
     for (const provider of due.filter(({ name }) => !this.#pumps.has(name))) {
       const pump = this.#pump(provider)
@@ -70,8 +77,9 @@ export class Sender {
     for (;;) {
       if (flights.size >= MOST_IN_FLIGHT) await Promise.race(flights);
       if (jobs.signal.aborted) return;
+      const starts = this.#starts;
       const { batches, waitMs } = await outbox.lease(provider);
-      if (!batches.length && !waitMs) return;
+      if (!batches.length && !waitMs && starts === this.#starts) return;
       if (batches.length) {
         const flight = this.#deliver(provider, batches)
           .catch((error: unknown) =>
@@ -86,18 +94,15 @@ export class Sender {
 
   async #deliver(provider: Provider, batches: Batch[]): Promise<void> {
     const { devices, notices, clock, log } = this.#machinery;
-    const found = await devices.load(
-      batches.flatMap(({ recipients }) => recipients.map(({ place }) => deviceOf(place))),
-    );
-    const [at, readers] = [clock.now(), new Map<string, Reader>()];
+    const ids: number[] = [];
+    for (const { recipients } of batches) for (const { place } of recipients) ids.push(deviceOf(place));
+    const records = await devices.records(ids);
+    const at = clock.now();
+    const compose = composer(this.#machinery, records, at);
     const attempts = batches.map(async (batch): Promise<Attempt> => {
       const notice = await notices.get(batch.noticeId);
       try {
-        const pushes = this.#compose(notice, batch, found, readers, at);
-        const wanted = pushes.filter((push) => push !== undefined);
-        const outcomes = wanted.length ? await provider.send(wanted) : [];
-        let next = 0;
-        return { batch, notice, outcomes: pushes.map((push) => (push ? outcomes[next++]! : WITHDRAWN)) };
+        return { batch, notice, outcomes: await outcomesOf(provider, compose(notice, batch.recipients)) };
       } catch (error) {
         // Throwing would keep the other batches of this lease from being settled, and they would all repeat.
         log.error({ kind: notice.kind, err: error }, 'Could not word a notice');
@@ -109,43 +114,5 @@ export class Sender {
       }
     });
     await settle(this.#machinery, await Promise.all(attempts), { provider: provider.name, at });
-  }
-
-  #compose(
-    notice: StoredNotice,
-    { recipients }: Batch,
-    devices: Map<number, Device>,
-    readers: Map<string, Reader>,
-    now: number,
-  ): (Outgoing | undefined)[] {
-    const { kinds, settings } = this.#machinery;
-    const { kind, tone } = notice;
-    const [pushId, collapseId, eventKey] = [
-      digestOf(notice.name),
-      digestOf(notice.thread),
-      notice.thread.slice(0, LONGEST_ID),
-    ];
-    return recipients.map(({ place: number, part }) => {
-      const device = devices.get(deviceOf(number));
-      const place = device?.places.find(({ slot }) => slot === slotOf(number));
-      const { about, subjectId, expiresAt } = notice.parts[part]!;
-      if (!device || !place || expiresAt <= now) return undefined;
-
-      const readerKey = device.language + place.timeZone;
-      let reader = readers.get(readerKey);
-      if (!reader)
-        readers.set(readerKey, (reader = { language: device.language, timeZone: place.timeZone, now }));
-      const { title, body } = finishWording(kinds.get(kind)!.word(about, place, reader), settings.mode);
-      const data = { alertId: subjectId.slice(0, LONGEST_ID), locationId: place.id, kind, eventKey, pushId };
-      return {
-        to: device.token,
-        title,
-        body,
-        data,
-        tone,
-        collapseId,
-        ttlSeconds: Math.ceil((expiresAt - now) / SECOND),
-      };
-    });
   }
 }

@@ -1,0 +1,53 @@
+import { finishWording } from '@storm/core/push/message';
+import { SECOND } from '@storm/core/time';
+import type { Reader } from '@storm/strings/format';
+import { deviceOf, slotOf } from '../devices/grid.ts';
+import { addresseeIn, type Addressee } from '../devices/record.ts';
+import type { Machinery } from '../machinery.ts';
+import type { Recipient } from '../matching/rechecks.ts';
+import type { StoredNotice } from '../notices.ts';
+import type { Outgoing } from '../providers/provider.ts';
+import { digestOf } from '../support.ts';
+
+/** Ids come from outside, and a push has only so much room. */
+const LONGEST_ID = 200;
+
+/** Undefined for a recipient whose place is gone, or whose part of the notice has expired. */
+type Compose = (notice: StoredNotice, recipients: Recipient[]) => (Outgoing | undefined)[];
+
+/** Words the pushes of one lease, from the records of its phones. */
+export function composer({ kinds, settings }: Machinery, records: Map<number, string>, now: number): Compose {
+  const readers: Reader[] = [];
+  function readerOf({ language, place: { timeZone } }: Addressee): Reader {
+    for (const reader of readers)
+      if (reader.language === language && reader.timeZone === timeZone) return reader;
+    return readers[readers.push({ language, timeZone, now }) - 1]!;
+  }
+
+  return ({ name, kind, tone, thread, parts }, recipients) => {
+    const { word } = kinds.get(kind)!;
+    const [pushId, collapseId, eventKey] = [digestOf(name), digestOf(thread), thread.slice(0, LONGEST_ID)];
+    return recipients.map(({ place, part }) => {
+      const { about, subjectId, expiresAt } = parts[part]!;
+      const addressee = addresseeIn(records.get(deviceOf(place)) ?? '', slotOf(place));
+      if (!addressee || expiresAt <= now) return undefined;
+      const { title, body } = finishWording(word(about, addressee.place, readerOf(addressee)), settings.mode);
+      const data = {
+        alertId: subjectId.slice(0, LONGEST_ID),
+        locationId: addressee.place.id,
+        kind,
+        eventKey,
+        pushId,
+      };
+      return {
+        to: addressee.token,
+        title,
+        body,
+        data,
+        tone,
+        collapseId,
+        ttlSeconds: Math.ceil((expiresAt - now) / SECOND),
+      };
+    });
+  };
+}
