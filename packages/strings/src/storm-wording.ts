@@ -2,7 +2,7 @@ import type { Language } from '@storm/core/language';
 import type { ForecastChange, StormImpact } from '@storm/core/storms/impact';
 import type { Outlook, Storm } from '@storm/core/storms/storm';
 import { floorTo, HOUR } from '@storm/core/time';
-import { formatDirection, formatMiles, formatSpan, formatWhen, type Reader } from './format.ts';
+import { formatClock, formatDirection, formatMiles, formatSpan, formatWhen, type Reader } from './format.ts';
 import { stormImpactStrings } from './storm-impact.ts';
 import { stormStrings } from './storms.ts';
 
@@ -35,7 +35,10 @@ export function stormMovement({ motion }: Pick<Storm, 'motion'>, language: Langu
 
 /** "Thu 3 AM": the hour in which a time falls. Minutes would claim more than a forecast knows. */
 export function formatHour(time: string, reader: Reader, { zone = false } = {}): string {
-  return formatWhen(floorTo(Date.parse(time), HOUR), reader, { zone }).replace(':00', '');
+  const hour = floorTo(Date.parse(time), HOUR);
+  // Many read "Fri 12 AM" as Friday night, and would be a day late.
+  const isMidnight = formatClock(hour, reader) === '12:00 AM';
+  return formatWhen(isMidnight ? hour - HOUR : hour, reader, { zone }).replace(':00', '');
 }
 
 /** The one line that answers "what does it mean for this place?". */

@@ -35,7 +35,7 @@ export async function serveStorms(
   { alerts, push }: { alerts: Alerts; push: Push },
 ): Promise<Storms> {
   const { sources, workers, clock, jobs } = context;
-  const active = await sources.watch(stormsSource(workers('nhc-maps', { idleMs: 5000 })));
+  const active = await sources.watch(stormsSource(workers('nhc-maps', { occasional: true })));
   const feed = await sources.watch(textsSource);
   let notes: StormNote[] = [];
 

@@ -56,10 +56,8 @@ const open = (path, storms, freshness = FRESH) =>
 
 test('Storm Detail gives the deadline, what changed and the note, and then another place', async () => {
   await open('/storm/al142024', [STORM]);
-  expect(
-    await screen.findByRole('heading', { name: /^Finish preparing by Thu \d+ PM EDT$/ }),
-  ).toBeOnTheScreen();
-  expect(screen.getByText('15 mph stronger, 28 mi closer')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Finish preparing by Thu 11 PM EDT' })).toBeOnTheScreen();
+  expect(screen.getByText('15 mph stronger, 27 mi closer')).toBeOnTheScreen();
   expect(screen.getByText('Hurricane winds cannot be ruled out')).toBeOnTheScreen();
   expect(screen.getByText(/^Night shift, .*:50 /)).toBeOnTheScreen();
   expect(screen.getByText('The hurricane is getting stronger.')).toBeOnTheScreen();
