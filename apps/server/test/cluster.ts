@@ -4,7 +4,7 @@ import { chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Agent, fetch } from 'undici';
+import { Agent, fetch, request } from 'undici';
 import { freePort } from './postgres.ts';
 
 const TEMPLATE = join(import.meta.dirname, '../../../deploy/nginx.conf.template');
@@ -48,6 +48,16 @@ export async function startProxy(servers) {
   return {
     url,
     ask,
+    /** Reads a compressed reply without unpacking it, which leaves the machine to the servers. */
+    async statusOf(path, { headers, ...options }) {
+      const reply = await request(url + path, {
+        ...options,
+        headers: { ...headers, 'accept-encoding': 'gzip' },
+        dispatcher,
+      });
+      await reply.body.dump({ limit: 2 ** 24 });
+      return reply.statusCode;
+    },
     logs: () => readFileSync(values.ACCESS_LOG, 'utf8') + errors,
     async stop() {
       await dispatcher.destroy();
