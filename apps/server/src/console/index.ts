@@ -27,7 +27,14 @@ export async function serveConsole(context: Context, uses: Audiences & { push: P
     CONSOLE_SECOND_APPROVER: ApprovalPolicy.default('off'),
   });
   const db = await consoleTables(context.store);
-  const board: StaffBoard = new Board(db, () => share(board, uses));
+  let isShared = false;
+  async function shareBoard(): Promise<void> {
+    isShared = false;
+    await share(board, uses);
+    isShared = true;
+  }
+  // A subject that fails to take its part must not stop staff from publishing. The job tries again, and logs.
+  const board: StaffBoard = new Board(db, () => shareBoard().catch(() => {}));
   const gateway = new Gateway(uses.push, board);
   const clips = new Clips(db, settings.dataDir);
   const publisher = new Publisher({
@@ -44,6 +51,7 @@ export async function serveConsole(context: Context, uses: Audiences & { push: P
   jobs.every('console-sync', SECOND / 2, async () => {
     await board.sync();
     await gateway.flush();
+    if (!isShared) await shareBoard();
   });
   jobs.every('console-retention', HOUR, async () => {
     await board.prune(clock.now());

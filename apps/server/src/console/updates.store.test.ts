@@ -272,6 +272,18 @@ describe('the store', () => {
     expect(await ana.json('/updates')).toEqual([]);
   });
 
+  test('a subject that fails to take an update stops nothing, and is given it again', async () => {
+    const { server, ana, pushed } = await stormCenter();
+    vi.spyOn(server.feeds, 'setStormCenter').mockImplementation(() => {
+      throw new Error('Out of order');
+    });
+    expect((await ana.submit(updateDraft())).statusCode).toBe(200);
+    expect((await pushed()).tampa).toHaveLength(1);
+    vi.restoreAllMocks();
+    await server.jobs.run('console-sync');
+    expect(await feed(server)).toHaveLength(1);
+  });
+
   test('a push that one process could not hand over is sent by the next', async () => {
     const store = await emptyStore();
     const { server, ana, pushed } = await stormCenter({ store });
