@@ -96,6 +96,21 @@ test('a broken run keeps the last good zones, and a good one replaces them', asy
   expect((await zoneOf(server, 27.27, -82.55)).zoneLetter).toBe('C');
 });
 
+test('a page that is too large is asked for again in parts', async () => {
+  const mirror = await arcgisMirror();
+  const bulky = ZONES.slice(0, 2).map((row) => ({ ...row, padding: 'x'.repeat(4 * 2 ** 20) }));
+  mirror.layer('EVAC_ZONES_URL', bulky);
+  const server = await testServer({ mirror: mirror.url });
+  await server.sources.poll('fdem-zones');
+  expect(mirror.requests.flatMap(({ query }) => query.get('resultRecordCount') ?? [])).toEqual([
+    '8',
+    '2',
+    '1',
+    '1',
+  ]);
+  expect(server.evac.zonesOf('12115')).toEqual(['A', 'B']);
+});
+
 test('an unedited layer is not downloaded again, and another process answers from the store', async () => {
   const store = await emptyStore();
   const { mirror, server } = await withZones({ store });

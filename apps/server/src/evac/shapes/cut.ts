@@ -78,7 +78,7 @@ export function vectorTile({ layer, shapes, tile }: TileRequest): Uint8Array {
       return { ...feature, tags };
     },
   );
-  return fromGeojsonVt({ [layer]: { features } });
+  return fromGeojsonVt({ [layer]: { features } }, { version: 2, extent: EXTENT });
 }
 
 /** A pack is one tile of the last zoom and its eight neighbours: 13 km across, true to about 5 m. */

@@ -7,7 +7,9 @@ import { fieldsOf, readPage, readReply, type Fields, type Page } from './page.ts
 
 const MEGABYTE = 2 ** 20;
 const LARGEST_PAGE_BYTES = 40 * MEGABYTE;
-const GOOD_PAGE_BYTES = 3 * MEGABYTE;
+/** Parsing takes over ten times a page's size, so a larger one is asked for again in parts if it has any. */
+const LARGEST_DIVISIBLE_PAGE_BYTES = 6 * MEGABYTE;
+const GOOD_PAGE_BYTES = 2 * MEGABYTE;
 const LARGEST_LAYER_BYTES = 600 * MEGABYTE;
 const MOST_ROWS = 300_000;
 const DEFAULT_PAGE_ROWS = 2000;
@@ -106,11 +108,11 @@ export class ArcgisLayer {
       ...(rows && { resultOffset: String(offset), resultRecordCount: String(rows) }),
       ...(orderByFields && { orderByFields }),
     };
+    if (!this.#options.firstPageRows || !rows || rows === 1) return this.#query(query);
     try {
-      return await this.#query(query);
-    } catch (error) {
+      return await this.#query(query, LARGEST_DIVISIBLE_PAGE_BYTES);
+    } catch {
       // Rows range from a house lot to a whole county, so a page can be too large or too slow to send.
-      if (!this.#options.firstPageRows || !rows || rows === 1) throw error;
       return this.#download(offset, Math.ceil(rows / 4));
     }
   }
@@ -122,22 +124,23 @@ export class ArcgisLayer {
   }
 
   async #describe(): Promise<z.infer<typeof Description>> {
-    return (this.#description ??= Description.parse(readReply(await this.#get('?f=json'))));
+    return (this.#description ??= Description.parse(readReply(await this.#get('?f=json', GOOD_PAGE_BYTES))));
   }
 
-  #query(query: Record<string, string>): Promise<Buffer> {
+  #query(query: Record<string, string>, maxBytes = LARGEST_PAGE_BYTES): Promise<Buffer> {
     return this.#get(
       `/query?${new URLSearchParams({ where: this.#options.where ?? '1=1', ...query }).toString()}`,
+      maxBytes,
     );
   }
 
-  async #get(rest: string, triesLeft = this.#options.tries ?? 1): Promise<Buffer> {
+  async #get(rest: string, maxBytes: number, triesLeft = this.#options.tries ?? 1): Promise<Buffer> {
     const { timeoutMs = 20 * SECOND } = this.#options;
     try {
-      return await this.#upstream.bytes(this.#address + rest, { timeoutMs, maxBytes: LARGEST_PAGE_BYTES });
+      return await this.#upstream.bytes(this.#address + rest, { timeoutMs, maxBytes });
     } catch (error) {
       if (triesLeft <= 1) throw error;
-      return this.#get(rest, triesLeft - 1);
+      return this.#get(rest, maxBytes, triesLeft - 1);
     }
   }
 }

@@ -54,7 +54,12 @@ export function sheltersOverlay(
         type: 'symbol',
         pressable: true,
         filter: isOpen,
-        layout: { 'icon-image': 'shelter', 'icon-size': byZoom(0.6, 1.3), 'icon-allow-overlap': true },
+        layout: {
+          'icon-image': 'shelter',
+          'icon-size': byZoom(0.6, 1.3),
+          'icon-allow-overlap': ['step', ['zoom'], false, 9, true],
+          'icon-padding': 0,
+        },
         paint: { 'icon-color': open, 'icon-halo-color': halo, 'icon-halo-width': 1.5 },
       },
       {
