@@ -28,6 +28,13 @@ const nextSteps = (page, count) =>
     count,
   );
 
+/** Runs in the page: whether the offline copy of a reply has reached the disk. */
+async function isStored(key) {
+  const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const db = await done(indexedDB.open('rxdb-dexie-storm--0--cache'));
+  return (await done(db.transaction('docs').objectStore('docs').count(key))) > 0;
+}
+
 test('Acceptance 7: the past loop covers 60 minutes, the future reaches +48 h, and pause holds the frame', async ({
   page,
   milton,
@@ -111,9 +118,8 @@ test('low-data mode loads radar only when asked, and the last picture outlives t
   await expect(page.getByText('Radar is off in low-data mode.')).toBeVisible();
   await expect.poll(async () => (await mapLayers(page)).length).toBeGreaterThan(1);
   expect([await radarLayers(page), tiles]).toEqual([[], []]);
-  const sketched = page.waitForResponse('**/radar/sketch');
   await button(page, 'Load radar').click();
-  await sketched;
+  await expect.poll(() => page.evaluate(isStored, '/radar/sketch')).toBe(true);
   await expect(page.getByText(/min ago, National/)).toBeVisible();
 
   await page.route(/\/radar[/?]/, (route) => route.abort());

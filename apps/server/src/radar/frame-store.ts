@@ -37,7 +37,7 @@ const MIGRATIONS: Migration<FrameTables>[] = [
 ];
 
 /** An open app may still ask for the tiles of a frame this long after it left the list. */
-export const RETIRED_FOR_MS = 15 * MINUTE;
+const RETIRED_FOR_MS = 15 * MINUTE;
 const FRAME_CACHE_BYTES = 64 * 2 ** 20;
 /** Enough for all of Florida in the newest frames and the nowcast, at 64 kB each. */
 const BLOCKS_FOR_POINTS = 384;

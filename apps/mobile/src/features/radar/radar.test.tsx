@@ -19,6 +19,9 @@ async function openMap(frames) {
   await openApp('/', {
     routes: { '/radar': { frames, nowcast: [], site: null, workingSites: [], freshness: FRESH } },
   });
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
   return screen.findByRole('slider', { name: 'Radar time' });
 }
 
@@ -28,9 +31,10 @@ const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 test('Acceptance 7: the past loop covers 60 minutes, the future reaches +48 h, and pause holds the frame', async () => {
   const slider = await openMap([...PAST, ...FUTURE]);
   fireEvent.press(screen.getByRole('button', { name: 'Play radar' }));
+  const map = await screen.findByLabelText('Weather map around Tampa');
   const played = new Set();
-  // No map draws here, so the loop moves on only when it has given up waiting for tiles.
-  for (let ticks = 0; ticks < 400 && played.size < 13; ticks++) {
+  for (let ticks = 0; ticks < 40 && played.size < 13; ticks++) {
+    fireEvent(map, 'didFinishRenderingFrameFully');
     await pass(250);
     played.add(slider.props['aria-valuenow']);
   }
@@ -38,13 +42,14 @@ test('Acceptance 7: the past loop covers 60 minutes, the future reaches +48 h, a
 
   fireEvent.press(screen.getByRole('radio', { name: 'Future' }));
   fireEvent.press(screen.getByRole('button', { name: 'Pause radar' }));
-  await pass(20_000);
+  fireEvent(map, 'didFinishRenderingFrameFully');
+  await pass(2000);
   expect(slider.props['aria-valuenow']).toBe(13);
   for (let hours = 0; hours < 50; hours++) {
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   }
   expect(said()).toBe('in 48 hr, HRRR model');
-}, 120_000);
+});
 
 test('one frame is shown with its age, but is no loop', async () => {
   await openMap(PAST.slice(-1));
