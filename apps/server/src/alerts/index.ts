@@ -1,3 +1,4 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import type { Freshness } from '@storm/core/freshness';
 import { MINUTE, toInstant } from '@storm/core/time';
 import type { Context } from '../context.ts';
@@ -45,18 +46,27 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
   }
 
   let snapshot = new Snapshot(ledgers(), zones, clock.now());
-  const retake = (): Snapshot => (snapshot = new Snapshot(ledgers(), zones, clock.now(), snapshot));
-  const current = (): Snapshot => (snapshot.isGoodAt(clock.now()) ? snapshot : retake());
+  let isOutdated = false;
 
+  function current(): Snapshot {
+    if (isOutdated || !snapshot.isGoodAt(clock.now()))
+      snapshot = new Snapshot(ledgers(), zones, clock.now(), snapshot);
+    isOutdated = false;
+    return snapshot;
+  }
+
+  /** Every read sees the change from the first line on. The pauses let requests in between the steps. */
   async function announce(): Promise<void> {
-    retake();
+    isOutdated = true;
+    await breathe();
+    current();
+    await breathe();
     await Promise.all(listeners.map((listener) => listener()));
   }
 
   async function takeNewMessages(): Promise<void> {
-    // The new snapshot is served from this line on, whatever outlines are still to come.
-    const announced = announce();
-    await Promise.all([announced, zones.need(snapshot.zonesNeeded)]);
+    // Nothing waits for outlines: when they come, they are announced in their turn.
+    await Promise.all([announce(), breathe().then(() => zones.need(current().zonesNeeded))]);
   }
 
   function nwsFreshness(): Freshness {

@@ -1,7 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
-import { SECOND } from '@storm/core/time';
 import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
 import { zoneSource } from './source.ts';
@@ -31,7 +30,7 @@ const ROWS_AT_ONCE = 25;
 
 export async function openZones(context: Context): Promise<Zones> {
   const db = await context.store.tables('zones', ZONE_MIGRATIONS);
-  const pool = context.workers<typeof import('./outlines.worker.ts')>('outlines', { idleMs: 15 * SECOND });
+  const pool = context.workers<typeof import('./outlines.worker.ts')>('outlines', { occasional: true });
   const listeners: (() => unknown)[] = [];
   const oneAtATime = pLimit(1);
   let needed = new Set<ZoneKey>();

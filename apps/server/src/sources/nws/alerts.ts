@@ -1,3 +1,4 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import { MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { record, wentMissing, type Entry } from '../../alerts/ledger.ts';
 import { reasonOf, type Source } from '../source.ts';
@@ -42,6 +43,8 @@ export function nwsAlertSource(
         isWholeList: true,
         others: localEntries(),
       });
+      // Taking the list in and storing it are each brief, but too long a stall together.
+      await breathe();
       const value = { entries, updated, advancedAt };
       if (!entries.some((entry) => wentMissing(entry, now))) return value;
 
