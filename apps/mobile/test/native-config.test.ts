@@ -1,0 +1,63 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+import { Platform } from 'react-native';
+
+/** What `expo prebuild` would write, without writing it. */
+function generated() {
+  const env = { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const cli = require.resolve('expo/bin/cli');
+  const json = execFileSync(process.execPath, [cli, 'config', '--type', 'introspect', '--json'], {
+    cwd: join(__dirname, '..'),
+    env,
+  });
+  return JSON.parse(json)._internal.modResults[Platform.OS];
+}
+
+const CHECKS = {
+  ios() {
+    const { infoPlist, entitlements } = generated();
+    const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+    expect(reasons.map(([key]) => key)).toContain('NSLocationWhenInUseUsageDescription');
+    expect(
+      reasons.filter(([key, reason]) => /Microphone|Camera/.test(key) || reason.includes('PRODUCT_NAME')),
+    ).toEqual([]);
+    expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['audio', 'location', 'processing']));
+    expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('stormradaralert');
+    expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+    expect(entitlements).toHaveProperty(['com.apple.developer.usernotifications.time-sensitive'], true);
+  },
+  android() {
+    const { manifest } = generated().manifest;
+    const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
+    expect(asked.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+      'ACCESS_BACKGROUND_LOCATION',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'VIBRATE',
+    ]);
+    expect(JSON.stringify(manifest.application)).toMatch(
+      /"android:scheme":"stormradaralert".*"mediaPlayback"/,
+    );
+  },
+};
+
+test(
+  'a store build asks for what it needs, with reasons, and has its background modes and links',
+  CHECKS[Platform.OS],
+);
+
+test("every native module is at its Expo SDK's version", () => {
+  const wanted = require('expo/bundledNativeModules.json');
+  const { packages } = require('../../../package-lock.json');
+  const minorOf = (version) => version.match(/\d+\.\d+/)[0];
+  const mismatched = Object.entries(wanted).filter(([name, range]) => {
+    const version = packages[`node_modules/${name}`]?.version;
+    return version && minorOf(version) !== minorOf(range);
+  });
+  expect(mismatched).toEqual([]);
+});
