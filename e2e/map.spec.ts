@@ -70,6 +70,23 @@ test('low-data mode asks for no street tiles', async ({ page, drill }) => {
   expect(tiles.requests).toBe(0);
 });
 
+test('with the server gone, the map is still drawn and says how old its warnings are', async ({
+  page,
+  milton,
+}) => {
+  await openApp(page, milton);
+  await expect(page.getByRole('button', { name: /^Flash Flood Warning/ })).toBeVisible();
+  await expect.poll(() => townsOn(page, 'base-towns')).toContain('Tampa');
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(page.getByText(/^Updated .*, offline$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Flash Flood Warning/ })).toBeVisible();
+  await expect.poll(() => townsOn(page, 'base-towns')).toContain('Tampa');
+});
+
 test("the place's warning shows even if the map's code never arrives", async ({ page, milton }) => {
   await page.route('**/loaded-map-*.js', (route) => route.abort());
   await openApp(page, milton);

@@ -36,6 +36,11 @@ const fromXY = (x: number, y: number): LatLon => ({
   lon: x * 360 - 180,
 });
 
+/** How far above the middle of the map a latitude is drawn. */
+export function pointsAboveCentre({ centre, zoom }: Camera, lat: number): number {
+  return (toY(centre.lat) - toY(lat)) * WORLD_POINTS * 2 ** zoom;
+}
+
 /** To within what a renderer rounds away. */
 export function isSameCamera(a: Camera, b: Camera): boolean {
   const differences = [a.zoom - b.zoom, a.centre.lat - b.centre.lat, a.centre.lon - b.centre.lon];

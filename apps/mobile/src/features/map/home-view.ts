@@ -8,7 +8,7 @@ import { whereaboutsOf } from './selection.ts';
 
 /** A storm this close has its rain bands over the place, and is why the app was opened. */
 const CLOSE_STORM_KM = 400;
-const PAST_THE_EYE_DEGREES = 0.4;
+const PAST_THE_EYE_DEGREES = 0.8;
 
 export function useNearestStorm(place: LatLon): Storm | undefined {
   const storms = useStorms().data?.storms.filter(({ basin }) => basin === 'atlantic');

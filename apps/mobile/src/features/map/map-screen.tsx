@@ -1,12 +1,14 @@
 import type { LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
-import type { Camera } from '@storm/map-style/camera';
+import { pointsAboveCentre, type Camera } from '@storm/map-style/camera';
 import { mapStrings } from '@storm/strings/map';
 import { Redirect } from 'expo-router';
 import { getDefaultStore, useAtomValue } from 'jotai';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStatus } from '@/features/alerts/status.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
+import { FreshnessStrip } from '@/ui/strip.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { useHomeView } from './home-view.ts';
@@ -14,6 +16,8 @@ import { NarrowControls, narrowInsets, WideControls, WIDE_INSETS, type Heights }
 import { useMapRoom } from './map-room.ts';
 import { openSheetAtom, selectOnMap, sendMapTo, sentViewAtom } from './selection.ts';
 import { WeatherMap } from './weather-map.tsx';
+
+const CLEAR_OF_SHEET_POINTS = 80;
 
 function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
@@ -33,7 +37,8 @@ function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   /** A phone's sheet opens over the lower half of the map, so what was pressed there is slid up into view. */
   function keepInView({ lat }: LatLon): void {
     const from = camera.current;
-    if (beside || !from || !getDefaultStore().get(openSheetAtom) || lat > from.centre.lat) return;
+    if (beside || !from || !getDefaultStore().get(openSheetAtom)) return;
+    if (pointsAboveCentre(from, lat) > CLEAR_OF_SHEET_POINTS) return;
     sendMapTo({ centre: { lat, lon: from.centre.lon }, zoom: from.zoom });
   }
   function inspect(point: LatLon): void {
@@ -72,9 +77,21 @@ function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   );
 }
 
+/** Only offline: a strip for every brief staleness would make the map jump, and the alert's sign gives its own age. */
+function OfflineStrip(): ReactNode {
+  const status = useStatus();
+  return status.offline && <FreshnessStrip of={status} />;
+}
+
 export function MapScreen(): ReactNode {
   const place = useActivePlace();
-  return place ? <PlaceMap place={place} /> : <Redirect href="/onboarding" />;
+  if (!place) return <Redirect href="/onboarding" />;
+  return (
+    <>
+      <OfflineStrip />
+      <PlaceMap place={place} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
