@@ -96,6 +96,17 @@ test.each([
   ['Evacuation order lifted', 'The mandatory evacuation began on Monday.', 'lifted'],
   ['Hurricane', 'There is no evacuation order at this time.', null],
   ['Hurricane', 'A voluntary evacuation notice is in place.', null],
+  ['Tolls lifted for the evacuation', '', null],
+  ['Mandatory evacuation for zone A, schools cancelled', '', 'order'],
+  ['Tolls lifted mandatory evacuation zone A', '', 'order'],
+  ['Hurricane', 'Evacuation buses have wheelchair lifts.', null],
+  ['Hurricane', 'The evacuation order will be lifted after the storm.', 'order'],
+  ['Evacuation order lifted for zone C', 'Zones A and B remain under a mandatory evacuation.', 'order'],
+  ['Evacuation lifted on the mainland', 'The order remains in effect for the islands.', 'order'],
+  ['Evacuation order lifted', 'A boil water order remains in effect. Shelters remain open.', 'lifted'],
+  ['County lifts mandatory evacuation', '', 'lifted'],
+  ['Hurricane', 'The evacuation order for zones A, B and C has been cancelled.', 'lifted'],
+  ['Evacuation order and curfew lifted', '', 'lifted'],
   ['SHELTER IN PLACE LIFTED', 'Resume normal activities.', null],
 ])('"%s. %s" is read as %s', (headline, description, expected) => {
   expect(
@@ -138,6 +149,16 @@ test('an order outlives the feed and its own expiry, until it is cancelled', asy
 
   await server.ipaws(cap({ id: 'order-3', type: 'Cancel', sent: 3 * 24 * 60, replaces: 'order-2' }));
   expect(server.alerts.ordersAt(TAMPA)).toEqual([]);
+});
+
+test.each([
+  ['Leave now. School is cancelled.', 'order'],
+  ['Leave now and wait for the all clear.', 'order'],
+  ['All clear. You may return home.', 'lifted'],
+  ['The order is lifted.', 'lifted'],
+])('a message coded as an evacuation that says "%s" is read as %s', (description, expected) => {
+  const text = { event: 'Evacuation Immediate', headline: 'Hurricane', description, instruction: null };
+  expect(evacuationIn(text, true)).toBe(expected);
 });
 
 test.each(['IPAWS', 'the weather service'])(

@@ -5,7 +5,7 @@ import type { County } from '@storm/florida/counties';
 import type { EvacuationOrder as OrderMessage } from '../alerts/index.ts';
 import type { StaffOrder } from './staff.ts';
 
-/** A county repeats and widens its order over several days. Older messages than these add nothing. */
+/** A county repeats and widens its order over several days. An older message stays only for a zone of its own. */
 const MOST_ORDERS = 6;
 
 function textOf({ headline, description, instruction }: AlertText): string {
@@ -29,6 +29,19 @@ function fromMessage({ alert, lapsed, lifts }: OrderMessage, now: number): Evacu
   };
 }
 
+/** Newest first, like `messages`. */
+function fromMessages(messages: OrderMessage[], now: number): EvacuationOrder[] {
+  // The end of an evacuation across the county says nothing about this place's order.
+  const orders = messages
+    .filter(({ lifts, coversPoint }) => coversPoint || !lifts)
+    .map((message) => fromMessage(message, now));
+  const isNewestFor = (zone: string, order: EvacuationOrder): boolean =>
+    orders.find(({ zones }) => zones.includes(zone)) === order;
+  return orders.filter(
+    (order, index) => index < MOST_ORDERS || order.zones.some((zone) => isNewestFor(zone, order)),
+  );
+}
+
 function fromStaff(
   { id, zones, kind, text, issuedAt, liftedAt }: StaffOrder,
   county: County,
@@ -46,7 +59,7 @@ export function ordersFor(
   now: number,
 ): EvacuationOrder[] {
   return [
-    ...messages.slice(0, MOST_ORDERS).map((message) => fromMessage(message, now)),
+    ...fromMessages(messages, now),
     ...staff.flatMap((order) => (order.countyFips === county?.fips ? fromStaff(order, county) : [])),
   ].sort((a, b) => b.issuedAt.localeCompare(a.issuedAt));
 }

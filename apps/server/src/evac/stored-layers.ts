@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { TileLayer } from '@storm/core/evac/map-data';
-import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
+import type { Freshness } from '@storm/core/freshness';
 import { MINUTE, SECOND, type Instant } from '@storm/core/time';
 import type { Kysely } from 'kysely';
 import type { Context } from '../context.ts';
@@ -53,9 +53,11 @@ function pagedSource(
         .where('layer', '=', layer)
         .where('digest', 'not in', previous?.items ?? [''])
         .execute();
+      let hasShapes = false;
       const digests = await service.pages(async (bytes) => {
         const { content, ...page } = await ingest.run('convertPage', { layer, bytes });
         content.rejected.forEach((reason) => reject(reason));
+        hasShapes ||= content.hasShapes;
         if (!content.stored) return { ...page, content: [] };
         const row = { layer, digest: digestOf(content.stored), body: Buffer.from(content.stored) };
         await db
@@ -65,7 +67,7 @@ function pagedSource(
           .execute();
         return { ...page, content: [row.digest] };
       });
-      return digests.flat();
+      return hasShapes ? digests.flat() : [];
     },
   });
 }
@@ -89,8 +91,8 @@ async function watchLayer<Index>(
   source: Source<Reference<string>>,
   build: (pages: Uint8Array[]) => Promise<Index>,
 ): Promise<StoredLayer<Index>> {
-  const watched = await sources.watch(source);
   let loaded: Loaded<Index> | undefined;
+  const watched = await sources.watch({ ...source, isReady: () => loaded !== undefined });
 
   async function load(): Promise<void> {
     const { value } = watched;
@@ -120,7 +122,7 @@ async function watchLayer<Index>(
     get loaded() {
       return loaded;
     },
-    freshness: () => (loaded ? watched.freshness() : UNAVAILABLE),
+    freshness: () => watched.freshness(),
   };
 }
 

@@ -16,7 +16,7 @@ const ZONES = [
   zoneRow('ZONE B', [boxRing(-82.56, 27.2, -82.5, 27.3), boxRing(-82.52, 27.24, -82.51, 27.25)]),
   zoneRow('A', [boxRing(-82.56, 27.2, -82.54, 27.3)]),
   zoneRow('C', [BOW_TIE]),
-  zoneRow('D', [boxRing(-9190000, 3150000, -9180000, 3160000)]),
+  zoneRow('D', [boxRing(-9190000, 3150000, -9180000, 3160000)], 'MANATEE'),
   { properties: { EZone: 'E' }, geometry: null },
 ];
 
@@ -67,6 +67,15 @@ test('nested, holed and self-crossing zones answer, and bad rows are left out', 
   expect(await server.evac.zoneArea('12095', ['A'])).toBeUndefined();
 });
 
+test('in a county with a zone that cannot be read, nobody is told that they are outside', async () => {
+  const { mirror, server } = await withZones();
+  mirror.layer('EVAC_ZONES_URL', [ZONES[0], { ...ZONES[1], geometry: null }]);
+  await server.sources.poll('fdem-zones');
+  expect(await zoneOf(server, 27.27, -82.52)).toEqual({ result: 'in', zoneLetter: 'B' });
+  expect(await zoneOf(server, 27.27, -82.4)).toMatchObject({ result: 'unknown', because: 'no-county-data' });
+  expect((await server.json('/evac/pack?lat=27.27&lon=-82.4')).mappedCounties).toEqual([]);
+});
+
 test('a broken run keeps the last good zones, and a good one replaces them', async () => {
   const { mirror, server } = await withZones();
   const redrawn = ['C', 'C', 'C', 'D', 'D'].map((name) =>
@@ -82,6 +91,8 @@ test('a broken run keeps the last good zones, and a good one replaces them', asy
     [redrawn, onPageTwo('<html>Down for maintenance</html>'), 'ArcGIS sent something other than JSON'],
     [redrawn, onPageTwo({ features: [] }), 'read 2 of 5 rows'],
     [redrawn, onPageTwo({ features: redrawn.slice(0, 2), exceededTransferLimit: true }), 'read 6 of 5 rows'],
+    [redrawn, { spoil: () => ({ features: redrawn.slice(0, 2) }) }, 'read 2 of 5 rows'],
+    [redrawn.map((row) => ({ ...row, geometry: null })), {}, 'the layer is empty'],
     [[], {}, 'the layer is empty'],
     [redrawn.map((row) => ({ ...row, properties: { Renamed: 'C' } })), {}, 'the layer is empty'],
   ];
@@ -119,7 +130,11 @@ test('an unedited layer is not downloaded again, and another process answers fro
   expect(mirror.requests.map(({ query }) => query.get('f'))).toEqual(['json', 'json']);
 
   const other = await testServer({ store });
-  await vi.waitFor(async () => expect((await zoneOf(other, 27.27, -82.55)).zoneLetter).toBe('A'), 20_000);
+  await vi.waitUntil(() => other.sources.health()['fdem-zones'].state === 'fresh', {
+    timeout: 20_000,
+    interval: 1,
+  });
+  expect((await zoneOf(other, 27.27, -82.55)).zoneLetter).toBe('A');
 });
 
 test('tiles and packs are cut from the same zones', async () => {

@@ -26,6 +26,7 @@ export class WatchedSource<Value> implements Watched<Value> {
   }
 
   freshness(): Freshness {
+    if (this.source.isReady?.() === false) return UNAVAILABLE;
     const { staleAfterMs, pollEveryMs } = this.source;
     const age = this.#clock.now() - (this.outcome.checked_at ?? 0);
     return this.outcome.failures || age > (staleAfterMs ?? 3 * pollEveryMs) ? this.#stale : this.#fresh;

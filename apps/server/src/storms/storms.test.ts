@@ -2,6 +2,7 @@ import { StormsReply } from '@storm/core/storms/storm';
 import { DAY, HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { advisory, listed, NHC, serverWithCenter } from '../../test/hurricane-center.ts';
+import { nwsAlert, boxAround } from '../../test/nws-alert.ts';
 import { emptyStore, testServer } from '../../test/server.ts';
 import { advisoryOf } from '../drill/hurricane-center/advisories.ts';
 import { createScene } from '../drill/scene.ts';
@@ -81,6 +82,31 @@ test('a failed product keeps its last copy under its own number, and a failed li
   mirror.serve(`${NHC}/CurrentStorms.json`, '<html>Busy</html>');
   await poll();
   expect(await json('/storms')).toMatchObject({ storms: [{ name: 'Test' }], freshness: { state: 'stale' } });
+});
+
+test('a surge map that will not download leaves nobody outside the surge area', async () => {
+  const { issue, json, mirror, sources } = await serverWithCenter();
+  async function surgeInland() {
+    mirror.serve('api.weather.gov/alerts/active', { features: [] });
+    await sources.poll('nws-alerts');
+    return (await json('/evac?lat=28.54&lon=-81.38')).surge.result;
+  }
+  await issue(advisory(1));
+  expect(await surgeInland()).toBe('outside');
+  await issue(advisory(2), { maps: false });
+  expect(await surgeInland()).toBe('unknown');
+});
+
+test('a place under a warning for the storm is never told that it is distant, whatever the text', async () => {
+  const { issue, json, mirror, sources, clock } = await serverWithCenter();
+  const phaseInNorfolk = async () => (await json('/storms?lat=36.9&lon=-76.3')).storms[0].impact.phase;
+  await issue(advisory(1));
+  expect(await phaseInNorfolk()).toBe('distant');
+  const geometry = boxAround({ lat: 36.9, lon: -76.3 });
+  const warning = nwsAlert('TR.W', clock.now(), { number: 1014, geometry, zones: ['VAZ095'] });
+  mirror.serve('api.weather.gov/alerts/active', { features: [warning] });
+  await sources.poll('nws-alerts');
+  expect(await phaseInNorfolk()).toBe('warned');
 });
 
 test('one odd storm never empties the list, and Atlantic storms come first', async () => {

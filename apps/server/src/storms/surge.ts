@@ -3,6 +3,9 @@ import type { SurgeForecast } from '@storm/core/storms/surge';
 import { surgeOf } from '../sources/nhc/convert.ts';
 import type { ActiveStorms } from '../sources/nhc/sources.ts';
 
+/** The time of the storm list's last check would make an old map pass for a current one. */
+const OUT_OF_DATE: Freshness = { state: 'stale', checkedAt: null };
+
 /** All storms' surge. Give the result the freshness of the storm list, which a missing map then lowers. */
 export function surgeForecast(active: ActiveStorms | undefined): (ofList: Freshness) => SurgeForecast {
   const parts = active?.files.map(surgeOf) ?? [];
@@ -11,6 +14,6 @@ export function surgeForecast(active: ActiveStorms | undefined): (ofList: Freshn
   const isWhole = !!active?.isComplete && parts.every(({ isCurrent }) => isCurrent);
   return (ofList) => {
     if (isWhole) return { peaks, alertAreas, freshness: ofList };
-    return { peaks, alertAreas, freshness: peaks.length ? { ...ofList, state: 'stale' } : UNAVAILABLE };
+    return { peaks, alertAreas, freshness: peaks.length ? OUT_OF_DATE : UNAVAILABLE };
   };
 }

@@ -26,6 +26,12 @@ export function namesZone({ zones }: EvacuationOrder, zone: string): boolean {
   return zones.some((named) => named === zone || (/^[A-F]{2}$/.test(zone) && zone.includes(named)));
 }
 
+/** Staff lift their orders one by one, as when a mandatory one replaces a voluntary one. Only those have a `kind`. */
+function canLift(later: EvacuationOrder, order: EvacuationOrder): boolean {
+  const isBeyondIt = later.kind === 'voluntary' || (later.kind !== undefined && order.kind !== undefined);
+  return later.lifts && later.issuedAt > order.issuedAt && !isBeyondIt;
+}
+
 /** Whether a later message has lifted all of an order, or the part of it that concerns `zone`. */
 export function isLifted(
   order: EvacuationOrder,
@@ -35,8 +41,7 @@ export function isLifted(
   const concerned = zone && namesZone(order, zone) ? [zone] : order.zones;
   return all.some(
     (later) =>
-      later.lifts &&
-      later.issuedAt > order.issuedAt &&
+      canLift(later, order) &&
       (!later.zones.length || (concerned.length > 0 && concerned.every((name) => namesZone(later, name)))),
   );
 }

@@ -87,15 +87,18 @@ export function localThreats(description: string): LocalThreat[] {
   });
 }
 
-/** The first of a place's alerts that gives threats for a storm. Alerts about Atlantic storm 14 are event 1014. */
+/** Alerts about Atlantic storm 14 are event 1014, as in `HU.W.1014.2024`. */
+export function isAboutStorm(stormId: string, { eventKey }: Pick<WarningAlert, 'eventKey'>): boolean {
+  return stormId.startsWith('al') && eventKey.split('.')[2] === `10${stormId.slice(2, 4)}`;
+}
+
+/** The first of a place's alerts that gives threats for a storm. */
 export function threatsFor<Alert extends Pick<WarningAlert, 'eventKey' | 'description'>>(
   stormId: string,
   alerts: readonly Alert[],
 ): { alert: Alert; threats: LocalThreat[] } | undefined {
-  if (!stormId.startsWith('al')) return undefined;
-  const eventNumber = `10${stormId.slice(2, 4)}`;
   return alerts
-    .filter(({ eventKey }) => eventKey.split(/\D+/).includes(eventNumber))
+    .filter((alert) => isAboutStorm(stormId, alert))
     .map((alert) => ({ alert, threats: localThreats(alert.description) }))
     .find(({ threats }) => threats.length);
 }

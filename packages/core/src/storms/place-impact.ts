@@ -3,7 +3,7 @@ import { shelterCallsIn } from '../evac/shelter-call.ts';
 import type { LatLon } from '../geo/point.ts';
 import { forecastImpact, type StormForecast } from './forecast-impact.ts';
 import type { StormImpact } from './impact.ts';
-import { threatsFor } from './local-threats.ts';
+import { isAboutStorm, threatsFor } from './local-threats.ts';
 
 /** The forecast and the place's own alerts together. The local office overrules our arithmetic. */
 export function placeImpact(
@@ -14,9 +14,10 @@ export function placeImpact(
 ): StormImpact | null {
   const impact = forecastImpact(storm, place, now);
   if (!impact) return null;
-  const local = threatsFor(storm.id, alerts);
-  if (!local) return { ...impact, threats: [] };
-  const { alert, threats } = local;
+  const warning = alerts.find((alert) => isAboutStorm(storm.id, alert));
+  if (!warning) return { ...impact, threats: [] };
+  // A warning overrules even when its text is not in the form that we can read.
+  const { alert, threats } = threatsFor(storm.id, alerts) ?? { alert: warning, threats: [] };
   if (impact.phase !== 'winds' && shelterCallsIn([alert]).length)
     return { ...impact, threats, phase: 'shelter', prepareBy: null };
   const soundsClear = impact.phase === 'distant' || impact.phase === 'passed';

@@ -3,15 +3,16 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import type { TileLayer } from '@storm/core/evac/map-data';
 import type { Road } from '@storm/core/evac/routes';
 import { fieldsOf, readPage, type Page } from '../../sources/arcgis/page.ts';
-import { toRouteRow, toZoneRow, type ShapeRow } from '../../sources/fdem/shapes.ts';
-import { convertEach } from '../../sources/source.ts';
+import { toRouteRow, toZoneGap, toZoneRow, type ShapeRow } from '../../sources/fdem/shapes.ts';
+import { convertEach, reasonOf, type Reject } from '../../sources/source.ts';
 import { packRoutes } from './pack-routes.ts';
 import type { Shapes } from './shapes.ts';
 import { packZones, type ZoneShapes } from './zone-index.ts';
 
 export interface ConvertedPage {
-  /** Its `ShapeRow`s as gzipped JSON. Undefined if none was usable. */
+  /** Its `ShapeRow`s as gzipped JSON. Undefined if there is none. */
   stored: Uint8Array | undefined;
+  hasShapes: boolean;
   rejected: string[];
 }
 
@@ -19,12 +20,17 @@ export function convertPage({ layer, bytes }: { layer: TileLayer; bytes: Uint8Ar
   const page = readPage(bytes);
   const convert = layer === 'zones' ? toZoneRow : toRouteRow;
   const rejected: string[] = [];
-  const rows = convertEach(
-    page.content,
-    (row) => convert(fieldsOf(row)),
-    (reason) => rejected.push(reason),
-  );
-  return { ...page, content: { stored: rows.length ? gzipSync(JSON.stringify(rows)) : undefined, rejected } };
+  const reject: Reject = (reason) => void rejected.push(reason);
+  const rows = convertEach(page.content, fieldsOf, reject).flatMap((fields) => {
+    try {
+      return convert(fields) ?? [];
+    } catch (error) {
+      reject(reasonOf(error));
+      return layer === 'zones' ? toZoneGap(fields) : [];
+    }
+  });
+  const stored = rows.length ? gzipSync(JSON.stringify(rows)) : undefined;
+  return { ...page, content: { stored, hasShapes: rows.some(({ parts }) => parts.length), rejected } };
 }
 
 function* rowsOf(pages: Uint8Array[]): Iterable<ShapeRow> {

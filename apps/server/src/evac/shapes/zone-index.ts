@@ -10,30 +10,37 @@ import { inSteps, packShapes, treeOf, type Shapes } from './shapes.ts';
 export type Zone = Pick<ShapeRow, 'name' | 'county'>;
 
 /** Its labels are in the order of leaving, so the lowest one wins where zones overlap. */
-export type ZoneShapes = Shapes<Zone> & Bands;
+export type ZoneShapes = Shapes<Zone> & Bands & { countiesWithGaps: Zone['county'][] };
 
 export function packZones(eachRow: () => Iterable<ShapeRow>): ZoneShapes {
   const keyOf = ({ name, county }: Zone): string => `${county}|${name}`;
   const zones = new Map<string, Zone>();
-  for (const { name, county } of eachRow()) zones.set(keyOf({ name, county }), { name, county });
+  const gaps = new Set<Zone['county']>();
+  for (const { name, county, parts } of eachRow()) {
+    if (parts.length) zones.set(keyOf({ name, county }), { name, county });
+    else gaps.add(county);
+  }
   const labels = [...zones.values()].sort((a, b) => compareZones(a.name, b.name));
   const places = new Map(labels.map((zone, place) => [keyOf(zone), place]));
   const shapes = packShapes(labels, function* () {
     for (const row of eachRow())
       for (const paths of row.parts) yield { label: places.get(keyOf(row))!, paths };
   });
-  return { ...shapes, ...bandsOf(shapes) };
+  return { ...shapes, ...bandsOf(shapes), countiesWithGaps: [...gaps] };
 }
 
 /** Answers from the zones' full geometry. */
 export class ZoneIndex {
   readonly shapes: ZoneShapes;
+  /** Those whose every zone is here. */
   readonly counties: ReadonlySet<string | null>;
   readonly #tree: Flatbush;
 
   constructor(shapes: ZoneShapes) {
     this.shapes = shapes;
-    this.counties = new Set(shapes.labels.map(({ county }) => county));
+    this.counties = new Set(
+      shapes.labels.map(({ county }) => county).filter((county) => !shapes.countiesWithGaps.includes(county)),
+    );
     this.#tree = treeOf(shapes);
   }
 

@@ -62,7 +62,8 @@ export class ArcgisLayer {
       contents.push(content);
       rowsRead += rowCount;
       bytesRead += bytes.length;
-      if (!hasMore && contents.length === 1) return contents;
+      // A page that we cut short ourselves is not the whole layer just because nothing says that there is more.
+      if (!hasMore && !pageRows) return contents;
 
       const expected = await this.#countRows();
       if (rowsRead === expected) return contents;

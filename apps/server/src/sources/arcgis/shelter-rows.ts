@@ -55,7 +55,7 @@ export function toShelterRow(fields: Fields, names: ShelterFields): ShelterRow {
     name,
     ...positionOf(fields),
     address: [fields.text(names.street), fields.text('city')].filter(Boolean).join(', ') || undefined,
-    takesPets: /\bno pets\b/i.test(name)
+    takesPets: /\b(no|not|non)[ -]pets?\b/i.test(name)
       ? false
       : (isInName(/\bpets?\b/i) ?? yesOrNo(fields.text(names.pets))),
     specialNeeds:

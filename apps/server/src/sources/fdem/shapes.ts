@@ -14,6 +14,7 @@ export interface ShapeRow {
   /** Empty for a ramp or a road with no name. */
   name: string;
   county: string | null;
+  /** None for a zone whose outline cannot be read. */
   parts: EncodedPath[][];
 }
 
@@ -38,7 +39,7 @@ export function toZoneRow(fields: Fields): ShapeRow | undefined {
   const polygons = polygonsOf(AnyArea.parse(fields.geometry) as Area)
     .filter(([outer]) => outer && outer.length >= 3)
     .map((rings) => rings.filter((ring) => ring.length >= 3));
-  if (!polygons[0]) throw new Error('a zone has no outline');
+  if (!polygons[0]) return undefined;
   const closed = (ring: Position[]): Position[] =>
     String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ring[0]!];
   return {
@@ -46,6 +47,11 @@ export function toZoneRow(fields: Fields): ShapeRow | undefined {
     county: countyOf(fields.text('County_Nam'), polygons[0][0]![0]!),
     parts: polygons.map((rings) => rings.map((ring) => encoded(closed(ring)))),
   };
+}
+
+/** Stands for a zone's row that `toZoneRow` refused, so that its land is not taken to be in no zone. */
+export function toZoneGap(fields: Fields): ShapeRow {
+  return { name: '', county: countyNamed(fields.text('County_Nam') ?? '')?.name ?? null, parts: [] };
 }
 
 export function toRouteRow(fields: Fields): ShapeRow {
