@@ -63,19 +63,19 @@ describe('POST /addresses', () => {
   test('a broken geocoder is "unavailable", and the address is in no log or file', async () => {
     const store = await emptyStore();
     const { mirror, server, lookUp } = await withGeocoder(FOUND, { store });
-    await lookUp('9 Secret Ln, Miami');
-    mirror.serve(GEOCODER, '9 Secret Ln: <html>');
-    expect((await lookUp('9 Secret Ln, Miami')).json()).toEqual({
+    await lookUp('9 Quahog Ln, Miami');
+    mirror.serve(GEOCODER, '9 Quahog Ln: <html>');
+    expect((await lookUp('9 Quahog Ln, Miami')).json()).toEqual({
       matches: [],
       freshness: { state: 'unavailable', checkedAt: null },
     });
     mirror.fail(GEOCODER, 503);
-    expect((await lookUp('9 Secret Ln, Miami')).json().freshness.state).toBe('unavailable');
+    expect((await lookUp('9 Quahog Ln, Miami')).json().freshness.state).toBe('unavailable');
 
     expect(server.logs.filter(({ source }) => source === 'census-geocoder')).toHaveLength(2);
     const files = readdirSync(store.DATA_DIR, { withFileTypes: true }).filter((entry) => entry.isFile());
     const kept = files.map(({ name }) => readFileSync(join(store.DATA_DIR, name), 'latin1'));
-    expect(JSON.stringify(server.logs) + kept.join()).not.toMatch(/secret/i);
+    expect(JSON.stringify(server.logs) + kept.join()).not.toMatch(/quahog/i);
   });
 
   test('refuses a blank address, and the 61st look-up in a minute', async () => {
