@@ -17,6 +17,7 @@ export const UNAVAILABLE: Freshness = { state: 'unavailable', checkedAt: null };
 
 /** The freshness of an answer drawn from several sources: fresh only if all are, and as old as the oldest. */
 export function combineFreshness(parts: readonly Freshness[]): Freshness {
+  if (parts.length === 1) return parts[0]!;
   const [checkedAt] = parts.flatMap((part) => part.checkedAt ?? []).sort();
   if (checkedAt === undefined) return UNAVAILABLE;
   return { state: parts.every((part) => part.state === 'fresh') ? 'fresh' : 'stale', checkedAt };
