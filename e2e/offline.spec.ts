@@ -84,5 +84,14 @@ withProfile(
     await expect(page.getByText('No connection')).toBeVisible();
     await page.getByRole('tab', { name: 'Map' }).click();
     await expect.poll(async () => (await drawnIn(page, 'radar-sketch')).length).toBeGreaterThan(0);
+
+    await page.getByRole('tab', { name: 'Alerts', exact: true }).click();
+    const tampa = page.getByRole('region', { name: 'Tampa' });
+    await expect(tampa).toContainText('Tornado Watch');
+    await page.clock.setSystemTime(Date.now() + 12 * 3_600_000);
+    await page.reload();
+    await expect(tampa).toContainText('Hurricane Warning');
+    await expect(tampa).not.toContainText('Tornado Watch');
+    await expect(banner).toHaveText(/^Updated Oct 9, /);
   },
 );

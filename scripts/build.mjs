@@ -9,7 +9,7 @@ import { build } from 'esbuild';
 
 const filesUnder = (folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
 
-function run(command, cwd) {
+export function run(command, cwd) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', WEB_BASE_PATH: '/app' };
   execSync(`npm exec --no -- ${command}`, { cwd, env, stdio: ['ignore', 'ignore', 'inherit'] });
 }
@@ -28,7 +28,7 @@ async function precompress(folder) {
 }
 
 /** Tells the service worker what to keep. A change to any file changes the list, which installs the new app. */
-function listOfflineFiles(folder) {
+export function listOfflineFiles(folder) {
   const files = filesUnder(folder).filter(
     (file) => statSync(file).isFile() && !/metadata\.json$|\.pbf$/.test(file),
   );
@@ -39,6 +39,23 @@ function listOfflineFiles(folder) {
   writeFileSync(
     `${folder}/offline-files.js`,
     `self.OFFLINE_FILES = ${JSON.stringify({ version, paths })};\n`,
+  );
+}
+
+/** The script that shows the saved warnings while the app starts. The page's content policy allows none inline. */
+async function addPreview(folder) {
+  await build({
+    entryPoints: ['apps/mobile/src/shell/preview/paint.ts'],
+    outfile: `${folder}/preview.js`,
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    logLevel: 'warning',
+  });
+  const page = readFileSync(`${folder}/index.html`, 'utf8');
+  writeFileSync(
+    `${folder}/index.html`,
+    page.replace('<div id="root"></div>', '$&<script src="/app/preview.js"></script>'),
   );
 }
 
@@ -65,7 +82,7 @@ async function buildServer() {
 async function buildWebPart(command, source, output, finish) {
   run(command, source);
   copyFileSync('node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs', `${output}/maplibre-gl-worker.mjs`);
-  finish?.(output);
+  await finish?.(output);
   await precompress(output);
 }
 
@@ -83,7 +100,7 @@ export const builders = {
         'expo export --platform web --output-dir ../../dist/app',
         'apps/mobile',
         'dist/app',
-        listOfflineFiles,
+        (folder) => addPreview(folder).then(() => listOfflineFiles(folder)),
       ),
   },
 };

@@ -2,6 +2,8 @@ const { version } = require('../../package.json');
 
 const APP_ID = process.env.APP_ID ?? 'org.stormradaralert.app';
 const SIGN_BLUE = '#0A4A9E';
+const FOLLOW_ME_REASON =
+  'Follow me sends you the warnings for wherever you are, also while the app is closed.';
 // Apple grants this entitlement only on request.
 const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
@@ -15,6 +17,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       ...(criticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
@@ -23,6 +26,10 @@ module.exports = {
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // Expo's template asks for these, and the app needs none.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -34,7 +41,7 @@ module.exports = {
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { criticalAlerts, eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
-    ['expo-router', { sitemap: false, asyncRoutes: { web: true, default: false } }],
+    ['expo-router', { sitemap: false }],
     process.env.EXPO_PUBLIC_MAPBOX_TOKEN ? '@rnmapbox/maps' : '@maplibre/maplibre-react-native',
     [
       'expo-audio',
@@ -45,8 +52,9 @@ module.exports = {
       {
         locationWhenInUsePermission:
           'Your location finds the warnings, shelters and radio station for where you are.',
-        locationAlwaysAndWhenInUsePermission:
-          'Follow me sends you the warnings for wherever you are, also while the app is closed.',
+        locationAlwaysAndWhenInUsePermission: FOLLOW_ME_REASON,
+        locationAlwaysPermission: FOLLOW_ME_REASON,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -1,2 +1,3 @@
+import './src/data/zod-without-eval.ts';
 import 'expo-router/entry';
 import './src/shell/background-work';

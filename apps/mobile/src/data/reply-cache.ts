@@ -3,15 +3,57 @@ import { database, type Entry } from './database.ts';
 /** Enough for every screen of ten places. The reply that is longest out of date goes first. */
 const MOST_REPLIES = 160;
 
+/**
+ * Most refreshes bring the same reply with only a later `checkedAt`. Those times are stored apart, all in one
+ * small document, so that a large reply is not written again every 30 seconds.
+ */
+interface Renewal {
+  /** The stamp of the stored reply that it renews, and no other. */
+  of: number;
+  stamp: number;
+  checks: string[];
+}
+const RENEWALS_KEY = 'renewals';
+const CHECKS = /"checkedAt":"[^"]*"/g;
+
 const replies = new Map<string, Entry>();
+/** Each reply as the database holds it. */
+const stored = new Map<string, Entry>();
+const renewals = new Map<string, Renewal>();
+
+function renewed(entry: Entry): Entry {
+  const renewal = renewals.get(entry.key);
+  if (renewal?.of !== entry.stamp) return entry;
+  const checks = [...renewal.checks];
+  return { ...entry, stamp: renewal.stamp, json: entry.json.replace(CHECKS, () => checks.shift()!) };
+}
 
 export async function loadReplyCache(): Promise<void> {
-  const documents = await (await database()).cache.find().exec();
-  for (const entry of documents.sort((a, b) => a.stamp - b.stamp)) replies.set(entry.key, entry.toJSON());
+  for (const document of await (await database()).cache.find().exec()) {
+    if (document.key !== RENEWALS_KEY) stored.set(document.key, document.toJSON());
+    else for (const [key, renewal] of JSON.parse(document.json)) renewals.set(key, renewal);
+  }
+  const oldestFirst = [...stored.values()].map(renewed).sort((a, b) => a.stamp - b.stamp);
+  for (const entry of oldestFirst) replies.set(entry.key, entry);
 }
 
 export function cachedReply(key: string): Entry | undefined {
   return replies.get(key);
+}
+
+async function store(entry: Entry): Promise<void> {
+  const { cache } = await database();
+  const { key, json, stamp } = entry;
+  const before = stored.get(key);
+  if (before?.json.replace(CHECKS, '') === json.replace(CHECKS, '')) {
+    renewals.set(key, { of: before.stamp, stamp, checks: json.match(CHECKS) ?? [] });
+    await cache.incrementalUpsert({ key: RENEWALS_KEY, json: JSON.stringify([...renewals]), stamp });
+  } else {
+    stored.delete(key);
+    renewals.delete(key);
+    await cache.incrementalUpsert(entry);
+    stored.set(key, entry);
+  }
 }
 
 /** A reply that cannot be stored is still shown, so a full disk is no error here. */
@@ -19,7 +61,7 @@ export async function cacheReply(entry: Entry): Promise<void> {
   replies.delete(entry.key);
   replies.set(entry.key, entry);
   try {
-    await (await database()).cache.incrementalUpsert(entry);
+    await store(entry);
     await forget([...replies.keys()].slice(0, -MOST_REPLIES));
   } catch {}
 }
@@ -30,7 +72,7 @@ export function forgetReplies(): Promise<void> {
 
 async function forget(keys: string[]): Promise<void> {
   if (!keys.length) return;
-  for (const key of keys) replies.delete(key);
+  for (const known of [replies, stored, renewals]) for (const key of keys) known.delete(key);
   const { cache } = await database();
   await cache.bulkRemove(keys);
   // RxDB only marks documents as removed.

@@ -2,7 +2,7 @@ import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import { MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { callServer, type ApiRequest } from './api.ts';
 import { deviceNow, deviceNowAtom, now } from './clock.ts';
 import { queryClient } from './query-client.ts';
@@ -76,11 +76,14 @@ function optionsFor<Reply>({ refreshMs, cacheAs, ...request }: ServerQuery<Reply
   });
 }
 
-/** Shows the offline copy at once, then keeps it current while the app is in front. */
+/** False inside a tab that stays mounted behind another screen. */
+export const InFrontContext = createContext(true);
+
+/** Shows the offline copy at once, then keeps it current while its screen is in front. */
 export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true } = {}): ServerData<Reply> {
   const { data, dataUpdatedAt, errorUpdatedAt, isFetching, refetch } = useQuery({
     ...optionsFor(query),
-    enabled,
+    enabled: use(InFrontContext) && enabled,
   });
   const offline = errorUpdatedAt > 0 && errorUpdatedAt >= dataUpdatedAt;
   const outdated = useAtomValue(deviceNowAtom) - dataUpdatedAt > query.refreshMs + MINUTE;

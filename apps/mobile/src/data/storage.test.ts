@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -20,8 +20,10 @@ async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
   delete globalThis.__JOTAI_DEFAULT_STORE__;
   const { z } = require('zod');
   const { savedValue, loadSavedValues, failedSavesAtom } = require('./saved-value.ts');
-  await loadSavedValues();
+  const cache = require('./reply-cache.ts');
+  await Promise.all([loadSavedValues(), cache.loadReplyCache()]);
   return {
+    ...cache,
     list: savedValue({ key: 'list', schema: z.array(z.string()), initial: [], ...rules?.(z) }),
     failedSaves: () => require('jotai').getDefaultStore().get(failedSavesAtom),
   };
@@ -67,4 +69,30 @@ test("an older release's value is upgraded, once", async () => {
     { label: 'water' },
     { label: 'radio' },
   ]);
+});
+
+const reply = (text, minute) => ({
+  key: '/status',
+  json: JSON.stringify({ text, freshness: { state: 'fresh', checkedAt: `2024-10-09T20:${minute}:00.000Z` } }),
+  stamp: minute,
+});
+
+test('a reply that was only checked again is not written again, and has its new age after a restart', async () => {
+  const text = 'Hurricane Warning. '.repeat(5000);
+  const { cacheReply } = await start();
+  await cacheReply(reply(text, 50));
+  const logBytes = () => statSync(`${globalThis.phoneDisk}-wal`).size;
+  const before = logBytes();
+  await cacheReply(reply(text, 51));
+  expect(logBytes() - before).toBeLessThan(text.length / 3);
+  expect((await start({ disk: diskNow() })).cachedReply('/status')).toEqual(reply(text, 51));
+});
+
+test('an old reply never takes the age of a newer one that could not be stored', async () => {
+  const { cacheReply } = await start();
+  await cacheReply(reply('Nothing in effect', 50));
+  await cacheReply(reply('Nothing in effect', 51));
+  globalThis.phoneSqlite.pragma('max_page_count = 1');
+  for (const minute of [52, 53]) await cacheReply(reply('Tornado Warning. '.repeat(5000), minute));
+  expect((await start({ disk: diskNow() })).cachedReply('/status')).toEqual(reply('Nothing in effect', 51));
 });

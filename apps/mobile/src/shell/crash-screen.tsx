@@ -10,6 +10,7 @@ import { Message } from '@/ui/message.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import { reportError } from './error-reports.ts';
+import { useEndOfPreview } from './preview/use-preview';
 
 /** Even a fault in the app leaves a way to the warnings. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
@@ -21,6 +22,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       ? `q=${encodeURIComponent(place.name)}&county=${place.county}`
       : pointQuery(place));
   useEffect(() => reportError(error), [error]);
+  useEndOfPreview();
   return (
     <View style={{ flex: 1, justifyContent: 'center', backgroundColor: useColors().ground }}>
       <Message icon={TriangleAlert} title={t.crashed}>

@@ -12,6 +12,7 @@ import { NewWarningBanner } from '@/features/alerts/new-warning-banner.tsx';
 import { useFontsReady } from '@/ui/fonts.ts';
 import { useColors, useScheme } from '@/ui/theme.ts';
 import { ToastHost } from '@/ui/toast.tsx';
+import { useEndOfPreview } from './preview/use-preview';
 import { ServerStrip } from './server-strip.tsx';
 import { toastTroubles } from './trouble-toasts.ts';
 
@@ -38,17 +39,12 @@ function usePageLanguage(): void {
   }, [chosen]);
 }
 
-/** What surrounds every screen. */
-export function Shell(): ReactNode {
+function Screens(): ReactNode {
   const { surface, ground } = useColors();
   const scheme = useScheme();
-  const ready = [useStoredDataReady(), useFontsReady()].every(Boolean);
-  useEffect(() => refreshWithDevice(), []);
-  useEffect(() => toastTroubles(), []);
-  usePageLanguage();
-  if (!ready) return null;
+  useEndOfPreview();
   return (
-    <QueryClientProvider client={queryClient}>
+    <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View role="main" style={[styles.fill, { backgroundColor: surface }]}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
@@ -61,8 +57,17 @@ export function Shell(): ReactNode {
           <Upkeep />
         </Suspense>
       </View>
-    </QueryClientProvider>
+    </>
   );
+}
+
+/** What surrounds every screen. */
+export function Shell(): ReactNode {
+  const ready = [useStoredDataReady(), useFontsReady()].every(Boolean);
+  useEffect(() => refreshWithDevice(), []);
+  useEffect(() => toastTroubles(), []);
+  usePageLanguage();
+  return <QueryClientProvider client={queryClient}>{ready && <Screens />}</QueryClientProvider>;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

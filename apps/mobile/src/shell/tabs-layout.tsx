@@ -1,11 +1,16 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { onboarded } from '@/data/preferences.ts';
+import { InFrontContext } from '@/data/server-data.ts';
 import { MiniPlayer } from '@/features/radio/mini-player.tsx';
 import { useRoom } from '@/ui/theme.ts';
 import { TabBar } from './tab-bar.tsx';
+
+function Tab({ children }: { children: ReactNode }): ReactNode {
+  return <InFrontContext value={useIsFocused()}>{children}</InFrontContext>;
+}
 
 export function TabsLayout(): ReactNode {
   const { wide } = useRoom();
@@ -14,6 +19,7 @@ export function TabsLayout(): ReactNode {
     <>
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        screenLayout={({ children }) => <Tab>{children}</Tab>}
         tabBar={(props) => (
           <>
             {!wide && <MiniPlayer />}

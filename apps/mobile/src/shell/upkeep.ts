@@ -11,6 +11,7 @@ import { keepLastRadar } from '@/features/radar/radar-data.ts';
 import { STATIONS } from '@/features/radio/stations.ts';
 import { keepAppOffline } from '@/platform/install';
 import { useErrorReports } from './error-reports.ts';
+import { useKeptPreview } from './preview/use-preview';
 
 const FIRST_PACK_AFTER_MS = 2 * SECOND;
 const PACK_EVERY_MS = 5 * MINUTE;
@@ -25,6 +26,7 @@ function keepForOffline(): void {
 export default function Upkeep(): null {
   const [isOnboarded, isLowData] = [useAtomValue(onboarded.atom), useAtomValue(lowData.atom)];
   useErrorReports();
+  useKeptPreview();
   usePushes();
   useEvacuationPacks();
   useHurricaneMemory();

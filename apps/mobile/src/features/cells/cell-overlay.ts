@@ -15,6 +15,7 @@ import { language as chosenLanguage } from '@/data/preferences.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { selectOnMap, useMapSelection } from '@/features/map/selection.ts';
 import { useShowsPresent } from '@/features/nowcast/shows-present.ts';
+import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { useColors } from '@/ui/theme.ts';
 import { isCalled, useCells } from './cells.ts';
 
@@ -143,7 +144,7 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
 /** Each storm with its worst sign, and its track with a mark every 15 minutes. */
 export function useCellOverlay(): Overlay {
   const enabled = useLayerShown('cells');
-  const { cells } = useCells({ enabled });
+  const { cells } = useCells({ enabled: useAtomValue(mayLoadRadarAtom) && enabled });
   const isPresent = useShowsPresent();
   const [colors, language, selection] = [useColors(), useAtomValue(chosenLanguage.atom), useMapSelection()];
   const selectedId = selection?.kind === 'cell' ? selection.id : undefined;

@@ -30,7 +30,7 @@ function useView(
 ): RadarView {
   const { national, local, future } = layers;
   const list = useRadarFrames(national || local);
-  const sketch = useSketch(national || local);
+  const sketch = useSketch(list.offline);
   const [mayLoad, product, now] = [useAtomValue(mayLoadRadarAtom), useAtomValue(productAtom), useNow()];
 
   const timeline = useMemo(() => {
