@@ -21,6 +21,27 @@ async function listen(page, server) {
   await expect(page.getByText('On air')).toBeVisible();
 }
 
+test('Acceptance 1: on a fresh install near a partner city, Radio plays its station within 5 s', async ({
+  page,
+  context,
+  milton,
+}) => {
+  await watchAudio(page);
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 29.69, longitude: -82.39 });
+  await page.goto(`${milton.url}/app/`);
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('tab', { name: 'Radio' }).click();
+
+  await page.waitForFunction(() => window.lastAudio?.currentTime > 0, null, { timeout: 5000 });
+  await expect(page.getByRole('heading', { name: 'WUFT 89.1 FM' })).toBeVisible();
+  await expect(page.getByText('On air')).toBeVisible();
+  const { stations } = await (await fetch(`${milton.url}/stations`)).json();
+  const { streamUrl } = stations.find(({ callSign }) => callSign === 'WUFT');
+  expect(await page.evaluate(() => window.lastAudio.src)).toBe(streamUrl);
+});
+
 test('the small player follows across tabs, and Stop is remembered', async ({ page, drill }) => {
   await listen(page, drill);
   await expectAccessible(page);

@@ -1,5 +1,5 @@
 import { Lifting, NewOrder } from '@storm/core/console/bulletin';
-import type { ZoneOrder } from '@storm/core/console/order';
+import type { CountyOrder, ZoneOrder } from '@storm/core/console/order';
 import { MINUTE } from '@storm/core/time';
 import { COUNTIES, type County } from '@storm/florida/counties';
 import type { ReactNode } from 'react';
@@ -24,9 +24,11 @@ function CountyField({ counties }: { counties: readonly County[] }): ReactNode {
     ...counties.map(({ fips, name }) => ({ value: fips, label: name })),
   ];
   // Zone A of one county is not zone A of the next.
-  return (
-    <SelectField name="countyFips" label="County" options={options} onPick={() => setValue('zones', [])} />
-  );
+  function startOver(): void {
+    setValue('zones', []);
+    setValue('sameAs', '');
+  }
+  return <SelectField name="countyFips" label="County" options={options} onPick={startOver} />;
 }
 
 function ZonesField({ zones, standing }: Standing & { zones: string[] }): ReactNode {
@@ -55,13 +57,35 @@ function MappedZones({ countyFips, standing }: Standing & { countyFips: string }
   );
 }
 
+function SameAsField({ countyFips }: { countyFips: string }): ReactNode {
+  const { data: sent = [] } = usePolled<CountyOrder[]>(`/console/api/county-orders/${countyFips}`, MINUTE);
+  const sameAs = useWatch({ name: 'sameAs' });
+  if (sent.length === 0 && !sameAs) return null;
+  const options = [
+    { value: '', label: 'No, it is new or stricter', detail: 'Notifies everyone in these zones.' },
+    ...sent.map(({ eventKey, headline }) => ({
+      value: eventKey,
+      label: `Yes: ${headline}`,
+      detail: 'Shown as one alert. Phones that got the county’s message are not notified again.',
+    })),
+  ];
+  return <ChoiceField name="sameAs" label="Has the county already sent this order?" options={options} />;
+}
+
 export function OrderForm({ standing }: Standing): ReactNode {
-  const draft = useDraft('order', NewOrder, { kind: 'order', countyFips: '', zones: [], text: '' });
+  const draft = useDraft('order', NewOrder, {
+    kind: 'order',
+    countyFips: '',
+    zones: [],
+    text: '',
+    sameAs: '',
+  });
   const countyFips = useWatch({ control: draft.form.control, name: 'countyFips' });
   return (
     <DraftForm {...draft}>
       <CountyField counties={COUNTIES} />
       {countyFips && <MappedZones countyFips={countyFips} standing={standing} />}
+      {countyFips && <SameAsField countyFips={countyFips} />}
       <ChoiceField name="level" label="Order" options={LEVELS} />
       <TextField
         name="text"

@@ -14,8 +14,11 @@ import { digestOf } from './digest.ts';
 import { accountOf } from './staff/sessions.ts';
 import type { Db } from './tables.ts';
 
-/** What both iOS and Android play, by the type that the bytes themselves have. */
-const PLAYABLE = ['mp3', 'm4a', 'wav'];
+/**
+ * What both iOS and Android play: the extension to serve, by the type that the bytes themselves have.
+ * Many recorders mark their M4A files as plain MP4.
+ */
+const PLAYABLE: Record<string, string> = { mp3: 'mp3', m4a: 'm4a', mp4: 'm4a', wav: 'wav' };
 /** How long a draft may lie before its clip has to be uploaded again. */
 const UNUSED_KEPT_MS = 7 * DAY;
 
@@ -78,10 +81,11 @@ export class Clips {
   async #add(bytes: unknown, username: string): Promise<string> {
     const { fileTypeFromBuffer } = await import('file-type');
     const type = Buffer.isBuffer(bytes) ? await fileTypeFromBuffer(bytes) : undefined;
-    if (!Buffer.isBuffer(bytes) || !type || !PLAYABLE.includes(type.ext)) {
+    const extension = type && PLAYABLE[type.ext];
+    if (!Buffer.isBuffer(bytes) || !extension) {
       throw new HttpError(415, 'unsupported_clip', 'That file is not MP3, M4A or WAV audio.');
     }
-    const [id, uploaded_at] = [`${digestOf(bytes)}.${type.ext}`, Date.now()];
+    const [id, uploaded_at] = [`${digestOf(bytes)}.${extension}`, Date.now()];
     await this.#db
       .insertInto('staff_clips')
       .values({ id, bytes, uploaded_at })

@@ -5,16 +5,19 @@ import { HOUR, toInstant } from '@storm/core/time';
 import { nearestTown } from '@storm/florida/towns';
 import { formatMiles } from '@storm/strings/format';
 import { z } from 'zod';
+import type { Alerts } from '../alerts/index.ts';
 import type { Cells } from '../cells/index.ts';
 import type { Clock } from '../clock.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Api } from '../http/api.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Storms } from '../storms/index.ts';
+import { countyOrders } from './county-orders.ts';
 import type { StaffBoard } from './records.ts';
 import { accountOf } from './staff/sessions.ts';
 
 interface Subjects {
+  alerts: Alerts;
   cells: Cells;
   storms: Storms;
   evac: Evac;
@@ -87,9 +90,9 @@ export function serveEdits(api: Api, board: StaffBoard, clock: Clock, subjects: 
     subjects.evac.search(query.q),
   );
 
-  api.get(
-    '/zones/:countyFips',
-    { schema: { params: z.object({ countyFips: CountyFips }) } },
-    async ({ params }) => subjects.evac.zonesOf(params.countyFips),
+  const byCounty = { schema: { params: z.object({ countyFips: CountyFips }) } };
+  api.get('/zones/:countyFips', byCounty, async ({ params }) => subjects.evac.zonesOf(params.countyFips));
+  api.get('/county-orders/:countyFips', byCounty, async ({ params }) =>
+    countyOrders(subjects.alerts, params.countyFips),
   );
 }

@@ -41,6 +41,7 @@ export async function serveConsole(context: Context, uses: Audiences & { push: P
     board,
     gateway,
     clips,
+    alerts: uses.alerts,
     evac: uses.evac,
     clock,
     mode: settings.mode,

@@ -68,6 +68,28 @@ test('entering, widening and lifting an order pushes to those zones and changes 
   expect(await alertsAt(restarted, B)).toEqual(['Mandatory evacuation: Pinellas County zone B']);
 });
 
+test("an order entered as the county's own is one alert and one push, and a new one is pushed again", async () => {
+  const { server, ana } = await drillWith(['fdem-zones', 'ipaws']);
+  const { A, B } = pointsByZone(server);
+  for (const [name, point] of Object.entries({ A, B })) await registerPhone(server, name, point);
+  const pushed = async () => Object.keys(await takePushes(server, ['A', 'B']));
+  expect(await pushed()).toEqual(['A', 'B']);
+
+  const [{ eventKey, zones }] = await ana.json(`/county-orders/${PINELLAS}`);
+  expect(zones).toEqual(['A', 'B']);
+  const enter = (zone, sameAs) =>
+    ana.submit(
+      { kind: 'order', countyFips: PINELLAS, zones: [zone], level: 'mandatory', text: 'Leave.', sameAs },
+      { confirmation: 'DRILL EVACUATE' },
+    );
+  expect(failure(await enter('C', eventKey))).toEqual([409, 'not_the_same']);
+  expect(failure(await enter('A', 'local.gone'))).toEqual([409, 'not_the_same']);
+  expect((await enter('A', eventKey)).statusCode).toBe(200);
+  await enter('B', '');
+  expect(await pushed()).toEqual(['B']);
+  expect([A, B].map((point) => server.alerts.at(point).length)).toEqual([1, 2]);
+});
+
 test('edits show in the app with name and time, are listed for the next shift, and expire', async () => {
   const clock = fakeClock();
   const sources = ['probsevere', 'nhc-storms', 'nws-alerts', 'fdem-shelter-inventory', 'fdem-open-shelters'];

@@ -56,10 +56,10 @@ function toStaffOrder(zones: Zones): StaffOrder {
 }
 
 function toAlert(zones: Zones): StaffAlert {
-  const [{ orderId, countyFips, text, issuedAt }] = zones;
+  const [{ countyFips, text, issuedAt }] = zones;
   return {
     id: idOf(zones),
-    eventKey: eventKeyOf(orderId),
+    eventKey: eventKeyOf(zones[0]),
     event: 'Evacuation Immediate',
     senderName: `${requireCounty(countyFips).name} County, relayed by the storm center`,
     headline: strings.en.mandatory(nameZones(zones)),

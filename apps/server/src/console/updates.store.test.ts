@@ -320,3 +320,16 @@ test('a clip is checked by its bytes and size, and is public only while its upda
   await ana.submit({ kind: 'retraction', updateId: id, reason: 'Wrong clip.' });
   expect((await server.get(audioUrl)).statusCode).toBe(404);
 });
+
+test.each([
+  ['a bare MP3', '\xff\xfb\x90\x00', 'audio/mpeg'],
+  ['a tagged MP3', 'ID3\x04\0\0\0\0\0\0\xff\xfb\x90\x00', 'audio/mpeg'],
+  ['an M4A', '\0\0\0\x14ftypM4A \0\0\0\0isom', 'audio/mp4'],
+  ['an M4A marked as MP4', '\0\0\0\x14ftypmp42\0\0\0\0isom', 'audio/mp4'],
+])('a clip that begins like %s is served as audio, in ranges', async (_, start, type) => {
+  const ana = await signedIn(await testServer());
+  const bytes = Buffer.concat([Buffer.from(start, 'latin1'), Buffer.alloc(2000)]);
+  const upload = await ana.call('POST', '/clips', bytes, { 'content-type': 'application/octet-stream' });
+  const part = await ana.call('GET', `/clips/${upload.json().clipId}`, undefined, { range: 'bytes=0-1' });
+  expect([part.statusCode, part.headers['content-type']]).toEqual([206, type]);
+});

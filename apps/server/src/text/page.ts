@@ -48,7 +48,11 @@ export function page({ mode, language, title, query }: Frame, content: Content):
           font: 1.1em/1.4 sans-serif;
           max-width: 40em;
           margin: auto;
-          padding: 1em;
+          padding: 16px;
+          overflow-wrap: anywhere;
+        }
+        h1 {
+          font-size: 1.4em;
         }
         h2 {
           border-bottom: 2px solid;

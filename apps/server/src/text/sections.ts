@@ -3,6 +3,7 @@ import type { WarningAlert } from '@storm/core/alerts/alert';
 import { plainAnswer } from '@storm/core/evac/plain-answer';
 import type { EvacReport } from '@storm/core/evac/report';
 import type { Freshness } from '@storm/core/freshness';
+import type { Language } from '@storm/core/language';
 import type { Station } from '@storm/core/radio/station';
 import { weatherRadioFor } from '@storm/core/radio/weather-radio';
 import type { Storm } from '@storm/core/storms/storm';
@@ -42,12 +43,11 @@ const clip = (text: string, most: number): string =>
   text.length > most ? `${text.slice(0, most).replace(/\s\S*$/, '')}…` : text;
 const name = (text: string): string => clip(text, NAME_CHARACTERS);
 
-function quote(text: string, language: string, { quoteCharacters }: Detail): Content {
-  return (
-    text &&
-    quoteCharacters > 0 &&
-    html`<blockquote lang="${language}">${clip(text, quoteCharacters)}</blockquote>`
-  );
+function quote(text: string, language: Language, reader: Reader, { quoteCharacters }: Detail): Content {
+  if (!text || quoteCharacters === 0) return false;
+  const isUntranslated = language === 'en' && reader.language !== 'en';
+  return html`${isUntranslated && html`<small>${shellStrings[reader.language].inEnglish}</small>`}
+    <blockquote lang="${language}">${clip(text, quoteCharacters)}</blockquote>`;
 }
 
 /** `nothing` is said only when a fresh source says so. */
@@ -63,13 +63,15 @@ function alertsSection({ alerts, alertsFreshness }: PlaceStatus, reader: Reader,
   const { language } = reader;
   const t = textPageStrings[language];
   const more = alerts.length - detail.mostAlerts;
+  // A hurricane warning and a surge warning come with the same lines.
+  const actions = alerts.map((alert) => (alert.level === 'advisory' ? '' : plainText(actionsOf(alert))));
   return html`<h2>${shellStrings[language].tabs.alerts}</h2>
     ${standing(alertsFreshness, !alerts.length && t.noAlerts, reader)}
     ${alerts.slice(0, detail.mostAlerts).map(
-      (alert) =>
+      (alert, index) =>
         html`<h3>${name(eventName(alert, language))}</h3>
           <p>${eventPeriod(alert, reader)}. ${whatToDo(alert, language)}</p>
-          ${alert.level !== 'advisory' && quote(plainText(actionsOf(alert)), 'en', detail)}`,
+          ${actions.indexOf(actions[index]!) === index && quote(actions[index]!, 'en', reader, detail)}`,
     )}
     ${more > 0 && html`<p>${t.moreAlerts(more)}</p>`}`;
 }
@@ -81,7 +83,7 @@ function evacuationSection({ evac, isCityCentre }: PlaceStatus, reader: Reader, 
   );
   const order = ({ title, text, language, byline }: Quote): Html =>
     html`<h3>${name(title)}</h3>
-      ${quote(text, language, detail)}
+      ${quote(text, language, reader, detail)}
       <p>${clip(byline, 2 * NAME_CHARACTERS)}</p>`;
   return html`<h2>${shellStrings[reader.language].tabs.evacuation}</h2>
     <p><b>${answer.headline}.</b> ${answer.advice.join(' ')} ${answer.deadline}</p>

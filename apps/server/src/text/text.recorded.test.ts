@@ -24,6 +24,8 @@ test('on Milton a page has the warnings, storm, zone, shelters and frequency, an
     expect(body).toContain(fact);
   }
   expect(body).not.toContain('<script');
+  expect(body.match(/<blockquote lang="en">WIND: /g)).toHaveLength(1);
+  expect((await server.get('/text?q=Tampa&lang=es')).body).toContain('Texto oficial, en inglés');
 
   let largest = 0;
   for (const { lat, lon } of TOWNS.filter((_, index) => index % 5 === 0)) {

@@ -43,6 +43,8 @@ export const NewOrder = z.object({
   zones: Zones,
   level: OrderLevel,
   text: paragraphs(1000, "Give the county's instructions."),
+  /** Only staff can say that two orders are one: "zone C may leave" and "zone C must leave" read alike. */
+  sameAs: z.string().max(200).optional(),
 });
 
 export const Lifting = z.object({ kind: z.literal('lifting'), countyFips: CountyFips, zones: Zones });

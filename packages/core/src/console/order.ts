@@ -15,6 +15,17 @@ export interface ZoneOrder {
   author: string;
   issuedAt: Instant;
   liftedAt: Instant | null;
+  /** The event key of the county's own message, if this repeats it. */
+  sameAs?: string;
+}
+
+/** An order that a county sent out itself, through IPAWS or the weather service. */
+export interface CountyOrder {
+  eventKey: string;
+  headline: string;
+  sent: Instant;
+  /** Those that its text names. */
+  zones: string[];
 }
 
 /** Joins the zones that were entered together and that still stand, or were lifted, together. */

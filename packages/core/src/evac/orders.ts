@@ -22,7 +22,7 @@ export function zonesNamedIn(text: string): string[] {
 }
 
 /** Volusia's zone BC is named by an order for B. A miss proves nothing: orders also describe areas in words. */
-export function namesZone({ zones }: EvacuationOrder, zone: string): boolean {
+export function namesZone({ zones }: Pick<EvacuationOrder, 'zones'>, zone: string): boolean {
   return zones.some((named) => named === zone || (/^[A-F]{2}$/.test(zone) && zone.includes(named)));
 }
 

@@ -71,7 +71,8 @@ export const Registration = z
     prefs: z
       .array(NotificationPref)
       .max(MOST_LOCATIONS * PushSource.options.length)
-      .default([]),
+      .nullish()
+      .transform((prefs) => prefs ?? []),
     language: Language.default('en'),
     timeZone: TimeZone.optional().describe("The phone's. Without it, quiet hours follow each place's."),
     mutedHazards: z.array(Hazard).max(Hazard.options.length).default([]),

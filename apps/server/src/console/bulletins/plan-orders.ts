@@ -1,11 +1,14 @@
 import type { DraftOf } from '@storm/core/console/bulletin';
-import type { OrderLevel } from '@storm/core/console/order';
+import type { CountyOrder, OrderLevel, ZoneOrder } from '@storm/core/console/order';
+import { namesZone } from '@storm/core/evac/orders';
 import type { Language } from '@storm/core/language';
 import type { Severity } from '@storm/core/severity';
 import { DAY, toInstant } from '@storm/core/time';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
+import type { Alerts } from '../../alerts/index.ts';
 import type { Evac } from '../../evac/index.ts';
 import { HttpError } from '../../http/errors.ts';
+import { countyOrders } from '../county-orders.ts';
 import type { Records } from '../records.ts';
 import { inEachLanguage, type Occasion, type Plan } from './plan.ts';
 import { joinAreas, requireCounty, type Reach } from './reach.ts';
@@ -19,7 +22,7 @@ const LIFTED_KEPT_MS = 3 * DAY;
 const idOf = (countyFips: string, zone: string): string => `${countyFips} ${zone}`;
 
 /** An order's alert and its push share this key, so that a phone that meets both is notified once. */
-export const eventKeyOf = (orderId: string): string => `staff-order:${orderId}`;
+export const eventKeyOf = ({ orderId, sameAs }: ZoneOrder): string => sameAs ?? `staff-order:${orderId}`;
 
 function standingOrder({ board }: Occasion, countyFips: string, zone: string): Order | undefined {
   const order = board.get('order', idOf(countyFips, zone));
@@ -46,11 +49,25 @@ function endedBy(changed: readonly Order[], occasion: Occasion): string[] {
   return [...ids].filter((id) => !remaining.some(({ orderId }) => orderId === id));
 }
 
+/** A wrong match would keep a new order from people, so the county's message must name every zone. */
+function requireSame({ sameAs, zones }: DraftOf<'order'>, sent: CountyOrder[]): void {
+  const refuse = (why: string): HttpError => new HttpError(409, 'not_the_same', `${why} Send this as new.`);
+  const original = sent.find(({ eventKey }) => eventKey === sameAs);
+  if (!original) throw refuse('That message of the county is no longer in effect.');
+  const added = zones.find((zone) => !namesZone(original, zone));
+  if (added) throw refuse(`The county's message does not name zone ${added}.`);
+}
+
 /** Zones already under the same order are left alone, so widening one notifies only the added zones. */
-export async function planOrder(draft: DraftOf<'order'>, occasion: Occasion, evac: Evac): Promise<Plan> {
-  const { countyFips, level, text } = draft;
+export async function planOrder(
+  draft: DraftOf<'order'>,
+  occasion: Occasion,
+  { alerts, evac }: { alerts: Alerts; evac: Evac },
+): Promise<Plan> {
+  const { countyFips, level, text, sameAs } = draft;
   const { id: orderId, author, now } = occasion;
   const county = requireCounty(countyFips);
+  if (sameAs) requireSame(draft, countyOrders(alerts, countyFips));
   const orders: Order[] = [];
   for (const zone of new Set(draft.zones)) {
     const standing = standingOrder(occasion, countyFips, zone);
@@ -68,6 +85,7 @@ export async function planOrder(draft: DraftOf<'order'>, occasion: Occasion, eva
       issuedAt: toInstant(now),
       liftedAt: null,
       area,
+      ...(sameAs && { sameAs }),
     });
   }
   if (orders.length === 0) throw new HttpError(409, 'no_change', 'These zones are under this order already.');
@@ -84,7 +102,7 @@ export async function planOrder(draft: DraftOf<'order'>, occasion: Occasion, eva
     pushes: [
       {
         id: orderId,
-        eventKey: eventKeyOf(orderId),
+        eventKey: eventKeyOf(orders[0]!),
         kind: 'order',
         severity: SEVERITY[level],
         wordings,

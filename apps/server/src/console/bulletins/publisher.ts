@@ -5,6 +5,7 @@ import { toneOfKind } from '@storm/core/push/kinds';
 import { finishWording } from '@storm/core/push/message';
 import type { Mode } from '@storm/core/server-info';
 import { DAY, toInstant } from '@storm/core/time';
+import type { Alerts } from '../../alerts/index.ts';
 import type { Clock } from '../../clock.ts';
 import type { Evac } from '../../evac/index.ts';
 import { HttpError } from '../../http/errors.ts';
@@ -23,6 +24,7 @@ interface Parts {
   board: StaffBoard;
   gateway: Gateway;
   clips: Clips;
+  alerts: Alerts;
   evac: Evac;
   clock: Clock;
   mode: Mode;
@@ -148,7 +150,7 @@ export class Publisher {
   }
 
   #planByKind(draft: Draft, author: Person, id: string): Plan | Promise<Plan> {
-    const { board, clock, evac, gateway } = this.#parts;
+    const { board, clock, alerts, evac, gateway } = this.#parts;
     const occasion = { board, id, author: author.name, now: clock.now() };
     switch (draft.kind) {
       case 'update':
@@ -158,7 +160,7 @@ export class Publisher {
       case 'retraction':
         return planRetraction(draft, occasion);
       case 'order':
-        return planOrder(draft, occasion, evac);
+        return planOrder(draft, occasion, { alerts, evac });
       case 'lifting':
         return planLifting(draft, occasion);
     }
