@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@storm/core/time';
 
 export const TAMPA = { id: 'tampa', name: 'Tampa', lat: 27.95, lon: -82.46 };
@@ -27,8 +28,6 @@ const EVENTS = {
   'RP.S': ['Rip Current Statement', 'Moderate'],
 };
 
-let messages = 0;
-
 /** A feature of api.weather.gov's list. `code` is a VTEC phenomenon and significance, such as "TO.W". */
 export function nwsAlert(code, now, given = {}) {
   const { action = 'NEW', number = 1, minutes = 45, geometry = boxAround(TAMPA), zones = ['FLC057'] } = given;
@@ -37,7 +36,7 @@ export function nwsAlert(code, now, given = {}) {
   const vtecTime = (time) => `${time.slice(2, 16).replace(/[-:]/g, '')}Z`;
   const vtec = `/O.${action}.KTBW.${code}.${String(number).padStart(4, '0')}.${vtecTime(sent)}-${vtecTime(ends)}/`;
   const properties = {
-    id: `urn:oid:test.${++messages}`,
+    id: `urn:uuid:${randomUUID()}`,
     event,
     severity,
     status: 'Actual',

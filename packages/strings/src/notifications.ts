@@ -114,7 +114,7 @@ export const notificationStrings = defineStrings({
       decline: 'Only while the app is open',
       running: 'Warnings follow your location.',
       refused: 'Follow me needs location access set to “Always”.',
-      alertsAreFor: (place: string) => `Alerts for your location are for: ${place}`,
+      alertsAreFor: (place: string) => `Your location for alerts: ${place}`,
       asOf: (when: string) => `As of ${when}. It moves only while the app is open.`,
     },
     reach: {
@@ -263,7 +263,7 @@ export const notificationStrings = defineStrings({
       decline: 'Solo con la app abierta',
       running: 'Los avisos siguen su ubicación.',
       refused: 'Seguirme necesita el acceso a la ubicación en «Siempre».',
-      alertsAreFor: (place) => `Las alertas de su ubicación son para: ${place}`,
+      alertsAreFor: (place) => `Su ubicación para las alertas: ${place}`,
       asOf: (when) => `Actualizada: ${when}. Solo cambia con la app abierta.`,
     },
     reach: {
@@ -398,7 +398,7 @@ export const notificationStrings = defineStrings({
       decline: 'Sèlman lè app la ouvri',
       running: 'Avètisman yo ap suiv pozisyon ou.',
       refused: 'Suiv mwen bezwen aksè a pozisyon ou sou «Toujou».',
-      alertsAreFor: (place) => `Alèt pou pozisyon ou yo se pou: ${place}`,
+      alertsAreFor: (place) => `Pozisyon ou pou alèt yo: ${place}`,
       asOf: (when) => `Dènye mizajou: ${when}. Li chanje sèlman lè app la ouvri.`,
     },
     reach: {

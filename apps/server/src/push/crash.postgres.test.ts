@@ -5,10 +5,11 @@ import { testMirror } from '../../test/mirror.ts';
 import { boxAround, nwsAlert, TAMPA } from '../../test/nws-alert.ts';
 import { spawnServer } from '../../test/process.ts';
 import { playExpo } from '../../test/push-providers.ts';
-import { emptyStore } from '../../test/server.ts';
+import { emptyStore, testServer } from '../../test/server.ts';
+import { MOST_BATCHES_PER_LEASE } from './sending/outbox.ts';
 import { MOST_IN_FLIGHT } from './sending/sender.ts';
 
-const [STORED, JOINING] = [40_000, 300];
+const [STORED, JOINING] = [25_000, 300];
 const placeOf = (id) => ({
   ...TAMPA,
   lat: TAMPA.lat + (id % 200) / 1000,
@@ -20,7 +21,15 @@ test('with two of three processes killed mid-send, nobody is missed and only bat
   const mirror = await testMirror();
   const expo = playExpo(mirror);
   mirror.serve('api.weather.gov/alerts/active', { features: [] });
-  const { DATABASE_URL } = await emptyStore();
+  const store = await emptyStore();
+  const { DATABASE_URL } = store;
+  // Opening a store creates its tables.
+  await (await testServer({ store })).close();
+  await storeCrowd(
+    DATABASE_URL,
+    numbers(1, STORED).map((id) => ({ id, places: [placeOf(id)] })),
+    Date.now(),
+  );
   const env = {
     DATABASE_URL,
     UPSTREAM_MIRROR: mirror.url,
@@ -32,11 +41,6 @@ test('with two of three processes killed mid-send, nobody is missed and only bat
     [0, 1, 2].map((index) => spawnServer('start', { ...env, EXPO_ACCESS_TOKEN: String(index) })),
   );
   onTestFinished(() => Promise.all(servers.map((server) => server.stop())));
-  await storeCrowd(
-    DATABASE_URL,
-    numbers(1, STORED).map((id) => ({ id, places: [placeOf(id)] })),
-    Date.now(),
-  );
 
   // The gateway takes batches but holds back its answers, until every process is waiting for some.
   const gate = new EventEmitter().setMaxListeners(0);
@@ -86,6 +90,6 @@ test('with two of three processes killed mid-send, nobody is missed and only bat
 
   expect(numbers(1, STORED + JOINING).filter((id) => !counts.has(tokenOfNumber(id)))).toEqual([]);
   expect([...counts].filter(([to, count]) => count !== (lost.has(to) ? 2 : 1))).toEqual([]);
-  expect(lost.size).toBeLessThanOrEqual(2 * MOST_IN_FLIGHT * 1000);
+  expect(lost.size).toBeLessThanOrEqual(2 * (MOST_IN_FLIGHT + MOST_BATCHES_PER_LEASE) * 100);
   expect(new Set(expo.accepted.map(({ collapseId }) => collapseId)).size).toBe(1);
-}, 150_000);
+}, 125_000);

@@ -99,6 +99,10 @@ export class Notices {
     return notice;
   }
 
+  async matchAgain(db: PushDb, name: string): Promise<void> {
+    await db.updateTable('push_notices').set({ match_due_at: 0 }).where('name', '=', name).execute();
+  }
+
   async stop(name: string): Promise<void> {
     await this.#db.updateTable('push_notices').set({ stopped: 1 }).where('name', '=', name).execute();
   }

@@ -1,10 +1,12 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { boundsAround, boundsOf, pathsOf, type Area, type Bounds } from '@storm/core/geo/geometry';
+import { groupBy } from '@storm/core/group-by';
+import { LRUCache } from 'lru-cache';
 import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
 import type { Machinery } from '../machinery.ts';
 import { anyoneNear } from '../matching/scan.ts';
 import type { Coverage } from '../notice.ts';
-import { digestOf, groupBy } from '../support.ts';
+import { digestOf } from '../support.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { wordAlert } from './wording.ts';
 
@@ -48,7 +50,9 @@ function nameOf(alike: ActiveAlert[]): string {
 export class Announcer {
   readonly #machinery: Machinery;
   readonly #alerts: Alerts;
-  #announced = new Set<string>();
+  readonly #announced = new Set<string>();
+  /** A list can lose an alert for minutes and bring it back, to phones that have registered meanwhile. */
+  readonly #lapsed = new LRUCache<string, true>({ max: 5000 });
   #seen: readonly ActiveAlert[] | undefined;
   #groups = new Map<string, ActiveAlert[]>();
 
@@ -80,7 +84,9 @@ export class Announcer {
 
   async announce(): Promise<void> {
     const current = this.#current();
-    this.#announced = new Set([...this.#announced].filter((name) => current.has(name)));
+    for (const name of this.#announced) {
+      if (!current.has(name) && this.#announced.delete(name)) this.#lapsed.set(name, true);
+    }
     const unannounced = [...current].filter(([name]) => !this.#announced.has(name));
     for (const [eventKey, groups] of groupBy(unannounced, ([, alike]) => alike[0]!.alert.eventKey)) {
       if (this.#machinery.jobs.signal.aborted) return;
@@ -105,6 +111,7 @@ export class Announcer {
           clock.now(),
         );
         if (await notices.add(db, draft)) isNews = true;
+        else if (this.#lapsed.has(name)) await notices.matchAgain(db, name);
       }
       if (isNews) await db.updateTable('push_events').set({ round }).where('key', '=', eventKey).execute();
     });

@@ -181,3 +181,15 @@ test('a warning that goes missing or outlasts a failing source is not called end
   expect(await server.delivered()).toEqual([]);
   expect(titles(await server.issue([]))).toEqual(['ana: Ended: Tornado Warning, Tampa']);
 });
+
+test('a warning that comes back after minutes off the list reaches only those who registered meanwhile', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  const tornado = server.alert('TO.W');
+  await server.issue([tornado]);
+  for (let poll = 0; poll < 5; poll++) await server.issue([], { afterMinutes: 1 });
+  await server.register('bo');
+  expect(await server.issue([], { afterMinutes: 1 })).toEqual([]);
+
+  expect(titles(await server.issue([tornado]))).toEqual(['bo: Tornado Warning: Tampa']);
+});

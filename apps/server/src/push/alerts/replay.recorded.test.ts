@@ -32,7 +32,7 @@ async function beforeMilton() {
     register: (name, locations, more) =>
       server.post('/devices', { pushToken: tokenOf(name), locations, ...more }),
     async poll(features = MILTON) {
-      upstream.setAlerts(features);
+      upstream.setAlerts({ features, updated: new Date(server.clock.now()).toISOString() });
       await server.sources.poll('nws-alerts');
       return delivered();
     },

@@ -5,31 +5,32 @@ import type { PushDb } from '../tables.ts';
 import type { Book, Told } from './once.ts';
 
 const MOST_CACHED_BYTES = 96 * 2 ** 20;
-const SHEET = 256;
+const SHEET_BITS = 10;
+const SHEET = 2 ** SHEET_BITS;
 
-/** One process's copy of an event's committed pages. A sheet of devices takes memory only once one is told. */
-class Copy {
+/** One process's copy of an event's pages. A sheet of devices takes memory only once one of them is told. */
+class Copy implements Book {
   readonly sheets: (Int32Array | undefined)[] = [];
   pages = 0;
   bytes = 256;
 
   get(device: number): Told {
-    return this.sheets[Math.floor(device / SHEET)]?.[device % SHEET] ?? 0;
+    return this.sheets[device >> SHEET_BITS]?.[device % SHEET] ?? 0;
   }
 
-  /** Takes pairs of a device and what it has been told. */
-  apply(entries: Int32Array): void {
-    for (let at = 0; at < entries.length; at += 2) {
-      const index = Math.floor(entries[at]! / SHEET);
-      if (!this.sheets[index]) this.bytes += (this.sheets[index] = new Int32Array(SHEET)).byteLength + 200;
-      this.sheets[index][entries[at]! % SHEET] = entries[at + 1]!;
-    }
+  set(device: number, told: Told): void {
+    const index = device >> SHEET_BITS;
+    // Filling the gap keeps the array from turning into a slow dictionary.
+    while (this.sheets.length <= index) this.sheets.push(undefined);
+    if (!this.sheets[index]) this.bytes += (this.sheets[index] = new Int32Array(SHEET)).byteLength + 200;
+    this.sheets[index][device % SHEET] = told;
   }
 }
 
-/** An event under its lock. Changes stay apart from the copy until they are committed. */
+/** An event under its lock. */
 export class OpenBook implements Book {
-  readonly #changes = new Map<number, Told>();
+  /** The page being written: pairs of a device and what it has now been told. */
+  readonly page: number[] = [];
   readonly copy: Copy;
   readonly event: { key: string; edition: string; round: number; pages: number };
 
@@ -39,21 +40,13 @@ export class OpenBook implements Book {
   }
 
   get(device: number): Told {
-    return this.#changes.get(device) ?? this.copy.get(device);
+    return this.copy.get(device);
   }
 
   set(device: number, told: Told): void {
-    if (told !== this.get(device)) this.#changes.set(device, told);
-  }
-
-  entries(): Int32Array {
-    const entries = new Int32Array(2 * this.#changes.size);
-    let at = 0;
-    this.#changes.forEach((told, device) => {
-      entries[at++] = device;
-      entries[at++] = told;
-    });
-    return entries;
+    if (told === this.copy.get(device)) return;
+    this.copy.set(device, told);
+    this.page.push(device, told);
   }
 }
 
@@ -77,31 +70,21 @@ export class Ledger {
     work: (db: PushDb, bookOf: (key: string) => OpenBook) => Promise<Result>,
   ): Promise<Result> {
     const books = new Map<string, OpenBook>();
-    const written = new Map<OpenBook, Int32Array>();
     const result = await this.#db.transaction().execute(async (db) => {
       // Always in the same order, so that two transactions cannot wait for each other.
       for (const key of [...new Set(keys)].sort()) books.set(key, await this.#open(db, key));
       const outcome = await work(db, (key) => books.get(key)!);
-      for (const book of books.values()) written.set(book, book.entries());
-      const pages = [...written]
-        .filter(([, entries]) => entries.length)
-        .map(([{ event }, entries]) => ({
+      const pages = [...books.values()]
+        .filter(({ page }) => page.length)
+        .map(({ event, page }) => ({
           event_key: event.key,
           page: event.pages,
-          entries: Buffer.from(entries.buffer),
+          entries: Buffer.from(new Int32Array(page).buffer),
         }));
       if (pages.length) await db.insertInto('push_ledger').values(pages).execute();
       return outcome;
     });
-    for (const [{ copy, event }, entries] of written) {
-      // Otherwise the next holder of the lock has already read this page back.
-      if (copy.pages !== event.pages - 1) continue;
-      copy.apply(entries);
-      copy.pages = event.pages;
-      // Setting the same object again would keep its old size.
-      this.#copies.delete(event.edition);
-      this.#copies.set(event.edition, copy, { size: copy.bytes });
-    }
+    for (const { copy, event } of books.values()) this.#copies.set(event.edition, copy, { size: copy.bytes });
     return result;
   }
 
@@ -116,16 +99,20 @@ export class Ledger {
       .returning(['key', 'edition', 'round', 'pages'])
       .executeTakeFirstOrThrow();
     const copy = this.#copies.get(event.edition) ?? new Copy();
+    // It comes back only after a commit, so the changes of a failed transaction go with it.
+    this.#copies.delete(event.edition);
     if (copy.pages < event.pages - 1) {
       const unread = db
         .selectFrom('push_ledger')
         .select('entries')
         .where('event_key', '=', key)
         .where('page', '>', copy.pages);
-      for (const { entries } of await unread.orderBy('page').execute())
-        copy.apply(new Int32Array(new Uint8Array(entries).buffer));
-      copy.pages = event.pages - 1;
+      for (const { entries } of await unread.orderBy('page').execute()) {
+        const pairs = new Int32Array(new Uint8Array(entries).buffer);
+        for (let at = 0; at < pairs.length; at += 2) copy.set(pairs[at]!, pairs[at + 1]!);
+      }
     }
+    copy.pages = event.pages;
     return new OpenBook(copy, event);
   }
 

@@ -1,6 +1,7 @@
+import { groupBy } from '@storm/core/group-by';
 import { SOUND_OF_TONE } from '@storm/core/push/kinds';
 import { z } from 'zod';
-import { chunksOf, groupBy } from '../support.ts';
+import { chunksOf } from '../support.ts';
 import {
   GONE,
   interruptionLevel,
@@ -59,6 +60,9 @@ function sharedJson({ body, data, tone, collapseId, ttlSeconds }: Outgoing, crit
   return JSON.stringify(message).slice('{"data":{'.length);
 }
 
+/** Most text needs no escaping, and finding that out costs far less than a call of `stringify`. */
+const quoted = (text: string): string => (/[^ !#-[\]-~]/.test(text) ? JSON.stringify(text) : `"${text}"`);
+
 const areAlike = (a: Outgoing, b: Outgoing): boolean =>
   a.body === b.body &&
   a.ttlSeconds === b.ttlSeconds &&
@@ -67,11 +71,10 @@ const areAlike = (a: Outgoing, b: Outgoing): boolean =>
 
 /** Three quarters of a batch's text is the same in every message, so that part is serialised once. */
 function requestOf(pushes: Outgoing[], criticalAlerts: boolean): string {
-  const { stringify } = JSON;
   let shared = '';
   const messages = pushes.map((push, index) => {
     if (!index || !areAlike(push, pushes[index - 1]!)) shared = sharedJson(push, criticalAlerts);
-    return `{"to":${stringify(push.to)},"title":${stringify(push.title)},"data":{"locationId":${stringify(push.data.locationId)},${shared}`;
+    return `{"to":${quoted(push.to)},"title":${quoted(push.title)},"data":{"locationId":${quoted(push.data.locationId)},${shared}`;
   });
   return `[${messages.join()}]`;
 }

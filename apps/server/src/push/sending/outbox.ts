@@ -19,7 +19,7 @@ export interface Batch {
 
 /** Longer than any provider may take to answer. The batches of a process that died are then sent again. */
 export const LEASE_MS = 20 * SECOND;
-const MOST_BATCHES_PER_LEASE = 10;
+export const MOST_BATCHES_PER_LEASE = 20;
 /** A lease takes only this much of a provider's time, so a more urgent notice never waits longer. */
 const LEASED_SECONDS = 0.1;
 /** Sending a little under a limit keeps uneven network delays from crossing it. */

@@ -1,10 +1,12 @@
 import { DAY, MINUTE } from '@storm/core/time';
 import type { Machinery } from '../machinery.ts';
 import type { Provider } from '../providers/provider.ts';
+import { chunksOf } from '../support.ts';
 import type { PushDb } from '../tables.ts';
 
 export type Ticket = [id: string, device: number];
 
+const MOST_PER_REQUEST = 1000;
 const READY_AFTER_MS = 15 * MINUTE;
 const ERASED_AFTER_MS = DAY;
 
@@ -12,7 +14,6 @@ const ERASED_AFTER_MS = DAY;
 const nextAsking = ({ clock, settings }: Machinery): number =>
   Math.round(clock.now() + (settings.pollEveryMs ?? READY_AFTER_MS));
 
-/** One lease holds no more tickets than one request may ask about. */
 export async function keepTickets(
   db: PushDb,
   machinery: Machinery,
@@ -20,8 +21,12 @@ export async function keepTickets(
   sentAt: number,
 ): Promise<void> {
   if (!tickets.length) return;
-  const row = { sent_at: sentAt, due_at: nextAsking(machinery), tickets: JSON.stringify(tickets) };
-  await db.insertInto('push_receipts').values(row).execute();
+  const times = { sent_at: sentAt, due_at: nextAsking(machinery) };
+  const rows = chunksOf(tickets, MOST_PER_REQUEST).map((chunk) => ({
+    ...times,
+    tickets: JSON.stringify(chunk),
+  }));
+  await db.insertInto('push_receipts').values(rows).execute();
 }
 
 /** Expo may report a dead token only in the receipt. A receipt that is not ready is asked for again. */

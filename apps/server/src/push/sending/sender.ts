@@ -8,8 +8,8 @@ import { composer } from './compose.ts';
 import type { Batch } from './outbox.ts';
 import { settle, WITHDRAWN, type Attempt } from './settle.ts';
 
-/** Leases that one process has out with one provider. Only these can repeat if it dies. */
-export const MOST_IN_FLIGHT = 6;
+/** A process takes no new lease while this many batches are out with a provider. Only those can repeat if it dies. */
+export const MOST_IN_FLIGHT = 40;
 
 async function outcomesOf(
   provider: Provider,
@@ -27,11 +27,11 @@ export class Sender {
   readonly #pumps = new Map<ProviderName, Promise<void>>();
   /** Counts the calls of `start`. A pump that has missed one looks again before it ends. */
   #starts = 0;
-  readonly #inFlight = new Map<ProviderName, Set<Promise<void>>>();
+  readonly #inFlight = new Map<ProviderName, Map<Promise<void>, Batch[]>>();
 
   constructor(machinery: Machinery) {
     this.#machinery = machinery;
-    for (const name of machinery.providers.keys()) this.#inFlight.set(name, new Set());
+    for (const name of machinery.providers.keys()) this.#inFlight.set(name, new Map());
   }
 
   /** Sets sending going where batches are due, without waiting for it. Resolves to whether it found any. */
@@ -52,7 +52,7 @@ export class Sender {
 
   async finished(): Promise<void> {
     await Promise.all(this.#pumps.values());
-    for (const flights of this.#inFlight.values()) await Promise.all(flights);
+    for (const flights of this.#inFlight.values()) await Promise.all(flights.keys());
   }
 
   /** Clears the queue of notices that have expired or been stopped, without using up any provider's rate. */
@@ -75,7 +75,7 @@ export class Sender {
     const { outbox, jobs, log } = this.#machinery;
     const flights = this.#inFlight.get(provider.name)!;
     for (;;) {
-      if (flights.size >= MOST_IN_FLIGHT) await Promise.race(flights);
+      while ([...flights.values()].flat().length >= MOST_IN_FLIGHT) await Promise.race(flights.keys());
       if (jobs.signal.aborted) return;
       const starts = this.#starts;
       const { batches, waitMs } = await outbox.lease(provider);
@@ -86,7 +86,7 @@ export class Sender {
             log.error({ provider: provider.name, err: error }, 'Could not send batches'),
           )
           .finally(() => flights.delete(flight));
-        flights.add(flight);
+        flights.set(flight, batches);
       }
       await (waitMs ? sleep(Math.min(waitMs, SECOND)) : breathe());
     }

@@ -1,3 +1,4 @@
+import { groupBy } from '@storm/core/group-by';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE, SECOND } from '@storm/core/time';
@@ -6,7 +7,7 @@ import type { Machinery } from '../machinery.ts';
 import { recheckRows, type Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { Outcome } from '../providers/provider.ts';
-import { addTo, groupBy } from '../support.ts';
+import { addTo } from '../support.ts';
 import type { PushDb } from '../tables.ts';
 import type { Batch } from './outbox.ts';
 import { keepTickets, type Ticket } from './receipts.ts';
