@@ -5,9 +5,22 @@ import { spawnServer } from './process.ts';
 
 /** A good value for each required field, by name. A new route with a new field fails until it has one here. */
 const GOOD = {
-  ...{ lat: 27.95, lon: -82.46, toLat: 28.54, toLon: -81.38, z: 6, x: 17, y: 26, layer: 'zones' },
-  ...{ q: 'Tampa', address: '100 Example St', name: 'Home', key: 'none', frame: 'national-0' },
-  ...{ id: `${'a'.repeat(43)}.mp3`, locationId: `${'a'.repeat(43)}.mp3`, source: 'nws' },
+  lat: 27.95,
+  lon: -82.46,
+  toLat: 28.54,
+  toLon: -81.38,
+  z: 6,
+  x: 17,
+  y: 26,
+  layer: 'zones',
+  q: 'Tampa',
+  address: '100 Example St',
+  name: 'Home',
+  key: 'none',
+  frame: 'national-0',
+  id: `${'a'.repeat(43)}.mp3`,
+  locationId: `${'a'.repeat(43)}.mp3`,
+  source: 'nws',
   pushToken: 'ExponentPushToken[careless]',
 };
 const ODD_TEXTS = ['', ' ', '\0', 'a\0b', '\r\n', '\u202e', '🌀', '%', "'; --", '<b>', '../..', '__proto__'];

@@ -13,7 +13,12 @@ const point = { lat: number, lon: number };
 const geometry = z.object({ type: text, coordinates: z.array(z.unknown()).min(1) });
 const reading = z.object({ dbz: number.nullable(), validTime: time });
 const feature = (kind) => ({
-  ...{ id: text, kind: z.literal(kind), name: text, geometry, updatedAt: time, distanceKm: number },
+  id: text,
+  kind: z.literal(kind),
+  name: text,
+  geometry,
+  updatedAt: time,
+  distanceKm: number,
   status: oneOf('open closed unknown'),
 });
 
@@ -22,23 +27,41 @@ const AT = `lat=${HOME.lat}&lon=${HOME.lon}`;
 const REPLIES = {
   [`/alerts?${AT}`]: {
     alerts: some({
-      ...{ id: text, eventKey: text, event: text, headline: text, description: text, areaDesc: text },
-      ...{ effective: time, expires: time, geometry: geometry.nullish() },
+      id: text,
+      eventKey: text,
+      event: text,
+      headline: text,
+      description: text,
+      areaDesc: text,
+      effective: time,
+      expires: time,
+      geometry: geometry.nullish(),
       severity: oneOf('minor moderate severe extreme'),
       source: oneOf('nws nhc radar emergency_mgmt storm_center'),
     }),
   },
   [`/storms?${AT}`]: {
     storms: some({
-      ...{ id: text, name: text, classification: text, category: number.nullable(), windKt: number },
-      ...{ movement: text, advisoryTime: time, advisoryText: text, conePolygon: geometry.nullable() },
+      id: text,
+      name: text,
+      classification: text,
+      category: number.nullable(),
+      windKt: number,
+      movement: text,
+      advisoryTime: time,
+      advisoryText: text,
+      conePolygon: geometry.nullable(),
       trackPoints: some({ ...point, time, windKt: number }),
       impact: z.object({}),
     }),
   },
   '/feeds?source=nhc': {
     items: some({
-      ...{ id: text, title: text, body: text, publishedAt: time, url: z.url().nullish() },
+      id: text,
+      title: text,
+      body: text,
+      publishedAt: time,
+      url: z.url().nullish(),
       source: z.literal('nhc'),
     }),
   },
@@ -51,7 +74,8 @@ const REPLIES = {
   [`/conditions?${AT}`]: { temperatureF: number, windMph: number, observedAt: time },
   [`/radar?${AT}`]: {
     frames: some({
-      ...{ layer: oneOf('national local future'), validTime: time },
+      layer: oneOf('national local future'),
+      validTime: time,
       tileUrlTemplate: text.includes('{z}/{x}/{y}'),
     }),
   },

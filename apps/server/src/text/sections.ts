@@ -86,7 +86,7 @@ function evacuationSection({ evac, isCityCentre }: PlaceStatus, reader: Reader, 
       ${quote(text, language, reader, detail)}
       <p>${clip(byline, 2 * NAME_CHARACTERS)}</p>`;
   return html`<h2>${shellStrings[reader.language].tabs.evacuation}</h2>
-    <p><b>${answer.headline}.</b> ${answer.advice.join(' ')} ${answer.deadline}</p>
+    <p><b>${answer.headline.replace(/\.?$/, '.')}</b> ${answer.advice.join(' ')} ${answer.deadline}</p>
     ${answer.orders.slice(0, MOST_ORDERS).map(order)}
     <p>${answer.ordersNote}</p>
     ${[answer.zone, answer.surge].map(({ label, value, details }) => html`<p>${label}: <b>${value}.</b> ${details.join(' ')}</p>`)}`;
