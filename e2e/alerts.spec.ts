@@ -32,7 +32,7 @@ test('Acceptance 3: a warning opens with its text above the radar', async ({ pag
   await expectAccessible(page);
   await warning.click();
 
-  const text = page.getByRole('region', { name: 'Flash Flood Warning' });
+  const text = page.getByRole('region', { name: 'Flash Flood Warning', exact: true });
   await expect(text.getByText("Turn around, don't drown when encountering flooded roads.")).toBeInViewport();
   await expect(text).toContainText('Doppler radar indicated heavy rain across the warned area.');
   const map = page.locator('[data-testid=map]:visible');
@@ -104,7 +104,9 @@ test('a new warning shows on any screen, and its link follows the update and the
   await issue(tornadoOverTampa('issued'));
   await resume(page);
   await page.getByRole('button', { name: /New for Tampa.*Tornado Warning/ }).click();
-  await expect(page.getByRole('region', { name: 'Tornado Warning' })).toContainText('Take shelter now');
+  await expect(page.getByRole('region', { name: 'Tornado Warning', exact: true })).toContainText(
+    'Take shelter now',
+  );
   await expect(page.getByText('New for Tampa')).toBeHidden();
 
   await issue(
