@@ -4,7 +4,7 @@ import { TOTP } from 'otpauth';
 import { DIST_DIR, spawnServer } from '../apps/server/test/process.ts';
 import { wavClip } from '../apps/server/test/staff.ts';
 import { DESKTOP } from './browser.ts';
-import { expect, expectAccessible, openApp, TAMPA, test } from './fixtures.ts';
+import { expect, expectAccessibleInBothSchemes, openApp, TAMPA, test } from './fixtures.ts';
 
 test.use(DESKTOP);
 
@@ -15,13 +15,14 @@ const field = (page, label) => page.getByLabel(label, { exact: true });
 const goTo = (page, name) => page.getByRole('navigation').getByRole('link', { name }).click();
 
 /** Makes an account as an operator would, and follows its link to choose a password. */
-async function joinStaff(page, server, username, name) {
+async function joinStaff(page, server, username, name, beforeSaving) {
   const command = [join(DIST_DIR, 'cli.js'), 'accounts', 'add', username, '--name', name];
   const output = execFileSync(process.execPath, command, { env: { ...server.env, PUBLIC_URL: server.url } });
   await page.goto(String(output).match(/http\S+/)[0]);
   await button(page, 'Sign in').click();
   await field(page, 'New password').fill(PASSWORD);
   await field(page, 'New password again').fill(PASSWORD);
+  await beforeSaving?.();
   await button(page, 'Save the password').click();
   await expect(page.getByRole('heading', { name: 'Desk' })).toBeVisible();
 }
@@ -93,11 +94,11 @@ test('Acceptance 12: an update for two counties is pushed to the right phones on
     '“Cuidado”: stay off the bridges.\n\n<img src=x> is only text.',
   ];
 
-  await joinStaff(page, server, 'ana', 'Ana Ruiz');
+  await joinStaff(page, server, 'ana', 'Ana Ruiz', () => expectAccessibleInBothSchemes(page));
   await button(page, 'Sign out').click();
   await signIn(page, 'ana', 'a wrong guess');
   await expect(page.getByRole('alert')).toHaveText('The username or password is wrong.');
-  await expectAccessible(page);
+  await expectAccessibleInBothSchemes(page);
   await signIn(page, 'ana');
 
   await write(page, title, body);
@@ -115,14 +116,14 @@ test('Acceptance 12: an update for two counties is pushed to the right phones on
   await page.context().clearCookies();
   await signIn(page, 'ana');
   await expect(field(page, 'Text')).toHaveValue(body);
-  await expectAccessible(page);
+  await expectAccessibleInBothSchemes(page);
 
   await button(page, 'Review').click();
   const review = page.getByRole('dialog');
   await expect(review.getByText('Hillsborough and Pinellas counties')).toBeVisible();
   await expect(review.getByRole('figure', { name: 'Notification in English' })).toContainText(title);
   await expect.poll(() => review.locator('audio').evaluate(({ duration }) => duration)).toBe(1);
-  await expectAccessible(page);
+  await expectAccessibleInBothSchemes(page);
   await field(page, "Your phone's code").fill(orlando.phoneCode);
   await button(page, 'Send to my phone first').click();
   await expect.poll(orlando.pushes).toEqual([`TEST: ${title}`]);
@@ -179,12 +180,14 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   await map.press('Enter');
   await expect(page.getByText('4 corners')).toBeVisible();
   await button(page, 'Remove the last corner').click();
+  await expectAccessibleInBothSchemes(page);
   await button(page, 'Review').click();
   await expect(page.getByText(/^Parts of .*Hillsborough.*Marion/)).toBeVisible();
   await expect(button(page, 'Ask for approval')).toBeDisabled();
   await page.getByLabel('Type REPLAY EXTREME to confirm').fill('replay extreme');
   await button(page, 'Ask for approval').click();
   await expect(button(page, 'Withdraw')).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
   expect(await tampa.pushes()).toEqual([]);
 
   await button(colleague, 'Review').click();
@@ -195,6 +198,7 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
 
   await page.getByRole('link', { name: 'Correct Shelter now' }).click();
   await field(page, 'Text').fill('Go to an inner room.');
+  await expectAccessibleInBothSchemes(page);
   await button(page, 'Review').click();
   await expect(page.getByRole('dialog')).toContainText('Those that got the original');
   await expect(page.getByRole('dialog')).toContainText('Correction: Shelter now');
@@ -203,6 +207,7 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   await goTo(page, 'Updates');
   await page.getByRole('link', { name: 'Retract Shelter now' }).click();
   await field(page, 'Reason').fill('The circulation has died.');
+  await expectAccessibleInBothSchemes(page);
   await button(page, 'Review').click();
   await button(page, 'Send REPLAY push to 1 phone').click();
   await expect.poll(tampa.pushes).toEqual(['Shelter now', 'Retracted: Shelter now']);
@@ -214,7 +219,7 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   const totp = new TOTP({ secret: (await page.locator('code').innerText()).replaceAll(' ', '') });
   await field(page, 'Code from the app').fill(totp.generate());
   await field(page, 'Your password').fill(PASSWORD);
-  await expectAccessible(page);
+  await expectAccessibleInBothSchemes(page);
   await button(page, 'Turn on').click();
   await expect(button(page, 'Turn off')).toBeVisible();
   await button(page, 'Sign out').click();
@@ -224,14 +229,15 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   await expect(page.getByRole('heading', { name: 'Desk' })).toBeVisible();
 });
 
-test("the demo's one-time link opens a drill where edits and orders reach the desk, in the dark and at 320 px", async ({
+test("the demo's one-time link opens a drill where edits and orders reach the desk, also at 320 px", async ({
   page,
 }) => {
   const server = await spawnServer('demo');
   try {
-    await page.emulateMedia({ colorScheme: 'dark' });
     await server.sourcesReady('probsevere', 'nhc-storms', 'fdem-zones', 'fdem-shelter-inventory');
     await page.goto(server.output().match(/sign-in: (\S+)/)[1]);
+    await expect(button(page, 'Sign in')).toBeVisible();
+    await expectAccessibleInBothSchemes(page);
     await button(page, 'Sign in').click();
     await expect(page).toHaveTitle('DRILL: Desk');
 
@@ -242,10 +248,11 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await page.getByLabel('Correct the track').check();
     await page.getByLabel('Moving toward').fill('90');
     await page.getByLabel('Speed').fill('12');
-    await expectAccessible(page);
+    await expectAccessibleInBothSchemes(page);
     await button(page, 'Show in the app').click();
     await button(page, 'Annotate Hurricane Drill').click();
     await field(page, 'Note').fill('Wobbling north.');
+    await expectAccessibleInBothSchemes(page);
     await button(page, 'Show in the app').click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
 
@@ -253,12 +260,13 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await page.getByLabel('Find a shelter or route').fill('tampa shelter');
     await button(page, 'Set status of Tampa Drill Shelter').click();
     await page.getByLabel('Closed').check();
+    await expectAccessibleInBothSchemes(page);
     await button(page, 'Show in the app').click();
     await field(page, 'County').selectOption('Pinellas');
     await page.getByLabel('Zone C').check();
     await page.getByLabel('Mandatory').check();
     await page.getByLabel("The county's instructions").fill('Leave by 8 PM.');
-    await expectAccessible(page);
+    await expectAccessibleInBothSchemes(page);
     await button(page, 'Review').click();
     await expect(page.getByRole('dialog')).toContainText(
       'DRILL: Mandatory evacuation: Pinellas County zone C',
@@ -277,7 +285,7 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
       await goTo(page, name);
       await expect(page.getByText('Loading…')).toHaveCount(0);
       expect([name, await page.evaluate(() => document.documentElement.scrollWidth)]).toEqual([name, 320]);
-      await expectAccessible(page);
+      await expectAccessibleInBothSchemes(page);
     }
   } finally {
     await server.stop();

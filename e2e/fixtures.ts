@@ -48,9 +48,26 @@ export const test = base.extend({
   },
 });
 
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+export async function expectAccessible(page, options = {}) {
+  // Outside legacy mode, which suits pages without frames, axe opens a page of its own for every run.
+  const { violations } = await new AxeBuilder({ page }).options(options).setLegacyMode().analyze();
   expect(
     violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join(' | ')}`),
   ).toEqual([]);
+}
+
+async function showIn(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  // The page learns of the change at its next frame, and has drawn it by the one after.
+  await page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
+}
+
+/** For a page that is light, and is left so. Only its colours differ in the dark, so only they are checked twice. */
+export async function expectAccessibleInBothSchemes(page) {
+  await expectAccessible(page);
+  await showIn(page, 'dark');
+  await expectAccessible(page, { runOnly: ['color-contrast', 'link-in-text-block'] });
+  await showIn(page, 'light');
 }

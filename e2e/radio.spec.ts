@@ -46,7 +46,7 @@ test('the small player follows across tabs, and Stop is remembered', async ({ pa
   await listen(page, drill);
   await expectAccessible(page);
   await page.getByRole('tab', { name: 'Feeds' }).click();
-  await expect(page.getByText('WUSF 89.7 FM · On air')).toBeVisible();
+  await expect(page.getByText('WUSF 89.7 FM, On air')).toBeVisible();
   await page.getByRole('button', { name: 'Stop' }).last().click();
   expect(await page.evaluate(() => window.lastAudio.paused)).toBe(true);
 });

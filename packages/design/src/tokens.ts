@@ -41,6 +41,14 @@ const LIGHT = {
 export type Colors = typeof LIGHT;
 export type Tone = keyof Colors['signs'];
 
+/** For a storm center update, which has a severity but is neither a watch nor a warning. */
+export const SEVERITY_TONES = {
+  minor: 'plain',
+  moderate: 'plain',
+  severe: 'warning',
+  extreme: 'emergency',
+} as const satisfies Record<string, Tone>;
+
 export const COLORS: Record<Scheme, Colors> = {
   light: LIGHT,
   dark: {

@@ -27,7 +27,7 @@ export interface Quote {
 
 export interface PhrasedAnswer {
   headline: string;
-  /** The warnings' own action lines. They come before our advice. */
+  /** The warnings' own action lines, in English. */
   calls: Quote[];
   advice: string[];
   deadline: string | undefined;

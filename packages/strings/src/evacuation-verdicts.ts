@@ -8,7 +8,8 @@ export const evacuationVerdictStrings = defineStrings({
     risingWater: 'If water comes in, go to the highest floor, but never into a closed attic.',
     call911: 'Call 911 if a life is in danger. Help may not come until the wind drops.',
     takeCover: 'Do not drive. Take cover now.',
-    takeCoverAdvice: 'Stay off the roads until this warning ends. Call 911 if a life is in danger.',
+    takeCoverAdvice:
+      'Go to an inside room, away from windows. Stay off the roads until this warning ends. Call 911 if a life is in danger.',
     orderNamesZone: (zone: string) => `Evacuation order for Zone ${zone}`,
     orderNamesZoneAdvice: 'This place is in that zone. Read the order below, and leave when it says to.',
     orderInCounty: (county: string) => `Evacuation order in ${county} County`,
@@ -42,7 +43,7 @@ export const evacuationVerdictStrings = defineStrings({
     call911: 'Llame al 911 si una vida corre peligro. Puede que la ayuda no llegue hasta que baje el viento.',
     takeCover: 'No conduzca. Refúgiese ya.',
     takeCoverAdvice:
-      'No salga a la carretera hasta que termine este aviso. Llame al 911 si una vida corre peligro.',
+      'Vaya a un cuarto interior, lejos de las ventanas. No salga a la carretera hasta que termine este aviso. Llame al 911 si una vida corre peligro.',
     orderNamesZone: (zone) => `Orden de evacuación para la Zona ${zone}`,
     orderNamesZoneAdvice: 'Este lugar está en esa zona. Lea la orden abajo y salga cuando lo indique.',
     orderInCounty: (county) => `Orden de evacuación en el condado de ${county}`,
@@ -77,7 +78,8 @@ export const evacuationVerdictStrings = defineStrings({
     risingWater: 'Si dlo antre, monte nan etaj ki pi wo a, men pa janm al nan yon galata ki fèmen.',
     call911: 'Rele 911 si lavi yon moun an danje. Sekou ka pa rive toutotan van an pa bese.',
     takeCover: 'Pa kondui. Mete w alabri kounye a.',
-    takeCoverAdvice: 'Pa pran wout jiskaske avètisman sa a fini. Rele 911 si lavi yon moun an danje.',
+    takeCoverAdvice:
+      'Ale nan yon pyès anndan, lwen fenèt. Pa pran wout jiskaske avètisman sa a fini. Rele 911 si lavi yon moun an danje.',
     orderNamesZone: (zone) => `Lòd evakyasyon pou Zòn ${zone}`,
     orderNamesZoneAdvice: 'Kote sa a nan zòn sa a. Li lòd ki anba a, epi pati lè li di sa.',
     orderInCounty: (county) => `Lòd evakyasyon nan konte ${county}`,

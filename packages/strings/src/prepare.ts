@@ -87,10 +87,10 @@ export const prepareStrings = defineStrings({
   es: {
     checklist: 'Lista de suministros',
     ready: (checked, total) => `${checked} de ${total} listos`,
-    empty: 'Agregue su primer suministro.',
+    empty: 'Añada su primer suministro.',
     newItem: 'Nuevo artículo',
     example: 'Agua, 3',
-    add: 'Agregar',
+    add: 'Añadir',
     item: 'Artículo',
     quantity: 'Cantidad',
     reorder: 'Ordenar',
@@ -109,8 +109,8 @@ export const prepareStrings = defineStrings({
       full: 'La lista está llena. Elimine un artículo primero.',
     },
     kit: 'Kit para siete días',
-    kitOffer: 'Agregar un kit de siete días',
-    addKit: 'Agregar a mi lista',
+    kitOffer: 'Añadir un kit de siete días',
+    addKit: 'Añadir a mi lista',
     kitAdded: 'El kit ya está en su lista.',
     household: {
       people: 'Personas',

@@ -1,6 +1,7 @@
 import type { Bulletin, Draft, Review } from '@storm/core/console/bulletin';
 import { confirms } from '@storm/core/console/safeguards';
 import { boundsOf } from '@storm/core/geo/geometry';
+import { SEVERITY_TONES } from '@storm/design/tokens';
 import { useQuery } from '@tanstack/react-query';
 import { Newspaper, Smartphone } from 'lucide-react';
 import { useId, useMemo, useState, type ReactNode } from 'react';
@@ -12,7 +13,7 @@ import { RadarMap } from '../map/radar-map.tsx';
 import { useAnnounce } from '../shell/notice.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { count, Section } from '../ui/page.tsx';
-import { Problem, SEVERITY_TONES, Sign, Tag } from '../ui/signs.tsx';
+import { Problem, Sign, Tag } from '../ui/signs.tsx';
 import { FeedPreview, NotificationPreviews } from './previews.tsx';
 import { TestSendForm } from './test-send.tsx';
 

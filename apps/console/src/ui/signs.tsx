@@ -1,14 +1,6 @@
-import type { Severity } from '@storm/core/severity';
 import type { Tone } from '@storm/design/tokens';
 import { CircleAlert, type LucideIcon } from 'lucide-react';
 import type { CSSProperties, ReactNode } from 'react';
-
-export const SEVERITY_TONES: Record<Severity, Tone> = {
-  minor: 'plain',
-  moderate: 'plain',
-  severe: 'warning',
-  extreme: 'emergency',
-};
 
 export const colorsOf = (tone: Tone): CSSProperties => ({
   backgroundColor: `var(--${tone}-face)`,

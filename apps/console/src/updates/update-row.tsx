@@ -1,9 +1,10 @@
 import type { Update } from '@storm/core/console/update';
+import { SEVERITY_TONES } from '@storm/design/tokens';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useNow } from '../data/queries.ts';
 import { Row, When } from '../ui/page.tsx';
-import { SEVERITY_TONES, Tag } from '../ui/signs.tsx';
+import { Tag } from '../ui/signs.tsx';
 
 export function UpdateRow({ update, readOnly }: { update: Update; readOnly?: boolean }): ReactNode {
   const { id, content, retraction, correctedAt, expiresAt } = update;

@@ -51,7 +51,7 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** What a screen reader says. */
   label: string;
   icon: Glyph;
-  /** Gives it a face of its own, for floating over the map. */
+  /** Gives it a face of its own, as it needs over the map. */
   raised?: boolean;
 }
 

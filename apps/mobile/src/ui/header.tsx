@@ -60,5 +60,5 @@ export function Header({ title, tab, actions }: HeaderProps): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, borderBottomWidth: 1 },
   tabHeader: { paddingLeft: SPACE.l },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACE.xs },
 });

@@ -43,24 +43,37 @@ export function Row({
   const { surface, rule } = useColors();
   const { cramped } = useRoom();
   const figureText = figure !== undefined && <Text variant="heading">{figure}</Text>;
-  const content = (
+  const titleText = <Text variant="strong">{title}</Text>;
+  const detailText = detail ? (
+    <Text variant="small" ink="quietInk">
+      {detail}
+    </Text>
+  ) : null;
+  const chevron = onPress && !actions && <Icon glyph={ChevronRight} size={20} ink="quietInk" />;
+  const end = marker === undefined ? chevron : marker;
+  // In large text only the title shares its line, and all else has the whole width.
+  const content = cramped ? (
+    <View style={styles.words}>
+      <View style={styles.line}>
+        {lead}
+        <View style={styles.filling}>{titleText}</View>
+        {end}
+      </View>
+      {detailText}
+      {figureText}
+      {children}
+    </View>
+  ) : (
     <>
       {lead}
-      {icon && !cramped && <Icon glyph={icon} ink="quietInk" />}
+      {icon && <Icon glyph={icon} ink="quietInk" />}
       <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="small" ink="quietInk">
-            {detail}
-          </Text>
-        ) : null}
-        {cramped && figureText}
+        {titleText}
+        {detailText}
         {children}
       </View>
-      {!cramped && figureText}
-      {marker === undefined
-        ? onPress && !actions && <Icon glyph={ChevronRight} size={20} ink="quietInk" />
-        : marker}
+      {figureText}
+      {end}
     </>
   );
   return (
@@ -88,6 +101,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.m,
   },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   filling: { flex: 1 },
   words: { flex: 1, gap: 2 },
   actions: {

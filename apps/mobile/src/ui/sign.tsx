@@ -32,15 +32,23 @@ export function Sign({ tone, children, compact, onPress, style }: SignProps): Re
   );
 }
 
+export interface TagProps {
+  tone: Tone;
+  label: string;
+  icon?: Glyph;
+  /** The label is too long to read well in capitals. */
+  sentence?: boolean;
+}
+
 /** A word or two on a sign's colour, such as "Open" or "Watch". */
-export function Tag({ tone, label, icon }: { tone: Tone; label: string; icon?: Glyph }): ReactNode {
+export function Tag({ tone, label, icon, sentence }: TagProps): ReactNode {
   const { signs, outline } = useColors();
   const { face, ink } = signs[tone];
   return (
     <View style={[styles.tag, { backgroundColor: face, borderColor: tone === 'plain' ? outline : face }]}>
       <InkContext value={ink}>
         {icon && <Icon glyph={icon} size={14} />}
-        <Text variant="legend" style={styles.tagLabel}>
+        <Text variant={sentence ? 'small' : 'legend'} style={styles.tagLabel}>
           {label}
         </Text>
       </InkContext>

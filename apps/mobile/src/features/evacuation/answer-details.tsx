@@ -4,30 +4,16 @@ import { ZOOM } from '@storm/map-style/camera';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import type { PhrasedAnswer } from '@storm/strings/evacuation-answer';
 import Caravan from 'lucide-react-native/icons/caravan';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
 import { showOnMap } from '@/features/map/selection.ts';
 import { startAdding } from '@/features/places/adding.ts';
-import { Icon, type Glyph } from '@/ui/icon.tsx';
+import { LinkRow } from '@/ui/link.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { LINKS, openLink } from './links.ts';
-
-export function LinkRow({
-  url,
-  ...row
-}: {
-  url: string;
-  icon?: Glyph;
-  title: string;
-  detail?: string;
-}): ReactNode {
-  const marker = <Icon glyph={ExternalLink} size={20} ink="link" />;
-  return <Row {...row} role="link" marker={marker} onPress={() => openLink(url)} />;
-}
+import { LINKS } from './links.ts';
 
 export interface AnswerDetailsProps {
   place: SavedLocation;

@@ -16,11 +16,12 @@ import { StyleSheet, View } from 'react-native';
 import { startAdding } from '@/features/places/adding.ts';
 import { Button } from '@/ui/button.tsx';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
+import { openLink } from '@/ui/link.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text, useInk } from '@/ui/text.tsx';
 import { useRoom } from '@/ui/theme.ts';
-import { useStrings } from '@/ui/wording.ts';
-import { LINKS, openLink } from './links.ts';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { LINKS } from './links.ts';
 import { Quotation } from './quotation.tsx';
 
 const LOOKS: Record<Verdict, { tone: Tone; icon: Glyph }> = {
@@ -37,11 +38,12 @@ const LOOKS: Record<Verdict, { tone: Tone; icon: Glyph }> = {
 
 /** One line of a mileage sign: what it is on the left, and the answer on the right. */
 function Line({ label, value, figure }: { label: string; value: string; figure?: string }): ReactNode {
+  const { cramped } = useRoom();
   return (
-    <View style={[styles.line, { borderColor: useInk() }]}>
+    <View style={[styles.line, !cramped && styles.across, { borderColor: useInk() }]}>
       <Text>{label}</Text>
-      <View style={styles.values}>
-        <Text variant="heading" style={styles.value}>
+      <View style={!cramped && styles.values}>
+        <Text variant="heading" style={!cramped && styles.value}>
           {value}
         </Text>
         {figure && <Text variant="heading">{figure}</Text>}
@@ -56,6 +58,9 @@ export function AnswerSign({ answer, words }: { answer: PlainAnswer; words: Phra
   const { verdict, surge, zone, isTooLateToDrive } = answer;
   const { tone, icon } = LOOKS[verdict];
   const feet = surge.result === 'in' && surge.forecast ? formatFeet(surge.forecast) : undefined;
+  // The warnings' own lines lead, unless they would stand between the reader and words in their language.
+  const readsEnglish = useReader().language === 'en';
+  const calls = words.calls.map((call) => <Quotation key={call.text} quote={call} strong={readsEnglish} />);
   return (
     <Sign tone={verdict === 'in-surge-area' && surge.decidedBy === 'watch' ? 'watch' : tone}>
       <View style={styles.beside}>
@@ -64,13 +69,12 @@ export function AnswerSign({ answer, words }: { answer: PlainAnswer; words: Phra
           {words.headline}
         </Text>
       </View>
-      {words.calls.map((call) => (
-        <Quotation key={call.text} quote={call} strong />
-      ))}
-      <Text>{words.advice.join(' ')}</Text>
+      {readsEnglish && calls}
+      <Text variant={readsEnglish ? 'body' : 'strong'}>{words.advice.join(' ')}</Text>
       {isTooLateToDrive && (
         <Button icon={Phone} label={t.call911} onPress={() => openLink(LINKS.emergency)} />
       )}
+      {!readsEnglish && calls}
       {words.deadline && (
         <View style={styles.beside}>
           {!cramped && <Icon glyph={Clock} />}
@@ -92,14 +96,8 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   filling: { flex: 1 },
   lines: { marginTop: SPACE.xs },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACE.m,
-    paddingVertical: SPACE.s,
-    borderTopWidth: 1,
-  },
+  line: { paddingVertical: SPACE.s, borderTopWidth: 1 },
+  across: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.m },
   values: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
   value: { textAlign: 'right' },
 });

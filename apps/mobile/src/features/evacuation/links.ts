@@ -1,8 +1,6 @@
 import type { LatLon } from '@storm/core/geo/point';
-import { evacuationStrings } from '@storm/strings/evacuation';
-import { Linking, Platform } from 'react-native';
-import { language } from '@/data/preferences.ts';
-import { showToast } from '@/ui/toast.tsx';
+import { Platform } from 'react-native';
+import { openLink } from '@/ui/link.tsx';
 
 export const LINKS = {
   orders: 'https://www.floridadisaster.org/evacuation-orders/',
@@ -10,10 +8,6 @@ export const LINKS = {
   specialNeedsRegistry: 'https://snr.flhealthresponse.com',
   emergency: 'tel:911',
 };
-
-export function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast(evacuationStrings[language.get()].couldNotOpen));
-}
 
 /** Hands a point or an address to the phone's maps app. Where the trip starts is left to that app. */
 export function openDirections(to: LatLon | string): void {

@@ -10,13 +10,13 @@ import { lowData } from '@/data/preferences.ts';
 import { keepServerData, useServerData } from '@/data/server-data.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { Button } from '@/ui/button.tsx';
-import { Choice } from '@/ui/choice.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { feedQuery, markOf, markRead, PAGE_SIZE, readMarks } from './feed-data.ts';
 import { FeedEntry } from './feed-entry.tsx';
+import { SourceChoice } from './source-choice.tsx';
 
 /** `?source=` picks the tab and `&item=` opens an item, which is how a push leads here. */
 export function FeedsScreen(): ReactNode {
@@ -64,15 +64,7 @@ export function FeedsScreen(): ReactNode {
 
   return (
     <Screen tab title={shell.tabs.feeds} data={feed}>
-      <Block>
-        <Choice
-          tabs
-          label={shell.tabs.feeds}
-          options={FeedSource.options.map((value) => ({ value, label: t.sources[value] }))}
-          value={source}
-          onChange={(value) => router.setParams({ source: value, item: undefined })}
-        />
-      </Block>
+      <SourceChoice source={source} />
       {items.length === 0 && nothing()}
       {items.map((item) => (
         <FeedEntry

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   grip: { position: 'absolute', top: 6, left: '50%', width: 36, height: 4, marginLeft: -18, borderRadius: 1 },
-  title: { flex: 1, outlineWidth: 0 },
+  title: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -4,21 +4,18 @@ import { guideStrings } from '@storm/strings/guide';
 import { prepareStrings } from '@storm/strings/prepare';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { language } from '@/data/preferences.ts';
 import { ReadAloud } from '@/features/radio/read-aloud.tsx';
+import { Bullet } from '@/ui/bullet.tsx';
 import { Block, Section, Wrap } from '@/ui/layout.tsx';
-import { Row } from '@/ui/row.tsx';
+import { LinkRow } from '@/ui/link.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
-
-/** A tablet cannot dial, and the number is on the screen anyway. */
-const open = (url: string): void => void Linking.openURL(url).catch(() => {});
 
 export function ArticleScreen(): ReactNode {
   const t = useStrings(prepareStrings);
@@ -37,12 +34,9 @@ export function ArticleScreen(): ReactNode {
         </Sign>
         <View role="list" style={styles.steps}>
           {steps.map((step) => (
-            <View key={step} role="listitem" style={styles.step}>
-              <Text variant="strong" aria-hidden>
-                •
-              </Text>
-              <Text style={styles.words}>{step}</Text>
-            </View>
+            <Bullet key={step} role="listitem">
+              <Text>{step}</Text>
+            </Bullet>
           ))}
         </View>
         <Wrap>
@@ -50,18 +44,17 @@ export function ArticleScreen(): ReactNode {
         </Wrap>
       </Block>
       {calls.map((line) => (
-        <Row
+        <LinkRow
           key={line}
-          role="link"
           icon={Phone}
           title={t.call(HELP_LINES[line])}
           detail={t.helpLines[line]}
-          onPress={() => open(`tel:${HELP_LINES[line].replaceAll('-', '')}`)}
+          url={`tel:${HELP_LINES[line].replaceAll('-', '')}`}
         />
       ))}
       <Section title={t.sources}>
         {sources.map(({ name, url }) => (
-          <Row key={url} role="link" icon={ExternalLink} title={name} onPress={() => open(url)} />
+          <LinkRow key={url} title={name} url={url} />
         ))}
       </Section>
     </Screen>
@@ -70,6 +63,4 @@ export function ArticleScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   steps: { gap: SPACE.m },
-  step: { flexDirection: 'row', gap: SPACE.s },
-  words: { flex: 1 },
 });

@@ -1,15 +1,18 @@
 import { Household, kitFor, MOST_IN_HOUSEHOLD } from '@storm/core/prepare/kit';
+import { SPACE, TOUCH } from '@storm/design/tokens';
 import { prepareStrings } from '@storm/strings/prepare';
 import { useAtomValue } from 'jotai';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { savedValue } from '@/data/saved-value.ts';
 import { Button, IconButton } from '@/ui/button.tsx';
 import { goBack } from '@/ui/header.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
+import { Text } from '@/ui/text.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { ToggleRow } from '@/ui/toggle-row.tsx';
 import { useStrings } from '@/ui/wording.ts';
@@ -31,17 +34,27 @@ function CountRow({ of, least }: { of: 'people' | 'infants' | 'pets'; least: num
       [of]: Math.max(least, Math.min(MOST_IN_HOUSEHOLD, members[of] + by)),
     }));
   const steppers = (
-    <>
-      <IconButton label={t.fewer(title)} icon={Minus} disabled={count <= least} onPress={() => step(-1)} />
+    <View style={styles.steppers}>
       <IconButton
+        raised
+        label={t.fewer(title)}
+        icon={Minus}
+        disabled={count <= least}
+        onPress={() => step(-1)}
+      />
+      <Text variant="heading" aria-live="polite" style={styles.count}>
+        {count}
+      </Text>
+      <IconButton
+        raised
         label={t.more(title)}
         icon={Plus}
         disabled={count >= MOST_IN_HOUSEHOLD}
         onPress={() => step(1)}
       />
-    </>
+    </View>
   );
-  return <Row title={title} figure={String(count)} actions={steppers} />;
+  return <Row title={title} actions={steppers} />;
 }
 
 export function KitScreen(): ReactNode {
@@ -75,3 +88,8 @@ export function KitScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  steppers: { flexDirection: 'row', alignItems: 'center', padding: SPACE.s },
+  count: { minWidth: TOUCH, textAlign: 'center' },
+});

@@ -17,6 +17,7 @@ import { showToast } from '@/ui/toast.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useIsAfterStorm } from './after-storm.tsx';
 import { checklist } from './checklist.ts';
+import { ARTICLE_GLYPHS } from './glyphs.ts';
 
 /** The two platforms start the body of an sms: link differently. */
 const messageLink = (text: string): string =>
@@ -40,6 +41,7 @@ export function PrepareScreen(): ReactNode {
         {ARTICLE_IDS.filter((id) => ARTICLES[id].phase === phase).map((id) => (
           <Row
             key={id}
+            icon={ARTICLE_GLYPHS[id]}
             title={guide[id].title}
             detail={guide[id].lead}
             onPress={() => router.push(`/prepare/guide/${id}`)}

@@ -3,7 +3,7 @@ import { radioStrings } from '@storm/strings/radio';
 import { router, usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Square from 'lucide-react-native/icons/square';
+import Stop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/button.tsx';
@@ -29,10 +29,10 @@ export function MiniPlayer(): ReactNode {
         <Touchable onPress={() => router.navigate('/radio')} style={styles.station}>
           <Icon glyph={RadioTower} size={20} />
           <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.words}>
-            {`${stationName(player.station)} · ${t.states[player.state]}`}
+            {`${stationName(player.station)}, ${t.states[player.state]}`}
           </Text>
         </Touchable>
-        <IconButton label={t.stop} icon={Square} onPress={turnOff} />
+        <IconButton label={t.stop} icon={Stop} onPress={turnOff} />
       </InkContext>
     </View>
   );

@@ -1,6 +1,6 @@
 import { radioStrings } from '@storm/strings/radio';
 import Mic from 'lucide-react-native/icons/mic';
-import Square from 'lucide-react-native/icons/square';
+import Stop from 'lucide-react-native/icons/circle-stop';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SERVER_URL } from '@/data/api.ts';
 import { playSound } from '@/platform/audio';
@@ -35,7 +35,7 @@ export function PlayClip({
 
   return (
     <Button
-      icon={playing ? Square : Mic}
+      icon={playing ? Stop : Mic}
       label={playing ? t.stop : t.playClip}
       onPress={() => setPlaying(!playing)}
     />

@@ -76,7 +76,7 @@ export function RadioScreen(): ReactNode {
   }
 
   return (
-    <Screen tab title={useStrings(shellStrings).tabs.radio}>
+    <Screen tab title={useStrings(shellStrings).tabs.radio} data={reply}>
       <Block>
         {reply.loading && !selected ? (
           <Loading />

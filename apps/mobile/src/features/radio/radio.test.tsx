@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { queryClient } from '@/data/query-client.ts';
 import { openApp } from '../../../test/app.tsx';
 import { players } from '../../../test/audio.js';
 import { ORLANDO, TAMPA } from '../../../test/places.mjs';
 import { stopRadio } from './player.ts';
+
+jest.mock('expo-location', () => ({ getForegroundPermissionsAsync: async () => ({ granted: false }) }));
 
 const station = (callSign, { name, lat, lon }, frequencyMhz, parentId = null) => ({
   id: callSign.toLowerCase(),
@@ -77,4 +80,15 @@ test('a listener far from the playing station is offered the nearer one', async 
   fireEvent.press(screen.getByText('WMFE 90.7 FM'));
   fireEvent.press(await screen.findByText('Switch to WUSF in Tampa, which is nearer'));
   expect(players.map(({ uri }) => uri.slice(-4))).toEqual(['wusf', 'wmfe', 'wusf']);
+});
+
+test('offline, the saved stations stay, with their age', async () => {
+  stopRadio();
+  const { routes } = await openApp('/radio', { routes: { '/stations': { stations } } });
+  await screen.findByText('WMFE 90.7 FM');
+  delete routes['/stations'];
+  void queryClient.refetchQueries();
+  await wait(20_000);
+  expect(screen.getByText(/^Updated \d+:\d\d [AP]M, offline$/)).toBeOnTheScreen();
+  expect(screen.getByText('WMFE 90.7 FM')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { radioStrings } from '@storm/strings/radio';
 import * as Speech from 'expo-speech';
-import Square from 'lucide-react-native/icons/square';
+import Stop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
@@ -41,7 +41,7 @@ export function ReadAloud({ text, lang = 'en' }: { text: string; lang?: string }
     };
   }, [spoken, lang, t]);
 
-  if (spoken) return <Button icon={Square} label={t.stopReading} onPress={() => setSpoken(undefined)} />;
+  if (spoken) return <Button icon={Stop} label={t.stopReading} onPress={() => setSpoken(undefined)} />;
   return (
     <Button icon={Volume2} label={t.readAloud} onPress={() => setSpoken(text.match(SENTENCE) ?? undefined)} />
   );

@@ -3,7 +3,7 @@ import { radioStrings } from '@storm/strings/radio';
 import { shellStrings } from '@storm/strings/shell';
 import { useAtomValue } from 'jotai';
 import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import Stop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
 import { Sign } from '@/ui/sign.tsx';
@@ -43,7 +43,7 @@ export function StationSign({
   }
   const control =
     state && state !== 'paused'
-      ? { icon: Square, label: t.stop, onPress: turnOff }
+      ? { icon: Stop, label: t.stop, onPress: turnOff }
       : { icon: Play, label: t.play, onPress: () => turnOn(station) };
   return (
     <Sign tone="service">

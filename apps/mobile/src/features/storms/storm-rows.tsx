@@ -18,7 +18,7 @@ function PlaceTag({ storm, place }: { storm: Storm; place: SavedLocation }): Rea
   const reader = useReader(place.timeZone);
   const impact = useImpact(storm, place);
   if (!couldAffect(impact)) return null;
-  return <Tag {...lookOf(impact)} label={`${place.name}: ${impactAnswer(impact, reader)}`} />;
+  return <Tag sentence {...lookOf(impact)} label={`${place.name}: ${impactAnswer(impact, reader)}`} />;
 }
 
 /** A storm, with a tag for each saved place that it could affect. */

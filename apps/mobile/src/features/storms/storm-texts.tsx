@@ -2,40 +2,39 @@ import type { Storm } from '@storm/core/storms/storm';
 import { plainText, reflow } from '@storm/core/text/reflow';
 import { formatWhen } from '@storm/strings/format';
 import { stormStrings } from '@storm/strings/storms';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
-import { Bulletin } from '@/features/alerts/bulletin.tsx';
+import type { ReactNode } from 'react';
 import { ReadAloud } from '@/features/radio/read-aloud.tsx';
-import { Icon } from '@/ui/icon.tsx';
-import { Block, Section } from '@/ui/layout.tsx';
-import { Row } from '@/ui/row.tsx';
+import { Bulletin, LanguageNote } from '@/ui/bulletin.tsx';
+import { FoldingRow } from '@/ui/folding-row.tsx';
+import { Block, Section, Wrap } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 
-export function OfficialText({ text }: { text: string }): ReactNode {
+function OfficialText({ text }: { text: string }): ReactNode {
   return (
     <Block>
-      <ReadAloud text={plainText(reflow(text))} lang="en" />
+      <Wrap>
+        <ReadAloud text={plainText(reflow(text))} lang="en" />
+      </Wrap>
+      <LanguageNote />
       <Bulletin text={text} />
     </Block>
   );
 }
 
-function Folded({ title, detail, text }: { title: string; detail: string; text: string }): ReactNode {
-  const [open, setOpen] = useState(false);
-  const marker = <Icon glyph={open ? ChevronUp : ChevronDown} ink="quietInk" />;
+export function FoldedText({
+  title,
+  detail,
+  text,
+}: {
+  title: string;
+  detail: string;
+  text: string;
+}): ReactNode {
   return (
-    <>
-      <Row
-        title={title}
-        detail={detail}
-        aria-expanded={open}
-        marker={marker}
-        onPress={() => setOpen(!open)}
-      />
-      {open && <OfficialText text={text} />}
-    </>
+    <FoldingRow title={title} detail={detail}>
+      {() => <OfficialText text={text} />}
+    </FoldingRow>
   );
 }
 
@@ -47,6 +46,7 @@ export function KeyMessages({ storm: { headline, discussion } }: { storm: Storm 
   return (
     <Section title={t.keyMessages}>
       <Block>
+        <LanguageNote />
         {headline && (
           <Text variant="strong" lang="en">
             {headline}
@@ -72,9 +72,11 @@ export function StormTexts({ storm: { update, discussion, advisoryText } }: { st
   const reader = useReader();
   return (
     <Section title={t.advisoryText}>
-      {update && <Folded title={t.update} detail={formatWhen(update.issuedAt, reader)} text={update.text} />}
+      {update && (
+        <FoldedText title={t.update} detail={formatWhen(update.issuedAt, reader)} text={update.text} />
+      )}
       {discussion && (
-        <Folded title={t.discussion} detail={t.advisory(discussion.advisory)} text={discussion.text} />
+        <FoldedText title={t.discussion} detail={t.advisory(discussion.advisory)} text={discussion.text} />
       )}
       {advisoryText ? (
         <OfficialText text={advisoryText} />

@@ -1,4 +1,5 @@
 import type { Outlook } from '@storm/core/storms/storm';
+import { alertStrings } from '@storm/strings/alerts';
 import { formatWhen } from '@storm/strings/format';
 import { outlookSummary } from '@storm/strings/storm-wording';
 import { stormStrings } from '@storm/strings/storms';
@@ -7,13 +8,13 @@ import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { Footnote } from './footnote.tsx';
 import { AtlanticRows, StormRow } from './storm-rows.tsx';
-import { OfficialText } from './storm-texts.tsx';
+import { FoldedText } from './storm-texts.tsx';
 import { useStorms } from './storms.ts';
 
 function OutlookDetails({ outlook }: { outlook: Outlook }): ReactNode {
   const t = useStrings(stormStrings);
+  const { fullText } = useStrings(alertStrings);
   const reader = useReader();
   return (
     <>
@@ -26,8 +27,11 @@ function OutlookDetails({ outlook }: { outlook: Outlook }): ReactNode {
           figure={`${chances.at(-1)!.percent}%`}
         />
       ))}
-      <Footnote>{`${t.center}, ${formatWhen(outlook.issuedAt, reader, { zone: true })}`}</Footnote>
-      <OfficialText text={outlook.text} />
+      <FoldedText
+        title={fullText}
+        detail={`${t.center}, ${formatWhen(outlook.issuedAt, reader, { zone: true })}`}
+        text={outlook.text}
+      />
     </>
   );
 }
