@@ -264,7 +264,7 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await button(page, 'Show in the app').click();
     await field(page, 'County').selectOption('Pinellas');
     await page.getByLabel('Zone C').check();
-    await page.getByLabel('Mandatory').check();
+    await page.getByRole('radio', { name: /^Mandatory/ }).check();
     await page.getByLabel("The county's instructions").fill('Leave by 8 PM.');
     await expectAccessibleInBothSchemes(page);
     await button(page, 'Review').click();

@@ -49,7 +49,7 @@ const ROAD_EVENT_NAMES: Record<RoadEvent['kind'], string> = {
 };
 
 function roadItem({ id, kind, road, direction, county, description, updatedAt }: RoadEvent): FeedItem {
-  const where = [road, direction].filter(Boolean).join(' ');
+  const where = [road, direction?.replace(/^both$/i, 'in both directions')].filter(Boolean).join(' ');
   return {
     id: `road-${id}`,
     source: 'transport',

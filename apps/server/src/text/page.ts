@@ -50,6 +50,8 @@ export function page({ mode, language, title, query }: Frame, content: Content):
           margin: auto;
           padding: 16px;
           overflow-wrap: anywhere;
+          background: Canvas;
+          color: CanvasText;
         }
         h1 {
           font-size: 1.4em;

@@ -91,6 +91,7 @@ export async function planOrder(
   if (orders.length === 0) throw new HttpError(409, 'no_change', 'These zones are under this order already.');
 
   const reach = reachOfZones(orders);
+  if (sameAs) reach.areaDesc += ", without phones that got the county's message";
   const wordings = inEachLanguage((language) => ({
     title: strings[language][level](nameZones(orders, language)),
     body: text,
