@@ -45,7 +45,7 @@ export const alertStrings = defineStrings({
   },
   es: {
     levels: { emergency: 'Emergencia', warning: 'Aviso', watch: 'Vigilancia', advisory: 'Advertencia' },
-    severities: { minor: 'Menor', moderate: 'Moderada', severe: 'Severa', extreme: 'Extrema' },
+    severities: { minor: 'Leve', moderate: 'Moderada', severe: 'Grave', extreme: 'Extrema' },
     sources: { nws: 'Servicio Nacional de Meteorología', emergency_mgmt: 'Autoridades locales' },
     alert: 'Alerta',
     none: 'No hay vigilancias ni avisos',
@@ -87,7 +87,7 @@ export const alertStrings = defineStrings({
   },
   ht: {
     levels: { emergency: 'Ijans', warning: 'Avètisman', watch: 'Siveyans', advisory: 'Avi' },
-    severities: { minor: 'Leje', moderate: 'Modere', severe: 'Grav', extreme: 'Ekstrèm' },
+    severities: { minor: 'Lejè', moderate: 'Modere', severe: 'Grav', extreme: 'Ekstrèm' },
     sources: { nws: 'Sèvis Meteyo Nasyonal', emergency_mgmt: 'Otorite lokal yo' },
     alert: 'Alèt',
     none: 'Pa gen siveyans ni avètisman',

@@ -1,46 +1,19 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import type { SavedLocation } from '@storm/core/places/place';
-import { SPACE, type TypeStyle } from '@storm/design/tokens';
 import { whatToDo } from '@storm/strings/alert-advice';
 import { eventName, eventPeriod, eventWords } from '@storm/strings/alert-events';
 import { alertStrings } from '@storm/strings/alerts';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, type Glyph } from '@/ui/icon.tsx';
+import { StyleSheet } from 'react-native';
 import { Wrap } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
+import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign, Tag } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useRoom } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { GLYPHS, TONES } from './look.ts';
 import { officialText } from './official-text.ts';
 import { openAlert } from './open-alert.ts';
-
-interface TitleProps {
-  glyph: Glyph;
-  title: string;
-  variant?: TypeStyle;
-  /** The sign leads somewhere. */
-  leads?: boolean;
-  /** How far large text may grow, where the sign covers something. */
-  mostScale?: number;
-}
-
-/** The first line of a sign. */
-export function SignTitle({ glyph, title, variant = 'title', leads, mostScale }: TitleProps): ReactNode {
-  const { cramped } = useRoom();
-  return (
-    <View style={styles.line}>
-      {!cramped && <Icon glyph={glyph} size={variant === 'title' ? 28 : 22} />}
-      <Text variant={variant} maxFontSizeMultiplier={mostScale} style={styles.filling}>
-        {title}
-      </Text>
-      {leads && !cramped && <Icon glyph={ChevronRight} />}
-    </View>
-  );
-}
 
 /** A local message's name says little, and the same name can order a thing or call it off. */
 function LocalHeadline({ alert }: { alert: WarningAlert }): ReactNode {
@@ -98,8 +71,6 @@ export function AlertRow({ alert, place }: { alert: WarningAlert; place: SavedLo
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  filling: { flex: 1 },
   shrinking: { flexShrink: 1 },
   tags: { marginVertical: 2, rowGap: 2 },
 });

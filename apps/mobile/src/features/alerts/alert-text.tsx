@@ -16,14 +16,15 @@ import type { ServerData } from '@/data/server-data.ts';
 import { GuidanceLink } from '@/features/prepare/guidance-link.tsx';
 import { ListenLive } from '@/features/radio/listen-live.tsx';
 import { ReadAloud } from '@/features/radio/read-aloud.tsx';
+import { Blocks, Bulletin, LanguageNote } from '@/ui/bulletin.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { Loading } from '@/ui/message.tsx';
+import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { AlertSign, SignTitle } from './alert-sign.tsx';
-import { Blocks, Bulletin } from './bulletin.tsx';
+import { AlertSign } from './alert-sign.tsx';
 import { officialText } from './official-text.ts';
 
 function Heading({ children }: { children: string }): ReactNode {
@@ -36,7 +37,6 @@ function Heading({ children }: { children: string }): ReactNode {
 
 function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string | undefined }): ReactNode {
   const t = useStrings(alertStrings);
-  const { inEnglish } = useStrings(shellStrings);
   const reader = useReader(timeZone);
   const text = useMemo(() => officialText(alert, reader.language), [alert, reader.language]);
   const actions = useMemo(() => actionsOf(text), [text]);
@@ -54,11 +54,7 @@ function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string 
           {t.moving(formatDirection(motion.headingDegrees, reader), Math.round(knotsToMph(motion.speedKt)))}
         </Text>
       )}
-      {text.lang !== reader.language && (
-        <Text variant="legend" ink="quietInk">
-          {inEnglish}
-        </Text>
-      )}
+      <LanguageNote lang={text.lang} />
       {actions.length > 0 && (
         <>
           <Heading>{t.whatToDo}</Heading>

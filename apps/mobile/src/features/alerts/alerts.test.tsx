@@ -1,47 +1,12 @@
-import { classify } from '@storm/core/alerts/classify';
-import { HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { HOUR, SECOND } from '@storm/core/time';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { savedPlaces } from '@/features/places/saved-places.ts';
-import { FRESH, NOW, openApp } from '../../../test/app.tsx';
+import { alertOf, statusOf } from '../../../test/alerts.mjs';
+import { NOW, openApp } from '../../../test/app.tsx';
 import { ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
-
-const alertOf = (event, { damageThreat = null, ...more } = {}) => ({
-  id: event,
-  eventKey: event.replace(' ', '.'),
-  event,
-  ...classify({ event, severity: 'extreme', damageThreat }),
-  damageThreat,
-  source: 'nws',
-  senderName: 'NWS Tampa Bay Ruskin FL',
-  headline: event,
-  description: 'A storm was\nnear town.',
-  instruction: 'Go\nindoors.',
-  spanish: null,
-  sent: NOW,
-  effective: NOW,
-  onset: null,
-  expires: toInstant(Date.parse(NOW) + 25 * MINUTE),
-  untilFurtherNotice: false,
-  areaDesc: 'Hillsborough',
-  geometry: null,
-  motion: null,
-  ...more,
-});
 
 const TORNADO = alertOf('Tornado Warning');
 const HURRICANE = alertOf('Hurricane Warning', { untilFurtherNotice: true });
-
-/** Answers /status from `[place, ...its alerts]` rows. */
-const statusOf =
-  (...rows) =>
-  ({ body }) => {
-    const alerts = rows.flatMap(([, ...own]) => own);
-    const locations = body.locations.map(({ lat }) => {
-      const [, ...own] = rows.find(([place]) => place.lat === lat) ?? [];
-      return { alerts: own.map((alert) => alerts.indexOf(alert)), approximate: [], partial: false };
-    });
-    return { locations, alerts, localAlerts: 'fresh', freshness: FRESH };
-  };
 
 const under = (name) => within(screen.getByLabelText(name));
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

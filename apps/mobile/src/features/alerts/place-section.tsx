@@ -9,10 +9,11 @@ import { View } from 'react-native';
 import { GpsPlaceNote } from '@/features/notifications/follow-me.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
+import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { AlertRow, AlertSign, SignTitle } from './alert-sign.tsx';
+import { AlertRow, AlertSign } from './alert-sign.tsx';
 import { openAlert } from './open-alert.ts';
 import type { PlaceAlerts } from './status.ts';
 

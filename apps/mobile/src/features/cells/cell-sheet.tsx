@@ -5,6 +5,7 @@ import { formatAge } from '@storm/strings/format';
 import type { ReactNode } from 'react';
 import type { MapSelection } from '@/features/map/selection.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
+import { Footnote } from '@/ui/footnote.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Loading } from '@/ui/message.tsx';
 import { Row } from '@/ui/row.tsx';
@@ -66,11 +67,7 @@ export function CellSheet({ selection }: { selection: MapSelection }): ReactNode
         <TownsInPath cell={cell} />
       </Section>
       <Measurements cell={cell} />
-      <Block>
-        <Text variant="small" ink="quietInk">
-          {`${t.guidance} NOAA ${cell.trackedBy.join(', ')}, ${formatAge(cell.observedAt, reader)}`}
-        </Text>
-      </Block>
+      <Footnote>{`${t.guidance} NOAA ${cell.trackedBy.join(', ')}, ${formatAge(cell.observedAt, reader)}`}</Footnote>
     </>
   );
 }

@@ -9,9 +9,9 @@ import { startAdding } from '@/features/places/adding.ts';
 import { activatePlace } from '@/features/places/change-places.ts';
 import { PlaceRow } from '@/features/places/place-row.tsx';
 import { useActivePlace, usePlaces } from '@/features/places/saved-places.ts';
+import { Footnote } from '@/ui/footnote.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
-import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useMapRoom } from './map-room.ts';
 import { returnToPlace, selectOnMap } from './selection.ts';
@@ -31,13 +31,7 @@ function ConditionsSource(): ReactNode {
   const [t, reader] = [useStrings(mapStrings), useReader()];
   const { stationName, observedAt } = useConditions(useActivePlace()) ?? {};
   if (!stationName || !observedAt) return null;
-  return (
-    <Block>
-      <Text variant="small" ink="quietInk">
-        {t.measuredAt(stationName, formatAge(observedAt, reader))}
-      </Text>
-    </Block>
-  );
+  return <Footnote>{t.measuredAt(stationName, formatAge(observedAt, reader))}</Footnote>;
 }
 
 export function PlacesSheet(): ReactNode {

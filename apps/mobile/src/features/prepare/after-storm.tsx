@@ -2,6 +2,7 @@ import { DAY, HOUR } from '@storm/core/time';
 import { prepareStrings } from '@storm/strings/prepare';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { z } from 'zod';
 import { now, useNow } from '@/data/clock.ts';
@@ -9,6 +10,7 @@ import { savedValue } from '@/data/saved-value.ts';
 import { useStatus, type PlaceAlerts } from '@/features/alerts/status.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
+import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
@@ -64,16 +66,20 @@ export function AfterStorm({ compact }: { compact?: boolean }): ReactNode {
   if (compact) {
     return (
       <Sign compact tone="watch" onPress={openAftermath}>
-        <Text variant="strong">{`${t.open}: ${t.title}`}</Text>
+        <SignTitle
+          variant="strong"
+          mostScale={1.3}
+          glyph={TriangleAlert}
+          title={`${t.open}: ${t.title}`}
+          leads
+        />
       </Sign>
     );
   }
   return (
     <Block>
       <Sign tone="watch">
-        <Text variant="title" level={2}>
-          {t.title}
-        </Text>
+        <SignTitle glyph={TriangleAlert} title={t.title} level={2} />
         <Text>{t.detail}</Text>
         <Wrap>
           <Button label={t.open} onPress={openAftermath} />

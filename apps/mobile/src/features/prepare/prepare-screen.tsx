@@ -5,12 +5,14 @@ import { prepareStrings } from '@storm/strings/prepare';
 import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
+import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { showToast } from '@/ui/toast.tsx';
@@ -55,7 +57,7 @@ export function PrepareScreen(): ReactNode {
       {guidance(PHASES.filter((phase) => phase === first))}
       <Block>
         <Sign tone="service" onPress={() => router.push('/prepare/checklist')}>
-          <Text variant="title">{t.checklist}</Text>
+          <SignTitle glyph={ListChecks} title={t.checklist} leads />
           <Text>
             {items.length ? t.ready(items.filter(({ checked }) => checked).length, items.length) : t.empty}
           </Text>

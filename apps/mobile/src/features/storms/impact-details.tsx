@@ -8,10 +8,10 @@ import { changePhrases } from '@storm/strings/storm-wording';
 import { stormStrings } from '@storm/strings/storms';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
+import { Footnote } from '@/ui/footnote.tsx';
 import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { Footnote } from './footnote.tsx';
 import { ImpactTimeline } from './impact-timeline.tsx';
 
 interface ImpactProps {

@@ -10,12 +10,12 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
 import { usePlaceAlerts } from '@/features/alerts/status.ts';
+import { Footnote } from '@/ui/footnote.tsx';
 import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Tag } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { Footnote } from './footnote.tsx';
 
 const ICONS = { surge: Waves, wind: Wind, rain: CloudRain, tornado: Tornado };
 

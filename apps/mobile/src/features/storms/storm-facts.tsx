@@ -7,12 +7,12 @@ import { stormStrings } from '@storm/strings/storms';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Footnote } from '@/ui/footnote.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { Footnote } from './footnote.tsx';
 
 export function StormSummary({ storm }: { storm: Storm }): ReactNode {
   const t = useStrings(stormStrings);

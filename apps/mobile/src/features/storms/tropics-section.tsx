@@ -3,10 +3,10 @@ import { outlookSummary } from '@storm/strings/storm-wording';
 import { stormStrings } from '@storm/strings/storms';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Footnote } from '@/ui/footnote.tsx';
 import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { Footnote } from './footnote.tsx';
 import { AtlanticRows } from './storm-rows.tsx';
 import { useStorms } from './storms.ts';
 

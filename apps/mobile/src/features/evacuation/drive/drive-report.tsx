@@ -14,9 +14,9 @@ import { StyleSheet, View } from 'react-native';
 import { GLYPHS, TONES } from '@/features/alerts/look.ts';
 import { openAlert } from '@/features/alerts/open-alert.ts';
 import { useStations } from '@/features/radio/stations.ts';
-import { Block, Section } from '@/ui/layout.tsx';
+import { Footnote } from '@/ui/footnote.tsx';
+import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
-import { Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 
@@ -59,16 +59,6 @@ function firstOfEachName(
 function useAlong(): (km: number) => string {
   const { atStart } = useStrings(driveStrings);
   return (km) => (km === 0 ? atStart : formatMiles(km));
-}
-
-function Footnote({ text }: { text: string }): ReactNode {
-  return (
-    <Block>
-      <Text variant="small" ink="quietInk">
-        {text}
-      </Text>
-    </Block>
-  );
 }
 
 export interface DriveSectionProps {
@@ -123,7 +113,7 @@ export function OnTheWay({ report: { sources, closures, ...report }, isLive }: D
         {(!alertsAreCurrent || alerts.length === 0) && (
           <Row title={alertsAreCurrent ? t.noAlertsOnTheWay : t.alertsUnchecked} />
         )}
-        <Footnote text={t.corridor(formatMiles(CORRIDOR_KM))} />
+        <Footnote>{t.corridor(formatMiles(CORRIDOR_KM))}</Footnote>
       </Section>
       <Section title={t.closures}>
         {closures.map(({ id, description, updatedAt, alongKm }) => (
@@ -138,7 +128,7 @@ export function OnTheWay({ report: { sources, closures, ...report }, isLive }: D
         {(!closuresAreCurrent || closures.length === 0) && (
           <Row title={closuresAreCurrent ? t.noClosures : t.closuresUnchecked} />
         )}
-        <Footnote text={t.floridaOnly} />
+        <Footnote>{t.floridaOnly}</Footnote>
       </Section>
     </>
   );

@@ -1,7 +1,7 @@
 import { SPACE } from '@storm/design/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '@/ui/text.tsx';
+import { Text } from './text.tsx';
 
 /** The source, age or caveat of the rows above it. */
 export function Footnote({ children }: { children: string }): ReactNode {

@@ -1,0 +1,113 @@
+// Every screen and main sheet of the app, and how to reach each in the drill.
+import { alertStrings } from '@storm/strings/alerts';
+import { cellStrings } from '@storm/strings/cells';
+import { evacuationStrings } from '@storm/strings/evacuation';
+import { feedStrings } from '@storm/strings/feeds';
+import { mapStrings } from '@storm/strings/map';
+import { notificationStrings } from '@storm/strings/notifications';
+import { onboardingStrings } from '@storm/strings/onboarding';
+import { prepareStrings } from '@storm/strings/prepare';
+import { shellStrings } from '@storm/strings/shell';
+import { expect, openApp, TAMPA } from './fixtures.ts';
+import { moveMap, tapMap } from './map.ts';
+
+const EAST_OF_TAMPA = { lat: 27.95, lon: -82.3 };
+
+const seen = (locator) => expect(locator.filter({ visible: true }).first()).toBeVisible();
+const json = async (server, path) => (await fetch(`${server.url}${path}`)).json();
+
+/** The steps that lead from one screen to the next. */
+function stepsOn(page) {
+  const shows = (text) => () => seen(page.getByText(text));
+  const titled = (name) => () => seen(page.getByRole('heading', { name }));
+  const firstUnder = (name) =>
+    page.getByRole('heading', { name, exact: true }).locator('../..').getByRole('button').first();
+  return {
+    shows,
+    titled,
+    // As the browser's Forward button does it, which is far quicker than loading the app again.
+    at: (path) => () =>
+      page.evaluate((address) => {
+        history.pushState(null, '', address);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, `/app${path}`),
+    tab: (name) => () => page.getByRole('tab', { name, exact: true }).click(),
+    press: (name) => () => page.getByRole('button', { name }).first().click(),
+    pressUnder: (heading) => () => firstUnder(heading).click(),
+    type: (text) => () => page.getByRole('textbox').fill(text),
+    sheet: (name) => () => seen(page.getByRole('dialog', { name })),
+    close: () => page.keyboard.press('Escape'),
+    holdMap: () => page.locator('[data-testid=map]:visible canvas').click({ button: 'right' }),
+    // A tap before the outlines are drawn opens another sheet.
+    tapMapFor: (name) => () =>
+      expect(async () => {
+        await page.keyboard.press('Escape');
+        await moveMap(page, EAST_OF_TAMPA, 9);
+        await tapMap(page, EAST_OF_TAMPA);
+        await expect(page.getByRole('dialog', { name })).toBeVisible({ timeout: 2000 });
+      }).toPass(),
+  };
+}
+
+/** Goes through the app in one page, and yields each screen's name while that screen shows. */
+export async function* everyScreen(page, server, saved = {}) {
+  const language = saved.language ?? 'en';
+  const [alerts, evacuation, map] = [
+    alertStrings[language],
+    evacuationStrings[language],
+    mapStrings[language],
+  ];
+  const [onboarding, prepare] = [onboardingStrings[language], prepareStrings[language]];
+  const { tabs, settings } = shellStrings[language];
+  const { unread } = feedStrings[language];
+  const { sheets } = map;
+
+  await server.settled();
+  const [storm] = (await json(server, '/storms')).storms;
+  const [{ lat, lon }] = (await json(server, '/cells')).cells;
+  const places = [TAMPA, { ...TAMPA, id: 'boat', name: 'Boat', kind: 'pin', lat, lon }];
+  const { at, tab, press, pressUnder, type, shows, titled, sheet, close, holdMap, tapMapFor } = stepsOn(page);
+  const start = (path, phone) => () => openApp(page, server, path, { saved, ...phone });
+
+  const screens = {
+    Welcome: [start('/onboarding', { places: [] }), titled(onboarding.location.title)],
+    'Allow notifications': [press(onboarding.location.decline), titled(onboarding.notifications.title)],
+    'Pick a city': [press(onboarding.notifications.decline), type('palm'), shows('Palm Bay')],
+    Prepare: [start('/prepare', { places }), shows(prepare.imSafe)],
+    Article: [at('/prepare/guide/generators'), titled(prepare.sources)],
+    'Empty checklist': [at('/prepare/checklist'), shows(prepare.empty)],
+    Kit: [press(prepare.kitOffer), shows(prepare.addKit)],
+    Checklist: [press(prepare.addKit), shows(prepare.share)],
+    Reorder: [press(prepare.reorder), titled(prepare.reorder)],
+    Settings: [at('/settings'), titled(settings)],
+    Notifications: [at('/settings/notifications'), () => seen(page.getByRole('switch'))],
+    "A place's notifications": [at(`/settings/notifications/${TAMPA.id}`), titled('Tampa')],
+    Reach: [at('/settings/reach'), titled(notificationStrings[language].reach.title)],
+    'Add a place': [at('/places/add'), type('palm'), shows('Palm Bay')],
+    Pin: [at('/places/pin'), () => seen(page.getByTestId('map'))],
+    Tropics: [at('/storm'), shows(storm.name)],
+    Storm: [press(storm.name), titled(storm.name)],
+    Drive: [at('/drive'), type('atlanta'), press('Atlanta'), shows('WUFT')],
+    Radio: [at('/radio'), shows('WMFE')],
+    Feeds: [tab(tabs.feeds), shows(unread)],
+    'Feed item': [press(unread), () => seen(page.getByRole('button', { expanded: true }))],
+    Alerts: [tab(tabs.alerts), shows(alerts.levels.warning)],
+    Alert: [pressUnder('Tampa'), titled(alerts.fullText)],
+    Evacuation: [at('/evacuation'), titled(evacuation.shelters)],
+    Map: [tab(tabs.map), () => seen(page.getByTestId('map'))],
+    'Layers sheet': [press(map.layers), sheet(sheets.layers)],
+    'Spot sheet': [close, holdMap, sheet(sheets.point)],
+    'Alert sheet': [tapMapFor(sheets.alert)],
+    'Shelter sheet': [tab(tabs.evacuation), pressUnder(evacuation.shelters), sheet(sheets.shelter)],
+    'Route sheet': [tab(tabs.evacuation), pressUnder(evacuation.routes), sheet(sheets.route)],
+    'Places sheet': [close, press(/^Tampa/), sheet(sheets.places)],
+    Nearby: [press(/^Boat/), at('/nearby'), titled(cellStrings[language].title)],
+    'Cell sheet': [pressUnder(cellStrings[language].title), sheet(sheets.cell)],
+    'Text page': [() => page.goto(`${server.url}/text?q=tampa&lang=${language}`), titled('Tampa')],
+  };
+  for (const [name, steps] of Object.entries(screens)) {
+    for (const step of steps) await step();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    yield name;
+  }
+}
