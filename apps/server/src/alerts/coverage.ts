@@ -3,7 +3,6 @@ import type { Hazard } from '@storm/core/alerts/alert';
 import {
   boundsAround,
   boundsOf,
-  contains,
   nearestOn,
   polygonsOf,
   type Area,
@@ -12,6 +11,7 @@ import {
 import { countyByFips } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
 import type { Zones } from '../zones/index.ts';
+import { indexed } from '../zones/indexed-area.ts';
 import { OFFSHORE_KM, overlaps, type Whereabouts } from '../zones/whereabouts.ts';
 import { floridaFipsOf, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
 import type { ActiveAlert } from './alerts.ts';
@@ -62,8 +62,8 @@ function reaches(
 ): boolean {
   const { point } = where;
   if (!overlaps(bounds, [point.lon, point.lat, point.lon, point.lat])) return false;
-  if (contains(area, point)) return true;
-  return edgeKm > 0 && !where.isOnFloridaLand && nearestOn(area, point).distanceKm <= edgeKm;
+  if (indexed(area).contains(point)) return true;
+  return edgeKm > 0 && !where.isOnFloridaLand && indexed(area).distanceKm(point, edgeKm) <= edgeKm;
 }
 
 type Rule = Pick<Coverage, 'inside' | 'areas' | 'marginKm' | 'match'> & { drawing: Area | null };

@@ -1,10 +1,11 @@
 import { pickLoop } from '@storm/core/radar/loop';
+import { RADAR_SITES } from '@storm/core/radar/sites';
 import type { Context } from '../context.ts';
 import { modelsSource } from '../sources/models/source.ts';
 import { mrmsBucket } from '../sources/mrms/bucket.ts';
 import { mrmsSource } from '../sources/mrms/source.ts';
 import { level3Bucket } from '../sources/nexrad/bucket.ts';
-import { nexradSource } from '../sources/nexrad/source.ts';
+import { nexradSource, scanSeries } from '../sources/nexrad/source.ts';
 import type { Watched } from '../sources/source.ts';
 import { watchBaron } from './baron-layers.ts';
 import { FrameStore, type StoredFrame } from './frame-store.ts';
@@ -20,7 +21,7 @@ export interface Radar {
   national: Watched<StoredFrame[]>;
   frames: FrameStore;
   /** Puts these frames on `/radar` and `/radar/point` as the nowcast. */
-  showNowcast(frames: readonly StoredFrame[]): void;
+  showNowcast(frames: readonly StoredFrame[]): Promise<void>;
 }
 
 export async function serveRadar(context: Context): Promise<Radar> {
@@ -34,14 +35,18 @@ export async function serveRadar(context: Context): Promise<Radar> {
     nowcast: [],
     baron: await watchBaron(context),
   };
-  // Read ahead of need, so that the national loop outlives a database outage.
-  layers.national.onChange(async (hour) => {
-    for (const { id } of pickLoop(hour)) await frames.read(id);
-  });
+  /** So that these outlive a database outage. All frames together would not fit in memory. */
+  async function readAhead(some: readonly StoredFrame[]): Promise<void> {
+    for (const { id } of some) await frames.read(id);
+  }
+  layers.national.onChange((hour) => readAhead(pickLoop(hour)));
+  layers.local.onChange((scans) =>
+    readAhead(RADAR_SITES.flatMap(({ id }) => scans[scanSeries(id, 'reflectivity')]?.slice(-1) ?? [])),
+  );
 
   serveFrameList(context, layers);
   servePointReadings(context, layers, frames);
   serveSketch(context, layers.national, frames);
   serveTiles(context, layers, frames);
-  return { national: layers.national, frames, showNowcast: (steps) => void (layers.nowcast = steps) };
+  return { national: layers.national, frames, showNowcast: (steps) => readAhead((layers.nowcast = steps)) };
 }

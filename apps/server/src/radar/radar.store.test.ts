@@ -188,6 +188,17 @@ test('local radar is the nearest site, a chosen one, or the next when that is do
   expect((await server.get('/radar?site=XYZ')).statusCode).toBe(400);
 });
 
+test('with the database down, the newest scan still gives readings and tiles', async () => {
+  const server = await start();
+  const files = serveBucket(server.mirror, 'unidata-nexrad-level3');
+  files.set(scanKey('TBW', minutesAgo(2)), scanFile('TBW', minutesAgo(2)));
+  await server.sources.poll('nexrad');
+  await server.store.close();
+  expect((await server.json(`/radar/point?${at(RAINY)}`)).local).toMatchObject({ dbz: 33 });
+  const [frame] = await server.framesOf('local');
+  expect((await server.get(tilePath(frame, tileAt(RAINY, 7)))).statusCode).toBe(200);
+});
+
 test('each hour ahead comes from the newest HRRR run that has it, then RRFS, then GFS', async () => {
   const server = await start();
   const buckets = MODELS.map(({ bucket }) => serveBucket(server.mirror, bucket));

@@ -5,9 +5,9 @@ import { readXml } from './xml.ts';
 const feed = (items) =>
   `<?xml version="1.0"?><rss version="2.0"><channel><title>T</title>${items}</channel></rss>`;
 
-test('values stay text, and prefixes, attributes and NUL bytes go', () => {
+test('values stay text, and prefixes, attributes and control characters go', () => {
   const xml =
-    '\n<?xml version="1.0"?><n:a xmlns:n="urn:n"><b c="d">012057</b><e>It&#8217;s\0 A &amp;lt; B</e></n:a>';
+    '\n<?xml version="1.0"?><n:a xmlns:n="urn:n"><b c="d">012057</b><e>It&#8217;s\0\v A &amp;lt; B</e></n:a>';
   expect(readXml(xml).a).toEqual({ b: '012057', e: 'It’s A &lt; B' });
 });
 

@@ -1,4 +1,5 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { XMLParser } from 'fast-xml-parser';
+import { SyntaxValidator } from 'fast-xml-validator';
 import { z } from 'zod';
 
 const MOST_CHARACTERS = 8 * 2 ** 20;
@@ -14,12 +15,15 @@ const parser = new XMLParser({
 /** Returns the text of a whole, well-formed document within our limits, and otherwise throws the reason. */
 export function checkXml(text: string): string {
   if (text.length > MOST_CHARACTERS) throw new Error(`the XML is over ${MOST_CHARACTERS} characters`);
-  // The hurricane center's feed has carried stray NUL bytes.
-  const xml = text.replaceAll('\0', '').trimStart();
+  // The hurricane center's feed has carried stray NUL bytes, and one such character must not cost a whole feed.
+  const xml = text.replace(/[^\P{Cc}\t\n\r]/gu, '').trimStart();
   if (xml.includes('<!ENTITY')) throw new Error('the XML declares entities');
   // The parser alone accepts a document that was cut off.
-  const verdict = XMLValidator.validate(xml);
-  if (verdict !== true) throw new Error(`the XML is broken or cut off at line ${verdict.err.line}`);
+  try {
+    SyntaxValidator.validate(xml);
+  } catch (error) {
+    throw new Error('the XML is broken or cut off', { cause: error });
+  }
   return xml;
 }
 

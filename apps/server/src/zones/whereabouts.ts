@@ -1,13 +1,7 @@
-import {
-  boundsAround,
-  boundsOf,
-  contains,
-  nearestOn,
-  type Area,
-  type Bounds,
-} from '@storm/core/geo/geometry';
+import { boundsAround, boundsOf, contains, type Area, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { countyAt, outlineOf } from '@storm/florida/county-outlines';
+import { indexed } from './indexed-area.ts';
 import { kindOf, ZONE_KINDS, type ZoneKey, type ZoneKind } from './zone.ts';
 
 /** A beach, bridge or boat in no land zone belongs to the nearest one within this distance. */
@@ -64,7 +58,7 @@ export class Whereabouts {
     const { lat, lon } = this.point;
     const spot: Bounds = [lon, lat, lon, lat];
     const shape = this.#shapes[kind].find(
-      ({ area, bounds }) => overlaps(bounds, spot) && contains(area, this.point),
+      ({ area, bounds }) => overlaps(bounds, spot) && indexed(area).contains(this.point),
     );
     return (this.#inside[kind] = shape?.key ?? null);
   }
@@ -77,7 +71,7 @@ export class Whereabouts {
     // Across the state line a point is in no Florida zone either, but it is not offshore.
     for (const { key, area, bounds } of this.county ? this.#shapes[kind] : []) {
       if (!overlaps(bounds, around)) continue;
-      const { distanceKm } = nearestOn(area, this.point);
+      const distanceKm = indexed(area).distanceKm(this.point, reachKm);
       if (distanceKm <= reachKm) [nearest, reachKm] = [key, distanceKm];
     }
     return (this.#nearest[kind] = nearest);

@@ -92,6 +92,14 @@ export function isAboutStorm(stormId: string, { eventKey }: Pick<WarningAlert, '
   return stormId.startsWith('al') && eventKey.split('.')[2] === `10${stormId.slice(2, 4)}`;
 }
 
+// A bulletin runs to pages, and every point under it asks the same question.
+const known = new WeakMap<object, LocalThreat[]>();
+
+function threatsIn(alert: Pick<WarningAlert, 'description'>): LocalThreat[] {
+  if (!known.has(alert)) known.set(alert, localThreats(alert.description));
+  return known.get(alert)!;
+}
+
 /** The first of a place's alerts that gives threats for a storm. */
 export function threatsFor<Alert extends Pick<WarningAlert, 'eventKey' | 'description'>>(
   stormId: string,
@@ -99,6 +107,6 @@ export function threatsFor<Alert extends Pick<WarningAlert, 'eventKey' | 'descri
 ): { alert: Alert; threats: LocalThreat[] } | undefined {
   return alerts
     .filter((alert) => isAboutStorm(stormId, alert))
-    .map((alert) => ({ alert, threats: localThreats(alert.description) }))
+    .map((alert) => ({ alert, threats: threatsIn(alert) }))
     .find(({ threats }) => threats.length);
 }

@@ -80,9 +80,11 @@ export class Passage {
 
   #span(isInside: Test): Span | undefined {
     const { steps } = this.#track;
-    const inside = steps.map((step, index) => isInside(step, this.#stepDistancesNm[index]!));
-    const [first, last] = [inside.indexOf(true), inside.lastIndexOf(true)];
+    const isInsideAt = (index: number): boolean => isInside(steps[index]!, this.#stepDistancesNm[index]!);
+    const first = steps.findIndex((_, index) => isInsideAt(index));
     if (first === -1) return undefined;
+    let last = steps.length - 1;
+    while (!isInsideAt(last)) last--;
     const edge = (within: Moment, without = within): number =>
       lastMinute(within.time, without.time, (time) => {
         const moment = this.#track.at(time);
