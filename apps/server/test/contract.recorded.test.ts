@@ -198,6 +198,7 @@ test('with every source down from the start, nothing reads as an all-clear', { t
   await server.settled();
   for (const path of Object.keys(REPLIES))
     expect((await server.json(path)).freshness, path).toEqual({ state: 'unavailable', checkedAt: null });
+  expect((await server.json('/health')).sources['nws-alerts'].state).toBe('unavailable');
   const unknown = { result: 'unknown' };
   expect(await server.json(`/evac?${AT}`)).toMatchObject({ surge: unknown, zone: unknown });
   expect(await server.json(`/conditions?${AT}`)).toMatchObject({ temperatureF: null, windMph: null });

@@ -138,3 +138,16 @@ test('old notices and long-silent phones are cleared away, and a phone that slep
   await server.jobs.run('push-upkeep');
   expect(titles(await server.issue([server.alert('TO.W')]))).toEqual(['sleeper: Tornado Warning: Tampa']);
 });
+
+test('radar notices do not crowd a warning out of the latest pushes', async () => {
+  const server = await pushServer();
+  const places = [1, 2, 3, 4, 5, 6, 7].map((step) => ({ ...TAMPA, lat: TAMPA.lat + step }));
+  for (const place of [TAMPA, ...places]) await server.register(`at-${place.lat}`, [place]);
+  await server.issue([server.alert('TO.W')]);
+  const send = senderOf(server, 'lightning');
+  for (const [index, place] of places.entries()) await send(`bolt ${index + 1}`, { around: [place] });
+  expect(await server.delivered()).toHaveLength(7);
+
+  const listed = (await server.push.progress()).map(({ label }) => label);
+  expect(listed).toEqual(['bolt 7', 'bolt 6', 'bolt 5', 'bolt 4', 'bolt 3', 'Tornado Warning']);
+});

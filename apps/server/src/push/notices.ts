@@ -49,6 +49,8 @@ export interface KindRules {
 export type Kinds = Map<PushKind, KindRules>;
 
 const LATEST_LISTED = 50;
+/** A summer afternoon makes one for every storm cell. */
+const LATEST_RADAR_LISTED = 5;
 /** Each is for a few phones, and they would crowd out the pushes that staff want to follow. */
 const UNLISTED: PushKind[] = ['summary', 'test', 'canary'];
 export const CATCH_UP_LABEL = 'Catching up';
@@ -125,12 +127,20 @@ export class Notices {
       .select(['name', 'kind', 'source', 'label', 'created_at', 'expires_at', 'match_due_at', 'stopped'])
       .select(['matched', 'sent', 'failed', 'passed_over'])
       .orderBy('id', 'desc');
+    const latestRadar = this.#db
+      .selectFrom('push_notices')
+      .select('id')
+      .where('source', '=', 'radar')
+      .where('matched', '>', 0)
+      .orderBy('id', 'desc')
+      .limit(LATEST_RADAR_LISTED);
     const query = names
       ? all.where('name', 'in', names)
       : all
           .where('kind', 'not in', UNLISTED)
           .where('label', '!=', CATCH_UP_LABEL)
           .where('matched', '>', 0)
+          .where((row) => row.or([row('source', '!=', 'radar'), row('id', 'in', latestRadar)]))
           .limit(LATEST_LISTED);
     return (await query.execute()).map(({ name, label, matched, sent, failed, ...row }) => {
       const isMatching = row.match_due_at !== null && row.expires_at > this.#clock.now();
