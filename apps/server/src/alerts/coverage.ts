@@ -1,5 +1,4 @@
 // The one rule for whether a message covers a point.
-import type { Hazard } from '@storm/core/alerts/alert';
 import {
   boundsAround,
   boundsOf,
@@ -16,14 +15,13 @@ import { OFFSHORE_KM, overlaps, type Whereabouts } from '../zones/whereabouts.ts
 import { floridaFipsOf, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
 import type { ActiveAlert } from './alerts.ts';
 import type { Entry } from './ledger.ts';
+import { isTropical } from './message.ts';
 
 export type Match = 'exact' | 'approximate' | undefined;
 
 export interface Coverage extends ActiveAlert {
   match(where: Whereabouts): Match;
 }
-
-const TROPICAL: Hazard[] = ['hurricane', 'tropical-storm', 'surge'];
 
 /** Outside Florida we hold too few zones to tell the shore from the next county, so edges get only this. */
 const EDGE_KM = 0.5;
@@ -96,7 +94,7 @@ function byZones(entry: Entry, zones: Zones): Rule {
 function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
   const { message } = entry;
   const landZones = entry.zones.filter((key) => isInFlorida(key) && kindOf(key) !== 'county');
-  const edgeKm = !landZones.length && TROPICAL.includes(message.alert.hazard) ? EDGE_KM : 0;
+  const edgeKm = !landZones.length && isTropical(message.alert) ? EDGE_KM : 0;
   const shape = { area: polygon, edgeKm, bounds: boundsOfAll([polygon], edgeKm) };
   const cancelled = message.zones.filter((key) => isInFlorida(key) && !entry.zones.includes(key));
   const isInCancelledZone = zoneTest(cancelled);
@@ -131,13 +129,18 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
 }
 
 export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverage {
-  const { geometry } = entry.message.alert;
+  const { geometry, threat } = entry.message.alert;
   const { drawing, ...rule } = geometry
     ? byPolygon(entry, entry.exactArea ?? geometry, zones)
     : byZones(entry, zones);
   return {
     ...rule,
-    alert: { ...entry.message.alert, eventKey: entry.eventKey, geometry: drawing },
+    alert: {
+      ...entry.message.alert,
+      eventKey: entry.eventKey,
+      geometry: drawing,
+      threat: threat + (entry.renewals ?? 0),
+    },
     byStaff,
     bounds: boundsOfAll(rule.areas, rule.marginKm),
     covers: (point) => rule.match(zones.locate(point)) !== undefined,

@@ -5,7 +5,8 @@ import { DAY, HOUR } from '@storm/core/time';
 import { groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
 import { eventKeyFor } from './event-key.ts';
-import type { Message } from './message.ts';
+import { isTropical, type Message } from './message.ts';
+import { renewalsOf } from './renewals.ts';
 
 export interface Entry {
   message: Message;
@@ -17,6 +18,8 @@ export interface Entry {
   /** Whole lists in a row that left it out. */
   misses: number;
   missingSince: number | null;
+  /** Added to its threat, so that it is told again. */
+  renewals?: number;
   /** To match by, when the message's own polygon is only a sketch of it. */
   exactArea?: Area;
 }
@@ -25,6 +28,8 @@ export interface Entry {
 export const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
 const ORDERS_KEPT_MS = 10 * DAY;
+/** A storm can turn back toward a coast days after its warning there was cancelled. */
+const TROPICAL_ENDINGS_KEPT_MS = 5 * DAY;
 
 /** Nothing has replaced or ended it, though it may have left the list. */
 export function isOpen({ message, replaced }: Entry, now: number): boolean {
@@ -43,7 +48,10 @@ export function isKeptOrder({ message, replaced }: Entry, now: number): boolean 
 }
 
 function isWorthKeeping(entry: Entry, now: number): boolean {
-  const isRecent = now < (entry.missingSince ?? now) + REMEMBERED_MS;
+  const { message, replaced, missingSince } = entry;
+  const isTropicalEnding = !!message.ends && !replaced && isTropical(message.alert);
+  const isRecent =
+    now < (missingSince ?? now) + (isTropicalEnding ? TROPICAL_ENDINGS_KEPT_MS : REMEMBERED_MS);
   return isRecent || isInEffect(entry, now) || isKeptOrder(entry, now);
 }
 
@@ -106,12 +114,21 @@ export function record(
     listed.delete(entry.message.alert.id);
     if (message) {
       const isRewritten = message.digest !== entry.message.digest && !entry.replaced;
-      return isRewritten ? newEntry(message, entry.eventKey) : { ...entry, misses: 0, missingSince: null };
+      return {
+        ...entry,
+        ...(isRewritten && newEntry(message, entry.eventKey)),
+        misses: 0,
+        missingSince: null,
+      };
     }
     const misses = Math.min(entry.misses + Number(isWholeList), MISSES_TO_END);
     return { ...entry, misses, missingSince: entry.missingSince ?? now };
   });
   const arrivals = [...listed.values()].sort((a, b) => Date.parse(a.alert.sent) - Date.parse(b.alert.sent));
-  for (const message of arrivals) entries.push(newEntry(message, eventKeyFor(message, entries, others)));
+  for (const message of arrivals) {
+    const eventKey = eventKeyFor(message, entries, others);
+    const event = [entries, others].flatMap((known) => known.filter((entry) => entry.eventKey === eventKey));
+    entries.push({ ...newEntry(message, eventKey), renewals: renewalsOf(message, event) });
+  }
   return supersede(entries).filter((entry) => isWorthKeeping(entry, now));
 }

@@ -182,6 +182,26 @@ test.each(['IPAWS', 'the weather service'])(
   },
 );
 
+test('an update that widens an order raises its threat, and one that only repeats it does not', async () => {
+  const server = await alertServer({ outlines: false });
+  const wordings = [
+    ORDER,
+    'Zone A must leave by 8 PM.',
+    'Zones A and B must leave.',
+    'Zones A and B must leave now.',
+    'Evacuation of zones A and B is now mandatory.',
+  ];
+  const threats = [];
+  for (const [count, description] of wordings.entries()) {
+    const replaces = count ? `order-${count - 1}` : undefined;
+    await server.ipaws(
+      cap({ id: `order-${count}`, type: count ? 'Update' : 'Alert', sent: count, replaces, description }),
+    );
+    threats.push(...server.alerts.at(TAMPA).map(({ threat }) => threat));
+  }
+  expect(threats).toEqual([4, 4, 5, 5, 6]);
+});
+
 test('a later message that adds to the words of an order is not a copy of it', async () => {
   const server = await alertServer({ outlines: false });
   await server.ipaws(cap());

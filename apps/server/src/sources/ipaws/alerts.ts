@@ -8,6 +8,9 @@ export const IPAWS_RECENT = 'https://apps.fema.gov/IPAWSOPEN_EAS_SERVICE/rest/pu
 /** The feed reaches back 30 minutes at most. Asking for nearly all of that rides out a short outage. */
 const LOOK_BACK_MS = 29 * MINUTE;
 
+/** The feed is national and repeats the weather service's messages, each with a signature: megabytes in a storm. */
+const LIMITS = { timeoutMs: MINUTE };
+
 /** Local authorities' messages. `relayedEntries` are the weather service's, which may have had one first. */
 export function ipawsSource(
   address: string,
@@ -19,7 +22,7 @@ export function ipawsSource(
     pollEveryMs: 2 * MINUTE,
     async poll({ upstream, previous = [], now, reject }) {
       const since = toInstant(now - LOOK_BACK_MS).replace(/\.\d+/, '');
-      const { messages, rejected } = await read(await upstream.bytes(`${address}/${since}`));
+      const { messages, rejected } = await read(await upstream.bytes(`${address}/${since}`, LIMITS));
       rejected.forEach(reject);
       return record(previous, messages, { now, isWholeList: false, others: relayedEntries() });
     },
