@@ -7,11 +7,14 @@ const DECIMAL = /^\s*[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?\s*$/i;
 /** A number in a query or path. Unlike `z.coerce.number()`, it does not read an empty value as 0. */
 export function numberParam(min: number, max: number): z.ZodType<number, string> {
   const error = `expected a number from ${min} to ${max}`;
-  return z.string({ error }).transform((text, { issues }) => {
-    const value = DECIMAL.test(text) ? Number(text) : NaN;
-    if (!(value >= min && value <= max)) issues.push({ code: 'custom', message: error, input: text });
-    return value;
-  });
+  return z
+    .string({ error })
+    .meta({ type: 'number', minimum: min, maximum: max })
+    .transform((text, { issues }) => {
+      const value = DECIMAL.test(text) ? Number(text) : NaN;
+      if (!(value >= min && value <= max)) issues.push({ code: 'custom', message: error, input: text });
+      return value;
+    });
 }
 
 export const PointQuery = z.object({ lat: numberParam(-90, 90), lon: numberParam(-180, 180) });
