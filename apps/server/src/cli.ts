@@ -1,6 +1,7 @@
 #!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node
 // Without these two, glibc keeps some 300 MB that ended worker threads have freed. It reads them only at start-up.
 import { program } from 'commander';
+import { version } from '../../../package.json';
 import { backUp, restore } from './commands/backup.ts';
 import { checkSources } from './commands/check.ts';
 import { serve } from './commands/serve.ts';
@@ -9,7 +10,10 @@ import { StartupError } from './startup-error.ts';
 
 const where = { env: process.env, distDir: import.meta.dirname };
 
-program.name('storm-radar-alert').description('Storm radar, warnings and evacuation help for Florida');
+program
+  .name('storm-radar-alert')
+  .version(version)
+  .description('Storm radar, warnings and evacuation help for Florida');
 program
   .command('start')
   .description('serve live weather, the app and the console')

@@ -65,9 +65,10 @@ test('the canary crosses the pipeline, and fails when the database does', async 
 test('a server that reaches nothing says so, and points to the demo', async () => {
   const server = await testServer();
   await Promise.all(Object.keys(server.sources.health()).map((id) => server.sources.poll(id)));
+  const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
   await server.jobs.run('notice-isolation');
   expect((await server.json('/info')).reachesSources).toBe(false);
-  expect(server.logs.at(-1).msg).toContain('npm run demo');
+  expect(warn).toHaveBeenCalledExactlyOnceWith(expect.stringContaining('npm run demo'));
 });
 
 test('Rollbar hears of failures with their source, and of no coordinate or token', async () => {

@@ -41,7 +41,7 @@ function registerMetrics({ metrics, sources, clock }: Context): void {
 }
 
 export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push }): void {
-  const { api, env, settings, clock, sources, metrics, jobs, log, upstream } = context;
+  const { api, env, settings, clock, sources, metrics, jobs, upstream } = context;
   const { mode } = settings;
   const { ROLLBAR_APP_TOKEN: accessToken } = readEnv(env, { ROLLBAR_APP_TOKEN: z.string().optional() });
   const errorReports =
@@ -57,7 +57,8 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
       all.some(({ state }) => state === 'fresh') ||
       all.filter(({ problem }) => problem).length < all.length / 2;
     if (reached && !reachesSources) {
-      log.warn(
+      // For the person at the terminal. The log already has each source's failure.
+      console.warn(
         'No weather source can be reached. Check the network, or run `npm run demo` for a drill that needs none.',
       );
     }
