@@ -72,6 +72,8 @@ export interface Jurisdiction {
 export interface Alerts {
   /** Most urgent first, each event once. */
   at(point: LatLon): WarningAlert[];
+  /** Whether `at` may lack an alert, because outlines outside Florida are still missing. */
+  isPartialAt(point: LatLon): boolean;
   /** Most urgent first. An entry stays the same object until its message or its outlines change. */
   active(): readonly ActiveAlert[];
   /** Those of the past hour. */

@@ -85,6 +85,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       const now = current();
       return now.hitsAt(point).map((hit) => now.alertOf(hit));
     },
+    isPartialAt: (point) => current().isPartialAt(point),
     active: () => current().active,
     endings: () => current().endings,
     ordersAt: (point) => current().ordersAt(point, clock.now()),

@@ -47,6 +47,7 @@ export function serveText(
     const status = {
       isCityCentre: town !== undefined,
       alerts: alerts.at(point),
+      alertsArePartial: alerts.isPartialAt(point),
       alertsFreshness: alerts.freshness(),
       storms: storms.at(point).filter(({ id }) => id.startsWith('al')),
       stormsFreshness: storms.freshness(),

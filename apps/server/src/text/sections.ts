@@ -10,6 +10,7 @@ import type { Storm } from '@storm/core/storms/storm';
 import { plainText } from '@storm/core/text/reflow';
 import { whatToDo } from '@storm/strings/alert-advice';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
+import { alertStrings } from '@storm/strings/alerts';
 import { phraseAnswer, phraseShelter, type Quote } from '@storm/strings/evacuation-answer';
 import { formatMiles, formatWhen, type Reader } from '@storm/strings/format';
 import { radioStrings } from '@storm/strings/radio';
@@ -21,6 +22,7 @@ import { html, type Content, type Html } from './html.ts';
 export interface PlaceStatus {
   isCityCentre: boolean;
   alerts: WarningAlert[];
+  alertsArePartial: boolean;
   alertsFreshness: Freshness;
   storms: Storm[];
   stormsFreshness: Freshness;
@@ -59,14 +61,16 @@ function standing({ state, checkedAt }: Freshness, nothing: string | false, read
   return html`<p>${nothing} ${textPageStrings[reader.language].checked(when)}</p>`;
 }
 
-function alertsSection({ alerts, alertsFreshness }: PlaceStatus, reader: Reader, detail: Detail): Html {
+function alertsSection(status: PlaceStatus, reader: Reader, detail: Detail): Html {
+  const { alerts, alertsArePartial, alertsFreshness } = status;
   const { language } = reader;
   const t = textPageStrings[language];
+  const remark = alertsArePartial ? alertStrings[language].partial : !alerts.length && t.noAlerts;
   const more = alerts.length - detail.mostAlerts;
   // A hurricane warning and a surge warning come with the same lines.
   const actions = alerts.map((alert) => (alert.level === 'advisory' ? '' : plainText(actionsOf(alert))));
   return html`<h2>${shellStrings[language].tabs.alerts}</h2>
-    ${standing(alertsFreshness, !alerts.length && t.noAlerts, reader)}
+    ${standing(alertsFreshness, remark, reader)}
     ${alerts.slice(0, detail.mostAlerts).map(
       (alert, index) =>
         html`<h3>${name(eventName(alert, language))}</h3>

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { alertServer, feature } from '../../test/alerts.ts';
 import { testServer } from '../../test/server.ts';
 
 test('with every source down the page says so, never that all is clear, and still gives the frequency', async () => {
@@ -8,6 +9,15 @@ test('with every source down the page says so, never that all is clear, and stil
   expect(body.match(/Could not check\. The source is not answering\./g)).toHaveLength(2);
   expect(body).not.toMatch(/No watch or warning|No Atlantic storm|Outside|No active surge/);
   expect(body).toContain('Tune to 89.7 FM');
+});
+
+test("while another state's outlines are missing, a point there is not told that it has no warning", async () => {
+  const server = await alertServer();
+  await server.list([feature({ event: 'Tornado Watch', geocode: { UGC: ['GAC121'] } })]);
+  const { body } = await server.get('/text?lat=33.75&lon=-84.39');
+  expect(body).toContain('still loading');
+  expect(body).not.toContain('No watch or warning');
+  expect((await server.get('/text?q=Tampa')).body).toContain('No watch or warning');
 });
 
 test("what someone types stays text, and the browser's language is followed", async () => {
