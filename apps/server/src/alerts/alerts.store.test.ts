@@ -1,6 +1,6 @@
 import { AlertsReply, ShapesReply, StatusReply } from '@storm/core/alerts/status';
 import { contains, distanceToKm } from '@storm/core/geo/geometry';
-import { HOUR, MINUTE } from '@storm/core/time';
+import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ACTIVE, alertServer, at, box, feature, OUTLINES } from '../../test/alerts.ts';
@@ -177,6 +177,23 @@ test('only a cancel or an expiry is an ending, and a cancel goes by its counties
   });
   server.clock.advance(45 * MINUTE);
   expect([server.eventsAt(LAKELAND), endingsAt(LAKELAND)[0]]).toEqual([[], 'expired']);
+});
+
+test('a zone keeps its outline when its renewal is answered with "not found"', async () => {
+  const server = await alertServer();
+  server.mirror.fail('api.weather.gov/zones/forecast/FLZ151', 404);
+  server.clock.advance(8 * DAY);
+  await server.sources.poll('nws-zones');
+  expect(server.alerts.jurisdictionAt(TAMPA)).toMatchObject({ forecastZone: 'FLZ151' });
+});
+
+test("Florida zones that always fail do not keep another state's from being fetched", async () => {
+  const server = await alertServer({ outlines: false });
+  const broken = [1, 2, 3, 4, 5, 6, 7, 8].map((number) => `FLZ90${number}`);
+  server.mirror.fail('api.weather.gov/zones/forecast/FLZ9');
+  await server.list([floodWatch({ zones: [...broken, 'GAZ033'] })]);
+  for (let polls = 0; polls < 3; polls++) await server.sources.poll('nws-zones');
+  expect(server.eventsAt(ATLANTA)).toEqual(['Flood Watch']);
 });
 
 test('a restart with the weather service down keeps the alerts and the outlines', async () => {

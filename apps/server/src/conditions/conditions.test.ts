@@ -1,4 +1,4 @@
-import { MINUTE } from '@storm/core/time';
+import { MINUTE, SECOND } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { at } from '../../test/alerts.ts';
 import { testMirror } from '../../test/mirror.ts';
@@ -73,4 +73,14 @@ test('under a rate limit the last value is served for 30 minutes, and then none'
     freshness: { state: 'unavailable' },
   });
   expect(JSON.stringify([server.logs, server.mirror.requests])).not.toContain('27.951');
+});
+
+test('a slow service is not asked station after station', async () => {
+  const server = await serverWith([]);
+  server.mirror.serve('api.weather.gov/stations/NEAR', (_, response) => {
+    server.clock.advance(10 * SECOND);
+    return response.writeHead(504).end();
+  });
+  expect(await server.json(TAMPA)).toMatchObject({ temperatureF: null, freshness: { state: 'unavailable' } });
+  expect(server.mirror.requests.filter(({ address }) => address.includes('FAR'))).toEqual([]);
 });

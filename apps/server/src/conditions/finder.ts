@@ -1,13 +1,15 @@
 import type { Conditions } from '@storm/core/conditions';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
-import { DAY, MINUTE } from '@storm/core/time';
+import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import { countyAt } from '@storm/florida/county-outlines';
 import { nearestTown } from '@storm/florida/towns';
 import type { Context } from '../context.ts';
 import { reportsOf, stationsNear, type Report } from '../sources/nws/observations.ts';
 
 const STATIONS_TRIED = 4;
+/** No further station is asked after this long: when the service hangs, each would cost a whole timeout. */
+const PATIENCE_MS = 5 * SECOND;
 /** Many stations report once an hour, and late. */
 const REPORT_USABLE_MS = 100 * MINUTE;
 /** Anyone can name any point, and the weather service must not refuse the alert list because of them. */
@@ -49,6 +51,7 @@ export function conditionsFinder({ lookup, upstream, clock }: Context): FindCond
   });
 
   return async (point) => {
+    const giveUpAt = clock.now() + PATIENCE_MS;
     const { value: stations = [] } = await stationsOf(areaOf(point));
     const nearest = stations.toSorted((a, b) => distanceKm(point, a) - distanceKm(point, b));
     let temperature: Reading | undefined;
@@ -60,7 +63,7 @@ export function conditionsFinder({ lookup, upstream, clock }: Context): FindCond
         .map((report) => ({ report, stationName: station.name, freshness }));
       temperature ??= readings.find(({ report }) => report.temperatureF !== null);
       wind ??= readings.find(({ report }) => report.windMph !== null);
-      if (temperature && wind) break;
+      if ((temperature && wind) || clock.now() > giveUpAt) break;
     }
     const used = [temperature, wind].filter((reading) => !!reading);
     return {

@@ -31,6 +31,8 @@ export function zoneSource(
 ): Source<ZoneCatalogue> {
   /** These go last, so that a zone that always fails cannot hold up the others. */
   const failedBefore = new Set<ZoneKey>();
+  const failedLast = (a: ZoneKey, b: ZoneKey): number =>
+    Number(failedBefore.has(a)) - Number(failedBefore.has(b));
 
   async function fetchOutline(key: ZoneKey, now: number): Promise<void> {
     const reply = await downloadZone(upstream, key);
@@ -39,10 +41,12 @@ export function zoneSource(
       fetched_at: Math.round(now),
       outline: reply && (await pool.run('readOutline', { key, reply })),
     };
+    // One wrong "not found" must not cost a zone its outline for a week.
+    const update = row.outline ? row : { fetched_at: row.fetched_at };
     await db
       .insertInto('zone_outlines')
       .values({ key, ...row })
-      .onConflict((conflict) => conflict.column('key').doUpdateSet(row))
+      .onConflict((conflict) => conflict.column('key').doUpdateSet(update))
       .execute();
   }
 
@@ -78,11 +82,14 @@ export function zoneSource(
       const fetchedAt = await fetchTimes(db);
       const due = [...new Set([...catalogue.florida, ...needed()])]
         .filter((key) => now >= (fetchedAt.get(key) ?? -Infinity) + OUTLINE_LIFE_MS)
-        .sort((a, b) => Number(failedBefore.has(a)) - Number(failedBefore.has(b)));
+        .sort(failedLast);
       if (!due.length) return catalogue;
 
       const elsewhere = due.filter((key) => !isInFlorida(key)).slice(0, MOST_ELSEWHERE_PER_POLL);
-      const { stored, failures } = await fetchOutlines([...due.filter(isInFlorida), ...elsewhere], now);
+      const { stored, failures } = await fetchOutlines(
+        [...due.filter(isInFlorida), ...elsewhere].sort(failedLast),
+        now,
+      );
       const revised = { ...catalogue, revision: catalogue.revision + 1 };
       if (!failures.length) return revised;
       if (stored) await publish(revised);
