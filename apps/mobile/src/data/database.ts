@@ -30,7 +30,7 @@ const schema: RxJsonSchema<Entry> = {
 
 let opening: Promise<Database> | undefined;
 
-export function database(): Promise<Database> {
+export async function database(): Promise<Database> {
   opening ??= createRxDatabase({ name: 'storm', ...openStorage() }).then((db) =>
     db.addCollections({ saved: { schema }, cache: { schema } }),
   );

@@ -22,10 +22,10 @@ export async function loadSavedValues(): Promise<void> {
 }
 
 export interface SavedValue<Value> {
-  /** Changes only after a save has succeeded, so the screen never shows what a restart would lose. */
+  /** Changes only after a save has succeeded, unless storage would not open at all. */
   atom: Atom<Value>;
   get(): Value;
-  /** Each resolves to false if the save failed, which the user is told. */
+  /** Each resolves to false if the value stayed as it was. The user is told of every failed save. */
   set(value: Value): Promise<boolean>;
   update(change: (value: Value) => Value): Promise<boolean>;
 }
@@ -55,12 +55,17 @@ export function savedValue<Value>({
   }
 
   async function save(change: (value: Value) => Value): Promise<void> {
-    const { saved } = await database();
     const changed = (entry: Partial<Entry>): Entry => ({
       key,
       json: JSON.stringify(schema.parse(change(read(entry)))),
       stamp: upgrades.length,
     });
+    const saved = (await database().catch(() => undefined))?.saved;
+    if (!saved) {
+      // With storage blocked, a place must still get its warnings for as long as the app is open.
+      getDefaultStore().set(entriesAtom, (all) => new Map(all).set(key, changed(all.get(key) ?? {})));
+      return void noteFailure();
+    }
     const document = await saved.findOne(key).exec();
     await (document
       ? document.modify((entry) => ({ ...entry, ...changed(entry) }))

@@ -21,7 +21,7 @@ async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
   const { z } = require('zod');
   const { savedValue, loadSavedValues, failedSavesAtom } = require('./saved-value.ts');
   const cache = require('./reply-cache.ts');
-  await Promise.all([loadSavedValues(), cache.loadReplyCache()]);
+  await Promise.allSettled([loadSavedValues(), cache.loadReplyCache()]);
   return {
     ...cache,
     list: savedValue({ key: 'list', schema: z.array(z.string()), initial: [], ...rules?.(z) }),
@@ -55,6 +55,12 @@ test('a full disk loses nothing, is reported, and saving works again once there 
   globalThis.phoneSqlite.pragma('max_page_count = 100000');
   expect(await list.update((items) => [...items, 'radio'])).toBe(true);
   expect((await start({ disk: diskNow() })).list.get()).toEqual(['water', 'radio']);
+});
+
+test('storage that will not open keeps values for this run, and reports each save', async () => {
+  const { list, failedSaves } = await start({ disk: join(folder, 'missing/phone.db') });
+  for (const item of ['water', 'radio']) expect(await list.update((items) => [...items, item])).toBe(true);
+  expect([list.get(), failedSaves()]).toEqual([['water', 'radio'], 2]);
 });
 
 test("an older release's value is upgraded, once", async () => {

@@ -2,14 +2,21 @@ import { Redirect, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { onboarded } from '@/data/preferences.ts';
 import { InFrontContext } from '@/data/server-data.ts';
 import { MiniPlayer } from '@/features/radio/mini-player.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useColors, useRoom } from '@/ui/theme.ts';
 import { TabBar } from './tab-bar.tsx';
 
 function Tab({ children }: { children: ReactNode }): ReactNode {
-  return <InFrontContext value={useIsFocused()}>{children}</InFrontContext>;
+  const [focused, { ground }] = [useIsFocused(), useColors()];
+  // A browser only stacks a hidden tab behind the others, where the keyboard would still reach it.
+  return (
+    <View {...{ inert: !focused }} style={{ flex: 1, backgroundColor: ground }}>
+      <InFrontContext value={focused}>{children}</InFrontContext>
+    </View>
+  );
 }
 
 export function TabsLayout(): ReactNode {
