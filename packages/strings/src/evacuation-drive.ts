@@ -24,7 +24,7 @@ export const driveStrings = defineStrings({
     onTheWay: 'Warnings on the way',
     corridor: (distance: string) =>
       `Within ${distance} of the line on the map, which is not a route. Distances are from the start.`,
-    atStart: 'Start',
+    atStart: 'Here',
     andMore: (count: number) => `${count} more on the way`,
     noAlertsOnTheWay: 'None in the corridor now',
     closures: 'Closures on the way',
@@ -57,7 +57,7 @@ export const driveStrings = defineStrings({
     onTheWay: 'Avisos en el camino',
     corridor: (distance) =>
       `A menos de ${distance} de la línea del mapa, que no es una ruta. Las distancias son desde la salida.`,
-    atStart: 'Salida',
+    atStart: 'Aquí',
     andMore: (count) => `${count} más en el camino`,
     noAlertsOnTheWay: 'Ninguno en el corredor ahora',
     closures: 'Cierres en el camino',
@@ -90,7 +90,7 @@ export const driveStrings = defineStrings({
     onTheWay: 'Avètisman sou chemen an',
     corridor: (distance) =>
       `A mwens pase ${distance} de liy ki sou kat la, ki pa yon wout. Distans yo soti nan depa a.`,
-    atStart: 'Depa',
+    atStart: 'Isit la',
     andMore: (count) => `${count} lòt sou chemen an`,
     noAlertsOnTheWay: 'Pa genyen sou chemen an kounye a',
     closures: 'Wout ki fèmen sou chemen an',

@@ -6,8 +6,7 @@ export const evacuationStrings = defineStrings({
     checked: (age: string) => `Checked ${age}`,
     call911: 'Call 911',
     noAnswer: 'Could not check this place',
-    noAnswerAdvice:
-      'Follow your county’s orders, and listen to local radio. The state’s help line is 1-800-342-3557.',
+    noAnswerAdvice: 'Follow your county’s orders, and listen to local radio.',
     countyOrders: 'Orders in every county',
     findZone: 'Find my zone',
     addHome: 'Add your address, a pin or GPS',
@@ -70,8 +69,7 @@ export const evacuationStrings = defineStrings({
     checked: (age) => `Comprobado ${age}`,
     call911: 'Llamar al 911',
     noAnswer: 'No se pudo comprobar este lugar',
-    noAnswerAdvice:
-      'Siga las órdenes de su condado y escuche la radio local. La línea de ayuda estatal es 1-800-342-3557.',
+    noAnswerAdvice: 'Siga las órdenes de su condado y escuche la radio local.',
     countyOrders: 'Órdenes de cada condado',
     findZone: 'Buscar mi zona',
     addHome: 'Añada su dirección, un punto o el GPS',
@@ -139,7 +137,7 @@ export const evacuationStrings = defineStrings({
     checked: (age) => `Verifye ${age}`,
     call911: 'Rele 911',
     noAnswer: 'Nou pa t ka verifye kote sa a',
-    noAnswerAdvice: 'Suiv lòd konte w la, epi koute radyo lokal. Liy èd eta a se 1-800-342-3557.',
+    noAnswerAdvice: 'Suiv lòd konte w la, epi koute radyo lokal.',
     countyOrders: 'Lòd nan chak konte',
     findZone: 'Jwenn zòn mwen',
     addHome: 'Ajoute adrès ou, yon pwen oswa GPS',

@@ -17,7 +17,7 @@ function BlockText({ block: { kind, label, text }, lang }: { block: Block; lang:
   }
   if (kind === 'table') {
     return (
-      <ScrollView horizontal tabIndex={0} testID="table">
+      <ScrollView horizontal tabIndex={0}>
         <Text variant="small" lang={lang} selectable style={styles.table}>
           {text}
         </Text>

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: SPACE.xs,
     maxWidth: '100%',
+    marginVertical: 1,
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderWidth: 1,

@@ -68,6 +68,17 @@ const widening = (far: number, near: number): Expression => [
   near,
 ];
 
+/** Among streets no edge is in view, and the full tint would only muddy the whole map. */
+const FADING_SHADE: Expression = [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  9,
+  ['get', 'shade'],
+  12,
+  ['*', 0.35, ['get', 'shade']],
+];
+
 const UNDER_RADAR = ['watch', 'broad'];
 
 function layersFor(casing: string): OverlayLayer[] {
@@ -93,7 +104,7 @@ function layersFor(casing: string): OverlayLayer[] {
       pressable: true,
       type: 'fill',
       filter: ['has', 'shade'],
-      paint: { 'fill-color': color, 'fill-opacity': ['get', 'shade'], 'fill-antialias': false },
+      paint: { 'fill-color': color, 'fill-opacity': FADING_SHADE, 'fill-antialias': false },
     },
     line('advisory', isAny('advisory'), { 'line-width': 1.5, 'line-dasharray': [1, 1.5] }),
     line('watch', isAny('watch'), { 'line-width': widening(1.25, 2.5), 'line-dasharray': [3, 2] }),

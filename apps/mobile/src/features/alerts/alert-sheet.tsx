@@ -9,6 +9,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { selectOnMap, type MapSelection } from '@/features/map/selection.ts';
 import { Chip } from '@/ui/choice.tsx';
+import { FoldingRow } from '@/ui/folding-row.tsx';
+import { Block } from '@/ui/layout.tsx';
+import { useRoom } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { AlertText } from './alert-text.tsx';
 import { useShapes } from './alerts-layer.ts';
@@ -21,6 +24,7 @@ const Tap = LatLon.extend({ messageId: z.string(), scope: ShapeScope });
 export function AlertSheet({ selection }: { selection: MapSelection }): ReactNode {
   const t = useStrings(alertStrings);
   const { language } = useReader();
+  const { cramped } = useRoom();
   const tap = Tap.parse(selection.properties);
   const event = useEvent({ eventKey: selection.id, point: tap, messageId: tap.messageId });
   const here = useShapes(tap.scope)
@@ -28,27 +32,40 @@ export function AlertSheet({ selection }: { selection: MapSelection }): ReactNod
     .filter(({ eventKey }, index, all) => all.findIndex((other) => other.eventKey === eventKey) === index);
   // Offline, the phone may hold this very message for one of its places.
   const held = useStatus().data?.alerts.find(({ id }) => id === tap.messageId);
+  const chips = (onChosen?: () => void): ReactNode =>
+    here.map(({ id, eventKey, ...shape }) => (
+      <Chip
+        key={eventKey}
+        role="tab"
+        label={eventName(shape, language)}
+        selected={eventKey === selection.id}
+        onPress={() => {
+          selectOnMap({ kind: 'alert', id: eventKey, properties: { ...tap, messageId: id } });
+          onChosen?.();
+        }}
+      />
+    ));
   return (
     <>
-      {here.length > 1 && (
-        <ScrollView horizontal role="tablist" aria-label={t.alertsHere} contentContainerStyle={styles.chips}>
-          {here.map((shape) => (
-            <Chip
-              key={shape.eventKey}
-              role="tab"
-              label={eventName(shape, language)}
-              selected={shape.eventKey === selection.id}
-              onPress={() =>
-                selectOnMap({
-                  kind: 'alert',
-                  id: shape.eventKey,
-                  properties: { ...tap, messageId: shape.id },
-                })
-              }
-            />
-          ))}
-        </ScrollView>
-      )}
+      {here.length > 1 &&
+        (cramped ? (
+          <FoldingRow title={t.more(here.length - 1)}>
+            {(fold) => (
+              <Block role="tablist" aria-label={t.alertsHere}>
+                {chips(fold)}
+              </Block>
+            )}
+          </FoldingRow>
+        ) : (
+          <ScrollView
+            horizontal
+            role="tablist"
+            aria-label={t.alertsHere}
+            contentContainerStyle={styles.chips}
+          >
+            {chips()}
+          </ScrollView>
+        ))}
       <AlertText
         source={event}
         alert={event.data ? event.data.alert : held}

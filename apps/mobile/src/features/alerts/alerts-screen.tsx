@@ -21,9 +21,13 @@ export function AlertsScreen(): ReactNode {
   const status = useStatus();
   const { places, freshness, data, loading } = status;
   const sources = data?.localAlerts === 'fresh' ? t.checked : t.localUnknown;
+  // Advice for the days after a storm must not push a warning out of view.
+  const isWarned = places.some(({ alerts }) =>
+    alerts.some(({ level }) => level === 'warning' || level === 'emergency'),
+  );
   return (
     <Screen tab title={tabs.alerts} data={places.length ? status : undefined}>
-      <AfterStorm />
+      {!isWarned && <AfterStorm />}
       {!places.length && (
         <Message icon={MapPin} title={t.noPlaces}>
           <Button look="solid" label={t.addPlace} onPress={() => router.push('/settings')} />
@@ -33,6 +37,7 @@ export function AlertsScreen(): ReactNode {
         <PlaceSection key={each.place.id} of={each} loading={loading} />
       ))}
       {freshness.checkedAt && <Footnote>{sources(formatWhen(freshness.checkedAt, reader))}</Footnote>}
+      {isWarned && <AfterStorm />}
       <TropicsSection />
     </Screen>
   );

@@ -12,6 +12,7 @@ import Car from 'lucide-react-native/icons/car';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useActivePlace } from '@/features/places/saved-places.ts';
+import { HelpLineRow } from '@/features/prepare/help-line-row.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
@@ -70,15 +71,18 @@ function Unanswered({ retry }: { retry: () => unknown }): ReactNode {
   const t = useStrings(evacuationStrings);
   const { tryAgain } = useStrings(shellStrings);
   return (
-    <Block>
-      <Sign tone="unknown">
-        <Text variant="display" level={2}>
-          {t.noAnswer}
-        </Text>
-        <Text>{t.noAnswerAdvice}</Text>
-        <Button label={tryAgain} onPress={retry} />
-      </Sign>
-    </Block>
+    <>
+      <Block>
+        <Sign tone="unknown">
+          <Text variant="display" level={2}>
+            {t.noAnswer}
+          </Text>
+          <Text>{t.noAnswerAdvice}</Text>
+          <Button label={tryAgain} onPress={retry} />
+        </Sign>
+      </Block>
+      <HelpLineRow line="state" />
+    </>
   );
 }
 

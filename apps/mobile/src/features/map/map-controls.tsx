@@ -4,6 +4,7 @@ import { SPACE, TOUCH } from '@storm/design/tokens';
 import type { Insets } from '@storm/map-style/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePlaceAlerts } from '@/features/alerts/status.ts';
 import { WorstAlertSign } from '@/features/alerts/worst-alert-sign.tsx';
 import { AfterStorm } from '@/features/prepare/after-storm.tsx';
 import { SHEET_SHARES } from '@/platform/map/sheet-props.ts';
@@ -30,10 +31,13 @@ interface ControlsProps {
 }
 
 function Signs({ place }: { place: SavedLocation }): ReactNode {
+  const { tight } = useMapRoom();
+  const hasAlert = Boolean(usePlaceAlerts(place)?.alerts.length);
   return (
     <>
       <WorstAlertSign place={place} />
-      <AfterStorm compact />
+      {/* Two signs would cover all of a small map. */}
+      {!(tight && hasAlert) && <AfterStorm compact />}
     </>
   );
 }

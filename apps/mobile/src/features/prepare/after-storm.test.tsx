@@ -30,6 +30,14 @@ test('when a hurricane warning ends, Alerts and Prepare lead with the dangers th
   expect(phases.map(({ props }) => props.children)).toEqual(['After', 'Before', 'During']);
 });
 
+test('a new warning stays above the sign', async () => {
+  (await underWarning()).routes['/status'] = statusOf([TAMPA, alertOf('Tornado Warning')]);
+  await nextRefresh();
+  await screen.findByText(TITLE);
+  const headings = screen.getAllByRole('heading', { name: new RegExp(`^(Tampa|${TITLE})$`) });
+  expect(headings.map(({ props }) => props.children)).toEqual(['Tampa', TITLE]);
+});
+
 test('Hide puts the sign away', async () => {
   await afterItEnds();
   fireEvent.press(screen.getByRole('button', { name: 'Hide' }));

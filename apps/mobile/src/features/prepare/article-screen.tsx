@@ -1,10 +1,9 @@
-import { ARTICLE_IDS, ARTICLES, HELP_LINES } from '@storm/core/prepare/guide';
+import { ARTICLE_IDS, ARTICLES } from '@storm/core/prepare/guide';
 import { SPACE } from '@storm/design/tokens';
 import { guideStrings } from '@storm/strings/guide';
 import { prepareStrings } from '@storm/strings/prepare';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { language } from '@/data/preferences.ts';
@@ -16,6 +15,7 @@ import { Screen } from '@/ui/screen.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
+import { HelpLineRow } from './help-line-row.tsx';
 
 export function ArticleScreen(): ReactNode {
   const t = useStrings(prepareStrings);
@@ -44,13 +44,7 @@ export function ArticleScreen(): ReactNode {
         </Wrap>
       </Block>
       {calls.map((line) => (
-        <LinkRow
-          key={line}
-          icon={Phone}
-          title={t.call(HELP_LINES[line])}
-          detail={t.helpLines[line]}
-          url={`tel:${HELP_LINES[line].replaceAll('-', '')}`}
-        />
+        <HelpLineRow key={line} line={line} />
       ))}
       <Section title={t.sources}>
         {sources.map(({ name, url }) => (

@@ -1,12 +1,12 @@
 import { radioStrings } from '@storm/strings/radio';
 import { useAtomValue } from 'jotai';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Stop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { playerAtom } from './player.ts';
 import { turnOff, turnOn, useSelectedStation } from './stations.ts';
+import { StopGlyph } from './stop-glyph.tsx';
 
 /** Starts the nearest station without leaving the warning. */
 export function ListenLive(): ReactNode {
@@ -16,5 +16,5 @@ export function ListenLive(): ReactNode {
   if (!station) return null;
   if (!state) return <Button icon={RadioTower} label={t.listenLive} onPress={() => turnOn(station)} />;
   const trouble = state === 'playing' ? '' : ` (${t.states[state]})`;
-  return <Button icon={Stop} label={`${t.stop} ${station.callSign}${trouble}`} onPress={turnOff} />;
+  return <Button icon={StopGlyph} label={`${t.stop} ${station.callSign}${trouble}`} onPress={turnOff} />;
 }

@@ -3,7 +3,6 @@ import { radioStrings } from '@storm/strings/radio';
 import { router, usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Stop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/button.tsx';
@@ -15,6 +14,7 @@ import { useStrings } from '@/ui/wording.ts';
 import { playerAtom } from './player.ts';
 import { stationName } from './station-sign.tsx';
 import { turnOff } from './stations.ts';
+import { StopGlyph } from './stop-glyph.tsx';
 
 /** Follows the listener across tabs while the radio is on. */
 export function MiniPlayer(): ReactNode {
@@ -32,7 +32,7 @@ export function MiniPlayer(): ReactNode {
             {`${stationName(player.station)}, ${t.states[player.state]}`}
           </Text>
         </Touchable>
-        <IconButton label={t.stop} icon={Stop} onPress={turnOff} />
+        <IconButton label={t.stop} icon={StopGlyph} onPress={turnOff} />
       </InkContext>
     </View>
   );

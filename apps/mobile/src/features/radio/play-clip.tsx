@@ -1,6 +1,5 @@
 import { radioStrings } from '@storm/strings/radio';
 import Mic from 'lucide-react-native/icons/mic';
-import Stop from 'lucide-react-native/icons/circle-stop';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SERVER_URL } from '@/data/api.ts';
 import { playSound } from '@/platform/audio';
@@ -8,6 +7,7 @@ import { Button } from '@/ui/button.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { stopRadio } from './player.ts';
+import { StopGlyph } from './stop-glyph.tsx';
 
 /** Plays a meteorologist's recording from our server, in place of the radio. */
 export function PlayClip({
@@ -35,7 +35,7 @@ export function PlayClip({
 
   return (
     <Button
-      icon={playing ? Stop : Mic}
+      icon={playing ? StopGlyph : Mic}
       label={playing ? t.stop : t.playClip}
       onPress={() => setPlaying(!playing)}
     />

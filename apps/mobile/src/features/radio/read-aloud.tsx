@@ -1,12 +1,12 @@
 import { radioStrings } from '@storm/strings/radio';
 import * as Speech from 'expo-speech';
-import Stop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { duckRadio } from './player.ts';
+import { StopGlyph } from './stop-glyph.tsx';
 
 /** Speech engines refuse or cut off long texts, so a text is spoken a sentence at a time. */
 const SENTENCE = /\S[^\n]{0,400}?(?:[.!?](?=\s|$)|(?=\n|$))|\S[^\n]{0,400}(?=\s)|\S{1,400}/g;
@@ -41,7 +41,7 @@ export function ReadAloud({ text, lang = 'en' }: { text: string; lang?: string }
     };
   }, [spoken, lang, t]);
 
-  if (spoken) return <Button icon={Stop} label={t.stopReading} onPress={() => setSpoken(undefined)} />;
+  if (spoken) return <Button icon={StopGlyph} label={t.stopReading} onPress={() => setSpoken(undefined)} />;
   return (
     <Button icon={Volume2} label={t.readAloud} onPress={() => setSpoken(text.match(SENTENCE) ?? undefined)} />
   );

@@ -3,7 +3,6 @@ import { radioStrings } from '@storm/strings/radio';
 import { shellStrings } from '@storm/strings/shell';
 import { useAtomValue } from 'jotai';
 import Play from 'lucide-react-native/icons/play';
-import Stop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
 import { Sign } from '@/ui/sign.tsx';
@@ -11,6 +10,7 @@ import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { playerAtom } from './player.ts';
 import { turnOff, turnOn } from './stations.ts';
+import { StopGlyph } from './stop-glyph.tsx';
 import { TuneTo } from './tune-to.tsx';
 
 export const stationName = ({ callSign, frequencyMhz }: Station): string =>
@@ -43,7 +43,7 @@ export function StationSign({
   }
   const control =
     state && state !== 'paused'
-      ? { icon: Stop, label: t.stop, onPress: turnOff }
+      ? { icon: StopGlyph, label: t.stop, onPress: turnOff }
       : { icon: Play, label: t.play, onPress: () => turnOn(station) };
   return (
     <Sign tone="service">
