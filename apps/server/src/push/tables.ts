@@ -65,7 +65,8 @@ const unique = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => col
 const key = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.primaryKey();
 
 export const PUSH_MIGRATIONS: Migration<PushTables>[] = [
-  async ({ schema }, types) => {
+  async (db, types) => {
+    const { schema } = db;
     const isSqlite = types.serial === 'integer';
     // SQLite would otherwise give a deleted row's id to the next one, which would inherit its ledger entries.
     const numbered = (name: string) =>
@@ -151,5 +152,9 @@ export const PUSH_MIGRATIONS: Migration<PushTables>[] = [
       schema.createIndex('push_mailbox_owner').on('push_mailbox').column('token_hash'),
     ];
     for (const step of steps) await step.execute();
+    if (isSqlite) return;
+    // These hardly compress, and PostgreSQL would spend part of every send trying.
+    await sql`alter table push_receipts alter tickets set storage external`.execute(db);
+    await sql`alter table push_ledger alter entries set storage external`.execute(db);
   },
 ];

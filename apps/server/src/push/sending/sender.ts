@@ -9,7 +9,7 @@ import type { Batch } from './outbox.ts';
 import { settle, WITHDRAWN, type Attempt } from './settle.ts';
 
 /** A process takes no new lease while this many batches are out with a provider. Only those can repeat if it dies. */
-export const MOST_IN_FLIGHT = 40;
+export const MOST_IN_FLIGHT = 100;
 
 async function outcomesOf(
   provider: Provider,
