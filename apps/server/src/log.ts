@@ -32,7 +32,9 @@ async function rollbarReporter(
     logLevel: 'disable' as Rollbar.Level,
     nodeSourceMaps: false,
     // Rollbar would add the machine's name and the command line.
-    transform: (payload) => void delete payload.server,
+    transform: (payload) => {
+      delete payload.server;
+    },
   });
   const recent = new LRUCache<string, true>({ max: 500, ttl: 10 * MINUTE });
   return ({ err, source, problem, route, job }, message) => {

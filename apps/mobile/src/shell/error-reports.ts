@@ -25,7 +25,9 @@ async function openClient({ errorReports, mode }: ServerInfo): Promise<Rollbar> 
     autoInstrument: false,
     captureIp: false,
     // The page's address can hold a position.
-    transform: (payload) => void delete payload.request,
+    transform: (payload) => {
+      delete payload.request;
+    },
   });
 }
 
