@@ -5,7 +5,7 @@ import { DraftForm } from '../bulletins/draft-form.tsx';
 import { useUpdates } from '../data/queries.ts';
 import { useDraft } from '../data/use-draft.ts';
 import { durationsUpTo, SelectField, TextField } from '../ui/fields.tsx';
-import { Loaded, Page } from '../ui/page.tsx';
+import { Loaded, Page, Section } from '../ui/page.tsx';
 import { ContentFields } from './content-fields.tsx';
 import { UpdateRow } from './update-row.tsx';
 
@@ -26,9 +26,11 @@ function AmendPage({ id, title, Form }: AmendProps): ReactNode {
           if (!update) return <p>There is no such update.</p>;
           return (
             <div className="stack narrow">
-              <ul className="rows">
-                <UpdateRow update={update} readOnly />
-              </ul>
+              <Section title="The update">
+                <ul className="rows">
+                  <UpdateRow update={update} readOnly />
+                </ul>
+              </Section>
               <p>
                 {update.pushIds.length
                   ? 'This is pushed to the phones that got the original, and to no others.'
