@@ -21,7 +21,7 @@ function tornadoOverTampa(id, changes) {
 }
 
 const resume = (page) =>
-  page.evaluate(() => ['offline', 'online'].forEach((name) => dispatchEvent(new Event(name))));
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
 
 test('Acceptance 3: a warning opens with its text above the radar', async ({ page, milton }) => {
   await milton.settled();

@@ -7,9 +7,16 @@ export * from '../apps/mobile/test/places.mjs';
 export { openApp } from './open-app.ts';
 export { expect };
 
-/** The real server behind the Milton recording. `arrange(upstream)` runs before its first poll. */
-export async function startMilton({ env = {}, arrange = async (_upstream) => {} } = {}) {
+/** Radar and the evacuation layers, which take most of a server's first half minute. */
+const BULKY_HOSTS = ['noaa-', 'unidata-', 'services.arcgis.com'];
+
+/**
+ * The real server behind the Milton recording. `arrange(upstream)` runs before its first poll.
+ * Unless it is `whole`, the bulky sources are down.
+ */
+export async function startMilton({ env = {}, whole = false, arrange = async (_upstream) => {} } = {}) {
   const upstream = await startUpstream();
+  for (const host of whole ? [] : BULKY_HOSTS) upstream.fail(host, {});
   await arrange(upstream);
   const server = await spawnServer('start', {
     UPSTREAM_MIRROR: upstream.url,
@@ -33,7 +40,7 @@ const shared = (start) => [
  * `await ownMilton({ env, arrange })` starts one that a test may change; it stops with the test.
  */
 export const test = base.extend({
-  milton: shared(startMilton),
+  milton: shared(() => startMilton({ whole: true })),
   drill: shared(() => spawnServer('demo')),
   ownMilton: async ({}, provide) => {
     const started = [];

@@ -54,7 +54,7 @@ withProfile(
 withProfile(
   'Acceptance 10: after a restart with the server gone, every tab opens from what was saved',
   async ({ startBrowser, ownMilton }) => {
-    const server = await ownMilton();
+    const server = await ownMilton({ whole: true });
     await server.settled();
     let page = await startBrowser();
     const packed = Promise.all(

@@ -41,6 +41,7 @@ test('a storm bound for Tampa is announced, told in words, and lists the towns i
 }) => {
   const storm = stormWestOfTampa(30, { chances: { severe: 60, hail: 40, wind: 55, tornado: 2 } });
   const server = await ownMilton({
+    whole: true,
     arrange(upstream) {
       upstream.clear('unidata-nexrad-level3.s3.amazonaws.com/');
       upstream.clear('noaa-mrms-pds.s3.amazonaws.com/CONUS');

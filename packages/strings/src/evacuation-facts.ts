@@ -42,7 +42,6 @@ export const evacuationFactStrings = defineStrings({
     surgeOfCity: 'This is for the middle of the city. Homes nearer the water can differ.',
     surgeFeet: (feet: string, coast: string, storm: string, advisory: string) =>
       `${feet} above ground is possible somewhere along this coast: ${coast} (${storm}, advisory ${advisory}).`,
-    ordersLabel: 'Evacuation orders',
     orderKinds: {
       mandatory: 'Mandatory evacuation',
       voluntary: 'Voluntary evacuation',
@@ -97,7 +96,6 @@ export const evacuationFactStrings = defineStrings({
     surgeOfCity: 'Esto es para el centro de la ciudad. Puede ser distinto más cerca del agua.',
     surgeFeet: (feet, coast, storm, advisory) =>
       `Son posibles ${feet} sobre el suelo en algún punto de esta costa: ${coast} (${storm}, boletín ${advisory}).`,
-    ordersLabel: 'Órdenes de evacuación',
     orderKinds: {
       mandatory: 'Evacuación obligatoria',
       voluntary: 'Evacuación voluntaria',
@@ -150,7 +148,6 @@ export const evacuationFactStrings = defineStrings({
     surgeOfCity: 'Sa se pou mitan vil la. Li ka diferan pou kay ki pi pre dlo a.',
     surgeFeet: (feet, coast, storm, advisory) =>
       `Dlo ka monte ${feet} sou tè a yon kote sou kòt sa a: ${coast} (${storm}, bilten ${advisory}).`,
-    ordersLabel: 'Lòd evakyasyon',
     orderKinds: {
       mandatory: 'Evakyasyon obligatwa',
       voluntary: 'Evakyasyon volontè',

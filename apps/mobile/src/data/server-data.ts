@@ -67,6 +67,8 @@ function optionsFor<Reply>({ refreshMs, cacheAs, ...request }: ServerQuery<Reply
     initialData: () => request.schema.safeParse(JSON.parse(copy()?.json ?? 'null')).data,
     initialDataUpdatedAt: () => copy()?.stamp,
     staleTime: ({ state }) => (state.dataUpdateCount ? Math.min(refreshMs, 30 * SECOND) : 0),
+    // A warning can be issued in the few seconds that the app was away.
+    refetchOnWindowFocus: refreshMs < MINUTE ? 'always' : true,
     refetchInterval({ state }) {
       if (state.status === 'error') return Math.min(refreshMs, OFFLINE_RETRY_MS);
       const source = freshnessIn(state.data)?.state ?? 'fresh';

@@ -4,6 +4,7 @@ import { buildTimeline, stepAt, type Cursor, type Step, type Timeline } from '@s
 import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
+import { lowData } from '@/data/preferences.ts';
 import type { ServerData } from '@/data/server-data.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { mayLoadRadarAtom, productAtom } from './choices.ts';
@@ -30,7 +31,9 @@ function useView(
 ): RadarView {
   const { national, local, future } = layers;
   const list = useRadarFrames(national || local);
-  const sketch = useSketch(list.offline);
+  // In low-data mode nothing else keeps the picture, so it comes along with radar that was asked for.
+  const isLowData = useAtomValue(lowData.atom);
+  const sketch = useSketch(list.offline || (isLowData && (national || local)));
   const [mayLoad, product, now] = [useAtomValue(mayLoadRadarAtom), useAtomValue(productAtom), useNow()];
 
   const timeline = useMemo(() => {
