@@ -1,5 +1,5 @@
-#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node
-// Without these two, glibc keeps some 300 MB that ended worker threads have freed. It reads them only at start-up.
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node --max-semi-space-size=8
+// Without the two variables, glibc keeps some 300 MB that ended worker threads have freed. It reads them only at start-up.
 import { program } from 'commander';
 import { version } from '../../../package.json';
 import { backUp, restore } from './commands/backup.ts';

@@ -1,6 +1,6 @@
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { LOOP_MS, LOOP_STEP_MS, pickLoop } from '@storm/core/radar/loop';
-import { MINUTE, SECOND } from '@storm/core/time';
+import { MINUTE } from '@storm/core/time';
 import type { TimedFile } from '../sources/s3/listing.ts';
 import { reasonOf, type Poll } from '../sources/source.ts';
 import type { OpenWorkers } from '../workers.ts';
@@ -34,7 +34,7 @@ export class Ingest {
   constructor(frames: FrameStore, workers: OpenWorkers) {
     this.frames = frames;
     this.#decoder = workers<typeof import('./radar-decode.worker.ts')>('radar-decode', {
-      idleMs: 5 * SECOND,
+      occasional: true,
     });
   }
 
