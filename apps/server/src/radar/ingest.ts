@@ -1,6 +1,6 @@
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { LOOP_MS, LOOP_STEP_MS, pickLoop } from '@storm/core/radar/loop';
-import { MINUTE } from '@storm/core/time';
+import { MINUTE, SECOND } from '@storm/core/time';
 import type { TimedFile } from '../sources/s3/listing.ts';
 import { reasonOf, type Poll } from '../sources/source.ts';
 import type { OpenWorkers } from '../workers.ts';
