@@ -95,7 +95,7 @@ test('a new warning shows on any screen, and its link follows the update and the
   async function issue(feature) {
     server.upstream.setAlerts([feature, ...MILTON]);
     const isListed = async () =>
-      (await (await fetch(`${server.url}/alerts`)).text()).includes(feature.properties.id);
+      (await (await fetch(`${server.url}/alerts`)).text()).includes(`"id":"${feature.properties.id}"`);
     await expect.poll(isListed).toBe(feature.properties.messageType !== 'Cancel');
   }
   await openApp(page, server, '/alerts', { places: [TAMPA, ORLANDO] });
