@@ -95,11 +95,13 @@ function localAlertItem(alert: WarningAlert): FeedItem {
 }
 
 export function emergencyView(alerts: Alerts, counties: Polled[]): FeedView {
-  const local = alerts.active().filter(({ alert }) => alert.source === 'emergency_mgmt');
+  const active = alerts.active();
+  const local = (): WarningAlert[] =>
+    active.map(({ alert }) => alert).filter(({ source }) => source === 'emergency_mgmt');
   return {
     area: 'all',
-    inputs: [...local, ...counties.map(({ value }) => value)],
-    items: () => newestFirst([...local.map(({ alert }) => localAlertItem(alert)), ...itemsOf(counties)]),
+    inputs: [active, ...counties.map(({ value }) => value)],
+    items: () => newestFirst([...local().map(localAlertItem), ...itemsOf(counties)]),
     freshness: combineFreshness([
       alerts.freshness('emergency_mgmt'),
       ...counties.map((feed) => feed.freshness()),

@@ -13,6 +13,7 @@ import type { Context } from '../context.ts';
 import { readEnv, wholeNumber } from '../settings.ts';
 import { errorHandler, HttpError } from './errors.ts';
 import { limitRequests } from './rate-limit.ts';
+import { NO_SNIFFING } from './send-bytes.ts';
 
 /** Routes declare zod schemas, which validate requests and generate /openapi.json. */
 export type Api = FastifyInstance<
@@ -51,9 +52,9 @@ export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env'
     trustProxy: TRUST_PROXY,
     frameworkErrors: onError,
   }).withTypeProvider<ZodTypeProvider>();
-  api.addHook('onRequest', (_, reply, done) => {
-    reply.header('x-content-type-options', 'nosniff');
-    done();
+  api.addHook('onSend', (_, reply, payload, done) => {
+    reply.header(...NO_SNIFFING);
+    done(null, payload);
   });
   api.addHook('onRequest', limitRequests(REQUESTS_PER_SECOND, clock));
   api.setValidatorCompiler(validatorCompiler);

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Freshness } from '@storm/core/freshness';
 import type { FastifyReply } from 'fastify';
+import { sendBytes } from './send-bytes.ts';
 
 const SMALLEST_WORTH_COMPRESSING = 512;
 
@@ -11,6 +12,7 @@ interface Edition {
   freshness: Freshness | undefined;
   etag: string;
   headers: Record<string, string>;
+  gzipHeaders: Record<string, string>;
   plain: Buffer;
   gzipped?: Buffer | Promise<Buffer>;
 }
@@ -43,15 +45,13 @@ export class PreparedReply {
   send(reply: FastifyReply, freshness?: Freshness): Promise<void> | undefined {
     const edition = this.#editionFor(freshness);
     const { 'if-none-match': known, 'accept-encoding': accepted } = reply.request.headers;
-    reply.headers(edition.headers);
-    if (known?.includes(edition.etag)) return void reply.code(304).send();
+    if (known?.includes(edition.etag)) return sendBytes(reply, edition.headers);
     if (edition.plain.length < SMALLEST_WORTH_COMPRESSING || !accepted?.includes('gzip')) {
-      return void reply.send(edition.plain);
+      return sendBytes(reply, edition.headers, edition.plain);
     }
-    reply.header('content-encoding', 'gzip');
     edition.gzipped ??= promisify(gzip)(edition.plain).then((bytes) => (edition.gzipped = bytes));
-    if (Buffer.isBuffer(edition.gzipped)) return void reply.send(edition.gzipped);
-    return edition.gzipped.then(async (bytes) => await reply.send(bytes));
+    if (Buffer.isBuffer(edition.gzipped)) return sendBytes(reply, edition.gzipHeaders, edition.gzipped);
+    return edition.gzipped.then((bytes) => sendBytes(reply, edition.gzipHeaders, bytes));
   }
 
   #editionFor(freshness: Freshness | undefined): Edition {
@@ -75,6 +75,12 @@ export class PreparedReply {
     const plain = freshness
       ? Buffer.concat([this.#json.subarray(0, -1), Buffer.from(`,"freshness":${JSON.stringify(freshness)}}`)])
       : this.#json;
-    return (this.#edition = { freshness, etag, headers, plain });
+    return (this.#edition = {
+      freshness,
+      etag,
+      headers,
+      gzipHeaders: { ...headers, 'content-encoding': 'gzip' },
+      plain,
+    });
   }
 }

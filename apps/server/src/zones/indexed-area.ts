@@ -42,23 +42,30 @@ function crossesOddly(path: Position[], { lat, lon }: LatLon): boolean {
  */
 class IndexedArea {
   readonly #pieces: Piece[];
+  /** Each piece's bounds, four numbers in a row. */
+  readonly #boxes: Float64Array;
   readonly #index: Flatbush | undefined;
 
   constructor(area: Area) {
     this.#pieces = polygonsOf(area).flatMap((rings, polygon) =>
       rings.flatMap((ring) => piecesOf(ring, polygon)),
     );
-    if (!this.#pieces.length) return;
-    this.#index = new Flatbush(this.#pieces.length);
-    for (const { path } of this.#pieces)
-      this.#index.add(...boundsOf({ type: 'LineString', coordinates: path }));
+    const boxes = this.#pieces.map(({ path }) => boundsOf({ type: 'LineString', coordinates: path }));
+    this.#boxes = Float64Array.from(boxes.flat());
+    if (!boxes.length) return;
+    this.#index = new Flatbush(boxes.length);
+    for (const box of boxes) this.#index.add(...box);
     this.#index.finish();
   }
 
   contains(point: LatLon): boolean {
     const around: number[] = [];
-    for (const found of this.#index?.search(point.lon, point.lat, Infinity, point.lat) ?? []) {
-      const { polygon, path } = this.#pieces[found]!;
+    const boxes = this.#boxes;
+    const { lat, lon } = point;
+    // Most areas have a few dozen pieces, where a plain pass is quicker than the tree.
+    for (let box = 0; box < boxes.length; box += 4) {
+      if (boxes[box + 1]! > lat || boxes[box + 3]! < lat || boxes[box + 2]! < lon) continue;
+      const { polygon, path } = this.#pieces[box / 4]!;
       if (!crossesOddly(path, point)) continue;
       const at = around.indexOf(polygon);
       if (at === -1) around.push(polygon);

@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { HttpError } from '../../http/errors.ts';
+import { sendBytes } from '../../http/send-bytes.ts';
 import type { BaronFrame } from '../../sources/baron/radar.ts';
 import type { FrameStore } from '../frame-store.ts';
 import type { Layers } from '../layers.ts';
@@ -103,6 +104,6 @@ export function serveTiles({ api, workers }: Context, layers: Layers, frames: Fr
   api.get('/radar/tiles/:frame/:z/:x/:y.png', { schema }, ({ params, query: { palette } }, reply) => {
     const tile = tileOf(params);
     const png = cache.get(keyOf(params.frame, tile, palette));
-    return png ? void reply.headers(IMMUTABLE).send(png) : sendNew(reply, params.frame, tile, palette);
+    return png ? sendBytes(reply, IMMUTABLE, png) : sendNew(reply, params.frame, tile, palette);
   });
 }
