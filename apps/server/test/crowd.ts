@@ -29,6 +29,8 @@ export async function storeCrowd(databaseUrl, phones, now) {
   }
   const db = new pg.Client(databaseUrl);
   await db.connect();
+  // A server that ran long enough has registered its canary under the first ids.
+  await db.query('truncate push_devices, push_places, push_profiles');
   for (const chunk of chunksOf(phones, 20_000)) {
     const [devices, places] = [[], []];
     for (const phone of chunk) {
