@@ -18,7 +18,9 @@ export const UNAVAILABLE: Freshness = { state: 'unavailable', checkedAt: null };
 /** The freshness of an answer drawn from several sources: fresh only if all are, and as old as the oldest. */
 export function combineFreshness(parts: readonly Freshness[]): Freshness {
   if (parts.length === 1) return parts[0]!;
-  const [checkedAt] = parts.flatMap((part) => part.checkedAt ?? []).sort();
-  if (checkedAt === undefined) return UNAVAILABLE;
+  let checkedAt: Instant | null = null;
+  for (const part of parts)
+    if (part.checkedAt && (!checkedAt || part.checkedAt < checkedAt)) checkedAt = part.checkedAt;
+  if (!checkedAt) return UNAVAILABLE;
   return { state: parts.every((part) => part.state === 'fresh') ? 'fresh' : 'stale', checkedAt };
 }

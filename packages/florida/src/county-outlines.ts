@@ -1,4 +1,5 @@
-import { boundsAround, boundsOf, contains, nearestOn, type Area } from '@storm/core/geo/geometry';
+import { containsIndexed } from '@storm/core/geo/banded-area';
+import { boundsAround, boundsOf, contains, nearestOn, overlaps, type Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { COUNTIES, type County } from './counties.ts';
 import table from './generated/county-outlines.ts';
@@ -19,10 +20,8 @@ export function outlineOf({ fips }: County): Area {
 }
 
 function shapesWithin(km: number, point: LatLon): typeof SHAPES {
-  const [west, south, east, north] = boundsAround(point, km);
-  return SHAPES.filter(
-    ({ bounds }) => bounds[0] <= east && bounds[2] >= west && bounds[1] <= north && bounds[3] >= south,
-  );
+  const around = boundsAround(point, km);
+  return SHAPES.filter(({ bounds }) => overlaps(bounds, around));
 }
 
 /** Whether what lies outside the outlines here is Alabama or Georgia, and not the sea. */
@@ -34,7 +33,7 @@ function bordersAnotherState({ lat, lon }: LatLon): boolean {
 
 /** Undefined outside Florida and its inshore waters. */
 export function countyAt(point: LatLon): County | undefined {
-  const inside = shapesWithin(0, point).find(({ outline }) => contains(outline, point));
+  const inside = shapesWithin(0, point).find(({ outline }) => containsIndexed(outline, point));
   if (inside) return inside.county;
   let nearest: County | undefined;
   let reachKm = bordersAnotherState(point) ? BORDER_KM : OFFSHORE_KM;

@@ -1,8 +1,10 @@
 // The one rule for whether a message covers a point.
+import { containsIndexed } from '@storm/core/geo/banded-area';
 import {
   boundsAround,
   boundsOf,
   nearestOn,
+  overlaps,
   polygonsOf,
   type Area,
   type Bounds,
@@ -10,8 +12,8 @@ import {
 import { countyByFips } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
 import type { Zones } from '../zones/index.ts';
-import { indexed } from '../zones/indexed-area.ts';
-import { OFFSHORE_KM, overlaps, type Whereabouts } from '../zones/whereabouts.ts';
+import { outlineDistanceKm } from '../zones/outline-distance.ts';
+import { OFFSHORE_KM, type Whereabouts } from '../zones/whereabouts.ts';
 import { floridaFipsOf, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
 import type { ActiveAlert } from './alerts.ts';
 import type { Entry } from './ledger.ts';
@@ -60,8 +62,8 @@ function reaches(
 ): boolean {
   const { point } = where;
   if (!overlaps(bounds, [point.lon, point.lat, point.lon, point.lat])) return false;
-  if (indexed(area).contains(point)) return true;
-  return edgeKm > 0 && !where.isOnFloridaLand && indexed(area).distanceKm(point, edgeKm) <= edgeKm;
+  if (containsIndexed(area, point)) return true;
+  return edgeKm > 0 && !where.isOnFloridaLand && outlineDistanceKm(area, point, edgeKm) <= edgeKm;
 }
 
 type Rule = Pick<Coverage, 'inside' | 'areas' | 'marginKm' | 'match'> & { drawing: Area | null };

@@ -8,7 +8,7 @@ import {
   type Line,
   type Position,
 } from '@storm/core/geo/geometry';
-import Flatbush from 'flatbush';
+import { BoxIndex } from '../zones/box-index.ts';
 
 /** Neighbouring outlines are simplified apart, which leaves gaps and overlaps narrower than this. */
 const SEAM_DEGREES = 0.02;
@@ -17,12 +17,10 @@ type Covers = (position: Position) => boolean;
 
 function unionOf(areas: Area[]): Covers {
   const polygons = areas.flatMap(polygonsOf).map((coordinates): Area => ({ type: 'Polygon', coordinates }));
-  const index = new Flatbush(polygons.length);
-  for (const polygon of polygons) index.add(...boundsOf(polygon));
-  index.finish();
+  const index = new BoxIndex(polygons, boundsOf);
   return (position) => {
-    const [lon, lat] = position;
-    return index.search(lon, lat, lon, lat).some((found) => contains(polygons[found]!, toLatLon(position)));
+    const point = toLatLon(position);
+    return index.around(point).some((polygon) => contains(polygon, point));
   };
 }
 

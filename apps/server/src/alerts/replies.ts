@@ -1,22 +1,22 @@
 import type { ShapeScope, StatusReply } from '@storm/core/alerts/status';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
-import { LRUCache } from 'lru-cache';
 import { PreparedReply } from '../http/prepared-reply.ts';
+import { ReplyCache } from '../http/reply-cache.ts';
 import { shapesJson } from './shapes.ts';
 import type { Hit, Snapshot } from './snapshot.ts';
 
+/** One character for each hit, which is quicker to build and look up than a list of numbers. */
 const nameOf = (hits: Hit[]): string =>
-  hits.map(({ position, approximate }) => (approximate ? `${position}?` : position)).join();
+  String.fromCharCode(
+    hits.length,
+    ...hits.map(({ position, approximate }) => 2 * position + Number(approximate)),
+  );
 
 /** One snapshot's replies. Everyone under the same alerts gets the same bytes, built once. */
 export class Replies {
   readonly snapshot: Snapshot;
-  readonly #prepared = new LRUCache<string, PreparedReply>({
-    maxSize: 48 * 2 ** 20,
-    sizeCalculation: (reply) => reply.size,
-  });
-
+  readonly #prepared = new ReplyCache(48);
   readonly #shapes: Partial<Record<ShapeScope, Promise<PreparedReply>>> = {};
 
   constructor(snapshot: Snapshot) {
@@ -24,7 +24,7 @@ export class Replies {
   }
 
   all(): PreparedReply {
-    return this.#once(
+    return this.#prepared.get(
       'all',
       () => new PreparedReply({ alerts: this.snapshot.active.map(({ alert }) => alert) }),
     );
@@ -33,7 +33,7 @@ export class Replies {
   at(point: LatLon): PreparedReply {
     const hits = this.snapshot.hitsAt(point);
     const partial = this.snapshot.isPartialAt(point) || undefined;
-    return this.#once(
+    return this.#prepared.get(
       `at ${nameOf(hits)} ${partial}`,
       () => new PreparedReply({ alerts: hits.map((hit) => this.snapshot.alertOf(hit)), partial }),
     );
@@ -51,7 +51,7 @@ export class Replies {
       partial: this.snapshot.isPartialAt(point),
     }));
     const names = found.map(({ hits, partial }) => `${nameOf(hits)} ${partial}`);
-    return this.#once(`status ${withGeometry} ${localAlerts} ${names.join(';')}`, () => {
+    return this.#prepared.get(`status ${withGeometry} ${localAlerts} ${names.join(';')}`, () => {
       const positions = [...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position)))].sort(
         (a, b) => a - b,
       );
@@ -70,11 +70,5 @@ export class Replies {
       };
       return new PreparedReply(status, { sharedSeconds: 0 });
     });
-  }
-
-  #once(name: string, prepare: () => PreparedReply): PreparedReply {
-    let reply = this.#prepared.get(name);
-    if (!reply) this.#prepared.set(name, (reply = prepare()));
-    return reply;
   }
 }

@@ -7,6 +7,7 @@ import {
   StatusRequest,
 } from '@storm/core/alerts/status';
 import { z } from 'zod';
+import { derived } from '../derived.ts';
 import type { Api } from '../http/api.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../http/query.ts';
@@ -39,11 +40,8 @@ function findEvent(
 }
 
 export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): void {
-  let latest = new Replies(current());
-  function replies(): Replies {
-    const snapshot = current();
-    return latest.snapshot === snapshot ? latest : (latest = new Replies(snapshot));
-  }
+  const repliesOf = derived((snapshot: Snapshot) => new Replies(snapshot));
+  const replies = (): Replies => repliesOf(current());
 
   api.get(
     '/alerts',

@@ -1,7 +1,6 @@
 import { AlertShape, NEAR_FLORIDA, type ShapeScope } from '@storm/core/alerts/status';
-import { polygonsOf } from '@storm/core/geo/geometry';
+import { overlaps, polygonsOf } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
-import { overlaps } from '../zones/whereabouts.ts';
 import type { ActiveAlert } from './alerts.ts';
 import { outerEdges } from './outer-edges.ts';
 

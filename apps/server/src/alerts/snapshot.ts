@@ -1,7 +1,7 @@
 import { byUrgency, endOf, type WarningAlert } from '@storm/core/alerts/alert';
 import type { LatLon } from '@storm/core/geo/point';
 import { MINUTE } from '@storm/core/time';
-import Flatbush from 'flatbush';
+import { BoxIndex } from '../zones/box-index.ts';
 import type { Zones } from '../zones/index.ts';
 import { isInFlorida, type ZoneKey } from '../zones/zone.ts';
 import type { Ending, EvacuationOrder } from './alerts.ts';
@@ -45,7 +45,7 @@ export class Snapshot {
   readonly #zones: Zones;
   readonly #orders: { entry: Entry; coverage: Coverage }[];
   readonly #coverages = new Map<string, Coverage>();
-  readonly #index: Flatbush | undefined;
+  readonly #index: BoxIndex<number>;
   readonly #lacksOutlines: boolean;
 
   constructor(ledgers: Ledgers, zones: Zones, now: number, previous?: Snapshot) {
@@ -74,10 +74,7 @@ export class Snapshot {
     this.#zones = zones;
     this.#takenAt = now;
     this.#goodUntil = Math.min(now + MINUTE, ...this.active.map(({ alert }) => endOf(alert)));
-    if (!this.active.length) return;
-    this.#index = new Flatbush(this.active.length);
-    for (const { bounds } of this.active) this.#index.add(...bounds);
-    this.#index.finish();
+    this.#index = new BoxIndex([...this.active.keys()], (position) => this.active[position]!.bounds);
   }
 
   isGoodAt(now: number): boolean {
@@ -87,9 +84,8 @@ export class Snapshot {
   /** Most urgent first, each event once: by its exact match if it has one. */
   hitsAt(point: LatLon): Hit[] {
     const where = this.#zones.locate(point);
-    const candidates = this.#index?.search(point.lon, point.lat, point.lon, point.lat) ?? [];
     const hits = new Map<string, Hit>();
-    for (const position of candidates.sort((a, b) => a - b)) {
+    for (const position of this.#index.around(point)) {
       const coverage = this.active[position]!;
       const earlier = hits.get(coverage.alert.eventKey);
       if (earlier && !earlier.approximate) continue;

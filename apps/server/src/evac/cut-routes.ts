@@ -14,7 +14,7 @@ import { HttpError } from '../http/errors.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { numberParam, PointQuery } from '../http/query.ts';
 import type { WorkerPool } from '../workers.ts';
-import { derived } from './derived.ts';
+import { derived } from '../derived.ts';
 import type { Layers } from './layers.ts';
 import type { TileRequest } from './shapes/cut.ts';
 import { positionIn, tileAt, type Tile } from './shapes/tile.ts';

@@ -8,12 +8,11 @@ import {
   type Milestone,
 } from '@storm/core/evac/drive';
 import { combineFreshness } from '@storm/core/freshness';
-import { boundsAround } from '@storm/core/geo/geometry';
+import { boundsAround, overlaps } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { countyAt } from '@storm/florida/county-outlines';
 import type { ActiveAlert } from '../alerts/index.ts';
-import { indexed } from '../zones/indexed-area.ts';
-import { overlaps } from '../zones/whereabouts.ts';
+import { isWithin } from '../zones/outline-distance.ts';
 import { zoneAt, type Facts } from './reporter.ts';
 
 const mattersOnTheRoad = ({ alert }: ActiveAlert): boolean =>
@@ -27,7 +26,7 @@ function alertsAlong(corridor: Milestone[], active: readonly ActiveAlert[]): Dri
     const reach = boundsAround(milestone, CORRIDOR_KM);
     for (const entry of candidates) {
       if (met.has(entry.alert.eventKey) || !overlaps(entry.bounds, reach)) continue;
-      if (!entry.areas.some((area) => indexed(area).isWithin(CORRIDOR_KM, milestone))) continue;
+      if (!entry.areas.some((area) => isWithin(CORRIDOR_KM, area, milestone))) continue;
       met.set(entry.alert.eventKey, { entry, alongKm: Math.round(milestone.alongKm) });
     }
   }

@@ -8,7 +8,7 @@ import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
 import type { Storms } from '../storms/index.ts';
 import { addPackRoute, addTileRoute, type Cutter } from './cut-routes.ts';
-import { derived } from './derived.ts';
+import { derived } from '../derived.ts';
 import { searchSummaries, summariesOf, type FeatureSummary } from './directory.ts';
 import { watchLayers } from './layers.ts';
 import { reportAt, type Facts } from './reporter.ts';

@@ -8,7 +8,7 @@ import { shelterInventory, stateOpenShelters, type ShelterSite } from '../source
 import { femaOpenShelters } from '../sources/fema/open-shelters.ts';
 import { eachOnce, stateRoadEvents, transportationRoadEvents } from '../sources/roads/road-events.ts';
 import { readAddresses } from './addresses.ts';
-import { derived } from './derived.ts';
+import { derived } from '../derived.ts';
 import { RouteStatuses } from './route-statuses.ts';
 import type { RouteIndex } from './shapes/route-index.ts';
 import type { ZoneIndex } from './shapes/zone-index.ts';

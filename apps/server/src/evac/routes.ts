@@ -4,29 +4,23 @@ import { ClosuresReply, SheltersReply, SurgeReply, type SurgeFeature } from '@st
 import { EvacReport } from '@storm/core/evac/report';
 import { combineFreshness } from '@storm/core/freshness';
 import { distanceKm } from '@storm/core/geo/point';
-import { LRUCache } from 'lru-cache';
 import type { Api } from '../http/api.ts';
 import { HttpError } from '../http/errors.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { PointQuery } from '../http/query.ts';
-import { derived } from './derived.ts';
+import { ReplyCache } from '../http/reply-cache.ts';
+import { derived } from '../derived.ts';
 import { driveBetween } from './drive.ts';
 import { inputsOf, reportAt, standingOf, type Facts } from './reporter.ts';
 import type { RouteStatuses } from './route-statuses.ts';
 
-const CACHE_BYTES = 32 * 2 ** 20;
 const tags = ['evacuation'];
 
 export function addAnswerRoutes(api: Api, facts: Facts): void {
-  const cacheFor = derived(
-    (..._inputs: unknown[]) =>
-      new LRUCache<string, PreparedReply>({ maxSize: CACHE_BYTES, sizeCalculation: ({ size }) => size }),
-  );
+  const cacheFor = derived((..._inputs: unknown[]) => new ReplyCache(32));
   function cached(key: string, standing: ReturnType<typeof standingOf>, build: () => object): PreparedReply {
     const cache = cacheFor(...inputsOf(facts, standing));
-    let prepared = cache.get(key);
-    if (!prepared) cache.set(key, (prepared = new PreparedReply({ ...build(), freshness: undefined })));
-    return prepared;
+    return cache.get(key, () => new PreparedReply({ ...build(), freshness: undefined }));
   }
 
   api.get(

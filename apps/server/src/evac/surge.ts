@@ -4,14 +4,14 @@ import { roundKm } from '@storm/core/evac/features';
 import type { SurgeAnswer, ZoneAnswer } from '@storm/core/evac/report';
 import { COAST_REACH_KM, surgeAnswer } from '@storm/core/evac/surge';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
-import { boundsAround, boundsOf, contains, distanceToKm } from '@storm/core/geo/geometry';
+import { containsIndexed } from '@storm/core/geo/banded-area';
+import { boundsAround, boundsOf, distanceToKm, overlaps } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Storm } from '@storm/core/storms/storm';
 import type { PeakSurge, SurgeAlertArea } from '@storm/core/storms/surge';
 import type { ActiveAlert, Alerts } from '../alerts/index.ts';
 import type { Storms } from '../storms/index.ts';
-import { overlaps } from '../zones/whereabouts.ts';
-import { derived } from './derived.ts';
+import { derived } from '../derived.ts';
 
 function surgeLevel({ hazard, level }: WarningAlert): SurgeAlertArea['level'] | undefined {
   if (hazard !== 'surge' || level === 'advisory') return undefined;
@@ -86,7 +86,7 @@ export class Surge {
     const { peaks, alertAreas, freshness } = this.#storms.surge();
     const levels = [
       ...alerts.map(surgeLevel),
-      ...alertAreas.filter(({ geometry }) => contains(geometry, point)).map(({ level }) => level),
+      ...alertAreas.filter(({ geometry }) => containsIndexed(geometry, point)).map(({ level }) => level),
     ];
     const reach = boundsAround(point, COAST_REACH_KM);
     const coasts = this.#coasts(peaks, this.#storms.all())

@@ -11,6 +11,7 @@ import { SECOND, toInstant } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
+import { areSame } from '../derived.ts';
 import type { Evac } from '../evac/index.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { numberParam, OptionalPointQuery, pointOf } from '../http/query.ts';
@@ -88,10 +89,7 @@ export async function serveFeeds(
       : mergedView(Object.values(views).map((viewAt) => viewAt(point)));
     const key = `${source} ${view.area} ${offset} ${limit}`;
     let page = pages.get(key);
-    if (
-      page?.inputs.length !== view.inputs.length ||
-      page.inputs.some((input, index) => input !== view.inputs[index])
-    ) {
+    if (!page || !areSame(page.inputs, view.inputs)) {
       const items = view.items();
       page = {
         inputs: view.inputs,

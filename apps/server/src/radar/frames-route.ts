@@ -3,8 +3,10 @@ import { siteById, SiteId } from '@storm/core/radar/sites';
 import { floorTo, MINUTE } from '@storm/core/time';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
+import { derived } from '../derived.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../http/query.ts';
+import { ReplyCache } from '../http/reply-cache.ts';
 import { listFrames, scansNear, type Layers } from './layers.ts';
 
 const Query = OptionalPointQuery.extend({
@@ -17,8 +19,7 @@ const Query = OptionalPointQuery.extend({
 const DEFAULT_SITE = 'TBW';
 
 export function serveFrameList({ api, clock }: Context, layers: Layers): void {
-  const replies = new Map<string, PreparedReply>();
-  let madeFrom: unknown[] = [];
+  const cacheFor = derived((..._inputs: unknown[]) => new ReplyCache(4));
 
   const schema = {
     summary: 'Radar frames, past and future',
@@ -28,27 +29,22 @@ export function serveFrameList({ api, clock }: Context, layers: Layers): void {
   api.get('/radar', { schema }, ({ query }, reply) => {
     const now = clock.now();
     const { national, local, future, nowcast } = layers;
-    const inputs = [
+    const cache = cacheFor(
       floorTo(now, MINUTE),
       national.value,
       local.value,
       future.value,
       nowcast,
       layers.baron?.current(),
-    ];
-    if (inputs.some((input, index) => input !== madeFrom[index])) {
-      replies.clear();
-      madeFrom = inputs;
-    }
-
+    );
     const point = pointOf(query);
     const near = query.site || !point ? siteById(query.site ?? DEFAULT_SITE) : point;
     const baron = query.provider ? undefined : layers.baron?.current();
     const { site } = scansNear(layers, near, query.product, now);
-    const key = `${site} ${query.product} ${Boolean(baron)}`;
-    if (!replies.has(key)) {
-      replies.set(key, new PreparedReply(listFrames(layers, { near, product: query.product, baron, now })));
-    }
-    return replies.get(key)!.send(reply, (baron ? layers.baron!.watched : national).freshness());
+    const prepared = cache.get(
+      `${site} ${query.product} ${Boolean(baron)}`,
+      () => new PreparedReply(listFrames(layers, { near, product: query.product, baron, now })),
+    );
+    return prepared.send(reply, (baron ? layers.baron!.watched : national).freshness());
   });
 }

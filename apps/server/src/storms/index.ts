@@ -1,9 +1,10 @@
 import { distanceKm } from '@storm/core/geo/point';
 import { placeImpact } from '@storm/core/storms/place-impact';
-import type { Storm, StormNote } from '@storm/core/storms/storm';
+import type { Outlook, Storm, StormNote } from '@storm/core/storms/storm';
 import { MINUTE } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
+import { derived } from '../derived.ts';
 import type { Push } from '../push/index.ts';
 import { toStorm } from '../sources/nhc/convert.ts';
 import { readOutlook } from '../sources/nhc/public-texts.ts';
@@ -12,7 +13,6 @@ import { stormPushes } from './pushes.ts';
 import { serveStormRoutes } from './routes.ts';
 import type { CenterText, Storms } from './storms.ts';
 import { surgeForecast } from './surge.ts';
-import { whileSame } from './while-same.ts';
 
 export type * from './storms.ts';
 
@@ -30,6 +30,11 @@ function toCenterText(bulletin: PublicText): CenterText {
   return { id: textId(bulletin), kind, title, body, publishedAt, url };
 }
 
+function outlookIn(texts: PublicText[] | undefined): Outlook | null {
+  const latest = texts?.find(({ kind }) => kind === 'outlook');
+  return latest ? readOutlook(latest) : null;
+}
+
 export async function serveStorms(
   context: Context,
   { alerts, push }: { alerts: Alerts; push: Push },
@@ -39,31 +44,17 @@ export async function serveStorms(
   const feed = await sources.watch(textsSource);
   let notes: StormNote[] = [];
 
-  const listed = whileSame(
-    () => [active.value],
-    () => active.value?.files.map(toStorm).sort(byConcern) ?? [],
+  const sorted = derived((value: typeof active.value) => value?.files.map(toStorm).sort(byConcern) ?? []);
+  const annotated = derived((storms: Storm[], ...live: StormNote[]) =>
+    storms.map((storm) => ({ ...storm, notes: live.filter(({ stormId }) => stormId === storm.id) })),
   );
-  const liveNotes = (): StormNote[] => notes.filter(({ expiresAt }) => Date.parse(expiresAt) > clock.now());
-  const all = whileSame(
-    () => [listed(), notes, liveNotes().length],
-    () =>
-      listed().map((storm) => ({ ...storm, notes: liveNotes().filter((note) => note.stormId === storm.id) })),
-  );
-  const surge = whileSame(
-    () => [active.value],
-    () => surgeForecast(active.value),
-  );
-  const texts = whileSame(
-    () => [feed.value],
-    () => feed.value?.map(toCenterText) ?? [],
-  );
-  const outlook = whileSame(
-    () => [feed.value],
-    () => {
-      const latest = feed.value?.find(({ kind }) => kind === 'outlook');
-      return latest ? readOutlook(latest) : null;
-    },
-  );
+  const surgeOf = derived(surgeForecast);
+  const textsOf = derived((texts: typeof feed.value) => texts?.map(toCenterText) ?? []);
+  const outlookOf = derived(outlookIn);
+
+  const listed = (): Storm[] => sorted(active.value);
+  const all = (): Storm[] =>
+    annotated(listed(), ...notes.filter(({ expiresAt }) => Date.parse(expiresAt) > clock.now()));
 
   const storms: Storms = {
     all,
@@ -78,8 +69,8 @@ export async function serveStorms(
       const freshness = active.freshness();
       return active.value?.isComplete === false ? { ...freshness, state: 'stale' } : freshness;
     },
-    surge: () => surge()(active.freshness()),
-    texts: () => ({ texts: texts(), freshness: feed.freshness() }),
+    surge: () => surgeOf(active.value)(active.freshness()),
+    texts: () => ({ texts: textsOf(feed.value), freshness: feed.freshness() }),
     setNotes: (given) => void (notes = given),
   };
 
@@ -87,6 +78,6 @@ export async function serveStorms(
   active.onChange(() => pushNews(listed(), clock.now()));
   // In case the database was away when the news came.
   jobs.every('push-storm-news', MINUTE, () => pushNews(listed(), clock.now()));
-  serveStormRoutes(context, { storms, alerts, outlook });
+  serveStormRoutes(context, { storms, alerts, outlook: () => outlookOf(feed.value) });
   return storms;
 }

@@ -1,7 +1,9 @@
-import { boundsAround, boundsOf, contains, type Area, type Bounds } from '@storm/core/geo/geometry';
+import { containsIndexed } from '@storm/core/geo/banded-area';
+import { boundsAround, boundsOf, type Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { countyAt, outlineOf } from '@storm/florida/county-outlines';
-import { indexed } from './indexed-area.ts';
+import { BoxIndex } from './box-index.ts';
+import { outlineDistanceKm } from './outline-distance.ts';
 import { kindOf, ZONE_KINDS, type ZoneKey, type ZoneKind } from './zone.ts';
 
 /** A beach, bridge or boat in no land zone belongs to the nearest one within this distance. */
@@ -10,19 +12,20 @@ export const OFFSHORE_KM = 10;
 interface Shape {
   key: ZoneKey;
   area: Area;
-  bounds: Bounds;
 }
 
-export type FloridaShapes = Record<ZoneKind, Shape[]>;
+export type FloridaShapes = Record<ZoneKind, BoxIndex<Shape>>;
 
 export function floridaShapes(areas: [ZoneKey, Area][]): FloridaShapes {
-  const shapes = areas.map(([key, area]) => ({ key, area, bounds: boundsOf(area) }));
-  const ofKind = (kind: ZoneKind) => [kind, shapes.filter(({ key }) => kindOf(key) === kind)];
+  const shapes = areas.map(([key, area]) => ({ key, area }));
+  const ofKind = (kind: ZoneKind) => [
+    kind,
+    new BoxIndex(
+      shapes.filter(({ key }) => kindOf(key) === kind),
+      ({ area }) => boundsOf(area),
+    ),
+  ];
   return Object.fromEntries(ZONE_KINDS.map(ofKind));
-}
-
-export function overlaps(a: Bounds, b: Bounds): boolean {
-  return a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
 }
 
 /** Where a point lies among Florida's zones. Each answer is worked out once, and only if it is asked for. */
@@ -44,8 +47,8 @@ export class Whereabouts {
   }
 
   get isOnFloridaLand(): boolean {
-    if (this.#shapes.forecast.length) return this.#zoneAround('forecast') !== null;
-    return !!this.county && contains(outlineOf(this.#county!.found!), this.point);
+    if (this.#shapes.forecast.items.length) return this.#zoneAround('forecast') !== null;
+    return !!this.county && containsIndexed(outlineOf(this.#county!.found!), this.point);
   }
 
   zone(kind: ZoneKind): ZoneKey | null {
@@ -55,11 +58,7 @@ export class Whereabouts {
   #zoneAround(kind: ZoneKind): ZoneKey | null {
     const known = this.#inside[kind];
     if (known !== undefined) return known;
-    const { lat, lon } = this.point;
-    const spot: Bounds = [lon, lat, lon, lat];
-    const shape = this.#shapes[kind].find(
-      ({ area, bounds }) => overlaps(bounds, spot) && indexed(area).contains(this.point),
-    );
+    const shape = this.#shapes[kind].around(this.point).find(({ area }) => containsIndexed(area, this.point));
     return (this.#inside[kind] = shape?.key ?? null);
   }
 
@@ -69,9 +68,8 @@ export class Whereabouts {
     let [nearest, reachKm]: [ZoneKey | null, number] = [null, OFFSHORE_KM];
     const around = boundsAround(this.point, reachKm);
     // Across the state line a point is in no Florida zone either, but it is not offshore.
-    for (const { key, area, bounds } of this.county ? this.#shapes[kind] : []) {
-      if (!overlaps(bounds, around)) continue;
-      const distanceKm = indexed(area).distanceKm(this.point, reachKm);
+    for (const { key, area } of this.county ? this.#shapes[kind].touching(around) : []) {
+      const distanceKm = outlineDistanceKm(area, this.point, reachKm);
       if (distanceKm <= reachKm) [nearest, reachKm] = [key, distanceKm];
     }
     return (this.#nearest[kind] = nearest);

@@ -72,6 +72,20 @@ export function boundsAround({ lat, lon }: LatLon, km: number): Bounds {
   return [lon - east, lat - north, lon + east, lat + north];
 }
 
+export function overlaps(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
+}
+
+/** Where the line through two positions is at the height `y`. */
+export function crossingAt(y: number, ax: number, ay: number, bx: number, by: number): number {
+  return ax + ((y - ay) / (by - ay)) * (bx - ax);
+}
+
+/** Whether a ray due east from `x`, `y` crosses an edge. Every test of a point shares it, so that all agree. */
+export function crossesEastOf(x: number, y: number, ax: number, ay: number, bx: number, by: number): boolean {
+  return ay > y !== by > y && x < crossingAt(y, ax, ay, bx, by);
+}
+
 /** Even-odd test. Official outlines sometimes cross themselves or are left unclosed, and both are accepted. */
 export function contains(area: Area, { lat, lon }: LatLon): boolean {
   return polygonsOf(area).some((rings) => {
@@ -80,8 +94,7 @@ export function contains(area: Area, { lat, lon }: LatLon): boolean {
       for (let i = 0, previous = ring.length - 1; i < ring.length; previous = i++) {
         const a = ring[previous]!;
         const b = ring[i]!;
-        if (a[1] > lat === b[1] > lat) continue;
-        if (lon < a[0] + ((lat - a[1]) / (b[1] - a[1])) * (b[0] - a[0])) inside = !inside;
+        if (crossesEastOf(lon, lat, a[0], a[1], b[0], b[1])) inside = !inside;
       }
     }
     return inside;

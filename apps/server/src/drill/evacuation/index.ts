@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Feature } from 'geojson';
 import { DEFAULT_ADDRESSES } from '../../evac/addresses.ts';
-import { derived } from '../../evac/derived.ts';
+import { derived } from '../../derived.ts';
 import type { DrillPart } from '../scene.ts';
 import { eventRows, routeRows } from './roads.ts';
 import { femaOpenRows, inventoryRows, stateOpenRows } from './shelters.ts';

@@ -1,5 +1,5 @@
 import { compareZones } from '@storm/core/evac/zones';
-import { boundsAround, nearestOn, type Position } from '@storm/core/geo/geometry';
+import { boundsAround, crossesEastOf, nearestOn, type Position } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type Flatbush from 'flatbush';
 import type { ShapeRow } from '../../sources/fdem/shapes.ts';
@@ -80,10 +80,7 @@ export class ZoneIndex {
     let inside = false;
     for (let run = bandStarts[band]!; run < bandStarts[band + 1]!; run += 2) {
       for (let i = runs[run]!, end = runs[run + 1]!; i < end; i += 2) {
-        const ay = coords[i + 1]!;
-        const by = coords[i + 3]!;
-        if (ay > y === by > y) continue;
-        if (x < coords[i]! + ((y - ay) / (by - ay)) * (coords[i + 2]! - coords[i]!)) inside = !inside;
+        if (crossesEastOf(x, y, coords[i]!, coords[i + 1]!, coords[i + 2]!, coords[i + 3]!)) inside = !inside;
       }
     }
     return inside;

@@ -1,8 +1,9 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { boundsAround, boundsOf, pathsOf, type Area, type Bounds } from '@storm/core/geo/geometry';
+import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
 import { LRUCache } from 'lru-cache';
 import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
+import { piecesOf } from '../../zones/outline-distance.ts';
 import type { Machinery } from '../machinery.ts';
 import { anyoneNear } from '../matching/scan.ts';
 import type { Coverage } from '../notice.ts';
@@ -16,24 +17,10 @@ function widened([west, south, east, north]: Bounds, km: number): Bounds {
   return [Math.min(...sides(0)), Math.min(...sides(1)), Math.max(...sides(2)), Math.max(...sides(3))];
 }
 
-const EDGES_PER_BOX = 16;
-
-function boxesAlong(area: Area): Bounds[] {
-  return pathsOf(area).flatMap((ring) => {
-    const closed = [...ring, ...ring.slice(0, 1)];
-    return Array.from({ length: Math.ceil(ring.length / EDGES_PER_BOX) }, (_, box) =>
-      boundsOf({
-        type: 'LineString',
-        coordinates: closed.slice(box * EDGES_PER_BOX, (box + 1) * EDGES_PER_BOX + 1),
-      }),
-    );
-  });
-}
-
 /** Where an area is certain, the alert's own slower test is needed only along its outline. */
 function coverageOf({ inside, areas, marginKm, covers }: ActiveAlert): Coverage {
   const unsure = areas.flatMap((area) =>
-    inside.includes(area) ? (marginKm ? boxesAlong(area) : []) : [boundsOf(area)],
+    inside.includes(area) ? (marginKm ? piecesOf(area).map(boundsOf) : []) : [boundsOf(area)],
   );
   return { inside, nearby: { boxes: unsure.map((box) => widened(box, marginKm)), covers } };
 }

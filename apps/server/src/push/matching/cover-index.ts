@@ -1,4 +1,4 @@
-import { polygonsOf, type Position } from '@storm/core/geo/geometry';
+import { crossesEastOf, crossingAt, polygonsOf, type Position } from '@storm/core/geo/geometry';
 import { columnOf, rowOf, southOf } from '../devices/grid.ts';
 import type { Coverage } from '../notice.ts';
 import { addTo } from '../support.ts';
@@ -46,15 +46,13 @@ function edgesByRow(rings: Position[][]): Map<number, [Position, Position][]> {
   return rows;
 }
 
-const crossing = (a: Position, b: Position, lat: number): number =>
-  a[0] + ((lat - a[1]) / (b[1] - a[1])) * (b[0] - a[0]);
-
 /** The even-odd test of `contains`, on only the edges that reach this row. */
 function polygonStrip(part: number, row: number, edges: [Position, Position][]): Strip {
   let [west, east] = [Infinity, -Infinity];
   for (const [a, b] of edges) {
     for (const lat of [southOf(row) - SLACK_DEGREES, southOf(row + 1) + SLACK_DEGREES]) {
-      const lon = crossing(a, b, Math.max(Math.min(a[1], b[1]), Math.min(Math.max(a[1], b[1]), lat)));
+      const onEdge = Math.max(Math.min(a[1], b[1]), Math.min(Math.max(a[1], b[1]), lat));
+      const lon = crossingAt(onEdge, a[0], a[1], b[0], b[1]);
       west = Math.min(west, lon - SLACK_DEGREES);
       east = Math.max(east, lon + SLACK_DEGREES);
     }
@@ -62,7 +60,7 @@ function polygonStrip(part: number, row: number, edges: [Position, Position][]):
   function covers(lat: number, lon: number): boolean {
     let inside = false;
     for (const edge of edges) {
-      if (edge[0][1] > lat !== edge[1][1] > lat && lon < crossing(edge[0], edge[1], lat)) inside = !inside;
+      if (crossesEastOf(lon, lat, edge[0][0], edge[0][1], edge[1][0], edge[1][1])) inside = !inside;
     }
     return inside;
   }

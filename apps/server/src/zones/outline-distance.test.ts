@@ -1,7 +1,8 @@
+import { containsIndexed } from '@storm/core/geo/banded-area';
 import { contains, nearestOn } from '@storm/core/geo/geometry';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { indexed } from './indexed-area.ts';
+import { outlineDistanceKm } from './outline-distance.ts';
 
 const between = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((value) => value / 100);
 const position = fc.tuple(between(-83, -82), between(27, 28));
@@ -11,7 +12,7 @@ const points = fc.array(fc.record({ lat: between(26.75, 28.25), lon: between(-83
   minLength: 20,
 });
 
-test('the index agrees with a plain scan on tangled, unclosed, overlapping and empty outlines', () => {
+test('the indexes agree with a plain scan on tangled, unclosed, overlapping and empty outlines', () => {
   fc.assert(
     fc.property(polygons, points, (coordinates, some) => {
       const area = { type: 'MultiPolygon', coordinates };
@@ -20,8 +21,9 @@ test('the index agrees with a plain scan on tangled, unclosed, overlapping and e
         const { distanceKm } = nearestOn({ type: 'MultiLineString', coordinates: closed }, point);
         return [contains(area, point), distanceKm <= 10 ? expect.closeTo(distanceKm, 6) : Infinity];
       });
-      const index = indexed(area);
-      expect(some.map((point) => [index.contains(point), index.distanceKm(point, 10)])).toEqual(scanned);
+      expect(some.map((point) => [containsIndexed(area, point), outlineDistanceKm(area, point, 10)])).toEqual(
+        scanned,
+      );
     }),
     { seed: 1, numRuns: 100 },
   );
