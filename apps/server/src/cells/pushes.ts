@@ -45,7 +45,10 @@ const composer: Composer<StrongStorms> = {
     },
   }),
   word(about, place, { language, now }) {
-    const { cell, arrivesAt } = firstToArrive(cellsReaching(about, place), place, about.at)!;
+    const first = firstToArrive(cellsReaching(about, place), place, about.at);
+    // The phone has moved on since it was matched.
+    if (!first) return undefined;
+    const { cell, arrivesAt } = first;
     const { push, mayBring } = cellStrings[language];
     const title =
       arrivesAt > now ? push.due(place.name, roughMinutes(arrivesAt - now)) : push.here(place.name);

@@ -47,6 +47,23 @@ test('lightning reaches phones within 10 miles, in their language, and never as 
   expect(pushes[1].channelId).not.toMatch(/warning|emergency/);
 });
 
+test.each([
+  ['lightning', (server) => server.strikeAt(TAMPA)],
+  ['a strong storm', (server) => server.track(stormWestOfTampa(10, HAIL))],
+])('a phone that leaves %s while its push waits costs the others in its batch nothing', async (_, happen) => {
+  const server = await start();
+  await server.register('stays', placeAt('Home', 0, 1));
+  await server.register('leaves', placeAt('Car', 0, 1));
+  server.expo.before = (_pushes, response) => response.writeHead(503).end();
+  await happen(server);
+  await server.register('leaves', placeAt('Car', 0, 150));
+
+  server.expo.before = () => undefined;
+  await expect
+    .poll(async () => (await server.delivered()).map(({ phone }) => phone), { timeout: 20_000 })
+    .toEqual(['stays']);
+});
+
 test('an afternoon of lightning and storms is one push, and a whole day of them three', async () => {
   const server = await start();
   await server.register('ana', placeAt('Home', 0, 0));

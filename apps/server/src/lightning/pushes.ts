@@ -48,9 +48,11 @@ const composer: Composer<LatLon[]> = {
     },
   }),
   word(strikes, place, reader) {
-    const nearest = strikesAround(strikes, place).reduce((best, strike) =>
-      distanceKm(place, strike) < distanceKm(place, best) ? strike : best,
+    const [nearest] = strikesAround(strikes, place).sort(
+      (a, b) => distanceKm(place, a) - distanceKm(place, b),
     );
+    // The phone has moved on since it was matched.
+    if (!nearest) return undefined;
     const { push } = lightningStrings[reader.language];
     return { title: push.title(place.name), body: push.body(formatOffset(place, nearest, reader)) };
   },

@@ -17,7 +17,7 @@ import { readReceipts } from './sending/receipts.ts';
 import { Sender } from './sending/sender.ts';
 import { clearOld, weighExpoAudience } from './upkeep.ts';
 
-export type { Composer, Coverage, Notice, Progress, Push, SendNotice } from './notice.ts';
+export type { Composer, Coverage, Notice, Push, SendNotice } from './notice.ts';
 
 const check = (provider: Provider): Promise<ProviderCheck> =>
   provider.check().then(
@@ -59,6 +59,7 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
     progress: (ids) => notices.progress(ids),
     checkProviders: () =>
       Promise.all([...providers.values()].filter(({ name }) => name !== 'mailbox').map(check)),
+    failingProviders: () => machinery.providerHealth.failing(),
     canary: canaryOf(machinery),
     async drain() {
       await announce();

@@ -10,6 +10,7 @@ import { openProviders } from './providers/index.ts';
 import type { Provider } from './providers/provider.ts';
 import { createWebPushKeys, type WebPushKeys } from './providers/web-push.ts';
 import { Outbox } from './sending/outbox.ts';
+import { ProviderHealth } from './sending/provider-health.ts';
 import { PUSH_MIGRATIONS, type PushDb } from './tables.ts';
 
 /** What the stages of a push share. */
@@ -22,6 +23,7 @@ export interface Machinery extends Pick<Context, 'clock' | 'jobs' | 'log' | 'set
   outbox: Outbox;
   kinds: Kinds;
   providers: Map<ProviderName, Provider>;
+  providerHealth: ProviderHealth;
   webPushKey: string;
   metrics: PushMetrics;
   bells: Record<'match' | 'recheck' | 'send', Bell>;
@@ -47,6 +49,7 @@ export async function openMachinery(context: Context): Promise<Machinery> {
     outbox: new Outbox(db, clock),
     kinds: new Map(),
     providers: openProviders(context, db, keys),
+    providerHealth: new ProviderHealth(clock),
     webPushKey: keys.publicKey,
     metrics: pushMetrics(context.metrics, db),
     bells: { match: new Bell(), recheck: new Bell(), send: new Bell() },

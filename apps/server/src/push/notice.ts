@@ -1,7 +1,8 @@
 import type { Area, Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
-import type { PushKind, PushSource } from '@storm/core/push/kinds';
+import type { PushKind } from '@storm/core/push/kinds';
 import type { Wording } from '@storm/core/push/message';
+import type { PushProgress } from '@storm/core/push/progress';
 import type { Severity } from '@storm/core/severity';
 import type { Reader } from '@storm/strings/format';
 
@@ -21,8 +22,8 @@ export interface NamedPlace extends LatLon {
 /** How one kind of notice finds its places and its words. Both may run in any process, and after a restart. */
 export interface Composer<About> {
   locate(about: About): Coverage | Promise<Coverage>;
-  /** The reader has the phone's language and the place's time zone. */
-  word(about: About, place: NamedPlace, reader: Reader): Wording;
+  /** The reader has the phone's language and the place's time zone. Undefined drops a push that no longer applies. */
+  word(about: About, place: NamedPlace, reader: Reader): Wording | undefined;
 }
 
 export interface Notice<About> {
@@ -47,21 +48,6 @@ export interface Notice<About> {
 /** Resolves once the notice is stored. It then goes out even if this process dies. */
 export type SendNotice<About> = (notice: Notice<About>) => Promise<void>;
 
-export interface Progress {
-  id: string;
-  kind: PushKind;
-  source: PushSource;
-  label: string;
-  startedAt: number;
-  state: 'matching' | 'sending' | 'done' | 'stopped';
-  /** Phones found so far that are to get it. */
-  matched: number;
-  sent: number;
-  failed: number;
-  /** Places that it covers but did not notify, by reason. */
-  passedOver: Record<string, number>;
-}
-
 export interface ProviderCheck {
   provider: string;
   ok: boolean;
@@ -78,9 +64,11 @@ export interface Push {
   /** Drops whatever of a notice has not left yet. */
   stop(id: string): Promise<void>;
   /** Of these notices, or of the latest ones of every kind. Newest first. */
-  progress(ids?: readonly string[]): Promise<Progress[]>;
+  progress(ids?: readonly string[]): Promise<PushProgress[]>;
   /** Tries each configured provider's credentials without notifying anyone. */
   checkProviders(): Promise<ProviderCheck[]>;
+  /** Those that have lately failed or refused most of this process's pushes. */
+  failingProviders(): string[];
   /** Sends a notice through matching, ledger and queue to a mailbox. Resolves with its delay in milliseconds. */
   canary(signal: AbortSignal): Promise<number>;
   /** Finishes all matching and sending that is due now. For tests, which run no timers. */

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../test/phones.ts';
 import { emptyStore } from '../../test/server.ts';
+import { PUSH_MIGRATIONS } from './tables.ts';
 import { LEDGER_MS, SILENT_DEVICE_MS } from './upkeep.ts';
 
 function senderOf(server, kind) {
@@ -137,6 +138,23 @@ test('old notices and long-silent phones are cleared away, and a phone that slep
   server.clock.advance(SILENT_DEVICE_MS - DAY);
   await server.jobs.run('push-upkeep');
   expect(titles(await server.issue([server.alert('TO.W')]))).toEqual(['sleeper: Tornado Warning: Tampa']);
+});
+
+test('radar notices and summaries, which name places, are cleared away within hours', async () => {
+  const server = await pushServer();
+  await server.issue([server.alert('HU.W'), server.alert('TO.A')]);
+  await server.register('ana');
+  await senderOf(server, 'lightning')('flash');
+  await senderOf(server, 'storm-center')('update');
+  await server.delivered();
+  const db = await server.store.tables('push', PUSH_MIGRATIONS);
+  const kinds = async () =>
+    (await db.selectFrom('push_notices').select('kind').orderBy('kind').execute()).map(({ kind }) => kind);
+  expect(await kinds()).toEqual(['lightning', 'storm-center', 'summary']);
+
+  server.clock.advance(HOUR + 11 * MINUTE);
+  await server.jobs.run('push-upkeep');
+  expect(await kinds()).toEqual(['storm-center']);
 });
 
 test('radar notices do not crowd a warning out of the latest pushes', async () => {

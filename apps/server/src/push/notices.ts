@@ -1,12 +1,13 @@
 import type { Pushable } from '@storm/core/push/decision';
 import type { PushKind, PushSource } from '@storm/core/push/kinds';
 import type { Wording } from '@storm/core/push/message';
+import type { PushProgress } from '@storm/core/push/progress';
 import type { Reader } from '@storm/strings/format';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock.ts';
 import type { DevicePlace } from './devices/record.ts';
 import type { News } from './matching/once.ts';
-import type { Coverage, NamedPlace, Notice, Progress } from './notice.ts';
+import type { Coverage, NamedPlace, Notice } from './notice.ts';
 import type { PushDb } from './tables.ts';
 
 /** An event can have a message for each group of zones, and a summary has a text for each phone. */
@@ -37,11 +38,14 @@ export interface StoredNotice extends Draft {
 }
 
 export interface KindRules {
-  /** False leaves the notice to a process that has heard of what it is about. */
+  /**
+   * False leaves the notice to a process that has heard of what it is about. One that was replaced before its turn
+   * waits until it expires: its replacement has a notice of its own, and a list can also bring it back.
+   */
   knows?(notice: StoredNotice): boolean;
   /** One coverage for each part. */
   locate(notice: StoredNotice): Coverage[] | Promise<Coverage[]>;
-  word(about: unknown, place: NamedPlace, reader: Reader): Wording;
+  word(about: unknown, place: NamedPlace, reader: Reader): Wording | undefined;
   /** For a notice to an earlier one's recipients: which of the places they were told about gets it, if any. */
   choose?(notice: StoredNotice, told: DevicePlace[]): DevicePlace | undefined;
 }
@@ -120,7 +124,7 @@ export class Notices {
       .execute();
   }
 
-  async progress(names?: readonly string[]): Promise<Progress[]> {
+  async progress(names?: readonly string[]): Promise<PushProgress[]> {
     if (names?.length === 0) return [];
     const all = this.#db
       .selectFrom('push_notices')

@@ -1,12 +1,15 @@
 import { setImmediate as breathe } from 'node:timers/promises';
+import { PUSH_KINDS, PushKind } from '@storm/core/push/kinds';
 import { ProviderName } from '@storm/core/push/registration';
-import { DAY } from '@storm/core/time';
+import { DAY, HOUR } from '@storm/core/time';
 import type { Machinery } from './machinery.ts';
 
 /** A phone may sleep through the winter and must still be warned in the next hurricane season. */
 export const SILENT_DEVICE_MS = 550 * DAY;
 /** Long enough for a correction to find its recipients, and over before an event's number is used again. */
 export const LEDGER_MS = 14 * DAY;
+/** Radar notices are bulky and come every minute, and nothing refers back to them. */
+const RATIONED = PushKind.options.filter((kind) => PUSH_KINDS[kind].ration);
 const LONGEST_EXPO_SECONDS = 60;
 
 export async function clearOld({ db, devices, clock, jobs }: Machinery): Promise<void> {
@@ -40,7 +43,14 @@ export async function clearOld({ db, devices, clock, jobs }: Machinery): Promise
     .execute();
   await db
     .deleteFrom('push_notices')
-    .where('expires_at', '<', longAgo)
+    .where((is) =>
+      is.or([
+        is('expires_at', '<', longAgo),
+        is('kind', 'in', RATIONED).and('expires_at', '<', now - HOUR),
+        // A summary holds the names of people's places.
+        is('kind', '=', 'summary').and('created_at', '<', now - HOUR),
+      ]),
+    )
     .where('id', 'not in', db.selectFrom('push_batches').select('notice_id'))
     .where(
       'id',

@@ -1,6 +1,6 @@
 import type { StormCell } from '../cells/cell.ts';
 import type { FeatureStatus } from '../evac/features.ts';
-import type { PushKind } from '../push/kinds.ts';
+import type { PushProgress } from '../push/progress.ts';
 import type { Bulletin } from './bulletin.ts';
 import type { Edit } from './edit.ts';
 import type { ZoneOrder } from './order.ts';
@@ -30,17 +30,7 @@ export interface FeatureMatch {
   status: FeatureStatus;
 }
 
-export interface PushProgress {
-  id: string;
-  kind: PushKind;
-  label: string;
-  startedAt: number;
-  state: 'matching' | 'sending' | 'done' | 'stopped';
-  matched: number;
-  sent: number;
-  failed: number;
-  passedOver: Record<string, number>;
-}
+export type { PushProgress };
 
 export const isUnderWay = ({ state }: PushProgress): boolean => state === 'matching' || state === 'sending';
 

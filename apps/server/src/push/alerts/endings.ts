@@ -1,4 +1,5 @@
 import { classify } from '@storm/core/alerts/classify';
+import type { LatLon } from '@storm/core/geo/point';
 import { groupBy } from '@storm/core/group-by';
 import { getsEndedNotice, type Pushable } from '@storm/core/push/decision';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
@@ -43,12 +44,14 @@ export class Endings {
   constructor(machinery: Machinery, alerts: Alerts) {
     this.#machinery = machinery;
     this.#alerts = alerts;
+    const isWarned = (place: LatLon): boolean => alerts.at(place).some(getsEndedNotice);
     machinery.kinds.set('ended', {
       knows: ({ name }) => this.#current().has(name),
       locate: () => [],
-      word: wordEnded,
+      // A new warning overtakes this notice while it waits in the queue.
+      word: (ended: Ended, place, reader) => (isWarned(place) ? undefined : wordEnded(ended, place, reader)),
       choose: ({ thread }, told) => {
-        if (told.some((place) => alerts.at(place).some(getsEndedNotice))) return undefined;
+        if (told.some(isWarned)) return undefined;
         const endings = alerts
           .endings()
           .filter((ending) => ending.eventKey === thread && this.#isCertain(ending));

@@ -1,4 +1,5 @@
 import { SECOND } from '@storm/core/time';
+import pLimit from 'p-limit';
 import type { Alerts } from '../../alerts/index.ts';
 import type { Machinery } from '../machinery.ts';
 import { Announcer } from './announcer.ts';
@@ -15,14 +16,12 @@ export function pushAlerts(
   const endings = new Endings(machinery, alerts);
   machinery.kinds.set('summary', { locate: () => [], word: wordSummary });
 
-  let latest = Promise.resolve();
-  function announce(): Promise<void> {
-    const next = async (): Promise<void> => {
+  const oneAtATime = pLimit(1);
+  const announce = (): Promise<void> =>
+    oneAtATime(async () => {
       await announcer.announce();
       await endings.announce(stop);
-    };
-    return (latest = latest.then(next, next));
-  }
+    });
   alerts.onChange(announce);
   // For what no poll announces: a restart, a failure to store, and time running out.
   machinery.jobs.every('push-announce', SECOND, announce);

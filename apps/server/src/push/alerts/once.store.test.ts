@@ -182,6 +182,21 @@ test('a warning that goes missing or outlasts a failing source is not called end
   expect(titles(await server.issue([]))).toEqual(['ana: Ended: Tornado Warning, Tampa']);
 });
 
+test('a message that is replaced before its turn reaches each phone once, in its new form', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  await server.delivered();
+  const first = server.alert('TO.W');
+  server.serveList([first]);
+  await server.sources.poll('nws-alerts');
+  const update = server.alert('TO.W', { action: 'CON', replaces: [first] });
+
+  expect(await server.issue([update])).toMatchObject([
+    { phone: 'ana', data: { alertId: update.properties.id } },
+  ]);
+  expect(await server.issue([update], { afterMinutes: 1 })).toEqual([]);
+});
+
 test('a warning that comes back after minutes off the list reaches only those who registered meanwhile', async () => {
   const server = await pushServer();
   await server.register('ana');

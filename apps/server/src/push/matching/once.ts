@@ -4,17 +4,19 @@ import { SLOTS } from '../devices/grid.ts';
 
 /**
  * What one phone has been told of one event, in 32 bits: the slots of the places known to be covered, a tally,
- * and a stamp. For an event these are the highest threat pushed and the round of the last push. For a ration they
- * are the pushes of the day and the minute of the last. Zero means nothing.
+ * a stamp, and whether it was pushed more than once. For an event the tally and stamp are the highest threat pushed
+ * and the round of the last push. For a ration they are the pushes of the day and the minute of the last. Zero means
+ * nothing.
  */
 export type Told = number;
 
-const [TALLY_BITS, STAMP_BITS] = [6, 12];
+const [TALLY_BITS, STAMP_BITS] = [6, 11];
+const PUSHED_AGAIN = 1 << (SLOTS + TALLY_BITS + STAMP_BITS);
 const [MOST_TALLY, MOST_STAMP] = [2 ** TALLY_BITS - 1, 2 ** STAMP_BITS - 1];
 
 const slotsOf = (told: Told): number => told & (2 ** SLOTS - 1);
 const tallyOf = (told: Told): number => (told >> SLOTS) & MOST_TALLY;
-const stampOf = (told: Told): number => told >>> (SLOTS + TALLY_BITS);
+const stampOf = (told: Told): number => (told >> (SLOTS + TALLY_BITS)) & MOST_STAMP;
 const toldOf = (slots: number, tally: number, stamp: number): Told =>
   slots | (Math.min(tally, MOST_TALLY) << SLOTS) | (Math.min(stamp, MOST_STAMP) << (SLOTS + TALLY_BITS));
 
@@ -49,8 +51,15 @@ export function noteEvent(book: Book, device: number, slot: number, news: News, 
   // A place that moved into the event is not the event reaching it.
   const verdict = verdictOn(told, slot, isNewPlace ? { ...news, round: 0 } : news);
   const round = verdict.send ? Math.max(stampOf(told), news.round) : stampOf(told);
-  book.set(device, toldOf(slotsOf(told) | (1 << slot), Math.max(tallyOf(told), news.threat), round));
+  const again = told && verdict.send ? PUSHED_AGAIN : told & PUSHED_AGAIN;
+  book.set(device, again | toldOf(slotsOf(told) | (1 << slot), Math.max(tallyOf(told), news.threat), round));
   return verdict;
+}
+
+/** Takes back a push that never left, so that the event is news again. A phone that had an earlier one stays listed. */
+export function unnoteEvent(book: Book, device: number, slot: number): void {
+  const told = book.get(device);
+  book.set(device, told & PUSHED_AGAIN ? PUSHED_AGAIN | (slotsOf(told) & ~(1 << slot)) : 0);
 }
 
 /** A ration's day begins at 8:00 UTC, when Florida sleeps and its storms are fewest. */

@@ -87,7 +87,12 @@ export function apnsProvider(transport: Transport, settings: ApnsSettings): Prov
     if (reason === 'ExpiredProviderToken') providerToken.dropIfOlderThan(SOONEST_RENEWAL_MS);
     const passes =
       status >= 500 || status === 429 || reason === 'ExpiredProviderToken' || reason === 'IdleTimeout';
-    return { result: passes ? 'retry' : 'refused', reason };
+    if (passes) return { result: 'retry', reason };
+    return {
+      result: 'refused',
+      reason,
+      isOurFault: status === 403 || /^(BadTopic|TopicDisallowed)$/.test(reason),
+    };
   }
 
   return {

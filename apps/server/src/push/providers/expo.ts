@@ -39,7 +39,8 @@ function outcomeOf(ticket: Ticket | null): Outcome {
     return { result: 'sent', ticket: typeof ticket.id === 'string' ? ticket.id : undefined };
   const reason = typeof ticket?.details?.error === 'string' ? ticket.details.error : 'an error ticket';
   if (reason === 'DeviceNotRegistered') return GONE;
-  return { result: reason === 'MessageRateExceeded' ? 'retry' : 'refused', reason };
+  if (reason === 'MessageRateExceeded') return { result: 'retry', reason };
+  return { result: 'refused', reason, isOurFault: /^(InvalidCredentials|MismatchSenderId)$/.test(reason) };
 }
 
 /** What a push has in common with others of its notice: the JSON of a message without its opening. */

@@ -20,6 +20,7 @@ const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 /** Google asks senders to wait this long before any retry. */
 const LEAST_WAIT_MS = 10 * SECOND;
 const PREFIX = 'fcm:';
+const TOKEN_FAULTS = ['INVALID_ARGUMENT', 'SENDER_ID_MISMATCH'];
 
 export interface FcmSettings {
   projectId: string;
@@ -94,7 +95,7 @@ export function fcmProvider(transport: Transport, upstream: Upstream, settings: 
     if (reason === 'UNREGISTERED') return GONE;
     if (status === 429) return { result: 'retry', reason, afterMs: retryAfterMs ?? MINUTE, overQuota: true };
     if (reason === 'UNAUTHENTICATED') accessToken.dropIfOlderThan(LEAST_WAIT_MS);
-    else if (status < 500) return { result: 'refused', reason };
+    else if (status < 500) return { result: 'refused', reason, isOurFault: !TOKEN_FAULTS.includes(reason) };
     return { result: 'retry', reason, afterMs: Math.max(retryAfterMs ?? 0, LEAST_WAIT_MS) };
   }
 

@@ -15,7 +15,8 @@ export type Outcome =
   | { result: 'sent'; ticket?: string }
   /** The token is not registered any more. */
   | { result: 'gone' }
-  | { result: 'refused'; reason: string }
+  /** `isOurFault` means wrong credentials, which the operator can mend. */
+  | { result: 'refused'; reason: string; isOurFault?: boolean }
   /** `overQuota` holds back all of the provider's batches, not only this one. */
   | { result: 'retry'; reason: string; afterMs?: number; overQuota?: boolean };
 

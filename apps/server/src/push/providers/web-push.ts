@@ -99,7 +99,7 @@ export function webPushProvider(
     const reason = `HTTP ${status}`;
     return status === 429 || status >= 500
       ? { result: 'retry', reason, afterMs: retryAfterMs }
-      : { result: 'refused', reason };
+      : { result: 'refused', reason, isOurFault: status === 401 || status === 403 };
   }
 
   return {

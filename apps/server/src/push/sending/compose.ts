@@ -12,7 +12,7 @@ import { digestOf } from '../support.ts';
 /** Ids come from outside, and a push has only so much room. */
 const LONGEST_ID = 200;
 
-/** Undefined for a recipient whose place is gone, or whose part of the notice has expired. */
+/** Undefined for a recipient whose place is gone, or whose part of the notice has expired or no longer applies. */
 type Compose = (notice: StoredNotice, recipients: Recipient[]) => (Outgoing | undefined)[];
 
 /** Words the pushes of one lease, from the records of its phones. */
@@ -31,7 +31,9 @@ export function composer({ kinds, settings }: Machinery, records: Map<number, st
       const { about, subjectId, expiresAt } = parts[part]!;
       const addressee = addresseeIn(records.get(deviceOf(place)) ?? '', slotOf(place));
       if (!addressee || expiresAt <= now) return undefined;
-      const { title, body } = finishWording(word(about, addressee.place, readerOf(addressee)), settings.mode);
+      const wording = word(about, addressee.place, readerOf(addressee));
+      if (!wording) return undefined;
+      const { title, body } = finishWording(wording, settings.mode);
       const data = {
         alertId: subjectId.slice(0, LONGEST_ID),
         locationId: addressee.place.id,

@@ -123,6 +123,61 @@ test('a waiting push is dropped when its alert ends, and sent in its new form wh
   ]);
 });
 
+test('pushes refused for wrong credentials show in /health, and go out once those are mended', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  const problems = async () => (await server.get('/health')).json().problems;
+  await registerMany(server, 12);
+  await wait(MINUTE);
+  const refusal = { status: 'error', details: { error: 'InvalidCredentials' } };
+  server.expo.before = (pushes, response) =>
+    response.end(JSON.stringify({ data: pushes.map(() => refusal) }));
+  const hurricane = server.alert('HU.W');
+
+  expect(await server.issue([hurricane])).toEqual([]);
+  expect(await problems()).toEqual(['Pushes through expo are failing.']);
+  server.expo.before = () => undefined;
+  expect(await wait(4 * MINUTE)).toEqual([]);
+  expect(await server.issue([hurricane], { afterMinutes: 1 })).toHaveLength(12);
+  expect(await problems()).toEqual([]);
+});
+
+test('a waiting "ended" notice is dropped when a new warning covers the place', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await server.register('ana');
+  const first = server.alert('TO.W');
+  await server.issue([first]);
+  server.expo.before = failWith(500);
+  const cancel = server.alert('TO.W', { action: 'CAN', replaces: [first] });
+  await server.issue([cancel], { afterMinutes: 1 });
+  expect(server.expo.batches.at(-1)[0].title).toBe('Ended: Tornado Warning, Tampa');
+  await server.issue([cancel, server.alert('TO.W', { number: 2 })], { afterMinutes: 1 });
+
+  server.expo.before = () => undefined;
+  expect(titles(await wait(MINUTE))).toEqual(['ana: Tornado Warning: Tampa']);
+});
+
+test('a phone whose second push never left still hears that the warning ended', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await server.register('ana');
+  const first = server.alert('TO.W');
+  await server.issue([first]);
+  server.expo.before = failWith(500);
+  const parameters = { tornadoDamageThreat: ['CATASTROPHIC'] };
+  const worse = server.alert('TO.W', { action: 'CON', replaces: [first], parameters });
+  await server.issue([worse], { afterMinutes: 1 });
+  await wait(11 * MINUTE);
+  expect(server.logs).toContainEqual(
+    expect.objectContaining({ msg: expect.stringContaining('ten minutes') }),
+  );
+
+  server.expo.before = () => undefined;
+  const pushes = await server.issue([server.alert('TO.W', { action: 'CAN', replaces: [worse] })]);
+  expect(pushes).toMatchObject([{ phone: 'ana', data: { kind: 'ended' } }]);
+});
+
 test('two processes share Expo’s rate, and a tornado warning overtakes a hurricane warning that is draining', async () => {
   const [store, env] = [await emptyStore(), { EXPO_PUSHES_PER_SECOND: '200' }];
   // The margin is for a busy machine. Without pacing, all 400 would arrive at once.

@@ -2,9 +2,10 @@ import { groupBy } from '@storm/core/group-by';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE, SECOND } from '@storm/core/time';
-import { deviceOf } from '../devices/grid.ts';
+import { deviceOf, slotOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
-import { recheckRows, type Recipient } from '../matching/rechecks.ts';
+import { unnoteEvent } from '../matching/once.ts';
+import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { Outcome } from '../providers/provider.ts';
 import { addTo } from '../support.ts';
@@ -23,6 +24,8 @@ export interface Attempt {
 }
 
 const RETRY_WINDOW_MS = 10 * MINUTE;
+/** Providers ask that a push refused for its credentials is not simply retried, but the operator may mend them. */
+const AFTER_OUR_FAULT_MS = 5 * MINUTE;
 
 export function backoffMs(attempts: number): number {
   return Math.min(SECOND * 2 ** (attempts - 1), MINUTE) * (1 + Math.random() / 4);
@@ -34,6 +37,7 @@ class Reckoning {
   readonly tickets: Ticket[] = [];
   readonly gone: number[] = [];
   readonly withdrawn: Recipient[] = [];
+  readonly refusedForUs: Recipient[] = [];
   readonly reasons = new Set<string>();
   again: Recipient[] = [];
   givenUp: Recipient[] = [];
@@ -52,6 +56,7 @@ class Reckoning {
       } else if (outcome.result === 'gone') this.gone.push(deviceOf(recipient.place));
       else if (outcome.result === 'withdrawn') this.withdrawn.push(recipient);
       else this.reasons.add(outcome.reason);
+      if (outcome.result === 'refused' && outcome.isOurFault) this.refusedForUs.push(recipient);
       if (outcome.result !== 'retry') return;
       this.again.push(recipient);
       this.retryAt = Math.max(this.retryAt, now + (outcome.afterMs ?? 0));
@@ -69,23 +74,29 @@ class Reckoning {
 
 /** The ledger notes a phone when its push is queued. If the push never left, a later one must not be held back. */
 function untold(reckonings: Reckoning[]): Map<string, number[]> {
-  const devices = new Map<string, number[]>();
-  for (const { attempt, withdrawn, givenUp } of reckonings) {
+  const places = new Map<string, number[]>();
+  for (const { attempt, withdrawn, givenUp, refusedForUs } of reckonings) {
     const { kind, parts, eventKey } = attempt.notice;
     if (PUSH_KINDS[kind].ration) continue;
-    for (const { place, part } of [...withdrawn, ...givenUp]) {
-      for (const key of parts[part]!.eventKeys ?? [eventKey]) addTo(devices, key, deviceOf(place));
+    for (const { place, part } of [...withdrawn, ...givenUp, ...refusedForUs]) {
+      for (const key of parts[part]!.eventKeys ?? [eventKey]) addTo(places, key, place);
     }
   }
-  return devices;
+  return places;
 }
 
-/** The alert may have been extended meanwhile, or may cover another of the phone's places. */
-async function lookAgain(db: PushDb, reckonings: Reckoning[]): Promise<void> {
-  const looks = reckonings
-    .filter(({ attempt }) => attempt.notice.kind === 'alert' || attempt.notice.kind === 'summary')
-    .flatMap(({ withdrawn }) => withdrawn.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 })));
-  if (looks.length) await db.insertInto('push_rechecks').values(recheckRows(looks, 0)).execute();
+/** A withdrawn alert may have been extended meanwhile, or may cover another of the phone's places. */
+async function lookAgain(db: PushDb, reckonings: Reckoning[], now: number): Promise<void> {
+  const ofAlerts = reckonings.filter(({ attempt }) => ['alert', 'summary'].includes(attempt.notice.kind));
+  const looksAt = (which: 'withdrawn' | 'refusedForUs'): Look[] =>
+    ofAlerts.flatMap((reckoning) =>
+      reckoning[which].map(({ place }) => ({ device: deviceOf(place), newSlots: 0 })),
+    );
+  const rows = [
+    ...recheckRows(looksAt('withdrawn'), 0),
+    ...recheckRows(looksAt('refusedForUs'), now + AFTER_OUR_FAULT_MS),
+  ];
+  if (rows.length) await db.insertInto('push_rechecks').values(rows).execute();
 }
 
 async function count(db: PushDb, reckonings: Reckoning[]): Promise<void> {
@@ -101,12 +112,14 @@ async function count(db: PushDb, reckonings: Reckoning[]): Promise<void> {
 }
 
 function report(
-  { log, metrics, clock }: Machinery,
+  { log, metrics, clock, providerHealth }: Machinery,
   provider: ProviderName | 'none',
   reckoning: Reckoning,
 ): void {
-  const { attempt, sent, failed, again, givenUp, withdrawn, gone, reasons } = reckoning;
+  const { attempt, sent, failed, again, givenUp, withdrawn, refusedForUs, gone, reasons } = reckoning;
   const { kind, createdAt } = attempt.notice;
+  if (provider !== 'none')
+    providerHealth.note(provider, { sent, failed: again.length + givenUp.length + refusedForUs.length });
   if (sent) metrics.delay.observe({ kind }, (clock.now() - createdAt) / SECOND);
   for (const [result, pushes] of Object.entries({ sent, failed, retried: again.length })) {
     if (pushes) metrics.pushes.inc({ provider, result }, pushes);
@@ -139,8 +152,9 @@ export async function settle(
     );
     for (const { attempt, again, retryAt } of ours)
       if (again.length) await outbox.putOff(db, attempt.batch, again, retryAt);
-    for (const [key, ids] of untold(ours)) for (const device of ids) bookOf(key).set(device, 0);
-    await lookAgain(db, ours);
+    for (const [key, places] of untold(ours))
+      for (const place of places) unnoteEvent(bookOf(key), deviceOf(place), slotOf(place));
+    await lookAgain(db, ours, machinery.clock.now());
     if (sending)
       await keepTickets(
         db,
