@@ -8,7 +8,9 @@ export type Mode = z.infer<typeof Mode>;
 export const ServerInfo = z.object({
   mode: Mode,
   now: Instant.describe("The server's clock, which the app follows"),
-  reachesSources: z.boolean().describe('False when every outside service has failed since start-up'),
+  reachesSources: z
+    .boolean()
+    .describe('False while no source is fresh and at least half of them are failing'),
   errorReports: z
     .object({ endpoint: z.string(), accessToken: z.string() })
     .optional()

@@ -1,4 +1,5 @@
 // The one rule for whether a message covers a point.
+import { isTropical } from '@storm/core/alerts/alert';
 import { containsIndexed } from '@storm/core/geo/banded-area';
 import {
   boundsAround,
@@ -17,7 +18,6 @@ import { OFFSHORE_KM, type Whereabouts } from '../zones/whereabouts.ts';
 import { floridaFipsOf, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
 import type { ActiveAlert } from './alerts.ts';
 import type { Entry } from './ledger.ts';
-import { isTropical } from './message.ts';
 
 export type Match = 'exact' | 'approximate' | undefined;
 

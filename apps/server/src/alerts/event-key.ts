@@ -1,6 +1,7 @@
+import { digestOf } from '../digest.ts';
 import { isCopy } from './civil.ts';
 import type { Entry } from './ledger.ts';
-import { digestOf, type Message } from './message.ts';
+import type { Message } from './message.ts';
 
 const yearOf = ({ alert }: Message): string => alert.sent.slice(0, 4);
 

@@ -1,11 +1,11 @@
 // What a source has said so far. A list alone cannot be believed: it drops live alerts and keeps dead ones.
-import { isOver } from '@storm/core/alerts/alert';
+import { isOver, isTropical } from '@storm/core/alerts/alert';
 import type { Area } from '@storm/core/geo/geometry';
 import { DAY, HOUR } from '@storm/core/time';
 import { groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
 import { eventKeyFor } from './event-key.ts';
-import { isTropical, type Message } from './message.ts';
+import type { Message } from './message.ts';
 import { renewalsOf } from './renewals.ts';
 
 export interface Entry {

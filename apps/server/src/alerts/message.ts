@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
-import type { Hazard, WarningAlert } from '@storm/core/alerts/alert';
+import type { WarningAlert } from '@storm/core/alerts/alert';
 import { classify, type Unclassified } from '@storm/core/alerts/classify';
 import type { EndReason } from '@storm/core/alerts/status';
 import { COUNTIES } from '@storm/florida/counties';
+import { digestOf } from '../digest.ts';
 import { countyZone, type ZoneKey } from '../zones/zone.ts';
 import { evacuationIn } from './civil.ts';
 
@@ -40,12 +40,6 @@ export interface Draft extends Pick<Message, 'series' | 'ends' | 'references' | 
 }
 
 const ALL_OF_FLORIDA = ['12000', '00000'];
-
-const TROPICAL: Hazard[] = ['hurricane', 'tropical-storm', 'surge'];
-
-export const isTropical = ({ hazard }: Message['alert']): boolean => TROPICAL.includes(hazard);
-
-export const digestOf = (text: string): string => createHash('sha1').update(text).digest('hex').slice(0, 16);
 
 /** Ranks a source's message and settles its area. */
 export function toMessage({ countyCodes, codedAsEvacuation = false, ...draft }: Draft): Message {

@@ -1,7 +1,8 @@
 // An event is pushed once unless its threat rises. These updates are news although they rank as before.
+import { isTropical } from '@storm/core/alerts/alert';
 import { zonesNamedIn } from '@storm/core/evac/orders';
 import type { Entry } from './ledger.ts';
-import { isTropical, type Message } from './message.ts';
+import type { Message } from './message.ts';
 
 function demandsOf({ alert: { headline, description } }: Message): string[] {
   const text = `${headline}\n${description}`;

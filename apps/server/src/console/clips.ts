@@ -7,10 +7,10 @@ import { ClipId, LARGEST_CLIP_MB } from '@storm/core/console/update';
 import { DAY } from '@storm/core/time';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { fullDigestOf } from '../digest.ts';
 import type { Api } from '../http/api.ts';
 import { HttpError } from '../http/errors.ts';
 import { audit } from './audit.ts';
-import { digestOf } from './digest.ts';
 import { accountOf } from './staff/sessions.ts';
 import type { Db } from './tables.ts';
 
@@ -85,7 +85,7 @@ export class Clips {
     if (!Buffer.isBuffer(bytes) || !extension) {
       throw new HttpError(415, 'unsupported_clip', 'That file is not MP3, M4A or WAV audio.');
     }
-    const [id, uploaded_at] = [`${digestOf(bytes)}.${extension}`, Date.now()];
+    const [id, uploaded_at] = [`${fullDigestOf(bytes)}.${extension}`, Date.now()];
     await this.#db
       .insertInto('staff_clips')
       .values({ id, bytes, uploaded_at })

@@ -1,4 +1,5 @@
-import type { FeatureStatus, Shelter } from '@storm/core/evac/features';
+import type { FeatureMatch } from '@storm/core/console/desk';
+import type { Shelter } from '@storm/core/evac/features';
 import type { RouteStatus } from '@storm/core/evac/map-data';
 import type { Road } from '@storm/core/evac/routes';
 import { toLatLon } from '@storm/core/geo/geometry';
@@ -6,18 +7,10 @@ import { countyAt } from '@storm/florida/county-outlines';
 import { plainWords } from '@storm/florida/spelling';
 import { roadName } from '../sources/roads/road-name.ts';
 
-export interface FeatureSummary {
-  id: string;
-  kind: 'shelter' | 'route';
-  name: string;
-  county: string | null;
-  status: FeatureStatus;
-}
-
 const MOST_RESULTS = 25;
 
 /** Every shelter and named route, for staff to pick from. */
-export function summariesOf(shelters: Shelter[], roads: Road[], statuses: RouteStatus[]): FeatureSummary[] {
+export function summariesOf(shelters: Shelter[], roads: Road[], statuses: RouteStatus[]): FeatureMatch[] {
   return [
     ...shelters.map(({ id, kind, name, status, geometry }) => ({
       id,
@@ -28,7 +21,7 @@ export function summariesOf(shelters: Shelter[], roads: Road[], statuses: RouteS
     })),
     ...roads
       .filter(({ name }) => name !== '')
-      .map((road): FeatureSummary => ({
+      .map((road): FeatureMatch => ({
         ...road,
         kind: 'route',
         status: statuses.find(({ id }) => id === road.id)?.status ?? 'unknown',
@@ -37,7 +30,7 @@ export function summariesOf(shelters: Shelter[], roads: Road[], statuses: RouteS
 }
 
 /** "Interstate 75" finds I-75, and "booker sara" finds Booker High School in Sarasota County. */
-export function searchSummaries(summaries: FeatureSummary[], query: string): FeatureSummary[] {
+export function searchSummaries(summaries: FeatureMatch[], query: string): FeatureMatch[] {
   const wanted = plainWords(roadName(query));
   if (!wanted.length) return [];
   return summaries

@@ -1,3 +1,4 @@
+import type { FeatureMatch } from '@storm/core/console/desk';
 import type { RoadEvent, Shelter } from '@storm/core/evac/features';
 import type { EvacReport } from '@storm/core/evac/report';
 import type { Freshness } from '@storm/core/freshness';
@@ -9,7 +10,7 @@ import type { Context } from '../context.ts';
 import type { Storms } from '../storms/index.ts';
 import { addPackRoute, addTileRoute, type Cutter } from './cut-routes.ts';
 import { derived } from '../derived.ts';
-import { searchSummaries, summariesOf, type FeatureSummary } from './directory.ts';
+import { searchSummaries, summariesOf } from './directory.ts';
 import { watchLayers } from './layers.ts';
 import { reportAt, type Facts } from './reporter.ts';
 import type { RouteStatuses } from './route-statuses.ts';
@@ -18,16 +19,14 @@ import type { Zone } from './shapes/zone-index.ts';
 import { StaffEntries, type StaffOrder, type StaffStatus } from './staff.ts';
 import { Surge } from './surge.ts';
 
-export type { FeatureSummary };
-
 export interface Evac {
   /** What `GET /evac` answers. */
   reportAt(point: LatLon): EvacReport;
   /** Current events on Florida's roads, each once. The same array for as long as nothing changes. */
   roadEvents(): { events: RoadEvent[]; freshness: Freshness };
   /** Shelters and routes whose name or county has every word of `query`, at most 25. */
-  search(query: string): FeatureSummary[];
-  feature(id: string): FeatureSummary | undefined;
+  search(query: string): FeatureMatch[];
+  feature(id: string): FeatureMatch | undefined;
   /** A county's zones, the first to leave first. Empty when the state's map has none. */
   zonesOf(countyFips: string): string[];
   /** Those zones as one area, true to about 40 m. */
@@ -54,7 +53,7 @@ export async function serveEvac(
   const summarise = derived((shelters: Shelter[], statuses: RouteStatuses) =>
     summariesOf(shelters, layers.routes.loaded?.index.shapes.labels ?? [], statuses.all()),
   );
-  const summaries = (): FeatureSummary[] => summarise(layers.shelters(), layers.routeStatuses());
+  const summaries = (): FeatureMatch[] => summarise(layers.shelters(), layers.routeStatuses());
   const zonesIn = (fips: string): Zone[] =>
     layers.zones.loaded?.index.shapes.labels.filter(({ county }) => county === countyByFips(fips)?.name) ??
     [];

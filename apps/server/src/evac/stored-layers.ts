@@ -1,9 +1,10 @@
-import { createHash } from 'node:crypto';
 import type { TileLayer } from '@storm/core/evac/map-data';
 import type { Freshness } from '@storm/core/freshness';
 import { MINUTE, SECOND, type Instant } from '@storm/core/time';
 import type { Kysely } from 'kysely';
+import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
+import { digestOf } from '../digest.ts';
 import { referenceSource, type Reference } from '../sources/arcgis/sources.ts';
 import type { Source } from '../sources/source.ts';
 import type { Migration } from '../store/store.ts';
@@ -31,9 +32,6 @@ type Ingest = WorkerPool<typeof import('./shapes/evac-ingest.worker.ts')>;
 
 /** One row can be a whole county's zone. */
 const FIRST_PAGE_ROWS = { zones: 8, routes: 1000 };
-
-const digestOf = (data: Uint8Array | string): string =>
-  createHash('sha1').update(data).digest('base64url').slice(0, 16);
 
 /** The source's value lists the digests of its pages, so a run that breaks off leaves the last good list standing. */
 function pagedSource(
@@ -113,8 +111,8 @@ async function watchLayer<Index>(
     loaded = { index: await build(pages), version, changedAt: value.changedAt };
   }
 
-  let loading = Promise.resolve();
-  const loadInTurn = (): Promise<void> => (loading = loading.then(load, load));
+  const inTurn = pLimit(1);
+  const loadInTurn = (): Promise<void> => inTurn(load);
   watched.onChange(loadInTurn);
   // Covers a load that failed, as in a database outage.
   jobs.every(`load-${source.id}`, 30 * SECOND, loadInTurn);

@@ -2,6 +2,7 @@ import { LightningReply, STRIKE_LIFETIME_MS, strikesSince } from '@storm/core/li
 import type { LightningStrike } from '@storm/core/lightning/strike';
 import { floorTo, MINUTE } from '@storm/core/time';
 import type { Context } from '../context.ts';
+import { derived } from '../derived.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import type { Push } from '../push/index.ts';
 import { watchProviders } from './providers.ts';
@@ -10,19 +11,17 @@ import { pushLightning } from './pushes.ts';
 export async function serveLightning(context: Context, { push }: { push: Push }): Promise<void> {
   const { api, clock } = context;
   const current = await watchProviders(context);
-  let prepared: { from: readonly LightningStrike[]; minute: number; reply: PreparedReply } | undefined;
+  const prepared = derived(
+    (strikes: readonly LightningStrike[], provider: LightningReply['provider'], minute: number) =>
+      new PreparedReply({ strikes: strikesSince(strikes, minute - STRIKE_LIFETIME_MS), provider }),
+  );
 
   api.get(
     '/lightning',
     { schema: { summary: 'Recent lightning in and around Florida', response: { 200: LightningReply } } },
     (_, reply) => {
       const { provider, strikes, freshness } = current();
-      const minute = floorTo(clock.now(), MINUTE);
-      if (prepared?.from !== strikes || prepared.minute !== minute) {
-        const payload = { strikes: strikesSince(strikes, minute - STRIKE_LIFETIME_MS), provider };
-        prepared = { from: strikes, minute, reply: new PreparedReply(payload) };
-      }
-      return prepared.reply.send(reply, freshness);
+      return prepared(strikes, provider, floorTo(clock.now(), MINUTE)).send(reply, freshness);
     },
   );
 

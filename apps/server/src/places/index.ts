@@ -1,10 +1,10 @@
 import { BaseMapReply, LONGEST_SEARCH, PlacesReply } from '@storm/core/places/replies';
 import { floorTo, HOUR, toInstant } from '@storm/core/time';
 import { searchPlaces } from '@storm/florida/search';
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
+import { ReplyCache } from '../http/reply-cache.ts';
 import { httpUrl, readEnv } from '../settings.ts';
 import { serveAddresses } from './addresses.ts';
 
@@ -17,11 +17,9 @@ const SearchQuery = z.object({
 });
 
 function serveSearch({ api, clock }: Context): void {
-  const replies = new LRUCache<string, PreparedReply>({
-    maxSize: 4 * 2 ** 20,
-    sizeCalculation: (reply) => reply.size,
-    memoMethod: (typed) => new PreparedReply({ places: searchPlaces(typed) }, { sharedSeconds: 3600 }),
-  });
+  const replies = new ReplyCache(4);
+  const replyTo = (typed: string): PreparedReply =>
+    replies.get(typed, () => new PreparedReply({ places: searchPlaces(typed) }, { sharedSeconds: 3600 }));
   const schema = {
     summary: "Search Florida's towns and ZIP codes",
     querystring: SearchQuery,
@@ -29,7 +27,7 @@ function serveSearch({ api, clock }: Context): void {
   };
   api.get('/places', { schema }, ({ query }, reply) =>
     // The table is part of the program, so it is always current.
-    replies.memo(query.q).send(reply, { state: 'fresh', checkedAt: toInstant(floorTo(clock.now(), HOUR)) }),
+    replyTo(query.q).send(reply, { state: 'fresh', checkedAt: toInstant(floorTo(clock.now(), HOUR)) }),
   );
 }
 

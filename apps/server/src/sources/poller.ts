@@ -1,7 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Freshness } from '@storm/core/freshness';
 import { MINUTE, SECOND } from '@storm/core/time';
 import type { Kysely } from 'kysely';
+import { digestOf } from '../digest.ts';
 import type { Context } from '../context.ts';
 import { reasonOf, type Source, type Watched } from './source.ts';
 import type { SourceRow, SourceTables } from './tables.ts';
@@ -172,7 +173,7 @@ export class Poller {
   async #publish(watched: AnySource, value: unknown): Promise<void> {
     const outcome = { checked_at: Math.round(this.#needs.clock.now()), failures: 0, problem: null };
     const json = value === watched.value ? undefined : JSON.stringify(value);
-    const digest = json && createHash('sha1').update(json).digest('base64url');
+    const digest = json && digestOf(json);
     if (!json || !digest || digest === watched.digest) return watched.record(outcome);
 
     const { id } = watched.source;

@@ -36,6 +36,10 @@ export const Hazard = z.enum([
 ]);
 export type Hazard = z.infer<typeof Hazard>;
 
+const TROPICAL_HAZARDS: Hazard[] = ['hurricane', 'tropical-storm', 'surge'];
+
+export const isTropical = ({ hazard }: { hazard: Hazard }): boolean => TROPICAL_HAZARDS.includes(hazard);
+
 /** The weather service's tag on a tornado, thunderstorm or flash flood warning that is worse than most. */
 export const DamageThreat = z.enum(['considerable', 'destructive', 'catastrophic']);
 export type DamageThreat = z.infer<typeof DamageThreat>;

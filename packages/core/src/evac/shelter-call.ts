@@ -1,10 +1,9 @@
 import { actionsOf } from '../alerts/actions.ts';
-import type { Hazard, WarningAlert } from '../alerts/alert.ts';
+import { isTropical, type Hazard, type WarningAlert } from '../alerts/alert.ts';
 import type { ShelterCall } from './report.ts';
 
 /** Under a warning of these, nobody should be on the road, whatever its text. They pass within the hour. */
 const TAKE_COVER_HAZARDS: Hazard[] = ['tornado', 'extreme-wind', 'shelter-in-place'];
-const TROPICAL_HAZARDS: Hazard[] = ['hurricane', 'tropical-storm', 'surge'];
 
 // "Move to safe shelter before the wind becomes hazardous" and "be ready to shelter" still leave time.
 const SAYS_TO_SHELTER = /now is the time to shelter|remain sheltered|do not venture outside/i;
@@ -12,7 +11,7 @@ const SAYS_TO_SHELTER = /now is the time to shelter|remain sheltered|do not vent
 function callOf(alert: WarningAlert): ShelterCall | undefined {
   const { event, hazard, level, senderName } = alert;
   const isBrief = TAKE_COVER_HAZARDS.includes(hazard) && (level === 'warning' || level === 'emergency');
-  if (!isBrief && !TROPICAL_HAZARDS.includes(hazard)) return undefined;
+  if (!isBrief && !isTropical(alert)) return undefined;
   const lines = actionsOf(alert)
     .map(({ text }) => text)
     .filter((line) => isBrief || SAYS_TO_SHELTER.test(line));

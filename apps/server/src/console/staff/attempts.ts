@@ -5,7 +5,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 import type { Api } from '../../http/api.ts';
 import { HttpError } from '../../http/errors.ts';
-import { digestOf } from '../digest.ts';
+import { fullDigestOf } from '../../digest.ts';
 import type { Db } from '../tables.ts';
 
 const WINDOW_MS = 15 * MINUTE;
@@ -26,7 +26,7 @@ type Counted = (error: Error | null, result?: { current: number; ttl: number }) 
 /** Counts in the database, so that the limits hold across processes and restarts. */
 function sharedStore(db: Db): FastifyRateLimitStoreCtor {
   const add = callbackify(async (key: string, amount: number) => {
-    const [digest, now] = [digestOf(key), Date.now()];
+    const [digest, now] = [fullDigestOf(key), Date.now()];
     await db.deleteFrom('staff_attempts').where('resets_at', '<=', now).execute();
     const { count, resets_at } = await db
       .insertInto('staff_attempts')

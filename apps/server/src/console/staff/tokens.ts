@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, HOUR } from '@storm/core/time';
-import { digestOf } from '../digest.ts';
+import { fullDigestOf } from '../../digest.ts';
 import type { AccountRow, Db } from '../tables.ts';
 
 /** A session outlasts a 12-hour shift and its handover. */
@@ -12,7 +12,7 @@ export async function issueToken(db: Db, kind: Kind, username: string): Promise<
   const token = randomBytes(24).toString('base64url');
   await db
     .insertInto('staff_tokens')
-    .values({ digest: digestOf(token), kind, username, expires_at: Date.now() + LIFETIME_MS[kind] })
+    .values({ digest: fullDigestOf(token), kind, username, expires_at: Date.now() + LIFETIME_MS[kind] })
     .execute();
   return token;
 }
@@ -22,7 +22,7 @@ export function holderOf(db: Db, kind: Kind, token: string): Promise<AccountRow 
     .selectFrom('staff_tokens')
     .innerJoin('staff_accounts', 'staff_accounts.username', 'staff_tokens.username')
     .selectAll('staff_accounts')
-    .where('digest', '=', digestOf(token))
+    .where('digest', '=', fullDigestOf(token))
     .where('kind', '=', kind)
     .where('expires_at', '>', Date.now())
     .where('disabled', '=', 0)
@@ -31,7 +31,10 @@ export function holderOf(db: Db, kind: Kind, token: string): Promise<AccountRow 
 
 /** True for the one caller that ended it. */
 export async function revokeToken(db: Db, token: string): Promise<boolean> {
-  const result = await db.deleteFrom('staff_tokens').where('digest', '=', digestOf(token)).executeTakeFirst();
+  const result = await db
+    .deleteFrom('staff_tokens')
+    .where('digest', '=', fullDigestOf(token))
+    .executeTakeFirst();
   return result.numDeletedRows > 0;
 }
 
@@ -39,7 +42,7 @@ export async function revokeTokensOf(db: Db, username: string, except = ''): Pro
   await db
     .deleteFrom('staff_tokens')
     .where('username', '=', username)
-    .where('digest', '!=', digestOf(except))
+    .where('digest', '!=', fullDigestOf(except))
     .execute();
 }
 

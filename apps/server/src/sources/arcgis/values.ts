@@ -1,7 +1,7 @@
-import { createHash } from 'node:crypto';
 import { Point, toLatLon, type Position } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { FLORIDA_BOUNDS } from '@storm/florida/counties';
+import { digestOf } from '../../digest.ts';
 import type { Fields } from './page.ts';
 
 const MARGIN_DEGREES = 0.5;
@@ -36,5 +36,5 @@ export function yesOrNo(text: string | undefined): boolean | undefined {
 
 /** An id that survives a layer being published again, which its row numbers do not. */
 export function stableId(prefix: string, ...parts: (string | null | undefined)[]): string {
-  return prefix + createHash('sha1').update(parts.join('|').toLowerCase()).digest('base64url').slice(0, 6);
+  return prefix + digestOf(parts.join('|').toLowerCase()).slice(0, 6);
 }

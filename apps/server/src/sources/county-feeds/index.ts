@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { WebAddress, type FeedItem } from '@storm/core/feeds/item';
 import { MINUTE, toInstant } from '@storm/core/time';
 import { countyNamed } from '@storm/florida/counties';
 import { z } from 'zod';
+import { digestOf } from '../../digest.ts';
 import { htmlToPlainText, readRss, type RssItem } from '../rss.ts';
 import { convertEach, type Source } from '../source.ts';
 import { isAtom, readAtom } from './atom.ts';
@@ -27,16 +27,14 @@ export const CountyFeedList = z.string().transform((text, context): CountyFeed[]
   }));
 });
 
-const digest = (text: string): string => createHash('sha1').update(text).digest('hex').slice(0, 12);
-
 export function countyFeed({ county, url }: CountyFeed): Source<FeedItem[]> {
   return {
-    id: `county-feed-${county.toLowerCase().replace(/\W+/g, '-')}-${digest(url).slice(0, 4)}`,
+    id: `county-feed-${county.toLowerCase().replace(/\W+/g, '-')}-${digestOf(url).slice(0, 4)}`,
     pollEveryMs: 5 * MINUTE,
     async poll({ upstream, previous, now, reject }) {
       function convert({ guid, title, description, link, publishedAt }: RssItem): FeedItem {
         if (!title) throw new Error('an item has no title');
-        const id = `county-${digest(`${url} ${guid ?? link ?? ''} ${title}`)}`;
+        const id = `county-${digestOf(`${url} ${guid ?? link ?? ''} ${title}`)}`;
         return {
           id,
           source: 'emergency_mgmt',

@@ -2,10 +2,9 @@ import type { FeedItem } from '@storm/core/feeds/item';
 import { MINUTE, toInstant } from '@storm/core/time';
 import { z } from 'zod';
 import { readableBulletin } from '@storm/core/feeds/body';
+import { NWS_API } from '../nws/api.ts';
 import { convertEach, type Poll, type Source } from '../source.ts';
 import { UpstreamError } from '../upstream.ts';
-
-const API = 'https://api.weather.gov';
 
 /** The offices that forecast for Florida. */
 export const OFFICES = {
@@ -37,7 +36,7 @@ async function readProducts(
   poll: Poll<FeedItem[]>,
 ): Promise<FeedItem[]> {
   const { upstream, previous, reject } = poll;
-  const listing = Listing.parse(await upstream.json(`${API}/products/types/${code}/locations/${office}`));
+  const listing = Listing.parse(await upstream.json(`${NWS_API}/products/types/${code}/locations/${office}`));
   const newest = convertEach(listing['@graph'], (entry) => Listed.parse(entry), reject)
     .sort((a, b) => Date.parse(b.issuanceTime) - Date.parse(a.issuanceTime))
     .slice(0, NEWEST_OF_EACH);
@@ -46,7 +45,7 @@ async function readProducts(
     const known = previous?.find((item) => item.id === id);
     if (known) return [known];
     try {
-      const { productText } = Product.parse(await upstream.json(`${API}/products/${id}`));
+      const { productText } = Product.parse(await upstream.json(`${NWS_API}/products/${id}`));
       const [author, url] = [`NWS ${OFFICES[office]}`, `https://www.weather.gov/${office.toLowerCase()}/`];
       const body = readableBulletin(productText);
       return [{ id, source: 'nws_office', title, body, publishedAt: toInstant(issuanceTime), author, url }];
