@@ -4,6 +4,7 @@ import type { Freshness } from '@storm/core/freshness';
 import type { Area, Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Instant } from '@storm/core/time';
+import type { Lift } from './evacuation-wording.ts';
 
 /** One message in effect. An event can have many at once, one for each group of zones. */
 export interface ActiveAlert {
@@ -37,8 +38,10 @@ export interface EvacuationOrder {
   coversPoint: boolean;
   /** The message has run out or left its feed, which does not lift the order. */
   lapsed: boolean;
-  /** The message announces that an order is lifted. */
-  lifts: boolean;
+  /** Set if the message announces that an order is lifted. */
+  lift: Lift | undefined;
+  /** It references an earlier message. */
+  isUpdate: boolean;
 }
 
 /** An evacuation order or other local alert that staff entered. */

@@ -5,6 +5,7 @@ import { DAY, HOUR } from '@storm/core/time';
 import { groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
 import { eventKeyFor } from './event-key.ts';
+import { isReplacedBy } from './lifts.ts';
 import type { Message } from './message.ts';
 import { renewalsOf } from './renewals.ts';
 
@@ -27,7 +28,7 @@ export interface Entry {
 /** The weather service's caches can hide a live alert for a poll or two. */
 export const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
-const ORDERS_KEPT_MS = 10 * DAY;
+export const ORDERS_KEPT_MS = 10 * DAY;
 /** A storm can turn back toward a coast days after its warning there was cancelled. */
 const TROPICAL_ENDINGS_KEPT_MS = 5 * DAY;
 
@@ -62,14 +63,27 @@ function retire(entry: Entry): Entry {
   return { ...entry, message: { ...entry.message, alert }, zones: [], replaced: true };
 }
 
+/** By the id of the message that they reference. */
+type Referrers = Map<string, { message: Message }[]>;
+
+/** The messages that reference one, directly or through others. */
+function updatesOf(first: Message, referrers: Referrers): Message[] {
+  const chain = new Set([first]);
+  for (const { alert } of chain) for (const { message } of referrers.get(alert.id) ?? []) chain.add(message);
+  return [...chain].slice(1);
+}
+
 /** Gives each zone to the event's newest message for it. A cancel takes its zones, never its polygon. */
-function yieldToLater(entry: Entry, event: Entry[], referenced: Set<string>): Entry {
+function yieldToLater(entry: Entry, event: Entry[], referrers: Referrers): Entry {
   const { alert, series } = entry.message;
   const later = event
     .map(({ message }) => message)
     .filter((other) => other.alert.sent > alert.sent || other.references.includes(alert.id));
   if (series.kind === 'single') {
-    return referenced.has(alert.id) || later.some(({ ends }) => ends) ? retire(entry) : entry;
+    const isEnded = later.some(({ ends }) => ends);
+    return isEnded || isReplacedBy(entry.message, updatesOf(entry.message, referrers))
+      ? retire(entry)
+      : entry;
   }
   if (!later.length) return entry;
 
@@ -84,9 +98,10 @@ function yieldToLater(entry: Entry, event: Entry[], referenced: Set<string>): En
 
 function supersede(entries: Entry[]): Entry[] {
   const events = groupBy(entries, ({ eventKey }) => eventKey);
-  const referenced = new Set(entries.flatMap(({ message }) => message.references));
+  const links = entries.flatMap(({ message }) => message.references.map((id) => ({ id, message })));
+  const referrers = groupBy(links, ({ id }) => id);
   return entries.map((entry) =>
-    entry.replaced ? entry : yieldToLater(entry, events.get(entry.eventKey)!, referenced),
+    entry.replaced ? entry : yieldToLater(entry, events.get(entry.eventKey)!, referrers),
   );
 }
 

@@ -4,7 +4,7 @@ import type { EndReason } from '@storm/core/alerts/status';
 import { COUNTIES } from '@storm/florida/counties';
 import { digestOf } from '../digest.ts';
 import { countyZone, type ZoneKey } from '../zones/zone.ts';
-import { evacuationIn } from './civil.ts';
+import { evacuationIn, liftIn, type Lift } from './evacuation-wording.ts';
 
 /** How the messages about one event are recognised. */
 export type Series =
@@ -29,6 +29,8 @@ export interface Message {
   /** Five-digit FIPS codes. Too wide for matching, since a county can hold several zones. */
   counties: string[];
   evacuation: 'order' | 'lifted' | null;
+  /** How far it goes, if it lifts an evacuation. */
+  lift?: Lift;
 }
 
 export interface Draft extends Pick<Message, 'series' | 'ends' | 'references' | 'zones'> {
@@ -57,5 +59,6 @@ export function toMessage({ countyCodes, codedAsEvacuation = false, ...draft }: 
     zones: [...new Set(zones)],
     counties: [...new Set(counties)],
     evacuation,
+    ...(evacuation === 'lifted' && { lift: liftIn(draft.alert) }),
   };
 }

@@ -1,18 +1,28 @@
 // An event is pushed once unless its threat rises. These updates are news although they rank as before.
+import { isDeepStrictEqual } from 'node:util';
 import { isTropical } from '@storm/core/alerts/alert';
-import { zonesNamedIn } from '@storm/core/evac/orders';
+import { demandsIn, type Demand } from './evacuation-wording.ts';
 import type { Entry } from './ledger.ts';
 import type { Message } from './message.ts';
 
-function demandsOf({ alert: { headline, description } }: Message): string[] {
-  const text = `${headline}\n${description}`;
-  return [...zonesNamedIn(text), ...(/mandatory/i.test(text) ? ['mandatory'] : [])];
+/** The firmness that each sentence gives to a zone. Places described in words may be meant by any sentence. */
+function firmnessFor(zone: string | undefined, demands: Demand[]): number[] {
+  const own = demands.filter(({ zones }) => (zone ? zones.includes(zone) : !zones.length));
+  return (own.length || zone ? own : demands).flatMap(({ firmness }) => firmness);
 }
 
+/** Where the words leave room, the old message is read at its mildest and the new one at its firmest. */
 function widensOrder(message: Message, before: Message): boolean {
   if (message.evacuation !== 'order') return false;
-  const known = demandsOf(before);
-  return before.evacuation !== 'order' || demandsOf(message).some((demand) => !known.includes(demand));
+  if (before.evacuation !== 'order') return true;
+  const [known, demands] = [demandsIn(before.alert), demandsIn(message.alert)];
+  if (isDeepStrictEqual(known, demands)) return false;
+  return demands.some(({ zones, firmness }) =>
+    (zones.length ? zones : [undefined]).some((zone) => {
+      const earlier = firmnessFor(zone, known);
+      return !earlier.length || Math.max(...firmness) > Math.min(...earlier);
+    }),
+  );
 }
 
 /** A storm keeps its number, so a warning that is dropped and brought back is still the same event. */

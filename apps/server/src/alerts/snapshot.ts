@@ -9,6 +9,7 @@ import { isCopy } from './civil.ts';
 import { coverageOf, type Coverage } from './coverage.ts';
 import { endingsOf } from './endings.ts';
 import { isInEffect, isKeptOrder, type Entry } from './ledger.ts';
+import { isReplacedBy } from './lifts.ts';
 
 export interface Ledgers {
   nws: Entry[];
@@ -24,13 +25,13 @@ export interface Hit {
 
 /** IPAWS has the original of a local message, with its Spanish text and its cancel. */
 function withoutCopies({ nws, ipaws }: Ledgers): Entry[] {
-  const isCopied = ({ message, eventKey }: Entry): boolean =>
-    message.alert.source === 'emergency_mgmt' &&
-    ipaws.some(
-      (original) =>
-        isCopy(original.message, message) ||
-        (original.eventKey === eventKey && original.message.alert.sent >= message.alert.sent),
+  function isCopied({ message, eventKey }: Entry): boolean {
+    if (message.alert.source !== 'emergency_mgmt') return false;
+    const updates = ipaws.flatMap((later) =>
+      later.eventKey === eventKey && later.message.alert.sent >= message.alert.sent ? later.message : [],
     );
+    return ipaws.some((original) => isCopy(original.message, message)) || isReplacedBy(message, updates);
+  }
   return [...nws.filter((entry) => !isCopied(entry)), ...ipaws];
 }
 
@@ -112,8 +113,9 @@ export class Snapshot {
     const orders = this.#orders.flatMap(({ entry, coverage }): EvacuationOrder[] => {
       const coversPoint = coverage.match(where) !== undefined;
       if (!coversPoint && !entry.message.counties.includes(where.county ?? '')) return [];
-      const lifts = entry.message.evacuation === 'lifted';
-      return [{ alert: coverage.alert, coversPoint, lapsed: !isInEffect(entry, now), lifts }];
+      const { lift, references } = entry.message;
+      const lapsed = !isInEffect(entry, now);
+      return [{ alert: coverage.alert, coversPoint, lapsed, lift, isUpdate: references.length > 0 }];
     });
     return orders.sort((a, b) => Date.parse(b.alert.sent) - Date.parse(a.alert.sent));
   }

@@ -7,7 +7,7 @@ import { requireCounty } from './bulletins/reach.ts';
 export function countyOrders(alerts: Alerts, countyFips: string): CountyOrder[] {
   const standing = alerts
     .ordersAt(requireCounty(countyFips))
-    .filter(({ lapsed, lifts }) => !lapsed && !lifts)
+    .filter(({ lapsed, lift }) => !lapsed && !lift)
     .map(({ alert: { eventKey, headline, description, sent } }) => ({
       eventKey,
       headline,

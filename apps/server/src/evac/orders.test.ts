@@ -8,7 +8,6 @@ const message = (minutes, headline, more) => ({
   alert: { id: headline, headline, description: '', sent: at(minutes), expires: at(600) },
   coversPoint: true,
   lapsed: false,
-  lifts: false,
   ...more,
 });
 const entry = (kind, minutes, liftedAt = null) => ({
@@ -28,11 +27,19 @@ function standingInZoneA({ messages = [], staff = [] }) {
 
 test('an evacuation that is lifted elsewhere in the county lifts nothing here', () => {
   const lifting = (coversPoint) => [
-    message(-5, 'Evacuation lifted', { lifts: true, coversPoint }),
+    message(-5, 'Evacuation lifted', { lift: { zones: ['A'] }, coversPoint }),
     message(-60, 'Leave zone A'),
   ];
   expect(standingInZoneA({ messages: lifting(false) })).toEqual(['Leave zone A']);
   expect(standingInZoneA({ messages: lifting(true) })).toEqual([]);
+});
+
+test('a lift ends no order that came after it', () => {
+  const messages = [message(-5, 'Leave zone A'), message(-60, 'Lifted', { lift: { zones: ['A'] } })];
+  expect(standingInZoneA({ messages, staff: [entry('mandatory', -10)] })).toEqual([
+    'Leave zone A',
+    'mandatory',
+  ]);
 });
 
 test('later messages about other zones do not crowd an order out', () => {

@@ -3,10 +3,16 @@ import { zonesNamedIn } from '@storm/core/evac/orders';
 import type { EvacuationOrder } from '@storm/core/evac/report';
 import type { County } from '@storm/florida/counties';
 import type { EvacuationOrder as OrderMessage } from '../alerts/index.ts';
+import { endsOrder } from '../alerts/lifts.ts';
 import type { StaffOrder } from './staff.ts';
 
 /** A county repeats and widens its order over several days. An older message stays only for a zone of its own. */
 const MOST_ORDERS = 6;
+
+interface Issued {
+  messages: OrderMessage[];
+  staff: readonly StaffOrder[];
+}
 
 function textOf({ headline, description, instruction }: AlertText): string {
   return [description.includes(headline) ? '' : headline, description, instruction]
@@ -14,7 +20,28 @@ function textOf({ headline, description, instruction }: AlertText): string {
     .join('\n\n');
 }
 
-function fromMessage({ alert, lapsed, lifts }: OrderMessage, now: number): EvacuationOrder {
+const orderedBefore = (time: string, messages: OrderMessage[]): OrderMessage[] =>
+  messages.filter(({ lift, alert }) => !lift && alert.sent < time);
+
+/** The ids of the orders that a county's message lifts. Staff's give way only where it names their zone. */
+function liftedBy(
+  { alert, lift, isUpdate }: OrderMessage,
+  { messages, staff }: Issued,
+): string[] | undefined {
+  if (!lift) return undefined;
+  const ofCounty = orderedBefore(alert.sent, messages).filter((order) => {
+    const tie = order.alert.eventKey === alert.eventKey ? 'own' : isUpdate ? 'other' : 'none';
+    return endsOrder(lift, alert.senderName, order.alert, tie);
+  });
+  const ofStaff = staff.filter(
+    ({ kind, issuedAt }) =>
+      issuedAt < alert.sent && lift.zones.length > 0 && (kind === 'voluntary' || !lift.isOnlyVoluntary),
+  );
+  return [...ofCounty.map((order) => order.alert), ...ofStaff].map(({ id }) => id);
+}
+
+function fromMessage(message: OrderMessage, issued: Issued, now: number): EvacuationOrder {
+  const { alert, lapsed, lift } = message;
   const text = textOf(alert);
   const leftEarly = lapsed && Date.parse(alert.expires) > now;
   return {
@@ -23,43 +50,54 @@ function fromMessage({ alert, lapsed, lifts }: OrderMessage, now: number): Evacu
     issuedAt: alert.sent,
     text,
     spanish: alert.spanish ? textOf(alert.spanish) : undefined,
-    lifts,
-    zones: zonesNamedIn(text),
+    lifts: !!lift,
+    zones: lift?.zones ?? zonesNamedIn(text),
+    appliesTo: liftedBy(message, issued),
     expires: leftEarly ? alert.sent : alert.expires,
   };
 }
 
-/** Newest first, like `messages`. */
-function fromMessages(messages: OrderMessage[], now: number): EvacuationOrder[] {
+/** Newest first, like the messages. */
+function fromMessages(issued: Issued, now: number): EvacuationOrder[] {
   // The end of an evacuation across the county says nothing about this place's order.
-  const orders = messages
-    .filter(({ lifts, coversPoint }) => coversPoint || !lifts)
-    .map((message) => fromMessage(message, now));
+  const all = issued.messages
+    .filter(({ lift, coversPoint }) => coversPoint || !lift)
+    .map((message) => fromMessage(message, issued, now));
+  const orders = all.filter(({ lifts }) => !lifts);
   const isNewestFor = (zone: string, order: EvacuationOrder): boolean =>
     orders.find(({ zones }) => zones.includes(zone)) === order;
-  return orders.filter(
+  const shown = orders.filter(
     (order, index) => index < MOST_ORDERS || order.zones.some((zone) => isNewestFor(zone, order)),
+  );
+  return all.filter(
+    (order, index) => shown.includes(order) || index < MOST_ORDERS || !!order.appliesTo?.length,
   );
 }
 
+/** Staff lift their own orders one by one. Lifting a mandatory one also ends the county's in those zones. */
 function fromStaff(
   { id, zones, kind, text, issuedAt, liftedAt }: StaffOrder,
   county: County,
+  messages: OrderMessage[],
 ): EvacuationOrder {
   const order = { id, sender: `${county.name} County`, zones, kind, expires: null };
-  return liftedAt
-    ? { ...order, lifts: true, issuedAt: liftedAt, text: '' }
-    : { ...order, lifts: false, issuedAt, text };
+  if (!liftedAt) return { ...order, lifts: false, issuedAt, text };
+  const ended = kind === 'mandatory' ? orderedBefore(liftedAt, messages) : [];
+  return {
+    ...order,
+    lifts: true,
+    issuedAt: liftedAt,
+    text: '',
+    appliesTo: ended.map(({ alert }) => alert.id),
+  };
 }
 
 /** Local authorities' own messages and the storm center's entries for a county, newest first. */
-export function ordersFor(
-  county: County | undefined,
-  { messages, staff }: { messages: OrderMessage[]; staff: readonly StaffOrder[] },
-  now: number,
-): EvacuationOrder[] {
+export function ordersFor(county: County | undefined, issued: Issued, now: number): EvacuationOrder[] {
+  const { messages } = issued;
+  const staff = issued.staff.filter(({ countyFips }) => countyFips === county?.fips);
   return [
-    ...fromMessages(messages, now),
-    ...staff.flatMap((order) => (order.countyFips === county?.fips ? fromStaff(order, county) : [])),
+    ...fromMessages({ messages, staff }, now),
+    ...staff.map((order) => fromStaff(order, county!, messages)),
   ].sort((a, b) => b.issuedAt.localeCompare(a.issuedAt));
 }

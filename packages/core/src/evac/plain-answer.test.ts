@@ -75,7 +75,7 @@ describe('a saved copy', () => {
 });
 
 describe('an order', () => {
-  const lift = (zones) => order({ id: 'lift', lifts: true, zones, issuedAt: hoursOn(-1) });
+  const lift = (zones) => order({ id: 'lift', lifts: true, zones, appliesTo: ['order'] });
 
   test('stands after its message expires', () => {
     expect(answerTo({ orders: [order()] }, { after: 24 * HOUR })).toMatchObject({
@@ -92,7 +92,7 @@ describe('an order', () => {
     expect(answerTo({ orders: [lift(zones), order()] }).verdict).toBe(verdict);
   });
 
-  test('is not lifted by an older message', () => {
-    expect(answerTo({ orders: [order({ issuedAt: AT }), lift([])] }).verdict).toBe('order-names-zone');
+  test('is not lifted by a message that is about another order', () => {
+    expect(answerTo({ orders: [order({ id: 'other' }), lift([])] }).verdict).toBe('order-names-zone');
   });
 });

@@ -41,7 +41,13 @@ export const EvacuationOrder = z.object({
   text: z.string(),
   spanish: z.string().optional().describe("The sender's own Spanish text"),
   lifts: z.boolean().describe('It announces the end of an order'),
-  zones: z.array(z.string()).describe('The zones that it names. It may cover more.'),
+  zones: z
+    .array(z.string())
+    .describe('The zones that an order names, though it may cover more, or that a lift frees'),
+  appliesTo: z
+    .array(z.string())
+    .optional()
+    .describe('Of a lift: the ids of the orders that it ends, in its zones or, if it has none, wholly'),
   kind: z.enum(['mandatory', 'voluntary']).optional().describe('Known when the storm center entered it'),
   expires: Instant.nullable().describe('Of the message. The order itself may stand for longer.'),
 });
