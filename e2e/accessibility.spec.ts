@@ -1,5 +1,12 @@
+import { MINUTE } from '@storm/core/time';
+import { TOUCH } from '@storm/design/tokens';
 import { expect, expectAccessibleInBothSchemes, openApp, test } from './fixtures.ts';
+import { clearStretch } from './map.ts';
 import { everyScreen } from './screens.ts';
+
+const TOUR_MS = 4 * MINUTE;
+const SMALL = { width: 320, height: 640 };
+const LARGE_SPANISH = { language: 'es', 'text-scale': 2 };
 
 // Nothing here looks at the map's pixels, and without a graphics card painting them takes most of the time.
 test.beforeEach(({ page }) =>
@@ -9,7 +16,7 @@ test.beforeEach(({ page }) =>
 );
 
 test('axe finds nothing on any screen, light or dark', async ({ page, drill }) => {
-  test.slow();
+  test.setTimeout(TOUR_MS);
   for await (const screen of everyScreen(page, drill)) {
     await test.step(screen, () => expectAccessibleInBothSchemes(page));
   }
@@ -39,13 +46,46 @@ function whatOverflows() {
 }
 
 test('at 320 px, in Spanish, at 200% text, nothing overflows sideways', async ({ page, drill }) => {
-  test.slow();
-  await page.setViewportSize({ width: 320, height: 640 });
-  for await (const screen of everyScreen(page, drill, { language: 'es', 'text-scale': 2 })) {
+  test.setTimeout(TOUR_MS);
+  await page.setViewportSize(SMALL);
+  for await (const screen of everyScreen(page, drill, LARGE_SPANISH)) {
     // That page has no setting of its own, and follows the browser's.
     if (screen === 'Text page') await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
     expect.soft(await page.evaluate(whatOverflows), screen).toEqual([]);
   }
+});
+
+test('at that size, with the radio on and a new warning above it, the map can still be reached', async ({
+  page,
+  drill,
+}) => {
+  await drill.settled();
+  await page.setViewportSize(SMALL);
+  let rise = 0;
+  await page.route('**/status', async (route) => {
+    const json = await (await route.fetch({ headers: { 'content-type': 'application/json' } })).json();
+    json.alerts[0].threat += rise;
+    await route.fulfill({ json });
+  });
+  await openApp(page, drill, '/', { saved: LARGE_SPANISH });
+  await page.getByRole('tab', { name: 'Radio' }).click();
+  await expect(page.getByText('Al aire').first()).toBeVisible();
+  await page.getByRole('tab', { name: 'Mapa' }).click();
+  await expect(page.getByRole('button', { name: 'Reproducir el radar' })).toBeEnabled();
+  expect((await clearStretch(page)).height).toBeGreaterThan(150);
+
+  rise = 1;
+  await page.evaluate(() => {
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await expect(page.getByText('Ahora más peligroso para Tampa')).toBeVisible();
+  expect((await clearStretch(page)).height).toBeGreaterThan(TOUCH);
+
+  await page.getByRole('button', { name: 'Controles del radar' }).click();
+  await expect(page.getByRole('slider', { name: 'Hora del radar' })).toBeVisible();
 });
 
 test('the keyboard stays on the screen that shows, with a visible focus', async ({ page, drill }) => {

@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { spawnServer } from '../apps/server/test/process.ts';
 import { startUpstream } from '../apps/server/test/recordings.ts';
+import { startDrill } from './drill.ts';
 
 export * from '../apps/mobile/test/places.mjs';
 export { openApp } from './open-app.ts';
@@ -41,7 +42,7 @@ const shared = (start) => [
  */
 export const test = base.extend({
   milton: shared(() => startMilton({ whole: true })),
-  drill: shared(() => spawnServer('demo')),
+  drill: shared(startDrill),
   ownMilton: async ({}, provide) => {
     const started = [];
     await provide(async (options) => started[started.push(await startMilton(options)) - 1]);

@@ -1,4 +1,6 @@
 // Ways to see into the map's canvas. Each waits for the map that is on the screen.
+import { expect } from '@playwright/test';
+
 const onMap = (page, read, given) => page.locator('[data-testid=map]:visible').evaluate(read, given);
 
 /** Where the map is: `{ lat, lon, zoom }`. */
@@ -33,5 +35,36 @@ export async function tapMap(page, point) {
   await page.mouse.click(x, y);
 }
 
-export const moveMap = (page, { lat, lon }, zoom) =>
-  onMap(page, ({ map }, camera) => void map.jumpTo(camera), { center: [lon, lat], zoom });
+/** Puts `point` in the middle, or at the page's `spot`. Until the map has drawn again, its symbols take taps where they were. */
+export async function moveMap(page, { lat, lon }, zoom, spot) {
+  function jump(element, { center, level, at }) {
+    const [{ map }, { left, top, width, height }] = [element, element.getBoundingClientRect()];
+    map.jumpTo({ center, zoom: level });
+    if (at) map.panBy([left + width / 2 - at.x, top + height / 2 - at.y], { animate: false });
+    element.isAtRest = false;
+    map.once('idle', () => (element.isAtRest = true));
+  }
+  await onMap(page, jump, { center: [lon, lat], level: zoom, at: spot });
+  await expect.poll(() => onMap(page, ({ isAtRest }) => isAtRest), 'The map comes to rest').toBe(true);
+}
+
+/** The tallest stretch down the middle of the map that no control covers: `{ x, y }` of its centre, and its `height`. */
+export const clearStretch = (page) =>
+  onMap(page, ({ map }) => {
+    const canvas = map.getCanvas();
+    const { left, width, top, bottom } = canvas.getBoundingClientRect();
+    const x = left + width / 2;
+    let [height, tallest] = [0, { x, y: top, height: 0 }];
+    for (let y = top; y < bottom; y++) {
+      height = document.elementFromPoint(x, y) === canvas ? height + 1 : 0;
+      if (height > tallest.height) tallest = { x, y: y - height / 2, height };
+    }
+    return tallest;
+  });
+
+/** Brings `point` clear of the controls, and taps it once the layer is drawn around it. */
+export async function tapLayerAt(page, layerId, point, zoom) {
+  await moveMap(page, point, zoom, await clearStretch(page));
+  await expect.poll(() => drawnIn(page, layerId)).not.toEqual([]);
+  await tapMap(page, point);
+}

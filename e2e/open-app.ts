@@ -5,7 +5,9 @@ async function writeSaved(entries) {
   const name = 'rxdb-dexie-storm--0--saved';
   const done = (request) =>
     new Promise((resolve) => (request.onsuccess = request.oncomplete = () => resolve(request.result)));
+  const giveUpAt = performance.now() + 30_000;
   while (!(await indexedDB.databases()).some((known) => known.name === name)) {
+    if (performance.now() > giveUpAt) throw new Error('The app made no database');
     await new Promise((resolve) => setTimeout(resolve, 20));
   }
   const db = await done(indexedDB.open(name));

@@ -36,7 +36,7 @@ test('a kit fits the household, and items can be edited, checked, reordered and 
     expect(
       (await page.getByText('Medicines and a list of doses').filter({ visible: true }).boundingBox()).y,
     ).toBeLessThan(to.y + 20);
-  }).toPass({ timeout: 20_000 });
+  }).toPass();
   await page.mouse.up();
   await expect(page.getByRole('button', { name: 'Move Medicines and a list of doses up' })).toBeDisabled();
   await page.getByRole('button', { name: 'Back' }).click();

@@ -9,7 +9,7 @@ const seenLayers = async (page) =>
 
 async function openRadar(page, server, saved = {}) {
   const frames = async () => (await (await fetch(`${server.url}/radar`)).json()).frames.length;
-  await expect.poll(frames, { timeout: 120_000 }).toBe(13 + 13 + 49);
+  await expect.poll(frames, { timeout: 90_000 }).toBe(13 + 13 + 49);
   const tiles = [];
   page.on('request', (request) => request.url().includes('/radar/tiles/') && tiles.push(request.url()));
   await openApp(page, server, '/', { saved });

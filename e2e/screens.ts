@@ -1,15 +1,17 @@
-// Every screen and main sheet of the app, and how to reach each in the drill.
+// Every screen and sheet of the app, and how to reach each in the drill.
 import { alertStrings } from '@storm/strings/alerts';
 import { cellStrings } from '@storm/strings/cells';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { feedStrings } from '@storm/strings/feeds';
+import { lightningStrings } from '@storm/strings/lightning';
 import { mapStrings } from '@storm/strings/map';
 import { notificationStrings } from '@storm/strings/notifications';
 import { onboardingStrings } from '@storm/strings/onboarding';
 import { prepareStrings } from '@storm/strings/prepare';
+import { radarStrings } from '@storm/strings/radar';
 import { shellStrings } from '@storm/strings/shell';
 import { expect, openApp, TAMPA } from './fixtures.ts';
-import { moveMap, tapMap } from './map.ts';
+import { clearStretch, tapLayerAt } from './map.ts';
 
 const EAST_OF_TAMPA = { lat: 27.95, lon: -82.3 };
 
@@ -33,19 +35,16 @@ function stepsOn(page) {
       }, `/app${path}`),
     tab: (name) => () => page.getByRole('tab', { name, exact: true }).click(),
     press: (name) => () => page.getByRole('button', { name }).first().click(),
+    flip: (name) => () => page.getByRole('switch', { name }).click(),
     pressUnder: (heading) => () => firstUnder(heading).click(),
     type: (text) => () => page.getByRole('textbox').fill(text),
     sheet: (name) => () => seen(page.getByRole('dialog', { name })),
     close: () => page.keyboard.press('Escape'),
-    holdMap: () => page.locator('[data-testid=map]:visible canvas').click({ button: 'right' }),
-    // A tap before the outlines are drawn opens another sheet.
-    tapMapFor: (name) => () =>
-      expect(async () => {
-        await page.keyboard.press('Escape');
-        await moveMap(page, EAST_OF_TAMPA, 9);
-        await tapMap(page, EAST_OF_TAMPA);
-        await expect(page.getByRole('dialog', { name })).toBeVisible({ timeout: 2000 });
-      }).toPass(),
+    async holdMap() {
+      const { x, y } = await clearStretch(page);
+      await page.mouse.click(x, y, { button: 'right' });
+    },
+    tapOn: (layerId, point) => () => tapLayerAt(page, layerId, point, 12),
   };
 }
 
@@ -66,7 +65,8 @@ export async function* everyScreen(page, server, saved = {}) {
   const [storm] = (await json(server, '/storms')).storms;
   const [{ lat, lon }] = (await json(server, '/cells')).cells;
   const places = [TAMPA, { ...TAMPA, id: 'boat', name: 'Boat', kind: 'pin', lat, lon }];
-  const { at, tab, press, pressUnder, type, shows, titled, sheet, close, holdMap, tapMapFor } = stepsOn(page);
+  const { at, tab, press, flip, pressUnder, type, shows, titled, sheet, close, holdMap, tapOn } =
+    stepsOn(page);
   const start = (path, phone) => () => openApp(page, server, path, { saved, ...phone });
 
   const screens = {
@@ -94,15 +94,32 @@ export async function* everyScreen(page, server, saved = {}) {
     Alerts: [tab(tabs.alerts), shows(alerts.levels.warning)],
     Alert: [pressUnder('Tampa'), titled(alerts.fullText)],
     Evacuation: [at('/evacuation'), titled(evacuation.shelters)],
-    Map: [tab(tabs.map), () => seen(page.getByTestId('map'))],
+    Map: [tab(tabs.map), () => seen(page.getByTestId('map')), shows(radarStrings[language].national)],
     'Layers sheet': [press(map.layers), sheet(sheets.layers)],
     'Spot sheet': [close, holdMap, sheet(sheets.point)],
-    'Alert sheet': [tapMapFor(sheets.alert)],
+    'Alert sheet': [close, tapOn('alerts-fill', EAST_OF_TAMPA), sheet(sheets.alert)],
+    'Surge sheet': [
+      close,
+      press(map.layers),
+      flip(map.layerNames.surge),
+      close,
+      tapOn('evac-surge-fill', TAMPA),
+      sheet(sheets.surge),
+    ],
+    'Zone sheet': [
+      close,
+      press(map.layers),
+      flip(map.layerNames.zones),
+      close,
+      tapOn('evac-zones-fill', TAMPA),
+      sheet(sheets.zone),
+    ],
     'Shelter sheet': [tab(tabs.evacuation), pressUnder(evacuation.shelters), sheet(sheets.shelter)],
     'Route sheet': [tab(tabs.evacuation), pressUnder(evacuation.routes), sheet(sheets.route)],
     'Places sheet': [close, press(/^Tampa/), sheet(sheets.places)],
     Nearby: [press(/^Boat/), at('/nearby'), titled(cellStrings[language].title)],
     'Cell sheet': [pressUnder(cellStrings[language].title), sheet(sheets.cell)],
+    'Strike sheet': [at('/nearby'), press(lightningStrings[language].goIndoors), sheet(sheets.strike)],
     'Text page': [() => page.goto(`${server.url}/text?q=tampa&lang=${language}`), titled('Tampa')],
   };
   for (const [name, steps] of Object.entries(screens)) {

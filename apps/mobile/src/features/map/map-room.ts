@@ -6,10 +6,16 @@ export interface MapRoom {
   beside: boolean;
   /** A small screen or large text leaves little map, so what is not essential moves into a sheet. */
   tight: boolean;
+  /** Both at once. The radar's whole time bar would leave no map to touch, so it folds away. */
+  scant: boolean;
 }
 
 export function useMapRoom(): MapRoom {
   const { wide, cramped } = useRoom();
   const { width, height } = useWindowDimensions();
-  return { beside: wide || (width > height && width >= 640), tight: cramped || height < 620 };
+  return {
+    beside: wide || (width > height && width >= 640),
+    tight: cramped || height < 620,
+    scant: cramped && height < 740,
+  };
 }

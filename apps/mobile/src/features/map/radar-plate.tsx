@@ -17,7 +17,7 @@ import { Plate } from './plate.tsx';
 /** What is coming for the place in words, the radar's time, and what the colours mean. */
 export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocation }): ReactNode {
   const { rule } = useColors();
-  const { tight } = useMapRoom();
+  const { tight, scant } = useMapRoom();
   const hasRadar = [useLayerShown('nationalRadar'), useLayerShown('localRadar')].includes(true);
   return (
     <Plate {...rest}>
@@ -28,7 +28,7 @@ export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocatio
       )}
       {hasRadar && (
         <View style={styles.radar}>
-          <TimeBar />
+          <TimeBar folds={scant} />
           {!tight && <RadarLegend />}
         </View>
       )}

@@ -1,10 +1,13 @@
 import { DOWN_AFTER_MS } from '@storm/core/radar/loop';
 import { RADIUS, SPACE } from '@storm/design/tokens';
 import { radarStrings } from '@storm/strings/radar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/ui/button.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
 import { useColors, useRoom } from '@/ui/theme.ts';
@@ -35,11 +38,23 @@ function PlayButton({ playing, canPlay, toggle }: Playback): ReactNode {
   );
 }
 
-function Controls({ timeline, step, list }: Extract<RadarView, { kind: 'frames' }>): ReactNode {
+interface TimeBarProps {
+  /** Shows only the time and Play until the rest is asked for. */
+  folds: boolean;
+}
+
+function Controls({
+  timeline,
+  step,
+  list,
+  folds,
+}: Extract<RadarView, { kind: 'frames' }> & TimeBarProps): ReactNode {
   const t = useStrings(radarStrings);
   const reader = useReader();
   const { cramped } = useRoom();
   const playback = usePlayback(timeline, step);
+  const [unfolded, setUnfolded] = useState(false);
+  const mostScale = folds ? 1.2 : 1.4;
   useFillingList(list);
 
   const { when, detail } = step
@@ -47,43 +62,57 @@ function Controls({ timeline, step, list }: Extract<RadarView, { kind: 'frames' 
     : { when: t.unavailable, detail: t.unavailableDetail };
   const newestAt = timeline.steps.findLast(({ direction }) => direction === 'past')?.validAt ?? 0;
   const isOld = playback.direction === 'past' && reader.now - newestAt > DOWN_AFTER_MS;
+  const wordsAbove = cramped && !folds;
   const words = (
-    <View style={!cramped && styles.filling}>
-      <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.figures}>
+    <View style={!wordsAbove && styles.filling}>
+      <Text variant="heading" maxFontSizeMultiplier={mostScale} style={styles.figures}>
         {when}
       </Text>
       <Text
         variant="small"
         ink={isOld ? 'danger' : 'quietInk'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={mostScale}
         style={styles.figures}
       >
         {playback.waiting ? t.loading : detail}
       </Text>
     </View>
   );
+  const direction = <DirectionSwitch value={playback.direction} onChange={playback.turn} />;
   return (
     <View>
-      {cramped && words}
+      {wordsAbove && words}
       <View style={styles.row}>
         <PlayButton {...playback} />
-        {!cramped && words}
-        <DirectionSwitch value={playback.direction} onChange={playback.turn} />
+        {!wordsAbove && words}
+        {folds ? (
+          <IconButton
+            label={t.controls}
+            aria-expanded={unfolded}
+            icon={unfolded ? ChevronDown : ChevronUp}
+            onPress={() => setUnfolded(!unfolded)}
+          />
+        ) : (
+          direction
+        )}
       </View>
       {!playback.canPlay && (
-        <Text variant="small" role="status" maxFontSizeMultiplier={1.4} style={styles.note}>
+        <Text variant="small" role="status" maxFontSizeMultiplier={mostScale} style={styles.note}>
           {t.loopUnavailable}
         </Text>
       )}
-      <TimeTrack timeline={timeline} step={step} spoken={`${when}, ${detail}`} onSeek={playback.seek} />
+      {folds && unfolded && <View style={styles.direction}>{direction}</View>}
+      {(!folds || unfolded) && (
+        <TimeTrack timeline={timeline} step={step} spoken={`${when}, ${detail}`} onSeek={playback.seek} />
+      )}
     </View>
   );
 }
 
 /** One bar from an hour ago to 48 hours ahead. It takes no room while the radar layers are off. */
-export function TimeBar(): ReactNode {
+export function TimeBar({ folds }: TimeBarProps): ReactNode {
   const view = useRadarView();
-  return view.kind === 'frames' ? <Controls {...view} /> : <RadarNotice view={view} ofLoop />;
+  return view.kind === 'frames' ? <Controls {...view} folds={folds} /> : <RadarNotice view={view} ofLoop />;
 }
 
 const styles = StyleSheet.create({
@@ -91,5 +120,6 @@ const styles = StyleSheet.create({
   play: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
   filling: { flex: 1 },
   figures: { fontVariant: ['tabular-nums'] },
+  direction: { alignSelf: 'flex-start', marginTop: SPACE.xs },
   note: { paddingTop: SPACE.xs },
 });
