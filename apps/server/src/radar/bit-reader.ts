@@ -20,8 +20,12 @@ export class BitReader {
 
   read(bits: number): number {
     const value = this.peek(bits);
-    if ((this.#at += bits) > this.#end) throw new Error('the values are cut off');
+    this.skip(bits);
     return value;
+  }
+
+  skip(bits: number): void {
+    if ((this.#at += bits) > this.#end) throw new Error('the values are cut off');
   }
 
   skipToWholeByte(): void {

@@ -22,7 +22,11 @@ const STRETCHES_SHOWN = 2;
 /** The nearest roads, each once and measured to its line, before anything is known of their status. */
 export function routesFor(point: LatLon, stretches: readonly Stretch[], updatedAt: Instant): NearRoute[] {
   const measured = stretches
-    .map(({ road, path }) => ({ road, path, ...nearestOn({ type: 'LineString', coordinates: path }, point) }))
+    .map(({ road, path }) => ({
+      road,
+      path,
+      distanceKm: nearestOn({ type: 'LineString', coordinates: path }, point).distanceKm,
+    }))
     .sort(nearestFirst);
   const names = [...new Set(measured.map(({ road }) => road.name))].slice(0, MOST_ROUTES);
   return names.map((name) => {

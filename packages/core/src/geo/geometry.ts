@@ -104,19 +104,28 @@ export function contains(area: Area, { lat, lon }: LatLon): boolean {
 /** The nearest spot on a geometry's lines or outline. The earth is taken as flat, which holds within a state. */
 export function nearestOn(geometry: Geometry, from: LatLon): { point: LatLon; distanceKm: number } {
   const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE);
-  let [least, east, north] = [Infinity, 0, 0];
+  let least = Infinity;
+  let east = 0;
+  let north = 0;
   for (const path of pathsOf(geometry)) {
+    let ax = NaN;
+    let ay = NaN;
     for (let i = 0; i < path.length; i++) {
-      const a = path[Math.max(0, i - 1)]!;
-      const b = path[i]!;
-      const ax = (a[0] - from.lon) * narrowing;
-      const ay = a[1] - from.lat;
-      const dx = (b[0] - a[0]) * narrowing;
-      const dy = b[1] - a[1];
-      const along = Math.max(0, Math.min(1, -(ax * dx + ay * dy) / (dx * dx + dy * dy) || 0));
-      const x = ax + along * dx;
-      const y = ay + along * dy;
-      if (x * x + y * y < least) [least, east, north] = [x * x + y * y, x, y];
+      const bx = (path[i]![0] - from.lon) * narrowing;
+      const by = path[i]![1] - from.lat;
+      const dx = i ? ax - bx : 0;
+      const dy = i ? ay - by : 0;
+      const toward = -(bx * dx + by * dy);
+      const along = toward > 0 ? Math.min(1, toward / (dx * dx + dy * dy)) : 0;
+      const x = bx + along * dx;
+      const y = by + along * dy;
+      if (x * x + y * y < least) {
+        least = x * x + y * y;
+        east = x;
+        north = y;
+      }
+      ax = bx;
+      ay = by;
     }
   }
   return {

@@ -12,9 +12,9 @@ export type Told = number;
 
 const [TALLY_BITS, STAMP_BITS] = [6, 11];
 const PUSHED_AGAIN = 1 << (SLOTS + TALLY_BITS + STAMP_BITS);
-const [MOST_TALLY, MOST_STAMP] = [2 ** TALLY_BITS - 1, 2 ** STAMP_BITS - 1];
+const [ALL_SLOTS, MOST_TALLY, MOST_STAMP] = [2 ** SLOTS - 1, 2 ** TALLY_BITS - 1, 2 ** STAMP_BITS - 1];
 
-const slotsOf = (told: Told): number => told & (2 ** SLOTS - 1);
+const slotsOf = (told: Told): number => told & ALL_SLOTS;
 const tallyOf = (told: Told): number => (told >> SLOTS) & MOST_TALLY;
 const stampOf = (told: Told): number => (told >> (SLOTS + TALLY_BITS)) & MOST_STAMP;
 const toldOf = (slots: number, tally: number, stamp: number): Told =>

@@ -21,6 +21,10 @@ export interface ExpoSettings {
   criticalAlerts: boolean;
 }
 
+interface Message {
+  to: string;
+}
+
 /** A ticket or a receipt. Read by hand, since there is one for every push. */
 interface Ticket {
   status?: unknown;
@@ -81,10 +85,10 @@ function requestOf(pushes: Outgoing[], criticalAlerts: boolean): string {
 }
 
 /** By project where Expo says which token belongs to which, and otherwise in halves. */
-function split(pushes: Outgoing[], details: unknown): Outgoing[][] {
+function split(messages: Message[], details: unknown): Message[][] {
   const projects = Object.values(TokensByProject.safeParse(details).data ?? {});
-  const groups = groupBy(pushes, ({ to }) => projects.findIndex((tokens) => tokens.includes(to)));
-  return groups.size > 1 ? [...groups.values()] : chunksOf(pushes, Math.ceil(pushes.length / 2));
+  const groups = groupBy(messages, ({ to }) => projects.findIndex((tokens) => tokens.includes(to)));
+  return groups.size > 1 ? [...groups.values()] : chunksOf(messages, Math.ceil(messages.length / 2));
 }
 
 export function expoProvider(
@@ -95,36 +99,35 @@ export function expoProvider(
     'content-type': 'application/json',
     ...(accessToken && { authorization: `Bearer ${accessToken}` }),
   };
-  const post = (path: string, json: string): Promise<Answer> =>
-    transport.post(`${API}/${path}`, headers, Buffer.from(json));
+  const post = (path: string, json: Buffer): Promise<Answer> =>
+    transport.post(`${API}/${path}`, headers, json);
 
-  async function attempt(pushes: Outgoing[]): Promise<Outcome[]> {
-    const { status, json, retryAfterMs } = await post('send', requestOf(pushes, criticalAlerts));
+  async function attempt(request: Buffer, count: number): Promise<Outcome[]> {
+    const { status, json, retryAfterMs } = await post('send', request);
     const tickets = (json as { data?: unknown } | null | undefined)?.data;
-    if (status === 200 && Array.isArray(tickets) && tickets.length === pushes.length)
-      return tickets.map(outcomeOf);
+    if (status === 200 && Array.isArray(tickets) && tickets.length === count) return tickets.map(outcomeOf);
 
     const refusal = Refusal.safeParse(json).data?.errors[0];
     const reason = refusal?.code ?? `HTTP ${status}`;
     if (status !== 400)
-      return pushes.map(() => ({
-        result: 'retry',
-        reason,
-        afterMs: retryAfterMs,
-        overQuota: status === 429,
-      }));
-    if (pushes.length === 1) return [{ result: 'refused', reason }];
+      return Array(count).fill({ result: 'retry', reason, afterMs: retryAfterMs, overQuota: status === 429 });
+    if (count === 1) return [{ result: 'refused', reason }];
     // Anyone can register a token, and one bad or foreign token fails the whole request.
-    const groups = split(pushes, refusal?.details);
-    const [regrouped, outcomes] = [groups.flat(), (await Promise.all(groups.map(send))).flat()];
-    return pushes.map((push) => outcomes[regrouped.indexOf(push)]!);
+    const messages: Message[] = JSON.parse(String(request));
+    const groups = split(messages, refusal?.details);
+    const outcomes = await Promise.all(
+      groups.map((group) => send(Buffer.from(JSON.stringify(group)), group.length)),
+    );
+    const [regrouped, inThatOrder] = [groups.flat(), outcomes.flat()];
+    return messages.map((message) => inThatOrder[regrouped.indexOf(message)]!);
   }
 
-  const send = (pushes: Outgoing[]): Promise<Outcome[]> =>
-    attempt(pushes).catch((error: unknown) => pushes.map(() => unanswered(error)));
+  /** Only bytes wait for the answer. The collector would copy the pushes themselves again and again. */
+  const send = (request: Buffer, count: number): Promise<Outcome[]> =>
+    attempt(request, count).catch((error: unknown) => Array(count).fill(unanswered(error)));
 
   async function receiptsFor(ids: string[]): Promise<Map<string, Outcome>> {
-    const { status, json } = await post('getReceipts', JSON.stringify({ ids }));
+    const { status, json } = await post('getReceipts', Buffer.from(JSON.stringify({ ids })));
     if (status !== 200) throw new Error(`Expo answered ${status}`);
     return new Map(
       Object.entries(Receipts.parse(json).data).map(([id, receipt]) => [id, outcomeOf(receipt)]),
@@ -135,7 +138,7 @@ export function expoProvider(
     name: 'expo',
     perSecond,
     accepts: (token) => /^Expo(nent)?PushToken\[[!-~]{1,200}\]$/.test(token),
-    send,
+    send: (pushes) => send(Buffer.from(requestOf(pushes, criticalAlerts)), pushes.length),
     receiptsFor,
     async check() {
       await receiptsFor(['00000000-0000-4000-8000-000000000000']);

@@ -3,7 +3,7 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import { deviceOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
-import type { Outgoing, Provider } from '../providers/provider.ts';
+import type { Outcome, Outgoing, Provider } from '../providers/provider.ts';
 import { composer } from './compose.ts';
 import type { Batch } from './outbox.ts';
 import { settle, WITHDRAWN, type Attempt } from './settle.ts';
@@ -11,15 +11,17 @@ import { settle, WITHDRAWN, type Attempt } from './settle.ts';
 /** A process takes no new lease while this many batches are out with a provider. Only those can repeat if it dies. */
 export const MOST_IN_FLIGHT = 100;
 
-async function outcomesOf(
-  provider: Provider,
-  pushes: (Outgoing | undefined)[],
-): Promise<Attempt['outcomes']> {
+type Leased = Omit<Attempt, 'outcomes'>;
+
+function outcomesOf(provider: Provider, pushes: (Outgoing | undefined)[]): Promise<Attempt['outcomes']> {
   const wanted = pushes.filter((push) => push !== undefined);
-  const outcomes = wanted.length ? await provider.send(wanted) : [];
-  let next = 0;
-  return pushes.map((push) => (push ? outcomes[next++]! : WITHDRAWN));
+  if (wanted.length === pushes.length) return provider.send(wanted);
+  return (wanted.length ? provider.send(wanted) : Promise.resolve([])).then((outcomes) =>
+    pushes.map((push) => (push ? outcomes.shift()! : WITHDRAWN)),
+  );
 }
+
+const NOT_WORDED: Outcome = { result: 'retry', reason: 'not worded' };
 
 /** Sends the queue through the gateway's providers, each at its own pace. */
 export class Sender {
@@ -93,26 +95,29 @@ export class Sender {
   }
 
   async #deliver(provider: Provider, batches: Batch[]): Promise<void> {
-    const { devices, notices, clock, log } = this.#machinery;
-    const ids: number[] = [];
-    for (const { recipients } of batches) for (const { place } of recipients) ids.push(deviceOf(place));
-    const records = await devices.records(ids);
+    const { notices, clock } = this.#machinery;
+    const leased: Leased[] = [];
+    for (const batch of batches) leased.push({ batch, notice: await notices.get(batch.noticeId) });
     const at = clock.now();
-    const compose = composer(this.#machinery, records, at);
-    const attempts = batches.map(async (batch): Promise<Attempt> => {
-      const notice = await notices.get(batch.noticeId);
+    const outcomes = await Promise.all(await this.#handOver(provider, leased));
+    const attempts = leased.map((each, index) => ({ ...each, outcomes: outcomes[index]! }));
+    await settle(this.#machinery, attempts, { provider: provider.name, at });
+  }
+
+  /** Resolves without waiting for the provider, so that the phones' records are let go meanwhile. */
+  async #handOver(provider: Provider, leased: Leased[]): Promise<Promise<Attempt['outcomes']>[]> {
+    const { devices, clock, log } = this.#machinery;
+    const ids: number[] = [];
+    for (const { batch } of leased) for (const { place } of batch.recipients) ids.push(deviceOf(place));
+    const compose = composer(this.#machinery, await devices.records(ids), clock.now());
+    return leased.map(({ batch, notice }) => {
       try {
-        return { batch, notice, outcomes: await outcomesOf(provider, compose(notice, batch.recipients)) };
+        return outcomesOf(provider, compose(notice, batch.recipients));
       } catch (error) {
         // Throwing would keep the other batches of this lease from being settled, and they would all repeat.
         log.error({ kind: notice.kind, err: error }, 'Could not word a notice');
-        return {
-          batch,
-          notice,
-          outcomes: batch.recipients.map(() => ({ result: 'retry', reason: 'not worded' })),
-        };
+        return Promise.resolve(batch.recipients.map(() => NOT_WORDED));
       }
     });
-    await settle(this.#machinery, await Promise.all(attempts), { provider: provider.name, at });
   }
 }

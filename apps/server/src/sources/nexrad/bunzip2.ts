@@ -1,13 +1,17 @@
 // Inflating is nearly all the work of reading a scan, and no bzip2 package for Node keeps up with native code.
 
 import { BitReader } from '../../radar/bit-reader.ts';
+import { LARGEST_BLOCK, unsort } from './burrows-wheeler.ts';
 
 const MAGIC = { block: [0x314159, 0x265359], end: [0x177245, 0x385090] };
 const LONGEST_CODE_BITS = 20;
-const QUICK_BITS = 12;
+const QUICK_BITS = 10;
 const SYMBOLS_PER_SELECTOR = 50;
 /** Symbols 0 and 1 are the digits of a run's length. */
 const LAST_RUN_SYMBOL = 1;
+
+/** Past this many bytes, a call of `fill` costs less than a loop. */
+const LONG_RUN = 24;
 
 /** Four tables of 256, for a byte that has 0, 1, 2 or 3 more after it in its word. */
 const CRC_TABLES = Int32Array.from({ length: 1024 }, (_, index) => {
@@ -16,10 +20,6 @@ const CRC_TABLES = Int32Array.from({ length: 1024 }, (_, index) => {
   return crc;
 });
 
-const LARGEST_BLOCK = 900_000;
-// Each entry links to a neighbouring byte, as its place times 256 plus its value.
-const [forward, backward] = [new Int32Array(LARGEST_BLOCK), new Int32Array(LARGEST_BLOCK)];
-
 const upTo = (length: number): number[] => Array.from({ length }, (_, index) => index);
 
 function corrupt(): never {
@@ -27,8 +27,8 @@ function corrupt(): never {
 }
 
 interface Code {
-  /** By the next `QUICK_BITS` bits: a symbol times 32 plus its length, or 0 when the code is longer. */
-  quick: Uint16Array;
+  /** By the next `QUICK_BITS` bits: a symbol times 32 plus its length, or for longer codes minus the place of the first. */
+  quick: Int16Array;
   /** Every symbol in the order of its code, with the first 20-bit number that lies beyond that code. */
   entries: number[];
   limits: number[];
@@ -40,26 +40,28 @@ function readCode(bits: BitReader, symbols: number): Code {
     while (bits.read(1)) length += bits.read(1) ? -1 : 1;
     return length >= 1 && length <= LONGEST_CODE_BITS ? symbol * 32 + length : corrupt();
   }).sort((a, b) => (a & 31) - (b & 31) || a - b);
-  const quick = new Uint16Array(2 ** QUICK_BITS);
+  const quick = new Int16Array(2 ** QUICK_BITS);
   const shift = LONGEST_CODE_BITS - QUICK_BITS;
   let start = 0;
-  const limits = entries.map((entry) => {
+  const limits = entries.map((entry, place) => {
     const end = start + 2 ** (LONGEST_CODE_BITS - (entry & 31));
     if ((entry & 31) <= QUICK_BITS) quick.fill(entry, start >> shift, end >> shift);
+    else if (start % 2 ** shift === 0) quick[start >> shift] = -place;
     return (start = end);
   });
   return { quick, entries, limits };
 }
 
-function longEntry({ entries, limits }: Code, next: number): number {
-  return entries[limits.findIndex((limit) => next < limit)] ?? corrupt();
+function longEntry({ entries, limits }: Code, next: number, first: number): number {
+  for (let place = first; place < limits.length; place++) if (next < limits[place]!) return entries[place]!;
+  return corrupt();
 }
 
 function readSymbol(bits: BitReader, code: Code): number {
   const next = bits.peek(LONGEST_CODE_BITS);
   let entry = code.quick[next >> (LONGEST_CODE_BITS - QUICK_BITS)]!;
-  if (!entry) entry = longEntry(code, next);
-  bits.read(entry & 31);
+  if (entry <= 0) entry = longEntry(code, next, -entry);
+  bits.skip(entry & 31);
   return entry >> 5;
 }
 
@@ -126,32 +128,14 @@ function readBlock(bits: BitReader, block: Uint8Array): number {
   return corrupt();
 }
 
-/** Undoes the Burrows-Wheeler sort in place, working from both ends so that two cache misses overlap. */
-function unsort(block: Uint8Array, origin: number): void {
-  const count = block.length;
-  if (origin >= count) corrupt();
-  const starts = new Int32Array(257);
-  for (let at = 0; at < count; at++) starts[block[at]! + 1]!++;
-  for (let byte = 1; byte < 256; byte++) starts[byte]! += starts[byte - 1]!;
-  for (let at = 0; at < count; at++) {
-    const byte = block[at]!;
-    const sorted = starts[byte]!++;
-    forward[sorted] = (at << 8) | byte;
-    backward[at] = (sorted << 8) | byte;
-  }
-  for (let first = 0, last = count - 1, next = origin << 8, previous = next; first <= last; first++, last--) {
-    block[first] = next = forward[next >> 8]!;
-    block[last] = previous = backward[previous >> 8]!;
-  }
-}
-
 /** After four equal bytes comes a count of further ones. Returns where the output now ends. */
 function expandRuns(block: Uint8Array, output: Uint8Array, from: number): number {
   let to = from;
   for (let at = 0, last = -1, repeats = 0; at < block.length && to <= output.length; at++) {
     const byte = block[at]!;
     if (repeats === 4) {
-      for (const end = to + byte; to < end; to++) output[to] = last;
+      if (byte > LONG_RUN) output.fill(last, to, (to += byte));
+      else for (const end = to + byte; to < end; to++) output[to] = last;
       repeats = 0;
     } else {
       repeats = (repeats & -Number(byte === last)) + 1;
@@ -177,15 +161,16 @@ function crcOf(bytes: Uint8Array): number {
 export function bunzip2(stream: Buffer, size: number): Buffer {
   if (stream.toString('latin1', 0, 3) !== 'BZh') corrupt();
   const bits = new BitReader(stream.subarray(4));
-  const [room, output] = [new Uint8Array(LARGEST_BLOCK), Buffer.alloc(size)];
+  const [room, output] = [new Uint8Array(LARGEST_BLOCK), new Uint8Array(size)];
   for (let length = 0; ;) {
     const magic = String([bits.read(24), bits.read(24)]);
-    if (magic === String(MAGIC.end)) return output.subarray(0, length);
+    if (magic === String(MAGIC.end)) return Buffer.from(output.buffer, 0, length);
     const crc = (bits.read(16) << 16) | bits.read(16);
     const isRandomised = bits.read(1);
     if (magic !== String(MAGIC.block) || isRandomised) corrupt();
     const origin = bits.read(24);
     const block = room.subarray(0, readBlock(bits, room));
+    if (origin >= block.length) corrupt();
     unsort(block, origin);
     const end = expandRuns(block, output, length);
     if (crcOf(output.subarray(length, end)) !== crc) corrupt();

@@ -40,8 +40,15 @@ function levelsOfRaw(message: Buffer, product: RadarProduct): Uint8Array {
   return levels;
 }
 
+/** Four cells at a time. */
 function translate(cells: Uint8Array, table: Uint8Array): void {
-  for (let at = 0; at < cells.length; at++) cells[at] = table[cells[at]!]!;
+  const words = new Int32Array(cells.buffer, 0, cells.length >> 2);
+  for (let at = 0; at < words.length; at++) {
+    const four = words[at]!;
+    const low = table[four & 255]! | (table[(four >> 8) & 255]! << 8);
+    words[at] = low | (table[(four >> 16) & 255]! << 16) | (table[four >>> 24]! << 24);
+  }
+  for (let at = 4 * words.length; at < cells.length; at++) cells[at] = table[cells[at]!]!;
 }
 
 /** Where in the packet the gates of each direction start, clockwise from north. A scan begins at any azimuth. */
