@@ -113,6 +113,11 @@ export class Notices {
     await this.#db.updateTable('push_notices').set({ stopped: 1 }).where('name', '=', name).execute();
   }
 
+  async isStopped(id: number): Promise<boolean> {
+    const query = this.#db.selectFrom('push_notices').select('stopped').where('id', '=', id);
+    return Boolean((await query.executeTakeFirstOrThrow()).stopped);
+  }
+
   /** For an event that has ended before its time. */
   async expire(eventKey: string): Promise<void> {
     const now = this.#clock.now();

@@ -89,6 +89,8 @@ export class Rechecker {
   /** Offers a notice again to the places whose quiet hours held it. */
   async #release(noticeId: number, recipients: Recipient[]): Promise<void> {
     const { notices, devices } = this.#machinery;
+    // Noting its phones as told would keep from them the notice that replaces it.
+    if (await notices.isStopped(noticeId)) return;
     const records = await devices.places(recipients.map(({ place }) => deviceOf(place)));
     const candidates = recipients.flatMap((recipient) => {
       const place = records
