@@ -31,7 +31,7 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   const log = await openLog(asked, env, given.logTo);
   const jobs = new Jobs(log);
   setMaxListeners(0, jobs.signal);
-  const store = await openStore(asked, log);
+  const store = await openStore(asked, log, distDir);
   jobs.onStop(() => store.close());
 
   const settings = drill ? { ...asked, mirror: await startDrill({ distDir, store, clock, jobs }) } : asked;

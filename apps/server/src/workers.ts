@@ -32,6 +32,8 @@ export interface PoolOptions {
  */
 export type OpenWorkers = <Module>(name: string, options?: PoolOptions) => WorkerPool<Module>;
 
+export const workerFile = (distDir: string, name: string): string => join(distDir, 'workers', `${name}.js`);
+
 export function workersIn({ distDir, jobs, log }: Pick<Context, 'distDir' | 'jobs' | 'log'>): OpenWorkers {
   function openPool(
     name: string,
@@ -52,7 +54,7 @@ export function workersIn({ distDir, jobs, log }: Pick<Context, 'distDir' | 'job
   const shared = openPool('occasional', { threads: 2, idleMs: 2000 });
   return (name, options = {}) => {
     const pool = options.occasional ? shared : openPool(name, options);
-    const filename = join(distDir, 'workers', `${name}.js`);
+    const filename = workerFile(distDir, name);
     return { run: (task, input, how) => pool.run(input, { ...how, filename, name: task }) };
   };
 }

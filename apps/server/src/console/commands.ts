@@ -35,7 +35,7 @@ function stateOf({ disabled, password_hash, totp_secret }: AccountRow): string {
   return totp_secret ? 'password and second factor' : 'password';
 }
 
-export function accountCommands({ env }: ServerOptions): Command {
+export function accountCommands({ env, distDir }: ServerOptions): Command {
   const accounts = new Command('accounts')
     .description("manage the storm center's console accounts")
     .option('--demo', "use the drill's store");
@@ -47,7 +47,7 @@ export function accountCommands({ env }: ServerOptions): Command {
     const invite = (token: string): string =>
       `This link signs in to the ${settings.mode} console once, within 24 hours, to choose a password:\n` +
       signInLink(origin, token);
-    const store = await openStore(settings, pino({ level: 'silent' }));
+    const store = await openStore(settings, pino({ level: 'silent' }), distDir);
     try {
       console.log(await work(await consoleTables(store), invite));
     } finally {

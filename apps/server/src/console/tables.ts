@@ -20,7 +20,7 @@ export interface ConsoleTables {
   staff_audit: { id: Generated<number>; at: number; actor: string; action: string; detail: string };
   staff_revision: { revision: number };
   staff_records: { kind: string; id: string; revision: number; keep_until: number | null; value: string };
-  staff_clips: { id: string; bytes: Buffer; uploaded_at: number };
+  staff_clips: { id: string; bytes: Uint8Array; uploaded_at: number };
 }
 
 export type Db = Kysely<ConsoleTables>;

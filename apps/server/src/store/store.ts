@@ -3,7 +3,8 @@ import { Kysely, Migrator, type ColumnDataType } from 'kysely';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings.ts';
 import { StartupError } from '../startup-error.ts';
-import { postgresDialect, sqliteDialect } from './engines.ts';
+import { postgresDialect } from './postgres.ts';
+import { sqliteDialect } from './sqlite.ts';
 
 export type Engine = 'sqlite' | 'postgres';
 
@@ -64,9 +65,11 @@ async function migrate<Tables>(
   if (error) throw error;
 }
 
-async function connect({ databaseUrl, dataDir }: Settings, log: Logger): Promise<Store> {
+async function connect({ databaseUrl, dataDir }: Settings, log: Logger, distDir: string): Promise<Store> {
   const engine = databaseUrl ? 'postgres' : 'sqlite';
-  const dialect = databaseUrl ? postgresDialect(databaseUrl, log) : sqliteDialect(sqliteFileIn(dataDir));
+  const dialect = databaseUrl
+    ? postgresDialect(databaseUrl, log)
+    : sqliteDialect(sqliteFileIn(dataDir), distDir);
   const db = new Kysely<FactTables>({ dialect });
   await migrate(db, COLUMN_TYPES[engine], 'facts', FACT_MIGRATIONS);
   return {
@@ -89,9 +92,9 @@ async function connect({ databaseUrl, dataDir }: Settings, log: Logger): Promise
   };
 }
 
-export async function openStore(settings: Settings, log: Logger): Promise<Store> {
+export async function openStore(settings: Settings, log: Logger, distDir: string): Promise<Store> {
   const setting = settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
-  const store = await connect(settings, log).catch((error: NodeJS.ErrnoException) => {
+  const store = await connect(settings, log, distDir).catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Could not open the database of ${setting}: ${error.message || error.code}.`);
   });
   // Drill warnings must never reach the phones of a live store, nor pass for real ones after a restart.

@@ -7,7 +7,7 @@ import { piecesOf } from '../../zones/outline-distance.ts';
 import type { Machinery } from '../machinery.ts';
 import { anyoneNear } from '../matching/scan.ts';
 import type { Coverage } from '../notice.ts';
-import { digestOf } from '../support.ts';
+import { digestOf } from '../../digest.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { wordAlert } from './wording.ts';
 

@@ -7,7 +7,7 @@ import type { Alerts, Ending } from '../../alerts/index.ts';
 import type { Machinery } from '../machinery.ts';
 import type { Draft } from '../notices.ts';
 import { priorityOf } from '../priority.ts';
-import { digestOf } from '../support.ts';
+import { digestOf } from '../../digest.ts';
 import { wordEnded, type Ended } from './wording.ts';
 
 const { source, severity, lifetimeMs } = PUSH_KINDS.ended;

@@ -3,7 +3,7 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../clock.ts';
-import { digestOf } from '../support.ts';
+import { digestOf } from '../../digest.ts';
 import type { PushDb } from '../tables.ts';
 
 export interface Profile extends PlaceRules {

@@ -90,7 +90,6 @@ async function coveredAmong(chunk: number[][], index: CoverIndex): Promise<Candi
         lat = entries[at + 2]!;
         lon = entries[at + 3]!;
         part = index.partAt(lat, lon);
-        // SQLite answers without yielding, so each chunk does so at least once.
         if (tests++ % 64 === 0 && performance.now() > breatheAt) {
           await breathe();
           breatheAt = performance.now() + LONGEST_STRETCH_MS;

@@ -7,7 +7,7 @@ import type { Machinery } from '../machinery.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { Outgoing } from '../providers/provider.ts';
-import { digestOf } from '../support.ts';
+import { digestOf } from '../../digest.ts';
 
 /** Ids come from outside, and a push has only so much room. */
 const LONGEST_ID = 200;
