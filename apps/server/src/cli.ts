@@ -1,4 +1,4 @@
-#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node --max-semi-space-size=8
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node
 // Without the two variables, glibc keeps some 300 MB that ended worker threads have freed. It reads them only at start-up.
 import { program } from 'commander';
 import { version } from '../../../package.json';

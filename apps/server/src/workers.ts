@@ -17,7 +17,7 @@ export interface WorkerPool<Module> {
 }
 
 export interface PoolOptions {
-  /** Its tasks come now and then, keep nothing in between and can wait. All such pools share two threads. */
+  /** Its tasks come now and then, keep nothing in between and can wait. All such pools share one thread. */
   occasional?: boolean;
   threads?: number;
   /** An idle thread ends after this long and gives its memory back. */
@@ -51,7 +51,7 @@ export function workersIn({ distDir, jobs, log }: Pick<Context, 'distDir' | 'job
     jobs.onStop(() => pool.destroy());
     return pool;
   }
-  const shared = openPool('occasional', { threads: 2, idleMs: 2000 });
+  const shared = openPool('occasional', { idleMs: 2000 });
   return (name, options = {}) => {
     const pool = options.occasional ? shared : openPool(name, options);
     const filename = workerFile(distDir, name);

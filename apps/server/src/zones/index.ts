@@ -30,7 +30,8 @@ const ROWS_AT_ONCE = 25;
 
 export async function openZones(context: Context): Promise<Zones> {
   const db = await context.store.tables('zones', ZONE_MIGRATIONS);
-  const pool = context.workers<typeof import('./outlines.worker.ts')>('outlines', { occasional: true });
+  // A thread of its own, since matching is only approximate until the outlines are in.
+  const pool = context.workers<typeof import('./outlines.worker.ts')>('outlines', { idleMs: 2000 });
   const listeners: (() => unknown)[] = [];
   const oneAtATime = pLimit(1);
   let needed = new Set<ZoneKey>();
