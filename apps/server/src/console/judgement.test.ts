@@ -1,4 +1,5 @@
-import { HOUR, MINUTE } from '@storm/core/time';
+import { isLifted } from '@storm/core/evac/orders';
+import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { emptyStore, fakeClock, testServer } from '../../test/server.ts';
 import { registerPhone, signedIn, takePushes } from '../../test/staff.ts';
@@ -88,6 +89,61 @@ test("an order entered as the county's own is one alert and one push, and a new 
   await enter('B', '');
   expect(await pushed()).toEqual(['B']);
   expect([A, B].map((point) => server.alerts.at(point).length)).toEqual([1, 2]);
+});
+
+test("a county's order that staff have lifted does not come back", async () => {
+  const clock = fakeClock();
+  const { server, ana } = await drillWith(['fdem-zones', 'ipaws'], { clock });
+  const { A } = pointsByZone(server);
+  const zoneA = { countyFips: PINELLAS, zones: ['A'] };
+  clock.advance(HOUR);
+  await ana.submit(
+    { kind: 'order', ...zoneA, level: 'mandatory', text: 'Leave.' },
+    { confirmation: 'DRILL EVACUATE' },
+  );
+  await ana.submit({ kind: 'lifting', ...zoneA }, { confirmation: 'DRILL LIFT ORDER' });
+  clock.advance(9 * DAY);
+  await server.jobs.run('console-retention');
+  const { orders } = server.evac.reportAt(A);
+  expect(orders.filter(({ lifts }) => !lifts).map((order) => isLifted(order, orders, 'A'))).toEqual([true]);
+});
+
+test('after quiet hours, each zone is told only where it stands by then', async () => {
+  const clock = fakeClock();
+  const { server, ana } = await drillWith(['fdem-zones'], { clock });
+  const { A, B, C } = pointsByZone(server);
+  const prefs = [{ locationId: 'home', source: 'emergency_mgmt', quietStart: '16:00', quietEnd: '18:00' }];
+  for (const [name, point] of Object.entries({ A, B, C }))
+    await registerPhone(server, name, point, { prefs });
+  await registerPhone(server, 'awake', B);
+  const pushed = () => takePushes(server, ['A', 'B', 'C', 'awake']);
+  const order = (level, zones) =>
+    ana.submit(
+      { kind: 'order', countyFips: PINELLAS, zones, level, text: 'Leave.' },
+      { confirmation: 'DRILL EVACUATE' },
+    );
+  const lift = (zones) =>
+    ana.submit({ kind: 'lifting', countyFips: PINELLAS, zones }, { confirmation: 'DRILL LIFT ORDER' });
+
+  await order('voluntary', ['A', 'B', 'C']);
+  expect(Object.keys(await pushed())).toEqual(['awake']);
+  await order('mandatory', ['A']);
+  expect(await pushed()).toEqual({ A: ['DRILL: Mandatory evacuation: Pinellas County zone A'] });
+  await lift(['C']);
+  expect(await pushed()).toEqual({});
+  clock.advance(2 * HOUR);
+  expect(await pushed()).toEqual({
+    B: ['DRILL: Voluntary evacuation: Pinellas County zone B'],
+    C: ['DRILL: Evacuation order lifted: Pinellas County zone C'],
+  });
+
+  clock.advance(22 * HOUR);
+  await lift(['A', 'B']);
+  expect(Object.keys(await pushed())).toEqual(['awake']);
+  await order('mandatory', ['A']);
+  expect(Object.keys(await pushed())).toEqual(['A']);
+  clock.advance(2 * HOUR);
+  expect(await pushed()).toEqual({ B: ['DRILL: Evacuation order lifted: Pinellas County zone B'] });
 });
 
 test('edits show in the app with name and time, are listed for the next shift, and expire', async () => {

@@ -26,7 +26,7 @@ function deskAt(board: StaffBoard, now: number): Desk {
     unsent: unreleased.filter((bulletin) => !isWaiting(bulletin, now)),
     updates: latestUpdates(board).filter((update) => stands(update) && !update.retraction),
     orders: newestFirst(board.all('order'), ({ issuedAt }) => issuedAt).map(
-      ({ area: _area, ...order }) => order,
+      ({ area: _area, push: _push, ...order }) => order,
     ),
     edits: newestFirst(board.all('edit').filter(stands), ({ editedAt }) => editedAt),
   };
@@ -34,10 +34,11 @@ function deskAt(board: StaffBoard, now: number): Desk {
 
 /** The shift's own are asked for by id: in an outbreak, warnings would crowd them and their stop button out. */
 async function pushesAt(board: StaffBoard, push: Push, now: number): Promise<PushProgress[]> {
+  const orderPushIds = board.all('order').map((order) => order.push.id);
   const ownIds = board
     .all('bulletin')
     .filter(({ submittedAt }) => Date.parse(submittedAt) > now - SHIFT_MS)
-    .flatMap(({ id }) => [id, restIdOf(id)]);
+    .flatMap(({ id }) => [id, restIdOf(id), ...orderPushIds.filter((pushId) => pushId.startsWith(id))]);
   const [own, latest] = await Promise.all([push.progress(ownIds), push.progress()]);
   return [...own, ...latest.filter(({ id }) => !ownIds.includes(id))].sort(
     (a, b) => b.startedAt - a.startedAt,

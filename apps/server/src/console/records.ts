@@ -9,8 +9,12 @@ import type { PlannedPush } from './bulletins/plan.ts';
 export type Records = {
   bulletin: Bulletin;
   update: Update;
-  /** With the zone's outline, so that an order stands even while the state's map cannot be read. */
-  order: ZoneOrder & { area: Area };
+  order: ZoneOrder & {
+    /** The zone's outline, so that an order stands even while the state's map cannot be read. */
+    area: Area;
+    /** The push that tells the zone where it now stands. */
+    push: { id: string; eventKey: string };
+  };
   edit: Edit;
   /** A push that is released but not yet with the gateway. They are handed over by `position`. */
   outgoing: PlannedPush & { position: number };

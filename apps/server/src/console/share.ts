@@ -8,8 +8,8 @@ import type { Evac } from '../evac/index.ts';
 import type { StaffOrder } from '../evac/staff.ts';
 import type { Feeds } from '../feeds/index.ts';
 import type { Storms } from '../storms/index.ts';
-import { eventKeyOf, nameZones } from './bulletins/plan-orders.ts';
 import { joinAreas, requireCounty } from './bulletins/reach.ts';
+import { nameZones } from './bulletins/zone-changes.ts';
 import { latestUpdates, type Records, type StaffBoard } from './records.ts';
 
 export interface Audiences {
@@ -59,7 +59,8 @@ function toAlert(zones: Zones): StaffAlert {
   const [{ countyFips, text, issuedAt }] = zones;
   return {
     id: idOf(zones),
-    eventKey: eventKeyOf(zones[0]),
+    // Shared with its push, so that a phone that meets both is notified once.
+    eventKey: zones[0].push.eventKey,
     event: 'Evacuation Immediate',
     senderName: `${requireCounty(countyFips).name} County, relayed by the storm center`,
     headline: strings.en.mandatory(nameZones(zones)),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import { describe, expect, test, vi } from 'vitest';
 import { emptyStore, fakeClock, testServer } from '../../test/server.ts';
@@ -215,6 +216,21 @@ describe('corrections and retractions', () => {
     expect((await pushed()).tampa).toEqual(['Retracted: Bands at 6']);
   });
 
+  test('phones that quiet hours hold get the corrected words when those end', async () => {
+    const { server, ana, addPhone, pushed } = await stormCenter();
+    const prefs = [{ locationId: 'home', source: 'storm_center', quietStart: '16:00', quietEnd: '18:00' }];
+    await addPhone('asleep', PLACES.tampa, { prefs });
+    const { id } = (await ana.submit(updateDraft())).json();
+    await pushed();
+    for (const title of ['Bands at 6', 'Bands at 7']) {
+      await ana.submit(correction(id, title));
+      const corrected = [`Correction: ${title}`];
+      expect(await pushed()).toEqual({ tampa: corrected, stPete: corrected, skyway: corrected });
+    }
+    server.clock.advance(2 * HOUR);
+    expect(await pushed()).toEqual({ asleep: ['Bands at 7'] });
+  });
+
   test('an update for the feed alone is corrected without a push', async () => {
     const { server, ana, pushed } = await stormCenter();
     const { id } = (await ana.submit(updateDraft({ push: false }))).json();
@@ -321,15 +337,28 @@ test('a clip is checked by its bytes and size, and is public only while its upda
   expect((await server.get(audioUrl)).statusCode).toBe(404);
 });
 
+// Each is one second of a tone: ffmpeg -f lavfi -i sine=frequency=440:duration=1:sample_rate=8000 <file>
 test.each([
-  ['a bare MP3', '\xff\xfb\x90\x00', 'audio/mpeg'],
-  ['a tagged MP3', 'ID3\x04\0\0\0\0\0\0\xff\xfb\x90\x00', 'audio/mpeg'],
-  ['an M4A', '\0\0\0\x14ftypM4A \0\0\0\0isom', 'audio/mp4'],
-  ['an M4A marked as MP4', '\0\0\0\x14ftypmp42\0\0\0\0isom', 'audio/mp4'],
-])('a clip that begins like %s is served as audio, in ranges', async (_, start, type) => {
-  const ana = await signedIn(await testServer());
-  const bytes = Buffer.concat([Buffer.from(start, 'latin1'), Buffer.alloc(2000)]);
+  ['bare.mp3', 'audio/mpeg'],
+  ['tagged.mp3', 'audio/mpeg'],
+  ['tone.m4a', 'audio/mp4'],
+  ['marked-as-mp4.m4a', 'audio/mp4'],
+  ['tone.wav', 'audio/wav'],
+])('the clip %s is served whole and in ranges, as %s', async (file, type) => {
+  const server = await testServer();
+  const ana = await signedIn(server);
+  const bytes = await readFile(new URL(`../../test/clips/${file}`, import.meta.url));
   const upload = await ana.call('POST', '/clips', bytes, { 'content-type': 'application/octet-stream' });
-  const part = await ana.call('GET', `/clips/${upload.json().clipId}`, undefined, { range: 'bytes=0-1' });
-  expect([part.statusCode, part.headers['content-type']]).toEqual([206, type]);
+  await ana.submit(updateDraft({ push: false, content: upload.json() }));
+  const [{ audioUrl }] = await feed(server);
+
+  const whole = await server.get(audioUrl);
+  expect(whole.headers).toMatchObject({ 'content-type': type, 'accept-ranges': 'bytes' });
+  expect(whole.rawPayload).toEqual(bytes);
+  const end = await server.get(audioUrl, { range: 'bytes=500-' });
+  expect([end.statusCode, end.headers['content-range']]).toEqual([
+    206,
+    `bytes 500-${bytes.length - 1}/${bytes.length}`,
+  ]);
+  expect(end.rawPayload).toEqual(bytes.subarray(500));
 });

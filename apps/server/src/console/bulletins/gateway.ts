@@ -63,9 +63,11 @@ export class Gateway {
     return (await this.#push.progress(audience.pushIds)).reduce((sum, { sent }) => sum + sent, 0);
   }
 
+  /** Whether some phones may be still to get one of these, if only when their quiet hours end. */
   async isSending(ids: string[]): Promise<boolean> {
-    return (
-      ids.some((id) => this.#board.get('outgoing', id)) || (await this.#push.progress(ids)).some(isUnderWay)
+    if (ids.some((id) => this.#board.get('outgoing', id))) return true;
+    return (await this.#push.progress(ids)).some(
+      (push) => isUnderWay(push) || (push.state === 'done' && 'quiet-hours' in push.passedOver),
     );
   }
 

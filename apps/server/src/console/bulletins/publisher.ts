@@ -160,9 +160,9 @@ export class Publisher {
       case 'retraction':
         return planRetraction(draft, occasion);
       case 'order':
-        return planOrder(draft, occasion, { alerts, evac });
+        return planOrder(draft, occasion, { alerts, evac, gateway });
       case 'lifting':
-        return planLifting(draft, occasion);
+        return planLifting(draft, occasion, gateway);
     }
   }
 
