@@ -28,10 +28,13 @@ export function pointOf(fields: Fields): LatLon | undefined {
   return { lat: Number(lat.toFixed(4)), lon: Number(lon.toFixed(4)) };
 }
 
-/** Undefined for a blank, which says nothing. */
-export function yesOrNo(text: string | undefined): boolean | undefined {
-  if (text === undefined || /^unk/i.test(text)) return undefined;
-  return !/^(n|no|none|false|0|n\/a)$/i.test(text);
+const SAYS_YES = /^(y|yes|true|1|cohabit\w*|on.?site)\b/i;
+const SAYS_NO = /^(n$|(no|not|none|false|0|off.?site)\b)|service animals only/i;
+
+/** Undefined for a blank or for words that we do not know: a wrong "yes" has a family turned away at the door. */
+export function yesOrNo(text = ''): boolean | undefined {
+  if (SAYS_NO.test(text)) return false;
+  return SAYS_YES.test(text) || undefined;
 }
 
 /** An id that survives a layer being published again, which its row numbers do not. */

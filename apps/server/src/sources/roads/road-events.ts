@@ -7,27 +7,12 @@ import type { Fields } from '../arcgis/page.ts';
 import { liveSource, type LiveList } from '../arcgis/sources.ts';
 import { pointOf, stableId } from '../arcgis/values.ts';
 import type { Poll, Source } from '../source.ts';
+import { kindOf } from './event-kind.ts';
 import { roadName } from './road-name.ts';
 
 type Events = LiveList<RoadEvent>;
 
 const DOUBT_EMPTY_FOR_MS = 20 * MINUTE;
-
-const ROAD_IS_SHUT =
-  /\ball lanes (are )?(closed|blocked)|\b(road|roadway|bridge|causeway) (is )?(closed|closure)/i;
-const ONLY_PART_IS_SHUT = /\b(lanes?|ramp|shoulder|rest area|plaza|weigh station)\b/i;
-const OTHER_KINDS = [
-  ['crash', /crash|accident/i],
-  ['congestion', /congest/i],
-  ['construction', /construct|road ?work/i],
-] as const;
-
-function kindOf(type: string, words: string): RoadEvent['kind'] {
-  const isCalledClosure = /clos/i.test(type) && !ONLY_PART_IS_SHUT.test(`${type} ${words}`);
-  if (isCalledClosure || (ROAD_IS_SHUT.test(`${type} ${words}`) && !/\bramp\b/i.test(words)))
-    return 'closure';
-  return OTHER_KINDS.find(([, pattern]) => pattern.test(type))?.[0] ?? 'other';
-}
 
 /** Only times that state their zone are believed. The feeds also write local times in formats that vary. */
 function timeOf(written = ''): number {
