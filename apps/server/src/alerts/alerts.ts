@@ -11,6 +11,8 @@ export interface ActiveAlert {
   alert: WarningAlert;
   /** Entered in the console, which sends its own pushes. */
   byStaff: boolean;
+  /** It names a Florida county or zone. */
+  touchesFlorida: boolean;
   /** Every point in these is covered. */
   inside: Area[];
   /** Every covered point is inside one of these or within `marginKm` of one. */
@@ -77,6 +79,8 @@ export interface Alerts {
   at(point: LatLon): WarningAlert[];
   /** Whether `at` may lack an alert, because outlines outside Florida are still missing. */
   isPartialAt(point: LatLon): boolean;
+  /** That of the weather service's list, but never fresh where `at` may lack an alert. */
+  freshnessAt(...points: LatLon[]): Freshness;
   /** Most urgent first. An entry stays the same object until its message or its outlines change. */
   active(): readonly ActiveAlert[];
   /** Those of the past hour. */

@@ -144,6 +144,7 @@ export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverag
       threat: threat + (entry.renewals ?? 0),
     },
     byStaff,
+    touchesFlorida: entry.message.zones.some(isInFlorida),
     bounds: boundsOfAll(rule.areas, rule.marginKm),
     covers: (point) => rule.match(zones.locate(point)) !== undefined,
   };

@@ -29,6 +29,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
     nwsAlertSource(
       (reply) => pool.run('readAlertList', reply),
       () => ledgers().ipaws,
+      context.settings.mode,
     ),
   );
   const ipaws: Watched<Entry[]> = await sources.watch(
@@ -86,6 +87,13 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       return now.hitsAt(point).map((hit) => now.alertOf(hit));
     },
     isPartialAt: (point) => current().isPartialAt(point),
+    freshnessAt(...points) {
+      const freshness = nwsFreshness();
+      const isPartial =
+        freshness.state !== 'unavailable' && points.some((point) => current().isPartialAt(point));
+      // The time of the list's last check would let the answer pass for a current one.
+      return isPartial ? { state: 'stale', checkedAt: null } : freshness;
+    },
     active: () => current().active,
     endings: () => current().endings,
     ordersAt: (point) => current().ordersAt(point, clock.now()),

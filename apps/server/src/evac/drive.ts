@@ -40,7 +40,7 @@ export function driveBetween(facts: Facts, start: LatLon, end: LatLon): DriveRep
   const corridor = corridorBetween(start, end);
   const [county, alerts] = [countyAt(end), facts.alerts.at(end)];
   const zone = zoneAt(facts, end, county);
-  const [weather, roads] = [facts.alerts.freshness(), layers.roadsFreshness()];
+  const [weather, roads] = [facts.alerts.freshnessAt(...corridor), layers.roadsFreshness()];
   return {
     destination: {
       county: county?.name ?? null,

@@ -38,8 +38,13 @@ export function joinSites(inventory: Reference<ShelterSite> | undefined, lists: 
 
 type Status = Pick<Shelter, 'status' | 'statusBy' | 'updatedAt' | 'note' | 'isFull'>;
 
+/** Staff's "open" does not cover a closing or filling that a list reports after it. */
+function isOvertaken(staff: StaffStatus, row: ListedShelter | undefined): boolean {
+  return staff.status === 'open' && !!row && row.status !== 'open' && row.since > Date.parse(staff.updatedAt);
+}
+
 function statusOf({ listings: [listing] }: Site, staff: StaffStatus | undefined): Status | undefined {
-  if (staff)
+  if (staff && !isOvertaken(staff, listing?.row))
     return {
       status: staff.status,
       statusBy: 'storm_center',

@@ -117,6 +117,22 @@ describe('shelters', () => {
     server.clock.advance(HOUR);
     expect(server.evac.feature(found.id).status).toBe('open');
   });
+
+  test(`staff's "open" covers what a list said before it, and not what it says later`, async () => {
+    const { server, report, listed, staffStatus } = await withShelters();
+    async function shownAfter(SHELTER_STATUS) {
+      server.clock.advance(11 * MINUTE);
+      await listed([{ ...BOOKER, properties: { ...BOOKER.properties, SHELTER_STATUS } }]);
+      const [{ status, statusBy, isFull }] = (await report()).shelters;
+      return `${isFull ? 'full' : status} by ${statusBy}`;
+    }
+    expect(await shownAfter('CLOSED')).toBe('closed by fema');
+    staffStatus(server.evac.search('booker high sarasota')[0].id, 'open');
+    expect(await shownAfter('CLOSED')).toBe('open by storm_center');
+    expect(await shownAfter('OPEN')).toBe('open by storm_center');
+    expect(await shownAfter('FULL')).toBe('full by fema');
+    expect(await shownAfter('CLOSED')).toBe('closed by fema');
+  });
 });
 
 describe('routes', () => {

@@ -105,7 +105,7 @@ export class Surge {
         isForecastAnywhere:
           peaks.length + alertAreas.length > 0 ||
           this.#alerts.active().some(({ alert }) => surgeLevel(alert)),
-        sources: [this.#alerts.freshness(), freshness],
+        sources: [this.#alerts.freshnessAt(point), freshness],
       },
       now,
     );

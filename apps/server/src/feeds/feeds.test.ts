@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { alertServer } from '../../test/alerts.ts';
+import { cap } from '../../test/cap.ts';
 import { testMirror } from '../../test/mirror.ts';
 import { testServer } from '../../test/server.ts';
 import { CountyFeedList } from '../sources/county-feeds/index.ts';
@@ -65,4 +67,17 @@ test.each([
   ['https://a.example/', 'expected pairs like'],
 ])('the county list %s is refused', (text, message) => {
   expect(CountyFeedList.safeParse(text).error.issues[0].message).toContain(message);
+});
+
+test("another state's local alert is in the feed only for a reader whom it covers", async () => {
+  const server = await alertServer({ outlines: false });
+  await server.ipaws(
+    cap({ id: 'tampa' }),
+    cap({ id: 'los-angeles', sent: 1, county: '006037', shape: '<circle>34.05,-118.24 5</circle>' }),
+  );
+  const idsAt = async (point) =>
+    (await server.json(`/feeds?source=emergency_mgmt${point}`)).items.map(({ id }) => id);
+  expect(await idsAt('')).toEqual(['tampa']);
+  expect(await idsAt('&lat=34.05&lon=-118.24')).toEqual(['los-angeles', 'tampa']);
+  expect(await idsAt('&lat=28.54&lon=-81.38')).toEqual(['tampa']);
 });

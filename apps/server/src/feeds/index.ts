@@ -61,7 +61,7 @@ export async function serveFeeds(
     nws_office: (point) => officeView(offices, point && alerts.jurisdictionAt(point).office),
     nhc: () => hurricaneCenterView(storms),
     transport: (point) => transportView(evac, point),
-    emergency_mgmt: () => emergencyView(alerts, counties),
+    emergency_mgmt: (point) => emergencyView(alerts, counties, point),
     storm_center: () => ({
       area: 'all',
       inputs: [updates],

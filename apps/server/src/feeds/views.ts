@@ -94,14 +94,19 @@ function localAlertItem(alert: WarningAlert): FeedItem {
   };
 }
 
-export function emergencyView(alerts: Alerts, counties: Polled[]): FeedView {
+/** The sources are national, so another state's alert is shown only to a reader whom it covers. */
+export function emergencyView(alerts: Alerts, counties: Polled[], point: LatLon | undefined): FeedView {
   const active = alerts.active();
-  const local = (): WarningAlert[] =>
-    active.map(({ alert }) => alert).filter(({ source }) => source === 'emergency_mgmt');
+  const local = active.filter(({ alert }) => alert.source === 'emergency_mgmt');
+  const elsewhere = local.filter((entry) => !entry.touchesFlorida && point && entry.covers(point));
+  const shown = (): FeedItem[] =>
+    [...local.filter(({ touchesFlorida }) => touchesFlorida), ...elsewhere].map(({ alert }) =>
+      localAlertItem(alert),
+    );
   return {
-    area: 'all',
+    area: ['florida', ...elsewhere.map(({ alert }) => alert.id)].join(),
     inputs: [active, ...counties.map(({ value }) => value)],
-    items: () => newestFirst([...local().map(localAlertItem), ...itemsOf(counties)]),
+    items: () => newestFirst([...shown(), ...itemsOf(counties)]),
     freshness: combineFreshness([
       alerts.freshness('emergency_mgmt'),
       ...counties.map((feed) => feed.freshness()),

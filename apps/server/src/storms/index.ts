@@ -8,7 +8,7 @@ import { derived } from '../derived.ts';
 import type { Push } from '../push/index.ts';
 import { toStorm } from '../sources/nhc/convert.ts';
 import { readOutlook } from '../sources/nhc/public-texts.ts';
-import { stormsSource, textId, textsSource, type PublicText } from '../sources/nhc/sources.ts';
+import { isOutOfDate, stormsSource, textId, textsSource, type PublicText } from '../sources/nhc/sources.ts';
 import { stormPushes } from './pushes.ts';
 import { serveStormRoutes } from './routes.ts';
 import type { CenterText, Storms } from './storms.ts';
@@ -67,7 +67,9 @@ export async function serveStorms(
     },
     freshness() {
       const freshness = active.freshness();
-      return active.value?.isComplete === false ? { ...freshness, state: 'stale' } : freshness;
+      return active.value && isOutOfDate(active.value, clock.now())
+        ? { ...freshness, state: 'stale' }
+        : freshness;
     },
     surge: () => surgeOf(active.value)(active.freshness()),
     texts: () => ({ texts: textsOf(feed.value), freshness: feed.freshness() }),

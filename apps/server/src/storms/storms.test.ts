@@ -84,6 +84,34 @@ test('a failed product keeps its last copy under its own number, and a failed li
   expect(await json('/storms')).toMatchObject({ storms: [{ name: 'Test' }], freshness: { state: 'stale' } });
 });
 
+test('a forecast that stays behind the listed advisory for half an hour makes the reply stale', async () => {
+  const { issue, poll, json, clock } = await serverWithCenter();
+  async function stateAfter(minutes) {
+    clock.advance(minutes * MINUTE);
+    await poll();
+    return (await json('/storms')).freshness.state;
+  }
+  const first = advisory(1);
+  await issue(first, { storms: [listed(first, { publicAdvisory: { advNum: '1A' } })], maps: false });
+  expect(await stateAfter(180)).toBe('fresh');
+
+  await issue(advisory(2), { feed: feedOf(first), maps: false });
+  expect([await stateAfter(29), await stateAfter(2)]).toEqual(['fresh', 'stale']);
+  await issue(advisory(3), { feed: feedOf(first), maps: false });
+  expect(await stateAfter(0)).toBe('stale');
+  await issue(advisory(3), { maps: false });
+  expect(await stateAfter(0)).toBe('fresh');
+});
+
+test("no place in another state is outside the surge area while its alerts' outlines are missing", async () => {
+  const { issue, json, mirror, sources, clock } = await serverWithCenter();
+  await issue(advisory(1));
+  const watch = nwsAlert('HU.W', clock.now(), { number: 1014, geometry: null, zones: ['GAZ154'] });
+  mirror.serve('api.weather.gov/alerts/active', { features: [watch] });
+  await sources.poll('nws-alerts');
+  expect((await json('/evac?lat=31.15&lon=-81.49')).surge.result).toBe('unknown');
+});
+
 test('a surge map that will not download leaves nobody outside the surge area', async () => {
   const { issue, json, mirror, sources } = await serverWithCenter();
   async function surgeInland() {

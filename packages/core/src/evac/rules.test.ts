@@ -85,6 +85,9 @@ describe('surge', () => {
     [{ coasts: [coast(3.1)] }, 'outside', undefined],
     [{ zone: { result: 'in', zoneLetter: 'A' } }, 'outside', undefined],
     [{ coasts: [coast(6.8)], zone: { result: 'unknown', because: 'not-loaded' } }, 'unknown', undefined],
+    [{ coasts: [coast(5)], zone: { result: 'unknown', because: 'no-county-data' } }, 'unknown', undefined],
+    [{ coasts: [coast(5)], zone: { result: 'unknown', because: 'outside-florida' } }, 'unknown', undefined],
+    [{ zone: { result: 'unknown', because: 'no-county-data' } }, 'outside', undefined],
     [{ isForecastAnywhere: false }, 'no_forecast', undefined],
   ])('%j is %s by %s', (evidence, result, decidedBy) => {
     const given = answer(evidence);

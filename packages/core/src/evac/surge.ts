@@ -51,6 +51,6 @@ export function surgeAnswer(evidence: SurgeEvidence, now: number): SurgeAnswer {
   }
   const isCurrent = ({ state, checkedAt }: Freshness): boolean =>
     state === 'fresh' || (checkedAt !== null && now - Date.parse(checkedAt) <= OUTSIDE_HOLDS_MS);
-  const hingesOnZone = coast !== undefined && zone.because === 'not-loaded';
+  const hingesOnZone = coast !== undefined && zone.result === 'unknown';
   return { result: sources.every(isCurrent) && !hingesOnZone ? 'outside' : 'unknown', ...forecast };
 }

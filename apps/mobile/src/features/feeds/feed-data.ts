@@ -7,7 +7,7 @@ import { savedValue } from '@/data/saved-value.ts';
 import type { ServerQuery } from '@/data/server-data.ts';
 
 export const PAGE_SIZE = 15;
-const DEPENDS_ON_PLACE: FeedSource[] = ['nws_office', 'transport'];
+const DEPENDS_ON_PLACE: FeedSource[] = ['nws_office', 'transport', 'emergency_mgmt'];
 
 export function feedQuery(
   source: FeedSource,

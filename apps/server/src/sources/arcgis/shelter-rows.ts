@@ -1,7 +1,9 @@
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import { HOUR } from '@storm/core/time';
 import { searchPlaces } from '@storm/florida/search';
+import type { Poll } from '../source.ts';
 import type { Fields } from './page.ts';
+import type { LiveList } from './sources.ts';
 import { pointOf, yesOrNo } from './values.ts';
 
 /** A shelter as one list has it. An undefined flag is not known. */
@@ -16,6 +18,8 @@ export interface ShelterRow extends LatLon {
 
 export interface ListedShelter extends ShelterRow {
   status: 'open' | 'full' | 'closed';
+  /** When we first saw the list give it this status. The lists date no row. */
+  since: number;
 }
 
 /** After Hurricane Ian, FEMA's list went from 49 shelters to none and back within 25 minutes. */
@@ -67,10 +71,16 @@ export function toShelterRow(fields: Fields, names: ShelterFields): ShelterRow {
 export function toListedShelter(
   fields: Fields,
   names: ShelterFields & { status: string },
+  { previous, now }: Poll<LiveList<ListedShelter>>,
 ): ListedShelter | undefined {
   const written = fields.text(names.status);
   if (!written) throw new Error('a listed shelter has no status');
   const [status] =
     written.toLowerCase().match(/\bfull\b|^closed\b/) ?? written.toLowerCase().match(/^open\b/) ?? [];
-  return status ? { ...toShelterRow(fields, names), status: status as ListedShelter['status'] } : undefined;
+  if (!status) return undefined;
+  const row = { ...toShelterRow(fields, names), status: status as ListedShelter['status'] };
+  const unchanged = previous?.items.find(
+    (known) => known.name === row.name && known.address === row.address && known.status === row.status,
+  );
+  return { ...row, since: unchanged?.since ?? now };
 }

@@ -64,9 +64,12 @@ export function stateOpenShelters(addresses: readonly string[]): Source<LiveList
   return liveSource({
     id: 'fdem-open-shelters',
     doubtEmptyForMs: DOUBT_NO_SHELTERS_FOR_MS,
-    read: ({ upstream, reject }) =>
+    read: (poll) =>
       firstThatAnswers(addresses, (address) =>
-        new ArcgisLayer(upstream, address).rows((row) => toListedShelter(row, OPEN_FIELDS), reject),
+        new ArcgisLayer(poll.upstream, address).rows(
+          (row) => toListedShelter(row, OPEN_FIELDS, poll),
+          poll.reject,
+        ),
       ),
   });
 }

@@ -18,9 +18,12 @@ export function femaOpenShelters(addresses: readonly string[]): Source<LiveList<
   return liveSource({
     id: 'fema-open-shelters',
     doubtEmptyForMs: DOUBT_NO_SHELTERS_FOR_MS,
-    read: ({ upstream, reject }) =>
+    read: (poll) =>
       firstThatAnswers(addresses, (address) =>
-        new ArcgisLayer(upstream, address, OPTIONS).rows((row) => toListedShelter(row, FIELDS), reject),
+        new ArcgisLayer(poll.upstream, address, OPTIONS).rows(
+          (row) => toListedShelter(row, FIELDS, poll),
+          poll.reject,
+        ),
       ),
   });
 }

@@ -1,15 +1,17 @@
 import { DAY, MINUTE } from '@storm/core/time';
 import { reasonOf, type Source } from '../source.ts';
 import { FEED_URL, readFeed, type FeedBulletin } from './bulletin.ts';
-import { LIST_URL, readStormList, type ListedStorm } from './storm-list.ts';
+import { isAtlantic, LIST_URL, readStormList, type ListedStorm } from './storm-list.ts';
 import { gatherMaps, type MapReaders, type StormMaps } from './storm-maps.ts';
-import { gatherTexts, type StormTexts } from './storm-texts.ts';
+import { gatherTexts, lacksForecast, type StormTexts } from './storm-texts.ts';
 
 /** Everything that we hold from the center about one storm. */
 export interface StormFile {
   listed: ListedStorm;
   texts: StormTexts;
   maps: StormMaps;
+  /** Set while its forecast is older than its listed advisory. */
+  behindSince?: number;
 }
 
 export interface ActiveStorms {
@@ -22,11 +24,21 @@ const POLL_EVERY_MS = 2 * MINUTE;
 /** A busy day's feed has about 70 kB. */
 const FEED_LIMITS = { maxBytes: 2 ** 20 };
 
+/** An advisory's products come out some minutes apart. */
+const FORECAST_GRACE_MS = 30 * MINUTE;
+
+/** Whether a storm is missing, or an Atlantic one is drawn from a forecast that has been superseded. */
+export function isOutOfDate({ files, isComplete }: ActiveStorms, now: number): boolean {
+  const isBehind = ({ listed, behindSince = now }: StormFile): boolean =>
+    isAtlantic(listed) && now - behindSince > FORECAST_GRACE_MS;
+  return !isComplete || files.some(isBehind);
+}
+
 export function stormsSource(readers: MapReaders): Source<ActiveStorms> {
   return {
     id: 'nhc-storms',
     pollEveryMs: POLL_EVERY_MS,
-    async poll({ upstream, previous, reject, publish }) {
+    async poll({ upstream, previous, now, reject, publish }) {
       const [{ storms, unreadable }, feed] = await Promise.all([
         upstream.json(LIST_URL, FEED_LIMITS).then((json) => readStormList(json, reject)),
         upstream
@@ -48,7 +60,8 @@ export function stormsSource(readers: MapReaders): Source<ActiveStorms> {
         storms.map(async (listed): Promise<StormFile> => {
           const file = held.find((known) => known.listed.id === listed.id);
           const texts = await gatherTexts(listed, file?.texts ?? {}, feed, { upstream, reject });
-          return { listed, texts, maps: file?.maps ?? {} };
+          const behindSince = lacksForecast(listed, texts) ? (file?.behindSince ?? now) : undefined;
+          return { listed, texts, maps: file?.maps ?? {}, behindSince };
         }),
       );
       // A new advisory does not wait for megabytes of maps.

@@ -57,6 +57,15 @@ async function newestText(
   return copies.sort(compareBulletins).at(-1);
 }
 
+/** Whether the list names a later forecast than the one in hand. An intermediate such as 17A shares that of 17. */
+export function lacksForecast(
+  { publicAdvisory, forecastAdvisory }: ListedStorm,
+  { forecast }: StormTexts,
+): boolean {
+  const held = parseInt(forecast?.advisory ?? '0');
+  return [publicAdvisory, forecastAdvisory].some((product) => parseInt(product?.advNum ?? '0') > held);
+}
+
 /** The newest copy of each of a storm's texts, from the feed, from its own page, or from an earlier poll. */
 export async function gatherTexts(
   storm: ListedStorm,

@@ -1,4 +1,5 @@
 import { setImmediate as breathe } from 'node:timers/promises';
+import type { Mode } from '@storm/core/server-info';
 import { MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { record, wentMissing, type Entry } from '../../alerts/ledger.ts';
 import { reasonOf, type Source } from '../source.ts';
@@ -26,6 +27,7 @@ function isOutdated({ updated }: AlertList, previous: NwsAlerts | undefined, now
 export function nwsAlertSource(
   read: (reply: Uint8Array) => Promise<AlertList>,
   localEntries: () => Entry[],
+  mode: Mode,
 ): Source<NwsAlerts> {
   return {
     id: 'nws-alerts',
@@ -34,6 +36,9 @@ export function nwsAlertSource(
       const download = async (path: string) => read(await upstream.bytes(NWS_API + path, LIMITS));
       const list = await download('/alerts/active?status=actual');
       if (isOutdated(list, previous, now)) throw new Error('api.weather.gov sent an older list than before');
+      // Some alert is always in effect in the nation. A mirror may hold only one state's, or a quiet scene.
+      if (mode === 'live' && !list.messages.length)
+        throw new Error('api.weather.gov sent an empty national list');
       list.rejected.forEach(reject);
 
       const { updated, messages } = list;
