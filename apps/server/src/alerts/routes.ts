@@ -67,10 +67,7 @@ export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): 
         response: { 200: ShapesReply },
       },
     },
-    async ({ query }, reply) => {
-      await (await replies().shapes(query.scope)).send(reply, alerts.freshness());
-      return reply;
-    },
+    async ({ query }, reply) => (await replies().shapes(query.scope)).send(reply, alerts.freshness()),
   );
 
   api.get(

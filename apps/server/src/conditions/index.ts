@@ -36,11 +36,10 @@ export async function serveConditions(context: Context): Promise<void> {
       const key = `${Math.round(lat * 100)} ${Math.round(lon * 100)} ${locationId}`;
       const known = answers.get(key);
       if (known && clock.now() < known.goodUntil) return known.prepared.send(reply, known.freshness);
-      return find({ lat, lon }).then(async ({ freshness, ...conditions }) => {
+      return find({ lat, lon }).then(({ freshness, ...conditions }) => {
         const prepared = new PreparedReply({ locationId, ...conditions }, { sharedSeconds: 30 });
         answers.set(key, { prepared, freshness, goodUntil: clock.now() + reuseMs });
-        await prepared.send(reply, freshness);
-        await reply;
+        return prepared.send(reply, freshness);
       });
     },
   );

@@ -7,17 +7,18 @@ import type { Stretch } from '@storm/core/evac/routes';
 import { sheltersFor } from '@storm/core/evac/shelters';
 import { combineFreshness, UNAVAILABLE } from '@storm/core/freshness';
 import { toLatLon } from '@storm/core/geo/geometry';
+import { positionIn, tileAt, type Tile } from '@storm/core/geo/tile';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
 import { HttpError } from '../http/errors.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { numberParam, PointQuery } from '../http/query.ts';
+import { sendBytes } from '../http/send-bytes.ts';
 import type { WorkerPool } from '../workers.ts';
 import { derived } from '../derived.ts';
 import type { Layers } from './layers.ts';
 import type { TileRequest } from './shapes/cut.ts';
-import { positionIn, tileAt, type Tile } from './shapes/tile.ts';
 
 export type Cutter = WorkerPool<typeof import('./shapes/evac-cut.worker.ts')>;
 
@@ -66,20 +67,21 @@ export function addTileRoute(api: Api, layers: Layers, cutter: Cutter): void {
       const etag = `W/"${version}"`;
       if (headers['if-none-match'] === etag) return void reply.code(304).header('etag', etag).send();
 
-      function send(gzipped: Buffer): typeof reply {
-        reply.headers({
+      function send(gzipped: Buffer): undefined {
+        const plain = {
           etag,
           'content-type': 'application/vnd.mapbox-vector-tile',
           'cache-control': 'public, max-age=3600',
           vary: 'accept-encoding',
-        });
-        if (!headers['accept-encoding']?.includes('gzip')) return reply.send(gunzipSync(gzipped));
-        return reply.header('content-encoding', 'gzip').send(gzipped);
+        };
+        if (!headers['accept-encoding']?.includes('gzip'))
+          return sendBytes(reply, plain, gunzipSync(gzipped));
+        return sendBytes(reply.header('content-encoding', 'gzip'), plain, gzipped);
       }
       const key = `${version} ${tile.z} ${tile.x} ${tile.y}`;
       const known = tiles.get(key);
       return known
-        ? void send(known)
+        ? send(known)
         : tiles.forceFetch(key, { context: { request: requestFor(layer, tile) } }).then(send);
     },
   );
@@ -153,12 +155,13 @@ export function addPackRoute(api: Api, layers: Layers, cutter: Cutter): void {
         routes.freshness(),
         layers.inventoryFreshness(),
       ]);
-      return packsOf(zones.loaded, routes.loaded, layers.surveyedShelters())
-        .forceFetch(`${tile.x} ${tile.y}`, { context: tile })
-        .then(async (pack) => {
-          await pack.send(reply, freshness);
-          await reply;
-        });
+      const [packs, key] = [
+        packsOf(zones.loaded, routes.loaded, layers.surveyedShelters()),
+        `${tile.x} ${tile.y}`,
+      ];
+      const known = packs.get(key);
+      if (known) return known.send(reply, freshness);
+      return packs.forceFetch(key, { context: tile }).then((pack) => pack.send(reply, freshness));
     },
   );
 }

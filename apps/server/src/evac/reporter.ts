@@ -57,11 +57,16 @@ export function zoneAt({ layers }: Facts, point: LatLon, county: County | undefi
 }
 
 /** The state of each source, and of the whole. Its age is that of the live sources: the maps are read hourly. */
-export function standingOf({ alerts, layers, surge }: Facts): Pick<EvacReport, 'sources' | 'freshness'> {
+export function standingOf({
+  alerts,
+  storms,
+  layers,
+  surge,
+}: Facts): Pick<EvacReport, 'sources' | 'freshness'> {
   const [zones, routes] = [layers.zones.freshness(), layers.routes.freshness()];
   const [closures, openShelters] = [layers.roadsFreshness(), layers.openSheltersFreshness()];
   const orders = alerts.freshness('emergency_mgmt');
-  const live = combineFreshness([surge.freshness(), openShelters, closures]);
+  const live = combineFreshness([surge.freshness(), storms.freshness(), openShelters, closures]);
   const all: Freshness = combineFreshness([live, zones, routes, layers.inventoryFreshness()]);
   return {
     sources: {

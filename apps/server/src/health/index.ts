@@ -5,10 +5,13 @@ import { Gauge } from 'prom-client';
 import { z } from 'zod';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
+import { sendBytes } from '../http/send-bytes.ts';
 import { ROLLBAR_URL } from '../log.ts';
 import type { Push } from '../push/index.ts';
 import { readEnv } from '../settings.ts';
 import { Canary, startWatchdog } from './watchdog.ts';
+
+const UNCACHED_JSON = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' };
 
 const Health = z.object({
   status: z.enum(['ok', 'failing']).describe('Whether warnings are getting through'),
@@ -72,9 +75,9 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
     answer: () => Reply,
   ): void {
     const response: Record<200, z.ZodType> = { 200: schema };
-    api.get(path, { schema: { summary, response } }, (_, reply) => {
-      void reply.type('application/json').header('cache-control', 'no-store').send(JSON.stringify(answer()));
-    });
+    api.get(path, { schema: { summary, response } }, (_, reply) =>
+      sendBytes(reply, UNCACHED_JSON, Buffer.from(JSON.stringify(answer()))),
+    );
   }
 
   answerNow(

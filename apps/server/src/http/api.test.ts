@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { testContext } from '../../test/server.ts';
 import { PreparedReply } from './prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from './query.ts';
@@ -57,4 +57,12 @@ test('an address past its limit is refused until the next window, and only a tru
   expect(await statusOf('127.0.0.1', '192.0.2.2')).toBe(200);
   clock.advance(10_000);
   expect(await statusOf('127.0.0.1', '192.0.2.1')).toBe(200);
+});
+
+test('an address too long to be read is refused in the same form as any other request', async () => {
+  const { api } = await testContext();
+  const origin = await api.listen({ host: '127.0.0.1', port: 0 });
+  onTestFinished(() => api.close());
+  const reply = await fetch(`${origin}/places?q=${'a'.repeat(17_000)}`);
+  expect([reply.status, (await reply.json()).code]).toEqual([431, 'too_large']);
 });

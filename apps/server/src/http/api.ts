@@ -11,7 +11,7 @@ import {
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { readEnv, wholeNumber } from '../settings.ts';
-import { errorHandler, HttpError } from './errors.ts';
+import { errorHandler, HttpError, refuseUnreadable } from './errors.ts';
 import { limitRequests } from './rate-limit.ts';
 import { NO_SNIFFING } from './send-bytes.ts';
 
@@ -51,6 +51,7 @@ export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env'
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: TRUST_PROXY,
     frameworkErrors: onError,
+    clientErrorHandler: refuseUnreadable,
   }).withTypeProvider<ZodTypeProvider>();
   api.addHook('onSend', (_, reply, payload, done) => {
     reply.header(...NO_SNIFFING);

@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import type { ApiError } from '@storm/core/server-info';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
@@ -28,6 +30,30 @@ function explain(error: FastifyError, status: number): ApiError {
   if (!issue) return { code: CODES[status] ?? 'bad_request', message: error.message };
   const field = issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
   return { code: 'invalid_request', message: `${field}: ${issue.message}` };
+}
+
+const UNREADABLE: Record<string, [status: number, ApiError]> = {
+  HPE_HEADER_OVERFLOW: [
+    431,
+    { code: 'too_large', message: 'The address and headers may have 16 kB together.' },
+  ],
+  ERR_HTTP_REQUEST_TIMEOUT: [
+    408,
+    { code: 'timeout', message: 'The request did not arrive within a minute.' },
+  ],
+};
+
+/** Answers a request that Node could not read, and that so has no route or reply object. */
+export function refuseUnreadable({ code = '' }: NodeJS.ErrnoException, socket: Socket): void {
+  const [status, error] = UNREADABLE[code] ?? [
+    400,
+    { code: 'bad_request', message: 'This is not valid HTTP.' },
+  ];
+  const body = JSON.stringify(error);
+  const headers = `content-type: application/json\r\ncontent-length: ${body.length}\r\nconnection: close`;
+  if (socket.writable)
+    socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${body}`);
+  socket.destroy();
 }
 
 export function errorHandler(

@@ -1,3 +1,4 @@
+import type { Tile } from '@storm/core/geo/tile';
 import { MINUTE } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
@@ -5,7 +6,6 @@ import { readBaronAccount } from '../sources/baron/account.ts';
 import { baronRadarSource, downloadTile, type BaronFrame, type BaronRadar } from '../sources/baron/radar.ts';
 import { reasonOf, type Watched } from '../sources/source.ts';
 import { UpstreamError } from '../sources/upstream.ts';
-import type { Tile } from './tiles/render.ts';
 
 export interface BaronLayers {
   watched: Watched<BaronRadar>;

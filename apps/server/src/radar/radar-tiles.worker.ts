@@ -1,7 +1,8 @@
+import type { Tile } from '@storm/core/geo/tile';
 import type { Palette } from '@storm/core/radar/palette';
 import { LRUCache } from 'lru-cache';
 import { PackedFrame } from './grid/packed-frame.ts';
-import { renderTile, type Tile } from './tiles/render.ts';
+import { renderTile } from './tiles/render.ts';
 
 /** 8 MB, enough for the neighbouring tiles of several frames. */
 const blocks = new LRUCache<object, Uint8Array>({ max: 128 });

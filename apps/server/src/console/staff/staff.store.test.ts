@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import { TOTP } from 'otpauth';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { DIST_DIR } from '../../../test/process.ts';
 import { emptyStore, testServer } from '../../../test/server.ts';
 import { consoleTab, signedIn, updateDraft } from '../../../test/staff.ts';
 import { accountCommands } from '../commands.ts';
@@ -19,7 +20,10 @@ const failure = (response) => [response.statusCode, response.json().code];
 /** Runs `accounts ...` and returns what it prints. */
 async function accounts(store, ...words) {
   const print = vi.spyOn(console, 'log').mockImplementation(() => {});
-  const command = accountCommands({ env: { ...store, UPSTREAM_MIRROR: 'http://127.0.0.1:9' }, distDir: '' });
+  const command = accountCommands({
+    env: { ...store, UPSTREAM_MIRROR: 'http://127.0.0.1:9' },
+    distDir: DIST_DIR,
+  });
   await command.parseAsync(words, { from: 'user' });
   return print.mock.lastCall[0];
 }

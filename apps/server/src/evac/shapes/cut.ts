@@ -1,3 +1,4 @@
+import { positionIn, type Tile } from '@storm/core/geo/tile';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { TILE_ZOOMS, type TileLayer } from '@storm/core/evac/map-data';
 import { PACK_STEPS_PER_DEGREE, type EvacPack } from '@storm/core/evac/pack';
@@ -8,7 +9,6 @@ import type { Area, Bounds, Position } from '@storm/core/geo/geometry';
 import type { Feature } from 'geojson';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import { inSteps, treeOf, unpack, type Shapes } from './shapes.ts';
-import { positionIn, type Tile } from './tile.ts';
 import type { Zone } from './zone-index.ts';
 
 const EXTENT = 4096;

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@storm/core/geo/point';
+import { positionIn, type Tile } from '@storm/core/geo/tile';
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { dbzOfLevel, levelOfDbz, NO_COVERAGE, NO_ECHO, velocityOfLevel } from '@storm/core/radar/levels';
 import { channelsOf, colorAt, NO_COVERAGE_COLOR, PALETTES, type Palette } from '@storm/core/radar/palette';
@@ -7,12 +7,6 @@ import { OVERVIEW_FACTOR } from '../grid/pack.ts';
 import type { PackedFrame, Window } from '../grid/packed-frame.ts';
 import { locate, type Cells } from '../grid/projection.ts';
 import { encodePng, paletteChunks } from './png.ts';
-
-export interface Tile {
-  z: number;
-  x: number;
-  y: number;
-}
 
 const SIDE = 256;
 const ROW_BYTES = SIDE + 1;
@@ -48,11 +42,12 @@ const WEAKEST_IN_SCAN = levelOfDbz(10);
 const cells: Cells = { cols: new Float32Array(SIDE * SIDE), rows: new Float32Array(SIDE * SIDE) };
 const pixels = new Uint8Array(SIDE * ROW_BYTES);
 
-function locatePixels(frame: PackedFrame, { z, x, y }: Tile): void {
+function locatePixels(frame: PackedFrame, tile: Tile): void {
   const [lats, lons]: [number[], number[]] = [[], []];
   for (let pixel = 0.5; pixel < SIDE; pixel++) {
-    lons.push(((x + pixel / SIDE) / 2 ** z) * 360 - 180);
-    lats.push(Math.atan(Math.sinh(Math.PI * (1 - (2 * (y + pixel / SIDE)) / 2 ** z))) / RADIANS_PER_DEGREE);
+    const [lon, lat] = positionIn(tile, pixel / SIDE, pixel / SIDE);
+    lons.push(lon);
+    lats.push(lat);
   }
   locate(frame.header.projection, lats, lons, cells);
 }

@@ -1,3 +1,4 @@
+import type { Tile } from '@storm/core/geo/tile';
 import { LOOP_STEP_MS, nearestInTime } from '@storm/core/radar/loop';
 import { Palette } from '@storm/core/radar/palette';
 import type { FastifyReply } from 'fastify';
@@ -9,7 +10,6 @@ import { sendBytes } from '../../http/send-bytes.ts';
 import type { BaronFrame } from '../../sources/baron/radar.ts';
 import type { FrameStore } from '../frame-store.ts';
 import type { Layers } from '../layers.ts';
-import type { Tile } from './render.ts';
 
 const DEEPEST_ZOOM = 16;
 const TILE_CACHE_BYTES = 48 * 2 ** 20;

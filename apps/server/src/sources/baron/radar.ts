@@ -1,3 +1,4 @@
+import type { Tile } from '@storm/core/geo/tile';
 import { createHash } from 'node:crypto';
 import { ColorStop } from '@storm/core/radar/frame';
 import { DOWN_AFTER_MS, pickLoop } from '@storm/core/radar/loop';
@@ -5,7 +6,6 @@ import { HOUR, MINUTE, SECOND } from '@storm/core/time';
 import { z } from 'zod';
 import type { StoredFrame } from '../../radar/frame-store.ts';
 import { PNG_SIGNATURE } from '../../radar/tiles/png.ts';
-import type { Tile } from '../../radar/tiles/render.ts';
 import { httpUrl, readEnv, type Env } from '../../settings.ts';
 import { convertEach, reasonOf, type Poll, type Source } from '../source.ts';
 import { UpstreamError, type Upstream } from '../upstream.ts';

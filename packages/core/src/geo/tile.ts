@@ -1,5 +1,5 @@
-import type { Position } from '@storm/core/geo/geometry';
-import { RADIANS_PER_DEGREE, type LatLon } from '@storm/core/geo/point';
+import type { Position } from './geometry.ts';
+import { RADIANS_PER_DEGREE, type LatLon } from './point.ts';
 
 /** A Web Mercator tile, counted from the north-west. */
 export interface Tile {
