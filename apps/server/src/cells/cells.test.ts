@@ -87,6 +87,16 @@ test('an edit shows at once and ends by itself', async () => {
   expect((await server.json('/cells')).cells).toEqual([cell]);
 });
 
+test('the strong cells can be asked for alone', async () => {
+  const { server, trackers, poll, now } = await start();
+  trackers.probSevere(now, [stormWestOfTampa(30), stormWestOfTampa(90, { number: 2, hailInches: 1 })]);
+  expect((await poll()).cells).toHaveLength(2);
+  expect(await server.json('/cells?only=strong')).toMatchObject({
+    cells: [{ id: 'ps-2' }],
+    freshness: { state: 'fresh' },
+  });
+});
+
 test("the drill's storms and lightning lie on its heavy rain", async () => {
   const server = await testServer({ drill: true });
   await Promise.all(

@@ -1,7 +1,9 @@
 import { CellsReply, type StormCell } from '@storm/core/cells/cell';
 import { applyEdits, type CellEdit } from '@storm/core/cells/edits';
+import { isStrong } from '@storm/core/cells/signs';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { SECOND } from '@storm/core/time';
+import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import type { Push } from '../push/index.ts';
@@ -22,8 +24,10 @@ interface Picture {
   madeAt: number;
   detected: StormCell[];
   edited: StormCell[];
-  reply: PreparedReply;
+  replies: Record<'all' | 'strong', PreparedReply>;
 }
+
+const Query = z.object({ only: z.literal('strong').optional().describe('Leaves ordinary showers out') });
 
 /** Cells and edits also end with time alone. */
 const REMAKE_AFTER_MS = 15 * SECOND;
@@ -43,7 +47,11 @@ export async function serveCells(context: Context, { push }: { push: Push }): Pr
     if (picture && now - picture.madeAt < REMAKE_AFTER_MS) return picture;
     const detected = mergeCells(probSevere.value?.cells ?? [], tracking.value ?? [], now);
     const payload = applyEdits(detected, edits, now);
-    return (picture = { madeAt: now, detected, edited: payload.cells, reply: new PreparedReply(payload) });
+    const replies = {
+      all: new PreparedReply(payload),
+      strong: new PreparedReply({ ...payload, cells: payload.cells.filter(isStrong) }),
+    };
+    return (picture = { madeAt: now, detected, edited: payload.cells, replies });
   }
 
   /** ProbSevere covers the whole region by itself. The radars alone do not. */
@@ -54,8 +62,14 @@ export async function serveCells(context: Context, { push }: { push: Push }): Pr
 
   api.get(
     '/cells',
-    { schema: { summary: 'Every tracked storm in and around Florida', response: { 200: CellsReply } } },
-    (_, reply) => current().reply.send(reply, freshness()),
+    {
+      schema: {
+        summary: 'Every tracked storm in and around Florida',
+        querystring: Query,
+        response: { 200: CellsReply },
+      },
+    },
+    ({ query }, reply) => current().replies[query.only ?? 'all'].send(reply, freshness()),
   );
   pushStrongStorms(context, push, () => current().edited);
 

@@ -1,4 +1,4 @@
-import { RadarProduct, RadarReply } from '@storm/core/radar/frame';
+import { RadarPart, RadarProduct, RadarReply } from '@storm/core/radar/frame';
 import { siteById, SiteId } from '@storm/core/radar/sites';
 import { floorTo, MINUTE } from '@storm/core/time';
 import { z } from 'zod';
@@ -13,6 +13,12 @@ const Query = OptionalPointQuery.extend({
   site: SiteId.optional().describe('A radar to use instead of the nearest one'),
   product: RadarProduct.default('reflectivity').describe('Of the local frames'),
   provider: z.literal('noaa').optional().describe("Leaves Baron's frames out, whose colours are fixed"),
+  only: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(RadarPart).max(RadarPart.options.length))
+    .optional()
+    .describe(`The frames to list, such as "national,nowcast". Any of: ${RadarPart.options.join(', ')}.`),
 });
 
 /** The radar nearest the middle of the state. */
@@ -42,8 +48,11 @@ export function serveFrameList({ api, clock }: Context, layers: Layers): void {
     const baron = query.provider ? undefined : layers.baron?.current();
     const { site } = scansNear(layers, near, query.product, now);
     const prepared = cache.get(
-      `${site} ${query.product} ${Boolean(baron)}`,
-      () => new PreparedReply(listFrames(layers, { near, product: query.product, baron, now })),
+      `${site} ${query.product} ${Boolean(baron)} ${query.only?.join()}`,
+      () =>
+        new PreparedReply(
+          listFrames(layers, { near, product: query.product, baron, now, parts: query.only }),
+        ),
     );
     return prepared.send(reply, (baron ? layers.baron!.watched : national).freshness());
   });

@@ -1,5 +1,5 @@
 import type { LatLon } from '@storm/core/geo/point';
-import type { RadarFrame, RadarProduct, RadarReply } from '@storm/core/radar/frame';
+import { RadarPart, type RadarFrame, type RadarProduct, type RadarReply } from '@storm/core/radar/frame';
 import { futureHours, pickLoop } from '@storm/core/radar/loop';
 import { nearestSite, RADAR_SITES, type RadarSite, type SiteId } from '@storm/core/radar/sites';
 import { toInstant } from '@storm/core/time';
@@ -65,24 +65,29 @@ function futureRecords({ future }: Layers, baron: BaronRadar | undefined, now: n
   });
 }
 
+interface Wanted {
+  near: LatLon;
+  product: RadarProduct;
+  baron: BaronRadar | undefined;
+  now: number;
+  parts?: readonly RadarPart[] | undefined;
+}
+
 export function listFrames(
   layers: Layers,
-  {
-    near,
-    product,
-    baron,
-    now,
-  }: { near: LatLon; product: RadarProduct; baron: BaronRadar | undefined; now: number },
+  { near, product, baron, now, parts = RadarPart.options }: Wanted,
 ): Omit<RadarReply, 'freshness'> {
   const { site, frames: scans, working } = scansNear(layers, near, product, now);
   const national = baron?.national ?? pickLoop(layers.national.value ?? []);
+  const frames = [
+    ...national.map((frame) => recordOf(frame, 'national', { provider: baron ? 'baron' : 'noaa' })),
+    ...pickLoop(scans).map((frame) => recordOf(frame, 'local', { product, site: site! })),
+    ...futureRecords(layers, baron, now),
+  ];
+  const nowcast = parts.includes('nowcast') ? stillAhead(layers.nowcast, now) : [];
   return {
-    frames: [
-      ...national.map((frame) => recordOf(frame, 'national', { provider: baron ? 'baron' : 'noaa' })),
-      ...pickLoop(scans).map((frame) => recordOf(frame, 'local', { product, site: site! })),
-      ...futureRecords(layers, baron, now),
-    ],
-    nowcast: stillAhead(layers.nowcast, now).map((frame) => recordOf(frame, 'future', { model: 'nowcast' })),
+    frames: frames.filter(({ layer }) => parts.includes(layer)),
+    nowcast: nowcast.map((frame) => recordOf(frame, 'future', { model: 'nowcast' })),
     site,
     workingSites: working.map(({ id }) => id),
     baronLegend: baron?.legend,

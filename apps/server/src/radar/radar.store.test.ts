@@ -186,6 +186,9 @@ test('local radar is the nearest site, a chosen one, or the next when that is do
   });
   expect((await server.json(`/radar/point?${at(DRY)}`)).local).toBeNull();
   expect((await server.get('/radar?site=XYZ')).statusCode).toBe(400);
+  expect(await local('only=local,future')).toEqual(await local(''));
+  expect(await local('only=national,nowcast')).toEqual([]);
+  expect((await server.get('/radar?only=snow')).statusCode).toBe(400);
 });
 
 test('with the database down, the newest scan still gives readings and tiles', async () => {

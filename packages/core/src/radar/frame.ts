@@ -22,6 +22,10 @@ export type RadarFrame = z.infer<typeof RadarFrame>;
 export const ColorStop = z.object({ value: z.number(), color: z.string().regex(/^#([\da-f]{2}){3,4}$/i) });
 export type ColorStop = z.infer<typeof ColorStop>;
 
+/** What a frame list can be narrowed to. `future` is the hourly frames. */
+export const RadarPart = z.enum(['national', 'local', 'nowcast', 'future']);
+export type RadarPart = z.infer<typeof RadarPart>;
+
 export const RadarReply = z.object({
   frames: z.array(RadarFrame).describe('Oldest first in each layer. Future frames are hourly.'),
   nowcast: z
