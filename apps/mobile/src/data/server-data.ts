@@ -11,6 +11,8 @@ import { noteTrouble } from './trouble.ts';
 
 export interface ServerQuery<Reply> extends ApiRequest<Reply> {
   refreshMs: number;
+  /** Coming back to the app or the screen asks again only once `refreshMs` has passed. Never for warnings. */
+  seldomChanges?: true;
   /**
    * The slot of the offline copy, the path by default. Requests that share a slot show each other's last reply
    * until their own arrives, so share one only where that cannot mislead. False keeps no copy.
@@ -41,9 +43,10 @@ const FIRST_DATA_RETRY_MS = 3 * SECOND;
 const freshnessIn = (reply: unknown): Freshness | undefined =>
   (reply as { freshness?: Freshness })?.freshness;
 
-function optionsFor<Reply>({ refreshMs, cacheAs, ...request }: ServerQuery<Reply>) {
+function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: ServerQuery<Reply>) {
   const slot = cacheAs ?? request.path;
   const copy = (): ReturnType<typeof cachedReply> => (slot ? cachedReply(slot) : undefined);
+  const currentForMs = seldomChanges ? refreshMs : Math.min(refreshMs, 30 * SECOND);
   return queryOptions({
     queryKey: ['server', request.path, request.body],
     async queryFn(): Promise<Reply> {
@@ -66,7 +69,7 @@ function optionsFor<Reply>({ refreshMs, cacheAs, ...request }: ServerQuery<Reply
     // A copy from an older release that no longer fits the schema is simply fetched again.
     initialData: () => request.schema.safeParse(JSON.parse(copy()?.json ?? 'null')).data,
     initialDataUpdatedAt: () => copy()?.stamp,
-    staleTime: ({ state }) => (state.dataUpdateCount ? Math.min(refreshMs, 30 * SECOND) : 0),
+    staleTime: ({ state }) => (state.dataUpdateCount ? currentForMs : 0),
     // A warning can be issued in the few seconds that the app was away.
     refetchOnWindowFocus: refreshMs < MINUTE ? 'always' : true,
     refetchInterval({ state }) {

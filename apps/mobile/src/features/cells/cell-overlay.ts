@@ -141,13 +141,23 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
   ];
 }
 
+/** The ordinary cells are fetched only while they can be drawn. The strong ones stay on the map meanwhile. */
+function useCellsToDraw(enabled: boolean, drawsOrdinary: boolean): StormCell[] {
+  const strong = useCells({ enabled, strongOnly: true });
+  const all = useCells({ enabled: enabled && drawsOrdinary });
+  const isAsNew =
+    all.freshness.state === 'fresh' || (all.freshness.checkedAt ?? '') >= (strong.freshness.checkedAt ?? '');
+  return drawsOrdinary && isAsNew ? all.cells : strong.cells;
+}
+
 /** Each storm with its worst sign, and its track with a mark every 15 minutes. */
-export function useCellOverlay(): Overlay {
+export function useCellOverlay(zoom = 0): Overlay {
   const enabled = useLayerShown('cells');
-  const { cells } = useCells({ enabled: useAtomValue(mayLoadRadarAtom) && enabled });
   const isPresent = useShowsPresent();
   const [colors, language, selection] = [useColors(), useAtomValue(chosenLanguage.atom), useMapSelection()];
   const selectedId = selection?.kind === 'cell' ? selection.id : undefined;
+  const drawsOrdinary = zoom >= FROM_ZOOM.ordinary.centre || selectedId !== undefined;
+  const cells = useCellsToDraw(useAtomValue(mayLoadRadarAtom) && enabled, drawsOrdinary);
   return useMemo(() => {
     if (!enabled || !isPresent) return NO_OVERLAY;
     const features = cells.flatMap((cell) => featuresOf(cell, isCalled(cell, selectedId), language));

@@ -5,9 +5,12 @@ import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
 
-/** `cells` leaves out what has grown too old in an offline copy. */
-export function useCells({ enabled = true } = {}): ServerData<CellsReply> & { cells: StormCell[] } {
-  const reply = useServerData({ path: '/cells', schema: CellsReply, refreshMs: 2 * MINUTE }, { enabled });
+/** `cells` leaves out what has grown too old in an offline copy. Most cells are not strong. */
+export function useCells({ enabled = true, strongOnly = false } = {}): ServerData<CellsReply> & {
+  cells: StormCell[];
+} {
+  const path = strongOnly ? '/cells?only=strong' : '/cells';
+  const reply = useServerData({ path, schema: CellsReply, refreshMs: 2 * MINUTE }, { enabled });
   const minute = floorTo(useNow(), MINUTE);
   const all = reply.data?.cells;
   const cells = useMemo(() => all?.filter((cell) => isCurrent(cell, minute)) ?? [], [all, minute]);

@@ -28,7 +28,10 @@ export function useOnlineTiles(mapboxToken: string | undefined): {
   onFailed: () => void;
 } {
   const enabled = !useAtomValue(lowData.atom);
-  const { data } = useServerData({ path: '/base-map', schema: BaseMapReply, refreshMs: HOUR }, { enabled });
+  const { data } = useServerData(
+    { path: '/base-map', schema: BaseMapReply, refreshMs: HOUR, seldomChanges: true },
+    { enabled },
+  );
   const url = enabled ? data?.tilesUrl : undefined;
   const tileJson = mapboxToken
     ? `https://api.mapbox.com/v4/mapbox.mapbox-streets-v8.json?access_token=${mapboxToken}`

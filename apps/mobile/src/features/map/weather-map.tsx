@@ -27,7 +27,7 @@ export function WeatherMap({
     ...useEvacuationOverlays(place),
     useAlertsOverlay(camera),
     useLightningOverlay(),
-    useCellOverlay(),
+    useCellOverlay(camera?.zoom),
     useStormsOverlay(),
     usePointMark(),
   ];

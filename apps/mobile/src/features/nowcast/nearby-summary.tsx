@@ -1,5 +1,4 @@
 import { firstToArrive } from '@storm/core/cells/path';
-import { isStrong } from '@storm/core/cells/signs';
 import type { SavedLocation } from '@storm/core/places/place';
 import { SPACE } from '@storm/design/tokens';
 import { cellDue } from '@storm/strings/cell-wording';
@@ -27,7 +26,7 @@ function useLines(place: SavedLocation): { glyph: Glyph; words: string; next?: s
   const enabled = !useAtomValue(lowData.atom);
   const { glyph, title, next } = useRain(place);
   const lightning = useLightningNear(useLightning({ enabled }), place);
-  const due = firstToArrive(useCells({ enabled }).cells.filter(isStrong), place, reader.now);
+  const due = firstToArrive(useCells({ enabled, strongOnly: true }).cells, place, reader.now);
   return [
     ...(due ? [{ glyph: CloudLightning, words: cellDue(due, reader) }] : []),
     ...(lightning.kind === 'close' ? [{ glyph: Zap, words: lightning.words }] : []),

@@ -1,7 +1,7 @@
 import { circleAround } from '@storm/core/cells/path';
 import { travel } from '@storm/core/geo/point';
 import { MINUTE, toInstant } from '@storm/core/time';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { TAMPA } from '../../../test/places.mjs';
 
@@ -88,6 +88,18 @@ test('sources that are down never read as a quiet sky', async () => {
     expect(await screen.findByText(`Could not check for ${subject}`)).toBeOnTheScreen();
   }
   expect(screen.queryByText(/^No (rain|lightning|storm)/)).toBeNull();
+});
+
+test('the map fetches ordinary cells only from the zoom that draws them', async () => {
+  const { requests } = await openApp('/', { routes: weather() });
+  const asked = () =>
+    new Set(requests.filter(({ path }) => path === '/cells').map(({ query }) => String(query)));
+  const layout = { width: 390, height: 700 };
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', { nativeEvent: { layout } });
+  const map = await screen.findByLabelText('Weather map around Tampa');
+  expect(asked()).toEqual(new Set(['only=strong']));
+  fireEvent(map, 'regionDidChange', { nativeEvent: { center: [TAMPA.lon, TAMPA.lat], zoom: 7 } });
+  await waitFor(() => expect(asked()).toEqual(new Set(['only=strong', ''])));
 });
 
 test('Acceptance 8: positive strikes get a marker of their own', async () => {

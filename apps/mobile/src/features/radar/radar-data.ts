@@ -1,4 +1,5 @@
-import { RadarReply } from '@storm/core/radar/frame';
+import { RadarReply, type RadarPart } from '@storm/core/radar/frame';
+import { FUTURE_HOURS } from '@storm/core/radar/loop';
 import { nearestSite, type SiteId } from '@storm/core/radar/sites';
 import { SketchReply, type Sketch } from '@storm/core/radar/sketch';
 import { MINUTE, SECOND } from '@storm/core/time';
@@ -6,10 +7,13 @@ import { atom, useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { lowData } from '@/data/preferences.ts';
 import { keepServerData, useServerData, type ServerData } from '@/data/server-data.ts';
+import { useLayerShown } from '@/features/map/layers.ts';
 import { activePlaceAtom } from '@/features/places/saved-places.ts';
 import { mayLoadRadarAtom, productAtom, radarPalette, siteAtom } from './choices.ts';
 
 export const RADAR_REFRESH_MS = 2 * MINUTE;
+/** The server keeps a replaced frame's tiles for 15 minutes. */
+const HOURLY_REFRESH_MS = 10 * MINUTE;
 /** A server that has just started lists its frames as it gets them. */
 const FILLING = { everyMs: 3 * SECOND, mostTries: 10, wholeLoop: 13 };
 
@@ -21,28 +25,40 @@ export const wantedSiteAtom = atom((get): SiteId => {
   return get(siteAtom) ?? (place ? nearestSite(place)!.id : 'TBW');
 });
 
-const pathAtom = atom((get) => {
-  // Baron draws its tiles in its own colours.
-  const provider = get(radarPalette.atom) === 'standard' ? '' : '&provider=noaa';
-  return `/radar?site=${get(wantedSiteAtom)}&product=${get(productAtom)}${provider}`;
-});
+// Baron draws its tiles in its own colours.
+const providerAtom = atom((get) => (get(radarPalette.atom) === 'standard' ? '' : '&provider=noaa'));
+const localAtom = atom((get) => `,local&site=${get(wantedSiteAtom)}&product=${get(productAtom)}`);
 
-/** The list of frames. Each names its own site and product, so the last list can stand in while another loads. */
+/** The hours around now. Each frame names its own site and product, so the last list can stand in while another loads. */
 export function useRadarFrames(wanted = true): ServerData<RadarReply> {
-  const query = {
-    path: useAtomValue(pathAtom),
-    schema: RadarReply,
-    refreshMs: RADAR_REFRESH_MS,
-    cacheAs: '/radar',
-  };
-  return useServerData(query, { enabled: useAtomValue(mayLoadRadarAtom) && wanted });
+  const [local, provider] = [useAtomValue(localAtom), useAtomValue(providerAtom)];
+  const path = `/radar?only=national,nowcast${useLayerShown('localRadar') ? local : ''}${provider}`;
+  return useServerData(
+    { path, schema: RadarReply, refreshMs: RADAR_REFRESH_MS, cacheAs: '/radar' },
+    { enabled: useAtomValue(mayLoadRadarAtom) && wanted },
+  );
 }
 
-/** Asks again soon, a few times, while the list is short of a loop, a nowcast or a forecast. */
-export function useFillingList({ data, freshness, refresh }: ServerData<RadarReply>): void {
+/** The two days ahead, which change once an hour. */
+export function useHourlyFrames(wanted: boolean): ServerData<RadarReply> {
+  const path = `/radar?only=future${useAtomValue(providerAtom)}`;
+  return useServerData(
+    { path, schema: RadarReply, refreshMs: HOURLY_REFRESH_MS, seldomChanges: true },
+    { enabled: useAtomValue(mayLoadRadarAtom) && wanted },
+  );
+}
+
+const countOf = (layer: RadarPart, { data }: ServerData<RadarReply>): number =>
+  data?.frames.filter((frame) => frame.layer === layer).length ?? 0;
+
+/** Asks again soon, a few times, while a list is short of a loop, a nowcast or a forecast. */
+export function useFillingLists(recent: ServerData<RadarReply>, hourly: ServerData<RadarReply>): void {
+  useFilling(recent, countOf('national', recent) < FILLING.wholeLoop || !recent.data?.nowcast.length);
+  useFilling(hourly, countOf('future', hourly) < FUTURE_HOURS);
+}
+
+function useFilling({ freshness, refresh }: ServerData<RadarReply>, isShort: boolean): void {
   const [tries, setTries] = useState(0);
-  const count = (layer: string): number => data?.frames.filter((frame) => frame.layer === layer).length ?? 0;
-  const isShort = count('national') < FILLING.wholeLoop || count('future') < 48 || !data?.nowcast.length;
   const shouldAsk = isShort && freshness.state === 'fresh' && tries < FILLING.mostTries;
   useEffect(() => {
     if (!shouldAsk) return undefined;

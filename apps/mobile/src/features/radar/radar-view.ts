@@ -8,7 +8,7 @@ import { lowData } from '@/data/preferences.ts';
 import type { ServerData } from '@/data/server-data.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { mayLoadRadarAtom, productAtom } from './choices.ts';
-import { useRadarFrames, useSketch } from './radar-data.ts';
+import { useHourlyFrames, useRadarFrames, useSketch } from './radar-data.ts';
 
 /** Null follows the newest frame. */
 export const cursorAtom = atom<Cursor | null>(null);
@@ -23,7 +23,13 @@ export const waitingAtom = atom(false);
 export type RadarView =
   | { kind: 'off' | 'low-data' | 'loading' | 'unavailable' }
   | { kind: 'sketch'; sketch: Sketch }
-  | { kind: 'frames'; timeline: Timeline; step: Step | undefined; list: ServerData<RadarReply> };
+  | {
+      kind: 'frames';
+      timeline: Timeline;
+      step: Step | undefined;
+      list: ServerData<RadarReply>;
+      hourlyList: ServerData<RadarReply>;
+    };
 
 function useView(
   layers: { national: boolean; local: boolean; future: boolean },
@@ -31,6 +37,9 @@ function useView(
 ): RadarView {
   const { national, local, future } = layers;
   const list = useRadarFrames(national || local);
+  const hourlyList = useHourlyFrames(future && (national || local));
+  // The tiles of an old list may be gone, and would look dry.
+  const ahead = hourlyList.offline || hourlyList.loading ? undefined : hourlyList.data?.frames;
   // In low-data mode nothing else keeps the picture, so it comes along with radar that was asked for.
   const isLowData = useAtomValue(lowData.atom);
   const sketch = useSketch(list.offline || (isLowData && (national || local)));
@@ -40,9 +49,9 @@ function useView(
     const { frames = [], nowcast = [] } = list.data ?? {};
     const scans = frames.filter((frame) => local && frame.layer === 'local' && frame.product === product);
     const past = scans.length ? scans : frames.filter((frame) => frame.layer === 'national');
-    const hourly = frames.filter((frame) => frame.layer === 'future');
+    const hourly = ahead?.filter((frame) => frame.layer === 'future') ?? [];
     return buildTimeline(future ? { past, nowcast, hourly } : { past, nowcast: [], hourly: [] }, now);
-  }, [list.data, local, future, product, now]);
+  }, [list.data, ahead, local, future, product, now]);
 
   return useMemo((): RadarView => {
     if (!national && !local) return { kind: 'off' };
@@ -51,8 +60,8 @@ function useView(
     if (list.offline) return sketch ? { kind: 'sketch', sketch } : { kind: 'unavailable' };
     if (list.loading) return { kind: 'loading' };
     if (!timeline.steps.length) return { kind: 'unavailable' };
-    return { kind: 'frames', timeline, step: stepAt(timeline, cursor), list };
-  }, [national, local, mayLoad, list, sketch, timeline, cursor]);
+    return { kind: 'frames', timeline, step: stepAt(timeline, cursor), list, hourlyList };
+  }, [national, local, mayLoad, list, hourlyList, sketch, timeline, cursor]);
 }
 
 /** For the Map tab, which follows the layer switches and the time bar. */

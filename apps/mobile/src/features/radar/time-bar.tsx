@@ -15,7 +15,7 @@ import { Touchable } from '@/ui/touchable.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { DirectionSwitch } from './direction-switch.tsx';
 import { RadarNotice } from './radar-caption.tsx';
-import { useFillingList } from './radar-data.ts';
+import { useFillingLists } from './radar-data.ts';
 import { useRadarView, type RadarView } from './radar-view.ts';
 import { describeStep } from './step-words.ts';
 import { TimeTrack } from './time-track.tsx';
@@ -47,6 +47,7 @@ function Controls({
   timeline,
   step,
   list,
+  hourlyList,
   folds,
 }: Extract<RadarView, { kind: 'frames' }> & TimeBarProps): ReactNode {
   const t = useStrings(radarStrings);
@@ -55,7 +56,7 @@ function Controls({
   const playback = usePlayback(timeline, step);
   const [unfolded, setUnfolded] = useState(false);
   const mostScale = folds ? 1.2 : 1.4;
-  useFillingList(list);
+  useFillingLists(list, hourlyList);
 
   const { when, detail } = step
     ? describeStep(step, reader)
