@@ -84,3 +84,38 @@ test('a street address becomes a place, and is sent only to be looked up', async
     `${milton.url}/addresses {"address":"100 Example St, Anna Maria"}`,
   ]);
 });
+
+test('with a full disk, a first start still leads to the warnings, and is saved once there is room', async ({
+  page,
+  drill,
+}) => {
+  await drill.sourcesReady('nws-alerts');
+  await page.goto(`${drill.url}/app/`);
+  await page.getByRole('button', { name: 'Pick a city instead' }).click();
+  await page.evaluate(() => {
+    const { put, add } = IDBObjectStore.prototype;
+    const refuse = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+    Object.assign(IDBObjectStore.prototype, { put: refuse, add: refuse });
+    window.freeSpace = () => Object.assign(IDBObjectStore.prototype, { put, add });
+  });
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('textbox').fill('tampa');
+  await page
+    .getByRole('button', { name: /^Tampa/ })
+    .first()
+    .click();
+  await expect(page.getByText(/^Not saved\. It lasts only while the app is open/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Tornado Warning/ })).toBeVisible();
+
+  await expect(async () => {
+    await page.evaluate(() => {
+      window.freeSpace();
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    const another = await page.context().newPage();
+    await another.goto(`${drill.url}/app/alerts`);
+    await expect(another.getByRole('region', { name: 'Tampa' })).toBeVisible({ timeout: 10_000 });
+  }).toPass();
+});

@@ -29,7 +29,8 @@ export const shellStrings = defineStrings({
     },
     crashed: 'This screen stopped working.',
     textPage: 'Open the text-only page',
-    saveFailed: 'Could not save that change. Free some space and try again.',
+    saveFailed: 'Could not save that change.',
+    saveHeld: 'Not saved. It lasts only while the app is open. Free some space to keep it.',
   },
   es: {
     tabs: { map: 'Mapa', alerts: 'Alertas', evacuation: 'Evacuación', feeds: 'Noticias', radio: 'Radio' },
@@ -62,7 +63,8 @@ export const shellStrings = defineStrings({
     },
     crashed: 'Esta pantalla dejó de funcionar.',
     textPage: 'Abrir la página de solo texto',
-    saveFailed: 'No se pudo guardar el cambio. Libere espacio e inténtelo de nuevo.',
+    saveFailed: 'No se pudo guardar el cambio.',
+    saveHeld: 'No se guardó. Solo dura mientras la app esté abierta. Libere espacio para conservarlo.',
   },
   ht: {
     tabs: { map: 'Kat', alerts: 'Alèt', evacuation: 'Evakyasyon', feeds: 'Nouvèl', radio: 'Radyo' },
@@ -95,6 +97,7 @@ export const shellStrings = defineStrings({
     },
     crashed: 'Ekran sa a sispann mache.',
     textPage: 'Louvri paj tèks sèlman an',
-    saveFailed: 'Chanjman an pa anrejistre. Fè plas epi eseye ankò.',
+    saveFailed: 'Chanjman an pa anrejistre.',
+    saveHeld: 'Li pa anrejistre. L ap rete sèlman pandan app la louvri. Fè plas pou kenbe l.',
   },
 });

@@ -3,9 +3,11 @@ import type { z } from 'zod';
 import { database, type Entry } from './database.ts';
 
 const entriesAtom = atom<ReadonlyMap<string, Entry>>(new Map());
+/** Changes that storage would not take. They stand in for what is stored until they are written. */
+const heldAtom = atom<ReadonlyMap<string, Entry>>(new Map());
 
-/** Counts the saves that failed, so that the user can be told. */
-export const failedSavesAtom = atom(0);
+/** The last save that failed, so that the user can be told. A change that `isHeld` lasts while the app is open. */
+export const failedSaveAtom = atom<{ isHeld: boolean } | undefined>(undefined);
 
 /** Resolves once saved values can be read. They then follow the database, other browser tabs included. */
 export async function loadSavedValues(): Promise<void> {
@@ -22,10 +24,9 @@ export async function loadSavedValues(): Promise<void> {
 }
 
 export interface SavedValue<Value> {
-  /** Changes only after a save has succeeded, unless storage would not open at all. */
   atom: Atom<Value>;
   get(): Value;
-  /** Each resolves to false if the value stayed as it was. The user is told of every failed save. */
+  /** Each resolves to false if the change was not valid. The user is told of every failed save. */
   set(value: Value): Promise<boolean>;
   update(change: (value: Value) => Value): Promise<boolean>;
 }
@@ -39,6 +40,29 @@ export interface SavedValueRules<Value> {
 }
 
 let lastSave: Promise<unknown> = Promise.resolve();
+
+function inTurn(work: () => Promise<void>): Promise<void> {
+  const outcome = lastSave.then(work);
+  lastSave = outcome.catch(() => {});
+  return outcome;
+}
+
+async function write(key: string, changed: (entry?: Entry) => Entry): Promise<void> {
+  const { saved } = await database();
+  const document = await saved.findOne(key).exec();
+  await (document ? document.modify((entry) => ({ ...entry, ...changed(entry) })) : saved.insert(changed()));
+  await saved.find().exec();
+  getDefaultStore().set(heldAtom, (held) =>
+    held.has(key) ? new Map([...held].filter(([other]) => other !== key)) : held,
+  );
+}
+
+/** Tries the held changes again. The user already knows that they are not saved, so a failure is silent. */
+export function saveHeldValues(): Promise<void> {
+  return inTurn(async () => {
+    for (const [key, entry] of getDefaultStore().get(heldAtom)) await write(key, () => entry);
+  }).catch(() => {});
+}
 
 /** Something of the user's, kept on the device. Each is one document, so a change is saved whole or not at all. */
 export function savedValue<Value>({
@@ -55,32 +79,32 @@ export function savedValue<Value>({
   }
 
   async function save(change: (value: Value) => Value): Promise<void> {
-    const changed = (entry: Partial<Entry>): Entry => ({
+    const store = getDefaultStore();
+    const changed = (entry: Partial<Entry> = {}): Entry => ({
       key,
-      json: JSON.stringify(schema.parse(change(read(entry)))),
+      json: JSON.stringify(schema.parse(change(read(store.get(heldAtom).get(key) ?? entry)))),
       stamp: upgrades.length,
     });
-    const saved = (await database().catch(() => undefined))?.saved;
-    if (!saved) {
-      // With storage blocked, a place must still get its warnings for as long as the app is open.
-      getDefaultStore().set(entriesAtom, (all) => new Map(all).set(key, changed(all.get(key) ?? {})));
-      return void noteFailure();
-    }
-    const document = await saved.findOne(key).exec();
-    await (document
-      ? document.modify((entry) => ({ ...entry, ...changed(entry) }))
-      : saved.insert(changed({})));
-    await saved.find().exec();
+    await write(key, changed).catch(() => {
+      // With a full disk, a place must still get its warnings for as long as the app is open.
+      const entry = changed(store.get(entriesAtom).get(key));
+      store.set(heldAtom, (held) => new Map(held).set(key, entry));
+      store.set(failedSaveAtom, { isHeld: true });
+    });
   }
 
-  function update(change: (value: Value) => Value): Promise<boolean> {
-    const outcome = lastSave.then(() => save(change)).then(() => true, noteFailure);
-    lastSave = outcome;
-    return outcome;
-  }
+  const update = (change: (value: Value) => Value): Promise<boolean> =>
+    inTurn(() => save(change)).then(
+      () => true,
+      () => {
+        getDefaultStore().set(failedSaveAtom, { isHeld: false });
+        return false;
+      },
+    );
 
-  const jsonAtom = atom((get) => get(entriesAtom).get(key)?.json);
-  const stampAtom = atom((get) => get(entriesAtom).get(key)?.stamp);
+  const entryAtom = atom((get) => get(heldAtom).get(key) ?? get(entriesAtom).get(key));
+  const jsonAtom = atom((get) => get(entryAtom)?.json);
+  const stampAtom = atom((get) => get(entryAtom)?.stamp);
   const valueAtom = atom((get) => read({ json: get(jsonAtom), stamp: get(stampAtom) }));
   return {
     atom: valueAtom,
@@ -88,9 +112,4 @@ export function savedValue<Value>({
     set: (value) => update(() => value),
     update,
   };
-}
-
-function noteFailure(): false {
-  getDefaultStore().set(failedSavesAtom, (count) => count + 1);
-  return false;
 }

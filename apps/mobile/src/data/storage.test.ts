@@ -19,13 +19,16 @@ async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
   jest.resetModules();
   delete globalThis.__JOTAI_DEFAULT_STORE__;
   const { z } = require('zod');
-  const { savedValue, loadSavedValues, failedSavesAtom } = require('./saved-value.ts');
+  const { savedValue, loadSavedValues, saveHeldValues, failedSaveAtom } = require('./saved-value.ts');
   const cache = require('./reply-cache.ts');
   await Promise.allSettled([loadSavedValues(), cache.loadReplyCache()]);
+  const [store, failures] = [require('jotai').getDefaultStore(), []];
+  store.sub(failedSaveAtom, () => failures.push(store.get(failedSaveAtom).isHeld ? 'held' : 'refused'));
   return {
     ...cache,
+    failures,
+    saveHeldValues,
     list: savedValue({ key: 'list', schema: z.array(z.string()), initial: [], ...rules?.(z) }),
-    failedSaves: () => require('jotai').getDefaultStore().get(failedSavesAtom),
   };
 }
 
@@ -46,21 +49,45 @@ test('a kill after any step of a write leaves the value from before it', async (
   for (const disk of disks.slice(-4)) expect((await start({ disk })).list.get()).toEqual(['water']);
 });
 
-test('a full disk loses nothing, is reported, and saving works again once there is room', async () => {
-  const { list, failedSaves } = await start();
+const LONG = 'x'.repeat(100_000);
+
+test('a full disk loses nothing, is reported, and the change is saved with the next once there is room', async () => {
+  const { list, failures } = await start();
   await list.set(['water']);
   globalThis.phoneSqlite.pragma('max_page_count = 1');
-  expect(await list.set(['x'.repeat(100_000)])).toBe(false);
-  expect([list.get(), failedSaves()]).toEqual([['water'], 1]);
+  await list.update((items) => [...items, LONG]);
+  expect([list.get(), failures]).toEqual([['water', LONG], ['held']]);
+  const whileFull = diskNow();
   globalThis.phoneSqlite.pragma('max_page_count = 100000');
-  expect(await list.update((items) => [...items, 'radio'])).toBe(true);
-  expect((await start({ disk: diskNow() })).list.get()).toEqual(['water', 'radio']);
+  await list.update((items) => [...items, 'radio']);
+  expect([list.get(), failures]).toEqual([['water', LONG, 'radio'], ['held']]);
+  expect((await start({ disk: diskNow() })).list.get()).toEqual(['water', LONG, 'radio']);
+  expect((await start({ disk: whileFull })).list.get()).toEqual(['water']);
+});
+
+test('a first value that a full disk refused is written when it is tried again', async () => {
+  const { list, failures, saveHeldValues } = await start();
+  globalThis.phoneSqlite.pragma('max_page_count = 1');
+  await list.set([LONG]);
+  await saveHeldValues();
+  expect([list.get(), failures]).toEqual([[LONG], ['held']]);
+  globalThis.phoneSqlite.pragma('max_page_count = 100000');
+  await saveHeldValues();
+  expect((await start({ disk: diskNow() })).list.get()).toEqual([LONG]);
 });
 
 test('storage that will not open keeps values for this run, and reports each save', async () => {
-  const { list, failedSaves } = await start({ disk: join(folder, 'missing/phone.db') });
+  const { list, failures } = await start({ disk: join(folder, 'missing/phone.db') });
   for (const item of ['water', 'radio']) expect(await list.update((items) => [...items, item])).toBe(true);
-  expect([list.get(), failedSaves()]).toEqual([['water', 'radio'], 2]);
+  expect([list.get(), failures]).toEqual([
+    ['water', 'radio'],
+    ['held', 'held'],
+  ]);
+});
+
+test('a change that is not valid is refused', async () => {
+  const { list, failures } = await start();
+  expect([await list.set([1]), list.get(), failures]).toEqual([false, [], ['refused']]);
 });
 
 test("an older release's value is upgraded, once", async () => {

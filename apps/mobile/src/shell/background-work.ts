@@ -1,6 +1,5 @@
 // What a phone does for the app while it is closed.
 import { loadStoredData } from '@/data/load.ts';
-import { lowData } from '@/data/preferences.ts';
 import { keepServerData } from '@/data/server-data.ts';
 import { statusQuery } from '@/features/alerts/status.ts';
 import { keepEvacuationPacks } from '@/features/evacuation/offline-packs.ts';
@@ -19,7 +18,7 @@ async function refreshAlerts(): Promise<void> {
 defineBackgroundWork({
   async refresh() {
     await refreshAlerts();
-    if (!lowData.get()) await Promise.all([keepEvacuationPacks(), keepLastRadar()]);
+    await Promise.all([keepEvacuationPacks(), keepLastRadar()]);
   },
   async moved(point) {
     await loadStoredData();

@@ -3,7 +3,7 @@ import { shellStrings } from '@storm/strings/shell';
 import { getDefaultStore } from 'jotai';
 import { deviceNow } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
-import { failedSavesAtom } from '@/data/saved-value.ts';
+import { failedSaveAtom } from '@/data/saved-value.ts';
 import { troubleAtom } from '@/data/trouble.ts';
 import { showToast } from '@/ui/toast.tsx';
 
@@ -15,7 +15,10 @@ export function toastTroubles(): () => void {
   const store = getDefaultStore();
   const lastSeenAt = { server: -Infinity, source: -Infinity };
   const stops = [
-    store.sub(failedSavesAtom, () => showToast(shellStrings[language.get()].saveFailed)),
+    store.sub(failedSaveAtom, () => {
+      const { saveHeld, saveFailed } = shellStrings[language.get()];
+      showToast(store.get(failedSaveAtom)!.isHeld ? saveHeld : saveFailed);
+    }),
     store.sub(troubleAtom, () => {
       const { kind } = store.get(troubleAtom)!;
       if (deviceNow() - lastSeenAt[kind] > OUTAGE_GAP_MS)

@@ -1,7 +1,9 @@
-import { MINUTE, SECOND } from '@storm/core/time';
+import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { lowData, onboarded } from '@/data/preferences.ts';
+import { saveHeldValues } from '@/data/saved-value.ts';
 import { keepServerData } from '@/data/server-data.ts';
 import { useEvacuationPacks } from '@/features/evacuation/offline-packs.ts';
 import { usePushes } from '@/features/notifications/use-pushes.ts';
@@ -15,10 +17,11 @@ import { useKeptPreview } from './preview/use-preview';
 
 const FIRST_PACK_AFTER_MS = 2 * SECOND;
 const PACK_EVERY_MS = 5 * MINUTE;
+const LOW_DATA_STATIONS_MS = 7 * DAY;
 
 function keepForOffline(): void {
-  keepAppOffline();
-  void keepServerData(STATIONS);
+  void keepServerData({ ...STATIONS, ...(lowData.get() && { refreshMs: LOW_DATA_STATIONS_MS }) });
+  if (!lowData.get()) keepAppOffline();
   void keepLastRadar();
 }
 
@@ -32,7 +35,12 @@ export default function Upkeep(): null {
   useHurricaneMemory();
   useEffect(() => followGps(), []);
   useEffect(() => {
-    if (!isOnboarded || isLowData) return;
+    // Freeing space means leaving the app and coming back.
+    const watching = AppState.addEventListener('change', () => void saveHeldValues());
+    return () => watching.remove();
+  }, []);
+  useEffect(() => {
+    if (!isOnboarded) return;
     const timers = [
       setTimeout(keepForOffline, FIRST_PACK_AFTER_MS),
       setInterval(keepForOffline, PACK_EVERY_MS),

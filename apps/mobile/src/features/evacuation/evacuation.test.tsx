@@ -1,8 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { MINUTE } from '@storm/core/time';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
+import { activatePlace } from '@/features/places/change-places.ts';
 import { order, report, shelter, SURGE } from '../../../../../packages/core/test/evac.mjs';
 import { openApp } from '../../../test/app.tsx';
-import { SIESTA_KEY } from '../../../test/places.mjs';
+import { SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
 
 const open = (facts, place = SIESTA_KEY) =>
   openApp('/evacuation', { places: [place], routes: { '/evac': report(facts) } });
@@ -53,4 +56,31 @@ test('offline, an old "no surge forecast" becomes "Could not check" and the zone
   await act(() => jest.advanceTimersByTimeAsync(61_000));
   expect(screen.getByText('Could not check')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'You are in Zone A' })).toBeOnTheScreen();
+});
+
+test('low-data mode keeps the answer of a place that was never opened, and the stations, but no outlines', async () => {
+  const { routes, requests } = await openApp('/settings', {
+    places: [TAMPA, SIESTA_KEY],
+    saved: { 'low-data': true },
+    routes: {
+      '/evac': ({ query }) => ({
+        ...report({}),
+        point: { lat: Number(query.get('lat')), lon: Number(query.get('lon')) },
+      }),
+      '/stations': { stations: [] },
+    },
+  });
+  const kept = () =>
+    requests
+      .map(({ path }) => path)
+      .filter((path) => /^\/(evac|radar|stations)/.test(path))
+      .sort();
+  await waitFor(() => expect(kept()).toEqual(['/evac', '/evac', '/stations']), { timeout: 10_000 });
+  await act(() => jest.advanceTimersByTimeAsync(36 * MINUTE));
+  expect(kept()).toEqual(['/evac', '/evac', '/stations']);
+
+  delete routes['/evac'];
+  await act(() => activatePlace(SIESTA_KEY.id));
+  act(() => router.navigate('/evacuation'));
+  expect(await screen.findByRole('heading', { name: 'You are in Zone A' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { EvacPack, packCovers, packPoint } from '@storm/core/evac/pack';
 import { EvacReport } from '@storm/core/evac/report';
 import { distanceKm, travel, type LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
-import { DAY, MINUTE, SECOND } from '@storm/core/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@storm/core/time';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import type { z } from 'zod';
@@ -63,9 +63,16 @@ export function usePackAt(point: LatLon | undefined): EvacPack | undefined {
   return useAtomValue(packsAtom).find((pack) => point && packCovers(pack, point));
 }
 
-const KEEP_REPORT_MS = 30 * MINUTE;
-/** A place that has come this close to the edge of its pack gets a new one. */
+const KEEP_REPORT_MS = { usual: 30 * MINUTE, lowData: 3 * HOUR };
+/** A place that has come this close to the edge of its pack, or this far from its report, gets a new one. */
 const PACK_MARGIN_KM = 2;
+
+function keepReport(place: SavedLocation): Promise<void> {
+  const report = saved(reportSlot(place), EvacReport);
+  const isFromHere = report && distanceKm(report.point, place) <= PACK_MARGIN_KM;
+  const refreshMs = isFromHere ? KEEP_REPORT_MS[lowData.get() ? 'lowData' : 'usual'] : 0;
+  return keepServerData({ ...reportQuery(place), refreshMs });
+}
 
 async function keepPack(place: SavedLocation): Promise<void> {
   const pack = saved(packSlot(place), EvacPack);
@@ -81,12 +88,14 @@ async function keepPack(place: SavedLocation): Promise<void> {
   if (saved(packSlot(place), EvacPack) !== pack) getDefaultStore().set(renewalsAtom, (count) => count + 1);
 }
 
-/** Renews what is out of date, one request at a time so that a warning never waits behind them. */
+/**
+ * Renews what is out of date, one request at a time so that a warning never waits behind them.
+ * Low-data mode keeps each place's answer, which is text, and fetches no outlines.
+ */
 export async function keepEvacuationPacks(): Promise<void> {
-  if (lowData.get()) return;
   for (const place of savedPlaces.get()) {
-    await keepServerData({ ...reportQuery(place), refreshMs: KEEP_REPORT_MS });
-    if (place.county) await keepPack(place);
+    await keepReport(place);
+    if (place.county && !lowData.get()) await keepPack(place);
   }
 }
 
