@@ -4,7 +4,7 @@ import { shellStrings } from '@storm/strings/shell';
 import { useMemo, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Bullet } from './bullet.tsx';
-import { Text } from './text.tsx';
+import { Text, type TextProps } from './text.tsx';
 import { useReader, useStrings } from './wording.ts';
 
 function BlockText({ block: { kind, label, text }, lang }: { block: Block; lang: string }): ReactNode {
@@ -49,11 +49,11 @@ export function Bulletin({ text, lang }: { text: string; lang?: string }): React
 }
 
 /** Goes above official text, and shows only when that text is not in the reader's language. */
-export function LanguageNote({ lang = 'en' }: { lang?: string }): ReactNode {
+export function LanguageNote({ lang = 'en', style }: Pick<TextProps, 'lang' | 'style'>): ReactNode {
   const { inEnglish } = useStrings(shellStrings);
   if (useReader().language === lang) return null;
   return (
-    <Text variant="legend" ink="quietInk">
+    <Text variant="legend" ink="quietInk" style={style}>
       {inEnglish}
     </Text>
   );

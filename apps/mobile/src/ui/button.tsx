@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { InkContext, Text } from './text.tsx';
-import { useColors } from './theme.ts';
+import { useColors, useRoom } from './theme.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
@@ -23,6 +23,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const { cramped } = useRoom();
   const surrounding = use(InkContext);
   const { face, ink } =
     look === 'solid' ? colors.signs[tone] : { face: undefined, ink: surrounding ?? colors.link };
@@ -38,7 +39,7 @@ export function Button({
       ]}
     >
       <InkContext value={ink}>
-        {icon && <Icon glyph={icon} size={20} />}
+        {icon && !cramped && <Icon glyph={icon} size={20} />}
         <Text variant="strong" style={styles.label}>
           {label}
         </Text>

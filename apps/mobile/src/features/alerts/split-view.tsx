@@ -46,13 +46,15 @@ export function SplitView(): ReactNode {
   const t = useStrings(alertStrings);
   const { language } = useReader();
   const { surface, outline } = useColors();
-  const { wide } = useRoom();
+  const { wide, cramped } = useRoom();
   const { bottom } = useSafeAreaInsets();
   const [radarAsked, setRadarAsked] = useAtom(askedForRadarAtom);
   const [radarLarge, setRadarLarge] = useState(false);
   const showsRadar = !useAtomValue(lowData.atom) || radarAsked;
   const { own, source, alert, outlined, ending } = useAlertToRead(eventKey, placeId, showsRadar);
   const others = own?.alerts.filter((other) => other.eventKey !== eventKey) ?? [];
+  // Large text needs the room to show what to do.
+  const radarShare = cramped && !wide ? 1.2 : 2.2;
   const name = alert ? eventName(alert, language) : t.alert;
 
   return (
@@ -82,7 +84,7 @@ export function SplitView(): ReactNode {
           <View
             style={[
               wide ? styles.besideText : styles.underText,
-              { flex: radarLarge ? 3 : 2.2, borderColor: outline },
+              { flex: radarLarge ? 3 : radarShare, borderColor: outline },
             ]}
           >
             <AlertRadar eventKey={eventKey} name={name} alert={outlined} point={own?.place} />

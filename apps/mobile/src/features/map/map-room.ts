@@ -6,7 +6,7 @@ export interface MapRoom {
   beside: boolean;
   /** A small screen or large text leaves little map, so what is not essential moves into a sheet. */
   tight: boolean;
-  /** Both at once. The radar's whole time bar would leave no map to touch, so it folds away. */
+  /** Both at once. The time bar folds away, or no map would be left, and a sheet opens tall enough to read. */
   scant: boolean;
 }
 

@@ -31,8 +31,10 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
   const t = useStrings(mapStrings);
   const shell = useStrings(shellStrings);
   const { rule, outline } = useColors();
-  const { beside, tight } = useMapRoom();
-  const [raised, setRaised] = useState(tight && (sheet.kind === 'layers' || sheet.kind === 'places'));
+  const { beside, tight, scant } = useMapRoom();
+  const [raised, setRaised] = useState(
+    scant || (tight && (sheet.kind === 'layers' || sheet.kind === 'places')),
+  );
   const title = useRef<View>(null);
   useFocusEffect(
     useCallback(() => {
@@ -89,5 +91,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   grip: { position: 'absolute', top: 6, left: '50%', width: 36, height: 4, marginLeft: -18, borderRadius: 1 },
-  title: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  title: { flex: 1, paddingVertical: SPACE.s, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -18,6 +18,7 @@ import { canFollow } from '@/platform/push/background';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
+import { useRoom } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import logo from '../../../assets/logo.png';
 import { CityStep } from './city-step.tsx';
@@ -73,6 +74,7 @@ function NotificationsStep({ onDone }: { onDone: () => void }): ReactNode {
 /** Asks for location and for notifications. Someone left with no place then picks a city. */
 export function OnboardingScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { cramped } = useRoom();
   const [answered, setAnswered] = useState({ location: false, notifications: false });
   const answer = (question: keyof typeof answered) => () =>
     setAnswered((before) => ({ ...before, [question]: true }));
@@ -83,6 +85,8 @@ export function OnboardingScreen(): ReactNode {
 
   return (
     <ScrollView
+      // Each question starts at its top.
+      key={`${answered.location} ${answered.notifications}`}
       tabIndex={0}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
@@ -92,7 +96,7 @@ export function OnboardingScreen(): ReactNode {
         <CityStep />
       ) : (
         <View style={styles.questions}>
-          <Welcome />
+          {!(cramped && answered.location) && <Welcome />}
           {answered.location ? (
             <NotificationsStep onDone={answer('notifications')} />
           ) : (

@@ -1,7 +1,7 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import type { LocalThreat } from '@storm/core/storms/impact';
 import { threatsFor } from '@storm/core/storms/local-threats';
-import type { Tone } from '@storm/design/tokens';
+import { SPACE, type Tone } from '@storm/design/tokens';
 import { formatWhen } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
@@ -9,7 +9,9 @@ import Tornado from 'lucide-react-native/icons/tornado';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePlaceAlerts } from '@/features/alerts/status.ts';
+import { LanguageNote } from '@/ui/bulletin.tsx';
 import { Footnote } from '@/ui/footnote.tsx';
 import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
@@ -35,6 +37,7 @@ export function LocalThreats({ stormId, place }: { stormId: string; place: Saved
   if (!found) return null;
   return (
     <Section title={t.threats}>
+      <LanguageNote style={styles.note} />
       {found.threats.map(({ hazard, level, threat, forecast, act }) => (
         <Row key={hazard} icon={ICONS[hazard]} title={t.hazards[hazard]}>
           {level && <Tag tone={TONES[level]} label={t.levels[level]} />}
@@ -55,3 +58,5 @@ export function LocalThreats({ stormId, place }: { stormId: string; place: Saved
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s } });
