@@ -15,7 +15,7 @@ const BULKY_HOSTS = ['noaa-', 'unidata-', 'services.arcgis.com'];
  * The real server behind the Milton recording. `arrange(upstream)` runs before its first poll.
  * Unless it is `whole`, the bulky sources are down.
  */
-export async function startMilton({ env = {}, whole = false, arrange = async (_upstream) => {} } = {}) {
+async function startMilton({ env = {}, whole = false, arrange = async (_upstream) => {} } = {}) {
   const upstream = await startUpstream();
   for (const host of whole ? [] : BULKY_HOSTS) upstream.fail(host, {});
   await arrange(upstream);

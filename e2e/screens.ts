@@ -5,7 +5,7 @@ import { evacuationStrings } from '@storm/strings/evacuation';
 import { feedStrings } from '@storm/strings/feeds';
 import { lightningStrings } from '@storm/strings/lightning';
 import { mapStrings } from '@storm/strings/map';
-import { notificationStrings } from '@storm/strings/notifications';
+import { reachStrings } from '@storm/strings/reach';
 import { onboardingStrings } from '@storm/strings/onboarding';
 import { prepareStrings } from '@storm/strings/prepare';
 import { radarStrings } from '@storm/strings/radar';
@@ -82,7 +82,7 @@ export async function* everyScreen(page, server, saved = {}) {
     Settings: [at('/settings'), titled(settings)],
     Notifications: [at('/settings/notifications'), () => seen(page.getByRole('switch'))],
     "A place's notifications": [at(`/settings/notifications/${TAMPA.id}`), titled('Tampa')],
-    Reach: [at('/settings/reach'), titled(notificationStrings[language].reach.title)],
+    Reach: [at('/settings/reach'), titled(reachStrings[language].title)],
     'Add a place': [at('/places/add'), type('palm'), shows('Palm Bay')],
     Pin: [at('/places/pin'), () => seen(page.getByTestId('map'))],
     Tropics: [at('/storm'), shows(storm.name)],

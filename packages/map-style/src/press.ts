@@ -7,6 +7,14 @@ const REACH_POINTS = 16;
 /** What a renderer has drawn of one layer within `reach` points of the press. */
 export type Query = (layerId: string, reach: number) => Promise<Properties[]> | Properties[];
 
+type Corner = [x: number, y: number];
+
+/** The top left and bottom right of what lies within `reach` of a press. */
+export const boxAround = (x: number, y: number, reach: number): [Corner, Corner] => [
+  [x - reach, y - reach],
+  [x + reach, y + reach],
+];
+
 const reachOf = (layer: OverlayLayer): number => (layer.type === 'fill' ? 1 : REACH_POINTS);
 
 /** Hands a press to the overlay with the highest layer under it. False when it hit none. */

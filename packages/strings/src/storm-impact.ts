@@ -66,7 +66,6 @@ export const stormImpactStrings = defineStrings({
       high: 'High',
       extreme: 'Extreme',
     },
-    evacuation: 'Do I have to leave?',
   },
   es: {
     yourPlaces: 'Sus lugares',
@@ -142,7 +141,6 @@ export const stormImpactStrings = defineStrings({
       high: 'Alta',
       extreme: 'Extrema',
     },
-    evacuation: '¿Tengo que irme?',
   },
   ht: {
     yourPlaces: 'Kote ou yo',
@@ -210,6 +208,5 @@ export const stormImpactStrings = defineStrings({
       high: 'Gwo',
       extreme: 'Ekstrèm',
     },
-    evacuation: 'Èske m dwe pati?',
   },
 });

@@ -5,7 +5,7 @@ import { useSchemaForm } from '../ui/form.tsx';
 import { useMode, useStaff } from './queries.ts';
 
 /** `crypto.randomUUID` is missing on a plain-HTTP page, such as a demo on the office network. */
-export const newBulletinId = (): string =>
+const newBulletinId = (): string =>
   Array.from(crypto.getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, '0')).join(
     '',
   );

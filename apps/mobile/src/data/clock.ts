@@ -27,7 +27,7 @@ tickAtom.onMount = (tick) => {
 };
 
 export const deviceNowAtom = atom((get) => get(tickAtom));
-export const nowAtom = atom((get) => get(tickAtom) + (get(knownServer.atom)?.clockOffsetMs ?? 0));
+const nowAtom = atom((get) => get(tickAtom) + (get(knownServer.atom)?.clockOffsetMs ?? 0));
 
 /** `now()` for a component, which then renders again every ten seconds. */
 export function useNow(): number {

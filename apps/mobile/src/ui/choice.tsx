@@ -52,6 +52,18 @@ export function Choice<Value>({ label, options, value, onChange, tabs }: ChoiceP
   );
 }
 
+/** A choice under its name. */
+export function NamedChoice<Value>(choice: ChoiceProps<Value>): ReactNode {
+  return (
+    <>
+      <Text variant="legend" ink="quietInk">
+        {choice.label}
+      </Text>
+      <Choice {...choice} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   chip: {

@@ -1,4 +1,5 @@
 import { formatWhen } from '@storm/strings/format';
+import { followMeStrings } from '@storm/strings/follow-me';
 import { notificationStrings } from '@storm/strings/notifications';
 import { useQuery } from '@tanstack/react-query';
 import Car from 'lucide-react-native/icons/car';
@@ -35,7 +36,7 @@ function useFollowing(): boolean {
 
 /** Without "follow me", says which place the alerts for one's location are for, and as of when. */
 export function GpsPlaceNote(): ReactNode {
-  const t = useStrings(notificationStrings).follow;
+  const t = useStrings(followMeStrings);
   const reader = useReader();
   const place = usePlaces().find(({ isCurrentGps }) => isCurrentGps);
   if (useFollowing() || !place) return null;
@@ -49,7 +50,7 @@ export function GpsPlaceNote(): ReactNode {
 }
 
 export function FollowMe(): ReactNode {
-  const { follow: t, off } = useStrings(notificationStrings);
+  const [t, { off }] = [useStrings(followMeStrings), useStrings(notificationStrings)];
   const following = useFollowing();
   async function change(wanted: boolean): Promise<void> {
     if (!(await setFollowing(wanted)))
@@ -67,7 +68,7 @@ export function FollowMe(): ReactNode {
 
 /** For onboarding, on a phone (`canFollow`) that has a GPS place. */
 export function FollowMeStep({ onDone }: { onDone: () => void }): ReactNode {
-  const t = useStrings(notificationStrings).follow;
+  const t = useStrings(followMeStrings);
   return (
     <Step icon={Car} title={t.question} reason={t.reason}>
       <Button look="solid" label={t.title} onPress={() => void setFollowing(true).then(onDone)} />

@@ -1,6 +1,7 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { PushSource } from '@storm/core/push/kinds';
-import { MUTABLE_HAZARDS, notificationStrings } from '@storm/strings/notifications';
+import { MUTABLE_HAZARDS, choiceStrings } from '@storm/strings/notification-choices';
+import { notificationStrings } from '@storm/strings/notifications';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -17,7 +18,7 @@ import { SeverityChoice } from './severity-choice.tsx';
 import { UnsentStrip } from './unsent-strip.tsx';
 
 function PlaceRow({ place: { id, name } }: { place: SavedLocation }): ReactNode {
-  const t = useStrings(notificationStrings);
+  const t = useStrings(choiceStrings);
   const chosen = useAtomValue(choices.atom);
   const { sourcesOff, minSeverity = chosen.minSeverity } = choicesAt(chosen, id);
   const off = PushSource.options
@@ -34,11 +35,11 @@ function PlaceRow({ place: { id, name } }: { place: SavedLocation }): ReactNode 
 }
 
 export function NotificationsScreen(): ReactNode {
-  const t = useStrings(notificationStrings);
+  const t = useStrings(choiceStrings);
   const { minSeverity, mutedHazards } = useAtomValue(choices.atom);
   const places = usePlaces();
   return (
-    <Screen title={t.title}>
+    <Screen title={useStrings(notificationStrings).title}>
       <UnsentStrip />
       <PermissionSign />
       <SeverityChoice value={minSeverity} onChange={(value) => choose({ minSeverity: value })} />

@@ -1,5 +1,5 @@
 import { PushSource } from '@storm/core/push/kinds';
-import { notificationStrings } from '@storm/strings/notifications';
+import { choiceStrings } from '@storm/strings/notification-choices';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ import { SeverityChoice } from './severity-choice.tsx';
 import { UnsentStrip } from './unsent-strip.tsx';
 
 export function PlaceNotificationsScreen(): ReactNode {
-  const t = useStrings(notificationStrings);
+  const t = useStrings(choiceStrings);
   const { place: id } = useLocalSearchParams<{ place: string }>();
   const place = usePlaces().find((saved) => saved.id === id);
   const chosen = useAtomValue(choices.atom);

@@ -1,4 +1,4 @@
-import { notificationStrings } from '@storm/strings/notifications';
+import { quietHoursStrings } from '@storm/strings/quiet-hours';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { choices, choose } from './choices.ts';
 import { readTime, showTime } from './time-of-day.ts';
 
 function TimeField({ label, name }: { label: string; name: 'quietStart' | 'quietEnd' }): ReactNode {
-  const { badTime } = useStrings(notificationStrings).quiet;
+  const { badTime } = useStrings(quietHoursStrings);
   const saved = useAtomValue(choices.atom)[name];
   const [draft, setDraft] = useState<{ typed: string; before: string; isLeft?: true }>();
 
@@ -40,7 +40,7 @@ function TimeField({ label, name }: { label: string; name: 'quietStart' | 'quiet
 }
 
 export function QuietHours(): ReactNode {
-  const t = useStrings(notificationStrings).quiet;
+  const t = useStrings(quietHoursStrings);
   const { hasQuietHours, quietStart, quietEnd, wakeForWarnings } = useAtomValue(choices.atom);
   return (
     <Section title={t.title}>

@@ -1,6 +1,6 @@
 import { SECOND } from '@storm/core/time';
 import { formatAge } from '@storm/strings/format';
-import { notificationStrings } from '@storm/strings/notifications';
+import { reachStrings } from '@storm/strings/reach';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -41,7 +41,7 @@ function useSilencedPlaces(): string {
 }
 
 function Verdict({ test }: { test: TestResult | undefined }): ReactNode {
-  const t = useStrings(notificationStrings).reach;
+  const t = useStrings(reachStrings);
   const standing = useAtomValue(standingAtom);
   const silenced = useSilencedPlaces();
   const { freshness, loading } = useStatus();
@@ -65,7 +65,7 @@ function Verdict({ test }: { test: TestResult | undefined }): ReactNode {
 }
 
 export function ReachScreen(): ReactNode {
-  const t = useStrings(notificationStrings).reach;
+  const t = useStrings(reachStrings);
   const reader = useReader();
   const isAllowed = useAtomValue(permissionAtom) === 'granted';
   const isCurrent = useAtomValue(standingAtom) === 'current' && isAllowed;

@@ -1,5 +1,6 @@
 import { Severity } from '@storm/core/severity';
-import { notificationStrings } from '@storm/strings/notifications';
+import { alertStrings } from '@storm/strings/alerts';
+import { choiceStrings } from '@storm/strings/notification-choices';
 import type { ReactNode } from 'react';
 import { Choice } from '@/ui/choice.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
@@ -13,8 +14,9 @@ export function SeverityChoice({
   value: Severity;
   onChange: (value: Severity) => unknown;
 }): ReactNode {
-  const t = useStrings(notificationStrings).severity;
-  const options = Severity.options.map((severity) => ({ value: severity, label: t.names[severity] }));
+  const t = useStrings(choiceStrings).severity;
+  const { severities } = useStrings(alertStrings);
+  const options = Severity.options.map((severity) => ({ value: severity, label: severities[severity] }));
   return (
     <Section title={t.title}>
       <Block>

@@ -4,7 +4,7 @@ import { radarStrings } from '@storm/strings/radar';
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useLayerShown } from '@/features/map/layers.ts';
-import { Choice } from '@/ui/choice.tsx';
+import { NamedChoice } from '@/ui/choice.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
@@ -28,10 +28,7 @@ export function LocalRadarOptions(): ReactNode {
   }));
   return (
     <Block>
-      <Text variant="legend" ink="quietInk">
-        {t.product}
-      </Text>
-      <Choice
+      <NamedChoice
         label={t.product}
         options={RadarProduct.options.map((value) => ({ value, label: t.products[value] }))}
         value={product}
@@ -42,9 +39,12 @@ export function LocalRadarOptions(): ReactNode {
           {t.velocityNote}
         </Text>
       )}
-      <Text variant="legend" ink="quietInk">
-        {t.site}
-      </Text>
+      <NamedChoice
+        label={t.site}
+        options={[{ value: null, label: t.nearestSite }, ...sites]}
+        value={site}
+        onChange={setSite}
+      />
       {working && !working.includes(wanted.id) && (
         <Text variant="small" role="status">
           {working.length && data?.site
@@ -52,12 +52,6 @@ export function LocalRadarOptions(): ReactNode {
             : t.noLocalRadar}
         </Text>
       )}
-      <Choice
-        label={t.site}
-        options={[{ value: null, label: t.nearestSite }, ...sites]}
-        value={site}
-        onChange={setSite}
-      />
     </Block>
   );
 }

@@ -36,7 +36,7 @@ export function frameLayers(held: readonly RadarFrame[], seen: RadarFrame, palet
   };
 }
 
-export const rgbaOf = ([red, green, blue, opacity]: number[]): string =>
+const rgbaOf = ([red, green, blue, opacity]: number[]): string =>
   `rgba(${red},${green},${blue},${(opacity! / 255).toFixed(2)})`;
 
 export function sketchLayers(sketch: Sketch, palette: Palette): Overlay {

@@ -2,9 +2,8 @@ import { settingsStrings } from '@storm/strings/settings';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { appearance, textScale } from '@/data/preferences.ts';
-import { Choice } from '@/ui/choice.tsx';
+import { NamedChoice } from '@/ui/choice.tsx';
 import { Block } from '@/ui/layout.tsx';
-import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 
 const TEXT_SCALES = [1, 1.25, 1.5, 2].map((value) => ({ value, label: `${value * 100}%` }));
@@ -17,19 +16,13 @@ export function DisplayChoices(): ReactNode {
   }));
   return (
     <Block>
-      <Text variant="legend" ink="quietInk">
-        {t.appearance}
-      </Text>
-      <Choice
+      <NamedChoice
         label={t.appearance}
         options={appearances}
         value={useAtomValue(appearance.atom)}
         onChange={appearance.set}
       />
-      <Text variant="legend" ink="quietInk">
-        {t.textSize}
-      </Text>
-      <Choice
+      <NamedChoice
         label={t.textSize}
         options={TEXT_SCALES}
         value={useAtomValue(textScale.atom)}

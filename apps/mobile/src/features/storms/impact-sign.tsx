@@ -4,9 +4,8 @@ import type { Storm } from '@storm/core/storms/storm';
 import { formatWhen } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { impactAdvice, impactAnswer, windOutlook } from '@storm/strings/storm-wording';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '@/ui/button.tsx';
+import { SeeAnswer } from '@/features/evacuation/see-answer.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Wrap } from '@/ui/layout.tsx';
 import { Sign } from '@/ui/sign.tsx';
@@ -41,9 +40,7 @@ export function ImpactSign({ storm: { forecast }, place, impact }: ImpactSignPro
         <Text variant="small">{t.estimate(forecast.advisory, formatWhen(forecast.issuedAt, reader))}</Text>
       )}
       {/* The Evacuation tab answers for the active place. */}
-      {place.isActive && couldAffect(impact) && (
-        <Button label={t.evacuation} onPress={() => router.navigate('/evacuation')} />
-      )}
+      {place.isActive && couldAffect(impact) && <SeeAnswer />}
     </Sign>
   );
 }

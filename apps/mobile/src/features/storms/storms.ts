@@ -9,7 +9,7 @@ import { useNow } from '@/data/clock.ts';
 import { useServerData, type ServerData, type ServerQuery } from '@/data/server-data.ts';
 import { usePlaceAlerts } from '@/features/alerts/status.ts';
 
-export const STORMS_QUERY: ServerQuery<StormsReply> = {
+const STORMS_QUERY: ServerQuery<StormsReply> = {
   path: '/storms',
   schema: StormsReply,
   refreshMs: 2 * MINUTE,

@@ -13,19 +13,10 @@ import {
   SymbolLayer,
   VectorSource,
 } from '@rnmapbox/maps';
-import { toLatLon, type Position } from '@storm/core/geo/geometry';
+import { toLatLon, toPosition, type Position } from '@storm/core/geo/geometry';
 import { SPACE } from '@storm/design/tokens';
 import { ZOOM } from '@storm/map-style/camera';
-import {
-  memo,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ElementType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, useEffect, useMemo, useRef, type ElementType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CanvasProps } from './canvas-props.ts';
 import {
@@ -36,6 +27,7 @@ import {
   phoneStyleJson,
   type SourceGroup,
 } from './phone-style.ts';
+import { usePhoneCamera } from './use-phone-camera.ts';
 
 export const mapboxToken: string | undefined = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 void setAccessToken(mapboxToken ?? null);
@@ -92,6 +84,11 @@ const Group = memo(({ id, source, layers }: SourceGroup): ReactNode => {
 
 const pointOf = (coordinates: number[]) => toLatLon(coordinates as Position);
 
+const viewOf = ({ centre, zoom }: CanvasProps['camera']) => ({
+  centerCoordinate: toPosition(centre),
+  zoomLevel: zoom,
+});
+
 /** Mapbox, for phones built with a token. metro.config.js swaps it in. */
 export function MapCanvas({
   label,
@@ -108,17 +105,11 @@ export function MapCanvas({
   const map = useRef<MapView>(null);
   const mover = useRef<Camera>(null);
   const settling = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [loaded, setLoaded] = useState(false);
   const style = useMemo(() => phoneStyleJson(scheme), [scheme]);
-  const view = useMemo(
-    () => ({ centerCoordinate: [camera.centre.lon, camera.centre.lat], zoomLevel: camera.zoom }),
-    [camera],
+  const { first, onStyleLoaded } = usePhoneCamera(camera, () =>
+    mover.current?.setCamera({ ...viewOf(camera), animationMode: 'easeTo', animationDuration: glideMs }),
   );
-  const [initialView] = useState(view);
   useEffect(() => setTelemetryEnabled(false), []);
-  useEffect(() => {
-    if (loaded) mover.current?.setCamera({ ...view, animationMode: 'easeTo', animationDuration: glideMs });
-  }, [loaded, view, glideMs]);
 
   const corner = { left: (insets.left ?? 0) + SPACE.s, bottom: (insets.bottom ?? 0) + SPACE.xl };
   return (
@@ -134,7 +125,7 @@ export function MapCanvas({
       scaleBarEnabled={false}
       logoPosition={corner}
       attributionPosition={{ ...corner, left: corner.left + LOGO_WIDTH }}
-      onDidFinishLoadingStyle={() => setLoaded(true)}
+      onDidFinishLoadingStyle={onStyleLoaded}
       onMapIdle={onSettled}
       onCameraChanged={({ properties: { center, zoom } }) => {
         clearTimeout(settling.current);
@@ -152,7 +143,12 @@ export function MapCanvas({
         })
       }
     >
-      <Camera ref={mover} defaultSettings={initialView} minZoomLevel={ZOOM.least} maxZoomLevel={ZOOM.most} />
+      <Camera
+        ref={mover}
+        defaultSettings={viewOf(first)}
+        minZoomLevel={ZOOM.least}
+        maxZoomLevel={ZOOM.most}
+      />
       <Images images={IMAGES} />
       {groupsOf(drawing).map((group) => (
         <Group key={keyOf(group)} {...group} />

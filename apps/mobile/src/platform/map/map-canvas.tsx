@@ -8,11 +8,13 @@ import {
   VectorSource,
   type CameraRef,
   type LayerProps,
+  type LngLat,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
 import { toLatLon } from '@storm/core/geo/geometry';
 import { ZOOM } from '@storm/map-style/camera';
-import { memo, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { boxAround } from '@storm/map-style/press';
+import { memo, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CanvasProps } from './canvas-props.ts';
 import {
@@ -23,6 +25,7 @@ import {
   phoneStyleJson,
   type SourceGroup,
 } from './phone-style.ts';
+import { usePhoneCamera } from './use-phone-camera.ts';
 
 export const mapboxToken: string | undefined = undefined;
 
@@ -49,6 +52,11 @@ const Group = memo(({ id, source, layers }: SourceGroup): ReactNode => {
   );
 }, isSameGroup);
 
+const viewOf = ({ centre, zoom }: CanvasProps['camera']) => ({
+  center: [centre.lon, centre.lat] as LngLat,
+  zoom,
+});
+
 /** MapLibre Native, for phones with no Mapbox token. */
 export function MapCanvas({
   label,
@@ -63,16 +71,10 @@ export function MapCanvas({
 }: CanvasProps): ReactNode {
   const map = useRef<MapRef>(null);
   const mover = useRef<CameraRef>(null);
-  const [loaded, setLoaded] = useState(false);
   const style = useMemo(() => phoneStyleJson(scheme), [scheme]);
-  const view = useMemo(
-    () => ({ center: [camera.centre.lon, camera.centre.lat] as [number, number], zoom: camera.zoom }),
-    [camera],
+  const { first, onStyleLoaded } = usePhoneCamera(camera, () =>
+    mover.current?.easeTo({ ...viewOf(camera), duration: glideMs }),
   );
-  const [initialView] = useState(view);
-  useEffect(() => {
-    if (loaded) mover.current?.easeTo({ ...view, duration: glideMs });
-  }, [loaded, view, glideMs]);
 
   return (
     <MapLibreMap
@@ -87,7 +89,7 @@ export function MapCanvas({
       compass={false}
       touchRotate={false}
       touchPitch={false}
-      onDidFinishLoadingStyle={() => setLoaded(true)}
+      onDidFinishLoadingStyle={onStyleLoaded}
       onDidFinishRenderingFrameFully={onSettled}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) => onMoved({ centre: toLatLon(center), zoom })}
       onLongPress={({ nativeEvent }) => onLongPress(toLatLon(nativeEvent.lngLat))}
@@ -98,18 +100,14 @@ export function MapCanvas({
         },
       }) =>
         onPress(toLatLon(lngLat), async (layerId, reach) => {
-          const found = await map.current?.queryRenderedFeatures(
-            [
-              [x - reach, y - reach],
-              [x + reach, y + reach],
-            ],
-            { layers: [layerId] },
-          );
+          const found = await map.current?.queryRenderedFeatures(boxAround(x, y, reach), {
+            layers: [layerId],
+          });
           return found?.map(({ properties }) => properties ?? {}) ?? [];
         })
       }
     >
-      <Camera ref={mover} initialViewState={initialView} minZoom={ZOOM.least} maxZoom={ZOOM.most} />
+      <Camera ref={mover} initialViewState={viewOf(first)} minZoom={ZOOM.least} maxZoom={ZOOM.most} />
       <Images images={IMAGES} />
       {groupsOf(drawing).map((group) => (
         <Group key={keyOf(group)} {...group} />

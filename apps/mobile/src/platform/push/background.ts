@@ -1,6 +1,6 @@
 import type { LatLon } from '@storm/core/geo/point';
 import { MINUTE } from '@storm/core/time';
-import { notificationStrings } from '@storm/strings/notifications';
+import { followMeStrings } from '@storm/strings/follow-me';
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
@@ -47,7 +47,7 @@ export async function isFollowing(): Promise<boolean> {
 export async function startFollowing(): Promise<void> {
   if (!(await Location.requestForegroundPermissionsAsync()).granted) return;
   if (!(await Location.requestBackgroundPermissionsAsync()).granted) return;
-  const { title, running } = notificationStrings[language.get()].follow;
+  const { title, running } = followMeStrings[language.get()];
   await Location.startLocationUpdatesAsync(FOLLOW_TASK, {
     accuracy: Location.Accuracy.Balanced,
     distanceInterval: 1000,

@@ -7,17 +7,16 @@ import { evacuationStrings } from '@storm/strings/evacuation';
 import { formatFeet } from '@storm/strings/evacuation-answer';
 import { evacuationFactStrings } from '@storm/strings/evacuation-facts';
 import { formatMiles } from '@storm/strings/format';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapSelection } from '@/features/map/selection.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
-import { Button } from '@/ui/button.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { FreshnessStrip } from '@/ui/strip.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { destinationOf, Directions } from '../directions.tsx';
+import { SeeAnswer } from '../see-answer.tsx';
 import { RouteStatus, ShelterStatus, type RouteCondition } from '../statuses.tsx';
 import { useEvacuation } from '../use-evacuation.ts';
 import { ZONE_COLORS } from './look.ts';
@@ -38,12 +37,6 @@ function Title({ name, about }: { name: string; about: unknown[] }): ReactNode {
         {about.filter(Boolean).join('. ')}
       </Text>
     </View>
-  );
-}
-
-function ToAnswer(): ReactNode {
-  return (
-    <Button label={useStrings(evacuationStrings).seeAnswer} onPress={() => router.navigate('/evacuation')} />
   );
 }
 
@@ -107,7 +100,7 @@ function ZoneSheet({ selection: { id: name, properties } }: SheetProps): ReactNo
         <Title name={facts.zone(name)} about={[properties?.county && t.county(String(properties.county))]} />
       </Wrap>
       <Text>{`${t.zoneMeaning} ${facts.zoneSource}`}</Text>
-      <ToAnswer />
+      <SeeAnswer />
     </>
   );
 }
@@ -135,7 +128,7 @@ function SurgeSheet({ selection }: SheetProps): ReactNode {
         </View>
       ))}
       {areas.length === 0 && <Text>{t.notListed}</Text>}
-      <ToAnswer />
+      <SeeAnswer />
     </>
   );
 }

@@ -1,0 +1,37 @@
+import { defineStrings } from './define.ts';
+
+export const followMeStrings = defineStrings({
+  en: {
+    title: 'Follow me',
+    question: 'Get warnings on the road',
+    reason:
+      'Keeps your location current while the app is closed, so warnings are for where you are. It uses a little more battery.',
+    decline: 'Only while the app is open',
+    running: 'Warnings follow your location.',
+    refused: 'Follow me needs location access set to “Always”.',
+    alertsAreFor: (place: string) => `Your location for alerts: ${place}`,
+    asOf: (when: string) => `As of ${when}. It moves only while the app is open.`,
+  },
+  es: {
+    title: 'Seguirme',
+    question: 'Reciba avisos en el camino',
+    reason:
+      'Mantiene su ubicación al día con la app cerrada, para que los avisos sean de donde usted está. Gasta un poco más de batería.',
+    decline: 'Solo con la app abierta',
+    running: 'Los avisos siguen su ubicación.',
+    refused: 'Seguirme necesita el acceso a la ubicación en «Siempre».',
+    alertsAreFor: (place) => `Su ubicación para las alertas: ${place}`,
+    asOf: (when) => `Actualizada: ${when}. Solo cambia con la app abierta.`,
+  },
+  ht: {
+    title: 'Suiv mwen',
+    question: 'Resevwa avètisman sou wout',
+    reason:
+      'Li kenbe pozisyon ou ajou lè app la fèmen, pou avètisman yo ka pou kote ou ye a. Li pran yon ti kras plis batri.',
+    decline: 'Sèlman lè app la ouvri',
+    running: 'Avètisman yo ap suiv pozisyon ou.',
+    refused: 'Suiv mwen bezwen aksè a pozisyon ou sou «Toujou».',
+    alertsAreFor: (place) => `Pozisyon ou pou alèt yo: ${place}`,
+    asOf: (when) => `Dènye mizajou: ${when}. Li chanje sèlman lè app la ouvri.`,
+  },
+});
