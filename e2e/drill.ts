@@ -5,7 +5,7 @@ import { MINUTE, toInstant } from '@storm/core/time';
 import { pino } from 'pino';
 import { readSettings } from '../apps/server/src/settings.ts';
 import { openStore } from '../apps/server/src/store/store.ts';
-import { spawnServer } from '../apps/server/test/process.ts';
+import { DIST_DIR, spawnServer } from '../apps/server/test/process.ts';
 
 const BEGAN_AT = Date.parse('2025-09-15T16:00:00Z');
 /** By then the forecast has been corrected and the warnings have got worse. The next new one is half an hour off. */
@@ -14,7 +14,11 @@ const JOINED_AFTER_MS = 6 * MINUTE;
 /** The demo, always at the same moment of the same day, and with no news due that would cover a test's screen. */
 export async function startDrill() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'storm-drill-'));
-  const store = await openStore(readSettings({ DATA_DIR }, { drill: true }), pino({ enabled: false }));
+  const store = await openStore(
+    readSettings({ DATA_DIR }, { drill: true }),
+    pino({ enabled: false }),
+    DIST_DIR,
+  );
   await store.fact('drill-started-at', () => String(BEGAN_AT));
   await store.close();
   const server = await spawnServer('demo', { DATA_DIR, CLOCK_START: toInstant(BEGAN_AT + JOINED_AFTER_MS) });
