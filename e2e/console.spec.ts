@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { TOTP } from 'otpauth';
-import { DIST_DIR, spawnServer } from '../apps/server/test/process.ts';
+import { DIST_DIR } from '../apps/server/test/process.ts';
 import { wavClip } from '../apps/server/test/staff.ts';
 import { DESKTOP } from './browser.ts';
+import { startDrill } from './drill.ts';
 import { expect, expectAccessibleInBothSchemes, openApp, TAMPA, test } from './fixtures.ts';
 
 test.use(DESKTOP);
@@ -229,10 +230,18 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   await expect(page.getByRole('heading', { name: 'Desk' })).toBeVisible();
 });
 
+const PAGES = ['Write', 'Updates', 'Storms', 'Evacuation', 'Status', 'Log', 'Desk'];
+
+async function expectToFit(page, name) {
+  await goTo(page, name);
+  await expect(page.getByText('Loading…')).toHaveCount(0);
+  expect([name, await page.evaluate(() => document.documentElement.scrollWidth)]).toEqual([name, 320]);
+}
+
 test("the demo's one-time link opens a drill where edits and orders reach the desk, also at 320 px", async ({
   page,
 }) => {
-  const server = await spawnServer('demo');
+  const server = await startDrill();
   try {
     await server.sourcesReady('probsevere', 'nhc-storms', 'fdem-zones', 'fdem-shelter-inventory');
     await page.goto(server.output().match(/sign-in: (\S+)/)[1]);
@@ -281,12 +290,16 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await expect(edits).toContainText(['Marked closed', 'Wobbling north.', 'Track set toward 90° at 12 kt']);
 
     await page.setViewportSize({ width: 320, height: 640 });
-    for (const name of ['Write', 'Updates', 'Storms', 'Evacuation', 'Status', 'Log', 'Desk']) {
-      await goTo(page, name);
-      await expect(page.getByText('Loading…')).toHaveCount(0);
-      expect([name, await page.evaluate(() => document.documentElement.scrollWidth)]).toEqual([name, 320]);
+    for (const name of PAGES) {
+      await expectToFit(page, name);
       await expectAccessibleInBothSchemes(page);
     }
+
+    // As the browser's own setting does it, which media queries follow.
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+    for (const name of PAGES) await expectToFit(page, name);
   } finally {
     await server.stop();
   }

@@ -3,7 +3,6 @@ import { database } from '@/data/database.ts';
 import { loadStoredData } from '@/data/load.ts';
 import { queryClient } from '@/data/query-client.ts';
 import { forgetReplies } from '@/data/reply-cache.ts';
-import { selectOnMap } from '@/features/map/selection.ts';
 import { savedWith } from './places.mjs';
 
 export const NOW = '2024-10-09T20:50:00.000Z';
@@ -36,7 +35,6 @@ export async function openApp(initialUrl, { routes, ...phone } = {}) {
   await saved.bulkUpsert(savedWith(phone));
   await forgetReplies();
   queryClient.clear();
-  selectOnMap(null);
   const server = serve(routes);
   renderRouter('./src/app', { initialUrl });
   jest.setSystemTime(new Date(NOW));

@@ -159,7 +159,7 @@ input:is([type='radio'], [type='checkbox']) {
   cursor: pointer;
 
   &:has(small) {
-    flex-basis: 40%;
+    flex-basis: max(40%, 11rem);
   }
   &:hover {
     background: var(--pressed);

@@ -163,7 +163,7 @@ html {
   border-top: 1px solid var(--rule);
 
   > .main {
-    min-width: 10rem;
+    min-width: min(10rem, 100%);
   }
 }
 

@@ -232,3 +232,24 @@ p.feed-preview {
   fill: black;
   shape-rendering: crispEdges;
 }
+
+/* Large text on a narrow screen: words get the whole width, and a table's cells stack. */
+@media (width < 18rem) {
+  h1 {
+    font-size: 1.375rem;
+  }
+  .sign .sign-title {
+    font-size: 1.125rem;
+  }
+  :is(.sign, .notification, .notice) > .lucide {
+    display: none;
+  }
+  .shell > nav > :is(a, button) {
+    min-height: 48px;
+  }
+  tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+  }
+}

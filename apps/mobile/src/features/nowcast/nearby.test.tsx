@@ -2,6 +2,7 @@ import { circleAround } from '@storm/core/cells/path';
 import { travel } from '@storm/core/geo/point';
 import { MINUTE, toInstant } from '@storm/core/time';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { returnToPlace } from '@/features/map/selection.ts';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { TAMPA } from '../../../test/places.mjs';
 
@@ -91,6 +92,8 @@ test('sources that are down never read as a quiet sky', async () => {
 });
 
 test('the map fetches ordinary cells only from the zoom that draws them', async () => {
+  // An earlier test has zoomed the map in on a cell.
+  returnToPlace();
   const { requests } = await openApp('/', { routes: weather() });
   const asked = () =>
     new Set(requests.filter(({ path }) => path === '/cells').map(({ query }) => String(query)));
