@@ -2,13 +2,14 @@
 // Without the two variables, glibc keeps some 300 MB that ended worker threads have freed. It reads them only at start-up.
 import { program } from 'commander';
 import { version } from '../../../package.json';
-import { backUp, restore } from './commands/backup.ts';
-import { checkSources } from './commands/check.ts';
-import { serve } from './commands/serve.ts';
 import { accountCommands } from './console/commands.ts';
 import { StartupError } from './startup-error.ts';
 
 const where = { env: process.env, distDir: import.meta.dirname };
+// Loading the whole server takes most of a second, so each command loads only its own part.
+const serving = () => import('./commands/serve.ts');
+const checking = () => import('./commands/check.ts');
+const backups = () => import('./commands/backup.ts');
 
 program
   .name('storm-radar-alert')
@@ -17,23 +18,26 @@ program
 program
   .command('start')
   .description('serve live weather, the app and the console')
-  .action(() => serve(where));
+  .action(async () => (await serving()).serve(where));
 program
   .command('demo')
   .description('serve a fictional hurricane drill, with no network')
-  .action(() => serve({ ...where, drill: true }));
+  .action(async () => (await serving()).serve({ ...where, drill: true }));
 program
   .command('check')
   .description('call each configured service once and report what it answered')
-  .action(async () => void (process.exitCode = (await checkSources(where, console.log)) ? 0 : 1));
+  .action(async () => {
+    const { checkSources } = await checking();
+    process.exitCode = (await checkSources(where, console.log)) ? 0 : 1;
+  });
 program
   .command('backup <file>')
   .description('copy the store to a new file, also while the server runs')
-  .action(async (file: string) => console.log(await backUp(process.env, file)));
+  .action(async (file: string) => console.log(await (await backups()).backUp(process.env, file)));
 program
   .command('restore <file>')
   .description('fill an empty store from a backup')
-  .action(async (file: string) => console.log(await restore(process.env, file)));
+  .action(async (file: string) => console.log(await (await backups()).restore(process.env, file)));
 program.addCommand(accountCommands(where));
 
 try {

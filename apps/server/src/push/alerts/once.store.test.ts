@@ -1,7 +1,8 @@
 import { HOUR, MINUTE } from '@storm/core/time';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../../test/phones.ts';
 import { emptyStore } from '../../../test/server.ts';
+import { Claim } from '../matching/claims.ts';
 
 const BRANDON = { id: 'brandon', name: 'Brandon', lat: 27.94, lon: -82.29 };
 const BOTH = boxAround(TAMPA, 0.3);
@@ -195,6 +196,35 @@ test('a message that is replaced before its turn reaches each phone once, in its
     { phone: 'ana', data: { alertId: update.properties.id } },
   ]);
   expect(await server.issue([update], { afterMinutes: 1 })).toEqual([]);
+});
+
+test('an update that arrives while another process is matching repeats nothing for a second covered place', async () => {
+  const store = await emptyStore();
+  const first = await pushServer({ store });
+  const second = await pushServer({ store, after: first });
+  await first.register('ana', [TAMPA, { ...TAMPA, id: 'work', name: 'Work', lat: 27.96 }]);
+  await first.delivered();
+  const warning = first.alert('HU.W');
+  first.serveList([warning]);
+  await first.sources.poll('nws-alerts');
+
+  // The first process pauses after the chunk with the place where Ana is.
+  let resume;
+  const paused = new Promise((pause) => {
+    const { take } = Claim.prototype;
+    vi.spyOn(Claim.prototype, 'take').mockImplementationOnce(async function (candidates) {
+      await take.call(this, candidates);
+      return new Promise((goOn) => pause((resume = () => goOn(true))));
+    });
+  });
+  onTestFinished(() => vi.restoreAllMocks());
+  const matching = first.jobs.run('push-match');
+  await paused;
+  const early = await second.issue([second.alert('HU.W', { action: 'CON', replaces: [warning] })]);
+  resume();
+  await matching;
+
+  expect(titles([...early, ...(await second.delivered())])).toEqual(['ana: Hurricane Warning: Tampa']);
 });
 
 test('a warning that comes back after minutes off the list reaches only those who registered meanwhile', async () => {

@@ -15,8 +15,9 @@ const RECIPIENTS_PER_CHUNK = 2000;
 interface Match {
   claim: Claim;
   chunks: AsyncGenerator<Candidate[]>;
-  renewAt: number;
 }
+
+const idsOf = (matches: Match[]): number[] => matches.map(({ claim }) => claim.notice.id);
 
 const candidateAt = (device: number, place: DevicePlace | undefined): Candidate[] =>
   place ? [{ place: placeNumber(device, place.slot), part: 0, profile: place.profile }] : [];
@@ -24,6 +25,7 @@ const candidateAt = (device: number, place: DevicePlace | undefined): Candidate[
 /** Finds the recipients of stored notices. After each chunk it turns to whichever notice is most urgent. */
 export class Matcher {
   readonly #machinery: Machinery;
+  #renewAt = 0;
 
   constructor(machinery: Machinery) {
     this.#machinery = machinery;
@@ -31,7 +33,7 @@ export class Matcher {
 
   /** Resolves when no notice is left for this process to match. */
   async run(): Promise<void> {
-    const { jobs, log, db } = this.#machinery;
+    const { jobs, log } = this.#machinery;
     const begun: Match[] = [];
     while (!jobs.signal.aborted) {
       const overtaking = await this.#begin(begun.at(-1)?.claim.notice.priority);
@@ -39,6 +41,7 @@ export class Matcher {
       const match = begun.at(-1);
       if (!match) return;
       try {
+        await this.#renew(begun);
         if (await this.#advance(match)) continue;
       } catch (error) {
         // One subject's fault must not hold up the others' notices. This one is tried again when its lease ends.
@@ -46,9 +49,7 @@ export class Matcher {
       }
       begun.pop();
     }
-    const unfinished = begun.map(({ claim }) => claim.notice.id);
-    if (unfinished.length)
-      await db.updateTable('push_notices').set({ match_due_at: 0 }).where('id', 'in', unfinished).execute();
+    if (begun.length) await this.#dueAt(0, idsOf(begun)).execute();
   }
 
   async #begin(moreUrgentThan = 2 ** 30): Promise<Match | undefined> {
@@ -66,39 +67,58 @@ export class Matcher {
     for (const { id } of waiting) {
       const notice = await notices.get(id);
       const rules = kinds.get(notice.kind);
-      if (!rules || rules.knows?.(notice) === false) continue;
-      const { numUpdatedRows } = await this.#lease(id)
-        .where('match_due_at', '<=', Date.now())
-        .executeTakeFirst();
-      if (!numUpdatedRows) continue;
-      return {
-        claim: new Claim(notice, this.#machinery),
-        chunks: this.#candidates(notice),
-        renewAt: Date.now() + LEASE_MS / 2,
-      };
+      if (!rules || rules.knows?.(notice) === false || !(await this.#lease(notice))) continue;
+      return { claim: new Claim(notice, this.#machinery), chunks: this.#candidates(notice) };
     }
     return undefined;
   }
 
-  #lease(id: number) {
-    return this.#machinery.db
-      .updateTable('push_notices')
-      .set({ match_due_at: Date.now() + LEASE_MS })
-      .where('id', '=', id);
+  async #lease(notice: StoredNotice): Promise<boolean> {
+    if (await this.#mustWait(notice)) return false;
+    const { numUpdatedRows } = await this.#dueAt(Date.now() + LEASE_MS, [notice.id])
+      .where('match_due_at', '<=', Date.now())
+      .executeTakeFirst();
+    if (!numUpdatedRows) return false;
+    // Another process may have leased the other message in the same moment.
+    if (!(await this.#mustWait(notice))) return true;
+    await this.#dueAt(0, [notice.id]).execute();
+    return false;
+  }
+
+  /**
+   * Whether another round of the event is being matched. Until that has noted all of a phone's covered places, this
+   * one would take them for places that it newly reaches. A rise in the threat is pushed anyway, and never waits.
+   */
+  async #mustWait({ eventKey, round, threat }: StoredNotice): Promise<boolean> {
+    const { db, notices } = this.#machinery;
+    if (!round) return false;
+    const leased = db
+      .selectFrom('push_notices')
+      .select('id')
+      .where('event_key', '=', eventKey)
+      .where('match_due_at', '>', Date.now());
+    const others = await Promise.all((await leased.execute()).map(({ id }) => notices.get(id)));
+    return others.some((other) => other.round !== round && other.threat >= threat);
+  }
+
+  /** Also for the notices that were overtaken. */
+  async #renew(begun: Match[]): Promise<void> {
+    if (Date.now() < this.#renewAt) return;
+    this.#renewAt = Date.now() + LEASE_MS / 4;
+    await this.#dueAt(Date.now() + LEASE_MS, idsOf(begun))
+      .where('match_due_at', '>', 0)
+      .execute();
+  }
+
+  #dueAt(time: number, ids: number[]) {
+    return this.#machinery.db.updateTable('push_notices').set({ match_due_at: time }).where('id', 'in', ids);
   }
 
   /** Resolves to false when the notice is finished. */
-  async #advance(match: Match): Promise<boolean> {
+  async #advance({ claim, chunks }: Match): Promise<boolean> {
     const { db, metrics } = this.#machinery;
-    const { claim, chunks } = match;
     const next = await chunks.next();
-    if (!next.done && (await claim.take(next.value))) {
-      if (Date.now() > match.renewAt) {
-        await this.#lease(claim.notice.id).execute();
-        match.renewAt = Date.now() + LEASE_MS / 2;
-      }
-      return true;
-    }
+    if (!next.done && (await claim.take(next.value))) return true;
     await db
       .updateTable('push_notices')
       .set({ match_due_at: null, passed_over: JSON.stringify(claim.passedOver) })

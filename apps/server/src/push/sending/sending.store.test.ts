@@ -180,8 +180,7 @@ test('a phone whose second push never left still hears that the warning ended', 
 
 test('two processes share Expo’s rate, and a tornado warning overtakes a hurricane warning that is draining', async () => {
   const [store, env] = [await emptyStore(), { EXPO_PUSHES_PER_SECOND: '200' }];
-  // The margin is for a busy machine. Without pacing, all 400 would arrive at once.
-  const first = await pushServer({ store, env, expo: { perSecond: 300 } });
+  const first = await pushServer({ store, env });
   const second = await pushServer({ store, env, after: first });
   await registerMany(first, 400);
   const farm = { id: 'farm', name: 'Farm', lat: 28.0, lon: -82.4 };
@@ -204,6 +203,7 @@ test('two processes share Expo’s rate, and a tornado warning overtakes a hurri
   const drainingBegan = new Promise((began) => (first.expo.before = () => began()));
   first.serveList([hurricane]);
   await first.sources.poll('nws-alerts');
+  const startedAt = Date.now();
   const draining = first.push.drain();
   await drainingBegan;
   second.serveList([hurricane, tornado]);
@@ -213,7 +213,8 @@ test('two processes share Expo’s rate, and a tornado warning overtakes a hurri
   const order = first.expo.accepted.map(({ title }) => title);
   expect(order).toHaveLength(402);
   expect(order.indexOf('Tornado Warning: Farm')).toBeLessThan(order.lastIndexOf('Hurricane Warning: Tampa'));
-  expect(first.expo.refusals).toEqual([]);
+  // Four batches of a hundred, half a second apart. A busy machine can only make that longer.
+  expect(Date.now() - startedAt).toBeGreaterThanOrEqual(1500);
 });
 
 test('stopping a notice drops what has not left, and a retraction reaches only those who got it', async () => {
