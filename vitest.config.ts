@@ -7,8 +7,8 @@ const postgresOnly = '**/*.postgres.test.ts';
 const shared = {
   isolate: false,
   restoreMocks: true,
-  testTimeout: 300_000,
-  hookTimeout: 300_000,
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
   retry: process.env.CI ? 1 : 0,
 };
 

@@ -89,7 +89,7 @@ export function playExpo(mirror, { perSecond = Infinity, accessToken } = {}) {
       }
       if (!fits(pushes.length)) return refuse(response, 429, 'TOO_MANY_REQUESTS');
       const data = pushes.map(ticketFor);
-      await expo.after(pushes, request);
+      await expo.after(pushes, request, response);
       return { data };
     }),
   );

@@ -45,12 +45,16 @@ test('with two of three processes killed mid-send, nobody is missed and only bat
   // The gateway takes batches but holds back its answers, until every process is waiting for some.
   const gate = new EventEmitter().setMaxListeners(0);
   const inFlight = [new Set(), new Set(), new Set()];
-  let isHolding = true;
-  expo.after = async (pushes, { headers }) => {
+  let [isHolding, mostHeld] = [true, 0];
+  const held = [0, 0, 0];
+  expo.after = async (pushes, { headers }, response) => {
     const sender = Number(headers.authorization.at(-1));
     // A killed process's last requests can still be arriving after the gate has opened.
     if (isHolding || sender !== 2) for (const { to } of pushes) inFlight[sender].add(to);
     if (!isHolding) return;
+    mostHeld = Math.max(mostHeld, (held[sender] += pushes.length));
+    // On a slow machine a held batch times out, and another takes its place.
+    response.once('close', () => (held[sender] -= pushes.length));
     if (inFlight.every(({ size }) => size)) gate.emit('all-sending');
     await once(gate, 'open');
   };
@@ -87,6 +91,8 @@ test('with two of three processes killed mid-send, nobody is missed and only bat
   const depth = async () =>
     /queue_depth{provider="expo"} (\d+)/.exec(await (await fetch(`${servers[2].url}/metrics`)).text())[1];
   await expect.poll(depth, { timeout: 90_000, interval: 250 }).toBe('0');
+  const reached = () => new Set(expo.accepted.map(({ to }) => to)).size;
+  await expect.poll(reached, { timeout: 30_000, interval: 250 }).toBe(STORED + JOINING);
   const counts = new Map();
   for (const { to } of expo.accepted) counts.set(to, (counts.get(to) ?? 0) + 1);
 
@@ -94,6 +100,6 @@ test('with two of three processes killed mid-send, nobody is missed and only bat
   expect([...lost].filter((to) => counts.get(to) < 2)).toEqual([]);
   // On a slow machine the survivor's held batches time out, and those too are in doubt.
   expect([...counts].filter(([to, count]) => count > 1 && !lost.has(to) && !inFlight[2].has(to))).toEqual([]);
-  expect(lost.size).toBeLessThanOrEqual(2 * (MOST_IN_FLIGHT + MOST_BATCHES_PER_LEASE) * 100);
+  expect(mostHeld).toBeLessThanOrEqual((MOST_IN_FLIGHT + MOST_BATCHES_PER_LEASE) * 100);
   expect(new Set(expo.accepted.map(({ collapseId }) => collapseId)).size).toBe(1);
 }, 145_000);

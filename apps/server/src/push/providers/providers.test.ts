@@ -56,6 +56,19 @@ function skipAhead(ms) {
 }
 
 describe('Expo', () => {
+  test('past 600 a second, a batch is put off together with all the others', async () => {
+    const mirror = await testMirror();
+    const expo = playExpo(mirror, { perSecond: 600 });
+    const provider = closing(expoProvider(http1(upstreamTo(mirror)), {}));
+    const batch = Array.from({ length: 100 }, (_, phone) => pushTo(tokenOf(phone)));
+    // The clock stands still from here on.
+    skipAhead(0);
+    for (let sent = 0; sent < 6; sent++) await provider.send(batch);
+
+    expect((await provider.send(batch))[99]).toMatchObject({ result: 'retry', overQuota: true });
+    expect([expo.accepted.length, expo.refusals]).toEqual([600, ['TOO_MANY_REQUESTS']]);
+  });
+
   test('needs the right access token, and fits the largest push', async () => {
     const mirror = await testMirror();
     const expo = playExpo(mirror, { accessToken: 'right' });
