@@ -304,3 +304,12 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await server.stop();
   }
 });
+
+test('a failing push pipeline shows on every page', async ({ page, drill }) => {
+  const problems = ['Pushes through fcm are failing.'];
+  await page.route('**/health', (route) => route.fulfill({ json: { problems, sources: {} } }));
+  await joinStaff(page, drill, 'pipeline', 'Duty forecaster');
+  await expect(page.getByText(problems[0])).toBeVisible();
+  await goTo(page, 'Write');
+  await expect(page.getByText('Warnings may not be reaching phones')).toBeVisible();
+});

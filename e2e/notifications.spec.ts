@@ -116,3 +116,18 @@ test.describe('without permission', () => {
     await expectAccessible(page);
   });
 });
+
+test('in low-data mode, pushes register without downloading the app, even after a failed fetch of their code', async ({
+  page,
+  drill,
+}) => {
+  await openApp(page, drill, '/settings/reach', { saved: { 'low-data': true } });
+  await expect(page.getByText(/^Registered for/)).toBeVisible();
+  let tries = 0;
+  await page.route('**/upkeep-*.js', (route) => (++tries === 1 ? route.abort() : route.continue()));
+  await page.reload();
+  await expect.poll(() => tries).toBe(2);
+  await page.getByRole('button', { name: 'Send a test notification' }).click();
+  await expect.poll(async () => (await shownTitles(page)).join()).toMatch(/test/i);
+  expect(await page.evaluate(() => caches.keys())).toEqual([]);
+});

@@ -5,6 +5,7 @@ const fresh = () => ({
   answer: 'granted',
   token: 'a'.repeat(64),
   channels: {},
+  muted: [],
   tray: [],
   lastResponse: null,
 });
@@ -25,13 +26,19 @@ const listen = (name) => (listener) => (
 
 module.exports = {
   phone,
-  AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+  AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
   AndroidNotificationVisibility: { PUBLIC: 1 },
   getPermissionsAsync: async () => status(),
   requestPermissionsAsync: async () => ((phone.permission = phone.answer), status()),
   getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[phone]' }),
   getDevicePushTokenAsync: async () => (phone.emit('token', { data: phone.token }), { data: phone.token }),
   setNotificationChannelAsync: async (id, channel) => void (phone.channels[id] = channel),
+  getNotificationChannelsAsync: async () =>
+    Object.entries(phone.channels).map(([id, channel]) => ({
+      id,
+      ...channel,
+      importance: phone.muted.includes(id) ? 2 : channel.importance,
+    })),
   setNotificationHandler: (handler) => void (phone.handler = handler),
   scheduleNotificationAsync: async (request) => void phone.tray.push({ request }),
   getPresentedNotificationsAsync: async () => phone.tray,

@@ -29,6 +29,25 @@ async function openPush(data) {
   return page.focus();
 }
 
+/** A browser may replace a subscription while no page is open. The page has left what the server was last told. */
+async function renewSubscription({ oldSubscription, newSubscription }) {
+  for (const page of await openPages()) page.postMessage({ type: 'push-token-changed', content: true });
+  const kept = await (await caches.match('push-record', { cacheName: 'push' }))?.json();
+  if (!kept) return;
+  const subscription =
+    newSubscription ?? (await self.registration.pushManager.subscribe(oldSubscription.options));
+  const { endpoint, keys } = subscription.toJSON();
+  const pushToken = `webpush:${JSON.stringify({ endpoint, keys })}`;
+  // The old record goes when the push service reports it gone, or when the app next opens.
+  await fetch(kept.url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ ...kept.record, pushToken }),
+  });
+}
+
+self.addEventListener('pushsubscriptionchange', (event) => event.waitUntil(renewSubscription(event)));
+
 self.addEventListener('push', (event) => event.waitUntil(receivePush(event.data.json())));
 
 self.addEventListener('message', (event) => {

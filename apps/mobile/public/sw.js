@@ -5,15 +5,28 @@ importScripts('offline-files.js', 'push-worker.js');
 const { version, paths } = self.OFFLINE_FILES;
 const CACHE = `app-${version}`;
 
-self.addEventListener('install', (event) => {
-  event.waitUntil(caches.open(CACHE).then((cache) => cache.addAll(paths)));
+// `addAll` stores every file or none, so a cache that has the page is whole.
+const hasApp = async (cacheName) => Boolean(await caches.match('index.html', { cacheName }));
+
+let keeping;
+
+function keepApp() {
+  const download = async () => (await hasApp(CACHE)) || (await caches.open(CACHE)).addAll(paths);
+  return (keeping ??= download().finally(() => (keeping = undefined)));
+}
+
+// Pushes need only a worker, so a first one downloads nothing until a page asks. One that would replace a kept
+// app must have all of the new one, or fail and leave the old in place.
+self.addEventListener('install', (event) => event.waitUntil(hasApp().then((isKept) => isKept && keepApp())));
+
+self.addEventListener('message', (event) => {
+  if (event.data?.type === 'keep-app') event.waitUntil(keepApp().then(() => self.clients.claim()));
 });
 
 self.addEventListener('activate', (event) => {
-  const older = caches.keys().then((names) => names.filter((name) => name !== CACHE));
-  event.waitUntil(
-    older.then((names) => Promise.all([self.clients.claim(), ...names.map((name) => caches.delete(name))])),
-  );
+  const isOlder = (name) => name.startsWith('app-') && name !== CACHE;
+  const older = caches.keys().then((names) => names.filter(isOlder));
+  event.waitUntil(older.then((names) => Promise.all(names.map((name) => caches.delete(name)))));
 });
 
 self.addEventListener('fetch', (event) => {

@@ -21,7 +21,12 @@ export function serve(given = {}) {
     requests.push(request);
     if (!(path in routes)) throw new TypeError('Network request failed');
     const reply = typeof routes[path] === 'function' ? await routes[path](request) : routes[path];
-    return { ok: true, status: 200, headers: new Map(), json: async () => JSON.parse(JSON.stringify(reply)) };
+    return {
+      ok: true,
+      status: reply === undefined ? 204 : 200,
+      headers: new Map(),
+      json: async () => JSON.parse(JSON.stringify(reply)),
+    };
   };
   return { routes, requests };
 }

@@ -13,6 +13,8 @@ function createAudioPlayer({ uri }) {
     play() {},
     pause() {},
     remove() {},
+    release: jest.fn(),
+    replace: jest.fn((source) => Object.assign(player, source, { currentTime: 0 })),
   };
   players.push(player);
   return player;

@@ -17,6 +17,8 @@ export const ORLANDO = city('Orlando', 28.54, -81.38, 'Orange');
 export const PENSACOLA = city('Pensacola', 30.42, -87.22, 'Escambia', 'America/Chicago');
 export const SIESTA_KEY = { ...city('Siesta Key', 27.26785, -82.54526, 'Sarasota'), kind: 'pin' };
 
+export const locatedAt = (place, more) => ({ ...place, id: 'gps', kind: 'gps', isCurrentGps: true, ...more });
+
 /** The saved values of someone who is past onboarding. The first place is the active one. */
 export function savedWith({ places = [TAMPA], saved = {} } = {}) {
   const withActive = places.map((place, index) => ({ ...place, isActive: index === 0 }));

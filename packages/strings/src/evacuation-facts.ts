@@ -9,7 +9,7 @@ export const evacuationFactStrings = defineStrings({
     zoneSource: 'From the state’s evacuation zone map. A zone is not a flood insurance zone.',
     zoneGaps:
       'From the state’s evacuation zone map, which can leave out military bases and other federal land.',
-    zoneOfCity: 'This place is a city, not a home.',
+    zoneOfCity: 'This place is a city or a rough location, not a home.',
     zoneUnknown: {
       'not-loaded': 'The state’s zone map could not be read.',
       'no-county-data': 'The state’s map has no zones for this county. Many inland counties have none.',
@@ -39,7 +39,7 @@ export const evacuationFactStrings = defineStrings({
       no_forecast: 'The hurricane center and the weather service have none in force.',
       unknown: 'The surge forecasts could not be read. Do not take this as all clear.',
     },
-    surgeOfCity: 'This is for the middle of the city. Homes nearer the water can differ.',
+    surgeOfCity: 'This is for the middle of the area. Homes nearer the water can differ.',
     surgeFeet: (feet: string, coast: string, storm: string, advisory: string) =>
       `${feet} above ground is possible somewhere along this coast: ${coast} (${storm}, advisory ${advisory}).`,
     orderKinds: {
@@ -61,7 +61,7 @@ export const evacuationFactStrings = defineStrings({
     zoneSource: 'Según el mapa estatal de zonas de evacuación. No es la zona del seguro contra inundaciones.',
     zoneGaps:
       'Según el mapa estatal de zonas de evacuación, que puede omitir bases militares y otras tierras federales.',
-    zoneOfCity: 'Este lugar es una ciudad, no una casa.',
+    zoneOfCity: 'Este lugar es una ciudad o una ubicación aproximada, no una casa.',
     zoneUnknown: {
       'not-loaded': 'No se pudo leer el mapa estatal de zonas.',
       'no-county-data':
@@ -93,7 +93,7 @@ export const evacuationFactStrings = defineStrings({
       no_forecast: 'El centro de huracanes y el servicio meteorológico no tienen ninguno vigente.',
       unknown: 'No se pudieron leer los pronósticos de marejada. Esto no significa que no haya peligro.',
     },
-    surgeOfCity: 'Esto es para el centro de la ciudad. Puede ser distinto más cerca del agua.',
+    surgeOfCity: 'Esto es para el centro del área. Puede ser distinto más cerca del agua.',
     surgeFeet: (feet, coast, storm, advisory) =>
       `Son posibles ${feet} sobre el suelo en algún punto de esta costa: ${coast} (${storm}, boletín ${advisory}).`,
     orderKinds: {
@@ -114,7 +114,7 @@ export const evacuationFactStrings = defineStrings({
     zoneResults: { outside: 'Pa nan yon zòn', unknown: 'Nou pa konnen', city: 'Li bezwen yon adrès' },
     zoneSource: 'Dapre kat zòn evakyasyon eta a. Se pa menm ak zòn asirans inondasyon.',
     zoneGaps: 'Dapre kat zòn evakyasyon eta a, ki ka pa gen baz militè ak lòt tè federal.',
-    zoneOfCity: 'Kote sa a se yon vil, se pa yon kay.',
+    zoneOfCity: 'Kote sa a se yon vil oswa yon pozisyon ki pa egzak, se pa yon kay.',
     zoneUnknown: {
       'not-loaded': 'Nou pa t ka li kat zòn eta a.',
       'no-county-data': 'Kat eta a pa gen zòn pou konte sa a. Anpil konte ki lwen lanmè pa genyen.',
@@ -145,7 +145,7 @@ export const evacuationFactStrings = defineStrings({
       no_forecast: 'Sant siklòn nan ak sèvis meteyo a pa gen okenn ki an vigè.',
       unknown: 'Nou pa t ka li previzyon lanmè k ap monte yo. Sa pa vle di pa gen danje.',
     },
-    surgeOfCity: 'Sa se pou mitan vil la. Li ka diferan pou kay ki pi pre dlo a.',
+    surgeOfCity: 'Sa se pou mitan katye a oswa vil la. Li ka diferan pou kay ki pi pre dlo a.',
     surgeFeet: (feet, coast, storm, advisory) =>
       `Dlo ka monte ${feet} sou tè a yon kote sou kòt sa a: ${coast} (${storm}, bilten ${advisory}).`,
     orderKinds: {

@@ -19,7 +19,8 @@ export const evacuationVerdictStrings = defineStrings({
     inSurgeAreaAdvice:
       'Get ready to leave. Check your county’s orders now, and go as soon as you are told to.',
     needsAddress: 'Which zone is your home in?',
-    needsAddressAdvice: 'Zones change from street to street, so the middle of a city cannot tell you.',
+    needsAddressAdvice:
+      'Zones change from street to street, so the middle of a city or a rough location cannot tell you.',
     inZone: (zone: string) => `You are in Zone ${zone}`,
     inZoneAdvice: 'Leave when your county orders this zone out. Tens of miles inland is usually far enough.',
     outsideZones: 'Not in a mapped evacuation zone',
@@ -54,7 +55,7 @@ export const evacuationVerdictStrings = defineStrings({
       'Prepárese para salir. Consulte ahora las órdenes de su condado y váyase en cuanto se lo indiquen.',
     needsAddress: '¿En qué zona está su casa?',
     needsAddressAdvice:
-      'Las zonas cambian de una calle a otra, así que el centro de una ciudad no se lo dice.',
+      'Las zonas cambian de una calle a otra, así que el centro de una ciudad o una ubicación aproximada no se lo dice.',
     inZone: (zone) => `Está en la Zona ${zone}`,
     inZoneAdvice:
       'Salga cuando su condado ordene evacuar esta zona. Suele bastar con ir unas decenas de millas tierra adentro.',
@@ -88,7 +89,8 @@ export const evacuationVerdictStrings = defineStrings({
     inSurgeArea: 'Lanmè ka anvayi kote sa a',
     inSurgeAreaAdvice: 'Pare pou pati. Tcheke lòd konte w la kounye a, epi ale kou yo di w ale.',
     needsAddress: 'Nan ki zòn kay ou ye?',
-    needsAddressAdvice: 'Zòn yo chanje de yon ri a yon lòt, kidonk mitan yon vil pa ka di w sa.',
+    needsAddressAdvice:
+      'Zòn yo chanje de yon ri a yon lòt, kidonk mitan yon vil oswa yon pozisyon ki pa egzak pa ka di w sa.',
     inZone: (zone) => `Ou nan Zòn ${zone}`,
     inZoneAdvice: 'Pati lè konte w la bay lòd evakye zòn sa a. Kèk dizèn mil lwen lanmè a konn sifi.',
     outsideZones: 'Pa nan yon zòn evakyasyon sou kat la',

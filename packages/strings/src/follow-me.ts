@@ -10,6 +10,7 @@ export const followMeStrings = defineStrings({
     running: 'Warnings follow your location.',
     refused: 'Follow me needs location access set to “Always”.',
     alertsAreFor: (place: string) => `Your location for alerts: ${place}`,
+    lostSince: (when: string) => `As of ${when}. No newer location was found. Check that location is on.`,
     asOf: (when: string) => `As of ${when}. It moves only while the app is open.`,
   },
   es: {
@@ -21,6 +22,8 @@ export const followMeStrings = defineStrings({
     running: 'Los avisos siguen su ubicación.',
     refused: 'Seguirme necesita el acceso a la ubicación en «Siempre».',
     alertsAreFor: (place) => `Su ubicación para las alertas: ${place}`,
+    lostSince: (when) =>
+      `Actualizada: ${when}. No se encontró una más reciente. Revise que la ubicación esté activada.`,
     asOf: (when) => `Actualizada: ${when}. Solo cambia con la app abierta.`,
   },
   ht: {
@@ -32,6 +35,8 @@ export const followMeStrings = defineStrings({
     running: 'Avètisman yo ap suiv pozisyon ou.',
     refused: 'Suiv mwen bezwen aksè a pozisyon ou sou «Toujou».',
     alertsAreFor: (place) => `Pozisyon ou pou alèt yo: ${place}`,
+    lostSince: (when) =>
+      `Dènye mizajou: ${when}. Nou pa jwenn yon pozisyon ki pi nouvo. Tcheke si lokalizasyon an limen.`,
     asOf: (when) => `Dènye mizajou: ${when}. Li chanje sèlman lè app la ouvri.`,
   },
 });

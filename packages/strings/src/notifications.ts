@@ -5,7 +5,7 @@ export const notificationStrings = defineStrings({
     title: 'Notifications',
     choose: 'What notifies you',
     open: 'Open',
-    unsent: 'Saved on this device. It takes effect when the server can be reached.',
+    unsent: 'For notifications, your last change takes effect when the server can be reached.',
     tones: {
       emergency: 'Emergencies',
       warning: 'Warnings',
@@ -31,7 +31,7 @@ export const notificationStrings = defineStrings({
     title: 'Notificaciones',
     choose: 'Qué le notifica',
     open: 'Abrir',
-    unsent: 'Guardado en este dispositivo. Se aplicará cuando haya conexión con el servidor.',
+    unsent: 'En las notificaciones, su último cambio se aplicará cuando haya conexión con el servidor.',
     tones: {
       emergency: 'Emergencias',
       warning: 'Avisos',
@@ -57,7 +57,7 @@ export const notificationStrings = defineStrings({
     title: 'Notifikasyon',
     choose: 'Sa k ap avèti w',
     open: 'Ouvri',
-    unsent: 'Li anrejistre sou aparèy sa a. L ap aplike lè nou ka jwenn sèvè a.',
+    unsent: 'Pou notifikasyon yo, dènye chanjman ou fè a ap aplike lè nou ka jwenn sèvè a.',
     tones: { emergency: 'Ijans', warning: 'Avètisman', watch: 'Siveyans ak nouvèl', quiet: 'Avi ak bilten' },
     off: {
       title: 'Notifikasyon yo fèmen',

@@ -25,7 +25,7 @@ export const shellStrings = defineStrings({
     noSources: 'The server reaches no weather source. To try the app without one, run "npm run demo".',
     troubles: {
       server: 'Could not reach the server. Showing what was saved.',
-      source: 'A weather source is not answering. Showing its last data.',
+      source: 'A weather source is not answering. Its data is old or missing.',
     },
     crashed: 'This screen stopped working.',
     textPage: 'Open the text-only page',
@@ -59,7 +59,7 @@ export const shellStrings = defineStrings({
     noSources: 'El servidor no llega a ninguna fuente. Para probar la app sin ellas, ejecute "npm run demo".',
     troubles: {
       server: 'No se pudo contactar al servidor. Se muestra lo guardado.',
-      source: 'Una fuente no responde. Se muestran sus últimos datos.',
+      source: 'Una fuente del tiempo no responde. Sus datos son antiguos o faltan.',
     },
     crashed: 'Esta pantalla dejó de funcionar.',
     textPage: 'Abrir la página de solo texto',
@@ -93,7 +93,7 @@ export const shellStrings = defineStrings({
     noSources: 'Sèvè a pa ka jwenn okenn sous meteyo. Pou eseye app la san yo, lanse "npm run demo".',
     troubles: {
       server: 'Nou pa ka jwenn sèvè a. Men sa ki te anrejistre.',
-      source: 'Gen yon sous meteyo ki pa reponn. Men dènye done li yo.',
+      source: 'Yon sous meteyo pa reponn. Done li yo ansyen oswa yo manke.',
     },
     crashed: 'Ekran sa a sispann mache.',
     textPage: 'Louvri paj tèks sèlman an',

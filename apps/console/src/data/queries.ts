@@ -9,6 +9,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { request, SESSION_PATH } from './api.ts';
 
 export interface Health {
+  /** Why warnings are not getting through, in sentences. */
+  problems: string[];
   sources: Record<string, Freshness & { problem: string | null }>;
 }
 

@@ -19,6 +19,7 @@ import { failingSources } from '../status/sources.tsx';
 import { Problem, Tag } from '../ui/signs.tsx';
 import { ModeBand } from './mode-band.tsx';
 import { Notices } from './notice.tsx';
+import { PipelineTrouble } from './pipeline-trouble.tsx';
 
 function Navigation(): ReactNode {
   const [location] = useLocation();
@@ -85,6 +86,7 @@ export function Shell({ children }: { children: ReactNode }): ReactNode {
       </header>
       <Navigation />
       <main id="page">
+        <PipelineTrouble />
         <Notices>{children}</Notices>
       </main>
     </div>

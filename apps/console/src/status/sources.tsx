@@ -15,7 +15,7 @@ export function failingSources(health: Health | undefined): string[] {
   return Object.entries(health?.sources ?? {}).flatMap(([id, { state }]) => (state === 'fresh' ? [] : id));
 }
 
-export function SourceTable({ sources }: Health): ReactNode {
+export function SourceTable({ sources }: Pick<Health, 'sources'>): ReactNode {
   const now = useNow();
   const worstFirst = Object.entries(sources).sort(
     ([, a], [, b]) => STATES[a.state].rank - STATES[b.state].rank,

@@ -253,3 +253,7 @@ p.feed-preview {
     align-items: baseline;
   }
 }
+
+.pipeline-trouble {
+  margin-bottom: 1rem;
+}

@@ -1,5 +1,5 @@
 import { Mode } from '@storm/core/server-info';
-import { SECOND } from '@storm/core/time';
+import { MINUTE, SECOND } from '@storm/core/time';
 import { atom, useAtomValue } from 'jotai';
 import { z } from 'zod';
 import { savedValue } from './saved-value.ts';
@@ -13,6 +13,9 @@ export const knownServer = savedValue({
 
 /** The device's own time. Use it only to measure how long ago something happened on this device. */
 export const deviceNow = (): number => new Date().getTime();
+
+/** A stamp from before the device's clock was put back. What bears it may be of any age. */
+export const isAhead = (stamp: number, time = deviceNow()): boolean => stamp - time > MINUTE;
 
 /** The server's time, which decides what has expired even when the phone's clock is wrong. */
 export function now(): number {

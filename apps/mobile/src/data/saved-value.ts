@@ -9,6 +9,11 @@ const heldAtom = atom<ReadonlyMap<string, Entry>>(new Map());
 /** The last save that failed, so that the user can be told. A change that `isHeld` lasts while the app is open. */
 export const failedSaveAtom = atom<{ isHeld: boolean } | undefined>(undefined);
 
+let hasLoaded = false;
+
+/** False when storage would not open. Saved values then read as on a first start, whatever the user had. */
+export const areSavedValuesLoaded = (): boolean => hasLoaded;
+
 /** Resolves once saved values can be read. They then follow the database, other browser tabs included. */
 export async function loadSavedValues(): Promise<void> {
   const all = (await database()).saved.find();
@@ -16,6 +21,7 @@ export async function loadSavedValues(): Promise<void> {
     all.$.subscribe({
       next(documents) {
         getDefaultStore().set(entriesAtom, new Map(documents.map((entry) => [entry.key, entry.toJSON()])));
+        hasLoaded = true;
         loaded();
       },
       error,

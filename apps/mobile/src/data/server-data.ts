@@ -4,7 +4,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { createContext, use, useMemo } from 'react';
 import { callServer, type ApiRequest } from './api.ts';
-import { deviceNow, deviceNowAtom, now } from './clock.ts';
+import { deviceNow, deviceNowAtom, isAhead, now } from './clock.ts';
 import { queryClient } from './query-client.ts';
 import { cachedReply, cacheReply } from './reply-cache.ts';
 import { noteTrouble } from './trouble.ts';
@@ -30,6 +30,8 @@ export interface ServerData<Reply> {
   freshness: Freshness;
   /** The last attempt did not reach the server. */
   offline: boolean;
+  /** The data is the server's present answer and no saved copy, so what it says of its own sources holds. */
+  isLive: boolean;
   /** A request is under way and there is nothing current to show yet. */
   loading: boolean;
   refresh(): Promise<unknown>;
@@ -39,9 +41,16 @@ const OFFLINE_RETRY_MS = 15 * SECOND;
 const SOURCE_RETRY_MS = 30 * SECOND;
 /** A server that has just started has its data within moments. */
 const FIRST_DATA_RETRY_MS = 3 * SECOND;
+const FIRST_DATA_TRIES = 10;
 
 const freshnessIn = (reply: unknown): Freshness | undefined =>
   (reply as { freshness?: Freshness })?.freshness;
+
+/** In a copy that stands in for an answer, no part is fresh any more. */
+const noLongerFresh = (_key: string, value: unknown): unknown => (value === 'fresh' ? 'stale' : value);
+
+/** The query library would take a reply stamped in the future for current until that time came. */
+const staleAfter = (ms: number, receivedAt: number): number => (isAhead(receivedAt) ? -Infinity : ms);
 
 function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: ServerQuery<Reply>) {
   const slot = cacheAs ?? request.path;
@@ -49,33 +58,34 @@ function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: Se
   const currentForMs = seldomChanges ? refreshMs : Math.min(refreshMs, 30 * SECOND);
   return queryOptions({
     queryKey: ['server', request.path, request.body],
-    async queryFn(): Promise<Reply> {
+    async queryFn({ queryKey }): Promise<Reply> {
       const reply = await callServer(request).catch((error: unknown) => {
         noteTrouble('server', request.path, error);
         throw error;
       });
       const state = freshnessIn(reply)?.state;
-      if (state === 'stale') noteTrouble('source', request.path);
+      const hasLasted = (queryClient.getQueryState(queryKey)?.dataUpdateCount ?? 0) >= FIRST_DATA_TRIES - 1;
+      if (state === 'stale' || (state === 'unavailable' && hasLasted)) noteTrouble('source', request.path);
       // A server with nothing must not wipe out what this phone already knows.
       const kept =
         state === 'unavailable'
-          ? request.schema.safeParse(JSON.parse(copy()?.json ?? 'null')).data
+          ? request.schema.safeParse(JSON.parse(copy()?.json ?? 'null', noLongerFresh)).data
           : undefined;
       if (kept && freshnessIn(kept)?.checkedAt)
-        return { ...kept, freshness: { ...freshnessIn(kept), state: 'stale' } };
+        return { ...kept, isKept: true, freshness: { ...freshnessIn(kept), state: 'stale' } };
       if (slot) void cacheReply({ key: slot, json: JSON.stringify(reply), stamp: deviceNow() });
       return reply;
     },
     // A copy from an older release that no longer fits the schema is simply fetched again.
     initialData: () => request.schema.safeParse(JSON.parse(copy()?.json ?? 'null')).data,
     initialDataUpdatedAt: () => copy()?.stamp,
-    staleTime: ({ state }) => (state.dataUpdateCount ? currentForMs : 0),
+    staleTime: ({ state }) => staleAfter(state.dataUpdateCount ? currentForMs : 0, state.dataUpdatedAt),
     // A warning can be issued in the few seconds that the app was away.
     refetchOnWindowFocus: refreshMs < MINUTE ? 'always' : true,
     refetchInterval({ state }) {
       if (state.status === 'error') return Math.min(refreshMs, OFFLINE_RETRY_MS);
       const source = freshnessIn(state.data)?.state ?? 'fresh';
-      if (source === 'unavailable' && state.dataUpdateCount < 10) return FIRST_DATA_RETRY_MS;
+      if (source === 'unavailable' && state.dataUpdateCount < FIRST_DATA_TRIES) return FIRST_DATA_RETRY_MS;
       return source === 'fresh' ? refreshMs : Math.min(refreshMs, SOURCE_RETRY_MS);
     },
   });
@@ -86,12 +96,15 @@ export const InFrontContext = createContext(true);
 
 /** Shows the offline copy at once, then keeps it current while its screen is in front. */
 export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true } = {}): ServerData<Reply> {
-  const { data, dataUpdatedAt, errorUpdatedAt, isFetching, refetch } = useQuery({
+  const { data, dataUpdatedAt, isError, errorUpdateCount, isFetching, refetch } = useQuery({
     ...optionsFor(query),
     enabled: use(InFrontContext) && enabled,
   });
-  const offline = errorUpdatedAt > 0 && errorUpdatedAt >= dataUpdatedAt;
-  const outdated = useAtomValue(deviceNowAtom) - dataUpdatedAt > query.refreshMs + MINUTE;
+  // With no data, each new attempt clears the error. Times are not compared, because a clock can go back.
+  const offline = isError || (data === undefined && errorUpdateCount > 0);
+  // The last tick is old just after a resume.
+  const time = Math.max(useAtomValue(deviceNowAtom), deviceNow());
+  const outdated = time - dataUpdatedAt > query.refreshMs + MINUTE || isAhead(dataUpdatedAt, time);
   return useMemo(() => {
     const receivedAt = toInstant(dataUpdatedAt + now() - deviceNow());
     const own =
@@ -99,11 +112,15 @@ export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true
     const freshness: Freshness =
       own.state === 'fresh' && (offline || outdated) ? { ...own, state: 'stale' } : own;
     const loading = isFetching && !offline && (data === undefined || outdated);
-    return { data: data as Reply | undefined, freshness, offline, loading, refresh: refetch };
+    const isLive = data !== undefined && !offline && !outdated && !(data as { isKept?: true }).isKept;
+    return { data: data as Reply | undefined, freshness, offline, isLive, loading, refresh: refetch };
   }, [data, dataUpdatedAt, offline, outdated, isFetching, refetch]);
 }
 
 /** Renews the offline copy without a screen, unless it is younger than `refreshMs`. Never rejects. */
 export function keepServerData<Reply>(query: ServerQuery<Reply>): Promise<void> {
-  return queryClient.prefetchQuery({ ...optionsFor(query), staleTime: query.refreshMs });
+  return queryClient.prefetchQuery({
+    ...optionsFor(query),
+    staleTime: ({ state }) => staleAfter(query.refreshMs, state.dataUpdatedAt),
+  });
 }

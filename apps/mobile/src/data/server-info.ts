@@ -5,6 +5,7 @@ import { callServer } from './api.ts';
 import { deviceNow, knownServer } from './clock.ts';
 import { queryClient } from './query-client.ts';
 import { forgetReplies } from './reply-cache.ts';
+import { forgetWeather } from './weather-memory.ts';
 
 async function followServer(): Promise<ServerInfo> {
   const askedAt = deviceNow();
@@ -19,6 +20,7 @@ async function followServer(): Promise<ServerInfo> {
     for (const query of queryClient.getQueryCache().getAll().filter(isData)) {
       query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
     }
+    await forgetWeather();
     void queryClient.invalidateQueries({ predicate: isData });
   }
   const drifted = !known || Math.abs(known.clockOffsetMs - clockOffsetMs) > 2 * SECOND + roundTripMs;

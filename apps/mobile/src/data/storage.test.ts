@@ -19,7 +19,13 @@ async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
   jest.resetModules();
   delete globalThis.__JOTAI_DEFAULT_STORE__;
   const { z } = require('zod');
-  const { savedValue, loadSavedValues, saveHeldValues, failedSaveAtom } = require('./saved-value.ts');
+  const {
+    savedValue,
+    loadSavedValues,
+    areSavedValuesLoaded,
+    saveHeldValues,
+    failedSaveAtom,
+  } = require('./saved-value.ts');
   const cache = require('./reply-cache.ts');
   await Promise.allSettled([loadSavedValues(), cache.loadReplyCache()]);
   const [store, failures] = [require('jotai').getDefaultStore(), []];
@@ -27,6 +33,7 @@ async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
   return {
     ...cache,
     failures,
+    isLoaded: areSavedValuesLoaded(),
     saveHeldValues,
     list: savedValue({ key: 'list', schema: z.array(z.string()), initial: [], ...rules?.(z) }),
   };
@@ -77,7 +84,9 @@ test('a first value that a full disk refused is written when it is tried again',
 });
 
 test('storage that will not open keeps values for this run, and reports each save', async () => {
-  const { list, failures } = await start({ disk: join(folder, 'missing/phone.db') });
+  expect((await start()).isLoaded).toBe(true);
+  const { list, failures, isLoaded } = await start({ disk: join(folder, 'missing/phone.db') });
+  expect(isLoaded).toBe(false);
   for (const item of ['water', 'radio']) expect(await list.update((items) => [...items, item])).toBe(true);
   expect([list.get(), failures]).toEqual([
     ['water', 'radio'],
@@ -128,4 +137,24 @@ test('an old reply never takes the age of a newer one that could not be stored',
   globalThis.phoneSqlite.pragma('max_page_count = 1');
   for (const minute of [52, 53]) await cacheReply(reply('Tornado Warning. '.repeat(5000), minute));
   expect((await start({ disk: diskNow() })).cachedReply('/status')).toEqual(reply('Nothing in effect', 51));
+});
+
+test('a kill after any step of a cleanup leaves the next cleanup working', async () => {
+  const { cacheReply, forgetReplies } = await start();
+  for (const key of ['/a', '/b']) await cacheReply({ ...reply('Old', 50), key });
+  const db = globalThis.phoneSqlite;
+  const [prepare, disks] = [db.prepare.bind(db), []];
+  db.prepare = (sql) => (disks.push(diskNow()), prepare(sql));
+  await forgetReplies();
+  expect(disks.length).toBeGreaterThan(8);
+  for (const disk of disks.slice(-8)) {
+    const after = await start({ disk });
+    await after.cacheReply(reply('New', 51));
+    await after.forgetReplies();
+    expect(
+      globalThis.phoneSqlite
+        .prepare("SELECT key FROM kv WHERE key LIKE '%-doc-%' AND value LIKE '%checkedAt%'")
+        .all(),
+    ).toEqual([]);
+  }
 });

@@ -7,6 +7,8 @@ export interface Sound {
   /** Paused from outside the app: the lock screen, headphones or a phone call. */
   isHeld(): boolean;
   setVolume(volume: number): void;
+  /** Starts another address on the same player, which keeps its place on the lock screen. */
+  replace(url: string): void;
   close(): void;
 }
 
@@ -50,11 +52,18 @@ export function playSound({ url, title, artist, live, onEnd }: SoundRequest): So
     seconds: () => player.currentTime,
     isHeld: () => player.paused && !player.isBuffering && player.currentTime > 0,
     setVolume: (volume) => void (player.volume = volume),
+    replace(uri) {
+      player.replace({ uri });
+      // A player that has failed is not playing, so it would not go on by itself.
+      player.play();
+    },
     close() {
       statuses.remove();
       player.pause();
       player.clearLockScreenControls();
+      // On a phone, `remove` only takes it off the module's list.
       player.remove();
+      player.release();
     },
   };
 }

@@ -1,4 +1,9 @@
-/** Downloads the rest of the app for offline use. Browsers allow that only over HTTPS and on localhost. */
+import { activeWorker } from './service-worker.web.ts';
+
+/** Downloads the rest of the app for offline use, unless it is kept already. */
 export function keepAppOffline(): void {
-  if (!__DEV__) navigator.serviceWorker?.register('/app/sw.js').catch(() => {});
+  activeWorker().then(
+    ({ active }) => active?.postMessage({ type: 'keep-app' }),
+    () => {},
+  );
 }

@@ -1,4 +1,4 @@
-import type { LatLon } from '@storm/core/geo/point';
+import type { Fix } from '@storm/core/places/place';
 import { SECOND } from '@storm/core/time';
 import * as Location from 'expo-location';
 
@@ -6,9 +6,10 @@ import * as Location from 'expo-location';
 const PATIENCE_MS = 15 * SECOND;
 const OPTIONS = { accuracy: Location.Accuracy.High };
 
-const pointOf = ({ coords }: Location.LocationObject): LatLon => ({
+export const fixOf = ({ coords }: Location.LocationObject): Fix => ({
   lat: coords.latitude,
   lon: coords.longitude,
+  accuracyM: coords.accuracy ?? undefined,
 });
 
 export async function mayLocate(): Promise<boolean> {
@@ -16,14 +17,14 @@ export async function mayLocate(): Promise<boolean> {
 }
 
 /** Asks for permission if need be. */
-export async function locate(): Promise<LatLon | 'denied' | 'no-fix'> {
+export async function locate(): Promise<Fix | 'denied' | 'no-fix'> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
     const givenUp = new Promise<'no-fix'>(
       (resolve) => (timer = setTimeout(() => resolve('no-fix'), PATIENCE_MS)),
     );
-    return await Promise.race([Location.getCurrentPositionAsync(OPTIONS).then(pointOf), givenUp]);
+    return await Promise.race([Location.getCurrentPositionAsync(OPTIONS).then(fixOf), givenUp]);
   } catch {
     return 'no-fix';
   } finally {

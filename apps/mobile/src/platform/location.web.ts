@@ -1,5 +1,5 @@
 // expo-location for the web needs the Permissions API, which older Safari lacks, and takes a fix of any age.
-import type { LatLon } from '@storm/core/geo/point';
+import type { Fix } from '@storm/core/places/place';
 import { SECOND } from '@storm/core/time';
 
 export async function mayLocate(): Promise<boolean> {
@@ -7,10 +7,10 @@ export async function mayLocate(): Promise<boolean> {
   return permission?.state === 'granted';
 }
 
-export function locate(): Promise<LatLon | 'denied' | 'no-fix'> {
+export function locate(): Promise<Fix | 'denied' | 'no-fix'> {
   return new Promise((resolve) =>
     navigator.geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
+      ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
       (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'no-fix'),
       { enableHighAccuracy: true, timeout: 15 * SECOND },
     ),

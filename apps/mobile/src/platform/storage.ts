@@ -25,26 +25,28 @@ export function openStorage(): StorageOptions {
   const storage = getRxStorageLocalstorage({ localStorage: keyValueTable(db) as Storage });
   const createInstance = storage.createStorageInstance.bind(storage);
 
-  // A document and its indexes are separate keys. Without a transaction around each write, a kill or a full
-  // disk between them leaves a document that no query finds.
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  // A document and its indexes are separate keys. Without a transaction around each change, a kill or a full
+  // disk between them leaves a document that no query finds, or an index that names one that is gone.
+  let lastChange: Promise<unknown> = Promise.resolve();
+  function inTransaction<Result>(change: () => Promise<Result>): Promise<Result> {
+    const outcome = lastChange.then(async () => {
+      db.execSync('BEGIN');
+      try {
+        const result = await change();
+        db.execSync('COMMIT');
+        return result;
+      } finally {
+        if (db.isInTransactionSync()) db.execSync('ROLLBACK');
+      }
+    });
+    lastChange = outcome.catch(() => {});
+    return outcome;
+  }
   storage.createStorageInstance = async (parameters) => {
     const instance = await createInstance(parameters);
-    const bulkWrite = instance.bulkWrite.bind(instance);
-    instance.bulkWrite = (rows, context) => {
-      const write = lastWrite.then(async () => {
-        db.execSync('BEGIN');
-        try {
-          const result = await bulkWrite(rows, context);
-          db.execSync('COMMIT');
-          return result;
-        } finally {
-          if (db.isInTransactionSync()) db.execSync('ROLLBACK');
-        }
-      });
-      lastWrite = write.catch(() => {});
-      return write;
-    };
+    const [bulkWrite, cleanup] = [instance.bulkWrite.bind(instance), instance.cleanup.bind(instance)];
+    instance.bulkWrite = (rows, context) => inTransaction(() => bulkWrite(rows, context));
+    instance.cleanup = (minimumAgeMs) => inTransaction(() => cleanup(minimumAgeMs));
     return instance;
   };
   return {

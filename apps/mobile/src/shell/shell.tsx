@@ -1,3 +1,4 @@
+import { MINUTE, SECOND } from '@storm/core/time';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -16,8 +17,17 @@ import { useEndOfPreview } from './preview/use-preview';
 import { ServerStrip } from './server-strip.tsx';
 import { toastTroubles } from './trouble-toasts.ts';
 
-// If its code cannot be fetched, the screens still work.
-const Upkeep = lazy(() => import('./upkeep.ts').catch(() => ({ default: () => null })));
+const UPKEEP_RETRY_MS = { first: 2 * SECOND, most: MINUTE };
+
+/** The screens work without it, but pushes and the GPS place do not, so a failed fetch is tried until it works. */
+function loadUpkeep(retryMs = UPKEEP_RETRY_MS.first): Promise<{ default: () => null }> {
+  return import('./upkeep.ts').catch(async () => {
+    await new Promise((resolve) => setTimeout(resolve, retryMs));
+    return loadUpkeep(Math.min(2 * retryMs, UPKEEP_RETRY_MS.most));
+  });
+}
+
+const Upkeep = lazy(loadUpkeep);
 
 function useStoredDataReady(): boolean {
   const [ready, setReady] = useState(false);

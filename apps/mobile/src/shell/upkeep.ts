@@ -8,7 +8,7 @@ import { keepServerData } from '@/data/server-data.ts';
 import { useEvacuationPacks } from '@/features/evacuation/offline-packs.ts';
 import { usePushes } from '@/features/notifications/use-pushes.ts';
 import { followGps } from '@/features/places/gps-place.ts';
-import { useHurricaneMemory } from '@/features/prepare/after-storm.tsx';
+import { useHurricaneMemory } from '@/features/prepare/hurricane-memory.ts';
 import { keepLastRadar } from '@/features/radar/radar-data.ts';
 import { STATIONS } from '@/features/radio/stations.ts';
 import { keepAppOffline } from '@/platform/install';

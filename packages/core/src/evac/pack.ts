@@ -80,16 +80,35 @@ export function withZoneFromPack(report: EvacReport, pack: EvacPack, point: LatL
 /** Within this distance, one point in the surge area is taken to put the other in it too. */
 const SHARES_SURGE_KM = 3;
 
-/**
- * A report for a point that the server was never asked about. Zone and distances come from the pack. The dangers
- * in a `known` report from nearby carry over, and its reassurances do not.
- */
+/** The dangers in a `known` report from nearby carry over, and its reassurances do not. */
+function carriedOver(
+  place: LatLon & { county: string | null },
+  known: EvacReport | undefined,
+): Omit<EvacReport, 'zone' | 'routes' | 'shelters' | 'freshness'> {
+  const sharesSurge = known?.surge.result === 'in' && distanceKm(place, known.point) <= SHARES_SURGE_KM;
+  return {
+    point: { lat: place.lat, lon: place.lon },
+    county: place.county,
+    surge: sharesSurge ? known.surge : { result: 'unknown' },
+    orders: known?.county === place.county ? known.orders : [],
+    shelterCalls: known?.shelterCalls ?? [],
+    winds: known?.winds ?? null,
+    sources: {
+      zones: 'stale',
+      routes: 'stale',
+      closures: 'unavailable',
+      openShelters: known ? 'stale' : 'unavailable',
+      orders: 'unavailable',
+    },
+  };
+}
+
+/** A report for a point that the server was never asked about. Zone and distances come from the pack. */
 export function reportFromPack(
   pack: EvacPack,
   place: LatLon & { county: string | null },
   known: EvacReport | undefined,
 ): EvacReport {
-  const sharesSurge = known?.surge.result === 'in' && distanceKm(place, known.point) <= SHARES_SURGE_KM;
   const shelters = new Map(
     [...pack.shelters, ...(known?.shelters ?? [])].map((shelter) => [shelter.id, shelter]),
   );
@@ -98,22 +117,27 @@ export function reportFromPack(
     return closed ? { ...closed, geometry: route.geometry, distanceKm: route.distanceKm } : route;
   });
   return {
-    point: { lat: place.lat, lon: place.lon },
-    county: place.county,
+    ...carriedOver(place, known),
     zone: zoneFromPack(pack, place, place.county),
-    surge: sharesSurge ? known.surge : { result: 'unknown' },
-    orders: known?.county === place.county ? known.orders : [],
-    shelterCalls: known?.shelterCalls ?? [],
-    winds: known?.winds ?? null,
     routes,
     shelters: sheltersFor(place, [...shelters.values()]),
-    sources: {
-      zones: 'stale',
-      routes: 'stale',
-      closures: 'unavailable',
-      openShelters: known ? 'stale' : 'unavailable',
-      orders: 'unavailable',
-    },
     freshness: { state: 'stale', checkedAt: (known ?? pack).freshness.checkedAt },
+  };
+}
+
+/** The same without a pack. A zone then carries over only within a short walk. */
+export function reportFromNeighbour(
+  known: EvacReport,
+  place: LatLon & { county: string | null },
+): EvacReport {
+  const sharesZone = known.zone.result === 'in' && distanceKm(place, known.point) <= ZONE_EDGE_KM;
+  return {
+    ...carriedOver(place, known),
+    zone: sharesZone ? known.zone : { result: 'unknown', zoneLetter: null, because: 'not-loaded' },
+    routes: known.routes
+      .map((route) => ({ ...route, distanceKm: nearestOn(route.geometry, place).distanceKm }))
+      .sort((a, b) => a.distanceKm - b.distanceKm),
+    shelters: sheltersFor(place, known.shelters),
+    freshness: { state: 'stale', checkedAt: known.freshness.checkedAt },
   };
 }

@@ -47,6 +47,7 @@ export interface Asking {
   now: number;
   /** When the server gave the report. Earlier than `now` on a phone that is offline. */
   receivedAt: number;
+  /** Or any other point that stands for a general area, such as a rough fix. */
   isCityCentre: boolean;
 }
 

@@ -8,7 +8,14 @@ export const MOST_SAVED_LOCATIONS = 10;
 export const Place = LatLon.extend({ name: z.string(), county: z.string(), timeZone: z.string() });
 export type Place = z.infer<typeof Place>;
 
-export const SavedLocation = LatLon.extend({
+/** Where a device says that it is. */
+export const Fix = LatLon.extend({
+  /** The radius within which it really is, if the device says. */
+  accuracyM: z.number().optional(),
+});
+export type Fix = z.infer<typeof Fix>;
+
+export const SavedLocation = Fix.extend({
   id: z.string(),
   name: z.string(),
   /** A city's point is its centre and not anyone's home, so its evacuation zone is not the user's. */
@@ -25,3 +32,11 @@ export const SavedLocation = LatLon.extend({
   locatedAt: Instant,
 });
 export type SavedLocation = z.infer<typeof SavedLocation>;
+
+/** Zones change from street to street. With precise location off, or on a desktop, a fix is kilometres wide. */
+const HOME_ACCURACY_M = 200;
+
+/** Whether the point stands only for an area, so that its evacuation zone is nobody's own. */
+export function isGeneralArea({ kind, accuracyM = 0 }: SavedLocation): boolean {
+  return kind === 'city' || accuracyM > HOME_ACCURACY_M;
+}

@@ -4,6 +4,7 @@ import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { UnsentStrip } from '@/features/notifications/unsent-strip.tsx';
 import { AfterStorm } from '@/features/prepare/after-storm.tsx';
 import { TropicsSection } from '@/features/storms/tropics-section.tsx';
 import { Button } from '@/ui/button.tsx';
@@ -27,6 +28,7 @@ export function AlertsScreen(): ReactNode {
   );
   return (
     <Screen tab title={tabs.alerts} data={places.length ? status : undefined}>
+      <UnsentStrip />
       {!isWarned && <AfterStorm />}
       {!places.length && (
         <Message icon={MapPin} title={t.noPlaces}>

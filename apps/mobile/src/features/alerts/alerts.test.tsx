@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { savedPlaces } from '@/features/places/saved-places.ts';
 import { alertOf, statusOf } from '../../../test/alerts.mjs';
 import { NOW, openApp } from '../../../test/app.tsx';
-import { ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
+import { locatedAt, ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
 
 const TORNADO = alertOf('Tornado Warning');
 const HURRICANE = alertOf('Hurricane Warning', { untilFurtherNotice: true });
@@ -76,4 +76,28 @@ test('in low-data mode an alert is read with no request for outlines or radar', 
   fireEvent.press(await screen.findByRole('button', { name: /Hurricane Warning/ }));
   expect(await screen.findByRole('button', { name: 'Show radar' })).toBeOnTheScreen();
   expect(requests.filter(({ path }) => /^\/(alerts|radar)/.test(path))).toEqual([]);
+});
+
+test('offline, a GPS place that travels keeps its warning, as being for where it was', async () => {
+  const { routes } = await openApp('/alerts', {
+    places: [locatedAt(TAMPA)],
+    routes: { '/status': statusOf([TAMPA, HURRICANE]) },
+  });
+  await screen.findByText('Hurricane Warning');
+  delete routes['/status'];
+  await act(() => savedPlaces.update(([place]) => [{ ...place, lat: place.lat + 0.1 }]));
+  await wait(SECOND);
+  expect(screen.getByText('Hurricane Warning')).toBeOnTheScreen();
+  expect(screen.getByText(/^For where you were/)).toBeOnTheScreen();
+});
+
+test('a clock that is put back does not make an old all-clear current', async () => {
+  const { routes } = await openApp('/alerts', { routes: { '/status': statusOf([TAMPA]) } });
+  await screen.findByText('No watches or warnings');
+  for (const route of ['/status', '/info']) delete routes[route];
+  jest.setSystemTime(Date.parse(NOW) - HOUR);
+  await wait(11 * SECOND);
+  expect(screen.queryByText('No watches or warnings')).toBeNull();
+  await wait(30 * SECOND);
+  expect(screen.getByText(/^Updated .*, offline$/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { byUrgency, type WarningAlert } from '@storm/core/alerts/alert';
 import type { SavedLocation } from '@storm/core/places/place';
-
+import { useAtomValue } from 'jotai';
 import { useState } from 'react';
+import { knownServer } from '@/data/clock.ts';
 import { useStatus, type PlaceAlerts } from './status.ts';
 
 /** For each place, the highest threat of each event that the reader has seen. */
@@ -28,6 +29,13 @@ const threatsOf = ({ alerts }: PlaceAlerts): Seen[string] =>
 export function useNewWarnings(): { warnings: NewWarning[]; markSeen(warnings: NewWarning[]): void } {
   const { places } = useStatus();
   const [seen, setSeen] = useState<Seen>({});
+  // A drill's events can have the keys of real ones.
+  const mode = useAtomValue(knownServer.atom)?.mode;
+  const [seenIn, setSeenIn] = useState(mode);
+  if (seenIn !== mode) {
+    setSeenIn(mode);
+    if (seenIn) setSeen({});
+  }
   const firstAnswers = places.filter(({ place, freshness }) => freshness.checkedAt && !seen[place.id]);
   if (firstAnswers.length) {
     setSeen({ ...seen, ...Object.fromEntries(firstAnswers.map((each) => [each.place.id, threatsOf(each)])) });

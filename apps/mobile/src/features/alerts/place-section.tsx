@@ -44,12 +44,13 @@ function NoAlerts({ of: { place, freshness, partial }, loading }: Props): ReactN
 /** One place's alerts: the most urgent as a sign, and the rest as rows. */
 export function PlaceSection({ of, loading }: Props): ReactNode {
   const t = useStrings(alertStrings);
-  const { place, alerts, partial } = of;
+  const { place, alerts, partial, isForEarlierSpot } = of;
   const [worst, ...rest] = alerts;
   return (
     <View role="region" aria-label={place.name}>
       <Section title={place.name}>
         {place.isCurrentGps && <GpsPlaceNote />}
+        {isForEarlierSpot && <Row icon={CloudOff} title={t.forEarlierSpot} />}
         {worst ? (
           <Block>
             <AlertSign

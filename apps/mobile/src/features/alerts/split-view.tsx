@@ -20,19 +20,28 @@ import { AlertRadar } from './alert-radar.tsx';
 import { AlertRow } from './alert-sign.tsx';
 import { AlertText } from './alert-text.tsx';
 import { useEvent } from './event.ts';
+import { readAtAtom } from './open-alert.ts';
 import { useStatus, type PlaceAlerts } from './status.ts';
 
+type Wanted = { eventKey: string; place?: string; message?: string };
+
 /** Finds an event's latest message: in the places' status, which works offline, or else from the server. */
-function useAlertToRead(eventKey: string, placeId: string | undefined, wantsOutline: boolean) {
+function useAlertToRead({ eventKey, place: placeId, message: messageId }: Wanted, wantsOutline: boolean) {
   const status = useStatus();
   const heldIn = (each: PlaceAlerts | undefined) => each?.alerts.find((alert) => alert.eventKey === eventKey);
-  const own = status.places.find(({ place }) => place.id === placeId) ?? status.places.find(heldIn);
+  const readAt = useAtomValue(readAtAtom);
+  // A saved place under the same event has its own text and surge heights, which are not this message's.
+  const own = messageId
+    ? undefined
+    : (status.places.find(({ place }) => place.id === placeId) ?? status.places.find(heldIn));
   const held = heldIn(own);
-  const event = useEvent({ eventKey, point: own?.place }, wantsOutline || !held);
+  const point = readAt && readAt.messageId === messageId ? readAt.point : own?.place;
+  const event = useEvent({ eventKey, point, messageId }, wantsOutline || !held);
   const isEventNewer = (event.freshness.checkedAt ?? '') >= (own?.freshness.checkedAt ?? '');
   const prefersEvent = !held || (isEventNewer && !!event.freshness.checkedAt);
   return {
     own,
+    point,
     source: prefersEvent ? event : status,
     alert: prefersEvent ? event.data?.alert : held,
     outlined: event.data?.alert,
@@ -42,7 +51,8 @@ function useAlertToRead(eventKey: string, placeId: string | undefined, wantsOutl
 
 /** An alert's text above the radar, or beside it on a wide screen. */
 export function SplitView(): ReactNode {
-  const { eventKey, place: placeId } = useLocalSearchParams<{ eventKey: string; place?: string }>();
+  const wanted = useLocalSearchParams<Wanted>();
+  const { eventKey } = wanted;
   const t = useStrings(alertStrings);
   const { language } = useReader();
   const { surface, outline } = useColors();
@@ -51,7 +61,7 @@ export function SplitView(): ReactNode {
   const [radarAsked, setRadarAsked] = useAtom(askedForRadarAtom);
   const [radarLarge, setRadarLarge] = useState(false);
   const showsRadar = !useAtomValue(lowData.atom) || radarAsked;
-  const { own, source, alert, outlined, ending } = useAlertToRead(eventKey, placeId, showsRadar);
+  const { own, point, source, alert, outlined, ending } = useAlertToRead(wanted, showsRadar);
   const others = own?.alerts.filter((other) => other.eventKey !== eventKey) ?? [];
   // Large text needs the room to show what to do.
   const radarShare = cramped && !wide ? 1.2 : 2.2;
@@ -87,7 +97,7 @@ export function SplitView(): ReactNode {
               { flex: radarLarge ? 3 : radarShare, borderColor: outline },
             ]}
           >
-            <AlertRadar eventKey={eventKey} name={name} alert={outlined} point={own?.place} />
+            <AlertRadar eventKey={eventKey} name={name} alert={outlined} point={point} />
             {!wide && (
               <IconButton
                 raised

@@ -12,7 +12,7 @@ import { useServerData, type ServerData, type ServerQuery } from '@/data/server-
 import { usePlaces } from '@/features/places/saved-places.ts';
 
 export const ALERTS_REFRESH_MS = 30 * SECOND;
-/** A GPS place that has drifted this little keeps its last alerts while the server cannot be asked. */
+/** A GPS place that has drifted this little still counts as where its last alerts were for. */
 const NEARBY_KM = 3;
 
 const Asked = z.array(LatLon.extend({ id: z.string() }));
@@ -41,23 +41,28 @@ export interface PlaceAlerts {
   freshness: Freshness;
   /** Outside Florida, some alerts could not be matched yet. */
   partial: boolean;
+  /** The GPS place has travelled since the server last answered, so the alerts are for where it was. */
+  isForEarlierSpot: boolean;
 }
 
 function alertsOf(place: SavedLocation, { data, freshness }: ServerData<Status>, now: number): PlaceAlerts {
   const position = data?.asked.findIndex(({ id }) => id === place.id) ?? -1;
   const [asked, answer] = [data?.asked[position], data?.locations[position]];
   const movedKm = asked ? distanceKm(asked, roundPoint(place)) : Infinity;
-  if (!data || !answer || movedKm > NEARBY_KM)
-    return { place, alerts: [], freshness: UNAVAILABLE, partial: false };
+  const unknown = { place, alerts: [], freshness: UNAVAILABLE, partial: false, isForEarlierSpot: false };
+  if (!data || !answer) return unknown;
 
   const alerts = answer.alerts
     .map((index) => ({ ...data.alerts[index]!, approximate: answer.approximate.includes(index) }))
     .filter((alert) => !isOver(alert, now));
+  const isForEarlierSpot = movedKm > NEARBY_KM;
+  if (isForEarlierSpot && !alerts.length) return unknown;
   const isDoubtful = freshness.state === 'fresh' && (movedKm > 0 || answer.partial);
   return {
     place,
     alerts,
     partial: answer.partial,
+    isForEarlierSpot,
     freshness: isDoubtful ? { ...freshness, state: 'stale' } : freshness,
   };
 }

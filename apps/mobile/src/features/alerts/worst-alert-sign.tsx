@@ -22,7 +22,11 @@ export function WorstAlertSign({ place }: { place: SavedLocation }): ReactNode {
   const { tabs, couldNotCheck } = useStrings(shellStrings);
   const reader = useReader(place.timeZone);
   const { places, loading } = useStatus();
-  const { alerts = [], freshness } = places.find((each) => each.place.id === place.id) ?? {};
+  const {
+    alerts = [],
+    freshness,
+    isForEarlierSpot,
+  } = places.find((each) => each.place.id === place.id) ?? {};
   const [worst, ...rest] = alerts;
   if (!worst) {
     if (freshness?.state === 'fresh') return null;
@@ -42,6 +46,7 @@ export function WorstAlertSign({ place }: { place: SavedLocation }): ReactNode {
   const details = [
     eventPeriod(worst, reader),
     rest.length > 0 && t.more(rest.length),
+    isForEarlierSpot && t.forEarlierSpot,
     oldAsOf && t.asOf(formatWhen(oldAsOf, reader)),
   ];
   return (

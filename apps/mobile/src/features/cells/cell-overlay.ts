@@ -15,7 +15,6 @@ import { language as chosenLanguage } from '@/data/preferences.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { selectOnMap, useMapSelection } from '@/features/map/selection.ts';
 import { useShowsPresent } from '@/features/nowcast/shows-present.ts';
-import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { useColors } from '@/ui/theme.ts';
 import { isCalled, useCells } from './cells.ts';
 
@@ -157,7 +156,7 @@ export function useCellOverlay(zoom = 0): Overlay {
   const [colors, language, selection] = [useColors(), useAtomValue(chosenLanguage.atom), useMapSelection()];
   const selectedId = selection?.kind === 'cell' ? selection.id : undefined;
   const drawsOrdinary = zoom >= FROM_ZOOM.ordinary.centre || selectedId !== undefined;
-  const cells = useCellsToDraw(useAtomValue(mayLoadRadarAtom) && enabled, drawsOrdinary);
+  const cells = useCellsToDraw(enabled, drawsOrdinary);
   return useMemo(() => {
     if (!enabled || !isPresent) return NO_OVERLAY;
     const features = cells.flatMap((cell) => featuresOf(cell, isCalled(cell, selectedId), language));

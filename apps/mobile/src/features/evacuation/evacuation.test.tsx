@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 import { activatePlace } from '@/features/places/change-places.ts';
+import { moveGpsPlace } from '@/features/places/gps-place.ts';
 import { order, report, shelter, SURGE } from '../../../../../packages/core/test/evac.mjs';
-import { openApp } from '../../../test/app.tsx';
-import { SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
+import { alertOf, statusOf } from '../../../test/alerts.mjs';
+import { FRESH, openApp } from '../../../test/app.tsx';
+import { locatedAt, ORLANDO, SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
 
 const open = (facts, place = SIESTA_KEY) =>
   openApp('/evacuation', { places: [place], routes: { '/evac': report(facts) } });
@@ -83,4 +85,62 @@ test('low-data mode keeps the answer of a place that was never opened, and the s
   await act(() => activatePlace(SIESTA_KEY.id));
   act(() => router.navigate('/evacuation'));
   expect(await screen.findByRole('heading', { name: 'You are in Zone A' })).toBeOnTheScreen();
+});
+
+test('a rough fix is given no zone, until a precise one comes', async () => {
+  await open({ zone: { result: 'outside', zoneLetter: null } }, locatedAt(SIESTA_KEY, { accuracyM: 3000 }));
+  expect(await screen.findByRole('button', { name: 'Find my zone' })).toBeOnTheScreen();
+  expect(screen.queryByText('Not in a zone')).toBeNull();
+  await act(() => moveGpsPlace({ lat: SIESTA_KEY.lat, lon: SIESTA_KEY.lon, accuracyM: 12 }));
+  expect(await screen.findByText('Not in a zone')).toBeOnTheScreen();
+});
+
+test("offline with no pack, a GPS place that moves keeps its county's order and the open shelters", async () => {
+  const shelters = [shelter('Booker', [-82.5, 27.3], { distanceKm: 6, status: 'open', statusBy: 'fema' })];
+  const { routes } = await open({ orders: [order()], shelters }, locatedAt(SIESTA_KEY));
+  await screen.findByText('Booker');
+  delete routes['/evac'];
+  await act(() => moveGpsPlace({ lat: 27.28, lon: -82.53 }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByText('Zones A and B must leave.')).toBeOnTheScreen();
+  expect(screen.getByText('Booker')).toBeOnTheScreen();
+  expect(screen.getByText('Not known')).toBeOnTheScreen();
+});
+
+function openDrive(alerts, routes) {
+  const drive = {
+    destination: { county: 'Orange', zone: report().zone, surge: { result: 'no_forecast' }, alerts },
+    alerts: [],
+    closures: [],
+    sources: { alerts: 'fresh', closures: 'fresh' },
+    freshness: FRESH,
+  };
+  return openApp('/drive', {
+    saved: { 'drive-destination': { ...ORLANDO, isCityCentre: true } },
+    routes: { '/evac/drive': drive, ...routes },
+  });
+}
+
+test("the drive opens the destination's text of a warning that also covers home", async () => {
+  const atHome = alertOf('Hurricane Warning', { id: 'home', description: 'For Tampa.' });
+  const there = { ...atHome, id: 'there', description: 'For Orlando.' };
+  await openDrive([there], {
+    '/status': statusOf([TAMPA, atHome]),
+    '/alerts/event': ({ query }) => ({
+      alert: query.get('lat') === String(ORLANDO.lat) && query.get('id') === 'there' ? there : atHome,
+      ending: null,
+      freshness: FRESH,
+    }),
+  });
+  fireEvent.press(await screen.findByRole('button', { name: /Hurricane Warning/ }));
+  expect(await screen.findByText('For Orlando.')).toBeOnTheScreen();
+});
+
+test('a copy that stands in for a server with no data gives no all-clear for the drive', async () => {
+  const { routes } = await openDrive([]);
+  await screen.findByText('No watch or warning is in effect there now');
+  routes['/evac/drive'] = { ...routes['/evac/drive'], freshness: { state: 'unavailable', checkedAt: null } };
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+  expect(screen.getAllByText('Could not check for warnings')).toHaveLength(2);
+  expect(screen.queryByText(/No active surge forecast/)).toBeNull();
 });

@@ -7,7 +7,7 @@ import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import type { z } from 'zod';
 import { pointQuery } from '@/data/api.ts';
-import { deviceNow, now } from '@/data/clock.ts';
+import { deviceNow, isAhead, knownServer, now } from '@/data/clock.ts';
 import { lowData } from '@/data/preferences.ts';
 import { cachedReply } from '@/data/reply-cache.ts';
 import { keepServerData, type ServerQuery } from '@/data/server-data.ts';
@@ -35,9 +35,10 @@ function saved<Reply>(slot: string, schema: z.ZodType<Reply>): Reply | undefined
   return parsed.get(entry) as Reply | undefined;
 }
 
-/** When the place's report arrived, by the server's clock. */
+/** When the place's report arrived, by the server's clock. Zero if that is not known. */
 export function reportReceivedAt(place: SavedLocation): number {
-  return (cachedReply(reportSlot(place))?.stamp ?? 0) + now() - deviceNow();
+  const stamp = cachedReply(reportSlot(place))?.stamp;
+  return stamp === undefined || isAhead(stamp) ? 0 : stamp + now() - deviceNow();
 }
 
 /** Storm winds, warnings and open shelters are much the same over this distance. */
@@ -55,6 +56,8 @@ export function savedReportNear(point: LatLon): EvacReport | undefined {
 const renewalsAtom = atom(0);
 const packsAtom = atom((get) => {
   get(renewalsAtom);
+  // A drill's packs go with its replies.
+  get(knownServer.atom);
   return get(savedPlaces.atom).flatMap((place) => saved(packSlot(place), EvacPack) ?? []);
 });
 

@@ -1,8 +1,8 @@
-import { reportFromPack, withZoneFromPack } from '@storm/core/evac/pack';
+import { reportFromNeighbour, reportFromPack, withZoneFromPack } from '@storm/core/evac/pack';
 import { plainAnswer, type PlainAnswer } from '@storm/core/evac/plain-answer';
 import type { EvacReport } from '@storm/core/evac/report';
 import { UNAVAILABLE } from '@storm/core/freshness';
-import type { SavedLocation } from '@storm/core/places/place';
+import { isGeneralArea, type SavedLocation } from '@storm/core/places/place';
 import { useMemo } from 'react';
 import { pointQuery } from '@/data/api.ts';
 import { useNow } from '@/data/clock.ts';
@@ -15,7 +15,7 @@ export interface Evacuation extends ServerData<EvacReport> {
   isCurrent(source: keyof EvacReport['sources']): boolean;
 }
 
-/** The place's report: the server's, its saved copy, or one worked out from an offline pack. */
+/** The place's report: the server's, its saved copy, or one worked out from an offline pack or a report nearby. */
 export function useEvacuation(place: SavedLocation, { enabled = true } = {}): Evacuation {
   const server = useServerData(reportQuery(place), { enabled });
   const pack = usePackAt(place);
@@ -26,17 +26,20 @@ export function useEvacuation(place: SavedLocation, { enabled = true } = {}): Ev
     if (!enabled) return undefined;
     if (isOwn) return pack ? withZoneFromPack(data, pack, place) : data;
     // A new place waits for the server. A GPS place that has moved a little does not go blank meanwhile.
-    return pack && (offline || data) ? reportFromPack(pack, place, savedReportNear(place)) : undefined;
+    if (!offline && !data) return undefined;
+    const known = savedReportNear(place);
+    return pack ? reportFromPack(pack, place, known) : known && reportFromNeighbour(known, place);
   }, [enabled, isOwn, data, offline, pack, place]);
 
   const receivedAt = isOwn ? reportReceivedAt(place) : 0;
-  const isLive = isOwn && !offline && !server.loading;
+  const isLive = isOwn && server.isLive;
   return {
     ...server,
     data: report,
+    isLive,
     freshness: isOwn ? server.freshness : (report?.freshness ?? UNAVAILABLE),
     loading: server.loading || (!isOwn && !offline),
-    answer: report && plainAnswer(report, { now, receivedAt, isCityCentre: place.kind === 'city' }),
+    answer: report && plainAnswer(report, { now, receivedAt, isCityCentre: isGeneralArea(place) }),
     isCurrent: (source) => isLive && report?.sources[source] === 'fresh',
   };
 }

@@ -1,10 +1,9 @@
 import { FeedReply, type FeedItem, type FeedSource } from '@storm/core/feeds/item';
 import type { SavedLocation } from '@storm/core/places/place';
 import { MINUTE } from '@storm/core/time';
-import { z } from 'zod';
 import { pointQuery } from '@/data/api.ts';
-import { savedValue } from '@/data/saved-value.ts';
 import type { ServerQuery } from '@/data/server-data.ts';
+import { readMarks } from '@/data/weather-memory.ts';
 
 export const PAGE_SIZE = 15;
 const DEPENDS_ON_PLACE: FeedSource[] = ['nws_office', 'transport', 'emergency_mgmt'];
@@ -24,12 +23,6 @@ export function feedQuery(
 }
 
 const MOST_READ_MARKS = 500;
-
-export const readMarks = savedValue<string[]>({
-  key: 'read-feed-items',
-  schema: z.array(z.string()),
-  initial: [],
-});
 
 /** A correction or a retraction makes an item unread again. */
 export function markOf({ id, correctedAt, retraction }: FeedItem): string {

@@ -8,13 +8,14 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useEffect, useState, type ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
 import { keepServerData, useServerData } from '@/data/server-data.ts';
+import { readMarks } from '@/data/weather-memory.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { feedQuery, markOf, markRead, PAGE_SIZE, readMarks } from './feed-data.ts';
+import { feedQuery, markOf, markRead, PAGE_SIZE } from './feed-data.ts';
 import { FeedEntry } from './feed-entry.tsx';
 import { SourceChoice } from './source-choice.tsx';
 

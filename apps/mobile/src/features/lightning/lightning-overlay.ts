@@ -4,13 +4,11 @@ import { STRIKE_LIFETIME_MS, type LightningStrike } from '@storm/core/lightning/
 import { MINUTE } from '@storm/core/time';
 import { geoJsonSource, NO_OVERLAY } from '@storm/map-style/overlay';
 import type { Expression, Overlay, OverlayLayer, Source } from '@storm/map-style/overlay';
-import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { selectOnMap } from '@/features/map/selection.ts';
 import { useShowsPresent } from '@/features/nowcast/shows-present.ts';
-import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { useLightning } from './lightning.ts';
 
 /** The same in both schemes, since they lie on the radar's colours and not on the land. */
@@ -88,7 +86,7 @@ function layerOf(kind: 'other' | 'positive', nowMinute: number): OverlayLayer {
 export function useLightningOverlay(): Overlay {
   const enabled = useLayerShown('lightning');
   const isPresent = useShowsPresent();
-  const strikes = useLightning({ enabled: useAtomValue(mayLoadRadarAtom) && enabled }).data?.strikes;
+  const strikes = useLightning({ enabled }).data?.strikes;
   const minute = minuteOf(useNow());
   const source = useMemo(() => enabled && strikes && sourceOf(strikes), [enabled, strikes]);
   return useMemo(() => {

@@ -4,12 +4,17 @@ import type { LightningNear } from '@storm/core/lightning/strike';
 import { MINUTE } from '@storm/core/time';
 import { lightningStrings } from '@storm/strings/lightning';
 import { formatOffset } from '@storm/strings/offset';
+import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
+import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { useReader } from '@/ui/wording.ts';
 
 export function useLightning({ enabled = true } = {}): ServerData<LightningReply> {
-  return useServerData({ path: '/lightning', schema: LightningReply, refreshMs: 2 * MINUTE }, { enabled });
+  return useServerData(
+    { path: '/lightning', schema: LightningReply, refreshMs: 2 * MINUTE },
+    { enabled: useAtomValue(mayLoadRadarAtom) && enabled },
+  );
 }
 
 /** The nearest lightning to a place, and the same in words. */

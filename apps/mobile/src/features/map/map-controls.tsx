@@ -15,6 +15,7 @@ import { MapSheet } from './map-sheet.tsx';
 import { PlaceChip } from './place-chip.tsx';
 import { RadarPlate, RadarTimeTag } from './radar-plate.tsx';
 import type { OpenSheet } from './selection.ts';
+import { UncheckedLayers } from './unchecked-layers.tsx';
 import { ZoomButtons } from './zoom-buttons.tsx';
 
 const GAP = SPACE.s;
@@ -62,10 +63,13 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
       </View>
       {/* Hidden and not removed, so that the loop plays on above the sheet. */}
       <View style={[styles.bottom, sheet && styles.hidden]}>
-        <View style={[tight ? styles.row : styles.stack, styles.buttons]}>
-          <StormButton place={place} />
-          <RecentreButton place={place} />
-          <LayersButton />
+        <View style={[styles.row, styles.overPlate]}>
+          <View style={styles.notes}>{!sheet && <UncheckedLayers place={place} />}</View>
+          <View style={tight ? styles.row : styles.stack}>
+            <StormButton place={place} />
+            <RecentreButton place={place} />
+            <LayersButton />
+          </View>
         </View>
         <RadarPlate
           place={place}
@@ -76,6 +80,7 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
       {sheet && (
         <>
           <View style={[styles.aboveSheet, { bottom: heights.map * SHEET_SHARES.low + GAP }]}>
+            <UncheckedLayers place={place} />
             <RadarTimeTag />
           </View>
           <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} />
@@ -98,11 +103,13 @@ export function WideControls({ place, sheet, heights, onZoom }: ControlsProps): 
         {sheet ? <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} /> : <Signs place={place} />}
         <RadarPlate place={place} style={[styles.last, sheet && tight && styles.hidden]} />
       </View>
-      <View style={styles.stack}>
+      <View style={[styles.stack, styles.side]}>
         <View style={styles.row}>
           <Shortcuts raised />
         </View>
         <View style={[styles.stack, styles.last, styles.atRight]}>
+          <UncheckedLayers place={place} />
+          {sheet && tight && <RadarTimeTag />}
           {!tight && <ZoomButtons onZoom={onZoom} />}
           <StormButton place={place} />
           <RecentreButton place={place} />
@@ -121,12 +128,14 @@ const styles = StyleSheet.create({
   row: { ...clear, flexDirection: 'row', gap: GAP },
   top: { padding: GAP },
   bottom: { ...clear, position: 'absolute', right: 0, bottom: 0, left: 0 },
-  buttons: { alignSelf: 'flex-end', margin: GAP },
+  overPlate: { alignItems: 'flex-end', margin: GAP },
+  notes: { flex: 1, pointerEvents: 'none' },
   docked: { borderWidth: 0, borderTopWidth: 1, borderRadius: 0 },
   hidden: { display: 'none' },
-  aboveSheet: { position: 'absolute', right: GAP, left: GAP, pointerEvents: 'none' },
+  aboveSheet: { position: 'absolute', right: GAP, left: GAP, gap: GAP, pointerEvents: 'none' },
   wide: { ...clear, flex: 1, flexDirection: 'row', justifyContent: 'space-between', padding: GAP },
   panel: { width: PANEL_WIDTH },
+  side: { flex: 1, alignItems: 'flex-end', marginLeft: GAP },
   last: { marginTop: 'auto' },
-  atRight: { alignSelf: 'flex-end' },
+  atRight: { alignSelf: 'flex-end', alignItems: 'flex-end' },
 });

@@ -1,17 +1,19 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { SPACE } from '@storm/design/tokens';
+import { formatAge, type Reader } from '@storm/strings/format';
+import { radarStrings } from '@storm/strings/radar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { NearbySummary } from '@/features/nowcast/nearby-summary.tsx';
 import { RadarLegend } from '@/features/radar/radar-legend.tsx';
-import { useRadarView } from '@/features/radar/radar-view.ts';
+import { useRadarView, type RadarView } from '@/features/radar/radar-view.ts';
 import { describeStep } from '@/features/radar/step-words.ts';
 import { TimeBar } from '@/features/radar/time-bar.tsx';
-import { Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader } from '@/ui/wording.ts';
 import { useLayerShown } from './layers.ts';
 import { useMapRoom } from './map-room.ts';
+import { MapTag } from './map-tag.tsx';
 import { Plate } from './plate.tsx';
 
 /** What is coming for the place in words, the radar's time, and what the colours mean. */
@@ -36,21 +38,34 @@ export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocatio
   );
 }
 
-/** While a sheet hides the time bar, a forecast or an old frame must still not pass for now. */
+function describeView(view: RadarView, reader: Reader): string | undefined {
+  const t = radarStrings[reader.language];
+  switch (view.kind) {
+    case 'off':
+      return undefined;
+    case 'low-data':
+      return t.lowData;
+    case 'loading':
+      return t.loading;
+    case 'unavailable':
+      return `${t.unavailable}. ${t.unavailableDetail}`;
+    case 'sketch':
+      return `${t.savedPicture}, ${formatAge(view.sketch.validTime, reader)}`;
+    case 'frames': {
+      const words = view.step && describeStep(view.step, reader);
+      return words && `${words.when}, ${words.detail}`;
+    }
+  }
+}
+
+/** While a sheet hides the time bar, a forecast, an old picture or a missing one must still not pass for now. */
 export function RadarTimeTag(): ReactNode {
-  const [view, reader] = [useRadarView(), useReader()];
-  if (view.kind !== 'frames' || !view.step) return null;
-  const { when, detail } = describeStep(view.step, reader);
-  return (
-    <Plate style={styles.tag}>
-      <Text variant="small" maxFontSizeMultiplier={1.2}>{`${when}, ${detail}`}</Text>
-    </Plate>
-  );
+  const text = describeView(useRadarView(), useReader());
+  return text ? <MapTag text={text} /> : null;
 }
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: SPACE.m },
   radar: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
   ruled: { borderBottomWidth: 1 },
-  tag: { alignSelf: 'flex-end', paddingHorizontal: SPACE.s, paddingVertical: 2 },
 });

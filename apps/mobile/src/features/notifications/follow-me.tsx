@@ -6,27 +6,24 @@ import Car from 'lucide-react-native/icons/car';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { queryClient } from '@/data/query-client.ts';
 import { Step } from '@/features/onboarding/step.tsx';
+import { follow, FOLLOWING } from '@/features/places/following.ts';
 import { addGpsPlace } from '@/features/places/gps-place.ts';
+import { useIsGpsLost } from '@/features/places/gps-state.ts';
 import { savedPlaces, usePlaces } from '@/features/places/saved-places.ts';
-import { canFollow, isFollowing, startFollowing, stopFollowing } from '@/platform/push/background';
+import { canFollow } from '@/platform/push/background';
 import { Button } from '@/ui/button.tsx';
 import { Row } from '@/ui/row.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { ToggleRow } from '@/ui/toggle-row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 
-/** Asked of the system again on every resume, since its settings can end it. */
-const FOLLOWING = { queryKey: ['following'], queryFn: isFollowing };
-
 const hasGpsPlace = (): boolean => savedPlaces.get().some((place) => place.isCurrentGps);
 
 /** Resolves to whether the phone now does as asked. */
 async function setFollowing(wanted: boolean): Promise<boolean> {
   if (wanted && !hasGpsPlace()) await addGpsPlace({ activate: false });
-  await (wanted && hasGpsPlace() ? startFollowing() : stopFollowing()).catch(() => {});
-  return (await queryClient.fetchQuery(FOLLOWING).catch(() => false)) === wanted;
+  return (await follow(wanted && hasGpsPlace())) === wanted;
 }
 
 function useFollowing(): boolean {
@@ -34,17 +31,18 @@ function useFollowing(): boolean {
   return Boolean(useQuery(FOLLOWING).data) && hasPlace;
 }
 
-/** Without "follow me", says which place the alerts for one's location are for, and as of when. */
+/** Unless "follow me" is working, says which place the alerts for one's location are for, and as of when. */
 export function GpsPlaceNote(): ReactNode {
   const t = useStrings(followMeStrings);
   const reader = useReader();
   const place = usePlaces().find(({ isCurrentGps }) => isCurrentGps);
-  if (useFollowing() || !place) return null;
+  const [isFollowing, isLost] = [useFollowing(), useIsGpsLost(place)];
+  if (!place || (isFollowing && !isLost)) return null;
   return (
     <Row
       icon={Navigation}
       title={t.alertsAreFor(place.name)}
-      detail={t.asOf(formatWhen(place.locatedAt, reader))}
+      detail={(isLost ? t.lostSince : t.asOf)(formatWhen(place.locatedAt, reader))}
     />
   );
 }

@@ -4,9 +4,13 @@ import { phone } from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { tasks } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
+import * as savedValues from '@/data/saved-value.ts';
+import { addPlace } from '@/features/places/change-places.ts';
+import { savedPlaces } from '@/features/places/saved-places.ts';
 import '@/shell/background-work';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
-import { ORLANDO, SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
+import { locatedAt, ORLANDO, SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
+import { syncRegistration } from './registration.ts';
 import { readTime } from './time-of-day.ts';
 
 jest.mock('expo-location', () => {
@@ -21,6 +25,7 @@ jest.mock('expo-location', () => {
     getCurrentPositionAsync: async () => ({ coords: { latitude: 27.95, longitude: -82.46 } }),
     hasStartedLocationUpdatesAsync: async () => state.following,
     startLocationUpdatesAsync: async () => void (state.following = true),
+    stopLocationUpdatesAsync: async () => void (state.following = false),
   };
 });
 
@@ -153,11 +158,12 @@ test('onboarding offers follow me, and a move while the app is closed reaches th
 
   screen.unmount();
   await tasks['follow-me']({
-    data: { locations: [{ coords: { latitude: 28.54012, longitude: -81.38049 } }] },
+    data: { locations: [{ coords: { latitude: 28.54012, longitude: -81.38049, accuracy: 900 } }] },
   });
   expect(devicesCalls(server).at(-1).body.locations).toMatchObject([
     { name: 'Near Orlando', lat: 28.54, lon: -81.38 },
   ]);
+  expect(savedPlaces.get()[0].accuracyM).toBe(900);
   server.requests.length = 0;
   jest.setSystemTime(Date.now() + 900_000);
   await tasks['refresh-alerts']();
@@ -183,6 +189,65 @@ test('Acceptance 6: quiet hours hold a moderate alert and let an extreme one thr
   await press('Send a test notification');
   await waitFor(() => expect(shown()).toEqual(['TEST: an extreme alert']), PATIENTLY);
   delete process.env.EXPO_PUBLIC_PUSH_CHANNEL;
+});
+
+const sync = () => act(() => syncRegistration());
+
+test('the record is deleted when permission is taken away, and made again when it returns', async () => {
+  const server = await openApp('/settings', { routes: routesWith() });
+  await expectRegistered(server, { locations: [{ id: 'tampa' }] });
+  server.requests.length = 0;
+  phone.permission = 'denied';
+  await sync();
+  await sync();
+  expect(devicesCalls(server, 'DELETE').map(({ body }) => body)).toEqual([
+    { pushToken: 'ExponentPushToken[phone]' },
+  ]);
+  phone.permission = 'granted';
+  await sync();
+  await expectRegistered(server, { locations: [{ id: 'tampa' }] });
+});
+
+test("storage that would not open never replaces the server's record", async () => {
+  const loaded = jest.spyOn(savedValues, 'areSavedValuesLoaded').mockReturnValue(false);
+  const server = await openApp('/settings', { routes: routesWith() });
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await sync();
+  expect(devicesCalls(server)).toEqual([]);
+  loaded.mockRestore();
+  await sync();
+  expect(devicesCalls(server)).toHaveLength(1);
+});
+
+test('Alerts tells of a place that the server has not heard of, but not of merely being offline', async () => {
+  const UNSENT = /takes effect when the server can be reached/;
+  const server = await openApp('/alerts', { routes: routesWith() });
+  await expectRegistered(server, { locations: [{ id: 'tampa' }] });
+  for (const route of ['/devices', '/devices/config']) delete server.routes[route];
+  await act(async () => expect(await syncRegistration({ force: true })).toBe(false));
+  expect(screen.queryByText(UNSENT)).toBeNull();
+  await act(() => addPlace(ORLANDO));
+  expect(await screen.findByText(UNSENT, {}, PATIENTLY)).toBeOnTheScreen();
+});
+
+test('on Android, a warning channel that is switched off fails the check', async () => {
+  phone.reset({ permission: 'granted', muted: ['warning'], channels: { warning: {} } });
+  await openApp('/settings/reach', { routes: routesWith() });
+  await screen.findByText(/^Registered for/, {}, PATIENTLY);
+  expect(screen.queryAllByText('Warnings are muted')).toHaveLength(Platform.OS === 'android' ? 2 : 0);
+});
+
+test('follow me does not hide a GPS that gives no fix, and it ends with the GPS place', async () => {
+  await Location.startLocationUpdatesAsync();
+  await openApp('/settings', { places: [ORLANDO, locatedAt(TAMPA)], routes: routesWith() });
+  await screen.findByRole('switch', { name: /^Follow me/, checked: true }, PATIENTLY);
+  expect(await screen.findByText(/No newer location was found/, {}, PATIENTLY)).toBeOnTheScreen();
+
+  await press('Remove Tampa');
+  await screen.findByText('Undo');
+  expect(await Location.hasStartedLocationUpdatesAsync()).toBe(false);
+  fireEvent.press(screen.getByText('Undo'));
+  await waitFor(async () => expect(await Location.hasStartedLocationUpdatesAsync()).toBe(true));
 });
 
 test('times are read as people type them', () => {

@@ -1,6 +1,7 @@
 import { SECOND } from '@storm/core/time';
 import { formatAge } from '@storm/strings/format';
 import { reachStrings } from '@storm/strings/reach';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -12,6 +13,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStatus } from '@/features/alerts/status.ts';
 import { usePlaces } from '@/features/places/saved-places.ts';
+import { tray } from '@/platform/push/device';
 import { Button } from '@/ui/button.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
@@ -40,14 +42,21 @@ function useSilencedPlaces(): string {
   return silenced.map(({ name }) => name).join(', ');
 }
 
+/** Asked of the system again on every resume. */
+function useMutesWarnings(): boolean {
+  return Boolean(useQuery({ queryKey: ['mutes-warnings'], queryFn: () => tray.mutesWarnings() }).data);
+}
+
 function Verdict({ test }: { test: TestResult | undefined }): ReactNode {
   const t = useStrings(reachStrings);
   const standing = useAtomValue(standingAtom);
   const silenced = useSilencedPlaces();
+  const isMuted = useMutesWarnings();
   const { freshness, loading } = useStatus();
   const doubt = (title: string, detail: string): ReactNode => (
     <VerdictSign tone="unknown" icon={CircleQuestionMark} title={title} detail={detail} />
   );
+  if (isMuted) return <VerdictSign tone="watch" icon={BellOff} title={t.muted} detail={t.mutedDetail} />;
   if (standing === 'behind') return doubt(t.unsure, t.unsureDetail);
   if (standing === 'checking' || loading) return doubt(t.checking, t.checkingDetail);
   if (freshness.state !== 'fresh') return doubt(t.unsure, t.sourceDown);
@@ -71,6 +80,7 @@ export function ReachScreen(): ReactNode {
   const isCurrent = useAtomValue(standingAtom) === 'current' && isAllowed;
   const record = useAtomValue(registered.atom);
   const silenced = useSilencedPlaces();
+  const isMuted = useMutesWarnings();
   const { data: test, isPending, mutate: sendTest } = useTestPush();
   useEffect(() => void syncRegistration({ force: true }), []);
 
@@ -98,7 +108,12 @@ export function ReachScreen(): ReactNode {
         </Block>
       )}
       <Section title={t.checks}>
-        <Check passes={isAllowed} title={t.permission} detail={isAllowed ? t.allowed : t.notAllowed} />
+        <Check
+          passes={isAllowed && !isMuted}
+          title={t.permission}
+          detail={!isAllowed ? t.notAllowed : isMuted ? t.muted : t.allowed}
+          onPress={isMuted ? tray.openSettings : undefined}
+        />
         <Check passes={isCurrent && !!record} title={t.registration} detail={registration} />
         <Check
           passes={isCurrent && !!record}

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { callServer } from '@/data/api.ts';
 import { knownServer, now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
+import { areSavedValuesLoaded } from '@/data/saved-value.ts';
 import { savedPlaces } from '@/features/places/saved-places.ts';
 import type { Permission, PushChannel } from '@/platform/push/channel.ts';
 import { deviceChannel, tray } from '@/platform/push/device';
@@ -27,6 +28,8 @@ const store = getDefaultStore();
 export const permissionAtom = atom<Permission | undefined>(undefined);
 /** Whether the server has this device's present places and choices. */
 export const standingAtom = atom<'checking' | 'current' | 'behind'>('checking');
+/** A change has failed to reach the server. Being offline with nothing new to say does not count. */
+export const unsentAtom = atom(false);
 
 let held: { channel: PushChannel; token: string } | undefined;
 
@@ -44,49 +47,75 @@ async function tokenOf(channel: PushChannel): Promise<string> {
   return token;
 }
 
-async function tellServer(pushToken: string, force: boolean): Promise<void> {
+function hashOf(pushToken: string): Promise<string> {
+  const record = [registrationOf(pushToken), knownServer.get()?.mode];
+  return digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(record));
+}
+
+function removeFromServer(pushToken: string): Promise<undefined> {
+  return callServer({ path: '/devices', method: 'DELETE', body: { pushToken }, schema: z.undefined() });
+}
+
+async function tellServer(channel: PushChannel, pushToken: string, force: boolean): Promise<void> {
   const [body, before] = [registrationOf(pushToken), registered.get()];
-  const prefsHash = await digestStringAsync(
-    CryptoDigestAlgorithm.SHA256,
-    JSON.stringify([body, knownServer.get()?.mode]),
-  );
+  const prefsHash = await hashOf(pushToken);
   if (!force && before?.prefsHash === prefsHash && now() - Date.parse(before.updatedAt) < RENEW_AFTER_MS)
     return;
   // A request can arrive although its reply is lost, so from here on the server may hold either version.
   if (before && before.prefsHash !== prefsHash) await registered.set({ ...before, prefsHash: '' });
   const reply = await callServer({ path: '/devices', body, schema: RegistrationReply });
-  if (before && before.pushToken !== pushToken) {
-    await callServer({
-      path: '/devices',
-      method: 'DELETE',
-      body: { pushToken: before.pushToken },
-      schema: z.undefined(),
-    });
-  }
+  if (before && before.pushToken !== pushToken) await removeFromServer(before.pushToken);
   await registered.set({ pushToken, locationIds: body.locations.map(({ id }) => id), prefsHash, ...reply });
+  await channel.keepRecord?.(body);
+}
+
+/** The server has no reason to hold the places of a device that will show no push. */
+async function withdraw(): Promise<void> {
+  const before = registered.get();
+  held = undefined;
+  store.set(standingAtom, 'checking');
+  if (!before) return;
+  await registered.set({ ...before, prefsHash: '' });
+  await deviceChannel.keepRecord?.(undefined);
+  await removeFromServer(before.pushToken);
+  await registered.set(null);
 }
 
 async function register(force: boolean): Promise<void> {
   const permission = await tray.permission();
   store.set(permissionAtom, permission);
-  if (permission !== 'granted') return;
+  if (permission !== 'granted') return withdraw();
+  // Registering replaces the server's record, which may hold places that cannot be read here.
+  if (!areSavedValuesLoaded()) throw new Error('The saved places could not be read');
+  if (!savedPlaces.get().length) return;
   const channel = store.get(channelAtom);
   if (!channel) throw new Error('The server has not been reached yet');
   if (force) held = undefined;
   const token = await tokenOf(channel);
-  if (!channel.replay) await tellServer(token, force);
+  if (!channel.replay) await tellServer(channel, token, force);
   store.set(standingAtom, 'current');
+}
+
+async function hasUnsentChange(): Promise<boolean> {
+  const record = registered.get();
+  if (store.get(permissionAtom) !== 'granted') return false;
+  return !record || record.prefsHash !== (await hashOf(record.pushToken));
 }
 
 let latest = Promise.resolve(true);
 
 /** Brings the server's record up to date, one attempt at a time. Resolves to false if that failed. */
 export function syncRegistration({ force = false } = {}): Promise<boolean> {
-  function failed(): false {
+  function succeeded(): true {
+    store.set(unsentAtom, false);
+    return true;
+  }
+  async function failed(): Promise<false> {
     store.set(standingAtom, 'behind');
+    store.set(unsentAtom, await hasUnsentChange().catch(() => true));
     return false;
   }
-  return (latest = latest.then(() => register(force).then(() => true, failed)));
+  return (latest = latest.then(() => register(force).then(succeeded, failed)));
 }
 
 /** Resolves to whether they are allowed. Registering goes on behind it. */

@@ -6,11 +6,14 @@ import { formatAge } from '@storm/strings/format';
 import { lightningStrings } from '@storm/strings/lightning';
 import { nowcastStrings } from '@storm/strings/nowcast';
 import { Redirect } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { WorstAlertSign } from '@/features/alerts/worst-alert-sign.tsx';
 import { CellRows } from '@/features/cells/cell-rows.tsx';
 import { LightningRow } from '@/features/lightning/lightning-row.tsx';
 import { useActivePlace } from '@/features/places/saved-places.ts';
+import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
+import { RadarNotice } from '@/features/radar/radar-caption.tsx';
 import { AtlanticRows } from '@/features/storms/storm-rows.tsx';
 import { useStorms } from '@/features/storms/storms.ts';
 import { Icon } from '@/ui/icon.tsx';
@@ -55,11 +58,13 @@ function Around({ place }: { place: SavedLocation }): ReactNode {
   ];
   const rain = useRain(place);
   const storms = useStorms();
+  const mayLoadRadar = useAtomValue(mayLoadRadarAtom);
   return (
     <Screen title={t.around(place.name)} data={rain.radar}>
       <Block>
         <WorstAlertSign place={place} />
         <NextHour rain={rain} />
+        {!mayLoadRadar && <RadarNotice view={{ kind: 'low-data' }} />}
       </Block>
       {isWellInRegion(place) ? (
         <>

@@ -4,13 +4,11 @@ import { SPACE } from '@storm/design/tokens';
 import { cellDue } from '@storm/strings/cell-wording';
 import { nowcastStrings } from '@storm/strings/nowcast';
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { lowData } from '@/data/preferences.ts';
 import { useCells } from '@/features/cells/cells.ts';
 import { useLightning, useLightningNear } from '@/features/lightning/lightning.ts';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
@@ -23,10 +21,9 @@ import { useRain } from './rain.ts';
 /** What matters most comes first. */
 function useLines(place: SavedLocation): { glyph: Glyph; words: string; next?: string }[] {
   const reader = useReader();
-  const enabled = !useAtomValue(lowData.atom);
   const { glyph, title, next } = useRain(place);
-  const lightning = useLightningNear(useLightning({ enabled }), place);
-  const due = firstToArrive(useCells({ enabled, strongOnly: true }).cells, place, reader.now);
+  const lightning = useLightningNear(useLightning(), place);
+  const due = firstToArrive(useCells({ strongOnly: true }).cells, place, reader.now);
   return [
     ...(due ? [{ glyph: CloudLightning, words: cellDue(due, reader) }] : []),
     ...(lightning.kind === 'close' ? [{ glyph: Zap, words: lightning.words }] : []),

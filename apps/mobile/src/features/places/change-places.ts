@@ -7,6 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
 import { showToast } from '@/ui/toast.tsx';
+import { checkFollowing, follow } from './following.ts';
 import { savedPlaces } from './saved-places.ts';
 
 export type NewPlace = Omit<SavedLocation, 'id' | 'isCurrentGps' | 'isActive' | 'createdAt' | 'locatedAt'>;
@@ -43,10 +44,13 @@ export function activatePlace(id: string): Promise<boolean> {
 /** Offers to undo it, since a removed place stops its warnings. */
 export async function removePlace(place: SavedLocation): Promise<void> {
   if (!(await savedPlaces.update((places) => without(places, place.id)))) return;
+  const wasFollowed = place.isCurrentGps && (await checkFollowing());
+  if (place.isCurrentGps) await follow(false);
   const t = placeStrings[language.get()];
   async function restore(): Promise<void> {
     const problem = await add(place);
     if (problem) showToast(t.problems[problem]);
+    else if (wasFollowed) await follow(true);
   }
   showToast(t.removed(place.name), { label: shellStrings[language.get()].undo, onPress: restore });
 }

@@ -1,8 +1,9 @@
 import { DAY, SECOND } from '@storm/core/time';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { savedPlaces } from '@/features/places/saved-places.ts';
 import { alertOf, statusOf } from '../../../test/alerts.mjs';
 import { NOW, openApp } from '../../../test/app.tsx';
-import { TAMPA } from '../../../test/places.mjs';
+import { locatedAt, ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
 
 const TITLE = 'The danger is not over';
 const HURRICANE = alertOf('Hurricane Warning', { untilFurtherNotice: true });
@@ -60,4 +61,51 @@ test('with the towers down, the sign comes after two days and leaves after two w
     shownOn[day] = screen.queryByText(TITLE) !== null;
   }
   expect(shownOn).toEqual({ 1: false, 3: true, 13: true, 15: false });
+});
+
+const moveTo = ({ lat, lon }) =>
+  act(() => savedPlaces.update((places) => places.map((place) => ({ ...place, lat, lon }))));
+
+test('driving out of a warning does not end it, and the sign waits at home', async () => {
+  const { routes } = await openApp('/alerts', {
+    places: [locatedAt(TAMPA)],
+    routes: { '/status': statusOf([TAMPA, HURRICANE]) },
+  });
+  await nextRefresh();
+  await moveTo(PENSACOLA);
+  await nextRefresh();
+  expect(screen.getByText('No watches or warnings')).toBeOnTheScreen();
+  expect(screen.queryByText(TITLE)).toBeNull();
+
+  routes['/status'] = statusOf([TAMPA]);
+  await moveTo(TAMPA);
+  await nextRefresh();
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});
+
+test('there is no sign while another place is still warned', async () => {
+  const { routes } = await openApp('/alerts', {
+    places: [TAMPA, ORLANDO],
+    routes: { '/status': statusOf([TAMPA, HURRICANE], [ORLANDO, HURRICANE]) },
+  });
+  await nextRefresh();
+  routes['/status'] = statusOf([ORLANDO, HURRICANE]);
+  await nextRefresh();
+  expect(screen.getByText('No watches or warnings')).toBeOnTheScreen();
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+test("a drill's hurricane leaves no sign in live weather", async () => {
+  const { routes } = await openApp('/alerts', {
+    routes: {
+      '/info': { mode: 'drill', now: NOW, reachesSources: false },
+      '/status': statusOf([TAMPA, HURRICANE]),
+    },
+  });
+  await nextRefresh();
+  routes['/info'] = { mode: 'live', now: NOW, reachesSources: true };
+  routes['/status'] = statusOf([TAMPA]);
+  await nextRefresh();
+  expect(screen.getByText('No watches or warnings')).toBeOnTheScreen();
+  expect(screen.queryByText(TITLE)).toBeNull();
 });

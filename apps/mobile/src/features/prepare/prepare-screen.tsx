@@ -17,7 +17,7 @@ import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { useIsAfterStorm } from './after-storm.tsx';
+import { useIsAfterStorm } from './hurricane-memory.ts';
 import { checklist } from './checklist.ts';
 import { ARTICLE_GLYPHS } from './glyphs.ts';
 

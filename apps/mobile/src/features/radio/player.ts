@@ -2,6 +2,7 @@ import type { Station } from '@storm/core/radio/station';
 import { SECOND } from '@storm/core/time';
 import { getNetworkStateAsync } from 'expo-network';
 import { atom, getDefaultStore } from 'jotai';
+import { AppState, Platform, type NativeEventSubscription } from 'react-native';
 import { playSound, type Sound } from '@/platform/audio';
 
 export type PlayerState = 'connecting' | 'playing' | 'paused' | 'reconnecting' | 'no-connection';
@@ -19,12 +20,17 @@ const STEADY_SECONDS = 20;
 
 let sound: Sound | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
+let leaving: NativeEventSubscription | undefined;
 let volume = 1;
+
+/** Behind the lock screen Android stops timers, and iOS suspends an app that has gone silent. */
+const mayWait = (): boolean => Platform.OS === 'web' || AppState.currentState !== 'background';
 
 function silence(): void {
   clearTimeout(timer);
+  leaving?.remove();
   sound?.close();
-  sound = undefined;
+  sound = timer = leaving = undefined;
 }
 
 function show(station: Station, state: PlayerState): void {
@@ -33,29 +39,49 @@ function show(station: Station, state: PlayerState): void {
   );
 }
 
-function connect(station: Station, failures: number): void {
+/** One player serves every retry: a phone in the background may not open a new lock-screen session. */
+export function playStation(station: Station): void {
   silence();
+  show(station, 'connecting');
   const addresses = [station.streamUrl, ...station.spareStreamUrls];
+  let [failures, heardSeconds, silentMs, isWaiting] = [0, 0, 0, false];
   const opened = (sound = playSound({
-    url: addresses[failures % addresses.length]!,
+    url: station.streamUrl,
     title: `${station.callSign} ${station.frequencyMhz.toFixed(1)} FM`,
     artist: station.city,
     live: true,
     onEnd: lose,
   }));
-  opened.setVolume(volume);
-  let [heardSeconds, silentMs] = [0, 0];
+  leaving = AppState.addEventListener('change', () => isWaiting && !mayWait() && retry());
+  listen();
+
+  function listen(): void {
+    clearTimeout(timer);
+    [heardSeconds, silentMs, isWaiting] = [0, 0, false];
+    opened.setVolume(volume);
+    timer = setTimeout(check, CHECK_EVERY_MS);
+  }
+
+  function retry(): void {
+    opened.replace(addresses[failures % addresses.length]!);
+    listen();
+  }
 
   function lose(): void {
-    if (sound !== opened) return;
-    silence();
-    const inARow = heardSeconds >= STEADY_SECONDS ? 1 : failures + 1;
-    if (inARow > RETRIES) return show(station, 'no-connection');
+    if (sound !== opened || isWaiting) return;
+    clearTimeout(timer);
+    failures = Math.max(heardSeconds, opened.seconds()) >= STEADY_SECONDS ? 1 : failures + 1;
+    if (failures > RETRIES) {
+      silence();
+      return show(station, 'no-connection');
+    }
     show(station, 'reconnecting');
-    const retry = (timer = setTimeout(() => connect(station, inARow), RETRY_AFTER_MS));
+    if (!mayWait()) return retry();
+    isWaiting = true;
+    const wait = (timer = setTimeout(retry, RETRY_AFTER_MS));
     // Offline, the FM frequency is needed at once. The retries go on in case the signal returns.
     getNetworkStateAsync().then(
-      ({ isConnected }) => isConnected === false && timer === retry && show(station, 'no-connection'),
+      ({ isConnected }) => isConnected === false && timer === wait && show(station, 'no-connection'),
       () => {},
     );
   }
@@ -71,17 +97,10 @@ function connect(station: Station, failures: number): void {
       lose();
     }
   }
-  timer = setTimeout(check, CHECK_EVERY_MS);
-}
-
-export function playStation(station: Station): void {
-  show(station, 'connecting');
-  connect(station, 0);
 }
 
 export function stopRadio(): void {
   silence();
-  timer = undefined;
   getDefaultStore().set(playerAtom, undefined);
 }
 

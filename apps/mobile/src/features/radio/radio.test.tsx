@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { getDefaultStore } from 'jotai';
+import { AppState } from 'react-native';
 import { queryClient } from '@/data/query-client.ts';
-import { openApp } from '../../../test/app.tsx';
+import { NOW, openApp } from '../../../test/app.tsx';
 import { players } from '../../../test/audio.js';
-import { ORLANDO, TAMPA } from '../../../test/places.mjs';
+import { locatedAt, ORLANDO, TAMPA } from '../../../test/places.mjs';
 import { stopRadio } from './player.ts';
-
-jest.mock('expo-location', () => ({ getForegroundPermissionsAsync: async () => ({ granted: false }) }));
+import { pickedStationAtom } from './stations.ts';
 
 const station = (callSign, { name, lat, lon }, frequencyMhz, parentId = null) => ({
   id: callSign.toLowerCase(),
@@ -30,7 +31,7 @@ async function listening() {
   stopRadio();
   players.length = 0;
   await openApp('/radio', {
-    places: [ORLANDO, { ...TAMPA, kind: 'gps', isCurrentGps: true }],
+    places: [ORLANDO, locatedAt(TAMPA, { locatedAt: NOW })],
     routes: { '/stations': { stations } },
   });
   await screen.findByText('Connecting');
@@ -54,12 +55,14 @@ test('a lost stream is tried three more times, five seconds apart, and then the 
     await act(async () => players.at(-1).report({ error: 'gone' }));
     expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
     await wait(4900);
-    expect(players).toHaveLength(tries);
+    expect(players[0].replace).toHaveBeenCalledTimes(tries - 1);
     await wait(100);
   }
-  await act(async () => players[3].report({ didJustFinish: true }));
+  await act(async () => players[0].report({ didJustFinish: true }));
   await wait(60_000);
-  expect(players).toHaveLength(4);
+  expect(players).toHaveLength(1);
+  expect(players[0].replace).toHaveBeenCalledTimes(3);
+  expect(players[0].release).toHaveBeenCalledTimes(1);
   expect(screen.getByText('No connection')).toBeOnTheScreen();
   expect(screen.getByText('Tune to 88.1 FM')).toBeOnTheScreen();
   expect(screen.getByText(/162\.550 MHz \(Tampa Bay\)/)).toBeOnTheScreen();
@@ -91,4 +94,30 @@ test('offline, the saved stations stay, with their age', async () => {
   await wait(20_000);
   expect(screen.getByText(/^Updated \d+:\d\d [AP]M, offline$/)).toBeOnTheScreen();
   expect(screen.getByText('WMFE 90.7 FM')).toBeOnTheScreen();
+});
+
+test('behind the lock screen, a lost stream is tried again on the same player without a timer', async () => {
+  await listening();
+  const before = AppState.currentState;
+  AppState.currentState = 'background';
+  for (const tries of [1, 2, 3, 4, 5]) {
+    players[0].currentTime = 60;
+    await act(async () => players[0].report({ error: 'gone' }));
+    expect(players[0].replace).toHaveBeenCalledTimes(tries);
+  }
+  AppState.currentState = before;
+  expect(players).toHaveLength(1);
+  expect(players[0].release).not.toHaveBeenCalled();
+});
+
+test('with location taken away, the station is the nearest to the active place and not to an old fix', async () => {
+  getDefaultStore().set(pickedStationAtom, undefined);
+  stopRadio();
+  await openApp('/radio', {
+    places: [ORLANDO, locatedAt(TAMPA)],
+    saved: { 'radio-plays-on-open': false },
+    routes: { '/stations': { stations } },
+  });
+  await wait(11_000);
+  expect(screen.getByRole('heading', { name: 'WMFE 90.7 FM' })).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { atom, useAtomValue } from 'jotai';
 import { z } from 'zod';
 import { savedValue } from '@/data/saved-value.ts';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
+import { useIsGpsLost } from '@/features/places/gps-state.ts';
 import { useActivePlace, usePlaces } from '@/features/places/saved-places.ts';
 import { playerAtom, playStation, stopRadio } from './player.ts';
 
@@ -14,10 +15,11 @@ export function useStations(): ServerData<{ stations: Station[] }> {
   return useServerData(STATIONS);
 }
 
-/** Where the listener is: the GPS place, or without one the active place. */
+/** Where the listener is: the GPS place, or without a working GPS the active place. */
 export function useListenerPlace(): SavedLocation | undefined {
   const active = useActivePlace();
-  return usePlaces().find((place) => place.isCurrentGps) ?? active;
+  const located = usePlaces().find((place) => place.isCurrentGps);
+  return useIsGpsLost(located) ? active : (located ?? active);
 }
 
 /** Whether opening the Radio tab starts it. Someone who last pressed Stop gets no surprise. */

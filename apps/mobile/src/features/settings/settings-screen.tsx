@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
 import { NotificationsSection } from '@/features/notifications/notifications-section.tsx';
+import { UnsentStrip } from '@/features/notifications/unsent-strip.tsx';
 import { PlacesSection } from '@/features/places/places-section.tsx';
 import { PaletteRow } from '@/features/radar/palette-row.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   return (
     <Screen title={useStrings(shellStrings).settings}>
+      <UnsentStrip />
       <PlacesSection />
       <NotificationsSection />
       <Section title={t.language}>

@@ -1,16 +1,17 @@
-import type { LatLon } from '@storm/core/geo/point';
+import type { Fix } from '@storm/core/places/place';
 import { MINUTE } from '@storm/core/time';
 import { followMeStrings } from '@storm/strings/follow-me';
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { language } from '@/data/preferences.ts';
+import { fixOf } from '@/platform/location';
 
 const [REFRESH_TASK, FOLLOW_TASK] = ['refresh-alerts', 'follow-me'];
 
 export interface BackgroundWork {
   refresh(): Promise<void>;
-  moved(to: LatLon): Promise<void>;
+  moved(to: Fix): Promise<void>;
 }
 
 /** Call it while the bundle loads, since the system starts the app for a task without any screen. */
@@ -23,8 +24,8 @@ export function defineBackgroundWork({ refresh, moved }: BackgroundWork): void {
     ),
   );
   TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(FOLLOW_TASK, async ({ data }) => {
-    const coords = data?.locations?.at(-1)?.coords;
-    if (coords) await moved({ lat: coords.latitude, lon: coords.longitude });
+    const latest = data?.locations?.at(-1);
+    if (latest) await moved(fixOf(latest));
   });
 }
 

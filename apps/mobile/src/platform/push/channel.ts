@@ -1,5 +1,5 @@
 import type { PushData, PushMessage } from '@storm/core/push/message';
-import type { PushConfig } from '@storm/core/push/registration';
+import type { PushConfig, Registration } from '@storm/core/push/registration';
 
 /** `unsupported` is a browser without Web Push, such as Safari on an iPhone outside the Home Screen. */
 export type Permission = 'granted' | 'denied' | 'unasked' | 'unsupported';
@@ -13,6 +13,8 @@ export interface PushChannel {
   /** For pushes that arrive while the app is running. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
   onNewToken?(handler: () => void): Unsubscribe;
+  /** Only a browser has this. It keeps what the server was told, to tell it again if the token changes while closed. */
+  keepRecord?(record: Registration | undefined): Promise<void>;
   /** Only a channel that needs no server has this. It stands in for a test push. */
   replay?(): void;
 }
@@ -20,6 +22,8 @@ export interface PushChannel {
 /** The device's own notifications, whichever channel brings them. */
 export interface Tray {
   permission(): Promise<Permission>;
+  /** Android lets a user switch off or silence the warnings' own channels while the permission stays. */
+  mutesWarnings(): Promise<boolean>;
   /** Call it straight from a tap: a browser asks only then. */
   ask(): Promise<Permission>;
   /** Missing in a browser, where no page may open the settings. */

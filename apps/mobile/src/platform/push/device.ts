@@ -54,6 +54,12 @@ Notifications.setNotificationHandler({
 
 export const tray: Tray = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  async mutesWarnings() {
+    if (Platform.OS !== 'android') return false;
+    const loud: string[] = Tone.options.filter(soundsAsWarning);
+    const channels = await Notifications.getNotificationChannelsAsync();
+    return channels.some(({ id, importance }) => loud.includes(id) && importance < AndroidImportance.DEFAULT);
+  },
   async ask() {
     await createChannels();
     const allowCriticalAlerts = Boolean(Constants.expoConfig?.extra?.criticalAlerts);

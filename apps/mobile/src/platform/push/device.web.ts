@@ -1,7 +1,8 @@
 // public/push-worker.js receives the pushes, also while no page is open, and passes them on to any that is.
 import { PushData, PushMessage } from '@storm/core/push/message';
-import type { z } from 'zod';
-import { keepAppOffline } from '@/platform/install';
+import { z } from 'zod';
+import { SERVER_URL } from '@/data/api.ts';
+import { activeWorker } from '@/platform/service-worker.web.ts';
 import type { Permission, PushChannel, Tray, Unsubscribe } from './channel.ts';
 
 const PERMISSIONS: Record<NotificationPermission, Permission> = {
@@ -12,12 +13,6 @@ const PERMISSIONS: Record<NotificationPermission, Permission> = {
 
 const isSupported = (): boolean =>
   'Notification' in window && 'PushManager' in window && 'serviceWorker' in navigator;
-
-function activeWorker(): Promise<ServiceWorkerRegistration> {
-  // Low-data mode has not installed it yet.
-  keepAppOffline();
-  return navigator.serviceWorker.ready;
-}
 
 function hear<Content>(
   type: string,
@@ -35,6 +30,7 @@ function hear<Content>(
 
 export const tray: Tray = {
   permission: async () => (isSupported() ? PERMISSIONS[Notification.permission] : 'unsupported'),
+  mutesWarnings: async () => false,
   ask: async () => (isSupported() ? PERMISSIONS[await Notification.requestPermission()] : 'unsupported'),
   async show(message) {
     (await activeWorker()).active?.postMessage({ type: 'show-push', content: message });
@@ -63,4 +59,12 @@ export const deviceChannel: PushChannel = {
     return `webpush:${JSON.stringify({ endpoint, keys })}`;
   },
   onMessage: (handler) => hear('push-received', PushMessage, handler),
+  onNewToken: (handler) => hear('push-token-changed', z.literal(true), handler),
+  async keepRecord(record) {
+    // Without the copy, a new subscription is still registered when the app next opens.
+    try {
+      const copy = new Response(JSON.stringify({ url: `${SERVER_URL}/devices`, record }));
+      await (record ? (await caches.open('push')).put('/app/push-record', copy) : caches.delete('push'));
+    } catch {}
+  },
 };

@@ -1,4 +1,4 @@
-import type { SavedLocation } from '@storm/core/places/place';
+import { isGeneralArea, type SavedLocation } from '@storm/core/places/place';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { useState, type ReactNode } from 'react';
@@ -29,7 +29,7 @@ export function DestinationPicker({ from }: { from: SavedLocation }): ReactNode 
           isCityCentre: true,
         })),
       ]
-    : saved.map((place) => ({ ...place, isCityCentre: place.kind === 'city' }));
+    : saved.map((place) => ({ ...place, isCityCentre: isGeneralArea(place) }));
   return (
     <>
       <Block>

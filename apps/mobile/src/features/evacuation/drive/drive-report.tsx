@@ -1,5 +1,6 @@
 import { CORRIDOR_KM, type AlertBrief, type DriveReport, type Milestone } from '@storm/core/evac/drive';
 import { isOver } from '@storm/core/alerts/alert';
+import type { LatLon } from '@storm/core/geo/point';
 import { nearestSignal, type Station } from '@storm/core/radio/station';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';
@@ -12,7 +13,7 @@ import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GLYPHS, TONES } from '@/features/alerts/look.ts';
-import { openAlert } from '@/features/alerts/open-alert.ts';
+import { openAlertAt } from '@/features/alerts/open-alert.ts';
 import { useStations } from '@/features/radio/stations.ts';
 import { Footnote } from '@/ui/footnote.tsx';
 import { Section } from '@/ui/layout.tsx';
@@ -22,10 +23,12 @@ import { useReader, useStrings } from '@/ui/wording.ts';
 
 function AlertRow({
   alert,
+  at,
   figure,
   others = 0,
 }: {
   alert: AlertBrief;
+  at: LatLon;
   figure?: string;
   others?: number;
 }): ReactNode {
@@ -39,7 +42,7 @@ function AlertRow({
         title={eventName(alert, reader.language)}
         detail={[eventPeriod(alert, reader), others > 0 && t.andMore(others)].filter(Boolean).join('. ')}
         figure={figure}
-        onPress={() => openAlert(alert.eventKey)}
+        onPress={() => openAlertAt(alert, at)}
       />
     </View>
   );
@@ -56,6 +59,9 @@ function firstOfEachName(
   });
 }
 
+const milestoneAt = (corridor: Milestone[], km: number): Milestone =>
+  corridor.reduce((a, b) => (Math.abs(b.alongKm - km) < Math.abs(a.alongKm - km) ? b : a));
+
 function useAlong(): (km: number) => string {
   const { atStart } = useStrings(driveStrings);
   return (km) => (km === 0 ? atStart : formatMiles(km));
@@ -63,12 +69,14 @@ function useAlong(): (km: number) => string {
 
 export interface DriveSectionProps {
   report: DriveReport;
+  corridor: Milestone[];
   /** False for a saved copy, in which an empty list says nothing. */
   isLive: boolean;
 }
 
 export function AtDestination({
   report,
+  corridor,
   isLive,
   isCityCentre,
 }: DriveSectionProps & { isCityCentre: boolean }): ReactNode {
@@ -87,7 +95,7 @@ export function AtDestination({
   return (
     <Section title={t.atDestination}>
       {alerts.map((alert) => (
-        <AlertRow key={alert.eventKey} alert={alert} />
+        <AlertRow key={alert.eventKey} alert={alert} at={corridor.at(-1)!} />
       ))}
       {(!isCurrent || alerts.length === 0) && <Row title={isCurrent ? t.noAlertsThere : t.alertsUnchecked} />}
       <Row icon={LandPlot} title={`${zone.label}: ${zone.value}`} detail={zoneDetails.join(' ')} />
@@ -96,7 +104,11 @@ export function AtDestination({
   );
 }
 
-export function OnTheWay({ report: { sources, closures, ...report }, isLive }: DriveSectionProps): ReactNode {
+export function OnTheWay({
+  report: { sources, closures, ...report },
+  corridor,
+  isLive,
+}: DriveSectionProps): ReactNode {
   const t = useStrings(driveStrings);
   const reader = useReader();
   const alerts = firstOfEachName(report.alerts.filter((alert) => !isOver(alert, reader.now)));
@@ -108,7 +120,13 @@ export function OnTheWay({ report: { sources, closures, ...report }, isLive }: D
     <>
       <Section title={t.onTheWay}>
         {alerts.map(({ alert, others }) => (
-          <AlertRow key={alert.eventKey} alert={alert} others={others} figure={along(alert.alongKm)} />
+          <AlertRow
+            key={alert.eventKey}
+            alert={alert}
+            at={milestoneAt(corridor, alert.alongKm)}
+            others={others}
+            figure={along(alert.alongKm)}
+          />
         ))}
         {(!alertsAreCurrent || alerts.length === 0) && (
           <Row title={alertsAreCurrent ? t.noAlertsOnTheWay : t.alertsUnchecked} />

@@ -55,7 +55,7 @@ function Drive({ from, to }: { from: SavedLocation; to: Destination }): ReactNod
     [scheme, corridor, closures],
   );
   const bounds = boundsOf({ type: 'LineString', coordinates: corridor.map(toPosition) });
-  const sections = drive.data && { report: drive.data, isLive: !drive.offline && !drive.loading };
+  const sections = drive.data && { report: drive.data, corridor, isLive: drive.isLive };
   return (
     <Screen title={t.title} data={drive}>
       <Block>

@@ -22,12 +22,13 @@ export function useClosures(enabled = true): ServerData<ClosuresReply> {
   return useServerData({ path: '/evac/closures', schema: ClosuresReply, refreshMs: REFRESH_MS }, { enabled });
 }
 
+export function useStateShelters(enabled: boolean): ServerData<SheltersReply> {
+  return useServerData({ path: '/evac/shelters', schema: SheltersReply, refreshMs: REFRESH_MS }, { enabled });
+}
+
 /** The statewide list, with the active place's own shelters over it: those are kept offline without being asked. */
 export function useShelters(nearby: readonly Shelter[] | undefined, enabled = true): Shelter[] {
-  const all = useServerData(
-    { path: '/evac/shelters', schema: SheltersReply, refreshMs: REFRESH_MS },
-    { enabled },
-  ).data?.shelters;
+  const all = useStateShelters(enabled).data?.shelters;
   return useMemo(() => {
     const byId = new Map(all?.map((shelter) => [shelter.id, shelter]));
     for (const shelter of nearby ?? [])

@@ -1,0 +1,94 @@
+import { UNAVAILABLE } from '@storm/core/freshness';
+import { SECOND } from '@storm/core/time';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { getDefaultStore } from 'jotai';
+import { database } from '@/data/database.ts';
+import { troubleAtom } from '@/data/trouble.ts';
+import { savedPlaces } from '@/features/places/saved-places.ts';
+import { FRESH, NOW, openApp } from '../../../test/app.tsx';
+import { locatedAt, TAMPA } from '../../../test/places.mjs';
+import { selectOnMap } from './selection.ts';
+
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function openMap(phone) {
+  const server = await openApp('/', phone);
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+  await wait(SECOND);
+  return server;
+}
+
+test('a surge layer that could not be checked says so, and one that is freshly empty does not', async () => {
+  const sources = [];
+  const store = getDefaultStore();
+  store.sub(
+    troubleAtom,
+    () => store.get(troubleAtom).kind === 'source' && sources.push(store.get(troubleAtom).route),
+  );
+  const { routes } = await openMap({
+    saved: { 'map-layers': { surge: true, lightning: false, cells: false, stormTracks: false } },
+    routes: { '/evac/surge': { areas: [], freshness: UNAVAILABLE } },
+  });
+  expect(screen.getByText('Could not check: Storm surge')).toBeOnTheScreen();
+  expect(sources).toEqual([]);
+  for (let tries = 0; tries < 10; tries++) await wait(3 * SECOND);
+  expect(sources).toContain('/evac/surge');
+
+  routes['/evac/surge'] = { areas: [], freshness: FRESH };
+  await wait(35 * SECOND);
+  expect(screen.queryByText(/^Could not check:/)).toBeNull();
+});
+
+test('under a sheet, a map without radar still says so', async () => {
+  await openMap();
+  act(() => selectOnMap({ kind: 'places' }));
+  expect(await screen.findByText('Radar unavailable. An empty map does not mean no rain.')).toBeOnTheScreen();
+  act(() => selectOnMap(null));
+});
+
+test('a drive leaves one copy of the conditions, which is not shown far from where it was for', async () => {
+  const conditions = {
+    temperatureF: 81,
+    windMph: 9,
+    gustMph: null,
+    windFromDegrees: null,
+    locationId: null,
+    stationName: 'Tampa',
+    observedAt: NOW,
+    freshness: FRESH,
+  };
+  const { routes } = await openMap({ places: [locatedAt(TAMPA)], routes: { '/conditions': conditions } });
+  async function driveNorth(degrees) {
+    await act(() => savedPlaces.update(([place]) => [{ ...place, lat: place.lat + degrees }]));
+    await wait(SECOND);
+  }
+  for (const degrees of [0.01, 0.01]) await driveNorth(degrees);
+  const copies = await (await database()).cache.find().exec();
+  expect(copies.map(({ key }) => key).filter((key) => key.includes('conditions'))).toEqual([
+    'conditions gps',
+  ]);
+
+  delete routes['/conditions'];
+  await driveNorth(0.01);
+  expect(screen.getByText(/Wind 9 mph/)).toBeOnTheScreen();
+  await driveNorth(0.5);
+  expect(screen.getByText('No wind report')).toBeOnTheScreen();
+});
+
+test('low-data mode fetches lightning and cells only after "Load radar"', async () => {
+  const { requests } = await openMap({ saved: { 'low-data': true } });
+  const asked = () =>
+    new Set(requests.map(({ path }) => path).filter((path) => /lightning|cells/.test(path)));
+  act(() => selectOnMap({ kind: 'layers' }));
+  await wait(SECOND);
+  act(() => selectOnMap(null));
+  act(() => router.push('/nearby'));
+  await wait(SECOND);
+  expect(asked()).toEqual(new Set());
+  fireEvent.press(screen.getByRole('button', { name: 'Load radar' }));
+  await wait(SECOND);
+  expect(asked()).toEqual(new Set(['/lightning', '/cells']));
+});

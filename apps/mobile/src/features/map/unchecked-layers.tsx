@@ -1,0 +1,53 @@
+import type { SavedLocation } from '@storm/core/places/place';
+import { mapStrings } from '@storm/strings/map';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { lowData } from '@/data/preferences.ts';
+import type { ServerData } from '@/data/server-data.ts';
+import { useCells } from '@/features/cells/cells.ts';
+import { useClosures, useStateShelters, useSurgeAreas } from '@/features/evacuation/map/map-data.ts';
+import { usePackAt } from '@/features/evacuation/offline-packs.ts';
+import { useEvacuation } from '@/features/evacuation/use-evacuation.ts';
+import { useLightning } from '@/features/lightning/lightning.ts';
+import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
+import { useStorms } from '@/features/storms/storms.ts';
+import { useStrings } from '@/ui/wording.ts';
+import { useLayerShown } from './layers.ts';
+import { MapTag } from './map-tag.tsx';
+
+/** It has nothing to draw, and no fresh answer says that there is nothing. */
+const isBlank = ({ freshness, loading }: ServerData<unknown>, drawn: unknown[] | undefined): boolean =>
+  !loading && freshness.state !== 'fresh' && !drawn?.length;
+
+/** Names the layers whose emptiness says nothing. It shares their requests. Radar and warnings have their own words. */
+export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode {
+  const { layerNames: names, unchecked, closures: closuresName } = useStrings(mapStrings);
+  const [mayLoadRadar, isLowData] = [useAtomValue(mayLoadRadarAtom), useAtomValue(lowData.atom)];
+  const shown = {
+    surge: useLayerShown('surge'),
+    zones: useLayerShown('zones'),
+    routes: useLayerShown('routes'),
+    shelters: useLayerShown('shelters') && !isLowData,
+    lightning: useLayerShown('lightning') && mayLoadRadar,
+    cells: useLayerShown('cells') && mayLoadRadar,
+    storms: useLayerShown('stormTracks'),
+  };
+  const surge = useSurgeAreas(shown.surge);
+  const [report, pack] = [useEvacuation(place, { enabled: shown.zones }), usePackAt(place)];
+  const lacksZones = report.offline ? !pack : report.data?.sources.zones === 'unavailable';
+  const closures = useClosures(shown.routes);
+  const shelters = useStateShelters(shown.shelters);
+  const lightning = useLightning({ enabled: shown.lightning });
+  const cells = useCells({ enabled: shown.cells, strongOnly: true });
+  const storms = useStorms({ enabled: shown.storms });
+  const blank = [
+    shown.surge && isBlank(surge, surge.data?.areas) && names.surge,
+    shown.zones && lacksZones && names.zones,
+    shown.routes && isBlank(closures, closures.data?.closures) && closuresName,
+    shown.shelters && isBlank(shelters, shelters.data?.shelters) && names.shelters,
+    shown.lightning && isBlank(lightning, lightning.data?.strikes) && names.lightning,
+    shown.cells && isBlank(cells, cells.cells) && names.cells,
+    shown.storms && isBlank(storms, storms.data?.storms) && names.stormTracks,
+  ].filter(Boolean);
+  return blank.length > 0 && <MapTag text={unchecked(blank.join(', '))} />;
+}
