@@ -61,8 +61,8 @@ test.each(named(/^mrms\/.*Reflectivity|refc\.grib2$|000000\.grib2\.gz$/))(
   },
 );
 
-test.each(named(/level3.*N0/))('%s has the values that MetPy reads', (name, truth) => {
-  const grid = decodeScan(file(name));
+test.each(named(/level3.*N0/))('%s has the values that MetPy reads', async (name, truth) => {
+  const grid = await decodeScan(file(name));
   expect(grid).toMatchObject({
     validAt: Date.parse(truth.validTime),
     width: truth.gates,

@@ -1,6 +1,5 @@
 """Writes samples.json: small files from encoders that are not ours. Needs python-eccodes."""
 import base64
-import bz2
 import json
 import pathlib
 
@@ -42,7 +41,6 @@ samples = {
     "first differences": grib(DIFFERENCED, order=1),
     "second differences": grib(DIFFERENCED, order=2),
     "second differences with gaps": grib(DIFFERENCED, order=2, gaps=True),
-    "bzip2": bz2.compress(bytes(7 if at % 1000 < 300 else at * at % 251 for at in range(251_000)), 1),
 }
 text = json.dumps({name: base64.b64encode(data).decode() for name, data in samples.items()}, indent=2)
 pathlib.Path(__file__).with_name("samples.json").write_text(text + "\n")

@@ -1,4 +1,4 @@
-import { BitReader, WIDEST_BITS } from '../bit-reader.ts';
+import { BitReader, WIDEST_BITS } from './bit-reader.ts';
 import { readSigned } from './message.ts';
 
 export type Cells = Uint8Array | Float32Array;

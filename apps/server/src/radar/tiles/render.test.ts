@@ -56,7 +56,7 @@ test('a storm of one cell can be seen at every zoom', async () => {
 
 test('a scan is drawn all the way round, at the radar and due north of it, and ends at its range', async () => {
   const site = siteById('TBW');
-  const frame = frameOf(decodeScan(scanFile('TBW', TIME, 'N0G', levelOfVelocity(-33))));
+  const frame = frameOf(await decodeScan(scanFile('TBW', TIME, 'N0G', levelOfVelocity(-33))));
   const toward = [String(colorAt(PALETTES.velocity.standard, -33))];
   for (const point of [site, ...[0, 90, 180, 359].map((bearing) => travel(site, bearing, 20))]) {
     expect(colorsIn(await draw(frame, point, 11))).toEqual(toward);

@@ -1,7 +1,7 @@
+import Bzip2 from '@foxglove/wasm-bz2';
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { levelOfDbz, levelOfVelocity, NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
 import type { TimedGrid } from '../../radar/grid/grid.ts';
-import { bunzip2 } from './bunzip2.ts';
 import { LEVEL3_HEADER_BYTES, readLevel3, type Level3 } from './level3.ts';
 
 /** By product code. The packet has a scale of its own, but it does not give the length of a gate. */
@@ -17,15 +17,17 @@ const HEADER_BYTES = { symbology: 16, packet: 14, radial: 6 };
 /** A gate is also missing where it is range folded. */
 const RAW = { belowThreshold: 0, missing: 1, lowest: 2 };
 
+let bzip2: Promise<Bzip2> | undefined;
+
 /** The first packet of the symbology block. */
-function packetOf({ message, symbologyAt }: Level3): Buffer {
+async function packetOf({ message, symbologyAt }: Level3): Promise<Buffer> {
   if (symbologyAt === undefined || symbologyAt < LEVEL3_HEADER_BYTES)
     throw new Error('the scan has no radials');
   let body = message.subarray(LEVEL3_HEADER_BYTES);
   if (message.readUInt16BE(100) === 1) {
     const size = message.readUInt32BE(102);
     if (size > MOST.inflatedBytes) throw new Error(`a scan of ${size} bytes is too large`);
-    body = bunzip2(body, size);
+    body = Buffer.from((await (bzip2 ??= Bzip2.init())).decompress(body, size).buffer);
   }
   return body.subarray(symbologyAt - LEVEL3_HEADER_BYTES + HEADER_BYTES.symbology);
 }
@@ -72,11 +74,11 @@ function startsByDirection(packet: Buffer, radials: number, gates: number): (num
 }
 
 /** A Level III scan of reflectivity or velocity, with every gate kept. */
-export function decodeScan(file: Uint8Array): TimedGrid {
+export async function decodeScan(file: Uint8Array): Promise<TimedGrid> {
   const scan = readLevel3(file);
   if (!(scan.productCode in PRODUCTS)) throw new Error(`product ${scan.productCode} is not supported`);
   const { product, gateM } = PRODUCTS[scan.productCode]!;
-  const packet = packetOf(scan);
+  const packet = await packetOf(scan);
   const [gates, radials] = [packet.readUInt16BE(4), packet.readUInt16BE(12)];
   if (
     packet.readUInt16BE(0) !== RADIAL_PACKET ||

@@ -14,18 +14,10 @@ export class BitReader {
     this.#end = data.length * 8;
   }
 
-  peek(bits: number): number {
-    return bits === 0 ? 0 : (this.#view.getInt32(this.#at >> 3) << (this.#at & 7)) >>> (32 - bits);
-  }
-
   read(bits: number): number {
-    const value = this.peek(bits);
-    this.skip(bits);
-    return value;
-  }
-
-  skip(bits: number): void {
+    const at = this.#at;
     if ((this.#at += bits) > this.#end) throw new Error('the values are cut off');
+    return bits === 0 ? 0 : (this.#view.getInt32(at >> 3) << (at & 7)) >>> (32 - bits);
   }
 
   skipToWholeByte(): void {
