@@ -1,8 +1,10 @@
-import type { OutgoingHttpHeaders } from 'node:http';
+import type { OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import type { FastifyReply } from 'fastify';
 
 /** On every reply. */
 export const NO_SNIFFING = ['x-content-type-options', 'nosniff'] as const;
+
+const finish = (response: ServerResponse, body: Buffer | undefined): unknown => response.end(body);
 
 /**
  * Sends a finished reply straight to the socket, with any headers that the route has set. For cached bytes,
@@ -14,8 +16,7 @@ export function sendBytes(reply: FastifyReply, headers: OutgoingHttpHeaders, bod
   for (const name in routeHeaders) if (!(name in headers)) lines.push(name, routeHeaders[name]);
   for (const name in headers) lines.push(name, headers[name]);
   if (body) lines.push('content-length', body.length);
-  reply
-    .hijack()
-    .raw.writeHead(body ? 200 : 304, lines as string[])
-    .end(body);
+  const response = reply.hijack().raw.writeHead(body ? 200 : 304, lines as string[]);
+  // After the other requests of this turn. Replies that leave together wake a proxy once, not once each.
+  setImmediate(finish, response, body);
 }
