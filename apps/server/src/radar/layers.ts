@@ -2,7 +2,8 @@ import type { LatLon } from '@storm/core/geo/point';
 import { RadarPart, type RadarFrame, type RadarProduct, type RadarReply } from '@storm/core/radar/frame';
 import { futureHours, pickLoop } from '@storm/core/radar/loop';
 import { nearestSite, RADAR_SITES, type RadarSite, type SiteId } from '@storm/core/radar/sites';
-import { toInstant } from '@storm/core/time';
+import { floorTo, SECOND, toInstant } from '@storm/core/time';
+import { derived } from '../derived.ts';
 import type { BaronRadar } from '../sources/baron/radar.ts';
 import type { ForecastFrame } from '../sources/models/source.ts';
 import { hasRecentScan, scanSeries, type Scans } from '../sources/nexrad/source.ts';
@@ -25,15 +26,19 @@ export interface LocalScans {
   working: RadarSite[];
 }
 
+/** Which radars have scans. Every request asks, so it is worked out once a second. */
+const standingOf = derived((scans: Scans | undefined, product: RadarProduct, now: number) => {
+  const frames = new Map(RADAR_SITES.map((site) => [site, scans?.[scanSeries(site.id, product)] ?? []]));
+  const working = RADAR_SITES.filter((site) => hasRecentScan(frames.get(site), now));
+  const usable = working.length ? working : RADAR_SITES.filter((site) => frames.get(site)!.length);
+  return { frames, working, usable };
+});
+
 /** The scans of the nearest working radar. When none works, the last ones of the nearest that had any. */
 export function scansNear({ local }: Layers, point: LatLon, product: RadarProduct, now: number): LocalScans {
-  const framesOf = ({ id }: RadarSite): StoredFrame[] => local.value?.[scanSeries(id, product)] ?? [];
-  const working = RADAR_SITES.filter((site) => hasRecentScan(framesOf(site), now));
-  const site = nearestSite(
-    point,
-    working.length ? working : RADAR_SITES.filter((each) => framesOf(each).length),
-  );
-  return { site: site?.id ?? null, frames: site ? framesOf(site) : [], working };
+  const { frames, working, usable } = standingOf(local.value, product, floorTo(now, SECOND));
+  const site = nearestSite(point, usable);
+  return { site: site?.id ?? null, frames: site ? frames.get(site)! : [], working };
 }
 
 /** A nowcast made from frames that have since stopped coming runs out step by step. */

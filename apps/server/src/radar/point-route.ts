@@ -11,18 +11,24 @@ import { scansNear, stillAhead, type Layers } from './layers.ts';
 
 const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'private, no-cache' };
 
-const validTimes = new WeakMap<StoredFrame, string>();
+/** By level. A frame has few different readings, so each is serialised once. */
+const knownReadings = new WeakMap<StoredFrame, string[]>();
 
+/** A `RadarReading` as JSON. Undefined where the frame has no coverage. */
 function readingOf(
   frame: StoredFrame | undefined,
   packed: PackedFrame | undefined,
   point: LatLon,
-): RadarReading | null {
+): string | undefined {
   const level = packed?.levelAt(point) ?? NO_COVERAGE;
-  if (!frame || level === NO_COVERAGE) return null;
-  let validTime = validTimes.get(frame);
-  if (!validTime) validTimes.set(frame, (validTime = toInstant(frame.validAt)));
-  return { dbz: level === NO_ECHO ? null : dbzOfLevel(level), validTime };
+  if (!frame || level === NO_COVERAGE) return undefined;
+  let known = knownReadings.get(frame);
+  if (!known) knownReadings.set(frame, (known = Array<string>(256)));
+  const dbz = level === NO_ECHO ? null : dbzOfLevel(level);
+  return (known[level] ??= JSON.stringify({
+    dbz,
+    validTime: toInstant(frame.validAt),
+  } satisfies RadarReading));
 }
 
 export function servePointReadings({ api, clock }: Context, layers: Layers, frames: FrameStore): void {
@@ -37,13 +43,13 @@ export function servePointReadings({ api, clock }: Context, layers: Layers, fram
     const wanted = [layers.national.value?.at(-1), scans.at(-1), ...stillAhead(layers.nowcast, now)];
     function answer(packed: (PackedFrame | undefined)[]): undefined {
       const [national, local, ...steps] = wanted.map((frame, at) => readingOf(frame, packed[at], point));
-      const readings: RadarPointReply = {
-        national: national ?? null,
-        local: local ? { dbz: local.dbz, validTime: local.validTime, site: site! } : null,
-        nowcast: steps.filter((reading) => reading !== null),
-        freshness: layers.national.freshness(),
-      };
-      return sendBytes(reply, HEADERS, Buffer.from(JSON.stringify(readings)));
+      const fields = [
+        `"national":${national ?? null}`,
+        `"local":${local ? `{"site":"${site}",${local.slice(1)}` : null}`,
+        `"nowcast":[${steps.filter(Boolean).join()}]`,
+        `"freshness":${JSON.stringify(layers.national.freshness())}`,
+      ];
+      return sendBytes(reply, HEADERS, Buffer.from(`{${fields.join()}}`));
     }
     const inMemory = wanted.map((frame) => frame && frames.cached(frame.id));
     if (wanted.every((frame, at) => !frame || inMemory[at])) return answer(inMemory);

@@ -1,4 +1,6 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Settings } from '../settings.ts';
 
 export interface RequestOptions {
@@ -61,6 +63,8 @@ export class Upstream {
   readonly #mirror: string | undefined;
   readonly #userAgent: string;
   readonly #stopping: AbortSignal;
+  /** Each reply is handed on in a turn of the event loop of its own, or reading several would add up to one stall. */
+  readonly #inTurn = pLimit(1);
   readonly #validated = new LRUCache<string, UpstreamReply>({
     maxSize: 16 * MEGABYTE,
     sizeCalculation: ({ body }) => body.length + 1024,
@@ -100,6 +104,7 @@ export class Upstream {
         if (method !== 'GET' || !location || !REDIRECTS.has(response.status)) {
           if (options.headersOnly) await response.body?.cancel();
           const bytes = options.headersOnly ? Buffer.alloc(0) : await readBody(url, response, maxBytes);
+          await this.#inTurn(breathe);
           return { status: response.status, headers: response.headers, body: bytes };
         }
         await response.body?.cancel();

@@ -34,17 +34,16 @@ export interface Cells {
   rows: Float32Array;
 }
 
-function onLatLon(
-  { first, latStep, lonStep }: LatLonProjection,
-  lats: number[],
-  lons: number[],
-  cells: Cells,
-): void {
-  const west = first.lon - lonStep / 2;
-  for (let x = 0; x < lons.length; x++) cells.cols[x] = ((lons[x]! - west + 720) % 360) / lonStep;
+const columnAt = ({ first, lonStep }: LatLonProjection, lon: number): number =>
+  ((lon - (first.lon - lonStep / 2) + 720) % 360) / lonStep;
+const rowAt = ({ first, latStep }: LatLonProjection, lat: number): number =>
+  (lat - first.lat) / latStep + 0.5;
+
+function onLatLon(projection: LatLonProjection, lats: number[], lons: number[], cells: Cells): void {
+  for (let x = 0; x < lons.length; x++) cells.cols[x] = columnAt(projection, lons[x]!);
   for (let y = 0; y < lats.length; y++) {
     if (y) cells.cols.copyWithin(y * lons.length, 0, lons.length);
-    cells.rows.fill((lats[y]! - first.lat) / latStep + 0.5, y * lons.length, (y + 1) * lons.length);
+    cells.rows.fill(rowAt(projection, lats[y]!), y * lons.length, (y + 1) * lons.length);
   }
 }
 
@@ -113,6 +112,8 @@ const oneCell: Cells = { cols: new Float32Array(1), rows: new Float32Array(1) };
 
 /** The cell that holds a point. It may lie outside the grid. */
 export function cellAt(projection: Projection, { lat, lon }: LatLon): { col: number; row: number } {
+  if (projection.kind === 'latlon')
+    return { col: Math.floor(columnAt(projection, lon)), row: Math.floor(rowAt(projection, lat)) };
   locate(projection, [lat], [lon], oneCell);
   return { col: Math.floor(oneCell.cols[0]!), row: Math.floor(oneCell.rows[0]!) };
 }
