@@ -9,7 +9,7 @@ import { emptyStore, testServer } from '../../test/server.ts';
 import { MOST_BATCHES_PER_LEASE } from './sending/outbox.ts';
 import { MOST_IN_FLIGHT } from './sending/sender.ts';
 
-const [STORED, JOINING] = [45_000, 300];
+const [STORED, JOINING] = [55_000, 300];
 const placeOf = (id) => ({
   ...TAMPA,
   lat: TAMPA.lat + (id % 200) / 1000,

@@ -30,16 +30,29 @@ function bodyOf(gist: Gist, reader: Reader): string {
     .join('. ');
 }
 
-/** A reader lasts for a thousand pushes, most of which differ only in the place's name. */
-const worded = new WeakMap<Reader, Map<Gist, { name: string; body: string }>>();
+interface Worded {
+  event: string;
+  body: string;
+  byPlaceName: Map<string, Wording>;
+}
 
-export function wordAlert(gist: Gist, place: Pick<NamedPlace, 'name'>, reader: Reader): Wording {
+/** A reader lasts for a thousand pushes, which go to a few towns and differ only in their names. */
+const worded = new WeakMap<Reader, Map<Gist, Worded>>();
+
+export function wordAlert(gist: Gist, { name }: Pick<NamedPlace, 'name'>, reader: Reader): Wording {
   let known = worded.get(reader);
   if (!known) worded.set(reader, (known = new Map()));
-  let words = known.get(gist);
-  if (!words)
-    known.set(gist, (words = { name: eventName(gist, reader.language), body: bodyOf(gist, reader) }));
-  return { title: pushStrings[reader.language].atPlace(words.name, place.name), body: words.body };
+  if (!known.has(gist))
+    known.set(gist, {
+      event: eventName(gist, reader.language),
+      body: bodyOf(gist, reader),
+      byPlaceName: new Map(),
+    });
+  const { event, body, byPlaceName } = known.get(gist)!;
+  let wording = byPlaceName.get(name);
+  if (!wording)
+    byPlaceName.set(name, (wording = { title: pushStrings[reader.language].atPlace(event, name), body }));
+  return wording;
 }
 
 /** Worst first. The first is at the place that the push is sent for. */

@@ -15,7 +15,7 @@ class Copy implements Book {
   bytes = 256;
 
   get(device: number): Told {
-    return this.sheets[device >> SHEET_BITS]?.[device % SHEET] ?? 0;
+    return this.sheets[device >> SHEET_BITS]?.[device & (SHEET - 1)] ?? 0;
   }
 
   set(device: number, told: Told): void {
@@ -23,7 +23,7 @@ class Copy implements Book {
     // Filling the gap keeps the array from turning into a slow dictionary.
     while (this.sheets.length <= index) this.sheets.push(undefined);
     if (!this.sheets[index]) this.bytes += (this.sheets[index] = new Int32Array(SHEET)).byteLength + 200;
-    this.sheets[index][device % SHEET] = told;
+    this.sheets[index][device & (SHEET - 1)] = told;
   }
 }
 

@@ -37,12 +37,15 @@ export interface News {
   round: number;
 }
 
+const FIRST: Verdict = { send: true, because: 'first' };
+const ALREADY_SENT: Verdict = { send: false, because: 'already-sent' };
+
 function verdictOn(told: Told, slot: number, { threat, round }: News): Verdict {
-  if (!told) return { send: true, because: 'first' };
+  if (!told) return FIRST;
   if (threat > tallyOf(told)) return { send: true, because: 'escalated' };
   const isLater = Math.min(round, MOST_STAMP) > stampOf(told);
   if (isLater && !knewOfSlot(told, slot)) return { send: true, because: 'another-place' };
-  return { send: false, because: 'already-sent' };
+  return ALREADY_SENT;
 }
 
 /** Whether a covered place makes an event news to its phone. The book notes the place either way. */
@@ -81,5 +84,5 @@ export function noteRation(
     return { send: false, because: 'cooling-down' };
   if (tallyOf(today) >= ration.mostPerDay) return { send: false, because: 'daily-cap' };
   books.today.set(device, toldOf(0, tallyOf(today) + 1, Math.floor((now - dayStart(now)) / MINUTE)));
-  return { send: true, because: 'first' };
+  return FIRST;
 }

@@ -48,11 +48,15 @@ function outcomeOf(ticket: Ticket | null): Outcome {
 }
 
 /** What a push has in common with others of its notice: the JSON of a message without its opening. */
-function sharedJson({ body, data, tone, collapseId, ttlSeconds }: Outgoing, criticalAlerts: boolean): string {
+function sharedJson(
+  { title, body, data, tone, collapseId, ttlSeconds }: Outgoing,
+  criticalAlerts: boolean,
+): string {
   const level = interruptionLevel(tone, criticalAlerts);
   const name = SOUND_OF_TONE[tone];
   const message = {
     data: { ...data, locationId: undefined },
+    title,
     body,
     ttl: ttlSeconds,
     priority: 'high',
@@ -74,12 +78,14 @@ const areAlike = (a: Outgoing, b: Outgoing): boolean =>
   a.data.alertId === b.data.alertId &&
   a.data.pushId === b.data.pushId;
 
-/** Three quarters of a batch's text is the same in every message, so that part is serialised once. */
+/** Most of a message is the same for a whole town, so that part is serialised once. */
 function requestOf(pushes: Outgoing[], criticalAlerts: boolean): string {
-  let shared = '';
-  const messages = pushes.map((push, index) => {
-    if (!index || !areAlike(push, pushes[index - 1]!)) shared = sharedJson(push, criticalAlerts);
-    return `{"to":${quoted(push.to)},"title":${quoted(push.title)},"data":{"locationId":${quoted(push.data.locationId)},${shared}`;
+  const byTitle = new Map<string, { push: Outgoing; json: string }>();
+  const messages = pushes.map((push) => {
+    let shared = byTitle.get(push.title);
+    if (!shared || !areAlike(push, shared.push))
+      byTitle.set(push.title, (shared = { push, json: sharedJson(push, criticalAlerts) }));
+    return `{"to":${quoted(push.to)},"data":{"locationId":${quoted(push.data.locationId)},${shared.json}`;
   });
   return `[${messages.join()}]`;
 }

@@ -19,17 +19,20 @@ export interface Batch {
 
 /** Longer than any provider may take to answer. The batches of a process that died are then sent again. */
 export const LEASE_MS = 20 * SECOND;
-export const MOST_BATCHES_PER_LEASE = 20;
+export const MOST_BATCHES_PER_LEASE = 60;
 /** A lease takes only this much of a provider's time, so a more urgent notice never waits longer. */
 const LEASED_SECONDS = 0.1;
 /** Sending a little under a limit keeps uneven network delays from crossing it. */
 const SHARE_OF_RATE = 0.95;
 
-const packed = (recipients: Recipient[]): string =>
-  recipients.map(({ place, part }) => `${place},${part}`).join();
+function packed(recipients: Recipient[]): string {
+  const flat: number[] = [];
+  for (const { place, part } of recipients) flat.push(place, part);
+  return JSON.stringify(flat);
+}
 
 function batchOf(row: Selectable<PushTables['push_batches']>): Batch {
-  const flat: number[] = JSON.parse(`[${row.recipients}]`);
+  const flat: number[] = JSON.parse(row.recipients);
   const recipients: Recipient[] = [];
   for (let at = 0; at < flat.length; at += 2) recipients.push({ place: flat[at]!, part: flat[at + 1]! });
   return {

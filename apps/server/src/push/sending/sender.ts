@@ -4,12 +4,15 @@ import { SECOND } from '@storm/core/time';
 import { deviceOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
 import type { Outcome, Outgoing, Provider } from '../providers/provider.ts';
+import { chunksOf } from '../support.ts';
 import { composer } from './compose.ts';
 import type { Batch } from './outbox.ts';
 import { settle, WITHDRAWN, type Attempt } from './settle.ts';
 
 /** A process takes no new lease while this many batches are out with a provider. Only those can repeat if it dies. */
 export const MOST_IN_FLIGHT = 100;
+/** Wording more at once would hold up the event loop. */
+const BATCHES_PER_FLIGHT = 20;
 
 type Leased = Omit<Attempt, 'outcomes'>;
 
@@ -82,13 +85,13 @@ export class Sender {
       const starts = this.#starts;
       const { batches, waitMs } = await outbox.lease(provider);
       if (!batches.length && !waitMs && starts === this.#starts) return;
-      if (batches.length) {
-        const flight = this.#deliver(provider, batches)
+      for (const some of chunksOf(batches, BATCHES_PER_FLIGHT)) {
+        const flight = this.#deliver(provider, some)
           .catch((error: unknown) =>
             log.error({ provider: provider.name, err: error }, 'Could not send batches'),
           )
           .finally(() => flights.delete(flight));
-        flights.set(flight, batches);
+        flights.set(flight, some);
       }
       await (waitMs ? sleep(Math.min(waitMs, SECOND)) : breathe());
     }
