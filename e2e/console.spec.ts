@@ -56,8 +56,9 @@ async function phoneAt(request, server, name, { lat, lon }) {
 
 /** Opens the app in Tampa and switches the storm center off there. Returns the app's push token. */
 async function switchOffInApp(page, server) {
-  await page.context().grantPermissions(['notifications']);
   await openApp(page, server, `/settings/notifications/${TAMPA.id}`);
+  // Any sooner, and the page that openApp leaves could register as a second phone.
+  await page.context().grantPermissions(['notifications']);
   const registered = page.waitForResponse(
     (reply) =>
       reply.url().endsWith('/devices') &&

@@ -2,18 +2,21 @@ import { Redirect, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { onboarded } from '@/data/preferences.ts';
 import { InFrontContext } from '@/data/server-data.ts';
 import { MiniPlayer } from '@/features/radio/mini-player.tsx';
 import { useColors, useRoom } from '@/ui/theme.ts';
 import { TabBar } from './tab-bar.tsx';
 
+/** Otherwise a browser lays out every tab, and resizes the map, on each return from another screen. */
+const UNDRAWN = Platform.OS === 'web' && ({ contentVisibility: 'hidden' } as ViewStyle);
+
 function Tab({ children }: { children: ReactNode }): ReactNode {
   const [focused, { ground }] = [useIsFocused(), useColors()];
   // A browser only stacks a hidden tab behind the others, where the keyboard would still reach it.
   return (
-    <View {...{ inert: !focused }} style={{ flex: 1, backgroundColor: ground }}>
+    <View {...{ inert: !focused }} style={[{ flex: 1, backgroundColor: ground }, !focused && UNDRAWN]}>
       <InFrontContext value={focused}>{children}</InFrontContext>
     </View>
   );
