@@ -1,3 +1,4 @@
+import { isGeneralArea } from '@storm/core/places/place';
 import { shellStrings } from '@storm/strings/shell';
 import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -20,7 +21,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     place &&
     (place.kind === 'city'
       ? `q=${encodeURIComponent(place.name)}&county=${place.county}`
-      : pointQuery(place));
+      : `${pointQuery(place)}&rough=${isGeneralArea(place)}`);
   useEffect(() => reportError(error), [error]);
   useEndOfPreview();
   return (

@@ -21,6 +21,7 @@ import { linkTo, page, statusPage, type Frame } from './page.ts';
 const TextQuery = OptionalPointQuery.extend({
   q: z.string().trim().max(100).optional(),
   county: z.string().max(40).optional().describe('Picks among towns of one name'),
+  rough: z.stringbool().optional().describe('The point is only near the reader, and so gets no zone'),
   lang: Language.optional(),
 });
 
@@ -45,7 +46,7 @@ export function serveText(
       now: clock.now(),
     };
     const status = {
-      isCityCentre: town !== undefined,
+      isCityCentre: town !== undefined || 'rough' in frame.query,
       alerts: alerts.at(point),
       alertsArePartial: alerts.isPartialAt(point),
       alertsFreshness: alerts.freshness(),
@@ -57,12 +58,12 @@ export function serveText(
     return statusPage(frame, status, reader, footer);
   }
 
-  function pageFor({ q, county, ...position }: z.infer<typeof TextQuery>, language: Language): string {
+  function pageFor({ q, county, rough, ...position }: z.infer<typeof TextQuery>, language: Language): string {
     const t = textPageStrings[language];
     const exact = pointOf(position);
     if (exact) {
       const point = roundPoint(exact);
-      const query = { lat: String(point.lat), lon: String(point.lon) };
+      const query = { lat: String(point.lat), lon: String(point.lon), ...(rough && { rough: 'true' }) };
       return pageAt({ mode, language, title: `${point.lat}, ${point.lon}`, query }, point, undefined);
     }
     const frame = {

@@ -54,9 +54,10 @@ export function page({ mode, language, title, query }: Frame, content: Content):
           color: CanvasText;
         }
         h1 {
-          font-size: 1.4em;
+          font-size: max(1em, min(1.4em, 10vw));
         }
         h2 {
+          font-size: max(1em, min(1.3em, 9vw));
           border-bottom: 2px solid;
         }
         blockquote {

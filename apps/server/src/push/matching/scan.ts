@@ -22,7 +22,7 @@ interface Cursor {
 
 const READS_AT_ONCE = 4;
 /** The first chunk is small so that the first phones hear at once. Later ones are large to spare the database. */
-const CHUNK_ROWS = { first: 400, most: 10_000 };
+const CHUNK_ROWS = { first: 400, most: 20_000 };
 /** A subject's own test of a place can be slow. */
 const LONGEST_STRETCH_MS = 15;
 const PLACES_PER_CELL = 2 ** 36;
