@@ -7,9 +7,13 @@ import { piecesOf } from '../../zones/outline-distance.ts';
 import type { Machinery } from '../machinery.ts';
 import { anyoneNear } from '../matching/scan.ts';
 import type { Coverage } from '../notice.ts';
+import { CATCH_UP_LABEL, type Draft } from '../notices.ts';
 import { digestOf } from '../../digest.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { wordAlert } from './wording.ts';
+
+/** More notices than one round of an event ever has. */
+const LATEST_COMPARED = 20;
 
 function widened([west, south, east, north]: Bounds, km: number): Bounds {
   const corners = [south, north].flatMap((lat) => [west, east].map((lon) => boundsAround({ lat, lon }, km)));
@@ -25,13 +29,17 @@ function coverageOf({ inside, areas, marginKm, covers }: ActiveAlert): Coverage 
   return { inside, nearby: { boxes: unsure.map((box) => widened(box, marginKm)), covers } };
 }
 
-/** The same in every process, and different after any change to a message or to its outlines. */
+/** The same in every process. Its middle changes with the messages, and its end with their outlines. */
 function nameOf(alike: ActiveAlert[]): string {
-  const versions = alike.map(({ alert, areas, bounds }) =>
-    [alert.id, alert.expires, areas.length, bounds].join(),
-  );
-  return `alert:${digestOf([likenessOf(alike[0]!.alert), ...versions.sort()].join())}`;
+  const digest = (versionOf: (message: ActiveAlert) => unknown[]): string =>
+    digestOf(
+      [likenessOf(alike[0]!.alert), ...alike.map((message) => versionOf(message).join()).sort()].join(),
+    );
+  const messages = digest(({ alert }) => [alert.id, alert.expires]);
+  return `alert:${messages}:${digest(({ alert, areas, bounds }) => [alert.id, areas.length, bounds])}`;
 }
+
+const messagesIn = (name: string): string => name.slice(0, name.lastIndexOf(':'));
 
 /** Stores a notice for each new or changed event. Every process does so, and the first to arrive wins. */
 export class Announcer {
@@ -89,15 +97,26 @@ export class Announcer {
     const { ledger, notices, clock, bells } = this.#machinery;
     await ledger.update([eventKey], async (db, bookOf) => {
       const round = bookOf(eventKey).event.round + 1;
+      const stored = await db
+        .selectFrom('push_notices')
+        .select(['name', 'content'])
+        .where('event_key', '=', eventKey)
+        .where('kind', '=', 'alert')
+        .where('label', '!=', CATCH_UP_LABEL)
+        .orderBy('id', 'desc')
+        .limit(LATEST_COMPARED)
+        .execute();
       let isNews = false;
       for (const [name, alike] of groups) {
+        // An outline that arrives late is not the event reaching a new place.
+        const twin = stored.find((notice) => messagesIn(notice.name) === messagesIn(name));
         const draft = draftOf(
           name,
           alike.map(({ alert }) => alert),
-          round,
+          twin ? (JSON.parse(twin.content) as Draft).round : round,
           clock.now(),
         );
-        if (await notices.add(db, draft)) isNews = true;
+        if (await notices.add(db, draft)) isNews ||= !twin;
         else if (this.#lapsed.has(name)) await notices.matchAgain(db, name);
       }
       if (isNews) await db.updateTable('push_events').set({ round }).where('key', '=', eventKey).execute();

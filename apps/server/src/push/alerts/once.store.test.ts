@@ -1,5 +1,6 @@
 import { HOUR, MINUTE } from '@storm/core/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { alertServer } from '../../../test/alerts.ts';
 import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../../test/phones.ts';
 import { emptyStore } from '../../../test/server.ts';
 import { Claim } from '../matching/claims.ts';
@@ -225,6 +226,30 @@ test('an update that arrives while another process is matching repeats nothing f
   await matching;
 
   expect(titles([...early, ...(await second.delivered())])).toEqual(['ana: Hurricane Warning: Tampa']);
+});
+
+test.each([
+  ['was in the first message', ['FLZ151', 'GAZ033'], []],
+  ['was added by an update', ['FLZ151'], ['ana: Flood Watch: Cabin']],
+])('a late outline that %s is news only if the event has spread', async (_, firstZones, expected) => {
+  const server = await pushServer({ after: await alertServer() });
+  await server.sources.poll('nws-zones');
+  await server.register('ana', [TAMPA, { id: 'cabin', name: 'Cabin', lat: 33.75, lon: -84.39 }]);
+  await server.delivered();
+  server.clock.advance(MINUTE);
+  await server.delivered();
+  const first = server.alert('FA.A', { geometry: null, zones: firstZones });
+  expect(titles(await server.issue([first]))).toEqual(['ana: Flood Watch: Tampa']);
+  if (expected.length) {
+    const zones = ['FLZ151', 'GAZ033'];
+    expect(
+      await server.issue([server.alert('FA.A', { geometry: null, zones, action: 'EXA', replaces: [first] })]),
+    ).toEqual([]);
+  }
+
+  await server.sources.poll('nws-zones');
+  expect(server.alerts.at({ lat: 33.75, lon: -84.39 })).toHaveLength(1);
+  expect(titles(await server.delivered())).toEqual(expected);
 });
 
 test('a warning that comes back after minutes off the list reaches only those who registered meanwhile', async () => {
