@@ -60,7 +60,7 @@ export class Jobs {
         if (!wasFailing && !this.signal.aborted) this.#log.error({ job: name, err: error }, 'A job failed');
         wasFailing = true;
       }
-      await sleep(everyMs, undefined, { signal: AbortSignal.any([this.signal]) }).catch(() => {});
+      await sleep(everyMs, undefined, { signal: this.signal }).catch(() => {});
     }
   }
 }

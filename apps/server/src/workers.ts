@@ -24,6 +24,10 @@ export interface PoolOptions {
   idleMs?: number;
   /** Tasks beyond this many waiting ones are refused. */
   maxQueue?: number;
+  /** Its tasks mostly wait for answers, so a thread takes any number at once. */
+  waitsOnNetwork?: boolean;
+  /** What the module finds as piscina's `workerData`. */
+  workerData?: unknown;
 }
 
 /**
@@ -37,14 +41,16 @@ export const workerFile = (distDir: string, name: string): string => join(distDi
 export function workersIn({ distDir, jobs, log }: Pick<Context, 'distDir' | 'jobs' | 'log'>): OpenWorkers {
   function openPool(
     name: string,
-    { threads = 1, idleMs = 30_000, maxQueue = Infinity }: PoolOptions,
+    { threads = 1, idleMs = 30_000, maxQueue = Infinity, waitsOnNetwork, workerData }: PoolOptions,
   ): Piscina {
     const pool = new Piscina({
       minThreads: 0,
       maxThreads: threads,
       idleTimeout: idleMs,
       maxQueue,
+      workerData,
       resourceLimits: RESOURCE_LIMITS,
+      ...(waitsOnNetwork && { concurrentTasksPerWorker: Number.MAX_SAFE_INTEGER, atomics: 'disabled' }),
     });
     // Without a listener, a thread that dies between tasks takes the server with it.
     pool.on('error', (error) => log.error({ job: name, err: error }, 'A worker thread failed'));

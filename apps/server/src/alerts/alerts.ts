@@ -89,6 +89,8 @@ export interface Alerts {
   ordersAt(point: LatLon): EvacuationOrder[];
   /** Of the weather service's list, unless local authorities' is asked for. */
   freshness(source?: WarningAlert['source']): Freshness;
+  /** Whether the weather service's list is fresh and was made after a time, not only read after it. */
+  isListedSince(time: Instant): boolean;
   jurisdictionAt(point: LatLon): Jurisdiction;
   /** Calls `listener` in every process when `active` or `endings` may have changed. The poll awaits it. */
   onChange(listener: () => unknown): void;

@@ -98,6 +98,10 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
     endings: () => current().endings,
     ordersAt: (point) => current().ordersAt(point, clock.now()),
     freshness: (source = 'nws') => (source === 'nws' ? nwsFreshness() : ipaws.freshness()),
+    isListedSince(time) {
+      const { state, checkedAt } = nwsFreshness();
+      return state === 'fresh' && checkedAt! >= time && (nws.value?.updated ?? Infinity) >= Date.parse(time);
+    },
     jurisdictionAt(point) {
       const where = zones.locate(point);
       const zone = where.zone('forecast') ?? undefined;

@@ -37,7 +37,7 @@ export function startWatchdog(
     return [
       ...(alertsAreLate ? ['Weather service alerts are stale.'] : []),
       ...(canary?.ok === false ? ['The canary alert did not get through the push pipeline.'] : []),
-      ...push.failingProviders().map((provider) => `Pushes through ${provider} are failing.`),
+      ...push.problems(),
     ];
   }
 

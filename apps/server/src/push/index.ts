@@ -36,7 +36,7 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
     await catchUp(machinery, alerts, looks);
   });
 
-  const announce = pushAlerts(machinery, alerts, (eventKey) =>
+  const alertPushes = pushAlerts(machinery, alerts, (eventKey) =>
     notices.expire(eventKey).then(() => sender.dropStale()),
   );
   await routeDevices(context, machinery);
@@ -59,10 +59,13 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
     progress: (ids) => notices.progress(ids),
     checkProviders: () =>
       Promise.all([...providers.values()].filter(({ name }) => name !== 'mailbox').map(check)),
-    failingProviders: () => machinery.providerHealth.failing(),
+    problems: () => [
+      ...(alertPushes.isFailing() ? ['Some alerts are not being turned into pushes.'] : []),
+      ...machinery.providerHealth.failing().map((provider) => `Pushes through ${provider} are failing.`),
+    ],
     canary: canaryOf(machinery),
     async drain() {
-      await announce();
+      await alertPushes.announce();
       for (let hadWork = true; hadWork; await sender.finished()) {
         await matcher.run();
         await sender.dropStale();

@@ -67,8 +67,8 @@ export interface Push {
   progress(ids?: readonly string[]): Promise<PushProgress[]>;
   /** Tries each configured provider's credentials without notifying anyone. */
   checkProviders(): Promise<ProviderCheck[]>;
-  /** Those that have lately failed or refused most of this process's pushes. */
-  failingProviders(): string[];
+  /** What keeps this process's pushes from people and that the canary would not show, as sentences. */
+  problems(): string[];
   /** Sends a notice through matching, ledger and queue to a mailbox. Resolves with its delay in milliseconds. */
   canary(signal: AbortSignal): Promise<number>;
   /** Finishes all matching and sending that is due now. For tests, which run no timers. */

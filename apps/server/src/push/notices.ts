@@ -4,10 +4,12 @@ import type { Wording } from '@storm/core/push/message';
 import type { PushProgress } from '@storm/core/push/progress';
 import type { Reader } from '@storm/strings/format';
 import { LRUCache } from 'lru-cache';
+import type { LatLon } from '@storm/core/geo/point';
 import type { Clock } from '../clock.ts';
 import type { DevicePlace } from './devices/record.ts';
 import type { News } from './matching/once.ts';
 import type { Coverage, NamedPlace, Notice } from './notice.ts';
+import type { Dropped } from './sending/dropped.ts';
 import type { PushDb } from './tables.ts';
 
 /** An event can have a message for each group of zones, and a summary has a text for each phone. */
@@ -46,6 +48,8 @@ export interface KindRules {
   /** One coverage for each part. */
   locate(notice: StoredNotice): Coverage[] | Promise<Coverage[]>;
   word(about: unknown, place: NamedPlace, reader: Reader): Wording | undefined;
+  /** For a notice that has been outdated in some places while it waited: the test of a place. */
+  outdated?(notice: StoredNotice): ((place: LatLon) => Dropped | undefined) | undefined;
   /** For a notice to an earlier one's recipients: which of the places they were told about gets it, if any. */
   choose?(notice: StoredNotice, told: DevicePlace[]): DevicePlace | undefined;
 }
@@ -103,6 +107,12 @@ export class Notices {
     const notice: StoredNotice = { ...JSON.parse(content), id, createdAt: created_at };
     this.#cache.set(id, notice, { size: content.length });
     return notice;
+  }
+
+  async exists(id: number): Promise<boolean> {
+    return Boolean(
+      await this.#db.selectFrom('push_notices').select('id').where('id', '=', id).executeTakeFirst(),
+    );
   }
 
   async matchAgain(db: PushDb, name: string): Promise<void> {

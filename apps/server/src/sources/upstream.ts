@@ -33,6 +33,8 @@ export class UpstreamError extends Error {
   }
 }
 
+export type UpstreamSettings = Pick<Settings, 'mirror' | 'contact' | 'publicUrl'>;
+
 const MEGABYTE = 2 ** 20;
 const MOST_REDIRECTS = 4;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);
@@ -70,7 +72,7 @@ export class Upstream {
     sizeCalculation: ({ body }) => body.length + 1024,
   });
 
-  constructor({ mirror, contact, publicUrl }: Settings, stopping: AbortSignal) {
+  constructor({ mirror, contact, publicUrl }: UpstreamSettings, stopping: AbortSignal) {
     this.#mirror = mirror;
     this.#userAgent = `StormRadarAlert (${contact ?? publicUrl ?? 'self-hosted'})`;
     this.#stopping = stopping;

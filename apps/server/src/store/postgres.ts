@@ -1,3 +1,4 @@
+import { MINUTE } from '@storm/core/time';
 import { PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -11,6 +12,8 @@ export function postgresDialect(connectionString: string, log: Logger): Dialect 
     types,
     max: 16,
     connectionTimeoutMillis: 5000,
+    // A new connection is slow at first, until it has mapped the pages that it reads.
+    idleTimeoutMillis: 10 * MINUTE,
     keepAlive: true,
     // A database that goes silent in a failover would otherwise hang a poll for good.
     query_timeout: 60_000,

@@ -26,7 +26,9 @@ export function decide(pushable: Pushable, rules: PlaceRules, now: number): Push
   if (hazard && rules.mutedHazards.includes(hazard)) return { send: false, because: 'muted' };
   const until = quietUntil(pref, rules.timeZone, now);
   if (until === undefined) return { send: true, because: 'wanted' };
-  if (rules.wakeForWarnings && soundsAsWarning(tone)) return { send: true, because: 'wake-for-warnings' };
+  // A freeze warning is moderate, and can wait for the morning.
+  if (rules.wakeForWarnings && soundsAsWarning(tone) && severity === 'severe')
+    return { send: true, because: 'wake-for-warnings' };
   return { send: false, because: 'quiet-hours', until };
 }
 

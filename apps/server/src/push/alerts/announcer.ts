@@ -10,6 +10,7 @@ import type { Coverage } from '../notice.ts';
 import { CATCH_UP_LABEL, type Draft } from '../notices.ts';
 import { digestOf } from '../../digest.ts';
 import { draftOf, likenessOf } from './drafts.ts';
+import { outdatedAlert } from './outdated.ts';
 import { wordAlert } from './wording.ts';
 
 /** More notices than one round of an event ever has. */
@@ -39,6 +40,8 @@ function nameOf(alike: ActiveAlert[]): string {
   return `alert:${messages}:${digest(({ alert, areas, bounds }) => [alert.id, areas.length, bounds])}`;
 }
 
+type Group = [name: string, alike: ActiveAlert[]];
+
 const messagesIn = (name: string): string => name.slice(0, name.lastIndexOf(':'));
 
 /** Stores a notice for each new or changed event. Every process does so, and the first to arrive wins. */
@@ -62,6 +65,7 @@ export class Announcer {
         return messages.map((message) => (message ? coverageOf(message) : {}));
       },
       word: wordAlert,
+      outdated: (notice) => outdatedAlert(alerts, notice),
     });
   }
 
@@ -83,17 +87,24 @@ export class Announcer {
       if (!current.has(name) && this.#announced.delete(name)) this.#lapsed.set(name, true);
     }
     const unannounced = [...current].filter(([name]) => !this.#announced.has(name));
+    const failures: unknown[] = [];
     for (const [eventKey, groups] of groupBy(unannounced, ([, alike]) => alike[0]!.alert.eventKey)) {
       if (this.#machinery.jobs.signal.aborted) return;
-      const boxes = groups.flatMap(([, alike]) => alike.map(({ bounds }) => bounds));
-      // Whoever registers there later is caught up on registering.
-      if (await anyoneNear(this.#machinery.db, boxes)) await this.#store(eventKey, groups);
-      for (const [name] of groups) this.#announced.add(name);
+      // One event's fault must not hold back the less urgent ones.
+      await this.#announceEvent(eventKey, groups).catch((error: unknown) => failures.push(error));
       await breathe();
     }
+    if (failures.length) throw failures[0];
   }
 
-  async #store(eventKey: string, groups: [name: string, alike: ActiveAlert[]][]): Promise<void> {
+  async #announceEvent(eventKey: string, groups: Group[]): Promise<void> {
+    const boxes = groups.flatMap(([, alike]) => alike.map(({ bounds }) => bounds));
+    // Whoever registers there later is caught up on registering.
+    if (await anyoneNear(this.#machinery.db, boxes)) await this.#store(eventKey, groups);
+    for (const [name] of groups) this.#announced.add(name);
+  }
+
+  async #store(eventKey: string, groups: Group[]): Promise<void> {
     const { ledger, notices, clock, bells } = this.#machinery;
     await ledger.update([eventKey], async (db, bookOf) => {
       const round = bookOf(eventKey).event.round + 1;

@@ -8,7 +8,7 @@ import { placeNumber } from '../devices/grid.ts';
 import type { DevicePlace } from '../devices/record.ts';
 import type { Machinery } from '../machinery.ts';
 import type { OpenBook } from '../matching/ledger.ts';
-import { noteEvent } from '../matching/once.ts';
+import { forgetPlace, noteEvent } from '../matching/once.ts';
 import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
 import { CATCH_UP_LABEL, type Draft, type Part } from '../notices.ts';
 import { addTo } from '../support.ts';
@@ -25,18 +25,36 @@ interface Finding {
   isNewPlace: boolean;
 }
 
+interface Departure {
+  device: number;
+  slot: number;
+  eventKey: string;
+}
+
+/** The events that covered a place before it was moved or removed, and do not now. */
+function departures(alerts: Alerts, looks: Look[], places: Map<number, DevicePlace[]>): Departure[] {
+  return looks.flatMap(({ device, left = [] }) =>
+    left.flatMap(({ slot, ...point }) => {
+      const moved = places.get(device)?.find((place) => place.slot === slot);
+      const still = new Set(moved && alerts.at(moved).map(({ eventKey }) => eventKey));
+      return alerts
+        .at(point)
+        .flatMap(({ eventKey }) => (still.has(eventKey) ? [] : { device, slot, eventKey }));
+    }),
+  );
+}
+
 async function examine(
-  { devices, profiles, clock }: Machinery,
+  { profiles, clock }: Machinery,
   alerts: Alerts,
   looks: Look[],
+  places: Map<number, DevicePlace[]>,
 ): Promise<{ findings: Finding[]; held: Map<number, Look[]> }> {
   const findings: Finding[] = [];
   const held = new Map<number, Look[]>();
-  const places = await devices.places(looks.map(({ device }) => device));
   const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
   const byStaff = new Set(alerts.active().flatMap(({ alert, byStaff }) => (byStaff ? alert.eventKey : [])));
-  for (const look of looks) {
-    const { device, newSlots } = look;
+  for (const { device, newSlots } of looks) {
     const wakings = new Set<number>();
     for (const place of places.get(device) ?? []) {
       const rules = rulesById.get(place.profile)!;
@@ -49,7 +67,7 @@ async function examine(
         else if (decision.because === 'quiet-hours') wakings.add(decision.until);
       }
     }
-    for (const until of wakings) addTo(held, until, look);
+    for (const until of wakings) addTo(held, until, { device, newSlots });
   }
   // Worst first, and of one event's places the one where the person is.
   return {
@@ -119,12 +137,15 @@ function isNews({ device, place, alert, isNewPlace }: Finding, book: OpenBook): 
 
 /** Tells phones of the active alerts that they have not heard of: after registering, moving, or quiet hours. */
 export async function catchUp(machinery: Machinery, alerts: Alerts, looks: Look[]): Promise<void> {
-  const { ledger, clock, bells } = machinery;
-  const { findings, held } = await examine(machinery, alerts, looks);
-  if (!findings.length && !held.size) return;
+  const { devices, ledger, clock, bells } = machinery;
+  const places = await devices.places(looks.map(({ device }) => device));
+  const { findings, held } = await examine(machinery, alerts, looks, places);
+  const departed = departures(alerts, looks, places);
+  if (!findings.length && !held.size && !departed.length) return;
   await ledger.update(
-    findings.map(({ alert }) => alert.eventKey),
+    [...findings.map(({ alert }) => alert), ...departed].map(({ eventKey }) => eventKey),
     async (db, bookOf) => {
+      for (const { device, slot, eventKey } of departed) forgetPlace(bookOf(eventKey), device, slot);
       const news = findings.filter((finding) => isNews(finding, bookOf(finding.alert.eventKey)));
       for (const [draft, recipients] of plan(news, clock.now()))
         await queue(machinery, db, draft, recipients);

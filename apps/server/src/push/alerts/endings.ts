@@ -62,8 +62,7 @@ export class Endings {
 
   /** Time running out proves nothing until a later list shows that the alert was not extended. */
   #isCertain({ reason, endedAt }: Ending): boolean {
-    const { state, checkedAt } = this.#alerts.freshness();
-    return reason !== 'expired' || (state === 'fresh' && checkedAt! >= endedAt);
+    return reason !== 'expired' || this.#alerts.isListedSince(endedAt);
   }
 
   /** Each event's latest ending. Its name changes with what is left of the event, which may free more places. */

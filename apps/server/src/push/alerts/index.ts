@@ -1,4 +1,4 @@
-import { SECOND } from '@storm/core/time';
+import { MINUTE, SECOND } from '@storm/core/time';
 import pLimit from 'p-limit';
 import type { Alerts } from '../../alerts/index.ts';
 import type { Machinery } from '../machinery.ts';
@@ -6,24 +6,38 @@ import { Announcer } from './announcer.ts';
 import { Endings } from './endings.ts';
 import { wordSummary } from './wording.ts';
 
-/** Turns official alerts into notices. Returns the function that does so, which also runs by itself. */
+export interface AlertPushes {
+  /** It also runs by itself. */
+  announce(): Promise<void>;
+  /** Whether that has failed for a minute. The canary cannot tell, since it is no official alert. */
+  isFailing(): boolean;
+}
+
+/** Turns official alerts into notices. */
 export function pushAlerts(
   machinery: Machinery,
   alerts: Alerts,
   stop: (eventKey: string) => Promise<void>,
-): () => Promise<void> {
+): AlertPushes {
+  const { clock } = machinery;
   const announcer = new Announcer(machinery, alerts);
   const endings = new Endings(machinery, alerts);
   machinery.kinds.set('summary', { locate: () => [], word: wordSummary });
 
   const oneAtATime = pLimit(1);
+  let failingSince: number | undefined;
   const announce = (): Promise<void> =>
     oneAtATime(async () => {
-      await announcer.announce();
-      await endings.announce(stop);
+      try {
+        await announcer.announce().finally(() => endings.announce(stop));
+        failingSince = undefined;
+      } catch (error) {
+        failingSince ??= clock.now();
+        throw error;
+      }
     });
   alerts.onChange(announce);
   // For what no poll announces: a restart, a failure to store, and time running out.
   machinery.jobs.every('push-announce', SECOND, announce);
-  return announce;
+  return { announce, isFailing: () => clock.now() - (failingSince ?? Infinity) >= MINUTE };
 }

@@ -4,6 +4,7 @@ import { alertServer } from '../../../test/alerts.ts';
 import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../../test/phones.ts';
 import { emptyStore } from '../../../test/server.ts';
 import { Claim } from '../matching/claims.ts';
+import { Notices } from '../notices.ts';
 
 const BRANDON = { id: 'brandon', name: 'Brandon', lat: 27.94, lon: -82.29 };
 const BOTH = boxAround(TAMPA, 0.3);
@@ -87,6 +88,21 @@ test('an event that reaches another saved place later is pushed again, but not o
   expect(
     await server.issue([server.alert('FA.A', { action: 'CON', geometry: BOTH, replaces: [wider] })]),
   ).toEqual([]);
+});
+
+test('a warning that follows an evacuee is pushed again, but not one that they drive back into', async () => {
+  const server = await pushServer();
+  const driveTo = (name, town) => server.register(name, [{ ...town, id: 'gps', isCurrentGps: true }]);
+  for (const name of ['ana', 'bo']) await driveTo(name, TAMPA);
+  const issued = server.alert('HU.W');
+  expect(await server.issue([issued])).toHaveLength(2);
+  for (const name of ['ana', 'bo']) await driveTo(name, ORLANDO);
+  expect(await server.issue([issued], { afterMinutes: 1 })).toEqual([]);
+  await driveTo('bo', TAMPA);
+  expect(await server.issue([issued], { afterMinutes: 1 })).toEqual([]);
+
+  const wider = server.alert('HU.W', { action: 'EXA', geometry: boxAround(TAMPA, 1.5), replaces: [issued] });
+  expect(titles(await server.issue([wider]))).toEqual(['ana: Hurricane Warning: Orlando']);
 });
 
 test('a phone that drives into alerts gets one summary, worst first, and the tornado warning on its own', async () => {
@@ -182,6 +198,47 @@ test('a warning that goes missing or outlasts a failing source is not called end
   await server.sources.poll('nws-alerts');
   expect(await server.delivered()).toEqual([]);
   expect(titles(await server.issue([]))).toEqual(['ana: Ended: Tornado Warning, Tampa']);
+});
+
+test('a list from before a warning ran out does not prove that it was not extended', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  const flood = server.alert('FF.W', { minutes: 10 });
+  await server.issue([flood]);
+  async function listOf(minutesAgo) {
+    const updated = new Date(server.clock.now() - minutesAgo * MINUTE).toISOString();
+    server.mirror.serve('api.weather.gov/alerts/active', { features: [flood], updated });
+    await server.sources.poll('nws-alerts');
+    return titles(await server.delivered());
+  }
+
+  server.clock.advance(11 * MINUTE);
+  expect(await listOf(3)).toEqual([]);
+  expect(await listOf(0)).toEqual(['ana: Ended: Flash Flood Warning, Tampa']);
+});
+
+test('an event that cannot be stored holds back no other, and shows in /health', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  await server.delivered();
+  const { add } = Notices.prototype;
+  const broken = vi.spyOn(Notices.prototype, 'add').mockImplementation(function (db, draft, matched) {
+    return draft.label === 'Tornado Warning'
+      ? Promise.reject(new Error('No'))
+      : add.call(this, db, draft, matched);
+  });
+  onTestFinished(() => broken.mockRestore());
+  server.serveList([server.alert('TO.W'), server.alert('HU.W')]);
+  await server.sources.poll('nws-alerts');
+  server.clock.advance(MINUTE);
+
+  expect(await server.push.progress()).toEqual([]);
+  await server.jobs.run('push-match');
+  expect(await server.push.progress()).toMatchObject([{ label: 'Hurricane Warning', matched: 1 }]);
+  expect((await server.json('/health')).problems).toEqual(['Some alerts are not being turned into pushes.']);
+  broken.mockRestore();
+  expect(await server.delivered()).toHaveLength(2);
+  expect((await server.json('/health')).problems).toEqual([]);
 });
 
 test('a message that is replaced before its turn reaches each phone once, in its new form', async () => {

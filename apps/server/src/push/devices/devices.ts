@@ -1,10 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { rulesAt, type ProviderName, type Registration } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import { timeZoneAt } from '@storm/florida/county-outlines';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Engine } from '../../store/store.ts';
-import { recheckRows } from '../matching/rechecks.ts';
+import { recheckRows, type Look } from '../matching/rechecks.ts';
 import type { PushDb } from '../tables.ts';
 import { LAYERS, type Layer } from './grid.ts';
 import type { Profiles } from './profiles.ts';
@@ -34,6 +35,16 @@ async function unfile(db: PushDb, device: number, places: DevicePlace[]): Promis
     .deleteFrom('push_places')
     .where((is) => is.or(rows.map(({ cell, place }) => is.and({ cell, place }))))
     .execute();
+}
+
+function lookAfterChange(device: number, before: DevicePlace[], after: DevicePlace[]): Look | undefined {
+  const unchanged = new Set(before.map((place) => placeRow(device, place).entry));
+  const changed = after.filter((place) => !unchanged.has(placeRow(device, place).entry));
+  const left = before
+    .map(({ slot, lat, lon }) => ({ slot, lat, lon }))
+    .filter((was) => !after.some(({ slot, lat, lon }) => isDeepStrictEqual(was, { slot, lat, lon })));
+  const newSlots = changed.reduce((slots, { slot }) => slots | (1 << slot), 0);
+  return newSlots || left.length ? { device, newSlots, left } : undefined;
 }
 
 /** The registered phones, and the index of their places. */
@@ -80,16 +91,13 @@ export class Devices {
       if (packed === record) return;
       await db.updateTable('push_devices').set({ record: packed }).where('id', '=', id).execute();
       await unfile(db, id, before);
-      if (!places.length) return;
       const rows = places.map((place) => placeRow(id, place));
-      await db.insertInto('push_places').values(rows).execute();
+      if (rows.length) await db.insertInto('push_places').values(rows).execute();
 
-      const unchanged = new Set(before.map((place) => placeRow(id, place).entry));
-      const changed = places.filter((_, index) => !unchanged.has(rows[index]!.entry));
-      if (!changed.length || only === LAYERS.canary) return;
-      const newSlots = changed.reduce((slots, { slot }) => slots | (1 << slot), 0);
+      const look = lookAfterChange(id, before, places);
+      if (!look || only === LAYERS.canary) return;
       const looks = [
-        ...recheckRows([{ device: id, newSlots }], 0),
+        ...recheckRows([look], 0),
         ...recheckRows([{ device: id, newSlots: 0 }], now + SECOND_LOOK_MS),
       ];
       await db.insertInto('push_rechecks').values(looks).execute();

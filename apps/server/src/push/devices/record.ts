@@ -4,9 +4,13 @@ import type { NamedPlace } from '../notice.ts';
 import type { PushTables } from '../tables.ts';
 import { cellOf, placeNumber, SLOTS, type Layer } from './grid.ts';
 
-export interface DevicePlace extends NamedPlace {
-  slot: number;
+/** As much of a place as a push's words need. */
+interface WordedPlace extends NamedPlace {
   timeZone: string;
+}
+
+export interface DevicePlace extends WordedPlace {
+  slot: number;
   layer: Layer;
   profile: number;
 }
@@ -18,7 +22,7 @@ export interface Device {
 }
 
 export interface Addressee extends Pick<Device, 'token' | 'language'> {
-  place: DevicePlace;
+  place: WordedPlace;
 }
 
 // A record is separated by control characters, which no registration can hold. Each push reads one place of one
@@ -47,36 +51,41 @@ class Fields {
     this.#at = this.#record.indexOf(FIELD, start) + 1;
     return this.#record.slice(start, this.#at - 1);
   }
+
+  nextPlace(): WordedPlace {
+    return {
+      id: this.next(),
+      name: this.next(),
+      timeZone: this.next(),
+      lat: Number(this.next()),
+      lon: Number(this.next()),
+    };
+  }
 }
 
-function placeAt(record: string, at: number): DevicePlace {
-  const fields = new Fields(record, at);
+function placeOf(packed: string): DevicePlace {
+  const fields = new Fields(packed, 0);
   return {
     slot: Number(fields.next()),
-    id: fields.next(),
-    name: fields.next(),
-    timeZone: fields.next(),
-    lat: Number(fields.next()),
-    lon: Number(fields.next()),
+    ...fields.nextPlace(),
     layer: Number(fields.next()) as Layer,
     profile: Number(fields.next()),
   };
 }
 
 export function placesIn(record: string): DevicePlace[] {
-  return record
-    .split(PLACE)
-    .slice(1)
-    .map((packed) => placeAt(packed, 0));
+  return record.split(PLACE).slice(1).map(placeOf);
 }
 
 const SLOT_MARKS = Array.from({ length: SLOTS }, (_, slot) => PLACE + slot + FIELD);
 
 export function addresseeIn(record: string, slot: number): Addressee | undefined {
-  const at = record.indexOf(SLOT_MARKS[slot]!);
+  const mark = SLOT_MARKS[slot]!;
+  const at = record.indexOf(mark);
   if (at < 0) return undefined;
   const fields = new Fields(record, 0);
-  return { token: fields.next(), language: fields.next() as Language, place: placeAt(record, at + 1) };
+  const place = new Fields(record, at + mark.length).nextPlace();
+  return { token: fields.next(), language: fields.next() as Language, place };
 }
 
 /** How many numbers an entry of `push_places` has. */

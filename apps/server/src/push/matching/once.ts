@@ -65,6 +65,12 @@ export function unnoteEvent(book: Book, device: number, slot: number): void {
   book.set(device, told & PUSHED_AGAIN ? PUSHED_AGAIN | (slotsOf(told) & ~(1 << slot)) : 0);
 }
 
+/** For a place that has moved out of an event, so that it is news if the event follows. The phone stays listed. */
+export function forgetPlace(book: Book, device: number, slot: number): void {
+  const told = book.get(device);
+  if (told) book.set(device, told & ~(1 << slot) || PUSHED_AGAIN);
+}
+
 /** A ration's day begins at 8:00 UTC, when Florida sleeps and its storms are fewest. */
 const DAY_BEGINS_MS = 8 * HOUR;
 

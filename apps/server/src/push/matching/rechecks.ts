@@ -1,3 +1,4 @@
+import type { LatLon } from '@storm/core/geo/point';
 import type { Insertable } from 'kysely';
 import { chunksOf } from '../support.ts';
 import type { PushTables } from '../tables.ts';
@@ -7,6 +8,8 @@ export interface Look {
   device: number;
   /** A bit for each place that its owner has just added, moved or changed. */
   newSlots: number;
+  /** Where the places that were just moved or removed had been. */
+  left?: (LatLon & { slot: number })[];
 }
 
 /** A place to be told of a notice, and the part of the notice that covers it. */

@@ -106,6 +106,5 @@ export function apnsProvider(transport: Transport, settings: ApnsSettings): Prov
       if (reason !== 'BadDeviceToken') throw new Error(`APNs answered ${reason}`);
       return `accepted key ${settings.keyId} in ${settings.environment}`;
     },
-    close: transport.close,
   };
 }

@@ -3,6 +3,7 @@ import { SOUND_OF_TONE } from '@storm/core/push/kinds';
 import { z } from 'zod';
 import { chunksOf } from '../support.ts';
 import {
+  areAlike,
   GONE,
   interruptionLevel,
   unanswered,
@@ -71,12 +72,6 @@ function sharedJson(
 
 /** Most text needs no escaping, and finding that out costs far less than a call of `stringify`. */
 const quoted = (text: string): string => (/[^ !#-[\]-~]/.test(text) ? JSON.stringify(text) : `"${text}"`);
-
-const areAlike = (a: Outgoing, b: Outgoing): boolean =>
-  a.body === b.body &&
-  a.ttlSeconds === b.ttlSeconds &&
-  a.data.alertId === b.data.alertId &&
-  a.data.pushId === b.data.pushId;
 
 /** Most of a message is the same for a whole town, so that part is serialised once. */
 function requestOf(pushes: Outgoing[], criticalAlerts: boolean): string {
@@ -150,6 +145,5 @@ export function expoProvider(
       await receiptsFor(['00000000-0000-4000-8000-000000000000']);
       return 'answered a request for receipts';
     },
-    close: transport.close,
   };
 }

@@ -116,6 +116,5 @@ export function fcmProvider(transport: Transport, upstream: Upstream, settings: 
       if (answer.status !== 200) throw new Error(`FCM answered ${reasonOf(answer)}`);
       return `validated a message for project ${settings.projectId}`;
     },
-    close: transport.close,
   };
 }

@@ -1,98 +1,16 @@
-import { createPrivateKey } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import type { ProviderName } from '@storm/core/push/registration';
-import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { readEnv, wholeNumber, type Settings } from '../../settings.ts';
-import { StartupError } from '../../startup-error.ts';
 import type { PushDb } from '../tables.ts';
-import { apnsProvider } from './apns.ts';
-import { expoProvider } from './expo.ts';
-import { fcmProvider } from './fcm.ts';
+import { throughCourier } from './courier.ts';
 import { mailboxProvider } from './mailbox.ts';
 import type { Provider } from './provider.ts';
-import { http1, http2 } from './transports.ts';
-import { webPushProvider, type WebPushKeys } from './web-push.ts';
+import { readServiceSettings } from './settings.ts';
+import type { WebPushKeys } from './web-push.ts';
 
-const rate = wholeNumber(1, 100_000_000);
-
-/** The error never quotes the file, which holds a secret. */
-function secretFile<Secret>(expected: string, read: (text: string) => Secret): z.ZodType<Secret, string> {
-  return z.string().transform((path, context) => {
-    try {
-      return read(readFileSync(path, 'utf8'));
-    } catch {
-      context.addIssue({ code: 'custom', message: `expected the path of ${expected}` });
-      return z.NEVER;
-    }
-  });
-}
-
-const ServiceAccount = z.object({
-  project_id: z.string(),
-  client_email: z.string(),
-  private_key: z.string(),
-});
-
-const SETTINGS = {
-  EXPO_ACCESS_TOKEN: z.string().optional(),
-  EXPO_PUSHES_PER_SECOND: rate.default(600),
-  FCM_SERVICE_ACCOUNT_FILE: secretFile("a service account's JSON key", (text) => {
-    const { project_id, client_email, private_key } = ServiceAccount.parse(JSON.parse(text));
-    return { projectId: project_id, clientEmail: client_email, privateKey: createPrivateKey(private_key) };
-  }).optional(),
-  FCM_PUSHES_PER_SECOND: rate.default(10_000),
-  APNS_KEY_FILE: secretFile('a .p8 key', createPrivateKey).optional(),
-  APNS_KEY_ID: z.string().optional(),
-  APNS_TEAM_ID: z.string().optional(),
-  APNS_BUNDLE_ID: z.string().optional(),
-  APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
-  APNS_PUSHES_PER_SECOND: rate.default(10_000),
-  WEB_PUSHES_PER_SECOND: rate.default(1000),
-  IOS_CRITICAL_ALERTS: z.stringbool().default(false),
-};
-
-/** Push services want a way to reach the sender, as a mailto: or https: address. */
-function contactOf({ contact, publicUrl }: Settings): string {
-  if (contact && z.email().safeParse(contact).success) return `mailto:${contact}`;
-  const usable = [contact, publicUrl].find((address) => address && /^(https:\/\/|mailto:)\S+$/.test(address));
-  return usable ?? 'mailto:operator@example.org';
-}
-
-/** The providers that this server is set up for. */
 export function openProviders(context: Context, db: PushDb, keys: WebPushKeys): Map<ProviderName, Provider> {
-  const { upstream, settings, clock, jobs } = context;
-  // A drill never holds real credentials.
-  const env = readEnv(settings.mode === 'drill' ? {} : context.env, SETTINGS);
-  const criticalAlerts = env.IOS_CRITICAL_ALERTS;
   const providers = [
-    expoProvider(http1(upstream), {
-      accessToken: env.EXPO_ACCESS_TOKEN,
-      perSecond: env.EXPO_PUSHES_PER_SECOND,
-      criticalAlerts,
-    }),
-    webPushProvider(http1(upstream), {
-      ...keys,
-      contact: contactOf(settings),
-      perSecond: env.WEB_PUSHES_PER_SECOND,
-    }),
-    mailboxProvider(db, clock, { isPublic: settings.mode !== 'live' }),
+    ...throughCourier(context, readServiceSettings(context, keys)),
+    mailboxProvider(db, context.clock, { isPublic: context.settings.mode !== 'live' }),
   ];
-  if (env.FCM_SERVICE_ACCOUNT_FILE) {
-    providers.push(
-      fcmProvider(http2(upstream, 16), upstream, {
-        ...env.FCM_SERVICE_ACCOUNT_FILE,
-        perSecond: env.FCM_PUSHES_PER_SECOND,
-      }),
-    );
-  }
-  const { APNS_KEY_FILE: key, APNS_KEY_ID: keyId, APNS_TEAM_ID: teamId, APNS_BUNDLE_ID: bundleId } = env;
-  if (key && keyId && teamId && bundleId) {
-    const more = { environment: env.APNS_ENVIRONMENT, perSecond: env.APNS_PUSHES_PER_SECOND, criticalAlerts };
-    providers.push(apnsProvider(http2(upstream, 4), { key, keyId, teamId, bundleId, ...more }));
-  } else if (key ?? keyId ?? teamId ?? bundleId) {
-    throw new StartupError('APNs needs all of APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID and APNS_BUNDLE_ID.');
-  }
-  for (const { close } of providers) if (close) jobs.onStop(close);
   return new Map(providers.map((provider) => [provider.name, provider]));
 }

@@ -11,6 +11,13 @@ export interface Outgoing extends PushMessage {
   ttlSeconds: number;
 }
 
+/** Whether two pushes differ in no more than their token, place and title. The push id stands for the notice. */
+export const areAlike = (a: Outgoing, b: Outgoing): boolean =>
+  a.body === b.body &&
+  a.ttlSeconds === b.ttlSeconds &&
+  a.data.alertId === b.data.alertId &&
+  a.data.pushId === b.data.pushId;
+
 export type Outcome =
   | { result: 'sent'; ticket?: string }
   /** The token is not registered any more. */
@@ -31,7 +38,6 @@ export interface Provider {
   check(): Promise<string>;
   /** Leaves out the receipts that are not ready. */
   receiptsFor?(tickets: string[]): Promise<Map<string, Outcome>>;
-  close?(): unknown;
 }
 
 /** Expo takes 100 in a request. Web Push encrypts each push, so its batches are small. */

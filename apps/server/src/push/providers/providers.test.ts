@@ -44,11 +44,6 @@ const largest = (to) =>
 const upstreamTo = ({ url }) => new Upstream({ mirror: url }, new AbortController().signal);
 const results = (outcomes) => outcomes.map(({ result }) => result);
 
-function closing(provider) {
-  onTestFinished(provider.close);
-  return provider;
-}
-
 function skipAhead(ms) {
   const now = Date.now() + ms;
   const spy = vi.spyOn(Date, 'now').mockReturnValue(now);
@@ -59,7 +54,7 @@ describe('Expo', () => {
   test('past 600 a second, a batch is put off together with all the others', async () => {
     const mirror = await testMirror();
     const expo = playExpo(mirror, { perSecond: 600 });
-    const provider = closing(expoProvider(http1(upstreamTo(mirror)), {}));
+    const provider = expoProvider(http1(upstreamTo(mirror)), {});
     const batch = Array.from({ length: 100 }, (_, phone) => pushTo(tokenOf(phone)));
     // The clock stands still from here on.
     skipAhead(0);
@@ -73,7 +68,7 @@ describe('Expo', () => {
     const mirror = await testMirror();
     const expo = playExpo(mirror, { accessToken: 'right' });
     const open = (accessToken) =>
-      closing(expoProvider(http1(upstreamTo(mirror)), { accessToken, criticalAlerts: true }));
+      expoProvider(http1(upstreamTo(mirror)), { accessToken, criticalAlerts: true });
 
     await expect(open('wrong').check()).rejects.toThrow('Expo answered 401');
     expect(await open('wrong').send([pushTo(tokenOf('a'))])).toMatchObject([
@@ -92,7 +87,7 @@ describe('Expo', () => {
   test('a service that never answers costs a retry after ten seconds', async () => {
     const mirror = await testMirror();
     const asked = new Promise((resolve) => mirror.serve('exp.host', () => resolve()));
-    const provider = closing(expoProvider(http1(upstreamTo(mirror)), {}));
+    const provider = expoProvider(http1(upstreamTo(mirror)), {});
     vi.useFakeTimers({ toFake: ['setTimeout'] });
     onTestFinished(() => vi.useRealTimers());
     const sending = provider.send([pushTo(tokenOf('a'))]);
@@ -112,7 +107,7 @@ describe('FCM', () => {
       privateKey: fcm.privateKey,
       ...settings,
     };
-    return { fcm, provider: closing(fcmProvider(http2(upstreamTo(fcm), 2), upstreamTo(mirror), account)) };
+    return { fcm, provider: fcmProvider(http2(upstreamTo(fcm), 2), upstreamTo(mirror), account) };
   }
 
   test('sends data messages on one access token, and tells each error from the others', async () => {
@@ -174,7 +169,7 @@ describe('APNs', () => {
       bundleId: 'org.example.storm',
       environment: 'production',
     };
-    return { apns, provider: closing(apnsProvider(http2(upstreamTo(apns), 2), { ...own, ...settings })) };
+    return { apns, provider: apnsProvider(http2(upstreamTo(apns), 2), { ...own, ...settings }) };
   }
 
   test('deletes only unregistered tokens, and sends time-sensitive pushes that expire', async () => {
@@ -228,9 +223,10 @@ describe('APNs', () => {
 test('Web Push encrypts for the browser, signs, and tells each answer from the others', async () => {
   const [mirror, keys] = [await testMirror(), createWebPushKeys()];
   const service = playWebPush(mirror, keys.publicKey);
-  const provider = closing(
-    webPushProvider(http1(upstreamTo(mirror)), { ...keys, contact: 'mailto:desk@example.org' }),
-  );
+  const provider = webPushProvider(http1(upstreamTo(mirror)), {
+    ...keys,
+    contact: 'mailto:desk@example.org',
+  });
 
   const outcomes = await provider.send(
     ['ana', '404', '410', '403', '429', '502'].map((name) => pushTo(service.subscribe(name))),

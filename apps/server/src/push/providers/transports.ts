@@ -1,43 +1,55 @@
 import { connect, constants, type ClientHttp2Session } from 'node:http2';
-import type { Agent } from 'undici';
+import type { Dispatcher } from 'undici';
 import type { Upstream } from '../../sources/upstream.ts';
 import { answerOf, TIMEOUT_MS, type Answer } from './provider.ts';
 
 // `Upstream.request` is built on fetch, which costs several times as much for each request and has no HTTP/2.
 export interface Transport {
   post(url: string, headers: Record<string, string>, body: string | Buffer): Promise<Answer>;
-  close(): unknown;
 }
 
 const MOST_REPLY_BYTES = 2 ** 20;
 
+const timedOut = (): Error => Object.assign(new Error('Timed out'), { code: 'ETIMEDOUT' });
+
+/** undici's `request` wraps this in a stream and an abort signal, which cost as much as the request itself. */
+function exchange(agent: Dispatcher, request: Dispatcher.DispatchOptions): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const chunks: Buffer[] = [];
+    let [status, retryAfter, isLate]: [number, unknown, boolean] = [0, undefined, false];
+    let begun: Dispatcher.DispatchController | undefined;
+    const timer = setTimeout(() => {
+      isLate = true;
+      reject(timedOut());
+      begun?.abort(timedOut());
+    }, TIMEOUT_MS);
+    agent.dispatch(request, {
+      // One that timed out in the queue will be retried, so it must not leave after all.
+      onRequestStart: (controller) => (isLate ? controller.abort(timedOut()) : (begun = controller)),
+      onResponseStart: (_, code, headers) => ([status, retryAfter] = [code, headers['retry-after']]),
+      onResponseData: (_, chunk) => chunks.push(chunk),
+      onResponseEnd() {
+        clearTimeout(timer);
+        resolve(answerOf(status, retryAfter, String(Buffer.concat(chunks))));
+      },
+      onResponseError(_, error) {
+        clearTimeout(timer);
+        reject(error);
+      },
+    });
+  });
+}
+
 export function http1(upstream: Upstream): Transport {
-  let agent: Promise<Agent> | undefined;
+  let agent: Promise<Dispatcher> | undefined;
   return {
     async post(url, headers, body) {
+      const { origin, pathname, search } = new URL(upstream.locate(url));
       agent ??= import('undici').then(
         ({ Agent }) => new Agent({ connections: 256, maxResponseSize: MOST_REPLY_BYTES }),
       );
-      const { origin, pathname, search } = new URL(upstream.locate(url));
-      const deadline = new AbortController();
-      const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
-      try {
-        const reply = await (
-          await agent
-        ).request({
-          origin,
-          path: pathname + search,
-          method: 'POST',
-          headers,
-          body,
-          signal: deadline.signal,
-        });
-        return answerOf(reply.statusCode, reply.headers['retry-after'], await reply.body.text());
-      } finally {
-        clearTimeout(timer);
-      }
+      return exchange(await agent, { origin, path: pathname + search, method: 'POST', headers, body });
     },
-    close: async () => (await agent)?.destroy(),
   };
 }
 
@@ -66,7 +78,7 @@ export function http2(upstream: Upstream, connections: number): Transport {
         const session = sessionTo(origin);
         const stream = session.request({ ':method': 'POST', ':path': pathname, ...headers });
         const timer = setTimeout(() => {
-          reject(Object.assign(new Error('Timed out'), { code: 'ETIMEDOUT' }));
+          reject(timedOut());
           stream.close(constants.NGHTTP2_CANCEL);
           // A connection can die without a word, so the next request opens another.
           session.close();
@@ -84,6 +96,5 @@ export function http2(upstream: Upstream, connections: number): Transport {
           })
           .end(body);
       }),
-    close: () => sessions.forEach((session) => session.destroy()),
   };
 }

@@ -2,6 +2,7 @@ import { ECDH, generateKeyPairSync } from 'node:crypto';
 import { setImmediate as breathe } from 'node:timers/promises';
 import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import {
   GONE,
@@ -22,6 +23,11 @@ const KNOWN_HOSTS =
 export interface WebPushKeys {
   publicKey: string;
   privateKey: string;
+}
+
+export interface WebPushSettings extends WebPushKeys {
+  contact: string;
+  perSecond: number;
 }
 
 export function createWebPushKeys(): WebPushKeys {
@@ -53,13 +59,10 @@ function isUsable(token: string): boolean {
   }
 }
 
-export function webPushProvider(
-  transport: Transport,
-  settings: WebPushKeys & { contact: string; perSecond: number },
-): Provider {
+export function webPushProvider(transport: Transport, settings: WebPushSettings): Provider {
   // Apple asks that a signature be reused for at least an hour. Each is valid for twelve.
   const signatures = new LRUCache<string, string>({ max: 1000, ttl: 6 * HOUR });
-  let encrypting: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function signatureFor(origin: string): Promise<string> {
     const { getVapidHeaders } = await import('web-push');
@@ -108,13 +111,12 @@ export function webPushProvider(
     accepts: (token) => token.startsWith(PREFIX) && isUsable(token),
     async send(pushes) {
       // Encrypting is slow, so each batch gets its own turn of the event loop.
-      await (encrypting = encrypting.then(() => breathe()));
+      await inTurn(breathe);
       return Promise.all(pushes.map((push) => sendOne(push).catch(unanswered)));
     },
     async check() {
       await signatureFor('https://fcm.googleapis.com');
       return 'signed with the stored key (Web Push has no account to check)';
     },
-    close: transport.close,
   };
 }

@@ -8,12 +8,12 @@ import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { Outgoing } from '../providers/provider.ts';
 import { digestOf } from '../../digest.ts';
+import { WITHDRAWN, type Dropped } from './dropped.ts';
 
 /** Ids come from outside, and a push has only so much room. */
 const LONGEST_ID = 200;
 
-/** Undefined for a recipient whose place is gone, or whose part of the notice has expired or no longer applies. */
-type Compose = (notice: StoredNotice, recipients: Recipient[]) => (Outgoing | undefined)[];
+type Compose = (notice: StoredNotice, recipients: Recipient[]) => (Outgoing | Dropped)[];
 
 /** Words the pushes of one lease, from the records of its phones. */
 export function composer({ kinds, settings }: Machinery, records: Map<number, string>, now: number): Compose {
@@ -24,15 +24,19 @@ export function composer({ kinds, settings }: Machinery, records: Map<number, st
     return readers[readers.push({ language, timeZone, now }) - 1]!;
   }
 
-  return ({ name, kind, tone, thread, parts }, recipients) => {
-    const { word } = kinds.get(kind)!;
+  return (notice, recipients) => {
+    const { name, kind, tone, thread, parts } = notice;
+    const { word, outdated } = kinds.get(kind)!;
+    const droppedAt = outdated?.(notice);
     const [pushId, collapseId, eventKey] = [digestOf(name), digestOf(thread), thread.slice(0, LONGEST_ID)];
     return recipients.map(({ place, part }) => {
       const { about, subjectId, expiresAt } = parts[part]!;
       const addressee = addresseeIn(records.get(deviceOf(place)) ?? '', slotOf(place));
-      if (!addressee || expiresAt <= now) return undefined;
+      if (!addressee || expiresAt <= now) return WITHDRAWN;
+      const dropped = droppedAt?.(addressee.place);
+      if (dropped) return dropped;
       const wording = word(about, addressee.place, readerOf(addressee));
-      if (!wording) return undefined;
+      if (!wording) return WITHDRAWN;
       const { title, body } = finishWording(wording, settings.mode);
       const data = {
         alertId: subjectId.slice(0, LONGEST_ID),

@@ -1,6 +1,6 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
-import { sql, type ExpressionBuilder, type Selectable } from 'kysely';
+import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
 import type { Clock } from '../../clock.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
@@ -73,25 +73,18 @@ export class Outbox {
     return rows.reduce((sum, { size }) => sum + size, 0);
   }
 
-  readonly #isLive = (is: ExpressionBuilder<PushTables, 'push_batches'>) =>
-    is(
-      is
-        .selectFrom('push_notices')
-        .select(
-          sql<number>`case when stopped = 0 and expires_at > ${this.#clock.now()} then 1 else 0 end`.as(
-            'live',
-          ),
-        )
-        .whereRef('push_notices.id', '=', 'notice_id'),
-      '=',
-      1,
-    );
+  /** A bare condition. Compared with a value, PostgreSQL expects few rows to pass and sorts the whole queue. */
+  #isLive(): Expression<SqlBool> {
+    return sql`(select stopped = 0 and expires_at > ${this.#clock.now()} from push_notices where id = notice_id)`;
+  }
 
-  async providersWithWork(): Promise<ProviderName[]> {
+  async providersWithWork(among: ProviderName[]): Promise<ProviderName[]> {
+    if (!among.length) return [];
     const rows = await this.#db
       .selectFrom('push_batches')
       .select('provider')
       .distinct()
+      .where('provider', 'in', among)
       .where('due_at', '<=', Date.now())
       .execute();
     return rows.map(({ provider }) => provider);
@@ -112,7 +105,7 @@ export class Outbox {
         .select(['id', 'size', 'priority'])
         .where('provider', '=', provider)
         .where('due_at', '<=', now)
-        .where(this.#isLive)
+        .where(this.#isLive())
         .orderBy('priority')
         .orderBy('id')
         .limit(MOST_BATCHES_PER_LEASE)
@@ -173,7 +166,7 @@ export class Outbox {
     const query = this.#db.selectFrom('push_batches').selectAll().where('due_at', '<=', Date.now());
     return (
       await query
-        .where((is) => is.not(this.#isLive(is)))
+        .where((is) => is.not(this.#isLive()))
         .limit(100)
         .execute()
     ).map(batchOf);

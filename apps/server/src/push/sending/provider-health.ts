@@ -2,33 +2,54 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE } from '@storm/core/time';
 import type { Clock } from '../../clock.ts';
 
-/** Longer than the wait before refused pushes are tried again, so that a lasting fault shows without a gap. */
-const REMEMBERED_MS = 15 * MINUTE;
+/** Longer than the wait for a retry or a receipt, so that a lasting fault shows without a gap. */
+const REMEMBERED_MS = 20 * MINUTE;
 /** A few bad tokens on a quiet day are no outage. */
 const LEAST_FAILURES = 10;
+
+interface Debt {
+  provider: ProviderName;
+  pushes: number;
+  failedAt: number;
+}
 
 /** Which providers are failing this process. The canary cannot tell, since it goes through none of them. */
 export class ProviderHealth {
   readonly #clock: Clock;
-  /** Each failure adds to a provider's debt, and each push that it accepts pays one off. */
-  readonly #debts = new Map<ProviderName, { pushes: number; failedAt: number }>();
+  /** Each failure adds to a debt, and each success pays one off. A good ticket does not pay for a bad receipt. */
+  readonly #debts = new Map<`${ProviderName} ${'answers' | 'receipts'}`, Debt>();
+  /** Pushes taken less tokens refused, since the process began with its present settings. */
+  readonly #balances = new Map<ProviderName, number>();
 
   constructor(clock: Clock) {
     this.#clock = clock;
   }
 
-  #debtOf(provider: ProviderName): number {
-    const debt = this.#debts.get(provider);
+  #owed(debt: Debt | undefined): number {
     return debt && this.#clock.now() - debt.failedAt < REMEMBERED_MS ? debt.pushes : 0;
   }
 
-  note(provider: ProviderName, { sent, failed }: { sent: number; failed: number }): void {
-    const pushes = Math.max(0, Math.min(10 * LEAST_FAILURES, this.#debtOf(provider) + failed - sent));
-    const failedAt = failed ? this.#clock.now() : (this.#debts.get(provider)?.failedAt ?? 0);
-    this.#debts.set(provider, { pushes, failedAt });
+  note(
+    provider: ProviderName,
+    { sent, failed }: { sent: number; failed: number },
+    by: 'answers' | 'receipts' = 'answers',
+  ): void {
+    const debt = this.#debts.get(`${provider} ${by}`);
+    const pushes = Math.max(0, Math.min(10 * LEAST_FAILURES, this.#owed(debt) + failed - sent));
+    const failedAt = failed ? this.#clock.now() : (debt?.failedAt ?? 0);
+    this.#debts.set(`${provider} ${by}`, { provider, pushes, failedAt });
   }
 
   failing(): ProviderName[] {
-    return [...this.#debts.keys()].filter((provider) => this.#debtOf(provider) >= LEAST_FAILURES);
+    const deep = [...this.#debts.values()].filter((debt) => this.#owed(debt) >= LEAST_FAILURES);
+    return [...new Set(deep.map(({ provider }) => provider))];
+  }
+
+  count(provider: ProviderName, { sent, refused }: { sent: number; refused: number }): void {
+    this.#balances.set(provider, (this.#balances.get(provider) ?? 0) + sent - refused);
+  }
+
+  refusesMost(provider: ProviderName): boolean {
+    return (this.#balances.get(provider) ?? 0) < 0;
   }
 }

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@storm/core/time';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { nameOf, pushServer, TAMPA, titles } from '../../../test/phones.ts';
+import { alertServer } from '../../../test/alerts.ts';
+import { boxAround, nameOf, ORLANDO, pushServer, TAMPA, titles } from '../../../test/phones.ts';
 import { emptyStore } from '../../../test/server.ts';
 
 /** Retries follow the wall clock. This moves it along with the weather's. */
@@ -123,32 +124,99 @@ test('a waiting push is dropped when its alert ends, and sent in its new form wh
   ]);
 });
 
-test('pushes refused for wrong credentials show in /health, and go out once those are mended', async () => {
+const problemsOf = async (server) => (await server.json('/health')).problems;
+const errorOf = (error) => ({ status: 'error', details: { error } });
+
+test.each([
+  ['wrong credentials', 'InvalidCredentials'],
+  ['a fault that is blamed on every token', 'BadDeviceToken'],
+])('pushes refused for %s show in /health, and go out once that is mended', async (_, error) => {
   const server = await pushServer();
   const wait = timeTravel(server);
-  const problems = async () => (await server.get('/health')).json().problems;
   await registerMany(server, 12);
   await wait(MINUTE);
-  const refusal = { status: 'error', details: { error: 'InvalidCredentials' } };
   server.expo.before = (pushes, response) =>
-    response.end(JSON.stringify({ data: pushes.map(() => refusal) }));
+    response.end(JSON.stringify({ data: pushes.map(() => errorOf(error)) }));
   const hurricane = server.alert('HU.W');
 
   expect(await server.issue([hurricane])).toEqual([]);
-  expect(await problems()).toEqual(['Pushes through expo are failing.']);
+  expect(await problemsOf(server)).toEqual(['Pushes through expo are failing.']);
   server.expo.before = () => undefined;
   expect(await wait(4 * MINUTE)).toEqual([]);
   expect(await server.issue([hurricane], { afterMinutes: 1 })).toHaveLength(12);
-  expect(await problems()).toEqual([]);
+  expect(await problemsOf(server)).toEqual([]);
 });
 
-test('a waiting "ended" notice is dropped when a new warning covers the place', async () => {
+test('wrong credentials that only the receipts report show in /health, and the alert is offered again', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await registerMany(server, 12);
+  await server.issue([server.alert('HU.W')]);
+  for (const id of server.expo.receipts.keys()) server.expo.receipts.set(id, errorOf('InvalidCredentials'));
+  async function afterReceipts() {
+    await wait(15 * MINUTE);
+    await server.sources.poll('nws-alerts');
+    await server.jobs.run('push-receipts');
+    return [(await server.delivered()).length, await problemsOf(server)];
+  }
+
+  expect(await afterReceipts()).toEqual([12, ['Pushes through expo are failing.']]);
+  expect(await afterReceipts()).toEqual([0, []]);
+});
+
+test('a waiting push does not follow the emergency that overtook it', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await server.register('ana');
+  await server.register('bo', [ORLANDO]);
+  server.expo.before = failWith(500);
+  const atTampa = server.alert('FF.W');
+  const atOrlando = server.alert('FF.W', { geometry: boxAround(ORLANDO), zones: ['FLC095'] });
+  await server.issue([atTampa, atOrlando]);
+  server.expo.before = () => undefined;
+  const parameters = { flashFloodDamageThreat: ['CATASTROPHIC'] };
+  const worse = server.alert('FF.W', { action: 'CON', replaces: [atTampa], parameters });
+
+  expect(titles([...(await server.issue([worse, atOrlando])), ...(await wait(MINUTE))])).toEqual([
+    'ana: Flash Flood Emergency: Tampa',
+    'bo: Flash Flood Warning: Orlando',
+  ]);
+});
+
+test('a waiting push is dropped for a zone that is cancelled, unless the phone has a place in another', async () => {
+  const server = await pushServer({ after: await alertServer() });
+  await server.sources.poll('nws-zones');
+  const wait = timeTravel(server);
+  await server.register('ana');
+  await server.register('bo', [TAMPA, ORLANDO]);
+  await wait(MINUTE);
+  server.expo.before = failWith(500);
+  const watch = server.alert('FA.A', { geometry: boxAround(TAMPA, 1.5), zones: ['FLZ151', 'FLZ045'] });
+  await server.issue([watch]);
+  server.expo.before = () => undefined;
+  const rest = { action: 'CON', geometry: boxAround(ORLANDO), zones: ['FLZ045'], replaces: [watch] };
+  const list = [
+    server.alert('FA.A', { action: 'CAN', zones: ['FLZ151'], replaces: [watch] }),
+    server.alert('FA.A', rest),
+  ];
+
+  const pushes = [...(await server.issue(list)), ...(await wait(MINUTE))];
+  expect(new Set(titles(pushes))).toEqual(new Set(['bo: Flood Watch: Orlando']));
+});
+
+/** Ana has had a tornado warning, and the push service has failed since. */
+async function outageAfterTornado() {
   const server = await pushServer();
   const wait = timeTravel(server);
   await server.register('ana');
   const first = server.alert('TO.W');
   await server.issue([first]);
   server.expo.before = failWith(500);
+  return { server, wait, first };
+}
+
+test('a waiting "ended" notice is dropped when a new warning covers the place', async () => {
+  const { server, wait, first } = await outageAfterTornado();
   const cancel = server.alert('TO.W', { action: 'CAN', replaces: [first] });
   await server.issue([cancel], { afterMinutes: 1 });
   expect(server.expo.batches.at(-1)[0].title).toBe('Ended: Tornado Warning, Tampa');
@@ -159,12 +227,7 @@ test('a waiting "ended" notice is dropped when a new warning covers the place', 
 });
 
 test('a phone whose second push never left still hears that the warning ended', async () => {
-  const server = await pushServer();
-  const wait = timeTravel(server);
-  await server.register('ana');
-  const first = server.alert('TO.W');
-  await server.issue([first]);
-  server.expo.before = failWith(500);
+  const { server, wait, first } = await outageAfterTornado();
   const parameters = { tornadoDamageThreat: ['CATASTROPHIC'] };
   const worse = server.alert('TO.W', { action: 'CON', replaces: [first], parameters });
   await server.issue([worse], { afterMinutes: 1 });

@@ -1,106 +1,34 @@
 import { groupBy } from '@storm/core/group-by';
-import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE, SECOND } from '@storm/core/time';
-import { deviceOf, slotOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
-import { unnoteEvent } from '../matching/once.ts';
-import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
-import type { StoredNotice } from '../notices.ts';
-import type { Outcome } from '../providers/provider.ts';
-import { addTo } from '../support.ts';
 import type { PushDb } from '../tables.ts';
-import type { Batch } from './outbox.ts';
-import { keepTickets, type Ticket } from './receipts.ts';
+import { keepTickets } from './receipts.ts';
+import type { Reckoning } from './reckoning.ts';
+import { eventsOf, takeBack, type Untold } from './untold.ts';
 
-/** A push that was never handed over: its alert ended, it was stopped, or its place is gone. */
-export const WITHDRAWN = { result: 'withdrawn' } as const;
-
-export interface Attempt {
-  batch: Batch;
-  notice: StoredNotice;
-  /** One for each recipient. */
-  outcomes: (Outcome | typeof WITHDRAWN)[];
-}
-
-const RETRY_WINDOW_MS = 10 * MINUTE;
 /** Providers ask that a push refused for its credentials is not simply retried, but the operator may mend them. */
 const AFTER_OUR_FAULT_MS = 5 * MINUTE;
 
-export function backoffMs(attempts: number): number {
-  return Math.min(SECOND * 2 ** (attempts - 1), MINUTE) * (1 + Math.random() / 4);
+function untoldIn(reckonings: Reckoning[], now: number): Untold[] {
+  return reckonings.flatMap(({ notice, withdrawn, givenUp, refusedForUs }) => [
+    // A withdrawn alert may have been extended meanwhile, or may cover another of the phone's places.
+    { notice, recipients: withdrawn, lookAt: 0 },
+    { notice, recipients: refusedForUs, lookAt: now + AFTER_OUR_FAULT_MS },
+    { notice, recipients: givenUp },
+  ]);
 }
 
-/** An attempt's recipients, sorted by what is to become of them. */
-class Reckoning {
-  readonly attempt: Attempt;
-  readonly tickets: Ticket[] = [];
-  readonly gone: number[] = [];
-  readonly withdrawn: Recipient[] = [];
-  readonly refusedForUs: Recipient[] = [];
-  readonly reasons = new Set<string>();
-  again: Recipient[] = [];
-  givenUp: Recipient[] = [];
-  sent = 0;
-  retryAt: number;
-  pauseUntil = 0;
-
-  constructor(attempt: Attempt, now: number) {
-    const { batch, outcomes } = (this.attempt = attempt);
-    this.retryAt = now + backoffMs(batch.attempts);
-    outcomes.forEach((outcome, index) => {
-      const recipient = batch.recipients[index]!;
-      if (outcome.result === 'sent') {
-        this.sent++;
-        if (outcome.ticket) this.tickets.push([outcome.ticket, deviceOf(recipient.place)]);
-      } else if (outcome.result === 'gone') this.gone.push(deviceOf(recipient.place));
-      else if (outcome.result === 'withdrawn') this.withdrawn.push(recipient);
-      else this.reasons.add(outcome.reason);
-      if (outcome.result === 'refused' && outcome.isOurFault) this.refusedForUs.push(recipient);
-      if (outcome.result !== 'retry') return;
-      this.again.push(recipient);
-      this.retryAt = Math.max(this.retryAt, now + (outcome.afterMs ?? 0));
-      if (outcome.overQuota) this.pauseUntil = Math.max(this.pauseUntil, now + (outcome.afterMs ?? SECOND));
-    });
-    if (this.retryAt > batch.firstTriedAt + RETRY_WINDOW_MS) [this.givenUp, this.again] = [this.again, []];
-    // No later than a retry could still matter.
-    this.pauseUntil = Math.min(this.pauseUntil, now + RETRY_WINDOW_MS / 2);
-  }
-
-  get failed(): number {
-    return this.attempt.outcomes.length - this.sent - this.again.length;
-  }
-}
-
-/** The ledger notes a phone when its push is queued. If the push never left, a later one must not be held back. */
-function untold(reckonings: Reckoning[]): Map<string, number[]> {
-  const places = new Map<string, number[]>();
-  for (const { attempt, withdrawn, givenUp, refusedForUs } of reckonings) {
-    const { kind, parts, eventKey } = attempt.notice;
-    if (PUSH_KINDS[kind].ration) continue;
-    for (const { place, part } of [...withdrawn, ...givenUp, ...refusedForUs]) {
-      for (const key of parts[part]!.eventKeys ?? [eventKey]) addTo(places, key, place);
-    }
-  }
-  return places;
-}
-
-/** A withdrawn alert may have been extended meanwhile, or may cover another of the phone's places. */
-async function lookAgain(db: PushDb, reckonings: Reckoning[], now: number): Promise<void> {
-  const ofAlerts = reckonings.filter(({ attempt }) => ['alert', 'summary'].includes(attempt.notice.kind));
-  const looksAt = (which: 'withdrawn' | 'refusedForUs'): Look[] =>
-    ofAlerts.flatMap((reckoning) =>
-      reckoning[which].map(({ place }) => ({ device: deviceOf(place), newSlots: 0 })),
-    );
-  const rows = [
-    ...recheckRows(looksAt('withdrawn'), 0),
-    ...recheckRows(looksAt('refusedForUs'), now + AFTER_OUR_FAULT_MS),
-  ];
-  if (rows.length) await db.insertInto('push_rechecks').values(rows).execute();
+/** A wrong environment or project makes a provider blame the tokens, and then it blames nearly all of them. */
+function weighRefusals({ providerHealth }: Machinery, provider: ProviderName, reckonings: Reckoning[]): void {
+  for (const { sent, refused } of reckonings)
+    providerHealth.count(provider, { sent, refused: refused.length });
+  if (!providerHealth.refusesMost(provider)) return;
+  for (const { refused, refusedForUs } of reckonings) refusedForUs.push(...refused.splice(0));
 }
 
 async function count(db: PushDb, reckonings: Reckoning[]): Promise<void> {
-  const byNotice = [...groupBy(reckonings, ({ attempt }) => attempt.notice.id)].sort(([a], [b]) => a - b);
+  const byNotice = [...groupBy(reckonings, ({ notice }) => notice.id)].sort(([a], [b]) => a - b);
   for (const [id, own] of byNotice) {
     const total = (of: 'sent' | 'failed'): number => own.reduce((sum, reckoning) => sum + reckoning[of], 0);
     await db
@@ -116,8 +44,9 @@ function report(
   provider: ProviderName | 'none',
   reckoning: Reckoning,
 ): void {
-  const { attempt, sent, failed, again, givenUp, withdrawn, refusedForUs, gone, reasons } = reckoning;
-  const { kind, createdAt } = attempt.notice;
+  const { batch, notice, sent, failed, again, givenUp, withdrawn, refused, refusedForUs, reasons } =
+    reckoning;
+  const { kind, createdAt } = notice;
   if (provider !== 'none')
     providerHealth.note(provider, { sent, failed: again.length + givenUp.length + refusedForUs.length });
   if (sent) metrics.delay.observe({ kind }, (clock.now() - createdAt) / SECOND);
@@ -129,45 +58,36 @@ function report(
   };
   tell(givenUp.length, 'Dropped pushes after ten minutes of retries');
   tell(withdrawn.length, 'Dropped pushes that were no longer wanted');
-  tell(failed - givenUp.length - withdrawn.length - gone.length, 'A provider refused pushes');
-  if (attempt.batch.attempts === 1) tell(again.length, 'Pushes will be retried');
+  tell(refused.length + refusedForUs.length, 'A provider refused pushes');
+  if (batch.attempts === 1) tell(again.length, 'Pushes will be retried');
 }
 
 /** Records what became of some batches, in one transaction. Without a provider, none of them was sent. */
 export async function settle(
   machinery: Machinery,
-  attempts: Attempt[],
-  sending?: { provider: ProviderName; at: number },
+  reckonings: Reckoning[],
+  provider?: ProviderName,
 ): Promise<void> {
-  const { ledger, outbox, devices } = machinery;
-  const reckonings = attempts.map((attempt) => new Reckoning(attempt, Date.now()));
+  if (!reckonings.length) return;
+  const { ledger, outbox, devices, clock } = machinery;
+  const triedAt = Math.min(...reckonings.map((reckoning) => reckoning.triedAt));
   const pauseUntil = Math.max(...reckonings.map((reckoning) => reckoning.pauseUntil));
-  if (sending && pauseUntil) await outbox.pause(machinery.db, sending.provider, pauseUntil);
-  const settled = await ledger.update(untold(reckonings).keys(), async (db, bookOf) => {
-    const finished = reckonings.filter(({ again }) => !again.length).map(({ attempt }) => attempt.batch);
+  if (provider && pauseUntil) await outbox.pause(machinery.db, provider, pauseUntil);
+  if (provider) weighRefusals(machinery, provider, reckonings);
+  const settled = await ledger.update(eventsOf(untoldIn(reckonings, clock.now())), async (db, bookOf) => {
+    const finished = reckonings.filter(({ again }) => !again.length).map(({ batch }) => batch);
     const removed = await outbox.remove(db, finished);
     // Another process may have settled the rest first.
-    const ours = reckonings.filter(
-      ({ attempt, again }) => again.length || removed.includes(attempt.batch.id),
-    );
-    for (const { attempt, again, retryAt } of ours)
-      if (again.length) await outbox.putOff(db, attempt.batch, again, retryAt);
-    for (const [key, places] of untold(ours))
-      for (const place of places) unnoteEvent(bookOf(key), deviceOf(place), slotOf(place));
-    await lookAgain(db, ours, machinery.clock.now());
-    if (sending)
-      await keepTickets(
-        db,
-        machinery,
-        ours.flatMap(({ tickets }) => tickets),
-        sending.at,
-      );
+    const ours = reckonings.filter(({ batch, again }) => again.length || removed.includes(batch.id));
+    for (const { batch, again, retryAt } of ours)
+      if (again.length) await outbox.putOff(db, batch, again, retryAt);
+    await takeBack(db, bookOf, untoldIn(ours, clock.now()));
+    const tickets = ours.flatMap((reckoning) => reckoning.tickets ?? []);
+    await keepTickets(db, machinery, tickets, triedAt);
     await count(db, ours);
     return ours;
   });
-  for (const reckoning of settled) report(machinery, sending?.provider ?? 'none', reckoning);
-  await devices.remove(
-    settled.flatMap(({ gone }) => gone),
-    sending?.at,
-  );
+  for (const reckoning of settled) report(machinery, provider ?? 'none', reckoning);
+  const gone = settled.flatMap((reckoning) => reckoning.gone);
+  await devices.remove(gone, triedAt);
 }

@@ -1,0 +1,68 @@
+import { MINUTE, SECOND } from '@storm/core/time';
+import { deviceOf } from '../devices/grid.ts';
+import type { Recipient } from '../matching/rechecks.ts';
+import type { StoredNotice } from '../notices.ts';
+import type { Outcome } from '../providers/provider.ts';
+import type { Dropped } from './dropped.ts';
+import type { Batch } from './outbox.ts';
+import { packTickets, type Ticket } from './tickets.ts';
+
+/** One for each recipient of a batch. */
+export type Outcomes = (Outcome | Dropped)[];
+
+const RETRY_WINDOW_MS = 10 * MINUTE;
+
+const backoffMs = (attempts: number): number =>
+  Math.min(SECOND * 2 ** (attempts - 1), MINUTE) * (1 + Math.random() / 4);
+
+/** A batch's recipients after one attempt, sorted by what is to become of them. */
+export class Reckoning {
+  readonly batch: Batch;
+  readonly notice: StoredNotice;
+  readonly triedAt: number;
+  readonly tickets: string | undefined;
+  readonly gone: number[] = [];
+  readonly withdrawn: Recipient[] = [];
+  /** For what the provider calls a fault of the token. */
+  readonly refused: Recipient[] = [];
+  readonly refusedForUs: Recipient[] = [];
+  readonly reasons = new Set<string>();
+  again: Recipient[] = [];
+  givenUp: Recipient[] = [];
+  sent = 0;
+  retryAt: number;
+  pauseUntil = 0;
+
+  /** `triedAt` is by the server's clock. Retries follow the wall clock. */
+  constructor(batch: Batch, notice: StoredNotice, outcomes: Outcomes, triedAt: number) {
+    const now = Date.now();
+    const tickets: Ticket[] = [];
+    this.batch = batch;
+    this.notice = notice;
+    this.triedAt = triedAt;
+    this.retryAt = now + backoffMs(batch.attempts);
+    outcomes.forEach((outcome, index) => {
+      const recipient = batch.recipients[index]!;
+      if (outcome.result === 'sent') {
+        this.sent++;
+        if (outcome.ticket) tickets.push([outcome.ticket, recipient.place, recipient.part]);
+      } else if (outcome.result === 'gone') this.gone.push(deviceOf(recipient.place));
+      else if (outcome.result === 'withdrawn') this.withdrawn.push(recipient);
+      else if (outcome.result !== 'overtaken') this.reasons.add(outcome.reason);
+      if (outcome.result === 'refused')
+        (outcome.isOurFault ? this.refusedForUs : this.refused).push(recipient);
+      if (outcome.result !== 'retry') return;
+      this.again.push(recipient);
+      this.retryAt = Math.max(this.retryAt, now + (outcome.afterMs ?? 0));
+      if (outcome.overQuota) this.pauseUntil = Math.max(this.pauseUntil, now + (outcome.afterMs ?? SECOND));
+    });
+    this.tickets = tickets.length ? packTickets({ noticeId: notice.id, tickets }) : undefined;
+    if (this.retryAt > batch.firstTriedAt + RETRY_WINDOW_MS) [this.givenUp, this.again] = [this.again, []];
+    // No later than a retry could still matter.
+    this.pauseUntil = Math.min(this.pauseUntil, now + RETRY_WINDOW_MS / 2);
+  }
+
+  get failed(): number {
+    return this.batch.recipients.length - this.sent - this.again.length;
+  }
+}
