@@ -1,9 +1,16 @@
 # Three servers on PostgreSQL behind a caching proxy with TLS. docs/deploying.md has the steps.
+# Docker's usual logs grow without end. These rotate.
+x-service: &service
+  restart: unless-stopped
+  logging: { driver: local }
+
 x-server: &server
+  <<: *service
   build: .
   image: storm-radar-alert
   init: true
-  restart: unless-stopped
+  # Time for the batches in flight to be answered, or they would be sent again.
+  stop_grace_period: 40s
   mem_limit: 2g
   env_file: .env
   environment:
@@ -12,6 +19,7 @@ x-server: &server
     TRUST_PROXY: uniquelocal
   volumes:
     - ./deploy/secrets:/secrets:ro
+    - ./deploy/backups:/backups
   depends_on:
     database: { condition: service_healthy }
 
@@ -21,10 +29,12 @@ services:
   server-3: *server
 
   database:
+    <<: *service
     image: postgres:17
-    restart: unless-stopped
     # Its own log would quote a failed statement's values, which can be places and tokens.
-    command: postgres -c shared_buffers=1GB -c log_error_verbosity=terse -c log_min_error_statement=panic
+    command: >-
+      postgres -c shared_buffers=1GB -c max_connections=300
+      -c log_error_verbosity=terse -c log_min_error_statement=panic
     shm_size: 512m
     environment:
       POSTGRES_USER: storm
@@ -36,10 +46,12 @@ services:
       interval: 5s
 
   proxy:
+    <<: *service
     image: nginx:stable
-    restart: unless-stopped
     ports: ['80:80', '443:443']
     environment:
+      NGINX_ENVSUBST_OUTPUT_DIR: /etc/nginx
+      WORKERS: auto
       HTTP_LISTEN: '80'
       HTTPS_LISTEN: '443'
       SERVERS: server server-1:8080; server server-2:8080; server server-3:8080;
@@ -47,7 +59,7 @@ services:
       CACHE: /cache
       ACCESS_LOG: /dev/stdout
     volumes:
-      - ./deploy/nginx.conf.template:/etc/nginx/templates/default.conf.template:ro
+      - ./deploy/nginx.conf.template:/etc/nginx/templates/nginx.conf.template:ro
       - ./deploy/certificates:/certificates:ro
     # Cache files name the address that they answer, coordinates included, so they never touch a disk.
     tmpfs: /cache:size=1200m

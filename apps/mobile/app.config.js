@@ -7,6 +7,9 @@ const FOLLOW_ME_REASON =
 // Apple grants this entitlement only on request.
 const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://'))
+  throw new Error("Set EXPO_PUBLIC_SERVER_URL to the server's https:// address, or the app has no weather.");
+
 module.exports = {
   name: 'Storm Radar Alert',
   slug: 'storm-radar-alert',

@@ -59,17 +59,19 @@ export async function openLog(
   const { ROLLBAR_TOKEN } = readEnv(env, { ROLLBAR_TOKEN: z.string().optional() });
   const report =
     ROLLBAR_TOKEN && settings.mode !== 'drill' ? await rollbarReporter(ROLLBAR_TOKEN, settings) : undefined;
+  const least = pino.levels.values[settings.logLevel] ?? Infinity;
   return pino(
     {
-      level: settings.logLevel,
+      // Rollbar hears of warnings also when the log leaves them out.
+      level: report && least > pino.levels.values.warn! ? 'warn' : settings.logLevel,
       base: null,
       timestamp: pino.stdTimeFunctions.isoTime,
       serializers: { err: (error) => pino.stdSerializers.err(scrubError(error)) },
       hooks: {
-        logMethod(line, write) {
+        logMethod(line, write, level) {
           const [fields, message] = line as unknown as [Fields, string];
           if (fields.err || (fields.source && fields.problem)) report?.(fields, message);
-          write.apply(this, line);
+          if (level >= least) write.apply(this, line);
         },
       },
     },

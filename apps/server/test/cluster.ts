@@ -25,17 +25,14 @@ export async function startProxy(servers) {
     HTTPS_LISTEN: `127.0.0.1:${await freePort()}`,
     SERVERS: servers.map(({ url }) => `server ${new URL(url).host};`).join(' '),
     CERTIFICATES: folder,
-    CACHE: inFolder('cache'),
+    CACHE: folder,
+    WORKERS: '1',
     ACCESS_LOG: inFolder('access.log'),
   };
-  const site = readFileSync(TEMPLATE, 'utf8').replace(/\$\{(\w+)\}/g, (_, name) => values[name]);
-  const temporary = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
-    (kind) => `${kind}_temp_path ${inFolder(kind)};`,
-  );
-  const main = `daemon off; pid ${inFolder('pid')}; events { worker_connections 4096; } http { access_log off; ${temporary.join(' ')} ${site} }`;
-  writeFileSync(inFolder('nginx.conf'), main);
+  const config = readFileSync(TEMPLATE, 'utf8').replace(/\$\{(\w+)\}/g, (_, name) => values[name]);
+  writeFileSync(inFolder('nginx.conf'), config);
 
-  const nginx = spawn('/usr/sbin/nginx', ['-e', 'stderr', '-c', inFolder('nginx.conf')]);
+  const nginx = spawn('/usr/sbin/nginx', ['-e', 'stderr', '-g', 'daemon off;', '-c', inFolder('nginx.conf')]);
   let errors = '';
   nginx.stderr.on('data', (text) => (errors += text));
   const url = `https://${values.HTTPS_LISTEN}`;

@@ -72,11 +72,12 @@ test('a server that reaches nothing says so, and points to the demo', async () =
 });
 
 test('Rollbar hears of failures with their source, and of no coordinate or token', async () => {
-  const { mirror, server, posted } = await watched({ ROLLBAR_TOKEN: 'example-token' });
+  const { mirror, server, posted } = await watched({ ROLLBAR_TOKEN: 'example-token', LOG_LEVEL: 'error' });
   mirror.fail('api.rollbar.com');
   await server.sources.poll('nws-alerts');
   server.log.error({ route: '/devices', err: new Error(PRIVATE_MESSAGE) }, 'A request failed');
   await vi.waitFor(() => expect(posted('api.rollbar.com')).toHaveLength(2), 20_000);
+  expect(server.logs.map(({ msg }) => msg)).toEqual(['A request failed']);
   const reports = posted('api.rollbar.com').map(({ data }) => data.custom);
   expect(reports).toEqual(
     expect.arrayContaining([

@@ -39,6 +39,10 @@ function tileOf(params: z.infer<typeof Params>): Tile {
   return tile;
 }
 
+function askAgain(): never {
+  throw new HttpError(429, 'too_many_requests', 'Ask for this tile again shortly.');
+}
+
 export function serveTiles({ api, workers }: Context, layers: Layers, frames: FrameStore): void {
   const renderer = workers<typeof import('../radar-tiles.worker.ts')>('radar-tiles', { threads: 2 });
   const cache = new LRUCache<string, Buffer>({
@@ -53,8 +57,7 @@ export function serveTiles({ api, workers }: Context, layers: Layers, frames: Fr
   async function cached(key: string, make: () => Promise<Buffer | undefined>): Promise<Buffer | undefined> {
     const known = cache.get(key) ?? making.get(key);
     if (known) return known;
-    if (making.size >= MOST_WAITING)
-      throw new HttpError(429, 'too_many_requests', 'Ask for this tile again shortly.');
+    if (making.size >= MOST_WAITING) askAgain();
     const made = make();
     making.set(key, made);
     const png = await made.finally(() => making.delete(key));
@@ -64,7 +67,8 @@ export function serveTiles({ api, workers }: Context, layers: Layers, frames: Fr
 
   function fromNoaa(id: string, tile: Tile, palette: Palette): Promise<Buffer | undefined> {
     return cached(keyOf(id, tile, palette), async () => {
-      const frame = await frames.read(id);
+      // While the database is away, the proxy would take a 5xx for a sick process.
+      const frame = await frames.read(id).catch(askAgain);
       return (
         frame && Buffer.from((await renderer.run('render', { id, bytes: frame.bytes, tile, palette })).buffer)
       );
