@@ -1,4 +1,4 @@
-import { distanceKm, type LatLon } from '@storm/core/geo/point';
+import { distanceKm, KM_PER_DEGREE, type LatLon } from '@storm/core/geo/point';
 import type { Place } from '@storm/core/places/place';
 import { countyByFips } from './counties.ts';
 import table from './generated/towns.ts';
@@ -20,6 +20,7 @@ export function nearestTown(point: LatLon, { leastPopulation = 0 } = {}): { town
   let nearest = { town: TOWNS[0]!, distanceKm: Infinity };
   for (const town of TOWNS) {
     if (town.population < leastPopulation) break;
+    if (Math.abs(town.lat - point.lat) * KM_PER_DEGREE > nearest.distanceKm) continue;
     const km = distanceKm(point, town);
     if (km < nearest.distanceKm) nearest = { town, distanceKm: km };
   }

@@ -1,4 +1,4 @@
-import type { ShapeScope, StatusReply } from '@storm/core/alerts/status';
+import type { EventReply, ShapeScope, StatusReply } from '@storm/core/alerts/status';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import { PreparedReply } from '../http/prepared-reply.ts';
@@ -43,6 +43,22 @@ export class Replies {
     return (this.#shapes[scope] ??= shapesJson(this.snapshot.active, scope).then(
       (json) => new PreparedReply(json),
     ));
+  }
+
+  event(key: string, point: LatLon | undefined, fallbackId: string | undefined): PreparedReply {
+    const alert = this.snapshot.messageOf(key, point, fallbackId);
+    if (alert)
+      return this.#prepared.get(
+        `message ${alert.approximate} ${alert.id}`,
+        () => new PreparedReply({ alert, ending: null }),
+      );
+    const { endings } = this.snapshot;
+    const at = endings.findIndex((end) => end.eventKey === key && (!point || end.appliesTo(point)));
+    return this.#prepared.get(`ending ${at}`, () => {
+      const end = endings[at];
+      const ending = end ? { event: end.event, reason: end.reason, endedAt: end.endedAt } : null;
+      return new PreparedReply({ alert: null, ending } satisfies Omit<EventReply, 'freshness'>);
+    });
   }
 
   status(points: LatLon[], withGeometry: boolean, localAlerts: Freshness['state']): PreparedReply {

@@ -9,7 +9,6 @@ import {
 import { z } from 'zod';
 import { derived } from '../derived.ts';
 import type { Api } from '../http/api.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../http/query.ts';
 import type { Alerts } from './alerts.ts';
 import { Replies } from './replies.ts';
@@ -19,25 +18,6 @@ const EventQuery = OptionalPointQuery.extend({
   key: z.string().min(1).max(200),
   id: z.string().max(200).optional().describe('A message to fall back on when none covers the point'),
 });
-
-/** An event's messages differ from zone to zone, so the one for the reader's own point is best. */
-function findEvent(
-  alerts: Alerts,
-  { key, id, ...place }: z.infer<typeof EventQuery>,
-): Omit<EventReply, 'freshness'> {
-  const point = pointOf(place);
-  const orders = point ? alerts.ordersAt(point).filter(({ coversPoint }) => coversPoint) : [];
-  const candidates = [
-    ...(point ? alerts.at(point) : []),
-    ...orders.map(({ alert }) => alert),
-    // Given a point, another zone's message would pass for a warning that still covers the reader.
-    ...alerts.active().flatMap(({ alert }) => (!point || alert.id === id ? alert : [])),
-  ];
-  const alert = candidates.find(({ eventKey }) => eventKey === key) ?? null;
-  const ending = alerts.endings().find((end) => end.eventKey === key && (!point || end.appliesTo(point)));
-  if (alert || !ending) return { alert, ending: null };
-  return { alert, ending: { event: ending.event, reason: ending.reason, endedAt: ending.endedAt } };
-}
 
 export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): void {
   const repliesOf = derived((snapshot: Snapshot) => new Replies(snapshot));
@@ -79,7 +59,8 @@ export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): 
         response: { 200: EventReply },
       },
     },
-    ({ query }, reply) => new PreparedReply(findEvent(alerts, query)).send(reply, alerts.freshness()),
+    ({ query }, reply) =>
+      replies().event(query.key, pointOf(query), query.id).send(reply, alerts.freshness()),
   );
 
   api.post(

@@ -1,12 +1,13 @@
 import { byUrgency, endOf, type WarningAlert } from '@storm/core/alerts/alert';
 import type { LatLon } from '@storm/core/geo/point';
+import { groupBy } from '@storm/core/group-by';
 import { MINUTE } from '@storm/core/time';
 import { BoxIndex } from '../zones/box-index.ts';
 import type { Zones } from '../zones/index.ts';
 import { isInFlorida, type ZoneKey } from '../zones/zone.ts';
 import type { Ending, EvacuationOrder } from './alerts.ts';
 import { isCopy } from './civil.ts';
-import { coverageOf, type Coverage } from './coverage.ts';
+import { coverageOf, type Coverage, type Match } from './coverage.ts';
 import { endingsOf } from './endings.ts';
 import { isInEffect, isKeptOrder, type Entry } from './ledger.ts';
 import { isReplacedBy } from './lifts.ts';
@@ -44,10 +45,12 @@ export class Snapshot {
   readonly #takenAt: number;
   readonly #goodUntil: number;
   readonly #zones: Zones;
+  /** Newest first. */
   readonly #orders: { entry: Entry; coverage: Coverage }[];
   readonly #coverages = new Map<string, Coverage>();
   readonly #index: BoxIndex<number>;
   readonly #lacksOutlines: boolean;
+  #events: Map<string, Coverage[]> | undefined;
 
   constructor(ledgers: Ledgers, zones: Zones, now: number, previous?: Snapshot) {
     const cover = (entry: Entry): Coverage => {
@@ -68,7 +71,8 @@ export class Snapshot {
     this.zonesNeeded = zoned.flatMap((entry) => entry.zones);
     this.#orders = official
       .filter((entry) => isKeptOrder(entry, now))
-      .map((entry) => ({ entry, coverage: cover(entry) }));
+      .map((entry) => ({ entry, coverage: cover(entry) }))
+      .sort((a, b) => Date.parse(b.coverage.alert.sent) - Date.parse(a.coverage.alert.sent));
     this.#lacksOutlines = zoned
       .filter(({ message }) => message.alert.hazard !== 'marine')
       .some((entry) => entry.zones.some((key) => !isInFlorida(key) && !zones.get(key)));
@@ -103,6 +107,26 @@ export class Snapshot {
     return approximate ? { ...alert, approximate } : alert;
   }
 
+  /** An event's messages differ from zone to zone, so the one for the reader's own point is best. */
+  messageOf(
+    key: string,
+    point: LatLon | undefined,
+    fallbackId: string | undefined,
+  ): WarningAlert | undefined {
+    const messages = (this.#events ??= groupBy(this.active, ({ alert }) => alert.eventKey)).get(key) ?? [];
+    if (!point) return messages[0]?.alert;
+    const where = this.#zones.locate(point);
+    const matching = (match: Match): WarningAlert | undefined =>
+      messages.find((message) => message.match(where) === match)?.alert;
+    const [exact, nearly] = [matching('exact'), matching('approximate')];
+    if (exact ?? nearly) return exact ?? { ...nearly!, approximate: true };
+    const order = this.#orders.find(
+      ({ coverage }) => coverage.alert.eventKey === key && coverage.match(where),
+    );
+    // Given a point, another zone's message would pass for a warning that still covers the reader.
+    return order?.coverage.alert ?? messages.find(({ alert }) => alert.id === fallbackId)?.alert;
+  }
+
   /** Whether an alert could cover the point unseen. In Florida the bundled counties rule that out. */
   isPartialAt(point: LatLon): boolean {
     return this.#lacksOutlines && !this.#zones.locate(point).county;
@@ -110,13 +134,12 @@ export class Snapshot {
 
   ordersAt(point: LatLon, now: number): EvacuationOrder[] {
     const where = this.#zones.locate(point);
-    const orders = this.#orders.flatMap(({ entry, coverage }): EvacuationOrder[] => {
+    return this.#orders.flatMap(({ entry, coverage }): EvacuationOrder[] => {
       const coversPoint = coverage.match(where) !== undefined;
       if (!coversPoint && !entry.message.counties.includes(where.county ?? '')) return [];
       const { lift, references } = entry.message;
       const lapsed = !isInEffect(entry, now);
       return [{ alert: coverage.alert, coversPoint, lapsed, lift, isUpdate: references.length > 0 }];
     });
-    return orders.sort((a, b) => Date.parse(b.alert.sent) - Date.parse(a.alert.sent));
   }
 }

@@ -67,7 +67,7 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
     }
   });
 
-  /** The answer of this moment, which no cache may keep. */
+  /** The answer of this moment, which no cache may keep. Requests that arrive in one turn share it. */
   function answerNow<Reply>(
     path: string,
     summary: string,
@@ -75,9 +75,11 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
     answer: () => Reply,
   ): void {
     const response: Record<200, z.ZodType> = { 200: schema };
-    api.get(path, { schema: { summary, response } }, (_, reply) =>
-      sendBytes(reply, UNCACHED_JSON, Buffer.from(JSON.stringify(answer()))),
-    );
+    let bytes: Buffer | undefined;
+    api.get(path, { schema: { summary, response } }, (_, reply) => {
+      if (!bytes) setImmediate(() => (bytes = undefined));
+      return sendBytes(reply, UNCACHED_JSON, (bytes ??= Buffer.from(JSON.stringify(answer()))));
+    });
   }
 
   answerNow(

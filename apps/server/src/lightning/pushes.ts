@@ -4,25 +4,20 @@ import { STRIKING_DISTANCE_KM, strikesSince, type LightningStrike } from '@storm
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import { formatOffset } from '@storm/strings/offset';
 import { lightningStrings } from '@storm/strings/lightning';
-import Flatbush from 'flatbush';
 import type { Context } from '../context.ts';
 import type { Composer, Push } from '../push/index.ts';
+import { BoxIndex } from '../zones/box-index.ts';
 
 /** An older strike is history, such as after a restart. */
 const NEWS_FOR_MS = 5 * MINUTE;
 const BOX_DEGREES = 0.25;
 
-const indexes = new WeakMap<LatLon[], Flatbush>();
+const indexes = new WeakMap<LatLon[], BoxIndex<LatLon>>();
 
 function strikesAround(strikes: LatLon[], point: LatLon): LatLon[] {
-  if (!indexes.has(strikes)) {
-    const index = new Flatbush(strikes.length);
-    for (const { lat, lon } of strikes) index.add(lon, lat);
-    index.finish();
-    indexes.set(strikes, index);
-  }
-  const found = indexes.get(strikes)!.search(...boundsAround(point, STRIKING_DISTANCE_KM));
-  return found.map((at) => strikes[at]!);
+  if (!indexes.has(strikes))
+    indexes.set(strikes, new BoxIndex(strikes, ({ lat, lon }) => [lon, lat, lon, lat]));
+  return indexes.get(strikes)!.touching(boundsAround(point, STRIKING_DISTANCE_KM));
 }
 
 /** Squares of a fixed grid, since a box for each strike would cover the same town hundreds of times. */

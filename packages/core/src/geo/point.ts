@@ -7,9 +7,13 @@ const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
+function haversine(degrees: number): number {
+  const sine = Math.sin((degrees * RADIANS_PER_DEGREE) / 2);
+  return sine * sine;
+}
+
 /** Great-circle distance, by the haversine formula. */
 export function distanceKm(from: LatLon, to: LatLon): number {
-  const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   const chord = haversine(to.lat - from.lat) + narrowing * haversine(to.lon - from.lon);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(chord)));

@@ -44,9 +44,10 @@ function timingOf(passage: Passage, { winds, closestApproach }: Course, now: num
 
 function nearestChances({ windChances }: StormForecast, place: LatLon): StormImpact['chances'] {
   const [nearest] = (windChances?.sites ?? [])
-    .map((site) => ({ ...site, distanceKm: Math.round(distanceKm(site, place)) }))
-    .sort((a, b) => a.distanceKm - b.distanceKm);
-  return nearest && nearest.distanceKm <= CHANCES_REACH_KM ? nearest : null;
+    .map((site) => ({ site, km: Math.round(distanceKm(site, place)) }))
+    .filter(({ km }) => km <= CHANCES_REACH_KM)
+    .sort((a, b) => a.km - b.km);
+  return nearest ? { ...nearest.site, distanceKm: nearest.km } : null;
 }
 
 function changeOf(storm: StormForecast, course: Course, place: LatLon, now: number): ForecastChange | null {
