@@ -18,6 +18,7 @@ const phone = {
 const status = () => ({
   granted: phone.permission === 'granted',
   canAskAgain: phone.permission !== 'denied',
+  ios: { allowsAlert: true, allowsSound: !phone.muted.length },
 });
 const listen = (name) => (listener) => (
   listeners[name].add(listener),

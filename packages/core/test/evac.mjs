@@ -46,7 +46,14 @@ export const report = (more = {}) => ({
   winds: null,
   routes: [],
   shelters: [],
-  sources: { zones: 'fresh', routes: 'fresh', closures: 'fresh', openShelters: 'fresh', orders: 'fresh' },
+  sources: {
+    zones: 'fresh',
+    routes: 'fresh',
+    closures: 'fresh',
+    openShelters: 'fresh',
+    orders: 'fresh',
+    weather: 'fresh',
+  },
   freshness: { state: 'fresh', checkedAt: AT },
   ...more,
 });

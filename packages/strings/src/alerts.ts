@@ -15,8 +15,8 @@ export const alertStrings = defineStrings({
     approximate: 'Matched by county, so it may not cover this exact spot.',
     asOf: (when: string) => `As of ${when}`,
     checked: (when: string) => `National Weather Service and local officials, checked ${when}`,
-    localUnknown: (when: string) =>
-      `National Weather Service, checked ${when}. Could not check for alerts from local officials.`,
+    checkedWithoutLocal: (when: string) => `National Weather Service, checked ${when}`,
+    localUnchecked: 'Could not check for alerts from local officials',
     noPlaces: 'Add a place to see its alerts.',
     addPlace: 'Add a place',
     more: (count: number) => `${count} more ${count === 1 ? 'alert' : 'alerts'}`,
@@ -29,6 +29,7 @@ export const alertStrings = defineStrings({
     issued: (when: string) => `Issued ${when}`,
     moving: (direction: string, mph: number) => `Storm moving ${direction} at ${mph} mph`,
     orderLapsed: 'This message has expired, but the order is not known to be lifted.',
+    orderMayStand: 'An evacuation order may still stand',
     ended: {
       cancelled: (when: string) => `Cancelled ${when}`,
       expired: (when: string) => `Ended ${when}`,
@@ -58,8 +59,8 @@ export const alertStrings = defineStrings({
     approximate: 'Se asignó por condado, así que puede no cubrir este punto exacto.',
     asOf: (when) => `Actualizado: ${when}`,
     checked: (when) => `Servicio Nacional de Meteorología y autoridades locales. Comprobado: ${when}`,
-    localUnknown: (when) =>
-      `Servicio Nacional de Meteorología. Comprobado: ${when}. No se pudieron comprobar las alertas de las autoridades locales.`,
+    checkedWithoutLocal: (when) => `Servicio Nacional de Meteorología. Comprobado: ${when}`,
+    localUnchecked: 'No se pudieron comprobar las alertas de las autoridades locales',
     noPlaces: 'Añada un lugar para ver sus alertas.',
     addPlace: 'Añadir un lugar',
     more: (count) => `${count} ${count === 1 ? 'alerta' : 'alertas'} más`,
@@ -72,6 +73,7 @@ export const alertStrings = defineStrings({
     issued: (when) => `Emitido ${when}`,
     moving: (direction, mph) => `La tormenta avanza hacia el ${direction} a ${mph} mph`,
     orderLapsed: 'Este mensaje venció, pero no consta que la orden se haya levantado.',
+    orderMayStand: 'Puede seguir vigente una orden de evacuación',
     ended: {
       cancelled: (when) => `Se canceló: ${when}`,
       expired: (when) => `Terminó: ${when}`,
@@ -101,8 +103,8 @@ export const alertStrings = defineStrings({
     approximate: 'Se pou tout konte a, kidonk li ka pa kouvri kote sa a egzakteman.',
     asOf: (when) => `Dènye nouvèl: ${when}`,
     checked: (when) => `Sèvis Meteyo Nasyonal ak otorite lokal yo, verifye ${when}`,
-    localUnknown: (when) =>
-      `Sèvis Meteyo Nasyonal, verifye ${when}. Nou pa t ka verifye alèt otorite lokal yo.`,
+    checkedWithoutLocal: (when) => `Sèvis Meteyo Nasyonal, verifye ${when}`,
+    localUnchecked: 'Nou pa t ka verifye alèt otorite lokal yo',
     noPlaces: 'Ajoute yon kote pou wè alèt li yo.',
     addPlace: 'Ajoute yon kote',
     more: (count) => `${count} lòt alèt`,
@@ -115,6 +117,7 @@ export const alertStrings = defineStrings({
     issued: (when) => `Pibliye ${when}`,
     moving: (direction, mph) => `Tanpèt la ap ale nan direksyon ${direction} a ${mph} mph`,
     orderLapsed: 'Mesaj sa a ekspire, men nou pa konnen si yo leve lòd la.',
+    orderMayStand: 'Yon lòd evakyasyon ka toujou an vigè',
     ended: {
       cancelled: (when) => `Anile ${when}`,
       expired: (when) => `Fini ${when}`,

@@ -141,7 +141,7 @@ export function phraseAnswer(answer: PlainAnswer, reader: Reader): PhrasedAnswer
         language: 'en',
         byline: senderName,
       })),
-    advice,
+    advice: present([...advice, !answer.isTooLateToDrive && !answer.couldCheckDriving && t.drivingUnchecked]),
     deadline: phraseDeadline(answer, reader),
     orders: answer.orders.map((order) => quoteOrder(order, reader)),
     ordersNote: answer.couldCheckOrders ? facts.ordersIncomplete : facts.ordersUnchecked,

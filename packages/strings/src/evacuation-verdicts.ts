@@ -10,6 +10,8 @@ export const evacuationVerdictStrings = defineStrings({
     takeCover: 'Do not drive. Take cover now.',
     takeCoverAdvice:
       'Go to an inside room, away from windows. Stay off the roads until this warning ends. Call 911 if a life is in danger.',
+    drivingUnchecked:
+      'Could not check for dangerous winds or warnings. Listen to the radio before you drive.',
     orderNamesZone: (zone: string) => `Evacuation order for Zone ${zone}`,
     orderNamesZoneAdvice: 'This place is in that zone. Read the order below, and leave when it says to.',
     orderInCounty: (county: string) => `Evacuation order in ${county} County`,
@@ -45,6 +47,8 @@ export const evacuationVerdictStrings = defineStrings({
     takeCover: 'No conduzca. Refúgiese ya.',
     takeCoverAdvice:
       'Vaya a un cuarto interior, lejos de las ventanas. No salga a la carretera hasta que termine este aviso. Llame al 911 si una vida corre peligro.',
+    drivingUnchecked:
+      'No se pudo comprobar si hay vientos peligrosos o avisos. Escuche la radio antes de conducir.',
     orderNamesZone: (zone) => `Orden de evacuación para la Zona ${zone}`,
     orderNamesZoneAdvice: 'Este lugar está en esa zona. Lea la orden abajo y salga cuando lo indique.',
     orderInCounty: (county) => `Orden de evacuación en el condado de ${county}`,
@@ -81,6 +85,7 @@ export const evacuationVerdictStrings = defineStrings({
     takeCover: 'Pa kondui. Mete w alabri kounye a.',
     takeCoverAdvice:
       'Ale nan yon pyès anndan, lwen fenèt. Pa pran wout jiskaske avètisman sa a fini. Rele 911 si lavi yon moun an danje.',
+    drivingUnchecked: 'Nou pa t ka verifye si gen van danjere oswa avètisman. Koute radyo anvan ou kondui.',
     orderNamesZone: (zone) => `Lòd evakyasyon pou Zòn ${zone}`,
     orderNamesZoneAdvice: 'Kote sa a nan zòn sa a. Li lòd ki anba a, epi pati lè li di sa.',
     orderInCounty: (county) => `Lòd evakyasyon nan konte ${county}`,

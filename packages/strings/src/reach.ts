@@ -8,12 +8,16 @@ export const reachStrings = defineStrings({
     readyDetail: 'The server has your places. Send a test to be sure.',
     proven: 'The server has your places, and a test came through.',
     muted: 'Warnings are muted',
-    mutedDetail: 'In the phone’s settings for this app, Warnings or Emergencies are off or silent.',
+    mutedDetail: 'In the phone’s settings for this app, warnings are hidden or silent.',
     partly: 'Not for every place',
     silenced: (places: string) => `Weather service warnings are off for: ${places}.`,
+    holdsBack: 'Not every warning',
+    heldBack: (places: string) =>
+      `Your settings hold back some severe warnings or local orders for: ${places}.`,
     unsure: 'Could not confirm',
     unsureDetail:
       'This device could not register. The app keeps trying. Until then, do not count on its notifications.',
+    onlyReplays: 'This build plays only built-in test messages. No real alert will reach it.',
     sourceDown:
       'The latest alerts cannot be fetched right now, so new ones may not arrive. Listen to the radio.',
     checking: 'Checking…',
@@ -50,13 +54,15 @@ export const reachStrings = defineStrings({
     readyDetail: 'El servidor tiene sus lugares. Envíe una prueba para confirmarlo.',
     proven: 'El servidor tiene sus lugares y la prueba llegó.',
     muted: 'Los avisos están silenciados',
-    mutedDetail:
-      'En los ajustes del teléfono para esta app, Avisos o Emergencias están apagados o en silencio.',
+    mutedDetail: 'En los ajustes del teléfono para esta app, los avisos están ocultos o en silencio.',
     partly: 'No para todos los lugares',
     silenced: (places) => `Los avisos del servicio meteorológico están apagados para: ${places}.`,
+    holdsBack: 'No todos los avisos',
+    heldBack: (places) => `Sus ajustes retienen algunos avisos graves u órdenes locales para: ${places}.`,
     unsure: 'No se pudo confirmar',
     unsureDetail:
       'Este dispositivo no pudo registrarse. La app sigue intentándolo. Mientras tanto, no cuente con sus notificaciones.',
+    onlyReplays: 'Esta versión solo muestra mensajes de prueba. No le llegará ninguna alerta real.',
     sourceDown:
       'Ahora no se pueden obtener las últimas alertas, así que las nuevas podrían no llegar. Escuche la radio.',
     checking: 'Comprobando…',
@@ -93,12 +99,15 @@ export const reachStrings = defineStrings({
     readyDetail: 'Sèvè a gen kote ou yo. Voye yon tès pou ou ka sèten.',
     proven: 'Sèvè a gen kote ou yo, epi tès la rive.',
     muted: 'Avètisman yo pa sonnen',
-    mutedDetail: 'Nan paramèt telefòn nan pou app sa a, Avètisman oswa Ijans fèmen oswa yo an silans.',
+    mutedDetail: 'Nan paramèt telefòn nan pou app sa a, avètisman yo kache oswa yo an silans.',
     partly: 'Pa pou tout kote',
     silenced: (places) => `Avètisman sèvis meteyo a fèmen pou: ${places}.`,
+    holdsBack: 'Pa tout avètisman',
+    heldBack: (places) => `Paramèt ou yo bloke kèk avètisman grav oswa lòd lokal pou: ${places}.`,
     unsure: 'Nou pa ka konfime',
     unsureDetail:
       'Aparèy sa a pa t ka enskri. App la ap kontinye eseye. Pou kounye a, pa konte sou notifikasyon li yo.',
+    onlyReplays: 'Vèsyon sa a montre mesaj tès sèlman. Okenn vrè alèt p ap rive sou li.',
     sourceDown: 'Nou pa ka jwenn dènye alèt yo kounye a, kidonk nouvo yo ka pa rive. Koute radyo.',
     checking: 'N ap tcheke…',
     checkingDetail: 'N ap mande sèvè a pou aparèy sa a.',

@@ -1,4 +1,5 @@
-import type { Desk, PushProgress, TrackedCell } from '@storm/core/console/desk';
+import type { Desk, TrackedCell } from '@storm/core/console/desk';
+import type { PushProgress } from '@storm/core/push/progress';
 import type { Session, Staff } from '@storm/core/console/staff';
 import type { Update } from '@storm/core/console/update';
 import type { Freshness } from '@storm/core/freshness';

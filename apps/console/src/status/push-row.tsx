@@ -1,4 +1,5 @@
-import { isStaffPush, isUnderWay, type PushProgress } from '@storm/core/console/desk';
+import { isStaffPush, isUnderWay } from '@storm/core/console/desk';
+import type { PushProgress } from '@storm/core/push/progress';
 import type { Tone } from '@storm/design/tokens';
 import { OctagonX } from 'lucide-react';
 import type { ReactNode } from 'react';

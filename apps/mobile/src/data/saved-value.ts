@@ -1,4 +1,5 @@
 import { atom, getDefaultStore, type Atom } from 'jotai';
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 import { database, type Entry } from './database.ts';
 
@@ -45,13 +46,7 @@ export interface SavedValueRules<Value> {
   upgrades?: ((older: never) => unknown)[];
 }
 
-let lastSave: Promise<unknown> = Promise.resolve();
-
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const outcome = lastSave.then(work);
-  lastSave = outcome.catch(() => {});
-  return outcome;
-}
+const inTurn = pLimit(1);
 
 async function write(key: string, changed: (entry?: Entry) => Entry): Promise<void> {
   const { saved } = await database();

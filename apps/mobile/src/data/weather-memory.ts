@@ -11,8 +11,6 @@ export const hurricaneWarned = savedValue<Record<string, Warned>>({
   key: 'hurricane-warned-at',
   schema: z.record(z.string(), Warned),
   initial: {},
-  // The first shape had no points.
-  upgrades: [() => ({})],
 });
 
 export const readMarks = savedValue<string[]>({

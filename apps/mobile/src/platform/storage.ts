@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
 import type { RxDatabaseCreator } from 'rxdb/plugins/core';
 import { getRxStorageLocalstorage } from 'rxdb/plugins/storage-localstorage';
 
@@ -27,9 +28,9 @@ export function openStorage(): StorageOptions {
 
   // A document and its indexes are separate keys. Without a transaction around each change, a kill or a full
   // disk between them leaves a document that no query finds, or an index that names one that is gone.
-  let lastChange: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   function inTransaction<Result>(change: () => Promise<Result>): Promise<Result> {
-    const outcome = lastChange.then(async () => {
+    return inTurn(async () => {
       db.execSync('BEGIN');
       try {
         const result = await change();
@@ -39,8 +40,6 @@ export function openStorage(): StorageOptions {
         if (db.isInTransactionSync()) db.execSync('ROLLBACK');
       }
     });
-    lastChange = outcome.catch(() => {});
-    return outcome;
   }
   storage.createStorageInstance = async (parameters) => {
     const instance = await createInstance(parameters);

@@ -1,4 +1,5 @@
-import { isStaffPush, type Desk, type PushProgress } from '@storm/core/console/desk';
+import { isStaffPush, type Desk } from '@storm/core/console/desk';
+import type { PushProgress } from '@storm/core/push/progress';
 import { isWaiting } from '@storm/core/console/safeguards';
 import { line } from '@storm/core/console/text';
 import { HOUR } from '@storm/core/time';

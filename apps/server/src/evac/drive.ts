@@ -7,13 +7,14 @@ import {
   type DriveReport,
   type Milestone,
 } from '@storm/core/evac/drive';
+import { standingOrders } from '@storm/core/evac/plain-answer';
 import { combineFreshness } from '@storm/core/freshness';
 import { boundsAround, overlaps } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { countyAt } from '@storm/florida/county-outlines';
 import type { ActiveAlert } from '../alerts/index.ts';
 import { isWithin } from '../zones/outline-distance.ts';
-import { zoneAt, type Facts } from './reporter.ts';
+import { ordersAt, zoneAt, type Facts } from './reporter.ts';
 
 const mattersOnTheRoad = ({ alert }: ActiveAlert): boolean =>
   alert.level !== 'advisory' && !['marine', 'rip-current', 'fire-weather'].includes(alert.hazard);
@@ -41,19 +42,25 @@ export function driveBetween(facts: Facts, start: LatLon, end: LatLon): DriveRep
   const [county, alerts] = [countyAt(end), facts.alerts.at(end)];
   const zone = zoneAt(facts, end, county);
   const [weather, roads] = [facts.alerts.freshnessAt(...corridor), layers.roadsFreshness()];
+  const orders = standingOrders(ordersAt(facts, end, county), zone.zoneLetter ?? undefined, clock.now());
   return {
     destination: {
       county: county?.name ?? null,
       zone,
       surge: surge.answerAt(end, { alerts, zone }, clock.now()),
       alerts: alerts.map((alert) => AlertBrief.parse(alert)),
+      hasOrder: orders.some(({ lifts }) => !lifts),
     },
     alerts: alertsAlong(corridor, facts.alerts.active()),
     closures: alongTheWay(
       corridor,
       layers.roadEvents().filter(({ kind }) => kind === 'closure'),
     ),
-    sources: { alerts: weather.state, closures: roads.state },
+    sources: {
+      alerts: weather.state,
+      orders: facts.alerts.freshness('emergency_mgmt').state,
+      closures: roads.state,
+    },
     freshness: combineFreshness([weather, roads]),
   };
 }

@@ -1,5 +1,4 @@
-import type { AlertText } from '@storm/core/alerts/alert';
-import { zonesNamedIn } from '@storm/core/evac/orders';
+import { orderIn } from '@storm/core/evac/orders';
 import type { EvacuationOrder } from '@storm/core/evac/report';
 import type { County } from '@storm/florida/counties';
 import type { EvacuationOrder as OrderMessage } from '../alerts/index.ts';
@@ -12,12 +11,6 @@ const MOST_ORDERS = 6;
 interface Issued {
   messages: OrderMessage[];
   staff: readonly StaffOrder[];
-}
-
-function textOf({ headline, description, instruction }: AlertText): string {
-  return [description.includes(headline) ? '' : headline, description, instruction]
-    .filter(Boolean)
-    .join('\n\n');
 }
 
 const orderedBefore = (time: string, messages: OrderMessage[]): OrderMessage[] =>
@@ -42,16 +35,10 @@ function liftedBy(
 
 function fromMessage(message: OrderMessage, issued: Issued, now: number): EvacuationOrder {
   const { alert, lapsed, lift } = message;
-  const text = textOf(alert);
   const leftEarly = lapsed && Date.parse(alert.expires) > now;
   return {
-    id: alert.id,
-    sender: alert.senderName,
-    issuedAt: alert.sent,
-    text,
-    spanish: alert.spanish ? textOf(alert.spanish) : undefined,
-    lifts: !!lift,
-    zones: lift?.zones ?? zonesNamedIn(text),
+    ...orderIn(alert),
+    ...(lift && { lifts: true, zones: lift.zones }),
     appliesTo: liftedBy(message, issued),
     expires: leftEarly ? alert.sent : alert.expires,
   };

@@ -75,6 +75,7 @@ export function standingOf({
       closures: closures.state,
       openShelters: openShelters.state,
       orders: orders.state,
+      weather: combineFreshness([alerts.freshness(), storms.freshness()]).state,
     },
     freshness: { state: all.state, checkedAt: live.checkedAt ?? all.checkedAt },
   };
@@ -104,8 +105,16 @@ export function inputsOf(
   ];
 }
 
+export function ordersAt(
+  { alerts, staff, clock }: Facts,
+  point: LatLon,
+  county: County | undefined,
+): EvacReport['orders'] {
+  return ordersFor(county, { messages: alerts.ordersAt(point), staff: staff.orders }, clock.now());
+}
+
 export function reportAt(facts: Facts, point: LatLon): EvacReport {
-  const { clock, storms, layers, surge, staff } = facts;
+  const { clock, storms, layers, surge } = facts;
   const [now, county, alerts] = [clock.now(), countyAt(point), facts.alerts.at(point)];
   const zone = zoneAt(facts, point, county);
   const { loaded } = layers.routes;
@@ -115,7 +124,7 @@ export function reportAt(facts: Facts, point: LatLon): EvacReport {
     county: county?.name ?? null,
     zone,
     surge: surge.answerAt(point, { alerts, zone }, now),
-    orders: ordersFor(county, { messages: facts.alerts.ordersAt(point), staff: staff.orders }, now),
+    orders: ordersAt(facts, point, county),
     shelterCalls: shelterCallsIn(alerts),
     winds: firstWinds(storms.at(point)),
     routes: routes.map((route) => layers.routeStatuses().apply(route, point)),

@@ -2,7 +2,7 @@ import type { WarningAlert } from '@storm/core/alerts/alert';
 import type { SurgeFeature } from '@storm/core/evac/map-data';
 import { roundKm } from '@storm/core/evac/features';
 import type { SurgeAnswer, ZoneAnswer } from '@storm/core/evac/report';
-import { COAST_REACH_KM, surgeAnswer } from '@storm/core/evac/surge';
+import { COAST_REACH_KM, highestSurgeLevel, surgeAnswer, surgeLevel } from '@storm/core/evac/surge';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { containsIndexed } from '@storm/core/geo/banded-area';
 import { boundsAround, boundsOf, distanceToKm, overlaps } from '@storm/core/geo/geometry';
@@ -12,11 +12,6 @@ import type { PeakSurge, SurgeAlertArea } from '@storm/core/storms/surge';
 import type { ActiveAlert, Alerts } from '../alerts/index.ts';
 import type { Storms } from '../storms/index.ts';
 import { derived } from '../derived.ts';
-
-function surgeLevel({ hazard, level }: WarningAlert): SurgeAlertArea['level'] | undefined {
-  if (hazard !== 'surge' || level === 'advisory') return undefined;
-  return level === 'watch' ? 'watch' : 'warning';
-}
 
 function coastsOf(peaks: PeakSurge[], storms: Storm[]) {
   return peaks.map(({ name, geometry, lowFt, highFt, advisory, stormId }) => {
@@ -99,7 +94,7 @@ export class Surge {
       .filter(({ distanceKm }) => distanceKm <= COAST_REACH_KM);
     return surgeAnswer(
       {
-        alert: levels.find((level) => level === 'warning') ?? levels.find(Boolean),
+        alert: highestSurgeLevel(levels),
         coasts,
         zone,
         isForecastAnywhere:

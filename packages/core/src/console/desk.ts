@@ -30,8 +30,6 @@ export interface FeatureMatch {
   status: FeatureStatus;
 }
 
-export type { PushProgress };
-
 export const isUnderWay = ({ state }: PushProgress): boolean => state === 'matching' || state === 'sending';
 
 export const STAFF_PUSH_KINDS = ['storm-center', 'order', 'order-lifted'] as const;

@@ -96,12 +96,17 @@ export const DriveReport = z.object({
     zone: ZoneAnswer,
     surge: SurgeAnswer,
     alerts: z.array(AlertBrief),
+    hasOrder: z.boolean().describe('An evacuation order for it or its county is not known to be lifted'),
   }),
   alerts: z
     .array(AlertBrief.extend(along))
     .describe('Watches and warnings on the way, each where it is first met'),
   closures: z.array(RoadEvent.extend(along)).describe('In Florida only'),
-  sources: z.object({ alerts: Freshness.shape.state, closures: Freshness.shape.state }),
+  sources: z.object({
+    alerts: Freshness.shape.state,
+    orders: Freshness.shape.state,
+    closures: Freshness.shape.state,
+  }),
   freshness: Freshness,
 });
 export type DriveReport = z.infer<typeof DriveReport>;

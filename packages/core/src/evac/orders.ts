@@ -1,3 +1,4 @@
+import type { AlertText, WarningAlert } from '../alerts/alert.ts';
 import type { EvacuationOrder } from './report.ts';
 
 // Case matters for the names, or "zones a resident lives in" would name zone A.
@@ -18,6 +19,27 @@ function spelledOut(_span: string, first: string, last: string): string {
 export function zonesNamedIn(text: string): string[] {
   const lists = (text.match(LIST) ?? []).map((list) => list.replace(SPAN, spelledOut));
   return [...new Set(lists.join(' ').match(/\b(?:[A-FL]{1,2}|[1-5])\b/g))].sort();
+}
+
+function textOf({ headline, description, instruction }: AlertText): string {
+  return [description.includes(headline) ? '' : headline, description, instruction]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** A local authority's message, read as an order. */
+export function orderIn(alert: WarningAlert): EvacuationOrder {
+  const text = textOf(alert);
+  return {
+    id: alert.id,
+    sender: alert.senderName,
+    issuedAt: alert.sent,
+    text,
+    spanish: alert.spanish ? textOf(alert.spanish) : undefined,
+    lifts: false,
+    zones: zonesNamedIn(text),
+    expires: alert.expires,
+  };
 }
 
 /** "Zones A and B must leave" becomes "zones must leave". */

@@ -99,6 +99,7 @@ function carriedOver(
       closures: 'unavailable',
       openShelters: known ? 'stale' : 'unavailable',
       orders: 'unavailable',
+      weather: 'unavailable',
     },
   };
 }

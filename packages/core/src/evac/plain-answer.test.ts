@@ -96,3 +96,9 @@ describe('an order', () => {
     expect(answerTo({ orders: [order({ id: 'other' }), lift([])] }).verdict).toBe('order-names-zone');
   });
 });
+
+test('silence about winds counts only from current sources, in a recent report', () => {
+  expect(answerTo({}).couldCheckDriving).toBe(true);
+  expect(answerTo({}, { after: HOUR }).couldCheckDriving).toBe(false);
+  expect(answerTo({ sources: { ...report().sources, weather: 'stale' } }).couldCheckDriving).toBe(false);
+});

@@ -38,6 +38,8 @@ export interface PlainAnswer {
   couldCheckOrders: boolean;
   /** A caution must then come before any directions. */
   isTooLateToDrive: boolean;
+  /** Without this, silence about winds and warnings does not mean that there is time. */
+  couldCheckDriving: boolean;
   shelterCalls: ShelterCall[];
   /** Null once it is too late to drive. */
   deadline: { stormName: string; prepareBy: Instant; hasPassed: boolean } | null;
@@ -62,7 +64,11 @@ function mayBeBlowing(winds: StormWinds | null, now: number, isOld: boolean): bo
   return (winds.mayHaveBegun || isPast(winds.from, now)) && !isPast(winds.until, now);
 }
 
-function standingOrders(all: EvacuationOrder[], zone: string | undefined, now: number): StandingOrder[] {
+export function standingOrders(
+  all: EvacuationOrder[],
+  zone: string | undefined,
+  now: number,
+): StandingOrder[] {
   return all
     .filter((order) => order.lifts || !isLifted(order, all, zone))
     .map((order) => ({
@@ -101,6 +107,7 @@ export function plainAnswer(report: EvacReport, { now, receivedAt, isCityCentre 
     orders: standingOrders(report.orders, zone?.zoneLetter ?? undefined, now),
     couldCheckOrders: !isOld && report.sources.orders === 'fresh',
     isTooLateToDrive,
+    couldCheckDriving: !isOld && report.sources.weather === 'fresh',
     shelterCalls,
     deadline:
       winds?.prepareBy && !isTooLateToDrive && !isPast(winds.until, now)

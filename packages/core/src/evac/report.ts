@@ -92,6 +92,7 @@ export const EvacReport = z.object({
     closures: SourceState,
     openShelters: SourceState,
     orders: SourceState,
+    weather: SourceState.describe('Of the warnings and storm forecasts behind `shelterCalls` and `winds`'),
   }),
   freshness: Freshness,
 });

@@ -27,10 +27,12 @@ function rememberedCallOf(alert: WarningAlert): ShelterCall | undefined {
   return known.get(alert);
 }
 
-/** What the alerts at a point say about sheltering now, most urgent first. Warnings that share a text count once. */
-export function shelterCallsIn(alerts: readonly WarningAlert[]): ShelterCall[] {
-  const calls = alerts.flatMap((alert) => rememberedCallOf(alert) ?? []);
-  return calls.filter(
+/** Warnings that share a text count once. */
+export const distinctCalls = (calls: ShelterCall[]): ShelterCall[] =>
+  calls.filter(
     (call, index) => calls.findIndex(({ lines }) => String(lines) === String(call.lines)) === index,
   );
-}
+
+/** What the alerts at a point say about sheltering now, most urgent first. */
+export const shelterCallsIn = (alerts: readonly WarningAlert[]): ShelterCall[] =>
+  distinctCalls(alerts.flatMap((alert) => rememberedCallOf(alert) ?? []));

@@ -1,3 +1,4 @@
+import type { WarningAlert } from '../alerts/alert.ts';
 import type { Freshness } from '../freshness.ts';
 import { MINUTE } from '../time.ts';
 import type { CoastSurge, SurgeAnswer, ZoneAnswer } from './report.ts';
@@ -9,9 +10,19 @@ export const COAST_REACH_KM = 30;
 /** One failed poll does not take back "outside". A longer silence does. */
 const OUTSIDE_HOLDS_MS = 10 * MINUTE;
 
+type SurgeLevel = 'warning' | 'watch' | undefined;
+
+export function surgeLevel({ hazard, level }: WarningAlert): SurgeLevel {
+  if (hazard !== 'surge' || level === 'advisory') return undefined;
+  return level === 'watch' ? 'watch' : 'warning';
+}
+
+export const highestSurgeLevel = (levels: SurgeLevel[]): SurgeLevel =>
+  levels.find((level) => level === 'warning') ?? levels.find(Boolean);
+
 export interface SurgeEvidence {
   /** The highest storm surge alert that covers the point. */
-  alert: 'warning' | 'watch' | undefined;
+  alert: SurgeLevel;
   /** Peak surge forecasts within `COAST_REACH_KM`. */
   coasts: CoastSurge[];
   zone: ZoneAnswer;

@@ -7,7 +7,7 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
 import { language, lowData } from '@/data/preferences.ts';
-import { useServerData } from '@/data/server-data.ts';
+import { useServerData, type ServerData } from '@/data/server-data.ts';
 import { useLayerShown } from '@/features/map/layers.ts';
 import { selectOnMap } from '@/features/map/selection.ts';
 import { useScheme } from '@/ui/theme.ts';
@@ -25,10 +25,10 @@ export function scopeAround(centre: LatLon | undefined, zoom = CLOSE_ZOOM): Shap
   return zoom >= CLOSE_ZOOM && room >= REACH_DEGREES ? 'florida' : 'nation';
 }
 
-/** The areas in effect, most urgent first. Low-data mode fetches none. */
-export function useShapes(scope: ShapeScope, wanted = true): AlertShape[] {
+/** Low-data mode fetches none. */
+export function useShapesReply(scope: ShapeScope, wanted: boolean): ServerData<ShapesReply> | undefined {
   const enabled = !useAtomValue(lowData.atom) && wanted;
-  const { data } = useServerData(
+  const reply = useServerData(
     {
       path: `/alerts/shapes?scope=${scope}`,
       schema: ShapesReply,
@@ -37,7 +37,12 @@ export function useShapes(scope: ShapeScope, wanted = true): AlertShape[] {
     },
     { enabled },
   );
-  const all = (enabled && data?.shapes) || NO_SHAPES;
+  return enabled ? reply : undefined;
+}
+
+/** The areas in effect, most urgent first. */
+export function useShapes(scope: ShapeScope, wanted = true): AlertShape[] {
+  const all = useShapesReply(scope, wanted)?.data?.shapes ?? NO_SHAPES;
   const now = useNow();
   // The map gets new data only when a shape runs out, and not at every tick of the clock.
   const lastEnded = all.reduce(

@@ -21,7 +21,7 @@ export function AlertsScreen(): ReactNode {
   const reader = useReader();
   const status = useStatus();
   const { places, freshness, data, loading } = status;
-  const sources = data?.localAlerts === 'fresh' ? t.checked : t.localUnknown;
+  const sources = data?.localAlerts === 'fresh' ? t.checked : t.checkedWithoutLocal;
   // Advice for the days after a storm must not push a warning out of view.
   const isWarned = places.some(({ alerts }) =>
     alerts.some(({ level }) => level === 'warning' || level === 'emergency'),

@@ -1,8 +1,8 @@
 import { HOUR, SECOND } from '@storm/core/time';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { savedPlaces } from '@/features/places/saved-places.ts';
 import { alertOf, statusOf } from '../../../test/alerts.mjs';
-import { NOW, openApp } from '../../../test/app.tsx';
+import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
 
 const TORNADO = alertOf('Tornado Warning');
@@ -12,11 +12,22 @@ const under = (name) => within(screen.getByLabelText(name));
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 test('Acceptance 3: a warning opens with its text and the radar together', async () => {
-  await openApp('/alerts', { routes: { '/status': statusOf([TAMPA, TORNADO]) } });
+  const tileUrlTemplate = '/radar/tiles/latest/{z}/{x}/{y}.png';
+  const frames = [
+    { layer: 'national', validTime: NOW, tileUrlTemplate, provider: 'noaa', product: 'reflectivity' },
+  ];
+  const radar = { frames, nowcast: [], site: null, workingSites: [], freshness: FRESH };
+  await openApp('/alerts', { routes: { '/status': statusOf([TAMPA, TORNADO]), '/radar': radar } });
   fireEvent.press(await screen.findByRole('button', { name: /Tornado Warning/ }));
   expect(await screen.findByText('A storm was near town.')).toBeOnTheScreen();
   expect(screen.getByText('Go indoors.')).toBeOnTheScreen();
-  expect(screen.getByTestId('map-frame')).toBeOnTheScreen();
+  fireEvent(screen.getByTestId('map-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 300 } },
+  });
+  await waitFor(
+    () => expect(screen.UNSAFE_getByType('MapLibreRasterSource').props.tiles[0]).toContain(tileUrlTemplate),
+    { timeout: 30_000 },
+  );
 });
 
 test("Acceptance 4: a second city's warning is listed under that city", async () => {

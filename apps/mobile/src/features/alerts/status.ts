@@ -43,13 +43,22 @@ export interface PlaceAlerts {
   partial: boolean;
   /** The GPS place has travelled since the server last answered, so the alerts are for where it was. */
   isForEarlierSpot: boolean;
+  /** The weather service answered, and local officials' feed did not. */
+  lacksLocal: boolean;
 }
 
 function alertsOf(place: SavedLocation, { data, freshness }: ServerData<Status>, now: number): PlaceAlerts {
   const position = data?.asked.findIndex(({ id }) => id === place.id) ?? -1;
   const [asked, answer] = [data?.asked[position], data?.locations[position]];
   const movedKm = asked ? distanceKm(asked, roundPoint(place)) : Infinity;
-  const unknown = { place, alerts: [], freshness: UNAVAILABLE, partial: false, isForEarlierSpot: false };
+  const unknown = {
+    place,
+    alerts: [],
+    freshness: UNAVAILABLE,
+    partial: false,
+    isForEarlierSpot: false,
+    lacksLocal: false,
+  };
   if (!data || !answer) return unknown;
 
   const alerts = answer.alerts
@@ -63,6 +72,7 @@ function alertsOf(place: SavedLocation, { data, freshness }: ServerData<Status>,
     alerts,
     partial: answer.partial,
     isForEarlierSpot,
+    lacksLocal: freshness.state === 'fresh' && data.localAlerts !== 'fresh',
     freshness: isDoubtful ? { ...freshness, state: 'stale' } : freshness,
   };
 }

@@ -6,6 +6,8 @@ import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { LapsedOrderSign, useHasLapsedOrder } from '@/features/evacuation/lapsed-order.tsx';
+import { useIsGpsLost } from '@/features/places/gps-state.ts';
 import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -22,14 +24,14 @@ export function WorstAlertSign({ place }: { place: SavedLocation }): ReactNode {
   const { tabs, couldNotCheck } = useStrings(shellStrings);
   const reader = useReader(place.timeZone);
   const { places, loading } = useStatus();
-  const {
-    alerts = [],
-    freshness,
-    isForEarlierSpot,
-  } = places.find((each) => each.place.id === place.id) ?? {};
+  const held = places.find((each) => each.place.id === place.id);
+  const { alerts = [], freshness } = held ?? {};
+  const isElsewhere = useIsGpsLost(place.isCurrentGps ? place : undefined) || held?.isForEarlierSpot;
+  const hasLapsedOrder = useHasLapsedOrder(place);
   const [worst, ...rest] = alerts;
   if (!worst) {
-    if (freshness?.state === 'fresh') return null;
+    if (freshness?.state === 'fresh' && !isElsewhere)
+      return hasLapsedOrder && <LapsedOrderSign place={place} />;
     return (
       <Sign compact tone="unknown" onPress={openList}>
         <SignTitle
@@ -46,7 +48,7 @@ export function WorstAlertSign({ place }: { place: SavedLocation }): ReactNode {
   const details = [
     eventPeriod(worst, reader),
     rest.length > 0 && t.more(rest.length),
-    isForEarlierSpot && t.forEarlierSpot,
+    isElsewhere && t.forEarlierSpot,
     oldAsOf && t.asOf(formatWhen(oldAsOf, reader)),
   ];
   return (

@@ -1,7 +1,9 @@
 import type { Shelter } from '@storm/core/evac/features';
+import type { PlainAnswer } from '@storm/core/evac/plain-answer';
 import { toLatLon } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { evacuationStrings } from '@storm/strings/evacuation';
+import { evacuationVerdictStrings } from '@storm/strings/evacuation-verdicts';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
@@ -22,12 +24,25 @@ export function DriveCaution(): ReactNode {
   );
 }
 
-/** The button, and before it the caution once it may be too late to drive. */
-export function Directions({ to, isTooLate }: { to: LatLon | string; isTooLate: boolean }): ReactNode {
+/** The button, and before it the caution once it may be too late to drive, or when that could not be checked. */
+export function Directions({
+  to,
+  answer,
+}: {
+  to: LatLon | string;
+  answer: PlainAnswer | undefined;
+}): ReactNode {
   const t = useStrings(evacuationStrings);
+  const { drivingUnchecked } = useStrings(evacuationVerdictStrings);
+  const isTooLate = answer?.isTooLateToDrive;
   return (
     <>
       {isTooLate && <DriveCaution />}
+      {!isTooLate && !answer?.couldCheckDriving && (
+        <Sign tone="unknown" compact>
+          <Text variant="strong">{drivingUnchecked}</Text>
+        </Sign>
+      )}
       <Button
         icon={Navigation}
         look={isTooLate ? 'outline' : 'solid'}

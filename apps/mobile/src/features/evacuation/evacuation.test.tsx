@@ -107,12 +107,51 @@ test("offline with no pack, a GPS place that moves keeps its county's order and 
   expect(screen.getByText('Not known')).toBeOnTheScreen();
 });
 
+test('a saved answer takes in the dangers of alerts that came after it', async () => {
+  const { routes } = await open({});
+  await screen.findByText('No active surge forecast');
+  delete routes['/evac'];
+  const evacuate = alertOf('Evacuation Immediate', { description: 'Zone A must leave now.' });
+  const status = statusOf([
+    report().point,
+    alertOf('Tornado Warning'),
+    alertOf('Storm Surge Warning'),
+    evacuate,
+  ]);
+  const checkedAt = '2024-10-09T20:51:00.000Z';
+  routes['/status'] = (request) => ({ ...status(request), freshness: { state: 'fresh', checkedAt } });
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE));
+  expect(screen.getByRole('heading', { name: 'Do not drive. Take cover now.' })).toBeOnTheScreen();
+  expect(screen.getByText('In surge area')).toBeOnTheScreen();
+  expect(screen.getByText(/Zone A must leave now/)).toBeOnTheScreen();
+});
+
+test('an order whose message has run out still shows under Alerts, until it is lifted', async () => {
+  const lapsed = order({ expires: '2024-10-09T18:00:00.000Z' });
+  const { routes } = await openApp('/alerts', {
+    places: [SIESTA_KEY],
+    routes: { '/status': statusOf(), '/evac': report({ orders: [lapsed] }) },
+  });
+  expect(
+    await screen.findByText('An evacuation order may still stand', {}, { timeout: 10_000 }),
+  ).toBeOnTheScreen();
+  routes['/evac'] = report({ orders: [order({ id: 'lift', lifts: true, appliesTo: ['order'] }), lapsed] });
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+  expect(screen.queryByText('An evacuation order may still stand')).toBeNull();
+});
+
 function openDrive(alerts, routes) {
   const drive = {
-    destination: { county: 'Orange', zone: report().zone, surge: { result: 'no_forecast' }, alerts },
+    destination: {
+      county: 'Orange',
+      zone: report().zone,
+      surge: { result: 'no_forecast' },
+      alerts,
+      hasOrder: true,
+    },
     alerts: [],
     closures: [],
-    sources: { alerts: 'fresh', closures: 'fresh' },
+    sources: { alerts: 'fresh', orders: 'stale', closures: 'fresh' },
     freshness: FRESH,
   };
   return openApp('/drive', {
@@ -120,6 +159,15 @@ function openDrive(alerts, routes) {
     routes: { '/evac/drive': drive, ...routes },
   });
 }
+
+test('the drive names a standing order, and what it could not check', async () => {
+  await openDrive([], {
+    '/evac': { ...report({ sources: { ...report().sources, weather: 'stale' } }), point: TAMPA },
+  });
+  expect(await screen.findByText('An evacuation order may still stand')).toBeOnTheScreen();
+  expect(screen.getByText('Could not check for alerts from local officials')).toBeOnTheScreen();
+  expect(screen.getByText(/^Could not check for dangerous winds/)).toBeOnTheScreen();
+});
 
 test("the drive opens the destination's text of a warning that also covers home", async () => {
   const atHome = alertOf('Hurricane Warning', { id: 'home', description: 'For Tampa.' });

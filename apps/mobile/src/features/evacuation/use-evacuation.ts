@@ -1,3 +1,4 @@
+import { withNewerAlerts } from '@storm/core/evac/newer-alerts';
 import { reportFromNeighbour, reportFromPack, withZoneFromPack } from '@storm/core/evac/pack';
 import { plainAnswer, type PlainAnswer } from '@storm/core/evac/plain-answer';
 import type { EvacReport } from '@storm/core/evac/report';
@@ -7,6 +8,7 @@ import { useMemo } from 'react';
 import { pointQuery } from '@/data/api.ts';
 import { useNow } from '@/data/clock.ts';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
+import { usePlaceAlerts } from '@/features/alerts/status.ts';
 import { reportQuery, reportReceivedAt, savedReportNear, usePackAt } from './offline-packs.ts';
 
 export interface Evacuation extends ServerData<EvacReport> {
@@ -22,7 +24,7 @@ export function useEvacuation(place: SavedLocation, { enabled = true } = {}): Ev
   const now = useNow();
   const { data, offline } = server;
   const isOwn = data !== undefined && pointQuery(data.point) === pointQuery(place);
-  const report = useMemo(() => {
+  const found = useMemo(() => {
     if (!enabled) return undefined;
     if (isOwn) return pack ? withZoneFromPack(data, pack, place) : data;
     // A new place waits for the server. A GPS place that has moved a little does not go blank meanwhile.
@@ -33,6 +35,13 @@ export function useEvacuation(place: SavedLocation, { enabled = true } = {}): Ev
 
   const receivedAt = isOwn ? reportReceivedAt(place) : 0;
   const isLive = isOwn && server.isLive;
+  const held = usePlaceAlerts(place);
+  const isNewer = !isLive && Date.parse(held?.freshness.checkedAt ?? '') > receivedAt;
+  const newer = isNewer && !held?.isForEarlierSpot ? held?.alerts : undefined;
+  const report = useMemo(
+    () => (found && newer?.length ? withNewerAlerts(found, newer) : found),
+    [found, newer],
+  );
   return {
     ...server,
     data: report,

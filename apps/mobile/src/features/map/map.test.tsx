@@ -1,11 +1,13 @@
 import { UNAVAILABLE } from '@storm/core/freshness';
-import { SECOND } from '@storm/core/time';
+import { MINUTE, SECOND } from '@storm/core/time';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getDefaultStore } from 'jotai';
 import { database } from '@/data/database.ts';
 import { troubleAtom } from '@/data/trouble.ts';
+import { noteGpsAttempt } from '@/features/places/gps-state.ts';
 import { savedPlaces } from '@/features/places/saved-places.ts';
+import { statusOf } from '../../../test/alerts.mjs';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, TAMPA } from '../../../test/places.mjs';
 import { selectOnMap } from './selection.ts';
@@ -29,7 +31,9 @@ test('a surge layer that could not be checked says so, and one that is freshly e
     () => store.get(troubleAtom).kind === 'source' && sources.push(store.get(troubleAtom).route),
   );
   const { routes } = await openMap({
-    saved: { 'map-layers': { surge: true, lightning: false, cells: false, stormTracks: false } },
+    saved: {
+      'map-layers': { surge: true, warnings: false, lightning: false, cells: false, stormTracks: false },
+    },
     routes: { '/evac/surge': { areas: [], freshness: UNAVAILABLE } },
   });
   expect(screen.getByText('Could not check: Storm surge')).toBeOnTheScreen();
@@ -42,6 +46,27 @@ test('a surge layer that could not be checked says so, and one that is freshly e
   expect(screen.queryByText(/^Could not check:/)).toBeNull();
 });
 
+test("warning areas and local officials' alerts that could not be checked are named", async () => {
+  await openMap({
+    saved: { 'map-layers': { lightning: false, cells: false, stormTracks: false } },
+    routes: { '/status': (request) => ({ ...statusOf()(request), localAlerts: 'stale' }) },
+  });
+  expect(screen.getByText('Could not check: Warnings and watches, Local officials')).toBeOnTheScreen();
+  act(() => router.navigate('/alerts'));
+  expect(await screen.findByText('Could not check for alerts from local officials')).toBeOnTheScreen();
+});
+
+test('a GPS place that has lost its fix is not shown as clear', async () => {
+  await openMap({
+    places: [{ ...locatedAt(TAMPA), locatedAt: '2024-10-09T19:00:00.000Z' }],
+    routes: { '/status': statusOf() },
+  });
+  await act(async () => noteGpsAttempt(true));
+  expect(screen.queryByText('Alerts: Could not check')).toBeNull();
+  await act(async () => noteGpsAttempt(false));
+  expect(screen.getByText('Alerts: Could not check')).toBeOnTheScreen();
+});
+
 test('under a sheet, a map without radar still says so', async () => {
   await openMap();
   act(() => selectOnMap({ kind: 'places' }));
@@ -49,7 +74,7 @@ test('under a sheet, a map without radar still says so', async () => {
   act(() => selectOnMap(null));
 });
 
-test('a drive leaves one copy of the conditions, which is not shown far from where it was for', async () => {
+test('a drive leaves one copy of the conditions, which is not shown far away or for long', async () => {
   const conditions = {
     temperatureF: 81,
     windMph: 9,
@@ -75,6 +100,12 @@ test('a drive leaves one copy of the conditions, which is not shown far from whe
   await driveNorth(0.01);
   expect(screen.getByText(/Wind 9 mph/)).toBeOnTheScreen();
   await driveNorth(0.5);
+  expect(screen.getByText('No wind report')).toBeOnTheScreen();
+  await driveNorth(-0.5);
+  expect(screen.getByText(/Wind 9 mph/)).toBeOnTheScreen();
+  delete routes['/info'];
+  jest.setSystemTime(Date.parse(NOW) + 31 * MINUTE);
+  await wait(20 * SECOND);
   expect(screen.getByText('No wind report')).toBeOnTheScreen();
 });
 

@@ -1,9 +1,12 @@
 import type { SavedLocation } from '@storm/core/places/place';
+import { alertStrings } from '@storm/strings/alerts';
 import { mapStrings } from '@storm/strings/map';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
 import type { ServerData } from '@/data/server-data.ts';
+import { scopeAround, useShapesReply } from '@/features/alerts/alerts-layer.ts';
+import { usePlaceAlerts } from '@/features/alerts/status.ts';
 import { useCells } from '@/features/cells/cells.ts';
 import { useClosures, useStateShelters, useSurgeAreas } from '@/features/evacuation/map/map-data.ts';
 import { usePackAt } from '@/features/evacuation/offline-packs.ts';
@@ -19,11 +22,13 @@ import { MapTag } from './map-tag.tsx';
 const isBlank = ({ freshness, loading }: ServerData<unknown>, drawn: unknown[] | undefined): boolean =>
   !loading && freshness.state !== 'fresh' && !drawn?.length;
 
-/** Names the layers whose emptiness says nothing. It shares their requests. Radar and warnings have their own words. */
+/** Names the layers whose emptiness says nothing. It shares their requests. Radar has its own words. */
 export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode {
   const { layerNames: names, unchecked, closures: closuresName } = useStrings(mapStrings);
   const [mayLoadRadar, isLowData] = [useAtomValue(mayLoadRadarAtom), useAtomValue(lowData.atom)];
+  const { sources } = useStrings(alertStrings);
   const shown = {
+    warnings: useLayerShown('warnings'),
     surge: useLayerShown('surge'),
     zones: useLayerShown('zones'),
     routes: useLayerShown('routes'),
@@ -32,6 +37,8 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
     cells: useLayerShown('cells') && mayLoadRadar,
     storms: useLayerShown('stormTracks'),
   };
+  const shapes = useShapesReply(scopeAround(place), shown.warnings);
+  const lacksLocal = usePlaceAlerts(place)?.lacksLocal;
   const surge = useSurgeAreas(shown.surge);
   const [report, pack] = [useEvacuation(place, { enabled: shown.zones }), usePackAt(place)];
   const lacksZones = report.offline ? !pack : report.data?.sources.zones === 'unavailable';
@@ -41,6 +48,8 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
   const cells = useCells({ enabled: shown.cells, strongOnly: true });
   const storms = useStorms({ enabled: shown.storms });
   const blank = [
+    shown.warnings && (!shapes || isBlank(shapes, shapes.data?.shapes)) && names.warnings,
+    lacksLocal && sources.emergency_mgmt,
     shown.surge && isBlank(surge, surge.data?.areas) && names.surge,
     shown.zones && lacksZones && names.zones,
     shown.routes && isBlank(closures, closures.data?.closures) && closuresName,

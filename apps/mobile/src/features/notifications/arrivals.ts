@@ -45,8 +45,10 @@ export async function dismissLeftovers({ alerts, freshness, localAlerts, locatio
   if (freshness.state !== 'fresh' || !freshness.checkedAt || locations.some(({ partial }) => partial)) return;
   const checkedAt = Date.parse(freshness.checkedAt) + deviceNow() - now();
   await tray.dismiss(({ kind, eventKey }, shownAt) => {
-    const isProven =
-      shownAt + NEWER_BY_MS < checkedAt && (localAlerts === 'fresh' || !eventKey.startsWith('local.'));
+    if (shownAt + NEWER_BY_MS >= checkedAt) return false;
+    // A summary does not say which events it stands for.
+    if (kind === 'summary') return localAlerts === 'fresh' && !alerts.length;
+    const isProven = localAlerts === 'fresh' || !eventKey.startsWith('local.');
     return kind === 'alert' && isProven && !alerts.some((alert) => alert.eventKey === eventKey);
   });
 }

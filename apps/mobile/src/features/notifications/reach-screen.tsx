@@ -21,8 +21,8 @@ import { Row, type RowProps } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { registered } from './channels.ts';
-import { choices, choicesAt } from './choices.ts';
+import { channelAtom, registered } from './channels.ts';
+import { choices, choicesAt, holdsBackWarnings } from './choices.ts';
 import { FollowMe } from './follow-me.tsx';
 import { PermissionSign } from './permission-sign.tsx';
 import { permissionAtom, standingAtom, syncRegistration } from './registration.ts';
@@ -35,11 +35,16 @@ function Check({ passes, ...row }: RowProps & { passes: boolean }): ReactNode {
   );
 }
 
-/** The names of the places where weather warnings are switched off. */
-function useSilencedPlaces(): string {
-  const chosen = useAtomValue(choices.atom);
-  const silenced = usePlaces().filter(({ id }) => choicesAt(chosen, id).sourcesOff.includes('nws'));
-  return silenced.map(({ name }) => name).join(', ');
+/** What the user's own settings keep from them, if anything. */
+function useShortfall(): { title: string; detail: string } | undefined {
+  const t = useStrings(reachStrings);
+  const [chosen, places] = [useAtomValue(choices.atom), usePlaces()];
+  const namesWhere = (test: (id: string) => boolean): string =>
+    places.flatMap(({ id, name }) => (test(id) ? name : [])).join(', ');
+  const silenced = namesWhere((id) => choicesAt(chosen, id).sourcesOff.includes('nws'));
+  if (silenced) return { title: t.partly, detail: t.silenced(silenced) };
+  const heldBack = namesWhere((id) => holdsBackWarnings(chosen, id));
+  return heldBack ? { title: t.holdsBack, detail: t.heldBack(heldBack) } : undefined;
 }
 
 /** Asked of the system again on every resume. */
@@ -50,19 +55,20 @@ function useMutesWarnings(): boolean {
 function Verdict({ test }: { test: TestResult | undefined }): ReactNode {
   const t = useStrings(reachStrings);
   const standing = useAtomValue(standingAtom);
-  const silenced = useSilencedPlaces();
+  const onlyReplays = !!useAtomValue(channelAtom)?.replay;
+  const shortfall = useShortfall();
   const isMuted = useMutesWarnings();
   const { freshness, loading } = useStatus();
   const doubt = (title: string, detail: string): ReactNode => (
     <VerdictSign tone="unknown" icon={CircleQuestionMark} title={title} detail={detail} />
   );
   if (isMuted) return <VerdictSign tone="watch" icon={BellOff} title={t.muted} detail={t.mutedDetail} />;
+  if (onlyReplays) return doubt(t.unsure, t.onlyReplays);
   if (standing === 'behind') return doubt(t.unsure, t.unsureDetail);
   if (standing === 'checking' || loading) return doubt(t.checking, t.checkingDetail);
   if (freshness.state !== 'fresh') return doubt(t.unsure, t.sourceDown);
   if (test?.outcome === 'lost') return doubt(t.unsure, t.results.lost);
-  if (silenced)
-    return <VerdictSign tone="watch" icon={BellOff} title={t.partly} detail={t.silenced(silenced)} />;
+  if (shortfall) return <VerdictSign tone="watch" icon={BellOff} {...shortfall} />;
   return (
     <VerdictSign
       tone="guide"
@@ -79,7 +85,7 @@ export function ReachScreen(): ReactNode {
   const isAllowed = useAtomValue(permissionAtom) === 'granted';
   const isCurrent = useAtomValue(standingAtom) === 'current' && isAllowed;
   const record = useAtomValue(registered.atom);
-  const silenced = useSilencedPlaces();
+  const shortfall = useShortfall();
   const isMuted = useMutesWarnings();
   const { data: test, isPending, mutate: sendTest } = useTestPush();
   useEffect(() => void syncRegistration({ force: true }), []);
@@ -121,9 +127,9 @@ export function ReachScreen(): ReactNode {
           detail={record ? formatAge(record.updatedAt, reader) : t.never}
         />
         <Check
-          passes={!silenced}
+          passes={!shortfall}
           title={t.warnings}
-          detail={silenced ? t.silenced(silenced) : t.warningsOn}
+          detail={shortfall?.detail ?? t.warningsOn}
           onPress={() => router.push('/settings/notifications')}
         />
         <FollowMe />

@@ -3,6 +3,7 @@ import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { addNetworkStateListener } from 'expo-network';
 import { atom, getDefaultStore } from 'jotai';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { callServer } from '@/data/api.ts';
@@ -102,7 +103,7 @@ async function hasUnsentChange(): Promise<boolean> {
   return !record || record.prefsHash !== (await hashOf(record.pushToken));
 }
 
-let latest = Promise.resolve(true);
+const inTurn = pLimit(1);
 
 /** Brings the server's record up to date, one attempt at a time. Resolves to false if that failed. */
 export function syncRegistration({ force = false } = {}): Promise<boolean> {
@@ -115,7 +116,7 @@ export function syncRegistration({ force = false } = {}): Promise<boolean> {
     store.set(unsentAtom, await hasUnsentChange().catch(() => true));
     return false;
   }
-  return (latest = latest.then(() => register(force).then(succeeded, failed)));
+  return inTurn(() => register(force).then(succeeded, failed));
 }
 
 /** Resolves to whether they are allowed. Registering goes on behind it. */

@@ -112,4 +112,13 @@ test('Acceptance 8: positive strikes get a marker of their own', async () => {
   const iconOf = async (layer) =>
     (await screen.findByTestId(layer, {}, { timeout: 30_000 })).props.layout['icon-image'];
   expect([await iconOf('lightning-positive'), await iconOf('lightning-other')]).toEqual(['plus', 'bolt']);
+  expect(screen.getByTestId('lightning-positive').props.filter).toContainEqual([
+    '==',
+    ['get', 'isPositive'],
+    true,
+  ]);
+  const positive = screen
+    .getByTestId('lightning')
+    .props.data.features.filter(({ properties }) => properties.isPositive);
+  expect(new Set(positive.map(({ properties }) => properties.id))).toEqual(new Set(['a']));
 });

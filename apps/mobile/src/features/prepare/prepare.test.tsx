@@ -9,11 +9,19 @@ async function addWater() {
   fireEvent.press(screen.getByRole('button', { name: 'Add' }));
 }
 
-test('Acceptance 9: with no server, "Water, 3" is added, deleted and restored by undo', async () => {
+test('Acceptance 9: with no server, "Water, 3" is added, outlasts a restart, and is deleted and restored by undo', async () => {
   await addWater();
   expect(await screen.findByRole('checkbox', { name: 'Water' })).toHaveTextContent('Water3');
-  fireEvent.press(screen.getByLabelText('Delete Water'));
-  fireEvent.press(await screen.findByText('Undo'));
+  const onDisk = globalThis.phoneSqlite
+    .prepare("select value ->> 'json' from kv where value like '%Water%'")
+    .pluck()
+    .get();
+  screen.unmount();
+  await openApp('/prepare/checklist', { saved: { checklist: JSON.parse(onDisk) } });
+  fireEvent.press(await screen.findByLabelText('Delete Water'));
+  const undo = await screen.findByText('Undo');
+  expect(screen.queryByRole('checkbox', { name: 'Water' })).toBeNull();
+  fireEvent.press(undo);
   expect(await screen.findByRole('checkbox', { name: 'Water' })).toHaveTextContent('Water3');
 });
 

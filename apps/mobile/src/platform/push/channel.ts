@@ -22,7 +22,7 @@ export interface PushChannel {
 /** The device's own notifications, whichever channel brings them. */
 export interface Tray {
   permission(): Promise<Permission>;
-  /** Android lets a user switch off or silence the warnings' own channels while the permission stays. */
+  /** A phone lets its user hide or silence warnings while the permission stays. */
   mutesWarnings(): Promise<boolean>;
   /** Call it straight from a tap: a browser asks only then. */
   ask(): Promise<Permission>;

@@ -55,7 +55,10 @@ Notifications.setNotificationHandler({
 export const tray: Tray = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async mutesWarnings() {
-    if (Platform.OS !== 'android') return false;
+    if (Platform.OS === 'ios') {
+      const { ios } = await Notifications.getPermissionsAsync();
+      return ios?.allowsSound === false || ios?.allowsAlert === false;
+    }
     const loud: string[] = Tone.options.filter(soundsAsWarning);
     const channels = await Notifications.getNotificationChannelsAsync();
     return channels.some(({ id, importance }) => loud.includes(id) && importance < AndroidImportance.DEFAULT);

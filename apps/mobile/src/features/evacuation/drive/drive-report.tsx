@@ -3,11 +3,14 @@ import { isOver } from '@storm/core/alerts/alert';
 import type { LatLon } from '@storm/core/geo/point';
 import { nearestSignal, type Station } from '@storm/core/radio/station';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
+import { alertStrings } from '@storm/strings/alerts';
 import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { formatAge, formatMiles } from '@storm/strings/format';
 import Ban from 'lucide-react-native/icons/ban';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LandPlot from 'lucide-react-native/icons/land-plot';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Radio from 'lucide-react-native/icons/radio';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
@@ -81,6 +84,7 @@ export function AtDestination({
   isCityCentre,
 }: DriveSectionProps & { isCityCentre: boolean }): ReactNode {
   const t = useStrings(driveStrings);
+  const { orderMayStand, localUnchecked } = useStrings(alertStrings);
   const { language, now } = useReader();
   const there = report.destination;
   const zone = phraseZone(there.zone, language);
@@ -97,7 +101,11 @@ export function AtDestination({
       {alerts.map((alert) => (
         <AlertRow key={alert.eventKey} alert={alert} at={corridor.at(-1)!} />
       ))}
+      {there.hasOrder && !alerts.some(({ hazard }) => hazard === 'evacuation') && (
+        <Row icon={Megaphone} title={orderMayStand} />
+      )}
       {(!isCurrent || alerts.length === 0) && <Row title={isCurrent ? t.noAlertsThere : t.alertsUnchecked} />}
+      {isCurrent && report.sources.orders !== 'fresh' && <Row icon={CloudOff} title={localUnchecked} />}
       <Row icon={LandPlot} title={`${zone.label}: ${zone.value}`} detail={zoneDetails.join(' ')} />
       <Row icon={Waves} title={`${surge.label}: ${surge.value}`} detail={surge.details.join(' ')} />
     </Section>

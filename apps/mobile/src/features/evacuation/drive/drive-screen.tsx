@@ -66,7 +66,7 @@ function Drive({ from, to }: { from: SavedLocation; to: Destination }): ReactNod
           <Text>{t.from(formatMiles(corridor.at(-1)!.alongKm), from.name)}</Text>
           <Button label={t.change} onPress={() => destination.set(null)} />
         </Sign>
-        <Directions to={to} isTooLate={answer?.isTooLateToDrive ?? false} />
+        <Directions to={to} answer={answer} />
       </Block>
       <EmbeddedMap label={t.mapLabel} view={{ bounds }} overlays={[overlay]} style={styles.map} />
       {sections ? (

@@ -54,7 +54,7 @@ function ShelterSheet({ selection, place }: SheetProps): ReactNode {
         {shelter.zoneLetter && <Text variant="small">{t.shelterInZone}</Text>}
         {shelter.isApproximate && <Text variant="small">{t.approximate}</Text>}
       </View>
-      <Directions to={destinationOf(shelter)} isTooLate={answer?.isTooLateToDrive ?? false} />
+      <Directions to={destinationOf(shelter)} answer={answer} />
     </>
   );
 }
@@ -85,7 +85,7 @@ function RouteSheet({ selection: { id, properties }, place }: SheetProps): React
       <View>
         <RouteStatus route={route} isCurrent={freshness.state === 'fresh'} />
       </View>
-      {!closure && <Directions to={point} isTooLate={answer?.isTooLateToDrive ?? false} />}
+      {!closure && <Directions to={point} answer={answer} />}
     </>
   );
 }
