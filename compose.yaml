@@ -63,7 +63,11 @@ services:
       - ./deploy/certificates:/certificates:ro
     # Cache files name the address that they answer, coordinates included, so they never touch a disk.
     tmpfs: /cache:size=1200m
-    depends_on: [server-1, server-2, server-3]
+    # nginx looks the servers' names up once, so it restarts when they are replaced.
+    depends_on:
+      server-1: &followed { condition: service_started, restart: true }
+      server-2: *followed
+      server-3: *followed
 
 volumes:
   database:

@@ -163,12 +163,26 @@ export class Outbox {
 
   /** Some of the waiting batches whose notice has expired or been stopped. */
   async stale(): Promise<Batch[]> {
-    const query = this.#db.selectFrom('push_batches').selectAll().where('due_at', '<=', Date.now());
-    return (
-      await query
-        .where((is) => is.not(this.#isLive()))
-        .limit(100)
-        .execute()
-    ).map(batchOf);
+    // Usually there is no such notice, and then a long queue need not be read.
+    const ended = await this.#db
+      .selectFrom('push_notices')
+      .select('id')
+      .where((is) => is(is('sent', '+', is.ref('failed')), '<', is.ref('matched')))
+      .where((is) => is.or([is('stopped', '!=', 0), is('expires_at', '<=', this.#clock.now())]))
+      .limit(1000)
+      .execute();
+    if (!ended.length) return [];
+    const rows = await this.#db
+      .selectFrom('push_batches')
+      .selectAll()
+      .where('due_at', '<=', Date.now())
+      .where(
+        'notice_id',
+        'in',
+        ended.map(({ id }) => id),
+      )
+      .limit(100)
+      .execute();
+    return rows.map(batchOf);
   }
 }
