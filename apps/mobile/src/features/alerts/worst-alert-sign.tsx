@@ -8,6 +8,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { LapsedOrderSign, useHasLapsedOrder } from '@/features/evacuation/lapsed-order.tsx';
 import { useIsGpsLost } from '@/features/places/gps-state.ts';
+import { PointerSign } from '@/ui/pointer-sign.tsx';
 import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -33,15 +34,12 @@ export function WorstAlertSign({ place }: { place: SavedLocation }): ReactNode {
     if (freshness?.state === 'fresh' && !isElsewhere)
       return hasLapsedOrder && <LapsedOrderSign place={place} />;
     return (
-      <Sign compact tone="unknown" onPress={openList}>
-        <SignTitle
-          variant="strong"
-          mostScale={1.3}
-          glyph={CloudOff}
-          title={loading ? t.checking : `${tabs.alerts}: ${couldNotCheck}`}
-          leads
-        />
-      </Sign>
+      <PointerSign
+        tone="unknown"
+        glyph={CloudOff}
+        title={loading ? t.checking : `${tabs.alerts}: ${couldNotCheck}`}
+        onPress={openList}
+      />
     );
   }
   const oldAsOf = freshness?.state === 'stale' && freshness.checkedAt;

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { hurricaneWarned } from '@/data/weather-memory.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
+import { PointerSign } from '@/ui/pointer-sign.tsx';
 import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -19,15 +20,12 @@ export function AfterStorm({ compact }: { compact?: boolean }): ReactNode {
   if (!useIsAfterStorm()) return null;
   if (compact) {
     return (
-      <Sign compact tone="watch" onPress={openAftermath}>
-        <SignTitle
-          variant="strong"
-          mostScale={1.3}
-          glyph={TriangleAlert}
-          title={`${t.open}: ${t.title}`}
-          leads
-        />
-      </Sign>
+      <PointerSign
+        tone="watch"
+        glyph={TriangleAlert}
+        title={`${t.open}: ${t.title}`}
+        onPress={openAftermath}
+      />
     );
   }
   return (

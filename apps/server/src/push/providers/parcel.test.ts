@@ -14,7 +14,9 @@ const push = fc
   }));
 
 test('every push reaches the other thread with its own token, place and words', () => {
-  const isKept = (pushes) => void expect(pushesIn(structuredClone(packPushes(pushes)))).toEqual(pushes);
+  const isKept = (pushes) => {
+    expect(pushesIn(structuredClone(packPushes(pushes)))).toEqual(pushes);
+  };
   fc.assert(fc.property(fc.array(push, { maxLength: 100 }), isKept), { seed: 3 });
 });
 
