@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { rulesAt, type ProviderName, type Registration } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import { timeZoneAt } from '@storm/florida/county-outlines';
@@ -42,7 +41,9 @@ function lookAfterChange(device: number, before: DevicePlace[], after: DevicePla
   const changed = after.filter((place) => !unchanged.has(placeRow(device, place).entry));
   const left = before
     .map(({ slot, lat, lon }) => ({ slot, lat, lon }))
-    .filter((was) => !after.some(({ slot, lat, lon }) => isDeepStrictEqual(was, { slot, lat, lon })));
+    .filter(
+      (was) => !after.some(({ slot, lat, lon }) => slot === was.slot && lat === was.lat && lon === was.lon),
+    );
   const newSlots = changed.reduce((slots, { slot }) => slots | (1 << slot), 0);
   return newSlots || left.length ? { device, newSlots, left } : undefined;
 }

@@ -43,18 +43,30 @@ export class Reckoning {
     this.retryAt = now + backoffMs(batch.attempts);
     outcomes.forEach((outcome, index) => {
       const recipient = batch.recipients[index]!;
-      if (outcome.result === 'sent') {
-        this.sent++;
-        if (outcome.ticket) tickets.push([outcome.ticket, recipient.place, recipient.part]);
-      } else if (outcome.result === 'gone') this.gone.push(deviceOf(recipient.place));
-      else if (outcome.result === 'withdrawn') this.withdrawn.push(recipient);
-      else if (outcome.result !== 'overtaken') this.reasons.add(outcome.reason);
-      if (outcome.result === 'refused')
-        (outcome.isOurFault ? this.refusedForUs : this.refused).push(recipient);
-      if (outcome.result !== 'retry') return;
-      this.again.push(recipient);
-      this.retryAt = Math.max(this.retryAt, now + (outcome.afterMs ?? 0));
-      if (outcome.overQuota) this.pauseUntil = Math.max(this.pauseUntil, now + (outcome.afterMs ?? SECOND));
+      switch (outcome.result) {
+        case 'sent':
+          this.sent++;
+          if (outcome.ticket) tickets.push([outcome.ticket, recipient.place, recipient.part]);
+          break;
+        case 'gone':
+          this.gone.push(deviceOf(recipient.place));
+          break;
+        case 'withdrawn':
+          this.withdrawn.push(recipient);
+          break;
+        case 'overtaken':
+          break;
+        case 'refused':
+          this.reasons.add(outcome.reason);
+          (outcome.isOurFault ? this.refusedForUs : this.refused).push(recipient);
+          break;
+        case 'retry':
+          this.reasons.add(outcome.reason);
+          this.again.push(recipient);
+          this.retryAt = Math.max(this.retryAt, now + (outcome.afterMs ?? 0));
+          if (outcome.overQuota)
+            this.pauseUntil = Math.max(this.pauseUntil, now + (outcome.afterMs ?? SECOND));
+      }
     });
     this.tickets = tickets.length ? packTickets({ noticeId: notice.id, tickets }) : undefined;
     if (this.retryAt > batch.firstTriedAt + RETRY_WINDOW_MS) [this.givenUp, this.again] = [this.again, []];
