@@ -20,6 +20,8 @@ export interface ActiveAlert {
   marginKm: number;
   /** Holds every covered point. */
   bounds: Bounds;
+  /** The same for messages that cover the same points by the same rule. */
+  reach: string;
   /** The matching rule, which `/alerts` and push share. */
   covers(point: LatLon): boolean;
 }

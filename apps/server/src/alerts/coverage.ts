@@ -12,6 +12,7 @@ import {
 } from '@storm/core/geo/geometry';
 import { countyByFips } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
+import { digestOf } from '../digest.ts';
 import type { Zones } from '../zones/index.ts';
 import { outlineDistanceKm } from '../zones/outline-distance.ts';
 import { OFFSHORE_KM, type Whereabouts } from '../zones/whereabouts.ts';
@@ -130,6 +131,17 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
   };
 }
 
+/** Changes whenever one of the entry's outlines does. */
+export const outlinesVersionOf = (entry: Entry, zones: Zones): string =>
+  entry.zones.map((key) => key + zones.get(key)?.fetchedAt).join();
+
+/** Of everything that `byZones` and `byPolygon` read. */
+function reachOf(entry: Entry, zones: Zones): string {
+  const { alert, zones: named, counties } = entry.message;
+  const polygon = entry.exactArea ?? alert.geometry;
+  return digestOf(JSON.stringify([outlinesVersionOf(entry, zones), named, counties, polygon, alert.event]));
+}
+
 export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverage {
   const { geometry, threat } = entry.message.alert;
   const { drawing, ...rule } = geometry
@@ -146,6 +158,7 @@ export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverag
     byStaff,
     touchesFlorida: entry.message.zones.some(isInFlorida),
     bounds: boundsOfAll(rule.areas, rule.marginKm),
+    reach: reachOf(entry, zones),
     covers: (point) => rule.match(zones.locate(point)) !== undefined,
   };
 }

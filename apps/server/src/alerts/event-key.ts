@@ -1,5 +1,6 @@
 import { digestOf } from '../digest.ts';
 import { isCopy } from './civil.ts';
+import type { Known } from './known.ts';
 import type { Entry } from './ledger.ts';
 import type { Message } from './message.ts';
 
@@ -7,24 +8,23 @@ const yearOf = ({ alert }: Message): string => alert.sent.slice(0, 4);
 
 /**
  * Ties a message to the event of an earlier one, or names a new event. `known` holds the messages of its own
- * source, oldest first, and `others` those of the source that may have carried a copy.
+ * source, and `others` those of the source that may have carried a copy.
  */
-export function eventKeyFor(message: Message, known: readonly Entry[], others: readonly Entry[]): string {
-  const { alert, series, references, zones, counties } = message;
-  const isReferenced = (entry: Entry): boolean => references.includes(entry.message.alert.id);
+export function eventKeyFor(message: Message, known: Known, others: Known): string {
+  const { alert, series, zones, counties } = message;
+  const references = new Set(message.references);
+  const isReferenced = (entry: Entry): boolean => references.has(entry.message.alert.id);
 
   if (series.kind === 'single') {
-    if (alert.source === 'nws') return known.find(isReferenced)?.eventKey ?? `nws.${digestOf(alert.id)}`;
-    const local = others.filter((entry) => entry.message.alert.source === alert.source);
+    if (alert.source === 'nws') return known.all.find(isReferenced)?.eventKey ?? `nws.${digestOf(alert.id)}`;
+    const local = others.all.filter((entry) => entry.message.alert.source === alert.source);
     const earlier =
-      [...known, ...local].find(isReferenced) ?? local.find((entry) => isCopy(entry.message, message));
+      [...known.all, ...local].find(isReferenced) ?? local.find((entry) => isCopy(entry.message, message));
     // Made from what copies share, so that two sources that meet a message in the same instant still agree.
     return earlier?.eventKey ?? `local.${digestOf(`${alert.sent} ${counties.join()} ${alert.description}`)}`;
   }
 
-  const relatives = known.filter(
-    ({ message: { series: other } }) => other.kind === series.kind && other.name === series.name,
-  );
+  const relatives = known.inSeriesOf(message);
   const sharesZone = (entry: Entry): boolean => entry.message.zones.some((zone) => zones.includes(zone));
   const closest = relatives.findLast(isReferenced) ?? relatives.findLast(sharesZone);
   if (series.kind === 'reissued') return closest?.eventKey ?? `${series.name}.${digestOf(alert.id)}`;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { box, feature, NOW } from '../../test/alerts.ts';
 import { readAlertList } from '../sources/nws/alert-list.ts';
-import { isInEffect, record } from './ledger.ts';
+import { isInEffect, MOST_REPLACED_KEPT, record } from './ledger.ts';
 
 const messagesOf = (features) => readAlertList(Buffer.from(JSON.stringify({ features }))).messages;
 
@@ -126,6 +126,19 @@ describe('what is in effect', () => {
 
   test('what is over is forgotten', () => {
     expect(replay([feature({ vtec: 'NEW.KTBW.TO.W.0001' })], [], [NOW + 2 * HOUR, []]).entries).toEqual([]);
+  });
+
+  test('a flood of updates is remembered within a bound, and a forgotten message is still replaced', () => {
+    const zones = Array.from({ length: 100 }, (_, at) => `FLZ${100 + at}`);
+    const lists = Array.from({ length: 24 }, (_, round) =>
+      zones.map((zone, at) =>
+        hurricane({ vtec: `CON.KTBW.HU.W.${1000 + at}`, zones: [zone], sent: round - 30 }),
+      ),
+    );
+    expect(replay(...lists).entries).toHaveLength(zones.length + MOST_REPLACED_KEPT);
+    const lagging = replay(...lists, lists[0]);
+    expect(lagging.ids).toEqual(idsOf(...lists.at(-1)));
+    expect(lagging.keys).toEqual(replay(lists[0]).keys);
   });
 
   test("in whatever order an event's messages arrive, each zone ends up with its newest", () => {

@@ -2,9 +2,10 @@
 import { isOver, isTropical } from '@storm/core/alerts/alert';
 import type { Area } from '@storm/core/geo/geometry';
 import { DAY, HOUR } from '@storm/core/time';
-import { groupBy } from '@storm/core/group-by';
+import { addTo, groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
 import { eventKeyFor } from './event-key.ts';
+import { Known } from './known.ts';
 import { isReplacedBy } from './lifts.ts';
 import type { Message } from './message.ts';
 import { renewalsOf } from './renewals.ts';
@@ -28,6 +29,8 @@ export interface Entry {
 /** The weather service's caches can hide a live alert for a poll or two. */
 export const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
+/** Four national lists' worth. A list lags by minutes, so only the newest of them could come back. */
+export const MOST_REPLACED_KEPT = 2000;
 export const ORDERS_KEPT_MS = 10 * DAY;
 /** A storm can turn back toward a coast days after its warning there was cancelled. */
 const TROPICAL_ENDINGS_KEPT_MS = 5 * DAY;
@@ -56,29 +59,44 @@ function isWorthKeeping(entry: Entry, now: number): boolean {
   return isRecent || isInEffect(entry, now) || isKeptOrder(entry, now);
 }
 
+/** Within `MOST_REPLACED_KEPT`, so that a flood of updates cannot fill the memory. Entries come oldest first. */
+function withoutOldestReplaced(entries: Entry[]): Entry[] {
+  const gone = entries.filter(
+    ({ message, replaced, misses }) => replaced && misses > 0 && message.alert.source === 'nws',
+  );
+  const forgotten = new Set(gone.slice(0, -MOST_REPLACED_KEPT));
+  return entries.filter((entry) => !forgotten.has(entry));
+}
+
 function retire(entry: Entry): Entry {
+  const { alert, series, references } = entry.message;
   // Local messages keep their words, by which a late copy is recognised.
-  const description = entry.message.alert.source === 'nws' ? '' : entry.message.alert.description;
-  const alert = { ...entry.message.alert, description, instruction: null, geometry: null };
-  return { ...entry, message: { ...entry.message, alert }, zones: [], replaced: true };
+  const description = alert.source === 'nws' ? '' : alert.description;
+  const message = {
+    ...entry.message,
+    alert: { ...alert, description, instruction: null, geometry: null },
+    references: series.kind === 'single' ? references : [],
+  };
+  return { ...entry, message, zones: [], replaced: true };
 }
 
 /** By the id of the message that they reference. */
-type Referrers = Map<string, { message: Message }[]>;
+type Referrers = Map<string, Message[]>;
 
 /** The messages that reference one, directly or through others. */
 function updatesOf(first: Message, referrers: Referrers): Message[] {
   const chain = new Set([first]);
-  for (const { alert } of chain) for (const { message } of referrers.get(alert.id) ?? []) chain.add(message);
+  for (const { alert } of chain) for (const message of referrers.get(alert.id) ?? []) chain.add(message);
   return [...chain].slice(1);
 }
 
 /** Gives each zone to the event's newest message for it. A cancel takes its zones, never its polygon. */
 function yieldToLater(entry: Entry, event: Entry[], referrers: Referrers): Entry {
   const { alert, series } = entry.message;
+  const citing = new Set(referrers.get(alert.id));
   const later = event
-    .map(({ message }) => message)
-    .filter((other) => other.alert.sent > alert.sent || other.references.includes(alert.id));
+    .filter(({ message }) => message.alert.sent > alert.sent || citing.has(message))
+    .map(({ message }) => message);
   if (series.kind === 'single') {
     const isEnded = later.some(({ ends }) => ends);
     return isEnded || isReplacedBy(entry.message, updatesOf(entry.message, referrers))
@@ -92,14 +110,16 @@ function yieldToLater(entry: Entry, event: Entry[], referrers: Referrers): Entry
   // An update's polygon is all that is still warned, even before the cancel for the rest has arrived.
   const isRedrawn =
     zones.length < entry.zones.length &&
-    later.some((other) => !other.ends && other.alert.geometry && other.references.includes(alert.id));
+    later.some((other) => !other.ends && other.alert.geometry && citing.has(other));
   return !zones.length || isRedrawn ? retire(entry) : { ...entry, zones };
 }
 
 function supersede(entries: Entry[]): Entry[] {
   const events = groupBy(entries, ({ eventKey }) => eventKey);
-  const links = entries.flatMap(({ message }) => message.references.map((id) => ({ id, message })));
-  const referrers = groupBy(links, ({ id }) => id);
+  const ids = new Set(entries.map(({ message }) => message.alert.id));
+  const referrers: Referrers = new Map();
+  for (const { message } of entries)
+    for (const id of message.references) if (ids.has(id)) addTo(referrers, id, message);
   return entries.map((entry) =>
     entry.replaced ? entry : yieldToLater(entry, events.get(entry.eventKey)!, referrers),
   );
@@ -140,10 +160,11 @@ export function record(
     return { ...entry, misses, missingSince: entry.missingSince ?? now };
   });
   const arrivals = [...listed.values()].sort((a, b) => Date.parse(a.alert.sent) - Date.parse(b.alert.sent));
+  const [known, elsewhere] = [new Known(entries), new Known(others)];
   for (const message of arrivals) {
-    const eventKey = eventKeyFor(message, entries, others);
-    const event = [entries, others].flatMap((known) => known.filter((entry) => entry.eventKey === eventKey));
-    entries.push({ ...newEntry(message, eventKey), renewals: renewalsOf(message, event) });
+    const eventKey = eventKeyFor(message, known, elsewhere);
+    const event = [...known.ofEvent(eventKey), ...elsewhere.ofEvent(eventKey)];
+    known.add({ ...newEntry(message, eventKey), renewals: renewalsOf(message, event) });
   }
-  return supersede(entries).filter((entry) => isWorthKeeping(entry, now));
+  return withoutOldestReplaced(supersede(known.all).filter((entry) => isWorthKeeping(entry, now)));
 }

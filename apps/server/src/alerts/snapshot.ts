@@ -7,7 +7,7 @@ import type { Zones } from '../zones/index.ts';
 import { isInFlorida, type ZoneKey } from '../zones/zone.ts';
 import type { Ending, EvacuationOrder } from './alerts.ts';
 import { isCopy } from './civil.ts';
-import { coverageOf, type Coverage, type Match } from './coverage.ts';
+import { coverageOf, outlinesVersionOf, type Coverage, type Match } from './coverage.ts';
 import { endingsOf } from './endings.ts';
 import { isInEffect, isKeptOrder, type Entry } from './ledger.ts';
 import { isReplacedBy } from './lifts.ts';
@@ -54,8 +54,7 @@ export class Snapshot {
 
   constructor(ledgers: Ledgers, zones: Zones, now: number, previous?: Snapshot) {
     const cover = (entry: Entry): Coverage => {
-      const outlines = entry.zones.map((key) => key + zones.get(key)?.fetchedAt).join();
-      const version = `${entry.eventKey} ${entry.message.digest} ${outlines}`;
+      const version = `${entry.eventKey} ${entry.message.digest} ${outlinesVersionOf(entry, zones)}`;
       const known = this.#coverages.get(version) ?? (previous && previous.#coverages.get(version));
       const coverage = known ?? coverageOf(entry, zones, ledgers.staff.includes(entry));
       this.#coverages.set(version, coverage);

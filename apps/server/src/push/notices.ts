@@ -44,7 +44,7 @@ export interface KindRules {
    * False leaves the notice to a process that has heard of what it is about. One that was replaced before its turn
    * waits until it expires: its replacement has a notice of its own, and a list can also bring it back.
    */
-  knows?(notice: StoredNotice): boolean;
+  knows?(name: string): boolean;
   /** One coverage for each part. */
   locate(notice: StoredNotice): Coverage[] | Promise<Coverage[]>;
   word(about: unknown, place: NamedPlace, reader: Reader): Wording | undefined;
@@ -117,6 +117,11 @@ export class Notices {
 
   async matchAgain(db: PushDb, name: string): Promise<void> {
     await db.updateTable('push_notices').set({ match_due_at: 0 }).where('name', '=', name).execute();
+  }
+
+  async isMatched(name: string): Promise<boolean> {
+    const query = this.#db.selectFrom('push_notices').select('match_due_at').where('name', '=', name);
+    return (await query.executeTakeFirst())?.match_due_at === null;
   }
 
   async stop(name: string): Promise<void> {

@@ -11,6 +11,7 @@ import { CATCH_UP_LABEL, type Draft } from '../notices.ts';
 import { digestOf } from '../../digest.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { outdatedAlert } from './outdated.ts';
+import { Pace } from './pace.ts';
 import { wordAlert } from './wording.ts';
 
 /** More notices than one round of an event ever has. */
@@ -48,6 +49,7 @@ const messagesIn = (name: string): string => name.slice(0, name.lastIndexOf(':')
 export class Announcer {
   readonly #machinery: Machinery;
   readonly #alerts: Alerts;
+  readonly #pace: Pace;
   readonly #announced = new Set<string>();
   /** A list can lose an alert for minutes and bring it back, to phones that have registered meanwhile. */
   readonly #lapsed = new LRUCache<string, true>({ max: 5000 });
@@ -57,8 +59,9 @@ export class Announcer {
   constructor(machinery: Machinery, alerts: Alerts) {
     this.#machinery = machinery;
     this.#alerts = alerts;
+    this.#pace = new Pace(machinery);
     machinery.kinds.set('alert', {
-      knows: ({ name }) => this.#current().has(name),
+      knows: (name) => this.#current().has(name),
       locate: ({ name, parts }) => {
         const alike = this.#current().get(name) ?? [];
         const messages = parts.map(({ subjectId }) => alike.find(({ alert }) => alert.id === subjectId));
@@ -76,6 +79,7 @@ export class Announcer {
       const official = active.filter(({ byStaff }) => !byStaff);
       const groups = [...groupBy(official, ({ alert }) => likenessOf(alert)).values()];
       this.#groups = new Map(groups.map((alike) => [nameOf(alike), alike]));
+      this.#pace.keepOnly(groups);
       this.#seen = active;
     }
     return this.#groups;
@@ -98,10 +102,15 @@ export class Announcer {
   }
 
   async #announceEvent(eventKey: string, groups: Group[]): Promise<void> {
+    const canWait = await Promise.all(groups.map(([, alike]) => this.#pace.canWait(alike)));
+    if (canWait.every(Boolean)) return;
     const boxes = groups.flatMap(([, alike]) => alike.map(({ bounds }) => bounds));
     // Whoever registers there later is caught up on registering.
     if (await anyoneNear(this.#machinery.db, boxes)) await this.#store(eventKey, groups);
-    for (const [name] of groups) this.#announced.add(name);
+    for (const [name, alike] of groups) {
+      this.#announced.add(name);
+      this.#pace.note(name, alike);
+    }
   }
 
   async #store(eventKey: string, groups: Group[]): Promise<void> {

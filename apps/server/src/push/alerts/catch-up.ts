@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { byUrgency, type WarningAlert } from '@storm/core/alerts/alert';
-import { groupBy } from '@storm/core/group-by';
+import { addTo, groupBy } from '@storm/core/group-by';
 import { decide, goesOnItsOwn, pushableOf } from '@storm/core/push/decision';
 import type { ProviderName } from '@storm/core/push/registration';
 import type { Alerts } from '../../alerts/index.ts';
@@ -11,7 +11,6 @@ import type { OpenBook } from '../matching/ledger.ts';
 import { forgetPlace, noteEvent } from '../matching/once.ts';
 import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
 import { CATCH_UP_LABEL, type Draft, type Part } from '../notices.ts';
-import { addTo } from '../support.ts';
 import type { PushDb } from '../tables.ts';
 import { draftOf, partOf } from './drafts.ts';
 import { gistOf, type Summary } from './wording.ts';

@@ -46,7 +46,7 @@ export class Endings {
     this.#alerts = alerts;
     const isWarned = (place: LatLon): boolean => alerts.at(place).some(getsEndedNotice);
     machinery.kinds.set('ended', {
-      knows: ({ name }) => this.#current().has(name),
+      knows: (name) => this.#current().has(name),
       locate: () => [],
       // A new warning overtakes this notice while it waits in the queue.
       word: (ended: Ended, place, reader) => (isWarned(place) ? undefined : wordEnded(ended, place, reader)),

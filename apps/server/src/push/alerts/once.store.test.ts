@@ -5,6 +5,7 @@ import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../../test/pho
 import { emptyStore } from '../../../test/server.ts';
 import { Claim } from '../matching/claims.ts';
 import { Notices } from '../notices.ts';
+import { REMATCH_AFTER_MS } from './pace.ts';
 
 const BRANDON = { id: 'brandon', name: 'Brandon', lat: 27.94, lon: -82.29 };
 const BOTH = boxAround(TAMPA, 0.3);
@@ -254,6 +255,43 @@ test('a message that is replaced before its turn reaches each phone once, in its
     { phone: 'ana', data: { alertId: update.properties.id } },
   ]);
   expect(await server.issue([update], { afterMinutes: 1 })).toEqual([]);
+});
+
+test('updates for the same places are matched once in three minutes, and a wider one at once', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  await server.register('bo', [BRANDON]);
+  const first = server.alert('SV.W');
+  await server.issue([first]);
+  const chunks = vi.spyOn(Claim.prototype, 'take');
+  onTestFinished(() => vi.restoreAllMocks());
+  const update = (more) => {
+    server.clock.advance(MINUTE / 2);
+    return server.issue([server.alert('SV.W', { action: 'CON', replaces: [first], ...more })]);
+  };
+
+  for (let round = 0; round < 3; round++) await update();
+  expect(chunks).not.toHaveBeenCalled();
+  server.clock.advance(REMATCH_AFTER_MS);
+  expect(await server.delivered()).toEqual([]);
+  expect(chunks).toHaveBeenCalled();
+  expect(titles(await update({ geometry: BOTH }))).toEqual(['bo: Severe Thunderstorm Warning: Brandon']);
+});
+
+test('an area that is dropped and restored within minutes reaches those who registered there meanwhile', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  const first = server.alert('FA.A', { geometry: BOTH });
+  await server.issue([first]);
+  const update = (more) => {
+    server.clock.advance(MINUTE / 2);
+    return server.issue([server.alert('FA.A', { action: 'CON', replaces: [first], ...more })]);
+  };
+  await update();
+  await server.register('bo', [BRANDON]);
+  expect(await server.delivered()).toEqual([]);
+
+  expect(titles(await update({ geometry: BOTH }))).toEqual(['bo: Flood Watch: Brandon']);
 });
 
 test('an update that arrives while another process is matching repeats nothing for a second covered place', async () => {

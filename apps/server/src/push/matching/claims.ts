@@ -1,3 +1,4 @@
+import { addTo } from '@storm/core/group-by';
 import { decide, type PushDecision, type Pushable } from '@storm/core/push/decision';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { ProviderName } from '@storm/core/push/registration';
@@ -6,7 +7,6 @@ import { deviceOf, slotOf } from '../devices/grid.ts';
 import type { Profiles } from '../devices/profiles.ts';
 import type { Machinery } from '../machinery.ts';
 import type { StoredNotice } from '../notices.ts';
-import { addTo } from '../support.ts';
 import { noteEvent, noteRation, rationKey, type Book, type Verdict } from './once.ts';
 import { recheckRows, type Recipient } from './rechecks.ts';
 import type { Candidate } from './scan.ts';

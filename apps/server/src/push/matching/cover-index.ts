@@ -1,7 +1,7 @@
+import { addTo } from '@storm/core/group-by';
 import { crossesEastOf, crossingAt, polygonsOf, type Position } from '@storm/core/geo/geometry';
 import { columnOf, rowOf, southOf } from '../devices/grid.ts';
 import type { Coverage } from '../notice.ts';
-import { addTo } from '../support.ts';
 
 type Extent = [west: number, east: number];
 

@@ -1,4 +1,5 @@
 import { setImmediate as breathe } from 'node:timers/promises';
+import type { PushKind } from '@storm/core/push/kinds';
 import { SECOND } from '@storm/core/time';
 import { placeNumber } from '../devices/grid.ts';
 import type { DevicePlace } from '../devices/record.ts';
@@ -56,7 +57,7 @@ export class Matcher {
     const { db, notices, kinds, clock } = this.#machinery;
     const waiting = await db
       .selectFrom('push_notices')
-      .select('id')
+      .select(['id', 'kind', 'name'])
       .where('match_due_at', '<=', Date.now())
       .where('expires_at', '>', clock.now())
       .where('stopped', '=', 0)
@@ -64,10 +65,11 @@ export class Matcher {
       .orderBy('priority')
       .orderBy('id')
       .execute();
-    for (const { id } of waiting) {
+    for (const { id, kind, name } of waiting) {
+      const rules = kinds.get(kind as PushKind);
+      if (!rules || rules.knows?.(name) === false) continue;
       const notice = await notices.get(id);
-      const rules = kinds.get(notice.kind);
-      if (!rules || rules.knows?.(notice) === false || !(await this.#lease(notice))) continue;
+      if (!(await this.#lease(notice))) continue;
       return { claim: new Claim(notice, this.#machinery), chunks: this.#candidates(notice) };
     }
     return undefined;
