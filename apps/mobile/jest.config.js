@@ -1,5 +1,5 @@
 const NEEDS_BABEL =
-  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@maplibre|@gorhom|jotai|mingo|p-limit|yocto-queue|lucide-react-native';
+  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@maplibre|@gorhom|decode-uri-component|jotai|mingo|p-limit|yocto-queue|lucide-react-native';
 
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -11,6 +11,7 @@ const project = (platform) => {
     setupFilesAfterEnv: ['@rnmapbox/maps/setup-jest', '<rootDir>/test/setup.js'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      '^decode-uri-component$': '<rootDir>/decode-uri-component.cjs',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
