@@ -56,11 +56,20 @@ function standInCounties({ zones: keys, message }: Entry, zones: Zones): Set<str
   return new Set(codes.filter((fips) => countyByFips(fips)));
 }
 
+interface Shape {
+  area: Area;
+  edgeKm: number;
+  bounds: Bounds;
+}
+
+const shapeOf = (area: Area, edgeKm: number): Shape => ({
+  area,
+  edgeKm,
+  bounds: boundsOfAll([area], edgeKm),
+});
+
 /** Whether the point is in an area, or within `edgeKm` of it and not in a Florida zone, which settles its own. */
-function reaches(
-  { area, bounds, edgeKm }: { area: Area; bounds: Bounds; edgeKm: number },
-  where: Whereabouts,
-): boolean {
+function reaches({ area, bounds, edgeKm }: Shape, where: Whereabouts): boolean {
   const { point } = where;
   if (!overlaps(bounds, [point.lon, point.lat, point.lon, point.lat])) return false;
   if (containsIndexed(area, point)) return true;
@@ -72,9 +81,9 @@ type Rule = Pick<Coverage, 'inside' | 'areas' | 'marginKm' | 'match'> & { drawin
 function byZones(entry: Entry, zones: Zones): Rule {
   const outlines = entry.zones.flatMap((key) => {
     const outline = zones.get(key)?.outline;
-    const edgeKm = isInFlorida(key) ? 0 : EDGE_KM;
-    return outline ? [{ ...outline, edgeKm, bounds: boundsOfAll([outline.area], edgeKm) }] : [];
+    return outline ? { key, ...outline } : [];
   });
+  const shapes = outlines.map(({ key, area }) => shapeOf(area, isInFlorida(key) ? 0 : EDGE_KM));
   const isInZone = zoneTest(entry.zones);
   const counties = standInCounties(entry, zones);
   const countyAreas = [...counties].map((fips) => outlineOf(countyByFips(fips)!));
@@ -88,7 +97,7 @@ function byZones(entry: Entry, zones: Zones): Rule {
     marginKm: counties.size ? COUNTY_REACH_KM : entry.zones.some(isInFlorida) ? OFFSHORE_KM : EDGE_KM,
     drawing: sketches.length ? { type: 'MultiPolygon', coordinates: sketches.flatMap(polygonsOf) } : null,
     match(where) {
-      if (isInZone(where) || outlines.some((outline) => reaches(outline, where))) return 'exact';
+      if (isInZone(where) || shapes.some((shape) => reaches(shape, where))) return 'exact';
       return counties.size && counties.has(where.county ?? '') ? 'approximate' : undefined;
     },
   };
@@ -98,7 +107,7 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
   const { message } = entry;
   const landZones = entry.zones.filter((key) => isInFlorida(key) && kindOf(key) !== 'county');
   const edgeKm = !landZones.length && isTropical(message.alert) ? EDGE_KM : 0;
-  const shape = { area: polygon, edgeKm, bounds: boundsOfAll([polygon], edgeKm) };
+  const shape = shapeOf(polygon, edgeKm);
   const cancelled = message.zones.filter((key) => isInFlorida(key) && !entry.zones.includes(key));
   const isInCancelledZone = zoneTest(cancelled);
   const isInside = (where: Whereabouts): boolean => reaches(shape, where) && !isInCancelledZone(where);

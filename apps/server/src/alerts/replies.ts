@@ -7,11 +7,14 @@ import { shapesJson } from './shapes.ts';
 import type { Hit, Snapshot } from './snapshot.ts';
 
 /** One character for each hit, which is quicker to build and look up than a list of numbers. */
-const nameOf = (hits: Hit[]): string =>
-  String.fromCharCode(
-    hits.length,
-    ...hits.map(({ position, approximate }) => 2 * position + Number(approximate)),
-  );
+function nameOf(found: { hits: Hit[]; partial: boolean }[]): string {
+  const codes: number[] = [];
+  for (const { hits, partial } of found) {
+    codes.push(2 * hits.length + Number(partial));
+    for (const { position, approximate } of hits) codes.push(2 * position + Number(approximate));
+  }
+  return String.fromCharCode(...codes);
+}
 
 /** One snapshot's replies. Everyone under the same alerts gets the same bytes, built once. */
 export class Replies {
@@ -32,10 +35,14 @@ export class Replies {
 
   at(point: LatLon): PreparedReply {
     const hits = this.snapshot.hitsAt(point);
-    const partial = this.snapshot.isPartialAt(point) || undefined;
+    const partial = this.snapshot.isPartialAt(point);
     return this.#prepared.get(
-      `at ${nameOf(hits)} ${partial}`,
-      () => new PreparedReply({ alerts: hits.map((hit) => this.snapshot.alertOf(hit)), partial }),
+      `at ${nameOf([{ hits, partial }])}`,
+      () =>
+        new PreparedReply({
+          alerts: hits.map((hit) => this.snapshot.alertOf(hit)),
+          partial: partial || undefined,
+        }),
     );
   }
 
@@ -66,8 +73,7 @@ export class Replies {
       hits: this.snapshot.hitsAt(point),
       partial: this.snapshot.isPartialAt(point),
     }));
-    const names = found.map(({ hits, partial }) => `${nameOf(hits)} ${partial}`);
-    return this.#prepared.get(`status ${withGeometry} ${localAlerts} ${names.join(';')}`, () => {
+    return this.#prepared.get(`status ${withGeometry} ${localAlerts} ${nameOf(found)}`, () => {
       const positions = [...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position)))].sort(
         (a, b) => a - b,
       );

@@ -24,6 +24,23 @@ export interface Hit {
   approximate: boolean;
 }
 
+/** What `hitsAt` reads of an active message, in one small object. */
+interface Candidate extends Pick<Coverage, 'match' | 'bounds'> {
+  position: number;
+  /** A number that the messages of one event share. */
+  event: number;
+}
+
+function candidatesOf(active: Coverage[]): Candidate[] {
+  const events = new Map(active.map(({ alert }, position) => [alert.eventKey, position]));
+  return active.map(({ alert, match, bounds }, position) => ({
+    position,
+    event: events.get(alert.eventKey)!,
+    match,
+    bounds,
+  }));
+}
+
 /** IPAWS has the original of a local message, with its Spanish text and its cancel. */
 function withoutCopies({ nws, ipaws }: Ledgers): Entry[] {
   function isCopied({ message, eventKey }: Entry): boolean {
@@ -48,7 +65,7 @@ export class Snapshot {
   /** Newest first. */
   readonly #orders: { entry: Entry; coverage: Coverage }[];
   readonly #coverages = new Map<string, Coverage>();
-  readonly #index: BoxIndex<number>;
+  readonly #index: BoxIndex<Candidate>;
   readonly #lacksOutlines: boolean;
   #events: Map<string, Coverage[]> | undefined;
 
@@ -78,7 +95,7 @@ export class Snapshot {
     this.#zones = zones;
     this.#takenAt = now;
     this.#goodUntil = Math.min(now + MINUTE, ...this.active.map(({ alert }) => endOf(alert)));
-    this.#index = new BoxIndex([...this.active.keys()], (position) => this.active[position]!.bounds);
+    this.#index = new BoxIndex(candidatesOf(this.active), ({ bounds }) => bounds);
   }
 
   isGoodAt(now: number): boolean {
@@ -88,17 +105,18 @@ export class Snapshot {
   /** Most urgent first, each event once: by its exact match if it has one. */
   hitsAt(point: LatLon): Hit[] {
     const where = this.#zones.locate(point);
-    const hits = new Map<string, Hit>();
-    for (const position of this.#index.around(point)) {
-      const coverage = this.active[position]!;
-      const earlier = hits.get(coverage.alert.eventKey);
-      if (earlier && !earlier.approximate) continue;
-      const match = coverage.match(where);
-      if (match === 'exact' || (match && !earlier)) {
-        hits.set(coverage.alert.eventKey, { position, approximate: match === 'approximate' });
-      }
+    const hits: Hit[] = [];
+    const events: number[] = [];
+    for (const { position, event, match } of this.#index.around(point)) {
+      const earlier = events.indexOf(event);
+      if (earlier >= 0 && !hits[earlier]!.approximate) continue;
+      const how = match(where);
+      if (how && earlier < 0) {
+        events.push(event);
+        hits.push({ position, approximate: how === 'approximate' });
+      } else if (how === 'exact') hits[earlier] = { position, approximate: false };
     }
-    return [...hits.values()];
+    return hits;
   }
 
   alertOf({ position, approximate }: Hit): WarningAlert {
