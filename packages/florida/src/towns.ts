@@ -14,7 +14,10 @@ export function placeOf([name, lat, lon, fips, timeZone]: PlaceRow<unknown>): Pl
 }
 
 /** Every city, town, village and Census-designated place, largest first. */
-export const TOWNS: readonly Town[] = table.map((row) => ({ ...placeOf(row), population: row[5] }));
+export const TOWNS: readonly Town[] = table.map((row) =>
+  // Spread would give each town a hidden class of its own, and make `nearestTown` many times slower.
+  Object.assign(placeOf(row), { population: row[5] }),
+);
 
 export function nearestTown(point: LatLon, { leastPopulation = 0 } = {}): { town: Town; distanceKm: number } {
   let nearest = { town: TOWNS[0]!, distanceKm: Infinity };

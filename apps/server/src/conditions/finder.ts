@@ -53,10 +53,12 @@ export function conditionsFinder({ lookup, upstream, clock }: Context): FindCond
   return async (point) => {
     const giveUpAt = clock.now() + PATIENCE_MS;
     const { value: stations = [] } = await stationsOf(areaOf(point));
-    const nearest = stations.toSorted((a, b) => distanceKm(point, a) - distanceKm(point, b));
+    const nearest = stations
+      .map((station) => ({ station, km: distanceKm(point, station) }))
+      .sort((a, b) => a.km - b.km);
     let temperature: Reading | undefined;
     let wind: Reading | undefined;
-    for (const station of nearest.slice(0, STATIONS_TRIED)) {
+    for (const { station } of nearest.slice(0, STATIONS_TRIED)) {
       const { value: reports = [], freshness } = await reportsAt(station.id);
       const readings = reports
         .filter(({ observedAt }) => clock.now() - Date.parse(observedAt) <= REPORT_USABLE_MS)

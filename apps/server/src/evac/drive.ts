@@ -9,24 +9,28 @@ import {
 } from '@storm/core/evac/drive';
 import { standingOrders } from '@storm/core/evac/plain-answer';
 import { combineFreshness } from '@storm/core/freshness';
-import { boundsAround, overlaps } from '@storm/core/geo/geometry';
+import { boundsAround } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { countyAt } from '@storm/florida/county-outlines';
 import type { ActiveAlert } from '../alerts/index.ts';
+import { derived } from '../derived.ts';
+import { BoxIndex } from '../zones/box-index.ts';
 import { isWithin } from '../zones/outline-distance.ts';
 import { ordersAt, zoneAt, type Facts } from './reporter.ts';
 
 const mattersOnTheRoad = ({ alert }: ActiveAlert): boolean =>
   alert.level !== 'advisory' && !['marine', 'rip-current', 'fire-weather'].includes(alert.hazard);
 
+const roadAlertsOf = derived(
+  (active: readonly ActiveAlert[]) => new BoxIndex(active.filter(mattersOnTheRoad), ({ bounds }) => bounds),
+);
+
 /** Each event once, at the first milestone from which it is within reach. */
 function alertsAlong(corridor: Milestone[], active: readonly ActiveAlert[]): DriveReport['alerts'] {
-  const candidates = active.filter(mattersOnTheRoad);
   const met = new Map<string, { entry: ActiveAlert; alongKm: number }>();
   for (const milestone of corridor) {
-    const reach = boundsAround(milestone, CORRIDOR_KM);
-    for (const entry of candidates) {
-      if (met.has(entry.alert.eventKey) || !overlaps(entry.bounds, reach)) continue;
+    for (const entry of roadAlertsOf(active).touching(boundsAround(milestone, CORRIDOR_KM))) {
+      if (met.has(entry.alert.eventKey)) continue;
       if (!entry.areas.some((area) => isWithin(CORRIDOR_KM, area, milestone))) continue;
       met.set(entry.alert.eventKey, { entry, alongKm: Math.round(milestone.alongKm) });
     }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { WarningAlert } from '../alerts/alert.ts';
 import { Freshness } from '../freshness.ts';
-import { bearingDegrees, distanceKm, travel, type LatLon } from '../geo/point.ts';
+import { bearingDegrees, distanceKm, KM_PER_DEGREE, travel, type LatLon } from '../geo/point.ts';
 import { RoadEvent } from './features.ts';
 import { SurgeAnswer, ZoneAnswer } from './report.ts';
 
@@ -62,11 +62,13 @@ export function alongTheWay<Thing extends LatLon>(
 ): (Thing & { alongKm: number })[] {
   return things
     .flatMap((thing) => {
-      const distances = corridor.map((milestone) => distanceKm(milestone, thing));
-      const least = Math.min(...distances);
-      return least <= reachKm
-        ? { ...thing, alongKm: Math.round(corridor[distances.indexOf(least)]!.alongKm) }
-        : [];
+      let [nearest, leastKm]: [Milestone | undefined, number] = [undefined, Infinity];
+      for (const milestone of corridor) {
+        if (Math.abs(milestone.lat - thing.lat) * KM_PER_DEGREE > reachKm) continue;
+        const km = distanceKm(milestone, thing);
+        if (km < leastKm) [nearest, leastKm] = [milestone, km];
+      }
+      return nearest && leastKm <= reachKm ? { ...thing, alongKm: Math.round(nearest.alongKm) } : [];
     })
     .sort((a, b) => a.alongKm - b.alongKm);
 }

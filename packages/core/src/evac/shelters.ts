@@ -31,21 +31,42 @@ const NEAREST = { any: 15, pets: 5, specialNeeds: 5 };
 /** Only the nearest carry a street address, so that hundreds of open shelters still load on a weak signal. */
 const WITH_ADDRESS = 50;
 
+interface Measured {
+  shelter: Shelter;
+  distanceKm: number;
+}
+
+/** The first `count` by distance of those that pass, without sorting them all. */
+function nearest(count: number, all: Measured[], passes: (shelter: Shelter) => unknown): Measured[] {
+  const best: Measured[] = [];
+  for (const each of all) {
+    if (each.distanceKm >= (best[count - 1]?.distanceKm ?? Infinity) || !passes(each.shelter)) continue;
+    let at = Math.min(best.length, count - 1);
+    for (; at > 0 && best[at - 1]!.distanceKm > each.distanceKm; at--) best[at] = best[at - 1]!;
+    best[at] = each;
+  }
+  return best;
+}
+
 /** The shelters that a household at `point` is shown, nearest first. An open one is never left out. */
 export function sheltersFor(point: LatLon, shelters: readonly Shelter[]): NearShelter[] {
-  const measured = shelters
-    .map((shelter) => ({ shelter, distanceKm: distanceKm(point, toLatLon(shelter.geometry.coordinates)) }))
-    .sort(nearestFirst);
-  let [pets, specialNeeds] = [0, 0];
-  return measured
-    .filter(({ shelter }, index) => {
-      const isForPets = shelter.takesPets && ++pets <= NEAREST.pets;
-      const isForSpecialNeeds = shelter.specialNeeds && ++specialNeeds <= NEAREST.specialNeeds;
-      return shelter.status === 'open' || index < NEAREST.any || isForPets || isForSpecialNeeds;
-    })
-    .map(({ shelter, distanceKm }, index) => ({
-      ...shelter,
-      address: index < WITH_ADDRESS || shelter.isApproximate ? shelter.address : undefined,
-      distanceKm: roundKm(distanceKm),
-    }));
+  const all = shelters.map((shelter) => ({
+    shelter,
+    distanceKm: distanceKm(point, toLatLon(shelter.geometry.coordinates)),
+  }));
+  const near = new Set([
+    ...nearest(NEAREST.any, all, () => true),
+    ...nearest(NEAREST.pets, all, ({ takesPets }) => takesPets),
+    ...nearest(NEAREST.specialNeeds, all, ({ specialNeeds }) => specialNeeds),
+  ]);
+  return all
+    .filter((each) => each.shelter.status === 'open' || near.has(each))
+    .sort(nearestFirst)
+    .map(({ shelter, distanceKm }, index) =>
+      // Node takes several times as long to spread an object and then add to it.
+      Object.assign({}, shelter, {
+        address: index < WITH_ADDRESS || shelter.isApproximate ? shelter.address : undefined,
+        distanceKm: roundKm(distanceKm),
+      }),
+    );
 }

@@ -30,7 +30,7 @@ export type Geometry = z.infer<typeof Geometry>;
 export type Bounds = [west: number, south: number, east: number, north: number];
 
 export const toPosition = ({ lat, lon }: LatLon): Position => [lon, lat];
-export const toLatLon = ([lon, lat]: Position): LatLon => ({ lat, lon });
+export const toLatLon = (position: Position): LatLon => ({ lat: position[1], lon: position[0] });
 
 /** Each polygon is an outer ring followed by its holes. */
 export function polygonsOf(area: Area): Position[][][] {

@@ -27,12 +27,18 @@ function lastMinute(holds: number, fails: number, isTrueAt: (time: number) => bo
 export class Passage {
   readonly #track: Track;
   readonly #place: LatLon;
-  readonly #stepDistancesNm: number[];
+  readonly #stepDistancesNm: number[] = [];
+  /** The steps from which any wind could reach the place. */
+  readonly #inReach: number[] = [];
 
   constructor(points: readonly TrackPoint[], place: LatLon) {
     this.#track = trackOf(points);
     this.#place = place;
-    this.#stepDistancesNm = this.#track.steps.map((step) => this.#distanceNm(step));
+    for (const step of this.#track.steps) {
+      const distanceNm = this.#distanceNm(step);
+      if (distanceNm < step.reachNm) this.#inReach.push(this.#stepDistancesNm.length);
+      this.#stepDistancesNm.push(distanceNm);
+    }
   }
 
   closestApproach(now: number): ClosestApproach {
@@ -64,9 +70,10 @@ export class Passage {
       from: toInstant(span.from),
       until: toInstant(span.until),
       isUnderWay: span.from === this.#track.start,
-      isForecast: this.#track.steps.some(
-        (step, index) => step.winds[kt].isSized && isInside(step, this.#stepDistancesNm[index]!),
-      ),
+      isForecast: this.#inReach.some((index) => {
+        const step = this.#track.steps[index]!;
+        return step.winds[kt].isSized && isInside(step, this.#stepDistancesNm[index]!);
+      }),
     };
   }
 
@@ -81,10 +88,9 @@ export class Passage {
   #span(isInside: Test): Span | undefined {
     const { steps } = this.#track;
     const isInsideAt = (index: number): boolean => isInside(steps[index]!, this.#stepDistancesNm[index]!);
-    const first = steps.findIndex((_, index) => isInsideAt(index));
-    if (first === -1) return undefined;
-    let last = steps.length - 1;
-    while (!isInsideAt(last)) last--;
+    const first = this.#inReach.find(isInsideAt);
+    if (first === undefined) return undefined;
+    const last = this.#inReach.findLast(isInsideAt)!;
     const edge = (within: Moment, without = within): number =>
       lastMinute(within.time, without.time, (time) => {
         const moment = this.#track.at(time);

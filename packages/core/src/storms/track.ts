@@ -49,6 +49,8 @@ export interface Moment {
   centre: LatLon;
   trackErrorNm: number;
   winds: Record<WindThresholdKt, Winds>;
+  /** None of its winds gets this far, even if it strays. */
+  reachNm: number;
 }
 
 function windsBetween(from: TrackPoint, to: TrackPoint, share: number, kt: WindThresholdKt): Winds {
@@ -82,18 +84,21 @@ export class Track {
     const from = this.#points[leg]!;
     const to = this.#points[leg + 1] ?? from;
     const share = to === from ? 0 : (time - this.#times[leg]!) / (this.#times[leg + 1]! - this.#times[leg]!);
+    const errorNm = trackErrorNm((time - this.start) / HOUR);
+    const winds = {
+      34: windsBetween(from, to, share, 34),
+      50: windsBetween(from, to, share, 50),
+      64: windsBetween(from, to, share, 64),
+    };
     return {
       time,
       centre: {
         lat: between(from.lat, to.lat, share),
         lon: between(from.lon, nearLon(to.lon, from.lon), share),
       },
-      trackErrorNm: trackErrorNm((time - this.start) / HOUR),
-      winds: {
-        34: windsBetween(from, to, share, 34),
-        50: windsBetween(from, to, share, 50),
-        64: windsBetween(from, to, share, 64),
-      },
+      trackErrorNm: errorNm,
+      winds,
+      reachNm: Math.max(winds[34].widestNm, winds[50].widestNm, winds[64].widestNm) + errorNm,
     };
   }
 }
