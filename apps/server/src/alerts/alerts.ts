@@ -20,8 +20,8 @@ export interface ActiveAlert {
   marginKm: number;
   /** Holds every covered point. */
   bounds: Bounds;
-  /** The same for messages that cover the same points by the same rule. */
-  reach: string;
+  /** The same for messages that name the same area, while its outlines stay the same. */
+  footprint: string;
   /** The matching rule, which `/alerts` and push share. */
   covers(point: LatLon): boolean;
 }

@@ -144,8 +144,8 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
 export const outlinesVersionOf = (entry: Entry, zones: Zones): string =>
   entry.zones.map((key) => key + zones.get(key)?.fetchedAt).join();
 
-/** Of everything that `byZones` and `byPolygon` read. */
-function reachOf(entry: Entry, zones: Zones): string {
+/** Of all that `byZones` and `byPolygon` read from the entry. */
+function footprintOf(entry: Entry, zones: Zones): string {
   const { alert, zones: named, counties } = entry.message;
   const polygon = entry.exactArea ?? alert.geometry;
   return digestOf(JSON.stringify([outlinesVersionOf(entry, zones), named, counties, polygon, alert.event]));
@@ -167,7 +167,7 @@ export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverag
     byStaff,
     touchesFlorida: entry.message.zones.some(isInFlorida),
     bounds: boundsOfAll(rule.areas, rule.marginKm),
-    reach: reachOf(entry, zones),
+    footprint: footprintOf(entry, zones),
     covers: (point) => rule.match(zones.locate(point)) !== undefined,
   };
 }

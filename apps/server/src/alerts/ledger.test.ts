@@ -128,7 +128,7 @@ describe('what is in effect', () => {
     expect(replay([feature({ vtec: 'NEW.KTBW.TO.W.0001' })], [], [NOW + 2 * HOUR, []]).entries).toEqual([]);
   });
 
-  test('a flood of updates is remembered within a bound, and a forgotten message is still replaced', () => {
+  test('a flood of updates is remembered within a bound, last gone last forgotten, and nothing comes back', () => {
     const zones = Array.from({ length: 100 }, (_, at) => `FLZ${100 + at}`);
     const lists = Array.from({ length: 24 }, (_, round) =>
       zones.map((zone, at) =>
@@ -136,6 +136,10 @@ describe('what is in effect', () => {
       ),
     );
     expect(replay(...lists).entries).toHaveLength(zones.length + MOST_REPLACED_KEPT);
+    const standing = hurricane({ zones: ['FLZ001'], sent: -60 });
+    const cancel = hurricane({ vtec: 'CAN.KTBW.HU.W.1014', zones: ['FLZ001'] });
+    const { entries } = replay(...lists.map((list) => [standing, ...list]), [cancel, ...lists.at(-1)]);
+    expect(entries.map(({ message }) => message.alert.id)).toContain(standing.properties.id);
     const lagging = replay(...lists, lists[0]);
     expect(lagging.ids).toEqual(idsOf(...lists.at(-1)));
     expect(lagging.keys).toEqual(replay(lists[0]).keys);

@@ -29,7 +29,7 @@ export interface Entry {
 /** The weather service's caches can hide a live alert for a poll or two. */
 export const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
-/** Four national lists' worth. A list lags by minutes, so only the newest of them could come back. */
+/** Four national lists' worth. A list lags by minutes, so only those that left it last could come back. */
 export const MOST_REPLACED_KEPT = 2000;
 export const ORDERS_KEPT_MS = 10 * DAY;
 /** A storm can turn back toward a coast days after its warning there was cancelled. */
@@ -59,11 +59,11 @@ function isWorthKeeping(entry: Entry, now: number): boolean {
   return isRecent || isInEffect(entry, now) || isKeptOrder(entry, now);
 }
 
-/** Within `MOST_REPLACED_KEPT`, so that a flood of updates cannot fill the memory. Entries come oldest first. */
+/** Within `MOST_REPLACED_KEPT`, so that a flood of updates cannot fill the memory. */
 function withoutOldestReplaced(entries: Entry[]): Entry[] {
-  const gone = entries.filter(
-    ({ message, replaced, misses }) => replaced && misses > 0 && message.alert.source === 'nws',
-  );
+  const gone = entries
+    .filter(({ message, replaced, misses }) => replaced && misses > 0 && message.alert.source === 'nws')
+    .sort((a, b) => a.missingSince! - b.missingSince!);
   const forgotten = new Set(gone.slice(0, -MOST_REPLACED_KEPT));
   return entries.filter((entry) => !forgotten.has(entry));
 }
@@ -75,7 +75,8 @@ function retire(entry: Entry): Entry {
   const message = {
     ...entry.message,
     alert: { ...alert, description, instruction: null, geometry: null },
-    references: series.kind === 'single' ? references : [],
+    // A numbered event can cite hundreds, and its number links them anyway.
+    references: series.kind === 'numbered' ? [] : references,
   };
   return { ...entry, message, zones: [], replaced: true };
 }

@@ -119,9 +119,18 @@ export class Notices {
     await db.updateTable('push_notices').set({ match_due_at: 0 }).where('name', '=', name).execute();
   }
 
-  async isMatched(name: string): Promise<boolean> {
-    const query = this.#db.selectFrom('push_notices').select('match_due_at').where('name', '=', name);
-    return (await query.executeTakeFirst())?.match_due_at === null;
+  /** Whether it was matched, found someone, and no push of its event has been given up since it was stored. */
+  async leftNobodyOut(name: string): Promise<boolean> {
+    const query = this.#db
+      .selectFrom('push_notices')
+      .innerJoin('push_events', 'key', 'event_key')
+      .select('id')
+      .where('name', '=', name)
+      .where('match_due_at', 'is', null)
+      // One that is replaced just as its turn comes is matched against nothing.
+      .where((is) => is.or([is('matched', '>', 0), is('passed_over', '!=', '{}')]))
+      .whereRef('given_up_at', '<', 'created_at');
+    return Boolean(await query.executeTakeFirst());
   }
 
   async stop(name: string): Promise<void> {

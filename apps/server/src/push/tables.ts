@@ -33,8 +33,16 @@ export interface PushTables {
     failed: Generated<number>;
     passed_over: Generated<string>;
   };
-  /** `edition` tells an event from a later one that reuses its key. */
-  push_events: { key: string; edition: string; round: number; pages: number; active_at: number };
+  push_events: {
+    key: string;
+    /** Tells an event from a later one that reuses its key. */
+    edition: string;
+    round: number;
+    pages: number;
+    active_at: number;
+    /** When a push of it was last dropped, whose phone now waits for an update. */
+    given_up_at: Generated<number>;
+  };
   push_ledger: { event_key: string; page: number; entries: Uint8Array };
   push_batches: {
     id: Generated<number>;
@@ -156,5 +164,8 @@ export const PUSH_MIGRATIONS: Migration<PushTables>[] = [
     // These hardly compress, and PostgreSQL would spend part of every send trying.
     await sql`alter table push_receipts alter tickets set storage external`.execute(db);
     await sql`alter table push_ledger alter entries set storage external`.execute(db);
+  },
+  async (db) => {
+    await db.schema.alterTable('push_events').addColumn('given_up_at', 'bigint', counter).execute();
   },
 ];

@@ -5,6 +5,7 @@ import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../../test/pho
 import { emptyStore } from '../../../test/server.ts';
 import { Claim } from '../matching/claims.ts';
 import { Notices } from '../notices.ts';
+import { Announcer } from './announcer.ts';
 import { REMATCH_AFTER_MS } from './pace.ts';
 
 const BRANDON = { id: 'brandon', name: 'Brandon', lat: 27.94, lon: -82.29 };
@@ -278,6 +279,29 @@ test('updates for the same places are matched once in three minutes, and a wider
   expect(titles(await update({ geometry: BOTH }))).toEqual(['bo: Severe Thunderstorm Warning: Brandon']);
 });
 
+test('an update goes at once if it replaces a message just as that one is taken up', async () => {
+  const server = await pushServer();
+  await server.register('ana');
+  await server.delivered();
+  const first = server.alert('TO.W');
+  server.serveList([first]);
+  await server.sources.poll('nws-alerts');
+  // The update is in before the matching begins, and is announced only after it has ended.
+  const { announce } = Announcer.prototype;
+  const announcing = vi.spyOn(Announcer.prototype, 'announce').mockResolvedValue();
+  const { get } = Notices.prototype;
+  vi.spyOn(Notices.prototype, 'get').mockImplementationOnce(async function (id) {
+    server.serveList([server.alert('TO.W', { action: 'CON', replaces: [first] })]);
+    await server.sources.poll('nws-alerts');
+    return get.call(this, id);
+  });
+  onTestFinished(() => vi.restoreAllMocks());
+  await server.jobs.run('push-match');
+  announcing.mockImplementation(announce);
+
+  expect(titles(await server.delivered())).toEqual(['ana: Tornado Warning: Tampa']);
+});
+
 test('an area that is dropped and restored within minutes reaches those who registered there meanwhile', async () => {
   const server = await pushServer();
   await server.register('ana');
@@ -289,6 +313,8 @@ test('an area that is dropped and restored within minutes reaches those who regi
   };
   await update();
   await server.register('bo', [BRANDON]);
+  await server.delivered();
+  server.clock.advance(MINUTE);
   expect(await server.delivered()).toEqual([]);
 
   expect(titles(await update({ geometry: BOTH }))).toEqual(['bo: Flood Watch: Brandon']);

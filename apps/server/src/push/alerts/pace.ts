@@ -3,19 +3,18 @@ import type { ActiveAlert } from '../../alerts/index.ts';
 import type { Machinery } from '../machinery.ts';
 import { likenessOf } from './drafts.ts';
 
-/** Well within the time that a failed push is retried, so that nobody is waiting for the update. */
 export const REMATCH_AFTER_MS = 3 * MINUTE;
 
 const audienceOf = (alike: ActiveAlert[]): string =>
-  [likenessOf(alike[0]!.alert), ...alike.map(({ reach }) => reach).sort()].join();
+  [likenessOf(alike[0]!.alert), ...alike.map(({ footprint }) => footprint).sort()].join();
 
 /**
- * An update with the same places and rank as a notice that was just matched would read a million places to find
+ * An update with the same places and rank as a notice of the last minutes would read a million places to find
  * nobody. It waits, so that a source which reissues at every poll cannot keep the database busy.
  */
 export class Pace {
   readonly #machinery: Machinery;
-  #latest = new Map<string, { name: string; until: number; isMatched?: boolean }>();
+  #latest = new Map<string, { name: string; at: number }>();
 
   constructor(machinery: Machinery) {
     this.#machinery = machinery;
@@ -28,13 +27,14 @@ export class Pace {
   }
 
   note(name: string, alike: ActiveAlert[]): void {
-    this.#latest.set(audienceOf(alike), { name, until: this.#machinery.clock.now() + REMATCH_AFTER_MS });
+    this.#latest.set(audienceOf(alike), { name, at: this.#machinery.clock.now() });
   }
 
   async canWait(alike: ActiveAlert[]): Promise<boolean> {
     const { clock, notices } = this.#machinery;
     const latest = this.#latest.get(audienceOf(alike));
-    if (!latest || clock.now() >= latest.until) return false;
-    return (latest.isMatched ||= await notices.isMatched(latest.name));
+    if (!latest) return false;
+    const age = clock.now() - latest.at;
+    return age >= 0 && age < REMATCH_AFTER_MS && notices.leftNobodyOut(latest.name);
   }
 }

@@ -77,6 +77,23 @@ test('a batch is retried with backoff under the same ids, and dropped ten minute
   );
 });
 
+test('a phone whose push was dropped gets the next update, however soon it follows the last', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await server.register('ana');
+  server.expo.before = failWith(503);
+  const first = server.alert('TO.W');
+  const update = () => server.issue([server.alert('TO.W', { action: 'CON', replaces: [first] })]);
+  await server.issue([first]);
+  for (let seconds = 10; seconds <= 620; seconds += 10) {
+    await wait(10 * SECOND);
+    if (seconds === 470) await update();
+  }
+  server.expo.before = () => undefined;
+
+  expect(titles(await update())).toEqual(['ana: Tornado Warning: Tampa']);
+});
+
 test('Retry-After holds back every batch, also in another process', async () => {
   const store = await emptyStore();
   const first = await pushServer({ store });

@@ -29,6 +29,10 @@ export const eventsOf = (untold: Untold[]): string[] => untold.flatMap(entriesOf
 export async function takeBack(db: PushDb, bookOf: (key: string) => Book, untold: Untold[]): Promise<void> {
   for (const [key, place] of untold.flatMap(entriesOf))
     unnoteEvent(bookOf(key), deviceOf(place), slotOf(place));
+  const givenUp = [...new Set(eventsOf(untold.filter(({ lookAt }) => lookAt === undefined)))];
+  // Opening their books has just set `active_at` to now.
+  const marked = db.updateTable('push_events').set((is) => ({ given_up_at: is.ref('active_at') }));
+  if (givenUp.length) await marked.where('key', 'in', givenUp).execute();
   const rows = untold.flatMap(({ notice, recipients, lookAt }) => {
     if (lookAt === undefined || !['alert', 'summary'].includes(notice.kind)) return [];
     const looks = recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 }));
