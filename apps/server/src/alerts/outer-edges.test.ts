@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { box } from '../../test/alerts.ts';
 import { outerEdges } from './outer-edges.ts';
 
@@ -23,4 +24,15 @@ test('the border between two zones is left out, even when their outlines do not 
       [1.01, 1],
     ],
   ]);
+});
+
+test('tracing many small zones lets requests in, but not after each zone', async () => {
+  let ms = 0;
+  const clock = vi.spyOn(performance, 'now').mockImplementation(() => ++ms);
+  onTestFinished(() => clock.mockRestore());
+  const tracing = outerEdges(Array.from({ length: 150 }, (_, at) => box(at, 0, at + 1, 1)));
+  let turns = 0;
+  while (!(await Promise.race([tracing, nextTurn()]))) turns++;
+  expect(turns).toBeGreaterThan(5);
+  expect(turns).toBeLessThan(20);
 });

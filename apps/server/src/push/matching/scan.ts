@@ -1,7 +1,7 @@
-import { setImmediate as breathe } from 'node:timers/promises';
 import type { Bounds } from '@storm/core/geo/geometry';
 import { PUSH_KINDS, type PushKind } from '@storm/core/push/kinds';
 import { sql } from 'kysely';
+import { Stretch } from '../../stretch.ts';
 import { cellAt, LAYERS, type Layer } from '../devices/grid.ts';
 import { ENTRY_LENGTH } from '../devices/record.ts';
 import type { Coverage } from '../notice.ts';
@@ -23,8 +23,6 @@ interface Cursor {
 const READS_AT_ONCE = 4;
 /** The first chunk is small so that the first phones hear at once. Later ones are large to spare the database. */
 const CHUNK_ROWS = { first: 400, most: 20_000 };
-/** A subject's own test of a place can be slow. */
-const LONGEST_STRETCH_MS = 15;
 const PLACES_PER_CELL = 2 ** 36;
 
 function layersOf(kind: PushKind): Layer[] {
@@ -81,7 +79,9 @@ async function readChunk(db: PushDb, cursors: Cursor[], wanted: number): Promise
 
 async function coveredAmong(chunk: number[][], index: CoverIndex): Promise<Candidate[]> {
   const candidates: Candidate[] = [];
-  let [lat, lon, tests, breatheAt] = [NaN, NaN, 0, 0];
+  // A subject's own test of a place can be slow.
+  const stretch = new Stretch();
+  let [lat, lon, tests] = [NaN, NaN, 0];
   let part: number | undefined;
   for (const entries of chunk) {
     for (let at = 0; at < entries.length; at += ENTRY_LENGTH) {
@@ -90,10 +90,7 @@ async function coveredAmong(chunk: number[][], index: CoverIndex): Promise<Candi
         lat = entries[at + 2]!;
         lon = entries[at + 3]!;
         part = index.partAt(lat, lon);
-        if (tests++ % 64 === 0 && performance.now() > breatheAt) {
-          await breathe();
-          breatheAt = performance.now() + LONGEST_STRETCH_MS;
-        }
+        if (tests++ % 64 === 0 && stretch.isOver) await stretch.breathe();
       }
       if (part !== undefined) candidates.push({ place: entries[at]!, part, profile: entries[at + 1]! });
     }
