@@ -7,6 +7,8 @@ server=
 trap '[ -z "$server" ] || kill "$server"; rm -rf "$scratch"' EXIT
 cd "$scratch"
 echo '{ "private": true, "allowScripts": { "better-sqlite3": true } }' >package.json
+# The install from git compiles SQLite twice, and optimising it would take minutes.
+export CFLAGS=-O0 CXXFLAGS=-O0
 
 run_installed() {
   local command=$scratch/node_modules/.bin/storm-radar-alert url page
