@@ -17,6 +17,13 @@ function timeTravel(server) {
   };
 }
 
+/** The rate follows the wall clock, so only one batch leaves until the returned function is called. */
+function holdTheRate() {
+  const spy = vi.spyOn(Date, 'now').mockReturnValue(Date.now());
+  onTestFinished(() => spy.mockRestore());
+  return () => spy.mockRestore();
+}
+
 const failWith = (status, headers) => (_, response) => response.writeHead(status, headers).end('<html>');
 const phonesOf = (pushes) => pushes.map(({ phone }) => phone).sort();
 
@@ -284,11 +291,17 @@ test('two processes share Expo’s rate, and a tornado warning overtakes a hurri
   first.serveList([hurricane]);
   await first.sources.poll('nws-alerts');
   const startedAt = Date.now();
+  const release = holdTheRate();
   const draining = first.push.drain();
   await drainingBegan;
   second.serveList([hurricane, tornado]);
   await second.sources.poll('nws-alerts');
-  await Promise.all([draining, second.push.drain()]);
+  const drained = Promise.all([draining, second.push.drain()]);
+  await expect
+    .poll(() => second.push.progress(), { timeout: MINUTE })
+    .toContainEqual(expect.objectContaining({ label: 'Tornado Warning', matched: 1 }));
+  release();
+  await drained;
 
   const order = first.expo.accepted.map(({ title }) => title);
   expect(order).toHaveLength(402);
@@ -304,7 +317,8 @@ test('stopping a notice drops what has not left, and a retraction reaches only t
     locate: () => ({ nearby: { boxes: [[-83, 27, -82, 28]], covers: ({ lat }) => lat === TAMPA.lat } }),
     word: (title) => ({ title, body: '' }),
   });
-  server.expo.before = () => server.push.stop('mistake');
+  const release = holdTheRate();
+  server.expo.before = () => server.push.stop('mistake').then(release);
   await send({ id: 'mistake', label: 'Mistake', about: 'Mistake', expiresAt: server.clock.now() + HOUR });
   const reached = await server.delivered();
 
