@@ -3,6 +3,8 @@ import type { EndReason } from '@storm/core/alerts/status';
 import type { Freshness } from '@storm/core/freshness';
 import type { Area, Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import type { LocalMessage } from '@storm/core/orders/local-message';
+import type { Order } from '@storm/core/orders/order';
 import type { Instant } from '@storm/core/time';
 import type { Lift } from './evacuation-wording.ts';
 
@@ -65,6 +67,16 @@ export interface StaffAlert extends AlertText {
   geometry: Area | null;
 }
 
+/** What the orders subject has made of local messages and of staff's entries. */
+export interface GivenOrders {
+  /** For `/status`. */
+  orders: readonly Order[];
+  /** Staff's orders, to list as alerts. */
+  entered: StaffAlert[];
+  /** The ids of local messages whose order is wholly lifted or withdrawn. They are no longer listed. */
+  ended: ReadonlySet<string>;
+}
+
 /** The weather service's names for where a point in or just off Florida lies. */
 export interface Jurisdiction {
   /** Five-digit FIPS code. */
@@ -96,6 +108,16 @@ export interface Alerts {
   jurisdictionAt(point: LatLon): Jurisdiction;
   /** Calls `listener` in every process when `active` or `endings` may have changed. The poll awaits it. */
   onChange(listener: () => unknown): void;
+  /**
+   * Local authorities' messages for Florida of the last 10 days, oldest first, also those that are updated, cancelled
+   * or over. The array and each message stay the same objects until they change.
+   */
+  localMessages(): readonly LocalMessage[];
+  /**
+   * Memory only, so call it in every process. `orders` and `ended` hold at once, and `entered` when it resolves.
+   * It calls and awaits the `onChange` listeners only if `entered` or `ended` differ from the last.
+   */
+  setOrders(given: GivenOrders): Promise<void>;
   /** Replaces all that `owner` gave before. Memory only, so call it in every process. */
   setStaffAlerts(owner: string, alerts: StaffAlert[]): Promise<void>;
 }

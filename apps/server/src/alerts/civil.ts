@@ -1,22 +1,47 @@
 // Local authorities write their messages freely and code them loosely, so their words have to be read.
 import type { AlertText } from '@storm/core/alerts/alert';
+import { contains, pathsOf, toLatLon } from '@storm/core/geo/geometry';
 import { MINUTE } from '@storm/core/time';
-import type { Message } from './message.ts';
+import { COUNTIES, countyByFips } from '@storm/florida/counties';
+import { countyAt } from '@storm/florida/county-outlines';
+import { floridaFipsOf } from '../zones/zone.ts';
+import type { Coding, Message } from './message.ts';
 
 type Worded = AlertText & { event: string };
 
-/** SAME event codes of tests and of searches for people. */
-const LEFT_OUT_CODES = new Set(['RWT', 'RMT', 'NPT', 'DMO', 'NMN', 'CAE', 'MEP', 'BLU']);
+const TEST_CODES = ['RWT', 'RMT', 'NPT', 'DMO', 'NMN'];
+const SEARCH_CODES = ['CAE', 'MEP', 'BLU'];
 const ABOUT_A_PERSON =
   /child abduction|\b(amber|silver|purple|blue|ashanti) alert|\bmissing(,| and| or|\/)? ?(endangered|persons?|child|adult|juvenile|teen|senior|elderly|man|woman|boy|girl|\d+.year)|endangered missing/i;
 const A_TEST = /required (weekly|monthly) test|^test message|practice\/demo/i;
 
-/** Missing-person messages hold personal details and are not about the weather. */
-export function isLeftOut({ event, headline, description }: Worded, codes: string[]): boolean {
+const OF_LEAVING = /\bevac|\bshelter|\b(must|to) leave\b|\bleave (now|immediately)|\bzones?\b/i;
+
+/** Missing-person messages hold personal details and are not about the weather. One that may hold an order stays. */
+export function isLeftOut(text: Worded, { codes, responses, phoneTexts }: Coding): boolean {
+  const { event, headline, description, instruction } = text;
+  if (codes.includes('EVI')) return false;
+  if (codes.some((code) => TEST_CODES.includes(code)) || A_TEST.test(event)) return true;
+  const isSearch =
+    codes.some((code) => SEARCH_CODES.includes(code)) ||
+    ABOUT_A_PERSON.test(`${event}\n${headline}\n${description.slice(0, 160)}`);
   return (
-    codes.some((code) => LEFT_OUT_CODES.has(code)) ||
-    A_TEST.test(event) ||
-    ABOUT_A_PERSON.test(`${event}\n${headline}\n${description.slice(0, 160)}`)
+    isSearch &&
+    !OF_LEAVING.test([event, headline, description, instruction, ...phoneTexts, ...responses].join('\n'))
+  );
+}
+
+export const isLocal = ({ alert }: Message): boolean => alert.source === 'emergency_mgmt';
+
+/** By its codes, or by its polygon if it has none. */
+export function floridaCountiesOf({ counties, zones, alert: { geometry } }: Message): string[] {
+  const coded = [...counties, ...zones.filter((zone) => zone.startsWith('county/FL')).map(floridaFipsOf)];
+  if (coded.length || !geometry) return [...new Set(coded.filter((fips) => countyByFips(fips)))];
+  const atCorners = new Set(
+    pathsOf(geometry).flatMap((path) => path.map((corner) => countyAt(toLatLon(corner)))),
+  );
+  return COUNTIES.filter((county) => atCorners.has(county) || contains(geometry, county)).map(
+    ({ fips }) => fips,
   );
 }
 
@@ -27,8 +52,8 @@ const lettersOf = ({ description, headline }: AlertText): string =>
 /** The weather service repeats local messages, under their own id or under a new one with a preface. */
 export function isCopy(a: Message, b: Message): boolean {
   if (a.alert.id === b.alert.id) return true;
-  if (Math.abs(Date.parse(a.alert.sent) - Date.parse(b.alert.sent)) > RELAY_DELAY_MS) return false;
   if (!a.counties.some((county) => b.counties.includes(county))) return false;
+  if (Math.abs(Date.parse(a.alert.sent) - Date.parse(b.alert.sent)) > RELAY_DELAY_MS) return false;
   const [shorter, longer] = [lettersOf(a.alert), lettersOf(b.alert)].sort((x, y) => x.length - y.length);
   return shorter !== '' && longer!.endsWith(shorter!);
 }

@@ -11,17 +11,21 @@ const yearOf = ({ alert }: Message): string => alert.sent.slice(0, 4);
  * source, and `others` those of the source that may have carried a copy.
  */
 export function eventKeyFor(message: Message, known: Known, others: Known): string {
-  const { alert, series, zones, counties } = message;
+  const { alert, series, zones, counties, block } = message;
   const references = new Set(message.references);
   const isReferenced = (entry: Entry): boolean => references.has(entry.message.alert.id);
 
   if (series.kind === 'single') {
     if (alert.source === 'nws') return known.all.find(isReferenced)?.eventKey ?? `nws.${digestOf(alert.id)}`;
     const local = others.all.filter((entry) => entry.message.alert.source === alert.source);
+    const cited = [...known.all, ...local].filter(isReferenced);
     const earlier =
-      [...known.all, ...local].find(isReferenced) ?? local.find((entry) => isCopy(entry.message, message));
+      cited.find((entry) => entry.message.block?.number === block?.number) ??
+      (block ? undefined : cited[0]) ??
+      local.find((entry) => isCopy(entry.message, message));
     // Made from what copies share, so that two sources that meet a message in the same instant still agree.
-    return earlier?.eventKey ?? `local.${digestOf(`${alert.sent} ${counties.join()} ${alert.description}`)}`;
+    const shared = `${alert.sent} ${counties.join()} ${alert.description}${block?.number ?? ''}`;
+    return earlier?.eventKey ?? `local.${digestOf(shared)}`;
   }
 
   const relatives = known.inSeriesOf(message);

@@ -1,5 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import type { Freshness } from '@storm/core/freshness';
+import type { Order } from '@storm/core/orders/order';
 import { MINUTE, toInstant } from '@storm/core/time';
 import type { Context } from '../context.ts';
 import { httpUrl, readEnv } from '../settings.ts';
@@ -41,9 +43,11 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
   );
   const staff = new StaffEntries(zones.sketch);
   const listeners: (() => unknown)[] = [];
+  let orders: readonly Order[] = [];
+  let ended: ReadonlySet<string> = new Set();
 
   function ledgers(): Ledgers {
-    return { nws: nws.value?.entries ?? [], ipaws: ipaws.value ?? [], staff: staff.all() };
+    return { nws: nws.value?.entries ?? [], ipaws: ipaws.value ?? [], staff: staff.all(), ended };
   }
 
   let snapshot = new Snapshot(ledgers(), zones, clock.now());
@@ -112,11 +116,18 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       };
     },
     onChange: (listener) => void listeners.push(listener),
+    localMessages: () => current().local.all,
+    async setOrders(given) {
+      if (!isDeepStrictEqual(given.orders, orders)) orders = [...given.orders];
+      const endsOthers = !isDeepStrictEqual(given.ended, ended);
+      if (endsOthers) [ended, isOutdated] = [new Set(given.ended), true];
+      if ((await staff.replace('orders', given.entered)) || endsOthers) await announce();
+    },
     async setStaffAlerts(owner, given) {
       await staff.replace(owner, given);
       await announce();
     },
   };
-  routeAlerts(context.api, current, alerts);
+  routeAlerts(context.api, current, () => orders, alerts);
   return alerts;
 }

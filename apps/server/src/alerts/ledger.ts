@@ -4,6 +4,7 @@ import type { Area } from '@storm/core/geo/geometry';
 import { DAY, HOUR } from '@storm/core/time';
 import { addTo, groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
+import { floridaCountiesOf, isCopy, isLocal } from './civil.ts';
 import { eventKeyFor } from './event-key.ts';
 import { Known } from './known.ts';
 import { isReplacedBy } from './lifts.ts';
@@ -22,6 +23,8 @@ export interface Entry {
   missingSince: number | null;
   /** Added to its threat, so that it is told again. */
   renewals?: number;
+  /** The id of the other source's copy, if that came first. */
+  firstId?: string;
   /** To match by, when the message's own polygon is only a sketch of it. */
   exactArea?: Area;
 }
@@ -31,6 +34,7 @@ export const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
 /** Four national lists' worth. A list lags by minutes, so only those that left it last could come back. */
 export const MOST_REPLACED_KEPT = 2000;
+/** An order's message lasts a day at most, and the order until it is lifted. */
 export const ORDERS_KEPT_MS = 10 * DAY;
 /** A storm can turn back toward a coast days after its warning there was cancelled. */
 const TROPICAL_ENDINGS_KEPT_MS = 5 * DAY;
@@ -46,13 +50,14 @@ export const isInEffect = (entry: Entry, now: number): boolean =>
 /** It has left the list before its time and with no word why. */
 export const wentMissing = (entry: Entry, now: number): boolean => entry.misses > 0 && isInEffect(entry, now);
 
-/** An order's message lasts a day at most, and the order until it is lifted. */
 export function isKeptOrder({ message, replaced }: Entry, now: number): boolean {
   return !!message.evacuation && !replaced && now < Date.parse(message.alert.sent) + ORDERS_KEPT_MS;
 }
 
-function isWorthKeeping(entry: Entry, now: number): boolean {
-  const { message, replaced, missingSince } = entry;
+/** `floridaEvents` are the keys of local events there, since a bare cancel names no county. */
+function isWorthKeeping(entry: Entry, floridaEvents: Set<string>, now: number): boolean {
+  const { message, eventKey, replaced, missingSince } = entry;
+  if (floridaEvents.has(eventKey) && now < Date.parse(message.alert.sent) + ORDERS_KEPT_MS) return true;
   const isTropicalEnding = !!message.ends && !replaced && isTropical(message.alert);
   const isRecent =
     now < (missingSince ?? now) + (isTropicalEnding ? TROPICAL_ENDINGS_KEPT_MS : REMEMBERED_MS);
@@ -70,11 +75,11 @@ function withoutOldestReplaced(entries: Entry[]): Entry[] {
 
 function retire(entry: Entry): Entry {
   const { alert, series, references } = entry.message;
-  // Local messages keep their words, by which a late copy is recognised.
-  const description = alert.source === 'nws' ? '' : alert.description;
+  // Local messages stay whole: a late copy is recognised by its words, and an order can outlast its message.
+  if (isLocal(entry.message)) return { ...entry, zones: [], replaced: true };
   const message = {
     ...entry.message,
-    alert: { ...alert, description, instruction: null, geometry: null },
+    alert: { ...alert, description: '', instruction: null, geometry: null },
     // A numbered event can cite hundreds, and its number links them anyway.
     references: series.kind === 'numbered' ? [] : references,
   };
@@ -130,6 +135,17 @@ export function newEntry(message: Message, eventKey: string): Entry {
   return { message, eventKey, zones: message.zones, replaced: false, misses: 0, missingSince: null };
 }
 
+/** A reference to a message is one to each of its blocks. */
+function citingBlocks(messages: Message[], earlier: readonly Entry[]): Message[] {
+  const later = [...earlier.map(({ message }) => message), ...messages].filter(({ block }) => block);
+  if (!later.length) return messages;
+  const blocksOf = groupBy(later, ({ block }) => block!.of);
+  return messages.map((message) => {
+    const blocks = message.references.flatMap((id) => blocksOf.get(id) ?? []).map(({ alert }) => alert.id);
+    return { ...message, references: [...new Set([...message.references, ...blocks])] };
+  });
+}
+
 interface Occasion {
   now: number;
   /** Whether the messages are all that is in effect, and not only the recent ones. */
@@ -144,7 +160,7 @@ export function record(
   messages: Message[],
   { now, isWholeList, others }: Occasion,
 ): Entry[] {
-  const listed = new Map(messages.map((message) => [message.alert.id, message]));
+  const listed = new Map(citingBlocks(messages, previous).map((message) => [message.alert.id, message]));
   const entries = previous.map((entry): Entry => {
     const message = listed.get(entry.message.alert.id);
     listed.delete(entry.message.alert.id);
@@ -165,7 +181,18 @@ export function record(
   for (const message of arrivals) {
     const eventKey = eventKeyFor(message, known, elsewhere);
     const event = [...known.ofEvent(eventKey), ...elsewhere.ofEvent(eventKey)];
-    known.add({ ...newEntry(message, eventKey), renewals: renewalsOf(message, event) });
+    const copy = isLocal(message)
+      ? elsewhere.ofEvent(eventKey).find((other) => isCopy(other.message, message))
+      : undefined;
+    const firstId = copy && (copy.firstId ?? copy.message.alert.id);
+    known.add({ ...newEntry(message, eventKey), renewals: renewalsOf(message, event), firstId });
   }
-  return withoutOldestReplaced(supersede(known.all).filter((entry) => isWorthKeeping(entry, now)));
+  const floridaEvents = new Set(
+    [...known.all, ...others]
+      .filter(({ message }) => isLocal(message) && floridaCountiesOf(message).length)
+      .map(({ eventKey }) => eventKey),
+  );
+  return withoutOldestReplaced(
+    supersede(known.all).filter((entry) => isWorthKeeping(entry, floridaEvents, now)),
+  );
 }

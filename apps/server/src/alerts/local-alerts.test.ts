@@ -24,11 +24,12 @@ test("tests, searches for people, the weather service's own messages and broken 
   const { messages, rejected } = read(
     cap({ status: 'Test' }),
     cap({ event: 'Required Weekly Test', code: 'RWT' }),
-    cap({ event: 'Child Abduction Emergency', code: 'CAE' }),
-    cap({ event: 'Local Area Emergency', code: 'LAE', headline: 'Silver Alert' }),
+    cap({ event: 'Child Abduction Emergency', code: 'CAE', headline: 'Look out', description: 'A red van.' }),
+    cap({ event: 'Local Area Emergency', code: 'LAE', headline: 'Silver Alert', description: 'A red van.' }),
     cap({
       event: 'Law Enforcement Warning',
       code: 'LEW',
+      headline: 'Look out',
       description: 'Missing 82-year-old last seen downtown.',
     }),
     cap({ sender: 'w-nws.webmaster@noaa.gov' }),

@@ -1,6 +1,7 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import { classify, type Unclassified } from '@storm/core/alerts/classify';
 import type { EndReason } from '@storm/core/alerts/status';
+import type { LocalMessage } from '@storm/core/orders/local-message';
 import { COUNTIES } from '@storm/florida/counties';
 import { digestOf } from '../digest.ts';
 import { countyZone, type ZoneKey } from '../zones/zone.ts';
@@ -15,6 +16,9 @@ export type Series =
   /** Linked to others by references alone. */
   | { kind: 'single' };
 
+/** What a local authority's message says beside its words. */
+export type Coding = Pick<LocalMessage, 'codes' | 'responses' | 'phoneTexts'>;
+
 /** One message as any source gives it, before it is tied to an event. */
 export interface Message {
   /** `geometry` is only its own polygon. */
@@ -28,12 +32,18 @@ export interface Message {
   zones: ZoneKey[];
   /** Five-digit FIPS codes. Too wide for matching, since a county can hold several zones. */
   counties: string[];
+  coding?: Coding;
+  /** Set on each info block of a message but the first, which has the message's own id. It counts from 2. */
+  block?: { of: string; number: number };
   evacuation: 'order' | 'lifted' | null;
   /** How far it goes, if it lifts an evacuation. */
   lift?: Lift;
 }
 
-export interface Draft extends Pick<Message, 'series' | 'ends' | 'references' | 'zones'> {
+export interface Draft extends Pick<
+  Message,
+  'series' | 'ends' | 'references' | 'zones' | 'coding' | 'block'
+> {
   alert: Omit<Message['alert'], keyof ReturnType<typeof classify>> & Pick<Unclassified, 'severity'>;
   /** Six-digit SAME or five-digit FIPS codes. */
   countyCodes: string[];

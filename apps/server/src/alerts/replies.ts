@@ -1,8 +1,10 @@
 import type { EventReply, ShapeScope, StatusReply } from '@storm/core/alerts/status';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
+import type { Order } from '@storm/core/orders/order';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { ReplyCache } from '../http/reply-cache.ts';
+import { NearbyOrders } from './nearby-orders.ts';
 import { shapesJson } from './shapes.ts';
 import type { Hit, Snapshot } from './snapshot.ts';
 
@@ -19,10 +21,12 @@ function nameOf(found: { hits: Hit[]; partial: boolean }[]): string {
 /** One snapshot's replies. Everyone under the same alerts gets the same bytes, built once. */
 export class Replies {
   readonly snapshot: Snapshot;
+  readonly #orders: NearbyOrders;
   readonly #prepared = new ReplyCache(48);
   readonly #shapes: Partial<Record<ShapeScope, Promise<PreparedReply>>> = {};
 
-  constructor(snapshot: Snapshot) {
+  constructor(snapshot: Snapshot, orders: readonly Order[]) {
+    this.#orders = new NearbyOrders(orders);
     this.snapshot = snapshot;
   }
 
@@ -73,24 +77,29 @@ export class Replies {
       hits: this.snapshot.hitsAt(point),
       partial: this.snapshot.isPartialAt(point),
     }));
-    return this.#prepared.get(`status ${withGeometry} ${localAlerts} ${nameOf(found)}`, () => {
-      const positions = [...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position)))].sort(
-        (a, b) => a - b,
-      );
-      const indexOf = ({ position }: Hit): number => positions.indexOf(position);
-      const status: Omit<StatusReply, 'freshness'> = {
-        locations: found.map(({ hits, partial }) => ({
-          alerts: hits.map(indexOf),
-          approximate: hits.filter(({ approximate }) => approximate).map(indexOf),
-          partial,
-        })),
-        alerts: positions.map((position) => {
-          const { alert } = this.snapshot.active[position]!;
-          return withGeometry ? alert : { ...alert, geometry: null };
-        }),
-        localAlerts,
-      };
-      return new PreparedReply(status, { sharedSeconds: 0 });
-    });
+    const counties = this.#orders.countiesNear(points);
+    return this.#prepared.get(
+      `status ${withGeometry} ${localAlerts} ${counties.join()} ${nameOf(found)}`,
+      () => {
+        const positions = [
+          ...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position))),
+        ].sort((a, b) => a - b);
+        const indexOf = ({ position }: Hit): number => positions.indexOf(position);
+        const status: Omit<StatusReply, 'freshness'> = {
+          locations: found.map(({ hits, partial }) => ({
+            alerts: hits.map(indexOf),
+            approximate: hits.filter(({ approximate }) => approximate).map(indexOf),
+            partial,
+          })),
+          alerts: positions.map((position) => {
+            const { alert } = this.snapshot.active[position]!;
+            return withGeometry ? alert : { ...alert, geometry: null };
+          }),
+          orders: this.#orders.of(counties),
+          localAlerts,
+        };
+        return new PreparedReply(status, { sharedSeconds: 0 });
+      },
+    );
   }
 }

@@ -6,6 +6,7 @@ import {
   StatusReply,
   StatusRequest,
 } from '@storm/core/alerts/status';
+import type { Order } from '@storm/core/orders/order';
 import { z } from 'zod';
 import { derived } from '../derived.ts';
 import type { Api } from '../http/api.ts';
@@ -19,9 +20,14 @@ const EventQuery = OptionalPointQuery.extend({
   id: z.string().max(200).optional().describe('A message to fall back on when none covers the point'),
 });
 
-export function routeAlerts(api: Api, current: () => Snapshot, alerts: Alerts): void {
-  const repliesOf = derived((snapshot: Snapshot) => new Replies(snapshot));
-  const replies = (): Replies => repliesOf(current());
+export function routeAlerts(
+  api: Api,
+  current: () => Snapshot,
+  orders: () => readonly Order[],
+  alerts: Alerts,
+): void {
+  const repliesOf = derived((snapshot: Snapshot, given: readonly Order[]) => new Replies(snapshot, given));
+  const replies = (): Replies => repliesOf(current(), orders());
 
   api.get(
     '/alerts',

@@ -11,11 +11,14 @@ import { coverageOf, outlinesVersionOf, type Coverage, type Match } from './cove
 import { endingsOf } from './endings.ts';
 import { isInEffect, isKeptOrder, type Entry } from './ledger.ts';
 import { isReplacedBy } from './lifts.ts';
+import { LocalMessages } from './local-messages.ts';
 
 export interface Ledgers {
   nws: Entry[];
   ipaws: Entry[];
   staff: Entry[];
+  /** The ids of local messages whose order is lifted or withdrawn. */
+  ended?: ReadonlySet<string>;
 }
 
 export interface Hit {
@@ -57,6 +60,7 @@ function withoutCopies({ nws, ipaws }: Ledgers): Entry[] {
 export class Snapshot {
   readonly active: Coverage[];
   readonly endings: Ending[];
+  readonly local: LocalMessages;
   /** The zones of the alerts that have no polygon, most urgent first. */
   readonly zonesNeeded: ZoneKey[];
   readonly #takenAt: number;
@@ -78,7 +82,10 @@ export class Snapshot {
       return coverage;
     };
     const official = withoutCopies(ledgers);
-    const inEffect = [...official, ...ledgers.staff].filter((entry) => isInEffect(entry, now));
+    this.local = new LocalMessages(ledgers.ipaws, ledgers.nws, now, previous?.local);
+    const inEffect = [...official, ...ledgers.staff].filter(
+      (entry) => isInEffect(entry, now) && !ledgers.ended?.has(this.local.idOf(entry) ?? ''),
+    );
     this.active = inEffect.map(cover).sort((a, b) => byUrgency(a.alert, b.alert));
     this.endings = endingsOf(official, this.active, zones, now);
     const zoned = inEffect

@@ -1,5 +1,6 @@
 import type { Area } from '@storm/core/geo/geometry';
 import pLimit from 'p-limit';
+import { areSame } from '../derived.ts';
 import type { StaffAlert } from './alerts.ts';
 import { newEntry, type Entry } from './ledger.ts';
 import { toMessage } from './message.ts';
@@ -46,12 +47,15 @@ export class StaffEntries {
     return [...this.#byOwner.values()].flat();
   }
 
-  replace(owner: string, alerts: StaffAlert[]): Promise<void> {
+  /** Says whether that changed anything. */
+  replace(owner: string, alerts: StaffAlert[]): Promise<boolean> {
     return this.#inOrder(async () => {
       const known = new Map(this.all().map((entry) => [entry.message.alert.id, entry]));
       const entries: Entry[] = [];
       for (const alert of alerts) entries.push(known.get(alert.id) ?? (await toEntry(alert, this.#sketch)));
+      const isChanged = !areSame(this.#byOwner.get(owner) ?? [], entries);
       this.#byOwner.set(owner, entries);
+      return isChanged;
     });
   }
 }

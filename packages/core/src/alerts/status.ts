@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
 import { Area, Line, type Bounds } from '../geo/geometry.ts';
 import { LatLon } from '../geo/point.ts';
+import { Order } from '../orders/order.ts';
 import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
 import { Instant } from '../time.ts';
 import { WarningAlert } from './alert.ts';
@@ -32,6 +33,7 @@ export const StatusReply = z.object({
     )
     .describe('In the order of the request'),
   alerts: z.array(WarningAlert),
+  orders: z.array(Order).default([]).describe('Of the counties in or near which the locations lie'),
   localAlerts: Freshness.shape.state.describe("Of local authorities' alerts"),
   freshness: Freshness.describe("Of the weather service's alerts"),
 });

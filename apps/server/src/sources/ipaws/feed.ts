@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { AlertText } from '@storm/core/alerts/alert';
 import { toPosition, type Area, type Position } from '@storm/core/geo/geometry';
 import { LatLon, travel } from '@storm/core/geo/point';
@@ -87,23 +88,51 @@ function textOf({ event, headline, description, instruction, parameter }: Info):
   };
 }
 
-function readAlert(raw: unknown): Message | undefined {
-  const { identifier, sender, sent, status, msgType, scope, references, info: infos } = Alert.parse(raw);
+/** The blocks that are each an alert of their own, with the Spanish one that goes with each. */
+function blocksOf(infos: Info[]): { info: Info; spanish: Info | undefined }[] {
+  const english = infos.filter(({ language }) => /^(en|$)/i.test(language));
+  const spanish = infos.filter(({ language }) => /^es/i.test(language));
+  const own = english.length ? english : infos.filter(({ language }) => language === infos[0]!.language);
+  const shapesOf = ({ area }: Info): unknown =>
+    area.map(({ polygon, circle, geocode }) => [polygon, circle, geocode]);
+  const isAlike = (a: Info, b: Info): boolean => isDeepStrictEqual(shapesOf(a), shapesOf(b));
+  return own.map((info) => {
+    if (own.length === 1) return { info, spanish: spanish[0] };
+    // Another area's words would be worse than English ones.
+    const [peers, twins] = [own, spanish].map((blocks) => blocks.filter((other) => isAlike(other, info)));
+    return { info, spanish: peers!.length === twins!.length ? twins![peers!.indexOf(info)] : undefined };
+  });
+}
+
+function readAlert(raw: unknown): Message[] | undefined {
+  const alert = Alert.parse(raw);
+  const { sender, status, msgType, scope, info: infos } = alert;
   const isPublic = status === 'Actual' && ['Public', ''].includes(scope);
   if (!isPublic || sender === WEATHER_SERVICE || !['Alert', 'Update', 'Cancel'].includes(msgType))
     return undefined;
   if (!infos.length && msgType !== 'Cancel') throw new Error('an alert has no text');
 
-  const info = infos.find(({ language }) => /^(en|$)/i.test(language)) ?? infos[0] ?? Info.parse({});
-  const spanish = infos.find(({ language }) => /^es/i.test(language));
+  const blocks = blocksOf(infos.length ? infos : [Info.parse({})]);
+  return blocks.flatMap(({ info, spanish }, index) => readBlock(alert, info, spanish, index + 1) ?? []);
+}
+
+function readBlock(
+  alert: z.infer<typeof Alert>,
+  info: Info,
+  spanish: Info | undefined,
+  number: number,
+): Message | undefined {
+  const { identifier, sender, sent, msgType, references } = alert;
   const text = { ...textOf(info), event: info.event || 'Civil Emergency Message' };
   const codes = valuesOf(info.eventCode, 'SAME');
-  if (isLeftOut(text, codes)) return undefined;
+  const phoneTexts = ['CMAMtext', 'CMAMlongtext'].flatMap((name) => valuesOf(info.parameter, name));
+  const coding = { codes, responses: info.responseType, phoneTexts };
+  if (isLeftOut(text, coding)) return undefined;
 
   return toMessage({
     alert: {
       ...text,
-      id: identifier,
+      id: number > 1 ? `${identifier}#${number}` : identifier,
       severity: info.severity,
       damageThreat: null,
       source: 'emergency_mgmt',
@@ -122,6 +151,8 @@ function readAlert(raw: unknown): Message | undefined {
     ends: msgType === 'Cancel' ? 'cancelled' : null,
     references: referencedIds(references),
     zones: [],
+    coding,
+    ...(number > 1 && { block: { of: identifier, number } }),
     countyCodes: info.area.flatMap(({ geocode }) => valuesOf(geocode, 'SAME')),
     codedAsEvacuation: codes.includes('EVI') || info.responseType.includes('Evacuate'),
   });
@@ -138,5 +169,5 @@ export function readIpawsFeed(reply: Uint8Array): IpawsFeed {
   const rejected: string[] = [];
   const { alerts } = feed.data;
   const messages = convertEach(alerts ? alerts.alert : [], readAlert, (reason) => void rejected.push(reason));
-  return { messages, rejected };
+  return { messages: messages.flat(), rejected };
 }

@@ -84,7 +84,12 @@ function readFeature(raw: unknown): Message | undefined {
   // A tsunami test has the real event's name and severity.
   if (given.status !== 'Actual' || vtec?.isOperational === false) return undefined;
   const isCivil = !vtec && (parameters['EAS-ORG']?.[0] ?? 'WXR') !== 'WXR';
-  if (!vtec && isLeftOut(given, eventCode.SAME)) return undefined;
+  const coding = {
+    codes: eventCode.SAME,
+    responses: given.response ? [given.response] : [],
+    phoneTexts: [...(parameters.CMAMtext ?? []), ...(parameters.CMAMlongtext ?? [])],
+  };
+  if (!vtec && isLeftOut(given, coding)) return undefined;
 
   const id = given.id ?? address?.split('/').at(-1);
   const sent = given.sent ?? given.effective;
@@ -125,6 +130,7 @@ function readFeature(raw: unknown): Message | undefined {
       ...(vtec ? [] : referencedIds(parameters.expiredReferences?.[0] ?? '')),
     ],
     zones: zonesOf(given),
+    ...(isCivil && { coding }),
     countyCodes: given.geocode.SAME,
     codedAsEvacuation: eventCode.SAME.includes('EVI') || given.response === 'Evacuate',
   });

@@ -1,0 +1,35 @@
+import { boundsAround, boundsOf, overlaps, type Bounds } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
+import type { Order } from '@storm/core/orders/order';
+import { countyNamed } from '@storm/florida/counties';
+import { outlineOf } from '@storm/florida/county-outlines';
+
+/** Further than a county's waters reach. The phone settles which county it is in. */
+const REACH_KM = 15;
+
+/** Finds the orders that may bear on a phone's places, so that neighbours share one reply. */
+export class NearbyOrders {
+  readonly #orders: readonly Order[];
+  readonly #counties: { name: string; bounds: Bounds }[];
+
+  constructor(orders: readonly Order[]) {
+    this.#orders = orders;
+    this.#counties = [...new Set(orders.flatMap(({ counties }) => counties))].flatMap((name) => {
+      const county = countyNamed(name);
+      return county ? { name, bounds: boundsOf(outlineOf(county)) } : [];
+    });
+  }
+
+  /** Those that have an order. */
+  countiesNear(points: LatLon[]): string[] {
+    if (!this.#counties.length) return [];
+    const boxes = points.map((point) => boundsAround(point, REACH_KM));
+    return this.#counties
+      .filter(({ bounds }) => boxes.some((box) => overlaps(box, bounds)))
+      .map(({ name }) => name);
+  }
+
+  of(counties: string[]): Order[] {
+    return this.#orders.filter((order) => order.counties.some((name) => counties.includes(name)));
+  }
+}
