@@ -8,6 +8,18 @@ import { savedWith } from './places.mjs';
 export const NOW = '2024-10-09T20:50:00.000Z';
 export const FRESH = { state: 'fresh', checkedAt: NOW };
 
+const REFUSAL = Symbol('refusal');
+
+/** A reply for `serve` with an error's status and headers. Like a proxy's, its body is not JSON. */
+export const refusal = (status, headers = {}) => ({
+  [REFUSAL]: {
+    ok: false,
+    status,
+    headers: new Map(Object.entries(headers)),
+    json: async () => JSON.parse('<html>'),
+  },
+});
+
 /**
  * Stands in for the server: `{ '/route': reply }`, where a reply is JSON or `({ query, body }) =>` JSON.
  * Any other route fails as if offline. Change the returned `routes` to change the answers.
@@ -21,6 +33,7 @@ export function serve(given = {}) {
     requests.push(request);
     if (!(path in routes)) throw new TypeError('Network request failed');
     const reply = typeof routes[path] === 'function' ? await routes[path](request) : routes[path];
+    if (reply?.[REFUSAL]) return reply[REFUSAL];
     return {
       ok: true,
       status: reply === undefined ? 204 : 200,

@@ -5,5 +5,6 @@ let loading: Promise<unknown> | undefined;
 
 /** Reads what is stored on the device. The app awaits it before its first screen, and so must a background task. */
 export async function loadStoredData(): Promise<void> {
-  await (loading ??= Promise.all([loadSavedValues(), loadReplyCache()]));
+  // Replies can be fetched again, so a fault in them must not start the app before its places are read.
+  await (loading ??= Promise.all([loadSavedValues(), loadReplyCache().catch(() => {})]));
 }

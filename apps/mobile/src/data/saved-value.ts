@@ -1,7 +1,8 @@
 import { atom, getDefaultStore, type Atom } from 'jotai';
 import pLimit from 'p-limit';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { database, type Entry } from './database.ts';
+import { salvage, upgrade, type Salvaged } from './salvage.ts';
 
 const entriesAtom = atom<ReadonlyMap<string, Entry>>(new Map());
 /** Changes that storage would not take. They stand in for what is stored until they are written. */
@@ -46,11 +47,23 @@ export interface SavedValueRules<Value> {
   upgrades?: ((older: never) => unknown)[];
 }
 
+type Reader<Value = unknown> = (entry: Partial<Entry>) => Salvaged<Value>;
+
+/** By key. A value has one from when its module is first used. */
+const readers = new Map<string, Reader>();
+const readerCountAtom = atom(0);
+
+/** Before a value that could not be read whole is written over, it is copied to `KEY/aside/REVISION` for good. */
+const ASIDE = '/aside/';
+
 const inTurn = pLimit(1);
 
 async function write(key: string, changed: (entry?: Entry) => Entry): Promise<void> {
   const { saved } = await database();
   const document = await saved.findOne(key).exec();
+  if (document && readers.get(key)!(document).lost.length) {
+    await saved.upsert({ ...document.toJSON(), key: key + ASIDE + document.revision });
+  }
   await (document ? document.modify((entry) => ({ ...entry, ...changed(entry) })) : saved.insert(changed()));
   await saved.find().exec();
   getDefaultStore().set(heldAtom, (held) =>
@@ -72,18 +85,25 @@ export function savedValue<Value>({
   initial,
   upgrades = [],
 }: SavedValueRules<Value>): SavedValue<Value> {
-  function read({ json, stamp }: Partial<Entry>): Value {
-    if (json === undefined) return initial;
-    const upgraded = upgrades.slice(stamp).reduce((value, step) => step(value as never), JSON.parse(json));
-    const result = schema.safeParse(upgraded);
-    return result.success ? result.data : initial;
-  }
+  const read: Reader<Value> = ({ json, stamp }) => {
+    if (json === undefined) return { value: initial, lost: [] };
+    try {
+      const upgraded = upgrade(JSON.parse(json), upgrades.slice(stamp));
+      const { value, lost } = salvage(upgraded.value, schema, initial);
+      return { value, lost: [...upgraded.lost, ...lost] };
+    } catch {
+      return { value: initial, lost: [json] };
+    }
+  };
+  readers.set(key, read);
+  // Not at once, because a module's first use can be in the middle of a render.
+  void Promise.resolve().then(() => getDefaultStore().set(readerCountAtom, readers.size));
 
   async function save(change: (value: Value) => Value): Promise<void> {
     const store = getDefaultStore();
     const changed = (entry: Partial<Entry> = {}): Entry => ({
       key,
-      json: JSON.stringify(schema.parse(change(read(store.get(heldAtom).get(key) ?? entry)))),
+      json: JSON.stringify(schema.parse(change(read(store.get(heldAtom).get(key) ?? entry).value))),
       stamp: upgrades.length,
     });
     await write(key, changed).catch(() => {
@@ -106,11 +126,43 @@ export function savedValue<Value>({
   const entryAtom = atom((get) => get(heldAtom).get(key) ?? get(entriesAtom).get(key));
   const jsonAtom = atom((get) => get(entryAtom)?.json);
   const stampAtom = atom((get) => get(entryAtom)?.stamp);
-  const valueAtom = atom((get) => read({ json: get(jsonAtom), stamp: get(stampAtom) }));
+  const valueAtom = atom((get) => read({ json: get(jsonAtom), stamp: get(stampAtom) }).value);
   return {
     atom: valueAtom,
     get: () => getDefaultStore().get(valueAtom),
     set: (value) => update(() => value),
     update,
   };
+}
+
+/** The stored texts whose loss the user has been told of. */
+const acknowledged = savedValue<string[]>({ key: 'unread-seen', schema: z.array(z.string()), initial: [] });
+
+/** A stored value that could not be read whole. */
+export interface Unread {
+  key: string;
+  json: string;
+  /** Of the records that had to go, such as places. */
+  names: string[];
+}
+
+const Named = z.union([
+  z.object({ name: z.string() }).transform(({ name }) => name),
+  z.object({ label: z.string() }).transform(({ label }) => label),
+]);
+
+/** What the user has yet to be told of, whether it is still in its place or has been set aside. */
+export const unreadAtom = atom((get): Unread[] => {
+  get(readerCountAtom);
+  const seen = get(acknowledged.atom);
+  return [...get(entriesAtom).values()].flatMap((entry) => {
+    const key = entry.key.split(ASIDE)[0]!;
+    const lost = seen.includes(entry.json) ? [] : (readers.get(key)?.(entry).lost ?? []);
+    const names = lost.flatMap((part) => Named.safeParse(part).data ?? []);
+    return lost.length ? [{ key, json: entry.json, names }] : [];
+  });
+});
+
+export function acknowledgeUnread(unread: Unread[]): Promise<boolean> {
+  return acknowledged.update((seen) => [...seen, ...unread.map(({ json }) => json)]);
 }

@@ -25,6 +25,8 @@ async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
     areSavedValuesLoaded,
     saveHeldValues,
     failedSaveAtom,
+    unreadAtom,
+    acknowledgeUnread,
   } = require('./saved-value.ts');
   const cache = require('./reply-cache.ts');
   await Promise.allSettled([loadSavedValues(), cache.loadReplyCache()]);
@@ -35,6 +37,9 @@ async function start({ disk = join(folder, `${++starts}.db`), rules } = {}) {
     failures,
     isLoaded: areSavedValuesLoaded(),
     saveHeldValues,
+    acknowledgeUnread: () => acknowledgeUnread(store.get(unreadAtom)),
+    unread: () => store.get(unreadAtom).map(({ key, names }) => ({ key, names })),
+    saved: async () => (await require('./database.ts').database()).saved,
     list: savedValue({ key: 'list', schema: z.array(z.string()), initial: [], ...rules?.(z) }),
   };
 }
@@ -111,6 +116,64 @@ test("an older release's value is upgraded, once", async () => {
     { label: 'water' },
     { label: 'radio' },
   ]);
+});
+
+describe('a stored value that no longer fits its rules', () => {
+  const [HOME, WORK] = ['Home', 'Work'].map((name) => ({ name, lat: 28 }));
+  const BROKEN = { name: 'Beach', lat: null };
+  const places = (z) => ({ schema: z.array(z.object({ name: z.string(), lat: z.number() })) });
+
+  async function startWith(json, rules = places) {
+    await (await (await start()).saved()).insert({ key: 'list', json, stamp: 0 });
+    return start({ disk: diskNow(), rules });
+  }
+  const storedTexts = async ({ saved }) => (await (await saved()).find().exec()).map(({ json }) => json);
+
+  test('keeps the records that can be read, and no later save destroys the rest', async () => {
+    const json = JSON.stringify([HOME, BROKEN, WORK]);
+    const { list, unread } = await startWith(json);
+    expect(list.get()).toEqual([HOME, WORK]);
+    expect(unread()).toEqual([{ key: 'list', names: ['Beach'] }]);
+    await list.update((kept) => kept.slice(1));
+    await list.set([]);
+    const later = await start({ disk: diskNow(), rules: places });
+    expect(await storedTexts(later)).toContain(json);
+    expect(later.unread()).toEqual([{ key: 'list', names: ['Beach'] }]);
+  });
+
+  test('is told until the user has seen it, and then not again', async () => {
+    const first = await startWith(JSON.stringify([HOME, BROKEN]));
+    await first.acknowledgeUnread();
+    expect(first.unread()).toEqual([]);
+    await first.list.set([WORK]);
+    expect((await start({ disk: diskNow(), rules: places })).unread()).toEqual([]);
+  });
+
+  test('that is not JSON is set aside too', async () => {
+    const phone = await startWith('[{"name":"Ho');
+    expect([phone.list.get(), phone.unread()]).toEqual([[], [{ key: 'list', names: [] }]]);
+    await phone.list.set([WORK]);
+    expect(await storedTexts(phone)).toContain('[{"name":"Ho');
+  });
+
+  test('is not written over while a full disk has no room to set it aside', async () => {
+    const json = JSON.stringify([HOME, { ...BROKEN, name: LONG }]);
+    const phone = await startWith(json);
+    globalThis.phoneSqlite.pragma('max_page_count = 1');
+    await phone.list.set([WORK]);
+    expect(await storedTexts(phone)).toEqual([json]);
+    globalThis.phoneSqlite.pragma('max_page_count = 100000');
+    await phone.saveHeldValues();
+    expect((await storedTexts(phone)).sort()).toEqual([json, JSON.stringify([WORK])]);
+  });
+
+  test('loses only the record on which an upgrade fails', async () => {
+    const { list, unread } = await startWith(JSON.stringify([HOME, null, WORK]), (z) => ({
+      schema: z.array(z.string()),
+      upgrades: [(older) => older.map(({ name }) => name)],
+    }));
+    expect([list.get(), unread()]).toEqual([['Home', 'Work'], [{ key: 'list', names: [] }]]);
+  });
 });
 
 const reply = (text, minute) => ({

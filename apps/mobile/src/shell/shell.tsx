@@ -16,6 +16,7 @@ import { ToastHost } from '@/ui/toast.tsx';
 import { useEndOfPreview } from './preview/use-preview';
 import { ServerStrip } from './server-strip.tsx';
 import { toastTroubles } from './trouble-toasts.ts';
+import { UnreadNotice } from './unread-notice.tsx';
 
 const UPKEEP_RETRY_MS = { first: 2 * SECOND, most: MINUTE };
 
@@ -60,6 +61,7 @@ function Screens(): ReactNode {
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
           <ServerStrip />
           <NewWarningBanner />
+          <UnreadNotice />
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
         </SafeAreaView>
         <ToastHost />
