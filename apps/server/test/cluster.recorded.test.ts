@@ -89,7 +89,7 @@ test('while the database is down, every read still has the last data', async () 
       expect(
         (await (await fetch(`${url}/alerts?${TAMPA}`)).json()).alerts.map(({ event }) => event),
       ).toContain('Hurricane Warning');
-      expect((await fetch(`${url}/radar/tiles/not-loaded/7/34/53.png`)).status).toBe(429);
+      expect((await fetch(`${url}/radar/tiles/not-loaded/7/34/53.png`)).status).toBe(503);
     }
   } finally {
     database.resume();

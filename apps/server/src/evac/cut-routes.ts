@@ -11,7 +11,7 @@ import { positionIn, tileAt, type Tile } from '@storm/core/geo/tile';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Api } from '../http/api.ts';
-import { HttpError } from '../http/errors.ts';
+import { BUSY } from '../http/errors.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { numberParam, PointQuery } from '../http/query.ts';
 import { sendBytes } from '../http/send-bytes.ts';
@@ -41,9 +41,7 @@ const TileParams = z
   });
 
 function refuseWhenBusy(error: Error): never {
-  throw /queue/i.test(error.message)
-    ? new HttpError(429, 'too_many_requests', 'The server is busy. Try again in a moment.')
-    : error;
+  throw /queue/i.test(error.message) ? BUSY : error;
 }
 
 export function addTileRoute(api: Api, layers: Layers, cutter: Cutter): void {
@@ -138,6 +136,7 @@ export function addPackRoute(api: Api, layers: Layers, cutter: Cutter): void {
   api.get(
     '/evac/pack',
     {
+      config: { isCostly: true },
       schema: {
         tags,
         summary: 'The zones, routes and shelters around a point, to keep offline',

@@ -26,6 +26,7 @@ export function addAnswerRoutes(api: Api, facts: Facts): void {
   api.get(
     '/evac',
     {
+      config: { isCostly: true },
       schema: {
         tags,
         summary: 'Zone, surge, orders, routes and shelters for a point',
@@ -46,6 +47,7 @@ export function addAnswerRoutes(api: Api, facts: Facts): void {
   api.get(
     '/evac/drive',
     {
+      config: { isCostly: true },
       schema: {
         tags,
         summary: 'A destination, and the warnings and closures on the way',

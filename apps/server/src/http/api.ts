@@ -12,8 +12,16 @@ import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { readEnv, wholeNumber } from '../settings.ts';
 import { errorHandler, HttpError, refuseUnreadable } from './errors.ts';
-import { limitRequests } from './rate-limit.ts';
+import { putWarningsFirst } from './overload.ts';
+import { limitRequests, USUAL_REQUESTS_PER_SECOND } from './rate-limit.ts';
 import { NO_SNIFFING } from './send-bytes.ts';
+import { Traffic } from './traffic.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    traffic: Traffic;
+  }
+}
 
 /** Routes declare zod schemas, which validate requests and generate /openapi.json. */
 export type Api = FastifyInstance<
@@ -38,13 +46,13 @@ const SETTINGS = {
       'expected addresses, ranges, "loopback" or "uniquelocal"',
     )
     .optional(),
-  // A carrier can put a whole town behind one address, and one radar loop is hundreds of tiles.
-  REQUESTS_PER_SECOND: wholeNumber(1, 1_000_000).default(2000),
+  REQUESTS_PER_SECOND: wholeNumber(1, 1_000_000).default(USUAL_REQUESTS_PER_SECOND),
 };
 
 export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env' | 'clock'>): Promise<Api> {
   const { TRUST_PROXY, REQUESTS_PER_SECOND } = readEnv(env, SETTINGS);
-  const onError = errorHandler(log);
+  const traffic = new Traffic(log, clock);
+  const onError = errorHandler(log, traffic);
   // Fastify's own logger stays off: it would write addresses, and those hold coordinates.
   const api = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
@@ -57,7 +65,13 @@ export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env'
     reply.header(...NO_SNIFFING);
     done(null, payload);
   });
+  api.decorate('traffic', traffic);
+  api.addHook('onRequest', (request, _, done) => {
+    traffic.noteIfProxyIsUntrusted(request);
+    done();
+  });
   api.addHook('onRequest', limitRequests(REQUESTS_PER_SECOND, clock));
+  await putWarningsFirst(api, clock);
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(onError);
@@ -69,6 +83,6 @@ export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env'
     transform: jsonSchemaTransform,
     transformObject: jsonSchemaTransformObject,
   });
-  api.get('/openapi.json', { schema: { hide: true } }, () => api.swagger());
+  api.get('/openapi.json', { config: { isCostly: true }, schema: { hide: true } }, () => api.swagger());
   return api;
 }

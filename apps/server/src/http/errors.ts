@@ -3,18 +3,31 @@ import type { Socket } from 'node:net';
 import type { ApiError } from '@storm/core/server-info';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
+import type { Traffic } from './traffic.ts';
 
 /** Throw it from a route to answer `{ code, message }`. The message says what to change. */
 export class HttpError extends Error {
   readonly statusCode: number;
   readonly code: string;
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(statusCode: number, code: string, message: string) {
+  constructor(
+    statusCode: number,
+    code: string,
+    message: string,
+    { retryAfterSeconds }: { retryAfterSeconds?: number } = {},
+  ) {
     super(message);
     this.statusCode = statusCode;
     this.code = code;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+/** For a costly read that there is no room for. It is never an answer: the app asks again. */
+export const BUSY = new HttpError(503, 'busy', 'The server is busy. Try again in a few seconds.', {
+  retryAfterSeconds: 5,
+});
 
 const CODES: Record<number, string> = {
   403: 'forbidden',
@@ -58,11 +71,20 @@ export function refuseUnreadable({ code = '' }: NodeJS.ErrnoException, socket: S
 
 export function errorHandler(
   log: Logger,
+  traffic: Traffic,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, request, reply) => {
     const status = error.statusCode && error.statusCode >= 400 ? error.statusCode : 500;
+    if (status === 429) traffic.noteRefusal('overLimit', request);
+    else if (error === BUSY) traffic.noteRefusal('shed', request);
     // The route's pattern, never the address: that can hold coordinates.
-    if (status >= 500) log.error({ route: request.routeOptions.url, err: error }, 'A request failed');
+    else if (status >= 500) log.error({ route: request.routeOptions.url, err: error }, 'A request failed');
+    if (error instanceof HttpError && error.retryAfterSeconds) {
+      reply.headers({
+        'retry-after': error.retryAfterSeconds,
+        'access-control-expose-headers': 'retry-after',
+      });
+    }
     void reply.code(status).header('cache-control', 'no-store').send(explain(error, status));
   };
 }

@@ -134,3 +134,15 @@ test('a drill offers the app only its mailbox, and says DRILL', async () => {
   expect(messages.filter(({ title }) => !title.startsWith('DRILL: '))).toEqual([]);
   expect((await server.post('/devices/mailbox', { pushToken })).json()).toEqual({ messages: [] });
 });
+
+test('ten thousand phones behind one address may each register twice in a minute', async () => {
+  const server = await pushServer();
+  const payload = { pushToken: tokenOf('ana'), locations: [] };
+  const reply = await server.api.inject({
+    method: 'POST',
+    url: '/devices',
+    remoteAddress: '192.0.2.1',
+    payload,
+  });
+  expect(Number(reply.headers['x-ratelimit-remaining'])).toBeGreaterThanOrEqual(20_000);
+});

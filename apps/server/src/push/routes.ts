@@ -92,9 +92,9 @@ function routeRegistration(api: Api, machinery: Machinery): void {
 
 export async function routeDevices({ api, env }: Context, machinery: Machinery): Promise<void> {
   const { providers, webPushKey, settings, db, clock } = machinery;
-  // A carrier can put a whole town behind one address, and a storm makes everyone open the app at once.
+  // A carrier can put ten thousand phones behind one address, and a storm makes them all register at once.
   const { REGISTRATIONS_PER_MINUTE } = readEnv(env, {
-    REGISTRATIONS_PER_MINUTE: wholeNumber(1, 100_000_000).default(6000),
+    REGISTRATIONS_PER_MINUTE: wholeNumber(1, 100_000_000).default(30_000),
   });
   await api.register(async (scope) => {
     await scope.register(rateLimit, {

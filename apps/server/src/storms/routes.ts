@@ -1,5 +1,6 @@
 import { StormsReply, type Outlook } from '@storm/core/storms/storm';
 import { floorTo, MINUTE } from '@storm/core/time';
+import type { FastifyRequest } from 'fastify';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
 import { derived } from '../derived.ts';
@@ -19,7 +20,8 @@ export function serveStormRoutes(
     querystring: OptionalPointQuery,
     response: { 200: StormsReply },
   };
-  api.get('/storms', { schema }, (request, reply) => {
+  const config = { isCostly: ({ query }: FastifyRequest) => 'lat' in (query as object) };
+  api.get('/storms', { config, schema }, (request, reply) => {
     const point = pointOf(request.query);
     // An impact moves with the clock, so it is worked out again each minute.
     const cache = cacheFor(storms.all(), outlook(), alerts.active(), floorTo(clock.now(), MINUTE));

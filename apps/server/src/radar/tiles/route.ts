@@ -5,7 +5,7 @@ import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../../context.ts';
-import { HttpError } from '../../http/errors.ts';
+import { BUSY, HttpError } from '../../http/errors.ts';
 import { sendBytes } from '../../http/send-bytes.ts';
 import type { BaronFrame } from '../../sources/baron/radar.ts';
 import type { FrameStore } from '../frame-store.ts';
@@ -40,7 +40,7 @@ function tileOf(params: z.infer<typeof Params>): Tile {
 }
 
 function askAgain(): never {
-  throw new HttpError(429, 'too_many_requests', 'Ask for this tile again shortly.');
+  throw BUSY;
 }
 
 export function serveTiles({ api, workers }: Context, layers: Layers, frames: FrameStore): void {
@@ -67,7 +67,7 @@ export function serveTiles({ api, workers }: Context, layers: Layers, frames: Fr
 
   function fromNoaa(id: string, tile: Tile, palette: Palette): Promise<Buffer | undefined> {
     return cached(keyOf(id, tile, palette), async () => {
-      // While the database is away, the proxy would take a 5xx for a sick process.
+      // A frame that is not in memory has to wait for the database to come back.
       const frame = await frames.read(id).catch(askAgain);
       return (
         frame && Buffer.from((await renderer.run('render', { id, bytes: frame.bytes, tile, palette })).buffer)
