@@ -1,6 +1,8 @@
+import { roundPoint } from '@storm/core/geo/point';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { COUNTIES, countyNamed } from './counties.ts';
-import { countyAt, timeZoneAt } from './county-outlines.ts';
+import { countiesAt, countyAt, timeZoneAt } from './county-outlines.ts';
 import { nearestTown, TOWNS } from './towns.ts';
 
 test('there are 67 counties, and each has a town', () => {
@@ -32,6 +34,36 @@ test.each([
   ['the open Gulf', 27, -84, undefined],
 ])('the county at %s', (_, lat, lon, name) => {
   expect(countyAt({ lat, lon })?.name).toBe(name);
+});
+
+// Corners of the counties' own evacuation zones, or a few steps inside them.
+test.each([
+  [30.7665, -87.3, 'Escambia'],
+  [29.3905, -81.4535, 'Flagler'],
+  [29.6595, -81.2468, 'St. Johns'],
+])('%s,%s, near a county line, may be in %s', (lat, lon, name) => {
+  expect(countiesAt({ lat, lon }).map((county) => county.name)).toContain(name);
+});
+
+test('a point has a second county only where the line is too close to call', () => {
+  // Hillsborough's straight northern line, with Pasco, runs along 28.171.
+  const names = (lat) => countiesAt({ lat, lon: -82.3001 }).map(({ name }) => name);
+  expect([28.1661, 28.1708, 28.1718, 28.1761].map(names)).toEqual([
+    ['Hillsborough'],
+    ['Hillsborough', 'Pasco'],
+    ['Pasco', 'Hillsborough'],
+    ['Pasco'],
+  ]);
+  expect(countiesAt({ lat: 27, lon: -84 })).toEqual([]);
+});
+
+test('a rounded point has every county that a point of its cell has first', () => {
+  const steps = (min, max) =>
+    fc.integer({ min: Math.round(min * 1e5), max: Math.round(max * 1e5) }).map((step) => step / 1e5);
+  const property = fc.property(steps(28.168, 28.175), steps(-82.7, -82), (lat, lon) => {
+    expect(countiesAt(roundPoint({ lat, lon }))).toContain(countyAt({ lat, lon }));
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
 test('the time line runs through Gulf County, and agrees with every town', () => {

@@ -1,25 +1,50 @@
+import { decodePath } from '@storm/core/evac/path-codec';
 import { containsIndexed } from '@storm/core/geo/banded-area';
-import { boundsAround, boundsOf, contains, nearestOn, overlaps, type Area } from '@storm/core/geo/geometry';
-import type { LatLon } from '@storm/core/geo/point';
+import {
+  boundsAround,
+  boundsOf,
+  contains,
+  nearestOn,
+  overlaps,
+  type Area,
+  type Bounds,
+} from '@storm/core/geo/geometry';
+import { isRounded, type LatLon } from '@storm/core/geo/point';
 import { COUNTIES, type County } from './counties.ts';
+import lines from './generated/county-lines.ts';
 import table from './generated/county-outlines.ts';
-import { TIME_ZONES } from './tables.ts';
+import { nearnessTo } from './nearness.ts';
+import { LINE_STEPS_PER_DEGREE, TIME_ZONES } from './tables.ts';
 
 /** A beach, bridge, key or boat this close to a county belongs to it. */
 const OFFSHORE_KM = 12;
-/** The outlines are good to about this, so a point further across a land border is in another state. */
+/** Rivers and bays make much of the state line, so only a point further across it is in another state. */
 const BORDER_KM = 0.5;
+/** How far a county line may be from where we have it, as measured against the counties' own zone maps. */
+const LINE_ERROR_KM = 0.12;
+/** From a rounded point to the corner of its cell. */
+const CELL_KM = 0.075;
 
-const SHAPES = COUNTIES.map((county) => {
-  const outline = outlineOf(county);
-  return { county, outline, bounds: boundsOf(outline) };
-});
-
+/** A sketch, for drawing: it can be a kilometre out. Ask `countyAt` which county a point is in. */
 export function outlineOf({ fips }: County): Area {
   return table.counties[fips]!;
 }
 
-function shapesWithin(km: number, point: LatLon): typeof SHAPES {
+interface Shape {
+  county: County;
+  land: Area;
+  bounds: Bounds;
+  /** Made on first need, since only the server asks. */
+  mayBeNear?: (point: LatLon) => boolean;
+}
+
+const SHAPES = COUNTIES.map((county): Shape => {
+  const coordinates = lines[county.fips]!.map((ring) => [decodePath(ring, LINE_STEPS_PER_DEGREE)]);
+  const land: Area = { type: 'MultiPolygon', coordinates };
+  return { county, land, bounds: boundsOf(land), mayBeNear: undefined };
+});
+
+function shapesWithin(km: number, point: LatLon): Shape[] {
   const around = boundsAround(point, km);
   return SHAPES.filter(({ bounds }) => overlaps(bounds, around));
 }
@@ -31,17 +56,37 @@ function bordersAnotherState({ lat, lon }: LatLon): boolean {
   return lon < -81.55 ? lat > 30.33 && (lat > 30.65 || lon > -85) : lat > 30.72;
 }
 
+/** The counties within `slackKm` of being the nearest to a point that is in none, nearest first. */
+function countiesOff(point: LatLon, slackKm: number): County[] {
+  const reachKm = bordersAnotherState(point) ? BORDER_KM : OFFSHORE_KM;
+  return shapesWithin(reachKm, point)
+    .map(({ county, land }) => ({ county, km: nearestOn(land, point).distanceKm }))
+    .sort((a, b) => a.km - b.km)
+    .filter(({ km }, _, [nearest]) => km < reachKm && km <= nearest!.km + slackKm)
+    .map(({ county }) => county);
+}
+
 /** Undefined outside Florida and its inshore waters. */
 export function countyAt(point: LatLon): County | undefined {
-  const inside = shapesWithin(0, point).find(({ outline }) => containsIndexed(outline, point));
-  if (inside) return inside.county;
-  let nearest: County | undefined;
-  let reachKm = bordersAnotherState(point) ? BORDER_KM : OFFSHORE_KM;
-  for (const { county, outline } of shapesWithin(reachKm, point)) {
-    const { distanceKm } = nearestOn(outline, point);
-    if (distanceKm < reachKm) [nearest, reachKm] = [county, distanceKm];
+  const inside = shapesWithin(0, point).find(({ land }) => containsIndexed(land, point));
+  return inside?.county ?? countiesOff(point, 0)[0];
+}
+
+/** The point's county, and then any other whose line is so near that the point may really be there. */
+export function countiesAt(point: LatLon): County[] {
+  const doubtKm = LINE_ERROR_KM + (isRounded(point) ? CELL_KM : 0);
+  const shapes = shapesWithin(doubtKm, point);
+  const inside = shapes.find(({ land }) => containsIndexed(land, point));
+  // On the water the line runs midway, and a step toward one shore is also a step away from the other.
+  if (!inside) return countiesOff(point, 2 * doubtKm);
+  const counties = [inside.county];
+  for (const shape of shapes) {
+    if (shape === inside) continue;
+    shape.mayBeNear ??= nearnessTo(shape.land, LINE_ERROR_KM + CELL_KM);
+    if (shape.mayBeNear(point) && nearestOn(shape.land, point).distanceKm <= doubtKm)
+      counties.push(shape.county);
   }
-  return nearest;
+  return counties;
 }
 
 /** Exact in Florida. Elsewhere it only tells Eastern from Central Time, by the Alabama line's longitude. */

@@ -1,4 +1,5 @@
 // The shapes of the modules under generated/.
+import type { EncodedPath } from '@storm/core/evac/path-codec';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 
@@ -17,6 +18,19 @@ export interface OutlineTable {
   /** By FIPS code. */
   counties: Record<string, Area>;
   centralTimeInGulf: Area;
+}
+
+/** About 20 m. */
+export const LINE_STEPS_PER_DEGREE = 5000;
+/** Each county's pieces of land, by FIPS code. */
+export type CountyLineTable = Record<string, EncodedPath[]>;
+
+export const COVERAGE_STEPS_PER_DEGREE = 1000;
+export interface CoverageTable {
+  /** The states and territories, out to the edge of the territorial sea. */
+  territory: EncodedPath[];
+  /** Circles along that edge. Each stops short of any other country's waters. */
+  waters: [lat: number, lon: number, reachKm: number][];
 }
 
 export const TIME_ZONES = { E: 'America/New_York', C: 'America/Chicago' } as const;

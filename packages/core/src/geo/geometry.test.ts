@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { boundsAround, contains, distanceToKm, toPosition } from './geometry.ts';
+import { boundsAround, contains, distanceToKm, intersects, toPosition } from './geometry.ts';
 import { bearingDegrees, compassPoint, distanceKm, travel } from './point.ts';
 
 const tampa = { lat: 27.95, lon: -82.46 };
@@ -41,4 +41,26 @@ test('containment agrees with turf, also for rings that cross themselves', () =>
 test('distance is measured to a line, not to its corners', () => {
   const road = { type: 'LineString', coordinates: [toPosition({ lat: 28.05, lon: -83 }), [-82, 28.05]] };
   expect(distanceToKm(road, tampa)).toBeCloseTo(11.12, 2);
+});
+
+test('areas intersect when they cross, touch or one holds the other, but not through a hole', () => {
+  const ring = (west, south, east, north) => [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+  ];
+  const area = (...rings) => ({ type: 'Polygon', coordinates: rings });
+  const frame = area(ring(0, 0, 10, 10), ring(3, 3, 7, 7));
+  const cases = [
+    [ring(-5, 1, 15, 2), true],
+    [ring(1, 1, 2, 2), true],
+    [ring(-5, -5, 15, 15), true],
+    [ring(10, 2, 12, 4), true],
+    [ring(4, 4, 6, 6), false],
+    [ring(11, 0, 12, 10), false],
+  ];
+  for (const [other, expected] of cases) {
+    expect([intersects(frame, area(other)), intersects(area(other), frame)]).toEqual([expected, expected]);
+  }
 });

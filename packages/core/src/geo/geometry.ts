@@ -139,3 +139,48 @@ export function distanceToKm(geometry: Geometry, from: LatLon): number {
   const isArea = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
   return isArea && contains(geometry, from) ? 0 : nearestOn(geometry, from).distanceKm;
 }
+
+/** Positive when `c` is to the left of the way from `a` to `b`. */
+const sideOf = (a: Position, b: Position, c: Position): number =>
+  (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
+
+export type Edge = [from: Position, to: Position];
+
+const boundsOfEdge = ([a, b]: Edge): Bounds => [
+  Math.min(a[0], b[0]),
+  Math.min(a[1], b[1]),
+  Math.max(a[0], b[0]),
+  Math.max(a[1], b[1]),
+];
+
+export function edgesMeet(first: Edge, second: Edge): boolean {
+  return (
+    sideOf(first[0], first[1], second[0]) * sideOf(first[0], first[1], second[1]) <= 0 &&
+    sideOf(second[0], second[1], first[0]) * sideOf(second[0], second[1], first[1]) <= 0 &&
+    overlaps(boundsOfEdge(first), boundsOfEdge(second))
+  );
+}
+
+/** The edges of an outline that may pass through a box. */
+export function edgesIn(area: Area, [west, south, east, north]: Bounds): Edge[] {
+  const edges: Edge[] = [];
+  for (const ring of pathsOf(area)) {
+    for (let i = 0, previous = ring.length - 1; i < ring.length; previous = i++) {
+      const [a, b] = [ring[previous]!, ring[i]!];
+      if (Math.max(a[0], b[0]) < west || Math.min(a[0], b[0]) > east) continue;
+      if (Math.max(a[1], b[1]) >= south && Math.min(a[1], b[1]) <= north) edges.push([a, b]);
+    }
+  }
+  return edges;
+}
+
+/** Whether two areas have any point in common. It is quickest with the simpler one second. */
+export function intersects(area: Area, other: Area): boolean {
+  const bounds = boundsOf(other);
+  const [edges, otherEdges] = [edgesIn(area, bounds), edgesIn(other, bounds)];
+  return (
+    edges.some(([from]) => contains(other, toLatLon(from))) ||
+    edges.some((edge) => otherEdges.some((otherEdge) => edgesMeet(edge, otherEdge))) ||
+    polygonsOf(other).some(([outer]) => outer?.[0] && contains(area, toLatLon(outer[0])))
+  );
+}

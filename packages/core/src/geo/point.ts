@@ -53,3 +53,12 @@ export function compassPoint(bearing: number): CompassPoint {
 export function roundPoint({ lat, lon }: LatLon): LatLon {
   return { lat: Math.round(lat * 1000) / 1000, lon: Math.round(lon * 1000) / 1000 };
 }
+
+/** How far a rounded point's cell reaches from it, in each of the four directions. */
+export const HALF_CELL_DEGREES = 0.0005;
+
+/** A point of three decimals or fewer stands for all that round to it. One with more is taken as given. */
+export function isRounded(point: LatLon): boolean {
+  const { lat, lon } = roundPoint(point);
+  return lat === point.lat && lon === point.lon;
+}
