@@ -38,11 +38,11 @@ async function renewSubscription({ oldSubscription, newSubscription }) {
     newSubscription ?? (await self.registration.pushManager.subscribe(oldSubscription.options));
   const { endpoint, keys } = subscription.toJSON();
   const pushToken = `webpush:${JSON.stringify({ endpoint, keys })}`;
-  // The old record goes when the push service reports it gone, or when the app next opens.
+  // Naming the old token keeps the alerts in force from being pushed again.
   await fetch(kept.url, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ ...kept.record, pushToken }),
+    body: JSON.stringify({ ...kept.record, pushToken, previousToken: kept.record.pushToken }),
   });
 }
 

@@ -65,5 +65,7 @@ test('a subscription that the browser replaces is registered with the same place
     push: { 'push-record': { json: async () => ({ url: '/devices', record }) } },
   });
   await send('pushsubscriptionchange', { oldSubscription: { options: {} } });
-  expect(posts).toEqual([['/devices', { ...record, pushToken: 'webpush:{"endpoint":"next"}' }]]);
+  expect(posts).toEqual([
+    ['/devices', { ...record, pushToken: 'webpush:{"endpoint":"next"}', previousToken: 'old' }],
+  ]);
 });

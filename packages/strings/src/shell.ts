@@ -19,6 +19,8 @@ export const shellStrings = defineStrings({
     offline: 'Offline. Nothing is saved for this yet.',
     sourceDown: 'Could not check. The source is not answering.',
     updatedOffline: (when: string) => `Updated ${when}, offline`,
+    busy: 'The server is busy. Trying again.',
+    updatedBusy: (when: string) => `Updated ${when}. The server is busy, trying again.`,
     updatedChecking: (when: string) => `Updated ${when}, checking for newer`,
     updatedSourceDown: (when: string) => `Updated ${when}. A source is not answering.`,
     modes: { drill: 'DRILL. This weather is made up.', replay: 'Replay. This is not live weather.' },
@@ -50,6 +52,8 @@ export const shellStrings = defineStrings({
     offline: 'Sin conexión. Aún no hay nada guardado.',
     sourceDown: 'No se pudo comprobar. La fuente no responde.',
     updatedOffline: (when) => `Actualizado ${when}, sin conexión`,
+    busy: 'El servidor está ocupado. Reintentando.',
+    updatedBusy: (when) => `Actualizado ${when}. El servidor está ocupado, reintentando.`,
     updatedChecking: (when) => `Actualizado ${when}, buscando novedades`,
     updatedSourceDown: (when) => `Actualizado ${when}. Una fuente no responde.`,
     modes: {
@@ -84,6 +88,8 @@ export const shellStrings = defineStrings({
     offline: 'Pa gen koneksyon. Poko gen anyen ki anrejistre.',
     sourceDown: 'Nou pa t ka verifye. Sous la pa reponn.',
     updatedOffline: (when) => `Mete ajou ${when}, san koneksyon`,
+    busy: 'Sèvè a okipe. N ap eseye ankò.',
+    updatedBusy: (when) => `Mete ajou ${when}. Sèvè a okipe, n ap eseye ankò.`,
     updatedChecking: (when) => `Mete ajou ${when}, n ap chèche sa ki nouvo`,
     updatedSourceDown: (when) => `Mete ajou ${when}. Gen yon sous ki pa reponn.`,
     modes: {

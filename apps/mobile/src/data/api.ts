@@ -4,6 +4,7 @@ import { SECOND } from '@storm/core/time';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { z } from 'zod';
+import { unlessBusy } from './busy.ts';
 
 /** The web app is served by its server. A phone in development looks on the computer that runs Expo. */
 export const SERVER_URL: string =
@@ -15,7 +16,7 @@ export const SERVER_URL: string =
 /** Long enough for one bar of signal, short enough that a silent server soon reads as offline. */
 const TIMEOUT_MS = 12 * SECOND;
 
-/** The server understood and said no. Any other error means that it could not be reached or read. */
+/** The server understood and said no. Any error but this and `Busy` means that it could not be reached or read. */
 export class Refusal extends Error {
   readonly status: number;
   readonly code: string;
@@ -55,14 +56,16 @@ export async function callServer<Reply>({
   const timer = setTimeout(() => exchange.abort(), options.timeoutMs ?? TIMEOUT_MS);
   const known = lastPosted.get(path);
   try {
-    const response = await fetch(SERVER_URL + path, {
-      method: options.method ?? (body === undefined ? 'GET' : 'POST'),
-      signal: exchange.signal,
-      ...(body !== undefined && {
-        body: JSON.stringify(body),
-        headers: { 'content-type': 'application/json', ...(known && { 'if-none-match': known.etag }) },
+    const response = await unlessBusy(path, () =>
+      fetch(SERVER_URL + path, {
+        method: options.method ?? (body === undefined ? 'GET' : 'POST'),
+        signal: exchange.signal,
+        ...(body !== undefined && {
+          body: JSON.stringify(body),
+          headers: { 'content-type': 'application/json', ...(known && { 'if-none-match': known.etag }) },
+        }),
       }),
-    });
+    );
     const isUnchanged = response.status === 304;
     const reply = isUnchanged ? known?.reply : response.status === 204 ? undefined : await response.json();
     if (response.status >= 500) throw new Error(`The server answered ${response.status}`);

@@ -4,6 +4,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { createContext, use, useMemo } from 'react';
 import { callServer, type ApiRequest } from './api.ts';
+import { Busy, busyForMs } from './busy.ts';
 import { deviceNow, deviceNowAtom, isAhead, now } from './clock.ts';
 import { queryClient } from './query-client.ts';
 import { cachedReply, cacheReply } from './reply-cache.ts';
@@ -30,6 +31,10 @@ export interface ServerData<Reply> {
   freshness: Freshness;
   /** The last attempt did not reach the server. */
   offline: boolean;
+  /** The server turned the last attempt away for now. It is asked again as soon as it allows. */
+  busy: boolean;
+  /** One or the other, so make do with what the device holds. */
+  unanswered: boolean;
   /** The data is the server's present answer and no saved copy, so what it says of its own sources holds. */
   isLive: boolean;
   /** A request is under way and there is nothing current to show yet. */
@@ -42,6 +47,8 @@ const SOURCE_RETRY_MS = 30 * SECOND;
 /** A server that has just started has its data within moments. */
 const FIRST_DATA_RETRY_MS = 3 * SECOND;
 const FIRST_DATA_TRIES = 10;
+/** For a copy that no screen waits for. After these it is left to the next round of upkeep. */
+const BUSY_RETRIES = 5;
 
 const freshnessIn = (reply: unknown): Freshness | undefined =>
   (reply as { freshness?: Freshness })?.freshness;
@@ -60,7 +67,7 @@ function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: Se
     queryKey: ['server', request.path, request.body],
     async queryFn({ queryKey }): Promise<Reply> {
       const reply = await callServer(request).catch((error: unknown) => {
-        noteTrouble('server', request.path, error);
+        if (!(error instanceof Busy)) noteTrouble('server', request.path, error);
         throw error;
       });
       const state = freshnessIn(reply)?.state;
@@ -83,7 +90,9 @@ function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: Se
     // A warning can be issued in the few seconds that the app was away.
     refetchOnWindowFocus: refreshMs < MINUTE ? 'always' : true,
     refetchInterval({ state }) {
-      if (state.status === 'error') return Math.min(refreshMs, OFFLINE_RETRY_MS);
+      // An interval of 0 would never fire.
+      if (state.status === 'error')
+        return (busyForMs(request.path) ?? Math.min(refreshMs, OFFLINE_RETRY_MS)) || 1;
       const source = freshnessIn(state.data)?.state ?? 'fresh';
       if (source === 'unavailable' && state.dataUpdateCount < FIRST_DATA_TRIES) return FIRST_DATA_RETRY_MS;
       return source === 'fresh' ? refreshMs : Math.min(refreshMs, SOURCE_RETRY_MS);
@@ -101,7 +110,8 @@ export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true
     enabled: use(InFrontContext) && enabled,
   });
   // With no data, each new attempt clears the error. Times are not compared, because a clock can go back.
-  const offline = isError || (data === undefined && errorUpdateCount > 0);
+  const unanswered = isError || (data === undefined && errorUpdateCount > 0);
+  const busy = unanswered && busyForMs(query.path) !== undefined;
   // The last tick is old just after a resume.
   const time = Math.max(useAtomValue(deviceNowAtom), deviceNow());
   const outdated = time - dataUpdatedAt > query.refreshMs + MINUTE || isAhead(dataUpdatedAt, time);
@@ -110,17 +120,32 @@ export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true
     const own =
       data === undefined ? UNAVAILABLE : (freshnessIn(data) ?? { state: 'fresh', checkedAt: receivedAt });
     const freshness: Freshness =
-      own.state === 'fresh' && (offline || outdated) ? { ...own, state: 'stale' } : own;
-    const loading = isFetching && !offline && (data === undefined || outdated);
-    const isLive = data !== undefined && !offline && !outdated && !(data as { isKept?: true }).isKept;
-    return { data: data as Reply | undefined, freshness, offline, isLive, loading, refresh: refetch };
-  }, [data, dataUpdatedAt, offline, outdated, isFetching, refetch]);
+      own.state === 'fresh' && (unanswered || outdated) ? { ...own, state: 'stale' } : own;
+    const loading = isFetching && !unanswered && (data === undefined || outdated);
+    const isLive = data !== undefined && !unanswered && !outdated && !(data as { isKept?: true }).isKept;
+    const offline = unanswered && !busy;
+    return {
+      data: data as Reply | undefined,
+      freshness,
+      offline,
+      busy,
+      unanswered,
+      isLive,
+      loading,
+      refresh: refetch,
+    };
+  }, [data, dataUpdatedAt, unanswered, busy, outdated, isFetching, refetch]);
 }
 
 /** Renews the offline copy without a screen, unless it is younger than `refreshMs`. Never rejects. */
-export function keepServerData<Reply>(query: ServerQuery<Reply>): Promise<void> {
-  return queryClient.prefetchQuery({
+export async function keepServerData<Reply>(
+  query: ServerQuery<Reply>,
+  retries = BUSY_RETRIES,
+): Promise<void> {
+  await queryClient.prefetchQuery({
     ...optionsFor(query),
     staleTime: ({ state }) => staleAfter(query.refreshMs, state.dataUpdatedAt),
   });
+  const waitMs = busyForMs(query.path);
+  if (waitMs && retries) setTimeout(() => void keepServerData(query, retries - 1), waitMs);
 }

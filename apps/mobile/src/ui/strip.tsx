@@ -2,6 +2,7 @@ import { SPACE, type Tone } from '@storm/design/tokens';
 import { formatWhen } from '@storm/strings/format';
 import { shellStrings } from '@storm/strings/shell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +29,7 @@ export function Strip({ tone, icon, text }: { tone: Tone; icon: Glyph; text: str
 
 /** Says how old the data is whenever it is not current. Shows nothing otherwise. */
 export function FreshnessStrip({
-  of: { freshness, offline, loading },
+  of: { freshness, offline, busy, loading },
 }: {
   of: ServerData<unknown>;
 }): ReactNode {
@@ -37,6 +38,7 @@ export function FreshnessStrip({
   const when = freshness.checkedAt && formatWhen(freshness.checkedAt, reader);
   if (offline)
     return <Strip tone="unknown" icon={WifiOff} text={when ? t.updatedOffline(when) : t.offline} />;
+  if (busy) return <Strip tone="unknown" icon={Hourglass} text={when ? t.updatedBusy(when) : t.busy} />;
   if (freshness.state === 'fresh') return null;
   if (loading) return when && <Strip tone="unknown" icon={CloudOff} text={t.updatedChecking(when)} />;
   return <Strip tone="unknown" icon={CloudOff} text={when ? t.updatedSourceDown(when) : t.sourceDown} />;

@@ -77,10 +77,10 @@ function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   );
 }
 
-/** Only offline: a strip for every brief staleness would make the map jump, and the alert's sign gives its own age. */
+/** Only with no answer: a strip for every brief staleness would make the map jump, and the alert's sign gives its own age. */
 function OfflineStrip(): ReactNode {
   const status = useStatus();
-  return status.offline && <FreshnessStrip of={status} />;
+  return status.unanswered && <FreshnessStrip of={status} />;
 }
 
 export function MapScreen(): ReactNode {

@@ -41,7 +41,7 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
   const lacksLocal = usePlaceAlerts(place)?.lacksLocal;
   const surge = useSurgeAreas(shown.surge);
   const [report, pack] = [useEvacuation(place, { enabled: shown.zones }), usePackAt(place)];
-  const lacksZones = report.offline ? !pack : report.data?.sources.zones === 'unavailable';
+  const lacksZones = report.unanswered ? !pack : report.data?.sources.zones === 'unavailable';
   const closures = useClosures(shown.routes);
   const shelters = useStateShelters(shown.shelters);
   const lightning = useLightning({ enabled: shown.lightning });

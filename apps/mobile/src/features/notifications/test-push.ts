@@ -2,7 +2,8 @@ import { SECOND } from '@storm/core/time';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getDefaultStore } from 'jotai';
 import { z } from 'zod';
-import { callServer, Refusal } from '@/data/api.ts';
+import { callServer } from '@/data/api.ts';
+import { Busy } from '@/data/busy.ts';
 import { deviceNow } from '@/data/clock.ts';
 import { arrivalsAtom } from './arrivals.ts';
 import { channelAtom, registered } from './channels.ts';
@@ -49,7 +50,7 @@ async function sendTestPush(): Promise<TestResult> {
       ? { outcome: 'arrived', afterMs: deviceNow() - startedAt }
       : { outcome: 'lost' };
   } catch (error) {
-    return { outcome: error instanceof Refusal && error.status === 429 ? 'too-often' : 'unsent' };
+    return { outcome: error instanceof Busy && error.status === 429 ? 'too-often' : 'unsent' };
   }
 }
 

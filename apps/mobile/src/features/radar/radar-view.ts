@@ -39,10 +39,10 @@ function useView(
   const list = useRadarFrames(national || local);
   const hourlyList = useHourlyFrames(future && (national || local));
   // The tiles of an old list may be gone, and would look dry.
-  const ahead = hourlyList.offline || hourlyList.loading ? undefined : hourlyList.data?.frames;
+  const ahead = hourlyList.unanswered || hourlyList.loading ? undefined : hourlyList.data?.frames;
   // In low-data mode nothing else keeps the picture, so it comes along with radar that was asked for.
   const isLowData = useAtomValue(lowData.atom);
-  const sketch = useSketch(list.offline || (isLowData && (national || local)));
+  const sketch = useSketch(list.unanswered || (isLowData && (national || local)));
   const [mayLoad, product, now] = [useAtomValue(mayLoadRadarAtom), useAtomValue(productAtom), useNow()];
 
   const timeline = useMemo(() => {
@@ -57,7 +57,7 @@ function useView(
     if (!national && !local) return { kind: 'off' };
     if (!mayLoad) return { kind: 'low-data' };
     // Offline, only the tiles that happen to be cached would be drawn, and the gaps would look dry.
-    if (list.offline) return sketch ? { kind: 'sketch', sketch } : { kind: 'unavailable' };
+    if (list.unanswered) return sketch ? { kind: 'sketch', sketch } : { kind: 'unavailable' };
     if (list.loading) return { kind: 'loading' };
     if (!timeline.steps.length) return { kind: 'unavailable' };
     return { kind: 'frames', timeline, step: stepAt(timeline, cursor), list, hourlyList };
