@@ -9,7 +9,7 @@ import {
   type Area,
   type Bounds,
 } from '@storm/core/geo/geometry';
-import { isRounded, type LatLon } from '@storm/core/geo/point';
+import { CELL_REACH_KM, isRounded, type LatLon } from '@storm/core/geo/point';
 import { COUNTIES, type County } from './counties.ts';
 import lines from './generated/county-lines.ts';
 import table from './generated/county-outlines.ts';
@@ -22,8 +22,6 @@ const OFFSHORE_KM = 12;
 const BORDER_KM = 0.5;
 /** How far a county line may be from where we have it, as measured against the counties' own zone maps. */
 const LINE_ERROR_KM = 0.12;
-/** From a rounded point to the corner of its cell. */
-const CELL_KM = 0.075;
 
 /** A sketch, for drawing: it can be a kilometre out. Ask `countyAt` which county a point is in. */
 export function outlineOf({ fips }: County): Area {
@@ -74,7 +72,7 @@ export function countyAt(point: LatLon): County | undefined {
 
 /** The point's county, and then any other whose line is so near that the point may really be there. */
 export function countiesAt(point: LatLon): County[] {
-  const doubtKm = LINE_ERROR_KM + (isRounded(point) ? CELL_KM : 0);
+  const doubtKm = LINE_ERROR_KM + (isRounded(point) ? CELL_REACH_KM : 0);
   const shapes = shapesWithin(doubtKm, point);
   const inside = shapes.find(({ land }) => containsIndexed(land, point));
   // On the water the line runs midway, and a step toward one shore is also a step away from the other.
@@ -82,7 +80,7 @@ export function countiesAt(point: LatLon): County[] {
   const counties = [inside.county];
   for (const shape of shapes) {
     if (shape === inside) continue;
-    shape.mayBeNear ??= nearnessTo(shape.land, LINE_ERROR_KM + CELL_KM);
+    shape.mayBeNear ??= nearnessTo(shape.land, LINE_ERROR_KM + CELL_REACH_KM);
     if (shape.mayBeNear(point) && nearestOn(shape.land, point).distanceKm <= doubtKm)
       counties.push(shape.county);
   }

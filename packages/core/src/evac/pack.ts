@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
 import { contains, nearestOn, type Area } from '../geo/geometry.ts';
-import { distanceKm, type LatLon } from '../geo/point.ts';
+import { CELL_REACH_KM, distanceKm, isRounded, type LatLon } from '../geo/point.ts';
 import { Instant } from '../time.ts';
 import { Shelter } from './features.ts';
 import { decodePath } from './path-codec.ts';
@@ -56,25 +56,52 @@ export function stretchesIn(pack: EvacPack): Stretch[] {
   );
 }
 
-function zoneFromPack(pack: EvacPack, point: LatLon, county: string | null): ZoneAnswer {
-  const zones = zonesIn(pack).sort((a, b) => compareZones(a.name, b.name));
+/** How far a pack's outlines may be from the state's. */
+const PACK_ERROR_KM = 0.005;
+
+/** A pack's zones as seen from a point, first to leave first. */
+function zonesAround(pack: EvacPack, point: LatLon): { name: string; isIn: boolean; edgeKm: number }[] {
+  return zonesIn(pack)
+    .sort((a, b) => compareZones(a.name, b.name))
+    .map(({ name, area }) => ({
+      name,
+      isIn: contains(area, point),
+      edgeKm: nearestOn(area, point).distanceKm,
+    }));
+}
+
+/** Nearer than this to an outline, a pack cannot tell which side of it the place is on. */
+const doubtKm = (point: LatLon): number => PACK_ERROR_KM + (isRounded(point) ? CELL_REACH_KM : 0);
+
+function zoneFromPack(
+  pack: EvacPack,
+  point: LatLon,
+  county: string | null,
+  zones = zonesAround(pack, point),
+): ZoneAnswer {
+  const own = zones.find(({ isIn }) => isIn);
   return zoneAnswer({
-    zone: zones.find(({ area }) => contains(area, point))?.name,
-    closeBy: zones.find(({ area }) => nearestOn(area, point).distanceKm <= ZONE_EDGE_KM)?.name,
+    zone: zones.find(({ isIn, edgeKm }) => isIn || edgeKm <= doubtKm(point))?.name,
+    alsoIn: own && [own.name],
+    closeBy: zones.find(({ edgeKm }) => edgeKm <= ZONE_EDGE_KM)?.name,
     isCountyMapped: county === null ? undefined : pack.mappedCounties.includes(county),
   });
 }
 
 /**
- * The server is told a rounded point, and the pack can be asked about the exact one. Where they differ, the zone
- * that leaves first counts.
+ * The server answers for the cell around a rounded point, and the pack decides for the exact one. Where the pack
+ * cannot, the zone that leaves first counts: on an outline, or when its map is older and lacks the server's zone.
  */
 export function withZoneFromPack(report: EvacReport, pack: EvacPack, point: LatLon): EvacReport {
-  const [told, exact] = [report.zone, zoneFromPack(pack, point, report.county)];
+  const zones = zonesAround(pack, point);
+  const [told, exact] = [report.zone, zoneFromPack(pack, point, report.county, zones)];
+  const decides =
+    zones.every(({ edgeKm }) => edgeKm > doubtKm(point)) &&
+    zones.some(({ name, isIn, edgeKm }) => name === told.zoneLetter && (isIn || edgeKm <= 2 * CELL_REACH_KM));
   const leavesSooner =
     exact.zoneLetter !== null &&
     (told.zoneLetter === null || compareZones(exact.zoneLetter, told.zoneLetter) < 0);
-  return leavesSooner || told.because === 'not-loaded' ? { ...report, zone: exact } : report;
+  return decides || leavesSooner || told.because === 'not-loaded' ? { ...report, zone: exact } : report;
 }
 
 /** Within this distance, one point in the surge area is taken to put the other in it too. */

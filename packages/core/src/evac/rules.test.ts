@@ -231,11 +231,12 @@ describe('an offline pack', () => {
     expect(at(-82.55, report({ surge: { result: 'outside' } })).surge).toEqual({ result: 'unknown' });
   });
 
-  test('corrects a zone that rounding made later, never one that it made sooner', () => {
+  test('decides the exact zone, unless the point is on an edge or the server knows a zone that it lacks', () => {
     const told = (zoneLetter, lon) =>
       withZoneFromPack(report({ zone: { result: 'in', zoneLetter } }), PACK, { lat: 27.268, lon }).zone
         .zoneLetter;
-    expect([told('B', -82.5402), told('A', -82.5398)]).toEqual(['A', 'A']);
+    expect([told('B', -82.5402), told('A', -82.5398), told('B', -82.4998)]).toEqual(['A', 'B', null]);
+    expect([told('A', -82.53997), told('B', -82.53997), told('A', -82.5201)]).toEqual(['A', 'A', 'A']);
   });
 
   test('keeps positions to the metre', () => {

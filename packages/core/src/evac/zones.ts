@@ -26,7 +26,10 @@ export function compareZones(a: string, b: string): number {
 }
 
 export interface ZoneFinding {
+  /** The first to leave, where a rounded point's cell has several. */
   zone: string | undefined;
+  /** The cell's other zones. Two counties' zones of one name count once. */
+  alsoIn?: string[];
   /** The first to leave of the zones whose outline is within `ZONE_EDGE_KM`. */
   closeBy: string | undefined;
   /** Whether the map has any zone in the point's county. Undefined outside Florida. */
@@ -38,7 +41,8 @@ export function zoneAnswer(finding: ZoneFinding | undefined): ZoneAnswer {
   if (!finding) return { result: 'unknown', zoneLetter: null, because: 'not-loaded' };
   const { zone, closeBy, isCountyMapped } = finding;
   const edge = closeBy && (!zone || compareZones(closeBy, zone) < 0) ? { edgeOf: closeBy } : {};
-  if (zone) return { result: 'in', zoneLetter: zone, ...edge };
+  const alsoIn = [...new Set(finding.alsoIn)].filter((name) => name !== zone);
+  if (zone) return { result: 'in', zoneLetter: zone, ...(alsoIn.length ? { alsoIn } : {}), ...edge };
   if (isCountyMapped) return { result: 'outside', zoneLetter: null, ...edge };
   const because = isCountyMapped === undefined ? 'outside-florida' : 'no-county-data';
   return { result: 'unknown', zoneLetter: null, because, ...edge };

@@ -56,6 +56,8 @@ export function roundPoint({ lat, lon }: LatLon): LatLon {
 
 /** How far a rounded point's cell reaches from it, in each of the four directions. */
 export const HALF_CELL_DEGREES = 0.0005;
+/** And to its corners, in Florida. */
+export const CELL_REACH_KM = 0.075;
 
 /** A point of three decimals or fewer stands for all that round to it. One with more is taken as given. */
 export function isRounded(point: LatLon): boolean {
