@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { SECOND } from '@storm/core/time';
 import type { DestinationStream } from 'pino';
 import { Registry } from 'prom-client';
 import { clockFrom, type Clock } from './clock.ts';
@@ -33,6 +34,7 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   setMaxListeners(0, jobs.signal);
   const store = await openStore(asked, log, distDir);
   jobs.onStop(() => store.close());
+  jobs.every('check-database', SECOND, () => store.check());
 
   const settings = drill ? { ...asked, mirror: await startDrill({ distDir, store, clock, jobs }) } : asked;
   const upstream = new Upstream(settings, jobs.signal);

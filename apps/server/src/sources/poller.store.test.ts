@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { MINUTE, SECOND } from '@storm/core/time';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { testMirror } from '../../test/mirror.ts';
 import { emptyStore, testContext } from '../../test/server.ts';
 import { retryDelayMs } from './poller.ts';
@@ -82,6 +82,20 @@ test('one process polls at a time, and the other gets its result', async () => {
   await second.sources.sync();
   expect(mirror.requests).toHaveLength(1);
   expect(second.tides.value).toEqual({ feet: 4 });
+});
+
+test('a process that freezes in mid-poll is replaced within 15 seconds, and its late answer is dropped', async () => {
+  const [mirror, store] = [await testMirror(), await emptyStore()];
+  const [frozen, other] = [await watching(mirror, store), await watching(mirror, store)];
+  mirror.serve('tides.example', async () => {
+    mirror.serve('tides.example', { feet: 5 });
+    vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 14 * SECOND);
+    await other.sources.poll('tides');
+    return { feet: 4 };
+  });
+  await frozen.sources.poll('tides');
+  await frozen.sources.sync();
+  expect([frozen.tides.value, other.tides.value]).toEqual([{ feet: 5 }, { feet: 5 }]);
 });
 
 test('an unchanged document is revalidated, and listeners hear only of changes', async () => {

@@ -17,8 +17,8 @@ export interface SourceHealth extends Freshness {
   problem: string | null;
 }
 
-/** A process that dies mid-poll is replaced after this long. A living one keeps renewing its lease. */
-const LEASE_MS = 20 * SECOND;
+/** A process that dies or freezes mid-poll is replaced after this long. A living one keeps renewing its lease. */
+const LEASE_MS = 10 * SECOND;
 
 /** Doubles with each failure. A slow source retries sooner than it polls, and a fast one never lags far. */
 export function retryDelayMs(pollEveryMs: number, failures: number, retryAfterMs = 0): number {

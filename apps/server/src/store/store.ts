@@ -3,7 +3,7 @@ import { Kysely, Migrator, type ColumnDataType } from 'kysely';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings.ts';
 import { StartupError } from '../startup-error.ts';
-import { postgresDialect } from './postgres.ts';
+import { postgres } from './postgres.ts';
 import { sqliteDialect } from './sqlite.ts';
 
 export type Engine = 'sqlite' | 'postgres';
@@ -42,6 +42,8 @@ export interface Store {
   tables<Tables>(subject: string, migrations: Migration<Tables>[]): Promise<Kysely<Tables>>;
   /** A value that is fixed on first start, such as a key. All processes get the same one. */
   fact(name: string, create: () => string): Promise<string>;
+  /** Frees what a frozen process has locked. */
+  check(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -67,9 +69,8 @@ async function migrate<Tables>(
 
 async function connect({ databaseUrl, dataDir }: Settings, log: Logger, distDir: string): Promise<Store> {
   const engine = databaseUrl ? 'postgres' : 'sqlite';
-  const dialect = databaseUrl
-    ? postgresDialect(databaseUrl, log)
-    : sqliteDialect(sqliteFileIn(dataDir), distDir);
+  const server = databaseUrl ? postgres(databaseUrl, log) : undefined;
+  const dialect = server?.dialect ?? sqliteDialect(sqliteFileIn(dataDir), distDir);
   const db = new Kysely<FactTables>({ dialect });
   await migrate(db, COLUMN_TYPES[engine], 'facts', FACT_MIGRATIONS);
   return {
@@ -88,7 +89,8 @@ async function connect({ databaseUrl, dataDir }: Settings, log: Logger, distDir:
         .executeTakeFirstOrThrow();
       return value;
     },
-    close: () => db.destroy(),
+    check: async () => server?.ping(),
+    close: () => db.destroy().then(() => server?.close()),
   };
 }
 
