@@ -29,6 +29,8 @@ export function serve(given = {}) {
   const requests = [];
   globalThis.fetch = async (address, { method, body } = {}) => {
     const [path, search] = address.replace(/^https?:\/\/[^/]+/, '').split('?');
+    // The phones' maps ask whether a tile is there. Set `routes['/radar/tiles']` to refuse them all.
+    if (path.startsWith('/radar/tiles/')) return routes['/radar/tiles']?.[REFUSAL] ?? { ok: true };
     const request = { method, path, query: new URLSearchParams(search), body: body && JSON.parse(body) };
     requests.push(request);
     if (!(path in routes)) throw new TypeError('Network request failed');

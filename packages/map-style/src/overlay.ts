@@ -68,8 +68,10 @@ export interface Overlay {
   layers: OverlayLayer[];
   /** Gets what its pressable layers have under the finger, top first, unless a higher layer was hit. */
   onPress?: (hits: Properties[], point: LatLon) => void;
-  /** Called whenever the map has drawn all that it was waiting for, tiles included. */
-  onSettled?: () => void;
+  /** The map waits for no more tiles, of that source or else of any. Some of them may have failed. */
+  onSettled?: (sourceId?: string) => void;
+  /** A tile did not come, and its place is blank. The source may be another overlay's. */
+  onTilesFailed?: (sourceId: string) => void;
 }
 
 export const NO_OVERLAY: Overlay = { sources: {}, layers: [] };

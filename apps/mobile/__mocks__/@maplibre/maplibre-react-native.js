@@ -5,3 +5,6 @@ for (const name of ['Map', 'Camera', 'Images', 'Layer', 'GeoJSONSource', 'Raster
   exports[name] = ({ ref: _ref, ...props }) =>
     createElement(`MapLibre${name}`, { ...props, testID: props.id ?? `maplibre-${name}` });
 }
+
+// A test calls `handler` as the native library would.
+exports.LogManager = { onLog: (handler) => (exports.LogManager.handler = handler) };

@@ -1,4 +1,5 @@
 import type { RadarPointReply, RadarReading } from '../radar/frame.ts';
+import { DOWN_AFTER_MS } from '../radar/loop.ts';
 import { MINUTE } from '../time.ts';
 
 export type Rain = 'light' | 'moderate' | 'heavy';
@@ -42,7 +43,8 @@ export function rainSteps(
   { national, nowcast }: Pick<RadarPointReply, 'national' | 'nowcast'>,
   now: number,
 ): RainStep[] {
-  if (!national) return [];
+  // The nowcast runs on for an hour after the last picture, and knows nothing of what has grown since.
+  if (!national || now - Date.parse(national.validTime) > DOWN_AFTER_MS) return [];
   const known = [national, ...nowcast].map(stepOf);
   const present = known.filter(({ time }) => time <= now + MINUTE).at(-1);
   if (!present || now - present.time > PRESENT_MS) return [];
@@ -54,7 +56,7 @@ export function rainSteps(
   return steps;
 }
 
-/** What to tell someone about the coming hour. Only fresh radar may say that it will be dry. */
+/** What to tell someone about the coming hour. Only fresh radar may say that it will be dry, or that rain will end. */
 export function outlookOf(reply: Omit<RadarPointReply, 'local'>, now: number): Outlook {
   const steps = rainSteps(reply, now);
   const [present] = steps;
@@ -67,5 +69,6 @@ export function outlookOf(reply: Omit<RadarPointReply, 'local'>, now: number): O
   if (first !== present) return { kind: 'coming', rain: first.rain, at: first.time, heavyAt };
   // One dry step at the very end may be only a gap between showers.
   const dryEnd = steps.slice(steps.map(({ rain }) => rain !== null).lastIndexOf(true) + 1);
-  return { kind: 'raining', rain: first.rain, heavyAt, endsAt: dryEnd[1] && dryEnd[0]!.time };
+  const endsAt = dryEnd[1] && reply.freshness.state === 'fresh' ? dryEnd[0]!.time : undefined;
+  return { kind: 'raining', rain: first.rain, heavyAt, endsAt };
 }

@@ -1,6 +1,6 @@
-import { HOUR } from '../time.ts';
+import { HOUR, MINUTE } from '../time.ts';
 import type { RadarFrame } from './frame.ts';
-import { FUTURE_HOURS, nearestInTime } from './loop.ts';
+import { DOWN_AFTER_MS, FUTURE_HOURS, nearestInTime } from './loop.ts';
 
 /** The two loops of the time bar: what radar saw, and what is forecast. */
 export type Direction = 'past' | 'future';
@@ -18,6 +18,8 @@ export interface Timeline {
   /** Where the newest observed frame and the last step of the nowcast stand on the bar. */
   nowPosition: number;
   nowcastEndPosition: number | undefined;
+  /** The age of the newest observed frame, when it is too old to be called now. */
+  behindMs: number | undefined;
 }
 
 /** A step that the user chose. It is a time, not an index, so that it survives a refresh. */
@@ -26,6 +28,9 @@ export type Cursor = Pick<Step, 'validAt' | 'direction'>;
 /** The bar is not to scale: the two hours around now would otherwise be a few pixels wide. */
 const NOW_POSITION = 0.36;
 const NOWCAST_END_POSITION = 0.56;
+
+/** A working radar's newest picture is seldom older. */
+const STILL_NOW_MS = 10 * MINUTE;
 
 const timeOf = (frame: RadarFrame): number => Date.parse(frame.validTime);
 
@@ -44,7 +49,10 @@ export function buildTimeline(
   now: number,
 ): Timeline {
   const { past } = frames;
-  const nowcast = frames.nowcast.filter((frame) => timeOf(frame) > now);
+  const ageMs = past.length ? now - timeOf(past.at(-1)!) : 0;
+  // A nowcast ends an hour after the picture that it was made from.
+  const isNowcastOld = now - (Math.max(...frames.nowcast.map(timeOf)) - HOUR) > DOWN_AFTER_MS;
+  const nowcast = isNowcastOld ? [] : frames.nowcast.filter((frame) => timeOf(frame) > now);
   const nowcastEnd = Math.max(now, ...nowcast.map(timeOf));
   const hourly = frames.hourly.filter(
     (frame) => timeOf(frame) > nowcastEnd && Math.round((timeOf(frame) - now) / HOUR) <= FUTURE_HOURS,
@@ -62,6 +70,7 @@ export function buildTimeline(
     ],
     nowPosition: NOW_POSITION,
     nowcastEndPosition: nowcast.length ? NOWCAST_END_POSITION : undefined,
+    behindMs: ageMs > STILL_NOW_MS ? ageMs : undefined,
   };
 }
 

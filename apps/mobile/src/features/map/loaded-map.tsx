@@ -1,4 +1,5 @@
 import { RADIUS, SPACE } from '@storm/design/tokens';
+import { ONLINE_SOURCE } from '@storm/map-style/base-layers';
 import { cameraFor, isSameCamera, type Size } from '@storm/map-style/camera';
 import type { Source } from '@storm/map-style/overlay';
 import { PALETTES } from '@storm/map-style/palette';
@@ -74,8 +75,12 @@ export function LoadedMap({
         }
         onLongPress={(point) => events.onLongPress?.(point)}
         onMoved={(camera) => events.onMoved?.(camera, !isSameCamera(camera, aim.camera))}
-        onSettled={() => overlays.forEach((overlay) => overlay.onSettled?.())}
-        onOnlineTilesFailed={onFailed}
+        onSettled={(sourceId) => overlays.forEach((overlay) => overlay.onSettled?.(sourceId))}
+        onTilesFailed={(sourceId) =>
+          sourceId === ONLINE_SOURCE
+            ? onFailed()
+            : overlays.forEach((overlay) => overlay.onTilesFailed?.(sourceId))
+        }
       />
       {online && (
         <Text

@@ -2,12 +2,13 @@ import type { SavedLocation } from '@storm/core/places/place';
 import { SPACE } from '@storm/design/tokens';
 import { formatAge, type Reader } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { NearbySummary } from '@/features/nowcast/nearby-summary.tsx';
 import { RadarLegend } from '@/features/radar/radar-legend.tsx';
-import { useRadarView, type RadarView } from '@/features/radar/radar-view.ts';
-import { describeStep } from '@/features/radar/step-words.ts';
+import { pictureAtom, useRadarView, type Picture, type RadarView } from '@/features/radar/radar-view.ts';
+import { describeMissing, describeStep } from '@/features/radar/step-words.ts';
 import { TimeBar } from '@/features/radar/time-bar.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader } from '@/ui/wording.ts';
@@ -38,7 +39,7 @@ export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocatio
   );
 }
 
-function describeView(view: RadarView, reader: Reader): string | undefined {
+function describeView(view: RadarView, picture: Picture, reader: Reader): string | undefined {
   const t = radarStrings[reader.language];
   switch (view.kind) {
     case 'off':
@@ -52,15 +53,16 @@ function describeView(view: RadarView, reader: Reader): string | undefined {
     case 'sketch':
       return `${t.savedPicture}, ${formatAge(view.sketch.validTime, reader)}`;
     case 'frames': {
-      const words = view.step && describeStep(view.step, reader);
-      return words && `${words.when}, ${words.detail}`;
+      if (!view.step) return `${t.unavailable}. ${t.unavailableDetail}`;
+      const { when, detail } = describeStep(view.step, reader);
+      return describeMissing(picture, reader) ?? `${when}, ${detail}`;
     }
   }
 }
 
 /** While a sheet hides the time bar, a forecast, an old picture or a missing one must still not pass for now. */
 export function RadarTimeTag(): ReactNode {
-  const text = describeView(useRadarView(), useReader());
+  const text = describeView(useRadarView(), useAtomValue(pictureAtom), useReader());
   return text ? <MapTag text={text} /> : null;
 }
 

@@ -1,5 +1,8 @@
+import { STRIKE_LIFETIME_MS, strikesSince } from '@storm/core/lightning/strike';
 import type { SavedLocation } from '@storm/core/places/place';
 import { alertStrings } from '@storm/strings/alerts';
+import { formatWhen } from '@storm/strings/format';
+import { lightningStrings } from '@storm/strings/lightning';
 import { mapStrings } from '@storm/strings/map';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -14,19 +17,23 @@ import { useEvacuation } from '@/features/evacuation/use-evacuation.ts';
 import { useLightning } from '@/features/lightning/lightning.ts';
 import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { useStorms } from '@/features/storms/storms.ts';
-import { useStrings } from '@/ui/wording.ts';
+import { useReader, useStrings } from '@/ui/wording.ts';
 import { useLayerShown } from './layers.ts';
 import { MapTag } from './map-tag.tsx';
 
-/** It has nothing to draw, and no fresh answer says that there is nothing. */
-const isBlank = ({ freshness, loading }: ServerData<unknown>, drawn: unknown[] | undefined): boolean =>
-  !loading && freshness.state !== 'fresh' && !drawn?.length;
+const isUnrenewed = ({ freshness, loading }: ServerData<unknown>): boolean =>
+  !loading && freshness.state !== 'fresh';
 
-/** Names the layers whose emptiness says nothing. It shares their requests. Radar has its own words. */
+/** It has nothing to draw, and no fresh answer says that there is nothing. */
+const isBlank = (layer: ServerData<unknown>, drawn: unknown[] | undefined): boolean =>
+  isUnrenewed(layer) && !drawn?.length;
+
+/** Names the layers whose emptiness says nothing, and dates old lightning. It shares their requests. Radar has its own words. */
 export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode {
   const { layerNames: names, unchecked, closures: closuresName } = useStrings(mapStrings);
   const [mayLoadRadar, isLowData] = [useAtomValue(mayLoadRadarAtom), useAtomValue(lowData.atom)];
   const { sources } = useStrings(alertStrings);
+  const [{ asOf }, reader] = [useStrings(lightningStrings), useReader()];
   const shown = {
     warnings: useLayerShown('warnings'),
     surge: useLayerShown('surge'),
@@ -45,6 +52,10 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
   const closures = useClosures(shown.routes);
   const shelters = useStateShelters(shown.shelters);
   const lightning = useLightning({ enabled: shown.lightning });
+  const strikes = shown.lightning
+    ? strikesSince(lightning.data?.strikes ?? [], reader.now - STRIKE_LIFETIME_MS)
+    : [];
+  const oldStrikesAt = strikes.length > 0 && isUnrenewed(lightning) && lightning.freshness.checkedAt;
   const cells = useCells({ enabled: shown.cells, strongOnly: true });
   const storms = useStorms({ enabled: shown.storms });
   const blank = [
@@ -54,9 +65,14 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
     shown.zones && lacksZones && names.zones,
     shown.routes && isBlank(closures, closures.data?.closures) && closuresName,
     shown.shelters && isBlank(shelters, shelters.data?.shelters) && names.shelters,
-    shown.lightning && isBlank(lightning, lightning.data?.strikes) && names.lightning,
+    shown.lightning && isBlank(lightning, strikes) && names.lightning,
     shown.cells && isBlank(cells, cells.cells) && names.cells,
     shown.storms && isBlank(storms, storms.data?.storms) && names.stormTracks,
   ].filter(Boolean);
-  return blank.length > 0 && <MapTag text={unchecked(blank.join(', '))} />;
+  return (
+    <>
+      {oldStrikesAt && <MapTag text={asOf(formatWhen(oldStrikesAt, reader))} />}
+      {blank.length > 0 && <MapTag text={unchecked(blank.join(', '))} />}
+    </>
+  );
 }

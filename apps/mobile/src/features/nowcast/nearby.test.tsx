@@ -1,7 +1,7 @@
 import { circleAround } from '@storm/core/cells/path';
 import { travel } from '@storm/core/geo/point';
 import { MINUTE, toInstant } from '@storm/core/time';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { returnToPlace } from '@/features/map/selection.ts';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { TAMPA } from '../../../test/places.mjs';
@@ -103,6 +103,25 @@ test('the map fetches ordinary cells only from the zoom that draws them', async 
   expect(asked()).toEqual(new Set(['only=strong']));
   fireEvent(map, 'regionDidChange', { nativeEvent: { center: [TAMPA.lon, TAMPA.lat], zoom: 7 } });
   await waitFor(() => expect(asked()).toEqual(new Set(['only=strong', ''])));
+});
+
+test('lightning that can no longer be renewed says so on the map, until it has all faded', async () => {
+  const { routes } = await openApp('/', { routes: weather() });
+  await screen.findByText('Lightning 6 mi southwest');
+  expect(screen.queryByText(/^Lightning as of/)).toBeNull();
+  delete routes['/lightning'];
+  const skipTo = async (minutes) => {
+    jest.setSystemTime(new Date(inMinutes(minutes)));
+    routes['/info'] = { ...routes['/info'], now: inMinutes(minutes) };
+    await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE + 100));
+  };
+  await skipTo(10);
+  expect(
+    screen.getByText(/^Lightning as of \d+:50.*Marks fade with age\. Newer strikes are missing\.$/),
+  ).toBeOnTheScreen();
+  await skipTo(31);
+  expect(screen.queryByText(/^Lightning as of/)).toBeNull();
+  expect(screen.getByText(/^Could not check.*Lightning/)).toBeOnTheScreen();
 });
 
 test('Acceptance 8: positive strikes get a marker of their own', async () => {

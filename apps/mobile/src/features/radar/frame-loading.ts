@@ -1,41 +1,69 @@
-// Which frames the map holds. A frame whose tiles are still coming is blank, and blank looks like no rain, so the
-// picture before it stays until the map says that it has drawn everything.
+// Which frames the map holds. A frame whose tiles are missing is blank, and blank looks like no rain, so the
+// picture before it stays until the map says that it has drawn everything, and none of it failed.
 import type { RadarFrame } from '@storm/core/radar/frame';
 import { stepsAfter } from '@storm/core/radar/timeline';
-import type { RadarView } from './radar-view.ts';
+import type { Picture, RadarView } from './radar-view.ts';
 
 /** All of the past loop, or a few seconds of the forecast. */
 const FRAMES_AHEAD = 12;
 
-export interface Loading {
-  /** The map has asked for the tiles of these. */
-  held: RadarFrame[];
-  /** Those of them whose tiles have come. */
-  ready: RadarFrame[];
-  seen: RadarFrame | undefined;
-  /** The frame at the cursor is not ready. */
-  waiting: boolean;
+/** A frame whose tiles the map has asked for. */
+export interface Load {
+  frame: RadarFrame;
+  retries: number;
+  /** The tiles of a `late` frame may still come. A `broken` one has lost some. */
+  state: 'coming' | 'ready' | 'late' | 'broken';
 }
 
-export const NOTHING_HELD: Loading = { held: [], ready: [], seen: undefined, waiting: false };
+export interface Loading {
+  held: Load[];
+  /** The one at the cursor. */
+  wanted: Load | undefined;
+  /** The one that the map shows. */
+  seen: Load | undefined;
+}
 
-const isAmong = (frames: readonly RadarFrame[], { tileUrlTemplate }: RadarFrame): boolean =>
-  frames.some((frame) => frame.tileUrlTemplate === tileUrlTemplate);
+export const NOTHING_HELD: Loading = { held: [], wanted: undefined, seen: undefined };
+
+/** No renderer can be told to ask for failed tiles again, but each asks for those of a new source. */
+export const sourceIdOf = ({ frame: { layer, model, tileUrlTemplate }, retries }: Load): string =>
+  `radar-${model === 'nowcast' ? model : layer}-${tileUrlTemplate.split('/')[3]}-${retries}`;
+
+export const needsRetry = ({ state }: Load): boolean => state === 'late' || state === 'broken';
+
+const isOnFirstTry = ({ state, retries }: Load): boolean => state === 'coming' && !retries;
 
 /** The wanted frame loads first and alone. Others are held only while `browsing`, or a pan would fetch them all. */
 export function nextLoading(before: Loading, view: RadarView, browsing: boolean): Loading {
   if (view.kind !== 'frames' || !view.step) return NOTHING_HELD;
   const { timeline, step } = view;
-  const waiting = !isAmong(before.ready, step.frame);
-  const seen = (waiting && before.seen) || step.frame;
+  const known = new Map(before.held.map((load) => [load.frame.tileUrlTemplate, load]));
+  const loadOf = (frame: RadarFrame): Load =>
+    known.get(frame.tileUrlTemplate) ?? { frame, retries: 0, state: 'coming' };
+
+  const [wanted, last] = [loadOf(step.frame), before.seen && loadOf(before.seen.frame)];
+  const seen = wanted.state !== 'ready' && last?.state === 'ready' ? last : wanted;
   // After a jump along the bar, the frames that were on their way are no longer worth waiting for.
-  const kept = isAmong(before.held, step.frame) ? before.held : before.ready;
-  const ahead = waiting ? [] : stepsAfter(timeline, step, FRAMES_AHEAD);
-  const others = timeline.steps.filter(
-    (other) => browsing && (ahead.includes(other) || isAmong(kept, other.frame)),
-  );
-  const held = [seen, step.frame, ...others.map(({ frame }) => frame)];
-  return { held, ready: before.ready.filter((frame) => isAmong(held, frame)), seen, waiting };
+  const kept = before.held.filter((load) => before.held.includes(wanted) || !isOnFirstTry(load));
+  const ahead = wanted.state === 'ready' ? stepsAfter(timeline, step, FRAMES_AHEAD) : [];
+  const others = timeline.steps.flatMap((other) => {
+    const load = loadOf(other.frame);
+    return browsing && other !== step && (ahead.includes(other) || kept.includes(load)) ? [load] : [];
+  });
+  return { held: [...new Set([seen, wanted, ...others])], wanted, seen };
 }
 
-export const isSettled = ({ held, ready }: Loading): boolean => held.every((frame) => isAmong(ready, frame));
+/** What can happen to a frame. Each gives back the same object when it changes nothing. */
+export const EVENTS = {
+  settled: (load) => (load.state === 'coming' || load.state === 'late' ? { ...load, state: 'ready' } : load),
+  failed: (load) => (load.state === 'broken' ? load : { ...load, state: 'broken' }),
+  timedOut: (load) => (load.state === 'coming' ? { ...load, state: 'late' } : load),
+  retried: (load) => (needsRetry(load) ? { ...load, retries: load.retries + 1, state: 'coming' } : load),
+} satisfies Record<string, (load: Load) => Load>;
+
+/** A frame that has failed stays so through its retries, until one of them works. */
+export function pictureOf({ wanted, seen }: Loading): Picture {
+  if (!wanted || wanted.state === 'ready') return { state: 'loaded' };
+  if (isOnFirstTry(wanted)) return { state: 'loading' };
+  return { state: 'failed', showsTime: seen === wanted ? undefined : seen?.frame.validTime };
+}

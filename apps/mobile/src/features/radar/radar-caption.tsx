@@ -1,14 +1,15 @@
 import { SPACE, TOUCH } from '@storm/design/tokens';
 import { formatAge, formatWhen } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
-import { useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { askedForRadarAtom } from './choices.ts';
-import { useLatestRadarView, type RadarView } from './radar-view.ts';
+import { latestPictureAtom, useLatestRadarView, type RadarView } from './radar-view.ts';
+import { describeMissing } from './step-words.ts';
 
 function Words({ title, detail }: { title: string; detail?: string }): ReactNode {
   return (
@@ -60,10 +61,15 @@ export function RadarCaption(): ReactNode {
   const t = useStrings(radarStrings);
   const reader = useReader();
   const view = useLatestRadarView();
+  const picture = useAtomValue(latestPictureAtom);
   if (view.kind !== 'frames' || !view.step) return <RadarNotice view={view} />;
   return (
-    <Text variant="small" ink="quietInk" maxFontSizeMultiplier={1.4}>
-      {t.radarFrom(formatAge(view.step.validAt, reader))}
+    <Text
+      variant="small"
+      ink={picture.state === 'failed' ? 'danger' : 'quietInk'}
+      maxFontSizeMultiplier={1.4}
+    >
+      {describeMissing(picture, reader) ?? t.radarFrom(formatAge(view.step.validAt, reader))}
     </Text>
   );
 }

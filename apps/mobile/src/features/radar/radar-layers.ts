@@ -3,11 +3,9 @@ import { colorAt, NO_COVERAGE_COLOR, PALETTES, channelsOf, type Palette } from '
 import { shapesOf, type Sketch } from '@storm/core/radar/sketch';
 import { geoJsonSource, type Overlay, type Source } from '@storm/map-style/overlay';
 import { SERVER_URL } from '@/data/api.ts';
+import { sourceIdOf, type Load } from './frame-loading.ts';
 
 const OPACITY = 0.88;
-
-const idOf = ({ layer, model, tileUrlTemplate }: RadarFrame): string =>
-  `radar-${model === 'nowcast' ? model : layer}-${tileUrlTemplate.split('/')[3]}`;
 
 /** Past `maxzoom` a tile holds no more detail, so the map enlarges the last one. */
 function sourceOf({ layer, model, tileUrlTemplate }: RadarFrame, palette: Palette): Source {
@@ -18,8 +16,8 @@ function sourceOf({ layer, model, tileUrlTemplate }: RadarFrame, palette: Palett
 }
 
 /** Every frame of `held` has its tiles, so that a step of the loop changes only which can be seen. */
-export function frameLayers(held: readonly RadarFrame[], seen: RadarFrame, palette: Palette): Overlay {
-  const byId = new Map(held.map((frame) => [idOf(frame), frame]));
+export function frameLayers(held: readonly Load[], seen: Load, palette: Palette): Overlay {
+  const byId = new Map(held.map((load) => [sourceIdOf(load), load.frame]));
   return {
     sources: Object.fromEntries([...byId].map(([id, frame]) => [id, sourceOf(frame, palette)])),
     layers: [...byId.keys()].sort().map((id) => ({
@@ -28,7 +26,7 @@ export function frameLayers(held: readonly RadarFrame[], seen: RadarFrame, palet
       type: 'raster',
       level: 'radar',
       paint: {
-        'raster-opacity': id === idOf(seen) ? OPACITY : 0,
+        'raster-opacity': id === sourceIdOf(seen) ? OPACITY : 0,
         'raster-opacity-transition': { duration: 0 },
         'raster-fade-duration': 0,
       },

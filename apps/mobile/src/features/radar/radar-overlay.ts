@@ -1,17 +1,37 @@
 import { SECOND } from '@storm/core/time';
 import { NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { areEqual } from '@storm/map-style/unchanged';
+import { useAtomValue, useSetAtom, type PrimitiveAtom } from 'jotai';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { radarPalette } from './choices.ts';
-import { isSettled, nextLoading, NOTHING_HELD } from './frame-loading.ts';
+import {
+  EVENTS,
+  needsRetry,
+  nextLoading,
+  NOTHING_HELD,
+  pictureOf,
+  sourceIdOf,
+  type Loading,
+} from './frame-loading.ts';
 import { frameLayers, sketchLayers } from './radar-layers.ts';
-import { browsingAtom, useLatestRadarView, useRadarView, waitingAtom, type RadarView } from './radar-view.ts';
+import {
+  browsingAtom,
+  latestPictureAtom,
+  pictureAtom,
+  useLatestRadarView,
+  useRadarView,
+  type Picture,
+  type RadarView,
+} from './radar-view.ts';
 
-/** One tile that never comes, of any layer, must not stop the radar for good. */
 const LONGEST_WAIT_MS = 15 * SECOND;
+/** The first is what a busy server asks for. The map does not pass its `Retry-After` on. */
+const RETRY_MS = { first: 5 * SECOND, most: 30 * SECOND };
 
-function useOverlayOf(view: RadarView, browsing: boolean): { overlay: Overlay; waiting: boolean } {
-  const palette = useAtomValue(radarPalette.atom);
+/** With no source, it happens to every frame that is held. */
+type Report = (event: keyof typeof EVENTS, sourceId?: string) => void;
+
+function useLoading(view: RadarView, browsing: boolean): [Loading, Report] {
   const [state, setState] = useState(() => ({
     view,
     browsing,
@@ -20,39 +40,62 @@ function useOverlayOf(view: RadarView, browsing: boolean): { overlay: Overlay; w
   if (state.view !== view || state.browsing !== browsing) {
     setState({ view, browsing, loading: nextLoading(state.loading, view, browsing) });
   }
-  const onSettled = useCallback(() => {
+  const report = useCallback<Report>((event, sourceId) => {
     setState((now) => {
-      if (isSettled(now.loading)) return now;
-      return {
-        ...now,
-        loading: nextLoading({ ...now.loading, ready: now.loading.held }, now.view, now.browsing),
-      };
+      const before = now.loading.held;
+      const held = before.map((load) =>
+        !sourceId || sourceId === sourceIdOf(load) ? EVENTS[event](load) : load,
+      );
+      if (held.every((load, index) => load === before[index])) return now;
+      return { ...now, loading: nextLoading({ ...now.loading, held }, now.view, now.browsing) };
     });
   }, []);
-  const { held, seen, waiting } = state.loading;
+
+  const { held, wanted } = state.loading;
+  const awaited = wanted?.state === 'coming' && sourceIdOf(wanted);
   useEffect(() => {
-    const timer = waiting ? setTimeout(onSettled, LONGEST_WAIT_MS) : undefined;
+    const timer = awaited ? setTimeout(() => report('timedOut', awaited), LONGEST_WAIT_MS) : undefined;
     return () => clearTimeout(timer);
-  }, [waiting, onSettled]);
+  }, [awaited, report]);
+
+  const retries = Math.min(...held.filter(needsRetry).map((load) => load.retries));
+  useEffect(() => {
+    if (retries === Infinity) return undefined;
+    const waitMs = Math.min(RETRY_MS.first * 2 ** retries, RETRY_MS.most) * (1 + Math.random() / 2);
+    const timer = setTimeout(() => report('retried'), waitMs);
+    return () => clearTimeout(timer);
+  }, [retries, report]);
+  return [state.loading, report];
+}
+
+/** Keeps `toldAtom` up to date with what is really on the map. */
+function useOverlayOf(view: RadarView, browsing: boolean, toldAtom: PrimitiveAtom<Picture>): Overlay {
+  const palette = useAtomValue(radarPalette.atom);
+  const [loading, report] = useLoading(view, browsing);
+  const tell = useSetAtom(toldAtom);
+  useEffect(() => {
+    const picture = pictureOf(loading);
+    tell((told) => (areEqual(told, picture) ? told : picture));
+  }, [loading, tell]);
 
   const sketch = view.kind === 'sketch' ? view.sketch : undefined;
   const saved = useMemo(() => sketch && sketchLayers(sketch, palette), [sketch, palette]);
-  const overlay = useMemo(
-    () => saved ?? (seen ? { ...frameLayers(held, seen, palette), onSettled } : NO_OVERLAY),
-    [saved, held, seen, palette, onSettled],
-  );
-  return { overlay, waiting };
+  return useMemo(() => {
+    if (saved || !loading.seen) return saved ?? NO_OVERLAY;
+    return {
+      ...frameLayers(loading.held, loading.seen, palette),
+      onSettled: (sourceId) => report('settled', sourceId),
+      onTilesFailed: (sourceId) => report('failed', sourceId),
+    };
+  }, [saved, loading, palette, report]);
 }
 
 /** The radar of the Map tab, at the time that the time bar shows. */
 export function useRadarOverlay(): Overlay {
-  const { overlay, waiting } = useOverlayOf(useRadarView(), useAtomValue(browsingAtom));
-  const setWaiting = useSetAtom(waitingAtom);
-  useEffect(() => setWaiting(waiting), [waiting, setWaiting]);
-  return overlay;
+  return useOverlayOf(useRadarView(), useAtomValue(browsingAtom), pictureAtom);
 }
 
 /** The newest national frame alone, for a map within another screen. Put `<RadarCaption />` beside that map. */
 export function useLatestRadarOverlay(): Overlay {
-  return useOverlayOf(useLatestRadarView(), false).overlay;
+  return useOverlayOf(useLatestRadarView(), false, latestPictureAtom);
 }

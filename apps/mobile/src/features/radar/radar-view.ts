@@ -16,8 +16,19 @@ export const playingAtom = atom(false);
 /** Whether the user has been using the time bar lately, so that the frames ahead are worth loading. */
 export const browsingAtom = atom(false);
 
-/** The frame at the cursor is not on the map yet, because its tiles are still coming. */
-export const waitingAtom = atom(false);
+/** What has become of the frame that is wanted. Only a `loaded` one may be given an age. */
+export type Picture =
+  | { state: 'loaded' | 'loading' }
+  | {
+      state: 'failed';
+      /** The time of the whole picture that stays on the map meanwhile, if there is one. */
+      showsTime: string | undefined;
+    };
+
+/** Of the Map tab. */
+export const pictureAtom = atom<Picture>({ state: 'loading' });
+/** Of a map within another screen. */
+export const latestPictureAtom = atom<Picture>({ state: 'loading' });
 
 /** What there is to show. With no picture, the reason is always one that can be told to the user. */
 export type RadarView =

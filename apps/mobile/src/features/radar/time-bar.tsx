@@ -1,6 +1,7 @@
 import { DOWN_AFTER_MS } from '@storm/core/radar/loop';
 import { RADIUS, SPACE } from '@storm/design/tokens';
 import { radarStrings } from '@storm/strings/radar';
+import { useAtomValue } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pause from 'lucide-react-native/icons/pause';
@@ -16,8 +17,8 @@ import { useReader, useStrings } from '@/ui/wording.ts';
 import { DirectionSwitch } from './direction-switch.tsx';
 import { RadarNotice } from './radar-caption.tsx';
 import { useFillingLists } from './radar-data.ts';
-import { useRadarView, type RadarView } from './radar-view.ts';
-import { describeStep } from './step-words.ts';
+import { pictureAtom, useRadarView, type RadarView } from './radar-view.ts';
+import { describeFailure, describeStep } from './step-words.ts';
 import { TimeTrack } from './time-track.tsx';
 import { usePlayback, type Playback } from './use-playback.ts';
 
@@ -58,11 +59,16 @@ function Controls({
   const mostScale = folds ? 1.2 : 1.4;
   useFillingLists(list, hourlyList);
 
-  const { when, detail } = step
+  const picture = useAtomValue(pictureAtom);
+  const { when, detail: ageAndMaker } = step
     ? describeStep(step, reader)
     : { when: t.unavailable, detail: t.unavailableDetail };
-  const newestAt = timeline.steps.findLast(({ direction }) => direction === 'past')?.validAt ?? 0;
-  const isOld = playback.direction === 'past' && reader.now - newestAt > DOWN_AFTER_MS;
+  const failure = picture.state === 'failed' ? picture : undefined;
+  const detail = failure ? t.didNotLoad : ageAndMaker;
+  const isOld = playback.direction === 'past' && (!step || (timeline.behindMs ?? 0) > DOWN_AFTER_MS);
+  // While a loop passes over one bad frame, a line that came and went would shake the bar.
+  const failureNote = failure && !(playback.playing && failure.showsTime) && describeFailure(failure, reader);
+  const note = failureNote || (!playback.canPlay && t.loopUnavailable);
   const wordsAbove = cramped && !folds;
   const words = (
     <View style={!wordsAbove && styles.filling}>
@@ -71,11 +77,11 @@ function Controls({
       </Text>
       <Text
         variant="small"
-        ink={isOld ? 'danger' : 'quietInk'}
+        ink={isOld || failure ? 'danger' : 'quietInk'}
         maxFontSizeMultiplier={mostScale}
         style={styles.figures}
       >
-        {playback.waiting ? t.loading : detail}
+        {picture.state === 'loading' ? t.loading : detail}
       </Text>
     </View>
   );
@@ -97,9 +103,9 @@ function Controls({
           direction
         )}
       </View>
-      {!playback.canPlay && (
+      {note && (
         <Text variant="small" role="status" maxFontSizeMultiplier={mostScale} style={styles.note}>
-          {t.loopUnavailable}
+          {note}
         </Text>
       )}
       {folds && unfolded && <View style={styles.direction}>{direction}</View>}

@@ -1,5 +1,5 @@
 import { stepNear, type Step, type Timeline } from '@storm/core/radar/timeline';
-import { HOUR } from '@storm/core/time';
+import { floorTo, HOUR, MINUTE } from '@storm/core/time';
 import { RADIUS, TOUCH } from '@storm/design/tokens';
 import { radarStrings } from '@storm/strings/radar';
 import { useRef, type ReactNode } from 'react';
@@ -48,7 +48,7 @@ export function TimeTrack({ timeline, step, spoken, onSeek }: TimeTrackProps): R
   const t = useStrings(radarStrings);
   const reader = useReader();
   const { ink, surface, outline, link } = useColors();
-  const { steps, nowPosition, nowcastEndPosition } = timeline;
+  const { steps, nowPosition, nowcastEndPosition, behindMs } = timeline;
   const index = step ? steps.indexOf(step) : -1;
   const box = useRef({ pageLeft: 0, width: 1 });
 
@@ -67,6 +67,7 @@ export function TimeTrack({ timeline, step, spoken, onSeek }: TimeTrackProps): R
     },
   };
 
+  const ago = (ms: number): string => `−${formatLead(floorTo(ms, MINUTE), reader)}`;
   const reachMs = steps.at(-1)!.validAt - reader.now;
   const centredOn = (position: number): ViewStyle => ({
     left: percent(position),
@@ -101,8 +102,8 @@ export function TimeTrack({ timeline, step, spoken, onSeek }: TimeTrackProps): R
           style={[styles.rail, { width: percent(nowPosition), borderColor: ink, backgroundColor: ink }]}
         />
         <View style={[styles.tick, { left: percent(nowPosition), backgroundColor: ink }]} />
-        <Mark label={`−${formatLead(HOUR, reader)}`} style={styles.firstMark} />
-        <Mark label={t.now} style={centredOn(nowPosition)} />
+        <Mark label={ago(HOUR + (behindMs ?? 0))} style={styles.firstMark} />
+        <Mark label={behindMs ? ago(behindMs) : t.now} style={centredOn(nowPosition)} />
         {nowcastEndPosition !== undefined && (
           <>
             <View style={[styles.tick, { left: percent(nowcastEndPosition), backgroundColor: outline }]} />

@@ -4,7 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { browsingAtom, cursorAtom, playingAtom, waitingAtom } from './radar-view.ts';
+import { browsingAtom, cursorAtom, pictureAtom, playingAtom } from './radar-view.ts';
 
 /** The rest at the end of a loop marks where it ends. */
 const FRAME_MS = { past: 280, future: 340, last: 900 };
@@ -13,7 +13,6 @@ const BROWSING_ENDS_AFTER_MS = 30 * SECOND;
 export interface Playback {
   direction: Direction;
   playing: boolean;
-  waiting: boolean;
   /** A loop needs two frames. */
   canPlay: boolean;
   toggle(): void;
@@ -27,7 +26,8 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
   const [cursor, setCursor] = useAtom(cursorAtom);
   const [wantsPlaying, setPlaying] = useAtom(playingAtom);
   const setBrowsing = useSetAtom(browsingAtom);
-  const waiting = useAtomValue(waitingAtom);
+  // A frame that failed is passed over, or one bad frame would stop the loop for good.
+  const waiting = useAtomValue(pictureAtom).state === 'loading';
   const direction = cursor?.direction ?? 'past';
   const loop = loopOf(timeline, direction);
   const canPlay = loop.length >= 2;
@@ -67,7 +67,6 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
   return {
     direction,
     playing,
-    waiting,
     canPlay,
     toggle() {
       setBrowsing(true);

@@ -18,6 +18,7 @@ export interface CanvasProps {
   onPress: (point: LatLon, query: Query) => void;
   onLongPress: (point: LatLon) => void;
   onMoved: (camera: Camera) => void;
-  onSettled: () => void;
-  onOnlineTilesFailed: () => void;
+  /** These two are as an overlay's. */
+  onSettled: (sourceId?: string) => void;
+  onTilesFailed: (sourceId: string) => void;
 }

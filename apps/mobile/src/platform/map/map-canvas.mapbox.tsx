@@ -28,6 +28,7 @@ import {
   type SourceGroup,
 } from './phone-style.ts';
 import { usePhoneCamera } from './use-phone-camera.ts';
+import { useTileProbes } from './use-tile-probes.ts';
 
 export const mapboxToken: string | undefined = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 void setAccessToken(mapboxToken ?? null);
@@ -101,6 +102,7 @@ export function MapCanvas({
   onLongPress,
   onMoved,
   onSettled,
+  onTilesFailed,
 }: CanvasProps): ReactNode {
   const map = useRef<MapView>(null);
   const mover = useRef<Camera>(null);
@@ -110,6 +112,7 @@ export function MapCanvas({
     mover.current?.setCamera({ ...viewOf(camera), animationMode: 'easeTo', animationDuration: glideMs }),
   );
   useEffect(() => setTelemetryEnabled(false), []);
+  useTileProbes({ drawing, camera, onTilesFailed });
 
   const corner = { left: (insets.left ?? 0) + SPACE.s, bottom: (insets.bottom ?? 0) + SPACE.xl };
   return (
@@ -126,7 +129,9 @@ export function MapCanvas({
       logoPosition={corner}
       attributionPosition={{ ...corner, left: corner.left + LOGO_WIDTH }}
       onDidFinishLoadingStyle={onStyleLoaded}
-      onMapIdle={onSettled}
+      onMapIdle={() => onSettled()}
+      // The library's types leave out what it passes. Only iOS calls it.
+      onMapLoadingError={(error?: { sourceId?: string }) => error?.sourceId && onTilesFailed(error.sourceId)}
       onCameraChanged={({ properties: { center, zoom } }) => {
         clearTimeout(settling.current);
         settling.current = setTimeout(() => onMoved({ centre: pointOf(center), zoom }), SETTLED_MS);

@@ -36,7 +36,9 @@ const props = {
   glideMs: 0,
   insets: {},
   onPress: jest.fn(),
+  onTilesFailed() {},
 };
+beforeEach(() => (globalThis.fetch = jest.fn(async () => ({ ok: true }))));
 const elementWith = (wanted) => screen.UNSAFE_getAllByProps(wanted).at(-1);
 
 test('MapLibre gets the radar under the lines, and letters from the device', () => {
@@ -63,6 +65,28 @@ test('Mapbox gets the same drawing in its own words', () => {
     belowLayerID: 'base-counties',
     reactStyle: { rasterOpacity: { stylevalue: { value: 0.8 } } },
   });
+});
+
+test('Mapbox reports a failed tile and no other error', () => {
+  const onTilesFailed = jest.fn();
+  render(<MapboxCanvas {...props} onTilesFailed={onTilesFailed} />);
+  fireEvent(screen.root, 'mapLoadingError', { error: 'HTTP status code 500', sourceId: 'frame' });
+  fireEvent(screen.root, 'mapLoadingError', { error: 'Failed to load glyphs' });
+  expect(onTilesFailed.mock.calls).toEqual([['frame']]);
+});
+
+test.each([
+  ['MapLibre', MapLibreCanvas],
+  ['Mapbox', MapboxCanvas],
+])('%s asks once for a tile of each raster source, and reports a refusal', async (_, Canvas) => {
+  const onTilesFailed = jest.fn();
+  fetch.mockResolvedValue({ ok: false });
+  render(<Canvas {...props} onTilesFailed={onTilesFailed} />);
+  await screen.rerenderAsync(
+    <Canvas {...props} drawing={{ ...props.drawing }} onTilesFailed={onTilesFailed} />,
+  );
+  expect(fetch.mock.calls).toEqual([['https://server.test/7/34/53.png', { method: 'HEAD' }]]);
+  expect(onTilesFailed.mock.calls).toEqual([['frame']]);
 });
 
 describe('the browser', () => {

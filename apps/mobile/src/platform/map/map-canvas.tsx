@@ -3,6 +3,7 @@ import {
   GeoJSONSource,
   Images,
   Layer,
+  LogManager,
   Map as MapLibreMap,
   RasterSource,
   VectorSource,
@@ -14,7 +15,7 @@ import {
 import { toLatLon } from '@storm/core/geo/geometry';
 import { ZOOM } from '@storm/map-style/camera';
 import { boxAround } from '@storm/map-style/press';
-import { memo, useMemo, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CanvasProps } from './canvas-props.ts';
 import {
@@ -26,10 +27,19 @@ import {
   type SourceGroup,
 } from './phone-style.ts';
 import { usePhoneCamera } from './use-phone-camera.ts';
+import { useTileProbes } from './use-tile-probes.ts';
 
 export const mapboxToken: string | undefined = undefined;
 
 const IMAGES = Object.fromEntries(ICON_IMAGES.map(({ name, image }) => [name, { source: image, sdf: true }]));
+
+/** The library tells of a failed tile only in its log, which has one handler for all maps. */
+const tileFailureListeners = new Set<(sourceId: string) => void>();
+LogManager.onLog(({ message }) => {
+  const sourceId = /Failed to load tile \S+ for source (\S+): /.exec(message)?.[1];
+  if (sourceId) for (const listener of tileFailureListeners) listener(sourceId);
+  return sourceId !== undefined;
+});
 
 const Group = memo(({ id, source, layers }: SourceGroup): ReactNode => {
   const children = layers.map(({ layer, below }) => (
@@ -68,6 +78,7 @@ export function MapCanvas({
   onLongPress,
   onMoved,
   onSettled,
+  onTilesFailed,
 }: CanvasProps): ReactNode {
   const map = useRef<MapRef>(null);
   const mover = useRef<CameraRef>(null);
@@ -75,6 +86,13 @@ export function MapCanvas({
   const { first, onStyleLoaded } = usePhoneCamera(camera, () =>
     mover.current?.easeTo({ ...viewOf(camera), duration: glideMs }),
   );
+  const reportFailure = useEffectEvent(onTilesFailed);
+  useEffect(() => {
+    const listener = (sourceId: string): void => reportFailure(sourceId);
+    tileFailureListeners.add(listener);
+    return () => void tileFailureListeners.delete(listener);
+  }, []);
+  useTileProbes({ drawing, camera, onTilesFailed });
 
   return (
     <MapLibreMap
@@ -90,7 +108,7 @@ export function MapCanvas({
       touchRotate={false}
       touchPitch={false}
       onDidFinishLoadingStyle={onStyleLoaded}
-      onDidFinishRenderingFrameFully={onSettled}
+      onDidFinishRenderingFrameFully={() => onSettled()}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) => onMoved({ centre: toLatLon(center), zoom })}
       onLongPress={({ nativeEvent }) => onLongPress(toLatLon(nativeEvent.lngLat))}
       onPress={({

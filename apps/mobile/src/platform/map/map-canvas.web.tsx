@@ -1,4 +1,3 @@
-import { ONLINE_SOURCE } from '@storm/map-style/base-layers';
 import { ZOOM } from '@storm/map-style/camera';
 import icons from '@storm/map-style/generated/icons';
 import { PALETTES } from '@storm/map-style/palette';
@@ -75,8 +74,14 @@ export function MapCanvas(props: CanvasProps): ReactNode {
     });
     created.on('idle', () => latest().onSettled());
     created.on('error', (event) => {
-      if (!('sourceId' in event)) console.error(event.error);
-      else if (event.sourceId === ONLINE_SOURCE) latest().onOnlineTilesFailed();
+      if ('sourceId' in event) latest().onTilesFailed(String(event.sourceId));
+      else console.error(event.error);
+    });
+    created.on('sourcedata', ({ sourceId, source, tile, isSourceLoaded }) => {
+      if (!tile || source.type !== 'raster') return;
+      // The library takes a 404 for a gap in the data, and no error. Our rasters have no gaps.
+      if (tile.state === 'errored') latest().onTilesFailed(sourceId);
+      else if (isSourceLoaded) latest().onSettled(sourceId);
     });
     // Letters are drawn once and kept, so the typeface has to be there first.
     const font = document.fonts.load(`12px ${FONT}`);
