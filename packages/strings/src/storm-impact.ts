@@ -11,6 +11,7 @@ export const stormImpactStrings = defineStrings({
       shelter: 'The warning says to shelter now',
       winds: 'Storm winds may have begun',
       passed: 'Storm winds should have passed',
+      outdated: 'The forecast is too old to say',
     },
     noForecast: 'Could not read the forecast',
     advice: {
@@ -21,6 +22,7 @@ export const stormImpactStrings = defineStrings({
       winds: 'Stay off the roads, and shelter away from windows. Call 911 if a life is in danger.',
       passed:
         'Floods, downed power lines and generator fumes kill after a storm. Check Alerts before you go out.',
+      outdated: 'The storm may have slowed or turned. Do not take it to be over: listen to the radio.',
     },
     noForecastAdvice: 'Follow the advisory and the alerts for this place.',
     nearMiss: 'Storm winds miss here on this track, but a small shift would bring them.',
@@ -77,6 +79,7 @@ export const stormImpactStrings = defineStrings({
       shelter: 'El aviso indica refugiarse ya',
       winds: 'Los vientos de tormenta pueden haber comenzado',
       passed: 'Los vientos de tormenta deberían haber pasado',
+      outdated: 'El pronóstico es demasiado antiguo para saberlo',
     },
     noForecast: 'No se pudo leer el pronóstico',
     advice: {
@@ -89,6 +92,7 @@ export const stormImpactStrings = defineStrings({
         'No salga a la carretera y refúgiese lejos de las ventanas. Llame al 911 si hay una vida en peligro.',
       passed:
         'Las inundaciones, los cables caídos y los gases de los generadores matan después de una tormenta. Consulte las alertas antes de salir.',
+      outdated: 'La tormenta pudo frenarse o desviarse. No la dé por terminada: escuche la radio.',
     },
     noForecastAdvice: 'Siga el boletín y las alertas de este lugar.',
     nearMiss:
@@ -152,6 +156,7 @@ export const stormImpactStrings = defineStrings({
       shelter: 'Avètisman an di pou abrite w kounye a',
       winds: 'Van tanpèt yo ka deja kòmanse',
       passed: 'Van tanpèt yo ta dwe fin pase',
+      outdated: 'Previzyon an twò ansyen pou nou konnen',
     },
     noForecast: 'Nou pa t kapab li previzyon an',
     advice: {
@@ -163,6 +168,7 @@ export const stormImpactStrings = defineStrings({
       winds: 'Pa pran wout, epi abrite w lwen fenèt. Rele 911 si yon lavi an danje.',
       passed:
         'Inondasyon, fil kouran ki tonbe ak lafimen dèlko touye moun apre tanpèt. Gade alèt yo anvan w soti.',
+      outdated: 'Tanpèt la ka ralanti oswa vire. Pa konsidere l fini: koute radyo.',
     },
     noForecastAdvice: 'Swiv bilten an ak alèt pou kote sa a.',
     nearMiss: 'Sou chemen sa a van tanpèt yo pa rive isit la, men yon ti chanjman ta mennen yo.',

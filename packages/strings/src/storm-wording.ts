@@ -26,9 +26,12 @@ export function stormStrength(
 }
 
 /** "Northeast at 16 mph". */
-export function stormMovement({ motion }: Pick<Storm, 'motion'>, language: Language): string {
-  const { moving, stationary } = stormStrings[language];
-  if (!motion) return stationary;
+export function stormMovement(
+  { motion, isStationary }: Pick<Storm, 'motion' | 'isStationary'>,
+  language: Language,
+): string {
+  const { moving, stationary, movementUnknown } = stormStrings[language];
+  if (!motion) return isStationary ? stationary : movementUnknown;
   const direction = formatDirection(motion.towardDegrees, { language });
   return moving(direction[0]!.toUpperCase() + direction.slice(1), motion.speedMph);
 }

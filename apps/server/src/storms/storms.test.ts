@@ -236,3 +236,24 @@ test("the drill's second advisory brings the storm closer and sooner", async () 
   expect(change.closerKm).toBeGreaterThan(16);
   expect(change.soonerHours).toBeGreaterThan(1);
 });
+
+test('with the center down for days, an old forecast does not say that the winds have passed', async () => {
+  const { issue, json, clock } = await serverWithCenter();
+  await issue(advisory(1));
+  clock.set(clock.now() + 3 * DAY);
+  expect((await json(AT_TAMPA)).storms[0].impact.phase).toBe('outdated');
+});
+
+test.each([
+  [{ movementDir: 90, movementSpeed: 0 }, 'Stationary'],
+  [{ movementDir: 90, movementSpeed: 12 }, 'East at 12 mph'],
+  [{ movementDir: null, movementSpeed: 12 }, 'Movement not known'],
+  [{ movementDir: 'n/a', movementSpeed: -999 }, 'Movement not known'],
+  [{}, 'Movement not known'],
+  // Two nulls are the center's way to say stationary, but here its advisory has the storm moving.
+  [{ movementDir: null, movementSpeed: null }, 'Movement not known'],
+])('a storm listed with %j reads "%s"', async (changes, movement) => {
+  const { issue, json } = await serverWithCenter();
+  await issue(advisory(1), { storms: [listed(advisory(1), changes)] });
+  expect((await json('/storms')).storms[0].movement).toBe(movement);
+});

@@ -181,3 +181,17 @@ test('a near miss gives way to the official chances of the same advisory', () =>
     'prepare',
   ]);
 });
+
+test('a forecast that has missed its renewal still warns, and no longer reassures', () => {
+  const issued = storm({ forecast: { advisory: '1', issuedAt: toInstant(START) } });
+  const [behind, aside, farAway] = [reachedAfter(-8), { lat: 25, lon: -88 }, { lat: 20, lon: -130 }];
+  const phases = (hours) =>
+    [HOME, behind, aside].map((place) => forecastImpact(issued, place, at(hours)).phase);
+  expect(phases(11)).toEqual(['prepare', 'passed', 'distant']);
+  expect(phases(31)).toEqual(['winds', 'outdated', 'outdated']);
+  expect(phases(57)).toEqual(['outdated', 'outdated', 'outdated']);
+  expect([HOME, farAway].map((place) => couldAffect(forecastImpact(issued, place, at(57))))).toEqual([
+    true,
+    false,
+  ]);
+});

@@ -15,6 +15,12 @@ const CHANCES_REACH_KM = 60;
 /** A near miss with a smaller official chance of storm winds is no reason to prepare. */
 const LEAST_CHANCE_PERCENT = 5;
 
+/** A new forecast comes every six hours. One that has missed two turns says nothing of where the storm is not. */
+const FORECAST_LASTS_MS = 12 * HOUR;
+
+/** A storm that was never to come this near is no concern of the place, however old its forecast. */
+const OUTDATED_REACH_KM = 1000;
+
 /** Smaller changes between two forecasts are noise. */
 const LEAST_CHANGE = { mph: 5, km: 16, hours: 2 };
 
@@ -27,6 +33,7 @@ type Course = Pick<StormImpact, 'winds' | 'closestApproach'>;
 type Timing = Pick<StormImpact, 'phase' | 'prepareBy'>;
 
 const DISTANT: Timing = { phase: 'distant', prepareBy: null };
+const OUTDATED: Timing = { phase: 'outdated', prepareBy: null };
 
 function timingOf(passage: Passage, { winds, closestApproach }: Course, now: number): Timing {
   const cautious = passage.cautiousSpan();
@@ -86,8 +93,10 @@ export function forecastImpact(storm: StormForecast, place: LatLon, now: number)
     chances &&
     storm.windChances?.advisory === storm.forecast?.advisory &&
     (chances.percent[34] ?? 0) < LEAST_CHANCE_PERCENT;
+  const timing = isUnlikely ? DISTANT : timingOf(passage, course, now);
+  const isOld = !!storm.forecast && now - Date.parse(storm.forecast.issuedAt) > FORECAST_LASTS_MS;
   return {
-    ...(isUnlikely ? DISTANT : timingOf(passage, course, now)),
+    ...(isOld && (timing.phase === 'distant' || timing.phase === 'passed') ? OUTDATED : timing),
     ...course,
     isInCone: storm.conePolygon && contains(storm.conePolygon, place),
     chances,
@@ -97,5 +106,6 @@ export function forecastImpact(storm: StormForecast, place: LatLon, now: number)
 
 /** A depression brings no storm winds, so a place in its cone counts too. */
 export function couldAffect(impact: ForecastImpact | null): boolean {
+  if (impact?.phase === 'outdated') return impact.closestApproach.distanceKm < OUTDATED_REACH_KM;
   return !!impact && impact.phase !== 'passed' && (impact.phase !== 'distant' || impact.isInCone === true);
 }

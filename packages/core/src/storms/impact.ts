@@ -62,7 +62,9 @@ export const Phase = z.enum([
   'winds',
   // They should be over.
   'passed',
-  // By the track it would be distant or passed, but the place has a watch or warning for the storm.
+  // By the track it would be distant or passed, but the forecast is too old to say so.
+  'outdated',
+  // It would be one of those three, but the place has a watch or warning for the storm.
   'warned',
   // The place's warning says to shelter.
   'shelter',

@@ -20,6 +20,6 @@ export function placeImpact(
   const { alert, threats } = threatsFor(storm.id, alerts) ?? { alert: warning, threats: [] };
   if (impact.phase !== 'winds' && shelterCallsIn([alert]).length)
     return { ...impact, threats, phase: 'shelter', prepareBy: null };
-  const soundsClear = impact.phase === 'distant' || impact.phase === 'passed';
-  return { ...impact, threats, phase: soundsClear ? 'warned' : impact.phase };
+  const saysLess = ['distant', 'passed', 'outdated'].includes(impact.phase);
+  return { ...impact, threats, phase: saysLess ? 'warned' : impact.phase };
 }

@@ -60,7 +60,8 @@ export const Storm = z
     motion: z
       .object({ towardDegrees: z.number(), speedMph: z.number() })
       .nullable()
-      .describe('Null if stationary'),
+      .describe('Null if stationary, or not known'),
+    isStationary: z.boolean().optional(),
     advisory: z.string().nullable(),
     advisoryTime: Instant,
     advisoryText: z.string().describe('Empty if it could not be read'),

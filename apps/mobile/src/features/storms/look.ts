@@ -33,6 +33,7 @@ const PHASE_LOOKS: Record<Phase, SignLook> = {
   shelter: { tone: 'warning', icon: TriangleAlert },
   winds: { tone: 'warning', icon: Wind },
   passed: { tone: 'plain', icon: Info },
+  outdated: { tone: 'unknown', icon: CloudOff },
 };
 
 export function lookOf(impact: ForecastImpact | null): SignLook {

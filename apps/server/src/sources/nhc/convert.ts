@@ -3,7 +3,7 @@ import { categoryOf, windMph } from '@storm/core/storms/strength';
 import { stormMovement, stormTitle } from '@storm/strings/storm-wording';
 import type { Bulletin } from './bulletin.ts';
 import { readTrack } from './forecast-advisory.ts';
-import { forecastsSurge, readHeadline, readKeyMessages } from './public-texts.ts';
+import { forecastsSurge, readHeadline, readKeyMessages, saysStationary } from './public-texts.ts';
 import type { StormFile } from './sources.ts';
 import { isAtlantic } from './storm-list.ts';
 import { versionOf, type StormMaps } from './storm-maps.ts';
@@ -20,6 +20,8 @@ export function toStorm({ listed, texts, maps }: StormFile): Storm {
   const name = listed.name ?? listed.id.slice(0, 4).toUpperCase();
   const motion =
     movementSpeed && movementDir !== null ? { towardDegrees: movementDir, speedMph: movementSpeed } : null;
+  const isStationary =
+    !motion && (movementSpeed === 0 || ((advisory && saysStationary(advisory)) ?? !!listed.hasNoMovement));
   const update =
     texts.update && texts.update.issuedAt > (advisory?.issuedAt ?? '') ? texts.update : undefined;
   const cone = maps.cone?.content;
@@ -35,8 +37,9 @@ export function toStorm({ listed, texts, maps }: StormFile): Storm {
     pressureMb: listed.pressure,
     position: { lat: listed.latitudeNumeric, lon: listed.longitudeNumeric },
     observedAt: listed.lastUpdate,
-    movement: stormMovement({ motion }, 'en'),
+    movement: stormMovement({ motion, isStationary }, 'en'),
     motion,
+    isStationary,
     advisory: advisory?.advisory ?? listed.publicAdvisory?.advNum ?? null,
     advisoryTime: advisory?.issuedAt ?? listed.lastUpdate,
     advisoryText: advisory?.text ?? '',

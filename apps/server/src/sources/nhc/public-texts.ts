@@ -15,6 +15,11 @@ export function readHeadline({ text }: Bulletin): string | null {
   return parts.filter(Boolean).join('. ') || null;
 }
 
+/** Undefined if the advisory gives no movement at all. */
+export function saysStationary({ text }: Bulletin): boolean | undefined {
+  return /^PRESENT MOVEMENT\.\.\.(.*)/m.exec(text)?.[1]!.startsWith('STATIONARY');
+}
+
 export function readKeyMessages({ text }: Bulletin): string[] {
   const section = text.split(/^Key Messages.*$/im)[1]?.split(/^FORECAST POSITIONS/m)[0] ?? '';
   return section

@@ -69,7 +69,10 @@ const ListedStorm = StormId.extend({
   peakSurgeKML: Product,
   stormSurgeWatchWarningGIS: Product,
 });
-export type ListedStorm = z.infer<typeof ListedStorm>;
+/** How the list says "stationary". A figure that is absent or cannot be read says nothing of the kind. */
+const NoMovement = z.object({ movementDir: z.null(), movementSpeed: z.null() });
+
+export type ListedStorm = z.infer<typeof ListedStorm> & { hasNoMovement?: boolean };
 
 export const isAtlantic = ({ id }: ListedStorm): boolean => id.startsWith('al');
 
@@ -85,7 +88,7 @@ export function readStormList(json: unknown, reject: Reject): StormList {
   for (const raw of activeStorms) {
     const { data, error } = ListedStorm.safeParse(raw);
     if (data) {
-      list.storms.push(data);
+      list.storms.push({ ...data, hasNoMovement: NoMovement.safeParse(raw).success });
     } else {
       list.unreadable.push(StormId.safeParse(raw).data?.id ?? null);
       reject(reasonOf(error));
