@@ -117,11 +117,11 @@ export function addPackRoute(api: Api, layers: Layers, cutter: Cutter): void {
   const packsOf = derived(
     (...maps: Maps) =>
       new LRUCache<string, PreparedReply, Tile>({
-        maxSize: 16 * MEGABYTE,
+        maxSize: 32 * MEGABYTE,
         sizeCalculation: ({ size }) => size,
         ignoreFetchAbort: true,
         fetchMethod: async (_key, _stale, { context }) =>
-          new PreparedReply(await packFor(context, ...maps), { sharedSeconds: 600 }),
+          new PreparedReply(await packFor(context, ...maps), { sharedSeconds: 600, isKeptCompressed: true }),
       }),
   );
   const noPack = new PreparedReply({

@@ -8,7 +8,7 @@ import type { Api } from '../http/api.ts';
 import { HttpError } from '../http/errors.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { PointQuery } from '../http/query.ts';
-import { ReplyCache } from '../http/reply-cache.ts';
+import { PointReplyCache } from '../http/reply-cache.ts';
 import { derived } from '../derived.ts';
 import { driveBetween } from './drive.ts';
 import { inputsOf, reportAt, standingOf, type Facts } from './reporter.ts';
@@ -17,7 +17,7 @@ import type { RouteStatuses } from './route-statuses.ts';
 const tags = ['evacuation'];
 
 export function addAnswerRoutes(api: Api, facts: Facts): void {
-  const cacheFor = derived((..._inputs: unknown[]) => new ReplyCache(32));
+  const cacheFor = derived((..._inputs: unknown[]) => new PointReplyCache(16));
   function cached(key: string, standing: ReturnType<typeof standingOf>, build: () => object): PreparedReply {
     const cache = cacheFor(...inputsOf(facts, standing));
     return cache.get(key, () => new PreparedReply({ ...build(), freshness: undefined }));

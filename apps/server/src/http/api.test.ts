@@ -4,10 +4,10 @@ import { testContext } from '../../test/server.ts';
 import { PreparedReply } from './prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from './query.ts';
 
-async function serving() {
+async function serving(options) {
   const { api } = await testContext();
   const source = { freshness: { state: 'fresh', checkedAt: '2024-10-09T20:50:00.000Z' } };
-  const prepared = new PreparedReply({ text: 'rain '.repeat(200) });
+  const prepared = new PreparedReply({ text: 'rain '.repeat(200) }, options);
   api.get('/rain', { schema: { querystring: OptionalPointQuery } }, ({ query }, reply) => {
     pointOf(query);
     return prepared.send(reply, source.freshness);
@@ -38,13 +38,22 @@ test('a new check of the same data is a 304 with the new time, but turning stale
   expect((await get('/rain', known)).json().freshness.state).toBe('stale');
 });
 
-test('the compressed reply is the plain one', async () => {
-  const { get } = await serving();
-  const plain = (await get('/rain')).body;
-  for (const _ of ['first', 'cached']) {
-    expect(String(gunzipSync((await get('/rain', { 'accept-encoding': 'gzip' })).rawPayload))).toBe(plain);
-  }
-});
+test.each([false, true])(
+  'the compressed reply is the plain one under each freshness (kept compressed: %s)',
+  async (isKeptCompressed) => {
+    const { source, get } = await serving({ isKeptCompressed });
+    const stale = { state: 'stale', checkedAt: null };
+    for (const freshness of [source.freshness, stale, stale, undefined, source.freshness]) {
+      source.freshness = freshness;
+      const expected = JSON.stringify({ text: 'rain '.repeat(200), freshness });
+      const compressed = await get('/rain', { 'accept-encoding': 'gzip' });
+      expect([String(gunzipSync(compressed.rawPayload)), (await get('/rain')).body]).toEqual([
+        expected,
+        expected,
+      ]);
+    }
+  },
+);
 
 test('an address too long to be read is refused in the same form as any other request', async () => {
   const { api } = await testContext();

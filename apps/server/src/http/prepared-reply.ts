@@ -1,11 +1,38 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gunzipSync, gzip } from 'node:zlib';
 import type { Freshness } from '@storm/core/freshness';
 import type { FastifyReply } from 'fastify';
 import { sendBytes } from './send-bytes.ts';
 
 const SMALLEST_WORTH_COMPRESSING = 512;
+const gzipAsync = promisify(gzip);
+
+/** Some bytes, plain and compressed. Each form is made on first need. */
+class Body {
+  readonly length: number;
+  #plain: Buffer | undefined;
+  #gzipped: Buffer | Promise<Buffer> | undefined;
+
+  constructor(plain: Buffer) {
+    this.length = plain.length;
+    this.#plain = plain;
+  }
+
+  plain(): Buffer {
+    return this.#plain ?? gunzipSync(this.#gzipped as Buffer);
+  }
+
+  gzipped(): Buffer | Promise<Buffer> {
+    // Copied, because zlib gives part of a larger buffer, which would all stay in memory.
+    return (this.#gzipped ??= gzipAsync(this.#plain!).then((bytes) => (this.#gzipped = Buffer.from(bytes))));
+  }
+
+  async keepOnlyCompressed(): Promise<void> {
+    await this.gzipped();
+    this.#plain = undefined;
+  }
+}
 
 /** The bytes and headers of a reply under one freshness. */
 interface Edition {
@@ -13,8 +40,15 @@ interface Edition {
   etag: string;
   headers: Record<string, string>;
   gzipHeaders: Record<string, string>;
-  plain: Buffer;
-  gzipped?: Buffer | Promise<Buffer>;
+  body: Body;
+}
+
+interface Options {
+  /** How long shared caches may keep the reply. */
+  sharedSeconds?: number;
+  type?: string;
+  /** For one of thousands that are kept for long. It is unpacked for each client that takes no gzip. */
+  isKeptCompressed?: boolean;
 }
 
 /**
@@ -22,36 +56,44 @@ interface Edition {
  * data stands. Its ETag leaves `checkedAt` out, so a poll that found nothing new costs a phone only a 304.
  */
 export class PreparedReply {
-  readonly #json: Buffer;
+  readonly #length: number;
   readonly #digest: string;
   readonly #cacheControl: string;
   readonly #type: string;
+  readonly #isKeptCompressed: boolean;
+  /** The payload, perhaps with a freshness in place of its closing brace. */
+  #body: Body;
   #edition: Edition | undefined;
 
-  /** `payload` may be text already, of JSON or of another `type`. Shared caches may keep the reply for `sharedSeconds`. */
-  constructor(payload: object | string, { sharedSeconds = 5, type = 'application/json' } = {}) {
-    this.#json = Buffer.from(typeof payload === 'string' ? payload : JSON.stringify(payload));
+  /** `payload` may be text already, of JSON or of another `type`. */
+  constructor(
+    payload: object | string,
+    { sharedSeconds = 5, type = 'application/json', isKeptCompressed = false }: Options = {},
+  ) {
+    const bytes = Buffer.from(typeof payload === 'string' ? payload : JSON.stringify(payload));
+    this.#body = new Body(bytes);
+    this.#length = bytes.length;
     this.#type = `${type}; charset=utf-8`;
-    this.#digest = createHash('sha1').update(this.#json).digest('base64url').slice(0, 16);
+    this.#digest = createHash('sha1').update(bytes).digest('base64url').slice(0, 16);
     this.#cacheControl = sharedSeconds ? `public, max-age=0, s-maxage=${sharedSeconds}` : 'private, no-cache';
+    this.#isKeptCompressed = isKeptCompressed;
   }
 
   /** About how much memory it holds once sent, for caches that are bounded in bytes. */
   get size(): number {
-    return Math.ceil(2.2 * this.#json.length) + 1024;
+    return Math.ceil((this.#isKeptCompressed ? 0.4 : 1.3) * this.#length) + 1024;
   }
 
   /** Sends the payload with `freshness` added to it. A route handler returns what this returns. */
   send(reply: FastifyReply, freshness?: Freshness): Promise<void> | undefined {
-    const edition = this.#editionFor(freshness);
+    const { etag, headers, gzipHeaders, body } = this.#editionFor(freshness);
     const { 'if-none-match': known, 'accept-encoding': accepted } = reply.request.headers;
-    if (known?.includes(edition.etag)) return sendBytes(reply, edition.headers);
-    if (edition.plain.length < SMALLEST_WORTH_COMPRESSING || !accepted?.includes('gzip')) {
-      return sendBytes(reply, edition.headers, edition.plain);
-    }
-    edition.gzipped ??= promisify(gzip)(edition.plain).then((bytes) => (edition.gzipped = bytes));
-    if (Buffer.isBuffer(edition.gzipped)) return sendBytes(reply, edition.gzipHeaders, edition.gzipped);
-    return edition.gzipped.then((bytes) => sendBytes(reply, edition.gzipHeaders, bytes));
+    if (known?.includes(etag)) return sendBytes(reply, headers);
+    if (body.length < SMALLEST_WORTH_COMPRESSING || !accepted?.includes('gzip'))
+      return sendBytes(reply, headers, body.plain());
+    const gzipped = body.gzipped();
+    if (Buffer.isBuffer(gzipped)) return sendBytes(reply, gzipHeaders, gzipped);
+    return gzipped.then((bytes) => sendBytes(reply, gzipHeaders, bytes));
   }
 
   #editionFor(freshness: Freshness | undefined): Edition {
@@ -64,23 +106,22 @@ export class PreparedReply {
       return last;
     }
     const etag = freshness ? `"${this.#digest}-${freshness.state}"` : `"${this.#digest}"`;
-    const headers = {
+    const headers: Record<string, string> = {
       'content-type': this.#type,
       'cache-control': this.#cacheControl,
       vary: 'accept-encoding',
       etag: `W/${etag}`,
-      ...(freshness && { 'x-freshness-state': freshness.state }),
-      ...(freshness?.checkedAt && { 'x-freshness-checked-at': freshness.checkedAt }),
     };
-    const plain = freshness
-      ? Buffer.concat([this.#json.subarray(0, -1), Buffer.from(`,"freshness":${JSON.stringify(freshness)}}`)])
-      : this.#json;
-    return (this.#edition = {
-      freshness,
-      etag,
-      headers,
-      gzipHeaders: { ...headers, 'content-encoding': 'gzip' },
-      plain,
-    });
+    if (freshness) headers['x-freshness-state'] = freshness.state;
+    if (freshness?.checkedAt) headers['x-freshness-checked-at'] = freshness.checkedAt;
+    if (freshness || last) {
+      const ending = freshness ? `,"freshness":${JSON.stringify(freshness)}}` : '}';
+      this.#body = new Body(
+        Buffer.concat([this.#body.plain().subarray(0, this.#length - 1), Buffer.from(ending)]),
+      );
+    }
+    if (this.#isKeptCompressed) void this.#body.keepOnlyCompressed();
+    const gzipHeaders = { 'content-encoding': 'gzip', ...headers };
+    return (this.#edition = { freshness, etag, headers, gzipHeaders, body: this.#body });
   }
 }

@@ -15,3 +15,20 @@ export class ReplyCache {
     return reply;
   }
 }
+
+const MOST_NAMES_REMEMBERED = 5000;
+
+/**
+ * For replies to a point. Most points are one phone's, and are not asked about again before the data changes.
+ * So a reply is kept only from its second request on, and the towns that many share are not crowded out.
+ */
+export class PointReplyCache extends ReplyCache {
+  readonly #askedFor = new Set<string>();
+
+  override get(name: string, prepare: () => PreparedReply): PreparedReply {
+    if (this.#askedFor.has(name)) return super.get(name, prepare);
+    if (this.#askedFor.size >= MOST_NAMES_REMEMBERED) this.#askedFor.clear();
+    this.#askedFor.add(name);
+    return prepare();
+  }
+}

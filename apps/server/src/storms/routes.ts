@@ -6,14 +6,14 @@ import type { Context } from '../context.ts';
 import { derived } from '../derived.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../http/query.ts';
-import { ReplyCache } from '../http/reply-cache.ts';
+import { PointReplyCache } from '../http/reply-cache.ts';
 import type { Storms } from './storms.ts';
 
 export function serveStormRoutes(
   { api, clock }: Context,
   { storms, alerts, outlook }: { storms: Storms; alerts: Alerts; outlook: () => Outlook | null },
 ): void {
-  const cacheFor = derived((..._inputs: unknown[]) => new ReplyCache(16));
+  const cacheFor = derived((..._inputs: unknown[]) => new PointReplyCache(8));
 
   const schema = {
     summary: 'Active storms and the Atlantic outlook. With a point, what each storm means for it.',

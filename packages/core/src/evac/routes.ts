@@ -28,16 +28,26 @@ export function routesFor(point: LatLon, stretches: readonly Stretch[], updatedA
       distanceKm: nearestOn({ type: 'LineString', coordinates: path }, point).distanceKm,
     }))
     .sort(nearestFirst);
-  const names = [...new Set(measured.map(({ road }) => road.name))].slice(0, MOST_ROUTES);
-  return names.map((name) => {
-    const own = measured.filter(({ road }) => road.name === name).slice(0, STRETCHES_SHOWN);
+  const byName = new Map<string, typeof measured>();
+  for (const stretch of measured) {
+    const own = byName.get(stretch.road.name);
+    if (own) own.push(stretch);
+    else if (byName.size < MOST_ROUTES) byName.set(stretch.road.name, [stretch]);
+  }
+  return [...byName.values()].map((own) => {
+    const { road, distanceKm } = own[0]!;
     return {
-      ...own[0]!.road,
+      id: road.id,
+      name: road.name,
+      county: road.county,
       kind: 'route',
       status: 'unknown',
       updatedAt,
-      geometry: { type: 'MultiLineString', coordinates: own.map(({ path }) => path) },
-      distanceKm: roundKm(own[0]!.distanceKm),
+      geometry: {
+        type: 'MultiLineString',
+        coordinates: own.slice(0, STRETCHES_SHOWN).map(({ path }) => path),
+      },
+      distanceKm: roundKm(distanceKm),
     };
   });
 }

@@ -1,5 +1,4 @@
-import { toLatLon } from '../geo/geometry.ts';
-import { distanceKm, type LatLon } from '../geo/point.ts';
+import { distanceKm, KM_PER_DEGREE, type LatLon } from '../geo/point.ts';
 import { DAY, HOUR } from '../time.ts';
 import { nearestFirst, roundKm, type NearShelter, type Shelter } from './features.ts';
 
@@ -31,42 +30,85 @@ const NEAREST = { any: 15, pets: 5, specialNeeds: 5 };
 /** Only the nearest carry a street address, so that hundreds of open shelters still load on a weak signal. */
 const WITH_ADDRESS = 50;
 
+interface Located extends LatLon {
+  shelter: Shelter;
+}
+
 interface Measured {
   shelter: Shelter;
   distanceKm: number;
 }
 
-/** The first `count` by distance of those that pass, without sorting them all. */
-function nearest(count: number, all: Measured[], passes: (shelter: Shelter) => unknown): Measured[] {
+type Groups = Record<keyof typeof NEAREST | 'open', Located[]>;
+
+const knownGroups = new WeakMap<readonly Shelter[], Groups>();
+
+/** Thousands of households ask about the same list, so it is sorted into groups once. */
+function groupsOf(shelters: readonly Shelter[]): Groups {
+  let groups = knownGroups.get(shelters);
+  if (groups) return groups;
+  const any = shelters.map((shelter): Located => {
+    const [lon, lat] = shelter.geometry.coordinates;
+    return { lat, lon, shelter };
+  });
+  groups = {
+    any,
+    pets: any.filter(({ shelter }) => shelter.takesPets),
+    specialNeeds: any.filter(({ shelter }) => shelter.specialNeeds),
+    open: any.filter(({ shelter }) => shelter.status === 'open'),
+  };
+  knownGroups.set(shelters, groups);
+  return groups;
+}
+
+/** The first `count` by distance, without measuring or sorting them all. */
+function nearest(count: number, point: LatLon, group: Located[]): Measured[] {
+  const { lat } = point;
   const best: Measured[] = [];
-  for (const each of all) {
-    if (each.distanceKm >= (best[count - 1]?.distanceKm ?? Infinity) || !passes(each.shelter)) continue;
+  let farthestKm = Infinity;
+  for (const each of group) {
+    // Nothing is nearer than it is north or south, which is far quicker to tell.
+    if (Math.abs(each.lat - lat) * KM_PER_DEGREE >= farthestKm) continue;
+    const km = distanceKm(point, each);
+    if (km >= farthestKm) continue;
     let at = Math.min(best.length, count - 1);
-    for (; at > 0 && best[at - 1]!.distanceKm > each.distanceKm; at--) best[at] = best[at - 1]!;
-    best[at] = each;
+    for (; at > 0 && best[at - 1]!.distanceKm > km; at--) best[at] = best[at - 1]!;
+    best[at] = { shelter: each.shelter, distanceKm: km };
+    if (best.length === count) farthestKm = best[count - 1]!.distanceKm;
   }
   return best;
 }
 
+/** Field by field, which is several times as quick as a spread. The type sees to it that none is forgotten. */
+function toNearShelter({ shelter, distanceKm }: Measured, rank: number): NearShelter {
+  return {
+    id: shelter.id,
+    kind: shelter.kind,
+    name: shelter.name,
+    geometry: shelter.geometry,
+    isApproximate: shelter.isApproximate,
+    address: rank < WITH_ADDRESS || shelter.isApproximate ? shelter.address : undefined,
+    zoneLetter: shelter.zoneLetter,
+    takesPets: shelter.takesPets,
+    specialNeeds: shelter.specialNeeds,
+    status: shelter.status,
+    statusBy: shelter.statusBy,
+    updatedAt: shelter.updatedAt,
+    isFull: shelter.isFull,
+    note: shelter.note,
+    distanceKm: roundKm(distanceKm),
+  } satisfies Record<keyof NearShelter, unknown>;
+}
+
 /** The shelters that a household at `point` is shown, nearest first. An open one is never left out. */
 export function sheltersFor(point: LatLon, shelters: readonly Shelter[]): NearShelter[] {
-  const all = shelters.map((shelter) => ({
-    shelter,
-    distanceKm: distanceKm(point, toLatLon(shelter.geometry.coordinates)),
-  }));
-  const near = new Set([
-    ...nearest(NEAREST.any, all, () => true),
-    ...nearest(NEAREST.pets, all, ({ takesPets }) => takesPets),
-    ...nearest(NEAREST.specialNeeds, all, ({ specialNeeds }) => specialNeeds),
-  ]);
-  return all
-    .filter((each) => each.shelter.status === 'open' || near.has(each))
-    .sort(nearestFirst)
-    .map(({ shelter, distanceKm }, index) =>
-      // Node takes several times as long to spread an object and then add to it.
-      Object.assign({}, shelter, {
-        address: index < WITH_ADDRESS || shelter.isApproximate ? shelter.address : undefined,
-        distanceKm: roundKm(distanceKm),
-      }),
-    );
+  const groups = groupsOf(shelters);
+  const shown = groups.open.map((each) => ({ shelter: each.shelter, distanceKm: distanceKm(point, each) }));
+  const others = new Map<Shelter, Measured>();
+  for (const group of ['any', 'pets', 'specialNeeds'] as const) {
+    for (const each of nearest(NEAREST[group], point, groups[group]))
+      if (each.shelter.status !== 'open') others.set(each.shelter, each);
+  }
+  shown.push(...others.values());
+  return shown.sort(nearestFirst).map(toNearShelter);
 }

@@ -15,6 +15,8 @@ const ON_ROAD_KM = { sameName: 0.3, otherName: 0.05 };
 export class RouteIndex {
   readonly shapes: Shapes<Road>;
   readonly #tree: Flatbush;
+  /** Unpacked on first need. Neighbours are all shown the same ones. */
+  readonly #stretches = new Map<number, Stretch>();
 
   constructor(shapes: Shapes<Road>) {
     this.shapes = shapes;
@@ -52,6 +54,11 @@ export class RouteIndex {
   }
 
   #stretch(shape: number): Stretch {
-    return { road: this.#roadOf(shape), path: unpack(this.shapes, shape)[0]! };
+    let stretch = this.#stretches.get(shape);
+    if (!stretch) {
+      stretch = { road: this.#roadOf(shape), path: unpack(this.shapes, shape)[0]! };
+      this.#stretches.set(shape, stretch);
+    }
+    return stretch;
   }
 }
