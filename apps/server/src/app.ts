@@ -10,10 +10,12 @@ import { serveWebApps } from './http/web-apps.ts';
 import { serveLightning } from './lightning/index.ts';
 import { serveNowcast } from './nowcast/index.ts';
 import { openContext, type ServerOptions } from './open-context.ts';
+import { serveOrders } from './orders/index.ts';
 import { servePlaces } from './places/index.ts';
 import { servePush } from './push/index.ts';
 import { serveRadar } from './radar/index.ts';
 import { serveRadio } from './radio/index.ts';
+import { serveSituations } from './situation/index.ts';
 import { serveStorms } from './storms/index.ts';
 import { serveText } from './text/index.ts';
 
@@ -31,13 +33,16 @@ async function wire(context: Context) {
   const cells = await serveCells(context, { push });
   const storms = await serveStorms(context, { alerts, push });
   const evac = await serveEvac(context, { alerts, storms });
+  const orders = serveOrders(context, { alerts, evac });
+  const situations = serveSituations(context, { alerts, storms, evac, orders });
   const radio = await serveRadio(context);
   const feeds = await serveFeeds(context, { alerts, storms, evac });
-  await serveConsole(context, { alerts, push, cells, storms, evac, feeds });
-  serveText(context, { alerts, storms, evac, radio });
+  await serveConsole(context, { alerts, push, cells, storms, evac, orders, feeds });
+  push.followOrders({ orders, evac, situations });
+  serveText(context, { alerts, storms, situations, radio });
   serveHealth(context, { alerts, push });
   await serveWebApps(context);
-  return { alerts, push, radar, cells, storms, evac, radio, feeds };
+  return { alerts, push, radar, cells, storms, evac, orders, situations, radio, feeds };
 }
 
 export interface App extends Context, Awaited<ReturnType<typeof wire>> {

@@ -3,12 +3,13 @@ import type { NearRoute, Shelter } from '@storm/core/evac/features';
 import type { PlainAnswer, StandingOrder } from '@storm/core/evac/plain-answer';
 import type { CoastSurge, SurgeAnswer, ZoneAnswer } from '@storm/core/evac/report';
 import { shelterState } from '@storm/core/evac/shelters';
+import { peakAt } from '@storm/core/evac/surge';
 import type { Language } from '@storm/core/language';
 import { eventName } from './alert-events.ts';
 import { evacuationFactStrings } from './evacuation-facts.ts';
 import { evacuationVerdictStrings } from './evacuation-verdicts.ts';
 import { evacuationStrings } from './evacuation.ts';
-import { formatAge, formatWhen, type Reader } from './format.ts';
+import { formatAge, formatMiles, formatWhen, type Reader } from './format.ts';
 import { formatHour } from './storm-wording.ts';
 
 export interface Fact {
@@ -87,17 +88,15 @@ export function phraseZone(zone: ZoneAnswer | null, language: Language): Fact {
   };
 }
 
-export function phraseSurge(
-  { result, decidedBy, forecast }: SurgeAnswer,
-  isCityCentre: boolean,
-  language: Language,
-): Fact {
+export function phraseSurge(surge: SurgeAnswer, isCityCentre: boolean, language: Language): Fact {
+  const { result, decidedBy, forecast } = surge;
   const t = evacuationFactStrings[language];
   return {
     label: t.surgeLabel,
     value: t.surgeResults[result],
     details: present([
       result === 'in' ? decidedBy && t.surgeDecidedBy[decidedBy] : t.surgeDetails[result],
+      forecast && !peakAt(surge) && t.surgeFarCoast(formatMiles(forecast.distanceKm)),
       forecast && t.surgeFeet(formatFeet(forecast), forecast.coast, forecast.stormName, forecast.advisory),
       isCityCentre && result === 'outside' && t.surgeOfCity,
     ]),

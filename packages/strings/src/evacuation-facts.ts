@@ -32,7 +32,9 @@ export const evacuationFactStrings = defineStrings({
         'Within 2 miles of a coast in the hurricane center’s peak surge forecast, which covers the whole stretch.',
       'peak-zone':
         'In an evacuation zone of a coast in the hurricane center’s peak surge forecast, which covers the whole stretch.',
+      nearby: 'A saved place within 2 miles was in the surge area when it was last checked.',
     },
+    surgeFarCoast: (distance: string) => `The nearest coast with a peak surge forecast is ${distance} away.`,
     surgeDetails: {
       outside:
         'No surge watch, warning or peak forecast covers this point. Rain and rivers can still flood it.',
@@ -86,7 +88,10 @@ export const evacuationFactStrings = defineStrings({
         'A menos de 2 millas de una costa del pronóstico de marejada máxima del centro de huracanes, que abarca todo el tramo.',
       'peak-zone':
         'En una zona de evacuación de una costa del pronóstico de marejada máxima del centro de huracanes, que abarca todo el tramo.',
+      nearby:
+        'Un lugar guardado a menos de 2 millas estaba en el área de marejada en la última comprobación.',
     },
+    surgeFarCoast: (distance) => `La costa más cercana con pronóstico de marejada máxima está a ${distance}.`,
     surgeDetails: {
       outside:
         'Ninguna vigilancia, aviso ni pronóstico de marejada cubre este punto. La lluvia y los ríos aún pueden inundarlo.',
@@ -138,7 +143,10 @@ export const evacuationFactStrings = defineStrings({
         'A mwens pase 2 mil yon kòt ki nan previzyon pi wo nivo lanmè sant siklòn nan, ki kouvri tout moso kòt la.',
       'peak-zone':
         'Nan yon zòn evakyasyon yon kòt ki nan previzyon pi wo nivo lanmè sant siklòn nan, ki kouvri tout moso kòt la.',
+      nearby:
+        'Yon kote ou anrejistre a mwens pase 2 mil te nan zòn lanmè k ap monte a dènye fwa nou te verifye.',
     },
+    surgeFarCoast: (distance) => `Kòt ki pi pre ki gen yon previzyon pi wo nivo lanmè a ${distance}.`,
     surgeDetails: {
       outside:
         'Okenn siveyans, avètisman oswa previzyon lanmè k ap monte pa kouvri pwen sa a. Lapli ak rivyè ka toujou inonde l.',

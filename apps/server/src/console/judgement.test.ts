@@ -19,7 +19,7 @@ function pointsByZone(server) {
   const points = {};
   for (let lon = -82.86; lon < -82.6; lon += 0.002) {
     const point = { lat: 27.9, lon: Number(lon.toFixed(3)) };
-    const { county, zone } = server.evac.reportAt(point);
+    const { county, zone } = server.situations.reportAt(point);
     if (county === 'Pinellas' && zone.result === 'in') (points[zone.zoneLetter] ??= []).push(point);
   }
   return Object.fromEntries(Object.entries(points).map(([zone, inside]) => [zone, inside[1]]));
@@ -104,7 +104,7 @@ test("a county's order that staff have lifted does not come back", async () => {
   await ana.submit({ kind: 'lifting', ...zoneA }, { confirmation: 'DRILL LIFT ORDER' });
   clock.advance(9 * DAY);
   await server.jobs.run('console-retention');
-  const { orders } = server.evac.reportAt(A);
+  const { orders } = server.situations.reportAt(A);
   expect(orders.filter(({ lifts }) => !lifts).map((order) => isLifted(order, orders, 'A'))).toEqual([true]);
 });
 

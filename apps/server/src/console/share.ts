@@ -1,15 +1,12 @@
-import { groupOrders } from '@storm/core/console/order';
 import type { Update } from '@storm/core/console/update';
 import type { StormCenterUpdate } from '@storm/core/feeds/item';
-import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
-import type { Alerts, StaffAlert } from '../alerts/index.ts';
+import { groupBy } from '@storm/core/group-by';
+import type { Alerts } from '../alerts/index.ts';
 import type { Cells } from '../cells/index.ts';
 import type { Evac } from '../evac/index.ts';
-import type { StaffOrder } from '../evac/staff.ts';
 import type { Feeds } from '../feeds/index.ts';
+import type { Orders, StaffOrder } from '../orders/index.ts';
 import type { Storms } from '../storms/index.ts';
-import { joinAreas, requireCounty } from './bulletins/reach.ts';
-import { nameZones } from './bulletins/zone-changes.ts';
 import { latestUpdates, type Records, type StaffBoard } from './records.ts';
 
 export interface Audiences {
@@ -17,12 +14,9 @@ export interface Audiences {
   cells: Cells;
   storms: Storms;
   evac: Evac;
+  orders: Orders;
   feeds: Feeds;
 }
-
-type Zones = [Records['order'], ...Records['order'][]];
-
-const idOf = (zones: Zones): string => `${zones[0].orderId}:${zones.map(({ zone }) => zone).join('-')}`;
 
 function toFeedUpdate(update: Update): StormCenterUpdate {
   const { id, content, areaDesc, author, publishedAt, expiresAt, correctedAt, retraction } = update;
@@ -42,46 +36,35 @@ function toFeedUpdate(update: Update): StormCenterUpdate {
   };
 }
 
-function toStaffOrder(zones: Zones): StaffOrder {
-  const [{ countyFips, level, text, issuedAt, liftedAt }] = zones;
-  return {
-    id: idOf(zones),
-    countyFips,
-    zones: zones.map(({ zone }) => zone),
-    kind: level,
-    text,
-    issuedAt,
-    liftedAt,
-  };
-}
-
-function toAlert(zones: Zones): StaffAlert {
-  const [{ countyFips, text, issuedAt }] = zones;
-  return {
-    id: idOf(zones),
-    // Shared with its push, so that a phone that meets both is notified once.
-    eventKey: zones[0].push.eventKey,
-    event: 'Evacuation Immediate',
-    senderName: `${requireCounty(countyFips).name} County, relayed by the storm center`,
-    headline: strings.en.mandatory(nameZones(zones)),
-    description: text,
-    instruction: null,
-    sent: issuedAt,
-    expires: issuedAt,
-    untilFurtherNotice: true,
-    areaDesc: nameZones(zones),
-    counties: [countyFips],
-    geometry: joinAreas(zones.map(({ area }) => area)),
-  };
+/** Each entry with all its zones, and each lifting of some of them. */
+function toStaffOrders(all: Records['order'][]): StaffOrder[] {
+  const entries = [...groupBy(all, ({ orderId }) => orderId)].map(([id, zones]): StaffOrder => {
+    const { countyFips, text, issuedAt } = zones[0]!;
+    const directives = zones.map(({ zone, level }) => ({ action: level, zone }));
+    const outlines = Object.fromEntries(zones.map(({ zone, area }) => [zone, area]));
+    return { id, countyFips, text, issuedAt, directives, outlines };
+  });
+  const lifted = groupBy(
+    all.filter(({ liftedAt }) => liftedAt),
+    ({ countyFips, liftedAt }) => `lift:${countyFips}:${liftedAt}`,
+  );
+  const lifts = [...lifted].map(([id, zones]): StaffOrder => {
+    const directives = zones.map(({ zone, level }) => ({
+      action: 'lift' as const,
+      zone,
+      ...(level === 'voluntary' && { ends: level }),
+    }));
+    return { id, countyFips: zones[0]!.countyFips, text: '', issuedAt: zones[0]!.liftedAt!, directives };
+  });
+  return [...entries, ...lifts];
 }
 
 /** Gives each subject its part of the board. The subjects keep it in memory and answer the app from there. */
 export async function share(
   board: StaffBoard,
-  { alerts, cells, storms, evac, feeds }: Audiences,
+  { cells, storms, evac, orders, feeds }: Audiences,
 ): Promise<void> {
   const edits = board.all('edit');
-  const orders = groupOrders(board.all('order'));
   feeds.setStormCenter(latestUpdates(board).map(toFeedUpdate));
   cells.setEdits(
     edits
@@ -110,8 +93,5 @@ export async function share(
         expiresAt,
       })),
   );
-  evac.setStaffOrders(orders.map(toStaffOrder));
-  // Every evacuation alert is shown as an emergency, which a voluntary order is not.
-  const mandatory = orders.filter(([{ level, liftedAt }]) => level === 'mandatory' && !liftedAt);
-  await alerts.setStaffAlerts('console', mandatory.map(toAlert));
+  await orders.setStaffWork({ orders: toStaffOrders(board.all('order')), readings: new Map() });
 }

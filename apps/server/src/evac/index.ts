@@ -1,9 +1,9 @@
 import type { FeatureMatch } from '@storm/core/console/desk';
 import type { RoadEvent, Shelter } from '@storm/core/evac/features';
-import type { EvacReport } from '@storm/core/evac/report';
 import type { Freshness } from '@storm/core/freshness';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import type { Location } from '@storm/core/situation/findings';
 import { countyByFips } from '@storm/florida/counties';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
@@ -11,17 +11,18 @@ import type { Storms } from '../storms/index.ts';
 import { addPackRoute, addTileRoute, type Cutter } from './cut-routes.ts';
 import { derived } from '../derived.ts';
 import { searchSummaries, summariesOf } from './directory.ts';
-import { watchLayers } from './layers.ts';
-import { reportAt, type Facts } from './reporter.ts';
+import { watchLayers, type Layers } from './layers.ts';
+import { locate } from './locate.ts';
 import type { RouteStatuses } from './route-statuses.ts';
-import { addAnswerRoutes, addListRoutes } from './routes.ts';
+import { addListRoutes } from './routes.ts';
 import type { Zone } from './shapes/zone-index.ts';
-import { StaffEntries, type StaffOrder, type StaffStatus } from './staff.ts';
+import { StaffEntries, type StaffStatus } from './staff.ts';
 import { Surge } from './surge.ts';
 
 export interface Evac {
-  /** What `GET /evac` answers. */
-  reportAt(point: LatLon): EvacReport;
+  layers: Layers;
+  surge: Surge;
+  locate(point: LatLon): Location;
   /** Current events on Florida's roads, each once. The same array for as long as nothing changes. */
   roadEvents(): { events: RoadEvent[]; freshness: Freshness };
   /** Shelters and routes whose name or county has every word of `query`, at most 25. */
@@ -31,9 +32,8 @@ export interface Evac {
   zonesOf(countyFips: string): string[];
   /** Those zones as one area, true to about 40 m. */
   zoneArea(countyFips: string, zones: string[]): Promise<Area | undefined>;
-  /** Each replaces the whole list, in this process only. */
+  /** Replaces the whole list, in this process only. */
   setStaffStatuses(statuses: StaffStatus[]): void;
-  setStaffOrders(orders: StaffOrder[]): void;
 }
 
 export async function serveEvac(
@@ -43,10 +43,9 @@ export async function serveEvac(
   const { api, clock, workers } = context;
   const staff = new StaffEntries(clock);
   const layers = await watchLayers(context, staff);
-  const facts: Facts = { clock, alerts, storms, layers, staff, surge: new Surge(alerts, storms) };
+  const surge = new Surge(alerts, storms);
   const cutter: Cutter = workers('evac-cut', { maxQueue: 500 });
-  addAnswerRoutes(api, facts);
-  addListRoutes(api, facts);
+  addListRoutes(api, layers, surge);
   addTileRoute(api, layers, cutter);
   addPackRoute(api, layers, cutter);
 
@@ -59,7 +58,9 @@ export async function serveEvac(
     [];
 
   return {
-    reportAt: (point) => reportAt(facts, point),
+    layers,
+    surge,
+    locate: (point) => locate(layers.zones.loaded?.index, point),
     roadEvents: () => ({ events: layers.roadEvents(), freshness: layers.roadsFreshness() }),
     search: (query) => searchSummaries(summaries(), query),
     feature: (id) => summaries().find((summary) => summary.id === id),
@@ -71,6 +72,5 @@ export async function serveEvac(
       return cutter.run('areaOfZones', { shapes, labels: wanted.map((zone) => shapes.labels.indexOf(zone)) });
     },
     setStaffStatuses: (statuses) => staff.setStatuses(statuses),
-    setStaffOrders: (orders) => void (staff.orders = orders),
   };
 }

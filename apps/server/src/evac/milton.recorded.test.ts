@@ -57,7 +57,7 @@ test("Florida's real zones give the known answers, online and from a pack", asyn
   const differing = grid.filter(
     (point) =>
       reportFromPack(pack, { ...point, county: 'Sarasota' }).zone.zoneLetter !==
-      server.evac.reportAt(point).zone.zoneLetter,
+      server.situations.reportAt(point).zone.zoneLetter,
   );
   // A pack's outlines are true to about 5 m, so a point on an edge may differ.
   expect(differing.length).toBeLessThanOrEqual(2);

@@ -10,20 +10,8 @@ export interface StaffStatus {
   expiresAt: Instant;
 }
 
-/** A county's order that the storm center entered by hand. */
-export interface StaffOrder {
-  id: string;
-  countyFips: string;
-  zones: string[];
-  kind: 'mandatory' | 'voluntary';
-  text: string;
-  issuedAt: Instant;
-  liftedAt: Instant | null;
-}
-
 /** What the console has handed to this process. */
 export class StaffEntries {
-  orders: readonly StaffOrder[] = [];
   readonly #clock: Clock;
   #statuses: ReadonlyMap<string, StaffStatus> = new Map();
   #nextExpiry = Infinity;

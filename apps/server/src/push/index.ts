@@ -11,6 +11,7 @@ import { countAudience } from './matching/audience.ts';
 import { Matcher } from './matching/matcher.ts';
 import { Rechecker } from './matching/rechecker.ts';
 import type { ProviderCheck, Push } from './notice.ts';
+import { pushOrders, type OrderPushes } from './orders/index.ts';
 import type { Provider } from './providers/provider.ts';
 import { routeDevices } from './routes.ts';
 import { readReceipts } from './sending/receipts.ts';
@@ -30,10 +31,12 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
   const { jobs, bells, notices, devices, providers, settings } = machinery;
   const matcher = new Matcher(machinery);
   const sender = new Sender(machinery);
+  let orderPushes: OrderPushes | undefined;
   const rechecker = new Rechecker(machinery, async (looks) => {
     // An alert stored before these phones registered may already have been matched without them.
     await context.sources.sync();
     await catchUp(machinery, alerts, looks);
+    await orderPushes?.catchUp(looks);
   });
 
   const alertPushes = pushAlerts(machinery, alerts, (eventKey) =>
@@ -53,6 +56,7 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
 
   return {
     define: (kind, composer) => defineKind(machinery, kind, composer),
+    followOrders: (subjects) => void (orderPushes = pushOrders(machinery, subjects)),
     count: (kind, coverage, severity) => countAudience(machinery, pushableOfKind(kind, severity), coverage),
     knowsPhone: async (phoneCode) => (await devices.find(phoneCode)) !== undefined,
     stop: (id) => notices.stop(id).then(() => sender.dropStale()),
@@ -66,6 +70,7 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
     canary: canaryOf(machinery),
     async drain() {
       await alertPushes.announce();
+      await orderPushes?.announce();
       for (let hadWork = true; hadWork; await sender.finished()) {
         await matcher.run();
         await sender.dropStale();

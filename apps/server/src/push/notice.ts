@@ -5,6 +5,7 @@ import type { Wording } from '@storm/core/push/message';
 import type { PushProgress } from '@storm/core/push/progress';
 import type { Severity } from '@storm/core/severity';
 import type { Reader } from '@storm/strings/format';
+import type { OrderSubjects } from './orders/index.ts';
 
 /** The places that a notice is for. With neither field it is for nobody. */
 export interface Coverage {
@@ -57,6 +58,8 @@ export interface ProviderCheck {
 export interface Push {
   /** Call it once for each kind, at start-up. `PUSH_KINDS` has the kind's source, sound, lifetime and limits. */
   define<About>(kind: PushKind, composer: Composer<About>): SendNotice<About>;
+  /** Call it once, at start-up. From then on every order, staff's too, is pushed in words for each place. */
+  followOrders(subjects: OrderSubjects): void;
   /** How many phones a notice would reach now. */
   count(kind: PushKind, coverage: Coverage, severity?: Severity): Promise<number>;
   /** Whether a phone shows this code under "Will alerts reach me?". Case, spaces and dashes do not matter. */

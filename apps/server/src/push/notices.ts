@@ -32,6 +32,8 @@ export interface Draft extends Pushable, News {
   priority: number;
   parts: Part[];
   to?: Notice<unknown>['to'];
+  /** Without it, a notice with `to` is sent whatever people's preferences. */
+  heedsChoices?: true;
 }
 
 export interface StoredNotice extends Draft {

@@ -10,10 +10,10 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
-import type { Evac } from '../evac/index.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../http/query.ts';
 import type { Radio } from '../radio/index.ts';
+import type { Situations } from '../situation/index.ts';
 import type { Storms } from '../storms/index.ts';
 import { html, type Content } from './html.ts';
 import { linkTo, page, statusPage, type Frame } from './page.ts';
@@ -37,7 +37,12 @@ function languageAsked(acceptLanguage = ''): Language {
 /** A place's whole status as one small page, for a connection that can carry nothing else. */
 export function serveText(
   { api, clock, settings: { mode } }: Context,
-  { alerts, storms, evac, radio }: { alerts: Alerts; storms: Storms; evac: Evac; radio: Radio },
+  {
+    alerts,
+    storms,
+    situations,
+    radio,
+  }: { alerts: Alerts; storms: Storms; situations: Situations; radio: Radio },
 ): void {
   function pageAt(frame: Frame, point: LatLon, town: Place | undefined, footer?: Content): string {
     const reader = {
@@ -52,7 +57,7 @@ export function serveText(
       alertsFreshness: alerts.freshness(),
       storms: storms.at(point).filter(({ id }) => id.startsWith('al')),
       stormsFreshness: storms.freshness(),
-      evac: evac.reportAt(point),
+      evac: situations.reportAt(point),
       signal: nearestSignal(point, radio.stations()),
     };
     return statusPage(frame, status, reader, footer);

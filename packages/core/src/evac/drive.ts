@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { WarningAlert } from '../alerts/alert.ts';
 import { Freshness } from '../freshness.ts';
 import { bearingDegrees, distanceKm, KM_PER_DEGREE, travel, type LatLon } from '../geo/point.ts';
+import { AlertBrief, Facts } from '../situation/facts.ts';
 import { RoadEvent } from './features.ts';
-import { SurgeAnswer, ZoneAnswer } from './report.ts';
 
 /** To each side of the line. We do not know which roads the driver will take. */
 export const CORRIDOR_KM = 30;
@@ -73,31 +72,11 @@ export function alongTheWay<Thing extends LatLon>(
     .sort((a, b) => a.alongKm - b.alongKm);
 }
 
-/** Enough of an alert to list it. `/alerts` has the rest. */
-export const AlertBrief = WarningAlert.pick({
-  id: true,
-  eventKey: true,
-  event: true,
-  hazard: true,
-  level: true,
-  damageThreat: true,
-  sent: true,
-  onset: true,
-  expires: true,
-  untilFurtherNotice: true,
-  areaDesc: true,
-});
-export type AlertBrief = z.infer<typeof AlertBrief>;
-
 const along = { alongKm: z.number().describe('From the start, along the corridor') };
 
 /** The reply of `GET /evac/drive`. */
 export const DriveReport = z.object({
-  destination: z.object({
-    county: z.string().nullable(),
-    zone: ZoneAnswer,
-    surge: SurgeAnswer,
-    alerts: z.array(AlertBrief),
+  destination: Facts.extend({
     hasOrder: z.boolean().describe('An evacuation order for it or its county is not known to be lifted'),
   }),
   alerts: z

@@ -1,5 +1,5 @@
 import type { AlertText, WarningAlert } from '../alerts/alert.ts';
-import type { EvacuationOrder } from './report.ts';
+import { EvacuationOrder } from './report.ts';
 
 // Case matters for the names, or "zones a resident lives in" would name zone A.
 const NAME = String.raw`["“']?\b(?:[A-FL]{1,2}|[1-5])\b["”']?`;
@@ -30,7 +30,7 @@ function textOf({ headline, description, instruction }: AlertText): string {
 /** A local authority's message, read as an order. */
 export function orderIn(alert: WarningAlert): EvacuationOrder {
   const text = textOf(alert);
-  return {
+  return EvacuationOrder.parse({
     id: alert.id,
     sender: alert.senderName,
     issuedAt: alert.sent,
@@ -39,7 +39,7 @@ export function orderIn(alert: WarningAlert): EvacuationOrder {
     lifts: false,
     zones: zonesNamedIn(text),
     expires: alert.expires,
-  };
+  });
 }
 
 /** "Zones A and B must leave" becomes "zones must leave". */

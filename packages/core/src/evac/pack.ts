@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
 import { contains, nearestOn, type Area } from '../geo/geometry.ts';
 import { CELL_REACH_KM, distanceKm, isRounded, type LatLon } from '../geo/point.ts';
+import { nothingKnown } from '../situation/known.ts';
 import { Instant } from '../time.ts';
 import { Shelter } from './features.ts';
 import { decodePath } from './path-codec.ts';
@@ -113,19 +114,22 @@ function carriedOver(
   known: EvacReport | undefined,
 ): Omit<EvacReport, 'zone' | 'routes' | 'shelters' | 'freshness'> {
   const sharesSurge = known?.surge.result === 'in' && distanceKm(place, known.point) <= SHARES_SURGE_KM;
+  const nothing = nothingKnown({ lat: place.lat, lon: place.lon }, place.county);
   return {
-    point: { lat: place.lat, lon: place.lon },
-    county: place.county,
-    surge: sharesSurge ? known.surge : { result: 'unknown' },
+    ...nothing,
+    surge: sharesSurge ? { ...known.surge, decidedBy: 'nearby' } : nothing.surge,
+    alerts: known?.alerts ?? [],
     orders: known?.county === place.county ? known.orders : [],
+    order: { result: 'unknown' },
+    mustShelter: known?.mustShelter ?? false,
     shelterCalls: known?.shelterCalls ?? [],
     winds: known?.winds ?? null,
     sources: {
+      ...nothing.sources,
       zones: 'stale',
       routes: 'stale',
       closures: 'unavailable',
       openShelters: known ? 'stale' : 'unavailable',
-      orders: 'unavailable',
       weather: 'unavailable',
     },
   };

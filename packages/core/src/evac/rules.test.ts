@@ -223,7 +223,7 @@ describe('an offline pack', () => {
     const open = { ...PACK.shelters[0], status: 'open', statusBy: 'fema', distanceKm: 9 };
     const danger = report({ surge: SURGE, orders: [order()], shelters: [open] });
     expect(at(-82.55, danger)).toMatchObject({
-      surge: SURGE,
+      surge: { ...SURGE, decidedBy: 'nearby' },
       orders: [order()],
       shelters: [{ status: 'open', distanceKm: 6.09 }],
     });

@@ -50,6 +50,12 @@ function decidingProduct(
   return zone.result === 'in' ? 'peak-zone' : undefined;
 }
 
+/** The peak forecast, if it is about the point and is not only that of the nearest coast. */
+export function peakAt({ result, decidedBy, forecast }: SurgeAnswer): CoastSurge | undefined {
+  const isBeside = forecast !== undefined && forecast.distanceKm <= ON_COAST_KM;
+  return result === 'in' && (isBeside || decidedBy === 'peak-zone') ? forecast : undefined;
+}
+
 /** Old data can put a point in the surge area. Only current data can put it outside. */
 export function surgeAnswer(evidence: SurgeEvidence, now: number): SurgeAnswer {
   const { zone, sources, isForecastAnywhere } = evidence;

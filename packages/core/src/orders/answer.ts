@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Instant } from '../time.ts';
 import { covers, MAYBE, NO, YES, type Residence } from './covers.ts';
 import { standingOrders } from './fold.ts';
-import type { Directive, NamedHome, Order, OrderLevel } from './order.ts';
+import type { Directive, Group, NamedHome, Order, OrderLevel } from './order.ts';
 import type { Standing } from './standing.ts';
 
 export const OrderResult = z.enum([
@@ -25,6 +25,8 @@ export interface OrderAnswer {
   result: Exclude<OrderResult, 'unknown'>;
   /** What gives that result. Of several, the one that was news last. */
   decidedBy: Standing | undefined;
+  /** The groups that it and others of its kind name. */
+  named: Group[];
   /** The earliest of those that the county has set for this home. */
   deadline: Instant | undefined;
   /** A message to shelter that is, or may be, meant for this home. */
@@ -68,6 +70,8 @@ const RESULTS: [OrderAnswer['result'], action: OrderLevel, cover: number][] = [
   ['elsewhere', 'voluntary', NO],
 ];
 
+const NONE_KNOWN = ['none_known', 'mandatory', NO] as const;
+
 function homesAlsoOrdered(all: Weighed[], home: Residence): NamedHome[] {
   const kinds = all.flatMap(({ standing }) => {
     const { home: kind, ...anyHome } = standing.directive;
@@ -91,10 +95,8 @@ export function orderAt(orders: readonly Order[], home: Residence, now: number):
   const standing = certain ?? fitting('shelter', MAYBE)[0];
   const shelter = standing && { standing, isCertain: standing === certain };
   const row = RESULTS.find(([, action, cover]) => fitting(action, cover).length);
-  if (!row)
-    return { result: 'none_known', decidedBy: undefined, deadline: undefined, shelter, alsoOrdered: [] };
 
-  const [result, action, cover] = row;
+  const [result, action, cover] = row ?? NONE_KNOWN;
   const deciding = fitting(action, cover);
   // A home is not ordered onto the road while it may be among those for whom it is too late.
   const mayBeTooLate = cover === YES && shelter && !shelter.isCertain && !standing.order.isIncident;
@@ -102,6 +104,7 @@ export function orderAt(orders: readonly Order[], home: Residence, now: number):
   return {
     result: mayBeTooLate ? 'unclear' : result,
     decidedBy: deciding[0],
+    named: deciding.map(({ directive }) => directive),
     deadline: deadlines.sort()[0],
     shelter,
     alsoOrdered: result === 'mandatory' ? [] : homesAlsoOrdered(all, home),

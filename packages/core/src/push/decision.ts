@@ -1,4 +1,5 @@
 import type { AlertLevel, Hazard, WarningAlert } from '../alerts/alert.ts';
+import type { HomeKind } from '../places/household.ts';
 import { isAtLeast, type Severity } from '../severity.ts';
 import { soundsAsWarning, type PushSource, type Tone } from './kinds.ts';
 import { DEFAULT_PREF, type PlaceRules } from './preferences.ts';
@@ -10,15 +11,18 @@ export interface Pushable {
   severity: Severity;
   tone: Tone;
   hazard?: Hazard;
+  /** Only for places with these kinds of home. Null is one that was not given. */
+  homes?: readonly (HomeKind | null)[];
 }
 
 export type PushDecision =
   | { send: true; because: 'wanted' | 'extreme' | 'wake-for-warnings' }
-  | { send: false; because: 'source-off' | 'below-minimum' | 'muted' }
+  | { send: false; because: 'other-home' | 'source-off' | 'below-minimum' | 'muted' }
   | { send: false; because: 'quiet-hours'; until: number };
 
 export function decide(pushable: Pushable, rules: PlaceRules, now: number): PushDecision {
-  const { source, severity, tone, hazard } = pushable;
+  const { source, severity, tone, hazard, homes } = pushable;
+  if (homes && !homes.includes(rules.home ?? null)) return { send: false, because: 'other-home' };
   const pref = rules.prefs[source] ?? DEFAULT_PREF;
   if (!pref.enabled) return { send: false, because: 'source-off' };
   if (severity === 'extreme') return { send: true, because: 'extreme' };

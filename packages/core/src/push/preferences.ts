@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Hazard } from '../alerts/alert.ts';
+import type { HomeKind } from '../places/household.ts';
 import { Severity } from '../severity.ts';
 import { PushSource } from './kinds.ts';
 
@@ -30,5 +31,6 @@ export interface PlaceRules {
   timeZone: string;
   mutedHazards: readonly Hazard[];
   wakeForWarnings: boolean;
+  home?: HomeKind;
   prefs: Partial<Record<PushSource, SourcePref>>;
 }

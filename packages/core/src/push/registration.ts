@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { Hazard } from '../alerts/alert.ts';
 import { LatLon } from '../geo/point.ts';
 import { Language } from '../language.ts';
+import { HomeKind } from '../places/household.ts';
 import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
 import { Instant } from '../time.ts';
 import { PushSource } from './kinds.ts';
@@ -57,6 +58,7 @@ const DeviceLocation = LatLon.extend({
     .min(1)
     .max(LONGEST_PLACE_NAME),
   timeZone: TimeZone.optional(),
+  home: HomeKind.nullish().describe('Without it, an order for mobile homes sounds here'),
   isCurrentGps: z.boolean().optional(),
   isActive: z.boolean().optional().describe('With no GPS or active place, the first one counts as active'),
 });
@@ -67,6 +69,9 @@ const MOST_LOCATIONS = MOST_SAVED_LOCATIONS + 1;
 export const Registration = z
   .object({
     pushToken: PushToken,
+    previousToken: PushToken.optional().describe(
+      'The token that this one replaces. The phone is then not told again what it has been told.',
+    ),
     locations: z.array(DeviceLocation).max(MOST_LOCATIONS),
     prefs: z
       .array(NotificationPref)
@@ -106,6 +111,7 @@ export function rulesAt(registration: Registration, locationId: string, placeTim
     timeZone: registration.timeZone ?? placeTimeZone,
     mutedHazards: Hazard.options.filter((hazard) => registration.mutedHazards.includes(hazard)),
     wakeForWarnings: registration.wakeForWarnings,
+    home: registration.locations.find(({ id }) => id === locationId)?.home ?? undefined,
     prefs,
   };
 }

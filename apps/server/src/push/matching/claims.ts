@@ -63,7 +63,9 @@ export class Claim {
   constructor(notice: StoredNotice, machinery: Machinery) {
     this.notice = notice;
     this.#machinery = machinery;
-    this.#rulings = new Rulings(notice.to ? undefined : notice, () => machinery.clock.now());
+    this.#rulings = new Rulings(notice.to && !notice.heedsChoices ? undefined : notice, () =>
+      machinery.clock.now(),
+    );
   }
 
   /** Resolves to false once the notice has been stopped. */

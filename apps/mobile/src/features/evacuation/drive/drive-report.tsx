@@ -1,7 +1,8 @@
-import { CORRIDOR_KM, type AlertBrief, type DriveReport, type Milestone } from '@storm/core/evac/drive';
+import { CORRIDOR_KM, type DriveReport, type Milestone } from '@storm/core/evac/drive';
 import { isOver } from '@storm/core/alerts/alert';
 import type { LatLon } from '@storm/core/geo/point';
 import { nearestSignal, type Station } from '@storm/core/radio/station';
+import type { AlertBrief } from '@storm/core/situation/facts';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import { alertStrings } from '@storm/strings/alerts';
 import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';

@@ -1,22 +1,21 @@
 import { byUrgency } from '@storm/core/alerts/alert';
 import {
-  AlertBrief,
   alongTheWay,
   CORRIDOR_KM,
   corridorBetween,
   type DriveReport,
   type Milestone,
 } from '@storm/core/evac/drive';
-import { standingOrders } from '@storm/core/evac/plain-answer';
 import { combineFreshness } from '@storm/core/freshness';
 import { boundsAround } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
-import { countyAt } from '@storm/florida/county-outlines';
+import { AlertBrief } from '@storm/core/situation/facts';
+import { situationOf } from '@storm/core/situation/situation';
 import type { ActiveAlert } from '../alerts/index.ts';
 import { derived } from '../derived.ts';
 import { BoxIndex } from '../zones/box-index.ts';
 import { isWithin } from '../zones/outline-distance.ts';
-import { ordersAt, zoneAt, type Facts } from './reporter.ts';
+import { factsAt, type Subjects } from './facts.ts';
 
 const mattersOnTheRoad = ({ alert }: ActiveAlert): boolean =>
   alert.level !== 'advisory' && !['marine', 'rip-current', 'fire-weather'].includes(alert.hazard);
@@ -40,29 +39,26 @@ function alertsAlong(corridor: Milestone[], active: readonly ActiveAlert[]): Dri
     .map(({ entry, alongKm }) => ({ ...AlertBrief.parse(entry.alert), alongKm }));
 }
 
-export function driveBetween(facts: Facts, start: LatLon, end: LatLon): DriveReport {
-  const { clock, layers, surge } = facts;
+export function driveBetween(subjects: Subjects, start: LatLon, end: LatLon): DriveReport {
+  const {
+    clock,
+    alerts,
+    evac: { layers },
+  } = subjects;
   const corridor = corridorBetween(start, end);
-  const [county, alerts] = [countyAt(end), facts.alerts.at(end)];
-  const zone = zoneAt(facts, end, county);
-  const [weather, roads] = [facts.alerts.freshnessAt(...corridor), layers.roadsFreshness()];
-  const orders = standingOrders(ordersAt(facts, end, county), zone.zoneLetter ?? undefined, clock.now());
+  const [weather, roads] = [alerts.freshnessAt(...corridor), layers.roadsFreshness()];
+  const there = factsAt(subjects, end);
+  const { order } = situationOf(there, { isGeneralArea: false, household: {} }, clock.now());
   return {
-    destination: {
-      county: county?.name ?? null,
-      zone,
-      surge: surge.answerAt(end, { alerts, zone }, clock.now()),
-      alerts: alerts.map((alert) => AlertBrief.parse(alert)),
-      hasOrder: orders.some(({ lifts }) => !lifts),
-    },
-    alerts: alertsAlong(corridor, facts.alerts.active()),
+    destination: { ...there, hasOrder: order.decidedBy !== undefined },
+    alerts: alertsAlong(corridor, alerts.active()),
     closures: alongTheWay(
       corridor,
       layers.roadEvents().filter(({ kind }) => kind === 'closure'),
     ),
     sources: {
       alerts: weather.state,
-      orders: facts.alerts.freshness('emergency_mgmt').state,
+      orders: alerts.freshness('emergency_mgmt').state,
       closures: roads.state,
     },
     freshness: combineFreshness([weather, roads]),

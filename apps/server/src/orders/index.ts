@@ -1,0 +1,113 @@
+import { historyOf, ORDERS_KEPT_MS, standingOrders } from '@storm/core/orders/fold';
+import type { LocalMessage } from '@storm/core/orders/local-message';
+import type { Order, Reading } from '@storm/core/orders/order';
+import type { Standing } from '@storm/core/orders/standing';
+import { kindOf } from '@storm/core/orders/summary';
+import { floorTo, MINUTE, SECOND } from '@storm/core/time';
+import type { Alerts } from '../alerts/index.ts';
+import type { Context } from '../context.ts';
+import { derived } from '../derived.ts';
+import type { Evac } from '../evac/index.ts';
+import { readingOf, toOrder } from './county-messages.ts';
+import { fromStaff, toAlert, type StaffWork } from './staff.ts';
+
+export type { StaffOrder, StaffWork } from './staff.ts';
+
+/** A county's message beside what we make of it. */
+export interface Received {
+  message: LocalMessage;
+  ourReading: Reading;
+  /** With staff's reading if they have given one. It has no directives if it orders nothing. */
+  order: Order;
+}
+
+/** The one owner of evacuation and shelter orders. Everything answers from memory. */
+export interface Orders {
+  /** Florida's orders, lifts and cancels of the past days, newest first. The same array until one changes. */
+  all(): readonly Order[];
+  /** What is in force in a county, by its name. */
+  standingIn(county: string): Standing[];
+  /** Every local message for Florida, also those that order nothing, oldest first. */
+  received(): readonly Received[];
+  /** Replaces all that was given before. Memory only, so call it in every process. */
+  setStaffWork(work: StaffWork): Promise<void>;
+  /** Calls `listener` in every process after `all` has changed. */
+  onChange(listener: () => unknown): void;
+}
+
+const isOrder = ({ directives, cancels }: Order): boolean => directives.length > 0 || cancels;
+
+/** The ids of the orders of which nothing is left. One that a later message only repeats is not among them. */
+function endedAmong(orders: readonly Order[], now: number): Set<string> {
+  const counties = [...new Set(orders.flatMap((order) => order.counties))];
+  const standing = counties.flatMap((county) => standingOrders(county, orders, now));
+  const steps = counties.flatMap((county) => historyOf(county, orders));
+  const goesOn = (order: Order): boolean =>
+    steps
+      .flatMap((step) => (step.order === order ? step.standing : []))
+      .some((was) => was.order === order && standing.some(({ since }) => since === was.since));
+  const ordering = orders.filter((order) => order.directives.length && kindOf(order) !== 'lift');
+  return new Set(ordering.filter((order) => !goesOn(order)).map(({ id }) => id));
+}
+
+export function serveOrders(
+  { clock, jobs }: Context,
+  { alerts, evac }: { alerts: Alerts; evac: Evac },
+): Orders {
+  let staff: StaffWork = { orders: [], readings: new Map() };
+  const listeners: (() => unknown)[] = [];
+
+  const readingsFor = derived((_zoneMap: unknown) => new WeakMap<LocalMessage, Reading>());
+  const receivedOf = derived(
+    (messages: readonly LocalMessage[], known: WeakMap<LocalMessage, Reading>, { readings }: StaffWork) =>
+      messages.map((message): Received => {
+        if (!known.has(message)) known.set(message, readingOf(message, evac.zonesOf));
+        const [ourReading, theirs] = [known.get(message)!, readings.get(message.id)];
+        return {
+          message,
+          ourReading,
+          order: toOrder(message, theirs ?? ourReading, theirs ? 'staff' : 'rules'),
+        };
+      }),
+  );
+  const allOf = derived((messages: readonly Received[], ...entries: StaffWork['orders']) =>
+    [...messages.map(({ order }) => order).filter(isOrder), ...entries.map(fromStaff)].sort((a, b) =>
+      b.issuedAt.localeCompare(a.issuedAt),
+    ),
+  );
+  const received = (): readonly Received[] =>
+    receivedOf(alerts.localMessages(), readingsFor(evac.layers.zones.loaded), staff);
+  const keptEntries = (): StaffWork['orders'] =>
+    staff.orders.filter(({ issuedAt }) => clock.now() < Date.parse(issuedAt) + ORDERS_KEPT_MS);
+  const all = (): readonly Order[] => allOf(received(), ...keptEntries());
+  const standingIn = (county: string): Standing[] => standingOrders(county, all(), clock.now());
+
+  /** Orders also lapse by the clock, so this is done again each minute. */
+  const share = derived(async (orders: readonly Order[], minute: number) => {
+    const entered = keptEntries().flatMap(
+      (entry) => toAlert(entry, standingIn(fromStaff(entry).counties[0]!)) ?? [],
+    );
+    // Its listeners call `sync`, and would wait for themselves.
+    const shared = alerts.setOrders({ orders, entered, ended: endedAmong(orders, minute) });
+    await Promise.all(listeners.map((listener) => listener()));
+    return { shared };
+  });
+  const sync = (): ReturnType<typeof share> => share(all(), floorTo(clock.now(), MINUTE));
+
+  alerts.onChange(sync);
+  // For a new zone map, which changes how messages read.
+  jobs.every('orders-sync', SECOND, async () => (await sync()).shared);
+
+  return {
+    all,
+    standingIn,
+    received,
+    async setStaffWork(work) {
+      staff = work;
+      await (
+        await sync()
+      ).shared;
+    },
+    onChange: (listener) => void listeners.push(listener),
+  };
+}

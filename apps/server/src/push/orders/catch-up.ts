@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { addTo, groupBy } from '@storm/core/group-by';
+import type { Order } from '@storm/core/orders/order';
+import type { HomeKind } from '@storm/core/places/household';
+import { decide } from '@storm/core/push/decision';
+import { ORDER_RANKS, type OrderNews } from '@storm/core/push/orders';
+import type { ProviderName } from '@storm/core/push/registration';
+import { placeNumber } from '../devices/grid.ts';
+import type { Machinery } from '../machinery.ts';
+import { noteEvent } from '../matching/once.ts';
+import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
+import { CATCH_UP_LABEL } from '../notices.ts';
+import type { NewsAt } from './audience.ts';
+import { eventKeyOf, orderDraft, pushableOf } from './drafts.ts';
+
+interface Finding {
+  device: number;
+  slot: number;
+  provider: ProviderName;
+  home: HomeKind | null;
+  news: OrderNews;
+}
+
+const threatOf = ({ news }: Finding): number => ORDER_RANKS[news.rank].threat;
+
+async function examine(
+  { devices, profiles, clock }: Machinery,
+  newsAt: NewsAt,
+  looks: Look[],
+): Promise<{ findings: Finding[]; held: Map<number, Look[]> }> {
+  const places = await devices.places(looks.map(({ device }) => device));
+  const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
+  const [findings, held]: [Finding[], Map<number, Look[]>] = [[], new Map()];
+  for (const [device, own] of places) {
+    for (const place of own) {
+      const rules = rulesById.get(place.profile)!;
+      for (const news of newsAt(place, rules.home)) {
+        const decision = decide(pushableOf(news), rules, clock.now());
+        const { provider, home = null } = rules;
+        if (decision.send) findings.push({ device, slot: place.slot, provider, home, news });
+        else if (decision.because === 'quiet-hours') addTo(held, decision.until, { device, newSlots: 0 });
+      }
+    }
+  }
+  return { findings: findings.sort((a, b) => threatOf(b) - threatOf(a)), held };
+}
+
+/** Tells phones of the standing orders that they have not heard of, with one push for a place. */
+export async function catchUpOnOrders(
+  machinery: Machinery,
+  orders: readonly Order[],
+  newsAt: NewsAt,
+  looks: Look[],
+): Promise<void> {
+  const { ledger, notices, outbox, clock, bells } = machinery;
+  const { findings, held } = await examine(machinery, newsAt, looks);
+  if (!findings.length && !held.size) return;
+  await ledger.update(
+    findings.map(({ news }) => eventKeyOf(news.since)),
+    async (db, bookOf) => {
+      const unheard = findings.filter(
+        (finding) =>
+          noteEvent(bookOf(eventKeyOf(finding.news.since)), finding.device, finding.slot, {
+            threat: threatOf(finding),
+            round: 0,
+          }).send,
+      );
+      const gravest = [...groupBy(unheard, ({ device, slot }) => placeNumber(device, slot)).values()].map(
+        ([first]) => first!,
+      );
+      for (const alike of groupBy(gravest, ({ news, home }) =>
+        [news.since, news.rank, home].join(),
+      ).values()) {
+        const { news, home } = alike[0]!;
+        const order = orders.find(({ id }) => id === news.since)!;
+        const draft = {
+          ...orderDraft(randomUUID(), order, news, [home], clock.now()),
+          label: CATCH_UP_LABEL,
+        };
+        const queued = new Map<ProviderName, Recipient[]>();
+        for (const { provider, device, slot } of alike)
+          addTo(queued, provider, { place: placeNumber(device, slot), part: 0 });
+        await outbox.add(db, (await notices.add(db, draft, alike.length))!, queued);
+      }
+      const later = [...held].flatMap(([until, waiting]) => recheckRows(waiting, until));
+      if (later.length) await db.insertInto('push_rechecks').values(later).execute();
+    },
+  );
+  bells.send.ring();
+}

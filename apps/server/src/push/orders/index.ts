@@ -1,0 +1,120 @@
+import type { LatLon } from '@storm/core/geo/point';
+import type { Order } from '@storm/core/orders/order';
+import type { Wording } from '@storm/core/push/message';
+import { isBinding, type OrderNews } from '@storm/core/push/orders';
+import { floorTo, MINUTE, SECOND } from '@storm/core/time';
+import { countyNamed } from '@storm/florida/counties';
+import type { Reader } from '@storm/strings/format';
+import { wordLift, wordOrder } from '@storm/strings/order-pushes';
+import pLimit from 'p-limit';
+import { derived } from '../../derived.ts';
+import type { Evac } from '../../evac/index.ts';
+import type { Orders } from '../../orders/index.ts';
+import type { Situations } from '../../situation/index.ts';
+import type { Machinery } from '../machinery.ts';
+import type { Look } from '../matching/rechecks.ts';
+import type { NamedPlace } from '../notice.ts';
+import { announcements } from './announcements.ts';
+import { boxAroundCounty, isSavedCity, newsOf, type NewsAt } from './audience.ts';
+import { catchUpOnOrders } from './catch-up.ts';
+import type { About, AboutLift } from './drafts.ts';
+
+export interface OrderSubjects {
+  orders: Orders;
+  evac: Evac;
+  situations: Situations;
+}
+
+export interface OrderPushes {
+  /** It also runs by itself. */
+  announce(): Promise<void>;
+  catchUp(looks: Look[]): Promise<void>;
+}
+
+/** Tells every phone in an ordering county what the order means for its place. */
+export function pushOrders(machinery: Machinery, { orders, evac, situations }: OrderSubjects): OrderPushes {
+  const { kinds, notices, db, clock, jobs, bells } = machinery;
+  const zonesIn = (county: string): string[] => evac.zonesOf(countyNamed(county)!.fips);
+  const present = derived((all: readonly Order[], _zoneMap: unknown, _minute: number) => ({
+    drafts: announcements(all, zonesIn, clock.now()),
+    newsAt: newsOf(all, evac, clock.now()),
+    newsBefore: new Map<string, NewsAt>(),
+  }));
+  const current = (): ReturnType<typeof present> =>
+    present(orders.all(), evac.layers.zones.loaded, floorTo(clock.now(), MINUTE));
+
+  const isNewsAt = (point: LatLon, { rank, since, home }: About): boolean =>
+    current()
+      .newsAt(point, home ?? undefined)
+      .some((news) => news.rank === rank && news.since === since);
+
+  /** What bound a home just before the lift, if nothing of that sort binds it now. */
+  function liftedAt(point: LatLon, { liftId, home }: AboutLift): OrderNews | undefined {
+    const { newsAt, newsBefore } = current();
+    const lift = orders.all().find(({ id }) => id === liftId);
+    if (!lift) return undefined;
+    if (!newsBefore.has(liftId)) {
+      const earlier = orders.all().filter((order) => order !== lift && order.issuedAt <= lift.issuedAt);
+      newsBefore.set(liftId, newsOf(earlier, evac, Date.parse(lift.issuedAt)));
+    }
+    const isStillBound = newsAt(point, home ?? undefined).some(isBinding);
+    return isStillBound ? undefined : newsBefore.get(liftId)!(point, home ?? undefined).find(isBinding);
+  }
+
+  function wordOrderAt(about: About, place: NamedPlace, reader: Reader): Wording | undefined {
+    if (!isNewsAt(place, about)) return undefined;
+    const household = { home: about.home ?? undefined };
+    return wordOrder(
+      situations.at(place, { isGeneralArea: isSavedCity(place), household }),
+      about.rank,
+      place.name,
+      reader,
+    );
+  }
+
+  const knows = (name: string): boolean => current().drafts.has(name);
+  kinds.set('order', {
+    knows,
+    locate({ parts }) {
+      const about = parts[0]!.about as About;
+      return [
+        { nearby: { boxes: about.counties.map(boxAroundCounty), covers: (point) => isNewsAt(point, about) } },
+      ];
+    },
+    word: wordOrderAt,
+  });
+  kinds.set('order-lifted', {
+    knows,
+    locate: () => [],
+    choose: ({ parts }, told) => told.find((place) => liftedAt(place, parts[0]!.about as AboutLift)),
+    word(about: AboutLift, place, reader) {
+      const lifted = liftedAt(place, about);
+      const lift = orders.all().find(({ id }) => id === about.liftId);
+      return lifted && wordLift(lift!, lifted.rank, place.name, reader);
+    },
+  });
+
+  let stored = new Set<string>();
+  const oneAtATime = pLimit(1);
+  const announce = (): Promise<void> =>
+    oneAtATime(async () => {
+      const { drafts } = current();
+      stored = new Set([...stored].filter((name) => drafts.has(name)));
+      for (const [name, draft] of drafts) {
+        if (stored.has(name)) continue;
+        await notices.add(db, draft);
+        stored.add(name);
+        bells.match.ring();
+      }
+    });
+  orders.onChange(announce);
+  // For what no change announces: a restart, or a failure to store.
+  jobs.every('push-orders', SECOND, announce);
+
+  return {
+    announce,
+    async catchUp(looks) {
+      if (orders.all().length) await catchUpOnOrders(machinery, orders.all(), current().newsAt, looks);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { StormWinds } from '@storm/core/evac/findings';
+import { shelterCallsIn } from '@storm/core/evac/shelter-call';
+import type { LatLon } from '@storm/core/geo/point';
+import { AlertBrief, type Facts } from '@storm/core/situation/facts';
+import { besideOrders } from '@storm/core/situation/known';
+import { couldAffect } from '@storm/core/storms/forecast-impact';
+import type { Storm } from '@storm/core/storms/storm';
+import { isCovered } from '@storm/florida/coverage';
+import type { Alerts } from '../alerts/index.ts';
+import type { Clock } from '../clock.ts';
+import type { Evac } from '../evac/index.ts';
+import type { Orders } from '../orders/index.ts';
+import type { Storms } from '../storms/index.ts';
+
+export interface Subjects {
+  clock: Clock;
+  alerts: Alerts;
+  storms: Storms;
+  evac: Evac;
+  orders: Orders;
+}
+
+const HURRICANE_KT = 64;
+
+/** The winds that are here already, or else those that leave the least time. */
+function firstWinds(storms: Storm[]): StormWinds | null {
+  const coming = storms.flatMap(({ name, impact, trackPoints }): StormWinds | [] => {
+    if (!impact || impact.phase === 'passed') return [];
+    const { from = null, until = null } = impact.winds[34] ?? {};
+    return {
+      stormName: name,
+      isHurricane: trackPoints.some(({ windKt }) => windKt >= HURRICANE_KT),
+      mayHaveBegun: impact.phase === 'winds',
+      from,
+      until,
+      prepareBy: impact.prepareBy,
+    };
+  });
+  const byDeadline = coming
+    .filter(({ prepareBy }) => prepareBy)
+    .sort((a, b) => a.prepareBy!.localeCompare(b.prepareBy!));
+  return coming.find(({ mayHaveBegun }) => mayHaveBegun) ?? byDeadline[0] ?? null;
+}
+
+export function factsAt({ clock, alerts, storms, evac, orders }: Subjects, point: LatLon): Facts {
+  const location = evac.locate(point);
+  const { county, nearCounties, zone } = location;
+  const own = orders
+    .all()
+    .filter(({ counties }) => counties.some((name) => name === county || nearCounties.includes(name)));
+  const all = alerts.at(point);
+  const stormsThere = storms.at(point);
+  const hasOldForecast = stormsThere.some(
+    ({ impact }) => impact?.phase === 'outdated' && couldAffect(impact),
+  );
+  const others = besideOrders(all, own);
+  return {
+    ...location,
+    isCovered: all.length > 0 || isCovered(point),
+    surge: evac.surge.answerAt(point, { alerts: all, zone }, clock.now()),
+    alerts: others.map((alert) => AlertBrief.parse(alert)),
+    shelterCalls: shelterCallsIn(others),
+    orders: own,
+    ordersMissingBefore: null,
+    winds: firstWinds(stormsThere),
+    sources: {
+      alerts: alerts.freshnessAt(point).state,
+      orders: alerts.freshness('emergency_mgmt').state,
+      storms: hasOldForecast ? 'stale' : storms.freshness().state,
+    },
+  };
+}

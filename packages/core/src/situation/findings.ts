@@ -1,0 +1,85 @@
+// What the facts about a point come to for one household at one time.
+import { isOver } from '../alerts/alert.ts';
+import type { ShelterCall, StormWinds, SurgeAnswer, ZoneAnswer } from '../evac/findings.ts';
+import { orderAt, type OrderAnswer, type OrderResult } from '../orders/answer.ts';
+import type { Residence } from '../orders/covers.ts';
+import { currentOrders } from '../orders/current.ts';
+import type { Order } from '../orders/order.ts';
+import type { HomeKind, Household } from '../places/household.ts';
+import type { AlertBrief, Facts } from './facts.ts';
+import { comingStorm, deadlineOf, isPast, mayBeBlowing, type Deadline } from './timing.ts';
+
+export interface Asker {
+  /** A city or a rough fix, and not a home. */
+  isGeneralArea: boolean;
+  household: Household;
+}
+
+export interface Findings extends Pick<Facts, 'isCovered' | 'county' | 'ordersMissingBefore'> {
+  household: Household;
+  /** Null for a city or a rough fix: the zone of its point is nobody's own. */
+  zone: ZoneAnswer | null;
+  surge: SurgeAnswer;
+  order: Omit<OrderAnswer, 'result'> & { result: OrderResult };
+  /** The county's messages to quote, the one that decided first. */
+  orders: Order[];
+  /** Most urgent first, without the county's orders. */
+  alerts: AlertBrief[];
+  shelterCalls: ShelterCall[];
+  /** One whose winds could come within five days. */
+  storm: StormWinds | undefined;
+  /** By the local warning's words or by our arithmetic on the forecast. */
+  areWindsHere: boolean;
+  /** An official message says so. */
+  mustShelter: boolean;
+  /** A caution must then come before any directions. */
+  isTooLateToDrive: boolean;
+  /** Undefined once it is too late to drive. */
+  deadline: Deadline | undefined;
+  /** Silence from these sources says nothing. */
+  unchecked: (keyof Facts['sources'])[];
+}
+
+export type Location = Pick<Facts, 'point' | 'county' | 'nearCounties' | 'zone' | 'townZones'>;
+
+export function residenceOf(at: Location, isGeneralArea: boolean, kind: HomeKind | undefined): Residence {
+  const { result, zoneLetter, alsoIn = [] } = at.zone;
+  const ownZones = result === 'unknown' ? undefined : zoneLetter ? [zoneLetter, ...alsoIn] : [];
+  return {
+    point: at.point,
+    counties: at.county ? [at.county, ...at.nearCounties] : [],
+    zones: isGeneralArea ? at.townZones : ownZones,
+    isGeneralArea,
+    kind,
+  };
+}
+
+export function findingsOf(facts: Facts, { isGeneralArea, household }: Asker, now: number): Findings {
+  const { isCovered, county, ordersMissingBefore, surge, sources } = facts;
+  const home = residenceOf(facts, isGeneralArea, household.home);
+  const order = orderAt(facts.orders, home, now);
+  const isUnread = order.result === 'none_known' && (sources.orders !== 'fresh' || !isCovered);
+  const shelterCalls = facts.shelterCalls.filter(({ until }) => !isPast(until, now));
+  const mustShelter = shelterCalls.length > 0 || order.shelter?.isCertain === true;
+  const areWindsHere = mayBeBlowing(facts, now) || shelterCalls.some(({ isBrief }) => !isBrief);
+  const isTooLateToDrive = mustShelter || areWindsHere;
+  const storm = areWindsHere ? undefined : comingStorm(facts, now);
+  return {
+    isCovered,
+    county,
+    ordersMissingBefore,
+    household,
+    zone: isGeneralArea ? null : facts.zone,
+    surge,
+    order: isUnread ? { ...order, result: 'unknown' } : order,
+    orders: currentOrders(facts.orders, home.counties, order, now),
+    alerts: facts.alerts.filter((alert) => !isOver(alert, now)),
+    shelterCalls,
+    storm,
+    areWindsHere,
+    mustShelter,
+    isTooLateToDrive,
+    deadline: isTooLateToDrive ? undefined : deadlineOf(order.deadline, storm, now),
+    unchecked: (['alerts', 'orders', 'storms'] as const).filter((source) => sources[source] !== 'fresh'),
+  };
+}

@@ -1,0 +1,164 @@
+// The situation in words, for every screen, push and page.
+import type { Reason } from '@storm/core/situation/rules';
+import type { Situation } from '@storm/core/situation/situation';
+import { whatToDo } from './alert-advice.ts';
+import { eventName, eventPeriod } from './alert-events.ts';
+import { formatWhen, type Reader } from './format.ts';
+import { orderLine, quoteOrder, type Quote } from './order-wording.ts';
+import { orderStrings } from './orders.ts';
+import { situationStrings } from './situation.ts';
+import { formatHour } from './storm-wording.ts';
+
+/** Every line but the headline is a whole sentence. */
+export interface PhrasedSituation {
+  /** The one thing to do, in a few words. */
+  headline: string;
+  /** The first says why the headline is what it is. */
+  reasons: string[];
+  advice: string[];
+  deadline: string | undefined;
+  /** The time to allow, and what else this household has to think of. */
+  household: string[];
+  /** Shown wherever the headline is. */
+  unchecked: string[];
+  /** The warnings' own action lines, in English. */
+  calls: Quote[];
+  orders: Quote[];
+  /** Shown with the orders or without, because a list of them is never known to be whole. */
+  ordersNote: string;
+}
+
+type Line = string | false | undefined | null | 0;
+
+const present = (lines: Line[]): string[] => lines.filter((line): line is string => !!line);
+
+function deadlineTime({ at, setBy }: NonNullable<Situation['deadline']>, reader: Reader): string {
+  const isOnTheHour = at.includes(':00:00');
+  return (setBy === 'forecast' || isOnTheHour ? formatHour : formatWhen)(at, reader, { zone: true });
+}
+
+function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
+  const { language } = reader;
+  const t = situationStrings[language];
+  const { action, reasons, alert, deadline, surge, storm, shelterCalls } = situation;
+  const isShelterOrder = reasons[0] === 'shelter-order';
+  const whileSheltering = [surge.result === 'in' && t.risingWater, t.call911];
+  switch (action) {
+    case 'take-cover':
+      if (isShelterOrder) return [t.shelterInPlace, t.shelterInPlaceAdvice];
+      return [
+        t.takeCover(eventName(alert ?? shelterCalls[0]!, language)),
+        alert && whatToDo(alert, language),
+        t.stayOffRoads,
+      ];
+    case 'shelter':
+      return [isShelterOrder ? t.shelterInPlace : t.tooLate, t.tooLateAdvice, ...whileSheltering];
+    case 'leave':
+      return [
+        deadline && !deadline.hasPassed ? t.leaveBy(deadlineTime(deadline, reader)) : t.leaveNow,
+        t.leaveAdvice,
+      ];
+    case 'read-order':
+      return isShelterOrder
+        ? [t.mayHaveToShelter, t.mayHaveToShelterAdvice]
+        : [t.readOrder, t.readOrderAdvice];
+    case 'consider-leaving':
+      return [t.considerLeaving, t.considerLeavingAdvice];
+    case 'prepare-to-leave':
+      return [t.prepareToLeave, reasons.includes('weak-home') ? t.weakHomeAdvice : t.prepareToLeaveAdvice];
+    case 'heed-alert':
+      return [eventName(alert!, language), whatToDo(alert!, language)];
+    case 'prepare':
+      return [t.prepare(storm!.stormName), t.prepareAdvice];
+    case 'stay-alert':
+      return [t.stayAlert, t.stayAlertAdvice];
+    case 'not-covered':
+      return [t.notCovered, t.notCoveredAdvice];
+    case 'unchecked':
+      return [t.unchecked, t.uncheckedAdvice];
+    case 'none':
+      return [t.none];
+  }
+}
+
+function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line {
+  const t = situationStrings[reader.language].reasons;
+  const { alert, order, household, storm, reasons } = situation;
+  switch (reason) {
+    case 'alert': {
+      const name = reasons[0] === 'alert' ? '' : `${eventName(alert!, reader.language)}. `;
+      return alert && `${name}${eventPeriod(alert, reader)}.`;
+    }
+    case 'shelter-order':
+      return order.shelter?.isCertain ? t.shelterOrder : t.mayBeShelterOrder;
+    case 'order':
+      return `${orderLine(situation, reader)}.`;
+    case 'weak-home':
+      return household.home === 'boat' ? t.boat : t.mobile;
+    case 'storm':
+      return t.storm(storm!.stormName);
+    default:
+      return t[reason];
+  }
+}
+
+function deadlineLine({ deadline, storm }: Situation, reader: Reader): string | undefined {
+  const t = situationStrings[reader.language];
+  if (!deadline) return undefined;
+  const when = deadlineTime(deadline, reader);
+  if (deadline.setBy === 'county')
+    return (deadline.hasPassed ? t.countyDeadlinePassed : t.countyDeadline)(when);
+  return deadline.hasPassed ? t.finishNow(storm!.stormName) : t.finishBy(storm!.stormName, when);
+}
+
+function householdLines(situation: Situation, { language }: Reader): Line[] {
+  const { allow, household: t } = situationStrings[language];
+  const { hasCar, medicalPower, pets, home, floor } = situation.household;
+  const { hoursToAllow, order, storm, surge, isTooLateToDrive } = situation;
+  const mayLeave = ['mandatory', 'voluntary', 'unclear'].includes(order.result) || storm;
+  if (isTooLateToDrive || !mayLeave) return [];
+  return [
+    hoursToAllow && allow(hoursToAllow),
+    hasCar === false && t.noCar,
+    medicalPower && t.medicalPower,
+    pets && t.pets,
+    home === 'apartment' && floor && surge.result === 'in' && (floor === 1 ? t.groundFloor : t.upperFloor),
+  ];
+}
+
+/** "Also ordered out: mobile homes and RVs. If yours is one, leave." */
+function alsoOrderedLine({ order, isTooLateToDrive }: Situation, { language }: Reader): Line {
+  const t = orderStrings[language];
+  const homes = order.alsoOrdered.map((home) => t.homes[home]).join('; ');
+  return !isTooLateToDrive && homes && t.alsoOrdered(homes);
+}
+
+/** Give the reader the place's own time zone. */
+export function phraseSituation(situation: Situation, reader: Reader): PhrasedSituation {
+  const { language } = reader;
+  const [t, ofOrders] = [situationStrings[language], orderStrings[language]];
+  const { reasons, unchecked, ordersMissingBefore, isCovered } = situation;
+  const [headline = '', ...advice] = present(headlineAndAdvice(situation, reader));
+  const ordersNote = present([
+    unchecked.includes('orders') ? ofOrders.unchecked : ofOrders.incomplete,
+    ordersMissingBefore && t.missingBefore(formatWhen(ordersMissingBefore, reader)),
+  ]);
+  return {
+    headline,
+    reasons: present(reasons.map((reason) => reasonLine(reason, situation, reader))),
+    advice: present([alsoOrderedLine(situation, reader), ...advice]),
+    deadline: deadlineLine(situation, reader),
+    household: present(householdLines(situation, reader)),
+    unchecked: isCovered ? unchecked.map((source) => t.couldNotCheck[source]) : [],
+    calls: situation.shelterCalls
+      .filter(({ lines }) => lines.length > 0)
+      .map(({ event, senderName, lines }) => ({
+        title: eventName({ event }, language),
+        text: lines.join(' '),
+        language: 'en',
+        byline: senderName,
+      })),
+    orders: situation.orders.map((order) => quoteOrder(order, reader)),
+    ordersNote: ordersNote.join(' '),
+  };
+}
