@@ -11,6 +11,7 @@ import {
 } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http2';
+import { connect, createServer as createRelay } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
 import { onTestFinished } from 'vitest';
@@ -116,6 +117,25 @@ async function http2Service(answer, settings) {
     server.close();
   });
   return { url: `http://127.0.0.1:${server.address().port}`, sessions };
+}
+
+/** A firewall in front of a service. It can forget the open connections, and then drops their bytes in silence. */
+export async function relayTo({ url }) {
+  const sockets = [];
+  const server = createRelay((near) => {
+    const far = connect(Number(new URL(url).port), '127.0.0.1');
+    sockets.push(...[near, far].map((socket) => socket.on('error', () => {})));
+    near.pipe(far).pipe(near);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => {
+    for (const socket of sockets) socket.destroy();
+    server.close();
+  });
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    forgetConnections: () => sockets.forEach((socket) => socket.unpipe()),
+  };
 }
 
 let googleKeys;

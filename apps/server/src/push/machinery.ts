@@ -1,6 +1,7 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import type { Context } from '../context.ts';
 import { Bell } from './bell.ts';
+import { complainTo, type Complain } from './complain.ts';
 import { Devices } from './devices/devices.ts';
 import { Profiles } from './devices/profiles.ts';
 import { Ledger } from './matching/ledger.ts';
@@ -8,13 +9,14 @@ import { pushMetrics, type PushMetrics } from './metrics.ts';
 import { Notices, type Kinds } from './notices.ts';
 import { openProviders } from './providers/index.ts';
 import type { Provider } from './providers/provider.ts';
-import { createWebPushKeys, type WebPushKeys } from './providers/web-push.ts';
+import { storedWebPushKeys, type WebPushKeys } from './providers/web-push.ts';
 import { Outbox } from './sending/outbox.ts';
 import { ProviderHealth } from './sending/provider-health.ts';
 import { PUSH_MIGRATIONS, type PushDb } from './tables.ts';
 
 /** What the stages of a push share. */
 export interface Machinery extends Pick<Context, 'clock' | 'jobs' | 'log' | 'settings'> {
+  complain: Complain;
   db: PushDb;
   profiles: Profiles;
   devices: Devices;
@@ -24,7 +26,7 @@ export interface Machinery extends Pick<Context, 'clock' | 'jobs' | 'log' | 'set
   kinds: Kinds;
   providers: Map<ProviderName, Provider>;
   providerHealth: ProviderHealth;
-  webPushKey: string;
+  webPushKeys: () => Promise<WebPushKeys>;
   metrics: PushMetrics;
   bells: Record<'match' | 'recheck' | 'send', Bell>;
 }
@@ -32,14 +34,13 @@ export interface Machinery extends Pick<Context, 'clock' | 'jobs' | 'log' | 'set
 export async function openMachinery(context: Context): Promise<Machinery> {
   const { store, clock, jobs, log, settings } = context;
   const db = await store.tables('push', PUSH_MIGRATIONS);
-  const keys: WebPushKeys = JSON.parse(
-    await store.fact('web-push-keys', () => JSON.stringify(createWebPushKeys())),
-  );
+  const webPushKeys = storedWebPushKeys(store);
   const profiles = new Profiles(db, clock);
   return {
     clock,
     jobs,
     log,
+    complain: complainTo(log),
     settings,
     db,
     profiles,
@@ -48,9 +49,9 @@ export async function openMachinery(context: Context): Promise<Machinery> {
     ledger: new Ledger(db, clock),
     outbox: new Outbox(db, clock),
     kinds: new Map(),
-    providers: openProviders(context, db, keys),
+    providers: openProviders(context, db, webPushKeys),
     providerHealth: new ProviderHealth(clock),
-    webPushKey: keys.publicKey,
+    webPushKeys,
     metrics: pushMetrics(context.metrics, db),
     bells: { match: new Bell(), recheck: new Bell(), send: new Bell() },
   };

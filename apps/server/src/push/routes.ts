@@ -91,7 +91,7 @@ function routeRegistration(api: Api, machinery: Machinery): void {
 }
 
 export async function routeDevices({ api, env }: Context, machinery: Machinery): Promise<void> {
-  const { providers, webPushKey, settings, db, clock } = machinery;
+  const { providers, webPushKeys, settings, db, clock } = machinery;
   // A carrier can put ten thousand phones behind one address, and a storm makes them all register at once.
   const { REGISTRATIONS_PER_MINUTE } = readEnv(env, {
     REGISTRATIONS_PER_MINUTE: wholeNumber(1, 100_000_000).default(30_000),
@@ -109,13 +109,21 @@ export async function routeDevices({ api, env }: Context, machinery: Machinery):
   const offered = [...providers.keys()].filter((name) =>
     name === 'mailbox' ? hasMailboxes : settings.mode !== 'drill',
   );
-  const config = new PreparedReply({ providers: offered, webPushKey } satisfies PushConfig, {
-    sharedSeconds: 60,
-  });
+  let config: PreparedReply | undefined;
+  async function prepareConfig(): Promise<PreparedReply> {
+    const { publicKey: webPushKey } = await webPushKeys().catch(() => {
+      throw new HttpError(503, 'busy', 'The database cannot be reached. Try again shortly.', {
+        retryAfterSeconds: 5,
+      });
+    });
+    return (config = new PreparedReply({ providers: offered, webPushKey } satisfies PushConfig, {
+      sharedSeconds: 60,
+    }));
+  }
   api.get(
     '/devices/config',
     { schema: { summary: 'How a phone can be reached', response: { 200: PushConfig } } },
-    (_, reply) => config.send(reply),
+    (_, reply) => (config ? config.send(reply) : prepareConfig().then((prepared) => prepared.send(reply))),
   );
 
   if (!hasMailboxes) return;

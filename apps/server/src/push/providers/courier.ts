@@ -1,12 +1,18 @@
+import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE } from '@storm/core/time';
 import type { Context } from '../../context.ts';
 import { outcomesIn, packPushes } from './parcel.ts';
 import { unanswered, type Provider } from './provider.ts';
 import { servicesOf } from './services.ts';
 import type { ServiceSettings } from './settings.ts';
+import type { WebPushKeys } from './web-push.ts';
 
 /** The outside services, reached from another thread. Requests and encryption would otherwise compete with readers. */
-export function throughCourier({ workers, jobs }: Context, settings: ServiceSettings): Provider[] {
+export function throughCourier(
+  { workers, jobs }: Context,
+  settings: ServiceSettings,
+  webPushKeys: () => Promise<WebPushKeys>,
+): Provider[] {
   const courier = workers<typeof import('./push-courier.worker.ts')>('push-courier', {
     idleMs: Infinity,
     waitsOnNetwork: true,
@@ -15,17 +21,21 @@ export function throughCourier({ workers, jobs }: Context, settings: ServiceSett
   // It is asked again in case the thread has died.
   jobs.every('push-courier', MINUTE, () => courier.run('warmUp', undefined));
 
-  return servicesOf(settings).map(({ name, perSecond, accepts, receiptsFor }) => ({
+  /** The thread has no database to read them from. */
+  const keysFor = async (name: ProviderName): Promise<WebPushKeys | undefined> =>
+    name === 'webpush' ? webPushKeys() : undefined;
+
+  return servicesOf(settings, webPushKeys).map(({ name, perSecond, accepts, receiptsFor }) => ({
     name,
     perSecond,
     accepts,
     send(pushes) {
-      const count = pushes.length;
-      return courier
-        .run('send', { name, parcel: packPushes(pushes) })
+      const [count, parcel] = [pushes.length, packPushes(pushes)];
+      return keysFor(name)
+        .then((keys) => courier.run('send', { name, keys, parcel }))
         .then(outcomesIn, (error: unknown) => Array(count).fill(unanswered(error)));
     },
-    check: () => courier.run('check', name),
+    check: async () => courier.run('check', { name, keys: await keysFor(name) }),
     receiptsFor: receiptsFor && ((tickets) => courier.run('receiptsFor', { name, tickets })),
   }));
 }

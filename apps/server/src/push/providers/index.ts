@@ -7,9 +7,13 @@ import type { Provider } from './provider.ts';
 import { readServiceSettings } from './settings.ts';
 import type { WebPushKeys } from './web-push.ts';
 
-export function openProviders(context: Context, db: PushDb, keys: WebPushKeys): Map<ProviderName, Provider> {
+export function openProviders(
+  context: Context,
+  db: PushDb,
+  webPushKeys: () => Promise<WebPushKeys>,
+): Map<ProviderName, Provider> {
   const providers = [
-    ...throughCourier(context, readServiceSettings(context, keys)),
+    ...throughCourier(context, readServiceSettings(context), webPushKeys),
     mailboxProvider(db, context.clock, { isPublic: context.settings.mode !== 'live' }),
   ];
   return new Map(providers.map((provider) => [provider.name, provider]));

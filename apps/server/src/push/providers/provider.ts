@@ -40,6 +40,10 @@ export interface Provider {
   receiptsFor?(tickets: string[]): Promise<Map<string, Outcome>>;
 }
 
+/** Of a token that was accepted. All but Expo's start with their provider's name. */
+export const providerOfToken = (token: string): ProviderName =>
+  token.startsWith('Expo') ? 'expo' : (token.slice(0, token.indexOf(':')) as ProviderName);
+
 /** Expo takes 100 in a request. Web Push encrypts each push, so its batches are small. */
 export const BATCH_SIZES: Record<ProviderName, number> = {
   expo: 100,

@@ -6,13 +6,14 @@ import { MINUTE } from '@storm/core/time';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { testMirror } from '../../../test/mirror.ts';
 import { pushServer, tokenOf } from '../../../test/phones.ts';
-import { playApns, playExpo, playFcm, playWebPush } from '../../../test/push-providers.ts';
+import { playApns, playExpo, playFcm, playWebPush, relayTo } from '../../../test/push-providers.ts';
 import { emptyStore, testServer } from '../../../test/server.ts';
 import { Upstream } from '../../sources/upstream.ts';
 import { apnsProvider } from './apns.ts';
 import { expoProvider } from './expo.ts';
 import { fcmProvider } from './fcm.ts';
-import { http1, http2 } from './transports.ts';
+import { http2 } from './http2.ts';
+import { http1 } from './transports.ts';
 import { createWebPushKeys, webPushProvider } from './web-push.ts';
 
 const data = {
@@ -220,13 +221,32 @@ describe('APNs', () => {
   });
 });
 
+test('connections that died without a word are replaced before any push is lost on them', async () => {
+  const mirror = await testMirror();
+  const fcm = await playFcm(mirror);
+  const network = await relayTo(fcm);
+  const account = { projectId: 'storm', clientEmail: 'push@example.org', privateKey: fcm.privateKey };
+  const provider = fcmProvider(http2(upstreamTo(network), 2), upstreamTo(mirror), account);
+  const pushes = ['ana', 'bo', 'cy'].map((name) => pushTo(`fcm:${name}`));
+  await provider.send(pushes);
+  skipAhead(MINUTE);
+  await provider.send(pushes);
+  expect(fcm.sessions.size).toBe(2);
+
+  network.forgetConnections();
+  skipAhead(MINUTE);
+  expect(results(await provider.send(pushes))).toEqual(['sent', 'sent', 'sent']);
+  expect([fcm.accepted.length, fcm.sessions.size]).toEqual([9, 4]);
+});
+
 test('Web Push encrypts for the browser, signs, and tells each answer from the others', async () => {
   const [mirror, keys] = [await testMirror(), createWebPushKeys()];
   const service = playWebPush(mirror, keys.publicKey);
-  const provider = webPushProvider(http1(upstreamTo(mirror)), {
-    ...keys,
-    contact: 'mailto:desk@example.org',
-  });
+  const provider = webPushProvider(
+    http1(upstreamTo(mirror)),
+    { contact: 'mailto:desk@example.org' },
+    async () => keys,
+  );
 
   const outcomes = await provider.send(
     ['ana', '404', '410', '403', '429', '502'].map((name) => pushTo(service.subscribe(name))),

@@ -2,17 +2,21 @@ import { Upstream } from '../../sources/upstream.ts';
 import { apnsProvider } from './apns.ts';
 import { expoProvider } from './expo.ts';
 import { fcmProvider } from './fcm.ts';
+import { http2 } from './http2.ts';
 import type { Provider } from './provider.ts';
 import type { ServiceSettings } from './settings.ts';
-import { http1, http2 } from './transports.ts';
-import { webPushProvider } from './web-push.ts';
+import { http1 } from './transports.ts';
+import { webPushProvider, type WebPushKeys } from './web-push.ts';
 
 /** The outside push services that this server is set up for. None connects before its first request. */
-export function servicesOf({ expo, webPush, fcm, apns, ...settings }: ServiceSettings): Provider[] {
+export function servicesOf(
+  { expo, webPush, fcm, apns, ...settings }: ServiceSettings,
+  webPushKeys: () => Promise<WebPushKeys>,
+): Provider[] {
   const upstream = new Upstream(settings.upstream, new AbortController().signal);
   return [
     expoProvider(http1(upstream), expo),
-    webPushProvider(http1(upstream), webPush),
+    webPushProvider(http1(upstream), webPush, webPushKeys),
     ...(fcm ? [fcmProvider(http2(upstream, 16), upstream, fcm)] : []),
     ...(apns ? [apnsProvider(http2(upstream, 4), apns)] : []),
   ];

@@ -8,7 +8,7 @@ import { StartupError } from '../../startup-error.ts';
 import type { ApnsSettings } from './apns.ts';
 import type { ExpoSettings } from './expo.ts';
 import type { FcmSettings } from './fcm.ts';
-import type { WebPushKeys, WebPushSettings } from './web-push.ts';
+import type { WebPushSettings } from './web-push.ts';
 
 /** Plain data, which can be handed to another thread. */
 export interface ServiceSettings {
@@ -80,7 +80,7 @@ function apnsOf(env: z.infer<z.ZodObject<typeof SETTINGS>>): ApnsSettings | unde
   };
 }
 
-export function readServiceSettings(context: Context, keys: WebPushKeys): ServiceSettings {
+export function readServiceSettings(context: Context): ServiceSettings {
   const { mode, mirror, contact, publicUrl } = context.settings;
   // A drill never holds real credentials.
   const env = readEnv(mode === 'drill' ? {} : context.env, SETTINGS);
@@ -92,7 +92,7 @@ export function readServiceSettings(context: Context, keys: WebPushKeys): Servic
       perSecond: env.EXPO_PUSHES_PER_SECOND,
       criticalAlerts: env.IOS_CRITICAL_ALERTS,
     },
-    webPush: { ...keys, contact: contactOf(context.settings), perSecond: env.WEB_PUSHES_PER_SECOND },
+    webPush: { contact: contactOf(context.settings), perSecond: env.WEB_PUSHES_PER_SECOND },
     fcm: account && { ...account, perSecond: env.FCM_PUSHES_PER_SECOND },
     apns: apnsOf(env),
   };

@@ -1,4 +1,3 @@
-import { connect, constants, type ClientHttp2Session } from 'node:http2';
 import type { Dispatcher } from 'undici';
 import type { Upstream } from '../../sources/upstream.ts';
 import { answerOf, TIMEOUT_MS, type Answer } from './provider.ts';
@@ -8,9 +7,9 @@ export interface Transport {
   post(url: string, headers: Record<string, string>, body: string | Buffer): Promise<Answer>;
 }
 
-const MOST_REPLY_BYTES = 2 ** 20;
+export const MOST_REPLY_BYTES = 2 ** 20;
 
-const timedOut = (): Error => Object.assign(new Error('Timed out'), { code: 'ETIMEDOUT' });
+export const timedOut = (): Error => Object.assign(new Error('Timed out'), { code: 'ETIMEDOUT' });
 
 /** undici's `request` wraps this in a stream and an abort signal, which cost as much as the request itself. */
 function exchange(agent: Dispatcher, request: Dispatcher.DispatchOptions): Promise<Answer> {
@@ -50,51 +49,5 @@ export function http1(upstream: Upstream): Transport {
       );
       return exchange(await agent, { origin, path: pathname + search, method: 'POST', headers, body });
     },
-  };
-}
-
-/** Takes turns on a few lasting connections. Node queues the requests beyond what the server allows at once. */
-export function http2(upstream: Upstream, connections: number): Transport {
-  const sessions = new Map<number, ClientHttp2Session>();
-  let turn = 0;
-
-  function sessionTo(origin: string): ClientHttp2Session {
-    const index = turn++ % connections;
-    const open = sessions.get(index);
-    if (open && !open.closed && !open.destroyed) return open;
-    // APNs allows a new connection one stream until it has seen a valid token. Each stream hears of an error itself.
-    const session = connect(origin, { peerMaxConcurrentStreams: 1, maxSessionMemory: 64 }).on(
-      'error',
-      () => {},
-    );
-    sessions.set(index, session);
-    return session;
-  }
-
-  return {
-    post: (url, headers, body) =>
-      new Promise((resolve, reject) => {
-        const { origin, pathname } = new URL(upstream.locate(url));
-        const session = sessionTo(origin);
-        const stream = session.request({ ':method': 'POST', ':path': pathname, ...headers });
-        const timer = setTimeout(() => {
-          reject(timedOut());
-          stream.close(constants.NGHTTP2_CANCEL);
-          // A connection can die without a word, so the next request opens another.
-          session.close();
-        }, TIMEOUT_MS);
-        let [status, retryAfter, text]: [number, unknown, string] = [0, undefined, ''];
-        stream
-          .setEncoding('utf8')
-          .on('response', (reply) => ([status, retryAfter] = [reply[':status'] ?? 0, reply['retry-after']]))
-          .on('data', (chunk: string) => (text += text.length < MOST_REPLY_BYTES ? chunk : ''))
-          .on('error', reject)
-          .on('close', () => {
-            clearTimeout(timer);
-            if (status) resolve(answerOf(status, retryAfter, text));
-            else reject(Object.assign(new Error('Closed early'), { code: 'ECONNRESET' }));
-          })
-          .end(body);
-      }),
   };
 }

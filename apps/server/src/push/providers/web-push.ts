@@ -4,6 +4,7 @@ import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { z } from 'zod';
+import type { Store } from '../../store/store.ts';
 import {
   GONE,
   LONGEST_TTL_SECONDS,
@@ -25,7 +26,7 @@ export interface WebPushKeys {
   privateKey: string;
 }
 
-export interface WebPushSettings extends WebPushKeys {
+export interface WebPushSettings {
   contact: string;
   perSecond: number;
 }
@@ -34,6 +35,13 @@ export function createWebPushKeys(): WebPushKeys {
   const { x, y, d } = generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({ format: 'jwk' });
   const point = Buffer.concat([Buffer.of(4), Buffer.from(x!, 'base64url'), Buffer.from(y!, 'base64url')]);
   return { publicKey: point.toString('base64url'), privateKey: d! };
+}
+
+/** They are made on first need and read once, so a process can start while its database is away. */
+export function storedWebPushKeys(store: Store): () => Promise<WebPushKeys> {
+  let keys: WebPushKeys | undefined;
+  const create = (): string => JSON.stringify(createWebPushKeys());
+  return async () => (keys ??= JSON.parse(await store.fact('web-push-keys', create)) as WebPushKeys);
 }
 
 const Subscription = z.object({
@@ -59,17 +67,21 @@ function isUsable(token: string): boolean {
   }
 }
 
-export function webPushProvider(transport: Transport, settings: WebPushSettings): Provider {
+export function webPushProvider(
+  transport: Transport,
+  settings: WebPushSettings,
+  keysOf: () => Promise<WebPushKeys>,
+): Provider {
   // Apple asks that a signature be reused for at least an hour. Each is valid for twelve.
   const signatures = new LRUCache<string, string>({ max: 1000, ttl: 6 * HOUR });
   const inTurn = pLimit(1);
 
   async function signatureFor(origin: string): Promise<string> {
     const { getVapidHeaders } = await import('web-push');
-    const { contact, publicKey, privateKey } = settings;
+    const { publicKey, privateKey } = await keysOf();
     const signature =
       signatures.get(origin) ??
-      getVapidHeaders(origin, contact, publicKey, privateKey, 'aes128gcm').Authorization;
+      getVapidHeaders(origin, settings.contact, publicKey, privateKey, 'aes128gcm').Authorization;
     signatures.set(origin, signature, { noUpdateTTL: true });
     return signature;
   }
