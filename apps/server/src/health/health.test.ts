@@ -62,6 +62,15 @@ test('the canary crosses the pipeline, and fails when the database does', async 
   ]);
 });
 
+test('refused requests show in /health and /metrics, and a stranger cannot make it fail', async () => {
+  const { api, json, get } = await testServer({ env: { REQUESTS_PER_SECOND: '1' } });
+  vi.spyOn(Date, 'now').mockReturnValue(Date.now());
+  for (let request = 0; request < 11; request++)
+    await api.inject({ url: '/info', remoteAddress: '192.0.2.1' });
+  expect(await json('/health')).toMatchObject({ status: 'ok', requests: { overLimit: 1 } });
+  expect((await get('/metrics')).body).toMatch(/storm_refused_requests_total\{reason="overLimit".*\} 1\n/);
+});
+
 test('a server that reaches nothing says so, and points to the demo', async () => {
   const server = await testServer();
   await Promise.all(Object.keys(server.sources.health()).map((id) => server.sources.poll(id)));

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
 import { sendBytes } from '../http/send-bytes.ts';
+import { RecentTraffic } from '../http/traffic.ts';
 import { ROLLBAR_URL } from '../log.ts';
 import type { Push } from '../push/index.ts';
 import { readEnv } from '../settings.ts';
@@ -18,10 +19,12 @@ const Health = z.object({
   problems: z.array(z.string()),
   canary: Canary.nullable(),
   mode: Mode,
+  requests: RecentTraffic,
   sources: z.record(z.string(), Freshness.extend({ problem: z.string().nullable() })),
 });
 
-function registerMetrics({ metrics, sources, clock }: Context): void {
+function registerMetrics({ api, metrics, sources, clock }: Context): void {
+  metrics.registerMetric(api.traffic.refusals);
   new Gauge({
     name: 'storm_source_age_seconds',
     help: 'Time since each source last gave a usable answer',
@@ -97,7 +100,14 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
   answerNow('/health', 'Whether warnings get through, and the freshness of every source', Health, () => {
     const problems = watchdog.problems();
     const status = problems.length ? ('failing' as const) : ('ok' as const);
-    return { status, problems, canary: watchdog.canary(), mode, sources: sources.health() };
+    return {
+      status,
+      problems,
+      canary: watchdog.canary(),
+      mode,
+      requests: api.traffic.recent(),
+      sources: sources.health(),
+    };
   });
   api.get('/metrics', { schema: { summary: 'Prometheus metrics' } }, async (_, reply) =>
     reply
