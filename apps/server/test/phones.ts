@@ -1,5 +1,6 @@
 // Phones, and a weather service that a test writes the warnings for.
 import { MINUTE } from '@storm/core/time';
+import { onTestFinished, vi } from 'vitest';
 import { testMirror } from './mirror.ts';
 import { nwsAlert, TAMPA } from './nws-alert.ts';
 import { playExpo } from './push-providers.ts';
@@ -47,3 +48,25 @@ export async function pushServer({ after, ...given } = {}) {
 
 /** "ana: Tornado Warning: Tampa" for each push. */
 export const titles = (pushes) => pushes.map(({ phone, title }) => `${phone}: ${title}`);
+
+/** Retries follow the wall clock. This moves it along with the weather's. */
+export function timeTravel(server) {
+  const realNow = Date.now;
+  let ahead = 0;
+  const spy = vi.spyOn(Date, 'now').mockImplementation(() => realNow() + ahead);
+  onTestFinished(() => spy.mockRestore());
+  return (ms) => {
+    ahead += ms;
+    server.clock.advance(ms);
+    return server.delivered();
+  };
+}
+
+export const failWith = (status, headers) => (_, response) =>
+  response.writeHead(status, headers).end('<html>');
+export const phonesOf = (pushes) => pushes.map(({ phone }) => phone).sort();
+
+export async function registerMany(server, count) {
+  for (let phone = 0; phone < count; phone++) await server.register(`phone-${phone}`);
+  await server.delivered();
+}

@@ -21,16 +21,17 @@ export function canaryOf(machinery: Machinery): Push['canary'] {
   return async (signal) => {
     // One for each flight, so that two processes never empty each other's mailbox. No route accepts such a token.
     const id = `canary:${randomUUID()}`;
-    await devices.save(Registration.parse({ pushToken: id, locations: [PERCH] }), 'mailbox', LAYERS.canary);
+    const pushToken = `mailbox:${id}`;
+    await devices.save(Registration.parse({ pushToken, locations: [PERCH] }), 'mailbox', LAYERS.canary);
     try {
       const startedAt = performance.now();
       await send({ id, about: null, label: 'Canary' });
-      while (!(await collect(db, id, clock.now())).some(({ data }) => data.alertId === id)) {
+      while (!(await collect(db, pushToken, clock.now())).some(({ data }) => data.alertId === id)) {
         await sleep(LOOK_EVERY_MS, undefined, { signal });
       }
       return performance.now() - startedAt;
     } finally {
-      await devices.removeToken(id);
+      await devices.removeToken(pushToken);
     }
   };
 }

@@ -32,7 +32,7 @@ export interface Draft extends Pushable, News {
   priority: number;
   parts: Part[];
   to?: Notice<unknown>['to'];
-  /** Without it, a notice with `to` is sent whatever people's preferences. */
+  /** A notice to an earlier one's recipients is otherwise sent whatever their preferences. */
   heedsChoices?: true;
 }
 

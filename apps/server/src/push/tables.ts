@@ -10,6 +10,8 @@ export interface PushTables {
     provider: ProviderName;
     record: string;
     seen_at: number;
+    /** Whether a provider has refused its token, so that it missed pushes which the ledger notes. */
+    refused: Generated<number>;
   };
   push_profiles: { id: Generated<number>; digest: string; profile: string; used_at: number };
   /** All three columns are the key, so matching reads nothing but the index. */
@@ -56,11 +58,21 @@ export interface PushTables {
     first_tried_at: number | null;
     /** Wall clock: the next attempt, or the end of the lease while a process is sending it. */
     due_at: Generated<number>;
+    lease: Generated<number>;
+    /** Null in rows from before this column. */
+    queued_at: number | null;
   };
   /** Wall clock: when a provider's rate allows the next batch. */
   push_budgets: { provider: ProviderName; next_at: number };
   /** Phones to look at again: for one notice, or with none for every active alert. */
-  push_rechecks: { id: Generated<number>; due_at: number; notice_id: number | null; entries: string };
+  push_rechecks: {
+    id: Generated<number>;
+    due_at: number;
+    notice_id: number | null;
+    entries: string;
+    /** The provider that failed these phones at `due_at`. They are not due until it is back. */
+    awaits: ProviderName | null;
+  };
   push_receipts: { id: Generated<number>; sent_at: number; due_at: number; tickets: string };
   push_mailbox: { id: Generated<number>; token_hash: string; expires_at: number; message: string };
 }
@@ -167,5 +179,19 @@ export const PUSH_MIGRATIONS: Migration<PushTables>[] = [
   },
   async (db) => {
     await db.schema.alterTable('push_events').addColumn('given_up_at', 'bigint', counter).execute();
+  },
+  async ({ schema }) => {
+    const steps = [
+      schema.alterTable('push_devices').addColumn('refused', 'integer', counter),
+      schema.alterTable('push_batches').addColumn('lease', 'bigint', counter),
+      schema.alterTable('push_batches').addColumn('queued_at', 'bigint'),
+      schema.alterTable('push_rechecks').addColumn('awaits', 'text'),
+      schema
+        .createIndex('push_rechecks_awaiting')
+        .on('push_rechecks')
+        .columns(['awaits', 'due_at'])
+        .where('awaits', 'is not', null),
+    ];
+    for (const step of steps) await step.execute();
   },
 ];

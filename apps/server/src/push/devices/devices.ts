@@ -20,12 +20,19 @@ import {
 
 /** The process that takes the first look may not have heard yet of an alert that another has just matched. */
 const SECOND_LOOK_MS = 10 * SECOND;
+/** A push that is being worded as a token changes goes to the old one, and its failure must not delete the phone. */
+const NEW_TOKEN_GRACE_MS = 10 * SECOND;
 
 /** One parameter for a whole list, since binding a thousand costs more than the query. */
 const ID_IS_AMONG: Record<Engine, (ids: readonly number[]) => Expression<SqlBool>> = {
   postgres: (ids) => sql`id = any(${`{${ids.join()}}`}::integer[])`,
   sqlite: (ids) => sql`id in (select value from json_each(${`[${ids.join()}]`}))`,
 };
+
+interface Row {
+  id: number;
+  record: string;
+}
 
 async function unfile(db: PushDb, device: number, places: DevicePlace[]): Promise<void> {
   if (!places.length) return;
@@ -34,6 +41,11 @@ async function unfile(db: PushDb, device: number, places: DevicePlace[]): Promis
     .deleteFrom('push_places')
     .where((is) => is.or(rows.map(({ cell, place }) => is.and({ cell, place }))))
     .execute();
+}
+
+async function removeWhere(db: PushDb, condition: Expression<SqlBool>): Promise<void> {
+  const removed = await db.deleteFrom('push_devices').where(condition).returning(['id', 'record']).execute();
+  for (const { id, record } of removed) await unfile(db, id, placesIn(record));
 }
 
 function lookAfterChange(device: number, before: DevicePlace[], after: DevicePlace[]): Look | undefined {
@@ -81,11 +93,15 @@ export class Devices {
 
   /** Replaces a token's record. Whatever changed is then checked against the active alerts. */
   async save(registration: Registration, provider: ProviderName, only?: Layer): Promise<void> {
-    const { pushToken: token, language } = registration;
+    const { pushToken: token, previousToken, language } = registration;
     const unslotted = await this.#placesOf(registration, provider, only);
     const now = this.#context.clock.now();
     await this.#db.transaction().execute(async (db) => {
-      const { id, record } = await this.#lock(db, token, provider, now);
+      const { id, record } =
+        (previousToken &&
+          previousToken !== token &&
+          (await this.#handOn(db, previousToken, token, provider, now))) ||
+        (await this.#lock(db, token, provider, now));
       const before = placesIn(record);
       const places = withSlots(unslotted, before);
       const packed = pack({ token, language, places });
@@ -105,13 +121,32 @@ export class Devices {
     });
   }
 
-  /** Updates before it inserts, because on PostgreSQL each upsert uses up an id and the ledger needs them dense. */
-  async #lock(
+  /**
+   * Gives a phone's row to its new token, so that its ledger and its queued pushes stay its own. A phone that has a row
+   * already, or that missed pushes which the ledger notes, is better off without the old one.
+   */
+  async #handOn(
     db: PushDb,
-    token: string,
+    from: string,
+    to: string,
     provider: ProviderName,
     now: number,
-  ): Promise<{ id: number; record: string }> {
+  ): Promise<Row | undefined> {
+    const hasRow = db.selectFrom('push_devices').select('id').where('token_hash', '=', hashOf(to));
+    const row = await db
+      .updateTable('push_devices')
+      .set({ token_hash: hashOf(to), provider, seen_at: now + NEW_TOKEN_GRACE_MS })
+      .where('token_hash', '=', hashOf(from))
+      .where('refused', '=', 0)
+      .where(({ not, exists }) => not(exists(hasRow)))
+      .returning(['id', 'record'])
+      .executeTakeFirst();
+    if (!row) await removeWhere(db, sql`token_hash = ${hashOf(from)}`);
+    return row;
+  }
+
+  /** Updates before it inserts, because on PostgreSQL each upsert uses up an id and the ledger needs them dense. */
+  async #lock(db: PushDb, token: string, provider: ProviderName, now: number): Promise<Row> {
     const [token_hash, seen] = [hashOf(token), { seen_at: now }];
     const known = await db
       .updateTable('push_devices')
@@ -147,7 +182,7 @@ export class Devices {
     const { lines } = await this.#db
       .selectFrom('push_devices')
       .select(sql<string | null>`string_agg(id || ' ' || record, ${'\n'})`.as('lines'))
-      .where(ID_IS_AMONG[this.#context.store.engine](ids))
+      .where(this.#isAmong(ids))
       .executeTakeFirstOrThrow();
     const records = new Map<number, string>();
     for (const line of lines?.split('\n') ?? [])
@@ -167,14 +202,28 @@ export class Devices {
   /** Spares any that registered again after `unlessSeenAfter`: a provider's word about those is out of date. */
   async remove(ids: readonly number[], unlessSeenAfter = Number.MAX_SAFE_INTEGER): Promise<void> {
     if (!ids.length) return;
-    await this.#db.transaction().execute(async (db) => {
-      const removed = await db
-        .deleteFrom('push_devices')
-        .where(ID_IS_AMONG[this.#context.store.engine](ids))
-        .where('seen_at', '<=', unlessSeenAfter)
-        .returning(['id', 'record'])
-        .execute();
-      for (const { id, record } of removed) await unfile(db, id, placesIn(record));
-    });
+    await this.#db
+      .transaction()
+      .execute((db) => removeWhere(db, sql`${this.#isAmong(ids)} and seen_at <= ${unlessSeenAfter}`));
+  }
+
+  async markRefused(ids: readonly number[], unlessSeenAfter: number): Promise<void> {
+    if (!ids.length) return;
+    await this.#db
+      .updateTable('push_devices')
+      .set({ refused: 1 })
+      .where(this.#isAmong(ids))
+      .where('seen_at', '<=', unlessSeenAfter)
+      .execute();
+  }
+
+  async seenAfter(ids: readonly number[], time: number): Promise<Set<number>> {
+    if (!ids.length) return new Set();
+    const query = this.#db.selectFrom('push_devices').select('id').where(this.#isAmong(ids));
+    return new Set((await query.where('seen_at', '>', time).execute()).map(({ id }) => id));
+  }
+
+  #isAmong(ids: readonly number[]): Expression<SqlBool> {
+    return ID_IS_AMONG[this.#context.store.engine](ids);
   }
 }

@@ -31,6 +31,12 @@ export class Rulings extends Map<number, Ruling> {
   }
 }
 
+/** Those who are singled out get a notice whatever they chose, but for an ending from a source that they switched off. */
+function judgedAs(notice: StoredNotice): Pushable | undefined {
+  if (notice.kind === 'ended') return { ...notice, severity: 'extreme' };
+  return notice.to && !notice.heedsChoices ? undefined : notice;
+}
+
 interface OnceRule {
   keys: string[];
   note(bookOf: (key: string) => Book, place: number): Verdict;
@@ -63,9 +69,7 @@ export class Claim {
   constructor(notice: StoredNotice, machinery: Machinery) {
     this.notice = notice;
     this.#machinery = machinery;
-    this.#rulings = new Rulings(notice.to && !notice.heedsChoices ? undefined : notice, () =>
-      machinery.clock.now(),
-    );
+    this.#rulings = new Rulings(judgedAs(notice), () => machinery.clock.now());
   }
 
   /** Resolves to false once the notice has been stopped. */

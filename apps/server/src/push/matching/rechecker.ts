@@ -1,6 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
+import { resumeAfterOutage } from '../sending/resume.ts';
 import { Claim } from './claims.ts';
 import { MOST_PER_RECHECK, type Look, type Recipient } from './rechecks.ts';
 
@@ -27,7 +28,12 @@ export class Rechecker {
   async run(): Promise<boolean> {
     const { db, jobs } = this.#machinery;
     let foundAny = false;
-    for (let due; !jobs.signal.aborted && (due = await this.#due()).length; await breathe()) {
+    for (; !jobs.signal.aborted; await breathe()) {
+      const due = await this.#due();
+      if (!due.length) {
+        if (await resumeAfterOutage(this.#machinery)) continue;
+        break;
+      }
       foundAny = true;
       const { noticeId } = due[0]!;
       if (noticeId === null) await this.#look(due);
@@ -51,7 +57,11 @@ export class Rechecker {
   /** The first rows that are due, as far as they are of one sort and fit in one go. */
   async #due(): Promise<Recheck[]> {
     const { db, clock } = this.#machinery;
-    const query = db.selectFrom('push_rechecks').selectAll().where('due_at', '<=', clock.now());
+    const query = db
+      .selectFrom('push_rechecks')
+      .selectAll()
+      .where('due_at', '<=', clock.now())
+      .where('awaits', 'is', null);
     const due: Recheck[] = [];
     let size = 0;
     for (const row of await query

@@ -1,4 +1,5 @@
 import { finishWording } from '@storm/core/push/message';
+import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import type { Reader } from '@storm/strings/format';
 import { deviceOf, slotOf } from '../devices/grid.ts';
@@ -6,7 +7,7 @@ import { addresseeIn, type Addressee } from '../devices/record.ts';
 import type { Machinery } from '../machinery.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
-import type { Outgoing } from '../providers/provider.ts';
+import { providerOfToken, type Outgoing } from '../providers/provider.ts';
 import { digestOf } from '../../digest.ts';
 import { WITHDRAWN, type Dropped } from './dropped.ts';
 
@@ -16,7 +17,12 @@ const LONGEST_ID = 200;
 type Compose = (notice: StoredNotice, recipients: Recipient[]) => (Outgoing | Dropped)[];
 
 /** Words the pushes of one lease, from the records of its phones. */
-export function composer({ kinds, settings }: Machinery, records: Map<number, string>, now: number): Compose {
+export function composer(
+  { kinds, settings, clock }: Machinery,
+  through: ProviderName,
+  records: Map<number, string>,
+): Compose {
+  const now = clock.now();
   const readers: Reader[] = [];
   function readerOf({ language, place: { timeZone } }: Addressee): Reader {
     for (const reader of readers)
@@ -33,6 +39,8 @@ export function composer({ kinds, settings }: Machinery, records: Map<number, st
       const { about, subjectId, expiresAt } = parts[part]!;
       const addressee = addresseeIn(records.get(deviceOf(place)) ?? '', slotOf(place));
       if (!addressee || expiresAt <= now) return WITHDRAWN;
+      const provider = providerOfToken(addressee.token);
+      if (provider !== through) return { result: 'moved', provider };
       const dropped = droppedAt?.(addressee.place);
       if (dropped) return dropped;
       const wording = word(about, addressee.place, readerOf(addressee));

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
@@ -15,15 +16,23 @@ export interface Batch {
   /** Counting the present one. */
   attempts: number;
   firstTriedAt: number;
+  /** Only the latest lease of a batch can change it, so a process that wakes from a stall undoes nothing. */
+  lease: number;
+  leasedUntil: number;
 }
 
-/** Longer than any provider may take to answer. The batches of a process that died are then sent again. */
-export const LEASE_MS = 20 * SECOND;
+/** The batches of a process that has died or stalled are sent again after this long. A live one renews its leases. */
+const LEASE_MS = 13 * SECOND;
+const RENEW_AFTER_MS = 2 * SECOND;
+const NO_LEASE = 0;
 export const MOST_BATCHES_PER_LEASE = 60;
 /** A lease takes only this much of a provider's time, so a more urgent notice never waits longer. */
 const LEASED_SECONDS = 0.1;
 /** Sending a little under a limit keeps uneven network delays from crossing it. */
 const SHARE_OF_RATE = 0.95;
+
+const idsOf = (rows: { id: number }[]): number[] => rows.map(({ id }) => id);
+const leasesOf = (batches: Batch[]): number[] => [...new Set(batches.map(({ lease }) => lease))];
 
 function packed(recipients: Recipient[]): string {
   const flat: number[] = [];
@@ -41,6 +50,8 @@ function batchOf(row: Selectable<PushTables['push_batches']>): Batch {
     recipients,
     attempts: row.attempts,
     firstTriedAt: row.first_tried_at ?? 0,
+    lease: row.lease,
+    leasedUntil: row.due_at,
   };
 }
 
@@ -67,6 +78,7 @@ export class Outbox {
         priority,
         size: batch.length,
         recipients: packed(batch),
+        queued_at: this.#clock.now(),
       })),
     );
     if (rows.length) await db.insertInto('push_batches').values(rows).execute();
@@ -90,54 +102,94 @@ export class Outbox {
     return rows.map(({ provider }) => provider);
   }
 
-  /** The most urgent batches that the provider's rate allows, or how long to wait. The rate is shared by all processes. */
-  async lease({ name: provider, perSecond }: Provider): Promise<{ batches: Batch[]; waitMs: number }> {
-    return this.#db.transaction().execute(async (db) => {
-      const { next_at } = await db
-        .insertInto('push_budgets')
-        .values({ provider, next_at: 0 })
-        .onConflict((conflict) => conflict.column('provider').doUpdateSet({ provider }))
-        .returning('next_at')
-        .executeTakeFirstOrThrow();
-      const now = Date.now();
-      const due = await db
-        .selectFrom('push_batches')
-        .select(['id', 'size', 'priority'])
-        .where('provider', '=', provider)
-        .where('due_at', '<=', now)
-        .where(this.#isLive())
-        .orderBy('priority')
-        .orderBy('id')
-        .limit(MOST_BATCHES_PER_LEASE)
-        .execute();
-      if (!due.length || next_at > now) return { batches: [], waitMs: due.length && next_at - now };
+  /**
+   * The most urgent batches that the provider's rate allows, or how long to wait. The rate is shared by all processes,
+   * and there is no transaction, so none can hold it. `inFlight` is never taken again, even if its lease ran out.
+   */
+  async lease(
+    { name: provider, perSecond }: Provider,
+    inFlight: Batch[],
+  ): Promise<{ batches: Batch[]; waitMs: number }> {
+    const now = Date.now();
+    const budget = this.#db.selectFrom('push_budgets').select('next_at').where('provider', '=', provider);
+    const due = await this.#db
+      .selectFrom('push_batches')
+      .select(['id', 'size', 'priority', budget.as('next_at')])
+      .where('provider', '=', provider)
+      .where('due_at', '<=', now)
+      .$if(inFlight.length > 0, (query) => query.where('lease', 'not in', leasesOf(inFlight)))
+      .where(this.#isLive())
+      .orderBy('priority')
+      .orderBy('id')
+      .limit(MOST_BATCHES_PER_LEASE)
+      .execute();
+    const waitMs = Math.max(0, (due[0]?.next_at ?? 0) - now);
+    if (!due.length || waitMs) return { batches: [], waitMs };
 
-      const ids: number[] = [];
-      let pushes = 0;
-      // A lease's batches leave together, so less urgent ones wait for the next.
-      for (const { id, size } of due.filter(({ priority }) => priority === due[0]!.priority)) {
-        if (pushes && pushes + size > Math.max(perSecond * LEASED_SECONDS, BATCH_SIZES[provider])) break;
-        ids.push(id);
-        pushes += size;
-      }
-      await this.pause(db, provider, now + (SECOND * pushes) / (perSecond * SHARE_OF_RATE));
-      const rows = await db
-        .updateTable('push_batches')
-        .set((is) => ({
-          due_at: now + LEASE_MS,
-          attempts: is('attempts', '+', 1),
-          first_tried_at: is.fn.coalesce('first_tried_at', is.val(now)),
-        }))
-        .where('id', 'in', ids)
-        .returningAll()
-        .execute();
-      return { batches: rows.sort((a, b) => a.id - b.id).map(batchOf), waitMs: 0 };
-    });
+    const ids: number[] = [];
+    let pushes = 0;
+    // A lease's batches leave together, so less urgent ones wait for the next.
+    for (const { id, size } of due.filter(({ priority }) => priority === due[0]!.priority)) {
+      if (pushes && pushes + size > Math.max(perSecond * LEASED_SECONDS, BATCH_SIZES[provider])) break;
+      ids.push(id);
+      pushes += size;
+    }
+    const isOurTurn = await this.#spend(provider, now, (SECOND * pushes) / (perSecond * SHARE_OF_RATE));
+    const batches = isOurTurn ? await this.#take(ids) : [];
+    // With none, another process was first, and more may be due.
+    return { batches, waitMs: batches.length ? 0 : 1 };
   }
 
-  async pause(db: PushDb, provider: ProviderName, until: number): Promise<void> {
+  /** Takes some of a provider's time, unless another process has it. */
+  async #spend(provider: ProviderName, from: number, ms: number): Promise<boolean> {
+    const next_at = Math.round(from + ms);
+    const row = await this.#db
+      .insertInto('push_budgets')
+      .values({ provider, next_at })
+      .onConflict((conflict) =>
+        conflict.column('provider').doUpdateSet({ next_at }).where('push_budgets.next_at', '<=', from),
+      )
+      .returning('provider')
+      .executeTakeFirst();
+    return row !== undefined;
+  }
+
+  /** Leases those that are still due. */
+  async #take(ids: number[]): Promise<Batch[]> {
+    const now = Date.now();
+    const rows = await this.#db
+      .updateTable('push_batches')
+      .set((is) => ({
+        lease: randomInt(1, 2 ** 47),
+        due_at: now + LEASE_MS,
+        attempts: is('attempts', '+', 1),
+        first_tried_at: is.fn.coalesce('first_tried_at', is.val(now)),
+      }))
+      .where('id', 'in', ids)
+      .where('due_at', '<=', now)
+      .returningAll()
+      .execute();
+    return rows.sort((a, b) => a.id - b.id).map(batchOf);
+  }
+
+  async renew(batches: Batch[]): Promise<void> {
+    const until = Date.now() + LEASE_MS;
+    const aging = batches.filter(({ leasedUntil }) => until - leasedUntil >= RENEW_AFTER_MS);
+    if (!aging.length) return;
+    const rows = await this.#db
+      .updateTable('push_batches')
+      .set({ due_at: until })
+      .where('id', 'in', idsOf(aging))
+      .where('lease', 'in', leasesOf(aging))
+      .returning('id')
+      .execute();
+    const renewed = new Set(idsOf(rows));
+    for (const batch of aging) if (renewed.has(batch.id)) batch.leasedUntil = until;
+  }
+
+  async pause(provider: ProviderName, until: number): Promise<void> {
     const next_at = Math.round(until);
-    await db
+    await this.#db
       .updateTable('push_budgets')
       .set({ next_at })
       .where('provider', '=', provider)
@@ -145,24 +197,36 @@ export class Outbox {
       .execute();
   }
 
-  async putOff(db: PushDb, { id }: Batch, recipients: Recipient[], until: number): Promise<void> {
-    await db
+  /** Resolves to false if the batch has passed to another process. */
+  async putOff(db: PushDb, { id, lease }: Batch, recipients: Recipient[], until: number): Promise<boolean> {
+    const { numUpdatedRows } = await db
       .updateTable('push_batches')
-      .set({ recipients: packed(recipients), size: recipients.length, due_at: Math.round(until) })
+      .set({
+        recipients: packed(recipients),
+        size: recipients.length,
+        due_at: Math.round(until),
+        lease: NO_LEASE,
+      })
       .where('id', '=', id)
-      .execute();
+      .where('lease', '=', lease)
+      .executeTakeFirst();
+    return numUpdatedRows > 0;
   }
 
-  /** Resolves to the ids that were still there. */
+  /** Resolves to the ids of those that had not passed to another process. */
   async remove(db: PushDb, batches: Batch[]): Promise<number[]> {
     if (!batches.length) return [];
-    const ids = batches.map(({ id }) => id);
-    const rows = await db.deleteFrom('push_batches').where('id', 'in', ids).returning('id').execute();
-    return rows.map(({ id }) => id);
+    const rows = await db
+      .deleteFrom('push_batches')
+      .where('id', 'in', idsOf(batches))
+      .where('lease', 'in', leasesOf(batches))
+      .returning('id')
+      .execute();
+    return idsOf(rows);
   }
 
-  /** Some of the waiting batches whose notice has expired or been stopped. */
-  async stale(): Promise<Batch[]> {
+  /** Leases some of the waiting batches whose notice has expired or been stopped. */
+  async leaseStale(): Promise<Batch[]> {
     // Usually there is no such notice, and then a long queue need not be read.
     const ended = await this.#db
       .selectFrom('push_notices')
@@ -174,15 +238,11 @@ export class Outbox {
     if (!ended.length) return [];
     const rows = await this.#db
       .selectFrom('push_batches')
-      .selectAll()
+      .select('id')
       .where('due_at', '<=', Date.now())
-      .where(
-        'notice_id',
-        'in',
-        ended.map(({ id }) => id),
-      )
+      .where('notice_id', 'in', idsOf(ended))
       .limit(100)
       .execute();
-    return rows.map(batchOf);
+    return rows.length ? this.#take(idsOf(rows)) : [];
   }
 }

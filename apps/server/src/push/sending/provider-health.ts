@@ -20,6 +20,7 @@ export class ProviderHealth {
   readonly #debts = new Map<`${ProviderName} ${'answers' | 'receipts'}`, Debt>();
   /** Pushes taken less tokens refused, since the process began with its present settings. */
   readonly #balances = new Map<ProviderName, number>();
+  readonly #workedAt = new Map<ProviderName, number>();
 
   constructor(clock: Clock) {
     this.#clock = clock;
@@ -38,6 +39,12 @@ export class ProviderHealth {
     const pushes = Math.max(0, Math.min(10 * LEAST_FAILURES, this.#owed(debt) + failed - sent));
     const failedAt = failed ? this.#clock.now() : (debt?.failedAt ?? 0);
     this.#debts.set(`${provider} ${by}`, { provider, pushes, failedAt });
+    if (sent && by === 'answers') this.#workedAt.set(provider, this.#clock.now());
+  }
+
+  /** When it last took a push from this process. */
+  lastWorkedAt(provider: ProviderName): number {
+    return this.#workedAt.get(provider) ?? 0;
   }
 
   failing(): ProviderName[] {

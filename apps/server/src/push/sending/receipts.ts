@@ -1,9 +1,10 @@
 import { DAY, MINUTE } from '@storm/core/time';
-import { deviceOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
+import type { Recipient } from '../matching/rechecks.ts';
 import { BATCH_SIZES, type Outcome, type Provider } from '../providers/provider.ts';
 import { chunksOf } from '../support.ts';
 import type { PushDb } from '../tables.ts';
+import { heedRejections, type Rejections } from './rejections.ts';
 import { packTickets, ticketsIn, type BatchTickets } from './tickets.ts';
 import { eventsOf, takeBack, type Untold } from './untold.ts';
 
@@ -34,6 +35,9 @@ export async function keepTickets(
 const isOurFault = (receipt: Outcome | undefined): boolean =>
   receipt?.result === 'refused' && !!receipt.isOurFault;
 
+const isFailure = (receipt: Outcome | undefined): boolean =>
+  receipt?.result === 'gone' || receipt?.result === 'refused';
+
 /** Of these batches' tickets, those whose receipts pass a test. */
 function whose(
   batches: BatchTickets[],
@@ -45,14 +49,29 @@ function whose(
     .filter(({ tickets }) => tickets.length);
 }
 
-/** The operator may have mended the credentials in the quarter of an hour since. */
-async function offerAgain({ notices, ledger }: Machinery, batches: BatchTickets[]): Promise<void> {
+/** Acts on the receipts that tell of a push that never arrived. */
+async function heedFailures(
+  machinery: Machinery,
+  batches: BatchTickets[],
+  receipts: Map<string, Outcome>,
+  sentAt: number,
+): Promise<void> {
+  const { notices, ledger } = machinery;
+  const rejections: Rejections[] = [];
   const untold: Untold[] = [];
-  for (const { noticeId, tickets } of batches) {
-    if (!(await notices.exists(noticeId))) continue;
-    const recipients = tickets.map(([, place, part]) => ({ place, part }));
-    untold.push({ notice: await notices.get(noticeId), recipients, lookAt: 0 });
+  for (const { noticeId, tickets } of whose(batches, receipts, isFailure)) {
+    const recipients = (test: (receipt: Outcome) => boolean): Recipient[] =>
+      tickets.filter(([id]) => test(receipts.get(id)!)).map(([, place, part]) => ({ place, part }));
+    const notice = (await notices.exists(noticeId)) ? await notices.get(noticeId) : undefined;
+    rejections.push({
+      notice,
+      gone: recipients(({ result }) => result === 'gone'),
+      refused: recipients((receipt) => receipt.result === 'refused' && !isOurFault(receipt)),
+    });
+    // The operator may have mended the credentials in the quarter of an hour since.
+    if (notice) untold.push({ notice, recipients: recipients(isOurFault), lookAt: 0 });
   }
+  untold.push(...rejections.flatMap(await heedRejections(machinery, rejections, sentAt)));
   if (untold.length) await ledger.update(eventsOf(untold), (db, bookOf) => takeBack(db, bookOf, untold));
 }
 
@@ -69,7 +88,7 @@ export async function readReceipts(
   machinery: Machinery,
   receiptsFor: NonNullable<Provider['receiptsFor']>,
 ): Promise<void> {
-  const { db, clock, devices, jobs } = machinery;
+  const { db, clock, jobs } = machinery;
   const now = clock.now();
   await db
     .deleteFrom('push_receipts')
@@ -91,12 +110,7 @@ export async function readReceipts(
 
     const batches = ticketsIn(row.tickets);
     const receipts = await receiptsFor(batches.flatMap(({ tickets }) => tickets.map(([id]) => id)));
-    const gone = whose(batches, receipts, (receipt) => receipt?.result === 'gone');
-    await devices.remove(
-      gone.flatMap(({ tickets }) => tickets.map(([, place]) => deviceOf(place))),
-      row.sent_at,
-    );
-    await offerAgain(machinery, whose(batches, receipts, isOurFault));
+    await heedFailures(machinery, batches, receipts, row.sent_at);
     report(machinery, [...receipts.values()]);
 
     const unready = whose(batches, receipts, (receipt) => !receipt);

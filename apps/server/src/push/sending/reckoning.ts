@@ -1,5 +1,6 @@
+import { addTo } from '@storm/core/group-by';
+import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE, SECOND } from '@storm/core/time';
-import { deviceOf } from '../devices/grid.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { Outcome } from '../providers/provider.ts';
@@ -21,12 +22,14 @@ export class Reckoning {
   readonly notice: StoredNotice;
   readonly triedAt: number;
   readonly tickets: string | undefined;
-  readonly gone: number[] = [];
+  readonly gone: Recipient[] = [];
+  readonly moved = new Map<ProviderName, Recipient[]>();
   readonly withdrawn: Recipient[] = [];
   /** For what the provider calls a fault of the token. */
   readonly refused: Recipient[] = [];
   readonly refusedForUs: Recipient[] = [];
   readonly reasons = new Set<string>();
+  readonly held: Recipient[] = [];
   again: Recipient[] = [];
   givenUp: Recipient[] = [];
   sent = 0;
@@ -49,10 +52,16 @@ export class Reckoning {
           if (outcome.ticket) tickets.push([outcome.ticket, recipient.place, recipient.part]);
           break;
         case 'gone':
-          this.gone.push(deviceOf(recipient.place));
+          this.gone.push(recipient);
           break;
         case 'withdrawn':
           this.withdrawn.push(recipient);
+          break;
+        case 'moved':
+          addTo(this.moved, outcome.provider, recipient);
+          break;
+        case 'held':
+          this.held.push(recipient);
           break;
         case 'overtaken':
           break;
@@ -70,11 +79,18 @@ export class Reckoning {
     });
     this.tickets = tickets.length ? packTickets({ noticeId: notice.id, tickets }) : undefined;
     if (this.retryAt > batch.firstTriedAt + RETRY_WINDOW_MS) [this.givenUp, this.again] = [this.again, []];
+    if (!this.again.length) this.retryAt = now + SECOND;
     // No later than a retry could still matter.
     this.pauseUntil = Math.min(this.pauseUntil, now + RETRY_WINDOW_MS / 2);
   }
 
+  /** Those who stay in the batch. */
+  get remaining(): Recipient[] {
+    return [...this.again, ...this.held];
+  }
+
   get failed(): number {
-    return this.batch.recipients.length - this.sent - this.again.length;
+    const stillQueued = this.remaining.length + [...this.moved.values()].flat().length;
+    return this.batch.recipients.length - this.sent - stillQueued;
   }
 }

@@ -11,12 +11,14 @@ import { composer } from './compose.ts';
 import { WITHDRAWN, type Dropped } from './dropped.ts';
 import type { Batch } from './outbox.ts';
 import { Reckoning, type Outcomes } from './reckoning.ts';
-import { settle } from './settle.ts';
+import { settle, weighRefusals } from './settle.ts';
 
 /** A process takes no new lease while this many batches are out with a provider. Only those can repeat if it dies. */
 export const MOST_IN_FLIGHT = 100;
 /** Wording more at once would hold up the event loop. */
 const BATCHES_PER_FLIGHT = 20;
+/** Tries at recording answers while the database does renew their leases. More would be a fault of ours. */
+const MOST_SETTLE_TRIES = 30;
 
 interface Leased {
   batch: Batch;
@@ -29,6 +31,10 @@ class Lane {
   /** Whatever is answered during one transaction goes into the next together. */
   readonly answered: Reckoning[] = [];
   readonly oneAtATime = pLimit(1);
+
+  get inFlight(): Batch[] {
+    return [...this.flights.values()].flat();
+  }
 }
 
 function outcomesOf(provider: Provider, pushes: (Outgoing | Dropped)[]): Promise<Outcomes> {
@@ -38,6 +44,8 @@ function outcomesOf(provider: Provider, pushes: (Outgoing | Dropped)[]): Promise
     pushes.map((push) => ('to' in push ? outcomes.shift()! : push)),
   );
 }
+
+const isLeased = ({ leasedUntil }: Batch): boolean => Date.now() < leasedUntil;
 
 const NOT_WORDED: Outcome = { result: 'retry', reason: 'not worded' };
 
@@ -52,18 +60,21 @@ export class Sender {
   constructor(machinery: Machinery) {
     this.#machinery = machinery;
     for (const name of machinery.providers.keys()) this.#lanes.set(name, new Lane());
+    machinery.jobs.every('push-renew-leases', SECOND, () =>
+      machinery.outbox.renew([...this.#lanes.values()].flatMap(({ inFlight }) => inFlight)),
+    );
   }
 
   /** Sets sending going where batches are due, without waiting for it. Resolves to whether it found any. */
   async start(): Promise<boolean> {
-    const { outbox, providers, log } = this.#machinery;
+    const { outbox, providers, complain } = this.#machinery;
     this.#starts++;
     const idle = [...providers.keys()].filter((name) => !this.#pumps.has(name));
     const due = (await outbox.providersWithWork(idle)).map((name) => providers.get(name)!);
     for (const provider of due.filter(({ name }) => !this.#pumps.has(name))) {
       const pump = this.#pump(provider)
         .catch((error: unknown) =>
-          log.error({ provider: provider.name, err: error }, 'Could not read the queue'),
+          complain({ provider: provider.name, err: error }, 'Could not read the queue'),
         )
         .finally(() => this.#pumps.delete(provider.name));
       this.#pumps.set(provider.name, pump);
@@ -79,7 +90,7 @@ export class Sender {
   /** Clears the queue of notices that have expired or been stopped, without using up any provider's rate. */
   async dropStale(): Promise<void> {
     const { outbox, clock } = this.#machinery;
-    for (let batches; (batches = await outbox.stale()).length; await breathe()) {
+    for (let batches; (batches = await outbox.leaseStale()).length; await breathe()) {
       const reckonings = (await this.#withNotices(batches)).map(({ batch, notice }) => {
         const outcomes = batch.recipients.map(() => WITHDRAWN);
         return new Reckoning(batch, notice, outcomes, clock.now());
@@ -89,18 +100,19 @@ export class Sender {
   }
 
   async #pump(provider: Provider): Promise<void> {
-    const { outbox, jobs, log } = this.#machinery;
-    const { flights } = this.#lanes.get(provider.name)!;
+    const { outbox, jobs, complain } = this.#machinery;
+    const lane = this.#lanes.get(provider.name)!;
+    const { flights } = lane;
     for (;;) {
-      while ([...flights.values()].flat().length >= MOST_IN_FLIGHT) await Promise.race(flights.keys());
+      while (lane.inFlight.length >= MOST_IN_FLIGHT) await Promise.race(flights.keys());
       if (jobs.signal.aborted) return;
       const starts = this.#starts;
-      const { batches, waitMs } = await outbox.lease(provider);
+      const { batches, waitMs } = await outbox.lease(provider, lane.inFlight);
       if (!batches.length && !waitMs && starts === this.#starts) return;
       for (const some of chunksOf(batches, BATCHES_PER_FLIGHT)) {
         const flight = this.#deliver(provider, some)
           .catch((error: unknown) =>
-            log.error({ provider: provider.name, err: error }, 'Could not send batches'),
+            complain({ provider: provider.name, err: error }, 'Could not send batches'),
           )
           .finally(() => flights.delete(flight));
         flights.set(flight, some);
@@ -120,21 +132,37 @@ export class Sender {
     const { answered, oneAtATime } = this.#lanes.get(provider.name)!;
     const leased = await this.#withNotices(batches);
     const triedAt = this.#machinery.clock.now();
-    const answers = await this.#handOver(provider, leased);
     const reckonings = await Promise.all(
-      leased.map(async ({ batch, notice }) => new Reckoning(batch, notice, await answers.shift()!, triedAt)),
+      (await this.#handOver(provider, leased)).map(
+        async ({ batch, notice, answer }) => new Reckoning(batch, notice, await answer, triedAt),
+      ),
     );
     answered.push(...reckonings);
-    await oneAtATime(() => settle(this.#machinery, answered.splice(0), provider.name));
+    await oneAtATime(() => this.#record(provider.name, answered.splice(0)));
+  }
+
+  /** Waits out a lock or a database outage, since a batch whose answer is lost is sent again. */
+  async #record(provider: ProviderName, reckonings: Reckoning[]): Promise<void> {
+    const { jobs, complain } = this.#machinery;
+    weighRefusals(this.#machinery, provider, reckonings);
+    for (let tries = 1; ; await sleep(SECOND)) {
+      try {
+        return await settle(this.#machinery, reckonings, provider);
+      } catch (error) {
+        if (reckonings.some(({ batch }) => isLeased(batch))) tries++;
+        if (tries > MOST_SETTLE_TRIES || jobs.signal.aborted) throw error;
+        complain({ provider, err: error }, "Could not record a provider's answers yet");
+      }
+    }
   }
 
   /** Resolves without waiting for the provider, so that the phones' records are let go meanwhile. */
-  async #handOver(provider: Provider, leased: Leased[]): Promise<Promise<Outcomes>[]> {
-    const { devices, clock, log } = this.#machinery;
+  async #handOver(provider: Provider, leased: Leased[]): Promise<(Leased & { answer: Promise<Outcomes> })[]> {
+    const { devices, log } = this.#machinery;
     const ids: number[] = [];
     for (const { batch } of leased) for (const { place } of batch.recipients) ids.push(deviceOf(place));
-    const compose = composer(this.#machinery, await devices.records(ids), clock.now());
-    return leased.map(({ batch, notice }) => {
+    const compose = composer(this.#machinery, provider.name, await devices.records(ids));
+    function answerTo({ batch, notice }: Leased): Promise<Outcomes> {
       try {
         return outcomesOf(provider, compose(notice, batch.recipients));
       } catch (error) {
@@ -142,6 +170,8 @@ export class Sender {
         log.error({ kind: notice.kind, err: error }, 'Could not word a notice');
         return Promise.resolve(batch.recipients.map(() => NOT_WORDED));
       }
-    });
+    }
+    // If this process has stalled since it took them, another may have sent them.
+    return leased.filter(({ batch }) => isLeased(batch)).map((one) => ({ ...one, answer: answerTo(one) }));
   }
 }

@@ -5,22 +5,28 @@ import type { Machinery } from '../machinery.ts';
 import type { PushDb } from '../tables.ts';
 import { keepTickets } from './receipts.ts';
 import type { Reckoning } from './reckoning.ts';
+import { heedRejections } from './rejections.ts';
 import { eventsOf, takeBack, type Untold } from './untold.ts';
 
 /** Providers ask that a push refused for its credentials is not simply retried, but the operator may mend them. */
 const AFTER_OUR_FAULT_MS = 5 * MINUTE;
 
-function untoldIn(reckonings: Reckoning[], now: number): Untold[] {
-  return reckonings.flatMap(({ notice, withdrawn, givenUp, refusedForUs }) => [
+function untoldIn(reckoning: Reckoning, provider: ProviderName | undefined, now: number): Untold[] {
+  const { notice, withdrawn, givenUp, refusedForUs } = reckoning;
+  return [
     // A withdrawn alert may have been extended meanwhile, or may cover another of the phone's places.
     { notice, recipients: withdrawn, lookAt: 0 },
     { notice, recipients: refusedForUs, lookAt: now + AFTER_OUR_FAULT_MS },
-    { notice, recipients: givenUp },
-  ]);
+    { notice, recipients: givenUp, lookAt: now, awaits: provider },
+  ];
 }
 
 /** A wrong environment or project makes a provider blame the tokens, and then it blames nearly all of them. */
-function weighRefusals({ providerHealth }: Machinery, provider: ProviderName, reckonings: Reckoning[]): void {
+export function weighRefusals(
+  { providerHealth }: Machinery,
+  provider: ProviderName,
+  reckonings: Reckoning[],
+): void {
   for (const { sent, refused } of reckonings)
     providerHealth.count(provider, { sent, refused: refused.length });
   if (!providerHealth.refusesMost(provider)) return;
@@ -62,32 +68,37 @@ function report(
   if (batch.attempts === 1) tell(again.length, 'Pushes will be retried');
 }
 
-/** Records what became of some batches, in one transaction. Without a provider, none of them was sent. */
+/** Takes batches out of the queue, or puts them off. Leaves out any that have passed to another process. */
+async function dequeue({ outbox }: Machinery, db: PushDb, reckonings: Reckoning[]): Promise<Reckoning[]> {
+  const finished = reckonings.filter(({ remaining }) => !remaining.length).map(({ batch }) => batch);
+  const ours = new Set(await outbox.remove(db, finished));
+  for (const { batch, remaining, retryAt } of reckonings)
+    if (remaining.length && (await outbox.putOff(db, batch, remaining, retryAt))) ours.add(batch.id);
+  return reckonings.filter(({ batch }) => ours.has(batch.id));
+}
+
+/** Records what became of some batches, and is safe to repeat. Without a provider, none of them was sent. */
 export async function settle(
   machinery: Machinery,
   reckonings: Reckoning[],
   provider?: ProviderName,
 ): Promise<void> {
   if (!reckonings.length) return;
-  const { ledger, outbox, devices, clock } = machinery;
+  const { ledger, outbox, clock } = machinery;
   const triedAt = Math.min(...reckonings.map((reckoning) => reckoning.triedAt));
   const pauseUntil = Math.max(...reckonings.map((reckoning) => reckoning.pauseUntil));
-  if (provider && pauseUntil) await outbox.pause(machinery.db, provider, pauseUntil);
-  if (provider) weighRefusals(machinery, provider, reckonings);
-  const settled = await ledger.update(eventsOf(untoldIn(reckonings, clock.now())), async (db, bookOf) => {
-    const finished = reckonings.filter(({ again }) => !again.length).map(({ batch }) => batch);
-    const removed = await outbox.remove(db, finished);
-    // Another process may have settled the rest first.
-    const ours = reckonings.filter(({ batch, again }) => again.length || removed.includes(batch.id));
-    for (const { batch, again, retryAt } of ours)
-      if (again.length) await outbox.putOff(db, batch, again, retryAt);
-    await takeBack(db, bookOf, untoldIn(ours, clock.now()));
+  if (provider && pauseUntil) await outbox.pause(provider, pauseUntil);
+  const owedIn = await heedRejections(machinery, reckonings, triedAt);
+  const untold = (some: Reckoning[]): Untold[] =>
+    some.flatMap((reckoning) => [...untoldIn(reckoning, provider, clock.now()), ...owedIn(reckoning)]);
+  const settled = await ledger.update(eventsOf(untold(reckonings)), async (db, bookOf) => {
+    const ours = await dequeue(machinery, db, reckonings);
+    for (const { notice, moved } of ours) await outbox.add(db, notice, moved);
+    await takeBack(db, bookOf, untold(ours));
     const tickets = ours.flatMap((reckoning) => reckoning.tickets ?? []);
     await keepTickets(db, machinery, tickets, triedAt);
     await count(db, ours);
     return ours;
   });
   for (const reckoning of settled) report(machinery, provider ?? 'none', reckoning);
-  const gone = settled.flatMap((reckoning) => reckoning.gone);
-  await devices.remove(gone, triedAt);
 }

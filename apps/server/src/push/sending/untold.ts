@@ -1,16 +1,22 @@
 // The ledger notes a phone when its push is queued. If the push never arrives, a later one must not be held back.
-import { PUSH_KINDS } from '@storm/core/push/kinds';
+import { PUSH_KINDS, type PushKind } from '@storm/core/push/kinds';
+import type { ProviderName } from '@storm/core/push/registration';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import { unnoteEvent, type Book } from '../matching/once.ts';
 import { recheckRows, type Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { PushDb } from '../tables.ts';
 
+/** The kinds that a look at a phone finds again for as long as they stand. */
+const CAUGHT_UP: PushKind[] = ['alert', 'summary', 'order'];
+
 export interface Untold {
   notice: StoredNotice;
   recipients: Recipient[];
-  /** When to hold their phones against the active alerts again, if the notice is of an alert. */
-  lookAt?: number;
+  /** When to hold their phones against the active alerts and orders again, if the notice is of one. */
+  lookAt: number;
+  /** For pushes that were given up: the provider that has to be back first. */
+  awaits?: ProviderName;
 }
 
 function entriesOf({
@@ -29,14 +35,14 @@ export const eventsOf = (untold: Untold[]): string[] => untold.flatMap(entriesOf
 export async function takeBack(db: PushDb, bookOf: (key: string) => Book, untold: Untold[]): Promise<void> {
   for (const [key, place] of untold.flatMap(entriesOf))
     unnoteEvent(bookOf(key), deviceOf(place), slotOf(place));
-  const givenUp = [...new Set(eventsOf(untold.filter(({ lookAt }) => lookAt === undefined)))];
+  const givenUp = [...new Set(eventsOf(untold.filter(({ awaits }) => awaits)))];
   // Opening their books has just set `active_at` to now.
   const marked = db.updateTable('push_events').set((is) => ({ given_up_at: is.ref('active_at') }));
   if (givenUp.length) await marked.where('key', 'in', givenUp).execute();
-  const rows = untold.flatMap(({ notice, recipients, lookAt }) => {
-    if (lookAt === undefined || !['alert', 'summary'].includes(notice.kind)) return [];
+  const rows = untold.flatMap(({ notice, recipients, lookAt, awaits = null }) => {
+    if (!CAUGHT_UP.includes(notice.kind)) return [];
     const looks = recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 }));
-    return recheckRows(looks, lookAt);
+    return recheckRows(looks, lookAt).map((row) => ({ ...row, awaits }));
   });
   if (rows.length) await db.insertInto('push_rechecks').values(rows).execute();
 }

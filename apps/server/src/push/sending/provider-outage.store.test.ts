@@ -1,0 +1,47 @@
+import { MINUTE, SECOND } from '@storm/core/time';
+import { expect, test } from 'vitest';
+import { failWith, phonesOf, pushServer, registerMany, timeTravel, titles } from '../../../test/phones.ts';
+
+/** Phones in Tampa, and a push service that is down. `pass` gives the pushes of some minutes. */
+async function outage(phones) {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  await registerMany(server, phones);
+  await wait(MINUTE);
+  server.expo.before = failWith(503);
+  async function pass(minutes) {
+    const pushes = [];
+    for (let step = 0; step < 3 * minutes; step++) pushes.push(...(await wait(20 * SECOND)));
+    return pushes;
+  }
+  return { server, pass, mend: () => (server.expo.before = () => undefined) };
+}
+
+test('after an outage of eleven minutes, what still stands is sent once and what has ended is not', async () => {
+  const { server, pass, mend } = await outage(1);
+  await server.issue([server.alert('HU.W'), server.alert('TO.W', { minutes: 10.5 })]);
+  await pass(11);
+  expect(server.logs).toContainEqual(
+    expect.objectContaining({ msg: 'Dropped pushes after ten minutes of retries' }),
+  );
+  mend();
+
+  expect(titles(await pass(2))).toEqual(['phone-0: Hurricane Warning: Tampa']);
+  expect(await pass(12)).toEqual([]);
+});
+
+test('while a provider stays down only a few pushes try it, and all follow the first that it takes', async () => {
+  const { server, pass, mend } = await outage(500);
+  await server.issue([server.alert('HU.W')]);
+  await pass(11);
+  server.expo.batches.length = 0;
+  await pass(5);
+  const tried = new Set(server.expo.batches.flat().map(({ to }) => to));
+  expect(tried.size).toBeLessThanOrEqual(100);
+  expect(server.expo.batches.length).toBeLessThan(15);
+  await pass(10);
+  mend();
+
+  const reached = phonesOf(await pass(2));
+  expect([reached.length, new Set(reached).size]).toEqual([500, 500]);
+});
