@@ -18,6 +18,10 @@ const Health = z.object({
   status: z.enum(['ok', 'failing']).describe('Whether warnings are getting through'),
   problems: z.array(z.string()),
   canary: Canary.nullable(),
+  oldestWaitingPushSeconds: z
+    .number()
+    .nullable()
+    .describe('0 with none waiting, and null while the queue cannot be read'),
   mode: Mode,
   requests: RecentTraffic,
   sources: z.record(z.string(), Freshness.extend({ problem: z.string().nullable() })),
@@ -104,6 +108,7 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
       status,
       problems,
       canary: watchdog.canary(),
+      oldestWaitingPushSeconds: uses.push.oldestWaitingSeconds(),
       mode,
       requests: api.traffic.recent(),
       sources: sources.health(),

@@ -14,6 +14,7 @@ import type { ProviderCheck, Push } from './notice.ts';
 import { pushOrders, type OrderPushes } from './orders/index.ts';
 import type { Provider } from './providers/provider.ts';
 import { routeDevices } from './routes.ts';
+import { LongestWait } from './sending/longest-wait.ts';
 import { readReceipts } from './sending/receipts.ts';
 import { Sender } from './sending/sender.ts';
 import { clearOld, weighExpoAudience } from './upkeep.ts';
@@ -31,6 +32,7 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
   const { jobs, bells, notices, devices, providers, settings } = machinery;
   const matcher = new Matcher(machinery);
   const sender = new Sender(machinery);
+  const longestWait = new LongestWait(machinery);
   let orderPushes: OrderPushes | undefined;
   const rechecker = new Rechecker(machinery, async (looks) => {
     // An alert stored before these phones registered may already have been matched without them.
@@ -48,6 +50,7 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
   bells.recheck.drive(jobs, 'push-recheck', () => rechecker.run());
   bells.send.drive(jobs, 'push-send', () => sender.start());
   jobs.every('push-drop-stale', SECOND, () => sender.dropStale());
+  jobs.every('push-measure-wait', 2 * SECOND, () => longestWait.measure());
   jobs.every('push-receipts', settings.pollEveryMs ?? 30 * SECOND, () =>
     readReceipts(machinery, providers.get('expo')!.receiptsFor!),
   );
@@ -66,7 +69,9 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
     problems: () => [
       ...(alertPushes.isFailing() ? ['Some alerts are not being turned into pushes.'] : []),
       ...machinery.providerHealth.failing().map((provider) => `Pushes through ${provider} are failing.`),
+      ...longestWait.problems(),
     ],
+    oldestWaitingSeconds: () => longestWait.seconds(),
     canary: canaryOf(machinery),
     async drain() {
       await alertPushes.announce();

@@ -72,6 +72,8 @@ export interface Push {
   checkProviders(): Promise<ProviderCheck[]>;
   /** What keeps this process's pushes from people and that the canary would not show, as sentences. */
   problems(): string[];
+  /** How long the oldest push in the queue has waited, as of a few seconds ago. Null while that cannot be read. */
+  oldestWaitingSeconds(): number | null;
   /** Sends a notice through matching, ledger and queue to a mailbox. Resolves with its delay in milliseconds. */
   canary(signal: AbortSignal): Promise<number>;
   /** Finishes all matching and sending that is due now. For tests, which run no timers. */

@@ -45,3 +45,21 @@ test('while a provider stays down only a few pushes try it, and all follow the f
   const reached = phonesOf(await pass(2));
   expect([reached.length, new Set(reached).size]).toEqual([500, 500]);
 });
+
+test('/health gives the age of the oldest waiting push, and fails while that is old', async () => {
+  const { server, pass, mend } = await outage(1);
+  const list = [server.alert('HU.W')];
+  async function healthAfter(minutes) {
+    await pass(minutes);
+    await server.issue(list);
+    await server.jobs.run('push-measure-wait');
+    const { status, problems, oldestWaitingPushSeconds } = await server.json('/health');
+    return [oldestWaitingPushSeconds, status, problems];
+  }
+
+  expect(await healthAfter(0)).toEqual([0, 'ok', []]);
+  expect(await healthAfter(1)).toEqual([60, 'ok', []]);
+  expect(await healthAfter(2)).toEqual([180, 'failing', ['Pushes have been waiting for over two minutes.']]);
+  mend();
+  expect(await healthAfter(2)).toEqual([0, 'ok', []]);
+});
