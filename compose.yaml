@@ -54,7 +54,10 @@ services:
       WORKERS: auto
       HTTP_LISTEN: '80'
       HTTPS_LISTEN: '443'
-      SERVERS: server server-1:8080; server server-2:8080; server server-3:8080;
+      SERVERS: >-
+        server server-1:8080 max_fails=0;
+        server server-2:8080 max_fails=0;
+        server server-3:8080 max_fails=0;
       CERTIFICATES: /certificates
       CACHE: /cache
       ACCESS_LOG: /dev/stdout

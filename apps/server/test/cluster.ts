@@ -8,6 +8,13 @@ import { Agent, fetch, request } from 'undici';
 import { freePort } from './postgres.ts';
 
 const TEMPLATE = join(import.meta.dirname, '../../../deploy/nginx.conf.template');
+const COMPOSE = join(import.meta.dirname, '../../../compose.yaml');
+
+/** A process as compose.yaml names one to nginx, with the same options. */
+function serverLine({ url }) {
+  const [, options] = readFileSync(COMPOSE, 'utf8').match(/server server-1:8080([^;]*);/);
+  return `server ${new URL(url).host}${options};`;
+}
 
 /** nginx on loopback with the shipped configuration and a throwaway certificate, in front of `servers`. */
 export async function startProxy(servers) {
@@ -23,7 +30,7 @@ export async function startProxy(servers) {
   const values = {
     HTTP_LISTEN: `127.0.0.1:${await freePort()}`,
     HTTPS_LISTEN: `127.0.0.1:${await freePort()}`,
-    SERVERS: servers.map(({ url }) => `server ${new URL(url).host};`).join(' '),
+    SERVERS: servers.map(serverLine).join(' '),
     CERTIFICATES: folder,
     CACHE: folder,
     WORKERS: '1',
