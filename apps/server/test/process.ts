@@ -8,11 +8,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export const DIST_DIR = join(import.meta.dirname, '../../../dist');
 
 /** Runs the built server as its own process on a free port: `start` behind a mirror, or `demo`. */
-export async function spawnServer(command, settings = {}) {
+export async function spawnServer(command, settings = {}, distDir = DIST_DIR) {
   if (command !== 'demo' && !settings.UPSTREAM_MIRROR) throw new Error('A test server needs UPSTREAM_MIRROR');
   const scratch = mkdtempSync(join(tmpdir(), 'storm-process-'));
   const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...settings };
-  const child = spawn(join(DIST_DIR, 'cli.js'), [command], { env });
+  const child = spawn(join(distDir, 'cli.js'), [command], { env });
   const exited = once(child, 'close').then(() => rmSync(scratch, { recursive: true, force: true }));
   let output = '';
   const url = await new Promise((resolve, reject) => {
