@@ -102,8 +102,8 @@ export function contains(area: Area, { lat, lon }: LatLon): boolean {
 }
 
 /** The nearest spot on a geometry's lines or outline. The earth is taken as flat, which holds within a state. */
-export function nearestOn(geometry: Geometry, from: LatLon): { point: LatLon; distanceKm: number } {
-  const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE);
+export function nearestOn(geometry: Geometry, { lat, lon }: LatLon): { point: LatLon; distanceKm: number } {
+  const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
   let least = Infinity;
   let east = 0;
   let north = 0;
@@ -111,8 +111,8 @@ export function nearestOn(geometry: Geometry, from: LatLon): { point: LatLon; di
     let ax = NaN;
     let ay = NaN;
     for (let i = 0; i < path.length; i++) {
-      const bx = (path[i]![0] - from.lon) * narrowing;
-      const by = path[i]![1] - from.lat;
+      const bx = (path[i]![0] - lon) * narrowing;
+      const by = path[i]![1] - lat;
       const dx = i ? ax - bx : 0;
       const dy = i ? ay - by : 0;
       const toward = -(bx * dx + by * dy);
@@ -129,7 +129,7 @@ export function nearestOn(geometry: Geometry, from: LatLon): { point: LatLon; di
     }
   }
   return {
-    point: { lat: from.lat + north, lon: from.lon + east / narrowing },
+    point: { lat: lat + north, lon: lon + east / narrowing },
     distanceKm: Math.sqrt(least) * KM_PER_DEGREE,
   };
 }

@@ -19,6 +19,20 @@ export function distanceKm(from: LatLon, to: LatLon): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
 
+/** A point on a globe of radius one. Between many points, distances are several times quicker to find from these. */
+export type UnitVector = readonly [x: number, y: number, z: number];
+
+export function toUnitVector({ lat, lon }: LatLon): UnitVector {
+  const [north, east] = [lat * RADIANS_PER_DEGREE, lon * RADIANS_PER_DEGREE];
+  return [Math.cos(north) * Math.cos(east), Math.cos(north) * Math.sin(east), Math.sin(north)];
+}
+
+/** The same as `distanceKm`. */
+export function arcKm(from: UnitVector, to: UnitVector): number {
+  const chord = Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2 + (to[2] - from[2]) ** 2);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, chord / 2));
+}
+
 /** The direction in which `to` lies, clockwise from north, from 0 up to 360. */
 export function bearingDegrees(from: LatLon, to: LatLon): number {
   const [start, end] = [from.lat * RADIANS_PER_DEGREE, to.lat * RADIANS_PER_DEGREE];

@@ -1,4 +1,11 @@
-import { bearingDegrees, distanceKm, type LatLon } from '../geo/point.ts';
+import {
+  arcKm,
+  bearingDegrees,
+  distanceKm,
+  toUnitVector,
+  type LatLon,
+  type UnitVector,
+} from '../geo/point.ts';
 import { floorTo, MINUTE, toInstant } from '../time.ts';
 import { KM_PER_NAUTICAL_MILE } from '../units.ts';
 import type { ClosestApproach, WindWindow } from './impact.ts';
@@ -27,6 +34,7 @@ function lastMinute(holds: number, fails: number, isTrueAt: (time: number) => bo
 export class Passage {
   readonly #track: Track;
   readonly #place: LatLon;
+  readonly #placeVector: UnitVector;
   readonly #stepDistancesNm: number[] = [];
   /** The steps from which any wind could reach the place. */
   readonly #inReach: number[] = [];
@@ -34,6 +42,7 @@ export class Passage {
   constructor(points: readonly TrackPoint[], place: LatLon) {
     this.#track = trackOf(points);
     this.#place = place;
+    this.#placeVector = toUnitVector(place);
     for (const step of this.#track.steps) {
       const distanceNm = this.#distanceNm(step);
       if (distanceNm < step.reachNm) this.#inReach.push(this.#stepDistancesNm.length);
@@ -47,9 +56,10 @@ export class Passage {
     const time = lastMinute(
       track.steps[nearest - 1]?.time ?? track.start,
       track.steps[nearest + 1]?.time ?? track.end + MINUTE,
-      (minute) => this.#distanceNm(track.at(minute)) < this.#distanceNm(track.at(minute - MINUTE)),
+      (minute) =>
+        this.#distanceNm(track.atMinute(minute)) < this.#distanceNm(track.atMinute(minute - MINUTE)),
     );
-    const { centre } = track.at(time);
+    const { centre } = track.atMinute(time);
     const isPast = time === track.start || time <= now;
     return {
       time: toInstant(time),
@@ -93,13 +103,13 @@ export class Passage {
     const last = this.#inReach.findLast(isInsideAt)!;
     const edge = (within: Moment, without = within): number =>
       lastMinute(within.time, without.time, (time) => {
-        const moment = this.#track.at(time);
+        const moment = this.#track.atMinute(time);
         return isInside(moment, this.#distanceNm(moment));
       });
     return { from: edge(steps[first]!, steps[first - 1]), until: edge(steps[last]!, steps[last + 1]) };
   }
 
-  #distanceNm({ centre }: Moment): number {
-    return distanceKm(centre, this.#place) / KM_PER_NAUTICAL_MILE;
+  #distanceNm({ centreVector }: Moment): number {
+    return arcKm(centreVector, this.#placeVector) / KM_PER_NAUTICAL_MILE;
   }
 }

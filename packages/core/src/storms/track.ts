@@ -1,4 +1,4 @@
-import type { LatLon } from '../geo/point.ts';
+import { toUnitVector, type LatLon, type UnitVector } from '../geo/point.ts';
 import { HOUR, MINUTE } from '../time.ts';
 import type { Radii, TrackPoint } from './storm.ts';
 import type { WindThresholdKt } from './strength.ts';
@@ -47,6 +47,7 @@ interface Winds {
 export interface Moment {
   time: number;
   centre: LatLon;
+  centreVector: UnitVector;
   trackErrorNm: number;
   winds: Record<WindThresholdKt, Winds>;
   /** None of its winds gets this far, even if it strays. */
@@ -68,6 +69,7 @@ export class Track {
   readonly steps: Moment[] = [];
   readonly #points: readonly TrackPoint[];
   readonly #times: number[];
+  readonly #minutes = new Map<number, Moment>();
 
   constructor(points: readonly TrackPoint[]) {
     this.#points = points;
@@ -76,6 +78,14 @@ export class Track {
     this.end = this.#times.at(-1)!;
     for (let time = this.start; time < this.end; time += STEP_MS) this.steps.push(this.at(time));
     this.steps.push(this.at(this.end));
+  }
+
+  /** `at` for a whole minute of the forecast. Neighbours ask about the same ones, so each is worked out once. */
+  atMinute(time: number): Moment {
+    const minute = (time - this.start) / MINUTE;
+    let moment = this.#minutes.get(minute);
+    if (!moment) this.#minutes.set(minute, (moment = this.at(time)));
+    return moment;
   }
 
   at(time: number): Moment {
@@ -90,12 +100,14 @@ export class Track {
       50: windsBetween(from, to, share, 50),
       64: windsBetween(from, to, share, 64),
     };
+    const centre = {
+      lat: between(from.lat, to.lat, share),
+      lon: between(from.lon, nearLon(to.lon, from.lon), share),
+    };
     return {
       time,
-      centre: {
-        lat: between(from.lat, to.lat, share),
-        lon: between(from.lon, nearLon(to.lon, from.lon), share),
-      },
+      centre,
+      centreVector: toUnitVector(centre),
       trackErrorNm: errorNm,
       winds,
       reachNm: Math.max(winds[34].widestNm, winds[50].widestNm, winds[64].widestNm) + errorNm,
