@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MOST_RESULTS, searchPlaces } from './search.ts';
+import { isNameOf, MOST_RESULTS, searchPlaces } from './search.ts';
 import { spellingKey } from './spelling.ts';
 import { TOWNS } from './towns.ts';
 
@@ -34,6 +34,22 @@ test.each([
   ['', 'Jacksonville'],
 ])('"%s" finds %s first', (typed, name) => {
   expect(names(typed)[0]).toBe(name);
+});
+
+test.each([
+  ['ft myers, Lee County, FL', true],
+  ['Tampa, Florida, USA', true],
+  ['Tampa 33602', true],
+  ['336', false],
+  ['Jackson', false],
+  ['Lee County', false],
+  ['Atlanta', false],
+])('whether "%s" is the name of what it finds: %s', (typed, isName) => {
+  expect(isNameOf(searchPlaces(typed)[0], typed)).toBe(isName);
+});
+
+test('typos can be refused', () => {
+  expect(searchPlaces('Atlanta', { forgivesTypos: false })).toEqual([]);
 });
 
 test('towns of one name are told apart by county', () => {

@@ -82,12 +82,12 @@ function findInCounty(words: string[]): Place[] {
   return [];
 }
 
-function findTowns(words: string[]): Place[] {
+function findTowns(words: string[], forgivesTypos: boolean): Place[] {
   const spellings = spellingsOf(words);
   const exact = find(ENTRIES, MATCHES, spellings);
   if (exact.length) return exact;
   const inCounty = findInCounty(words);
-  if (inCounty.length || words.join('').length < SHORTEST_WITH_TYPO) return inCounty;
+  if (inCounty.length || !forgivesTypos || words.join('').length < SHORTEST_WITH_TYPO) return inCounty;
   return find(ENTRIES, MATCHES_WITH_TYPO, spellings);
 }
 
@@ -103,7 +103,7 @@ function findZipAreas(words: string[]): Place[] {
  * Florida's towns and ZIP codes that match what someone typed, best first. It forgives case, accents, spacing,
  * short forms, a trailing state or county, and one typo. With nothing typed, it gives the largest cities.
  */
-export function searchPlaces(typed: string): Place[] {
+export function searchPlaces(typed: string, { forgivesTypos = true } = {}): Place[] {
   const text = plainWords(typed).join(' ');
   if (!text) return typed.trim() ? [] : find(ENTRIES, MATCHES, ['']);
   const words = text.replace(/ (fl|fla|florida)\b| (us|usa|united states)$/g, '').split(' ');
@@ -111,5 +111,13 @@ export function searchPlaces(typed: string): Place[] {
   if (zipAreas.length) return zipAreas;
   // In "Mid Florida Lakes" the state is part of the name, so the whole text gets the first try.
   const whole = find(ENTRIES, MATCHES, spellingsOf(text.split(' ')));
-  return whole.length ? whole : findTowns(words);
+  return whole.length ? whole : findTowns(words, forgivesTypos);
+}
+
+/** Whether what someone typed is a place's whole name or ZIP code, with at most its county and state after it. */
+export function isNameOf({ name, county }: Place, typed: string): boolean {
+  const zip = /\d{5}$/.exec(name)?.[0];
+  if (zip) return typed.includes(zip);
+  const after = `(${spellingKey(county)}(county)?)?(fl|fla|florida)?(us|usa|unitedstates)?`;
+  return new RegExp(`^${spellingKey(name)}${after}$`).test(spellingKey(typed));
 }

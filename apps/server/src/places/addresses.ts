@@ -5,13 +5,14 @@ import { MINUTE, toInstant } from '@storm/core/time';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';
-import { HttpError } from '../http/errors.ts';
+import { BUSY, HttpError } from '../http/errors.ts';
 import { httpUrl, readEnv } from '../settings.ts';
 import { geocode, GEOCODER_URL } from '../sources/census/geocoder.ts';
 import { UpstreamError } from '../sources/upstream.ts';
 
-// Each look-up is one request to a free public service. Many phones can share a carrier's address.
-const MOST_PER_CLIENT_PER_MINUTE = 60;
+/** Ten thousand phones can share a carrier's address. */
+const MOST_PER_CLIENT_PER_MINUTE = 3000;
+/** Each look-up is one request to a free public service. */
 const MOST_AT_ONCE = 24;
 
 const AddressRequest = z.object({
@@ -25,13 +26,15 @@ const AddressRequest = z.object({
 const tooMany = (): HttpError =>
   new HttpError(429, 'too_many_requests', 'Too many address look-ups. Try again in a minute, or drop a pin.');
 
-/** A POST, so that the address is in no URL that a proxy might log. Nothing of it is kept. */
-export async function serveAddresses({ api, env, upstream, clock, log }: Context): Promise<void> {
+/** Nothing of the address is logged or kept. It throws `BUSY` when too many are under way. */
+export type FindAddress = (address: string) => Promise<AddressesReply>;
+
+export function addressFinder({ env, upstream, clock, log }: Context): FindAddress {
   const { CENSUS_GEOCODER_URL } = readEnv(env, { CENSUS_GEOCODER_URL: httpUrl.default(GEOCODER_URL) });
   let underWay = 0;
 
-  async function lookUp(address: string): Promise<AddressesReply> {
-    if (underWay >= MOST_AT_ONCE) throw tooMany();
+  return async (address) => {
+    if (underWay >= MOST_AT_ONCE) throw BUSY;
     underWay++;
     try {
       const matches = await geocode(upstream, CENSUS_GEOCODER_URL, address);
@@ -44,8 +47,11 @@ export async function serveAddresses({ api, env, upstream, clock, log }: Context
     } finally {
       underWay--;
     }
-  }
+  };
+}
 
+/** A POST, so that the address is in no URL that a proxy might log. */
+export async function serveAddresses({ api }: Context, findAddress: FindAddress): Promise<void> {
   await api.register(async (scope: Api) => {
     await scope.register(rateLimit, {
       max: MOST_PER_CLIENT_PER_MINUTE,
@@ -59,7 +65,7 @@ export async function serveAddresses({ api, env, upstream, clock, log }: Context
     };
     scope.post('/addresses', { schema }, ({ body }, reply) => {
       void reply.header('cache-control', 'no-store');
-      return lookUp(body.address);
+      return findAddress(body.address);
     });
   });
 }

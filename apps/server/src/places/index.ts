@@ -6,7 +6,7 @@ import type { Context } from '../context.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { ReplyCache } from '../http/reply-cache.ts';
 import { httpUrl, readEnv } from '../settings.ts';
-import { serveAddresses } from './addresses.ts';
+import { addressFinder, serveAddresses, type FindAddress } from './addresses.ts';
 
 const OPEN_FREE_MAP = 'https://tiles.openfreemap.org/planet';
 
@@ -44,8 +44,14 @@ function serveBaseMap({ api, env, settings }: Context): void {
   api.get('/base-map', { schema }, (_, reply) => prepared.send(reply));
 }
 
-export async function servePlaces(context: Context): Promise<void> {
+export interface Places {
+  findAddress: FindAddress;
+}
+
+export async function servePlaces(context: Context): Promise<Places> {
+  const findAddress = addressFinder(context);
   serveSearch(context);
   serveBaseMap(context);
-  await serveAddresses(context);
+  await serveAddresses(context, findAddress);
+  return { findAddress };
 }
