@@ -23,7 +23,7 @@ const CLOSING_GRACE_MS = 2000;
 
 /** Builds each subject from the ones before it. */
 async function wire(context: Context) {
-  await servePlaces(context);
+  const places = await servePlaces(context);
   await serveConditions(context);
   const alerts = await serveAlerts(context);
   const push = await servePush(context, { alerts });
@@ -39,7 +39,7 @@ async function wire(context: Context) {
   const feeds = await serveFeeds(context, { alerts, storms, evac });
   await serveConsole(context, { alerts, push, cells, storms, evac, orders, feeds });
   push.followOrders({ orders, evac, situations });
-  serveText(context, { alerts, storms, situations, radio });
+  serveText(context, { places, alerts, storms, situations, radio });
   serveHealth(context, { alerts, push });
   await serveWebApps(context);
   return { alerts, push, radar, cells, storms, evac, orders, situations, radio, feeds };

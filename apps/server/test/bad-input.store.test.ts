@@ -85,7 +85,7 @@ async function send({ path, method, parameters }, { given = {}, body, type = 'ap
     if (where === 'path') path = path.replace(`{${name}}`, encodeURIComponent(value));
     else for (const each of [value ?? []].flat()) query.append(name, each);
   }
-  const headers = body === undefined ? {} : { 'content-type': type };
+  const headers = { accept: 'application/json', ...(body !== undefined && { 'content-type': type }) };
   const reply = await fetch(`${server.url}${path}?${query}`, { method, headers, body });
   const text = await reply.text();
   const asked = `${method} ${path}?${query} ${body ?? ''}`.slice(0, 200);

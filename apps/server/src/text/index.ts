@@ -1,117 +1,111 @@
-import { roundPoint, type LatLon } from '@storm/core/geo/point';
+import { isRounded } from '@storm/core/geo/point';
 import { Language } from '@storm/core/language';
-import type { Place } from '@storm/core/places/place';
-import { nearestSignal } from '@storm/core/radio/station';
+import { HomeKind } from '@storm/core/places/household';
+import { LONGEST_SEARCH } from '@storm/core/places/replies';
+import { ApiError } from '@storm/core/server-info';
 import { SECOND } from '@storm/core/time';
-import { timeZoneAt } from '@storm/florida/county-outlines';
-import { searchPlaces } from '@storm/florida/search';
 import { textPageStrings } from '@storm/strings/text-page';
+import type { FastifyRequest, onSendHookHandler } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../http/query.ts';
-import type { Radio } from '../radio/index.ts';
-import type { Situations } from '../situation/index.ts';
-import type { Storms } from '../storms/index.ts';
-import { html, type Content } from './html.ts';
-import { linkTo, page, statusPage, type Frame } from './page.ts';
+import type { Places } from '../places/index.ts';
+import { askingPage, statusPage, type Frame } from './page.ts';
+import { statusAt, type Subjects } from './status.ts';
+import { atAddress, atPoint, findTown, isStreetAddress, type Found } from './where.ts';
 
 const TextQuery = OptionalPointQuery.extend({
-  q: z.string().trim().max(100).optional(),
+  q: z.string().trim().max(LONGEST_SEARCH).optional().describe('A town, a ZIP code or a street address'),
   county: z.string().max(40).optional().describe('Picks among towns of one name'),
   rough: z.stringbool().optional().describe('The point is only near the reader, and so gets no zone'),
+  home: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(HomeKind)
+    .optional()
+    .describe('house, apartment, mobile or boat'),
   lang: Language.optional(),
 });
 
-const POLICY =
-  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; frame-ancestors 'none'";
+const HEADERS = {
+  'content-security-policy':
+    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; frame-ancestors 'none'",
+  // This page's own address can hold the reader's.
+  'referrer-policy': 'no-referrer',
+};
+const HTML = 'text/html; charset=utf-8';
 const PAGE_LASTS_MS = 5 * SECOND;
-const MOST_OTHER_MATCHES = 3;
 
-function languageAsked(acceptLanguage = ''): Language {
-  return Language.catch('en').parse(/\b(en|es|ht)\b/.exec(acceptLanguage)?.[1]);
+/** It also serves for a request whose query was refused. */
+function languageOf({ query, headers }: FastifyRequest): Language {
+  const preferred = /\b(en|es|ht)\b/.exec(headers['accept-language'] ?? '')?.[1];
+  return Language.safeParse((query as { lang?: unknown }).lang).data ?? Language.catch('en').parse(preferred);
 }
 
 /** A place's whole status as one small page, for a connection that can carry nothing else. */
 export function serveText(
   { api, clock, settings: { mode } }: Context,
-  {
-    alerts,
-    storms,
-    situations,
-    radio,
-  }: { alerts: Alerts; storms: Storms; situations: Situations; radio: Radio },
+  { places, ...subjects }: Subjects & { places: Places },
 ): void {
-  function pageAt(frame: Frame, point: LatLon, town: Place | undefined, footer?: Content): string {
-    const reader = {
-      language: frame.language,
-      timeZone: town?.timeZone ?? timeZoneAt(point),
-      now: clock.now(),
-    };
-    const status = {
-      isCityCentre: town !== undefined || 'rough' in frame.query,
-      alerts: alerts.at(point),
-      alertsArePartial: alerts.isPartialAt(point),
-      alertsFreshness: alerts.freshness(),
-      storms: storms.at(point).filter(({ id }) => id.startsWith('al')),
-      stormsFreshness: storms.freshness(),
-      evac: situations.reportAt(point),
-      signal: nearestSignal(point, radio.stations()),
-    };
-    return statusPage(frame, status, reader, footer);
+  function pageFor(frame: Frame, typed: string | undefined, found: Found): string {
+    const { where } = found;
+    if (!where) return askingPage({ ...frame, typed }, found);
+    const asker = { isGeneralArea: where.isGeneralArea, household: { home: frame.home } };
+    const reader = { language: frame.language, timeZone: where.timeZone, now: clock.now() };
+    return statusPage(frame, { ...found, where }, statusAt(subjects, where.point, asker), reader);
   }
 
-  function pageFor({ q, county, rough, ...position }: z.infer<typeof TextQuery>, language: Language): string {
+  /** A person gets a refusal as a page. A program that asks for JSON gets it as on any other route. */
+  const refusalAsPage: onSendHookHandler = (request, reply, payload, done) => {
+    if (reply.statusCode < 400 || request.headers.accept?.includes('application/json'))
+      return done(null, payload);
+    const { code, message } = ApiError.parse(JSON.parse(payload as string));
+    const language = languageOf(request);
     const t = textPageStrings[language];
-    const exact = pointOf(position);
-    if (exact) {
-      const point = roundPoint(exact);
-      const query = { lat: String(point.lat), lon: String(point.lon), ...(rough && { rough: 'true' }) };
-      return pageAt({ mode, language, title: `${point.lat}, ${point.lon}`, query }, point, undefined);
-    }
-    const frame = {
-      mode,
-      language,
-      title: 'Storm Radar Alert',
-      query: { q: q ?? '', ...(county && { county }) },
-    };
-    const matches = q ? searchPlaces(q) : [];
-    const town = matches.find((match) => match.county === county) ?? matches[0];
-    if (!town) return page(frame, html`<p>${q ? t.notFound(q) : t.intro}</p>`);
-    const others = matches
-      .filter((match) => match !== town)
-      .slice(0, MOST_OTHER_MATCHES)
-      .map(
-        (other) =>
-          html` <a href="${linkTo({ q: other.name, county: other.county, lang: language })}"
-              >${t.place(other.name, other.county)}</a
-            >.`,
-      );
-    const footer = others.length > 0 && html`<p>${t.otherMatches}${others}</p>`;
-    return pageAt({ ...frame, title: t.place(town.name, town.county) }, town, town, footer);
-  }
+    const notice =
+      code === 'invalid_request' ? `${t.badValue(message.split(':')[0]!)} (${message})` : t.tryAgain;
+    void reply.headers(HEADERS).type(HTML);
+    done(null, askingPage({ mode, language, home: undefined }, { notice, others: [] }));
+  };
 
   const pages = new LRUCache<string, { until: number; reply: PreparedReply }>({ max: 1000 });
-  alerts.onChange(() => pages.clear());
+  subjects.alerts.onChange(() => pages.clear());
 
   const schema = {
     summary: "A place's status as one small HTML page with no script",
     querystring: TextQuery,
   };
-  api.get('/text', { schema }, ({ query, headers, url }, reply) => {
-    const language = query.lang ?? languageAsked(headers['accept-language']);
-    let cached = pages.get(language + url);
+  api.get('/text', { config: { isCostly: true }, schema, onSend: refusalAsPage }, (request, reply) => {
+    const { q, county, rough, home, lang } = request.query;
+    const frame = { mode, language: languageOf(request), home };
+    const [t, point] = [textPageStrings[frame.language], pointOf(request.query)];
+    void reply.headers(HEADERS);
+
+    if (!point && q && isStreetAddress(q)) {
+      void reply.header('cache-control', 'no-store').type(HTML);
+      return places.findAddress(q).then((found) => pageFor(frame, q, atAddress(q, found, t)));
+    }
+
+    const key = frame.language + request.url;
+    let cached = pages.get(key);
     if (!cached || clock.now() >= cached.until) {
-      // A shared cache cannot know which language a page without `lang` was in.
-      const options = { type: 'text/html', sharedSeconds: query.lang ? PAGE_LASTS_MS / SECOND : 0 };
+      const found: Found = point
+        ? { where: atPoint(point, { isRough: rough }), others: [] }
+        : q
+          ? findTown(q, county, t)
+          : { notice: t.intro, others: [] };
+      // A shared cache cannot know which language a page without `lang` was in, and an exact point is a home.
+      const isShared = lang && (!point || isRounded(point));
+      const options = { type: 'text/html', sharedSeconds: isShared ? PAGE_LASTS_MS / SECOND : 0 };
       cached = {
         until: clock.now() + PAGE_LASTS_MS,
-        reply: new PreparedReply(pageFor(query, language), options),
+        reply: new PreparedReply(pageFor(frame, q, found), options),
       };
-      pages.set(language + url, cached);
+      pages.set(key, cached);
     }
-    return cached.reply.send(reply.header('content-security-policy', POLICY));
+    return cached.reply.send(reply);
   });
 }

@@ -1,40 +1,45 @@
 import { Language } from '@storm/core/language';
+import { HomeKind } from '@storm/core/places/household';
 import type { Mode } from '@storm/core/server-info';
 import type { Reader } from '@storm/strings/format';
 import { settingsStrings } from '@storm/strings/settings';
 import { shellStrings } from '@storm/strings/shell';
 import { textPageStrings } from '@storm/strings/text-page';
-import { html, type Content } from './html.ts';
-import { statusSections, type Detail, type PlaceStatus } from './sections.ts';
+import { DETAILS, short } from './detail.ts';
+import { html, type Content, type Html } from './html.ts';
+import { statusSections } from './sections.ts';
+import type { PlaceStatus } from './status.ts';
+import type { Found, Where } from './where.ts';
 
 export const MOST_PAGE_BYTES = 9900;
 
-/** Tried in turn until the page fits. */
-const DETAILS: Detail[] = [
-  { quoteCharacters: 420, mostAlerts: 12 },
-  { quoteCharacters: 160, mostAlerts: 12 },
-  { quoteCharacters: 0, mostAlerts: 12 },
-  { quoteCharacters: 0, mostAlerts: 5 },
-];
-
+/** What the reader has chosen, which every link on a page keeps. */
 export interface Frame {
   mode: Mode;
   language: Language;
-  title: string;
-  /** The query that asked for this page, for the links to its other languages. */
-  query: Record<string, string>;
+  home: HomeKind | undefined;
+  /** Left in the form when it found no place. */
+  typed?: string;
 }
 
-export const linkTo = (query: Record<string, string>): string =>
-  `/text?${new URLSearchParams(query).toString()}`;
+function link({ language, home }: Frame, where: Where | undefined, label: string): Html {
+  const query = new URLSearchParams({ ...where?.query, ...(home && { home }), lang: language });
+  return html`<a href="/text?${query.toString()}">${short(label)}</a>`;
+}
 
-export function page({ mode, language, title, query }: Frame, content: Content): string {
+const inARow = (items: Content[]): Content => items.map((item, index) => [index > 0 && ' · ', item]);
+
+function page(frame: Frame, where: Where | undefined, content: Content): string {
+  const { mode, language, home, typed = '' } = frame;
   const t = textPageStrings[language];
+  const title = short(where?.title ?? 'Storm Radar Alert');
   const languages = Language.options
     .filter((other) => other !== language)
     .map(
-      (lang) =>
-        html`<a lang="${lang}" href="${linkTo({ ...query, lang })}">${settingsStrings[lang].ownName}</a> · `,
+      (other) =>
+        html`<span lang="${other}"
+          >${link({ ...frame, language: other }, where, settingsStrings[other].ownName)}</span
+        >`,
     );
   return html`<!doctype html>
     <html lang="${language}">
@@ -60,6 +65,18 @@ export function page({ mode, language, title, query }: Frame, content: Content):
           font-size: max(1em, min(1.3em, 9vw));
           border-bottom: 2px solid;
         }
+        section {
+          border: 4px solid;
+          padding: 0 0.7em;
+        }
+        section h2 {
+          border: 0;
+          margin: 0.5em 0;
+        }
+        a {
+          display: inline-block;
+          padding: 0.55em 0;
+        }
         blockquote {
           margin: 0;
           padding-left: 0.7em;
@@ -79,18 +96,52 @@ export function page({ mode, language, title, query }: Frame, content: Content):
         <hr />
         <form action="/text">
           <input type="hidden" name="lang" value="${language}" />
-          <label>${t.searchLabel}<br /><input name="q" maxlength="100" /></label>
+          ${home && html`<input type="hidden" name="home" value="${home}" />`}
+          <label>${t.searchLabel}<br /><input name="q" maxlength="100" value="${typed}" /></label>
           <button>${t.search}</button>
         </form>
-        <p>${languages}<a href="/app/">${t.fullApp}</a></p>
+        <p>${inARow([...languages, html`<a href="/app/">${t.fullApp}</a>`])}</p>
       </main>
     </html>`.markup;
 }
 
-export function statusPage(frame: Frame, status: PlaceStatus, reader: Reader, footer: Content): string {
+const linksTo = (frame: Frame, places: Where[]): Content =>
+  inARow(places.map((place) => link(frame, place, place.title)));
+
+/** A page with no answer: only what went wrong, places to choose from, and the form. */
+export function askingPage(frame: Frame, { notice, others }: Found): string {
+  return page(
+    frame,
+    undefined,
+    html`<p>${notice}</p>
+      ${others.length > 0 && html`<p>${linksTo(frame, others)}</p>`}`,
+  );
+}
+
+function homeChoices(frame: Frame, where: Where): Html {
+  const t = textPageStrings[frame.language];
+  const choices = HomeKind.options.map((home) =>
+    home === frame.home ? html`<b>${t.homes[home]}</b>` : link({ ...frame, home }, where, t.homes[home]),
+  );
+  return html`<p>${frame.home ? t.yourHome : t.chooseHome} ${inARow(choices)}</p>`;
+}
+
+export function statusPage(
+  frame: Frame,
+  found: Found & { where: Where },
+  status: PlaceStatus,
+  reader: Reader,
+): string {
+  const { where, notice, others, isInDoubt } = found;
+  const aside = [
+    notice && html`<p><mark>${notice}</mark></p>`,
+    others.length > 0 &&
+      html`<p>${textPageStrings[frame.language].otherMatches} ${linksTo(frame, others)}</p>`,
+  ];
   let markup = '';
   for (const detail of DETAILS) {
-    markup = page(frame, [statusSections(status, reader, detail), footer]);
+    const sections = statusSections(status, homeChoices(frame, where), reader, detail);
+    markup = page(frame, where, isInDoubt ? [aside, sections] : [sections, aside]);
     if (Buffer.byteLength(markup) <= MOST_PAGE_BYTES) break;
   }
   return markup;

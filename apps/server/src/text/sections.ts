@@ -1,59 +1,43 @@
 import { actionsOf } from '@storm/core/alerts/actions';
-import type { WarningAlert } from '@storm/core/alerts/alert';
-import { plainAnswer } from '@storm/core/evac/plain-answer';
-import type { EvacReport } from '@storm/core/evac/report';
 import type { Freshness } from '@storm/core/freshness';
 import type { Language } from '@storm/core/language';
-import type { Station } from '@storm/core/radio/station';
 import { weatherRadioFor } from '@storm/core/radio/weather-radio';
-import type { Storm } from '@storm/core/storms/storm';
+import type { StormImpact } from '@storm/core/storms/impact';
+import { timelineOf } from '@storm/core/storms/timeline';
 import { plainText } from '@storm/core/text/reflow';
 import { whatToDo } from '@storm/strings/alert-advice';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import { alertStrings } from '@storm/strings/alerts';
-import { phraseAnswer, phraseShelter, type Quote } from '@storm/strings/evacuation-answer';
-import { formatMiles, formatWhen, type Reader } from '@storm/strings/format';
+import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';
+import { formatWhen, type Reader } from '@storm/strings/format';
 import { radioStrings } from '@storm/strings/radio';
 import { shellStrings } from '@storm/strings/shell';
-import { impactAnswer, stormMovement, stormStrength, stormTitle } from '@storm/strings/storm-wording';
+import { phraseSituation, type PhrasedSituation } from '@storm/strings/situation-wording';
+import { stormImpactStrings } from '@storm/strings/storm-impact';
+import {
+  formatHour,
+  impactAnswer,
+  stormMovement,
+  stormStrength,
+  stormTitle,
+} from '@storm/strings/storm-wording';
 import { textPageStrings } from '@storm/strings/text-page';
+import { clip, sentences, short, type Detail } from './detail.ts';
 import { html, type Content, type Html } from './html.ts';
-
-export interface PlaceStatus {
-  isCityCentre: boolean;
-  alerts: WarningAlert[];
-  alertsArePartial: boolean;
-  alertsFreshness: Freshness;
-  storms: Storm[];
-  stormsFreshness: Freshness;
-  evac: EvacReport;
-  signal: Station | undefined;
-}
-
-/** How much a page says. A busy day gets the same headings with shorter quotes. */
-export interface Detail {
-  quoteCharacters: number;
-  mostAlerts: number;
-}
+import type { PlaceStatus } from './status.ts';
+import { routesSection, sheltersSection } from './ways-out.ts';
 
 const MOST_STORMS = 3;
-const MOST_ORDERS = 2;
-const MOST_SHELTERS = 4;
-const NAME_CHARACTERS = 90;
 
-const clip = (text: string, most: number): string =>
-  text.length > most ? `${text.slice(0, most).replace(/\s\S*$/, '')}…` : text;
-const name = (text: string): string => clip(text, NAME_CHARACTERS);
-
-function quote(text: string, language: Language, reader: Reader, { quoteCharacters }: Detail): Content {
-  if (!text || quoteCharacters === 0) return false;
+function quote(text: string, language: Language, characters: number, reader: Reader): Content {
+  if (!text || characters === 0) return false;
   const isUntranslated = language === 'en' && reader.language !== 'en';
   return html`${isUntranslated && html`<small>${shellStrings[reader.language].inEnglish}</small>`}
-    <blockquote lang="${language}">${clip(text, quoteCharacters)}</blockquote>`;
+    <blockquote lang="${language}">${clip(text, characters)}</blockquote>`;
 }
 
 /** `nothing` is said only when a fresh source says so. */
-function standing({ state, checkedAt }: Freshness, nothing: string | false, reader: Reader): Html {
+function standing({ state, checkedAt }: Freshness, nothing: Content, reader: Reader): Html {
   const t = shellStrings[reader.language];
   if (!checkedAt) return html`<p><b>${t.sourceDown}</b></p>`;
   const when = formatWhen(checkedAt, reader, { zone: true });
@@ -61,39 +45,83 @@ function standing({ state, checkedAt }: Freshness, nothing: string | false, read
   return html`<p>${nothing} ${textPageStrings[reader.language].checked(when)}</p>`;
 }
 
-function alertsSection(status: PlaceStatus, reader: Reader, detail: Detail): Html {
-  const { alerts, alertsArePartial, alertsFreshness } = status;
-  const { language } = reader;
-  const t = textPageStrings[language];
-  const remark = alertsArePartial ? alertStrings[language].partial : !alerts.length && t.noAlerts;
-  const more = alerts.length - detail.mostAlerts;
-  // A hurricane warning and a surge warning come with the same lines.
-  const actions = alerts.map((alert) => (alert.level === 'advisory' ? '' : plainText(actionsOf(alert))));
-  return html`<h2>${shellStrings[language].tabs.alerts}</h2>
-    ${standing(alertsFreshness, remark, reader)}
-    ${alerts.slice(0, detail.mostAlerts).map(
-      (alert, index) =>
-        html`<h3>${name(eventName(alert, language))}</h3>
-          <p>${eventPeriod(alert, reader)}. ${whatToDo(alert, language)}</p>
-          ${actions.indexOf(actions[index]!) === index && quote(actions[index]!, 'en', reader, detail)}`,
-    )}
-    ${more > 0 && html`<p>${t.moreAlerts(more)}</p>`}`;
+function answerSection({
+  headline,
+  reasons,
+  advice,
+  deadline,
+  household,
+  unchecked,
+}: PhrasedSituation): Html {
+  const paragraphs = [sentences(...reasons), sentences(...advice, deadline, ...household)];
+  return html`<section>
+    <h2>${short(headline)}</h2>
+    ${paragraphs.map((text) => text && html`<p>${text}</p>`)}
+    ${unchecked.length > 0 && html`<p><b>${sentences(...unchecked)}</b></p>`}
+  </section>`;
 }
 
-function evacuationSection({ evac, isCityCentre }: PlaceStatus, reader: Reader, detail: Detail): Html {
-  const answer = phraseAnswer(
-    plainAnswer(evac, { now: reader.now, receivedAt: reader.now, isCityCentre }),
-    reader,
-  );
-  const order = ({ title, text, language, byline }: Quote): Html =>
-    html`<h3>${name(title)}</h3>
-      ${quote(text, language, reader, detail)}
-      <p>${clip(byline, 2 * NAME_CHARACTERS)}</p>`;
-  return html`<h2>${shellStrings[reader.language].tabs.evacuation}</h2>
-    <p><b>${answer.headline.replace(/\.?$/, '.')}</b> ${answer.advice.join(' ')} ${answer.deadline}</p>
-    ${answer.orders.slice(0, MOST_ORDERS).map(order)}
-    <p>${answer.ordersNote}</p>
-    ${[answer.zone, answer.surge].map(({ label, value, details }) => html`<p>${label}: <b>${value}.</b> ${details.join(' ')}</p>`)}`;
+function evacuationSection(
+  { situation }: PlaceStatus,
+  { orders, ordersNote }: PhrasedSituation,
+  reader: Reader,
+  detail: Detail,
+): Html {
+  const { zone, surge } = situation;
+  const { language } = reader;
+  const more = orders.length - detail.mostOrders;
+  const facts = [phraseZone(zone, language), phraseSurge(surge, zone === null, language)];
+  return html`<h2>${shellStrings[language].tabs.evacuation}</h2>
+    ${orders.slice(0, detail.mostOrders).map(
+      (order) =>
+        html`<h3>${short(order.title)}</h3>
+          ${quote(order.text, order.language, detail.orderCharacters, reader)}
+          <p>${clip(order.byline, 180)}</p>`,
+    )}
+    <p>${sentences(more > 0 && textPageStrings[language].moreOrders(more), ordersNote)}</p>
+    ${facts.map(({ label, value, details }) => html`<p>${label}: <b>${value}.</b> ${sentences(...details)}</p>`)}`;
+}
+
+function alertsRemark({ situation, alerts, alertsArePartial }: PlaceStatus, language: Language): Content {
+  if (alertsArePartial) return alertStrings[language].partial;
+  if (situation.unchecked.includes('orders')) return html`<b>${alertStrings[language].localUnchecked}.</b>`;
+  // Beside an order, "no watch or warning" would read as a reason to stay.
+  return !alerts.length && !situation.orders.length && textPageStrings[language].noAlerts;
+}
+
+function alertsSection(status: PlaceStatus, reader: Reader, detail: Detail): Html {
+  const { alerts, alertsFreshness } = status;
+  const { language } = reader;
+  const more = alerts.length - detail.mostAlerts;
+  const shown = alerts.slice(0, detail.mostAlerts);
+  // A hurricane warning and a surge warning come with the same lines.
+  const actions = shown.map((alert) => (alert.level === 'advisory' ? '' : plainText(actionsOf(alert))));
+  return html`<h2>${shellStrings[language].tabs.alerts}</h2>
+    ${standing(alertsFreshness, alertsRemark(status, language), reader)}
+    ${shown.map(
+      (alert, index) =>
+        html`<h3>${short(eventName(alert, language))}</h3>
+          <p>${eventPeriod(alert, reader)}. ${whatToDo(alert, language)}</p>
+          ${actions.indexOf(actions[index]!) === index && quote(actions[index]!, 'en', detail.quoteCharacters, reader)}`,
+    )}
+    ${more > 0 && html`<p>${textPageStrings[language].moreAlerts(more)}</p>`}`;
+}
+
+/** When the winds come and go. It sets no deadline: the page has one, in its answer. */
+function windLines(impact: StormImpact | null, reader: Reader): string[] {
+  const t = stormImpactStrings[reader.language];
+  if (!impact || ['distant', 'passed', 'outdated'].includes(impact.phase))
+    return [impactAnswer(impact, reader)];
+  const toCome = timelineOf(impact, reader.now)
+    .filter(({ time }) => Date.parse(time) > reader.now)
+    .flatMap((milestone) => {
+      const when = formatHour(milestone.time, reader);
+      if (milestone.what === 'winds-end') return `${t.mayEnd}: ${when}`;
+      if (milestone.what !== 'winds-begin' || milestone.kt === 50) return [];
+      return `${(milestone.isForecast ? t.mayBegin : t.notRuledOut)(t.windNames[milestone.kt])}: ${when}`;
+    });
+  if (!impact.prepareBy) return [impactAnswer(impact, reader), ...toCome];
+  return impact.winds[34] ? [...toCome, t.canBeEarly] : [t.nearMiss];
 }
 
 function stormsSection({ storms, stormsFreshness }: PlaceStatus, reader: Reader): Html {
@@ -101,37 +129,16 @@ function stormsSection({ storms, stormsFreshness }: PlaceStatus, reader: Reader)
   const t = textPageStrings[language];
   return html`<h2>${t.storms}</h2>
     ${standing(stormsFreshness, !storms.length && t.noStorms, reader)}
-    ${storms
-      .slice(0, MOST_STORMS)
-      .map(
-        (storm) =>
-          html`<p>
-            <b>${name(stormTitle(storm, language))}.</b> ${stormStrength(storm, language)}.
-            ${stormMovement(storm, language)}. ${impactAnswer(storm.impact ?? null, reader)}
-          </p>`,
-      )}`;
-}
-
-function sheltersSection({ evac }: PlaceStatus, reader: Reader): Html {
-  const t = textPageStrings[reader.language];
-  const open = evac.shelters.filter(({ status }) => status === 'open');
-  const shown = (open.length ? open : evac.shelters).slice(0, MOST_SHELTERS);
-  return html`<h2>${t.shelters}</h2>
-    ${evac.sources.openShelters !== 'fresh' && html`<p><b>${t.sheltersUnchecked}</b></p>`}
-    ${shown.map((shelter) => {
-      const { status, detail } = phraseShelter(shelter, reader);
-      const where = [
-        name(shelter.name),
-        shelter.address && name(shelter.address),
-        formatMiles(shelter.distanceKm),
-      ];
-      return html`<p>${where.filter(Boolean).join(', ')}. <b>${status}.</b> ${detail}</p>`;
+    ${storms.slice(0, MOST_STORMS).map((storm) => {
+      const facts = [stormStrength(storm, language), stormMovement(storm, language)];
+      const lines = sentences(...facts, ...windLines(storm.impact ?? null, reader));
+      return html`<p><b>${short(stormTitle(storm, language))}.</b> ${lines}</p>`;
     })}`;
 }
 
-function radioSection({ signal, evac }: PlaceStatus, { language }: Reader): Content {
+function radioSection({ signal, situation }: PlaceStatus, { language }: Reader): Content {
   const t = radioStrings[language];
-  const frequencies = weatherRadioFor(evac.county).map(({ frequency }) => `${frequency} MHz`);
+  const frequencies = weatherRadioFor(situation.county).map(({ frequency }) => `${frequency} MHz`);
   return (
     (signal !== undefined || frequencies.length > 0) &&
     html`<h2>${shellStrings[language].tabs.radio}</h2>
@@ -142,8 +149,23 @@ function radioSection({ signal, evac }: PlaceStatus, { language }: Reader): Cont
   );
 }
 
-export function statusSections(status: PlaceStatus, reader: Reader, detail: Detail): Content {
-  return [alertsSection, evacuationSection, stormsSection, sheltersSection, radioSection].map((section) =>
-    section(status, reader, detail),
-  );
+/** The answer, then `choices` that change it, then what it rests on. Where no source reaches, only storms are known. */
+export function statusSections(
+  status: PlaceStatus,
+  choices: Content,
+  reader: Reader,
+  detail: Detail,
+): Content {
+  const phrased = phraseSituation(status.situation, reader);
+  if (!status.situation.isCovered) return [answerSection(phrased), stormsSection(status, reader)];
+  const dangers = [alertsSection(status, reader, detail), evacuationSection(status, phrased, reader, detail)];
+  const isAboutAlert = status.situation.reasons[0] === 'alert';
+  return [
+    answerSection(phrased),
+    choices,
+    isAboutAlert || !phrased.orders.length ? dangers : dangers.toReversed(),
+    [stormsSection, sheltersSection, routesSection, radioSection].map((section) =>
+      section(status, reader, detail),
+    ),
+  ];
 }

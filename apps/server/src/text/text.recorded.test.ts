@@ -27,6 +27,10 @@ test('on Milton a page has the warnings, storm, zone, shelters and frequency, an
   expect(body.match(/<blockquote lang="en">WIND: /g)).toHaveLength(1);
   expect((await server.get('/text?q=Tampa&lang=es')).body).toContain('Texto oficial, en inglés');
 
+  const pin = async (point) => (await server.get(`/text?${point}`)).body;
+  expect(await pin('lat=27.46637&lon=-82.68415')).toContain('<b>Zone A.</b>');
+  expect(await pin('lat=27.4660&lon=-82.68401')).toContain('<b>Not in a zone.</b>');
+
   let largest = 0;
   for (const { lat, lon } of TOWNS.filter((_, index) => index % 5 === 0)) {
     for (const lang of ['en', 'es', 'ht']) {
