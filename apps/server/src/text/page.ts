@@ -123,7 +123,7 @@ function homeChoices(frame: Frame, where: Where): Html {
   const choices = HomeKind.options.map((home) =>
     home === frame.home ? html`<b>${t.homes[home]}</b>` : link({ ...frame, home }, where, t.homes[home]),
   );
-  return html`<p>${frame.home ? t.yourHome : t.chooseHome} ${inARow(choices)}</p>`;
+  return html`<p>${frame.home ? t.yourHome : t.chooseHome}<br />${inARow(choices)}</p>`;
 }
 
 export function statusPage(

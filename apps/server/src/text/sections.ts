@@ -53,7 +53,7 @@ function answerSection({
   household,
   unchecked,
 }: PhrasedSituation): Html {
-  const paragraphs = [sentences(...reasons), sentences(...advice, deadline, ...household)];
+  const paragraphs = [sentences(...advice, deadline), sentences(...reasons), sentences(...household)];
   return html`<section>
     <h2>${short(headline)}</h2>
     ${paragraphs.map((text) => text && html`<p>${text}</p>`)}
