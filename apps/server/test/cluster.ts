@@ -51,6 +51,7 @@ export async function startProxy(servers) {
   }
   return {
     url,
+    certificate: inFolder('fullchain.pem'),
     ask,
     /** Reads a compressed reply without unpacking it, which leaves the machine to the servers. */
     async statusOf(path, { headers, ...options }) {
