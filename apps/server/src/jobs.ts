@@ -1,5 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
+import { StoreUnavailable } from './store-unavailable.ts';
+
+/** So that an hourly job is not left undone for an hour by a short outage. */
+const RETRY_AFTER_OUTAGE_MS = 5000;
 
 interface Job {
   everyMs: number;
@@ -52,15 +56,18 @@ export class Jobs {
   async #repeat(name: string, { everyMs, work }: Job): Promise<void> {
     let wasFailing = false;
     while (!this.signal.aborted) {
+      let pauseMs = everyMs;
       try {
         await work();
         wasFailing = false;
       } catch (error) {
-        // A database outage would otherwise write the same line every second.
-        if (!wasFailing && !this.signal.aborted) this.#log.error({ job: name, err: error }, 'A job failed');
-        wasFailing = true;
+        // The store logs its outage itself, and any other fault would write the same line every second.
+        if (error instanceof StoreUnavailable) pauseMs = Math.min(everyMs, RETRY_AFTER_OUTAGE_MS);
+        else if (!wasFailing && !this.signal.aborted)
+          this.#log.error({ job: name, err: error }, 'A job failed');
+        wasFailing = !(error instanceof StoreUnavailable);
       }
-      await sleep(everyMs, undefined, { signal: this.signal }).catch(() => {});
+      await sleep(pauseMs, undefined, { signal: this.signal }).catch(() => {});
     }
   }
 }

@@ -13,7 +13,7 @@ import { lookupsIn } from './sources/lookup.ts';
 import { Poller } from './sources/poller.ts';
 import { SOURCE_MIGRATIONS } from './sources/tables.ts';
 import { Upstream } from './sources/upstream.ts';
-import { openStore } from './store/store.ts';
+import { Store } from './store/store.ts';
 import { workersIn } from './workers.ts';
 
 export interface ServerOptions {
@@ -32,7 +32,9 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   const log = await openLog(asked, env, given.logTo);
   const jobs = new Jobs(log);
   setMaxListeners(0, jobs.signal);
-  const store = await openStore(asked, log, distDir);
+  const store = new Store(asked, log, distDir);
+  // The drill's own time is kept in the store.
+  await (drill ? store.openOrRefuse() : store.open());
   jobs.onStop(() => store.close());
   jobs.every('check-database', SECOND, () => store.check());
 

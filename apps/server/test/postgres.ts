@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chmodSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -32,7 +32,7 @@ export async function freePort() {
 }
 
 /** A throwaway cluster on loopback. `settings` are PostgreSQL's own. */
-export async function startPostgres(settings = {}) {
+export async function startPostgres(settings = {}, { password } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'storm-postgres-'));
   chmodSync(folder, 0o777);
   const [data, port] = [join(folder, 'data'), await freePort()];
@@ -47,10 +47,13 @@ export async function startPostgres(settings = {}) {
   const start = () =>
     run('pg_ctl', ['start', '--wait', '-D', data, '-l', join(folder, 'log'), '-o', options]);
   const halt = () => run('pg_ctl', ['stop', '--wait', '-D', data, '-m', 'immediate']);
-  run('initdb', ['-D', data, '-U', 'postgres', '--auth=trust', '--encoding=UTF8', '--no-sync']);
+  const passwordFile = join(folder, 'password');
+  if (password) writeFileSync(passwordFile, password);
+  const auth = password ? ['--auth=scram-sha-256', `--pwfile=${passwordFile}`] : ['--auth=trust'];
+  run('initdb', ['-D', data, '-U', 'postgres', ...auth, '--encoding=UTF8', '--no-sync']);
   start();
   return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    url: `postgres://postgres${password ? `:${password}` : ''}@127.0.0.1:${port}/postgres`,
     halt,
     resume: start,
     remove() {

@@ -3,6 +3,7 @@ import { HOUR, SECOND, toInstant } from '@storm/core/time';
 import type { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
+import { ignoreOutage } from '../store-unavailable.ts';
 import { reasonOf } from './source.ts';
 import type { SourceTables } from './tables.ts';
 
@@ -50,7 +51,8 @@ export function lookupsIn(
 
     async function refresh(key: string, known: Entry<Value> | undefined): Promise<Entry<Value>> {
       // The database only spares requests here, so its failure must not fail the lookup.
-      let found = (await stored(key).catch(() => undefined)) ?? known?.found;
+      const shared = await stored(key).catch(() => undefined);
+      let found = shared && shared.fetchedAt >= (known?.found?.fetchedAt ?? 0) ? shared : known?.found;
       if (!found || clock.now() >= found.fetchedAt + freshForMs) {
         try {
           found = { value: await load(key), fetchedAt: Math.round(clock.now()) };
@@ -64,6 +66,7 @@ export function lookupsIn(
           .values({ kind, key, ...row })
           .onConflict((conflict) => conflict.columns(['kind', 'key']).doUpdateSet(row))
           .execute()
+          .catch(ignoreOutage)
           .catch((error: unknown) =>
             log.warn({ source: kind, problem: reasonOf(error) }, 'Could not store a lookup'),
           );

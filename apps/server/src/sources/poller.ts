@@ -2,23 +2,24 @@ import { randomUUID } from 'node:crypto';
 import type { Freshness } from '@storm/core/freshness';
 import { MINUTE, SECOND } from '@storm/core/time';
 import type { Kysely } from 'kysely';
-import { digestOf } from '../digest.ts';
 import type { Context } from '../context.ts';
+import { ignoreOutage, StoreUnavailable } from '../store-unavailable.ts';
+import { SharedSource } from './shared-source.ts';
+import { LEASE_MS, LeaseLost, SourceTable } from './source-table.ts';
 import { reasonOf, type Source, type Watched } from './source.ts';
-import type { SourceRow, SourceTables } from './tables.ts';
+import type { SourceTables } from './tables.ts';
 import { UpstreamError } from './upstream.ts';
 import { WatchedSource } from './watched-source.ts';
 
-type Needs = Pick<Context, 'settings' | 'clock' | 'log' | 'upstream' | 'jobs'>;
-type AnySource = WatchedSource<unknown>;
+type Needs = Pick<Context, 'settings' | 'clock' | 'log' | 'upstream' | 'jobs' | 'store'>;
 
 export interface SourceHealth extends Freshness {
   /** Why the last poll failed. */
   problem: string | null;
 }
 
-/** A process that dies or freezes mid-poll is replaced after this long. A living one keeps renewing its lease. */
-const LEASE_MS = 10 * SECOND;
+/** Each try at a full disk writes megabytes. */
+const CATCH_UP_EVERY_MS = 5 * SECOND;
 
 /** Doubles with each failure. A slow source retries sooner than it polls, and a fast one never lags far. */
 export function retryDelayMs(pollEveryMs: number, failures: number, retryAfterMs = 0): number {
@@ -26,46 +27,55 @@ export function retryDelayMs(pollEveryMs: number, failures: number, retryAfterMs
   return Math.max(Math.min(backoff, 2 * pollEveryMs, 15 * MINUTE), Math.min(retryAfterMs, 5 * MINUTE));
 }
 
-/** Polls each source in one process at a time, and keeps every process's copy of it current. */
+/**
+ * Polls each source in one process at a time, and keeps every process's copy of it current. Without the
+ * database, each process polls for itself.
+ */
 export class Poller {
-  readonly #db: Kysely<SourceTables>;
+  readonly #table: SourceTable;
   readonly #needs: Needs;
-  /** The process id is for an operator who reads the table. */
-  readonly #holder = `${process.pid} ${randomUUID()}`;
-  readonly #watched = new Map<string, AnySource>();
-  readonly #polls = new Map<string, Promise<void>>();
+  readonly #sources = new Map<string, SharedSource>();
+  /** Each source's poll or catching up. */
+  readonly #underWay = new Map<string, Promise<void>>();
+  readonly #leased = new Set<string>();
+  /** A restart must not hurry a live service, but a mirror may be showing a new scene. */
+  readonly #hurried = new Set<string>();
+  #catchUpAt = 0;
 
   constructor(db: Kysely<SourceTables>, needs: Needs) {
-    this.#db = db;
+    // The process id is for an operator who reads the table.
+    const holder = `${process.pid} ${randomUUID()}`;
+    this.#table = new SourceTable(db, holder);
     this.#needs = needs;
     const tickMs = Math.min(needs.settings.pollEveryMs ?? Infinity, SECOND) / 4;
-    needs.jobs.every('poll-sources', tickMs, async () => this.#startDue(await this.sync()));
-    needs.jobs.every('renew-leases', LEASE_MS / 4, () => this.#renewLeases());
-    needs.jobs.onStop(() => Promise.allSettled(this.#polls.values()));
+    needs.jobs.every('poll-sources', tickMs, () => this.#tick());
+    needs.jobs.every('renew-leases', LEASE_MS / 4, async () => {
+      for (const id of this.#leased) await this.#table.renew(id);
+    });
+    needs.jobs.onStop(() => Promise.allSettled(this.#underWay.values()));
+    // Pushes must see the merged alerts, or they would tell an event again under another key.
+    needs.store.beforeReopening<SourceTables>(async (early) => {
+      const table = new SourceTable(early, holder);
+      for (const source of this.#sources.values()) source.forgiveFailures();
+      await this.#follow(table);
+      await this.#catchUp(table);
+      this.#catchUpAt = 0;
+    });
   }
 
-  /** Puts a source on the schedule. Resolves with its stored value already loaded. */
+  /** Puts a source on the schedule. Resolves with its stored value already loaded, if the database is there. */
   async watch<Value>(source: Source<Value>): Promise<Watched<Value>> {
     const { settings, clock, log } = this.#needs;
     const watched = new WatchedSource(source, clock, log);
-    this.#watched.set(source.id, watched as AnySource);
-    await this.#db
-      .insertInto('sources')
-      .values({ id: source.id, failures: 0, due_at: 0 })
-      .onConflict((conflict) =>
-        // A restart must not hurry a live service, but a mirror may be showing a new scene.
-        settings.mirror
-          ? conflict.column('id').doUpdateSet({ due_at: 0 }).where('sources.holder', 'is', null)
-          : conflict.doNothing(),
-      )
-      .execute();
-    await this.sync();
+    this.#sources.set(source.id, new SharedSource(watched as WatchedSource<unknown>));
+    if (settings.mirror) this.#hurried.add(source.id);
+    await this.sync().catch(ignoreOutage);
     return watched;
   }
 
   health(): Record<string, SourceHealth> {
     return Object.fromEntries(
-      [...this.#watched].map(([id, watched]) => [
+      [...this.#sources].map(([id, { watched }]) => [
         id,
         { ...watched.freshness(), problem: watched.outcome.problem },
       ]),
@@ -74,135 +84,120 @@ export class Poller {
 
   /** A source's present value, for the source check to describe. */
   latest(id: string): unknown {
-    return this.#watched.get(id)?.value;
+    return this.#sources.get(id)?.watched.value;
   }
 
   /** Polls now, whatever the schedule says, unless another process is doing so. A failure shows in `health`. */
   async poll(id: string): Promise<void> {
-    const watched = this.#watched.get(id);
-    if (!watched) throw new Error(`No source is named ${id}`);
-    while (this.#polls.has(id)) await this.#polls.get(id);
-    await this.#start(watched, { early: true });
+    const source = this.#sources.get(id);
+    if (!source) throw new Error(`No source is named ${id}`);
+    while (this.#underWay.has(id)) await this.#underWay.get(id);
+    await this.#start(source, () => this.#poll(source, { early: true }));
   }
 
   /** Takes over what other processes have stored. */
-  async sync(): Promise<SourceRow[]> {
-    const busy = new Set(this.#polls.keys());
-    const rows = await this.#db.selectFrom('sources').selectAll().execute();
-    for (const row of rows) {
-      const watched = this.#watched.get(row.id);
+  sync(): Promise<void> {
+    return this.#follow(this.#table);
+  }
+
+  async #follow(table: SourceTable): Promise<void> {
+    const leased = new Set(this.#leased);
+    for (const row of await table.rows()) {
       // A row read during one of our own polls may be older than what that poll has stored since.
-      if (watched && !busy.has(row.id) && !this.#polls.has(row.id)) await this.#adopt(watched, row);
-    }
-    return rows;
-  }
-
-  async #adopt(watched: AnySource, row: SourceRow): Promise<void> {
-    if (row.digest !== watched.digest) {
-      const query = this.#db.selectFrom('source_values').selectAll().where('id', '=', row.id);
-      const { value, digest } = await query.executeTakeFirstOrThrow();
-      // Not awaited: one source's slow listener must not hold up the schedule of the others.
-      if (digest !== watched.digest) void watched.replace(JSON.parse(value), digest);
-    }
-    watched.record(row);
-  }
-
-  #startDue(rows: SourceRow[]): void {
-    for (const { id, due_at } of rows) {
-      const watched = this.#watched.get(id);
-      if (watched && due_at <= Date.now() && !this.#polls.has(id))
-        void this.#start(watched, { early: false });
+      if (!leased.has(row.id) && !this.#leased.has(row.id))
+        await this.#sources.get(row.id)?.follow(table, row);
     }
   }
 
-  #start(watched: AnySource, { early }: { early: boolean }): Promise<void> {
-    const { id } = watched.source;
-    const poll = this.#pollUnderLease(watched, early)
-      .catch((error: unknown) => this.#needs.log.error({ source: id, err: error }, 'Could not store a poll'))
-      .finally(() => this.#polls.delete(id));
-    this.#polls.set(id, poll);
-    return poll;
+  async #tick(): Promise<void> {
+    try {
+      await this.sync();
+      if (Date.now() < this.#catchUpAt) return;
+      this.#catchUpAt = Date.now() + CATCH_UP_EVERY_MS;
+      for (const { watched } of this.#sources.values()) watched.retell();
+      await this.#catchUp(this.#table);
+    } finally {
+      for (const [id, source] of this.#sources) {
+        if (this.#underWay.has(id)) continue;
+        const early = this.#hurried.delete(id);
+        if (early || source.dueAt <= Date.now())
+          void this.#start(source, () => this.#poll(source, { early }));
+      }
+    }
   }
 
-  async #pollUnderLease(watched: AnySource, early: boolean): Promise<void> {
-    const { settings, log, jobs } = this.#needs;
-    const { id, pollEveryMs } = watched.source;
+  async #catchUp(table: SourceTable): Promise<void> {
+    for (const [id, source] of this.#sources) {
+      if (!source.isAhead || this.#underWay.has(id)) continue;
+      this.#leased.add(id);
+      await this.#start(source, () => source.catchUp(table));
+    }
+  }
+
+  #start({ id }: SharedSource, work: () => Promise<void>): Promise<void> {
+    const done = work()
+      .catch((error: unknown) => this.#noteUnsaved(id, error))
+      .finally(() => {
+        this.#underWay.delete(id);
+        this.#leased.delete(id);
+      });
+    this.#underWay.set(id, done);
+    return done;
+  }
+
+  /** The store logs an outage itself. */
+  #noteUnsaved(id: string, error: unknown): void {
+    if (!(error instanceof StoreUnavailable))
+      this.#needs.log.error({ source: id, err: error }, 'Could not store a poll');
+  }
+
+  async #poll(source: SharedSource, { early }: { early: boolean }): Promise<void> {
     const startedAt = Date.now();
-    const row = await this.#db
-      .updateTable('sources')
-      .set({ holder: this.#holder, due_at: startedAt + LEASE_MS })
-      .where('id', '=', id)
-      .where((is) => is.or([is('due_at', '<=', startedAt), ...(early ? [is('holder', 'is', null)] : [])]))
-      .returningAll()
-      .executeTakeFirst();
-    if (!row) return;
+    let table: SourceTable | undefined = this.#table;
+    try {
+      this.#leased.add(source.id);
+      const row = await table.lease(source.id, { early });
+      if (!row) return;
+      await source.follow(table, row);
+    } catch (error) {
+      this.#noteUnsaved(source.id, error);
+      this.#leased.delete(source.id);
+      table = undefined;
+    }
 
-    const everyMs = settings.pollEveryMs ?? pollEveryMs;
+    const { settings, log, jobs } = this.#needs;
+    const { id, watched } = source;
+    const before = watched.outcome;
+    const everyMs = settings.pollEveryMs ?? watched.source.pollEveryMs;
     let dueAt = startedAt + everyMs;
     try {
-      await this.#adopt(watched, row);
-      await this.#download(watched);
-      if (row.failures) log.info({ source: id }, 'A source is back');
+      await this.#download(source, table);
+      if (before.failures) log.info({ source: id }, 'A source is back');
     } catch (error) {
+      if (error instanceof LeaseLost) return;
       if (!jobs.signal.aborted) {
-        const [failures, problem] = [row.failures + 1, reasonOf(error).replaceAll('\0', '').slice(0, 300)];
+        const [failures, problem] = [before.failures + 1, reasonOf(error).replaceAll('\0', '').slice(0, 300)];
         watched.record({ checked_at: watched.outcome.checked_at, failures, problem });
-        if (problem !== row.problem) log.warn({ source: id, problem }, 'A source failed');
+        if (problem !== before.problem) log.warn({ source: id, problem }, 'A source failed');
         const retryAfterMs = error instanceof UpstreamError ? error.retryAfterMs : undefined;
         dueAt = Date.now() + retryDelayMs(everyMs, failures, retryAfterMs);
       }
     }
-    await this.#ownRow(this.#db, id)
-      .set({ ...watched.outcome, holder: null, due_at: Math.round(dueAt) })
-      .execute();
+    await source.finish(table, dueAt);
   }
 
-  async #download(watched: AnySource): Promise<void> {
+  async #download(source: SharedSource, table: SourceTable | undefined): Promise<void> {
     const { upstream, clock, log } = this.#needs;
+    const { id, watched } = source;
     const rejected: string[] = [];
-    const publish = (value: unknown): Promise<void> => this.#publish(watched, value);
     const reject = (reason: string): void => void rejected.push(reason);
+    const handIn = source.publisher(table, (error) => this.#noteUnsaved(id, error));
+    const publish = (value: unknown): Promise<void> =>
+      handIn(value, { checked_at: Math.round(clock.now()), failures: 0, problem: null });
     await publish(
       await watched.source.poll({ upstream, previous: watched.value, now: clock.now(), reject, publish }),
     );
-    if (rejected.length) {
-      log.warn({ source: watched.source.id, count: rejected.length, first: rejected[0] }, 'Left out records');
-    }
-  }
-
-  async #publish(watched: AnySource, value: unknown): Promise<void> {
-    const outcome = { checked_at: Math.round(this.#needs.clock.now()), failures: 0, problem: null };
-    const json = value === watched.value ? undefined : JSON.stringify(value);
-    const digest = json && digestOf(json);
-    if (!json || !digest || digest === watched.digest) return watched.record(outcome);
-
-    const { id } = watched.source;
-    await this.#db.transaction().execute(async (transaction) => {
-      const { numUpdatedRows } = await this.#ownRow(transaction, id)
-        .set({ ...outcome, digest })
-        .executeTakeFirst();
-      if (!numUpdatedRows) throw new Error('another process took over the poll');
-      await transaction
-        .insertInto('source_values')
-        .values({ id, digest, value: json })
-        .onConflict((conflict) =>
-          conflict.column('id').doUpdateSet((row) => ({ digest, value: row.ref('excluded.value') })),
-        )
-        .execute();
-    });
-    watched.record(outcome);
-    await watched.replace(value, digest);
-  }
-
-  #ownRow(db: Kysely<SourceTables>, id: string) {
-    return db.updateTable('sources').where('id', '=', id).where('holder', '=', this.#holder);
-  }
-
-  async #renewLeases(): Promise<void> {
-    for (const id of this.#polls.keys()) {
-      await this.#ownRow(this.#db, id)
-        .set({ due_at: Date.now() + LEASE_MS })
-        .execute();
-    }
+    if (rejected.length)
+      log.warn({ source: id, count: rejected.length, first: rejected[0] }, 'Left out records');
   }
 }

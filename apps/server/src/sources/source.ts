@@ -15,6 +15,14 @@ export interface Poll<Value> {
   publish(value: Value): Promise<void>;
 }
 
+/** What meets when the database is back. `own` may have begun from nothing, if the process started without it. */
+export interface Copies<Value> {
+  stored: Value;
+  /** What this process has polled meanwhile. */
+  own: Value;
+  isOwnNewer: boolean;
+}
+
 /**
  * An outside service that is read on a schedule, once for everybody. Its value is stored as JSON, so bulky
  * data goes into tables of its own and the value lists what is there.
@@ -29,6 +37,8 @@ export interface Source<Value> {
   isReady?(): boolean;
   /** Returns the new value. Throwing keeps the previous one and marks it stale. */
   poll(poll: Poll<Value>): Promise<Value>;
+  /** For a value that remembers what the service no longer lists. Without it, the newer copy wins. */
+  merge?(copies: Copies<Value>): Value;
 }
 
 /** A source's last good value, held in memory by every process. */

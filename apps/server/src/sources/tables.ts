@@ -12,6 +12,9 @@ export interface SourceRow {
   holder: string | null;
 }
 
+/** How the last poll went. */
+export type Outcome = Pick<SourceRow, 'checked_at' | 'failures' | 'problem'>;
+
 export interface SourceTables {
   sources: SourceRow;
   source_values: { id: string; digest: string; value: string };

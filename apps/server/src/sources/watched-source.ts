@@ -2,10 +2,9 @@ import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import { toInstant } from '@storm/core/time';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';
+import { StoreUnavailable } from '../store-unavailable.ts';
 import type { Source, Watched } from './source.ts';
-import type { SourceRow } from './tables.ts';
-
-type Outcome = Pick<SourceRow, 'checked_at' | 'failures' | 'problem'>;
+import type { Outcome } from './tables.ts';
 
 /** One process's copy of a source. It needs no database to answer, so reads outlive a database outage. */
 export class WatchedSource<Value> implements Watched<Value> {
@@ -14,6 +13,7 @@ export class WatchedSource<Value> implements Watched<Value> {
   digest: string | null = null;
   outcome: Outcome = { checked_at: null, failures: 0, problem: null };
   readonly #listeners: ((value: Value) => unknown)[] = [];
+  readonly #interrupted = new Set<(value: Value) => unknown>();
   readonly #clock: Clock;
   readonly #log: Logger;
   #fresh = UNAVAILABLE;
@@ -51,11 +51,18 @@ export class WatchedSource<Value> implements Watched<Value> {
     await Promise.all(this.#listeners.map((listener) => this.#tell(listener, value)));
   }
 
+  /** Gives the listeners that found the database away another go. */
+  retell(): void {
+    for (const listener of this.#interrupted) void this.#tell(listener, this.value!);
+  }
+
   async #tell(listener: (value: Value) => unknown, value: Value): Promise<void> {
+    this.#interrupted.delete(listener);
     try {
       await listener(value);
     } catch (error) {
-      this.#log.error({ source: this.source.id, err: error }, 'Could not act on new data');
+      if (error instanceof StoreUnavailable) this.#interrupted.add(listener);
+      else this.#log.error({ source: this.source.id, err: error }, 'Could not act on new data');
     }
   }
 }

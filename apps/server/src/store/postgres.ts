@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@storm/core/time';
 import { CompiledQuery, PostgresAdapter, PostgresDialect, sql, type Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Database } from './database.ts';
+import type { Database, Trouble } from './database.ts';
 
 const PATIENCE_MS = 5 * SECOND;
 /** Each process names its sessions with this and an id of its own. */
@@ -26,6 +27,24 @@ const END_FROZEN_PROCESSES = `
         and (backend_xid is not null or pid in (select pid from pg_locks where locktype = 'advisory')))`;
 /** For when no other process is there to do that. Backups and restores have sessions of their own, without it. */
 const END_IDLE_TRANSACTIONS = "set idle_in_transaction_session_timeout = '10s'";
+
+const COUNT_PROCESSES = `
+  select count(distinct application_name) from pg_stat_activity
+  where datname = current_database() and application_name like '${APPLICATION} %'`;
+
+/** The network's codes, and PostgreSQL's for a lost connection, a shutdown, a failing disk and too many clients. */
+const UNREACHABLE_CODE =
+  /^(ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN|ENOENT|08(?!P01)|57P0|58|53300|25P03)/;
+/** The errors of `pg` and Kysely have no code. */
+const UNREACHABLE_MESSAGE = /Connection terminated|timeout|not queryable|socket disconnected|been discarded/;
+/** A full disk, and a server that only reads. */
+const UNWRITABLE_CODES = ['53100', '25006'];
+
+function troubleOf(error: unknown): Trouble | undefined {
+  const { code, message } = error as NodeJS.ErrnoException;
+  if (code && UNWRITABLE_CODES.includes(code)) return 'unwritable';
+  return (code ? UNREACHABLE_CODE.test(code) : UNREACHABLE_MESSAGE.test(message)) ? 'unreachable' : undefined;
+}
 
 /** Waits for another process's migration however long it takes, but not for a process that froze in one. */
 class MigrationAdapter extends PostgresAdapter {
@@ -53,11 +72,19 @@ export function postgres(connectionString: string, log: Logger): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const name = `${APPLICATION} ${process.pid} ${randomUUID().slice(0, 8)}`;
+  const sockets = new Set<Socket>();
+
+  function openSocket(): Socket {
+    const socket = new Socket();
+    sockets.add(socket);
+    return socket.once('close', () => sockets.delete(socket));
+  }
 
   function openPool(max: number, timeoutMs: number): pg.Pool {
     const pool = new pg.Pool({
       connectionString,
       application_name: name,
+      stream: openSocket,
       types,
       max,
       connectionTimeoutMillis: PATIENCE_MS,
@@ -82,10 +109,17 @@ export function postgres(connectionString: string, log: Logger): Database {
         await connection.executeQuery(CompiledQuery.raw(END_IDLE_TRANSACTIONS)).catch(() => {});
       },
     }),
+    troubleOf,
     async ping() {
-      const { rowCount } = await lookout.query(END_FROZEN_PROCESSES);
-      if (rowCount) log.warn({ count: rowCount }, 'Ended the database sessions of a frozen process');
+      const { rows } = await lookout.query<{ count: number }>(COUNT_PROCESSES);
+      // A database that forbids this is still of use.
+      const ended = await lookout.query(END_FROZEN_PROCESSES).catch((error: unknown) => {
+        if (troubleOf(error)) throw error;
+      });
+      if (ended?.rowCount) log.warn({ count: ended.rowCount }, 'Ended the sessions of a frozen process');
+      return Math.max(1, rows[0]!.count);
     },
+    hangUp: () => sockets.forEach((socket) => socket.destroy()),
     close: () => lookout.end(),
   };
 }

@@ -1,18 +1,20 @@
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { SECOND } from '@storm/core/time';
 import {
   CompiledQuery,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
   type DatabaseConnection,
-  type Dialect,
   type Driver,
 } from 'kysely';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { workerFile } from '../workers.ts';
+import type { Database, Trouble } from './database.ts';
 import type { SqliteQuery } from './sqlite.worker.ts';
+
+/** Twice the wait for another process's lock. */
+const HANGING_AFTER_MS = 10 * SECOND;
 
 /** One connection in a thread of its own. A commit waits for the disk, and no warning or request may wait with it. */
 class ThreadDriver implements Driver {
@@ -20,6 +22,8 @@ class ThreadDriver implements Driver {
   readonly #connection: DatabaseConnection;
   readonly #oneAtATime = pLimit(1);
   #release: (() => void) | undefined;
+  #runningSince: number | undefined;
+  #wasLocked = false;
 
   constructor(file: string, distDir: string) {
     this.#thread = new Piscina({
@@ -30,8 +34,17 @@ class ThreadDriver implements Driver {
       resourceLimits: { maxYoungGenerationSizeMb: 2 },
     });
     this.#connection = {
-      executeQuery: ({ sql, parameters }) =>
-        this.#thread.run({ file, sql, parameters } satisfies SqliteQuery),
+      executeQuery: async ({ sql, parameters }) => {
+        this.#runningSince ??= Date.now();
+        try {
+          return await this.#thread.run({ file, sql, parameters } satisfies SqliteQuery);
+        } catch (error) {
+          this.#wasLocked ||= troubleOf(error) === 'locked';
+          throw error;
+        } finally {
+          this.#runningSince = undefined;
+        }
+      },
       streamQuery() {
         throw new Error('SQLite results are not streamed');
       },
@@ -58,6 +71,13 @@ class ThreadDriver implements Driver {
   commitTransaction = (): Promise<void> => this.#run('commit');
   rollbackTransaction = (): Promise<void> => this.#run('rollback');
 
+  async ping(): Promise<void> {
+    if (Date.now() - (this.#runningSince ?? Infinity) > HANGING_AFTER_MS) throw new Error('the disk hangs');
+    if (!this.#wasLocked) return;
+    await this.#oneAtATime(() => this.beginTransaction().then(this.rollbackTransaction));
+    this.#wasLocked = false;
+  }
+
   async #run(sql: string): Promise<void> {
     await this.#connection.executeQuery(CompiledQuery.raw(sql));
   }
@@ -76,12 +96,24 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(file: string, distDir: string): Dialect {
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+function troubleOf(error: unknown): Trouble | undefined {
+  const { code = '' } = ((error as Error).cause ?? {}) as { code?: string };
+  if (/^SQLITE_(BUSY|PROTOCOL)/.test(code)) return 'locked';
+  return /^(SQLITE_(FULL|IOERR|READONLY)|ENOSPC|EDQUOT)/.test(code) ? 'unwritable' : undefined;
+}
+
+export function sqlite(file: string, distDir: string): Database {
+  const driver = new ThreadDriver(file, distDir);
   return {
-    createDriver: () => new ThreadDriver(file, distDir),
-    createAdapter: () => new AtomicMigrationsAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
-    createIntrospector: (db) => new SqliteIntrospector(db),
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new AtomicMigrationsAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+    troubleOf,
+    ping: () => driver.ping().then(() => 1),
+    hangUp() {},
+    async close() {},
   };
 }

@@ -1,3 +1,5 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { QueryResult } from 'kysely';
 
@@ -10,11 +12,17 @@ export interface SqliteQuery {
 let database: Sqlite.Database | undefined;
 
 function open(file: string): Sqlite.Database {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const opened = new Sqlite(file);
-  opened.pragma('journal_mode = WAL');
-  opened.pragma('synchronous = FULL');
-  opened.pragma('foreign_keys = ON');
-  return opened;
+  try {
+    opened.pragma('journal_mode = WAL');
+    opened.pragma('synchronous = FULL');
+    opened.pragma('foreign_keys = ON');
+    return opened;
+  } catch (error) {
+    opened.close();
+    throw error;
+  }
 }
 
 export function execute({ file, sql, parameters }: SqliteQuery): QueryResult<unknown> {
@@ -26,8 +34,10 @@ export function execute({ file, sql, parameters }: SqliteQuery): QueryResult<unk
     if (statement.reader) return { rows: statement.all(parameters) };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   } catch (error) {
-    // SQLite's own error class loses its message between threads.
-    throw new Error((error as Error).message, { cause: error });
+    // SQLite's own error class loses its message between threads, and every error its code.
+    const { message, code } = error as NodeJS.ErrnoException;
+    // oxlint-disable-next-line preserve-caught-error
+    throw new Error(message, { cause: { code } });
   }
 }
 

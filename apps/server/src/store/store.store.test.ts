@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { emptyStore, testContext } from '../../test/server.ts';
 
@@ -8,6 +10,14 @@ test('a replay store refuses to open as a drill', async () => {
   await testContext({ store });
   await expect(testContext({ store, drill: true })).rejects.toThrow(
     'holds replay data and cannot run as drill',
+  );
+});
+
+test('a DATA_DIR that cannot be a folder is refused at the start, and is no outage', async () => {
+  const file = join((await emptyStore()).DATA_DIR, 'file');
+  writeFileSync(file, '');
+  await expect(testContext({ store: { DATA_DIR: join(file, 'data') } })).rejects.toThrow(
+    'Could not open the database of DATA_DIR: ENOTDIR',
   );
 });
 
