@@ -16,7 +16,7 @@ export const adviceStrings = defineStrings<Advice>({
       'extreme-wind': 'Take shelter now in an inside room, away from windows. Cover your head.',
       tsunami: 'Get out of the water and move to high ground or inland now.',
       'flash-flood': 'Move to higher ground now. Do not walk or drive through flood water.',
-      evacuation: 'Read who must leave. If it includes you, go now, unless storm winds have begun.',
+      evacuation: 'Read who must leave. It may not include you.',
       'shelter-in-place': 'Go indoors and stay there. Follow what local officials say.',
       thunderstorm: 'Go inside a sturdy building and stay away from windows.',
       surge: 'Deadly flooding from the sea is expected. Follow evacuation orders while it is safe to travel.',
@@ -52,7 +52,7 @@ export const adviceStrings = defineStrings<Advice>({
       'extreme-wind': 'Refúgiese ya en un cuarto interior, lejos de las ventanas. Cúbrase la cabeza.',
       tsunami: 'Salga del agua y vaya ya a un terreno alto o tierra adentro.',
       'flash-flood': 'Vaya ya a un terreno más alto. No camine ni conduzca por zonas inundadas.',
-      evacuation: 'Lea quién debe salir. Si le incluye, salga ya, salvo que los vientos hayan comenzado.',
+      evacuation: 'Lea quién debe salir. Puede que no le incluya.',
       'shelter-in-place': 'Entre a un edificio y quédese allí. Siga a las autoridades locales.',
       thunderstorm: 'Entre a un edificio resistente y aléjese de las ventanas.',
       surge:
@@ -90,7 +90,7 @@ export const adviceStrings = defineStrings<Advice>({
       'extreme-wind': 'Al kache kounye a nan yon pyès anndan, lwen fenèt. Kouvri tèt ou.',
       tsunami: 'Soti nan dlo a epi ale yon kote ki wo oswa lwen lanmè kounye a.',
       'flash-flood': 'Ale yon kote ki pi wo kounye a. Pa mache ni kondui nan dlo inondasyon.',
-      evacuation: 'Li ki moun ki dwe pati. Si ou ladan, pati kounye a, sof si van tanpèt la deja kòmanse.',
+      evacuation: 'Li ki moun ki dwe pati. Ou ka pa ladan.',
       'shelter-in-place': 'Antre anndan epi rete la. Fè sa otorite lokal yo di.',
       thunderstorm: 'Antre nan yon kay ki solid epi rete lwen fenèt.',
       surge:

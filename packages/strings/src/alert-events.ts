@@ -127,7 +127,8 @@ interface Named {
 /** "Tornado Warning", or "Tornado Emergency" when it is one. An event with no template keeps its English name. */
 export function eventName({ event, hazard, damageThreat }: Named, language: Language): string {
   const { evacuation, evacuationLifted } = eventWords[language];
-  if (event === 'Evacuation Immediate') return hazard === 'civil' ? evacuationLifted : evacuation;
+  if (event === 'Evacuation Immediate')
+    return (hazard ?? 'evacuation') === 'evacuation' ? evacuation : evacuationLifted;
   const name = damageThreat === 'catastrophic' ? event.replace(/Warning$/, 'Emergency') : event;
   if (language === 'en') return name;
   const [, subject = '', kind = ''] = /^(.*) (\w+)$/.exec(name) ?? [];

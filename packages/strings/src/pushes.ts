@@ -4,6 +4,7 @@ import { defineStrings } from './define.ts';
 export const pushStrings = defineStrings({
   en: {
     atPlace: (event: string, place: string) => `${event}: ${place}`,
+    partOf: (town: string) => `part of ${town}`,
     summaryTitle: (worst: string, more: number) => `${worst}, and ${more} more`,
     endedTitle: (event: string, place: string) => `Ended: ${event}, ${place}`,
     cancelled: (time: string) => `The weather service cancelled it at ${time}.`,
@@ -14,6 +15,7 @@ export const pushStrings = defineStrings({
   },
   es: {
     atPlace: (event, place) => `${event}: ${place}`,
+    partOf: (town) => `parte de ${town}`,
     summaryTitle: (worst, more) => `${worst}, y ${more} más`,
     endedTitle: (event, place) => `Terminó: ${event}, ${place}`,
     cancelled: (time) => `El servicio meteorológico lo canceló. Hora: ${time}.`,
@@ -24,6 +26,7 @@ export const pushStrings = defineStrings({
   },
   ht: {
     atPlace: (event, place) => `${event}: ${place}`,
+    partOf: (town) => `yon pati nan ${town}`,
     summaryTitle: (worst, more) => `${worst}, ak ${more} lòt`,
     endedTitle: (event, place) => `Fini: ${event}, ${place}`,
     cancelled: (time) => `Sèvis meteyo a anile l a ${time}.`,

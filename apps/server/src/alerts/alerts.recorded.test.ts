@@ -157,7 +157,7 @@ test('2023: replaced and cancelled messages that are still listed are not shown'
   });
 });
 
-/** Lists an event's messages one minute at a time, and notes what is in effect after each. */
+/** Lists an event's messages one minute at a time, and notes what is in effect after each, and half an hour later. */
 async function replay(name, note) {
   const chain = listNamed('history').features.filter(({ properties }) =>
     properties.parameters.VTEC?.[0].includes(name),
@@ -173,22 +173,24 @@ async function replay(name, note) {
     await server.sources.poll('nws-alerts');
     notes.push(note(server.alerts));
   }
-  return notes;
+  server.clock.advance(HOUR / 2);
+  return [...notes, note(server.alerts)];
 }
 
-test('five messages about one thunderstorm are one event, which its expiry ends', async () => {
+test('five messages about one thunderstorm are one event, which outlasts word of its expiry', async () => {
   const key = 'KGLD.SV.W.0298.2025';
   const notes = await replay('KGLD.SV.W.0298', (alerts) => [
     ...alerts.active().map(({ alert }) => alert.eventKey),
     ...alerts.endings().map(({ reason }) => reason),
   ]);
-  expect(notes).toEqual([[key], [key], [key], [key], ['expired']]);
+  expect(notes).toEqual([[key], [key], [key], [key], [key], ['expired']]);
 });
 
 test('a damage tag raises the threat though the severity stays', async () => {
   expect(await replay('KTSA.SV.W.0430', (alerts) => alerts.active()[0]?.alert.threat)).toEqual([
     2,
     3,
+    2,
     2,
     undefined,
   ]);
@@ -207,6 +209,7 @@ test('a cancel for one county leaves the polygon that it carries warned', async 
   expect(notes).toEqual([
     [1, 1, false],
     [1, 0, false],
+    [1, 0, false],
     [0, 0, true],
   ]);
 });
@@ -216,8 +219,8 @@ test('every recorded list is read whole, and reflowing loses no word of it', () 
   for (const name of FILES.filter((file) => file.endsWith('.gz'))) {
     const list = recordedJson(`nws/alerts/${name}`);
     const features = list.features ?? list;
-    const { messages, rejected } = readAll(features);
-    expect([name, rejected, messages.length]).toEqual([
+    const { messages, unread } = readAll(features);
+    expect([name, unread, messages.length]).toEqual([
       name,
       [],
       features.filter(({ properties }) => properties.status === 'Actual').length,

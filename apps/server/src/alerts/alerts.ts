@@ -6,13 +6,10 @@ import type { LatLon } from '@storm/core/geo/point';
 import type { LocalMessage } from '@storm/core/orders/local-message';
 import type { Order } from '@storm/core/orders/order';
 import type { Instant } from '@storm/core/time';
-import type { Lift } from './evacuation-wording.ts';
 
 /** One message in effect. An event can have many at once, one for each group of zones. */
 export interface ActiveAlert {
   alert: WarningAlert;
-  /** Entered in the console, which sends its own pushes. */
-  byStaff: boolean;
   /** It names a Florida county or zone. */
   touchesFlorida: boolean;
   /** Every point in these is covered. */
@@ -26,6 +23,11 @@ export interface ActiveAlert {
   footprint: string;
   /** The matching rule, which `/alerts` and push share. */
   covers(point: LatLon): boolean;
+  /** The centres of the towns that its polygon touches, which it covers even if they are outside `areas`. */
+  towns: readonly LatLon[];
+  coversOnlyPartOfTown(point: LatLon): boolean;
+  /** It only says that the event will be left to run out. */
+  isLast: boolean;
 }
 
 /** A true end. An alert that only went missing from the list has none. */
@@ -36,18 +38,6 @@ export interface Ending {
   endedAt: Instant;
   /** Whether the end applies to a place that the event covered. A cancel can be for some counties only. */
   appliesTo(point: LatLon): boolean;
-}
-
-export interface EvacuationOrder {
-  alert: WarningAlert;
-  /** False when the order names the point's county but its polygon leaves the point out. */
-  coversPoint: boolean;
-  /** The message has run out or left its feed, which does not lift the order. */
-  lapsed: boolean;
-  /** Set if the message announces that an order is lifted. */
-  lift: Lift | undefined;
-  /** It references an earlier message. */
-  isUpdate: boolean;
 }
 
 /** An evacuation order or other local alert that staff entered. */
@@ -91,19 +81,33 @@ export interface Jurisdiction {
 export interface Alerts {
   /** Most urgent first, each event once. */
   at(point: LatLon): WarningAlert[];
-  /** Whether `at` may lack an alert, because outlines outside Florida are still missing. */
+  /** Whether `at` may lack an alert, because outlines outside Florida are missing or a record could not be read. */
   isPartialAt(point: LatLon): boolean;
   /** That of the weather service's list, but never fresh where `at` may lack an alert. */
   freshnessAt(...points: LatLon[]): Freshness;
+  /** That of IPAWS, but never fresh where a message that could not be read may apply. */
+  localFreshnessAt(...points: LatLon[]): Freshness;
+  /** The end of the latest stretch of the past three days whose local messages we could not read. */
+  localGapUntil(): Instant | null;
+  /** False where no source warns, so that an empty list says nothing. */
+  isCoveredAt(point: LatLon): boolean;
+  /** How many of each source's records could not be read. */
+  unread(): Record<'nws-alerts' | 'ipaws', number>;
+  /** What an operator should hear of, as sentences. */
+  problems(): string[];
+  /** After downtime, whether this process has yet to hear from a source what has ended meanwhile. */
+  isCatchingUp(source: WarningAlert['source']): boolean;
+  /** Whether an event that is still shown was left out of the last list, which is fresh. */
+  isMissing(eventKey: string): boolean;
   /** Most urgent first. An entry stays the same object until its message or its outlines change. */
   active(): readonly ActiveAlert[];
   /** Those of the past hour. */
   endings(): readonly Ending[];
-  /** For the point or its county, newest first, kept after their message has expired. Staff's are left out. */
-  ordersAt(point: LatLon): EvacuationOrder[];
+  /** The evacuation alerts of a point's county, newest first. Staff's are left out. */
+  ordersAt(point: LatLon): { alert: WarningAlert; lapsed: boolean; lift?: true }[];
   /** Of the weather service's list, unless local authorities' is asked for. */
   freshness(source?: WarningAlert['source']): Freshness;
-  /** Whether the weather service's list is fresh and was made after a time, not only read after it. */
+  /** Whether the weather service's list is fresh and shows what was so at a time, and is not a lagging copy. */
   isListedSince(time: Instant): boolean;
   jurisdictionAt(point: LatLon): Jurisdiction;
   /** Calls `listener` in every process when `active` or `endings` may have changed. The poll awaits it. */
@@ -118,6 +122,4 @@ export interface Alerts {
    * It calls and awaits the `onChange` listeners only if `entered` or `ended` differ from the last.
    */
   setOrders(given: GivenOrders): Promise<void>;
-  /** Replaces all that `owner` gave before. Memory only, so call it in every process. */
-  setStaffAlerts(owner: string, alerts: StaffAlert[]): Promise<void>;
 }

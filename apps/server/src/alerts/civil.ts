@@ -1,6 +1,8 @@
 // Local authorities write their messages freely and code them loosely, so their words have to be read.
+import { isDeepStrictEqual } from 'node:util';
 import type { AlertText } from '@storm/core/alerts/alert';
 import { contains, pathsOf, toLatLon } from '@storm/core/geo/geometry';
+import type { LocalMessage } from '@storm/core/orders/local-message';
 import { MINUTE } from '@storm/core/time';
 import { COUNTIES, countyByFips } from '@storm/florida/counties';
 import { countyAt } from '@storm/florida/county-outlines';
@@ -45,15 +47,56 @@ export function floridaCountiesOf({ counties, zones, alert: { geometry } }: Mess
   );
 }
 
+export function toLocalMessage(message: Message, eventKey: string): LocalMessage {
+  const { id, senderName, sent, expires, event, headline, description, instruction } = message.alert;
+  const { spanish, areaDesc, geometry } = message.alert;
+  return {
+    id,
+    eventKey,
+    senderName,
+    sent,
+    expires,
+    references: message.references,
+    isCancel: !!message.ends,
+    event,
+    headline,
+    description,
+    instruction,
+    ...(message.coding ?? { codes: [], responses: [], phoneTexts: [] }),
+    spanish,
+    areaDesc,
+    counties: floridaCountiesOf(message),
+    polygon: geometry,
+  };
+}
+
 const RELAY_DELAY_MS = 30 * MINUTE;
 const lettersOf = ({ description, headline }: AlertText): string =>
   (description || headline).toLowerCase().replace(/[^a-z\d]/g, '');
+
+const areClose = (a: Message, b: Message): boolean =>
+  Math.abs(Date.parse(a.alert.sent) - Date.parse(b.alert.sent)) <= RELAY_DELAY_MS;
+
+const contentOf = ({ alert, counties, coding }: Message): unknown[] => [
+  alert.event,
+  alert.description,
+  alert.instruction,
+  alert.geometry,
+  counties,
+  coding,
+];
+
+/** A sender can send one message twice, under two ids. */
+export function isRepeat(message: Message, earlier: Message): boolean {
+  if (message.ends || earlier.ends || message.alert.headline !== earlier.alert.headline) return false;
+  return areClose(message, earlier) && isDeepStrictEqual(contentOf(message), contentOf(earlier));
+}
 
 /** The weather service repeats local messages, under their own id or under a new one with a preface. */
 export function isCopy(a: Message, b: Message): boolean {
   if (a.alert.id === b.alert.id) return true;
   if (!a.counties.some((county) => b.counties.includes(county))) return false;
-  if (Math.abs(Date.parse(a.alert.sent) - Date.parse(b.alert.sent)) > RELAY_DELAY_MS) return false;
+  if (!areClose(a, b)) return false;
   const [shorter, longer] = [lettersOf(a.alert), lettersOf(b.alert)].sort((x, y) => x.length - y.length);
   return shorter !== '' && longer!.endsWith(shorter!);
 }

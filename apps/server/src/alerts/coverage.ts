@@ -11,19 +11,25 @@ import {
   type Bounds,
 } from '@storm/core/geo/geometry';
 import { countyByFips } from '@storm/florida/counties';
-import { outlineOf } from '@storm/florida/county-outlines';
+import { countyAt, outlineOf } from '@storm/florida/county-outlines';
+import { townAt, townsTouchedBy, type TownArea } from '@storm/florida/town-areas';
 import { digestOf } from '../digest.ts';
 import type { Zones } from '../zones/index.ts';
 import { outlineDistanceKm } from '../zones/outline-distance.ts';
 import { OFFSHORE_KM, type Whereabouts } from '../zones/whereabouts.ts';
-import { floridaFipsOf, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
+import { floridaFipsOf, isAtSea, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
 import type { ActiveAlert } from './alerts.ts';
+import { floridaCountiesOf } from './civil.ts';
 import type { Entry } from './ledger.ts';
 
-export type Match = 'exact' | 'approximate' | undefined;
+/** The surest first. */
+export const MATCHES = ['exact', 'approximate', 'part-of-town'] as const;
+export type Match = (typeof MATCHES)[number] | undefined;
 
 export interface Coverage extends ActiveAlert {
   match(where: Whereabouts): Match;
+  /** It names only marine zones. */
+  isAtSea: boolean;
 }
 
 /** Outside Florida we hold too few zones to tell the shore from the next county, so edges get only this. */
@@ -151,23 +157,45 @@ function footprintOf(entry: Entry, zones: Zones): string {
   return digestOf(JSON.stringify([outlinesVersionOf(entry, zones), named, counties, polygon, alert.event]));
 }
 
-export function coverageOf(entry: Entry, zones: Zones, byStaff = false): Coverage {
+/** A town's area is only an estimate, so polygons that follow the coast or county lines are not held against it. */
+function townsUnder({ message, zones: left, exactArea }: Entry): TownArea[] {
+  const { alert, zones } = message;
+  if (!alert.geometry || exactArea || isTropical(alert) || zones.some(isAtSea)) return [];
+  const cancelled = zones
+    .filter((key) => isInFlorida(key) && kindOf(key) === 'county' && !left.includes(key))
+    .map(floridaFipsOf);
+  const counties = floridaCountiesOf(message).filter((fips) => !cancelled.includes(fips));
+  const touched = counties.length ? townsTouchedBy(alert.geometry) : [];
+  return touched.filter(({ town }) => counties.includes(countyAt(town)?.fips ?? ''));
+}
+
+export function coverageOf(entry: Entry, zones: Zones): Coverage {
   const { geometry, threat } = entry.message.alert;
   const { drawing, ...rule } = geometry
     ? byPolygon(entry, entry.exactArea ?? geometry, zones)
     : byZones(entry, zones);
+  const touched = townsUnder(entry);
+  const towns = new Set<TownArea | undefined>(touched);
+  const match: Coverage['match'] = towns.size
+    ? (where) => rule.match(where) ?? (towns.has(townAt(where.point)) ? 'part-of-town' : undefined)
+    : rule.match;
+  const named = entry.message.zones;
   return {
     ...rule,
+    match,
+    towns: touched.map(({ town }) => town),
+    coversOnlyPartOfTown: (point) => towns.has(townAt(point)) && !rule.match(zones.locate(point)),
+    isAtSea: named.length > 0 && named.every(isAtSea),
+    isLast: !!entry.message.isLast,
     alert: {
       ...entry.message.alert,
       eventKey: entry.eventKey,
       geometry: drawing,
       threat: threat + (entry.renewals ?? 0),
     },
-    byStaff,
     touchesFlorida: entry.message.zones.some(isInFlorida),
-    bounds: boundsOfAll(rule.areas, rule.marginKm),
+    bounds: boundsOfAll([...rule.areas, ...touched.map(({ area }) => area)], rule.marginKm),
     footprint: footprintOf(entry, zones),
-    covers: (point) => rule.match(zones.locate(point)) !== undefined,
+    covers: (point) => match(zones.locate(point)) !== undefined,
   };
 }

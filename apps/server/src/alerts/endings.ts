@@ -19,7 +19,7 @@ export function endingsOf(
     const endedAt = message.ends ? Date.parse(message.alert.sent) : endOf(message.alert);
     if (entry.replaced || isOpen(entry, now) || endedAt < now - REMEMBERED_MS) return [];
     // An order's message runs out without the order ending.
-    if (message.evacuation) return [];
+    if (message.alert.isOrder) return [];
 
     const event = events.get(eventKey)!;
     const goesOn = event.some((other) => isOpen(other, now));

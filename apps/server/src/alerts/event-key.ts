@@ -28,10 +28,13 @@ export function eventKeyFor(message: Message, known: Known, others: Known): stri
     return earlier?.eventKey ?? `local.${digestOf(shared)}`;
   }
 
-  const relatives = known.inSeriesOf(message);
+  const relatives = [...others.inSeriesOf(message), ...known.inSeriesOf(message)];
   const sharesZone = (entry: Entry): boolean => entry.message.zones.some((zone) => zones.includes(zone));
   const closest = relatives.findLast(isReferenced) ?? relatives.findLast(sharesZone);
-  if (series.kind === 'reissued') return closest?.eventKey ?? `${series.name}.${digestOf(alert.id)}`;
+  if (series.kind === 'reissued') {
+    const earlier = closest ?? (references.size ? known.all.findLast(isReferenced) : undefined);
+    return earlier?.eventKey ?? `${series.name}.${digestOf(alert.id)}`;
+  }
 
   // Numbers start over each January while running events keep theirs, so the year is fixed at first sight.
   const running = series.isNew ? undefined : (closest ?? relatives.at(-1));

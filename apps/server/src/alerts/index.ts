@@ -1,53 +1,31 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import type { Freshness } from '@storm/core/freshness';
+import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
-import { MINUTE, toInstant } from '@storm/core/time';
+import { isCovered } from '@storm/florida/coverage';
 import type { Context } from '../context.ts';
-import { httpUrl, readEnv } from '../settings.ts';
-import { IPAWS_RECENT, ipawsSource } from '../sources/ipaws/alerts.ts';
-import { nwsAlertSource, type NwsAlerts } from '../sources/nws/alerts.ts';
-import type { Watched } from '../sources/source.ts';
 import { openZones } from '../zones/index.ts';
 import { codeOf } from '../zones/zone.ts';
 import type { Alerts } from './alerts.ts';
-import type { Entry } from './ledger.ts';
+import { doubted, watchFeeds } from './feeds.ts';
+import type { Finding } from './replies.ts';
 import { routeAlerts } from './routes.ts';
 import { Snapshot, type Ledgers } from './snapshot.ts';
 import { StaffEntries } from './staff.ts';
 
 export type * from './alerts.ts';
 
-/** The national list is rebuilt every minute or so. One that stands still for this long is a stuck cache. */
-const STUCK_AFTER_MS = 15 * MINUTE;
-
 export async function serveAlerts(context: Context): Promise<Alerts> {
-  const { clock, sources } = context;
-  const { IPAWS_URL } = readEnv(context.env, { IPAWS_URL: httpUrl.default(IPAWS_RECENT) });
-  // The thread outlives the wait between polls, so that no warning waits for one to start.
-  const pool = context.workers<typeof import('./alerts.worker.ts')>('alerts', { idleMs: 2 * MINUTE });
+  const { clock } = context;
   const zones = await openZones(context);
-  const nws: Watched<NwsAlerts> = await sources.watch(
-    nwsAlertSource(
-      (reply) => pool.run('readAlertList', reply),
-      () => ledgers().ipaws,
-      context.settings.mode,
-    ),
-  );
-  const ipaws: Watched<Entry[]> = await sources.watch(
-    ipawsSource(
-      IPAWS_URL,
-      (reply) => pool.run('readIpawsFeed', reply),
-      () => ledgers().nws,
-    ),
-  );
+  const feeds = await watchFeeds(context);
   const staff = new StaffEntries(zones.sketch);
   const listeners: (() => unknown)[] = [];
   let orders: readonly Order[] = [];
   let ended: ReadonlySet<string> = new Set();
 
   function ledgers(): Ledgers {
-    return { nws: nws.value?.entries ?? [], ipaws: ipaws.value ?? [], staff: staff.all(), ended };
+    return { ...feeds.ledgers(), staff: staff.all, ended };
   }
 
   let snapshot = new Snapshot(ledgers(), zones, clock.now());
@@ -74,38 +52,62 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
     await Promise.all([announce(), breathe().then(() => zones.need(current().zonesNeeded))]);
   }
 
-  function nwsFreshness(): Freshness {
-    const { advancedAt = Infinity } = nws.value ?? {};
-    const isStuck = clock.now() - advancedAt > STUCK_AFTER_MS && nws.freshness().state === 'fresh';
-    return isStuck ? { state: 'stale', checkedAt: toInstant(advancedAt) } : nws.freshness();
+  function findAt(now: Snapshot, point: LatLon): Finding {
+    const where = zones.locate(point);
+    const [hits, isUnread] = [now.hitsAt(where), feeds.unreadArea('nws').holds(where)];
+    // The outer marine zones reach a little beyond our map of what is covered.
+    return {
+      hits,
+      isUnread,
+      partial: isUnread || now.lacksOutlinesAt(where),
+      isCovered: hits.length > 0 || isCovered(point),
+    };
+  }
+
+  function isPartialAt(point: LatLon): boolean {
+    const where = zones.locate(point);
+    return current().lacksOutlinesAt(where) || feeds.unreadArea('nws').holds(where);
   }
 
   zones.onChange(announce);
-  nws.onChange(takeNewMessages);
-  ipaws.onChange(takeNewMessages);
+  feeds.onChange(takeNewMessages);
   if (snapshot.zonesNeeded.length) await zones.need(snapshot.zonesNeeded);
 
   const alerts: Alerts = {
     at(point) {
       const now = current();
-      return now.hitsAt(point).map((hit) => now.alertOf(hit));
+      return now.hitsAt(zones.locate(point)).map((hit) => now.alertOf(hit));
     },
-    isPartialAt: (point) => current().isPartialAt(point),
-    freshnessAt(...points) {
-      const freshness = nwsFreshness();
-      const isPartial =
-        freshness.state !== 'unavailable' && points.some((point) => current().isPartialAt(point));
-      // The time of the list's last check would let the answer pass for a current one.
-      return isPartial ? { state: 'stale', checkedAt: null } : freshness;
+    isPartialAt,
+    isCoveredAt: (point) => findAt(current(), point).isCovered,
+    freshnessAt: (...points) => doubted(feeds.freshness(), points.some(isPartialAt)),
+    localFreshnessAt(...points) {
+      const unread = feeds.unreadArea('emergency_mgmt');
+      return doubted(
+        feeds.freshness('emergency_mgmt'),
+        !unread.isEmpty && points.some((point) => unread.holds(zones.locate(point))),
+      );
     },
     active: () => current().active,
     endings: () => current().endings,
-    ordersAt: (point) => current().ordersAt(point, clock.now()),
-    freshness: (source = 'nws') => (source === 'nws' ? nwsFreshness() : ipaws.freshness()),
-    isListedSince(time) {
-      const { state, checkedAt } = nwsFreshness();
-      return state === 'fresh' && checkedAt! >= time && (nws.value?.updated ?? Infinity) >= Date.parse(time);
+    ordersAt(point) {
+      const inCounty = current().local.all.filter(({ counties }) =>
+        counties.includes(zones.locate(point).county ?? ''),
+      );
+      return current()
+        .active.filter(
+          ({ alert }) =>
+            alert.hazard === 'evacuation' && inCounty.some(({ eventKey }) => eventKey === alert.eventKey),
+        )
+        .map(({ alert }) => ({ alert, lapsed: false }));
     },
+    freshness: feeds.freshness,
+    isListedSince: feeds.isListedSince,
+    isCatchingUp: feeds.isCatchingUp,
+    isMissing: (eventKey) => current().missing.has(eventKey) && feeds.freshness().state === 'fresh',
+    localGapUntil: feeds.localGapUntil,
+    unread: feeds.unread,
+    problems: feeds.problems,
     jurisdictionAt(point) {
       const where = zones.locate(point);
       const zone = where.zone('forecast') ?? undefined;
@@ -121,13 +123,9 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       if (!isDeepStrictEqual(given.orders, orders)) orders = [...given.orders];
       const endsOthers = !isDeepStrictEqual(given.ended, ended);
       if (endsOthers) [ended, isOutdated] = [new Set(given.ended), true];
-      if ((await staff.replace('orders', given.entered)) || endsOthers) await announce();
-    },
-    async setStaffAlerts(owner, given) {
-      await staff.replace(owner, given);
-      await announce();
+      if ((await staff.replace(given.entered)) || endsOthers) await announce();
     },
   };
-  routeAlerts(context.api, current, () => orders, alerts);
+  routeAlerts(context.api, { alerts, feeds, current, orders: () => orders, findAt });
   return alerts;
 }

@@ -1,15 +1,17 @@
 // What a source has said so far. A list alone cannot be believed: it drops live alerts and keeps dead ones.
 import { isOver, isTropical } from '@storm/core/alerts/alert';
 import type { Area } from '@storm/core/geo/geometry';
+import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
 import { DAY, HOUR } from '@storm/core/time';
-import { addTo, groupBy } from '@storm/core/group-by';
+import { groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
-import { floridaCountiesOf, isCopy, isLocal } from './civil.ts';
+import { floridaCountiesOf, isCopy, isLocal, isRepeat } from './civil.ts';
 import { eventKeyFor } from './event-key.ts';
 import { Known } from './known.ts';
-import { isReplacedBy } from './lifts.ts';
 import type { Message } from './message.ts';
 import { renewalsOf } from './renewals.ts';
+import { supersede } from './supersede.ts';
+import { mayStandFor, type Unread } from './unread.ts';
 
 export interface Entry {
   message: Message;
@@ -25,6 +27,8 @@ export interface Entry {
   renewals?: number;
   /** The id of the other source's copy, if that came first. */
   firstId?: string;
+  /** The same as an earlier message of its sender, which it replaces. */
+  isRepeat?: true;
   /** To match by, when the message's own polygon is only a sketch of it. */
   exactArea?: Area;
 }
@@ -34,8 +38,7 @@ export const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
 /** Four national lists' worth. A list lags by minutes, so only those that left it last could come back. */
 export const MOST_REPLACED_KEPT = 2000;
-/** An order's message lasts a day at most, and the order until it is lifted. */
-export const ORDERS_KEPT_MS = 10 * DAY;
+export { ORDERS_KEPT_MS };
 /** A storm can turn back toward a coast days after its warning there was cancelled. */
 const TROPICAL_ENDINGS_KEPT_MS = 5 * DAY;
 
@@ -45,14 +48,11 @@ export function isOpen({ message, replaced }: Entry, now: number): boolean {
 }
 
 export const isInEffect = (entry: Entry, now: number): boolean =>
-  isOpen(entry, now) && entry.misses < MISSES_TO_END;
+  isOpen(entry, now) && !entry.message.isTest && entry.misses < MISSES_TO_END;
 
 /** It has left the list before its time and with no word why. */
-export const wentMissing = (entry: Entry, now: number): boolean => entry.misses > 0 && isInEffect(entry, now);
-
-export function isKeptOrder({ message, replaced }: Entry, now: number): boolean {
-  return !!message.evacuation && !replaced && now < Date.parse(message.alert.sent) + ORDERS_KEPT_MS;
-}
+export const wentMissing = (entry: Entry, now: number): boolean =>
+  entry.misses > 0 && !entry.message.isLast && isInEffect(entry, now);
 
 /** `floridaEvents` are the keys of local events there, since a bare cancel names no county. */
 function isWorthKeeping(entry: Entry, floridaEvents: Set<string>, now: number): boolean {
@@ -61,7 +61,7 @@ function isWorthKeeping(entry: Entry, floridaEvents: Set<string>, now: number): 
   const isTropicalEnding = !!message.ends && !replaced && isTropical(message.alert);
   const isRecent =
     now < (missingSince ?? now) + (isTropicalEnding ? TROPICAL_ENDINGS_KEPT_MS : REMEMBERED_MS);
-  return isRecent || isInEffect(entry, now) || isKeptOrder(entry, now);
+  return isRecent || isInEffect(entry, now);
 }
 
 /** Within `MOST_REPLACED_KEPT`, so that a flood of updates cannot fill the memory. */
@@ -71,64 +71,6 @@ function withoutOldestReplaced(entries: Entry[]): Entry[] {
     .sort((a, b) => a.missingSince! - b.missingSince!);
   const forgotten = new Set(gone.slice(0, -MOST_REPLACED_KEPT));
   return entries.filter((entry) => !forgotten.has(entry));
-}
-
-function retire(entry: Entry): Entry {
-  const { alert, series, references } = entry.message;
-  // Local messages stay whole: a late copy is recognised by its words, and an order can outlast its message.
-  if (isLocal(entry.message)) return { ...entry, zones: [], replaced: true };
-  const message = {
-    ...entry.message,
-    alert: { ...alert, description: '', instruction: null, geometry: null },
-    // A numbered event can cite hundreds, and its number links them anyway.
-    references: series.kind === 'numbered' ? [] : references,
-  };
-  return { ...entry, message, zones: [], replaced: true };
-}
-
-/** By the id of the message that they reference. */
-type Referrers = Map<string, Message[]>;
-
-/** The messages that reference one, directly or through others. */
-function updatesOf(first: Message, referrers: Referrers): Message[] {
-  const chain = new Set([first]);
-  for (const { alert } of chain) for (const message of referrers.get(alert.id) ?? []) chain.add(message);
-  return [...chain].slice(1);
-}
-
-/** Gives each zone to the event's newest message for it. A cancel takes its zones, never its polygon. */
-function yieldToLater(entry: Entry, event: Entry[], referrers: Referrers): Entry {
-  const { alert, series } = entry.message;
-  const citing = new Set(referrers.get(alert.id));
-  const later = event
-    .filter(({ message }) => message.alert.sent > alert.sent || citing.has(message))
-    .map(({ message }) => message);
-  if (series.kind === 'single') {
-    const isEnded = later.some(({ ends }) => ends);
-    return isEnded || isReplacedBy(entry.message, updatesOf(entry.message, referrers))
-      ? retire(entry)
-      : entry;
-  }
-  if (!later.length) return entry;
-
-  const taken = new Set(later.flatMap(({ zones }) => zones));
-  const zones = entry.zones.filter((zone) => !taken.has(zone));
-  // An update's polygon is all that is still warned, even before the cancel for the rest has arrived.
-  const isRedrawn =
-    zones.length < entry.zones.length &&
-    later.some((other) => !other.ends && other.alert.geometry && citing.has(other));
-  return !zones.length || isRedrawn ? retire(entry) : { ...entry, zones };
-}
-
-function supersede(entries: Entry[]): Entry[] {
-  const events = groupBy(entries, ({ eventKey }) => eventKey);
-  const ids = new Set(entries.map(({ message }) => message.alert.id));
-  const referrers: Referrers = new Map();
-  for (const { message } of entries)
-    for (const id of message.references) if (ids.has(id)) addTo(referrers, id, message);
-  return entries.map((entry) =>
-    entry.replaced ? entry : yieldToLater(entry, events.get(entry.eventKey)!, referrers),
-  );
 }
 
 export function newEntry(message: Message, eventKey: string): Entry {
@@ -152,13 +94,42 @@ interface Occasion {
   isWholeList: boolean;
   /** The entries of the other source, which may hold copies. */
   others: readonly Entry[];
+  /** The list's records that could not be read. What they may stand for keeps its last good version. */
+  unread?: readonly Unread[];
+}
+
+/** Ties a new message to its event. */
+function admit(given: Message, known: Known, elsewhere: Known): Entry {
+  const original = isLocal(given)
+    ? known.all.findLast((entry) => !entry.replaced && isRepeat(given, entry.message))
+    : undefined;
+  const isUncited = original && !given.references.includes(original.message.alert.id);
+  let message = isUncited
+    ? { ...given, references: [...given.references, original.message.alert.id] }
+    : given;
+  const eventKey = eventKeyFor(message, known, elsewhere);
+  const event = [...known.ofEvent(eventKey), ...elsewhere.ofEvent(eventKey)];
+  if (message.isLast && !message.alert.geometry) {
+    // Without its polygon, a warning's last minutes would cover whole counties.
+    const last = event.findLast(({ zones }) => zones.some((zone) => given.zones.includes(zone)));
+    message = { ...message, alert: { ...message.alert, geometry: last?.message.alert.geometry ?? null } };
+  }
+  const copy = isLocal(message)
+    ? elsewhere.ofEvent(eventKey).find((other) => isCopy(other.message, given))
+    : undefined;
+  return {
+    ...newEntry(message, eventKey),
+    renewals: renewalsOf(message, event),
+    ...(copy && { firstId: copy.firstId ?? copy.message.alert.id }),
+    ...(isUncited && { isRepeat: true }),
+  };
 }
 
 /** Adds a poll's messages to the entries so far. */
 export function record(
   previous: readonly Entry[],
   messages: Message[],
-  { now, isWholeList, others }: Occasion,
+  { now, isWholeList, others, unread = [] }: Occasion,
 ): Entry[] {
   const listed = new Map(citingBlocks(messages, previous).map((message) => [message.alert.id, message]));
   const entries = previous.map((entry): Entry => {
@@ -173,20 +144,15 @@ export function record(
         missingSince: null,
       };
     }
-    const misses = Math.min(entry.misses + Number(isWholeList), MISSES_TO_END);
+    const isKept =
+      entry.misses < MISSES_TO_END &&
+      (entry.message.isLast ?? unread.some((other) => mayStandFor(other, entry.message)));
+    const misses = Math.min(entry.misses + Number(isWholeList), MISSES_TO_END - Number(isKept));
     return { ...entry, misses, missingSince: entry.missingSince ?? now };
   });
   const arrivals = [...listed.values()].sort((a, b) => Date.parse(a.alert.sent) - Date.parse(b.alert.sent));
   const [known, elsewhere] = [new Known(entries), new Known(others)];
-  for (const message of arrivals) {
-    const eventKey = eventKeyFor(message, known, elsewhere);
-    const event = [...known.ofEvent(eventKey), ...elsewhere.ofEvent(eventKey)];
-    const copy = isLocal(message)
-      ? elsewhere.ofEvent(eventKey).find((other) => isCopy(other.message, message))
-      : undefined;
-    const firstId = copy && (copy.firstId ?? copy.message.alert.id);
-    known.add({ ...newEntry(message, eventKey), renewals: renewalsOf(message, event), firstId });
-  }
+  for (const message of arrivals) known.add(admit(message, known, elsewhere));
   const floridaEvents = new Set(
     [...known.all, ...others]
       .filter(({ message }) => isLocal(message) && floridaCountiesOf(message).length)

@@ -1,10 +1,10 @@
 // Florida's local messages of the last days, whole and each once, for the subject that reads orders from them.
 import { isDeepStrictEqual } from 'node:util';
 import { addTo } from '@storm/core/group-by';
+import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
 import type { LocalMessage } from '@storm/core/orders/local-message';
-import { floridaCountiesOf, isCopy, isLocal } from './civil.ts';
-import { ORDERS_KEPT_MS, type Entry } from './ledger.ts';
-import type { Coding, Message } from './message.ts';
+import { isCopy, isLocal, toLocalMessage } from './civil.ts';
+import type { Entry } from './ledger.ts';
 
 /** The entries that carry one message, the fullest first. */
 type Copies = [Entry, ...Entry[]];
@@ -20,33 +20,6 @@ function copiesIn(ipaws: readonly Entry[], nws: readonly Entry[]): Copies[] {
   return [...originals, ...relayedOnly];
 }
 
-/** Entries stored before codes were kept say only whether they were about an evacuation. */
-const codingOf = ({ coding, evacuation }: Message): Coding =>
-  coding ?? { codes: evacuation ? ['EVI'] : [], responses: [], phoneTexts: [] };
-
-export function toLocalMessage({ message, eventKey, firstId }: Entry): LocalMessage {
-  const { id, senderName, sent, expires, event, headline, description, instruction } = message.alert;
-  const { spanish, areaDesc, geometry } = message.alert;
-  return {
-    id: firstId ?? id,
-    eventKey,
-    senderName,
-    sent,
-    expires,
-    references: message.references,
-    isCancel: !!message.ends,
-    event,
-    headline,
-    description,
-    instruction,
-    ...codingOf(message),
-    spanish,
-    areaDesc,
-    counties: floridaCountiesOf(message),
-    polygon: geometry,
-  };
-}
-
 export class LocalMessages {
   /** Oldest first. */
   readonly all: readonly LocalMessage[];
@@ -56,16 +29,16 @@ export class LocalMessages {
     const blocksOf = new Map<string, LocalMessage[]>();
     const byId = new Map<string, LocalMessage>();
     for (const copies of copiesIn(ipaws, nws)) {
-      const local = toLocalMessage(copies[0]);
-      // The weather service can relay a message that the county sent twice.
-      if (byId.has(local.id)) local.id = copies[0].message.alert.id;
+      const [{ message, eventKey, firstId }] = copies;
+      const local = toLocalMessage(message, eventKey);
+      // One relayed copy can stand for both of a message that the county sent twice.
+      if (firstId && !byId.has(firstId)) local.id = firstId;
       byId.set(local.id, local);
       for (const entry of copies) {
         this.#idOf.set(entry, local.id);
+        addTo(blocksOf, entry.message.alert.id, local);
       }
-      const { block } = copies[0].message;
-      for (const { message } of copies) addTo(blocksOf, message.alert.id, local);
-      if (block) addTo(blocksOf, block.of, local);
+      if (message.block) addTo(blocksOf, message.block.of, local);
     }
 
     const messages = [...byId.values()].sort((a, b) => a.sent.localeCompare(b.sent));

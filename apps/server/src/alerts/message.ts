@@ -1,11 +1,13 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
-import { classify, type Unclassified } from '@storm/core/alerts/classify';
+import { classify, type Rank, type Unclassified } from '@storm/core/alerts/classify';
 import type { EndReason } from '@storm/core/alerts/status';
 import type { LocalMessage } from '@storm/core/orders/local-message';
 import { COUNTIES } from '@storm/florida/counties';
 import { digestOf } from '../digest.ts';
 import { countyZone, type ZoneKey } from '../zones/zone.ts';
-import { evacuationIn, liftIn, type Lift } from './evacuation-wording.ts';
+import { rankedLocal } from './local-rank.ts';
+import { isUsable } from './polygon.ts';
+import { UnreadableError } from './unread.ts';
 
 /** How the messages about one event are recognised. */
 export type Series =
@@ -28,6 +30,10 @@ export interface Message {
   series: Series;
   /** Set on a message that announces the end of an event instead of warning of it. */
   ends: EndReason | null;
+  /** It says that the event will be left to run out. The list drops the event then, though it holds to its end. */
+  isLast?: true;
+  /** It was sent as real, and says that it is a test. Only staff see it. */
+  isTest?: true;
   references: string[];
   zones: ZoneKey[];
   /** Five-digit FIPS codes. Too wide for matching, since a county can hold several zones. */
@@ -35,40 +41,42 @@ export interface Message {
   coding?: Coding;
   /** Set on each info block of a message but the first, which has the message's own id. It counts from 2. */
   block?: { of: string; number: number };
-  evacuation: 'order' | 'lifted' | null;
-  /** How far it goes, if it lifts an evacuation. */
-  lift?: Lift;
 }
 
 export interface Draft extends Pick<
   Message,
-  'series' | 'ends' | 'references' | 'zones' | 'coding' | 'block'
+  'series' | 'ends' | 'references' | 'zones' | 'coding' | 'block' | 'isLast'
 > {
-  alert: Omit<Message['alert'], keyof ReturnType<typeof classify>> & Pick<Unclassified, 'severity'>;
+  alert: Omit<Message['alert'], keyof Rank> & Pick<Unclassified, 'severity'>;
   /** Six-digit SAME or five-digit FIPS codes. */
   countyCodes: string[];
-  /** The sender coded it as an evacuation, whatever its words say. */
-  codedAsEvacuation?: boolean;
 }
 
 const ALL_OF_FLORIDA = ['12000', '00000'];
 
-/** Ranks a source's message and settles its area. */
-export function toMessage({ countyCodes, codedAsEvacuation = false, ...draft }: Draft): Message {
+export function areaOfCodes({
+  zones,
+  countyCodes,
+}: Pick<Draft, 'zones' | 'countyCodes'>): Pick<Message, 'zones' | 'counties'> {
   const counties = countyCodes
     .map((code) => code.slice(-5))
+    .filter((fips) => /^\d{5}$/.test(fips))
     .flatMap((fips) => (ALL_OF_FLORIDA.includes(fips) ? COUNTIES.map((county) => county.fips) : [fips]));
-  const zones = draft.zones.length ? draft.zones : counties.flatMap((fips) => countyZone(fips) ?? []);
-  const isCivil = draft.alert.source === 'emergency_mgmt' && !draft.ends;
-  const evacuation = isCivil ? evacuationIn(draft.alert, codedAsEvacuation) : null;
-  const hazard = evacuation ? ({ order: 'evacuation', lifted: 'civil' } as const)[evacuation] : undefined;
   return {
-    ...draft,
-    alert: { ...draft.alert, ...classify({ ...draft.alert, hazard }) },
-    digest: digestOf(JSON.stringify(draft)),
-    zones: [...new Set(zones)],
+    zones: [...new Set(zones.length ? zones : counties.flatMap((fips) => countyZone(fips) ?? []))],
     counties: [...new Set(counties)],
-    evacuation,
-    ...(evacuation === 'lifted' && { lift: liftIn(draft.alert) }),
   };
+}
+
+/** Ranks a source's message and settles its area. Throws if it warns and does not say where. */
+export function toMessage({ countyCodes, ...draft }: Draft): Message {
+  const area = areaOfCodes({ zones: draft.zones, countyCodes });
+  const { id, expires, source, severity, geometry: given } = draft.alert;
+  const geometry = given && isUsable(given, area.zones) ? given : null;
+  if (!geometry && !area.zones.length && !area.counties.length && !draft.ends)
+    throw new UnreadableError('an alert names no area', { id, expires, ...area });
+
+  const message = { ...draft, ...area, alert: { ...draft.alert, ...classify(draft.alert), geometry } };
+  const digested = { ...message, digest: digestOf(JSON.stringify(message)) };
+  return source === 'nws' ? digested : rankedLocal(digested, severity);
 }

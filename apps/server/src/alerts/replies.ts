@@ -1,22 +1,34 @@
 import type { EventReply, ShapeScope, StatusReply } from '@storm/core/alerts/status';
-import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import { PreparedReply } from '../http/prepared-reply.ts';
 import { ReplyCache } from '../http/reply-cache.ts';
+import { MATCHES } from './coverage.ts';
 import { NearbyOrders } from './nearby-orders.ts';
 import { shapesJson } from './shapes.ts';
 import type { Hit, Snapshot } from './snapshot.ts';
 
+/** What is known of one point. */
+export interface Finding {
+  hits: Hit[];
+  /** A record that could not be read may be for it. */
+  isUnread: boolean;
+  /** An alert may be missing from the hits, for that or another reason. */
+  partial: boolean;
+  isCovered: boolean;
+}
+
 /** One character for each hit, which is quicker to build and look up than a list of numbers. */
-function nameOf(found: { hits: Hit[]; partial: boolean }[]): string {
+function nameOf(found: Finding[]): string {
   const codes: number[] = [];
-  for (const { hits, partial } of found) {
-    codes.push(2 * hits.length + Number(partial));
-    for (const { position, approximate } of hits) codes.push(2 * position + Number(approximate));
+  for (const { hits, isUnread, partial, isCovered } of found) {
+    codes.push(8 * hits.length + 4 * Number(isUnread) + 2 * Number(isCovered) + Number(partial));
+    for (const { position, how } of hits) codes.push(MATCHES.length * position + MATCHES.indexOf(how));
   }
   return String.fromCharCode(...codes);
 }
+
+type Local = Pick<StatusReply, 'localAlerts' | 'localMissingBefore'>;
 
 /** One snapshot's replies. Everyone under the same alerts gets the same bytes, built once. */
 export class Replies {
@@ -37,15 +49,15 @@ export class Replies {
     );
   }
 
-  at(point: LatLon): PreparedReply {
-    const hits = this.snapshot.hitsAt(point);
-    const partial = this.snapshot.isPartialAt(point);
+  at(found: Finding): PreparedReply {
+    const { hits, partial, isCovered } = found;
     return this.#prepared.get(
-      `at ${nameOf([{ hits, partial }])}`,
+      `at ${nameOf([found])}`,
       () =>
         new PreparedReply({
           alerts: hits.map((hit) => this.snapshot.alertOf(hit)),
           partial: partial || undefined,
+          isCovered,
         }),
     );
   }
@@ -60,7 +72,7 @@ export class Replies {
     const alert = this.snapshot.messageOf(key, point, fallbackId);
     if (alert)
       return this.#prepared.get(
-        `message ${alert.approximate} ${alert.id}`,
+        `message ${alert.approximate} ${alert.isPartOfTown} ${alert.id}`,
         () => new PreparedReply({ alert, ending: null }),
       );
     const { endings } = this.snapshot;
@@ -72,31 +84,30 @@ export class Replies {
     });
   }
 
-  status(points: LatLon[], withGeometry: boolean, localAlerts: Freshness['state']): PreparedReply {
-    const found = points.map((point) => ({
-      hits: this.snapshot.hitsAt(point),
-      partial: this.snapshot.isPartialAt(point),
-    }));
+  status(points: LatLon[], found: Finding[], withGeometry: boolean, local: Local): PreparedReply {
     const counties = this.#orders.countiesNear(points);
     return this.#prepared.get(
-      `status ${withGeometry} ${localAlerts} ${counties.join()} ${nameOf(found)}`,
+      `status ${withGeometry} ${local.localAlerts} ${local.localMissingBefore} ${counties.join()} ${nameOf(found)}`,
       () => {
         const positions = [
           ...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position))),
         ].sort((a, b) => a - b);
         const indexOf = ({ position }: Hit): number => positions.indexOf(position);
         const status: Omit<StatusReply, 'freshness'> = {
-          locations: found.map(({ hits, partial }) => ({
+          locations: found.map(({ hits, partial, isCovered }) => ({
             alerts: hits.map(indexOf),
-            approximate: hits.filter(({ approximate }) => approximate).map(indexOf),
-            partial,
+            approximate: hits.filter(({ how }) => how === 'approximate').map(indexOf),
+            partOfTown: hits.filter(({ how }) => how === 'part-of-town').map(indexOf),
+            // An app that does not know `isCovered` must not call such a place clear either.
+            partial: partial || !isCovered,
+            isCovered,
           })),
           alerts: positions.map((position) => {
             const { alert } = this.snapshot.active[position]!;
             return withGeometry ? alert : { ...alert, geometry: null };
           }),
           orders: this.#orders.of(counties),
-          localAlerts,
+          ...local,
         };
         return new PreparedReply(status, { sharedSeconds: 0 });
       },

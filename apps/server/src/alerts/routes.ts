@@ -6,13 +6,16 @@ import {
   StatusReply,
   StatusRequest,
 } from '@storm/core/alerts/status';
+import type { Freshness } from '@storm/core/freshness';
+import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import { z } from 'zod';
 import { derived } from '../derived.ts';
 import type { Api } from '../http/api.ts';
 import { OptionalPointQuery, pointOf } from '../http/query.ts';
 import type { Alerts } from './alerts.ts';
-import { Replies } from './replies.ts';
+import { doubted, type Feeds } from './feeds.ts';
+import { Replies, type Finding } from './replies.ts';
 import type { Snapshot } from './snapshot.ts';
 
 const EventQuery = OptionalPointQuery.extend({
@@ -20,12 +23,16 @@ const EventQuery = OptionalPointQuery.extend({
   id: z.string().max(200).optional().describe('A message to fall back on when none covers the point'),
 });
 
-export function routeAlerts(
-  api: Api,
-  current: () => Snapshot,
-  orders: () => readonly Order[],
-  alerts: Alerts,
-): void {
+interface Needs {
+  alerts: Alerts;
+  feeds: Feeds;
+  current: () => Snapshot;
+  orders: () => readonly Order[];
+  findAt: (snapshot: Snapshot, point: LatLon) => Finding;
+}
+
+export function routeAlerts(api: Api, { alerts, feeds, current, orders, findAt }: Needs): void {
+  const freshness = (isUnread: boolean): Freshness => doubted(feeds.freshness(), isUnread);
   const repliesOf = derived((snapshot: Snapshot, given: readonly Order[]) => new Replies(snapshot, given));
   const replies = (): Replies => repliesOf(current(), orders());
 
@@ -40,7 +47,10 @@ export function routeAlerts(
     },
     ({ query }, reply) => {
       const point = pointOf(query);
-      return (point ? replies().at(point) : replies().all()).send(reply, alerts.freshness());
+      const ready = replies();
+      if (!point) return ready.all().send(reply, freshness(!feeds.unreadArea('nws').isEmpty));
+      const found = findAt(ready.snapshot, point);
+      return ready.at(found).send(reply, freshness(found.isUnread));
     },
   );
 
@@ -53,7 +63,13 @@ export function routeAlerts(
         response: { 200: ShapesReply },
       },
     },
-    async ({ query }, reply) => (await replies().shapes(query.scope)).send(reply, alerts.freshness()),
+    async ({ query }, reply) => {
+      const { isEmpty, touchesFlorida } = feeds.unreadArea('nws');
+      return (await replies().shapes(query.scope)).send(
+        reply,
+        freshness(query.scope === 'florida' ? touchesFlorida : !isEmpty),
+      );
+    },
   );
 
   api.get(
@@ -78,9 +94,16 @@ export function routeAlerts(
         response: { 200: StatusReply },
       },
     },
-    ({ body }, reply) =>
-      replies()
-        .status(body.locations, body.geometry, alerts.freshness('emergency_mgmt').state)
-        .send(reply, alerts.freshness()),
+    ({ body: { locations, geometry } }, reply) => {
+      const ready = replies();
+      const found = locations.map((point) => findAt(ready.snapshot, point));
+      const local = {
+        localAlerts: alerts.localFreshnessAt(...locations).state,
+        localMissingBefore: alerts.localGapUntil(),
+      };
+      // Where only some places are in doubt, `partial` says which.
+      const isUnread = found.length > 0 && found.every((place) => place.isUnread);
+      return ready.status(locations, found, geometry, local).send(reply, freshness(isUnread));
+    },
   );
 }

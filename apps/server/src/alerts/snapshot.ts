@@ -4,27 +4,34 @@ import { groupBy } from '@storm/core/group-by';
 import { MINUTE } from '@storm/core/time';
 import { BoxIndex } from '../zones/box-index.ts';
 import type { Zones } from '../zones/index.ts';
+import type { Whereabouts } from '../zones/whereabouts.ts';
 import { isInFlorida, type ZoneKey } from '../zones/zone.ts';
-import type { Ending, EvacuationOrder } from './alerts.ts';
+import type { Ending } from './alerts.ts';
+import { keptOffshore } from './ashore.ts';
 import { isCopy } from './civil.ts';
-import { coverageOf, outlinesVersionOf, type Coverage, type Match } from './coverage.ts';
+import { coverageOf, MATCHES, outlinesVersionOf, type Coverage, type Match } from './coverage.ts';
 import { endingsOf } from './endings.ts';
-import { isInEffect, isKeptOrder, type Entry } from './ledger.ts';
-import { isReplacedBy } from './lifts.ts';
+import { isInEffect, wentMissing, type Entry } from './ledger.ts';
 import { LocalMessages } from './local-messages.ts';
+import { isReplacedBy } from './supersede.ts';
 
 export interface Ledgers {
   nws: Entry[];
   ipaws: Entry[];
   staff: Entry[];
   /** The ids of local messages whose order is lifted or withdrawn. */
-  ended?: ReadonlySet<string>;
+  ended: ReadonlySet<string>;
 }
 
 export interface Hit {
   /** Its place in `Snapshot.active`. */
   position: number;
-  approximate: boolean;
+  how: NonNullable<Match>;
+}
+
+function marked(alert: WarningAlert, how: Hit['how']): WarningAlert {
+  if (how === 'exact') return alert;
+  return how === 'approximate' ? { ...alert, approximate: true } : { ...alert, isPartOfTown: true };
 }
 
 /** What `hitsAt` reads of an active message, in one small object. */
@@ -60,14 +67,16 @@ function withoutCopies({ nws, ipaws }: Ledgers): Entry[] {
 export class Snapshot {
   readonly active: Coverage[];
   readonly endings: Ending[];
+  /** The keys of the active events that the last list left out. */
+  readonly missing: Set<string>;
   readonly local: LocalMessages;
   /** The zones of the alerts that have no polygon, most urgent first. */
   readonly zonesNeeded: ZoneKey[];
   readonly #takenAt: number;
   readonly #goodUntil: number;
   readonly #zones: Zones;
-  /** Newest first. */
-  readonly #orders: { entry: Entry; coverage: Coverage }[];
+  /** Newest first. An order can be opened after its message has run out. */
+  readonly #orders: Coverage[];
   readonly #coverages = new Map<string, Coverage>();
   readonly #index: BoxIndex<Candidate>;
   readonly #lacksOutlines: boolean;
@@ -77,25 +86,32 @@ export class Snapshot {
     const cover = (entry: Entry): Coverage => {
       const version = `${entry.eventKey} ${entry.message.digest} ${outlinesVersionOf(entry, zones)}`;
       const known = this.#coverages.get(version) ?? (previous && previous.#coverages.get(version));
-      const coverage = known ?? coverageOf(entry, zones, ledgers.staff.includes(entry));
+      const coverage = known ?? coverageOf(entry, zones);
       this.#coverages.set(version, coverage);
       return coverage;
     };
-    const official = withoutCopies(ledgers);
     this.local = new LocalMessages(ledgers.ipaws, ledgers.nws, now, previous?.local);
-    const inEffect = [...official, ...ledgers.staff].filter(
-      (entry) => isInEffect(entry, now) && !ledgers.ended?.has(this.local.idOf(entry) ?? ''),
+    const official = withoutCopies(ledgers).filter(
+      (entry) => !ledgers.ended.has(this.local.idOf(entry) ?? ''),
     );
-    this.active = inEffect.map(cover).sort((a, b) => byUrgency(a.alert, b.alert));
+    const inEffect = [...official, ...ledgers.staff].filter((entry) => isInEffect(entry, now));
+    this.active = keptOffshore(
+      inEffect.map(cover).sort((a, b) => byUrgency(a.alert, b.alert)),
+      zones,
+    );
+    this.missing = new Set(
+      inEffect.filter((entry) => wentMissing(entry, now)).map(({ eventKey }) => eventKey),
+    );
+    for (const entry of inEffect) if (!wentMissing(entry, now)) this.missing.delete(entry.eventKey);
     this.endings = endingsOf(official, this.active, zones, now);
     const zoned = inEffect
       .filter(({ message }) => !message.alert.geometry)
       .sort((a, b) => byUrgency(a.message.alert, b.message.alert));
     this.zonesNeeded = zoned.flatMap((entry) => entry.zones);
     this.#orders = official
-      .filter((entry) => isKeptOrder(entry, now))
-      .map((entry) => ({ entry, coverage: cover(entry) }))
-      .sort((a, b) => Date.parse(b.coverage.alert.sent) - Date.parse(a.coverage.alert.sent));
+      .filter(({ message, replaced }) => message.alert.isOrder && !replaced)
+      .map(cover)
+      .sort((a, b) => b.alert.sent.localeCompare(a.alert.sent));
     this.#lacksOutlines = zoned
       .filter(({ message }) => message.alert.hazard !== 'marine')
       .some((entry) => entry.zones.some((key) => !isInFlorida(key) && !zones.get(key)));
@@ -109,26 +125,26 @@ export class Snapshot {
     return now >= this.#takenAt && now < this.#goodUntil;
   }
 
-  /** Most urgent first, each event once: by its exact match if it has one. */
-  hitsAt(point: LatLon): Hit[] {
-    const where = this.#zones.locate(point);
+  /** Most urgent first, each event once: by its surest match. */
+  hitsAt(where: Whereabouts): Hit[] {
     const hits: Hit[] = [];
     const events: number[] = [];
-    for (const { position, event, match } of this.#index.around(point)) {
+    for (const { position, event, match } of this.#index.around(where.point)) {
       const earlier = events.indexOf(event);
-      if (earlier >= 0 && !hits[earlier]!.approximate) continue;
+      if (earlier >= 0 && hits[earlier]!.how === 'exact') continue;
       const how = match(where);
-      if (how && earlier < 0) {
+      if (!how) continue;
+      if (earlier < 0) {
         events.push(event);
-        hits.push({ position, approximate: how === 'approximate' });
-      } else if (how === 'exact') hits[earlier] = { position, approximate: false };
+        hits.push({ position, how });
+      } else if (MATCHES.indexOf(how) < MATCHES.indexOf(hits[earlier]!.how))
+        hits[earlier] = { position, how };
     }
     return hits;
   }
 
-  alertOf({ position, approximate }: Hit): WarningAlert {
-    const { alert } = this.active[position]!;
-    return approximate ? { ...alert, approximate } : alert;
+  alertOf({ position, how }: Hit): WarningAlert {
+    return marked(this.active[position]!.alert, how);
   }
 
   /** An event's messages differ from zone to zone, so the one for the reader's own point is best. */
@@ -140,30 +156,17 @@ export class Snapshot {
     const messages = (this.#events ??= groupBy(this.active, ({ alert }) => alert.eventKey)).get(key) ?? [];
     if (!point) return messages[0]?.alert;
     const where = this.#zones.locate(point);
-    const matching = (match: Match): WarningAlert | undefined =>
-      messages.find((message) => message.match(where) === match)?.alert;
-    const [exact, nearly] = [matching('exact'), matching('approximate')];
-    if (exact ?? nearly) return exact ?? { ...nearly!, approximate: true };
-    const order = this.#orders.find(
-      ({ coverage }) => coverage.alert.eventKey === key && coverage.match(where),
-    );
+    for (const how of MATCHES) {
+      const found = messages.find((message) => message.match(where) === how);
+      if (found) return marked(found.alert, how);
+    }
+    const order = this.#orders.find(({ alert, match }) => alert.eventKey === key && match(where));
     // Given a point, another zone's message would pass for a warning that still covers the reader.
-    return order?.coverage.alert ?? messages.find(({ alert }) => alert.id === fallbackId)?.alert;
+    return order?.alert ?? messages.find(({ alert }) => alert.id === fallbackId)?.alert;
   }
 
   /** Whether an alert could cover the point unseen. In Florida the bundled counties rule that out. */
-  isPartialAt(point: LatLon): boolean {
-    return this.#lacksOutlines && !this.#zones.locate(point).county;
-  }
-
-  ordersAt(point: LatLon, now: number): EvacuationOrder[] {
-    const where = this.#zones.locate(point);
-    return this.#orders.flatMap(({ entry, coverage }): EvacuationOrder[] => {
-      const coversPoint = coverage.match(where) !== undefined;
-      if (!coversPoint && !entry.message.counties.includes(where.county ?? '')) return [];
-      const { lift, references } = entry.message;
-      const lapsed = !isInEffect(entry, now);
-      return [{ alert: coverage.alert, coversPoint, lapsed, lift, isUpdate: references.length > 0 }];
-    });
+  lacksOutlinesAt(where: Whereabouts): boolean {
+    return this.#lacksOutlines && !where.county;
   }
 }

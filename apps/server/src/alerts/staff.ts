@@ -1,9 +1,10 @@
+import { classify } from '@storm/core/alerts/classify';
 import type { Area } from '@storm/core/geo/geometry';
 import pLimit from 'p-limit';
 import { areSame } from '../derived.ts';
 import type { StaffAlert } from './alerts.ts';
 import { newEntry, type Entry } from './ledger.ts';
-import { toMessage } from './message.ts';
+import { areaOfCodes, type Message } from './message.ts';
 
 type Sketch = (area: Area) => Promise<Area>;
 
@@ -12,30 +13,31 @@ async function toEntry(
   { eventKey, counties, geometry, ...given }: StaffAlert,
   sketch: Sketch,
 ): Promise<Entry> {
-  const message = toMessage({
+  const message: Message = {
     alert: {
       ...given,
+      ...classify({ event: given.event, severity: null, damageThreat: null }),
       geometry: geometry && (await sketch(geometry)),
       source: 'emergency_mgmt',
-      severity: null,
+      isOrder: true,
       damageThreat: null,
       effective: given.sent,
       onset: null,
       motion: null,
       spanish: null,
     },
+    digest: given.id,
     series: { kind: 'single' },
     ends: null,
     references: [],
-    zones: [],
-    countyCodes: counties,
-  });
+    ...areaOfCodes({ zones: [], countyCodes: counties }),
+  };
   return { ...newEntry(message, eventKey), exactArea: geometry ?? undefined };
 }
 
-/** The alerts that staff have entered, by who handed them over. */
+/** The orders that staff have entered, as alerts. */
 export class StaffEntries {
-  readonly #byOwner = new Map<string, Entry[]>();
+  all: Entry[] = [];
   readonly #inOrder = pLimit(1);
   readonly #sketch: Sketch;
 
@@ -43,19 +45,15 @@ export class StaffEntries {
     this.#sketch = sketch;
   }
 
-  all(): Entry[] {
-    return [...this.#byOwner.values()].flat();
-  }
-
   /** Says whether that changed anything. */
-  replace(owner: string, alerts: StaffAlert[]): Promise<boolean> {
+  replace(alerts: StaffAlert[]): Promise<boolean> {
     return this.#inOrder(async () => {
-      const known = new Map(this.all().map((entry) => [entry.message.alert.id, entry]));
+      const before = this.all;
+      const known = new Map(before.map((entry) => [entry.message.alert.id, entry]));
       const entries: Entry[] = [];
       for (const alert of alerts) entries.push(known.get(alert.id) ?? (await toEntry(alert, this.#sketch)));
-      const isChanged = !areSame(this.#byOwner.get(owner) ?? [], entries);
-      this.#byOwner.set(owner, entries);
-      return isChanged;
+      this.all = entries;
+      return !areSame(before, entries);
     });
   }
 }

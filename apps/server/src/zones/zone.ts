@@ -18,6 +18,14 @@ export const kindOf = (key: ZoneKey): ZoneKind => key.slice(0, key.indexOf('/'))
 export const codeOf = (key: ZoneKey): string => key.slice(key.indexOf('/') + 1);
 export const isInFlorida = (key: ZoneKey): boolean => key.includes('/FL');
 
+const WATERS = /\/(AM|AN|GM|L[CEHMOS]|P[HKMSZ]|SL)Z/;
+export const isAtSea = (key: ZoneKey): boolean => WATERS.test(key);
+
+/** The zone of a UGC code, such as FLC057. A fire zone's code does not say that it is one. */
+export function zoneOfCode(code: string): ZoneKey | undefined {
+  return /^[A-Z]{2}[CZ]\d{3}$/.test(code) ? `${code[2] === 'C' ? 'county' : 'forecast'}/${code}` : undefined;
+}
+
 const STATES = new Map(
   `01AL 02AK 04AZ 05AR 06CA 08CO 09CT 10DE 11DC 12FL 13GA 15HI 16ID 17IL 18IN 19IA 20KS 21KY 22LA 23ME 24MD
    25MA 26MI 27MN 28MS 29MO 30MT 31NE 32NV 33NH 34NJ 35NM 36NY 37NC 38ND 39OH 40OK 41OR 42PA 44RI 45SC 46SD

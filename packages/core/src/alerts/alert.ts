@@ -80,7 +80,15 @@ export const WarningAlert = AlertText.extend({
   geometry: Area.nullable().describe("The alert's polygon, or else the outlines of its zones"),
   motion: StormMotion.nullable(),
   spanish: AlertText.nullable().describe("The sender's own Spanish text"),
+  isOrder: z
+    .literal(true)
+    .optional()
+    .describe('It gives or lifts an order in Florida. Whom that means is in `orders`.'),
   approximate: z.boolean().optional().describe('Matched by county, because a zone outline is missing'),
+  isPartOfTown: z
+    .boolean()
+    .optional()
+    .describe("The point is a town's centre, and the alert covers another part of it"),
 }).meta({ id: 'WarningAlert' });
 export type WarningAlert = z.infer<typeof WarningAlert>;
 

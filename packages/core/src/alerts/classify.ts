@@ -65,6 +65,11 @@ export function hazardOf(event: string): Hazard {
   return HAZARDS.find(([name]) => name.test(event))?.[1] ?? 'other';
 }
 
+/** Every hazard that some words mention. */
+export function hazardsIn(words: string): Hazard[] {
+  return HAZARDS.filter(([name]) => name.test(words)).map(([, hazard]) => hazard);
+}
+
 function levelOf({ event, severity, damageThreat }: Unclassified, hazard: Hazard): AlertLevel {
   const isEmergency = EMERGENCIES.some(
     (row) =>
@@ -78,10 +83,10 @@ function levelOf({ event, severity, damageThreat }: Unclassified, hazard: Hazard
   return severity && isAtLeast(severity, 'severe') ? 'warning' : 'advisory';
 }
 
+export type Rank = Pick<WarningAlert, 'hazard' | 'level' | 'severity' | 'threat'>;
+
 /** Ranks any event, also one never seen before. Severity is raised where it understates, and never lowered. */
-export function classify(
-  given: Unclassified,
-): Pick<WarningAlert, 'hazard' | 'level' | 'severity' | 'threat'> {
+export function classify(given: Unclassified): Rank {
   const hazard = given.hazard ?? hazardOf(given.event);
   const level = levelOf(given, hazard);
   const isExtreme = level === 'emergency' || (level === 'warning' && ALWAYS_EXTREME.includes(hazard));

@@ -7,11 +7,19 @@ import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
 import { Instant } from '../time.ts';
 import { WarningAlert } from './alert.ts';
 
-const Partial = z.boolean().describe('True outside Florida while zone outlines are still being fetched');
+const Partial = z
+  .boolean()
+  .describe(
+    'An alert may be missing here: an outline outside Florida is still being fetched, or a record could not be read',
+  );
+const IsCovered = z
+  .boolean()
+  .describe('False where no source warns, as abroad. An empty list then says nothing.');
 
 export const AlertsReply = z.object({
   alerts: z.array(WarningAlert),
   partial: Partial.optional(),
+  isCovered: IsCovered.optional(),
   freshness: Freshness,
 });
 export type AlertsReply = z.infer<typeof AlertsReply>;
@@ -28,13 +36,21 @@ export const StatusReply = z.object({
       z.object({
         alerts: z.array(z.int()).describe('Positions in `alerts`, most urgent first'),
         approximate: z.array(z.int()).describe('Those of them that were matched only by county'),
+        partOfTown: z
+          .array(z.int())
+          .default([])
+          .describe('Those that cover a part of the town whose centre this is'),
         partial: Partial,
+        isCovered: IsCovered.default(true),
       }),
     )
     .describe('In the order of the request'),
   alerts: z.array(WarningAlert),
   orders: z.array(Order).default([]).describe('Of the counties in or near which the locations lie'),
   localAlerts: Freshness.shape.state.describe("Of local authorities' alerts"),
+  localMissingBefore: Instant.nullable()
+    .default(null)
+    .describe("Local authorities' messages from before this time may have been missed"),
   freshness: Freshness.describe("Of the weather service's alerts"),
 });
 export type StatusReply = z.infer<typeof StatusReply>;

@@ -1,4 +1,5 @@
 import { setImmediate as breathe } from 'node:timers/promises';
+import type { WarningAlert } from '@storm/core/alerts/alert';
 import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
 import { LRUCache } from 'lru-cache';
@@ -12,10 +13,12 @@ import { digestOf } from '../../digest.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { outdatedAlert } from './outdated.ts';
 import { Pace } from './pace.ts';
-import { wordAlert } from './wording.ts';
+import { wordAlert, type Gist } from './wording.ts';
 
 /** More notices than one round of an event ever has. */
 const LATEST_COMPARED = 20;
+/** Holds every point that rounds to a town's centre. */
+const AROUND_CENTRE_KM = 0.15;
 
 function widened([west, south, east, north]: Bounds, km: number): Bounds {
   const corners = [south, north].flatMap((lat) => [west, east].map((lon) => boundsAround({ lat, lon }, km)));
@@ -24,11 +27,32 @@ function widened([west, south, east, north]: Bounds, km: number): Bounds {
 }
 
 /** Where an area is certain, the alert's own slower test is needed only along its outline. */
-function coverageOf({ inside, areas, marginKm, covers }: ActiveAlert): Coverage {
+function coverageOf({ inside, areas, marginKm, covers, towns, coversOnlyPartOfTown }: ActiveAlert): Coverage {
   const unsure = areas.flatMap((area) =>
     inside.includes(area) ? (marginKm ? piecesOf(area).map(boundsOf) : []) : [boundsOf(area)],
   );
-  return { inside, nearby: { boxes: unsure.map((box) => widened(box, marginKm)), covers } };
+  const coversFully: typeof covers = towns.length
+    ? (point) => covers(point) && !coversOnlyPartOfTown(point)
+    : covers;
+  return { inside, nearby: { boxes: unsure.map((box) => widened(box, marginKm)), covers: coversFully } };
+}
+
+function townsOf({ towns, coversOnlyPartOfTown }: ActiveAlert): Coverage {
+  return {
+    nearby: {
+      boxes: towns.map((centre) => boundsAround(centre, AROUND_CENTRE_KM)),
+      covers: coversOnlyPartOfTown,
+    },
+  };
+}
+
+/** What each part of a notice says. Those for part of a town come last, since the first that covers a place wins. */
+function versionsOf(alike: ActiveAlert[]): WarningAlert[] {
+  const overTowns = alike.filter(({ towns }) => towns.length);
+  return [
+    ...alike.map(({ alert }) => alert),
+    ...overTowns.map(({ alert }) => ({ ...alert, isPartOfTown: true })),
+  ];
 }
 
 /** The same in every process. Its middle changes with the messages, and its end with their outlines. */
@@ -64,11 +88,14 @@ export class Announcer {
       knows: (name) => this.#current().has(name),
       locate: ({ name, parts }) => {
         const alike = this.#current().get(name) ?? [];
-        const messages = parts.map(({ subjectId }) => alike.find(({ alert }) => alert.id === subjectId));
-        return messages.map((message) => (message ? coverageOf(message) : {}));
+        return parts.map(({ subjectId, about }) => {
+          const message = alike.find(({ alert }) => alert.id === subjectId);
+          if (!message) return {};
+          return (about as Gist).isPartOfTown ? townsOf(message) : coverageOf(message);
+        });
       },
       word: wordAlert,
-      outdated: (notice) => outdatedAlert(alerts, notice),
+      outdated: (notice) => outdatedAlert(alerts, notice, machinery.clock.now()),
     });
   }
 
@@ -76,7 +103,8 @@ export class Announcer {
   #current(): Map<string, ActiveAlert[]> {
     const active = this.#alerts.active();
     if (active !== this.#seen) {
-      const official = active.filter(({ byStaff }) => !byStaff);
+      // Orders are pushed in words for each place, and word that a warning will run out is no warning.
+      const official = active.filter(({ alert, isLast }) => !alert.isOrder && !isLast);
       const groups = [...groupBy(official, ({ alert }) => likenessOf(alert)).values()];
       this.#groups = new Map(groups.map((alike) => [nameOf(alike), alike]));
       this.#pace.keepOnly(groups);
@@ -132,7 +160,7 @@ export class Announcer {
         const twin = stored.find((notice) => messagesIn(notice.name) === messagesIn(name));
         const draft = draftOf(
           name,
-          alike.map(({ alert }) => alert),
+          versionsOf(alike),
           twin ? (JSON.parse(twin.content) as Draft).round : round,
           clock.now(),
         );

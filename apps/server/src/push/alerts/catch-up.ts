@@ -52,14 +52,12 @@ async function examine(
   const findings: Finding[] = [];
   const held = new Map<number, Look[]>();
   const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
-  const byStaff = new Set(alerts.active().flatMap(({ alert, byStaff }) => (byStaff ? alert.eventKey : [])));
   for (const { device, newSlots } of looks) {
     const wakings = new Set<number>();
     for (const place of places.get(device) ?? []) {
       const rules = rulesById.get(place.profile)!;
-      for (const found of alerts.at(place)) {
-        // The console's own pushes of an order carry no threat, and this must not look like an escalation of them.
-        const alert = byStaff.has(found.eventKey) ? { ...found, threat: 0 } : found;
+      for (const alert of alerts.at(place)) {
+        if (alert.isOrder) continue;
         const decision = decide(pushableOf(alert), rules, clock.now());
         const isNewPlace = (newSlots & (1 << place.slot)) !== 0;
         if (decision.send) findings.push({ device, place, provider: rules.provider, alert, isNewPlace });
@@ -96,10 +94,9 @@ function plan(news: Finding[], now: number): [Draft, Finding[]][] {
     ...draftOf(randomUUID(), [alert], 0, now),
     label: CATCH_UP_LABEL,
   });
-  const singles = [...groupBy(alone, ({ alert }) => alert.id).values()].map((alike): [Draft, Finding[]] => [
-    draftFor(alike[0]!),
-    alike,
-  ]);
+  const singles = [...groupBy(alone, ({ alert }) => `${alert.isPartOfTown} ${alert.id}`).values()].map(
+    (alike): [Draft, Finding[]] => [draftFor(alike[0]!), alike],
+  );
   const combined = [...groupBy(summaries, ([worst]) => worst!.alert.id).values()].map(
     (alike): [Draft, Finding[]] => {
       const draft = draftFor(alike[0]![0]!);

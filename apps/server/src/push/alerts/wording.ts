@@ -10,17 +10,37 @@ import type { NamedPlace } from '../notice.ts';
 /** As much of an alert as its push says. */
 export type Gist = Pick<
   WarningAlert,
-  'event' | 'hazard' | 'level' | 'damageThreat' | 'sent' | 'onset' | 'expires' | 'untilFurtherNotice'
+  | 'event'
+  | 'hazard'
+  | 'level'
+  | 'damageThreat'
+  | 'sent'
+  | 'onset'
+  | 'expires'
+  | 'untilFurtherNotice'
+  | 'isPartOfTown'
 > & {
   /** A local authority's event names say little, and the same one can give an order or lift it. */
   headline?: string;
 };
 
 export function gistOf(alert: WarningAlert): Gist {
-  const { event, hazard, level, damageThreat, sent, onset, expires, untilFurtherNotice } = alert;
+  const { event, hazard, level, damageThreat, sent, onset, expires, untilFurtherNotice, isPartOfTown } =
+    alert;
   const headline =
     alert.source === 'emergency_mgmt' ? alert.headline.replace(/[.\s]+$/, '').slice(0, 160) : undefined;
-  return { event, hazard, level, damageThreat, sent, onset, expires, untilFurtherNotice, headline };
+  return {
+    event,
+    hazard,
+    level,
+    damageThreat,
+    sent,
+    onset,
+    expires,
+    untilFurtherNotice,
+    isPartOfTown,
+    headline,
+  };
 }
 
 function bodyOf(gist: Gist, reader: Reader): string {
@@ -28,6 +48,11 @@ function bodyOf(gist: Gist, reader: Reader): string {
   return [gist.headline, damage, eventPeriod(gist, reader), whatToDo(gist, reader.language)]
     .filter(Boolean)
     .join('. ');
+}
+
+function titleOf(gist: Gist, event: string, place: string, { language }: Reader): string {
+  const { atPlace, partOf } = pushStrings[language];
+  return atPlace(event, gist.isPartOfTown ? partOf(place) : place);
 }
 
 interface Worded {
@@ -50,8 +75,7 @@ export function wordAlert(gist: Gist, { name }: Pick<NamedPlace, 'name'>, reader
     });
   const { event, body, byPlaceName } = known.get(gist)!;
   let wording = byPlaceName.get(name);
-  if (!wording)
-    byPlaceName.set(name, (wording = { title: pushStrings[reader.language].atPlace(event, name), body }));
+  if (!wording) byPlaceName.set(name, (wording = { title: titleOf(gist, event, name, reader), body }));
   return wording;
 }
 
@@ -59,9 +83,11 @@ export function wordAlert(gist: Gist, { name }: Pick<NamedPlace, 'name'>, reader
 export type Summary = { gist: Gist; placeName: string }[];
 
 export function wordSummary([worst, ...others]: Summary, place: NamedPlace, reader: Reader): Wording {
-  const { atPlace, summaryTitle } = pushStrings[reader.language];
+  const { summaryTitle } = pushStrings[reader.language];
   const { title, body } = wordAlert(worst!.gist, place, reader);
-  const lines = others.map(({ gist, placeName }) => atPlace(eventName(gist, reader.language), placeName));
+  const lines = others.map(({ gist, placeName }) =>
+    titleOf(gist, eventName(gist, reader.language), placeName, reader),
+  );
   return { title: summaryTitle(title, others.length), body: [body, ...lines].join('\n') };
 }
 

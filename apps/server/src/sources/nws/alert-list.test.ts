@@ -10,12 +10,12 @@ test('one malformed alert hides no other, and odd fields do not make an alert ma
     event: 'Brand New Warning',
     headline: null,
     description: null,
-    geocode: null,
+    geocode: { UGC: null, SAME: ['012057'] },
     references: 7,
     geometry: { type: 'Polygon', coordinates: [] },
   });
-  const { messages, rejected } = read(null, feature({ sent: 0, expires: 'soon', ends: null }), odd);
-  expect(rejected).toHaveLength(2);
+  const { messages, unread } = read(null, feature({ sent: 0, expires: 'soon', ends: null }), odd);
+  expect(unread).toHaveLength(2);
   expect(messages).toMatchObject([
     { alert: { headline: 'Brand New Warning', description: '', level: 'warning', geometry: null } },
   ]);

@@ -4,11 +4,12 @@ import { readAlertList } from './alert-list.ts';
 import { nwsAlertSource } from './alerts.ts';
 
 function poll(mode, features) {
-  const source = nwsAlertSource(
-    async (reply) => readAlertList(reply),
-    () => [],
+  const source = nwsAlertSource({
+    read: async (reply) => readAlertList(reply),
+    ipaws: () => ({ entries: [], carried: [] }),
+    lastReadAt: () => NOW,
     mode,
-  );
+  });
   const upstream = { bytes: async () => Buffer.from(JSON.stringify({ features })) };
   return source.poll({ upstream, now: NOW, reject: () => undefined });
 }

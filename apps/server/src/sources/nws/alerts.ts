@@ -1,62 +1,66 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Mode } from '@storm/core/server-info';
-import { MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { record, wentMissing, type Entry } from '../../alerts/ledger.ts';
+import { notListed } from '../../alerts/supersede.ts';
+import type { Unread } from '../../alerts/unread.ts';
+import type { IpawsAlerts } from '../ipaws/alerts.ts';
 import { reasonOf, type Source } from '../source.ts';
 import type { AlertList } from './alert-list.ts';
 import { NWS_API } from './api.ts';
+import { isOutdated, timeOfList, type ListTime } from './list-time.ts';
 
-export interface NwsAlerts {
+export interface NwsAlerts extends ListTime {
   entries: Entry[];
-  updated: number | null;
-  /** When `updated` last moved on, by our clock. */
-  advancedAt: number;
+  unread?: Unread[];
+}
+
+interface Needs {
+  read: (reply: Uint8Array) => Promise<AlertList>;
+  /** It may have had a message first. */
+  ipaws: () => Pick<IpawsAlerts, 'entries' | 'carried'>;
+  /** When this source last answered, in any process. */
+  lastReadAt: () => number;
+  mode: Mode;
 }
 
 /** A national outbreak's list is several times the usual 2 MB. */
 const LIMITS = { maxBytes: 48 * 2 ** 20, timeoutMs: 20 * SECOND };
-const CANCELS_LOOK_BACK_MS = 30 * MINUTE;
+const CANCELS_LOOK_BACK_MS = { least: 30 * MINUTE, most: 6 * HOUR };
 
-function isOutdated({ updated }: AlertList, previous: NwsAlerts | undefined, now: number): boolean {
-  if (!updated || !previous?.updated) return false;
-  // One list with a date in the future must not shut out all the true ones after it.
-  return updated < previous.updated && previous.updated < now + 10 * MINUTE;
-}
-
-/** The national list, once for everybody. `localEntries` are the IPAWS messages that it may repeat. */
-export function nwsAlertSource(
-  read: (reply: Uint8Array) => Promise<AlertList>,
-  localEntries: () => Entry[],
-  mode: Mode,
-): Source<NwsAlerts> {
+/** The national list, once for everybody. */
+export function nwsAlertSource({ read, ipaws, lastReadAt, mode }: Needs): Source<NwsAlerts> {
   return {
     id: 'nws-alerts',
     pollEveryMs: 30 * SECOND,
     async poll({ upstream, previous, now, reject, publish }) {
       const download = async (path: string) => read(await upstream.bytes(NWS_API + path, LIMITS));
       const list = await download('/alerts/active?status=actual');
-      if (isOutdated(list, previous, now)) throw new Error('api.weather.gov sent an older list than before');
+      const { messages, unread } = list;
+      if (isOutdated(list, previous)) throw new Error('api.weather.gov sent an older list than before');
+      if (unread.length && !messages.length) throw new Error(`no alert could be read (${unread[0]!.reason})`);
       // Some alert is always in effect in the nation. A mirror may hold only one state's, or a quiet scene.
-      if (mode === 'live' && !list.messages.length)
-        throw new Error('api.weather.gov sent an empty national list');
-      list.rejected.forEach(reject);
+      if (mode === 'live' && !messages.length) throw new Error('api.weather.gov sent an empty national list');
+      for (const { reason } of unread) reject(reason);
 
-      const { updated, messages } = list;
-      const advancedAt = updated && updated === previous?.updated ? previous.advancedAt : now;
-      const entries = record(previous?.entries ?? [], messages, {
-        now,
-        isWholeList: true,
-        others: localEntries(),
-      });
+      const [before, readAt, { entries: local, carried }] = [previous?.entries ?? [], lastReadAt(), ipaws()];
+      // No list will bring the cancels that IPAWS carried during an outage.
+      const cancelled = notListed(carried, before).filter(({ message }) => message.ends);
+      const others = [...local, ...carried];
+      const entries = record([...before, ...cancelled], messages, { now, isWholeList: true, others, unread });
       // Taking the list in and storing it are each brief, but too long a stall together.
       await breathe();
-      const value = { entries, updated, advancedAt };
+      const value = { entries, unread, ...timeOfList(list, previous, readAt, now) };
       if (!entries.some((entry) => wentMissing(entry, now))) return value;
 
       // The active list leaves cancels out. New warnings must not wait while we ask for them.
       await publish(value);
       try {
-        const start = toInstant(now - CANCELS_LOOK_BACK_MS).replace(/\.\d+/, '');
+        const since = Math.max(
+          Math.min(readAt, now - CANCELS_LOOK_BACK_MS.least),
+          now - CANCELS_LOOK_BACK_MS.most,
+        );
+        const start = toInstant(since).replace(/\.\d+/, '');
         const cancels = await download(`/alerts?status=actual&message_type=cancel&start=${start}`);
         const known = new Set(entries.map(({ message }) => message.alert.id));
         const endings = cancels.messages.filter(({ ends, alert }) => ends && !known.has(alert.id));

@@ -1,0 +1,68 @@
+// A local authority types an event's name and picks its severity freely, so the code and the words decide.
+import type { Hazard } from '@storm/core/alerts/alert';
+import { classify, type Rank } from '@storm/core/alerts/classify';
+import type { LocalMessage } from '@storm/core/orders/local-message';
+import { isTest } from '@storm/core/orders/reader/is-test';
+import { readOrder } from '@storm/core/orders/reader/read';
+import type { Directive } from '@storm/core/orders/order';
+import { isAtLeast, type Severity } from '@storm/core/severity';
+import { countyByFips } from '@storm/florida/counties';
+import { TIME_ZONES } from '@storm/florida/tables';
+import { toLocalMessage } from './civil.ts';
+import { eventOfCodes } from './event-codes.ts';
+import type { Message } from './message.ts';
+import { senderNameOf } from './sender.ts';
+
+const BOIL_WATER = /\bboil(ing)?\b.{0,20}\bwater|\bwater\b.{0,30}\bboil|\bboil (notice|order|advisory)/i;
+const ROUTINE =
+  /sand ?bag|water (main|pressure|service|restriction)|conserve water|\b(garbage|trash|recycling)\b|debris (pick|remov|collect)|\b(roads?|lanes?|streets?|schools?|offices?|parks?)\b.{0,30}\b(clos|reopen)|detour|burn ban|power outage|mosquito|\bdistribution\b/i;
+const DANGER =
+  /life.threatening|\b((?<!civil )danger(ous)?|deadly|imminent|toxic|poison|explosi\w+|shooter|armed|gas leak|chemical|wildfire|tornado|surge|flash flood\w*|rising|collapse\w*|higher ground|take cover|do not drink)\b|\b(dam|levee|dike)\b/i;
+const ALL_CLEAR = /(^|[\n.!:] ?)(the )?all.clear([.!:,\n]| (for|has been given|is given)\b|$)/i;
+
+const rankAs = (event: string, severity: Severity | null, hazard?: Hazard): Rank =>
+  classify({ event, severity, damageThreat: null, hazard });
+
+/** News that bears on an emergency and is none. */
+const news = (severity: Severity | null): Rank =>
+  rankAs('Civil Emergency Message', severity && !isAtLeast(severity, 'severe') ? severity : 'severe');
+
+function rankOf(message: LocalMessage, severity: Severity | null, directives: Directive[]): Rank {
+  const { codes, responses, headline, description, instruction, phoneTexts } = message;
+  const leaving = directives.filter(({ action }) => action === 'mandatory' || action === 'voluntary');
+  if (leaving.some(({ action, isDoubtful }) => action === 'mandatory' || isDoubtful))
+    return rankAs('Evacuation Immediate', severity);
+  if (directives.some(({ action }) => action === 'shelter'))
+    return rankAs('Shelter In Place Warning', severity);
+  if (leaving.length) return { ...news(severity), hazard: 'evacuation' };
+
+  const lead = [headline, description.slice(0, 300), ...phoneTexts].join('\n');
+  const coded = rankAs(eventOfCodes(codes) ?? message.event, severity);
+  const isOver = directives.length > 0 || responses.includes('AllClear') || ALL_CLEAR.test(lead);
+  if (isOver || coded.hazard === 'evacuation') return news(severity);
+
+  const subject = `${message.event}\n${lead}`;
+  const isDangerous = DANGER.test([lead, description, instruction].join('\n'));
+  // A notice to boil water often names the storm or the danger that is behind it.
+  const isRoutine = BOIL_WATER.test(subject)
+    ? !isDangerous || BOIL_WATER.test(`${message.event}\n${headline}`)
+    : coded.level !== 'emergency' && ROUTINE.test(subject) && !isDangerous;
+  if (!isRoutine || (coded.hazard !== 'civil' && coded.hazard !== 'other')) return coded;
+  return rankAs('Advisory', severity === 'minor' ? severity : 'moderate', 'civil');
+}
+
+/** A local authority's message as it is shown. `severity` is the sender's own. */
+export function rankedLocal(message: Message, severity: Severity | null = message.alert.severity): Message {
+  const local = toLocalMessage(message, '');
+  const { name = '', timeZone = TIME_ZONES.E } = countyByFips(local.counties[0] ?? '') ?? {};
+  const { directives } = local.isCancel
+    ? { directives: [] }
+    : readOrder(local, { name, zones: [], timeZone });
+  const alert = {
+    ...message.alert,
+    ...rankOf(local, severity, directives),
+    senderName: senderNameOf(local.senderName, local.counties),
+    ...(directives.length > 0 && local.counties.length > 0 && { isOrder: true as const }),
+  };
+  return { ...message, alert, ...(!directives.length && isTest(local) && { isTest: true }) };
+}
