@@ -14,6 +14,15 @@ export const reachStrings = defineStrings({
     holdsBack: 'Not every warning',
     heldBack: (places: string) =>
       `Your settings hold back some severe warnings or local orders for: ${places}.`,
+    notEveryAlert: 'Not every alert',
+    sourcesOff: (places: string) => `Some sources are off for: ${places}.`,
+    hazardsOff: (hazards: string) => `You have turned off: ${hazards}.`,
+    raisedMinimum: (places: string) => `Moderate alerts are off for: ${places}.`,
+    localDown:
+      'Local officials’ alerts, such as evacuation orders, cannot be fetched right now. Listen to the radio.',
+    testFailed: 'The last test did not come through. Send another before you count on notifications.',
+    sources: 'Alert sources',
+    sourcesUp: 'The weather service’s and local officials’ alerts are up to date.',
     unsure: 'Could not confirm',
     unsureDetail:
       'This device could not register. The app keeps trying. Until then, do not count on its notifications.',
@@ -59,6 +68,15 @@ export const reachStrings = defineStrings({
     silenced: (places) => `Los avisos del servicio meteorológico están apagados para: ${places}.`,
     holdsBack: 'No todos los avisos',
     heldBack: (places) => `Sus ajustes retienen algunos avisos graves u órdenes locales para: ${places}.`,
+    notEveryAlert: 'No todas las alertas',
+    sourcesOff: (places) => `Algunas fuentes están apagadas para: ${places}.`,
+    hazardsOff: (hazards) => `Usted ha apagado: ${hazards}.`,
+    raisedMinimum: (places) => `Las alertas moderadas están apagadas para: ${places}.`,
+    localDown:
+      'Ahora no se pueden obtener las alertas de las autoridades locales, como las órdenes de evacuación. Escuche la radio.',
+    testFailed: 'La última prueba no llegó. Envíe otra antes de contar con las notificaciones.',
+    sources: 'Fuentes de alertas',
+    sourcesUp: 'Las alertas del servicio meteorológico y de las autoridades locales están al día.',
     unsure: 'No se pudo confirmar',
     unsureDetail:
       'Este dispositivo no pudo registrarse. La app sigue intentándolo. Mientras tanto, no cuente con sus notificaciones.',
@@ -104,6 +122,14 @@ export const reachStrings = defineStrings({
     silenced: (places) => `Avètisman sèvis meteyo a fèmen pou: ${places}.`,
     holdsBack: 'Pa tout avètisman',
     heldBack: (places) => `Paramèt ou yo bloke kèk avètisman grav oswa lòd lokal pou: ${places}.`,
+    notEveryAlert: 'Pa tout alèt',
+    sourcesOff: (places) => `Gen sous ki fèmen pou: ${places}.`,
+    hazardsOff: (hazards) => `Ou fèmen: ${hazards}.`,
+    raisedMinimum: (places) => `Alèt modere yo fèmen pou: ${places}.`,
+    localDown: 'Nou pa ka jwenn alèt otorite lokal yo kounye a, tankou lòd evakyasyon. Koute radyo.',
+    testFailed: 'Dènye tès la pa t rive. Voye yon lòt anvan ou konte sou notifikasyon yo.',
+    sources: 'Sous alèt yo',
+    sourcesUp: 'Alèt sèvis meteyo a ak otorite lokal yo ajou.',
     unsure: 'Nou pa ka konfime',
     unsureDetail:
       'Aparèy sa a pa t ka enskri. App la ap kontinye eseye. Pou kounye a, pa konte sou notifikasyon li yo.',

@@ -2,9 +2,11 @@ import type { PushMessage } from '@storm/core/push/message';
 import { MINUTE } from '@storm/core/time';
 import { notificationStrings } from '@storm/strings/notifications';
 import { atom, getDefaultStore } from 'jotai';
+import { z } from 'zod';
 import { deviceNow, now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
 import { queryClient } from '@/data/query-client.ts';
+import { savedValue } from '@/data/saved-value.ts';
 import type { Status } from '@/features/alerts/status.ts';
 import type { PushChannel, Unsubscribe } from '@/platform/push/channel.ts';
 import { deviceChannel, tray } from '@/platform/push/device';
@@ -20,12 +22,16 @@ const store = getDefaultStore();
 /** The pushes that came while the app was open, newest first. */
 export const arrivalsAtom = atom<PushMessage[]>([]);
 
+/** From a test that was lost or could not be sent until any push comes. It is kept, since a restart proves nothing. */
+export const hasFailedTest = savedValue({ key: 'failed-test-push', schema: z.boolean(), initial: false });
+
 export function receivePushes(channel: PushChannel): Unsubscribe {
   let toastedAt = 0;
   return channel.onMessage((message) => {
     const earlier = store.get(arrivalsAtom);
     if (earlier.some(({ data }) => data.pushId === message.data.pushId)) return;
     store.set(arrivalsAtom, [message, ...earlier].slice(0, MOST_REMEMBERED));
+    if (hasFailedTest.get()) void hasFailedTest.set(false);
     void queryClient.invalidateQueries({ queryKey: ['server'] }, { cancelRefetch: false });
     // The system has shown a real push already.
     if (channel === deviceChannel) return;

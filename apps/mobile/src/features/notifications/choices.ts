@@ -58,13 +58,6 @@ export function chooseAt(
   });
 }
 
-/** Whether a severe warning, such as one of a flash flood, or a local order could be kept from this place. */
-export function holdsBackWarnings(chosen: Choices, placeId: string): boolean {
-  const { sourcesOff, minSeverity = chosen.minSeverity } = choicesAt(chosen, placeId);
-  const sleepsThrough = chosen.hasQuietHours && !chosen.wakeForWarnings;
-  return sleepsThrough || minSeverity === 'extreme' || sourcesOff.includes('emergency_mgmt');
-}
-
 export function withMember<Item>(list: readonly Item[], item: Item, isMember: boolean): Item[] {
   return [...list.filter((other) => other !== item), ...(isMember ? [item] : [])];
 }

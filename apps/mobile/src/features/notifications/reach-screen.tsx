@@ -1,7 +1,7 @@
+import type { ReachGap } from '@storm/core/push/reach';
 import { SECOND } from '@storm/core/time';
 import { formatAge } from '@storm/strings/format';
 import { reachStrings } from '@storm/strings/reach';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -11,8 +11,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStatus } from '@/features/alerts/status.ts';
-import { usePlaces } from '@/features/places/saved-places.ts';
 import { tray } from '@/platform/push/device';
 import { Button } from '@/ui/button.tsx';
 import { Icon } from '@/ui/icon.tsx';
@@ -21,12 +19,12 @@ import { Row, type RowProps } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { channelAtom, registered } from './channels.ts';
-import { choices, choicesAt, holdsBackWarnings } from './choices.ts';
+import { registered } from './channels.ts';
 import { FollowMe } from './follow-me.tsx';
 import { PermissionSign } from './permission-sign.tsx';
-import { permissionAtom, standingAtom, syncRegistration } from './registration.ts';
-import { useTestPush, type TestResult } from './test-push.ts';
+import { describeGap, useReachGaps } from './reach.ts';
+import { syncRegistration } from './registration.ts';
+import { useTestPush } from './test-push.ts';
 import { VerdictSign } from './verdict-sign.tsx';
 
 function Check({ passes, ...row }: RowProps & { passes: boolean }): ReactNode {
@@ -35,46 +33,25 @@ function Check({ passes, ...row }: RowProps & { passes: boolean }): ReactNode {
   );
 }
 
-/** What the user's own settings keep from them, if anything. */
-function useShortfall(): { title: string; detail: string } | undefined {
+function Verdict({ gap, isProven }: { gap: ReachGap | undefined; isProven: boolean }): ReactNode {
   const t = useStrings(reachStrings);
-  const [chosen, places] = [useAtomValue(choices.atom), usePlaces()];
-  const namesWhere = (test: (id: string) => boolean): string =>
-    places.flatMap(({ id, name }) => (test(id) ? name : [])).join(', ');
-  const silenced = namesWhere((id) => choicesAt(chosen, id).sourcesOff.includes('nws'));
-  if (silenced) return { title: t.partly, detail: t.silenced(silenced) };
-  const heldBack = namesWhere((id) => holdsBackWarnings(chosen, id));
-  return heldBack ? { title: t.holdsBack, detail: t.heldBack(heldBack) } : undefined;
-}
-
-/** Asked of the system again on every resume. */
-function useMutesWarnings(): boolean {
-  return Boolean(useQuery({ queryKey: ['mutes-warnings'], queryFn: () => tray.mutesWarnings() }).data);
-}
-
-function Verdict({ test }: { test: TestResult | undefined }): ReactNode {
-  const t = useStrings(reachStrings);
-  const standing = useAtomValue(standingAtom);
-  const onlyReplays = !!useAtomValue(channelAtom)?.replay;
-  const shortfall = useShortfall();
-  const isMuted = useMutesWarnings();
-  const { freshness, loading } = useStatus();
-  const doubt = (title: string, detail: string): ReactNode => (
-    <VerdictSign tone="unknown" icon={CircleQuestionMark} title={title} detail={detail} />
-  );
-  if (isMuted) return <VerdictSign tone="watch" icon={BellOff} title={t.muted} detail={t.mutedDetail} />;
-  if (onlyReplays) return doubt(t.unsure, t.onlyReplays);
-  if (standing === 'behind') return doubt(t.unsure, t.unsureDetail);
-  if (standing === 'checking' || loading) return doubt(t.checking, t.checkingDetail);
-  if (freshness.state !== 'fresh') return doubt(t.unsure, t.sourceDown);
-  if (test?.outcome === 'lost') return doubt(t.unsure, t.results.lost);
-  if (shortfall) return <VerdictSign tone="watch" icon={BellOff} {...shortfall} />;
+  const { language } = useReader();
+  if (!gap)
+    return (
+      <VerdictSign
+        tone="guide"
+        icon={BellRing}
+        title={t.ready}
+        detail={isProven ? t.proven : t.readyDetail}
+      />
+    );
+  // Yellow is for what the user has set and can change, and grey for what could not be confirmed.
+  const isOwnDoing = gap.check === 'choices' || gap.check === 'permission';
   return (
     <VerdictSign
-      tone="guide"
-      icon={BellRing}
-      title={t.ready}
-      detail={test?.outcome === 'arrived' ? t.proven : t.readyDetail}
+      tone={isOwnDoing ? 'watch' : 'unknown'}
+      icon={isOwnDoing ? BellOff : CircleQuestionMark}
+      {...describeGap(gap, language)}
     />
   );
 }
@@ -82,11 +59,13 @@ function Verdict({ test }: { test: TestResult | undefined }): ReactNode {
 export function ReachScreen(): ReactNode {
   const t = useStrings(reachStrings);
   const reader = useReader();
-  const isAllowed = useAtomValue(permissionAtom) === 'granted';
-  const isCurrent = useAtomValue(standingAtom) === 'current' && isAllowed;
+  const gaps = useReachGaps();
+  const detailsOf = (check: ReachGap['check']): string =>
+    gaps.flatMap((gap) => (gap.check === check ? describeGap(gap, reader.language).detail : [])).join(' ');
+  const isAllowed = !gaps.some(({ kind }) => kind === 'not-allowed');
+  const isMuted = gaps.some(({ kind }) => kind === 'muted-by-phone');
+  const isCurrent = isAllowed && !detailsOf('registration');
   const record = useAtomValue(registered.atom);
-  const shortfall = useShortfall();
-  const isMuted = useMutesWarnings();
   const { data: test, isPending, mutate: sendTest } = useTestPush();
   useEffect(() => void syncRegistration({ force: true }), []);
 
@@ -103,7 +82,7 @@ export function ReachScreen(): ReactNode {
       <PermissionSign />
       {isAllowed && (
         <Block>
-          <Verdict test={test} />
+          <Verdict gap={gaps[0]} isProven={test?.outcome === 'arrived'} />
           <Button
             look="solid"
             label={isPending ? t.waiting : t.sendTest}
@@ -127,9 +106,14 @@ export function ReachScreen(): ReactNode {
           detail={record ? formatAge(record.updatedAt, reader) : t.never}
         />
         <Check
-          passes={!shortfall}
+          passes={!detailsOf('sources')}
+          title={t.sources}
+          detail={detailsOf('sources') || t.sourcesUp}
+        />
+        <Check
+          passes={!detailsOf('choices')}
           title={t.warnings}
-          detail={shortfall?.detail ?? t.warningsOn}
+          detail={detailsOf('choices') || t.warningsOn}
           onPress={() => router.push('/settings/notifications')}
         />
         <FollowMe />

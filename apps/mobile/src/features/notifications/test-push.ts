@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { callServer } from '@/data/api.ts';
 import { Busy } from '@/data/busy.ts';
 import { deviceNow } from '@/data/clock.ts';
-import { arrivalsAtom } from './arrivals.ts';
+import { arrivalsAtom, hasFailedTest } from './arrivals.ts';
 import { channelAtom, registered } from './channels.ts';
 import { syncRegistration } from './registration.ts';
 
@@ -56,5 +56,8 @@ async function sendTestPush(): Promise<TestResult> {
 
 /** A real round trip: through the server's queue and the push service, back to this device. */
 export function useTestPush(): UseMutationResult<TestResult, Error, void> {
-  return useMutation({ mutationFn: sendTestPush });
+  return useMutation({
+    mutationFn: sendTestPush,
+    onSuccess: ({ outcome }) => (outcome === 'lost' || outcome === 'unsent') && hasFailedTest.set(true),
+  });
 }
