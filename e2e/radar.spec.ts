@@ -89,6 +89,30 @@ test('a frame whose tiles are slow does not blank the map', async ({ page, milto
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
+test('tiles that fail are never shown as a dry map, and are asked for again', async ({ page, milton }) => {
+  const faults = [429, 500, 404, 'stopped'];
+  let fault = faults[0];
+  await page.clock.install();
+  await page.route('**/radar/tiles/**', (route) => {
+    if (!fault) return route.continue();
+    return fault === 'stopped' ? route.abort() : route.fulfill({ status: fault });
+  });
+  await openRadar(page, milton);
+  const isAtRest = () => page.getByTestId('map').evaluate(({ map }) => map.loaded());
+  await expect.poll(() => seenLayers(page)).toHaveLength(1);
+  for (const next of [...faults.slice(1), undefined]) {
+    await expect.poll(isAtRest).toBe(true);
+    await expect(page.getByText('Did not load')).toBeVisible();
+    await expect(page.getByText(/min ago, National/)).toBeHidden();
+    fault = next;
+    const retried = page.waitForRequest('**/radar/tiles/**');
+    await page.clock.fastForward(45_000);
+    await retried;
+  }
+  await expect(page.getByText(/min ago, National/)).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('local radar has a site picker and wind, and a press reads the dBZ', async ({ page, milton }) => {
   const tiles = await openRadar(page, milton, {
     'map-layers': { localRadar: true, warnings: false, stormTracks: false },

@@ -35,6 +35,15 @@ export function listOfflineFiles(folder) {
   const version = files
     .reduce((hash, file) => hash.update(readFileSync(file)), createHash('sha1'))
     .digest('hex');
+  // By this a page that is open can tell that it is no longer the newest.
+  const page = readFileSync(`${folder}/index.html`, 'utf8');
+  writeFileSync(
+    `${folder}/index.html`,
+    page.replace(
+      /(<meta name="release"[^>]*>)?<\/head>/,
+      `<meta name="release" content="${version}" /></head>`,
+    ),
+  );
   const paths = files.map((file) => relative(folder, file).replaceAll(sep, '/'));
   writeFileSync(
     `${folder}/offline-files.js`,

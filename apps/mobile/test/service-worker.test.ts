@@ -5,7 +5,7 @@ import { runInNewContext } from 'node:vm';
 const source = (name) => readFileSync(join(__dirname, '../public', name), 'utf8');
 
 /** Runs the worker's scripts on `kept`, which is `{ cache: { path: content } }`. */
-function startWorker(kept, { isOnline = true } = {}) {
+function startWorker(kept, { isOnline = true, pages = [] } = {}) {
   const [listeners, posts] = [[], []];
   const caches = {
     keys: async () => Object.keys(kept),
@@ -15,6 +15,8 @@ function startWorker(kept, { isOnline = true } = {}) {
     async open(name) {
       const cache = (kept[name] ??= {});
       return {
+        put: async (path, response) => (cache[path] = response),
+        delete: async (path) => delete cache[path],
         async addAll(paths) {
           if (!isOnline) throw new Error('offline');
           for (const path of paths) cache[path] = 'new';
@@ -25,18 +27,23 @@ function startWorker(kept, { isOnline = true } = {}) {
   const self = {
     OFFLINE_FILES: { version: 2, paths: ['index.html'] },
     addEventListener: (type, listener) => listeners.push({ type, listener }),
-    clients: { claim: async () => {}, matchAll: async () => [] },
+    clients: { claim: async () => {}, matchAll: async () => pages.map((id) => ({ id, postMessage() {} })) },
+    skipWaiting: jest.fn(),
     registration: { pushManager: { subscribe: async () => ({ toJSON: () => ({ endpoint: 'next' }) }) } },
   };
   const fetch = async (url, { body }) => posts.push([url, JSON.parse(body)]);
-  runInNewContext(source('push-worker.js') + source('sw.js'), { self, caches, fetch, importScripts() {} });
+  function Response(text) {
+    this.json = async () => JSON.parse(text);
+  }
+  const globals = { self, caches, fetch, Response, importScripts() {} };
+  runInNewContext(source('push-worker.js') + source('sw.js'), globals);
   function send(wanted, event) {
     const work = [];
     for (const { type, listener } of listeners)
       if (type === wanted) listener({ ...event, waitUntil: (promise) => work.push(promise) });
     return Promise.all(work);
   }
-  return { send, posts };
+  return { send, posts, self };
 }
 
 test('a first worker installs without downloading, and keeps the app when asked', async () => {
@@ -57,6 +64,25 @@ test('an update replaces a kept app only with a whole one', async () => {
   await send('install');
   await send('activate');
   expect(kept).toEqual({ 'app-2': { 'index.html': 'new' }, push: {} });
+});
+
+test('an update takes over at once, and the old files stay until their last page has gone', async () => {
+  const [kept, pages] = [{ 'app-1': { 'index.html': 'old' } }, ['a', 'b']];
+  const { send, self } = startWorker(kept, { pages });
+  await send('install');
+  expect(self.skipWaiting).toHaveBeenCalled();
+  await send('activate');
+  for (const [open, caches] of [
+    [
+      ['b', 'reloaded'],
+      ['app-1', 'app-2'],
+    ],
+    [['reloaded'], ['app-2']],
+  ]) {
+    pages.splice(0, Infinity, ...open);
+    await send('message', { data: { type: 'keep-app' } });
+    expect(Object.keys(kept)).toEqual(caches);
+  }
 });
 
 test('a subscription that the browser replaces is registered with the same places', async () => {

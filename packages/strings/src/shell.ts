@@ -29,6 +29,11 @@ export const shellStrings = defineStrings({
       server: 'Could not reach the server. Showing what was saved.',
       source: 'A weather source is not answering. Its data is old or missing.',
     },
+    newRelease: {
+      title: 'A new version is ready',
+      detail: 'Updating restarts the app and clears anything you are typing.',
+      update: 'Update',
+    },
     crashed: 'This screen stopped working.',
     textPage: 'Open the text-only page',
     saveFailed: 'Could not save that change.',
@@ -65,6 +70,11 @@ export const shellStrings = defineStrings({
       server: 'No se pudo contactar al servidor. Se muestra lo guardado.',
       source: 'Una fuente del tiempo no responde. Sus datos son antiguos o faltan.',
     },
+    newRelease: {
+      title: 'Hay una versión nueva',
+      detail: 'Al actualizar, la app se reinicia y se borra lo que esté escribiendo.',
+      update: 'Actualizar',
+    },
     crashed: 'Esta pantalla dejó de funcionar.',
     textPage: 'Abrir la página de solo texto',
     saveFailed: 'No se pudo guardar el cambio.',
@@ -100,6 +110,11 @@ export const shellStrings = defineStrings({
     troubles: {
       server: 'Nou pa ka jwenn sèvè a. Men sa ki te anrejistre.',
       source: 'Yon sous meteyo pa reponn. Done li yo ansyen oswa yo manke.',
+    },
+    newRelease: {
+      title: 'Gen yon nouvo vèsyon',
+      detail: 'Lè ou mete l ajou, app la rekòmanse epi sa w ap ekri a efase.',
+      update: 'Mete ajou',
     },
     crashed: 'Ekran sa a sispann mache.',
     textPage: 'Louvri paj tèks sèlman an',

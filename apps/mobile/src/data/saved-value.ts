@@ -11,6 +11,8 @@ const heldAtom = atom<ReadonlyMap<string, Entry>>(new Map());
 /** The last save that failed, so that the user can be told. A change that `isHeld` lasts while the app is open. */
 export const failedSaveAtom = atom<{ isHeld: boolean } | undefined>(undefined);
 
+export const hasUnsavedChanges = (): boolean => getDefaultStore().get(heldAtom).size > 0;
+
 let hasLoaded = false;
 
 /** False when storage would not open. Saved values then read as on a first start, whatever the user had. */

@@ -5,6 +5,7 @@ import { InkContext, Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 
 interface NoticeProps {
+  role: 'alert' | 'status';
   title: string;
   detail: string;
   /** The one thing to do about it. */
@@ -12,10 +13,10 @@ interface NoticeProps {
 }
 
 /** Word of the app itself, above every screen until it is dealt with. */
-export function Notice({ title, detail, children }: NoticeProps): ReactNode {
+export function Notice({ role, title, detail, children }: NoticeProps): ReactNode {
   const { face, ink } = useColors().signs.unknown;
   return (
-    <View role="alert" style={[styles.notice, { backgroundColor: face }]}>
+    <View role={role} style={[styles.notice, { backgroundColor: face }]}>
       <InkContext value={ink}>
         <View style={styles.words}>
           <Text variant="strong" maxFontSizeMultiplier={1.3}>

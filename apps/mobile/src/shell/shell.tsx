@@ -13,6 +13,7 @@ import { NewWarningBanner } from '@/features/alerts/new-warning-banner.tsx';
 import { useFontsReady } from '@/ui/fonts.ts';
 import { useColors, useScheme } from '@/ui/theme.ts';
 import { ToastHost } from '@/ui/toast.tsx';
+import { NewRelease } from './new-release';
 import { useEndOfPreview } from './preview/use-preview';
 import { ServerStrip } from './server-strip.tsx';
 import { toastTroubles } from './trouble-toasts.ts';
@@ -62,6 +63,7 @@ function Screens(): ReactNode {
           <ServerStrip />
           <NewWarningBanner />
           <UnreadNotice />
+          <NewRelease />
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
         </SafeAreaView>
         <ToastHost />

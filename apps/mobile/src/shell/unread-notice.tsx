@@ -23,7 +23,7 @@ export function UnreadNotice(): ReactNode {
   const names = [...new Set(unread.flatMap((each) => each.names))].join(', ');
   const { title, advice } = t[subject];
   return (
-    <Notice title={title} detail={names ? `${t.missing(names)} ${advice}` : advice}>
+    <Notice role="alert" title={title} detail={names ? `${t.missing(names)} ${advice}` : advice}>
       <IconButton label={close} icon={X} onPress={() => acknowledgeUnread(unread)} />
     </Notice>
   );

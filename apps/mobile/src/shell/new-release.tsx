@@ -1,0 +1,2 @@
+/** A phone gets new releases from its store. */
+export const NewRelease = (): null => null;
