@@ -245,10 +245,20 @@ test('flash flood emergencies are extreme, and a message that lifts an order kee
   ]);
 });
 
-test('a real signed CAP message is read once it is not from the weather service', () => {
+test("a real signed CAP message is read, as the weather service's and as a county's", () => {
   const xml = String(recording('florida/feeds/ipaws-cap-cancel-with-polygon.xml'));
   const read = (alert) => readIpawsFeed(Buffer.from(`<alerts>${alert}</alerts>`)).messages;
-  expect(read(xml)).toEqual([]);
+  const advisory = String(recording('florida/feeds/ipaws-cap-coastal-flood-fl.xml'));
+  expect(readIpawsFeed(Buffer.from(`<alerts>${xml}${advisory}</alerts>`))).toMatchObject({
+    messages: [],
+    carried: [
+      { series: { name: 'KTSA.SV.W.0059' }, ends: 'cancelled', zones: ['county/OKC111'] },
+      {
+        alert: { source: 'nws', expires: '2020-09-17T22:00:00.000Z' },
+        zones: ['forecast/FLZ142', 'forecast/FLZ139'],
+      },
+    ],
+  });
   const [{ alert, ends, references }] = read(
     xml.replace('<sender>w-nws.webmaster@noaa.gov', '<sender>em@county.example'),
   );

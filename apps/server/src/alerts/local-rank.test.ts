@@ -25,6 +25,8 @@ test.each([
   ],
   ['LAE', 'Boil Water Notice', 'Extreme', 'Storm surge broke a main.', 'civil advisory moderate'],
   ['CDW', 'Spill', 'Severe', 'The wells are toxic. Boiling water does not help.', 'civil emergency extreme'],
+  ['LEW', 'Police', 'Extreme', 'Main Street is closed. Lock your doors.', 'civil warning extreme'],
+  ['CEM', 'Police', 'Extreme', 'Roads are closed after a shooting.', 'civil warning extreme'],
   ['LAE', 'Sandbags', 'Extreme', 'Sandbag sites open at 8 AM.', 'civil advisory moderate'],
   ['CEM', 'Dam failure', 'Extreme', 'Roads are closed. The lake is rising.', 'civil warning extreme'],
   ['CEM', 'Hurricane Milton update', 'Severe', 'A curfew begins at 9 PM.', 'civil warning severe'],

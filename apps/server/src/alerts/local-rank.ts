@@ -16,8 +16,10 @@ import { senderNameOf } from './sender.ts';
 const BOIL_WATER = /\bboil(ing)?\b.{0,20}\bwater|\bwater\b.{0,30}\bboil|\bboil (notice|order|advisory)/i;
 const ROUTINE =
   /sand ?bag|water (main|pressure|service|restriction)|conserve water|\b(garbage|trash|recycling)\b|debris (pick|remov|collect)|\b(roads?|lanes?|streets?|schools?|offices?|parks?)\b.{0,30}\b(clos|reopen)|detour|burn ban|power outage|mosquito|\bdistribution\b/i;
+const DEADLY =
+  /life.threatening|\b(deadly|imminent|toxic|poison\w*|explosi\w+|shoot\w+|gun\w*|armed|bomb|chemical|higher ground|take cover|dam|levee|dike)\b/i;
 const DANGER =
-  /life.threatening|\b((?<!civil )danger(ous)?|deadly|imminent|toxic|poison|explosi\w+|shooter|armed|gas leak|chemical|wildfire|tornado|surge|flash flood\w*|rising|collapse\w*|higher ground|take cover|do not drink)\b|\b(dam|levee|dike)\b/i;
+  /\b(danger(ous)?|leak|spill|(wild)?fire|tornado|surge|flood\w*|rising|collapse\w*|do not drink)\b/i;
 const ALL_CLEAR = /(^|[\n.!:] ?)(the )?all.clear([.!:,\n]| (for|has been given|is given)\b|$)/i;
 
 const rankAs = (event: string, severity: Severity | null, hazard?: Hazard): Rank =>
@@ -42,11 +44,15 @@ function rankOf(message: LocalMessage, severity: Severity | null, directives: Di
   if (isOver || coded.hazard === 'evacuation') return news(severity);
 
   const subject = `${message.event}\n${lead}`;
-  const isDangerous = DANGER.test([lead, description, instruction].join('\n'));
-  // A notice to boil water often names the storm or the danger that is behind it.
+  const whole = [lead, description, instruction].join('\n');
+  // A notice to boil water often names the flood behind it, and calls the water dangerous.
   const isRoutine = BOIL_WATER.test(subject)
-    ? !isDangerous || BOIL_WATER.test(`${message.event}\n${headline}`)
-    : coded.level !== 'emergency' && ROUTINE.test(subject) && !isDangerous;
+    ? !DEADLY.test(whole)
+    : coded.level !== 'emergency' &&
+      !codes.includes('LEW') &&
+      ROUTINE.test(subject) &&
+      !DEADLY.test(whole) &&
+      !DANGER.test(whole);
   if (!isRoutine || (coded.hazard !== 'civil' && coded.hazard !== 'other')) return coded;
   return rankAs('Advisory', severity === 'minor' ? severity : 'moderate', 'civil');
 }

@@ -104,6 +104,13 @@ test('a list stamped ahead does not shut out the next', async () => {
   expect([server.eventsAt(TAMPA), server.alerts.freshness().state]).toEqual([['Tornado Warning'], 'fresh']);
 });
 
+test('a list stamped an hour ahead does not make us ask IPAWS for the future', async () => {
+  const server = await alertServer({ outlines: false });
+  await server.list([], at(60));
+  await server.ipaws();
+  expect(server.mirror.requests.at(-1).address).toMatch(/T20:21:00Z$/);
+});
+
 test('county messages may be missing from before a first start or a long outage, and not a short one', async () => {
   const store = await emptyStore();
   const first = await alertServer({ store, outlines: false });

@@ -38,6 +38,20 @@ test('a warning that left the list during downtime is not pushed', async () => {
     .toMatchObject([{ state: 'done', sent: 0 }]);
 });
 
+test('a summary whose worst alert was cancelled during downtime is worded anew', async () => {
+  const store = await emptyStore();
+  const first = await pushServer({ store });
+  const [hurricane, watch] = ['HU.W', 'FA.A'].map((code) => first.alert(code, { minutes: 480 }));
+  await first.issue([hurricane, watch]);
+  await first.register('ana');
+  await first.jobs.run('push-recheck');
+  await first.close();
+  first.clock.advance(60 * MINUTE);
+  const server = await pushServer({ store, after: first });
+  const pushes = await server.issue([server.alert('HU.W', { action: 'CAN' }), watch]);
+  expect(titles(pushes)).toEqual(['ana: Flood Watch: Tampa']);
+});
+
 test.each(['lists it', 'is down'])(
   'a warning queued before downtime is pushed if the weather service %s',
   async (state) => {

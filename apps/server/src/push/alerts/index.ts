@@ -4,6 +4,7 @@ import type { Alerts } from '../../alerts/index.ts';
 import type { Machinery } from '../machinery.ts';
 import { Announcer } from './announcer.ts';
 import { Endings } from './endings.ts';
+import { outdatedAlert } from './outdated.ts';
 import { wordSummary } from './wording.ts';
 
 export interface AlertPushes {
@@ -22,7 +23,13 @@ export function pushAlerts(
   const { clock } = machinery;
   const announcer = new Announcer(machinery, alerts);
   const endings = new Endings(machinery, alerts);
-  machinery.kinds.set('summary', { locate: () => [], word: wordSummary });
+  machinery.kinds.set('summary', {
+    locate: () => [],
+    word: wordSummary,
+    // Its title is its worst alert, which is the same for all its phones.
+    outdated: (notice) =>
+      outdatedAlert(alerts, { ...notice, eventKey: notice.parts[0]!.eventKeys![0]! }, clock.now()),
+  });
 
   const oneAtATime = pLimit(1);
   let failingSince: number | undefined;

@@ -9,7 +9,7 @@ const LONG_WAIT_MS = 2 * MINUTE;
 /** An event can grow worse or end in some counties while its pushes wait. Most do neither, and need no test. */
 export function outdatedAlert(
   alerts: Alerts,
-  { eventKey, threat, source, parts, createdAt }: StoredNotice,
+  { kind, eventKey, threat, source, parts, createdAt }: StoredNotice,
   now: number,
 ): ReturnType<NonNullable<KindRules['outdated']>> {
   const hasWaited = now - createdAt > LONG_WAIT_MS;
@@ -20,7 +20,9 @@ export function outdatedAlert(
     return () => HELD;
 
   const messages = alerts.active().filter(({ alert }) => alert.eventKey === eventKey);
-  const hasWorsened = messages.some(({ alert }) => alert.threat > threat && !alert.isOrder);
+  // A summary stands for other alerts too, which a graver push of this one would not tell.
+  const hasWorsened =
+    kind === 'alert' && messages.some(({ alert }) => alert.threat > threat && !alert.isOrder);
   const hasChanged =
     hasWaited && !parts.every(({ subjectId }) => messages.some(({ alert }) => alert.id === subjectId));
   const endings = alerts

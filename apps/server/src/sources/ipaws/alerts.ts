@@ -64,7 +64,7 @@ export function ipawsSource({ address, read, lastReadAt, list }: Needs): Source<
     async poll({ upstream, previous, now, reject }) {
       const before = ipawsAlertsOf(previous);
       // By a fast clock we would ask for the future, and be told of nothing.
-      const since = now - list().clockAheadMs - LOOK_BACK_MS;
+      const since = now - Math.max(list().clockAheadMs, 0) - LOOK_BACK_MS;
       const feed = await read(
         await upstream.bytes(`${address}/${toInstant(since).replace(/\.\d+/, '')}`, LIMITS),
       );
