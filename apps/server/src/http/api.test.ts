@@ -1,6 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { testContext } from '../../test/server.ts';
+import { StoreUnavailable } from '../store-unavailable.ts';
 import { PreparedReply } from './prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from './query.ts';
 
@@ -54,6 +55,18 @@ test.each([false, true])(
     }
   },
 );
+
+test('a route that needs the absent database says when to try again, and is not logged as a fault', async () => {
+  const { api, logs } = await testContext();
+  api.get('/saved', () => Promise.reject(new StoreUnavailable('connection refused')));
+  const reply = await api.inject('/saved');
+  expect([reply.statusCode, reply.headers['retry-after'], reply.json().code]).toEqual([
+    503,
+    '10',
+    'database_unavailable',
+  ]);
+  expect(logs).toEqual([]);
+});
 
 test('an address too long to be read is refused in the same form as any other request', async () => {
   const { api } = await testContext();

@@ -3,6 +3,7 @@ import type { Socket } from 'node:net';
 import type { ApiError } from '@storm/core/server-info';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
+import { StoreUnavailable } from '../store-unavailable.ts';
 import type { Traffic } from './traffic.ts';
 
 /** Throw it from a route to answer `{ code, message }`. The message says what to change. */
@@ -28,6 +29,15 @@ export class HttpError extends Error {
 export const BUSY = new HttpError(503, 'busy', 'The server is busy. Try again in a few seconds.', {
   retryAfterSeconds: 5,
 });
+
+const NO_DATABASE = new HttpError(
+  503,
+  'database_unavailable',
+  'The database is unavailable. Try again in a moment.',
+  {
+    retryAfterSeconds: 10,
+  },
+);
 
 const CODES: Record<number, string> = {
   403: 'forbidden',
@@ -73,12 +83,14 @@ export function errorHandler(
   log: Logger,
   traffic: Traffic,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
-  return (error, request, reply) => {
+  return (thrown, request, reply) => {
+    const error = thrown instanceof StoreUnavailable ? NO_DATABASE : thrown;
     const status = error.statusCode && error.statusCode >= 400 ? error.statusCode : 500;
     if (status === 429) traffic.noteRefusal('overLimit', request);
     else if (error === BUSY) traffic.noteRefusal('shed', request);
-    // The route's pattern, never the address: that can hold coordinates.
-    else if (status >= 500) log.error({ route: request.routeOptions.url, err: error }, 'A request failed');
+    // The route's pattern, never the address: that can hold coordinates. The store logs its own outage, once.
+    else if (status >= 500 && error !== NO_DATABASE)
+      log.error({ route: request.routeOptions.url, err: error }, 'A request failed');
     if (error instanceof HttpError && error.retryAfterSeconds) {
       reply.headers({
         'retry-after': error.retryAfterSeconds,
