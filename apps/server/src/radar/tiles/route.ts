@@ -12,7 +12,7 @@ import type { FrameStore } from '../frame-store.ts';
 import type { Layers } from '../layers.ts';
 
 const DEEPEST_ZOOM = 16;
-const TILE_CACHE_BYTES = 48 * 2 ** 20;
+const TILE_CACHE_BYTES = 32 * 2 ** 20;
 /** What an entry costs beside its bytes, which matters for empty tiles. */
 const ENTRY_BYTES = 600;
 const MOST_WAITING = 2000;
