@@ -7,7 +7,7 @@ export async function serveNowcast(
   { sources, workers }: Context,
   { radar }: { radar: Radar },
 ): Promise<void> {
-  const source = nowcastSource(radar, workers);
+  const source = radar.frames.backing(nowcastSource(radar, workers));
   let isWatched = false;
   // It joins the schedule once there is motion to see. A first start would otherwise report it as failing.
   radar.national.onChange(async (national) => {

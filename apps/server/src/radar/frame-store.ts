@@ -3,6 +3,8 @@ import { MINUTE } from '@storm/core/time';
 import type { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock.ts';
+import type { Source } from '../sources/source.ts';
+import { ignoreOutage, StoreUnavailable } from '../store-unavailable.ts';
 import type { Migration, Store } from '../store/store.ts';
 import { PackedFrame } from './grid/packed-frame.ts';
 
@@ -39,6 +41,8 @@ const MIGRATIONS: Migration<FrameTables>[] = [
 /** An open app may still ask for the tiles of a frame this long after it left the list. */
 const RETIRED_FOR_MS = 15 * MINUTE;
 const FRAME_CACHE_BYTES = 64 * 2 ** 20;
+/** Of frames that wait for the database. Past it, radar turns stale. */
+const MOST_HELD_BYTES = 128 * 2 ** 20;
 /** Enough for all of Florida in the newest frames and the nowcast, at 64 kB each. */
 const BLOCKS_FOR_POINTS = 384;
 
@@ -46,6 +50,8 @@ const BLOCKS_FOR_POINTS = 384;
 export class FrameStore {
   readonly #db: Kysely<FrameTables>;
   readonly #clock: Clock;
+  /** Frames that came while the database was away. */
+  readonly #held = new Map<string, { series: string; frame: PackedFrame }>();
   readonly #blocks = new LRUCache<object, Uint8Array>({ max: BLOCKS_FOR_POINTS });
   readonly #frames = new LRUCache<string, PackedFrame>({
     maxSize: FRAME_CACHE_BYTES,
@@ -67,6 +73,29 @@ export class FrameStore {
   async put(series: string, validAt: number, bytes: Uint8Array): Promise<StoredFrame> {
     const digest = createHash('sha1').update(`${validAt}`).update(bytes).digest('hex');
     const id = `${series}-${digest.slice(0, 16)}`;
+    try {
+      await this.#insert(id, series, bytes);
+    } catch (error) {
+      const heldBytes = [...this.#held.values()].reduce((sum, { frame }) => sum + frame.bytes.length, 0);
+      if (!(error instanceof StoreUnavailable) || heldBytes > MOST_HELD_BYTES) throw error;
+      this.#held.set(id, { series, frame: this.#open(bytes) });
+    }
+    return { id, validAt };
+  }
+
+  /** The source, made to store the frames held in memory before it tells other processes of them. */
+  backing<Value>(source: Source<Value>): Source<Value> {
+    const beforeSaving = async (): Promise<void> => {
+      for (const [id, { series, frame }] of this.#held) {
+        await this.#insert(id, series, frame.bytes);
+        this.#frames.set(id, frame);
+        this.#held.delete(id);
+      }
+    };
+    return { ...source, beforeSaving };
+  }
+
+  async #insert(id: string, series: string, bytes: Uint8Array): Promise<void> {
     await this.#db.transaction().execute(async (transaction) => {
       await transaction
         .insertInto('radar_frames')
@@ -79,14 +108,22 @@ export class FrameStore {
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     });
-    return { id, validAt };
   }
 
   /** Keeps these frames of a series, and lets the others go once no app can still be showing them. */
   async retain(series: string, frames: readonly StoredFrame[]): Promise<void> {
-    const now = Math.round(this.#clock.now());
     // The empty id keeps the list valid SQL when there are no frames.
     const kept = ['', ...frames.map(({ id }) => id)];
+    for (const [id, held] of this.#held) {
+      if (held.series !== series || kept.includes(id)) continue;
+      this.#frames.set(id, held.frame);
+      this.#held.delete(id);
+    }
+    await this.#retire(series, kept).catch(ignoreOutage);
+  }
+
+  async #retire(series: string, kept: string[]): Promise<void> {
+    const now = Math.round(this.#clock.now());
     await this.#db
       .updateTable('radar_frames')
       .set({ retired_at: now })
@@ -103,21 +140,24 @@ export class FrameStore {
   }
 
   /** Its `bytes` are shared memory: hand them to a worker, which opens them with `new PackedFrame(bytes)`. */
-  read(id: string): Promise<PackedFrame | undefined> {
-    return this.#frames.fetch(id);
+  async read(id: string): Promise<PackedFrame | undefined> {
+    return this.#held.get(id)?.frame ?? this.#frames.fetch(id);
   }
 
   /** The frame, if it is in memory already. */
   cached(id: string): PackedFrame | undefined {
-    return this.#frames.get(id);
+    return this.#held.get(id)?.frame ?? this.#frames.get(id);
   }
 
   async #load(id: string): Promise<PackedFrame | undefined> {
     const query = this.#db.selectFrom('radar_blocks').select('bytes').where('frame_id', '=', id);
     const row = await query.executeTakeFirst();
-    if (!row) return undefined;
-    const shared = new Uint8Array(new SharedArrayBuffer(row.bytes.length));
-    shared.set(row.bytes);
+    return row && this.#open(row.bytes);
+  }
+
+  #open(bytes: Uint8Array): PackedFrame {
+    const shared = new Uint8Array(new SharedArrayBuffer(bytes.length));
+    shared.set(bytes);
     return new PackedFrame(shared, this.#blocks);
   }
 }

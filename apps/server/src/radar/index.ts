@@ -29,9 +29,9 @@ export async function serveRadar(context: Context): Promise<Radar> {
   const frames = await FrameStore.open(store, clock);
   const ingest = new Ingest(frames, workers);
   const layers: Layers = {
-    national: await sources.watch(mrmsSource(mrmsBucket(env), ingest)),
-    local: await sources.watch(nexradSource(level3Bucket(env), ingest)),
-    future: await sources.watch(modelsSource(env, ingest)),
+    national: await sources.watch(frames.backing(mrmsSource(mrmsBucket(env), ingest))),
+    local: await sources.watch(frames.backing(nexradSource(level3Bucket(env), ingest))),
+    future: await sources.watch(frames.backing(modelsSource(env, ingest))),
     nowcast: [],
     baron: await watchBaron(context),
   };

@@ -15,6 +15,7 @@ import {
   serveBucket,
   UNSEEN,
 } from '../../test/radar/files.ts';
+import { failingStore } from '../../test/outage.ts';
 import { emptyStore, fakeClock, testServer } from '../../test/server.ts';
 import { tileAt, tilePath } from '../../test/tiles.ts';
 import { MODELS } from '../sources/models/catalogue.ts';
@@ -58,6 +59,21 @@ describe('national radar', () => {
     expect(after.slice(1, -1)).toEqual(before.slice(1, -1));
     // In the first hour the loop's new start is fetched too. Later it is a frame that was once the newest.
     expect([agesOf(after)[0], agesOf(after)[12], server.downloads()]).toEqual([61, 1, 15]);
+  });
+
+  test('new frames come while the database is away, and every process has them afterwards', async () => {
+    const { store, fail, mend } = await failingStore();
+    fail();
+    const server = await withAnHour({ store });
+    await server.sources.poll('mrms');
+    const rainAt = async (process) => (await process.json(`/radar/point?${at(RAINY)}`)).national?.dbz;
+    expect([server.sources.health().mrms.state, await rainAt(server)]).toEqual(['fresh', 40]);
+
+    mend();
+    await server.store.check();
+    server.mirror.fail('noaa-mrms-pds');
+    await server.jobs.run('poll-sources');
+    expect(await rainAt(await start({ store }))).toBe(40);
   });
 
   test('a point reads as rain, no echo or no coverage, and so does the offline sketch', async () => {

@@ -1,5 +1,6 @@
 import { digestOf } from '../digest.ts';
 import { LeaseLost, type SourceTable } from './source-table.ts';
+import type { Copies } from './source.ts';
 import type { Outcome, SourceRow } from './tables.ts';
 import type { WatchedSource } from './watched-source.ts';
 
@@ -36,10 +37,13 @@ export class SharedSource {
   async follow(table: SourceTable, row: SourceRow): Promise<void> {
     const { watched } = this;
     const stored = row.digest && row.digest !== this.#storedDigest ? await table.value(this.id) : undefined;
-    const isOwnNewer = this.isAhead && (watched.outcome.checked_at ?? 0) >= (row.checked_at ?? 0);
+    const storedReadAt = row.checked_at ?? 0;
+    const isOwnNewer = this.isAhead && (watched.outcome.checked_at ?? 0) >= storedReadAt;
     if (stored && stored.digest !== this.#storedDigest) {
       const theirs: unknown = JSON.parse(stored.value);
-      const value = this.isAhead ? this.#merge(theirs, watched.value, isOwnNewer) : theirs;
+      const value = this.isAhead
+        ? this.#merge({ stored: theirs, own: watched.value, isOwnNewer, storedReadAt })
+        : theirs;
       const digest = value === theirs ? stored.digest : digestOf(JSON.stringify(value));
       this.#storedDigest = stored.digest;
       // Not awaited: one source's slow listener must not hold up the schedule of the others.
@@ -62,7 +66,9 @@ export class SharedSource {
     return async (polled, outcome) => {
       // The database may have come back during a poll that began without it.
       const isOvertaken = !table && builtOn !== this.#storedDigest;
-      const value = isOvertaken ? this.#merge(watched.value, polled, true) : polled;
+      const value = isOvertaken
+        ? this.#merge({ stored: watched.value, own: polled, isOwnNewer: true, storedReadAt: 0 })
+        : polled;
       const json = value === watched.value ? undefined : JSON.stringify(value);
       const digest = json ? digestOf(json) : watched.digest;
       if (table && digest && digest !== this.#storedDigest) {
@@ -117,12 +123,14 @@ export class SharedSource {
   }
 
   async #save(table: SourceTable, digest: string, value: string, outcome: Outcome): Promise<void> {
+    await this.watched.source.beforeSaving?.();
     await table.save({ id: this.id, digest, value }, outcome);
     this.#storedDigest = digest;
   }
 
-  #merge(stored: unknown, own: unknown, isOwnNewer: boolean): unknown {
+  #merge(copies: Copies<unknown>): unknown {
+    const { stored, own, isOwnNewer } = copies;
     if (own === undefined || stored === undefined) return own ?? stored;
-    return this.watched.source.merge?.({ stored, own, isOwnNewer }) ?? (isOwnNewer ? own : stored);
+    return this.watched.source.merge?.(copies) ?? (isOwnNewer ? own : stored);
   }
 }

@@ -21,6 +21,8 @@ export interface Copies<Value> {
   /** What this process has polled meanwhile. */
   own: Value;
   isOwnNewer: boolean;
+  /** When the service last answered for the stored copy. */
+  storedReadAt: number;
 }
 
 /**
@@ -37,6 +39,8 @@ export interface Source<Value> {
   isReady?(): boolean;
   /** Returns the new value. Throwing keeps the previous one and marks it stale. */
   poll(poll: Poll<Value>): Promise<Value>;
+  /** Stores the bulky data that the value lists and that was held in memory, before others can see the value. */
+  beforeSaving?(): Promise<void>;
   /** For a value that remembers what the service no longer lists. Without it, the newer copy wins. */
   merge?(copies: Copies<Value>): Value;
 }

@@ -21,6 +21,7 @@ export class Gate {
   readonly #onTrouble: (trouble: 'locked' | 'unwritable', reason: string) => void;
   readonly #underWay = new Set<(error: StoreUnavailable) => void>();
   #ready: Promise<void> | undefined;
+  #destroyed: Promise<void> | undefined;
   #shutBecause: string | undefined = 'it is not open yet';
 
   constructor(database: Database, onTrouble: (trouble: 'locked' | 'unwritable', reason: string) => void) {
@@ -45,9 +46,9 @@ export class Gate {
     this.#database.hangUp();
   }
 
-  async destroy(): Promise<void> {
-    await this.#driver.destroy();
-    await this.#database.close();
+  destroy(): Promise<void> {
+    this.#shutBecause = 'it was closed';
+    return (this.#destroyed ??= this.#driver.destroy().then(() => this.#database.close()));
   }
 
   /** With `passesWhileShut`, for the work that must be done before the gate opens. */
