@@ -231,7 +231,7 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   await expect(page.getByRole('heading', { name: 'Desk' })).toBeVisible();
 });
 
-const PAGES = ['Write', 'Updates', 'Storms', 'Evacuation', 'Status', 'Log', 'Desk'];
+const PAGES = ['Write', 'Updates', 'Storms', 'Inbox', 'Evacuation', 'Status', 'Log', 'Desk'];
 
 async function expectToFit(page, name) {
   await goTo(page, name);
@@ -244,7 +244,7 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
 }) => {
   const server = await startDrill();
   try {
-    await server.sourcesReady('probsevere', 'nhc-storms', 'fdem-zones', 'fdem-shelter-inventory');
+    await server.sourcesReady('probsevere', 'nhc-storms', 'fdem-zones', 'fdem-shelter-inventory', 'ipaws');
     await page.goto(server.output().match(/sign-in: (\S+)/)[1]);
     await expect(button(page, 'Sign in')).toBeVisible();
     await expectAccessibleInBothSchemes(page);
@@ -266,6 +266,17 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await button(page, 'Show in the app').click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
 
+    await goTo(page, 'Inbox');
+    await expect(page.getByRole('region', { name: "The county's words" })).toContainText(
+      'voluntary evacuation',
+    );
+    await page.getByRole('radiogroup', { name: 'Zone B' }).getByLabel('Voluntary').click();
+    await expectAccessibleInBothSchemes(page);
+    await button(page, 'Save the correction').click();
+    await expect(page.getByText(/^Corrected: Voluntary evacuation: .*Zone B/)).toBeVisible();
+    await button(page, 'Confirm').click();
+    await expect(page.getByText('Checked by')).toHaveCount(2);
+
     await goTo(page, 'Evacuation');
     await page.getByLabel('Find a shelter or route').fill('tampa shelter');
     await button(page, 'Set status of Tampa Drill Shelter').click();
@@ -278,14 +289,12 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await page.getByLabel("The county's instructions").fill('Leave by 8 PM.');
     await expectAccessibleInBothSchemes(page);
     await button(page, 'Review').click();
-    await expect(page.getByRole('dialog')).toContainText(
-      'DRILL: Mandatory evacuation: Pinellas County zone C',
-    );
+    await expect(page.getByRole('dialog')).toContainText('DRILL: Leave by 8 PM EDT: Home');
     await page.getByLabel('Type DRILL EVACUATE to confirm').fill('DRILL EVACUATE');
     await button(page, 'Send DRILL push').click();
 
     await expect(page.getByRole('region', { name: 'Evacuation orders' })).toContainText(
-      'Pinellas County zone C',
+      /Mandatory evacuation: Zone C\.Leave by 8 PM\.Entered by/,
     );
     const edits = page.getByRole('region', { name: 'Edits in effect' }).getByRole('listitem');
     await expect(edits).toContainText(['Marked closed', 'Wobbling north.', 'Track set toward 90° at 12 kt']);

@@ -37,7 +37,7 @@ async function wire(context: Context) {
   const situations = serveSituations(context, { alerts, storms, evac, orders });
   const radio = await serveRadio(context);
   const feeds = await serveFeeds(context, { alerts, storms, evac });
-  await serveConsole(context, { alerts, push, cells, storms, evac, orders, feeds });
+  await serveConsole(context, { push, cells, storms, evac, orders, feeds });
   push.followOrders({ orders, evac, situations });
   serveText(context, { places, alerts, storms, situations, radio });
   serveHealth(context, { alerts, push });

@@ -93,3 +93,11 @@ export function timeZoneAt(point: LatLon): string {
   if (!county) return point.lon < -85.1 ? TIME_ZONES.C : TIME_ZONES.E;
   return county.name === 'Gulf' && contains(table.centralTimeInGulf, point) ? TIME_ZONES.C : county.timeZone;
 }
+
+/** A box around every point that `countiesAt` can give to the county, beaches, bridges and boats included. */
+export function boundsWithCoast(county: County): Bounds {
+  const [west, south, east, north] = SHAPES.find((shape) => shape.county === county)!.bounds;
+  const low = boundsAround({ lat: south, lon: west }, OFFSHORE_KM + 1);
+  const high = boundsAround({ lat: north, lon: east }, OFFSHORE_KM + 1);
+  return [low[0], low[1], high[2], high[3]];
+}

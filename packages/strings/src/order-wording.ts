@@ -1,5 +1,6 @@
+import { groupBy } from '@storm/core/group-by';
 import type { Language } from '@storm/core/language';
-import type { Group, Order } from '@storm/core/orders/order';
+import type { Group, Order, Reading } from '@storm/core/orders/order';
 import { kindOf } from '@storm/core/orders/summary';
 import type { Situation } from '@storm/core/situation/situation';
 import { isPast } from '@storm/core/situation/timing';
@@ -24,6 +25,31 @@ export function nameGroups(groups: readonly Group[], language: Language): string
   const zones = distinct(groups.map(({ zone, home, place }) => (home || place ? undefined : zone))).sort();
   const homes = distinct(groups.map(({ home }) => home)).map((home) => t.homes[home]);
   return [...(zones.length ? [t.zones(zones)] : []), ...homes].join('; ');
+}
+
+/** For the console, in English: "Zone C, mobile homes and RVs" or "“west of US 41”". */
+export function describeGroup({ zone, home, place }: Group): string {
+  const { zones, homes } = orderStrings.en;
+  return (
+    [zone && zones([zone]), home && homes[home], place && `“${place}”`].filter(Boolean).join(', ') ||
+    'everyone'
+  );
+}
+
+/** For the console, in English: "Mandatory evacuation: Zone A; Zone B. Order lifted: Zone C." */
+export function describeReading({ directives }: Pick<Reading, 'directives'>): string {
+  const lines = [
+    ...groupBy(directives, ({ action, isDoubtful }) =>
+      isDoubtful ? 'Unclear' : orderStrings.en.titles[action],
+    ),
+  ].map(([title, own]) => {
+    const groups = own.map(
+      ({ except, ...group }) =>
+        describeGroup(group) + (except?.length ? ` but not ${except.map(describeGroup).join(' or ')}` : ''),
+    );
+    return `${title}: ${[...new Set(groups)].join('; ')}.`;
+  });
+  return lines.join(' ') || 'No order.';
 }
 
 const hasExpired = ({ expires }: Order, now: number): boolean => isPast(expires, now);

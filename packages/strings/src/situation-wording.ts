@@ -87,7 +87,7 @@ function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line 
   switch (reason) {
     case 'alert': {
       const name = reasons[0] === 'alert' ? '' : `${eventName(alert!, reader.language)}. `;
-      return alert && `${name}${eventPeriod(alert, reader)}.`;
+      return alert && `${name}${eventPeriod(alert, reader)}.${alert.isPartOfTown ? ` ${t.partOfTown}` : ''}`;
     }
     case 'shelter-order':
       return order.shelter?.isCertain ? t.shelterOrder : t.mayBeShelterOrder;
@@ -137,7 +137,7 @@ function alsoOrderedLine({ order, isTooLateToDrive }: Situation, { language }: R
 export function phraseSituation(situation: Situation, reader: Reader): PhrasedSituation {
   const { language } = reader;
   const [t, ofOrders] = [situationStrings[language], orderStrings[language]];
-  const { reasons, unchecked, ordersMissingBefore, isCovered } = situation;
+  const { action, reasons, unchecked, ordersMissingBefore, isCovered } = situation;
   const [headline = '', ...advice] = present(headlineAndAdvice(situation, reader));
   const ordersNote = present([
     unchecked.includes('orders') ? ofOrders.unchecked : ofOrders.incomplete,
@@ -149,7 +149,9 @@ export function phraseSituation(situation: Situation, reader: Reader): PhrasedSi
     advice: present([alsoOrderedLine(situation, reader), ...advice]),
     deadline: deadlineLine(situation, reader),
     household: present(householdLines(situation, reader)),
-    unchecked: isCovered ? unchecked.map((source) => t.couldNotCheck[source]) : [],
+    unchecked: isCovered
+      ? unchecked.map((source) => t.couldNotCheck[source])
+      : present([action !== 'not-covered' && t.notCoveredAdvice]),
     calls: situation.shelterCalls
       .filter(({ lines }) => lines.length > 0)
       .map(({ event, senderName, lines }) => ({

@@ -37,6 +37,7 @@ export const situationStrings = defineStrings({
       winds: 'Storm winds may have begun.',
       shelterOrder: 'Local officials say to shelter in place.',
       mayBeShelterOrder: 'Local officials have told some people here to shelter in place.',
+      partOfTown: 'It covers part of this city.',
       surge: 'Storm surge threatens this area.',
       mobile: 'A mobile home or RV is not safe in a hurricane.',
       boat: 'A boat is not safe in a hurricane.',
@@ -101,6 +102,7 @@ export const situationStrings = defineStrings({
       shelterOrder: 'Las autoridades locales piden refugiarse donde está.',
       mayBeShelterOrder:
         'Las autoridades locales pidieron a algunas personas de aquí refugiarse donde están.',
+      partOfTown: 'Cubre parte de esta ciudad.',
       surge: 'La marejada amenaza esta área.',
       mobile: 'Una casa móvil o rodante no es segura en un huracán.',
       boat: 'Un barco no es seguro en un huracán.',
@@ -163,6 +165,7 @@ export const situationStrings = defineStrings({
       winds: 'Van tanpèt la ka deja kòmanse.',
       shelterOrder: 'Otorite lokal yo di pou rete alabri kote ou ye a.',
       mayBeShelterOrder: 'Otorite lokal yo di kèk moun isit la pou yo rete alabri kote yo ye a.',
+      partOfTown: 'Li kouvri yon pati nan vil sa a.',
       surge: 'Lanmè ka anvayi kote sa a.',
       mobile: 'Yon kay mobil oswa yon RV pa ka pwoteje w nan yon siklòn.',
       boat: 'Yon bato pa ka pwoteje w nan yon siklòn.',

@@ -142,6 +142,10 @@ function Details({ draft, review }: { draft: Draft; review: Review }): ReactNode
         {draft.kind === 'order' && (
           <Section title="In the Evacuation answer">
             <p className="rows feed-preview written">{draft.text}</p>
+            <p className="quiet">
+              The notification is that of a home in these zones. The rest of the county is told quietly that
+              others are ordered out, and nobody is told again what they know.
+            </p>
           </Section>
         )}
       </div>

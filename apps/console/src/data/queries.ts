@@ -1,4 +1,5 @@
 import type { Desk, TrackedCell } from '@storm/core/console/desk';
+import type { InboxItem } from '@storm/core/console/order';
 import type { PushProgress } from '@storm/core/push/progress';
 import type { Session, Staff } from '@storm/core/console/staff';
 import type { Update } from '@storm/core/console/update';
@@ -29,6 +30,7 @@ export function usePolled<Reply>(path: string, everyMs: number): UseQueryResult<
 export const useInfo = (): UseQueryResult<ServerInfo> => usePolled('/info', 15 * SECOND);
 export const useSession = (): UseQueryResult<Session> => usePolled(SESSION_PATH, MINUTE);
 export const useDesk = (): UseQueryResult<Desk> => usePolled('/console/api/desk', 3 * SECOND);
+export const useInbox = (): UseQueryResult<InboxItem[]> => usePolled('/console/api/inbox', 5 * SECOND);
 export const useUpdates = (): UseQueryResult<Update[]> => usePolled('/console/api/updates', 15 * SECOND);
 export const usePushes = (): UseQueryResult<PushProgress[]> => usePolled('/console/api/pushes', SECOND);
 export const useCells = (): UseQueryResult<TrackedCell[]> => usePolled('/console/api/cells', 15 * SECOND);

@@ -1,4 +1,4 @@
-import { isStaffPush, isUnderWay, type Desk } from '@storm/core/console/desk';
+import { isOrderPush, isStaffPush, isUnderWay, type Desk } from '@storm/core/console/desk';
 import { HOUR } from '@storm/core/time';
 import { CloudOff } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -29,9 +29,12 @@ function RecentPushes(): ReactNode {
   return (
     <Loaded query={usePushes()}>
       {(pushes) => (
-        <Rows empty="The storm center has pushed nothing in the past hour.">
+        <Rows empty="No update or order was pushed in the past hour.">
           {pushes
-            .filter((push) => isStaffPush(push) && (isUnderWay(push) || push.startedAt > now - HOUR))
+            .filter(
+              (push) =>
+                (isStaffPush(push) || isOrderPush(push)) && (isUnderWay(push) || push.startedAt > now - HOUR),
+            )
             .map((push) => (
               <PushRow key={push.id} push={push} />
             ))}
@@ -59,7 +62,7 @@ function Handover({ waiting, unsent, updates, orders, edits }: Desk): ReactNode 
       )}
       <div className="columns">
         <div className="stack loose">
-          <Section title="Our pushes">
+          <Section title="Pushes of updates and orders">
             <RecentPushes />
           </Section>
           <Section title="Updates in effect">

@@ -8,7 +8,7 @@ import { OrderRows } from './order-rows.tsx';
 import { StatusFinder } from './statuses.tsx';
 
 function Evacuation({ orders, edits }: Desk): ReactNode {
-  const standing = orders.filter(({ liftedAt }) => !liftedAt);
+  const standing = orders.filter(({ directives }) => directives.some(({ action }) => action !== 'lift'));
   return (
     <div className="columns">
       <div className="stack loose">
@@ -22,7 +22,7 @@ function Evacuation({ orders, edits }: Desk): ReactNode {
         )}
       </div>
       <div className="stack loose">
-        <Section title="Orders entered">
+        <Section title="Orders in force">
           <OrderRows orders={orders} />
         </Section>
         <Section title="Shelters and routes">

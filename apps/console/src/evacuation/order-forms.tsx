@@ -1,7 +1,9 @@
 import { Lifting, NewOrder } from '@storm/core/console/bulletin';
-import type { CountyOrder, ZoneOrder } from '@storm/core/console/order';
+import type { ListedOrder } from '@storm/core/console/order';
+import type { Directive } from '@storm/core/orders/order';
+import { isToLeave } from '@storm/core/orders/standing';
 import { MINUTE } from '@storm/core/time';
-import { COUNTIES, type County } from '@storm/florida/counties';
+import { COUNTIES, countyByFips, type County } from '@storm/florida/counties';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { DraftForm } from '../bulletins/draft-form.tsx';
@@ -15,7 +17,12 @@ const LEVELS: Option[] = [
   { value: 'voluntary', label: 'Voluntary', detail: 'Respects quiet hours.' },
 ];
 
-type Standing = { standing: ZoneOrder[] };
+type Standing = { standing: ListedOrder[] };
+
+const directivesIn = (standing: ListedOrder[], countyFips: string): Directive[] =>
+  standing.flatMap(({ order, directives }) =>
+    order.counties.includes(countyByFips(countyFips)?.name ?? '') ? directives : [],
+  );
 
 function CountyField({ counties }: { counties: readonly County[] }): ReactNode {
   const { setValue } = useFormContext();
@@ -24,20 +31,18 @@ function CountyField({ counties }: { counties: readonly County[] }): ReactNode {
     ...counties.map(({ fips, name }) => ({ value: fips, label: name })),
   ];
   // Zone A of one county is not zone A of the next.
-  function startOver(): void {
-    setValue('zones', []);
-    setValue('sameAs', '');
-  }
-  return <SelectField name="countyFips" label="County" options={options} onPick={startOver} />;
+  return (
+    <SelectField name="countyFips" label="County" options={options} onPick={() => setValue('zones', [])} />
+  );
 }
 
 function ZonesField({ zones, standing }: Standing & { zones: string[] }): ReactNode {
   const countyFips = useWatch({ name: 'countyFips' });
   const options = zones.map((zone) => {
-    const order = standing.find(
-      (candidate) => candidate.countyFips === countyFips && candidate.zone === zone,
+    const order = directivesIn(standing, countyFips).find(
+      (directive) => directive.zone === zone && isToLeave(directive),
     );
-    return { value: zone, label: `Zone ${zone}`, detail: order && `Now ${order.level}` };
+    return { value: zone, label: `Zone ${zone}`, detail: order && `Now ${order.action}` };
   });
   return <ChoiceField many name="zones" label="Zones" options={options} />;
 }
@@ -57,56 +62,51 @@ function MappedZones({ countyFips, standing }: Standing & { countyFips: string }
   );
 }
 
-function SameAsField({ countyFips }: { countyFips: string }): ReactNode {
-  const { data: sent = [] } = usePolled<CountyOrder[]>(`/console/api/county-orders/${countyFips}`, MINUTE);
-  const sameAs = useWatch({ name: 'sameAs' });
-  if (sent.length === 0 && !sameAs) return null;
-  const options = [
-    { value: '', label: 'No, it is new or stricter', detail: 'Notifies everyone in these zones.' },
-    ...sent.map(({ eventKey, headline }) => ({
-      value: eventKey,
-      label: `Yes: ${headline}`,
-      detail: 'Shown as one alert. Phones that got the county’s message are not notified again.',
-    })),
-  ];
-  return <ChoiceField name="sameAs" label="Has the county already sent this order?" options={options} />;
-}
-
 export function OrderForm({ standing }: Standing): ReactNode {
   const draft = useDraft('order', NewOrder, {
     kind: 'order',
     countyFips: '',
     zones: [],
     text: '',
-    sameAs: '',
   });
   const countyFips = useWatch({ control: draft.form.control, name: 'countyFips' });
   return (
     <DraftForm {...draft}>
       <CountyField counties={COUNTIES} />
       {countyFips && <MappedZones countyFips={countyFips} standing={standing} />}
-      {countyFips && <SameAsField countyFips={countyFips} />}
       <ChoiceField name="level" label="Order" options={LEVELS} />
       <TextField
         name="text"
         label="The county's instructions"
-        hint="When to leave and who else must, such as people in mobile homes. To widen an order, tick only the added zones."
+        hint="When to leave and who else must, such as people in mobile homes. The review shows the deadline and homes that we read from it."
         rows={4}
       />
     </DraftForm>
   );
 }
 
+const EXTENTS: Option[] = [
+  { value: false, label: 'Some zones', detail: 'Orders for mobile homes stay.' },
+  { value: true, label: 'Every order in the county', detail: "The county's own as well as ours." },
+];
+
 export function LiftingForm({ standing }: Standing): ReactNode {
-  const draft = useDraft('lifting', Lifting, { kind: 'lifting', countyFips: '', zones: [] });
-  const countyFips = useWatch({ control: draft.form.control, name: 'countyFips' });
-  const zones = standing.filter((order) => order.countyFips === countyFips).map(({ zone }) => zone);
+  const draft = useDraft('lifting', Lifting, {
+    kind: 'lifting',
+    countyFips: '',
+    zones: [],
+    everything: false,
+  });
+  const [countyFips, everything] = useWatch({
+    control: draft.form.control,
+    name: ['countyFips', 'everything'],
+  });
+  const zones = new Set(directivesIn(standing, countyFips).flatMap(({ zone }) => zone ?? []));
   return (
     <DraftForm {...draft}>
-      <CountyField
-        counties={COUNTIES.filter(({ fips }) => standing.some((order) => order.countyFips === fips))}
-      />
-      {countyFips && <ZonesField zones={zones.sort()} standing={standing} />}
+      <CountyField counties={COUNTIES.filter(({ fips }) => directivesIn(standing, fips).length)} />
+      {countyFips && <ChoiceField name="everything" label="Lift" options={EXTENTS} />}
+      {countyFips && !everything && <ZonesField zones={[...zones].sort()} standing={standing} />}
     </DraftForm>
   );
 }

@@ -1,38 +1,26 @@
-import { groupOrders, type ZoneOrder } from '@storm/core/console/order';
-import { countyByFips } from '@storm/florida/counties';
-import { stormCenterPushStrings } from '@storm/strings/storm-center-pushes';
+import type { ListedOrder } from '@storm/core/console/order';
+import { kindOf } from '@storm/core/orders/summary';
+import { describeReading } from '@storm/strings/order-wording';
 import type { ReactNode } from 'react';
+import { ACTIONS } from '../inbox/actions.ts';
 import { Row, Rows, When } from '../ui/page.tsx';
 import { Tag } from '../ui/signs.tsx';
 
-export function OrderRows({ orders }: { orders: ZoneOrder[] }): ReactNode {
+export function OrderRows({ orders }: { orders: ListedOrder[] }): ReactNode {
   return (
-    <Rows empty="Staff have entered no order. Counties may still have issued some.">
-      {groupOrders(orders).map((group) => {
-        const [{ orderId, countyFips, level, text, author, issuedAt, liftedAt }] = group;
-        const zones = group.map(({ zone }) => zone);
+    <Rows empty="No order is known. Counties may still have issued some.">
+      {orders.map(({ order, directives, author }) => {
+        const kind = ACTIONS.find(({ action }) => action === kindOf({ ...order, directives }));
         return (
           <Row
-            key={`${orderId} ${liftedAt}`}
-            title={stormCenterPushStrings.en.zones(countyByFips(countyFips)!.name, zones)}
-            tags={
-              liftedAt ? (
-                <Tag>Lifted</Tag>
-              ) : (
-                <Tag tone={level === 'mandatory' ? 'emergency' : 'watch'}>{level}</Tag>
-              )
-            }
+            key={order.id}
+            title={order.counties.map((name) => `${name} County`).join(', ')}
+            tags={kind && <Tag tone={kind.tone}>{kind.label}</Tag>}
           >
-            {!liftedAt && <p className="excerpt">{text}</p>}
+            <p>{describeReading({ directives })}</p>
+            {order.text && <p className="excerpt quiet">{order.text}</p>}
             <p className="quiet">
-              {author}, <When time={issuedAt} /> •{' '}
-              {liftedAt ? (
-                <>
-                  Lifted <When time={liftedAt} />
-                </>
-              ) : (
-                'Stands until it is lifted'
-              )}
+              {author ? `Entered by ${author}` : order.sender}, <When time={order.issuedAt} />
             </p>
           </Row>
         );

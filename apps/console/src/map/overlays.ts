@@ -76,3 +76,12 @@ export function linesOverlay(
     ],
   };
 }
+
+export function filledOverlay(id: string, geometries: readonly Geometry[], color: string): Overlay {
+  return {
+    sources: { [id]: geoJsonSource(geometries.map((geometry) => ({ geometry }))) },
+    layers: [
+      { id, source: id, type: 'fill', level: 'areas', paint: { 'fill-color': color, 'fill-opacity': 0.65 } },
+    ],
+  };
+}

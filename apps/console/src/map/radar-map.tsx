@@ -3,6 +3,7 @@ import type { Geometry } from '@storm/core/geo/geometry';
 import type { RadarReply } from '@storm/core/radar/frame';
 import { SECOND } from '@storm/core/time';
 import { COLORS } from '@storm/design/tokens';
+import type { Overlay } from '@storm/map-style/overlay';
 import { formatAge } from '@storm/strings/format';
 import { Component, lazy, Suspense, useMemo, type ReactNode } from 'react';
 import { useNow, usePolled } from '../data/queries.ts';
@@ -34,10 +35,12 @@ interface RadarMapProps extends Omit<RendererProps, 'overlays'> {
   others?: readonly Geometry[];
   /** Faint lines to find one's way by. */
   guides?: readonly Geometry[];
+  /** Coloured areas, which take the radar's place since they share its colours. */
+  filled?: Overlay[];
 }
 
 /** The latest radar and the storm warnings, under whatever is being worked on. */
-export function RadarMap({ chosen, others, guides, ...renderer }: RadarMapProps): ReactNode {
+export function RadarMap({ chosen, others, guides, filled, ...renderer }: RadarMapProps): ReactNode {
   const scheme = useScheme();
   const now = useNow();
   const frame = usePolled<RadarReply>('/radar', 30 * SECOND).data?.frames.findLast(
@@ -46,13 +49,13 @@ export function RadarMap({ chosen, others, guides, ...renderer }: RadarMapProps)
   const shapes = usePolled<ShapesReply>('/alerts/shapes', 30 * SECOND).data?.shapes;
   const overlays = useMemo(
     () => [
-      radarOverlay(frame),
+      ...(filled ?? [radarOverlay(frame)]),
       linesOverlay('guides', guides ?? [], COLORS[scheme].outline, 0.6),
       linesOverlay('others', others ?? [], COLORS[scheme].ink, 1.25),
       warningsOverlay(shapes ?? [], scheme),
       chosenOverlay(chosen, scheme),
     ],
-    [frame, shapes, chosen, others, guides, scheme],
+    [frame, shapes, chosen, others, guides, filled, scheme],
   );
   return (
     <figure className="map">
@@ -64,8 +67,11 @@ export function RadarMap({ chosen, others, guides, ...renderer }: RadarMapProps)
         </UnlessBroken>
       </div>
       <figcaption className="quiet">
-        {frame ? `Radar: ${formatAge(frame.validTime, { language: 'en', now })}.` : 'No radar picture.'} Red
-        outlines are official storm warnings.
+        {!filled &&
+          (frame
+            ? `Radar: ${formatAge(frame.validTime, { language: 'en', now })}.`
+            : 'No radar picture.')}{' '}
+        Red outlines are official storm warnings.
       </figcaption>
     </figure>
   );

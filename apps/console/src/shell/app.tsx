@@ -6,6 +6,7 @@ import { Entrance, LinkSignIn, SignInForm, useLinkToken } from '../account/sign-
 import { useInfo, useSession } from '../data/queries.ts';
 import { DeskPage } from '../desk/desk-page.tsx';
 import { EvacuationPage } from '../evacuation/evacuation-page.tsx';
+import { InboxPage } from '../inbox/inbox-page.tsx';
 import { LogPage } from '../status/log-page.tsx';
 import { StatusPage } from '../status/status-page.tsx';
 import { StormsPage } from '../storms/storms-page.tsx';
@@ -48,6 +49,7 @@ export function App(): ReactNode {
         <Route path="/updates/:id/correct">{({ id }) => <CorrectPage id={id} />}</Route>
         <Route path="/updates/:id/retract">{({ id }) => <RetractPage id={id} />}</Route>
         <Route path="/storms" component={StormsPage} />
+        <Route path="/inbox" component={InboxPage} />
         <Route path="/evacuation" component={EvacuationPage} />
         <Route path="/status" component={StatusPage} />
         <Route path="/log" component={LogPage} />

@@ -4,6 +4,7 @@ import {
   Activity,
   ClipboardList,
   CloudLightning,
+  Inbox,
   LogOut,
   Newspaper,
   PenLine,
@@ -24,6 +25,7 @@ import { PipelineTrouble } from './pipeline-trouble.tsx';
 function Navigation(): ReactNode {
   const [location] = useLocation();
   const waiting = useDesk().data?.waiting.length;
+  const toCheck = useDesk().data?.messagesToCheck;
   const failing = failingSources(useHealth().data).length;
   const signOut = useMutation({
     mutationFn: () => send('DELETE', '/session'),
@@ -39,6 +41,12 @@ function Navigation(): ReactNode {
     { href: '/write', label: 'Write', icon: PenLine },
     { href: '/updates', label: 'Updates', icon: Newspaper },
     { href: '/storms', label: 'Storms', icon: CloudLightning },
+    {
+      href: '/inbox',
+      label: 'Inbox',
+      icon: Inbox,
+      tag: toCheck ? <Tag tone="watch">{toCheck} new</Tag> : null,
+    },
     { href: '/evacuation', label: 'Evacuation', icon: Signpost },
     {
       href: '/status',

@@ -257,3 +257,41 @@ p.feed-preview {
 .pipeline-trouble {
   margin-bottom: 1rem;
 }
+
+.reading-table {
+  border: 1px solid var(--rule);
+  border-radius: var(--radius-control);
+  background: var(--surface);
+
+  > div {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0 var(--xs);
+    align-items: center;
+    padding: var(--xs) var(--m);
+  }
+  > div + div {
+    border-top: 1px solid var(--rule);
+  }
+  b {
+    flex: 1 0 min(100%, 6rem);
+    font-size: 0.875rem;
+
+    &::first-letter {
+      text-transform: uppercase;
+    }
+  }
+  label {
+    display: flex;
+    gap: var(--xs);
+    align-items: center;
+    min-height: 2rem;
+    padding: 0 var(--xs);
+    font-size: 0.8125rem;
+    cursor: pointer;
+
+    &:has(:checked) {
+      font-weight: 700;
+    }
+  }
+}

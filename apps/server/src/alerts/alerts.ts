@@ -103,8 +103,6 @@ export interface Alerts {
   active(): readonly ActiveAlert[];
   /** Those of the past hour. */
   endings(): readonly Ending[];
-  /** The evacuation alerts of a point's county, newest first. Staff's are left out. */
-  ordersAt(point: LatLon): { alert: WarningAlert; lapsed: boolean; lift?: true }[];
   /** Of the weather service's list, unless local authorities' is asked for. */
   freshness(source?: WarningAlert['source']): Freshness;
   /** Whether the weather service's list is fresh and shows what was so at a time, and is not a lagging copy. */

@@ -90,17 +90,6 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
     },
     active: () => current().active,
     endings: () => current().endings,
-    ordersAt(point) {
-      const inCounty = current().local.all.filter(({ counties }) =>
-        counties.includes(zones.locate(point).county ?? ''),
-      );
-      return current()
-        .active.filter(
-          ({ alert }) =>
-            alert.hazard === 'evacuation' && inCounty.some(({ eventKey }) => eventKey === alert.eventKey),
-        )
-        .map(({ alert }) => ({ alert, lapsed: false }));
-    },
     freshness: feeds.freshness,
     isListedSince: feeds.isListedSince,
     isCatchingUp: feeds.isCatchingUp,

@@ -38,7 +38,6 @@ export const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
 /** Four national lists' worth. A list lags by minutes, so only those that left it last could come back. */
 export const MOST_REPLACED_KEPT = 2000;
-export { ORDERS_KEPT_MS };
 /** A storm can turn back toward a coast days after its warning there was cancelled. */
 const TROPICAL_ENDINGS_KEPT_MS = 5 * DAY;
 

@@ -1,23 +1,19 @@
 import { EditRequest, effectOf, type Edit } from '@storm/core/console/edit';
-import { CountyFips } from '@storm/core/console/target';
 import type { LatLon } from '@storm/core/geo/point';
 import { HOUR, toInstant } from '@storm/core/time';
 import { nearestTown } from '@storm/florida/towns';
 import { formatMiles } from '@storm/strings/format';
 import { z } from 'zod';
-import type { Alerts } from '../alerts/index.ts';
 import type { Cells } from '../cells/index.ts';
 import type { Clock } from '../clock.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Api } from '../http/api.ts';
 import { HttpError } from '../http/errors.ts';
 import type { Storms } from '../storms/index.ts';
-import { countyOrders } from './county-orders.ts';
 import type { StaffBoard } from './records.ts';
 import { accountOf } from './staff/sessions.ts';
 
 interface Subjects {
-  alerts: Alerts;
   cells: Cells;
   storms: Storms;
   evac: Evac;
@@ -88,11 +84,5 @@ export function serveEdits(api: Api, board: StaffBoard, clock: Clock, subjects: 
 
   api.get('/features', { schema: { querystring: z.object({ q: z.string().max(100) }) } }, async ({ query }) =>
     subjects.evac.search(query.q),
-  );
-
-  const byCounty = { schema: { params: z.object({ countyFips: CountyFips }) } };
-  api.get('/zones/:countyFips', byCounty, async ({ params }) => subjects.evac.zonesOf(params.countyFips));
-  api.get('/county-orders/:countyFips', byCounty, async ({ params }) =>
-    countyOrders(subjects.alerts, params.countyFips),
   );
 }

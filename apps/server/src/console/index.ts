@@ -4,6 +4,7 @@ import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';
 import type { Push } from '../push/index.ts';
 import { readEnv } from '../settings.ts';
+import { ignoreOutage } from '../store-unavailable.ts';
 import { pruneAudit } from './audit.ts';
 import { Board } from './board.ts';
 import { Gateway } from './bulletins/gateway.ts';
@@ -11,6 +12,7 @@ import { Publisher } from './bulletins/publisher.ts';
 import { serveBulletins } from './bulletins/routes.ts';
 import { Clips } from './clips.ts';
 import { serveEdits } from './edits.ts';
+import { serveInbox } from './inbox.ts';
 import { serveOverview } from './overview.ts';
 import type { StaffBoard } from './records.ts';
 import { share, type Audiences } from './share.ts';
@@ -41,13 +43,13 @@ export async function serveConsole(context: Context, uses: Audiences & { push: P
     board,
     gateway,
     clips,
-    alerts: uses.alerts,
+    orders: uses.orders,
     evac: uses.evac,
     clock,
     mode: settings.mode,
     policy,
   });
-  await board.sync();
+  await board.sync().catch(ignoreOutage);
 
   jobs.every('console-sync', SECOND / 2, async () => {
     await board.sync();
@@ -76,7 +78,8 @@ export async function serveConsole(context: Context, uses: Audiences & { push: P
       serveOwnAccount(staffApi, db, attempt);
       serveBulletins(staffApi, db, publisher, gateway);
       serveEdits(staffApi, board, clock, uses);
-      serveOverview(staffApi, db, board, clock, uses.push);
+      serveInbox(staffApi, board, clock, uses);
+      serveOverview(staffApi, db, board, clock, uses);
       clips.serveToStaff(staffApi);
     },
     { prefix: '/console/api' },

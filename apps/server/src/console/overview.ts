@@ -1,23 +1,44 @@
 import { isStaffPush, type Desk } from '@storm/core/console/desk';
+import { needsChecking, type ListedOrder } from '@storm/core/console/order';
+import { kindOf } from '@storm/core/orders/summary';
 import type { PushProgress } from '@storm/core/push/progress';
 import { isWaiting } from '@storm/core/console/safeguards';
 import { line } from '@storm/core/console/text';
 import { HOUR } from '@storm/core/time';
 import { z } from 'zod';
 import type { Clock } from '../clock.ts';
+import type { Evac } from '../evac/index.ts';
 import type { Api } from '../http/api.ts';
 import { HttpError } from '../http/errors.ts';
 import { numberParam } from '../http/query.ts';
+import type { Orders } from '../orders/index.ts';
 import type { Push } from '../push/index.ts';
 import { audit, readAudit } from './audit.ts';
 import { restIdOf } from './bulletins/plan-updates.ts';
+import { inboxOf } from './inbox.ts';
 import { latestUpdates, newestFirst, type StaffBoard } from './records.ts';
 import { accountOf } from './staff/sessions.ts';
 import type { Db } from './tables.ts';
 
 const SHIFT_MS = 12 * HOUR;
 
-function deskAt(board: StaffBoard, now: number): Desk {
+interface Subjects {
+  push: Push;
+  orders: Orders;
+  evac: Evac;
+}
+
+function ordersInForce(board: StaffBoard, orders: Orders): ListedOrder[] {
+  return orders.all().flatMap((order) => {
+    const author = board.get('entry', order.id)?.author;
+    const standing = order.counties.flatMap(orders.standingIn).filter((each) => each.order === order);
+    const directives =
+      author && kindOf(order) === 'lift' ? order.directives : standing.map(({ directive }) => directive);
+    return directives.length ? { order, directives, author } : [];
+  });
+}
+
+function deskAt(board: StaffBoard, subjects: Subjects, now: number): Desk {
   const stands = ({ expiresAt }: { expiresAt: string }): boolean => Date.parse(expiresAt) > now;
   const unreleased = newestFirst(board.all('bulletin'), ({ submittedAt }) => submittedAt).filter(
     ({ state, submittedAt }) => state !== 'released' && Date.parse(submittedAt) > now - SHIFT_MS,
@@ -26,20 +47,18 @@ function deskAt(board: StaffBoard, now: number): Desk {
     waiting: unreleased.filter((bulletin) => isWaiting(bulletin, now)),
     unsent: unreleased.filter((bulletin) => !isWaiting(bulletin, now)),
     updates: latestUpdates(board).filter((update) => stands(update) && !update.retraction),
-    orders: newestFirst(board.all('order'), ({ issuedAt }) => issuedAt).map(
-      ({ area: _area, push: _push, ...order }) => order,
-    ),
+    orders: ordersInForce(board, subjects.orders),
+    messagesToCheck: inboxOf(board, subjects).filter(needsChecking).length,
     edits: newestFirst(board.all('edit').filter(stands), ({ editedAt }) => editedAt),
   };
 }
 
 /** The shift's own are asked for by id: in an outbreak, warnings would crowd them and their stop button out. */
 async function pushesAt(board: StaffBoard, push: Push, now: number): Promise<PushProgress[]> {
-  const orderPushIds = board.all('order').map((order) => order.push.id);
   const ownIds = board
     .all('bulletin')
     .filter(({ submittedAt }) => Date.parse(submittedAt) > now - SHIFT_MS)
-    .flatMap(({ id }) => [id, restIdOf(id), ...orderPushIds.filter((pushId) => pushId.startsWith(id))]);
+    .flatMap(({ id }) => [id, restIdOf(id)]);
   const [own, latest] = await Promise.all([push.progress(ownIds), push.progress()]);
   return [...own, ...latest.filter(({ id }) => !ownIds.includes(id))].sort(
     (a, b) => b.startedAt - a.startedAt,
@@ -47,8 +66,9 @@ async function pushesAt(board: StaffBoard, push: Push, now: number): Promise<Pus
 }
 
 /** What is in effect, how far each push has come, and who did what. */
-export function serveOverview(api: Api, db: Db, board: StaffBoard, clock: Clock, push: Push): void {
-  api.get('/desk', async () => deskAt(board, clock.now()));
+export function serveOverview(api: Api, db: Db, board: StaffBoard, clock: Clock, subjects: Subjects): void {
+  const { push } = subjects;
+  api.get('/desk', async () => deskAt(board, subjects, clock.now()));
   api.get('/updates', async () => latestUpdates(board));
   api.get('/pushes', () => pushesAt(board, push, clock.now()));
 

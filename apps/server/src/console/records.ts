@@ -1,20 +1,19 @@
 import type { Bulletin } from '@storm/core/console/bulletin';
 import type { Edit } from '@storm/core/console/edit';
-import type { ZoneOrder } from '@storm/core/console/order';
+import type { StaffReading } from '@storm/core/console/order';
 import type { Update } from '@storm/core/console/update';
-import type { Area } from '@storm/core/geo/geometry';
+import type { Instant } from '@storm/core/time';
+import type { StaffOrder } from '../orders/index.ts';
 import type { Board } from './board.ts';
 import type { PlannedPush } from './bulletins/plan.ts';
 
 export type Records = {
   bulletin: Bulletin;
   update: Update;
-  order: ZoneOrder & {
-    /** The zone's outline, so that an order stands even while the state's map cannot be read. */
-    area: Area;
-    /** The push that tells the zone where it now stands. */
-    push: { id: string; eventKey: string };
-  };
+  /** An order or a lifting that staff entered. */
+  entry: StaffOrder & { author: string };
+  /** Of a county's message, by its id. */
+  reading: StaffReading & { author: string; at: Instant };
   edit: Edit;
   /** A push that is released but not yet with the gateway. They are handed over by `position`. */
   outgoing: PlannedPush & { position: number };

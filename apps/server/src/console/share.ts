@@ -1,16 +1,13 @@
 import type { Update } from '@storm/core/console/update';
 import type { StormCenterUpdate } from '@storm/core/feeds/item';
-import { groupBy } from '@storm/core/group-by';
-import type { Alerts } from '../alerts/index.ts';
 import type { Cells } from '../cells/index.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Feeds } from '../feeds/index.ts';
-import type { Orders, StaffOrder } from '../orders/index.ts';
+import type { Orders } from '../orders/index.ts';
 import type { Storms } from '../storms/index.ts';
-import { latestUpdates, type Records, type StaffBoard } from './records.ts';
+import { latestUpdates, type StaffBoard } from './records.ts';
 
 export interface Audiences {
-  alerts: Alerts;
   cells: Cells;
   storms: Storms;
   evac: Evac;
@@ -34,29 +31,6 @@ function toFeedUpdate(update: Update): StormCenterUpdate {
     translations: { ...(es.title && { es }), ...(ht.title && { ht }) },
     audioUrl: clipId && !retraction ? `/clips/${clipId}` : null,
   };
-}
-
-/** Each entry with all its zones, and each lifting of some of them. */
-function toStaffOrders(all: Records['order'][]): StaffOrder[] {
-  const entries = [...groupBy(all, ({ orderId }) => orderId)].map(([id, zones]): StaffOrder => {
-    const { countyFips, text, issuedAt } = zones[0]!;
-    const directives = zones.map(({ zone, level }) => ({ action: level, zone }));
-    const outlines = Object.fromEntries(zones.map(({ zone, area }) => [zone, area]));
-    return { id, countyFips, text, issuedAt, directives, outlines };
-  });
-  const lifted = groupBy(
-    all.filter(({ liftedAt }) => liftedAt),
-    ({ countyFips, liftedAt }) => `lift:${countyFips}:${liftedAt}`,
-  );
-  const lifts = [...lifted].map(([id, zones]): StaffOrder => {
-    const directives = zones.map(({ zone, level }) => ({
-      action: 'lift' as const,
-      zone,
-      ...(level === 'voluntary' && { ends: level }),
-    }));
-    return { id, countyFips: zones[0]!.countyFips, text: '', issuedAt: zones[0]!.liftedAt!, directives };
-  });
-  return [...entries, ...lifts];
 }
 
 /** Gives each subject its part of the board. The subjects keep it in memory and answer the app from there. */
@@ -93,5 +67,12 @@ export async function share(
         expiresAt,
       })),
   );
-  await orders.setStaffWork({ orders: toStaffOrders(board.all('order')), readings: new Map() });
+  await orders.setStaffWork({
+    orders: board.all('entry'),
+    readings: new Map(
+      board
+        .all('reading')
+        .map(({ messageId, directives, isIncident }) => [messageId, { directives, isIncident }]),
+    ),
+  });
 }

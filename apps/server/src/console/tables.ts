@@ -1,5 +1,6 @@
 import type { Generated, Kysely } from 'kysely';
 import type { Migration, Store } from '../store/store.ts';
+import { migrateZoneOrders } from './zone-orders-migration.ts';
 
 export interface AccountRow {
   username: string;
@@ -79,6 +80,7 @@ const MIGRATIONS: Migration<ConsoleTables>[] = [
       .addColumn('bytes', types.bytes, (column) => column.notNull())
       .execute();
   },
+  migrateZoneOrders,
 ];
 
 export function consoleTables(store: Store): Promise<Db> {

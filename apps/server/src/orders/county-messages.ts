@@ -35,7 +35,10 @@ export function toOrder(message: LocalMessage, reading: Reading, readBy: Order['
     expires: message.expires,
     counties: countiesOf(message).map(({ name }) => name),
     area: message.polygon,
-    text: wordsOf(message, message.phoneTexts),
+    text: wordsOf(
+      { ...message, headline: message.headline === message.event ? '' : message.headline },
+      message.phoneTexts,
+    ),
     spanish: message.spanish ? wordsOf(message.spanish) : undefined,
     updates: message.references,
     cancels: message.isCancel,

@@ -1,8 +1,8 @@
-import { historyOf, ORDERS_KEPT_MS, standingOrders } from '@storm/core/orders/fold';
+import { ORDERS_KEPT_MS, standingOrders } from '@storm/core/orders/fold';
 import type { LocalMessage } from '@storm/core/orders/local-message';
 import type { Order, Reading } from '@storm/core/orders/order';
 import type { Standing } from '@storm/core/orders/standing';
-import { kindOf } from '@storm/core/orders/summary';
+import { endedAmong } from '@storm/core/orders/summary';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../context.ts';
@@ -37,19 +37,6 @@ export interface Orders {
 
 const isOrder = ({ directives, cancels }: Order): boolean => directives.length > 0 || cancels;
 
-/** The ids of the orders of which nothing is left. One that a later message only repeats is not among them. */
-function endedAmong(orders: readonly Order[], now: number): Set<string> {
-  const counties = [...new Set(orders.flatMap((order) => order.counties))];
-  const standing = counties.flatMap((county) => standingOrders(county, orders, now));
-  const steps = counties.flatMap((county) => historyOf(county, orders));
-  const goesOn = (order: Order): boolean =>
-    steps
-      .flatMap((step) => (step.order === order ? step.standing : []))
-      .some((was) => was.order === order && standing.some(({ since }) => since === was.since));
-  const ordering = orders.filter((order) => order.directives.length && kindOf(order) !== 'lift');
-  return new Set(ordering.filter((order) => !goesOn(order)).map(({ id }) => id));
-}
-
 export function serveOrders(
   { clock, jobs }: Context,
   { alerts, evac }: { alerts: Alerts; evac: Evac },
@@ -82,13 +69,22 @@ export function serveOrders(
   const all = (): readonly Order[] => allOf(received(), ...keptEntries());
   const standingIn = (county: string): Standing[] => standingOrders(county, all(), clock.now());
 
+  const misread = (): string[] =>
+    received().flatMap(({ order, ourReading }) =>
+      ourReading.directives.length && !isOrder(order) ? order.id : [],
+    );
+
   /** Orders also lapse by the clock, so this is done again each minute. */
   const share = derived(async (orders: readonly Order[], minute: number) => {
     const entered = keptEntries().flatMap(
       (entry) => toAlert(entry, standingIn(fromStaff(entry).counties[0]!)) ?? [],
     );
     // Its listeners call `sync`, and would wait for themselves.
-    const shared = alerts.setOrders({ orders, entered, ended: endedAmong(orders, minute) });
+    const shared = alerts.setOrders({
+      orders,
+      entered,
+      ended: new Set([...endedAmong(orders, minute), ...misread()]),
+    });
     await Promise.all(listeners.map((listener) => listener()));
     return { shared };
   });

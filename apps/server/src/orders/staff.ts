@@ -1,9 +1,11 @@
 // What the storm center enters by hand, as orders.
 import { polygonsOf, type Area } from '@storm/core/geo/geometry';
-import type { Directive, Order, Reading } from '@storm/core/orders/order';
-import type { Standing } from '@storm/core/orders/standing';
+import type { LocalMessage } from '@storm/core/orders/local-message';
+import type { Directive, NamedHome, Order, Reading } from '@storm/core/orders/order';
+import { readOrder } from '@storm/core/orders/reader/read';
+import { isToLeave, type Standing } from '@storm/core/orders/standing';
 import { DAY, toInstant, type Instant } from '@storm/core/time';
-import { countyByFips } from '@storm/florida/counties';
+import { countyByFips, type County } from '@storm/florida/counties';
 import { nameGroups } from '@storm/strings/order-wording';
 import { orderStrings } from '@storm/strings/orders';
 import type { StaffAlert } from '../alerts/index.ts';
@@ -27,6 +29,39 @@ export interface StaffWork {
 
 /** As long as a county's own message can last. It is then "not known to be lifted", like theirs. */
 const MESSAGE_LASTS_MS = DAY;
+
+/** The deadline and the kinds of home in the instructions that staff typed beside the zones. */
+export function readInstructions(
+  text: string,
+  { name, fips, timeZone }: County,
+  sent: Instant,
+): { deadline: Instant | undefined; homes: NamedHome[] } {
+  const message: LocalMessage = {
+    id: '',
+    eventKey: '',
+    senderName: name,
+    sent,
+    expires: sent,
+    references: [],
+    isCancel: false,
+    event: 'Evacuation Immediate',
+    codes: ['EVI'],
+    responses: [],
+    headline: '',
+    description: text,
+    instruction: null,
+    phoneTexts: [],
+    spanish: null,
+    areaDesc: name,
+    counties: [fips],
+    polygon: null,
+  };
+  const directives = readOrder(message, { name, timeZone, zones: [] }).directives.filter(isToLeave);
+  return {
+    deadline: directives.flatMap(({ deadline }) => deadline ?? []).sort()[0],
+    homes: [...new Set(directives.flatMap(({ home, zone }) => (home && !zone ? home : [])))],
+  };
+}
 
 export function fromStaff({ id, countyFips, directives, text, issuedAt }: StaffOrder): Order {
   const { name } = countyByFips(countyFips)!;

@@ -5,7 +5,6 @@ import { AlertBrief, type Facts } from '@storm/core/situation/facts';
 import { besideOrders } from '@storm/core/situation/known';
 import { couldAffect } from '@storm/core/storms/forecast-impact';
 import type { Storm } from '@storm/core/storms/storm';
-import { isCovered } from '@storm/florida/coverage';
 import type { Alerts } from '../alerts/index.ts';
 import type { Clock } from '../clock.ts';
 import type { Evac } from '../evac/index.ts';
@@ -56,16 +55,16 @@ export function factsAt({ clock, alerts, storms, evac, orders }: Subjects, point
   const others = besideOrders(all, own);
   return {
     ...location,
-    isCovered: all.length > 0 || isCovered(point),
+    isCovered: alerts.isCoveredAt(point),
     surge: evac.surge.answerAt(point, { alerts: all, zone }, clock.now()),
     alerts: others.map((alert) => AlertBrief.parse(alert)),
     shelterCalls: shelterCallsIn(others),
     orders: own,
-    ordersMissingBefore: null,
+    ordersMissingBefore: alerts.localGapUntil(),
     winds: firstWinds(stormsThere),
     sources: {
       alerts: alerts.freshnessAt(point).state,
-      orders: alerts.freshness('emergency_mgmt').state,
+      orders: alerts.localFreshnessAt(point).state,
       storms: hasOldForecast ? 'stale' : storms.freshness().state,
     },
   };

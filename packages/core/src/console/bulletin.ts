@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { Area } from '../geo/geometry.ts';
 import type { Language } from '../language.ts';
+import { OrderLevel } from '../orders/order.ts';
 import type { Tone } from '../push/kinds.ts';
 import type { Wording } from '../push/message.ts';
 import type { Instant } from '../time.ts';
-import { OrderLevel } from './order.ts';
 import { CountyFips, Target } from './target.ts';
 import { line, paragraphs } from './text.ts';
 import { LONGEST_UPDATE_HOURS, UpdateContent } from './update.ts';
@@ -13,7 +13,8 @@ import { LONGEST_UPDATE_HOURS, UpdateContent } from './update.ts';
 export const BulletinId = z.string().regex(/^[\w-]{16,64}$/, 'expected 16 to 64 letters, digits or dashes');
 
 const Hours = z.number().min(0.5).max(LONGEST_UPDATE_HOURS);
-const Zones = z.array(z.string().max(40)).min(1, 'Choose at least one zone.').max(50);
+const Zones = z.array(z.string().max(40)).max(50);
+const NO_ZONE = 'Choose at least one zone.';
 
 export const NewUpdate = z.object({
   kind: z.literal('update'),
@@ -40,14 +41,19 @@ export const Retraction = z.object({
 export const NewOrder = z.object({
   kind: z.literal('order'),
   countyFips: CountyFips,
-  zones: Zones,
+  zones: Zones.min(1, NO_ZONE),
   level: OrderLevel,
   text: paragraphs(1000, "Give the county's instructions."),
-  /** Only staff can say that two orders are one: "zone C may leave" and "zone C must leave" read alike. */
-  sameAs: z.string().max(200).optional(),
 });
 
-export const Lifting = z.object({ kind: z.literal('lifting'), countyFips: CountyFips, zones: Zones });
+export const Lifting = z
+  .object({
+    kind: z.literal('lifting'),
+    countyFips: CountyFips,
+    zones: Zones,
+    everything: z.boolean().optional(),
+  })
+  .refine(({ zones, everything }) => everything || zones.length > 0, { path: ['zones'], error: NO_ZONE });
 
 /** Anything that staff send to the public. Each kind is reviewed, confirmed and approved the same way. */
 export const Draft = z.discriminatedUnion('kind', [NewUpdate, Correction, Retraction, NewOrder, Lifting]);

@@ -3,7 +3,7 @@ import type { FeatureStatus } from '../evac/features.ts';
 import type { PushProgress } from '../push/progress.ts';
 import type { Bulletin } from './bulletin.ts';
 import type { Edit } from './edit.ts';
-import type { ZoneOrder } from './order.ts';
+import type { ListedOrder } from './order.ts';
 import type { Update } from './update.ts';
 
 /** What the next shift has to know. Each list is newest first. */
@@ -13,8 +13,9 @@ export interface Desk {
   unsent: Bulletin[];
   /** Those that have neither expired nor been retracted. */
   updates: Update[];
-  /** Standing, or lifted in the past days. */
-  orders: ZoneOrder[];
+  orders: ListedOrder[];
+  /** Counties' orders in the inbox that nobody has confirmed or corrected. */
+  messagesToCheck: number;
   edits: Edit[];
 }
 
@@ -32,9 +33,7 @@ export interface FeatureMatch {
 
 export const isUnderWay = ({ state }: PushProgress): boolean => state === 'matching' || state === 'sending';
 
-export const STAFF_PUSH_KINDS = ['storm-center', 'order', 'order-lifted'] as const;
+/** Staff can stop these and no others, so that an official warning or order can never be held back. */
+export const isStaffPush = ({ kind }: PushProgress): boolean => kind === 'storm-center';
 
-/** Staff can stop these and no others, so that an official warning can never be held back. */
-export function isStaffPush({ kind }: PushProgress): boolean {
-  return STAFF_PUSH_KINDS.some((staffKind) => staffKind === kind);
-}
+export const isOrderPush = ({ kind }: PushProgress): boolean => kind === 'order' || kind === 'order-lifted';

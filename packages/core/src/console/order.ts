@@ -1,39 +1,74 @@
 import { z } from 'zod';
+import { Directive, type Group, type Order, type Reading } from '../orders/order.ts';
+import { isSameGroup } from '../orders/standing.ts';
 import type { Instant } from '../time.ts';
 
-export const OrderLevel = z.enum(['mandatory', 'voluntary'], { error: 'Choose mandatory or voluntary.' });
-export type OrderLevel = z.infer<typeof OrderLevel>;
-
-/** Where one evacuation zone stands. Orders are kept zone by zone, since counties widen and lift them so. */
-export interface ZoneOrder {
-  /** Of the bulletin that entered it, which the other zones of that bulletin share. */
-  orderId: string;
-  countyFips: string;
-  zone: string;
-  level: OrderLevel;
-  text: string;
-  author: string;
-  issuedAt: Instant;
-  liftedAt: Instant | null;
-  /** The event key of the county's own message, if this repeats it. */
-  sameAs?: string;
+/** An order of which something stands, or a lift that staff entered. */
+export interface ListedOrder {
+  order: Order;
+  /** What is left of it. */
+  directives: Directive[];
+  /** Who entered it, if the county did not send it itself. */
+  author: string | undefined;
 }
 
-/** An order that a county sent out itself, through IPAWS or the weather service. */
-export interface CountyOrder {
-  eventKey: string;
-  headline: string;
-  sent: Instant;
-  /** Those that its text names. */
+/** A county's message in the console's inbox. */
+export interface InboxItem {
+  /** With staff's reading if there is one, and otherwise ours. */
+  order: Order;
+  event: string;
+  countyFips: string[];
+  /** Those that its counties have on the state's map. */
   zones: string[];
+  checked: { author: string; at: Instant } | null;
 }
 
-/** Joins the zones that were entered together and that still stand, or were lifted, together. */
-export function groupOrders<Order extends ZoneOrder>(orders: readonly Order[]): [Order, ...Order[]][] {
-  const groups = new Map<string, [Order, ...Order[]]>();
-  for (const order of [...orders].sort((a, b) => a.zone.localeCompare(b.zone))) {
-    const key = `${order.orderId} ${order.liftedAt}`;
-    if (!groups.get(key)?.push(order)) groups.set(key, [order]);
-  }
-  return [...groups.values()].sort(([a], [b]) => b.issuedAt.localeCompare(a.issuedAt));
+const MOST_DIRECTIVES = 200;
+
+export const StaffReading = z.object({
+  messageId: z.string().max(500),
+  directives: z.array(Directive).max(MOST_DIRECTIVES),
+  isIncident: z.boolean(),
+});
+export type StaffReading = z.infer<typeof StaffReading>;
+
+/** Some households can only be told to read it for themselves. */
+export const isInDoubt = ({ directives, area }: Order): boolean =>
+  directives.some(({ isDoubtful, place }) => isDoubtful || (place && !area));
+
+export const needsChecking = ({ order, checked }: InboxItem): boolean =>
+  !checked && order.directives.length > 0;
+
+/** Doubtful ones first, then other orders that nobody has checked, and the newest first among each. */
+export function byNeed(a: InboxItem, b: InboxItem): number {
+  const need = (item: InboxItem): number => (needsChecking(item) ? 1 + Number(isInDoubt(item.order)) : 0);
+  return need(b) - need(a) || b.order.issuedAt.localeCompare(a.order.issuedAt);
+}
+
+/** The groups that staff can say something of: the county's zones, kinds of home, everyone, and any other named. */
+export function groupsFor({ directives }: Reading, zones: readonly string[]): Group[] {
+  const all: Group[] = [
+    ...zones.map((zone) => ({ zone })),
+    { home: 'mobile' },
+    { home: 'boat' },
+    ...directives.map(({ zone, home, place, isCoast }) => ({ zone, home, place, isCoast })),
+    {},
+  ];
+  return all.filter((group, index) => all.findIndex((other) => isSameGroup(other, group)) === index);
+}
+
+/** What a reading tells a group for certain. A step down is a lift and an order, and shows as the order. */
+export const actionFor = ({ directives }: Reading, group: Group): Directive['action'] | undefined =>
+  directives.findLast((directive) => !directive.isDoubtful && isSameGroup(directive, group))?.action;
+
+/** A correction. Staff have read the message, so it also ends our doubt about whom the whole of it is for. */
+export function withAction(reading: Reading, group: Group, action: Directive['action'] | undefined): Reading {
+  const deadline = reading.directives.find(
+    (directive) => directive.deadline && directive.action === action,
+  )?.deadline;
+  const kept = reading.directives.filter(
+    (directive) =>
+      !isSameGroup(directive, group) && !(directive.isDoubtful && !directive.zone && !directive.home),
+  );
+  return { ...reading, directives: action ? [...kept, { ...group, action, deadline }] : kept };
 }

@@ -41,6 +41,10 @@ export const ShelterCall = z.object({
   senderName: z.string(),
   lines: z.array(z.string()),
   isBrief: z.boolean().describe('A tornado or the like, after which travel may be possible again'),
+  isPartOfTown: z
+    .boolean()
+    .optional()
+    .describe("The point is a town's centre, and the warning is for another part"),
   until: Instant.nullable(),
 });
 export type ShelterCall = z.infer<typeof ShelterCall>;

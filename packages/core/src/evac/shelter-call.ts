@@ -9,14 +9,21 @@ const TAKE_COVER_HAZARDS: Hazard[] = ['tornado', 'extreme-wind', 'shelter-in-pla
 const SAYS_TO_SHELTER = /now is the time to shelter|remain sheltered|do not venture outside/i;
 
 function callOf(alert: WarningAlert): ShelterCall | undefined {
-  const { event, hazard, level, senderName } = alert;
+  const { event, hazard, level, senderName, isPartOfTown } = alert;
   const isBrief = TAKE_COVER_HAZARDS.includes(hazard) && (level === 'warning' || level === 'emergency');
   if (!isBrief && !isTropical(alert)) return undefined;
   const lines = actionsOf(alert)
     .map(({ text }) => text)
     .filter((line) => isBrief || SAYS_TO_SHELTER.test(line));
   if (!isBrief && !lines.length) return undefined;
-  return { event, senderName, lines, isBrief, until: alert.untilFurtherNotice ? null : alert.expires };
+  return {
+    event,
+    senderName,
+    lines,
+    isBrief,
+    isPartOfTown,
+    until: alert.untilFurtherNotice ? null : alert.expires,
+  };
 }
 
 // A bulletin runs to pages, and every point under it asks the same question.
@@ -30,7 +37,11 @@ function rememberedCallOf(alert: WarningAlert): ShelterCall | undefined {
 /** Warnings that share a text count once. */
 export const distinctCalls = (calls: ShelterCall[]): ShelterCall[] =>
   calls.filter(
-    (call, index) => calls.findIndex(({ lines }) => String(lines) === String(call.lines)) === index,
+    (call, index) =>
+      calls.findIndex(
+        ({ lines, isPartOfTown }) =>
+          String(lines) === String(call.lines) && isPartOfTown === call.isPartOfTown,
+      ) === index,
   );
 
 /** What the alerts at a point say about sheltering now, most urgent first. */

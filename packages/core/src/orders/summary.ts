@@ -1,6 +1,7 @@
 // An order in short, for lists and for clients that do not read its directives.
-import type { Step } from './fold.ts';
+import { historyOf, standingOrders, type Step } from './fold.ts';
 import type { Directive, Order } from './order.ts';
+import { isSameGroup } from './standing.ts';
 
 /** The one action of all its directives. Undefined if they differ, or if one is in doubt. */
 export function kindOf({ directives }: Order): Directive['action'] | undefined {
@@ -22,4 +23,18 @@ export function endedBy(order: Order, history: readonly Step[]): string[] {
     ({ directive }) => !after.some((standing) => standing.directive === directive),
   );
   return [...new Set(ended.flatMap((standing) => [standing.order.id, standing.since]))];
+}
+
+/** The ids of the orders of which nothing is left. One that a later message only repeats is not among them. */
+export function endedAmong(orders: readonly Order[], now: number): string[] {
+  const counties = [...new Set(orders.flatMap((order) => order.counties))];
+  const goingOn = counties.flatMap((county) => {
+    const standing = standingOrders(county, orders, now);
+    const everStood = historyOf(county, orders).flatMap((step) => step.standing);
+    return everStood.filter((was) =>
+      standing.some((is) => is.since === was.since && isSameGroup(is.directive, was.directive)),
+    );
+  });
+  const ordering = orders.filter(({ directives }) => directives.some(({ action }) => action !== 'lift'));
+  return ordering.filter((order) => !goingOn.some((was) => was.order === order)).map(({ id }) => id);
 }

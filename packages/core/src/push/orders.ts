@@ -22,11 +22,25 @@ export interface OrderNews {
   since: string;
 }
 
-function newsOfLeaving(answer: OrderAnswer, asMobileHome: () => OrderAnswer): OrderNews[] {
+/** Whether the home was itself under an order when that one came. Others' orders are no news to a home that is freed. */
+function wasOrderedAt(since: string, orders: readonly Order[], home: Residence): boolean {
+  const { issuedAt } = orders.find(({ id }) => id === since)!;
+  const soFar = orders.filter((order) => order.issuedAt <= issuedAt);
+  return orderAt(soFar, home, Date.parse(issuedAt)).result !== 'elsewhere';
+}
+
+function newsOfLeaving(
+  answer: OrderAnswer,
+  orders: readonly Order[],
+  home: Residence,
+  now: number,
+): OrderNews[] {
   const { result, decidedBy, alsoOrdered } = answer;
+  if (result === 'none_known') return [];
   if (result !== 'unclear' && alsoOrdered.includes('mobile'))
-    return [{ rank: 'unclear', since: asMobileHome().decidedBy!.since }];
-  return result === 'none_known' ? [] : [{ rank: result, since: decidedBy!.since }];
+    return [{ rank: 'unclear', since: orderAt(orders, { ...home, kind: 'mobile' }, now).decidedBy!.since }];
+  const { since } = decidedBy!;
+  return result === 'elsewhere' && wasOrderedAt(since, orders, home) ? [] : [{ rank: result, since }];
 }
 
 /** Gravest first. An order for mobile homes sounds wherever the kind of home is not known. */
@@ -36,7 +50,7 @@ export function orderNews(orders: readonly Order[], home: Residence, now: number
   const ofShelter: OrderNews[] = shelter
     ? [{ rank: shelter.isCertain ? 'shelter' : 'may-shelter', since: shelter.standing.since }]
     : [];
-  const ofLeaving = newsOfLeaving(answer, () => orderAt(orders, { ...home, kind: 'mobile' }, now));
+  const ofLeaving = newsOfLeaving(answer, orders, home, now);
   return [...ofShelter, ...ofLeaving].sort((a, b) => ORDER_RANKS[b.rank].threat - ORDER_RANKS[a.rank].threat);
 }
 

@@ -19,6 +19,7 @@ export const AlertBrief = WarningAlert.pick({
   expires: true,
   untilFurtherNotice: true,
   areaDesc: true,
+  isPartOfTown: true,
 });
 export type AlertBrief = z.infer<typeof AlertBrief>;
 

@@ -59,7 +59,9 @@ export function findingsOf(facts: Facts, { isGeneralArea, household }: Asker, no
   const home = residenceOf(facts, isGeneralArea, household.home);
   const order = orderAt(facts.orders, home, now);
   const isUnread = order.result === 'none_known' && (sources.orders !== 'fresh' || !isCovered);
-  const shelterCalls = facts.shelterCalls.filter(({ until }) => !isPast(until, now));
+  // A home that happens to stand at a town's centre is not the town.
+  const isHere = ({ isPartOfTown }: { isPartOfTown?: boolean }): boolean => isGeneralArea || !isPartOfTown;
+  const shelterCalls = facts.shelterCalls.filter((call) => isHere(call) && !isPast(call.until, now));
   const mustShelter = shelterCalls.length > 0 || order.shelter?.isCertain === true;
   const areWindsHere = mayBeBlowing(facts, now) || shelterCalls.some(({ isBrief }) => !isBrief);
   const isTooLateToDrive = mustShelter || areWindsHere;
@@ -73,7 +75,7 @@ export function findingsOf(facts: Facts, { isGeneralArea, household }: Asker, no
     surge,
     order: isUnread ? { ...order, result: 'unknown' } : order,
     orders: currentOrders(facts.orders, home.counties, order, now),
-    alerts: facts.alerts.filter((alert) => !isOver(alert, now)),
+    alerts: facts.alerts.filter((alert) => isHere(alert) && !isOver(alert, now)),
     shelterCalls,
     storm,
     areWindsHere,

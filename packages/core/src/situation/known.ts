@@ -12,7 +12,7 @@ export const REASSURES_FOR_MS = 30 * MINUTE;
 
 /** An order's message is an alert too, and goes to its whole county. Only its reading says whom it is for. */
 export function besideOrders(all: readonly WarningAlert[], orders: readonly Order[]): WarningAlert[] {
-  return all.filter((alert) => !orders.some(({ eventKey }) => eventKey === alert.eventKey));
+  return all.filter((alert) => !alert.isOrder || !orders.some(({ eventKey }) => eventKey === alert.eventKey));
 }
 
 /** For a place that no report has reached. */

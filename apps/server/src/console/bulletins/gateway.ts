@@ -1,26 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { isUnderWay } from '@storm/core/console/desk';
 import { polygonThrough } from '@storm/core/console/target';
-import { boundsAround, boundsOf, type Area, type Bounds } from '@storm/core/geo/geometry';
 import { COUNTIES } from '@storm/florida/counties';
-import { countyAt, outlineOf } from '@storm/florida/county-outlines';
+import { boundsWithCoast, countyAt, outlineOf } from '@storm/florida/county-outlines';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
 import { HttpError } from '../../http/errors.ts';
 import type { Composer, Coverage, Push, SendNotice } from '../../push/index.ts';
 import type { StaffBoard } from '../records.ts';
-import { inEachLanguage, type PlannedPush } from './plan.ts';
+import { inEachLanguage, isOurs, type PlannedPush } from './plan.ts';
 
 type About = Pick<PlannedPush, 'wordings' | 'audience'>;
-
-/** Wider than the reach that `countyAt` gives a county over the water. */
-const COAST_KM = 15;
-
-function boundsWithCoast(outline: Area): Bounds {
-  const [west, south, east, north] = boundsOf(outline);
-  const low = boundsAround({ lat: south, lon: west }, COAST_KM);
-  const high = boundsAround({ lat: north, lon: east }, COAST_KM);
-  return [low[0], low[1], high[2], high[3]];
-}
 
 function coverageOf(audience: About['audience']): Coverage {
   if (audience.kind === 'earlier-recipients') return {};
@@ -33,7 +22,7 @@ function coverageOf(audience: About['audience']): Coverage {
   // Outlines follow the land, and would leave out the beaches, bridges and keys that need it most.
   return {
     inside,
-    nearby: { boxes: inside.map(boundsWithCoast), covers: (point) => counties.includes(countyAt(point)!) },
+    nearby: { boxes: counties.map(boundsWithCoast), covers: (point) => counties.includes(countyAt(point)!) },
   };
 }
 
@@ -46,16 +35,12 @@ const COMPOSER: Composer<About> = {
 export class Gateway {
   readonly #push: Push;
   readonly #board: StaffBoard;
-  readonly #send: Record<PlannedPush['kind'], SendNotice<About>>;
+  readonly #send: SendNotice<About>;
 
   constructor(push: Push, board: StaffBoard) {
     this.#push = push;
     this.#board = board;
-    this.#send = {
-      'storm-center': push.define('storm-center', COMPOSER),
-      order: push.define('order', COMPOSER),
-      'order-lifted': push.define('order-lifted', COMPOSER),
-    };
+    this.#send = push.define('storm-center', COMPOSER);
   }
 
   async countPhones({ kind, audience, severity }: PlannedPush): Promise<number> {
@@ -71,7 +56,7 @@ export class Gateway {
     );
   }
 
-  async sendTest({ kind, severity, wordings, audience }: PlannedPush, phoneCode: string): Promise<void> {
+  async sendTest({ severity, wordings, audience }: PlannedPush, phoneCode: string): Promise<void> {
     if (!(await this.#push.knowsPhone(phoneCode))) {
       throw new HttpError(
         404,
@@ -84,7 +69,7 @@ export class Gateway {
       title: strings[language].test(wordings[language].title),
     }));
     const about = { wordings: marked, audience };
-    await this.#send[kind]({ id: randomUUID(), about, label: marked.en.title, severity, to: { phoneCode } });
+    await this.#send({ id: randomUUID(), about, label: marked.en.title, severity, to: { phoneCode } });
   }
 
   /**
@@ -93,21 +78,22 @@ export class Gateway {
    */
   async flush(): Promise<void> {
     for (const outgoing of this.#board.all('outgoing').sort((a, b) => a.position - b.position)) {
-      const { id, eventKey, kind, wordings, audience, subjectId, severity, expiresAt } = outgoing;
+      const { id, eventKey, wordings, audience, subjectId, severity, expiresAt } = outgoing;
       for (const superseded of outgoing.supersedes) await this.#push.stop(superseded);
-      await this.#send[kind]({
-        id,
-        eventKey,
-        about: { wordings, audience },
-        label: wordings.en.title,
-        subjectId,
-        severity,
-        expiresAt,
-        ...(audience.kind === 'earlier-recipients' && {
-          to: { recipientsOf: audience.of },
-          thread: audience.of,
-        }),
-      });
+      if (isOurs(outgoing))
+        await this.#send({
+          id,
+          eventKey,
+          about: { wordings, audience },
+          label: wordings.en.title,
+          subjectId,
+          severity,
+          expiresAt,
+          ...(audience.kind === 'earlier-recipients' && {
+            to: { recipientsOf: audience.of },
+            thread: audience.of,
+          }),
+        });
       await this.#board.change(() => ({ writes: [{ kind: 'outgoing', id, value: null }] }));
     }
   }

@@ -1,81 +1,162 @@
 import type { DraftOf } from '@storm/core/console/bulletin';
-import type { CountyOrder } from '@storm/core/console/order';
-import { namesZone } from '@storm/core/evac/orders';
+import type { Area } from '@storm/core/geo/geometry';
+import type { Directive } from '@storm/core/orders/order';
+import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
+import type { Standing } from '@storm/core/orders/standing';
+import { ORDER_RANKS } from '@storm/core/push/orders';
+import { nothingKnown } from '@storm/core/situation/known';
+import { situationOf } from '@storm/core/situation/situation';
 import { toInstant } from '@storm/core/time';
-import type { Alerts } from '../../alerts/index.ts';
+import type { County } from '@storm/florida/counties';
+import { outlineOf } from '@storm/florida/county-outlines';
+import { wordLift, wordOrder } from '@storm/strings/order-pushes';
+import { nameGroups } from '@storm/strings/order-wording';
+import { orderStrings } from '@storm/strings/orders';
 import type { Evac } from '../../evac/index.ts';
 import { HttpError } from '../../http/errors.ts';
-import { countyOrders } from '../county-orders.ts';
-import type { Records } from '../records.ts';
-import type { Gateway } from './gateway.ts';
-import type { Occasion, Plan } from './plan.ts';
-import { requireCounty } from './reach.ts';
-import { planZoneChange, zoneIdOf } from './zone-changes.ts';
+import type { Orders, StaffOrder } from '../../orders/index.ts';
+import { fromStaff, readInstructions } from '../../orders/staff.ts';
+import { inEachLanguage, type Occasion, type Plan, type PlannedPush } from './plan.ts';
+import { joinAreas, requireCounty } from './reach.ts';
 
-type Order = Records['order'];
-
-function standingOrder({ board }: Occasion, countyFips: string, zone: string): Order | undefined {
-  const order = board.get('order', zoneIdOf({ countyFips, zone }));
-  return order?.liftedAt === null ? order : undefined;
+interface Subjects {
+  evac: Evac;
+  orders: Orders;
 }
 
-/** A wrong match would keep a new order from people, so the county's message must name every zone. */
-function requireSame({ sameAs, zones }: DraftOf<'order'>, sent: CountyOrder[]): void {
-  const refuse = (why: string): HttpError => new HttpError(409, 'not_the_same', `${why} Send this as new.`);
-  const original = sent.find(({ eventKey }) => eventKey === sameAs);
-  if (!original) throw refuse('That message of the county is no longer in effect.');
-  const added = zones.find((zone) => !namesZone(original, zone));
-  if (added) throw refuse(`The county's message does not name zone ${added}.`);
+/** Stands for the name of the reader's place in a preview. */
+const ANY_PLACE = 'Home';
+
+/** After all that the county has said, even if the county's clock runs ahead of ours. */
+function issuedAfter({ orders }: Subjects, { name }: County, now: number): string {
+  const latest = orders.all().find(({ counties }) => counties.includes(name));
+  return toInstant(Math.max(now, latest ? Date.parse(latest.issuedAt) + 1 : now));
 }
 
-/** Zones already under the same order are left alone, so widening one notifies only the added zones. */
+async function outlinesOf(
+  { evac }: Subjects,
+  county: County,
+  zones: string[],
+): Promise<Record<string, Area>> {
+  const outlines: Record<string, Area> = {};
+  for (const zone of zones) {
+    const area = await evac.zoneArea(county.fips, [zone]);
+    if (area) outlines[zone] = area;
+  }
+  return outlines;
+}
+
+function planEntry(
+  entry: StaffOrder,
+  { author }: Occasion,
+  title: string,
+  area: Area,
+  preview: Pick<PlannedPush, 'kind' | 'severity' | 'wordings' | 'audience'>,
+): Plan {
+  const { id, directives, countyFips, issuedAt } = entry;
+  const areaDesc = [`${requireCounty(countyFips).name} County`, nameGroups(directives, 'en')]
+    .filter(Boolean)
+    .join(', ');
+  return {
+    summary: `${title}: ${areaDesc}`,
+    reach: { area, areaDesc, isStatewide: false },
+    writes: [
+      { kind: 'entry', id, value: { ...entry, author }, keepUntil: Date.parse(issuedAt) + ORDERS_KEPT_MS },
+    ],
+    pushes: [{ ...preview, id, subjectId: id, supersedes: [] }],
+  };
+}
+
+/** Phones are told only what is news to them, so an order that the county has sent itself does not sound twice. */
 export async function planOrder(
   draft: DraftOf<'order'>,
   occasion: Occasion,
-  { alerts, evac, gateway }: { alerts: Alerts; evac: Evac; gateway: Gateway },
+  subjects: Subjects,
 ): Promise<Plan> {
-  const { countyFips, level, text, sameAs } = draft;
-  const { id: orderId, author, now } = occasion;
-  const county = requireCounty(countyFips);
-  if (sameAs) requireSame(draft, countyOrders(alerts, countyFips));
-  const orders: Order[] = [];
-  for (const zone of new Set(draft.zones)) {
-    const standing = standingOrder(occasion, countyFips, zone);
-    if (standing?.level === level && standing.text === text) continue;
-    const area = standing?.area ?? (await evac.zoneArea(countyFips, [zone]));
-    if (!area)
-      throw new HttpError(400, 'invalid_request', `zones: ${county.name} County has no zone ${zone}.`);
-    orders.push({
-      orderId,
-      countyFips,
-      zone,
-      level,
-      text,
-      author,
-      issuedAt: toInstant(now),
-      liftedAt: null,
-      area,
-      push: { id: orderId, eventKey: sameAs || `staff-order:${orderId}` },
-      ...(sameAs && { sameAs }),
-    });
-  }
-  if (orders.length === 0) throw new HttpError(409, 'no_change', 'These zones are under this order already.');
+  const { countyFips, level, text } = draft;
+  const { id, now } = occasion;
+  const [county, zones] = [requireCounty(countyFips), [...new Set(draft.zones)]];
+  const outlines = await outlinesOf(subjects, county, zones);
+  const unknown = zones.find((zone) => !Object.hasOwn(outlines, zone));
+  if (unknown)
+    throw new HttpError(400, 'invalid_request', `zones: ${county.name} County has no zone ${unknown}.`);
 
-  const plan = await planZoneChange(orders, occasion, gateway);
-  if (sameAs) plan.reach.areaDesc += ", without phones that got the county's message";
-  return plan;
+  const standing = subjects.orders.standingIn(county.name);
+  const standingFor = (zone: string): Standing[] =>
+    standing.filter(({ directive }) => directive.zone === zone);
+  const isEntered = (zone: string): boolean =>
+    standingFor(zone).some(({ directive, order }) => directive.action === level && order.text === text);
+  if (zones.every(isEntered))
+    throw new HttpError(409, 'no_change', 'These zones are under this order already.');
+
+  const issuedAt = issuedAfter(subjects, county, now);
+  const { deadline, homes } = readInstructions(text, county, issuedAt);
+  const ordered = [...zones.map((zone) => ({ zone })), ...homes.map((home) => ({ home }))];
+  // Staff can lower their own order. The county's may be newer than what they are relaying.
+  function isOursToLower(zone: string): boolean {
+    const mandatory = standingFor(zone).filter(({ directive }) => directive.action === 'mandatory');
+    return mandatory.length > 0 && mandatory.every(({ since }) => occasion.board.get('entry', since));
+  }
+  const stepsDown = zones
+    .filter((zone) => level === 'voluntary' && isOursToLower(zone))
+    .map((zone): Directive => ({ action: 'lift', zone, ends: 'mandatory' }));
+  const directives = [...stepsDown, ...ordered.map((group) => ({ ...group, action: level, deadline }))];
+  const entry = { id, countyFips, directives, text, issuedAt, outlines };
+
+  const facts = {
+    ...nothingKnown(county, county.name),
+    zone: { result: 'in', zoneLetter: zones[0]! } as const,
+    orders: [fromStaff(entry)],
+  };
+  const situation = situationOf(facts, { isGeneralArea: false, household: { home: 'house' } }, now);
+  const { titles } = orderStrings.en;
+  return planEntry(
+    entry,
+    occasion,
+    stepsDown.length ? 'Lowered to a voluntary evacuation' : titles[level],
+    joinAreas(Object.values(outlines)),
+    {
+      kind: 'order',
+      severity: ORDER_RANKS[level].severity,
+      wordings: inEachLanguage((language) =>
+        wordOrder(situation, level, ANY_PLACE, { language, timeZone: county.timeZone, now }),
+      ),
+      audience: { kind: 'counties', counties: [countyFips] },
+    },
+  );
 }
 
-export function planLifting(
-  { countyFips, zones }: DraftOf<'lifting'>,
+/** Of the county's own orders as well as of staff's. */
+export async function planLifting(
+  draft: DraftOf<'lifting'>,
   occasion: Occasion,
-  gateway: Gateway,
+  subjects: Subjects,
 ): Promise<Plan> {
+  const { countyFips, everything } = draft;
   const { id, now } = occasion;
-  const orders = [...new Set(zones)].map((zone): Order => {
-    const order = standingOrder(occasion, countyFips, zone);
-    if (!order) throw new HttpError(409, 'no_order', `Zone ${zone} has no order to lift.`);
-    return { ...order, liftedAt: toInstant(now), push: { id, eventKey: id } };
+  const [county, zones] = [requireCounty(countyFips), everything ? [] : [...new Set(draft.zones)]];
+  const standing = subjects.orders.standingIn(county.name);
+  const free = zones.find((zone) => !standing.some(({ directive }) => directive.zone === zone));
+  if (free || !standing.length)
+    throw new HttpError(
+      409,
+      'no_order',
+      `${free ? `Zone ${free}` : `${county.name} County`} has no order to lift.`,
+    );
+
+  const directives = (everything ? [{}] : zones.map((zone) => ({ zone }))).map((group): Directive => ({
+    ...group,
+    action: 'lift',
+  }));
+  const entry = { id, countyFips, directives, text: '', issuedAt: issuedAfter(subjects, county, now) };
+  const outlines = Object.values(await outlinesOf(subjects, county, zones));
+  const area = outlines.length ? joinAreas(outlines) : outlineOf(county);
+  return planEntry(entry, occasion, orderStrings.en.lifted, area, {
+    kind: 'order-lifted',
+    severity: 'severe',
+    wordings: inEachLanguage((language) =>
+      wordLift(fromStaff(entry), 'mandatory', ANY_PLACE, { language, now }),
+    ),
+    audience: { kind: 'zones', area },
   });
-  return planZoneChange(orders, occasion, gateway);
 }

@@ -1,4 +1,3 @@
-import type { STAFF_PUSH_KINDS } from '@storm/core/console/desk';
 import type { Target } from '@storm/core/console/target';
 import type { Area } from '@storm/core/geo/geometry';
 import { Language } from '@storm/core/language';
@@ -12,7 +11,7 @@ export interface PlannedPush {
   id: string;
   /** Pushes with the same key reach a phone once. */
   eventKey?: string;
-  kind: (typeof STAFF_PUSH_KINDS)[number];
+  kind: 'storm-center' | 'order' | 'order-lifted';
   severity: Severity;
   wordings: Record<Language, Wording>;
   /** What a tap opens. */
@@ -23,6 +22,9 @@ export interface PlannedPush {
   /** Earlier pushes whose words this one makes wrong. What is left of them is dropped first. */
   supersedes: string[];
 }
+
+/** The console only previews the push of an order, which goes out in words for each place as a county's does. */
+export const isOurs = ({ kind }: PlannedPush): boolean => kind === 'storm-center';
 
 /** What releasing a draft does. The review shows the same plan that the release then carries out. */
 export interface Plan {

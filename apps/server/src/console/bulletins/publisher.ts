@@ -5,17 +5,17 @@ import { toneOfKind } from '@storm/core/push/kinds';
 import { finishWording } from '@storm/core/push/message';
 import type { Mode } from '@storm/core/server-info';
 import { DAY, toInstant } from '@storm/core/time';
-import type { Alerts } from '../../alerts/index.ts';
 import type { Clock } from '../../clock.ts';
 import type { Evac } from '../../evac/index.ts';
 import { HttpError } from '../../http/errors.ts';
+import type { Orders } from '../../orders/index.ts';
 import type { Change, Write } from '../board.ts';
 import type { Clips } from '../clips.ts';
 import type { Records, StaffBoard } from '../records.ts';
 import type { Gateway } from './gateway.ts';
 import { planLifting, planOrder } from './plan-orders.ts';
 import { planCorrection, planRetraction, planUpdate } from './plan-updates.ts';
-import { inEachLanguage, type Plan } from './plan.ts';
+import { inEachLanguage, isOurs, type Plan } from './plan.ts';
 
 type Person = Bulletin['author'];
 type GuardedPlan = Plan & Pick<Review, 'phrase' | 'needsApprover'>;
@@ -24,7 +24,7 @@ interface Parts {
   board: StaffBoard;
   gateway: Gateway;
   clips: Clips;
-  alerts: Alerts;
+  orders: Orders;
   evac: Evac;
   clock: Clock;
   mode: Mode;
@@ -150,7 +150,7 @@ export class Publisher {
   }
 
   #planByKind(draft: Draft, author: Person, id: string): Plan | Promise<Plan> {
-    const { board, clock, alerts, evac, gateway } = this.#parts;
+    const { board, clock, orders, evac, gateway } = this.#parts;
     const occasion = { board, id, author: author.name, now: clock.now() };
     switch (draft.kind) {
       case 'update':
@@ -160,15 +160,15 @@ export class Publisher {
       case 'retraction':
         return planRetraction(draft, occasion);
       case 'order':
-        return planOrder(draft, occasion, { alerts, evac, gateway });
+        return planOrder(draft, occasion, { evac, orders });
       case 'lifting':
-        return planLifting(draft, occasion, gateway);
+        return planLifting(draft, occasion, { evac, orders });
     }
   }
 
   #release(bulletin: Bulletin, { writes, pushes }: Plan): Write<Records>[] {
     const next = 1 + Math.max(0, ...this.#parts.board.all('outgoing').map(({ position }) => position));
-    const queued = pushes.map((push, index): Write<Records> => ({
+    const queued = pushes.filter(isOurs).map((push, index): Write<Records> => ({
       kind: 'outgoing',
       id: push.id,
       value: { ...push, position: next + index },

@@ -18,6 +18,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Who is signed in. Only the console's routes have it. */
     account?: AccountRow;
+    /** The store's secret for CSRF tokens. It is read on first use, so that a process can start without it. */
+    csrfKey?: string;
   }
   interface FastifyContextConfig {
     /** Every other route of the console needs a session. */
@@ -33,6 +35,9 @@ export const sessionTokenOf = (request: FastifyRequest): string => request.cooki
 /** The person behind a request to a route that needs a session. */
 export const accountOf = (request: FastifyRequest): AccountRow => request.account!;
 
+const csrfUserOf = ({ csrfKey }: FastifyRequest, sessionToken: string): string =>
+  `${csrfKey!} ${sessionToken}`;
+
 /** Puts every route of `api` behind a session and, unless it only reads, a CSRF token bound to that session. */
 export async function guard(api: Api, db: Db, { store, settings }: Context): Promise<void> {
   const cookieOpts: CookieSerializeOptions = {
@@ -45,12 +50,16 @@ export async function guard(api: Api, db: Db, { store, settings }: Context): Pro
   await api.register(csrfProtection, {
     cookieKey: 'storm_csrf',
     cookieOpts,
-    getUserInfo: sessionTokenOf,
-    csrfOpts: { hmacKey: await store.fact('console-csrf-key', () => randomBytes(32).toString('hex')) },
+    getUserInfo: (request) => csrfUserOf(request, sessionTokenOf(request)),
+    // Only a label: the secret is in the user info, which the token signs.
+    csrfOpts: { hmacKey: 'console-csrf' },
   });
   api.decorateRequest('account');
+  api.decorateRequest('csrfKey');
+  let csrfKey: string | undefined;
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
+    request.csrfKey = csrfKey ??= await store.fact('console-csrf-key', () => randomBytes(32).toString('hex'));
     request.account = await holderOf(db, 'session', sessionTokenOf(request));
     if (!request.account && !request.routeOptions.config.beforeSignIn) {
       throw new HttpError(401, 'signed_out', 'Sign in first.');
@@ -62,7 +71,10 @@ export async function guard(api: Api, db: Db, { store, settings }: Context): Pro
 }
 
 function sessionFor(reply: FastifyReply, account: AccountRow | undefined, token: string): Session {
-  return { staff: account ? toStaff(account) : null, csrfToken: reply.generateCsrf({ userInfo: token }) };
+  return {
+    staff: account ? toStaff(account) : null,
+    csrfToken: reply.generateCsrf({ userInfo: csrfUserOf(reply.request, token) }),
+  };
 }
 
 export function serveSessions(api: Api, db: Db, attempt: Attempt): void {

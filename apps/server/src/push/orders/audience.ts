@@ -1,25 +1,12 @@
 // Which places an order's message is news to.
 import { containsIndexed } from '@storm/core/geo/banded-area';
-import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import type { HomeKind } from '@storm/core/places/household';
 import { orderNews, type OrderNews } from '@storm/core/push/orders';
 import { residenceOf } from '@storm/core/situation/findings';
-import { countyNamed } from '@storm/florida/counties';
-import { outlineOf } from '@storm/florida/county-outlines';
 import { townAt } from '@storm/florida/town-areas';
 import type { Evac } from '../../evac/index.ts';
-
-/** Wider than the reach that a county has over the water. */
-const COAST_KM = 15;
-
-export function boxAroundCounty(name: string): Bounds {
-  const [west, south, east, north] = boundsOf(outlineOf(countyNamed(name)!));
-  const low = boundsAround({ lat: south, lon: west }, COAST_KM);
-  const high = boundsAround({ lat: north, lon: east }, COAST_KM);
-  return [low[0], low[1], high[2], high[3]];
-}
 
 /** The server knows a saved city by its point. */
 export const isSavedCity = (point: LatLon): boolean => townAt(point) !== undefined;

@@ -4,6 +4,7 @@ import type { Wording } from '@storm/core/push/message';
 import { isBinding, type OrderNews } from '@storm/core/push/orders';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import { countyNamed } from '@storm/florida/counties';
+import { boundsWithCoast } from '@storm/florida/county-outlines';
 import type { Reader } from '@storm/strings/format';
 import { wordLift, wordOrder } from '@storm/strings/order-pushes';
 import pLimit from 'p-limit';
@@ -15,7 +16,7 @@ import type { Machinery } from '../machinery.ts';
 import type { Look } from '../matching/rechecks.ts';
 import type { NamedPlace } from '../notice.ts';
 import { announcements } from './announcements.ts';
-import { boxAroundCounty, isSavedCity, newsOf, type NewsAt } from './audience.ts';
+import { isSavedCity, newsOf, type NewsAt } from './audience.ts';
 import { catchUpOnOrders } from './catch-up.ts';
 import type { About, AboutLift } from './drafts.ts';
 
@@ -61,7 +62,15 @@ export function pushOrders(machinery: Machinery, { orders, evac, situations }: O
     return isStillBound ? undefined : newsBefore.get(liftId)!(point, home ?? undefined).find(isBinding);
   }
 
+  /** Any process may send a push, a moment before it has heard of the order. Throwing has the push tried again. */
+  function requireOrder(id: string): Order {
+    const order = orders.all().find((each) => each.id === id);
+    if (!order) throw new Error('this process has not heard of the order');
+    return order;
+  }
+
   function wordOrderAt(about: About, place: NamedPlace, reader: Reader): Wording | undefined {
+    if (about.since) requireOrder(about.since);
     if (!isNewsAt(place, about)) return undefined;
     const household = { home: about.home ?? undefined };
     return wordOrder(
@@ -78,7 +87,12 @@ export function pushOrders(machinery: Machinery, { orders, evac, situations }: O
     locate({ parts }) {
       const about = parts[0]!.about as About;
       return [
-        { nearby: { boxes: about.counties.map(boxAroundCounty), covers: (point) => isNewsAt(point, about) } },
+        {
+          nearby: {
+            boxes: about.counties.map((name) => boundsWithCoast(countyNamed(name)!)),
+            covers: (point) => isNewsAt(point, about),
+          },
+        },
       ];
     },
     word: wordOrderAt,
@@ -88,9 +102,8 @@ export function pushOrders(machinery: Machinery, { orders, evac, situations }: O
     locate: () => [],
     choose: ({ parts }, told) => told.find((place) => liftedAt(place, parts[0]!.about as AboutLift)),
     word(about: AboutLift, place, reader) {
-      const lifted = liftedAt(place, about);
-      const lift = orders.all().find(({ id }) => id === about.liftId);
-      return lifted && wordLift(lift!, lifted.rank, place.name, reader);
+      const [lift, lifted] = [requireOrder(about.liftId), liftedAt(place, about)];
+      return lifted && wordLift(lift, lifted.rank, place.name, reader);
     },
   });
 

@@ -1,0 +1,70 @@
+import { byNeed, StaffReading, type InboxItem } from '@storm/core/console/order';
+import { CountyFips } from '@storm/core/console/target';
+import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
+import { toInstant } from '@storm/core/time';
+import { describeReading } from '@storm/strings/order-wording';
+import { z } from 'zod';
+import type { Clock } from '../clock.ts';
+import type { Evac } from '../evac/index.ts';
+import type { Api } from '../http/api.ts';
+import { HttpError } from '../http/errors.ts';
+import type { Orders } from '../orders/index.ts';
+import type { StaffBoard } from './records.ts';
+import { accountOf } from './staff/sessions.ts';
+
+interface Subjects {
+  orders: Orders;
+  evac: Evac;
+}
+
+export function inboxOf(board: StaffBoard, { orders, evac }: Subjects): InboxItem[] {
+  const items = orders.received().map(({ message, order }): InboxItem => {
+    const reading = board.get('reading', message.id);
+    return {
+      order,
+      event: message.event,
+      countyFips: message.counties,
+      zones: [...new Set(message.counties.flatMap(evac.zonesOf))],
+      checked: reading ? { author: reading.author, at: reading.at } : null,
+    };
+  });
+  return items.sort(byNeed);
+}
+
+/** Each county message beside our reading of it, for staff to confirm or correct. */
+export function serveInbox(api: Api, board: StaffBoard, clock: Clock, subjects: Subjects): void {
+  const { evac } = subjects;
+  api.get('/inbox', async () => inboxOf(board, subjects));
+
+  api.put('/readings', { schema: { body: StaffReading } }, async (request, reply) => {
+    const { messageId: id, ...reading } = request.body;
+    const item = inboxOf(board, subjects).find(({ order }) => order.id === id);
+    if (!item) throw new HttpError(404, 'not_found', 'That message is no longer in the inbox.');
+    const { order, zones } = item;
+    const known = [...zones, ...order.directives.map(({ zone }) => zone)];
+    const stray = reading.directives.find(({ zone }) => zone && !known.includes(zone));
+    if (stray)
+      throw new HttpError(400, 'invalid_request', `directives: the county has no zone ${stray.zone}.`);
+
+    const { username, name } = accountOf(request);
+    const [was, is] = [describeReading(order), describeReading(reading)];
+    const value = { ...request.body, author: name, at: toInstant(clock.now()) };
+    await board.change(() => ({
+      writes: [{ kind: 'reading', id, value, keepUntil: Date.parse(order.issuedAt) + ORDERS_KEPT_MS }],
+      log: {
+        actor: username,
+        action: was === is ? 'Confirmed a reading' : 'Corrected a reading',
+        detail: `${order.sender}: ${is} (message ${id})`,
+      },
+    }));
+    return reply.code(204).send();
+  });
+
+  const byCounty = { schema: { params: z.object({ countyFips: CountyFips }) } };
+  api.get('/zones/:countyFips', byCounty, async ({ params }) => evac.zonesOf(params.countyFips));
+  api.get('/zone-outlines/:countyFips', byCounty, ({ params: { countyFips } }) =>
+    Promise.all(
+      evac.zonesOf(countyFips).map(async (zone) => ({ zone, area: await evac.zoneArea(countyFips, [zone]) })),
+    ),
+  );
+}
