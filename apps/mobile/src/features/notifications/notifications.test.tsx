@@ -1,4 +1,5 @@
 import { Registration } from '@storm/core/push/registration';
+import { fireEventAsync } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { phone } from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
@@ -56,7 +57,7 @@ const routesWith = (providers = ['expo']) => ({
 });
 
 const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }, PATIENTLY));
+  fireEventAsync.press(await screen.findByRole(role, { name }, PATIENTLY));
 const devicesCalls = ({ requests }, method = 'POST') =>
   requests.filter((request) => request.path === '/devices' && request.method === method);
 const expectRegistered = (server, record) =>

@@ -1,5 +1,6 @@
 import { LogManager } from '@maplibre/maplibre-react-native';
 import { HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { fireEventAsync } from '@testing-library/react-native';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { FRESH, NOW, openApp, refusal } from '../../../test/app.tsx';
 
@@ -20,7 +21,7 @@ async function openMap(frames, nowcast = [], routes = {}) {
   await openApp('/', {
     routes: { ...routes, '/radar': { frames, nowcast, site: null, workingSites: [], freshness: FRESH } },
   });
-  fireEvent(await screen.findByTestId('map-frame'), 'layout', {
+  await fireEventAsync(await screen.findByTestId('map-frame'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
   return screen.findByRole('slider', { name: 'Radar time' });
