@@ -111,7 +111,10 @@ export async function watchFeeds(context: Context): Promise<Feeds> {
   function localFreshness(): Freshness {
     const freshness = ipaws.freshness();
     // By a fast clock a message may be over before we have shown it.
-    return freshness.state === 'fresh' && clockAheadMs() > 0 ? { ...freshness, state: 'stale' } : freshness;
+    const isFast = clockAheadMs() > 0;
+    // Earlier messages and staff's orders are only in the database.
+    const isDoubtful = isFast || !context.store.isOpen;
+    return freshness.state === 'fresh' && isDoubtful ? { ...freshness, state: 'stale' } : freshness;
   }
 
   const upgradeAll = (entries: Entry[]): Entry[] => entries.map(upgraded);

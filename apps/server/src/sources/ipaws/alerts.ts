@@ -1,7 +1,8 @@
 import { DAY, HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { record, type Entry } from '../../alerts/ledger.ts';
+import { mergeLedgers } from '../../alerts/merge.ts';
 import { isUnplaced, type Unread } from '../../alerts/unread.ts';
-import type { Source } from '../source.ts';
+import type { Copies, Source } from '../source.ts';
 import type { IpawsFeed } from './feed.ts';
 
 export const IPAWS_RECENT = 'https://apps.fema.gov/IPAWSOPEN_EAS_SERVICE/rest/public/recent';
@@ -57,10 +58,22 @@ function stillUnread(before: IpawsAlerts['unread'], feed: IpawsFeed, now: number
   ].filter(({ until }) => now < until);
 }
 
+function merge({ isOwnNewer, storedReadAt, ...copies }: Copies<StoredIpaws>, others: Entry[]): IpawsAlerts {
+  const [stored, own] = [ipawsAlertsOf(copies.stored), ipawsAlertsOf(copies.own)];
+  const leavesGap = storedReadAt < (own.missingBefore ?? -Infinity);
+  return {
+    entries: mergeLedgers(stored.entries, own.entries, { isOwnNewer, others }),
+    carried: mergeLedgers(stored.carried, own.carried, { isOwnNewer, others }),
+    unread: [...stored.unread.filter(({ id }) => !own.unread.some((ours) => ours.id === id)), ...own.unread],
+    missingBefore: leavesGap ? own.missingBefore : stored.missingBefore,
+  };
+}
+
 export function ipawsSource({ address, read, lastReadAt, list }: Needs): Source<StoredIpaws> {
   return {
     id: 'ipaws',
     pollEveryMs: 2 * MINUTE,
+    merge: (copies) => merge(copies, list().entries),
     async poll({ upstream, previous, now, reject }) {
       const before = ipawsAlertsOf(previous);
       // By a fast clock we would ask for the future, and be told of nothing.

@@ -2,6 +2,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import type { Mode } from '@storm/core/server-info';
 import { HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { record, wentMissing, type Entry } from '../../alerts/ledger.ts';
+import { mergeLedgers } from '../../alerts/merge.ts';
 import { notListed } from '../../alerts/supersede.ts';
 import type { Unread } from '../../alerts/unread.ts';
 import type { IpawsAlerts } from '../ipaws/alerts.ts';
@@ -33,6 +34,10 @@ export function nwsAlertSource({ read, ipaws, lastReadAt, mode }: Needs): Source
   return {
     id: 'nws-alerts',
     pollEveryMs: 30 * SECOND,
+    merge: ({ stored, own, isOwnNewer }) => ({
+      ...(isOwnNewer ? own : stored),
+      entries: mergeLedgers(stored.entries, own.entries, { isOwnNewer, others: ipaws().entries }),
+    }),
     async poll({ upstream, previous, now, reject, publish }) {
       const download = async (path: string) => read(await upstream.bytes(NWS_API + path, LIMITS));
       const list = await download('/alerts/active?status=actual');
