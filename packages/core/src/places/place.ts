@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LatLon } from '../geo/point.ts';
 import { Instant } from '../time.ts';
+import { Household } from './household.ts';
 
 export const MOST_SAVED_LOCATIONS = 10;
 
@@ -25,6 +26,8 @@ export const SavedLocation = Fix.extend({
   timeZone: z.string(),
   /** It stays on the phone, which is why it is not the name: names go to the server, for pushes. */
   streetAddress: z.string().optional(),
+  /** It stays on the phone too, but for the kind of home. */
+  household: Household.optional(),
   isCurrentGps: z.boolean(),
   isActive: z.boolean(),
   createdAt: Instant,
