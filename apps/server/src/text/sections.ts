@@ -92,6 +92,7 @@ function alertsRemark({ situation, alerts, alertsArePartial }: PlaceStatus, lang
 function alertsSection(status: PlaceStatus, reader: Reader, detail: Detail): Html {
   const { alerts, alertsFreshness } = status;
   const { language } = reader;
+  const t = textPageStrings[language];
   const more = alerts.length - detail.mostAlerts;
   const shown = alerts.slice(0, detail.mostAlerts);
   // A hurricane warning and a surge warning come with the same lines.
@@ -101,10 +102,12 @@ function alertsSection(status: PlaceStatus, reader: Reader, detail: Detail): Htm
     ${shown.map(
       (alert, index) =>
         html`<h3>${short(eventName(alert, language))}</h3>
-          <p>${eventPeriod(alert, reader)}. ${whatToDo(alert, language)}</p>
+          <p>
+            ${sentences(alert.isPartOfTown && t.partOfTown, eventPeriod(alert, reader), whatToDo(alert, language))}
+          </p>
           ${actions.indexOf(actions[index]!) === index && quote(actions[index]!, 'en', detail.quoteCharacters, reader)}`,
     )}
-    ${more > 0 && html`<p>${textPageStrings[language].moreAlerts(more)}</p>`}`;
+    ${more > 0 && html`<p>${t.moreAlerts(more)}</p>`}`;
 }
 
 /** When the winds come and go. It sets no deadline: the page has one, in its answer. */

@@ -31,6 +31,11 @@ test('on Milton a page has the warnings, storm, zone, shelters and frequency, an
   expect(await pin('lat=27.46637&lon=-82.68415')).toContain('<b>Zone A.</b>');
   expect(await pin('lat=27.4660&lon=-82.68401')).toContain('<b>Not in a zone.</b>');
 
+  expect((await server.get('/text?q=Wellington')).body).toMatch(
+    /<h3>Tornado Warning<\/h3>\s*<p>\s*Covers part of this town\./,
+  );
+  expect(await pin('lat=25.279&lon=-79.095')).toContain('None of our sources covers this place');
+
   let largest = 0;
   for (const { lat, lon } of TOWNS.filter((_, index) => index % 5 === 0)) {
     for (const lang of ['en', 'es', 'ht']) {
