@@ -12,6 +12,7 @@ import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';
 import { formatWhen, type Reader } from '@storm/strings/format';
 import { radioStrings } from '@storm/strings/radio';
 import { shellStrings } from '@storm/strings/shell';
+import { situationStrings } from '@storm/strings/situation';
 import { phraseSituation, type PhrasedSituation } from '@storm/strings/situation-wording';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import {
@@ -82,8 +83,9 @@ function evacuationSection(
     ${facts.map(({ label, value, details }) => html`<p>${label}: <b>${value}.</b> ${sentences(...details)}</p>`)}`;
 }
 
-function alertsRemark({ situation, alerts, alertsArePartial }: PlaceStatus, language: Language): Content {
-  if (alertsArePartial) return alertStrings[language].partial;
+function alertsRemark({ situation, alerts }: PlaceStatus, language: Language): Content {
+  if (situation.unchecked.includes('alerts'))
+    return html`<b>${situationStrings[language].couldNotCheck.alerts}</b>`;
   if (situation.unchecked.includes('orders')) return html`<b>${alertStrings[language].localUnchecked}.</b>`;
   // Beside an order, "no watch or warning" would read as a reason to stay.
   return !alerts.length && !situation.orders.length && textPageStrings[language].noAlerts;

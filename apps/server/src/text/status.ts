@@ -23,7 +23,6 @@ export interface PlaceStatus {
   situation: Situation;
   /** The situation's alerts with their words. Orders are not among them: only their reading says whom they are for. */
   alerts: WarningAlert[];
-  alertsArePartial: boolean;
   alertsFreshness: Freshness;
   storms: Storm[];
   stormsFreshness: Freshness;
@@ -40,7 +39,6 @@ export function statusAt(
   return {
     situation,
     alerts: alerts.at(point).filter(({ id }) => situation.alerts.some((brief) => brief.id === id)),
-    alertsArePartial: alerts.isPartialAt(point),
     alertsFreshness: alerts.freshness(),
     storms: storms.at(point).filter(({ basin }) => basin === 'atlantic'),
     stormsFreshness: storms.freshness(),

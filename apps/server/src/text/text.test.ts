@@ -43,6 +43,18 @@ describe('what could not be checked', () => {
     expect((await server.get(TAMPA)).body).toMatch(ALL_CLEAR);
   });
 
+  test('nor is a list with a record for the county that could not be read', async () => {
+    const server = await alertServer();
+    await server.ipaws();
+    await server.list([
+      feature({ zones: ['FLC105'], geocode: { UGC: ['FLC105'] } }),
+      feature({ event: null }),
+    ]);
+    const { body } = await server.get(TAMPA);
+    expect(body).toContain('Could not check for warnings');
+    expect(body).not.toMatch(ALL_CLEAR);
+  });
+
   test('nor is it in the Bahamas, or in a state whose outlines are missing', async () => {
     const server = await alertServer();
     await server.ipaws();
@@ -51,7 +63,7 @@ describe('what could not be checked', () => {
       await server.get('/text?lat=33.75&lon=-84.39'),
       await server.get('/text?lat=25.279&lon=-79.095'),
     ];
-    expect(georgia.body).toContain('still loading');
+    expect(georgia.body).toContain('Could not check for warnings');
     expect(bahamas.body).toContain('None of our sources covers this place');
     expect(georgia.body + bahamas.body).not.toMatch(ALL_CLEAR);
   });
