@@ -1,6 +1,7 @@
 import { MINUTE } from '@storm/core/time';
 import { expect, test, vi } from 'vitest';
 import { testMirror } from '../../test/mirror.ts';
+import { nwsAlert } from '../../test/nws-alert.ts';
 import { testServer } from '../../test/server.ts';
 
 // Away from the line that throws, because Rollbar quotes the code around it.
@@ -58,7 +59,12 @@ test('the canary crosses the pipeline, and fails when the database does', async 
   await server.jobs.run('call-operator');
   expect(await server.json('/health')).toMatchObject({ status: 'failing', canary: { ok: false } });
   expect(posted('pager.example')).toMatchObject([
-    { problems: ['The canary alert did not get through the push pipeline.'] },
+    {
+      problems: [
+        expect.stringMatching(/^The database is unavailable/),
+        'The canary alert did not get through the push pipeline.',
+      ],
+    },
   ]);
 });
 
@@ -69,6 +75,18 @@ test('refused requests show in /health and /metrics, and a stranger cannot make 
     await api.inject({ url: '/info', remoteAddress: '192.0.2.1' });
   expect(await json('/health')).toMatchObject({ status: 'ok', requests: { overLimit: 1 } });
   expect((await get('/metrics')).body).toMatch(/storm_refused_requests_total\{reason="overLimit".*\} 1\n/);
+});
+
+test('an alert that cannot be read is counted in /health, which then fails', async () => {
+  const { mirror, server } = await watched();
+  mirror.serve(ALERTS, { features: [nwsAlert('TO.W', server.clock.now()), { properties: 7 }] });
+  await server.sources.poll('nws-alerts');
+  expect(await server.json('/health')).toMatchObject({
+    status: 'failing',
+    problems: [expect.stringContaining('could not be read')],
+    unreadAlerts: 1,
+    sources: { 'nws-alerts': { unread: 1 } },
+  });
 });
 
 test('a server that reaches nothing says so, and points to the demo', async () => {

@@ -24,7 +24,11 @@ const Health = z.object({
     .describe('0 with none waiting, and null while the queue cannot be read'),
   mode: Mode,
   requests: RecentTraffic,
-  sources: z.record(z.string(), Freshness.extend({ problem: z.string().nullable() })),
+  unreadAlerts: z.number().describe('Records of the last polls that could not be read'),
+  sources: z.record(
+    z.string(),
+    Freshness.extend({ problem: z.string().nullable(), unread: z.number().optional() }),
+  ),
 });
 
 function registerMetrics({ api, metrics, sources, clock }: Context): void {
@@ -103,6 +107,7 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
   }));
   answerNow('/health', 'Whether warnings get through, and the freshness of every source', Health, () => {
     const problems = watchdog.problems();
+    const unread: Record<string, number> = uses.alerts.unread();
     const status = problems.length ? ('failing' as const) : ('ok' as const);
     return {
       status,
@@ -111,7 +116,10 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
       oldestWaitingPushSeconds: uses.push.oldestWaitingSeconds(),
       mode,
       requests: api.traffic.recent(),
-      sources: sources.health(),
+      unreadAlerts: Object.values(unread).reduce((sum, count) => sum + count),
+      sources: Object.fromEntries(
+        Object.entries(sources.health()).map(([id, health]) => [id, { ...health, unread: unread[id] }]),
+      ),
     };
   });
   api.get('/metrics', { schema: { summary: 'Prometheus metrics' } }, async (_, reply) =>

@@ -5,8 +5,11 @@ import type { Context } from '../context.ts';
 import type { Push } from '../push/index.ts';
 import { httpUrl, readEnv } from '../settings.ts';
 import { reasonOf } from '../sources/source.ts';
+import { StoreUnavailable } from '../store-unavailable.ts';
 
 const CANARY_EVERY_MS = 5 * MINUTE;
+/** So that an outage is not reported for minutes after it is over. */
+const CANARY_RETRY_MS = 5 * SECOND;
 const CANARY_PATIENCE_MS = MINUTE;
 /** One failed poll is ordinary. Four in a row mean that warnings are being missed. */
 const ALERTS_LATE_AFTER_MS = 2 * MINUTE;
@@ -22,7 +25,7 @@ export interface Watchdog {
 
 /** Proves again and again that a warning would get through, and calls the operator when it would not. */
 export function startWatchdog(
-  { env, clock, jobs, log, upstream, settings }: Context,
+  { env, clock, jobs, log, upstream, settings, store }: Context,
   { alerts, push }: { alerts: Alerts; push: Push },
 ): Watchdog {
   const { OPERATOR_WEBHOOK } = readEnv(env, { OPERATOR_WEBHOOK: httpUrl.optional() });
@@ -34,14 +37,18 @@ export function startWatchdog(
     const { checkedAt } = alerts.freshness();
     const alertsAreLate =
       clock.now() - (checkedAt ? Date.parse(checkedAt) : startedAt) > ALERTS_LATE_AFTER_MS;
+    const storeProblem = store.problem();
     return [
+      ...(storeProblem ? [storeProblem] : []),
       ...(alertsAreLate ? ['Weather service alerts are stale.'] : []),
+      ...alerts.problems(),
       ...(canary?.ok === false ? ['The canary alert did not get through the push pipeline.'] : []),
       ...push.problems(),
     ];
   }
 
-  jobs.every('canary', CANARY_EVERY_MS, async () => {
+  jobs.every('canary', CANARY_RETRY_MS, async () => {
+    if (canary?.ok && Math.abs(clock.now() - Date.parse(canary.at)) < CANARY_EVERY_MS) return;
     const giveUp = new AbortController();
     const abort = (): void => giveUp.abort();
     const timer = setTimeout(abort, CANARY_PATIENCE_MS);
@@ -50,8 +57,9 @@ export function startWatchdog(
       canary = { ok: true, delayMs: await push.canary(giveUp.signal), at: toInstant(clock.now()) };
     } catch (error) {
       if (jobs.signal.aborted) return;
+      if (canary?.ok !== false && !(error instanceof StoreUnavailable))
+        log.error({ source: 'canary', problem: reasonOf(error) }, 'The canary alert did not get through');
       canary = { ok: false, delayMs: null, at: toInstant(clock.now()) };
-      log.error({ source: 'canary', problem: reasonOf(error) }, 'The canary alert did not get through');
     } finally {
       clearTimeout(timer);
       jobs.signal.removeEventListener('abort', abort);

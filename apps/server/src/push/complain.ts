@@ -1,13 +1,14 @@
 import { MINUTE } from '@storm/core/time';
 import type { Logger } from 'pino';
+import { StoreUnavailable } from '../store-unavailable.ts';
 
-export type Complain = (details: object, message: string) => void;
+export type Complain = (details: { err: unknown; [more: string]: unknown }, message: string) => void;
 
-/** Logs an error, and the same message not again for a minute. A database outage fails work many times a second. */
+/** Logs an error, and the same message not again for a minute. The store logs its outages itself. */
 export function complainTo(log: Logger): Complain {
   const quietUntil = new Map<string, number>();
   return (details, message) => {
-    if (Date.now() < (quietUntil.get(message) ?? 0)) return;
+    if (details.err instanceof StoreUnavailable || Date.now() < (quietUntil.get(message) ?? 0)) return;
     quietUntil.set(message, Date.now() + MINUTE);
     log.error(details, message);
   };

@@ -8,7 +8,7 @@ import type { Profiles } from '../devices/profiles.ts';
 import type { Machinery } from '../machinery.ts';
 import type { StoredNotice } from '../notices.ts';
 import { noteEvent, noteRation, rationKey, type Book, type Verdict } from './once.ts';
-import { recheckRows, type Recipient } from './rechecks.ts';
+import { CAUGHT_UP, recheckRows, type Recipient } from './rechecks.ts';
 import type { Candidate } from './scan.ts';
 
 type Ruling = PushDecision & { provider: ProviderName };
@@ -105,8 +105,8 @@ export class Claim {
 
   #holding(recipients: Recipient[], until: number): ReturnType<typeof recheckRows> {
     const { kind, id, parts } = this.notice;
-    // An alert may be updated or joined by others before morning, so the phone is checked against all of them.
-    if (kind === 'alert')
+    // An alert or order may be updated, lifted or joined by others before morning, so the phone is looked at anew.
+    if (CAUGHT_UP.includes(kind))
       return recheckRows(
         recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 })),
         until,

@@ -1,9 +1,13 @@
 import type { LatLon } from '@storm/core/geo/point';
+import type { PushKind } from '@storm/core/push/kinds';
 import type { Insertable } from 'kysely';
 import { chunksOf } from '../support.ts';
 import type { PushTables } from '../tables.ts';
 
-/** A phone to hold against the active alerts. */
+/** The kinds of notice that a look at a phone finds again for as long as they stand. */
+export const CAUGHT_UP: PushKind[] = ['alert', 'summary', 'order'];
+
+/** A phone to hold against the active alerts and orders. */
 export interface Look {
   device: number;
   /** A bit for each place that its owner has just added, moved or changed. */

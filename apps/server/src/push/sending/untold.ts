@@ -1,14 +1,11 @@
 // The ledger notes a phone when its push is queued. If the push never arrives, a later one must not be held back.
-import { PUSH_KINDS, type PushKind } from '@storm/core/push/kinds';
+import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { ProviderName } from '@storm/core/push/registration';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import { unnoteEvent, type Book } from '../matching/once.ts';
-import { recheckRows, type Recipient } from '../matching/rechecks.ts';
+import { CAUGHT_UP, recheckRows, type Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { PushDb } from '../tables.ts';
-
-/** The kinds that a look at a phone finds again for as long as they stand. */
-const CAUGHT_UP: PushKind[] = ['alert', 'summary', 'order'];
 
 export interface Untold {
   notice: StoredNotice;
