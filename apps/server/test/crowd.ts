@@ -15,11 +15,11 @@ export async function insertRows(db, table, columns, rows) {
 }
 
 /** `phones` are `{ id, places: [{ id, name, lat, lon, prefs }] }`, and each one's token is named for its id. */
-export async function storeCrowd(databaseUrl, phones, now) {
+export async function storeCrowd(databaseUrl, phones, now, provider = 'expo') {
   const [timeZone, profiles] = ['America/New_York', new Map()];
   function profileOf({ prefs = {} }) {
     const json = JSON.stringify({
-      provider: 'expo',
+      provider,
       timeZone,
       mutedHazards: [],
       wakeForWarnings: false,
@@ -35,7 +35,7 @@ export async function storeCrowd(databaseUrl, phones, now) {
   for (const chunk of chunksOf(phones, 20_000)) {
     const [devices, places] = [[], []];
     for (const phone of chunk) {
-      const token = tokenOfNumber(phone.id);
+      const token = tokenOfNumber(phone.id, provider);
       const stored = phone.places.map((place, slot) => ({
         ...place,
         slot,
@@ -44,7 +44,7 @@ export async function storeCrowd(databaseUrl, phones, now) {
         profile: profileOf(place),
       }));
       const record = pack({ token, language: 'en', places: stored });
-      devices.push({ id: phone.id, token_hash: hashOf(token), provider: 'expo', seen_at: now, record });
+      devices.push({ id: phone.id, token_hash: hashOf(token), provider, seen_at: now, record });
       places.push(...stored.map((place) => placeRow(phone.id, place)));
     }
     await insertRows(
@@ -74,5 +74,11 @@ export async function storeCrowd(databaseUrl, phones, now) {
   await db.end();
 }
 
+const TOKENS = {
+  expo: (number) => `ExponentPushToken[${number}]`,
+  fcm: (number) => `fcm:${number}:APA91b${'x'.repeat(134)}`,
+  apns: (number) => `apns:${number}${'f'.repeat(42)}`,
+};
+
 /** As long as a real one. */
-export const tokenOfNumber = (id) => `ExponentPushToken[${String(id).padStart(22, '0')}]`;
+export const tokenOfNumber = (id, provider = 'expo') => TOKENS[provider](String(id).padStart(22, '0'));
