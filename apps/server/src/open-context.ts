@@ -10,6 +10,9 @@ import { Jobs } from './jobs.ts';
 import { openLog } from './log.ts';
 import { readSettings, type Env } from './settings.ts';
 import { lookupsIn } from './sources/lookup.ts';
+import { nwsPace } from './sources/nws/api.ts';
+import { PACE_MIGRATIONS } from './sources/pace-table.ts';
+import { Pacer } from './sources/pacer.ts';
 import { Poller } from './sources/poller.ts';
 import { SOURCE_MIGRATIONS } from './sources/tables.ts';
 import { Upstream } from './sources/upstream.ts';
@@ -39,7 +42,15 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   jobs.every('check-database', SECOND, () => store.check());
 
   const settings = drill ? { ...asked, mirror: await startDrill({ distDir, store, clock, jobs }) } : asked;
-  const upstream = new Upstream(settings, jobs.signal);
+  // The drill plays the weather service itself, and has no limit.
+  const paces = drill ? {} : nwsPace(settings.nwsRequestsPerSecond);
+  const pacer = new Pacer(await store.tables('paces', PACE_MIGRATIONS), paces, {
+    settings,
+    store,
+    jobs,
+    log,
+  });
+  const upstream = new Upstream(settings, jobs.signal, pacer);
   const db = await store.tables('sources', SOURCE_MIGRATIONS);
   const basics = { settings, env, distDir, clock, log, jobs, store, upstream };
   return {

@@ -33,6 +33,7 @@ const BASICS = {
     .datetime({ offset: true, error: 'expected a time like 2024-10-09T20:50:00Z' })
     .optional(),
   POLL_SECONDS: z.coerce.number({ error: 'expected a number' }).positive('expected more than 0').optional(),
+  NWS_REQUESTS_PER_SECOND: wholeNumber(1, 1_000_000).default(10),
   PUBLIC_URL: httpUrl.optional(),
   CONTACT: z
     .string()
@@ -50,6 +51,7 @@ export interface Settings {
   mirror: string | undefined;
   clockStart: number | undefined;
   pollEveryMs: number | undefined;
+  nwsRequestsPerSecond: number;
   publicUrl: string | undefined;
   contact: string | undefined;
   logLevel: string;
@@ -72,6 +74,7 @@ export function readSettings(env: Env, { drill = false } = {}): Settings {
     mirror: given.UPSTREAM_MIRROR,
     clockStart: given.CLOCK_START ? Date.parse(given.CLOCK_START) : undefined,
     pollEveryMs: given.POLL_SECONDS && given.POLL_SECONDS * 1000,
+    nwsRequestsPerSecond: given.NWS_REQUESTS_PER_SECOND,
     publicUrl: given.PUBLIC_URL,
     contact: given.CONTACT,
     logLevel: given.LOG_LEVEL,

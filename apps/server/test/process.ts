@@ -7,11 +7,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 export const DIST_DIR = join(import.meta.dirname, '../../../dist');
 
+/** A mirror has no rate limit unless a test plays one. */
+export const UNPACED = { NWS_REQUESTS_PER_SECOND: '100000' };
+
 /** Runs the built server as its own process on a free port: `start` behind a mirror, or `demo`. */
 export async function spawnServer(command, settings = {}, distDir = DIST_DIR) {
   if (command !== 'demo' && !settings.UPSTREAM_MIRROR) throw new Error('A test server needs UPSTREAM_MIRROR');
   const scratch = mkdtempSync(join(tmpdir(), 'storm-process-'));
-  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...settings };
+  const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: scratch, ...UNPACED, ...settings };
   const child = spawn(join(distDir, 'cli.js'), [command], { env });
   const exited = once(child, 'close').then(() => rmSync(scratch, { recursive: true, force: true }));
   let output = '';

@@ -5,7 +5,7 @@ import { inject, onTestFinished } from 'vitest';
 import { createApp } from '../src/app.ts';
 import { openContext } from '../src/open-context.ts';
 import { createDatabase } from './postgres.ts';
-import { DIST_DIR } from './process.ts';
+import { DIST_DIR, UNPACED } from './process.ts';
 
 /** Nothing listens here, so a test that gives no mirror finds every source down. */
 const DEAD_MIRROR = 'http://127.0.0.1:9';
@@ -30,7 +30,7 @@ export async function emptyStore() {
 async function optionsFor({ mirror = DEAD_MIRROR, store, env, clock = fakeClock(), drill } = {}) {
   const logs = [];
   const logTo = { write: (line) => logs.push(JSON.parse(line)) };
-  const settings = { UPSTREAM_MIRROR: mirror, ...(store ?? (await emptyStore())), ...env };
+  const settings = { ...UNPACED, UPSTREAM_MIRROR: mirror, ...(store ?? (await emptyStore())), ...env };
   return { env: settings, distDir: DIST_DIR, clock, logTo, logs, drill };
 }
 

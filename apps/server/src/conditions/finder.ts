@@ -5,15 +5,14 @@ import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import { countyAt } from '@storm/florida/county-outlines';
 import { nearestTown } from '@storm/florida/towns';
 import type { Context } from '../context.ts';
+import type { Looked, Lookup } from '../sources/lookup.ts';
 import { reportsOf, stationsNear, type Report } from '../sources/nws/observations.ts';
 
 const STATIONS_TRIED = 4;
-/** No further station is asked after this long: when the service hangs, each would cost a whole timeout. */
+/** The answer is what is known by then. No further station is asked either: each might cost a whole timeout. */
 const PATIENCE_MS = 5 * SECOND;
 /** Many stations report once an hour, and late. */
 const REPORT_USABLE_MS = 100 * MINUTE;
-/** Anyone can name any point, and the weather service must not refuse the alert list because of them. */
-const MOST_NEW_AREAS_PER_MINUTE = 120;
 
 interface Reading {
   report: Report;
@@ -27,21 +26,17 @@ function areaOf(point: LatLon): string {
   return `${Number(lat.toFixed(decimals))},${Number(lon.toFixed(decimals))}`;
 }
 
+type Ask = <Value>(lookup: Lookup<Value>, key: string) => Looked<Value> | Promise<Looked<Value>>;
+
 export type FindConditions = (point: LatLon) => Promise<Omit<Conditions, 'locationId'>>;
 
 /** Takes temperature and wind each from the nearest station that has reported it lately. */
 export function conditionsFinder({ lookup, upstream, clock }: Context): FindConditions {
-  let budget = { minute: 0, spent: 0 };
   const stationsOf = lookup({
     kind: 'nws-stations',
     freshForMs: DAY,
     keepForMs: 30 * DAY,
-    async load(area) {
-      const minute = Math.floor(clock.now() / MINUTE);
-      budget = { minute, spent: minute === budget.minute ? budget.spent + 1 : 1 };
-      if (budget.spent > MOST_NEW_AREAS_PER_MINUTE) throw new Error('too many new places this minute');
-      return stationsNear(upstream, area);
-    },
+    load: (area) => stationsNear(upstream, area),
   });
   const reportsAt = lookup({
     kind: 'nws-observations',
@@ -50,16 +45,16 @@ export function conditionsFinder({ lookup, upstream, clock }: Context): FindCond
     load: (stationId) => reportsOf(upstream, stationId),
   });
 
-  return async (point) => {
+  async function find(point: LatLon, ask: Ask): ReturnType<FindConditions> {
     const giveUpAt = clock.now() + PATIENCE_MS;
-    const { value: stations = [] } = await stationsOf(areaOf(point));
+    const { value: stations = [] } = await ask(stationsOf, areaOf(point));
     const nearest = stations
       .map((station) => ({ station, km: distanceKm(point, station) }))
       .sort((a, b) => a.km - b.km);
     let temperature: Reading | undefined;
     let wind: Reading | undefined;
     for (const { station } of nearest.slice(0, STATIONS_TRIED)) {
-      const { value: reports = [], freshness } = await reportsAt(station.id);
+      const { value: reports = [], freshness } = await ask(reportsAt, station.id);
       const readings = reports
         .filter(({ observedAt }) => clock.now() - Date.parse(observedAt) <= REPORT_USABLE_MS)
         .map((report) => ({ report, stationName: station.name, freshness }));
@@ -77,5 +72,14 @@ export function conditionsFinder({ lookup, upstream, clock }: Context): FindCond
       stationName: [...new Set(used.map(({ stationName }) => stationName))].join('; ') || null,
       freshness: combineFreshness(used.map(({ freshness }) => freshness)),
     };
-  };
+  }
+
+  // When many places are new, their requests queue. They stay in the queue, for the next time that someone asks.
+  return (point) =>
+    new Promise((resolve, reject) => {
+      const patience = setTimeout(() => resolve(find(point, ({ known }, key) => known(key))), PATIENCE_MS);
+      find(point, (look, key) => look(key))
+        .then(resolve, reject)
+        .finally(() => clearTimeout(patience));
+    });
 }

@@ -4,8 +4,10 @@ import type { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 import { ignoreOutage } from '../store-unavailable.ts';
+import { LONGEST_WAIT_MS } from './pace-table.ts';
 import { reasonOf } from './source.ts';
 import type { SourceTables } from './tables.ts';
+import { UpstreamError } from './upstream-error.ts';
 
 /** Something fetched on first need instead of on a schedule, such as one station's reports. */
 export interface LookupRules<Value> {
@@ -23,8 +25,12 @@ export interface Looked<Value> {
   freshness: Freshness;
 }
 
-/** Never rejects. Callers that ask for one key together share one request. */
-export type Lookup<Value> = (key: string) => Promise<Looked<Value>>;
+export interface Lookup<Value> {
+  /** Never rejects. Callers that ask for one key together share one request. */
+  (key: string): Promise<Looked<Value>>;
+  /** What this process has, for a caller that can wait no longer. It asks nobody. */
+  known: (key: string) => Looked<Value>;
+}
 export type OpenLookup = <Value>(rules: LookupRules<Value>) => Lookup<Value>;
 
 interface Entry<Value> {
@@ -58,7 +64,8 @@ export function lookupsIn(
           found = { value: await load(key), fetchedAt: Math.round(clock.now()) };
         } catch (error) {
           log.warn({ source: kind, problem: reasonOf(error) }, 'A lookup failed');
-          return { found, askAgainAt: clock.now() + retryMs };
+          const askedMs = (error instanceof UpstreamError && error.retryAfterMs) || 0;
+          return { found, askAgainAt: clock.now() + Math.max(retryMs, Math.min(askedMs, LONGEST_WAIT_MS)) };
         }
         const row = { value: JSON.stringify(found.value), fetched_at: found.fetchedAt };
         await db
@@ -84,14 +91,31 @@ export function lookupsIn(
       return db.deleteFrom('lookups').where('kind', '=', kind).where('fetched_at', '<', oldest).execute();
     });
 
-    return async (key) => {
-      const known = entries.get(key);
-      const current = known && clock.now() < known.askAgainAt;
-      const { found, askAgainAt } = current ? known : await entries.forceFetch(key, { forceRefresh: true });
+    function looked(found: Entry<Value>['found'], isFresh: boolean): Looked<Value> {
       if (!found || clock.now() > found.fetchedAt + keepForMs)
         return { value: undefined, freshness: UNAVAILABLE };
-      const state = askAgainAt === found.fetchedAt + freshForMs ? 'fresh' : 'stale';
-      return { value: found.value, freshness: { state, checkedAt: toInstant(found.fetchedAt) } };
-    };
+      const freshness: Freshness = {
+        state: isFresh ? 'fresh' : 'stale',
+        checkedAt: toInstant(found.fetchedAt),
+      };
+      return { value: found.value, freshness };
+    }
+
+    // A plain `get` would give nothing for a key that is being refreshed.
+    const entryOf = (key: string): Entry<Value> | undefined => entries.get(key, { allowStale: true });
+
+    async function look(key: string): Promise<Looked<Value>> {
+      const known = entryOf(key);
+      const current = known && clock.now() < known.askAgainAt;
+      const { found, askAgainAt } = current ? known : await entries.forceFetch(key, { forceRefresh: true });
+      return looked(found, !!found && askAgainAt === found.fetchedAt + freshForMs);
+    }
+
+    return Object.assign(look, {
+      known(key: string) {
+        const found = entryOf(key)?.found;
+        return looked(found, !!found && clock.now() < found.fetchedAt + freshForMs);
+      },
+    });
   };
 }

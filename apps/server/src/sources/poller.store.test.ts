@@ -131,3 +131,8 @@ test('failures back off, but alerts are never left for more than a minute unless
   expect([1, 3, 9].map((failures) => retryDelayMs(600 * MINUTE, failures) / SECOND)).toEqual([30, 120, 900]);
   expect(retryDelayMs(30 * SECOND, 1, 90 * SECOND)).toBe(90 * SECOND);
 });
+
+test('a service that names its own short wait is asked again after it, and less often if it keeps refusing', () => {
+  const delays = [1, 2, 9].map((failures) => retryDelayMs(30 * SECOND, failures, 5 * SECOND) / SECOND);
+  expect(delays).toEqual([5, 10, 30]);
+});

@@ -4,6 +4,7 @@ import { MINUTE, SECOND } from '@storm/core/time';
 import type { Kysely } from 'kysely';
 import type { Context } from '../context.ts';
 import { ignoreOutage, StoreUnavailable } from '../store-unavailable.ts';
+import { LONGEST_WAIT_MS } from './pace-table.ts';
 import { SharedSource } from './shared-source.ts';
 import { LEASE_MS, LeaseLost, SourceTable } from './source-table.ts';
 import { reasonOf, type Source, type Watched } from './source.ts';
@@ -23,8 +24,10 @@ const CATCH_UP_EVERY_MS = 5 * SECOND;
 
 /** Doubles with each failure. A slow source retries sooner than it polls, and a fast one never lags far. */
 export function retryDelayMs(pollEveryMs: number, failures: number, retryAfterMs = 0): number {
-  const backoff = Math.min(pollEveryMs, 30 * SECOND) * 2 ** (failures - 1);
-  return Math.max(Math.min(backoff, 2 * pollEveryMs, 15 * MINUTE), Math.min(retryAfterMs, 5 * MINUTE));
+  // A service that names a wait has said that it will answer after it.
+  const [first, most] = retryAfterMs ? [5 * SECOND, pollEveryMs] : [30 * SECOND, 2 * pollEveryMs];
+  const backoff = Math.min(Math.min(pollEveryMs, first) * 2 ** (failures - 1), most, 15 * MINUTE);
+  return Math.max(backoff, Math.min(retryAfterMs, LONGEST_WAIT_MS));
 }
 
 /**

@@ -1,13 +1,17 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Settings } from '../settings.ts';
+import type { Pacer } from './pacer.ts';
+import { UpstreamError } from './upstream-error.ts';
+
+export { UpstreamError };
 
 export interface RequestOptions {
   method?: 'GET' | 'POST';
   headers?: Record<string, string>;
   body?: string | Uint8Array;
-  /** For the whole exchange, body included. */
+  /** For the whole exchange, body included, from when it has its turn. */
   timeoutMs?: number;
   /** After decompression. */
   maxBytes?: number;
@@ -19,18 +23,6 @@ export interface UpstreamReply {
   status: number;
   headers: Headers;
   body: Buffer;
-}
-
-/** Its message names only the host: paths and queries can hold coordinates, tokens and keys. */
-export class UpstreamError extends Error {
-  readonly status: number | undefined;
-  readonly retryAfterMs: number | undefined;
-
-  constructor(url: string, problem: string, reply?: UpstreamReply) {
-    super(`${new URL(url).host} ${problem}`);
-    this.status = reply?.status;
-    this.retryAfterMs = Number(reply?.headers.get('retry-after')) * 1000 || undefined;
-  }
 }
 
 export type UpstreamSettings = Pick<Settings, 'mirror' | 'contact' | 'publicUrl'>;
@@ -65,6 +57,7 @@ export class Upstream {
   readonly #mirror: string | undefined;
   readonly #userAgent: string;
   readonly #stopping: AbortSignal;
+  readonly #pacer: Pacer | undefined;
   /** Each reply is handed on in a turn of the event loop of its own, or reading several would add up to one stall. */
   readonly #inTurn = pLimit(1);
   readonly #validated = new LRUCache<string, UpstreamReply>({
@@ -72,10 +65,11 @@ export class Upstream {
     sizeCalculation: ({ body }) => body.length + 1024,
   });
 
-  constructor({ mirror, contact, publicUrl }: UpstreamSettings, stopping: AbortSignal) {
+  constructor({ mirror, contact, publicUrl }: UpstreamSettings, stopping: AbortSignal, pacer?: Pacer) {
     this.#mirror = mirror;
     this.#userAgent = `StormRadarAlert (${contact ?? publicUrl ?? 'self-hosted'})`;
     this.#stopping = stopping;
+    this.#pacer = pacer;
   }
 
   /** Where an outside address is really reached. Use it for addresses handed to the app, too. */
@@ -83,8 +77,23 @@ export class Upstream {
     return locate(url, this.#mirror);
   }
 
+  /** For a service that asks for a pause in words of its own. Rejects when the server stops. */
+  wait(ms: number): Promise<void> {
+    return sleep(ms, undefined, { signal: this.#stopping });
+  }
+
   /** Any status is an answer. Throws when there is none, or when it is too slow or too large. */
   async request(url: string, options: RequestOptions = {}): Promise<UpstreamReply> {
+    // Pushes have budgets of their own.
+    const pacer = options.method === 'POST' ? undefined : this.#pacer;
+    await pacer?.turn(url);
+    const reply = await this.#exchange(url, options);
+    pacer?.heed(url, reply);
+    if (!pacer?.isUrgent(url)) await this.#inTurn(breathe);
+    return reply;
+  }
+
+  async #exchange(url: string, options: RequestOptions): Promise<UpstreamReply> {
     const { method = 'GET', body, timeoutMs = 10_000, maxBytes = 16 * MEGABYTE } = options;
     const headers = { 'user-agent': this.#userAgent, ...options.headers };
     const exchange = new AbortController();
@@ -106,7 +115,6 @@ export class Upstream {
         if (method !== 'GET' || !location || !REDIRECTS.has(response.status)) {
           if (options.headersOnly) await response.body?.cancel();
           const bytes = options.headersOnly ? Buffer.alloc(0) : await readBody(url, response, maxBytes);
-          await this.#inTurn(breathe);
           return { status: response.status, headers: response.headers, body: bytes };
         }
         await response.body?.cancel();

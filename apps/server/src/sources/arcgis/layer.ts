@@ -1,9 +1,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
+import { LONGEST_WAIT_MS } from '../pace-table.ts';
 import { convertEach, type Poll } from '../source.ts';
+import { isRateLimit } from '../upstream-error.ts';
 import type { Upstream } from '../upstream.ts';
-import { fieldsOf, readPage, readReply, type Fields, type Page } from './page.ts';
+import { fieldsOf, readPage, readReply, refuseRateLimit, type Fields, type Page } from './page.ts';
 
 const MEGABYTE = 2 ** 20;
 const LARGEST_PAGE_BYTES = 40 * MEGABYTE;
@@ -15,6 +17,8 @@ const MOST_ROWS = 300_000;
 const DEFAULT_PAGE_ROWS = 2000;
 /** Requests are answered between batches of this many. */
 const ROWS_PER_TURN = 100;
+/** After each refusal of one request, unless the service names a wait. Its quota is by the minute. */
+const RATE_LIMIT_WAITS_MS = [5, 10, 20, 40, 60].map((seconds) => seconds * SECOND);
 
 const Count = z.object({ count: z.number() });
 const Description = z.object({
@@ -112,7 +116,8 @@ export class ArcgisLayer {
     if (!this.#options.firstPageRows || !rows || rows === 1) return this.#query(query);
     try {
       return await this.#query(query, LARGEST_DIVISIBLE_PAGE_BYTES);
-    } catch {
+    } catch (error) {
+      if (isRateLimit(error)) throw error;
       // Rows range from a house lot to a whole county, so a page can be too large or too slow to send.
       return this.#download(offset, Math.ceil(rows / 4));
     }
@@ -135,13 +140,20 @@ export class ArcgisLayer {
     );
   }
 
-  async #get(rest: string, maxBytes: number, triesLeft = this.#options.tries ?? 1): Promise<Buffer> {
-    const { timeoutMs = 20 * SECOND } = this.#options;
-    try {
-      return await this.#upstream.bytes(this.#address + rest, { timeoutMs, maxBytes });
-    } catch (error) {
-      if (triesLeft <= 1) throw error;
-      return this.#get(rest, maxBytes, triesLeft - 1);
+  async #get(rest: string, maxBytes: number): Promise<Buffer> {
+    const { timeoutMs = 20 * SECOND, tries = 1 } = this.#options;
+    const waits = [...RATE_LIMIT_WAITS_MS];
+    for (let failures = 0; ;) {
+      try {
+        const bytes = await this.#upstream.bytes(this.#address + rest, { timeoutMs, maxBytes });
+        refuseRateLimit(this.#address, bytes);
+        return bytes;
+      } catch (error) {
+        if (isRateLimit(error) ? !waits.length : ++failures >= tries) throw error;
+        if (!isRateLimit(error)) continue;
+        const usualMs = waits.shift()!;
+        await this.#upstream.wait(Math.min(error.retryAfterMs ?? usualMs, LONGEST_WAIT_MS));
+      }
     }
   }
 }
@@ -156,6 +168,8 @@ export async function firstThatAnswers<Result>(
     try {
       return await read(address);
     } catch (error) {
+      // The layer is there, and the next address may hold an older edition.
+      if (isRateLimit(error)) throw error;
       errors.push(error);
     }
   }

@@ -1,4 +1,6 @@
+import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
+import { UpstreamError } from '../upstream-error.ts';
 
 // Geometry is left to whoever converts a row: a schema would copy a county's 400,000 positions to check them.
 const Row = z.object({
@@ -12,6 +14,24 @@ const Collection = z.object({
   ...Overflow,
 });
 const Failure = z.object({ error: z.object({ code: z.unknown(), message: z.unknown() }) });
+const LARGEST_FAILURE_BYTES = 4096;
+
+/** Throws if the reply is a 429 that ArcGIS sent as an HTTP 200. Its words may end "Retry after 60 sec." */
+export function refuseRateLimit(url: string, bytes: Buffer): void {
+  const text = bytes.length > LARGEST_FAILURE_BYTES ? '' : bytes.toString();
+  if (String(failureIn(text)?.code) !== '429') return;
+  const [, seconds] = /retry after (\d+) sec/i.exec(text) ?? [];
+  const retryAfterMs = seconds === undefined ? undefined : Number(seconds) * SECOND;
+  throw new UpstreamError(url, 'answered that there are too many requests', { status: 429, retryAfterMs });
+}
+
+function failureIn(text: string): z.infer<typeof Failure>['error'] | undefined {
+  try {
+    return Failure.parse(JSON.parse(text)).error;
+  } catch {
+    return undefined;
+  }
+}
 
 /** ArcGIS reports its errors with HTTP 200, as JSON or as a page of HTML. */
 export function readReply(bytes: Uint8Array): unknown {
