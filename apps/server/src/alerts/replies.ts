@@ -34,7 +34,7 @@ type Local = Pick<StatusReply, 'localAlerts' | 'localMissingBefore'>;
 export class Replies {
   readonly snapshot: Snapshot;
   readonly #orders: NearbyOrders;
-  readonly #prepared = new ReplyCache(48);
+  readonly #prepared = new ReplyCache(24);
   readonly #shapes: Partial<Record<ShapeScope, Promise<PreparedReply>>> = {};
 
   constructor(snapshot: Snapshot, orders: readonly Order[]) {

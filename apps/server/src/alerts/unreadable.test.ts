@@ -1,10 +1,13 @@
 import { HOUR, MINUTE } from '@storm/core/time';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { alertServer, at, box, feature } from '../../test/alerts.ts';
 import { cap, feedOf } from '../../test/cap.ts';
 import { ORLANDO, TAMPA } from '../../test/nws-alert.ts';
 import { readIpawsFeed } from '../sources/ipaws/feed.ts';
 import { readAlertList } from '../sources/nws/alert-list.ts';
+import { floridaShapes, Whereabouts } from '../zones/whereabouts.ts';
+import { UnreadArea } from './unread.ts';
 
 const POLYGON = box(-82.5, 27.9, -82.4, 28);
 const tornado = (given) => feature({ vtec: 'NEW.KTBW.TO.W.0001', geometry: POLYGON, ...given });
@@ -29,6 +32,21 @@ test.each([
   expect(read(changed(tornado(), changes)).messages).toMatchObject([
     { alert: { event: 'Tornado Warning', sent: at(0), expires: at(45), geometry: POLYGON } },
   ]);
+});
+
+test('however its fields are spoiled, a warning is either read for its place or leaves that place in doubt', () => {
+  const { properties } = tornado();
+  const junk = fc.constantFrom(null, undefined, '', 'x', 0, [], {}, [null], true);
+  const spoiled = fc.dictionary(fc.constantFrom(...Object.keys(properties)), junk);
+  const where = new Whereabouts(TAMPA, floridaShapes([]));
+  const isKept = fc.property(spoiled, fc.oneof(fc.constant(POLYGON), junk), (changes, geometry) => {
+    const { messages, unread } = read({ geometry, properties: { ...properties, ...changes } });
+    const isRead = messages.some(
+      ({ alert, zones, ends }) => !ends && (alert.geometry || zones.includes('county/FLC057')),
+    );
+    return isRead || new UnreadArea(unread).holds(where);
+  });
+  fc.assert(isKept, { seed: 1, numRuns: 1000 });
 });
 
 const ring = POLYGON.coordinates[0];
