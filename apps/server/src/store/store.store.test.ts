@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { emptyStore, testContext } from '../../test/server.ts';
 
 const createNotes = (db) => db.schema.createTable('notes').addColumn('text', 'text').execute();
@@ -27,6 +27,18 @@ test('a later release adds its steps and keeps the rows', async () => {
   const addAuthor = (db) => db.schema.alterTable('notes').addColumn('author', 'text').execute();
   const db = await store.tables('notes', [createNotes, addAuthor]);
   expect(await db.selectFrom('notes').selectAll().execute()).toEqual([{ text: 'kept', author: null }]);
+});
+
+test('processes that start together migrate once', async () => {
+  const store = await emptyStore();
+  const processes = [await testContext({ store }), await testContext({ store })];
+  const step = vi.fn(createNotes);
+  await Promise.all(processes.map((process) => process.store.tables('notes', [step])));
+  expect([step.mock.calls.length, ...processes.map((process) => process.store.isOpen)]).toEqual([
+    1,
+    true,
+    true,
+  ]);
 });
 
 test('a migration that fails halfway leaves nothing behind', async () => {
