@@ -11,7 +11,10 @@ const BEGAN_AT = Date.parse('2025-09-15T16:00:00Z');
 /** By then the forecast has been corrected and the warnings have got worse. The next new one is half an hour off. */
 const JOINED_AFTER_MS = 6 * MINUTE;
 
-/** The demo, always at the same moment of the same day, and with no news due that would cover a test's screen. */
+/**
+ * The demo, always at the same moment of the same day, and with no news due that would cover a test's screen.
+ * `restartAt(ms)` brings it back on the same port and data, that long after the drill began.
+ */
 export async function startDrill() {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'storm-drill-'));
   const store = await openStore(
@@ -21,6 +24,15 @@ export async function startDrill() {
   );
   await store.fact('drill-started-at', () => String(BEGAN_AT));
   await store.close();
-  const server = await spawnServer('demo', { DATA_DIR, CLOCK_START: toInstant(BEGAN_AT + JOINED_AFTER_MS) });
-  return { ...server, stop: () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })) };
+  const spawnAt = (ms, PORT = '0') =>
+    spawnServer('demo', { DATA_DIR, PORT, CLOCK_START: toInstant(BEGAN_AT + ms) });
+  let server = await spawnAt(JOINED_AFTER_MS);
+  return {
+    ...server,
+    async restartAt(ms) {
+      await server.stop();
+      server = await spawnAt(ms, new URL(server.url).port);
+    },
+    stop: () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })),
+  };
 }

@@ -94,12 +94,12 @@ test('in the drill, a drive out of state lists what is on the way', async ({ pag
   await ready(drill);
   await openApp(page, drill, '/evacuation', { places: [TAMPA] });
   await expect(
-    page.getByRole('heading', { name: /Evacuation order in Hillsborough County|Take cover now|Too late/ }),
+    page.getByRole('heading', { name: /Read the evacuation order|take cover now|Too late/ }),
   ).toBeVisible();
   await page.getByRole('button', { name: /^Plan the drive/ }).click();
   await page.getByRole('textbox').fill('atlanta, georgia');
   await page.getByRole('button', { name: 'Atlanta, GA' }).click();
-  await expect(page.getByRole('button', { name: /^Hurricane Warning/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Hurricane Warning/ }).first()).toBeVisible();
   await expect(shown(page, 'WUFT, Gainesville')).toBeVisible();
   await expectAccessible(page);
 });

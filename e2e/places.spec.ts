@@ -20,6 +20,7 @@ test('Acceptance 2: with location denied a city must be picked, and the map cent
   await expectAccessible(page);
   await press(page, 'Use my location');
   await press(page, 'Not now');
+  await press(page, 'Skip');
 
   await expect(page.getByRole('heading', { name: 'Pick your city' })).toBeVisible();
   await expect(page.getByRole('tab')).toHaveCount(0);
@@ -35,6 +36,7 @@ test('a shared location becomes the place, and follows the phone', async ({ page
   await page.goto(`${drill.url}/app/`);
   await press(page, 'Use my location');
   await press(page, 'Not now');
+  await press(page, 'Skip');
   await expect(page.getByRole('button', { name: /^Near Gainesville/ })).toBeVisible();
 
   await context.setGeolocation({ latitude: 30.4383, longitude: -84.2807 });
@@ -100,7 +102,8 @@ test('with a full disk, a first start still leads to the warnings, and is saved 
     Object.assign(IDBObjectStore.prototype, { put: refuse, add: refuse });
     window.freeSpace = () => Object.assign(IDBObjectStore.prototype, { put, add });
   });
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await press(page, 'Not now');
+  await press(page, 'Skip');
   await page.getByRole('textbox').fill('tampa');
   await page
     .getByRole('button', { name: /^Tampa/ })

@@ -32,6 +32,7 @@ test('Acceptance 1: on a fresh install near a partner city, Radio plays its stat
   await page.goto(`${milton.url}/app/`);
   await page.getByRole('button', { name: 'Use my location' }).click();
   await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('button', { name: 'Skip' }).click();
   await page.getByRole('tab', { name: 'Radio' }).click();
 
   await page.waitForFunction(() => window.lastAudio?.currentTime > 0, null, { timeout: 5000 });

@@ -3,6 +3,7 @@ import { alertStrings } from '@storm/strings/alerts';
 import { cellStrings } from '@storm/strings/cells';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { feedStrings } from '@storm/strings/feeds';
+import { householdStrings } from '@storm/strings/household';
 import { lightningStrings } from '@storm/strings/lightning';
 import { mapStrings } from '@storm/strings/map';
 import { reachStrings } from '@storm/strings/reach';
@@ -72,7 +73,9 @@ export async function* everyScreen(page, server, saved = {}) {
   const screens = {
     Welcome: [start('/onboarding', { places: [] }), titled(onboarding.location.title)],
     'Allow notifications': [press(onboarding.location.decline), titled(onboarding.notifications.title)],
-    'Pick a city': [press(onboarding.notifications.decline), type('palm'), shows('Palm Bay')],
+    Home: [press(onboarding.notifications.decline), titled(onboarding.home.title)],
+    Household: [press(onboarding.home.noAddress), titled(onboarding.household.title)],
+    'Pick a city': [press(householdStrings[language].done), type('palm'), shows('Palm Bay')],
     Prepare: [start('/prepare', { places }), shows(prepare.imSafe)],
     Article: [at('/prepare/guide/generators'), titled(prepare.sources)],
     'Empty checklist': [at('/prepare/checklist'), shows(prepare.empty)],
@@ -80,6 +83,7 @@ export async function* everyScreen(page, server, saved = {}) {
     Checklist: [press(prepare.addKit), shows(prepare.share)],
     Reorder: [press(prepare.reorder), titled(prepare.reorder)],
     Settings: [at('/settings'), titled(settings)],
+    "A place's household": [at(`/places/household/${TAMPA.id}`), titled(householdStrings[language].title)],
     Notifications: [at('/settings/notifications'), () => seen(page.getByRole('switch'))],
     "A place's notifications": [at(`/settings/notifications/${TAMPA.id}`), titled('Tampa')],
     Reach: [at('/settings/reach'), titled(reachStrings[language].title)],

@@ -1,5 +1,6 @@
 import { classify } from '@storm/core/alerts/classify';
 import { MINUTE, toInstant } from '@storm/core/time';
+import { report } from '../../../packages/core/test/evac.mjs';
 import { FRESH, NOW } from './app.tsx';
 
 export const alertOf = (event, { damageThreat = null, ...more } = {}) => ({
@@ -25,6 +26,17 @@ export const alertOf = (event, { damageThreat = null, ...more } = {}) => ({
   ...more,
 });
 
+/** Answers /evac for whatever point is asked about: a quiet day in Sarasota's zone A, but for `facts`. */
+export const evacOf =
+  (facts) =>
+  ({ query }) =>
+    report({ point: { lat: Number(query.get('lat')), lon: Number(query.get('lon')) }, ...facts });
+
+/** Adds fields, such as `orders`, to the answers of `statusOf`. */
+export const statusWith =
+  (more, ...rows) =>
+  (request) => ({ ...statusOf(...rows)(request), ...more });
+
 /** Answers /status from `[place, ...its alerts]` rows. */
 export const statusOf =
   (...rows) =>
@@ -34,5 +46,5 @@ export const statusOf =
       const [, ...own] = rows.find(([place]) => place.lat === lat) ?? [];
       return { alerts: own.map((alert) => alerts.indexOf(alert)), approximate: [], partial: false };
     });
-    return { locations, alerts, localAlerts: 'fresh', freshness: FRESH };
+    return { locations, alerts, orders: [], localAlerts: 'fresh', freshness: FRESH };
   };

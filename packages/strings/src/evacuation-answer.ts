@@ -5,6 +5,7 @@ import type { CoastSurge, SurgeAnswer, ZoneAnswer } from '@storm/core/evac/repor
 import { shelterState } from '@storm/core/evac/shelters';
 import { peakAt } from '@storm/core/evac/surge';
 import type { Language } from '@storm/core/language';
+import type { Situation } from '@storm/core/situation/situation';
 import { eventName } from './alert-events.ts';
 import { evacuationFactStrings } from './evacuation-facts.ts';
 import { evacuationVerdictStrings } from './evacuation-verdicts.ts';
@@ -101,6 +102,30 @@ export function phraseSurge(surge: SurgeAnswer, isCityCentre: boolean, language:
       isCityCentre && result === 'outside' && t.surgeOfCity,
     ]),
   };
+}
+
+/** What the zone means for another day. It has nothing to add once an order or the wind has decided. */
+export function zoneAdvice(
+  { zone, order, isTooLateToDrive }: Situation,
+  language: Language,
+): string | undefined {
+  const t = evacuationVerdictStrings[language];
+  if (!zone) return t.needsAddressAdvice;
+  if (zone.result === 'unknown') return t.zoneUnknownAdvice;
+  if (isTooLateToDrive || order.result === 'mandatory') return undefined;
+  return zone.result === 'in' ? t.inZoneAdvice : t.outsideZonesAdvice;
+}
+
+/** For a household that is, or may be, in a home that stands up to no hurricane. */
+export function weakHomeAdvice(
+  { household: { home }, surge, order, isTooLateToDrive }: Situation,
+  language: Language,
+): { title: string; detail: string } | undefined {
+  const t = evacuationVerdictStrings[language];
+  if (home === 'house' || home === 'apartment') return undefined;
+  if (isTooLateToDrive) return { title: t.homeTitle, detail: t.homeTooLateAdvice };
+  if (order.result === 'mandatory') return undefined;
+  return { title: t.homeTitle, detail: surge.result === 'in' ? t.homeSurgeAdvice : t.homeAdvice };
 }
 
 function quoteOrder(order: StandingOrder, reader: Reader): Quote {

@@ -19,7 +19,6 @@ export const driveStrings = defineStrings({
     },
     atDestination: 'At the destination',
     ofCityCentre: 'For the middle of the area. Check the exact address.',
-    noAlertsThere: 'No watch or warning is in effect there now',
     alertsUnchecked: 'Could not check for warnings',
     onTheWay: 'Warnings on the way',
     corridor: (distance: string) =>
@@ -52,7 +51,6 @@ export const driveStrings = defineStrings({
     },
     atDestination: 'En el destino',
     ofCityCentre: 'Para el centro del área. Compruebe la dirección exacta.',
-    noAlertsThere: 'Ahora no hay vigilancias ni avisos vigentes allí',
     alertsUnchecked: 'No se pudo comprobar si hay avisos',
     onTheWay: 'Avisos en el camino',
     corridor: (distance) =>
@@ -85,7 +83,6 @@ export const driveStrings = defineStrings({
     },
     atDestination: 'Kote w prale a',
     ofCityCentre: 'Pou mitan katye a oswa vil la. Tcheke adrès egzak la.',
-    noAlertsThere: 'Pa gen siveyans ni avètisman an vigè la kounye a',
     alertsUnchecked: 'Nou pa t ka verifye si gen avètisman',
     onTheWay: 'Avètisman sou chemen an',
     corridor: (distance) =>

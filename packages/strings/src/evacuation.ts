@@ -5,7 +5,7 @@ export const evacuationStrings = defineStrings({
   en: {
     checked: (age: string) => `Checked ${age}`,
     call911: 'Call 911',
-    noAnswer: 'Could not check this place',
+    noAnswer: 'Could not load shelters and routes',
     noAnswerAdvice: 'Follow your county’s orders, and listen to local radio.',
     countyOrders: 'Orders in every county',
     findZone: 'Find my zone',
@@ -15,6 +15,10 @@ export const evacuationStrings = defineStrings({
     shelters: 'Shelters',
     routes: 'Evacuation routes',
     filters: { open: 'Open', pets: 'Pets', specialNeeds: 'Special needs' },
+    shownFirst: {
+      specialNeeds: 'Nearby special needs shelters come first.',
+      pets: 'Nearby shelters that take pets come before the rest.',
+    },
     shelterStates: {
       open: 'Open',
       full: 'Full',
@@ -68,7 +72,7 @@ export const evacuationStrings = defineStrings({
   es: {
     checked: (age) => `Comprobado ${age}`,
     call911: 'Llamar al 911',
-    noAnswer: 'No se pudo comprobar este lugar',
+    noAnswer: 'No se pudieron cargar los refugios ni las rutas',
     noAnswerAdvice: 'Siga las órdenes de su condado y escuche la radio local.',
     countyOrders: 'Órdenes de cada condado',
     findZone: 'Buscar mi zona',
@@ -78,6 +82,10 @@ export const evacuationStrings = defineStrings({
     shelters: 'Refugios',
     routes: 'Rutas de evacuación',
     filters: { open: 'Abiertos', pets: 'Mascotas', specialNeeds: 'Necesidades especiales' },
+    shownFirst: {
+      specialNeeds: 'Los refugios cercanos para necesidades especiales van primero.',
+      pets: 'Los refugios cercanos que aceptan mascotas van antes que los demás.',
+    },
     shelterStates: {
       open: 'Abierto',
       full: 'Lleno',
@@ -136,7 +144,7 @@ export const evacuationStrings = defineStrings({
   ht: {
     checked: (age) => `Verifye ${age}`,
     call911: 'Rele 911',
-    noAnswer: 'Nou pa t ka verifye kote sa a',
+    noAnswer: 'Nou pa t ka chaje abri ak wout yo',
     noAnswerAdvice: 'Suiv lòd konte w la, epi koute radyo lokal.',
     countyOrders: 'Lòd nan chak konte',
     findZone: 'Jwenn zòn mwen',
@@ -146,6 +154,10 @@ export const evacuationStrings = defineStrings({
     shelters: 'Abri',
     routes: 'Wout evakyasyon',
     filters: { open: 'Louvri', pets: 'Bèt kay', specialNeeds: 'Bezwen espesyal' },
+    shownFirst: {
+      specialNeeds: 'Abri pou bezwen espesyal ki toupre yo parèt anvan.',
+      pets: 'Abri toupre ki pran bèt yo parèt anvan lòt yo.',
+    },
     shelterStates: {
       open: 'Louvri',
       full: 'Plen',

@@ -16,6 +16,18 @@ export const onboardingStrings = defineStrings({
       allow: 'Turn on notifications',
       decline: 'Not now',
     },
+    home: {
+      title: 'Where is home?',
+      reason:
+        'Counties order people out by zone and by kind of home. With both, we can tell you whether an order means you.',
+      add: 'Add my address or a pin',
+      noAddress: 'Answer without an address',
+      decline: 'Skip',
+    },
+    household: {
+      title: 'Who lives there?',
+      reason: 'It changes what to do, how early, and which shelters come first. Answer only what you like.',
+    },
     city: {
       title: 'Pick your city',
       reason: 'Without your location, we need a city to watch for you. You can add more places later.',
@@ -36,6 +48,19 @@ export const onboardingStrings = defineStrings({
       allow: 'Activar notificaciones',
       decline: 'Ahora no',
     },
+    home: {
+      title: '¿Dónde vive?',
+      reason:
+        'Los condados ordenan evacuar por zona y por tipo de vivienda. Con ambos datos podemos decirle si una orden le incluye.',
+      add: 'Añadir mi dirección o un marcador',
+      noAddress: 'Responder sin dirección',
+      decline: 'Omitir',
+    },
+    household: {
+      title: '¿Quién vive allí?',
+      reason:
+        'Cambia qué hacer, con cuánta antelación y qué refugios van primero. Responda solo lo que quiera.',
+    },
     city: {
       title: 'Elija su ciudad',
       reason: 'Sin su ubicación, necesitamos una ciudad que vigilar. Luego podrá añadir más lugares.',
@@ -55,6 +80,19 @@ export const onboardingStrings = defineStrings({
         'Notifikasyon pote avètisman tònad oswa siklòn ba ou lè app la fèmen. W ap chwazi pita sa ki ka reveye w.',
       allow: 'Aktive notifikasyon',
       decline: 'Pa kounye a',
+    },
+    home: {
+      title: 'Ki kote ou rete?',
+      reason:
+        'Konte yo bay lòd evakye dapre zòn ak kalite kay. Avèk toude, nou ka di w si yon lòd konsène w.',
+      add: 'Ajoute adrès mwen oswa yon pwen',
+      noAddress: 'Reponn san adrès',
+      decline: 'Sote sa',
+    },
+    household: {
+      title: 'Kiyès ki rete la?',
+      reason:
+        'Sa chanje sa pou w fè, konbyen tan davans, ak ki abri ki parèt anvan. Reponn sèlman sa ou vle.',
     },
     city: {
       title: 'Chwazi vil ou',

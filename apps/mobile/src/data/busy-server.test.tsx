@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { focusManager } from '@tanstack/react-query';
 import { getDefaultStore } from 'jotai';
 import { z } from 'zod';
+import { evacOf } from '../../test/alerts.mjs';
 import { FRESH, NOW, openApp, refusal } from '../../test/app.tsx';
 import { retryAfterMs } from './busy.ts';
 import { cachedReply } from './reply-cache.ts';
@@ -12,6 +13,7 @@ import { troubleAtom } from './trouble.ts';
 const CLEAR = {
   locations: [{ alerts: [], approximate: [], partial: false }],
   alerts: [],
+  orders: [],
   localAlerts: 'fresh',
   freshness: FRESH,
 };
@@ -19,7 +21,7 @@ const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const resume = () => act(async () => [false, true].forEach((focused) => focusManager.setFocused(focused)));
 
 test.each([503, 429])('a %i with Retry-After is neither an answer nor being offline', async (status) => {
-  const { routes, requests } = await openApp('/alerts', { routes: { '/status': CLEAR } });
+  const { routes, requests } = await openApp('/alerts', { routes: { '/status': CLEAR, '/evac': evacOf() } });
   const asked = () => requests.filter(({ path }) => path === '/status').length;
   await screen.findByText(/^No watches/);
 
@@ -46,7 +48,7 @@ test.each([503, 429])('a %i with Retry-After is neither an answer nor being offl
 
 test('with nothing saved, a busy server is said to be busy and is asked again as soon as it allows', async () => {
   const { routes } = await openApp('/alerts', {
-    routes: { '/status': refusal(503, { 'retry-after': '2' }) },
+    routes: { '/status': refusal(503, { 'retry-after': '2' }), '/evac': evacOf() },
   });
   expect(await screen.findByText(/^The server is busy/)).toBeOnTheScreen();
   routes['/status'] = CLEAR;

@@ -22,6 +22,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
     (place.kind === 'city'
       ? `q=${encodeURIComponent(place.name)}&county=${place.county}`
       : `${pointQuery(place)}&rough=${isGeneralArea(place)}`);
+  const home = place?.household?.home ? `&home=${place.household.home}` : '';
   useEffect(() => reportError(error), [error]);
   useEndOfPreview();
   return (
@@ -31,7 +32,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
         <Button
           role="link"
           label={t.textPage}
-          onPress={() => Linking.openURL(`${SERVER_URL}/text?${query ?? ''}`)}
+          onPress={() => Linking.openURL(`${SERVER_URL}/text?${query ?? ''}${home}`)}
         />
       </Message>
     </View>

@@ -1,22 +1,18 @@
-import { z } from 'zod';
+import type { Household } from '../places/household.ts';
 
 /** The state's advice: supplies for at least seven days. */
 const DAYS = 7;
 
-export const MOST_IN_HOUSEHOLD = 12;
-const count = (least: number): z.ZodInt => z.int().min(least).max(MOST_IN_HOUSEHOLD);
+export type Members = Required<Pick<Household, 'people' | 'infants' | 'pets' | 'medicalPower'>>;
 
-export const Household = z.object({
-  people: count(1).describe('Not counting infants'),
-  infants: count(0),
-  pets: count(0),
-  medicalPower: z.boolean(),
-});
-export type Household = z.infer<typeof Household>;
+/** Who a kit is packed for, where the household has not said. */
+export function membersOf({ people = 2, infants = 0, pets = 0, medicalPower = false }: Household): Members {
+  return { people, infants, pets, medicalPower };
+}
 
 const one = (): number => 1;
-const eachPerson = ({ people }: Household): number => people;
-const ifMedicalPower = ({ medicalPower }: Household): number => Number(medicalPower);
+const eachPerson = ({ people }: Members): number => people;
+const ifMedicalPower = ({ medicalPower }: Members): number => Number(medicalPower);
 
 /** How many of each supply a household needs. Water is a gallon a day for each person, and half for a pet. */
 const KIT = {
@@ -42,12 +38,12 @@ const KIT = {
   toiletries: one,
   cash: one,
   documents: one,
-} satisfies Record<string, (household: Household) => number>;
+} satisfies Record<string, (members: Members) => number>;
 
 export type KitSupply = keyof typeof KIT;
 
 export function kitFor(household: Household): { supply: KitSupply; quantity: number }[] {
   return Object.entries(KIT)
-    .map(([supply, needed]) => ({ supply: supply as KitSupply, quantity: needed(household) }))
+    .map(([supply, needed]) => ({ supply: supply as KitSupply, quantity: needed(membersOf(household)) }))
     .filter(({ quantity }) => quantity > 0);
 }

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MOST_QUANTITY, placeAt, readSupplyLine, renumber } from './checklist.ts';
 import { articleFor } from './guide.ts';
-import { kitFor, MOST_IN_HOUSEHOLD } from './kit.ts';
+import { MOST_IN_HOUSEHOLD } from '../places/household.ts';
+import { kitFor } from './kit.ts';
 
 test.each(['Water, 3', 'Water,3', '  Water ;  3 ', 'Water x3', 'Water × 3', '3x Water', 'Water: 03'])(
   '"%s" is three of Water',

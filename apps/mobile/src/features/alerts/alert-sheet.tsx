@@ -66,12 +66,7 @@ export function AlertSheet({ selection }: { selection: MapSelection }): ReactNod
             {chips()}
           </ScrollView>
         ))}
-      <AlertText
-        source={event}
-        alert={event.data ? event.data.alert : held}
-        ending={event.data?.ending}
-        timeZone={undefined}
-      />
+      <AlertText source={event} alert={event.data ? event.data.alert : held} ending={event.data?.ending} />
     </>
   );
 }

@@ -16,17 +16,22 @@ import { officialText } from './official-text.ts';
 import { openAlert } from './open-alert.ts';
 
 /** A local message's name says little, and the same name can order a thing or call it off. */
-function LocalHeadline({ alert }: { alert: WarningAlert }): ReactNode {
+export function LocalHeadline({ alert }: { alert: WarningAlert }): ReactNode {
   const { headline, lang } = officialText(alert, useReader().language);
   return alert.source === 'emergency_mgmt' && headline !== alert.event && <Text lang={lang}>{headline}</Text>;
 }
 
-function Provenance({ alert }: { alert: WarningAlert }): ReactNode {
+export function Provenance({ alert, town }: { alert: WarningAlert; town?: string }): ReactNode {
   const t = useStrings(alertStrings);
-  const source = `${t.severities[alert.severity]}, ${alert.senderName || t.sources[alert.source]}`;
+  const sender = alert.senderName || t.sources[alert.source];
+  const notes = [
+    alert.isPartOfTown && town && t.partOf(town),
+    alert.isOrder ? sender : `${t.severities[alert.severity]}, ${sender}`,
+    alert.approximate && t.approximate,
+  ];
   return (
     <Text variant="small" ink="quietInk">
-      {alert.approximate ? `${source}. ${t.approximate}` : source}
+      {notes.filter(Boolean).join('. ')}
     </Text>
   );
 }
@@ -34,21 +39,25 @@ function Provenance({ alert }: { alert: WarningAlert }): ReactNode {
 export interface AlertSignProps {
   alert: WarningAlert;
   timeZone: string | undefined;
-  onPress?: () => void;
+  /** The saved place that it is read for. */
+  town?: string;
 }
 
-/** What it is, until when, and what to do, in the reader's language. */
-export function AlertSign({ alert, timeZone, onPress }: AlertSignProps): ReactNode {
+/**
+ * What it is, until when, and what to do, in the reader's language. An order's message goes to its whole county,
+ * so it gets no colour and no advice: those are the situation's to give.
+ */
+export function AlertSign({ alert, timeZone, town }: AlertSignProps): ReactNode {
   const reader = useReader(timeZone);
   const { language } = reader;
   return (
-    <Sign tone={TONES[alert.level]} onPress={onPress}>
+    <Sign tone={alert.isOrder ? 'plain' : TONES[alert.level]}>
       {alert.damageThreat && <Text variant="legend">{eventWords[language].damage[alert.damageThreat]}</Text>}
-      <SignTitle glyph={GLYPHS[alert.hazard]} title={eventName(alert, language)} leads={!!onPress} />
-      <Text variant="strong">{eventPeriod(alert, reader)}</Text>
+      <SignTitle glyph={GLYPHS[alert.hazard]} title={eventName(alert, language)} />
+      {!alert.isOrder && <Text variant="strong">{eventPeriod(alert, reader)}</Text>}
       <LocalHeadline alert={alert} />
-      <Text>{whatToDo(alert, language)}</Text>
-      <Provenance alert={alert} />
+      {!alert.isOrder && <Text>{whatToDo(alert, language)}</Text>}
+      <Provenance alert={alert} town={town} />
     </Sign>
   );
 }
@@ -59,13 +68,15 @@ export function AlertRow({ alert, place }: { alert: WarningAlert; place: SavedLo
   return (
     <Row title={eventName(alert, reader.language)} onPress={() => openAlert(alert.eventKey, place.id)}>
       <LocalHeadline alert={alert} />
-      <Wrap style={styles.tags}>
-        <Tag tone={TONES[alert.level]} icon={GLYPHS[alert.hazard]} label={t.levels[alert.level]} />
-        <Text variant="small" style={styles.shrinking}>
-          {eventPeriod(alert, reader)}
-        </Text>
-      </Wrap>
-      <Provenance alert={alert} />
+      {!alert.isOrder && (
+        <Wrap style={styles.tags}>
+          <Tag tone={TONES[alert.level]} icon={GLYPHS[alert.hazard]} label={t.levels[alert.level]} />
+          <Text variant="small" style={styles.shrinking}>
+            {eventPeriod(alert, reader)}
+          </Text>
+        </Wrap>
+      )}
+      <Provenance alert={alert} town={place.name} />
     </Row>
   );
 }

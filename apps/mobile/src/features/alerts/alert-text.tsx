@@ -1,6 +1,7 @@
 import { actionsOf } from '@storm/core/alerts/actions';
 import { isOver, type WarningAlert } from '@storm/core/alerts/alert';
 import type { EventReply } from '@storm/core/alerts/status';
+import type { SavedLocation } from '@storm/core/places/place';
 import { plainText, reflow } from '@storm/core/text/reflow';
 import { knotsToMph } from '@storm/core/units';
 import { SPACE } from '@storm/design/tokens';
@@ -16,6 +17,9 @@ import type { ServerData } from '@/data/server-data.ts';
 import { GuidanceLink } from '@/features/prepare/guidance-link.tsx';
 import { ListenLive } from '@/features/radio/listen-live.tsx';
 import { ReadAloud } from '@/features/radio/read-aloud.tsx';
+import { openSituation } from '@/features/situation/open-situation.ts';
+import { SituationSign } from '@/features/situation/situation-sign.tsx';
+import { useSituation } from '@/features/situation/use-situation.ts';
 import { Blocks, Bulletin, LanguageNote } from '@/ui/bulletin.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
@@ -35,9 +39,22 @@ function Heading({ children }: { children: string }): ReactNode {
   );
 }
 
-function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string | undefined }): ReactNode {
+function WhatItMeans({ place }: { place: SavedLocation }): ReactNode {
+  const situation = useSituation(place);
+  return (
+    <SituationSign
+      form="compact"
+      legend={place.name}
+      situation={situation}
+      timeZone={place.timeZone}
+      onPress={() => openSituation(situation, place)}
+    />
+  );
+}
+
+function FullAlert({ alert, place }: { alert: WarningAlert; place: SavedLocation | undefined }): ReactNode {
   const t = useStrings(alertStrings);
-  const reader = useReader(timeZone);
+  const reader = useReader(place?.timeZone);
   const text = useMemo(() => officialText(alert, reader.language), [alert, reader.language]);
   const actions = useMemo(() => actionsOf(text), [text]);
   const spoken = useMemo(
@@ -47,7 +64,8 @@ function FullAlert({ alert, timeZone }: { alert: WarningAlert; timeZone: string 
   const { motion } = alert;
   return (
     <Block>
-      <AlertSign alert={alert} timeZone={timeZone} />
+      {alert.isOrder && place && <WhatItMeans place={place} />}
+      <AlertSign alert={alert} timeZone={place?.timeZone} town={place?.name} />
       {isOver(alert, reader.now) && <Text variant="strong">{t.orderLapsed}</Text>}
       {motion && motion.speedKt > 0 && (
         <Text variant="strong">
@@ -80,17 +98,18 @@ export interface AlertTextProps {
   source: ServerData<unknown>;
   alert: WarningAlert | null | undefined;
   ending: EventReply['ending'] | undefined;
-  timeZone: string | undefined;
+  /** The saved place that it is read for. */
+  place?: SavedLocation;
 }
 
 /** An alert in full with what to do first, or else how it ended, or else that we cannot tell. */
-export function AlertText({ source, alert, ending: told, timeZone }: AlertTextProps): ReactNode {
+export function AlertText({ source, alert, ending: told, place }: AlertTextProps): ReactNode {
   const t = useStrings(alertStrings);
   const { couldNotCheck, tryAgain } = useStrings(shellStrings);
-  const reader = useReader(timeZone);
+  const reader = useReader(place?.timeZone);
   // An evacuation order outlasts its message.
   if (alert && (!isOver(alert, reader.now) || alert.hazard === 'evacuation')) {
-    return <FullAlert alert={alert} timeZone={timeZone} />;
+    return <FullAlert alert={alert} place={place} />;
   }
   const ending = alert ? { event: alert.event, reason: 'expired' as const, endedAt: alert.expires } : told;
   if (ending || source.freshness.state === 'fresh') {

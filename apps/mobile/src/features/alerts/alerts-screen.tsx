@@ -20,7 +20,7 @@ export function AlertsScreen(): ReactNode {
   const { tabs } = useStrings(shellStrings);
   const reader = useReader();
   const status = useStatus();
-  const { places, freshness, data, loading } = status;
+  const { places, freshness, data } = status;
   const sources = data?.localAlerts === 'fresh' ? t.checked : t.checkedWithoutLocal;
   // Advice for the days after a storm must not push a warning out of view.
   const isWarned = places.some(({ alerts }) =>
@@ -36,7 +36,7 @@ export function AlertsScreen(): ReactNode {
         </Message>
       )}
       {places.map((each) => (
-        <PlaceSection key={each.place.id} of={each} loading={loading} />
+        <PlaceSection key={each.place.id} of={each} />
       ))}
       {freshness.checkedAt && <Footnote>{sources(formatWhen(freshness.checkedAt, reader))}</Footnote>}
       {isWarned && <AfterStorm />}

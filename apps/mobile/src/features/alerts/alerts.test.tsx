@@ -1,7 +1,7 @@
 import { HOUR, SECOND } from '@storm/core/time';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { savedPlaces } from '@/features/places/saved-places.ts';
-import { alertOf, statusOf } from '../../../test/alerts.mjs';
+import { alertOf, evacOf, statusOf } from '../../../test/alerts.mjs';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
 
@@ -31,7 +31,10 @@ test('Acceptance 3: a warning opens with its text and the radar together', async
 });
 
 test("Acceptance 4: a second city's warning is listed under that city", async () => {
-  await openApp('/alerts', { places: [PENSACOLA], routes: { '/status': statusOf([ORLANDO, HURRICANE]) } });
+  await openApp('/alerts', {
+    places: [PENSACOLA],
+    routes: { '/status': statusOf([ORLANDO, HURRICANE]), '/evac': evacOf() },
+  });
   await screen.findByText('No watches or warnings');
   await act(() => savedPlaces.update((places) => [...places, ORLANDO]));
   expect(await under('Orlando').findByText('Hurricane Warning')).toBeOnTheScreen();
@@ -39,10 +42,10 @@ test("Acceptance 4: a second city's warning is listed under that city", async ()
 });
 
 test('offline, timed alerts leave, a hurricane warning stays, and no place reads as clear', async () => {
-  const routes = { '/status': statusOf([TAMPA, TORNADO, HURRICANE]) };
+  const routes = { '/status': statusOf([TAMPA, TORNADO, HURRICANE]), '/evac': evacOf() };
   const server = await openApp('/alerts', { places: [TAMPA, PENSACOLA], routes });
   await screen.findByText('No watches or warnings');
-  for (const route of ['/status', '/info']) delete server.routes[route];
+  for (const route of ['/status', '/info', '/evac']) delete server.routes[route];
   jest.setSystemTime(Date.parse(NOW) + HOUR);
   await wait(40 * SECOND);
   expect(screen.getByText(/^Updated .*, offline$/)).toBeOnTheScreen();
@@ -103,9 +106,11 @@ test('offline, a GPS place that travels keeps its warning, as being for where it
 });
 
 test('a clock that is put back does not make an old all-clear current', async () => {
-  const { routes } = await openApp('/alerts', { routes: { '/status': statusOf([TAMPA]) } });
+  const { routes } = await openApp('/alerts', {
+    routes: { '/status': statusOf([TAMPA]), '/evac': evacOf() },
+  });
   await screen.findByText('No watches or warnings');
-  for (const route of ['/status', '/info']) delete routes[route];
+  for (const route of ['/status', '/info', '/evac']) delete routes[route];
   jest.setSystemTime(Date.parse(NOW) - HOUR);
   await wait(11 * SECOND);
   expect(screen.queryByText('No watches or warnings')).toBeNull();

@@ -1,8 +1,7 @@
 import { byUrgency, type WarningAlert } from '@storm/core/alerts/alert';
 import type { SavedLocation } from '@storm/core/places/place';
-import { useAtomValue } from 'jotai';
+import { besideOrders } from '@storm/core/situation/known';
 import { useState } from 'react';
-import { knownServer } from '@/data/clock.ts';
 import { useStatus, type PlaceAlerts } from './status.ts';
 
 /** For each place, the highest threat of each event that the reader has seen. */
@@ -29,20 +28,14 @@ const threatsOf = ({ alerts }: PlaceAlerts): Seen[string] =>
 export function useNewWarnings(): { warnings: NewWarning[]; markSeen(warnings: NewWarning[]): void } {
   const { places } = useStatus();
   const [seen, setSeen] = useState<Seen>({});
-  // A drill's events can have the keys of real ones.
-  const mode = useAtomValue(knownServer.atom)?.mode;
-  const [seenIn, setSeenIn] = useState(mode);
-  if (seenIn !== mode) {
-    setSeenIn(mode);
-    if (seenIn) setSeen({});
-  }
   const firstAnswers = places.filter(({ place, freshness }) => freshness.checkedAt && !seen[place.id]);
   if (firstAnswers.length) {
     setSeen({ ...seen, ...Object.fromEntries(firstAnswers.map((each) => [each.place.id, threatsOf(each)])) });
   }
 
-  const warnings = places.flatMap(({ place, alerts }) =>
-    alerts.flatMap((alert): NewWarning[] => {
+  const warnings = places.flatMap(({ place, alerts, status }) =>
+    // An order's message goes to its whole county, and is news only through the place's situation.
+    besideOrders(alerts, status?.orders ?? []).flatMap((alert): NewWarning[] => {
       const known = seen[place.id]?.[alert.eventKey];
       const isWarning = alert.level === 'warning' || alert.level === 'emergency';
       const isNew = seen[place.id] && alert.threat > (known ?? -1);

@@ -78,7 +78,7 @@ export function SplitView(): ReactNode {
           aria-label={name}
           style={wide ? styles.column : { flex: radarLarge ? 1 : 3 }}
         >
-          <AlertText source={source} alert={alert} ending={ending} timeZone={own?.place.timeZone} />
+          <AlertText source={source} alert={alert} ending={ending} place={own?.place} />
           {own && others.length > 0 && (
             <Section title={t.inEffectFor(own.place.name)}>
               {others.map((other) => (

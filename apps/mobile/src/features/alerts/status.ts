@@ -2,32 +2,42 @@ import { isOver, type WarningAlert } from '@storm/core/alerts/alert';
 import { StatusReply } from '@storm/core/alerts/status';
 import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import { distanceKm, LatLon, roundPoint } from '@storm/core/geo/point';
+import { Order } from '@storm/core/orders/order';
 import type { SavedLocation } from '@storm/core/places/place';
+import type { Saved } from '@storm/core/situation/saved';
 import { SECOND } from '@storm/core/time';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import { knownServer, useNow } from '@/data/clock.ts';
+import { receivedAt } from '@/data/received-at.ts';
 import { useServerData, type ServerData, type ServerQuery } from '@/data/server-data.ts';
 import { usePlaces } from '@/features/places/saved-places.ts';
+import { withUnreadOrders } from './unread-orders.ts';
 
 export const ALERTS_REFRESH_MS = 30 * SECOND;
 /** A GPS place that has drifted this little still counts as where its last alerts were for. */
 const NEARBY_KM = 3;
 
+const PATH = '/status';
 const Asked = z.array(LatLon.extend({ id: z.string() }));
 
 /** The reply, with the places that it was for. */
-export type Status = StatusReply & { asked: z.infer<typeof Asked> };
+export type Status = Omit<StatusReply, 'orders'> & { asked: z.infer<typeof Asked>; orders?: Order[] };
+
+const askedFor = (places: readonly SavedLocation[]): Status['asked'] =>
+  places.map((place) => ({ ...roundPoint(place), id: place.id }));
 
 /** Text only: the map fetches its own outlines. */
 export function statusQuery(places: readonly SavedLocation[]): ServerQuery<Status> {
   return {
-    path: '/status',
+    path: PATH,
     body: { locations: places.map(roundPoint) },
     // The offline copy keeps its own `asked`, so it is never taken for an answer about other places.
     schema: StatusReply.extend({
-      asked: Asked.default(places.map((place) => ({ id: place.id, ...roundPoint(place) }))),
+      asked: Asked.default(askedFor(places)),
+      // A copy that release 0.1.0 saved has no list, which is not an empty one.
+      orders: z.array(Order).optional(),
     }),
     refreshMs: ALERTS_REFRESH_MS,
   };
@@ -39,15 +49,21 @@ export interface PlaceAlerts {
   alerts: WarningAlert[];
   /** An empty list means that nothing is in effect only when this is `fresh`. */
   freshness: Freshness;
-  /** Outside Florida, some alerts could not be matched yet. */
+  /** An alert may be missing, since some could not be read or matched. */
   partial: boolean;
   /** The GPS place has travelled since the server last answered, so the alerts are for where it was. */
   isForEarlierSpot: boolean;
   /** The weather service answered, and local officials' feed did not. */
   lacksLocal: boolean;
+  /** What it adds to the place's situation. */
+  status?: Omit<NonNullable<Saved['status']>, 'ageMs'> & { receivedAt: number };
 }
 
-function alertsOf(place: SavedLocation, { data, freshness }: ServerData<Status>, now: number): PlaceAlerts {
+function alertsOf(
+  place: SavedLocation,
+  { data, freshness, isLive }: ServerData<Status>,
+  now: number,
+): PlaceAlerts {
   const position = data?.asked.findIndex(({ id }) => id === place.id) ?? -1;
   const [asked, answer] = [data?.asked[position], data?.locations[position]];
   const movedKm = asked ? distanceKm(asked, roundPoint(place)) : Infinity;
@@ -61,25 +77,47 @@ function alertsOf(place: SavedLocation, { data, freshness }: ServerData<Status>,
   };
   if (!data || !answer) return unknown;
 
-  const alerts = answer.alerts
-    .map((index) => ({ ...data.alerts[index]!, approximate: answer.approximate.includes(index) }))
+  const listed = answer.alerts
+    .map((index) => ({
+      ...data.alerts[index]!,
+      approximate: answer.approximate.includes(index),
+      isPartOfTown: answer.partOfTown.includes(index),
+    }))
     .filter((alert) => !isOver(alert, now));
+  const { alerts, orders } =
+    data.orders || !place.county ? { alerts: listed, orders: data.orders ?? [] } : withUnreadOrders(listed);
   const isForEarlierSpot = movedKm > NEARBY_KM;
   if (isForEarlierSpot && !alerts.length) return unknown;
-  const isDoubtful = freshness.state === 'fresh' && (movedKm > 0 || answer.partial);
+  const isPartial = answer.partial && answer.isCovered;
+  const isDoubtful = movedKm > 0 || isPartial;
+  const status: PlaceAlerts['status'] = {
+    isCovered: answer.isCovered,
+    alerts,
+    orders,
+    ordersMissingBefore: data.localMissingBefore,
+    sources: {
+      alerts: isDoubtful ? 'stale' : data.freshness.state,
+      orders: movedKm > 0 || !data.orders ? 'stale' : data.localAlerts,
+    },
+    isLive,
+    receivedAt: receivedAt(PATH),
+  };
   return {
     place,
     alerts,
-    partial: answer.partial,
+    status: isForEarlierSpot ? undefined : status,
+    partial: isPartial,
     isForEarlierSpot,
     lacksLocal: freshness.state === 'fresh' && data.localAlerts !== 'fresh',
-    freshness: isDoubtful ? { ...freshness, state: 'stale' } : freshness,
+    freshness: isDoubtful && freshness.state === 'fresh' ? { ...freshness, state: 'stale' } : freshness,
   };
 }
 
 export interface AlertStatus extends ServerData<Status> {
   /** The active place comes first. */
   places: PlaceAlerts[];
+  /** The time by which alerts and orders are over. */
+  now: number;
 }
 
 /** The alerts of every saved place. All its users share one request, every 30 s and on resume. */
@@ -93,7 +131,10 @@ export function useStatus(): AlertStatus {
   const now = isClockKnown ? clock : Date.parse(status.freshness.checkedAt ?? '') || clock;
   return useMemo(() => {
     const activeFirst = [...saved].sort((a, b) => Number(b.isActive) - Number(a.isActive));
-    return { ...status, places: activeFirst.map((place) => alertsOf(place, status, now)) };
+    // The saved copy may be from before a place was added or moved.
+    const isForOthers = JSON.stringify(status.data?.asked) !== JSON.stringify(askedFor(saved));
+    const loading = status.loading || (isForOthers && !status.unanswered);
+    return { ...status, loading, now, places: activeFirst.map((place) => alertsOf(place, status, now)) };
   }, [saved, status, now]);
 }
 

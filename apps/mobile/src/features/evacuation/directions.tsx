@@ -1,11 +1,11 @@
 import type { Shelter } from '@storm/core/evac/features';
-import type { PlainAnswer } from '@storm/core/evac/plain-answer';
 import { toLatLon } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { evacuationStrings } from '@storm/strings/evacuation';
-import { evacuationVerdictStrings } from '@storm/strings/evacuation-verdicts';
+import { situationStrings } from '@storm/strings/situation';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
+import type { KnownSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -25,20 +25,15 @@ export function DriveCaution(): ReactNode {
 }
 
 /** The button, and before it the caution once it may be too late to drive, or when that could not be checked. */
-export function Directions({
-  to,
-  answer,
-}: {
-  to: LatLon | string;
-  answer: PlainAnswer | undefined;
-}): ReactNode {
+export function Directions({ to, situation }: { to: LatLon | string; situation: KnownSituation }): ReactNode {
   const t = useStrings(evacuationStrings);
-  const { drivingUnchecked } = useStrings(evacuationVerdictStrings);
-  const isTooLate = answer?.isTooLateToDrive;
+  const { drivingUnchecked } = useStrings(situationStrings);
+  const { isTooLateToDrive: isTooLate, unchecked, awaited } = situation;
+  const isUnchecked = unchecked.some((source) => !awaited.includes(source));
   return (
     <>
       {isTooLate && <DriveCaution />}
-      {!isTooLate && !answer?.couldCheckDriving && (
+      {!isTooLate && isUnchecked && (
         <Sign tone="unknown" compact>
           <Text variant="strong">{drivingUnchecked}</Text>
         </Sign>

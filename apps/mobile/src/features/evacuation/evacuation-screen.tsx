@@ -1,29 +1,33 @@
-import type { PlainAnswer } from '@storm/core/evac/plain-answer';
 import type { EvacReport } from '@storm/core/evac/report';
 import type { SavedLocation } from '@storm/core/places/place';
+import type { Situation } from '@storm/core/situation/situation';
 import { evacuationStrings } from '@storm/strings/evacuation';
-import { phraseAnswer } from '@storm/strings/evacuation-answer';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { formatAge } from '@storm/strings/format';
 import { placeStrings } from '@storm/strings/places';
 import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
+import { HouseholdRow } from '@/features/household/household-row.tsx';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { HelpLineRow } from '@/features/prepare/help-line-row.tsx';
+import { useSituation } from '@/features/situation/use-situation.ts';
+import { signWords } from '@/features/situation/words.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
+import { LinkRow } from '@/ui/link.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
-import { Sign } from '@/ui/sign.tsx';
-import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { AnswerDetails } from './answer-details.tsx';
 import { AnswerSign } from './answer-sign.tsx';
 import { RouteRow } from './feature-rows.tsx';
+import { LINKS } from './links.ts';
 import { PlaceSwitch } from './place-switch.tsx';
 import { Quotation } from './quotation.tsx';
 import { ShelterList } from './shelter-list.tsx';
@@ -32,25 +36,23 @@ import { useEvacuation, type Evacuation } from './use-evacuation.ts';
 interface AnsweredProps extends Pick<Evacuation, 'isCurrent'> {
   place: SavedLocation;
   report: EvacReport;
-  answer: PlainAnswer;
+  situation: Situation;
 }
 
-function Answered({ place, report, answer, isCurrent }: AnsweredProps): ReactNode {
+function Answered({ place, report, situation, isCurrent }: AnsweredProps): ReactNode {
   const t = useStrings(evacuationStrings);
   const drive = useStrings(driveStrings);
-  const words = phraseAnswer(answer, useReader(place.timeZone));
-  const isTooLate = answer.isTooLateToDrive;
+  const { isTooLateToDrive: isTooLate, household } = situation;
   return (
     <>
-      <Block>
-        <AnswerSign answer={answer} words={words} />
-        {words.orders.map((order, index) => (
-          <Quotation key={answer.orders[index]!.id} quote={order} />
-        ))}
-      </Block>
-      <AnswerDetails place={place} answer={answer} words={words} />
+      <AnswerDetails place={place} situation={situation} />
       <Row icon={Car} title={drive.title} detail={drive.invitation} onPress={() => router.push('/drive')} />
-      <ShelterList shelters={report.shelters} isCurrent={isCurrent('openShelters')} isTooLate={isTooLate} />
+      <ShelterList
+        shelters={report.shelters}
+        household={household}
+        isCurrent={isCurrent('openShelters')}
+        isTooLate={isTooLate}
+      />
       <Section title={t.routes}>
         {report.routes.map((route) => (
           <RouteRow
@@ -72,16 +74,10 @@ function Unanswered({ retry }: { retry: () => unknown }): ReactNode {
   const { tryAgain } = useStrings(shellStrings);
   return (
     <>
-      <Block>
-        <Sign tone="unknown">
-          <Text variant="display" level={2}>
-            {t.noAnswer}
-          </Text>
-          <Text>{t.noAnswerAdvice}</Text>
-          <Button label={tryAgain} onPress={retry} />
-        </Sign>
-      </Block>
       <HelpLineRow line="state" />
+      <Message icon={CloudOff} title={t.noAnswer} detail={t.noAnswerAdvice}>
+        <Button label={tryAgain} onPress={retry} />
+      </Message>
     </>
   );
 }
@@ -89,9 +85,11 @@ function Unanswered({ retry }: { retry: () => unknown }): ReactNode {
 function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(evacuationStrings);
   const places = useStrings(placeStrings);
-  const reader = useReader();
+  const reader = useReader(place.timeZone);
   const evacuation = useEvacuation(place);
-  const { data: report, answer, freshness } = evacuation;
+  const { data: report, freshness, unanswered } = evacuation;
+  const situation = useSituation(place);
+  const words = signWords(situation, reader);
   const about = [
     place.county && t.county(place.county),
     place.isCurrentGps && places.located(formatAge(place.locatedAt, reader)),
@@ -100,15 +98,23 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
   return (
     <Screen tab title={useStrings(shellStrings).tabs.evacuation} data={evacuation}>
       <PlaceSwitch place={place} detail={about.filter(Boolean).join('. ')} />
-      {report && answer ? (
+      <Block>
+        <AnswerSign place={place} situation={situation} isLoading={!report && !unanswered} />
+        {[...words.calls, ...words.orders].map((quote, index) => (
+          <Quotation key={index} quote={quote} />
+        ))}
+      </Block>
+      <HouseholdRow place={place} advice={words.household} />
+      <LinkRow icon={Megaphone} title={t.countyOrders} detail={words.ordersNote} url={LINKS.orders} />
+      {report ? (
         <Answered
           key={place.id}
           place={place}
           report={report}
-          answer={answer}
+          situation={situation}
           isCurrent={evacuation.isCurrent}
         />
-      ) : evacuation.offline ? (
+      ) : unanswered ? (
         <Unanswered retry={evacuation.refresh} />
       ) : (
         <Loading />

@@ -7,8 +7,9 @@ import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import type { z } from 'zod';
 import { pointQuery } from '@/data/api.ts';
-import { deviceNow, isAhead, knownServer, now } from '@/data/clock.ts';
+import { knownServer } from '@/data/clock.ts';
 import { lowData } from '@/data/preferences.ts';
+import { receivedAt } from '@/data/received-at.ts';
 import { cachedReply } from '@/data/reply-cache.ts';
 import { keepServerData, type ServerQuery } from '@/data/server-data.ts';
 import { savedPlaces, usePlaces } from '@/features/places/saved-places.ts';
@@ -35,11 +36,7 @@ function saved<Reply>(slot: string, schema: z.ZodType<Reply>): Reply | undefined
   return parsed.get(entry) as Reply | undefined;
 }
 
-/** When the place's report arrived, by the server's clock. Zero if that is not known. */
-export function reportReceivedAt(place: SavedLocation): number {
-  const stamp = cachedReply(reportSlot(place))?.stamp;
-  return stamp === undefined || isAhead(stamp) ? 0 : stamp + now() - deviceNow();
-}
+export const reportReceivedAt = (place: SavedLocation): number => receivedAt(reportSlot(place));
 
 /** Storm winds, warnings and open shelters are much the same over this distance. */
 const NEIGHBOUR_KM = 15;
@@ -66,7 +63,8 @@ export function usePackAt(point: LatLon | undefined): EvacPack | undefined {
   return useAtomValue(packsAtom).find((pack) => point && packCovers(pack, point));
 }
 
-const KEEP_REPORT_MS = { usual: 30 * MINUTE, lowData: 3 * HOUR };
+/** Usually soon enough that the report has not stopped reassuring by the next round. */
+const KEEP_REPORT_MS = { usual: 20 * MINUTE, lowData: 3 * HOUR };
 /** A place that has come this close to the edge of its pack, or this far from its report, gets a new one. */
 const PACK_MARGIN_KM = 2;
 

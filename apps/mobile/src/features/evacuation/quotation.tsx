@@ -1,5 +1,5 @@
 import { SPACE } from '@storm/design/tokens';
-import type { Quote } from '@storm/strings/evacuation-answer';
+import type { Quote } from '@storm/strings/order-wording';
 import { shellStrings } from '@storm/strings/shell';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -9,14 +9,14 @@ import { Text, useInk } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 
 /** An official's own words, set apart from ours. */
-export function Quotation({ quote, strong }: { quote: Quote; strong?: boolean }): ReactNode {
+export function Quotation({ quote }: { quote: Quote }): ReactNode {
   const { inEnglish } = useStrings(shellStrings);
   const isForeign = useAtomValue(language.atom) !== quote.language && quote.text !== '';
   return (
     <View style={[styles.quote, { borderColor: useInk() }]}>
       <Text variant="legend">{quote.title}</Text>
       {quote.text !== '' && (
-        <Text variant={strong ? 'strong' : 'body'} lang={quote.language} selectable>
+        <Text lang={quote.language} selectable>
           {quote.text}
         </Text>
       )}

@@ -1,5 +1,7 @@
 import type { NearShelter } from '@storm/core/evac/features';
 import { passesFilter, type ShelterFilter } from '@storm/core/evac/shelters';
+import { shelterNeeds, sheltersFirstFor } from '@storm/core/evac/shelters-first';
+import type { Household } from '@storm/core/places/household';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
@@ -20,12 +22,14 @@ const MORE_SHOWN = 12;
 const NO_FILTER: ShelterFilter = { open: false, pets: false, specialNeeds: false };
 
 export interface ShelterListProps {
+  /** Nearest first. */
   shelters: NearShelter[];
+  household: Household;
   isCurrent: boolean;
   isTooLate: boolean;
 }
 
-export function ShelterList({ shelters, ...conditions }: ShelterListProps): ReactNode {
+export function ShelterList({ shelters, household, ...conditions }: ShelterListProps): ReactNode {
   const t = useStrings(evacuationStrings);
   const now = useNow();
   const [filter, setFilter] = useState(NO_FILTER);
@@ -33,7 +37,10 @@ export function ShelterList({ shelters, ...conditions }: ShelterListProps): Reac
   const matching = shelters.filter((shelter) => passesFilter(shelter, filter, now));
   // However many nearer ones are shut, the nearest that is open is in view.
   const nearestOpen = matching.find((shelter) => passesFilter(shelter, { ...NO_FILTER, open: true }, now));
-  const shown = matching.filter((shelter, index) => index < count || shelter === nearestOpen);
+  const needs = shelterNeeds(household);
+  const shown = sheltersFirstFor(household, matching, now).filter(
+    (shelter, index) => index < count || shelter === nearestOpen,
+  );
   return (
     <Section title={t.shelters}>
       <Block>
@@ -48,9 +55,10 @@ export function ShelterList({ shelters, ...conditions }: ShelterListProps): Reac
             />
           ))}
         </Wrap>
+        {needs.length > 0 && <Text variant="small">{needs.map((need) => t.shownFirst[need]).join(' ')}</Text>}
         {!conditions.isCurrent && <Text variant="small">{t.openUnchecked}</Text>}
       </Block>
-      {filter.specialNeeds && (
+      {(filter.specialNeeds || household.medicalPower) && (
         <LinkRow title={t.registry} detail={t.registryAdvice} url={LINKS.specialNeedsRegistry} />
       )}
       {shown.map((shelter) => (

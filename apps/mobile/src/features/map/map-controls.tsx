@@ -4,9 +4,9 @@ import { SPACE, TOUCH } from '@storm/design/tokens';
 import type { Insets } from '@storm/map-style/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePlaceAlerts } from '@/features/alerts/status.ts';
-import { WorstAlertSign } from '@/features/alerts/worst-alert-sign.tsx';
 import { AfterStorm } from '@/features/prepare/after-storm.tsx';
+import { MapSign } from '@/features/situation/map-sign.tsx';
+import { useSituation } from '@/features/situation/use-situation.ts';
 import { SHEET_SHARES } from '@/platform/map/sheet-props.ts';
 import { Shortcuts } from '@/ui/header.tsx';
 import { LayersButton, RecentreButton, StormButton } from './map-buttons.tsx';
@@ -33,12 +33,12 @@ interface ControlsProps {
 
 function Signs({ place }: { place: SavedLocation }): ReactNode {
   const { tight } = useMapRoom();
-  const hasAlert = Boolean(usePlaceAlerts(place)?.alerts.length);
+  const hasSign = useSituation(place).level !== undefined;
   return (
     <>
-      <WorstAlertSign place={place} />
+      <MapSign place={place} />
       {/* Two signs would cover all of a small map. */}
-      {!(tight && hasAlert) && <AfterStorm compact />}
+      {!(tight && hasSign) && <AfterStorm compact />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { database } from '@/data/database.ts';
 import { troubleAtom } from '@/data/trouble.ts';
 import { noteGpsAttempt } from '@/features/places/gps-state.ts';
 import { savedPlaces } from '@/features/places/saved-places.ts';
-import { statusOf } from '../../../test/alerts.mjs';
+import { evacOf, statusOf } from '../../../test/alerts.mjs';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, TAMPA } from '../../../test/places.mjs';
 import { selectOnMap } from './selection.ts';
@@ -53,18 +53,18 @@ test("warning areas and local officials' alerts that could not be checked are na
   });
   expect(screen.getByText('Could not check: Warnings and watches, Local officials')).toBeOnTheScreen();
   act(() => router.navigate('/alerts'));
-  expect(await screen.findByText('Could not check for alerts from local officials')).toBeOnTheScreen();
+  expect(await screen.findByText(/Could not check for evacuation orders/)).toBeOnTheScreen();
 });
 
 test('a GPS place that has lost its fix is not shown as clear', async () => {
   await openMap({
     places: [{ ...locatedAt(TAMPA), locatedAt: '2024-10-09T19:00:00.000Z' }],
-    routes: { '/status': statusOf() },
+    routes: { '/status': statusOf(), '/evac': evacOf() },
   });
   await act(async () => noteGpsAttempt(true));
-  expect(screen.queryByText('Alerts: Could not check')).toBeNull();
+  expect(screen.queryByText('Could not check')).toBeNull();
   await act(async () => noteGpsAttempt(false));
-  expect(screen.getByText('Alerts: Could not check')).toBeOnTheScreen();
+  expect(screen.getByText('Could not check')).toBeOnTheScreen();
 });
 
 test('under a sheet, a map without radar still says so', async () => {

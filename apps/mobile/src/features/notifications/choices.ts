@@ -70,7 +70,7 @@ function prefsAt(chosen: Choices, { id: locationId }: SavedLocation): Notificati
     .filter(({ enabled }) => !enabled || quiet || minSeverity !== DEFAULT_PREF.minSeverity);
 }
 
-/** All that the server is told. Points are rounded, and a street address is never part of it. */
+/** All that the server is told. Points are rounded. Of a home, only its kind is part of it. */
 export function registrationOf(pushToken: string): Registration {
   const [chosen, places] = [choices.get(), savedPlaces.get()];
   return {
@@ -84,6 +84,7 @@ export function registrationOf(pushToken: string): Registration {
         timeZone,
         isCurrentGps,
         isActive,
+        home: place.household?.home,
       };
     }),
     prefs: places.flatMap((place) => prefsAt(chosen, place)),

@@ -98,7 +98,7 @@ test('registration follows choices and the token, rounds points, and catches up 
   });
 
   await act(async () => phone.emit('token', { data: (phone.token = 'b'.repeat(64)) }));
-  await expectRegistered(server, { pushToken: `${prefix}:${phone.token}` });
+  await expectRegistered(server, { pushToken: `${prefix}:${phone.token}`, previousToken: pushToken });
   await waitFor(() => expect(devicesCalls(server, 'DELETE')[0].body).toEqual({ pushToken }), PATIENTLY);
 });
 

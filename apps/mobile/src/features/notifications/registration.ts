@@ -64,8 +64,15 @@ async function tellServer(channel: PushChannel, pushToken: string, force: boolea
     return;
   // A request can arrive although its reply is lost, so from here on the server may hold either version.
   if (before && before.prefsHash !== prefsHash) await registered.set({ ...before, prefsHash: '' });
-  const reply = await callServer({ path: '/devices', body, schema: RegistrationReply });
-  if (before && before.pushToken !== pushToken) await removeFromServer(before.pushToken);
+  // Given the old token, the server moves its record, and does not push the alerts in effect a second time.
+  const previousToken = before?.pushToken === pushToken ? undefined : before?.pushToken;
+  const reply = await callServer({
+    path: '/devices',
+    body: { ...body, previousToken },
+    schema: RegistrationReply,
+  });
+  // A server of release 0.1.0 ignores that field.
+  if (previousToken) await removeFromServer(previousToken);
   await registered.set({ pushToken, locationIds: body.locations.map(({ id }) => id), prefsHash, ...reply });
   await channel.keepRecord?.(body);
 }

@@ -8,12 +8,12 @@ import { nowcastStrings } from '@storm/strings/nowcast';
 import { Redirect } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { WorstAlertSign } from '@/features/alerts/worst-alert-sign.tsx';
 import { CellRows } from '@/features/cells/cell-rows.tsx';
 import { LightningRow } from '@/features/lightning/lightning-row.tsx';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { RadarNotice } from '@/features/radar/radar-caption.tsx';
+import { MapSign } from '@/features/situation/map-sign.tsx';
 import { AtlanticRows } from '@/features/storms/storm-rows.tsx';
 import { useStorms } from '@/features/storms/storms.ts';
 import { Icon } from '@/ui/icon.tsx';
@@ -62,7 +62,7 @@ function Around({ place }: { place: SavedLocation }): ReactNode {
   return (
     <Screen title={t.around(place.name)} data={rain.radar}>
       <Block>
-        <WorstAlertSign place={place} />
+        <MapSign place={place} />
         <NextHour rain={rain} />
         {!mayLoadRadar && <RadarNotice view={{ kind: 'low-data' }} />}
       </Block>

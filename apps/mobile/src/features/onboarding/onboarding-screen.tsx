@@ -1,3 +1,4 @@
+import type { Household } from '@storm/core/places/household';
 import { SPACE } from '@storm/design/tokens';
 import { onboardingStrings } from '@storm/strings/onboarding';
 import { placeStrings } from '@storm/strings/places';
@@ -9,6 +10,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onboarded } from '@/data/preferences.ts';
+import { changeHousehold } from '@/features/household/households.ts';
 import { FollowMeStep } from '@/features/notifications/follow-me.tsx';
 import { askForNotifications } from '@/features/notifications/registration.ts';
 import { addGpsPlace } from '@/features/places/gps-place.ts';
@@ -22,6 +24,7 @@ import { useRoom } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import logo from '../../../assets/logo.png';
 import { CityStep } from './city-step.tsx';
+import { HomeStep, HouseholdStep } from './home-step.tsx';
 import { Step } from './step.tsx';
 
 function Welcome(): ReactNode {
@@ -71,39 +74,57 @@ function NotificationsStep({ onDone }: { onDone: () => void }): ReactNode {
   );
 }
 
-/** Asks for location and for notifications. Someone left with no place then picks a city. */
+async function finish(placeId: string, household: Household): Promise<void> {
+  if (Object.keys(household).length) await changeHousehold(placeId, () => household);
+  await onboarded.set(true);
+}
+
+type Stage = 'location' | 'notifications' | 'home' | 'household' | 'answered';
+
+/** Asks for location, notifications and the household's home. Someone left with no place then picks a city. */
 export function OnboardingScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { cramped } = useRoom();
-  const [answered, setAnswered] = useState({ location: false, notifications: false });
-  const answer = (question: keyof typeof answered) => () =>
-    setAnswered((before) => ({ ...before, [question]: true }));
-  const hasPlace = useActivePlace() !== undefined;
-  const finished = answered.notifications && hasPlace;
-  useEffect(() => void (finished && onboarded.set(true)), [finished]);
-  if (useAtomValue(onboarded.atom) && hasPlace) return <Redirect href="/" />;
+  const [stage, setStage] = useState<Stage>('location');
+  const [household, setHousehold] = useState<Household>({});
+  const placeId = useActivePlace()?.id;
+  // A home is added on another screen, and becomes the active place.
+  const [lastPlaceId, setLastPlaceId] = useState(placeId);
+  if (placeId !== lastPlaceId) {
+    setLastPlaceId(placeId);
+    if (stage === 'home') setStage('household');
+  }
+  useEffect(() => {
+    if (stage === 'answered' && placeId) void finish(placeId, household);
+  }, [stage, placeId, household]);
+  if (useAtomValue(onboarded.atom) && placeId) return <Redirect href="/" />;
 
+  function saveHousehold(answers: Household): void {
+    setHousehold(answers);
+    setStage('answered');
+  }
+  const steps: Record<Stage, ReactNode> = {
+    location: <LocationStep onDone={() => setStage('notifications')} />,
+    notifications: <NotificationsStep onDone={() => setStage('home')} />,
+    home: <HomeStep onNoAddress={() => setStage('household')} onSkip={() => setStage('answered')} />,
+    household: <HouseholdStep onDone={saveHousehold} />,
+    answered: !placeId && <CityStep />,
+  };
+  const isWelcomed = stage === 'location' || (stage === 'notifications' && !cramped);
+  const isForm = stage === 'household' || stage === 'answered';
   return (
     <ScrollView
       // Each question starts at its top.
-      key={`${answered.location} ${answered.notifications}`}
+      key={stage}
       tabIndex={0}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.column, { paddingBottom: bottom + SPACE.l }]}
     >
-      {answered.notifications && !hasPlace ? (
-        <CityStep />
-      ) : (
-        <View style={styles.questions}>
-          {!(cramped && answered.location) && <Welcome />}
-          {answered.location ? (
-            <NotificationsStep onDone={answer('notifications')} />
-          ) : (
-            <LocationStep onDone={answer('location')} />
-          )}
-        </View>
-      )}
+      <View style={!isForm && styles.questions}>
+        {isWelcomed && <Welcome />}
+        {steps[stage]}
+      </View>
     </ScrollView>
   );
 }

@@ -10,18 +10,20 @@ export interface StepProps {
   icon: Glyph;
   title: string;
   reason: string;
+  /** 1 where nothing stands above it. */
+  level?: 1 | 2;
   /** The answers. */
   children: ReactNode;
 }
 
 /** One question of onboarding, with the reason for asking it. */
-export function Step({ icon, title, reason, children }: StepProps): ReactNode {
+export function Step({ icon, title, reason, level = 2, children }: StepProps): ReactNode {
   return (
     <Block>
       <View aria-live="polite">
         <Sign tone="service" style={styles.sign}>
           <Icon glyph={icon} size={36} />
-          <Text variant="display" level={2}>
+          <Text variant="display" level={level}>
             {title}
           </Text>
           <Text>{reason}</Text>

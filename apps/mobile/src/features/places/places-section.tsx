@@ -1,8 +1,11 @@
 import { MOST_SAVED_LOCATIONS } from '@storm/core/places/place';
+import { householdStrings } from '@storm/strings/household';
 import { placeStrings } from '@storm/strings/places';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { openHousehold } from '@/features/household/households.ts';
 import { IconButton } from '@/ui/button.tsx';
 import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
@@ -15,6 +18,7 @@ import { usePlaces } from './saved-places.ts';
 /** The saved locations, for Settings. */
 export function PlacesSection(): ReactNode {
   const t = useStrings(placeStrings);
+  const householdOf = useStrings(householdStrings).of;
   const places = usePlaces();
   return (
     <Section title={t.savedLocations}>
@@ -24,9 +28,12 @@ export function PlacesSection(): ReactNode {
           place={place}
           onPress={() => activatePlace(place.id)}
           actions={
-            places.length > 1 && (
-              <IconButton label={t.remove(place.name)} icon={Trash} onPress={() => removePlace(place)} />
-            )
+            <>
+              <IconButton label={householdOf(place.name)} icon={Users} onPress={() => openHousehold(place)} />
+              {places.length > 1 && (
+                <IconButton label={t.remove(place.name)} icon={Trash} onPress={() => removePlace(place)} />
+              )}
+            </>
           }
         />
       ))}

@@ -27,6 +27,7 @@ test('Acceptance 2: with location denied a city must be picked, and the map cent
   await openApp('/', { places: [] });
   await press('Use my location');
   await press('Not now');
+  await press('Skip');
   fireEvent.changeText(await screen.findByLabelText('City or ZIP code'), 'pensacola');
   await press('Pensacola');
 

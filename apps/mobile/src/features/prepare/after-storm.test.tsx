@@ -1,7 +1,7 @@
 import { DAY, SECOND } from '@storm/core/time';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { savedPlaces } from '@/features/places/saved-places.ts';
-import { alertOf, statusOf } from '../../../test/alerts.mjs';
+import { alertOf, evacOf, statusOf } from '../../../test/alerts.mjs';
 import { NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
 
@@ -10,7 +10,9 @@ const HURRICANE = alertOf('Hurricane Warning', { untilFurtherNotice: true });
 const nextRefresh = () => act(() => jest.advanceTimersByTimeAsync(40 * SECOND));
 
 async function underWarning(alert = HURRICANE) {
-  const server = await openApp('/alerts', { routes: { '/status': statusOf([TAMPA, alert]) } });
+  const server = await openApp('/alerts', {
+    routes: { '/evac': evacOf(), '/status': statusOf([TAMPA, alert]) },
+  });
   await screen.findByText(alert.event);
   await nextRefresh();
   expect(screen.queryByText(TITLE)).toBeNull();
@@ -69,7 +71,7 @@ const moveTo = ({ lat, lon }) =>
 test('driving out of a warning does not end it, and the sign waits at home', async () => {
   const { routes } = await openApp('/alerts', {
     places: [locatedAt(TAMPA)],
-    routes: { '/status': statusOf([TAMPA, HURRICANE]) },
+    routes: { '/evac': evacOf(), '/status': statusOf([TAMPA, HURRICANE]) },
   });
   await nextRefresh();
   await moveTo(PENSACOLA);
@@ -86,7 +88,7 @@ test('driving out of a warning does not end it, and the sign waits at home', asy
 test('there is no sign while another place is still warned', async () => {
   const { routes } = await openApp('/alerts', {
     places: [TAMPA, ORLANDO],
-    routes: { '/status': statusOf([TAMPA, HURRICANE], [ORLANDO, HURRICANE]) },
+    routes: { '/evac': evacOf(), '/status': statusOf([TAMPA, HURRICANE], [ORLANDO, HURRICANE]) },
   });
   await nextRefresh();
   routes['/status'] = statusOf([ORLANDO, HURRICANE]);
@@ -98,6 +100,7 @@ test('there is no sign while another place is still warned', async () => {
 test("a drill's hurricane leaves no sign in live weather", async () => {
   const { routes } = await openApp('/alerts', {
     routes: {
+      '/evac': evacOf(),
       '/info': { mode: 'drill', now: NOW, reachesSources: false },
       '/status': statusOf([TAMPA, HURRICANE]),
     },

@@ -5,7 +5,9 @@ import { formatWhen } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { impactAdvice, impactAnswer, windOutlook } from '@storm/strings/storm-wording';
 import type { ReactNode } from 'react';
-import { SeeAnswer } from '@/features/evacuation/see-answer.tsx';
+import { openSituation } from '@/features/situation/open-situation.ts';
+import { SituationSign } from '@/features/situation/situation-sign.tsx';
+import type { KnownSituation } from '@/features/situation/use-situation.ts';
 import { Icon } from '@/ui/icon.tsx';
 import { Wrap } from '@/ui/layout.tsx';
 import { Sign } from '@/ui/sign.tsx';
@@ -17,30 +19,42 @@ interface ImpactSignProps {
   storm: Storm;
   place: SavedLocation;
   impact: ForecastImpact | null;
+  situation: KnownSituation;
 }
 
-/** The screen's answer: what this storm means for one place, and what to do. */
-export function ImpactSign({ storm: { forecast }, place, impact }: ImpactSignProps): ReactNode {
+/** What this storm's forecast means for one place. Whether to leave or shelter is the situation's to say. */
+export function ImpactSign({ storm: { forecast }, place, impact, situation }: ImpactSignProps): ReactNode {
   const t = useStrings(stormImpactStrings);
   const reader = useReader(place.timeZone);
   const { tone, icon } = lookOf(impact);
-  const advice = [impact && windOutlook(impact, reader), impactAdvice(impact, reader.language)];
   const isOfficeWord = impact?.phase === 'shelter' || impact?.phase === 'warned';
+  const estimate = forecast && t.estimate(forecast.advisory, formatWhen(forecast.issuedAt, reader));
+  const outlook = impact && windOutlook(impact, reader);
+  const ofPlace = { situation, timeZone: place.timeZone, onPress: () => openSituation(situation, place) };
+  const { isTooLateToDrive, order } = situation;
+  const isDecided = isTooLateToDrive || ['mandatory', 'unclear', 'voluntary'].includes(order.result);
+
+  // Our "finish preparing by" must not stand in bold above a county's deadline, or above "too late".
+  if (isDecided && couldAffect(impact)) {
+    const notes = isTooLateToDrive || !outlook ? [] : [outlook, estimate];
+    return <SituationSign {...ofPlace} form="listed" legend={place.name} notes={notes} />;
+  }
+  const isTimeToPrepare = impact?.phase === 'prepare' || impact?.phase === 'hurry';
+  const advice = [outlook, !isTimeToPrepare && impactAdvice(impact, reader.language)].filter(Boolean);
   return (
-    <Sign tone={tone}>
-      <Wrap>
-        <Icon glyph={icon} size={18} />
-        <Text variant="legend">{place.name}</Text>
-      </Wrap>
-      <Text variant="display" level={2}>
-        {impactAnswer(impact, reader)}
-      </Text>
-      <Text>{advice.filter(Boolean).join(' ')}</Text>
-      {forecast && !isOfficeWord && (
-        <Text variant="small">{t.estimate(forecast.advisory, formatWhen(forecast.issuedAt, reader))}</Text>
-      )}
-      {/* The Evacuation tab answers for the active place. */}
-      {place.isActive && couldAffect(impact) && <SeeAnswer />}
-    </Sign>
+    <>
+      <Sign tone={tone}>
+        <Wrap>
+          <Icon glyph={icon} size={18} />
+          <Text variant="legend">{place.name}</Text>
+        </Wrap>
+        <Text variant="display" level={2}>
+          {impactAnswer(impact, reader)}
+        </Text>
+        {advice.length > 0 && <Text>{advice.join(' ')}</Text>}
+        {!isOfficeWord && estimate && <Text variant="small">{estimate}</Text>}
+      </Sign>
+      {(isDecided || couldAffect(impact)) && <SituationSign {...ofPlace} form="compact" />}
+    </>
   );
 }

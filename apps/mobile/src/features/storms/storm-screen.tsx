@@ -1,5 +1,6 @@
 import type { SavedLocation } from '@storm/core/places/place';
-import { couldAffect } from '@storm/core/storms/forecast-impact';
+import type { Situation } from '@storm/core/situation/situation';
+import { couldAffect, type ForecastImpact } from '@storm/core/storms/forecast-impact';
 import type { Storm } from '@storm/core/storms/storm';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { stormTitle } from '@storm/strings/storm-wording';
@@ -9,6 +10,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { useActivePlace, usePlaces } from '@/features/places/saved-places.ts';
+import { useSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
 import { Choice } from '@/ui/choice.tsx';
 import { Block } from '@/ui/layout.tsx';
@@ -23,12 +25,21 @@ import { ForecastMap } from './forecast-map.tsx';
 import { KeyMessages, StormTexts } from './storm-texts.tsx';
 import { useImpact, useStorms } from './storms.ts';
 
+/** The timeline's time to be ready is never later than the place's own deadline. */
+function withDeadline(impact: ForecastImpact, { deadline, isTooLateToDrive }: Situation): ForecastImpact {
+  if (isTooLateToDrive) return { ...impact, prepareBy: null };
+  const isSooner = deadline?.setBy === 'county' && impact.prepareBy && deadline.at < impact.prepareBy;
+  return isSooner ? { ...impact, prepareBy: deadline.at } : impact;
+}
+
 function ForPlace({ storm, first }: { storm: Storm; first: SavedLocation }): ReactNode {
   const t = useStrings(stormImpactStrings);
   const places = usePlaces();
   const [chosenId, choose] = useState(first.id);
   const place = places.find(({ id }) => id === chosenId) ?? first;
   const impact = useImpact(storm, place);
+  const situation = useSituation(place);
+  const isTimely = couldAffect(impact) && impact?.phase !== 'outdated';
   const options = places.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
@@ -36,11 +47,13 @@ function ForPlace({ storm, first }: { storm: Storm; first: SavedLocation }): Rea
         {places.length > 1 && (
           <Choice label={t.yourPlaces} options={options} value={place.id} onChange={choose} />
         )}
-        <ImpactSign storm={storm} place={place} impact={impact} />
+        <ImpactSign storm={storm} place={place} impact={impact} situation={situation} />
       </Block>
       <StormNotes storm={storm} />
-      <ForecastMap storm={storm} passesAt={couldAffect(impact) ? impact?.closestApproach.time : undefined} />
-      {impact && <ImpactDetails storm={storm} place={place} impact={impact} />}
+      <ForecastMap storm={storm} passesAt={isTimely ? impact?.closestApproach.time : undefined} />
+      {impact && impact.phase !== 'outdated' && (
+        <ImpactDetails storm={storm} place={place} impact={withDeadline(impact, situation)} />
+      )}
       <LocalThreats stormId={storm.id} place={place} />
     </>
   );

@@ -3,13 +3,14 @@ import { isOver } from '@storm/core/alerts/alert';
 import type { LatLon } from '@storm/core/geo/point';
 import { nearestSignal, type Station } from '@storm/core/radio/station';
 import type { AlertBrief } from '@storm/core/situation/facts';
+import { savedSituation } from '@storm/core/situation/saved';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import { alertStrings } from '@storm/strings/alerts';
 import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { formatAge, formatMiles } from '@storm/strings/format';
+import { phraseSituation } from '@storm/strings/situation-wording';
 import Ban from 'lucide-react-native/icons/ban';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Radio from 'lucide-react-native/icons/radio';
@@ -19,11 +20,15 @@ import { StyleSheet, View } from 'react-native';
 import { GLYPHS, TONES } from '@/features/alerts/look.ts';
 import { openAlertAt } from '@/features/alerts/open-alert.ts';
 import { useStations } from '@/features/radio/stations.ts';
+import { SituationSign } from '@/features/situation/situation-sign.tsx';
+import { leadingAlert } from '@/features/situation/words.ts';
 import { Footnote } from '@/ui/footnote.tsx';
-import { Section } from '@/ui/layout.tsx';
+import { Block, Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
+import { Quotation } from '../quotation.tsx';
+import type { Destination } from './destination.ts';
 
 function AlertRow({
   alert,
@@ -79,34 +84,47 @@ export interface DriveSectionProps {
 }
 
 export function AtDestination({
-  report,
-  corridor,
+  report: { destination: facts },
   isLive,
-  isCityCentre,
-}: DriveSectionProps & { isCityCentre: boolean }): ReactNode {
+  isLoading,
+  to,
+}: DriveSectionProps & { to: Destination; isLoading: boolean }): ReactNode {
   const t = useStrings(driveStrings);
-  const { orderMayStand, localUnchecked } = useStrings(alertStrings);
+  const { orderMayStand } = useStrings(alertStrings);
   const { language, now } = useReader();
-  const there = report.destination;
-  const zone = phraseZone(there.zone, language);
-  const surge = phraseSurge(
-    isLive || there.surge.result === 'in' ? there.surge : { result: 'unknown' },
-    isCityCentre,
-    language,
+  // The household's kind of home stays behind.
+  const there = savedSituation(
+    { ...to, county: facts.county },
+    { report: { facts, ageMs: isLive ? 0 : Infinity } },
+    { isGeneralArea: to.isCityCentre, household: {} },
+    now,
   );
-  const alerts = there.alerts.filter((alert) => !isOver(alert, now));
-  const isCurrent = isLive && report.sources.alerts === 'fresh';
-  const zoneDetails = isCityCentre && there.zone.result !== 'unknown' ? [t.ofCityCentre] : zone.details;
+  const leading = leadingAlert(there);
+  const zone = phraseZone(facts.zone, language);
+  const surge = phraseSurge(there.surge, to.isCityCentre, language);
+  const zoneDetails = to.isCityCentre && facts.zone.result !== 'unknown' ? [t.ofCityCentre] : zone.details;
+  const { orders } = phraseSituation(there, useReader());
   return (
     <Section title={t.atDestination}>
-      {alerts.map((alert) => (
-        <AlertRow key={alert.eventKey} alert={alert} at={corridor.at(-1)!} />
-      ))}
-      {there.hasOrder && !alerts.some(({ hazard }) => hazard === 'evacuation') && (
-        <Row icon={Megaphone} title={orderMayStand} />
-      )}
-      {(!isCurrent || alerts.length === 0) && <Row title={isCurrent ? t.noAlertsThere : t.alertsUnchecked} />}
-      {isCurrent && report.sources.orders !== 'fresh' && <Row icon={CloudOff} title={localUnchecked} />}
+      <Block>
+        <SituationSign
+          form="compact"
+          legend={to.name}
+          situation={{ ...there, awaited: isLoading ? there.unchecked : [] }}
+          timeZone={undefined}
+          onPress={leading && (() => openAlertAt(leading, to))}
+        />
+        {orders.map((quote, index) => (
+          <Quotation key={index} quote={quote} />
+        ))}
+      </Block>
+      {there.alerts
+        .filter((alert) => alert !== leading)
+        .map((alert) => (
+          <AlertRow key={alert.eventKey} alert={alert} at={to} />
+        ))}
+      {/* A copy that release 0.1.0 saved knows of an order, but not its words. */}
+      {facts.hasOrder && !facts.orders.length && <Row icon={Megaphone} title={orderMayStand} />}
       <Row icon={LandPlot} title={`${zone.label}: ${zone.value}`} detail={zoneDetails.join(' ')} />
       <Row icon={Waves} title={`${surge.label}: ${surge.value}`} detail={surge.details.join(' ')} />
     </Section>

@@ -1,9 +1,7 @@
-import { corridorBetween, DriveReport, LONGEST_DRIVE_KM } from '@storm/core/evac/drive';
-import { packPoint } from '@storm/core/evac/pack';
+import { corridorBetween, LONGEST_DRIVE_KM } from '@storm/core/evac/drive';
 import { boundsOf, toPosition } from '@storm/core/geo/geometry';
-import { distanceKm, roundPoint, type LatLon } from '@storm/core/geo/point';
+import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
-import { MINUTE } from '@storm/core/time';
 import type { MapView } from '@storm/map-style/camera';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { formatMiles } from '@storm/strings/format';
@@ -11,10 +9,12 @@ import { useAtomValue } from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { pointQuery } from '@/data/api.ts';
-import { useServerData, type ServerQuery } from '@/data/server-data.ts';
+import { useServerData } from '@/data/server-data.ts';
 import { EmbeddedMap } from '@/features/map/embedded-map.tsx';
 import { useActivePlace } from '@/features/places/saved-places.ts';
+import { openSituation } from '@/features/situation/open-situation.ts';
+import { SituationSign } from '@/features/situation/situation-sign.tsx';
+import { useSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
@@ -25,29 +25,17 @@ import { useScheme } from '@/ui/theme.ts';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { Directions } from '../directions.tsx';
-import { useEvacuation } from '../use-evacuation.ts';
 import { corridorOverlay } from './corridor-overlay.ts';
 import { DestinationPicker } from './destination-picker.tsx';
 import { destination, type Destination } from './destination.ts';
+import { driveQuery } from './drive-query.ts';
 import { AtDestination, OnTheWay, RadioOnTheWay } from './drive-report.tsx';
-
-function driveQuery(from: SavedLocation, to: LatLon): ServerQuery<DriveReport> {
-  const { lat, lon } = roundPoint(to);
-  const end = `toLat=${lat}&toLon=${lon}`;
-  // One slot for the whole drive, so that a phone which loses its signal on the road keeps the last reply.
-  return {
-    path: `/evac/drive?${pointQuery(packPoint(from))}&${end}`,
-    schema: DriveReport,
-    refreshMs: MINUTE,
-    cacheAs: `evac-drive ${from.id} ${end}`,
-  };
-}
 
 function Drive({ from, to }: { from: SavedLocation; to: Destination }): ReactNode {
   const t = useStrings(driveStrings);
   const scheme = useScheme();
   const drive = useServerData(driveQuery(from, to));
-  const { answer } = useEvacuation(from);
+  const situation = useSituation(from);
   const corridor = useMemo(() => corridorBetween(from, to), [from, to]);
   const closures = drive.data?.closures;
   const overlay = useMemo(
@@ -66,15 +54,24 @@ function Drive({ from, to }: { from: SavedLocation; to: Destination }): ReactNod
           <Text>{t.from(formatMiles(corridor.at(-1)!.alongKm), from.name)}</Text>
           <Button label={t.change} onPress={() => destination.set(null)} />
         </Sign>
-        <Directions to={to} answer={answer} />
+        {situation.action !== 'none' && (
+          <SituationSign
+            form="compact"
+            legend={from.name}
+            situation={situation}
+            timeZone={from.timeZone}
+            onPress={() => openSituation(situation, from)}
+          />
+        )}
+        <Directions to={to} situation={situation} />
       </Block>
       <EmbeddedMap label={t.mapLabel} view={{ bounds }} overlays={[overlay]} style={styles.map} />
       {sections ? (
         <>
-          <AtDestination {...sections} isCityCentre={to.isCityCentre} />
+          <AtDestination {...sections} to={to} isLoading={drive.loading} />
           <OnTheWay {...sections} />
         </>
-      ) : drive.offline ? (
+      ) : drive.unanswered ? (
         <Message icon={CloudOff} {...t.couldNotCheck} />
       ) : (
         <Loading />

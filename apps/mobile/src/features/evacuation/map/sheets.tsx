@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapSelection } from '@/features/map/selection.ts';
 import { useActivePlace } from '@/features/places/saved-places.ts';
+import { useSituation } from '@/features/situation/use-situation.ts';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { FreshnessStrip } from '@/ui/strip.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -42,7 +43,8 @@ function Title({ name, about }: { name: string; about: unknown[] }): ReactNode {
 
 function ShelterSheet({ selection, place }: SheetProps): ReactNode {
   const t = useStrings(evacuationStrings);
-  const { data: report, answer, isCurrent } = useEvacuation(place);
+  const { data: report, isCurrent } = useEvacuation(place);
+  const situation = useSituation(place);
   const shelter = useShelters(report?.shelters, false).find(({ id }) => id === selection.id);
   if (!shelter) return <Text>{t.notListed}</Text>;
   const distance = formatMiles(distanceKm(place, toLatLon(shelter.geometry.coordinates)));
@@ -54,7 +56,7 @@ function ShelterSheet({ selection, place }: SheetProps): ReactNode {
         {shelter.zoneLetter && <Text variant="small">{t.shelterInZone}</Text>}
         {shelter.isApproximate && <Text variant="small">{t.approximate}</Text>}
       </View>
-      <Directions to={destinationOf(shelter)} answer={answer} />
+      <Directions to={destinationOf(shelter)} situation={situation} />
     </>
   );
 }
@@ -62,7 +64,8 @@ function ShelterSheet({ selection, place }: SheetProps): ReactNode {
 /** For a route, or for a closure's own mark. */
 function RouteSheet({ selection: { id, properties }, place }: SheetProps): ReactNode {
   const t = useStrings(evacuationStrings);
-  const { data: report, answer } = useEvacuation(place);
+  const { data: report } = useEvacuation(place);
+  const situation = useSituation(place);
   const { data, freshness } = useClosures();
   const closure = data?.closures.find((event) => event.id === id);
   const { name, county, lat, lon } = properties ?? {};
@@ -85,7 +88,7 @@ function RouteSheet({ selection: { id, properties }, place }: SheetProps): React
       <View>
         <RouteStatus route={route} isCurrent={freshness.state === 'fresh'} />
       </View>
-      {!closure && <Directions to={point} answer={answer} />}
+      {!closure && <Directions to={point} situation={situation} />}
     </>
   );
 }

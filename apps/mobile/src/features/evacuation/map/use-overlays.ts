@@ -30,9 +30,9 @@ export function useEvacuationOverlays(place: SavedLocation): Overlay[] {
   const [routeId, shelterId] = ['route', 'shelter'].map((kind) =>
     selection?.kind === kind ? selection.id : undefined,
   );
-  const { data: report, offline } = useEvacuation(place, { enabled: zones || routes || shelters });
+  const { data: report, unanswered } = useEvacuation(place, { enabled: zones || routes || shelters });
   const [ownPack, isLowData] = [usePackAt(place), useAtomValue(lowData.atom)];
-  const pack = offline || isLowData ? ownPack : undefined;
+  const pack = unanswered || isLowData ? ownPack : undefined;
   const areas = useSurgeAreas(surge).data?.areas;
   const closed = useClosures(routes).data;
   const nearby = report?.routes;

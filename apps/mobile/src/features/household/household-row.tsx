@@ -1,0 +1,39 @@
+import type { HomeKind } from '@storm/core/places/household';
+import type { SavedLocation } from '@storm/core/places/place';
+import { householdStrings, summarise } from '@storm/strings/household';
+import Building from 'lucide-react-native/icons/building';
+import Caravan from 'lucide-react-native/icons/caravan';
+import House from 'lucide-react-native/icons/house';
+import Sailboat from 'lucide-react-native/icons/sailboat';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import type { Glyph } from '@/ui/icon.tsx';
+import { Row } from '@/ui/row.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { openHousehold, useHousehold } from './households.ts';
+
+const HOME_GLYPHS: Record<HomeKind, Glyph> = {
+  house: House,
+  apartment: Building,
+  mobile: Caravan,
+  boat: Sailboat,
+};
+
+/** Who lives at the place and what that means now. It leads to the questions. */
+export function HouseholdRow({ place, advice }: { place: SavedLocation; advice: string[] }): ReactNode {
+  const t = useStrings(householdStrings);
+  const household = useHousehold(place);
+  return (
+    <Row
+      icon={household.home ? HOME_GLYPHS[household.home] : Users}
+      title={t.title}
+      detail={summarise(household, useReader().language) || t.invitation}
+      onPress={() => openHousehold(place)}
+    >
+      {advice.map((line) => (
+        <Text key={line}>{line}</Text>
+      ))}
+    </Row>
+  );
+}
