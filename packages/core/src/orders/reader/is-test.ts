@@ -1,7 +1,7 @@
 // Tests and exercises that were sent with the status Actual. Holding the word "test" does not make a message one.
 import type { LocalMessage } from '../local-message.ts';
-import { phraseAt, phrasesOf } from './phrases.ts';
-import { tokensOf, type Token } from './tokens.ts';
+import { phraseAt, phrasesOf } from './words/phrases.ts';
+import { tokensOf, type Token } from './words/tokens.ts';
 
 type Words = Pick<
   LocalMessage,
@@ -11,12 +11,12 @@ type Words = Pick<
 const TEST_CODES = new Set(['RWT', 'RMT', 'NPT', 'DMO']);
 
 const SIGNS = phrasesOf({
-  denies: `not a|an? test|drill|exercise, no drill|test, no es una|un prueba|simulacro`,
+  denies: `not just|only? a|an? test|drill|exercise, no drill|test, no es una|un prueba|simulacro`,
   declares: `this|it message|alert? is|was only|just? a|an|our|the? test|drill|exercise,
     this|it message|alert? is|was only|just? a|an|our|the? scheduled|routine|required|annual|monthly|weekly|system|training|hurricane|evacuation|emergency|wea test|drill|exercise,
     part of a|an|our|the annual|statewide|scheduled|training? hurricane|evacuation? drill|exercise,
     test|drill|exercise only, only|just a|an test|drill|exercise, test test, drill drill, exercise exercise,
-    required|routine weekly|monthly test,
+    weekly|monthly|quarterly test, simulated evacuation|emergency|hurricane|order|alert,
     test of the|our|its? wireless|emergency|alert|alerting|ipaws|wea|notification|county,
     is|are testing|conducting the|our|its|a|an wireless|emergency|alert|alerting|ipaws|wea|notification|test|drill|exercise,
     for testing|training|exercise|test purposes, no|not actual|real emergency|evacuation, not a|an actual|real emergency|evacuation|alert|order,
@@ -25,6 +25,7 @@ const SIGNS = phrasesOf({
   /** It declares a test only as a label: "TEST: ...", "Monthly test". */
   labels:
     'test|drill|exercise|prueba|simulacro, test|drill|exercise message|alert, proficiency demonstration',
+  means: 'test your|the|all|each, exercise extreme? caution|care',
   excuses:
     'no further? action is? required|needed|necessary, take no action, please disregard, do not take any? action',
 });
@@ -39,7 +40,10 @@ function signsIn(text: string): string[] {
     const sign = phraseAt(SIGNS, tokens, at);
     if (!sign) continue;
     const isLabel = (tokens[at]!.startsLine || isMark(tokens[at - 1])) && isMark(tokens[sign.end]);
-    const isShouted = (at === 0 || sign.end === tokens.length) && tokens[at]!.word === 'test';
+    const isShouted =
+      (at === 0 || sign.end === tokens.length) &&
+      /^\s*TEST$/.test(tokens[at]!.text) &&
+      tokens[sign.end]?.word !== 'your';
     signs.push(sign.meaning === 'labels' && (isLabel || isShouted) ? 'declares' : sign.meaning);
     at = sign.end - 1;
   }

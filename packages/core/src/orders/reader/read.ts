@@ -1,12 +1,24 @@
-// Reads a county's message: tokens, terms, clauses, then what each clause says and of whom, then directives.
+// Reads a county's message in three steps, each a folder:
+//   words       the text as terms, by the vocabulary in english.ts and spanish.ts and the county's own zones
+//   clauses     the terms as statements, each of which says one thing of some groups
+//   directives  all the statements, with the message's codes, as what each group is to do
 import { toInstant } from '../../time.ts';
 import type { LocalMessage } from '../local-message.ts';
-import type { Reading } from '../order.ts';
-import { directivesOf, type Frame } from './directives.ts';
+import type { Directive, Reading } from '../order.ts';
+import type { Statement } from './clauses/statement.ts';
+import { isTelling, statementsOf } from './clauses/statements.ts';
+import { inDoubt } from './directives/doubts.ts';
+import { onMap } from './directives/on-map.ts';
+import { toLeave } from './directives/leave.ts';
+import { toLift } from './directives/lift.ts';
+import type { Scene } from './directives/scene.ts';
+import { toShelter } from './directives/shelter.ts';
+import { distinct } from './distinct.ts';
+import { isIncident } from './incident.ts';
 import { isTest } from './is-test.ts';
-import { statementsOf } from './statements.ts';
-import { kinds, localNamesOf, termsOf } from './terms.ts';
-import { deadlineOf, instantsOf, type WrittenTime } from './times.ts';
+import { has } from './words/kinds.ts';
+import { localNamesOf, termsOf } from './words/terms.ts';
+import { deadlineOf, instantsOf, type WrittenTime } from './words/times.ts';
 
 export interface County {
   name: string;
@@ -15,45 +27,74 @@ export interface County {
   timeZone: string;
 }
 
-const OF_EVACUATING = kinds('evacuation mandatory voluntary leave');
+/** Missing people and 911 outages, whose words can only mislead. */
+const NEVER_ORDERS = new Set(['CAE', 'BLU', 'MEP', 'TOE']);
 
 function textsOf({ headline, description, instruction, phoneTexts, spanish }: LocalMessage): string[] {
   const own = [headline, description, instruction ?? '', ...phoneTexts];
   const isBlank = own.every((text) => !text.trim());
-  const texts = isBlank && spanish ? [spanish.headline, spanish.description, spanish.instruction ?? ''] : own;
-  return [...new Set(texts)];
+  return [
+    ...new Set(isBlank && spanish ? [spanish.headline, spanish.description, spanish.instruction ?? ''] : own),
+  ];
+}
+
+function directivesOf(scene: Scene): Directive[] {
+  const leaving = toLeave(scene);
+  const told = [...leaving, ...toShelter(scene, leaving)];
+  const read = [...toLift(scene, told), ...told];
+  return distinct([...read, ...inDoubt(scene, read)]);
+}
+
+/** What is said of another county is left out. If nothing is said of ours, it may have been meant for us. */
+function ownDirectivesOf(scene: Scene): Directive[] {
+  const isForeign = (statement: Statement): boolean => !!statement.isOfOtherCounty && isTelling(statement);
+  if (!scene.statements.some(isForeign)) return directivesOf(scene);
+  const own = scene.statements.filter(({ isOfOtherCounty }) => !isOfOtherCounty);
+  if (own.some((statement) => isTelling(statement) && statement.groups.length))
+    return directivesOf({ ...scene, statements: own });
+  return distinct(directivesOf(scene).map((directive) => ({ ...directive, isDoubtful: true as const })));
 }
 
 /** What a local authority's message tells whom to do. */
-export function readOrder(message: LocalMessage, county: County): Reading {
-  if (isTest(message)) return { directives: [], isIncident: false };
+export function readOrder(message: LocalMessage, { name, zones, timeZone }: County): Reading {
   const { codes, responses } = message;
-  const sent = Date.parse(message.sent);
-  const names = localNamesOf(county.name, county.zones);
-  const isLater = (time: WrittenTime): boolean => (instantsOf(time, sent, county.timeZone)[0] ?? 0) > sent;
+  if (isTest(message) || codes.some((code) => NEVER_ORDERS.has(code)))
+    return { directives: [], isIncident: false };
 
-  const texts = textsOf(message).map((text) => termsOf(text, names));
-  const terms = texts.flat();
+  const sent = Date.parse(message.sent);
+  const names = localNamesOf(name, zones);
+  const termsByText = textsOf(message).map((text) => termsOf(text, names));
+  const isLater = (time: WrittenTime): boolean => (instantsOf(time, sent, timeZone)[0] ?? 0) > sent;
+  const statementsByText = termsByText.map((terms) => statementsOf(terms, isLater));
+  const terms = termsByText.flat();
+
   const isCodedToLeave = codes.includes('EVI') || responses.includes('Evacuate');
-  const isIncident = terms.some(({ kind }) => kind === 'incident');
-  const frame: Frame = {
+  // Senders also choose the response Shelter to say that shelters are open.
+  const isOfShelters = terms.some(({ kind, word }) => kind === 'topic' && /^(shelter|refugio)/.test(word));
+  const scene: Scene = {
+    statements: statementsByText.flat(),
     isCodedToLeave,
-    isCodedToShelter: codes.includes('SPW') || responses.includes('Shelter'),
+    isCodedToShelter: codes.includes('SPW') || (responses.includes('Shelter') && !isOfShelters),
     isCodedAllClear: responses.includes('AllClear'),
-    isOfEvacuating: isCodedToLeave || terms.some(({ kind }) => OF_EVACUATING.has(kind)),
-    speaksOfShelters:
-      !codes.includes('SPW') &&
-      terms.some(({ kind, word }) => kind === 'topic' && /^(shelter|refugio)/.test(word)),
-    isIncident,
+    isOfEvacuating:
+      isCodedToLeave ||
+      has(terms, 'evacuation', 'leave', 'return') ||
+      terms.some(({ word }) => word.startsWith('evac')) ||
+      (has(terms, 'mandatory', 'voluntary', 'order') && has(terms, 'zone')),
+    isIncident: isIncident(codes, terms, statementsByText),
     isCancel: message.isCancel,
     isFollowUp: message.references.length > 0,
-    zones: county.zones,
-    areaGroups: termsOf(message.areaDesc, names).flatMap(({ zones = [] }) => zones.map((zone) => ({ zone }))),
+    hasPolygon: message.polygon !== null,
+    zones,
+    areaZones: distinct(
+      termsOf(message.areaDesc, names).flatMap((term) =>
+        term.isBare === undefined ? [] : term.zones!.map((zone) => ({ zone })),
+      ),
+    ),
     deadlineOf: (time) => {
-      const deadline = deadlineOf(time, sent, county.timeZone);
+      const deadline = deadlineOf(time, sent, timeZone);
       return deadline === undefined ? undefined : toInstant(deadline);
     },
   };
-  const statements = texts.flatMap((text) => statementsOf(text, isLater));
-  return { directives: directivesOf(statements, frame), isIncident };
+  return { directives: onMap(ownDirectivesOf(scene), zones), isIncident: scene.isIncident };
 }

@@ -1,5 +1,5 @@
 // Spanish words by the meanings of the English ones, without accents. Model-written.
-import type { Meaning } from './vocabulary.ts';
+import type { Meaning } from './english.ts';
 
 export const SPANISH: Partial<Record<Meaning, string>> = {
   evacuation: 'evacuacion|evacuaciones|desalojo',
@@ -26,12 +26,13 @@ export const SPANISH: Partial<Record<Meaning, string>> = {
   issue: 'emitio|emite|emitido|emitida|emitir|emitirse|declaro|anuncio',
   inEffect: 'en vigor|efecto, vigente|vigentes, bajo',
   remain: 'sigue|siguen|continua|continuan|permanece|permanecen|mantiene',
-  cover: 'incluye|incluyen|aplica|amplia|amplio|ampliado|extiende',
+  cover: 'incluye|incluyen|aplica',
+  add: 'amplia|amplio|ampliado|extiende',
   hedge: 'podria|podrian|posible|posibles|probable|preparese|preparense|prepararse|espera|esperan',
   not: 'no|ninguna|ningun|ni',
   noLonger: 'ya no',
   verb: 'llame|visite|lleve|vaya|busque|siga|consulte|abiertos|abren|abriran',
-  zoneWord: 'zona|zonas',
+  zoneWord: 'zona|zonas, zona|zonas de evacuacion',
   levelWord: 'nivel|niveles',
   allZones: 'todas las zonas',
   mobile: `casa|casas|vivienda|viviendas|hogares movil|moviles|rodante|rodantes|prefabricada|prefabricadas,
@@ -45,13 +46,15 @@ export const SPANISH: Partial<Record<Meaning, string>> = {
   people: 'residentes|personas|usted|ustedes|quienes|habitantes|hogar|hogares|casa|casas',
   some: 'visitantes|turistas',
   coast: 'costa|costeras|playa|playas|isla|islas|cayos, islas de? barrera',
-  site: 'calle|avenida|carretera|rio|edificio|apartamentos',
+  site: 'calle|avenida|carretera|rio',
+  premises: 'edificio|apartamentos',
   part: 'parte|partes|algunas',
   bearing: 'al norte|sur|este|oeste de|del',
   near: 'cerca, a lo largo',
   topic: `refugio|refugios|albergue|albergues|escuelas|puentes|mascotas|medicamentos|informacion, toque de queda,
     sacos|bolsas de arena`,
-  hazard: 'huracan|tormenta|marejada|inundacion|inundaciones|vientos',
+  storm: 'huracan|tormenta|marejada',
+  hazard: 'inundacion|inundaciones|vientos',
   incident: 'incendio|fuga|derrame|quimico',
   authority: 'autoridades|alguacil|funcionarios',
   and: 'y|o, asi como',

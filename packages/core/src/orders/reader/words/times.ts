@@ -1,5 +1,5 @@
 // Times of day and days as a county writes them, and the instants that they stand for.
-import { DAY, floorTo, HOUR, MINUTE } from '../../time.ts';
+import { DAY, floorTo, HOUR, MINUTE } from '../../../time.ts';
 import { phraseAt, phrasesOf } from './phrases.ts';
 import type { Token } from './tokens.ts';
 

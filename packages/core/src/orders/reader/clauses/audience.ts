@@ -1,0 +1,121 @@
+// Who a clause is about.
+import { distinct } from '../distinct.ts';
+import type { Group } from '../../order.ts';
+import { has, is, NAMED, SITES, type Term } from '../words/kinds.ts';
+import type { WrittenTime } from '../words/times.ts';
+import { namedIn, placeIn, textOf, wordsOfWho } from './groups.ts';
+import { itemsOf, type Item } from './items.ts';
+
+export interface Target extends Group {
+  by?: WrittenTime;
+}
+
+/** Who is meant when no group is named, the most telling first. */
+const SCOPES = ['rest', 'countywide', 'allZones', 'area', 'pronoun', 'everyone', 'county', 'none'] as const;
+export type Scope = (typeof SCOPES)[number];
+
+export interface Audience {
+  groups: Target[];
+  except: Group[];
+  /** Visitors, patients and the like, by where they are. */
+  some: Group[];
+  scope: Scope;
+  /** A deadline that follows no group. */
+  by?: WrittenTime;
+}
+
+function scopeOf(words: readonly Term[]): Scope {
+  const isCounty = has(words, 'ownCounty', 'county');
+  if (has(words, 'rest')) return 'rest';
+  if (has(words, 'countywide') || (isCounty && has(words, 'whole', 'everyone', 'all'))) return 'countywide';
+  if (has(words, 'allZones')) return 'allZones';
+  if (has(words, 'area', 'zoneWord')) return has(words, 'all') && has(words, 'area') ? 'everyone' : 'area';
+  if (has(words, 'pronoun')) return 'pronoun';
+  if (has(words, 'everyone')) return 'everyone';
+  // An order "in" the county is not one "for" it.
+  return isCounty && (has(words, 'people') || !is(words[0], 'in')) ? 'county' : 'none';
+}
+
+function deadlineIn({ terms }: Item): WrittenTime | undefined {
+  const by = terms.findIndex((term) => is(term, 'by'));
+  return by < 0 ? undefined : terms.slice(by + 1, by + 4).find(({ time }) => time)?.time;
+}
+
+/** Whether the clause starts with who gives the order: "The City of Venice has ordered ...". */
+function startsWithIssuer(terms: readonly Term[]): boolean {
+  const at = terms.findIndex((term) =>
+    is(term, 'issue', 'ordered', 'order', 'lift', 'add', 'upgrade', 'should'),
+  );
+  const [before, word] = [terms.slice(0, at), terms[at]?.word ?? ''];
+  if (at < 0 || has(before, 'evacuation', 'inEffect') || /^(should|consider|ought|may|might)$/.test(word))
+    return false;
+  const isPassive =
+    before.some((term) => /^(is|are|was|were|be|been)$/.test(term.word)) || is(terms[at + 1], 'to');
+  return !isPassive || word.endsWith('ing');
+}
+
+/** What comes before a colon is a heading or the sender, as in "Fort Myers Beach: Zone A must leave". */
+function lastLabelIn(items: readonly Item[]): number {
+  return items.findLastIndex(
+    ({ isBeforeCues, before }) => isBeforeCues && is(before, 'colon', 'dash', 'line'),
+  );
+}
+
+/** Adds an item that describes the group before it. It names nobody new, unless by a zone or a kind of home. */
+function describe({ groups, scope }: Audience, item: Item, words: readonly Term[]): Group[] {
+  const last = groups.at(-1);
+  if (!has(words, ...NAMED)) {
+    const isPart = has(words, 'only', 'part') || (is(item.after, 'open') && is(words[0], 'bearing'));
+    if (isPart && last?.zone && has(words, ...SITES, 'name', 'bearing')) last.place = textOf(words);
+    return [];
+  }
+  // "Everyone, including Zone A" and "mobile homes, including those in Zone D" are examples.
+  const isExample = last ? !!last.home && !last.zone : scope !== 'none';
+  return namedIn(words).filter(
+    ({ zone, home }) =>
+      !(zone && isExample) &&
+      !(!last && scope === 'countywide') &&
+      !(home === 'low-lying' && item.isInBrackets),
+  );
+}
+
+export function audienceOf(terms: readonly Term[]): Audience {
+  const items = itemsOf(terms);
+  const audience: Audience = { groups: [], except: [], some: [], scope: 'none' };
+  const { groups, except, some } = audience;
+  const [hasIssuer, lastLabel] = [startsWithIssuer(terms), lastLabelIn(items)];
+  const namesBothCounties = has(terms, 'ownCounty') && has(terms, 'otherCounty');
+  const widen = (scope: Scope): void => {
+    if (SCOPES.indexOf(scope) < SCOPES.indexOf(audience.scope)) audience.scope = scope;
+  };
+  let dated = 0;
+
+  items.forEach((item, at) => {
+    const words = wordsOfWho(item);
+    const isNamed = has(words, ...NAMED);
+    const isSender = item.isBeforeCues && (hasIssuer || at <= lastLabel) && !isNamed;
+    const isOfSome = has(words, 'some') && !(has(words, 'and') && has(words, 'people', 'everyone'));
+    const own = isNamed ? namedIn(words) : placeIn(words, item, groups.length > 0);
+
+    if (item.role === 'away' || isSender || (namesBothCounties && has(words, 'otherCounty'))) {
+      // Says nothing of who is meant.
+    } else if (isOfSome) {
+      if (item.role === 'meant') some.push(...(isNamed ? own : [{ place: textOf(words) }]));
+    } else if (item.role === 'except' || item.role === 'outside') {
+      except.push(...own);
+      if (item.role === 'outside') widen('rest');
+    } else if (item.role === 'detail') groups.push(...describe(audience, item, words));
+    else if (!own.length) widen(scopeOf(words));
+    else if (audience.scope !== 'countywide' || isNamed || !is(item.after, 'comma', 'and')) {
+      // "The barrier islands (Zone A)" says the same thing twice.
+      if (is(item.after, 'open') && own[0]!.zone && !groups.at(-1)?.zone && groups.at(-1)?.place)
+        groups.pop();
+      groups.push(...own);
+    }
+
+    const by = deadlineIn(item);
+    if (by && dated >= groups.length) audience.by = by;
+    for (; by && dated < groups.length; dated++) groups[dated]!.by = by;
+  });
+  return { ...audience, groups: distinct(groups), except: distinct(except), some: distinct(some) };
+}

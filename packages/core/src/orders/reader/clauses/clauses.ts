@@ -1,0 +1,101 @@
+// A sentence as clauses that each say one thing.
+import {
+  has,
+  is,
+  isAnchor,
+  isGroup,
+  JOINTS,
+  ORDER_NOUNS,
+  SLIGHT,
+  STATES,
+  VERBS,
+  without,
+  type Kinds,
+  type Term,
+} from '../words/kinds.ts';
+import { cutIn } from './cuts.ts';
+import { Draft } from './draft.ts';
+
+export interface Clause {
+  terms: Term[];
+  /** The words that it leaves out and takes from its neighbour, like the verb in "lifted A's order and B's". */
+  borrowed: Term[];
+  /** It has no subject of its own, so is about those that the clause before was about. */
+  sharesSubject: boolean;
+  startsSentence: boolean;
+}
+
+const LOOK_AHEAD = 12;
+const SHARED_VERBS: Kinds = ['lift', 'hedge', 'not', 'noLonger', 'will', 'was', 'remain'];
+
+/** Up to the next joint. A colon only brings in what the anchor is about. */
+function termsAfter(sentence: readonly Term[], at: number): Term[] {
+  const near = sentence.slice(at + 1, at + LOOK_AHEAD);
+  const end = near.findIndex((term, index) => is(term, ...JOINTS) && !(is(term, 'colon') && index < 3));
+  return end < 0 ? near : near.slice(0, end);
+}
+
+function split(sentence: readonly Term[]): Term[][] {
+  const starts = [0];
+  let draft = new Draft();
+  let from = 0;
+  sentence.forEach((anchor, at) => {
+    if (!isAnchor(anchor)) return;
+    const gap = sentence.slice(from, at);
+    const cut = cutIn(draft, { anchor, gap, ahead: termsAfter(sentence, at) });
+    if (cut !== undefined) {
+      starts.push(from + cut);
+      draft = new Draft();
+    }
+    for (const term of [...gap.slice(cut), anchor]) draft.add(term);
+    from = at + 1;
+  });
+  return starts.map((start, index) => sentence.slice(start, starts[index + 1]));
+}
+
+const oneOfEach = (terms: Term[]): Term[] => [...new Map(terms.map((term) => [term.kind, term])).values()];
+const verbsOf = (terms: Term[]): Term[] => oneOfEach(terms.filter((term) => is(term, ...SHARED_VERBS)));
+const subjectOf = (terms: Term[]): Term[] =>
+  terms.slice(
+    0,
+    Math.max(
+      0,
+      terms.findIndex((term) => is(term, ...VERBS)),
+    ),
+  );
+const isOfOrder = (terms: Term[]): boolean => is(terms.find(isAnchor), ...ORDER_NOUNS);
+
+/** Fills in what two neighbours leave out because they share it. */
+function share(left: Clause, right: Clause): void {
+  const [earlier, later] = [[...left.borrowed, ...left.terms], right.terms];
+  const [lead] = without(later, ...JOINTS, ...SLIGHT);
+  const isJoined = is(later[0], 'and');
+
+  if (is(later[0], 'and', 'but') && is(lead, ...STATES)) {
+    // "The order is lifted for C but [the order] remains for A."
+    right.sharesSubject = true;
+    right.borrowed = oneOfEach(subjectOf(earlier).filter(isAnchor));
+  } else if (isJoined && !has(later, ...VERBS) && isOfOrder(later)) {
+    // "Has lifted the order for A and [has lifted] the order for B."
+    const isObject = !isOfOrder(earlier) && has(earlier, ...ORDER_NOUNS) && !subjectOf(earlier).some(isGroup);
+    if (isObject) right.borrowed = verbsOf(earlier);
+  } else if (isJoined && !has(earlier, ...VERBS) && isOfOrder(earlier) && subjectOf(later).some(isAnchor)) {
+    // "The order for A [is lifted] and the order for B are lifted", but not "Order for A and schools cancelled".
+    const isPlural = later.some(({ word }) => /^(are|have|were)$/.test(word));
+    const isOneSubject = earlier.some(isGroup)
+      ? isOfOrder(later) && isPlural
+      : isOfOrder(later) || !later.some(isGroup);
+    if (isOneSubject) left.borrowed = verbsOf(later);
+  }
+}
+
+export function clausesOf(sentence: readonly Term[]): Clause[] {
+  const clauses = split(sentence).map((terms, at): Clause => ({
+    terms,
+    borrowed: [],
+    sharesSubject: false,
+    startsSentence: at === 0,
+  }));
+  for (let at = 1; at < clauses.length; at++) share(clauses[at - 1]!, clauses[at]!);
+  return clauses;
+}

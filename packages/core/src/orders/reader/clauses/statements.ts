@@ -1,0 +1,104 @@
+// One text as statements, with "they", "this" and what stands under a heading filled in from what came before.
+import type { Group } from '../../order.ts';
+import { distinct } from '../distinct.ts';
+import { has, is, isCue, STRENGTHS, type Term } from '../words/kinds.ts';
+import { clausesOf, type Clause } from './clauses.ts';
+import type { Predicate } from './predicate.ts';
+import { sentencesOf } from './sentences.ts';
+import { statementOf, type IsLater, type Statement } from './statement.ts';
+
+const TELLING: Predicate['says'][] = ['leave', 'shelter', 'lift', 'stands', 'notOrdered', 'notYet'];
+export const isTelling = ({ predicate }: Statement): boolean => TELLING.includes(predicate.says);
+
+interface Context {
+  previous?: Statement;
+  /** The last statement that told anyone anything. */
+  told?: Statement;
+  /** The last groups named, and those that the text is addressed to: "Zone A: ...". */
+  named: Group[];
+  addressed: Group[];
+}
+
+/** Whether a clause has no more than its groups, like a line of a list under a heading. */
+function isListed({ terms }: Clause): boolean {
+  const isHeading = is(terms.at(-1), 'colon', 'question');
+  return !isHeading && !terms.some(isCue) && terms.filter((term) => is(term, 'word')).length < 4;
+}
+
+/** "This includes mobile homes", and a line of a list, say what the clause before said. */
+function goingOn(statement: Statement, clause: Clause, { told, previous }: Context): Statement {
+  const { predicate, groups, scope } = statement;
+  if (!told || (!groups.length && scope !== 'countywide')) return statement;
+  if (predicate.says === 'unread') {
+    const isItem = previous === told && isListed(clause) && !has(clause.terms, 'number');
+    return isItem ? { ...statement, predicate: told.predicate } : statement;
+  }
+  if (predicate.says !== 'likewise') return statement;
+  if (has(clause.terms, 'evacuation', 'order') && told.predicate.says !== 'leave') return statement;
+  if (predicate.isAddition) return { ...statement, predicate: told.predicate };
+  // What zones "include" describes them, and what an order for all includes takes nobody out of it.
+  const isForAll = !told.groups.length && (told.predicate.says !== 'leave' || told.scope === 'countywide');
+  const added = groups.filter(({ zone, home }) => zone || home || !told.groups.some((group) => group.zone));
+  return added.length && !isForAll
+    ? { ...statement, groups: added, predicate: told.predicate }
+    : { ...statement, predicate: { says: 'other' } };
+}
+
+/** The groups that a clause with none of its own is about. */
+function groupsMeant({ predicate, scope }: Statement, clause: Clause, context: Context): Group[] {
+  const { previous, named, addressed } = context;
+  if (scope !== 'none' && scope !== 'pronoun' && scope !== 'everyone') return [];
+  if (addressed.length) return addressed;
+  // "It is too late" has no one in mind.
+  if (predicate.says === 'shelter' && predicate.force === 'tooLate') return [];
+  if (clause.sharesSubject) return previous?.groups ?? [];
+  const isAfterAddress = previous?.predicate.says === 'unread' && previous.groups.length > 0;
+  const isSecondHalf =
+    !clause.startsSentence &&
+    is(clause.terms[0], 'but', 'comma') &&
+    predicate.says === 'leave' &&
+    !!previous?.groups.length;
+  return scope === 'pronoun' || isAfterAddress || isSecondHalf ? named : [];
+}
+
+const isAddress = ({ terms, startsSentence }: Clause): boolean => {
+  const colon = terms.findIndex((term) => is(term, 'colon'));
+  return (
+    startsSentence && colon > 0 && has(terms.slice(0, colon), 'zone') && !terms.slice(0, colon).some(isCue)
+  );
+};
+
+/** In "leaving is recommended but not required for Zone B", the zone belongs to both halves. */
+function isAsideOf({ predicate, groups }: Statement, { terms, startsSentence }: Clause): boolean {
+  const [first, second] = terms.filter(isCue);
+  return (
+    !startsSentence &&
+    predicate.says === 'leave' &&
+    !groups.length &&
+    is(first, 'not') &&
+    is(second, ...STRENGTHS)
+  );
+}
+
+export function statementsOf(terms: readonly Term[], isLater: IsLater): Statement[] {
+  const context: Context = { named: [], addressed: [] };
+  return sentencesOf(terms)
+    .flatMap(clausesOf)
+    .map((clause) => {
+      const statement = goingOn(statementOf(clause, isLater), clause, context);
+      const { groups, except, predicate } = statement;
+      if (groups.length) {
+        if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;
+        context.named = predicate.says === 'other' ? [] : groups;
+        context.addressed = isAddress(clause) ? groups : [];
+      } else if (isTelling(statement) && !statement.some.length) {
+        statement.groups = groupsMeant(statement, clause, context);
+        statement.isBorrowed = statement.groups.length > 0;
+      } else if (context.told && predicate.says === 'unread' && statement.scope !== 'rest') {
+        // "Except Zone E."
+        context.told.except = distinct([...context.told.except, ...except]);
+      }
+      if (isTelling(statement)) context.told = statement;
+      return (context.previous = statement);
+    });
+}

@@ -1,0 +1,118 @@
+// What a message lifts. Taking an order for its end would tell people to stay, so a lift goes no further than it says.
+import type { Directive, Group } from '../../order.ts';
+import { distinct } from '../distinct.ts';
+import {
+  groupOf,
+  groupsOf,
+  isWide,
+  namesSomeone,
+  saying,
+  withExcept,
+  type Saying,
+  type Scene,
+} from './scene.ts';
+
+type Lift = Saying<'lift'>;
+
+const BY_CODE: Lift = {
+  predicate: { says: 'lift', isAllClear: true },
+  groups: [],
+  except: [],
+  some: [],
+  scope: 'none',
+};
+
+const saysWho = (lift: Lift): boolean => namesSomeone(lift) || !!lift.predicate.isOfAll;
+
+function liftsIn(scene: Scene): Lift[] {
+  const lifts = saying(scene, 'lift').filter(({ groups, some }) => groups.length || !some.length);
+  const isOfOrder = scene.isCodedToLeave || scene.isCodedToShelter;
+  const isByCode = scene.isCodedAllClear && isOfOrder && !saying(scene, 'lift', 'stands', 'leave').length;
+  return isByCode ? [BY_CODE] : lifts;
+}
+
+/** A lift that names nobody gives way to those that do, and in a Cancel to the messages that it withdraws. */
+function counted(lifts: Lift[], scene: Scene): Lift[] {
+  if (lifts.some(saysWho)) return lifts.filter(saysWho);
+  return scene.isCancel && scene.isFollowUp ? [] : lifts;
+}
+
+function ofOrders(all: Lift[], scene: Scene, others: readonly Directive[]): Directive[] {
+  const standing = saying(scene, 'stands');
+  const held = groupsOf(standing);
+  const ordered = others.filter(({ action }) => action !== 'shelter').map(groupOf);
+  const isOnlyVoluntary =
+    all.some(({ predicate }) => predicate.ends) &&
+    all.every(({ predicate }) => predicate.ends !== 'mandatory' && !predicate.isOfAll);
+  // "Evacuations have ended. Shelter in place" says that it is too late, and "The order is lifted" may be of any.
+  const isOfEvacuation =
+    !others.some(({ action }) => action === 'shelter') &&
+    (scene.isOfEvacuating || scene.isFollowUp || scene.isIncident);
+  const isContradicted = standing.some((each) => !namesSomeone(each));
+
+  return counted(all, scene)
+    .filter((lift) => isOfEvacuation || saysWho(lift))
+    .flatMap((lift) => {
+      const ends = lift.predicate.ends ?? (isOnlyVoluntary && !saysWho(lift) ? 'voluntary' : undefined);
+      const doubt = isContradicted && !saysWho(lift) && { isDoubtful: true as const };
+      const keptFrom = (group: Group): Group[] => {
+        if (group.zone) return held.filter(({ zone }) => zone === group.zone);
+        if (group.home || group.place) return [];
+        return isWide(lift) && lift.scope === 'rest' ? [...held, ...ordered] : held;
+      };
+      return (lift.groups.length ? lift.groups.map(groupOf) : [{}]).flatMap((group) =>
+        withExcept({ action: 'lift', ...group, ...(ends && { ends }), ...doubt }, [
+          ...lift.except,
+          ...keptFrom(group),
+        ]),
+      );
+    });
+}
+
+/** An order that is stepped down, or narrowed to some zones, is lifted as far as that goes. */
+function ofChanges(scene: Scene): Directive[] {
+  const changes = saying(scene, 'leave').filter(({ predicate }) => predicate.change);
+  const steppedDown = changes.filter(({ predicate }) => predicate.change === 'stepDown');
+  const groups = groupsOf(steppedDown);
+  const kept = groupsOf(changes.filter(({ predicate }) => predicate.change === 'narrowed'));
+  return [
+    ...(steppedDown.length && !groups.length ? [{}] : groups).map((group): Directive => ({
+      action: 'lift',
+      ends: 'mandatory',
+      ...group,
+    })),
+    ...(kept.length ? withExcept({ action: 'lift', ends: 'mandatory' }, kept) : []),
+  ];
+}
+
+/** `others` are the same message's directives to leave or to shelter. */
+export function toLift(scene: Scene, others: readonly Directive[]): Directive[] {
+  const lifts = liftsIn(scene);
+  const isOfShelterMessage =
+    !scene.isOfEvacuating &&
+    (scene.isCodedToShelter || lifts.some(({ predicate }) => predicate.ends === 'shelter'));
+  // An all-clear ends an order to leave only where the message is about one.
+  const isOfSheltering = ({ groups, predicate: { ends, isAllClear } }: Lift): boolean =>
+    ends
+      ? ends === 'shelter'
+      : isOfShelterMessage ||
+        (!!isAllClear &&
+          !scene.isCodedToLeave &&
+          !scene.isIncident &&
+          !(groups.length && scene.isOfEvacuating));
+
+  const ofSheltering = counted(lifts.filter(isOfSheltering), scene).flatMap(({ groups, except }) =>
+    (groups.length ? groups.map(groupOf) : [{}]).flatMap((group) =>
+      withExcept({ action: 'lift', ends: 'shelter', ...group }, except),
+    ),
+  );
+  return distinct([
+    ...ofSheltering,
+    ...ofOrders(
+      lifts.filter((lift) => !isOfSheltering(lift)),
+      scene,
+      others,
+    ),
+    ...ofChanges(scene),
+  ]);
+}

@@ -1,0 +1,180 @@
+// Words with two senses, told apart by their neighbours.
+import {
+  is,
+  isCue,
+  JOINTS,
+  MODALS,
+  NAMED,
+  SLIGHT,
+  STRENGTHS,
+  without,
+  type Kind,
+  type Kinds,
+  type Term,
+} from './kinds.ts';
+
+interface Around {
+  term: Term;
+  /** The nearest terms of any weight. None at the start of the text, and a few of those that follow. */
+  before: Term | undefined;
+  ahead: Term[];
+}
+
+const LOOK_AHEAD = 16;
+
+const startsClause = (before: Term | undefined): boolean => !before || is(before, 'stop', ...JOINTS);
+const isCommand = (before: Term | undefined): boolean =>
+  startsClause(before) || is(before, 'must', 'should', 'to', 'not');
+const objectOf = (ahead: Term[]): Term | undefined => without(ahead, 'article', 'all')[0];
+
+/** "Evac Zone A now" is a command, "evacuation Zone A" only a name, and "evacuation buses" another subject. */
+function senseOfEvacuation({ term, before, ahead }: Around): Kind {
+  const [after] = ahead;
+  if (is(after, 'topic') && after!.word !== 'warning' && term.word !== 'leaving') return 'filler';
+  if (term.word === 'leaving')
+    return is(after, 'be', ...STRENGTHS) || is(before, 'should') ? 'evacuation' : 'verb';
+  if (term.word === 'evac' && is(before, 'must', 'should', 'to', 'not')) return 'leave';
+  if (term.word === 'evacuating' || is(before, ...STRENGTHS, 'order', 'ordered', 'lift')) return 'evacuation';
+  if (is(after, 'zoneWord', 'levelWord', 'area')) return 'filler';
+  if (!is(after, 'zone')) return 'evacuation';
+  const isSubject = is(without(ahead, 'zone', 'comma', 'and')[0], 'be', 'was', 'remain', 'people', ...MODALS);
+  return term.word === 'evac' && isCommand(before) && !isSubject ? 'leave' : 'filler';
+}
+
+/** "A mandatory countywide curfew" orders nobody out. */
+function senseOfStrength({ term, ahead }: Around): Kind {
+  const noun = without(ahead, 'countywide', 'word', 'name', 'time')[0];
+  return is(noun, 'topic') && !/^(shelter|required|recommended)/.test(noun!.word + term.word)
+    ? 'topic'
+    : term.kind;
+}
+
+/** "The order remains", "nobody may remain", "remain in place". */
+function senseOfRemain({ term, before, ahead: [after] }: Around): Kind {
+  if (term.word !== 'remain' || !(isCommand(before) || is(before, 'can'))) return 'remain';
+  if (!is(after, 'inEffect')) return 'stay';
+  return /place$/i.test(after!.text) ? 'shelter' : 'remain';
+}
+
+const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
+  evacuation: senseOfEvacuation,
+  mandatory: senseOfStrength,
+  voluntary: senseOfStrength,
+  remain: senseOfRemain,
+  // "Leave your pets", "leave a light on".
+  leave: ({ term, ahead }) =>
+    /^\s*leave$/i.test(term.text) &&
+    (is(objectOf(ahead), 'topic', 'word') || ahead[0]?.word === 'a') &&
+    'verb',
+  // "Zone A must go", "must move to a shelter".
+  verb: ({ term, before, ahead: [after] }) =>
+    /^(go|move)$/.test(term.word) &&
+    (is(before, 'must')
+      ? !is(after, 'article', 'topic', 'mobile', 'boat')
+      : is(before, 'should') && startsClause(after)) &&
+    'leave',
+  stay: ({ before }) => is(before, 'order', 'evacuation') && 'remain',
+  order: ({ before }) =>
+    is(before, 'topic', 'word') ? 'topic' : is(before, 'authority', 'ownCounty', 'county', 'to') && 'ordered',
+  // "Possible storm surge" casts no doubt on the order.
+  hedge: ({ term, before, ahead: [after] }) =>
+    (is(before, 'storm', 'hazard') || (is(after, 'storm', 'hazard') && term.word.startsWith('p'))) &&
+    'hazard',
+  topic: ({ term, before }) => term.word === 'shelter' && is(before, 'must', 'should') && 'shelter',
+  return: ({ ahead }) => is(without(ahead, 'to')[0], 'topic') && 'verb',
+  passed: ({ term, before }) => term.word === 'over' && !is(before, 'be', 'not') && 'filler',
+  before: ({ ahead: [after] }) => (is(after, 'time') ? 'by' : 'until'),
+  near: ({ ahead: [after] }) => is(after, 'time') && 'by',
+  // "Between 2 PM and 8 PM", "Deadline: 8 PM".
+  between: ({ ahead: [after] }) => is(after, 'time') && 'starting',
+  and: ({ term, before, ahead: [after] }) =>
+    term.word === 'and' && is(before, 'time') && !!after?.time?.minutes && 'by',
+  colon: ({ before }) => is(before, 'by') && 'filler',
+  // "Section 2."
+  part: ({ ahead: [after] }) => is(after, 'number') && 'filler',
+  // "Evacuate north on I-75".
+  bearing: ({ term, before, ahead: [after] }) =>
+    is(before, 'leave') && !/of$/i.test(term.text) && !is(after, 'name', 'ownCounty', 'zone') && 'to',
+  name: ({ before }) =>
+    is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard',
+  // "Every zone but E".
+  but: ({ term, before, ahead: [after] }) =>
+    term.word === 'but' &&
+    is(before, 'allZones', 'countywide', 'everyone', 'anywhere') &&
+    is(after, ...NAMED) &&
+    'except',
+  // "Who must leave: ..." is a heading, and "..., with a voluntary order for Zone B" goes on to another thing.
+  who: ({ term, before, ahead }) => {
+    if (term.word === 'who') return (!before || is(before, 'stop', 'line', 'bullet')) && 'filler';
+    return term.word === 'with' && (startsClause(before) || isCue(objectOf(ahead) ?? term)) && 'but';
+  },
+  // "You must leave if: ..." has a list after it.
+  if: ({ ahead: [after] }) => is(after, 'colon') && 'filler',
+};
+
+/** A line that ends or starts with one of these was only wrapped. */
+const CANNOT_END_LINE: Kinds = [
+  ...MODALS,
+  ...([
+    'stop',
+    'bullet',
+    'comma',
+    'and',
+    'but',
+    'if',
+    'when',
+    'who',
+    'which',
+    'because',
+    'article',
+    'all',
+  ] as const),
+  ...([
+    'in',
+    'for',
+    'to',
+    'from',
+    'by',
+    'starting',
+    'including',
+    'except',
+    'outside',
+    'near',
+    'between',
+  ] as const),
+  ...(['be', 'was', 'not', 'issue', 'cover', 'ordered', 'bearing'] as const),
+];
+const CANNOT_START_LINE: Kinds = [
+  'stop',
+  'bullet',
+  'comma',
+  'and',
+  'colon',
+  'close',
+  'be',
+  'was',
+  'must',
+  'will',
+  'to',
+  'for',
+  'time',
+  'by',
+];
+
+function isWrap(terms: readonly Term[], at: number): boolean {
+  const [before, after] = [terms[at - 1], terms[at + 1]];
+  const partsOneName = is(before, ...STRENGTHS, 'evacuation') && is(after, 'evacuation', 'order');
+  return partsOneName || is(before, ...CANNOT_END_LINE) || is(after, ...CANNOT_START_LINE);
+}
+
+export function withSenses(all: readonly Term[]): Term[] {
+  const terms = all.filter((term, at) => term.kind !== 'line' || !isWrap(all, at));
+  let before: Term | undefined;
+  return terms.map((term, at) => {
+    const senseOf = SENSES[term.kind];
+    const kind = senseOf?.({ term, before, ahead: without(terms.slice(at + 1, at + LOOK_AHEAD), ...SLIGHT) });
+    const sensed = kind ? { ...term, kind } : term;
+    if (!is(sensed, ...SLIGHT)) before = sensed;
+    return sensed;
+  });
+}
