@@ -1,44 +1,19 @@
-// The plain answer in words, for the app and for the text page.
+// A place's zone, surge result, shelters and routes in words, for the app and for the text page.
 import type { NearRoute, Shelter } from '@storm/core/evac/features';
-import type { PlainAnswer, StandingOrder } from '@storm/core/evac/plain-answer';
 import type { CoastSurge, SurgeAnswer, ZoneAnswer } from '@storm/core/evac/report';
 import { shelterState } from '@storm/core/evac/shelters';
 import { peakAt } from '@storm/core/evac/surge';
 import type { Language } from '@storm/core/language';
 import type { Situation } from '@storm/core/situation/situation';
-import { eventName } from './alert-events.ts';
+import { evacuationAdviceStrings } from './evacuation-advice.ts';
 import { evacuationFactStrings } from './evacuation-facts.ts';
-import { evacuationVerdictStrings } from './evacuation-verdicts.ts';
 import { evacuationStrings } from './evacuation.ts';
 import { formatAge, formatMiles, formatWhen, type Reader } from './format.ts';
-import { formatHour } from './storm-wording.ts';
 
 export interface Fact {
   label: string;
   value: string;
   details: string[];
-}
-
-/** An official's own words, untranslated. */
-export interface Quote {
-  title: string;
-  text: string;
-  language: Language;
-  byline: string;
-}
-
-export interface PhrasedAnswer {
-  headline: string;
-  /** The warnings' own action lines, in English. */
-  calls: Quote[];
-  advice: string[];
-  deadline: string | undefined;
-  orders: Quote[];
-  /** Always shown, because a list of orders is never known to be whole. */
-  ordersNote: string;
-  zone: Fact;
-  surge: Fact;
-  home: { title: string; advice: string };
 }
 
 export function formatFeet({ lowFt, highFt }: Pick<CoastSurge, 'lowFt' | 'highFt'>): string {
@@ -47,31 +22,6 @@ export function formatFeet({ lowFt, highFt }: Pick<CoastSurge, 'lowFt' | 'highFt
 
 const present = (lines: (string | false | undefined)[]): string[] =>
   lines.filter((line): line is string => !!line);
-
-function headlineAndAdvice({ verdict, zone, county, surge }: PlainAnswer, language: Language): string[] {
-  const t = evacuationVerdictStrings[language];
-  const name = zone?.zoneLetter ?? '';
-  switch (verdict) {
-    case 'too-late':
-      return present([t.tooLate, t.tooLateAdvice, surge.result === 'in' && t.risingWater, t.call911]);
-    case 'take-cover':
-      return [t.takeCover, t.takeCoverAdvice];
-    case 'order-names-zone':
-      return [t.orderNamesZone(name), t.orderNamesZoneAdvice];
-    case 'order-in-county':
-      return [county ? t.orderInCounty(county) : t.orderNearby, t.orderAdvice];
-    case 'in-surge-area':
-      return [t.inSurgeArea, t.inSurgeAreaAdvice];
-    case 'needs-address':
-      return [t.needsAddress, t.needsAddressAdvice];
-    case 'in-zone':
-      return [t.inZone(name), t.inZoneAdvice];
-    case 'outside-zones':
-      return [t.outsideZones, t.outsideZonesAdvice];
-    case 'zone-unknown':
-      return [t.zoneUnknown, t.zoneUnknownAdvice];
-  }
-}
 
 /** Null is a city's centre. */
 export function phraseZone(zone: ZoneAnswer | null, language: Language): Fact {
@@ -109,7 +59,7 @@ export function zoneAdvice(
   { zone, order, isTooLateToDrive }: Situation,
   language: Language,
 ): string | undefined {
-  const t = evacuationVerdictStrings[language];
+  const t = evacuationAdviceStrings[language];
   if (!zone) return t.needsAddressAdvice;
   if (zone.result === 'unknown') return t.zoneUnknownAdvice;
   if (isTooLateToDrive || order.result === 'mandatory') return undefined;
@@ -121,58 +71,11 @@ export function weakHomeAdvice(
   { household: { home }, surge, order, isTooLateToDrive }: Situation,
   language: Language,
 ): { title: string; detail: string } | undefined {
-  const t = evacuationVerdictStrings[language];
+  const t = evacuationAdviceStrings[language];
   if (home === 'house' || home === 'apartment') return undefined;
   if (isTooLateToDrive) return { title: t.homeTitle, detail: t.homeTooLateAdvice };
   if (order.result === 'mandatory') return undefined;
   return { title: t.homeTitle, detail: surge.result === 'in' ? t.homeSurgeAdvice : t.homeAdvice };
-}
-
-function quoteOrder(order: StandingOrder, reader: Reader): Quote {
-  const t = evacuationFactStrings[reader.language];
-  const spanish = reader.language === 'es' ? order.spanish : undefined;
-  // Zones picked out of a message's words are not put in its title, where a slip would look official.
-  const zones = order.kind && order.zones.length > 0 && t.zoneList(order.zones);
-  const issued = t.issued(order.sender, formatWhen(order.issuedAt, reader, { zone: true }));
-  return {
-    title: present([t.orderKinds[order.lifts ? 'lifted' : (order.kind ?? 'unstated')], zones]).join(': '),
-    text: spanish ?? order.text,
-    language: spanish ? 'es' : 'en',
-    byline: present([issued, order.hasExpired && t.notKnownLifted]).join(', '),
-  };
-}
-
-function phraseDeadline({ deadline }: PlainAnswer, reader: Reader): string | undefined {
-  const { finishBy, finishNow } = evacuationVerdictStrings[reader.language];
-  if (!deadline) return undefined;
-  if (deadline.hasPassed) return finishNow(deadline.stormName);
-  return finishBy(deadline.stormName, formatHour(deadline.prepareBy, reader, { zone: true }));
-}
-
-/** Give the reader the place's own time zone. */
-export function phraseAnswer(answer: PlainAnswer, reader: Reader): PhrasedAnswer {
-  const { language } = reader;
-  const [t, facts] = [evacuationVerdictStrings[language], evacuationFactStrings[language]];
-  const [headline = '', ...advice] = headlineAndAdvice(answer, language);
-  const homeAdvice = answer.surge.result === 'in' ? t.homeSurgeAdvice : t.homeAdvice;
-  return {
-    headline,
-    calls: answer.shelterCalls
-      .filter(({ lines }) => lines.length > 0)
-      .map(({ event, senderName, lines }) => ({
-        title: eventName({ event }, language),
-        text: lines.join(' '),
-        language: 'en',
-        byline: senderName,
-      })),
-    advice: present([...advice, !answer.isTooLateToDrive && !answer.couldCheckDriving && t.drivingUnchecked]),
-    deadline: phraseDeadline(answer, reader),
-    orders: answer.orders.map((order) => quoteOrder(order, reader)),
-    ordersNote: answer.couldCheckOrders ? facts.ordersIncomplete : facts.ordersUnchecked,
-    zone: phraseZone(answer.zone, language),
-    surge: phraseSurge(answer.surge, answer.zone === null, language),
-    home: { title: t.homeTitle, advice: answer.isTooLateToDrive ? t.homeTooLateAdvice : homeAdvice },
-  };
 }
 
 /** "Open" with "Reported by FEMA 4 min ago", or "Not announced open" with "Do not go until it is announced open". */

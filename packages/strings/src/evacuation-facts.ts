@@ -1,6 +1,6 @@
 import { defineStrings } from './define.ts';
 
-/** A place's zone, surge result and orders. No line here may say that there is no order. */
+/** A place's zone and surge result. */
 export const evacuationFactStrings = defineStrings({
   en: {
     zone: (name: string) => `Zone ${name}`,
@@ -44,17 +44,6 @@ export const evacuationFactStrings = defineStrings({
     surgeOfCity: 'This is for the middle of the area. Homes nearer the water can differ.',
     surgeFeet: (feet: string, coast: string, storm: string, advisory: string) =>
       `${feet} above ground is possible somewhere along this coast: ${coast} (${storm}, advisory ${advisory}).`,
-    orderKinds: {
-      mandatory: 'Mandatory evacuation',
-      voluntary: 'Voluntary evacuation',
-      unstated: 'Evacuation order',
-      lifted: 'Order lifted',
-    },
-    zoneList: (names: string[]) => `${names.length > 1 ? 'zones' : 'zone'} ${names.join(', ')}`,
-    issued: (sender: string, when: string) => `${sender}, issued ${when}`,
-    notKnownLifted: 'not known to be lifted',
-    ordersIncomplete: 'Counties do not send every order to the feed that we read. Check with yours.',
-    ordersUnchecked: 'Could not check for orders. Check with your county.',
   },
   es: {
     zone: (name) => `Zona ${name}`,
@@ -101,17 +90,6 @@ export const evacuationFactStrings = defineStrings({
     surgeOfCity: 'Esto es para el centro del área. Puede ser distinto más cerca del agua.',
     surgeFeet: (feet, coast, storm, advisory) =>
       `Son posibles ${feet} sobre el suelo en algún punto de esta costa: ${coast} (${storm}, boletín ${advisory}).`,
-    orderKinds: {
-      mandatory: 'Evacuación obligatoria',
-      voluntary: 'Evacuación voluntaria',
-      unstated: 'Orden de evacuación',
-      lifted: 'Orden levantada',
-    },
-    zoneList: (names) => `${names.length > 1 ? 'zonas' : 'zona'} ${names.join(', ')}`,
-    issued: (sender, when) => `${sender}, emitida ${when}`,
-    notKnownLifted: 'no consta que se haya levantado',
-    ordersIncomplete: 'Los condados no envían todas las órdenes al canal que leemos. Consulte con el suyo.',
-    ordersUnchecked: 'No se pudo comprobar si hay órdenes. Consulte con su condado.',
   },
   ht: {
     zone: (name) => `Zòn ${name}`,
@@ -156,16 +134,5 @@ export const evacuationFactStrings = defineStrings({
     surgeOfCity: 'Sa se pou mitan katye a oswa vil la. Li ka diferan pou kay ki pi pre dlo a.',
     surgeFeet: (feet, coast, storm, advisory) =>
       `Dlo ka monte ${feet} sou tè a yon kote sou kòt sa a: ${coast} (${storm}, bilten ${advisory}).`,
-    orderKinds: {
-      mandatory: 'Evakyasyon obligatwa',
-      voluntary: 'Evakyasyon volontè',
-      unstated: 'Lòd evakyasyon',
-      lifted: 'Yo leve lòd la',
-    },
-    zoneList: (names) => `zòn ${names.join(', ')}`,
-    issued: (sender, when) => `${sender}, pibliye ${when}`,
-    notKnownLifted: 'nou pa konnen si yo leve l',
-    ordersIncomplete: 'Konte yo pa voye tout lòd nan sous nou li a. Tcheke ak konte pa w la.',
-    ordersUnchecked: 'Nou pa t ka verifye si gen lòd. Tcheke ak konte w la.',
   },
 });

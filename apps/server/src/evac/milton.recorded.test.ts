@@ -1,9 +1,9 @@
+import { situationOf } from '@storm/core/situation/situation';
+import { phraseSituation } from '@storm/strings/situation-wording';
 import { gzipSync } from 'node:zlib';
 import { DriveReport } from '@storm/core/evac/drive';
 import { EvacPack, reportFromPack } from '@storm/core/evac/pack';
-import { plainAnswer } from '@storm/core/evac/plain-answer';
 import { EvacReport } from '@storm/core/evac/report';
-import { phraseAnswer } from '@storm/strings/evacuation-answer';
 import { expect, onTestFinished, test } from 'vitest';
 import { startUpstream } from '../../test/recordings.ts';
 import { testServer } from '../../test/server.ts';
@@ -73,7 +73,7 @@ test('Acceptance 11: the coast is in the surge area and Orlando is outside', asy
 
   const now = server.clock.now();
   const words = async (point) =>
-    phraseAnswer(plainAnswer(await report(point), { now, receivedAt: now, isCityCentre: false }), {
+    phraseSituation(situationOf(await report(point), { isGeneralArea: false, household: {} }, now), {
       language: 'en',
       timeZone: 'America/New_York',
       now,
@@ -88,7 +88,6 @@ test('Acceptance 11: the coast is in the surge area and Orlando is outside', asy
       },
     ],
     deadline: undefined,
-    surge: { value: 'In surge area' },
   });
   expect((await words([27.53115, -82.73343])).orders).toMatchObject([
     {
