@@ -1,4 +1,4 @@
-import { distanceKm, KM_PER_DEGREE, type LatLon } from '../geo/point.ts';
+import { arcKm, KM_PER_DEGREE, toUnitVector, type LatLon, type UnitVector } from '../geo/point.ts';
 import { DAY, HOUR } from '../time.ts';
 import { nearestFirst, roundKm, type NearShelter, type Shelter } from './features.ts';
 
@@ -30,8 +30,10 @@ const NEAREST = { any: 15, pets: 5, specialNeeds: 5 };
 /** Only the nearest carry a street address, so that hundreds of open shelters still load on a weak signal. */
 const WITH_ADDRESS = 50;
 
-interface Located extends LatLon {
+interface Located {
   shelter: Shelter;
+  lat: number;
+  vector: UnitVector;
 }
 
 interface Measured {
@@ -49,7 +51,7 @@ function groupsOf(shelters: readonly Shelter[]): Groups {
   if (groups) return groups;
   const any = shelters.map((shelter): Located => {
     const [lon, lat] = shelter.geometry.coordinates;
-    return { lat, lon, shelter };
+    return { shelter, lat, vector: toUnitVector({ lat, lon }) };
   });
   groups = {
     any,
@@ -63,13 +65,13 @@ function groupsOf(shelters: readonly Shelter[]): Groups {
 
 /** The first `count` by distance, without measuring or sorting them all. */
 function nearest(count: number, point: LatLon, group: Located[]): Measured[] {
-  const { lat } = point;
+  const [{ lat }, here] = [point, toUnitVector(point)];
   const best: Measured[] = [];
   let farthestKm = Infinity;
   for (const each of group) {
     // Nothing is nearer than it is north or south, which is far quicker to tell.
     if (Math.abs(each.lat - lat) * KM_PER_DEGREE >= farthestKm) continue;
-    const km = distanceKm(point, each);
+    const km = arcKm(here, each.vector);
     if (km >= farthestKm) continue;
     let at = Math.min(best.length, count - 1);
     for (; at > 0 && best[at - 1]!.distanceKm > km; at--) best[at] = best[at - 1]!;
@@ -102,8 +104,8 @@ function toNearShelter({ shelter, distanceKm }: Measured, rank: number): NearShe
 
 /** The shelters that a household at `point` is shown, nearest first. An open one is never left out. */
 export function sheltersFor(point: LatLon, shelters: readonly Shelter[]): NearShelter[] {
-  const groups = groupsOf(shelters);
-  const shown = groups.open.map((each) => ({ shelter: each.shelter, distanceKm: distanceKm(point, each) }));
+  const [groups, here] = [groupsOf(shelters), toUnitVector(point)];
+  const shown = groups.open.map(({ shelter, vector }) => ({ shelter, distanceKm: arcKm(here, vector) }));
   const others = new Map<Shelter, Measured>();
   for (const group of ['any', 'pets', 'specialNeeds'] as const) {
     for (const each of nearest(NEAREST[group], point, groups[group]))
