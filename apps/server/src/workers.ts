@@ -4,6 +4,8 @@ import type { Context } from './context.ts';
 
 /** V8's default lets each thread hold 48 MB of garbage. */
 const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8 };
+/** Requests in flight would outlive a small young generation, and be copied again and again. */
+const NETWORK_RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 48 };
 
 type Task = (input: never) => unknown;
 type TaskName<Module> = { [Name in keyof Module]: Module[Name] extends Task ? Name : never }[keyof Module];
@@ -49,7 +51,7 @@ export function workersIn({ distDir, jobs, log }: Pick<Context, 'distDir' | 'job
       idleTimeout: idleMs,
       maxQueue,
       workerData,
-      resourceLimits: RESOURCE_LIMITS,
+      resourceLimits: waitsOnNetwork ? NETWORK_RESOURCE_LIMITS : RESOURCE_LIMITS,
       ...(waitsOnNetwork && { concurrentTasksPerWorker: Number.MAX_SAFE_INTEGER, atomics: 'disabled' }),
     });
     // Without a listener, a thread that dies between tasks takes the server with it.
