@@ -273,7 +273,7 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await page.getByRole('radiogroup', { name: 'Zone B' }).getByLabel('Voluntary').click();
     await expectAccessibleInBothSchemes(page);
     await button(page, 'Save the correction').click();
-    await expect(page.getByText(/^Corrected: Voluntary evacuation: .*Zone B/)).toBeVisible();
+    await expect(page.getByText(/^Corrected: Voluntary evacuation: Zones A, B/)).toBeVisible();
     await button(page, 'Confirm').click();
     await expect(page.getByText('Checked by')).toHaveCount(2);
 

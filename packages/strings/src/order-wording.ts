@@ -1,6 +1,6 @@
 import { groupBy } from '@storm/core/group-by';
 import type { Language } from '@storm/core/language';
-import type { Group, Order, Reading } from '@storm/core/orders/order';
+import type { Directive, Group, Order, Reading } from '@storm/core/orders/order';
 import { kindOf } from '@storm/core/orders/summary';
 import type { Situation } from '@storm/core/situation/situation';
 import { isPast } from '@storm/core/situation/timing';
@@ -36,20 +36,25 @@ export function describeGroup({ zone, home, place }: Group): string {
   );
 }
 
-/** For the console, in English: "Mandatory evacuation: Zone A; Zone B. Order lifted: Zone C." */
-export function describeReading({ directives }: Pick<Reading, 'directives'>): string {
-  const lines = [
-    ...groupBy(directives, ({ action, isDoubtful }) =>
-      isDoubtful ? 'Unclear' : orderStrings.en.titles[action],
-    ),
-  ].map(([title, own]) => {
-    const groups = own.map(
-      ({ except, ...group }) =>
-        describeGroup(group) + (except?.length ? ` but not ${except.map(describeGroup).join(' or ')}` : ''),
+function describeAll(directives: Directive[]): string {
+  const isPlainZone = ({ zone, home, place, except }: Directive): boolean =>
+    !!zone && !home && !place && !except;
+  const others = directives
+    .filter((directive) => !isPlainZone(directive))
+    .map(({ except, ...group }) =>
+      [describeGroup(group), except?.map(describeGroup).join(' or ')].filter(Boolean).join(' but not '),
     );
-    return `${title}: ${[...new Set(groups)].join('; ')}.`;
-  });
-  return lines.join(' ') || 'No order.';
+  return distinct([nameGroups(directives.filter(isPlainZone), 'en') || undefined, ...others]).join('; ');
+}
+
+/** For the console, in English: "Mandatory evacuation: Zones A, B. Order lifted: Zone C." */
+export function describeReading({ directives }: Pick<Reading, 'directives'>): string {
+  const titleOf = ({ action, isDoubtful }: Directive): string =>
+    isDoubtful ? 'Unclear' : orderStrings.en.titles[action];
+  return (
+    [...groupBy(directives, titleOf)].map(([title, own]) => `${title}: ${describeAll(own)}.`).join(' ') ||
+    'No order.'
+  );
 }
 
 const hasExpired = ({ expires }: Order, now: number): boolean => isPast(expires, now);

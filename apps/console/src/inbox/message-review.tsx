@@ -48,14 +48,6 @@ export function MessageReview({ item, onSaved }: { item: InboxItem; onSaved: () 
             </>
           )}
         </Sign>
-        <ReadingTable order={order} zones={zones} reading={reading} onChange={correct} />
-        <Choice
-          type="checkbox"
-          label="A local incident"
-          detail="Such as a fire or a leak. It ends when its message does."
-          checked={isIncident}
-          onChange={() => correct({ directives, isIncident: !isIncident })}
-        />
         <Problem error={save.error} />
         <div className="buttons">
           <button
@@ -81,6 +73,14 @@ export function MessageReview({ item, onSaved }: { item: InboxItem; onSaved: () 
         <p className="quiet">
           A correction changes the app at once, and notifies the phones for which it is news.
         </p>
+        <ReadingTable order={order} zones={zones} reading={reading} onChange={correct} />
+        <Choice
+          type="checkbox"
+          label="A local incident"
+          detail="Such as a fire or a leak. It ends when its message does."
+          checked={isIncident}
+          onChange={() => correct({ directives, isIncident: !isIncident })}
+        />
       </Section>
     </div>
   );

@@ -17,6 +17,12 @@ interface ReadingTableProps {
 export function ReadingTable({ order, zones, reading, onChange }: ReadingTableProps): ReactNode {
   return (
     <div className="reading-table">
+      <p aria-hidden>
+        <b />
+        {CHOICES.map(({ label }) => (
+          <span key={label}>{label}</span>
+        ))}
+      </p>
       {groupsFor(order, zones).map((group) => {
         const name = describeGroup(group).replace(
           /^everyone$/,
@@ -33,7 +39,7 @@ export function ReadingTable({ order, zones, reading, onChange }: ReadingTablePr
                   checked={actionFor(reading, group) === action}
                   onChange={() => onChange(withAction(reading, group, action))}
                 />
-                {label}
+                <span>{label}</span>
               </label>
             ))}
           </div>

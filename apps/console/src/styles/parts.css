@@ -259,23 +259,27 @@ p.feed-preview {
 }
 
 .reading-table {
+  container-type: inline-size;
   border: 1px solid var(--rule);
   border-radius: var(--radius-control);
   background: var(--surface);
+  font-size: 0.875rem;
 
-  > div {
+  > * {
     display: flex;
     flex-wrap: wrap;
-    gap: 0 var(--xs);
+    gap: 0 var(--m);
     align-items: center;
     padding: var(--xs) var(--m);
+  }
+  > p {
+    display: none;
   }
   > div + div {
     border-top: 1px solid var(--rule);
   }
   b {
-    flex: 1 0 min(100%, 6rem);
-    font-size: 0.875rem;
+    flex-basis: 100%;
 
     &::first-letter {
       text-transform: uppercase;
@@ -286,12 +290,30 @@ p.feed-preview {
     gap: var(--xs);
     align-items: center;
     min-height: 2rem;
-    padding: 0 var(--xs);
-    font-size: 0.8125rem;
     cursor: pointer;
+  }
+}
 
-    &:has(:checked) {
+/* With room for columns, their heads stand in for the labels. */
+@container (width > 26rem) {
+  .reading-table {
+    > :is(p, div) {
+      display: grid;
+      grid-template-columns: minmax(0, 1fr) repeat(5, 4.1rem);
+      gap: 0;
+    }
+    > p {
+      border-bottom: 1px solid var(--rule);
+      font-size: 0.75rem;
       font-weight: 700;
+      text-align: center;
+    }
+    label {
+      justify-content: center;
+    }
+    label > span {
+      position: absolute;
+      clip-path: inset(50%);
     }
   }
 }

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { AT, order } from '../../test/evac.mjs';
 import { DAY, HOUR, MINUTE, toInstant } from '../time.ts';
 import { orderAt } from './answer.ts';
+import { THIS_AREA } from './order.ts';
 
 const START = Date.parse(AT);
 const each = (action, zones, more) => [...zones].map((zone) => ({ action, zone, ...more }));
@@ -66,7 +67,10 @@ test.each([
   ['an area in words', 'M????', [[...must('A'), { action: 'mandatory', place: 'west of US 41' }]]],
   ['the islands', 'M??ee', [[...must('A'), { action: 'mandatory', place: 'the islands', isCoast: true }]]],
   ['voluntary, then mandatory', 'MVeee', [may('AB'), must('A')]],
-  ['voluntary after mandatory', '?eeee', [must('A'), may('A')]],
+  ['voluntary after mandatory', '?eeee', [must('A'), { directives: may('A'), text: 'Voluntary' }]],
+  ['"should leave" after mandatory', 'Meeee', [must('A'), may('A')]],
+  ['a reminder that names nobody', 'MVeee', [[...must('A'), ...may('B')], update([{ action: 'mandatory', ...THIS_AREA }])]],
+  ['a step up that names nobody', '?eeee', [may('A'), update([{ action: 'mandatory', ...THIS_AREA }])]],
   ['a step down', 'Veeee', [must('A'), [...lift('A', { ends: 'mandatory' }), ...may('A')]]],
   ['an update that adds a zone', 'MMMeM', [[...must('AB'), MOBILE], update(must('C'))]],
   ['an update that leaves a zone out', 'M?eee', [must('AB'), update(must('A'))]],

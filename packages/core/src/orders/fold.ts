@@ -1,7 +1,7 @@
 // The one rule that folds a county's orders, extensions and lifts into what stands now.
 import { DAY } from '../time.ts';
 import { afterLift } from './lifts.ts';
-import type { Order } from './order.ts';
+import { THIS_AREA, type Directive, type Order } from './order.ts';
 import { isSameArea, isSameGroup, isToLeave, type Standing, type Stated } from './standing.ts';
 
 /** A storm's order outlasts its message. One that nobody is heard to lift is dropped after this long. */
@@ -38,7 +38,10 @@ function afterUpdate(all: Standing[], update: Order, updated: ReadonlySet<string
     if (!toLeave.length || isRestated) return standing;
     if (directive.isDoubtful && !directive.zone) return [];
     // An update that drops a zone or redraws the area without a word may be a correction, or only a reminder.
-    const isLeftOut = onlyRepeats && (directive.zone !== undefined || !isSameArea(order, update));
+    const isLeftOut =
+      onlyRepeats &&
+      toLeave.some(({ action }) => action === directive.action) &&
+      (directive.zone !== undefined || !isSameArea(order, update));
     return couldNarrow && isLeftOut ? inDoubt(standing) : standing;
   });
 }
@@ -67,8 +70,9 @@ function afterDirective(all: Standing[], stated: Stated): Standing[] {
     if (was === repeated) return [];
     if (!isAlike(was) || !isToLeave(was.directive) || !isToLeave(directive)) return was;
     if (directive.action === 'mandatory') return directive.except ? was : [];
-    // "Voluntary" after "mandatory" may be a step down, or a careless list.
-    const isSecondThought = was.order !== order && was.order.sender === order.sender;
+    // "Voluntary" after "mandatory" may be a step down, or a careless list. "Should leave" is only a reminder.
+    const isSecondThought =
+      was.order !== order && was.order.sender === order.sender && /volunt/i.test(order.text);
     return isSecondThought && order.readBy === 'rules' ? inDoubt(was) : was;
   });
   const deadline = directive.deadline ?? repeated?.directive.deadline;
@@ -93,6 +97,29 @@ function forerunners(order: Order, all: readonly Order[], follows: (order: Order
 const isVersionOfOrder = ({ directives }: Order): boolean =>
   directives.some(isToLeave) && directives.every(isToLeave);
 
+/** An update that names nobody, such as "Reminder: leave by 6 PM", speaks of those whom its order named. */
+function withGroups(
+  directive: Directive,
+  order: Order,
+  all: Standing[],
+  updated: ReadonlySet<string>,
+): Directive[] {
+  if (!isToLeave(directive) || !isSameGroup(directive, THIS_AREA) || directive.isDoubtful || order.area)
+    return [directive];
+  const earlier = all.filter(
+    (was) => updated.has(was.order.id) && !was.order.area && isToLeave(was.directive),
+  );
+  const alike = earlier.filter((was) => was.directive.action === directive.action);
+  const restated = (alike.length ? alike : earlier).filter(({ partLifts }) => !partLifts.length);
+  if (!restated.length) return [directive];
+  return restated.map((was) => ({
+    ...was.directive,
+    ...(directive.deadline && { deadline: directive.deadline }),
+    // "Leave now" after a voluntary order may be a step up, or only urgency.
+    ...(directive.action === 'mandatory' && !alike.length && { action: 'mandatory', isDoubtful: true }),
+  }));
+}
+
 function afterOrder(before: Standing[], order: Order, all: readonly Order[]): Standing[] {
   let standing = before.filter((each) => lapsesAt(each) > Date.parse(order.issuedAt));
   const updated = forerunners(order, all, () => true);
@@ -100,10 +127,11 @@ function afterOrder(before: Standing[], order: Order, all: readonly Order[]): St
     const cancelled = forerunners(order, all, isVersionOfOrder);
     standing = standing.filter((each) => !cancelled.has(each.order.id) && !cancelled.has(each.since));
   }
-  standing = afterUpdate(standing, order, updated);
-  const lifts = order.directives.filter(({ action }) => action === 'lift');
+  const directives = order.directives.flatMap((directive) => withGroups(directive, order, standing, updated));
+  standing = afterUpdate(standing, { ...order, directives }, updated);
+  const lifts = directives.filter(({ action }) => action === 'lift');
   for (const directive of lifts) standing = afterLift(standing, { directive, order }, updated);
-  for (const directive of order.directives)
+  for (const directive of directives)
     if (directive.action !== 'lift') standing = afterDirective(standing, { directive, order });
   return standing;
 }

@@ -18,6 +18,9 @@ export const Group = z.object({
 });
 export type Group = z.infer<typeof Group>;
 
+/** Whom a message is for when its words name nobody. */
+export const THIS_AREA = { place: 'this area' };
+
 /** One thing that a message tells one group to do. */
 export const Directive = Group.extend({
   action: z.enum(['mandatory', 'voluntary', 'shelter', 'lift']),

@@ -1,0 +1,43 @@
+// The stores in test/released were written by commit f0baa09: three phones, a tornado warning, Sarasota's zones and
+// its voluntary order for zone C, staff's order for A and B, their lifting of B, and an update. Their keys were
+// made for them alone.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import pg from 'pg';
+import { expect, test } from 'vitest';
+import { POINTS } from '../test/county.ts';
+import { pushServer, TAMPA, titles } from '../test/phones.ts';
+import { emptyStore, fakeClock } from '../test/server.ts';
+import { signedIn } from '../test/staff.ts';
+import { sqliteFileIn } from './store/store.ts';
+
+const released = (name) => gunzipSync(readFileSync(new URL(`../test/released/${name}`, import.meta.url)));
+
+async function releasedStore() {
+  const store = await emptyStore();
+  if (!store.DATABASE_URL) writeFileSync(sqliteFileIn(store.DATA_DIR), released('store.sqlite.gz'));
+  else {
+    const client = new pg.Client(store.DATABASE_URL);
+    await client.connect();
+    await client.query(String(released('store.sql.gz'))).finally(() => client.end());
+  }
+  return store;
+}
+
+test("the first release's store opens whole", async () => {
+  const server = await pushServer({ store: await releasedStore(), clock: fakeClock('2024-10-09T20:53:00Z') });
+  await server.sources.poll('fdem-zones');
+  const results = ['A', 'B', 'C'].map((zone) => server.situations.reportAt(POINTS[zone]).order.result);
+  expect(results).toEqual(['mandatory', 'elsewhere', 'voluntary']);
+  expect(server.alerts.at(TAMPA).map(({ event }) => event)).toEqual(['Tornado Warning']);
+  expect((await server.json('/feeds?source=storm_center')).items).toMatchObject([
+    { title: 'Bands moving in' },
+  ]);
+  const { orders } = await (await signedIn(server, 'ben', 'Ben Cole')).json('/desk');
+  expect(orders.map(({ author }) => author)).toEqual(['Staff', undefined, 'Ana Ruiz']);
+
+  // Orders are told once more, now in words for each place. The tornado warning is not.
+  expect(titles(await server.delivered()).sort()).toEqual(['a: Leave now: Home', 'c: Considere salir: Home']);
+  const pushes = await server.issue([server.alert('TO.W', { number: 2 })]);
+  expect(titles(pushes)).toEqual(['tampa: Tornado Warning: Tampa']);
+});
