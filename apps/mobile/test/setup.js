@@ -22,5 +22,3 @@ jest.mock('expo-crypto', () => {
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
   };
 });
-
-jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
