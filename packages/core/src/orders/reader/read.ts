@@ -13,6 +13,7 @@ import { toLeave } from './directives/leave.ts';
 import { toLift } from './directives/lift.ts';
 import type { Scene } from './directives/scene.ts';
 import { toShelter } from './directives/shelter.ts';
+import { withoutSummaries } from './directives/summaries.ts';
 import { distinct } from './distinct.ts';
 import { isIncident } from './incident.ts';
 import { isTest } from './is-test.ts';
@@ -70,9 +71,11 @@ export function readOrder(message: LocalMessage, { name, zones, timeZone }: Coun
 
   const isCodedToLeave = codes.includes('EVI') || responses.includes('Evacuate');
   // Senders also choose the response Shelter to say that shelters are open.
-  const isOfShelters = terms.some(({ kind, word }) => kind === 'topic' && /^(shelter|refugio)/.test(word));
+  const isOfShelters =
+    terms.some(({ kind, word }) => kind === 'topic' && /^(shelter|refugio)/.test(word)) &&
+    (!has(terms, 'indoors') || terms.some(({ word }) => word.startsWith('open')));
   const scene: Scene = {
-    statements: statementsByText.flat(),
+    statements: withoutSummaries(statementsByText),
     isCodedToLeave,
     isCodedToShelter: codes.includes('SPW') || (responses.includes('Shelter') && !isOfShelters),
     isCodedAllClear: responses.includes('AllClear'),

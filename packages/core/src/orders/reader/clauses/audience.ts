@@ -1,13 +1,17 @@
 // Who a clause is about.
 import { distinct } from '../distinct.ts';
 import type { Group } from '../../order.ts';
-import { has, is, NAMED, SITES, type Term } from '../words/kinds.ts';
+import { has, is, NAMED, SITES, type Terms } from '../words/kinds.ts';
 import type { WrittenTime } from '../words/times.ts';
 import { namedIn, placeIn, textOf, wordsOfWho } from './groups.ts';
 import { itemsOf, type Item } from './items.ts';
 
 export interface Target extends Group {
   by?: WrittenTime;
+  /** A place with no name of its own, like "coastal areas". */
+  isVague?: boolean;
+  /** One street or building. */
+  isPremises?: boolean;
 }
 
 /** Who is meant when no group is named, the most telling first. */
@@ -24,7 +28,7 @@ export interface Audience {
   by?: WrittenTime;
 }
 
-function scopeOf(words: readonly Term[]): Scope {
+function scopeOf(words: Terms): Scope {
   const isCounty = has(words, 'ownCounty', 'county');
   if (has(words, 'rest')) return 'rest';
   if (has(words, 'countywide') || (isCounty && has(words, 'whole', 'everyone', 'all'))) return 'countywide';
@@ -42,7 +46,7 @@ function deadlineIn({ terms }: Item): WrittenTime | undefined {
 }
 
 /** Whether the clause starts with who gives the order: "The City of Venice has ordered ...". */
-function startsWithIssuer(terms: readonly Term[]): boolean {
+function startsWithIssuer(terms: Terms): boolean {
   const at = terms.findIndex((term) =>
     is(term, 'issue', 'ordered', 'order', 'lift', 'add', 'upgrade', 'should'),
   );
@@ -62,7 +66,7 @@ function lastLabelIn(items: readonly Item[]): number {
 }
 
 /** Adds an item that describes the group before it. It names nobody new, unless by a zone or a kind of home. */
-function describe({ groups, scope }: Audience, item: Item, words: readonly Term[]): Group[] {
+function describe({ groups, scope }: Audience, item: Item, words: Terms): Group[] {
   const last = groups.at(-1);
   if (!has(words, ...NAMED)) {
     const isPart = has(words, 'only', 'part') || (is(item.after, 'open') && is(words[0], 'bearing'));
@@ -79,40 +83,56 @@ function describe({ groups, scope }: Audience, item: Item, words: readonly Term[
   );
 }
 
-export function audienceOf(terms: readonly Term[]): Audience {
+/** Adds the groups of an item that says who is meant. */
+function addMeant(audience: Audience, item: Item, words: Terms, own: Group[]): void {
+  const { groups, some, scope } = audience;
+  const isNamed = has(words, ...NAMED);
+  // "All of the county, coastal and inland".
+  if (scope === 'countywide' && !isNamed && is(item.after, 'comma', 'and')) return;
+  // "The barrier islands (Zone A)" says the same thing twice.
+  const last = groups.at(-1);
+  if (is(item.after, 'open') && own[0]?.zone && last?.place && !last.zone) groups.pop();
+
+  const isVague = !isNamed && !has(words, 'name', 'number', 'bearing', 'between');
+  const isPremises = !isNamed && has(words, 'premises') && !has(words, 'bearing', 'coast');
+  // "Only workers may return to Zone A."
+  const isForSome = some.length > 0 && !groups.length && !item.isBeforeCues && scope === 'none';
+  (isForSome ? some : groups).push(...own.map((group) => ({ ...group, isVague, isPremises })));
+}
+
+function add(audience: Audience, item: Item, words: Terms): void {
+  const isNamed = has(words, ...NAMED);
+  const own = isNamed ? namedIn(words) : placeIn(words, item, audience.groups.length > 0);
+  const widen = (scope: Scope): void => {
+    if (SCOPES.indexOf(scope) < SCOPES.indexOf(audience.scope)) audience.scope = scope;
+  };
+
+  const isOfSome = has(words, 'some') && !(has(words, 'and') && has(words, 'people', 'everyone'));
+  if (isOfSome) {
+    if (item.role === 'meant') audience.some.push(...(isNamed ? own : [{ place: textOf(words) }]));
+  } else if (item.role === 'except' || item.role === 'outside') {
+    audience.except.push(...own);
+    if (item.role === 'outside') widen('rest');
+  } else if (item.role === 'detail') audience.groups.push(...describe(audience, item, words));
+  else if (own.length) addMeant(audience, item, words, own);
+  else widen(scopeOf(words));
+}
+
+export function audienceOf(terms: Terms): Audience {
   const items = itemsOf(terms);
   const audience: Audience = { groups: [], except: [], some: [], scope: 'none' };
   const { groups, except, some } = audience;
   const [hasIssuer, lastLabel] = [startsWithIssuer(terms), lastLabelIn(items)];
-  const namesBothCounties = has(terms, 'ownCounty') && has(terms, 'otherCounty');
-  const widen = (scope: Scope): void => {
-    if (SCOPES.indexOf(scope) < SCOPES.indexOf(audience.scope)) audience.scope = scope;
-  };
+  const namesOurCounty = has(terms, 'ownCounty');
   let dated = 0;
 
   items.forEach((item, at) => {
     const words = wordsOfWho(item);
-    const isNamed = has(words, ...NAMED);
-    const isSender = item.isBeforeCues && (hasIssuer || at <= lastLabel) && !isNamed;
-    const isOfSome = has(words, 'some') && !(has(words, 'and') && has(words, 'people', 'everyone'));
-    const own = isNamed ? namedIn(words) : placeIn(words, item, groups.length > 0);
+    const isSender = item.isBeforeCues && (hasIssuer || at <= lastLabel) && !has(words, ...NAMED);
+    const isAbroad = namesOurCounty && has(words, 'otherCounty');
+    if (item.role !== 'away' && !isSender && !isAbroad) add(audience, item, words);
 
-    if (item.role === 'away' || isSender || (namesBothCounties && has(words, 'otherCounty'))) {
-      // Says nothing of who is meant.
-    } else if (isOfSome) {
-      if (item.role === 'meant') some.push(...(isNamed ? own : [{ place: textOf(words) }]));
-    } else if (item.role === 'except' || item.role === 'outside') {
-      except.push(...own);
-      if (item.role === 'outside') widen('rest');
-    } else if (item.role === 'detail') groups.push(...describe(audience, item, words));
-    else if (!own.length) widen(scopeOf(words));
-    else if (audience.scope !== 'countywide' || isNamed || !is(item.after, 'comma', 'and')) {
-      // "The barrier islands (Zone A)" says the same thing twice.
-      if (is(item.after, 'open') && own[0]!.zone && !groups.at(-1)?.zone && groups.at(-1)?.place)
-        groups.pop();
-      groups.push(...own);
-    }
-
+    // A deadline is for the groups since the last one: "Zone A by 6 PM and Zone B by noon".
     const by = deadlineIn(item);
     if (by && dated >= groups.length) audience.by = by;
     for (; by && dated < groups.length; dated++) groups[dated]!.by = by;

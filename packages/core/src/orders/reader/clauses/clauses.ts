@@ -12,6 +12,7 @@ import {
   without,
   type Kinds,
   type Term,
+  type Terms,
 } from '../words/kinds.ts';
 import { cutIn } from './cuts.ts';
 import { Draft } from './draft.ts';
@@ -29,13 +30,13 @@ const LOOK_AHEAD = 12;
 const SHARED_VERBS: Kinds = ['lift', 'hedge', 'not', 'noLonger', 'will', 'was', 'remain'];
 
 /** Up to the next joint. A colon only brings in what the anchor is about. */
-function termsAfter(sentence: readonly Term[], at: number): Term[] {
+function termsAfter(sentence: Terms, at: number): Term[] {
   const near = sentence.slice(at + 1, at + LOOK_AHEAD);
   const end = near.findIndex((term, index) => is(term, ...JOINTS) && !(is(term, 'colon') && index < 3));
   return end < 0 ? near : near.slice(0, end);
 }
 
-function split(sentence: readonly Term[]): Term[][] {
+function split(sentence: Terms): Term[][] {
   const starts = [0];
   let draft = new Draft();
   let from = 0;
@@ -74,7 +75,21 @@ function share(left: Clause, right: Clause): void {
   if (is(later[0], 'and', 'but') && is(lead, ...STATES)) {
     // "The order is lifted for C but [the order] remains for A."
     right.sharesSubject = true;
-    right.borrowed = oneOfEach(subjectOf(earlier).filter(isAnchor));
+    if (!has(later, 'verb') && !has(earlier, 'upgrade', 'downgrade', 'change'))
+      right.borrowed = oneOfEach(subjectOf(earlier).filter(isAnchor));
+  } else if (
+    isJoined &&
+    is(lead, 'leave', 'shelter') &&
+    has(earlier, 'must', 'should') &&
+    subjectOf(earlier).some(isGroup)
+  ) {
+    // "Zone A must prepare and [Zone A must] leave."
+    right.sharesSubject = true;
+    right.borrowed = oneOfEach(
+      earlier.filter(
+        (term, at) => is(term, 'must', 'should') || (is(term, 'hedge') && is(earlier[at + 1], 'to')),
+      ),
+    );
   } else if (isJoined && !has(later, ...VERBS) && isOfOrder(later)) {
     // "Has lifted the order for A and [has lifted] the order for B."
     const isObject = !isOfOrder(earlier) && has(earlier, ...ORDER_NOUNS) && !subjectOf(earlier).some(isGroup);
@@ -89,7 +104,7 @@ function share(left: Clause, right: Clause): void {
   }
 }
 
-export function clausesOf(sentence: readonly Term[]): Clause[] {
+export function clausesOf(sentence: Terms): Clause[] {
   const clauses = split(sentence).map((terms, at): Clause => ({
     terms,
     borrowed: [],

@@ -14,6 +14,7 @@ import {
   STRENGTHS,
   without,
   type Term,
+  type Terms,
 } from '../words/kinds.ts';
 import type { Draft } from './draft.ts';
 
@@ -24,14 +25,14 @@ export interface Step {
   ahead: Term[];
 }
 
-const weighty = (terms: readonly Term[]): Term[] => without(terms, ...SLIGHT, 'article', 'all', 'aside');
-const jointsIn = (gap: readonly Term[]): number[] =>
-  gap.flatMap((term, at) => (is(term, ...JOINTS) ? at : []));
+const weighty = (terms: Terms): Term[] => without(terms, ...SLIGHT, 'article', 'all', 'aside');
+const jointsIn = (gap: Terms): number[] => gap.flatMap((term, at) => (is(term, ...JOINTS) ? at : []));
 
 /** Whether a verb after a joint still has the order before it as its subject: "The order for A and B is lifted". */
 function completes(draft: Draft, { anchor, gap, ahead }: Step): boolean {
   const lacksVerb = draft.has(...ORDER_NOUNS) && (!draft.hasVerb || draft.hasOnlyParticiple);
   if (!lacksVerb || !is(anchor, ...STATES) || is(anchor, 'must', 'should')) return false;
+  if (has(ahead, 'upgrade', 'downgrade', 'change')) return true;
   if (has(ahead, ...COMMANDS, 'evacuation', 'order')) return false;
   const at = jointsIn(gap).at(-1)!;
   const [joint, [subject]] = [gap[at]!, weighty(gap.slice(at + 1))];
@@ -74,7 +75,7 @@ function startsUnmarked(draft: Draft, { anchor, gap, ahead }: Step): boolean {
 }
 
 /** How likely a clause is to start at this joint, in a list with a clause on each side. */
-function weightOf(gap: readonly Term[], at: number): number {
+function weightOf(gap: Terms, at: number): number {
   const [before, joint] = [gap[at - 1], gap[at]!];
   if (is(joint, 'line', 'bullet')) return 9;
   const [next] = weighty(gap.slice(at + 1, at + 4));

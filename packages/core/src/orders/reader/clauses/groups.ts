@@ -13,6 +13,7 @@ import {
   type Kind,
   type Kinds,
   type Term,
+  type Terms,
 } from '../words/kinds.ts';
 import type { Item } from './items.ts';
 
@@ -39,7 +40,7 @@ const HOME_NAMES: Partial<Record<Kind, NamedHome>> = {
 const LONGEST_PLACE = 160;
 
 /** Whether a phrase can say where: "west of the airport" and "Bridge Street" can, "a sturdy building" cannot. */
-function canSayWhere(phrase: readonly Term[]): boolean {
+function canSayWhere(phrase: Terms): boolean {
   if (is(phrase[0], 'time', 'by', 'starting')) return false;
   if (has(phrase, 'near', 'bearing', 'between')) return true;
   const isAnyOne = phrase.slice(0, 2).some(({ word }) => /^(a|an|your|un|una)$/.test(word));
@@ -66,7 +67,7 @@ export function wordsOfWho({ terms }: Item): Term[] {
   });
 }
 
-export function textOf(words: readonly Term[]): string {
+export function textOf(words: Terms): string {
   const isInName = (term: Term): boolean => is(term, ...IN_NAME);
   const name = words.slice(words.findIndex(isInName), words.findLastIndex(isInName) + 1);
   const text = name.slice(0, LONGEST_PLACE).reduce((all, term) => all + term.text, '');
@@ -74,7 +75,7 @@ export function textOf(words: readonly Term[]): string {
 }
 
 /** Whether words beside a zone or a kind of home pick out a part of it. "Coastal Zone A" only describes. */
-function narrows(words: readonly Term[]): boolean {
+function narrows(words: Terms): boolean {
   const [first, last] = [
     words.findIndex((term) => is(term, ...NAMED)),
     words.findLastIndex((term) => is(term, ...NAMED)),
@@ -88,7 +89,7 @@ function narrows(words: readonly Term[]): boolean {
 }
 
 /** Of an item that has a zone or a kind of home in it. */
-export function namedIn(words: readonly Term[]): Group[] {
+export function namedIn(words: Terms): Group[] {
   const zoneTerms = words.filter((term) => is(term, 'zone'));
   const zones = [...new Set(zoneTerms.flatMap((term) => term.zones!))];
   const homes = [...new Set(words.flatMap(({ kind }) => HOME_NAMES[kind] ?? []))];
@@ -109,11 +110,7 @@ export function namedIn(words: readonly Term[]): Group[] {
 }
 
 /** Whether words that we do not know stand where only a place would. */
-function standsForPlace(
-  words: readonly Term[],
-  { after, before, isBeforeCues }: Item,
-  isInList: boolean,
-): boolean {
+function standsForPlace(words: Terms, { after, before, isBeforeCues }: Item, isInList: boolean): boolean {
   const plain = without(words, 'article', 'all', ...SLIGHT);
   const at = plain.findIndex((term) => is(term, 'name', 'word'));
   if (has(plain, 'area', 'zoneWord')) return true;
@@ -130,7 +127,7 @@ function standsForPlace(
 }
 
 /** Of an item with no zone or kind of home. `isInList` if a group has come before it. */
-export function placeIn(words: readonly Term[], item: Item, isInList: boolean): Group[] {
+export function placeIn(words: Terms, item: Item, isInList: boolean): Group[] {
   if (has(words, 'rest', 'countywide', 'anywhere')) return [];
   const isPlace =
     has(words, ...SITES, ...NARROWING) ||
@@ -140,6 +137,6 @@ export function placeIn(words: readonly Term[], item: Item, isInList: boolean): 
     is(
       words.findLast((term) => is(term, 'name', ...SITES)),
       'coast',
-    ) && !has(words, 'site', 'between');
+    ) && !has(words, 'site', 'premises', 'between');
   return [{ place: textOf(words), ...(isCoast && { isCoast }) }];
 }

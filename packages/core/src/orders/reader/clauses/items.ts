@@ -1,5 +1,16 @@
 // The part of a clause that says who, as the items of a list and the role that each one plays.
-import { has, HOMES, is, isCue, JOINTS, NAMED, without, type Kind, type Term } from '../words/kinds.ts';
+import {
+  has,
+  HOMES,
+  is,
+  isCue,
+  JOINTS,
+  NAMED,
+  without,
+  type Kind,
+  type Term,
+  type Terms,
+} from '../words/kinds.ts';
 
 /** `detail` describes what came before it. `away` is where to go, and `outside` where those meant are not. */
 export type Role = 'meant' | 'detail' | 'except' | 'outside' | 'away';
@@ -15,7 +26,7 @@ export interface Item {
 }
 
 /** Whether a joint lies inside one item: "Zones A and B", "mobile homes and RVs", "between X and Y". */
-function isInside(item: readonly Term[], joint: Term, following: readonly Term[]): boolean {
+function isInside(item: Terms, joint: Term, following: Terms): boolean {
   const [next] = without(following, ...JOINTS, 'article');
   const recent = item.slice(-8);
   const last = recent.at(-1);
@@ -39,7 +50,7 @@ function isWhereTo(term: Term, cue: Kind | undefined): boolean {
   return (cue === 'evacuation' && is(term, 'to')) || (cue === 'stay' && is(term, 'outside'));
 }
 
-export function itemsOf(terms: readonly Term[]): Item[] {
+export function itemsOf(terms: Terms): Item[] {
   const items: Item[] = [];
   let item: Item = {
     terms: [],
@@ -72,7 +83,8 @@ export function itemsOf(terms: readonly Term[]): Item[] {
   };
 
   terms.forEach((term, at) => {
-    if (isCue(term)) {
+    if (is(term, 'replaces') && is(item.terms.at(-1), 'zone')) next(term, { role: 'away' });
+    else if (isCue(term)) {
       if (cue !== 'add' && cue !== 'reduce') cue = term.kind;
       next(term, { role: item.isInBrackets ? item.role : 'meant', isBeforeCues: false });
     } else if (is(term, ...JOINTS) && !isInside(item.terms, term, terms.slice(at + 1, at + 4))) {

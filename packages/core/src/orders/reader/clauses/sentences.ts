@@ -10,6 +10,7 @@ import {
   without,
   type Kinds,
   type Term,
+  type Terms,
 } from '../words/kinds.ts';
 
 const OPENERS: Kinds = ['if', 'when', 'until', 'unless', 'because', 'who', 'which'];
@@ -35,13 +36,13 @@ const ORDER_WORDS: Kinds = [
 ];
 
 /** Whether a comma only parts the items of a list, as in "if you live in Zone A, B or a mobile home". */
-function isInList(terms: readonly Term[], at: number): boolean {
+function isInList(terms: Terms, at: number): boolean {
   const [next] = without(terms.slice(at + 1, at + 5), 'and', 'article', 'in');
   return is(terms[at], 'comma') && is(terms[at - 1], ...NAMED) && is(next, ...NAMED);
 }
 
 /** A reason ends at a mark, or where the sentence goes on to say what is ordered, or for whom. */
-function endOfReason(terms: readonly Term[], start: number, isLeading: boolean): number {
+function endOfReason(terms: Terms, start: number, isLeading: boolean): number {
   for (let at = start + 1; at < terms.length; at++) {
     if (is(terms[at], ...BREAKS, 'by', 'starting')) return at;
     const isWho = is(terms[at], ...NAMED, 'everyone') || (isLeading && is(terms[at], 'people'));
@@ -56,7 +57,7 @@ function endOfReason(terms: readonly Term[], start: number, isLeading: boolean):
 }
 
 /** A clause ends at a mark, or else where a second verb shows that the sentence has gone on. */
-function endOfClause(terms: readonly Term[], start: number): number {
+function endOfClause(terms: Terms, start: number): number {
   // "With pets" and "until 8 PM" have no verb of their own.
   const isPhrase =
     /^(with|without|needing|unlike|during)$/.test(terms[start]!.word) || is(terms[start + 1], 'time');
@@ -79,7 +80,7 @@ function endOfClause(terms: readonly Term[], start: number): number {
   return terms.length;
 }
 
-function withAsides(terms: readonly Term[]): Term[] {
+function withAsides(terms: Terms): Term[] {
   const folded: Term[] = [];
   for (let at = 0; at < terms.length;) {
     const opener = terms[at]!;
@@ -100,7 +101,7 @@ function withAsides(terms: readonly Term[]): Term[] {
 }
 
 /** Brackets with a verb in them hold a sentence of their own, which is read after the one around it. */
-function withRemarksApart(terms: readonly Term[]): Term[][] {
+function withRemarksApart(terms: Terms): Term[][] {
   const main: Term[] = [];
   const remarks: Term[][] = [];
   let open: number | undefined;
@@ -115,7 +116,7 @@ function withRemarksApart(terms: readonly Term[]): Term[][] {
   return [main, ...remarks];
 }
 
-export function sentencesOf(terms: readonly Term[]): Term[][] {
+export function sentencesOf(terms: Terms): Term[][] {
   const sentences: Term[][] = [[]];
   for (const term of terms) {
     if (term.kind !== 'stop') sentences.at(-1)!.push(term);

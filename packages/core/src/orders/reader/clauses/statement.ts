@@ -1,14 +1,29 @@
 // One clause as a statement: what it says and of whom, with its "if", "who" and "because" taken into account.
-import { DANGERS, has, is, isAnchor, isCue, NAMED, SITES, without, type Term } from '../words/kinds.ts';
+import {
+  DANGERS,
+  has,
+  is,
+  isAnchor,
+  isCue,
+  NAMED,
+  SITES,
+  without,
+  type Kinds,
+  type Term,
+  type Terms,
+} from '../words/kinds.ts';
 import type { WrittenTime } from '../words/times.ts';
 import { audienceOf, type Audience } from './audience.ts';
 import type { Clause } from './clauses.ts';
-import { predicateOf, type Predicate, type Setting } from './predicate.ts';
+import { predicateOf } from './says/index.ts';
+import { OTHER, type Predicate, type Setting } from './says/predicate.ts';
 
 export interface Statement extends Audience {
   predicate: Predicate;
   /** Its groups are those of an earlier clause. */
   isBorrowed?: boolean;
+  /** It names only "coastal areas" or the like, before its text has named a zone. */
+  mayBeSummary?: boolean;
   /** It is only for those who have not left. */
   isForStayers?: boolean;
   isOfOtherCounty?: boolean;
@@ -19,75 +34,77 @@ export interface Statement extends Audience {
 export type IsLater = (time: WrittenTime) => boolean;
 
 /** What an "if" or "who" clause asks of a household. We cannot know whether `something` is so. */
-type Test = 'lives' | 'livesElsewhere' | 'stayed' | 'left' | 'something';
+type Test = 'lives' | 'stayed' | 'left' | 'something';
 
-function testOf([opener, ...words]: readonly Term[]): Test {
-  if (has(words, 'outside')) return 'livesElsewhere';
+function testOf([opener, ...words]: Terms): Test {
+  if (has(words, 'outside')) return 'lives';
   const hasNotLeft = has(words, 'not') && has(words, 'left', 'leave') && !has(words, 'can');
   if (hasNotLeft || has(words, 'stay', 'remain')) return 'stayed';
   if (has(words, 'left')) return 'left';
   const isOfHousehold = is(opener, 'who') || has(words, 'people', 'pronoun', 'in');
   const isWhere = has(words, ...NAMED, 'in', 'near', 'bearing') && !has(words, 'topic', ...DANGERS);
-  return isOfHousehold && isWhere && without(words, 'be').every((word) => !isCue(word))
-    ? 'lives'
-    : 'something';
+  return isOfHousehold && isWhere && !without(words, 'be').some(isCue) ? 'lives' : 'something';
 }
 
 /** What an aside adds to the list of who is meant. */
-function wordsFrom(aside: readonly Term[]): Term[] {
+function wordsFrom(aside: Terms): Term[] {
   const [opener, ...words] = aside;
   if (!is(opener, 'if', 'who', 'unless')) return [];
-  const test = testOf(aside);
-  const where = words.filter((word) => !isCue(word));
+  const [test, where] = [testOf(aside), words.filter((word) => !isCue(word))];
   if (is(opener, 'unless')) return test === 'lives' ? [{ ...opener!, kind: 'except' }, ...where] : [];
-  if (test === 'something') return [];
-  return test === 'lives' || test === 'livesElsewhere' || has(where, ...NAMED, ...SITES) ? where : [];
+  return test === 'lives' || (test !== 'something' && has(where, ...NAMED, ...SITES)) ? where : [];
 }
 
-export function statementOf({ terms: all, borrowed }: Clause, isLater: IsLater): Statement {
-  const asides = all.flatMap(({ terms }) => (terms ? [terms] : []));
-  const opened = (...kinds: Term['kind'][]): Term[][] => asides.filter(([opener]) => is(opener, ...kinds));
-  const asks = (test: Test, ...kinds: Term['kind'][]): boolean =>
-    opened(...kinds).some((aside) => testOf(aside) === test);
-  const terms = all.flatMap((term) => (term.terms ? wordsFrom(term.terms) : term));
+const asidesOf = (terms: Terms, ...openers: Kinds): Terms[] =>
+  terms.flatMap((term) => (is(term.terms?.[0], ...openers) ? [term.terms!] : []));
+const asks = (asides: Terms[], test: Test): boolean => asides.some((aside) => testOf(aside) === test);
 
+function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audience): Predicate {
+  const main = predicateOf([...borrowed, ...without(terms, 'aside')], setting);
+  if (main.says === 'lift') return main;
+  // "Zone A, where evacuation is mandatory, could flood."
+  const [remark] = asidesOf(terms, 'which').map((aside) => predicateOf(aside, setting));
+  if (main.says !== 'leave' && main.says !== 'shelter' && remark?.says === 'leave' && !remark.isPast)
+    return remark;
+
+  // "Those who need a ride" are nobody that we can find, and "Zone C residents who use oxygen" only some of it.
+  if (!asks(asidesOf(terms, 'who'), 'something')) return main;
+  if (!groups.length) return OTHER;
+  const isOfWho =
+    !asidesOf(terms, 'who').some((aside) => has(aside, 'name', ...DANGERS)) && !has(terms, 'and', 'comma');
+  return main.says === 'leave' && isOfWho ? { ...main, isDoubtful: true } : main;
+}
+
+function tellsOfIncident(terms: Terms, { condition }: Setting): boolean {
+  const reasons = asidesOf(terms, 'because').filter(([opener]) => opener!.word !== 'to');
+  const isAdvice =
+    condition === 'if' || (has(terms, 'verb') && is(terms.find(isAnchor), 'verb', 'topic', 'be', 'not'));
+  return !isAdvice && [terms, ...reasons].some((words) => has(words, 'incident'));
+}
+
+export function statementOf(clause: Clause, isLater: IsLater): Statement {
+  const { terms } = clause;
   const setting: Setting = {
-    condition: asks('something', 'if') ? 'if' : opened('when').length ? 'when' : undefined,
+    condition: asks(asidesOf(terms, 'if'), 'something')
+      ? 'if'
+      : asidesOf(terms, 'when').length
+        ? 'when'
+        : undefined,
     isLater: terms.some(({ time }) => time && isLater(time)),
   };
-  let predicate = predicateOf([...borrowed, ...without(all, 'aside')], setting);
-  const audience = audienceOf(terms);
+  const audience = audienceOf(terms.flatMap((term) => (term.terms ? wordsFrom(term.terms) : term)));
+  const predicate = saidBy(clause, setting, audience);
+
   // "Leave now because of surge in Zone A", "The order, which was issued for Zone A, is lifted".
-  if (!audience.groups.length && audience.scope === 'none' && predicate.says !== 'shelter')
-    audience.groups = audienceOf(
-      opened('because', 'which')
-        .flat()
-        .filter((term) => is(term, 'zone')),
-    ).groups;
-
-  // "Those who need a ride", "Zone C residents who use oxygen".
-  if (asks('something', 'who') && predicate.says !== 'lift') {
-    if (!audience.groups.length) predicate = { says: 'other' };
-    else if (predicate.says === 'leave' && !has(all, 'and', 'comma'))
-      predicate = { ...predicate, isDoubtful: true };
+  if (!audience.groups.length && audience.scope === 'none' && predicate.says !== 'shelter') {
+    const words = asidesOf(terms, 'because', 'which').flat();
+    audience.groups = audienceOf(words.filter((term) => is(term, 'zone'))).groups;
   }
-
-  const isAdvice = setting.condition === 'if' || is(all.find(isAnchor), 'verb', 'topic', 'be', 'not');
   return {
     ...audience,
     predicate,
-    isForStayers: asks('stayed', 'if', 'who'),
-    isOfOtherCounty: has(all, 'otherCounty') && !has(all, 'ownCounty'),
-    tellsOfIncident:
-      has(
-        [
-          ...all,
-          ...opened('because')
-            .filter(([opener]) => opener!.word !== 'to')
-            .flat(),
-        ],
-        'incident',
-      ) &&
-      (!isAdvice || (!has(all, 'verb') && setting.condition !== 'if')),
+    isForStayers: asks(asidesOf(terms, 'if', 'who'), 'stayed'),
+    isOfOtherCounty: has(terms, 'otherCounty') && !has(terms, 'ownCounty'),
+    tellsOfIncident: tellsOfIncident(terms, setting),
   };
 }

@@ -1,9 +1,9 @@
 // One text as statements, with "they", "this" and what stands under a heading filled in from what came before.
 import type { Group } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import { has, is, isCue, STRENGTHS, type Term } from '../words/kinds.ts';
+import { has, is, isCue, STRENGTHS, without, type Terms } from '../words/kinds.ts';
 import { clausesOf, type Clause } from './clauses.ts';
-import type { Predicate } from './predicate.ts';
+import type { Predicate } from './says/predicate.ts';
 import { sentencesOf } from './sentences.ts';
 import { statementOf, type IsLater, type Statement } from './statement.ts';
 
@@ -17,6 +17,7 @@ interface Context {
   /** The last groups named, and those that the text is addressed to: "Zone A: ...". */
   named: Group[];
   addressed: Group[];
+  hasNamedZone: boolean;
 }
 
 /** Whether a clause has no more than its groups, like a line of a list under a heading. */
@@ -28,9 +29,9 @@ function isListed({ terms }: Clause): boolean {
 /** "This includes mobile homes", and a line of a list, say what the clause before said. */
 function goingOn(statement: Statement, clause: Clause, { told, previous }: Context): Statement {
   const { predicate, groups, scope } = statement;
-  if (!told || (!groups.length && scope !== 'countywide')) return statement;
+  if (!told || (!groups.length && scope !== 'countywide' && scope !== 'rest')) return statement;
   if (predicate.says === 'unread') {
-    const isItem = previous === told && isListed(clause) && !has(clause.terms, 'number');
+    const isItem = previous === told && scope !== 'rest' && isListed(clause) && !has(clause.terms, 'number');
     return isItem ? { ...statement, predicate: told.predicate } : statement;
   }
   if (predicate.says !== 'likewise') return statement;
@@ -49,6 +50,7 @@ function groupsMeant({ predicate, scope }: Statement, clause: Clause, context: C
   const { previous, named, addressed } = context;
   if (scope !== 'none' && scope !== 'pronoun' && scope !== 'everyone') return [];
   if (addressed.length) return addressed;
+  if (is(clause.terms[0], 'colon') && previous?.groups.length) return (context.addressed = previous.groups);
   // "It is too late" has no one in mind.
   if (predicate.says === 'shelter' && predicate.force === 'tooLate') return [];
   if (clause.sharesSubject) return previous?.groups ?? [];
@@ -57,14 +59,18 @@ function groupsMeant({ predicate, scope }: Statement, clause: Clause, context: C
     !clause.startsSentence &&
     is(clause.terms[0], 'but', 'comma') &&
     predicate.says === 'leave' &&
-    !!previous?.groups.length;
+    !!previous?.groups.length &&
+    (previous.predicate.says !== 'notOrdered' || predicate.level === 'voluntary');
   return scope === 'pronoun' || isAfterAddress || isSecondHalf ? named : [];
 }
 
 const isAddress = ({ terms, startsSentence }: Clause): boolean => {
   const colon = terms.findIndex((term) => is(term, 'colon'));
   return (
-    startsSentence && colon > 0 && has(terms.slice(0, colon), 'zone') && !terms.slice(0, colon).some(isCue)
+    startsSentence &&
+    colon > 0 &&
+    has(terms.slice(0, colon), 'zone') &&
+    !without(terms.slice(0, colon), 'remain').some(isCue)
   );
 };
 
@@ -80,8 +86,8 @@ function isAsideOf({ predicate, groups }: Statement, { terms, startsSentence }: 
   );
 }
 
-export function statementsOf(terms: readonly Term[], isLater: IsLater): Statement[] {
-  const context: Context = { named: [], addressed: [] };
+export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
+  const context: Context = { named: [], addressed: [], hasNamedZone: false };
   return sentencesOf(terms)
     .flatMap(clausesOf)
     .map((clause) => {
@@ -89,6 +95,12 @@ export function statementsOf(terms: readonly Term[], isLater: IsLater): Statemen
       const { groups, except, predicate } = statement;
       if (groups.length) {
         if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;
+        context.hasNamedZone ||= groups.some(({ zone }) => zone);
+        statement.mayBeSummary =
+          !context.hasNamedZone &&
+          !has(clause.terms, 'also') &&
+          groups.every(({ place, isVague }) => !place || isVague) &&
+          groups.some(({ place }) => place);
         context.named = predicate.says === 'other' ? [] : groups;
         context.addressed = isAddress(clause) ? groups : [];
       } else if (isTelling(statement) && !statement.some.length) {

@@ -21,8 +21,8 @@ function restated(scene: Scene, read: readonly Directive[]): Directive[] {
 /** "Zone B need not leave, except for mobile homes." */
 function exceptionsToDenials(scene: Scene): Group[] {
   return saying(scene, 'notOrdered').flatMap(({ groups, except }) =>
-    except.flatMap(({ home }) =>
-      home ? (groups.length ? groups : [{}]).map((group) => ({ ...groupOf(group), home })) : [],
+    except.flatMap((spared) =>
+      (groups.length && spared.home ? groups : [{}]).map((group) => groupOf({ ...group, ...spared })),
     ),
   );
 }
@@ -43,13 +43,15 @@ export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
   const unread = [...groupsOf(saying(scene, 'unread')), ...endangered].filter(
     ({ zone, home }) => !settled.has(zone ?? home),
   );
-  const excepted = exceptionsToDenials(scene).filter(({ home }) => !directed.has(home));
+  const excepted = exceptionsToDenials(scene).filter(
+    ({ zone, home }) => (zone ?? home) && !directed.has(home ?? zone),
+  );
   return distinct([
     ...restated(scene, read).filter(({ zone, home }) => !directed.has(zone ?? home)),
     ...excepted.map((group): Directive => ({
       action: 'mandatory',
       ...group,
-      ...(!group.zone && { isDoubtful: true }),
+      ...(!(group.zone && group.home) && { isDoubtful: true }),
     })),
     ...unread.map((group): Directive => ({ action: 'mandatory', ...group, isDoubtful: true })),
   ]);

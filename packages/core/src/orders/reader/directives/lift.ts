@@ -54,7 +54,9 @@ function ofOrders(all: Lift[], scene: Scene, others: readonly Directive[]): Dire
     .filter((lift) => isOfEvacuation || saysWho(lift))
     .flatMap((lift) => {
       const ends = lift.predicate.ends ?? (isOnlyVoluntary && !saysWho(lift) ? 'voluntary' : undefined);
-      const doubt = isContradicted && !saysWho(lift) && { isDoubtful: true as const };
+      const doubt = (lift.predicate.isDoubtful || (isContradicted && !saysWho(lift))) && {
+        isDoubtful: true as const,
+      };
       const keptFrom = (group: Group): Group[] => {
         if (group.zone) return held.filter(({ zone }) => zone === group.zone);
         if (group.home || group.place) return [];

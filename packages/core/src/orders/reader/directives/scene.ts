@@ -2,7 +2,7 @@
 import type { Instant } from '../../../time.ts';
 import type { Directive, Group } from '../../order.ts';
 import type { Scope, Target } from '../clauses/audience.ts';
-import type { Predicate } from '../clauses/predicate.ts';
+import type { Predicate } from '../clauses/says/predicate.ts';
 import type { Statement } from '../clauses/statement.ts';
 import { distinct } from '../distinct.ts';
 import type { WrittenTime } from '../words/times.ts';
@@ -31,6 +31,13 @@ export type Saying<What extends Says> = Statement & { predicate: Predicate & { s
 
 export const saying = <What extends Says>({ statements }: Scene, ...what: What[]): Saying<What>[] =>
   statements.filter(({ predicate }) => what.includes(predicate.says as What)) as Saying<What>[];
+
+export function highest<Each>(all: readonly Each[], rank: (each: Each) => number): Each | undefined {
+  return all.reduce<Each | undefined>(
+    (best, each) => (best && rank(best) >= rank(each) ? best : each),
+    undefined,
+  );
+}
 
 export const THIS_AREA: Group = { place: 'this area' };
 const WIDE: Scope[] = ['countywide', 'allZones', 'rest'];

@@ -26,13 +26,19 @@ export interface Term {
   terms?: Term[];
 }
 
+export type Terms = readonly Term[];
 export type Kinds = readonly Kind[];
 
 export const is = (term: Term | undefined, ...kinds: Kinds): boolean => !!term && kinds.includes(term.kind);
-export const has = (terms: readonly Term[], ...kinds: Kinds): boolean =>
-  terms.some(({ kind }) => kinds.includes(kind));
-export const without = (terms: readonly Term[], ...kinds: Kinds): Term[] =>
+export const has = (terms: Terms, ...kinds: Kinds): boolean => terms.some(({ kind }) => kinds.includes(kind));
+export const without = (terms: Terms, ...kinds: Kinds): Term[] =>
   terms.filter(({ kind }) => !kinds.includes(kind));
+
+/** Of the first of these kinds, or Infinity. */
+export function indexOf(terms: Terms, ...kinds: Kinds): number {
+  const at = terms.findIndex(({ kind }) => kinds.includes(kind));
+  return at < 0 ? Infinity : at;
+}
 
 export const JOINTS: Kinds = ['comma', 'and', 'but', 'colon', 'dash', 'bullet', 'line'];
 export const SLIGHT: Kinds = ['filler', 'now', 'also', 'only'];
@@ -46,6 +52,15 @@ export const OTHER_NOUNS: Kinds = ['topic', ...DANGERS];
 
 export const STRENGTHS: Kinds = ['mandatory', 'voluntary'];
 export const ORDER_NOUNS: Kinds = ['evacuation', 'order', 'window', ...STRENGTHS];
+export const OF_LEAVING: Kinds = [
+  'evacuation',
+  'order',
+  'ordered',
+  'leave',
+  'upgrade',
+  'downgrade',
+  ...STRENGTHS,
+];
 export const MODALS: Kinds = ['must', 'should', 'can', 'will'];
 /** Verbs that say what to do, and so need no order as their subject. */
 export const COMMANDS: Kinds = [

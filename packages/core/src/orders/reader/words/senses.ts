@@ -1,5 +1,6 @@
 // Words with two senses, told apart by their neighbours.
 import {
+  has,
   is,
   isCue,
   JOINTS,
@@ -11,6 +12,7 @@ import {
   type Kind,
   type Kinds,
   type Term,
+  type Terms,
 } from './kinds.ts';
 
 interface Around {
@@ -32,7 +34,9 @@ function senseOfEvacuation({ term, before, ahead }: Around): Kind {
   const [after] = ahead;
   if (is(after, 'topic') && after!.word !== 'warning' && term.word !== 'leaving') return 'filler';
   if (term.word === 'leaving')
-    return is(after, 'be', ...STRENGTHS) || is(before, 'should') ? 'evacuation' : 'verb';
+    return has(ahead.slice(0, 6), ...STRENGTHS) || is(after, 'be') || is(before, 'should')
+      ? 'evacuation'
+      : 'verb';
   if (term.word === 'evac' && is(before, 'must', 'should', 'to', 'not')) return 'leave';
   if (term.word === 'evacuating' || is(before, ...STRENGTHS, 'order', 'ordered', 'lift')) return 'evacuation';
   if (is(after, 'zoneWord', 'levelWord', 'area')) return 'filler';
@@ -90,6 +94,10 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   and: ({ term, before, ahead: [after] }) =>
     term.word === 'and' && is(before, 'time') && !!after?.time?.minutes && 'by',
   colon: ({ before }) => is(before, 'by') && 'filler',
+  // "Staying in Zone A is no option."
+  in: ({ term, before }) => term.word === 'staying' && startsClause(before) && 'stay',
+  // "Main St", but not "St. Marks".
+  site: ({ term, before }) => term.word === 'st' && is(before, 'name', 'number') && 'premises',
   // "Section 2."
   part: ({ ahead: [after] }) => is(after, 'number') && 'filler',
   // "Evacuate north on I-75".
@@ -161,13 +169,13 @@ const CANNOT_START_LINE: Kinds = [
   'by',
 ];
 
-function isWrap(terms: readonly Term[], at: number): boolean {
+function isWrap(terms: Terms, at: number): boolean {
   const [before, after] = [terms[at - 1], terms[at + 1]];
   const partsOneName = is(before, ...STRENGTHS, 'evacuation') && is(after, 'evacuation', 'order');
   return partsOneName || is(before, ...CANNOT_END_LINE) || is(after, ...CANNOT_START_LINE);
 }
 
-export function withSenses(all: readonly Term[]): Term[] {
+export function withSenses(all: Terms): Term[] {
   const terms = all.filter((term, at) => term.kind !== 'line' || !isWrap(all, at));
   let before: Term | undefined;
   return terms.map((term, at) => {

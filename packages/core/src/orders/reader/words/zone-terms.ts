@@ -59,8 +59,13 @@ function standsAlone(tokens: readonly Token[], start: number, { end, isShort }: 
   const [own, next] = [entryAt(tokens, start).kind, kindAt(tokens, end)];
   if (!isShort || end > start + 1) return true;
   if (own === 'number')
-    return !timeAt(tokens, start, false)?.time.minutes && next !== 'hazard' && next !== 'site';
-  if (own === 'word') return next !== 'site';
+    return (
+      !timeAt(tokens, start, false)?.time.minutes &&
+      next !== 'hazard' &&
+      next !== 'site' &&
+      next !== 'premises'
+    );
+  if (own === 'word') return next !== 'site' && next !== 'premises';
   if (word === 'i' && /^(am|have|will|can|do|was)$/.test(tokens[end]?.word ?? '')) return false;
   return own !== 'bearing' && (AFTER_NAME.includes(next) || /^[b-h]$/.test(tokens[end]?.word ?? ''));
 }

@@ -1,0 +1,40 @@
+import { DANGERS, has, indexOf, isGroup, VERBS, type Terms } from '../../words/kinds.ts';
+import { isDenied, isHedged } from './mood.ts';
+import { OTHER, type Predicate, type Setting } from './predicate.ts';
+
+const MAY_MEAN_LEAVING = /^(go|head|move|get|seek|pack)$/;
+
+/** A clause with no word for leaving, sheltering or returning can still go on from the one before. */
+export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
+  if (has(terms, 'question')) return { says: 'unread' };
+  if (has(terms, 'stay'))
+    return { says: isDenied(terms) || has(terms, ...DANGERS) ? 'danger' : 'notOrdered' };
+  if (has(terms, 'outside') || isDenied(terms))
+    return has(terms, 'be', 'cover', 'must') || !has(terms, 'verb') ? { says: 'notOrdered' } : OTHER;
+  if (isHedged(terms) || condition === 'if') return { says: 'notYet' };
+  if (has(terms, 'topic', 'passed') || (has(terms, 'was') && has(terms, 'left'))) return OTHER;
+  if (has(terms, ...DANGERS)) return { says: 'danger' };
+  if (has(terms, 'verb')) {
+    const fromVerb = terms.slice(indexOf(terms, 'verb'));
+    const mayMeanLeaving =
+      fromVerb.some(({ word }) => MAY_MEAN_LEAVING.test(word)) && !fromVerb.some(isGroup);
+    return mayMeanLeaving && !has(terms, 'can') ? { says: 'unread' } : OTHER;
+  }
+  if (has(terms, 'allowed')) return { says: 'notOrdered' };
+  if (has(terms, 'remain'))
+    return has(terms, 'inEffect', 'left') || !has(terms, 'be', 'word') ? { says: 'stands' } : OTHER;
+
+  const startsWithGroup = terms.slice(0, indexOf(terms, ...VERBS)).some(isGroup);
+  // "Zone B is advised to".
+  if (has(terms, 'should'))
+    return terms.some(isGroup) && !has(terms, 'word')
+      ? { says: 'leave', level: 'voluntary', firmness: 'urged' }
+      : OTHER;
+  // "Zone A includes the islands" only says where the zone is.
+  if (has(terms, 'cover') && startsWithGroup && !has(terms, 'be')) return OTHER;
+  const goesOn =
+    has(terms, 'cover', 'add') || (has(terms, 'also', 'inEffect', 'must') && !has(terms, 'word'));
+  return goesOn
+    ? { says: 'likewise', isAddition: !has(terms, 'cover') || has(terms, 'also') }
+    : { says: 'unread' };
+}

@@ -1,0 +1,133 @@
+// The orders to leave that a message makes. A clause that names nobody, or no strength, leans on those that do.
+import type { Group } from '../../order.ts';
+import { FIRMNESS, type ToLeave } from '../clauses/says/predicate.ts';
+import {
+  groupsOf,
+  highest,
+  isWide,
+  namesSomeone,
+  saying,
+  THIS_AREA,
+  type Saying,
+  type Scene,
+} from './scene.ts';
+
+export type Order = Saying<'leave'>;
+
+const BY_CODE: Order = {
+  predicate: { says: 'leave', level: 'mandatory', firmness: 'bare' },
+  groups: [],
+  except: [],
+  some: [],
+  scope: 'none',
+};
+
+const firmnessOf = ({ predicate }: Order): number => FIRMNESS.indexOf(predicate.firmness);
+const isFirm = ({ predicate: { firmness } }: Order): boolean => firmness === 'named' || firmness === 'must';
+const revised = (order: Order, changes: Partial<ToLeave>): Order => ({
+  ...order,
+  predicate: { ...order.predicate, ...changes },
+});
+
+/** Whether an order that names nobody is only a headline, a code or a turn of phrase in a message with other news. */
+function isOutweighed(order: Order, scene: Scene): boolean {
+  const { level, firmness } = order.predicate;
+  const lifts = saying(scene, 'lift').filter(({ predicate }) => predicate.ends !== 'shelter');
+  const isLifted = lifts.some((lift) => !namesSomeone(lift) && (lift.predicate.ends ?? level) === level);
+  if (scene.isCancel || isLifted) return true;
+  if (firmness === 'named') return false;
+
+  const sheltering = saying(scene, 'shelter').filter(({ predicate }) => predicate.force !== 'indoors');
+  if (lifts.length || sheltering.some(({ predicate }) => predicate.force === 'tooLate')) return true;
+  const saysOtherwise = sheltering.length > 0 || saying(scene, 'notYet', 'notOrdered').length > 0;
+  if (order !== BY_CODE) return saysOtherwise && !scene.isCodedToLeave && firmness !== 'must';
+  const standing = saying(scene, 'stands', 'keepOut');
+  const isOtherNews = scene.isFollowUp && (!scene.hasPolygon || standing.length > 0);
+  return saysOtherwise || scene.isCodedAllClear || isOtherNews || standing.some(namesSomeone);
+}
+
+/** Who an order that names nobody is for. */
+function groupsAround(unnamed: readonly Order[], scene: Scene): Group[] {
+  const mentioned = groupsOf(saying(scene, 'unread', 'danger', 'stands'));
+  const named = mentioned.filter(({ zone, home }) => zone ?? home);
+  if (named.length) return named;
+  if (scene.areaZones.length) return scene.areaZones;
+  const isForAll = unnamed.some(
+    (order) => order.scope === 'everyone' || (order.scope === 'county' && isFirm(order)),
+  );
+  const isNarrowed =
+    scene.isIncident || mentioned.length > 0 || unnamed.some(({ scope }) => scope === 'area');
+  return [isForAll && !isNarrowed ? {} : THIS_AREA];
+}
+
+/** "The order now extends to Zone C", with nothing before it in its own text to say which order. */
+function additionsTo(order: Order, scene: Scene): Order[] {
+  const hasLift = saying(scene, 'lift').length > 0;
+  return saying(scene, 'likewise')
+    .filter(({ groups, scope }) => scene.isOfEvacuating && (groups.length || scope === 'countywide'))
+    .filter(({ predicate }) => predicate.isAddition || !hasLift)
+    .map((addition) => ({ ...addition, predicate: { ...order.predicate, firmness: 'bare' } }));
+}
+
+/** "Mandatory evacuation. Zone A is urged to leave now" is mandatory for Zone A. */
+function leaningOn(general: Order, orders: Order[], scene: Scene): Order[] {
+  const { level, firmness } = general.predicate;
+  const isOrder = firmness === 'order' && !orders.some(({ predicate }) => predicate.firmness === 'named');
+  if (firmness !== 'named' && !isOrder) return orders;
+  const hasStrict = orders.some(
+    (order) => order.predicate.level === 'mandatory' && order.predicate.firmness !== 'bare',
+  );
+  const leaning = orders.map((order) => {
+    const leans = !isFirm(order) && (order.predicate.level === 'mandatory' || !hasStrict);
+    return leans ? revised(order, { level }) : order;
+  });
+  const isForNobody =
+    level === 'mandatory' && leaning.every(({ predicate }) => predicate.level !== level && !predicate.change);
+  if (!isForNobody || saying(scene, 'lift').length) return leaning;
+  return [...leaning, { ...revised(general, { isDoubtful: true }), groups: [THIS_AREA] }];
+}
+
+function statedIn(all: readonly Order[], scene: Scene): Order[] {
+  const unnamed = all.filter((order) => !namesSomeone(order) && !order.some.length);
+  const general = highest(
+    unnamed,
+    (order) => firmnessOf(order) * 2 + Number(order.predicate.level === 'mandatory'),
+  );
+  // "Countywide evacuation order" may only head a list of zones.
+  const hasZones = all.some(({ groups }) => groups.some(({ zone }) => zone));
+  const named = all.filter(
+    (order) => namesSomeone(order) && !(hasZones && isWide(order) && order.predicate.firmness === 'order'),
+  );
+  const orders = [...named, ...additionsTo(general ?? named.at(-1) ?? BY_CODE, scene)];
+  if (orders.length) return general ? leaningOn(general, orders, scene) : orders;
+
+  // An order for visitors or patients is none for a household, but whoever reads this may be one of them.
+  const forSome = all.filter(({ some }) => some.length);
+  if (forSome.length)
+    return forSome.map((order) => ({ ...revised(order, { isDoubtful: true }), groups: order.some }));
+  const order = general ?? (scene.isCodedToLeave ? BY_CODE : undefined);
+  return order && scene.isOfEvacuating && !isOutweighed(order, scene)
+    ? [{ ...order, groups: groupsAround(unnamed, scene) }]
+    : [];
+}
+
+/** Each with its groups and its strength. */
+export function ordersIn(scene: Scene): Order[] {
+  const hasLift = saying(scene, 'lift').length > 0;
+  const all = saying(scene, 'leave').filter(({ predicate }) => !(predicate.isPast && hasLift));
+  const orders = statedIn(all, scene);
+  // "Should leave", with the code for an order and no other word on its strength, could be either.
+  const isUnstated = all.every(
+    ({ predicate }) => predicate.firmness === 'should' || predicate.firmness === 'bare',
+  );
+  if (
+    !scene.isCodedToLeave ||
+    !isUnstated ||
+    hasLift ||
+    orders.some(({ predicate }) => predicate.level === 'mandatory')
+  )
+    return orders;
+  return orders.map((order) =>
+    revised(order, { level: 'mandatory', isDoubtful: order.predicate.isDoubtful || !scene.isIncident }),
+  );
+}
