@@ -28,6 +28,17 @@ export interface ServerOptions {
   logTo?: DestinationStream;
 }
 
+function watchStore(store: Store, jobs: Jobs): void {
+  jobs.every('check-database', SECOND, () => store.check());
+  // The checks outlast the other jobs, which could not end while they wait for a database that hangs.
+  let lastChecks: NodeJS.Timeout | undefined;
+  jobs.signal.addEventListener('abort', () => (lastChecks = setInterval(() => void store.check(), SECOND)));
+  jobs.onStop(() => {
+    clearInterval(lastChecks);
+    return store.close();
+  });
+}
+
 /** Opens the store and everything else that subjects share. `context.jobs.stop()` closes it all. */
 export async function openContext({ env, distDir, drill, ...given }: ServerOptions): Promise<Context> {
   const asked = readSettings(env, { drill });
@@ -38,8 +49,7 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   const store = new Store(asked, log, distDir);
   // The drill's own time is kept in the store.
   await (drill ? store.openOrRefuse() : store.open());
-  jobs.onStop(() => store.close());
-  jobs.every('check-database', SECOND, () => store.check());
+  watchStore(store, jobs);
 
   const settings = drill ? { ...asked, mirror: await startDrill({ distDir, store, clock, jobs }) } : asked;
   // The drill plays the weather service itself, and has no limit.

@@ -25,7 +25,7 @@ const QUEUED_SHARE = 0.8;
 const MOST_WAITING_OF_A_KIND = 500;
 /** At a high rate, one write claims time for many requests. */
 const LEAST_RESERVED_MS = 100;
-/** A refusal shows that the true limit is lower than we were told. Each halves the rate, for a while. */
+/** One refusal can be bad luck. More show that the true limit is lower, and each halves the rate for a while. */
 const SLOWING = { most: 8, forWaits: 12, forMostMs: 10 * MINUTE };
 
 /** Lets one host's requests leave evenly spaced, in stretches of time that no other process has. */
@@ -63,7 +63,8 @@ export class HostQueue {
     // Requests that were already under way are refused together.
     if (Date.now() < this.#heldUntil) return;
     const until = Date.now() + Math.min(waitMs * SLOWING.forWaits, SLOWING.forMostMs);
-    this.#slowed = { times: Math.min(2 * this.#slowness(), SLOWING.most), until };
+    const times = Date.now() < this.#slowed.until ? Math.min(2 * this.#slowed.times, SLOWING.most) : 1;
+    this.#slowed = { times, until };
   }
 
   #slowness(): number {

@@ -2,6 +2,9 @@ import type { DatabaseConnection, Dialect, Driver } from 'kysely';
 import type { Database } from './database.ts';
 import { StoreUnavailable } from '../store-unavailable.ts';
 
+/** A database that hangs never answers a goodbye. */
+const CLOSING_PATIENCE_MS = 2000;
+
 /** A refused connection has no message when its host has several addresses. */
 export function describe(error: unknown): string {
   const { message, code } = error as NodeJS.ErrnoException;
@@ -48,7 +51,12 @@ export class Gate {
 
   destroy(): Promise<void> {
     this.#shutBecause = 'it was closed';
-    return (this.#destroyed ??= this.#driver.destroy().then(() => this.#database.close()));
+    return (this.#destroyed ??= this.#closeConnections());
+  }
+
+  async #closeConnections(): Promise<void> {
+    const patience = setTimeout(() => this.#database.hangUp(), CLOSING_PATIENCE_MS);
+    await Promise.all([this.#driver.destroy(), this.#database.close()]).finally(() => clearTimeout(patience));
   }
 
   /** With `passesWhileShut`, for the work that must be done before the gate opens. */

@@ -39,3 +39,13 @@ test('a wrong password or database is refused at the start, and is no outage', a
   );
   await expect(startOn(`${cluster.url}_misspelt`)).rejects.toThrow('"postgres_misspelt" does not exist');
 });
+
+test('a database that begins to hang does not hold up a shutdown', async () => {
+  const store = await emptyStore();
+  const link = await testLink(store.DATABASE_URL);
+  const open = () => testContext({ store: { ...store, DATABASE_URL: link.url } });
+  const [idle, busy] = [await open(), await open()];
+  busy.jobs.onStop(() => expect(busy.sources.sync()).rejects.toMatchObject({ statusCode: 503 }));
+  link.hangAfter(0);
+  await Promise.all([idle.jobs.stop(), busy.jobs.stop()]);
+}, 30_000);

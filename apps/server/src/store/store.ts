@@ -145,8 +145,9 @@ export class Store {
     return (this.#checking ??= this.#check().finally(() => (this.#checking = undefined)));
   }
 
-  close(): Promise<void> {
-    return this.#gate.destroy();
+  async close(): Promise<void> {
+    await this.#checking;
+    await this.#gate.destroy();
   }
 
   async #check(): Promise<void> {
