@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE, toInstant } from '@storm/core/time';
 import { pino } from 'pino';
-import { readSettings } from '../apps/server/src/settings.ts';
-import { openStore } from '../apps/server/src/store/store.ts';
+import { readSettings } from '../apps/server/src/runtime/settings.ts';
+import { openStore } from '../apps/server/src/runtime/store/store.ts';
 import { DIST_DIR, spawnServer } from '../apps/server/test/process.ts';
 
 const BEGAN_AT = Date.parse('2025-09-15T16:00:00Z');

@@ -1,6 +1,6 @@
 // Two neighbours in inland Citrus County, through the drill's whole evacuation, on every surface.
 import { MINUTE } from '@storm/core/time';
-import { STEP_MS } from '../apps/server/src/drill/weather-service/county-orders.ts';
+import { STEP_MS } from '../apps/server/src/alerts/drill/county-orders.ts';
 import { startDrill } from './drill.ts';
 import { expect, openApp, ORLANDO, SIESTA_KEY, test } from './fixtures.ts';
 

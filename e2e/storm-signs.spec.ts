@@ -1,5 +1,5 @@
 import { MINUTE } from '@storm/core/time';
-import { probSevereFile } from '../apps/server/src/drill/storm-signs/formats.ts';
+import { probSevereFile } from '../apps/server/src/cells/drill/formats.ts';
 import { stormWestOfTampa } from '../apps/server/test/storm-signs.ts';
 import { expect, expectAccessible, openApp, TAMPA, test } from './fixtures.ts';
 import { drawnIn, mapLayers, tapMap } from './map.ts';

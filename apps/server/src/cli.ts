@@ -4,7 +4,7 @@
 import { program } from 'commander';
 import { version } from '../../../package.json';
 import { accountCommands } from './console/commands.ts';
-import { StartupError } from './startup-error.ts';
+import { StartupError } from './runtime/startup-error.ts';
 
 const where = { env: process.env, distDir: import.meta.dirname };
 // Loading the whole server takes most of a second, so each command loads only its own part.

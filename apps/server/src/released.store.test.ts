@@ -9,7 +9,7 @@ import { POINTS } from '../test/county.ts';
 import { pushServer, TAMPA, titles } from '../test/phones.ts';
 import { emptyStore, fakeClock } from '../test/server.ts';
 import { signedIn } from '../test/staff.ts';
-import { sqliteFileIn } from './store/store.ts';
+import { sqliteFileIn } from './runtime/store/store.ts';
 
 const released = (name) => gunzipSync(readFileSync(new URL(`../test/released/${name}`, import.meta.url)));
 

@@ -1,8 +1,8 @@
 // Puts many phones straight into PostgreSQL, in the form that registering gives them.
 import pg from 'pg';
 import { hashOf, pack, placeRow } from '../src/push/devices/record.ts';
-import { digestOf } from '../src/digest.ts';
 import { chunksOf } from '../src/push/support.ts';
+import { digestOf } from '../src/runtime/digest.ts';
 
 /** Inserts objects as rows. `columns` gives each one's SQL type. */
 export async function insertRows(db, table, columns, rows) {

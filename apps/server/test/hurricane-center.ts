@@ -1,6 +1,6 @@
 import { HOUR, toInstant } from '@storm/core/time';
-import { coastsKmz, coneKmz, peakSurgeKml } from '../src/drill/hurricane-center/maps.ts';
-import { feedOf } from '../src/drill/hurricane-center/texts.ts';
+import { coastsKmz, coneKmz, peakSurgeKml } from '../src/storms/drill/maps.ts';
+import { feedOf } from '../src/storms/drill/texts.ts';
 import { pushServer } from './phones.ts';
 
 export const NHC = 'www.nhc.noaa.gov';

@@ -1,10 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { levelOfDbz, NO_COVERAGE } from '@storm/core/radar/levels';
 import { MINUTE } from '@storm/core/time';
-import { historyOf } from '../src/nowcast/history.ts';
 import { forecast } from '../src/nowcast/forecast.ts';
+import { historyOf } from '../src/nowcast/history.ts';
 import { PackedFrame, packFrame } from '../src/radar/grid/packed-frame.ts';
-import { decodeMrms } from '../src/sources/mrms/decode.ts';
+import { decodeMrms } from '../src/radar/mrms/decode.ts';
 import { REGION } from '@storm/core/nowcast/region';
 import { recording, recordingPath } from './recordings.ts';
 

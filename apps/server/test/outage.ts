@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
-import { sqliteFileIn } from '../src/store/store.ts';
+import { sqliteFileIn } from '../src/runtime/store/store.ts';
 import { testLink } from './link.ts';
 import { emptyStore } from './server.ts';
 

@@ -1,9 +1,9 @@
 import { circleAround } from '@storm/core/cells/path';
 import { travel } from '@storm/core/geo/point';
 import { siteById } from '@storm/core/radar/sites';
-import { nmdFile, nstFile, probSevereFile } from '../src/drill/storm-signs/formats.ts';
-import { probSevereDayPrefix } from '../src/sources/probsevere/source.ts';
-import { stamp } from '../src/sources/s3/listing.ts';
+import { nmdFile, nstFile, probSevereFile } from '../src/cells/drill/formats.ts';
+import { probSevereDayPrefix } from '../src/cells/probsevere/source.ts';
+import { stamp } from '../src/formats/s3-listing.ts';
 
 export const TAMPA = { lat: 27.95, lon: -82.46 };
 

@@ -9,8 +9,8 @@ import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import { expect, onTestFinished, test } from 'vitest';
 import { recordedJson, recording, recordingPath, startUpstream } from '../../test/recordings.ts';
 import { fakeClock, testServer } from '../../test/server.ts';
-import { readIpawsFeed } from '../sources/ipaws/feed.ts';
-import { readAlertList } from '../sources/nws/alert-list.ts';
+import { readIpawsFeed } from './ipaws/feed.ts';
+import { readAlertList } from './nws/alert-list.ts';
 
 const FILES = readdirSync(recordingPath('nws/alerts'));
 const listNamed = (part) => recordedJson(`nws/alerts/${FILES.find((name) => name.includes(part))}`);

@@ -1,2 +1,2 @@
-export { readIpawsFeed } from '../sources/ipaws/feed.ts';
-export { readAlertList } from '../sources/nws/alert-list.ts';
+export { readIpawsFeed } from './ipaws/feed.ts';
+export { readAlertList } from './nws/alert-list.ts';

@@ -1,5 +1,5 @@
 import { groupBy } from '@storm/core/group-by';
-import { areSame } from '../derived.ts';
+import { areSame } from '../runtime/derived.ts';
 import type { Zones } from '../zones/index.ts';
 import type { Coverage } from './coverage.ts';
 

@@ -13,7 +13,7 @@ import {
 import { countyByFips } from '@storm/florida/counties';
 import { countyAt, outlineOf } from '@storm/florida/county-outlines';
 import { townAt, townsTouchedBy, type TownArea } from '@storm/florida/town-areas';
-import { digestOf } from '../digest.ts';
+import { digestOf } from '../runtime/digest.ts';
 import type { Zones } from '../zones/index.ts';
 import { outlineDistanceKm } from '../zones/outline-distance.ts';
 import { OFFSHORE_KM, type Whereabouts } from '../zones/whereabouts.ts';

@@ -1,4 +1,4 @@
-import { digestOf } from '../digest.ts';
+import { digestOf } from '../runtime/digest.ts';
 import { isCopy } from './civil.ts';
 import type { Known } from './known.ts';
 import type { Entry } from './ledger.ts';

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import { isCovered } from '@storm/florida/coverage';
-import type { Context } from '../context.ts';
+import type { Context } from '../runtime/context.ts';
 import { openZones } from '../zones/index.ts';
 import { codeOf } from '../zones/zone.ts';
 import type { Alerts } from './alerts.ts';

@@ -2,8 +2,8 @@ import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { box, feature, NOW } from '../../test/alerts.ts';
-import { readAlertList } from '../sources/nws/alert-list.ts';
 import { isInEffect, MOST_REPLACED_KEPT, record } from './ledger.ts';
+import { readAlertList } from './nws/alert-list.ts';
 
 const messagesOf = (features) => readAlertList(Buffer.from(JSON.stringify({ features }))).messages;
 

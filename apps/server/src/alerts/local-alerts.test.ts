@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { alertServer, at, box, feature, IPAWS } from '../../test/alerts.ts';
 import { cap, ORDER, pair } from '../../test/cap.ts';
-import { readIpawsFeed } from '../sources/ipaws/feed.ts';
+import { readIpawsFeed } from './ipaws/feed.ts';
 
 const TAMPA = { lat: 27.95, lon: -82.46 };
 const PLANT_CITY = { lat: 28.01, lon: -82.12 };

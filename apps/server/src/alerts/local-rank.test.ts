@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { IPAWS } from '../../test/alerts.ts';
 import { cap, feedOf } from '../../test/cap.ts';
 import { pushServer, TAMPA } from '../../test/phones.ts';
-import { readIpawsFeed } from '../sources/ipaws/feed.ts';
+import { readIpawsFeed } from './ipaws/feed.ts';
 
 const worded = (code, event, severity, description, more) =>
   cap({ id: description, code, event, severity, headline: event, description, ...more });

@@ -3,7 +3,7 @@ import { classify, type Rank, type Unclassified } from '@storm/core/alerts/class
 import type { EndReason } from '@storm/core/alerts/status';
 import type { LocalMessage } from '@storm/core/orders/local-message';
 import { COUNTIES } from '@storm/florida/counties';
-import { digestOf } from '../digest.ts';
+import { digestOf } from '../runtime/digest.ts';
 import { countyZone, type ZoneKey } from '../zones/zone.ts';
 import { rankedLocal } from './local-rank.ts';
 import { isUsable } from './polygon.ts';

@@ -7,7 +7,7 @@ import {
   type Line,
   type Position,
 } from '@storm/core/geo/geometry';
-import { Stretch } from '../stretch.ts';
+import { Stretch } from '../runtime/time-slice.ts';
 import { BoxIndex } from '../zones/box-index.ts';
 
 /** Neighbouring outlines are simplified apart, which leaves gaps and overlaps narrower than this. */

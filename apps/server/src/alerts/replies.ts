@@ -1,8 +1,8 @@
 import type { EventReply, ShapeScope, StatusReply } from '@storm/core/alerts/status';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { ReplyCache } from '../http/reply-cache.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { ReplyCache } from '../runtime/http/reply-cache.ts';
 import { MATCHES } from './coverage.ts';
 import { NearbyOrders } from './nearby-orders.ts';
 import { shapesJson } from './shapes.ts';

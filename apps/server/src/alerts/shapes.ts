@@ -1,7 +1,7 @@
 import { AlertShape, NEAR_FLORIDA, type ShapeScope } from '@storm/core/alerts/status';
 import { overlaps, polygonsOf } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
-import { Stretch } from '../stretch.ts';
+import { Stretch } from '../runtime/time-slice.ts';
 import type { ActiveAlert } from './alerts.ts';
 import { outerEdges } from './outer-edges.ts';
 

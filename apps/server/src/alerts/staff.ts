@@ -1,7 +1,7 @@
 import { classify } from '@storm/core/alerts/classify';
 import type { Area } from '@storm/core/geo/geometry';
 import pLimit from 'p-limit';
-import { areSame } from '../derived.ts';
+import { areSame } from '../runtime/derived.ts';
 import type { StaffAlert } from './alerts.ts';
 import { newEntry, type Entry } from './ledger.ts';
 import { areaOfCodes, type Message } from './message.ts';

@@ -1,6 +1,6 @@
 // A record that we cannot read may be a warning, so no answer is fresh for the area that it may cover.
 import type { Instant } from '@storm/core/time';
-import { reasonOf } from '../sources/source.ts';
+import { reasonOf } from '../runtime/polling/source.ts';
 import type { Whereabouts } from '../zones/whereabouts.ts';
 import { floridaFipsOf, isAtSea, isInFlorida, kindOf } from '../zones/zone.ts';
 import type { Message } from './message.ts';

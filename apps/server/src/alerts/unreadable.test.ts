@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { alertServer, at, box, feature } from '../../test/alerts.ts';
 import { cap, feedOf } from '../../test/cap.ts';
 import { ORLANDO, TAMPA } from '../../test/nws-alert.ts';
-import { readIpawsFeed } from '../sources/ipaws/feed.ts';
-import { readAlertList } from '../sources/nws/alert-list.ts';
 import { floridaShapes, Whereabouts } from '../zones/whereabouts.ts';
+import { readIpawsFeed } from './ipaws/feed.ts';
+import { readAlertList } from './nws/alert-list.ts';
 import { UnreadArea } from './unread.ts';
 
 const POLYGON = box(-82.5, 27.9, -82.4, 28);

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { alertServer, NOW } from '../../test/alerts.ts';
 import { TAMPA } from '../../test/nws-alert.ts';
 import { emptyStore } from '../../test/server.ts';
-import { SOURCE_MIGRATIONS } from '../sources/tables.ts';
+import { SOURCE_MIGRATIONS } from '../runtime/polling/tables.ts';
 
 /** The two sources' values, as a server of commit f0baa09 stored them. */
 const RELEASED = JSON.parse(

@@ -7,8 +7,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { recordedJson, recording, startUpstream } from '../../test/recordings.ts';
 import { testServer } from '../../test/server.ts';
 import { mutationsOf } from '../../test/storm-signs.ts';
-import { parseProbSevere } from '../sources/probsevere/parse.ts';
-import { decodeNmd, decodeNst } from '../sources/storm-tracking/decode.ts';
+import { parseProbSevere } from './probsevere/parse.ts';
+import { decodeNmd, decodeNst } from './storm-tracking/decode.ts';
 
 const truthOf = (part) =>
   Object.entries(recordedJson('radar/truth.json').files).filter(([name]) => name.includes(part));

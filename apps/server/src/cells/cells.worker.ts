@@ -1,2 +1,2 @@
-export { parseProbSevere } from '../sources/probsevere/parse.ts';
-export { decodeNmd, decodeNst } from '../sources/storm-tracking/decode.ts';
+export { parseProbSevere } from './probsevere/parse.ts';
+export { decodeNmd, decodeNst } from './storm-tracking/decode.ts';

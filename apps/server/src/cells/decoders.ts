@@ -1,4 +1,4 @@
-import type { OpenWorkers, WorkerPool } from '../workers.ts';
+import type { OpenWorkers, WorkerPool } from '../runtime/workers.ts';
 
 export type CellDecoders = WorkerPool<typeof import('./cells.worker.ts')>;
 

@@ -4,14 +4,14 @@ import { isStrong } from '@storm/core/cells/signs';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
 import type { Push } from '../push/index.ts';
-import { probSevereSource } from '../sources/probsevere/source.ts';
-import { stormTrackingSource } from '../sources/storm-tracking/source.ts';
+import { pushStrongStorms } from '../push/storm-signs/strong-storms.ts';
+import type { Context } from '../runtime/context.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { openDecoders } from './decoders.ts';
 import { mergeCells } from './merge.ts';
-import { pushStrongStorms } from './pushes.ts';
+import { probSevereSource } from './probsevere/source.ts';
+import { stormTrackingSource } from './storm-tracking/source.ts';
 
 export interface Cells {
   /** The current cells as the algorithms give them, before any edit. */

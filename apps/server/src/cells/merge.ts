@@ -5,8 +5,8 @@ import { distanceKm } from '@storm/core/geo/point';
 import { siteById, type SiteId } from '@storm/core/radar/sites';
 import { HOUR, toInstant } from '@storm/core/time';
 import { KM_PER_NAUTICAL_MILE } from '@storm/core/units';
-import type { Circulation, TrackedCell } from '../sources/storm-tracking/decode.ts';
-import type { SiteTracking } from '../sources/storm-tracking/source.ts';
+import type { Circulation, TrackedCell } from './storm-tracking/decode.ts';
+import type { SiteTracking } from './storm-tracking/source.ts';
 
 /** A radar gives a cell's centre only. This is a typical core. */
 const CORE_RADIUS_KM = 4;

@@ -3,10 +3,10 @@ import { chmodSync, existsSync, mkdirSync, renameSync, rmSync, writeFileSync } f
 import { dirname } from 'node:path';
 import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
-import { readSettings, type Env } from '../settings.ts';
-import { reasonOf } from '../sources/source.ts';
-import { StartupError } from '../startup-error.ts';
-import { sqliteFileIn } from '../store/store.ts';
+import { reasonOf } from '../runtime/polling/source.ts';
+import { readSettings, type Env } from '../runtime/settings.ts';
+import { StartupError } from '../runtime/startup-error.ts';
+import { sqliteFileIn } from '../runtime/store/store.ts';
 
 /** The password goes by the environment, since other users can read a command line. */
 async function runPostgres(program: string, databaseUrl: string, args: string[]): Promise<void> {

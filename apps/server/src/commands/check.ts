@@ -5,10 +5,10 @@ import type { Freshness } from '@storm/core/freshness';
 import pg from 'pg';
 import pLimit from 'p-limit';
 import { createApp, type App } from '../app.ts';
-import { ROLLBAR_URL } from '../log.ts';
 import type { ServerOptions } from '../open-context.ts';
-import { readSettings, type Env } from '../settings.ts';
-import { reasonOf } from '../sources/source.ts';
+import { ROLLBAR_URL } from '../runtime/log.ts';
+import { reasonOf } from '../runtime/polling/source.ts';
+import { readSettings, type Env } from '../runtime/settings.ts';
 
 /** Resolves with what the service gave, or throws why it gave nothing. */
 type Check = () => Promise<string>;

@@ -1,7 +1,7 @@
 import type { Mode } from '@storm/core/server-info';
 import { createApp } from '../app.ts';
 import type { ServerOptions } from '../open-context.ts';
-import { StartupError } from '../startup-error.ts';
+import { StartupError } from '../runtime/startup-error.ts';
 
 const SERVING: Record<Mode, string> = {
   live: 'live weather',

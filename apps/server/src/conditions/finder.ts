@@ -4,9 +4,9 @@ import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import { countyAt } from '@storm/florida/county-outlines';
 import { nearestTown } from '@storm/florida/towns';
-import type { Context } from '../context.ts';
-import type { Looked, Lookup } from '../sources/lookup.ts';
-import { reportsOf, stationsNear, type Report } from '../sources/nws/observations.ts';
+import type { Context } from '../runtime/context.ts';
+import type { Looked, Lookup } from '../runtime/polling/lookup.ts';
+import { reportsOf, stationsNear, type Report } from './observations.ts';
 
 const STATIONS_TRIED = 4;
 /** The answer is what is known by then. No further station is asked either: each might cost a whole timeout. */

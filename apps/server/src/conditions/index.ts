@@ -3,9 +3,9 @@ import type { Freshness } from '@storm/core/freshness';
 import { SECOND } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { PointQuery } from '../http/query.ts';
+import type { Context } from '../runtime/context.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { PointQuery } from '../runtime/http/query.ts';
 import { conditionsFinder } from './finder.ts';
 
 const Query = PointQuery.extend({ locationId: z.string().max(64).optional() });

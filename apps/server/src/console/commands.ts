@@ -3,9 +3,9 @@ import { Command, InvalidArgumentError } from 'commander';
 import { pino } from 'pino';
 import type { z } from 'zod';
 import type { ServerOptions } from '../open-context.ts';
-import { readSettings } from '../settings.ts';
-import { StartupError } from '../startup-error.ts';
-import { openStore } from '../store/store.ts';
+import { readSettings } from '../runtime/settings.ts';
+import { StartupError } from '../runtime/startup-error.ts';
+import { openStore } from '../runtime/store/store.ts';
 import {
   addAccount,
   disableAccount,

@@ -4,11 +4,11 @@ import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
 import { toInstant } from '@storm/core/time';
 import { describeReading } from '@storm/strings/order-wording';
 import { z } from 'zod';
-import type { Clock } from '../clock.ts';
 import type { Evac } from '../evac/index.ts';
-import type { Api } from '../http/api.ts';
-import { HttpError } from '../http/errors.ts';
 import type { Orders } from '../orders/index.ts';
+import type { Clock } from '../runtime/clock.ts';
+import type { Api } from '../runtime/http/api.ts';
+import { HttpError } from '../runtime/http/errors.ts';
 import type { StaffBoard } from './records.ts';
 import { accountOf } from './staff/sessions.ts';
 

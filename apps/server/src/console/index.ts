@@ -1,10 +1,10 @@
 import { ApprovalPolicy } from '@storm/core/console/safeguards';
 import { HOUR, SECOND } from '@storm/core/time';
-import type { Context } from '../context.ts';
-import type { Api } from '../http/api.ts';
 import type { Push } from '../push/index.ts';
-import { readEnv } from '../settings.ts';
-import { ignoreOutage } from '../store-unavailable.ts';
+import type { Context } from '../runtime/context.ts';
+import type { Api } from '../runtime/http/api.ts';
+import { readEnv } from '../runtime/settings.ts';
+import { ignoreOutage } from '../runtime/store/unavailable.ts';
 import { pruneAudit } from './audit.ts';
 import { Board } from './board.ts';
 import { Gateway } from './bulletins/gateway.ts';

@@ -1,5 +1,5 @@
 import type { Generated, Kysely } from 'kysely';
-import type { Migration, Store } from '../store/store.ts';
+import type { Migration, Store } from '../runtime/store/store.ts';
 import { migrateZoneOrders } from './zone-orders-migration.ts';
 
 export interface AccountRow {

@@ -1,14 +1,14 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import Fastify from 'fastify';
-import { clockFrom } from '../clock.ts';
-import { playEvacuation } from './evacuation/index.ts';
-import { playHurricaneCenter } from './hurricane-center/index.ts';
-import { playPlaces } from './places/index.ts';
-import { playPushServices } from './push-services/index.ts';
-import { playRadar } from './radar/index.ts';
-import { playRadioAndFeeds } from './radio-and-feeds/index.ts';
-import { playStormSigns } from './storm-signs/index.ts';
-import { playWeatherService } from './weather-service/index.ts';
+import { playWeatherService } from '../alerts/drill/alerts.drill.ts';
+import { playStormSigns } from '../cells/drill/cells.drill.ts';
+import { playEvacuation } from '../evac/drill/evac.drill.ts';
+import { playRadioAndFeeds } from '../feeds/office-products/office-products.drill.ts';
+import { playPlaces } from '../places/census/census.drill.ts';
+import { playPushServices } from '../push/providers/expo.drill.ts';
+import { playRadar } from '../radar/drill/radar.drill.ts';
+import { clockFrom } from '../runtime/clock.ts';
+import { playHurricaneCenter } from '../storms/drill/storms.drill.ts';
 import { createScene } from './scene.ts';
 
 export interface DrillStart {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-import type { Context } from '../context.ts';
+import type { Context } from '../runtime/context.ts';
 import type { DrillStart } from './drill.worker.ts';
 
 /**

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { httpUrl, readEnv, type Env } from '../settings.ts';
+import { httpUrl, readEnv, type Env } from '../runtime/settings.ts';
 
 const FDEM = 'https://services.arcgis.com/3wFbqsFPLeKqOlIK/arcgis/rest/services';
 const FDOT = 'https://gis.fdot.gov/arcgis/rest/services';

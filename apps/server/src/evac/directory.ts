@@ -5,7 +5,7 @@ import type { Road } from '@storm/core/evac/routes';
 import { toLatLon } from '@storm/core/geo/geometry';
 import { countyAt } from '@storm/florida/county-outlines';
 import { plainWords } from '@storm/florida/spelling';
-import { roadName } from '../sources/roads/road-name.ts';
+import { roadName } from './roads/road-name.ts';
 
 const MOST_RESULTS = 25;
 

@@ -1,18 +1,18 @@
 import type { RoadEvent, Shelter } from '@storm/core/evac/features';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { floorTo, MINUTE, toInstant } from '@storm/core/time';
-import type { Context } from '../context.ts';
-import type { ListedShelter } from '../sources/arcgis/shelter-rows.ts';
-import type { LiveList, Reference } from '../sources/arcgis/sources.ts';
-import { shelterInventory, stateOpenShelters, type ShelterSite } from '../sources/fdem/shelters.ts';
-import { femaOpenShelters } from '../sources/fema/open-shelters.ts';
-import { eachOnce, stateRoadEvents, transportationRoadEvents } from '../sources/roads/road-events.ts';
+import type { Context } from '../runtime/context.ts';
+import { derived } from '../runtime/derived.ts';
 import { readAddresses } from './addresses.ts';
-import { derived } from '../derived.ts';
+import type { LiveList, Reference } from './arcgis-sources.ts';
+import { shelterInventory, stateOpenShelters, type ShelterSite } from './fdem/shelters.ts';
+import { femaOpenShelters } from './fema/open-shelters.ts';
+import { eachOnce, stateRoadEvents, transportationRoadEvents } from './roads/road-events.ts';
 import { RouteStatuses } from './route-statuses.ts';
 import type { RouteIndex } from './shapes/route-index.ts';
 import type { ZoneIndex } from './shapes/zone-index.ts';
 import { joinSites, toShelter, type OpenList, type Site } from './shelter-directory.ts';
+import type { ListedShelter } from './shelter-rows.ts';
 import type { StaffEntries, StaffStatus } from './staff.ts';
 import { watchStoredLayers, type StoredLayer } from './stored-layers.ts';
 

@@ -1,9 +1,9 @@
 import type { RoadEvent, Shelter } from '@storm/core/evac/features';
 import { ClosuresReply, SheltersReply, SurgeReply, type SurgeFeature } from '@storm/core/evac/map-data';
 import { combineFreshness } from '@storm/core/freshness';
-import type { Api } from '../http/api.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { derived } from '../derived.ts';
+import { derived } from '../runtime/derived.ts';
+import type { Api } from '../runtime/http/api.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import type { Layers } from './layers.ts';
 import type { RouteStatuses } from './route-statuses.ts';
 import type { Surge } from './surge.ts';

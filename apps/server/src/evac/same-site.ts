@@ -1,6 +1,6 @@
 import { distanceKm, KM_PER_DEGREE } from '@storm/core/geo/point';
 import { plainWords } from '@storm/florida/spelling';
-import type { ShelterRow } from '../sources/arcgis/shelter-rows.ts';
+import type { ShelterRow } from './shelter-rows.ts';
 
 const SCHOOL_LEVELS = [/\b(es|elem|elementary)\b/i, /\b(ms|middle)\b/i, /\b(hs|high|shs)\b/i];
 const SAYS_NOTHING =

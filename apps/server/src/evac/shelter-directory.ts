@@ -2,12 +2,12 @@ import type { Shelter } from '@storm/core/evac/features';
 import { shelterState } from '@storm/core/evac/shelters';
 import { toPosition } from '@storm/core/geo/geometry';
 import { toInstant } from '@storm/core/time';
-import type { ListedShelter, ShelterRow } from '../sources/arcgis/shelter-rows.ts';
-import type { LiveList, Reference } from '../sources/arcgis/sources.ts';
-import { stableId } from '../sources/arcgis/values.ts';
-import type { ShelterSite } from '../sources/fdem/shelters.ts';
+import { stableId } from '../formats/arcgis/values.ts';
+import type { LiveList, Reference } from './arcgis-sources.ts';
+import type { ShelterSite } from './fdem/shelters.ts';
 import { isSameSite } from './same-site.ts';
 import type { ZoneIndex } from './shapes/zone-index.ts';
+import type { ListedShelter, ShelterRow } from './shelter-rows.ts';
 import type { StaffStatus } from './staff.ts';
 
 export interface OpenList extends LiveList<ListedShelter> {

@@ -1,5 +1,5 @@
 import type { Instant } from '@storm/core/time';
-import type { Clock } from '../clock.ts';
+import type { Clock } from '../runtime/clock.ts';
 
 /** A shelter's or route's status as the storm center set it. It outranks the public lists until it expires. */
 export interface StaffStatus {

@@ -10,8 +10,8 @@ import type { LatLon } from '@storm/core/geo/point';
 import type { Storm } from '@storm/core/storms/storm';
 import type { PeakSurge, SurgeAlertArea } from '@storm/core/storms/surge';
 import type { ActiveAlert, Alerts } from '../alerts/index.ts';
+import { derived } from '../runtime/derived.ts';
 import type { Storms } from '../storms/index.ts';
-import { derived } from '../derived.ts';
 
 function coastsOf(peaks: PeakSurge[], storms: Storm[]) {
   return peaks.map(({ name, geometry, lowFt, highFt, advisory, stormId }) => {

@@ -3,7 +3,7 @@ import { alertServer } from '../../test/alerts.ts';
 import { cap } from '../../test/cap.ts';
 import { testMirror } from '../../test/mirror.ts';
 import { testServer } from '../../test/server.ts';
-import { CountyFeedList } from '../sources/county-feeds/index.ts';
+import { CountyFeedList } from './county-feeds/index.ts';
 
 // Synthetic: no real Florida county feed has been recorded.
 const RSS = `<rss version="2.0"><channel>

@@ -10,17 +10,17 @@ import type { LatLon } from '@storm/core/geo/point';
 import { SECOND, toInstant } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Alerts } from '../alerts/index.ts';
-import type { Context } from '../context.ts';
-import { areSame } from '../derived.ts';
 import type { Evac } from '../evac/index.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { numberParam, OptionalPointQuery, pointOf } from '../http/query.ts';
-import { readEnv } from '../settings.ts';
-import { countyFeed, CountyFeedList } from '../sources/county-feeds/index.ts';
-import { officeProducts, OFFICES, type Office } from '../sources/office-products/index.ts';
-import type { Watched } from '../sources/source.ts';
+import type { Context } from '../runtime/context.ts';
+import { areSame } from '../runtime/derived.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { numberParam, OptionalPointQuery, pointOf } from '../runtime/http/query.ts';
+import type { Watched } from '../runtime/polling/source.ts';
+import { readEnv } from '../runtime/settings.ts';
 import type { Storms } from '../storms/index.ts';
+import { countyFeed, CountyFeedList } from './county-feeds/index.ts';
 import { newestFirst, type FeedView } from './feed.ts';
+import { officeProducts, OFFICES, type Office } from './office-products/index.ts';
 import { emergencyView, hurricaneCenterView, mergedView, officeView, transportView } from './views.ts';
 
 export interface Feeds {

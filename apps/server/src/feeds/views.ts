@@ -6,7 +6,7 @@ import { combineFreshness } from '@storm/core/freshness';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import type { Alerts } from '../alerts/index.ts';
 import type { Evac } from '../evac/index.ts';
-import type { Watched } from '../sources/source.ts';
+import type { Watched } from '../runtime/polling/source.ts';
 import type { Storms } from '../storms/index.ts';
 import { newestFirst, type FeedView } from './feed.ts';
 

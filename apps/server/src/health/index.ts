@@ -4,12 +4,12 @@ import { SECOND, toInstant } from '@storm/core/time';
 import { Gauge } from 'prom-client';
 import { z } from 'zod';
 import type { Alerts } from '../alerts/index.ts';
-import type { Context } from '../context.ts';
-import { sendBytes } from '../http/send-bytes.ts';
-import { RecentTraffic } from '../http/traffic.ts';
-import { ROLLBAR_URL } from '../log.ts';
 import type { Push } from '../push/index.ts';
-import { readEnv } from '../settings.ts';
+import type { Context } from '../runtime/context.ts';
+import { sendBytes } from '../runtime/http/send-bytes.ts';
+import { RecentTraffic } from '../runtime/http/traffic.ts';
+import { ROLLBAR_URL } from '../runtime/log.ts';
+import { readEnv } from '../runtime/settings.ts';
 import { Canary, startWatchdog } from './watchdog.ts';
 
 const UNCACHED_JSON = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' };

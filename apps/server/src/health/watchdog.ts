@@ -1,11 +1,11 @@
 import { Instant, MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { z } from 'zod';
 import type { Alerts } from '../alerts/index.ts';
-import type { Context } from '../context.ts';
 import type { Push } from '../push/index.ts';
-import { httpUrl, readEnv } from '../settings.ts';
-import { reasonOf } from '../sources/source.ts';
-import { StoreUnavailable } from '../store-unavailable.ts';
+import type { Context } from '../runtime/context.ts';
+import { reasonOf } from '../runtime/polling/source.ts';
+import { httpUrl, readEnv } from '../runtime/settings.ts';
+import { StoreUnavailable } from '../runtime/store/unavailable.ts';
 
 const CANARY_EVERY_MS = 5 * MINUTE;
 /** So that an outage is not reported for minutes after it is over. */

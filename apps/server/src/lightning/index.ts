@@ -1,12 +1,12 @@
 import { LightningReply, STRIKE_LIFETIME_MS, strikesSince } from '@storm/core/lightning/strike';
 import type { LightningStrike } from '@storm/core/lightning/strike';
 import { floorTo, MINUTE } from '@storm/core/time';
-import type { Context } from '../context.ts';
-import { derived } from '../derived.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
 import type { Push } from '../push/index.ts';
+import { pushLightning } from '../push/storm-signs/lightning.ts';
+import type { Context } from '../runtime/context.ts';
+import { derived } from '../runtime/derived.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { watchProviders } from './providers.ts';
-import { pushLightning } from './pushes.ts';
 
 export async function serveLightning(context: Context, { push }: { push: Push }): Promise<void> {
   const { api, clock } = context;

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { testMirror } from '../../test/mirror.ts';
 import { fakeClock, testServer } from '../../test/server.ts';
 import { serveBucket } from '../../test/storm-signs.ts';
-import { strikeOf } from '../sources/baron-lightning/record.ts';
+import { strikeOf } from './baron/record.ts';
 import { MOST_STRIKES } from './recent-strikes.ts';
 
 const BARON = { BARON_KEY: 'example-key', BARON_SECRET: 'example-secret' };

@@ -1,11 +1,11 @@
 import { UNAVAILABLE } from '@storm/core/freshness';
 import type { LightningProvider, LightningReply, LightningStrike } from '@storm/core/lightning/strike';
-import type { Context } from '../context.ts';
-import { readFieldNames } from '../sources/baron-lightning/record.ts';
-import { baronLightningSource } from '../sources/baron-lightning/source.ts';
-import { readBaronAccount } from '../sources/baron/account.ts';
-import { glmSource } from '../sources/glm/source.ts';
-import type { Watched } from '../sources/source.ts';
+import { readBaronAccount } from '../formats/baron-api.ts';
+import type { Context } from '../runtime/context.ts';
+import type { Watched } from '../runtime/polling/source.ts';
+import { readFieldNames } from './baron/record.ts';
+import { baronLightningSource } from './baron/source.ts';
+import { glmSource } from './glm/source.ts';
 
 const NOTHING_YET: LightningReply = { strikes: [], provider: null, freshness: UNAVAILABLE };
 /** The drill plays Baron, so that it can show polarity. */

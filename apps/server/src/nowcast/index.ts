@@ -1,5 +1,5 @@
-import type { Context } from '../context.ts';
 import type { Radar } from '../radar/index.ts';
+import type { Context } from '../runtime/context.ts';
 import { historyOf } from './history.ts';
 import { nowcastSource } from './source.ts';
 

@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '@storm/core/time';
 import type { StoredFrame } from '../radar/frame-store.ts';
 import type { Radar } from '../radar/index.ts';
-import type { Source } from '../sources/source.ts';
-import type { OpenWorkers } from '../workers.ts';
+import type { Source } from '../runtime/polling/source.ts';
+import type { OpenWorkers } from '../runtime/workers.ts';
 import { historyOf } from './history.ts';
 import type { TimedBytes } from './nowcast.worker.ts';
 

@@ -5,9 +5,9 @@ import type { Standing } from '@storm/core/orders/standing';
 import { endedAmong } from '@storm/core/orders/summary';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
-import type { Context } from '../context.ts';
-import { derived } from '../derived.ts';
 import type { Evac } from '../evac/index.ts';
+import type { Context } from '../runtime/context.ts';
+import { derived } from '../runtime/derived.ts';
 import { readingOf, toOrder } from './county-messages.ts';
 import { fromStaff, toAlert, type StaffWork } from './staff.ts';
 

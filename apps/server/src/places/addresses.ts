@@ -3,12 +3,12 @@ import { UNAVAILABLE } from '@storm/core/freshness';
 import { AddressesReply, LONGEST_SEARCH } from '@storm/core/places/replies';
 import { MINUTE, toInstant } from '@storm/core/time';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
-import type { Api } from '../http/api.ts';
-import { BUSY, HttpError } from '../http/errors.ts';
-import { httpUrl, readEnv } from '../settings.ts';
-import { geocode, GEOCODER_URL } from '../sources/census/geocoder.ts';
-import { UpstreamError } from '../sources/upstream.ts';
+import type { Context } from '../runtime/context.ts';
+import type { Api } from '../runtime/http/api.ts';
+import { BUSY, HttpError } from '../runtime/http/errors.ts';
+import { httpUrl, readEnv } from '../runtime/settings.ts';
+import { UpstreamError } from '../runtime/upstream/upstream.ts';
+import { geocode, GEOCODER_URL } from './census/geocoder.ts';
 
 /** Ten thousand phones can share a carrier's address. */
 const MOST_PER_CLIENT_PER_MINUTE = 3000;

@@ -2,10 +2,10 @@ import { BaseMapReply, LONGEST_SEARCH, PlacesReply } from '@storm/core/places/re
 import { floorTo, HOUR, toInstant } from '@storm/core/time';
 import { searchPlaces } from '@storm/florida/search';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { ReplyCache } from '../http/reply-cache.ts';
-import { httpUrl, readEnv } from '../settings.ts';
+import type { Context } from '../runtime/context.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { ReplyCache } from '../runtime/http/reply-cache.ts';
+import { httpUrl, readEnv } from '../runtime/settings.ts';
 import { addressFinder, serveAddresses, type FindAddress } from './addresses.ts';
 
 const OPEN_FREE_MAP = 'https://tiles.openfreemap.org/planet';

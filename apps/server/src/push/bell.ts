@@ -1,4 +1,4 @@
-import type { Jobs } from '../jobs.ts';
+import type { Jobs } from '../runtime/jobs.ts';
 
 /** How soon a process finds work that another one stored. */
 const LOOK_EVERY_MS = 250;

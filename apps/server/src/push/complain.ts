@@ -1,6 +1,6 @@
 import { MINUTE } from '@storm/core/time';
 import type { Logger } from 'pino';
-import { StoreUnavailable } from '../store-unavailable.ts';
+import { StoreUnavailable } from '../runtime/store/unavailable.ts';
 
 export type Complain = (details: { err: unknown; [more: string]: unknown }, message: string) => void;
 

@@ -1,7 +1,7 @@
 import { HOUR, SECOND } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
-import type { Context } from '../context.ts';
-import { reasonOf } from '../sources/source.ts';
+import type { Context } from '../runtime/context.ts';
+import { reasonOf } from '../runtime/polling/source.ts';
 import { catchUp } from './alerts/catch-up.ts';
 import { pushAlerts } from './alerts/index.ts';
 import { canaryOf } from './canary.ts';

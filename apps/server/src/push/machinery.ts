@@ -1,5 +1,5 @@
 import type { ProviderName } from '@storm/core/push/registration';
-import type { Context } from '../context.ts';
+import type { Context } from '../runtime/context.ts';
 import { Bell } from './bell.ts';
 import { complainTo, type Complain } from './complain.ts';
 import { Devices } from './devices/devices.ts';

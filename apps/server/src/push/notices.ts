@@ -5,7 +5,7 @@ import type { PushProgress } from '@storm/core/push/progress';
 import type { Reader } from '@storm/strings/format';
 import { LRUCache } from 'lru-cache';
 import type { LatLon } from '@storm/core/geo/point';
-import type { Clock } from '../clock.ts';
+import type { Clock } from '../runtime/clock.ts';
 import type { DevicePlace } from './devices/record.ts';
 import type { News } from './matching/once.ts';
 import type { Coverage, NamedPlace, Notice } from './notice.ts';

@@ -11,11 +11,11 @@ import {
 import { MINUTE, toInstant } from '@storm/core/time';
 import { pushStrings } from '@storm/strings/pushes';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
-import type { Api } from '../http/api.ts';
-import { HttpError } from '../http/errors.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { readEnv, wholeNumber } from '../settings.ts';
+import type { Context } from '../runtime/context.ts';
+import type { Api } from '../runtime/http/api.ts';
+import { HttpError } from '../runtime/http/errors.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { readEnv, wholeNumber } from '../runtime/settings.ts';
 import { defineKind } from './define.ts';
 import { hashOf, phoneCodeOf } from './devices/record.ts';
 import type { Machinery } from './machinery.ts';

@@ -1,6 +1,6 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import { sql, type ColumnDefinitionBuilder, type Generated, type Kysely } from 'kysely';
-import type { Migration } from '../store/store.ts';
+import type { Migration } from '../runtime/store/store.ts';
 
 // Leases, retries and rates follow the wall clock, which processes share even in a replay. Those columns say so.
 export interface PushTables {

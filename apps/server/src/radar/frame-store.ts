@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import { MINUTE } from '@storm/core/time';
 import type { Kysely } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../clock.ts';
-import type { Source } from '../sources/source.ts';
-import { ignoreOutage, StoreUnavailable } from '../store-unavailable.ts';
-import type { Migration, Store } from '../store/store.ts';
+import type { Clock } from '../runtime/clock.ts';
+import type { Source } from '../runtime/polling/source.ts';
+import type { Migration, Store } from '../runtime/store/store.ts';
+import { ignoreOutage, StoreUnavailable } from '../runtime/store/unavailable.ts';
 import { PackedFrame } from './grid/packed-frame.ts';
 
 /** How a source's value names a frame. The id follows from the content, so its tiles never change. */

@@ -2,11 +2,11 @@ import { RadarPart, RadarProduct, RadarReply } from '@storm/core/radar/frame';
 import { siteById, SiteId } from '@storm/core/radar/sites';
 import { floorTo, MINUTE } from '@storm/core/time';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
-import { derived } from '../derived.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { OptionalPointQuery, pointOf } from '../http/query.ts';
-import { ReplyCache } from '../http/reply-cache.ts';
+import type { Context } from '../runtime/context.ts';
+import { derived } from '../runtime/derived.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { OptionalPointQuery, pointOf } from '../runtime/http/query.ts';
+import { ReplyCache } from '../runtime/http/reply-cache.ts';
 import { listFrames, scansNear, type Layers } from './layers.ts';
 
 const Query = OptionalPointQuery.extend({

@@ -1,9 +1,9 @@
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { LOOP_MS, LOOP_STEP_MS, pickLoop } from '@storm/core/radar/loop';
 import { MINUTE, SECOND } from '@storm/core/time';
-import type { TimedFile } from '../sources/s3/listing.ts';
-import { reasonOf, type Poll } from '../sources/source.ts';
-import type { OpenWorkers } from '../workers.ts';
+import type { TimedFile } from '../formats/s3-listing.ts';
+import { reasonOf, type Poll } from '../runtime/polling/source.ts';
+import type { OpenWorkers } from '../runtime/workers.ts';
 import type { FrameStore, StoredFrame } from './frame-store.ts';
 import type { FileFormat } from './radar-decode.worker.ts';
 

@@ -3,13 +3,13 @@ import { RadarPart, type RadarFrame, type RadarProduct, type RadarReply } from '
 import { futureHours, pickLoop } from '@storm/core/radar/loop';
 import { nearestSite, RADAR_SITES, type RadarSite, type SiteId } from '@storm/core/radar/sites';
 import { floorTo, SECOND, toInstant } from '@storm/core/time';
-import { derived } from '../derived.ts';
-import type { BaronRadar } from '../sources/baron/radar.ts';
-import type { ForecastFrame } from '../sources/models/source.ts';
-import { hasRecentScan, scanSeries, type Scans } from '../sources/nexrad/source.ts';
-import type { Watched } from '../sources/source.ts';
-import type { BaronLayers } from './baron-layers.ts';
+import { derived } from '../runtime/derived.ts';
+import type { Watched } from '../runtime/polling/source.ts';
+import type { BaronLayers } from './baron/layers.ts';
+import type { BaronRadar } from './baron/source.ts';
 import type { StoredFrame } from './frame-store.ts';
+import type { ForecastFrame } from './models/source.ts';
+import { hasRecentScan, scanSeries, type Scans } from './nexrad/source.ts';
 
 /** Every frame that this process knows of. */
 export interface Layers {

@@ -1,10 +1,10 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import type { RadarProduct } from '@storm/core/radar/frame';
-import { decodeModel } from '../sources/models/decode.ts';
-import { decodeMrms } from '../sources/mrms/decode.ts';
-import { decodeScan } from '../sources/nexrad/decode.ts';
 import { packFrame } from './grid/pack.ts';
+import { decodeModel } from './models/decode.ts';
+import { decodeMrms } from './mrms/decode.ts';
+import { decodeScan } from './nexrad/decode.ts';
 
 const DECODERS = { mrms: decodeMrms, level3: decodeScan, model: decodeModel };
 export type FileFormat = keyof typeof DECODERS;

@@ -4,6 +4,7 @@ import { contains } from '@storm/core/geo/geometry';
 import { HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { describe, expect, test } from 'vitest';
 import { testMirror } from '../../test/mirror.ts';
+import { failingStore } from '../../test/outage.ts';
 import {
   DRY,
   forecastFile,
@@ -15,10 +16,9 @@ import {
   serveBucket,
   UNSEEN,
 } from '../../test/radar/files.ts';
-import { failingStore } from '../../test/outage.ts';
 import { emptyStore, fakeClock, testServer } from '../../test/server.ts';
 import { tileAt, tilePath } from '../../test/tiles.ts';
-import { MODELS } from '../sources/models/catalogue.ts';
+import { MODELS } from './models/catalogue.ts';
 
 // Just after midnight UTC, so that the hour's files are under two days' keys.
 const NOW = Date.parse('2024-10-10T00:21:00Z');

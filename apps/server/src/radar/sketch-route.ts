@@ -1,9 +1,9 @@
 import type { Bounds } from '@storm/core/geo/geometry';
 import { sketchRow, SketchReply, type Sketch } from '@storm/core/radar/sketch';
 import { toInstant } from '@storm/core/time';
-import type { Context } from '../context.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import type { Watched } from '../sources/source.ts';
+import type { Context } from '../runtime/context.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import type { Watched } from '../runtime/polling/source.ts';
 import type { FrameStore, StoredFrame } from './frame-store.ts';
 import type { PackedFrame } from './grid/packed-frame.ts';
 

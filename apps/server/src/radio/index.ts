@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { StationsReply, type Station } from '@storm/core/radio/station';
 import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
-import type { Context } from '../context.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { readEnv } from '../settings.ts';
-import { reasonOf } from '../sources/source.ts';
-import { StartupError } from '../startup-error.ts';
+import type { Context } from '../runtime/context.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { reasonOf } from '../runtime/polling/source.ts';
+import { readEnv } from '../runtime/settings.ts';
+import { StartupError } from '../runtime/startup-error.ts';
 import { NETWORK_TABLE } from './network.ts';
 import { readStationTable } from './station-table.ts';
 

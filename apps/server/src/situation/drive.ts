@@ -12,7 +12,7 @@ import type { LatLon } from '@storm/core/geo/point';
 import { AlertBrief } from '@storm/core/situation/facts';
 import { situationOf } from '@storm/core/situation/situation';
 import type { ActiveAlert } from '../alerts/index.ts';
-import { derived } from '../derived.ts';
+import { derived } from '../runtime/derived.ts';
 import { BoxIndex } from '../zones/box-index.ts';
 import { isWithin } from '../zones/outline-distance.ts';
 import { factsAt, type Subjects } from './facts.ts';

@@ -6,9 +6,9 @@ import { besideOrders } from '@storm/core/situation/known';
 import { couldAffect } from '@storm/core/storms/forecast-impact';
 import type { Storm } from '@storm/core/storms/storm';
 import type { Alerts } from '../alerts/index.ts';
-import type { Clock } from '../clock.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Orders } from '../orders/index.ts';
+import type { Clock } from '../runtime/clock.ts';
 import type { Storms } from '../storms/index.ts';
 
 export interface Subjects {

@@ -3,7 +3,7 @@ import type { LatLon } from '@storm/core/geo/point';
 import type { HomeKind } from '@storm/core/places/household';
 import type { Asker } from '@storm/core/situation/findings';
 import { situationOf, type Situation } from '@storm/core/situation/situation';
-import type { Context } from '../context.ts';
+import type { Context } from '../runtime/context.ts';
 import { factsAt, type Subjects } from './facts.ts';
 import { reportAt } from './report.ts';
 import { addAnswerRoutes } from './routes.ts';

@@ -2,11 +2,11 @@ import { StormsReply, type Outlook } from '@storm/core/storms/storm';
 import { floorTo, MINUTE } from '@storm/core/time';
 import type { FastifyRequest } from 'fastify';
 import type { Alerts } from '../alerts/index.ts';
-import type { Context } from '../context.ts';
-import { derived } from '../derived.ts';
-import { PreparedReply } from '../http/prepared-reply.ts';
-import { OptionalPointQuery, pointOf } from '../http/query.ts';
-import { PointReplyCache } from '../http/reply-cache.ts';
+import type { Context } from '../runtime/context.ts';
+import { derived } from '../runtime/derived.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import { OptionalPointQuery, pointOf } from '../runtime/http/query.ts';
+import { PointReplyCache } from '../runtime/http/reply-cache.ts';
 import type { Storms } from './storms.ts';
 
 export function serveStormRoutes(

@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { advisory, listed, NHC, serverWithCenter } from '../../test/hurricane-center.ts';
 import { nwsAlert, boxAround } from '../../test/nws-alert.ts';
 import { emptyStore, testServer } from '../../test/server.ts';
-import { advisoryOf } from '../drill/hurricane-center/advisories.ts';
 import { createScene } from '../drill/scene.ts';
-import { feedOf } from '../drill/hurricane-center/texts.ts';
+import { advisoryOf } from './drill/advisories.ts';
+import { feedOf } from './drill/texts.ts';
 
 const AT_TAMPA = '/storms?lat=27.95&lon=-82.46';
 

@@ -1,7 +1,7 @@
 import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import type { SurgeForecast } from '@storm/core/storms/surge';
-import { surgeOf } from '../sources/nhc/convert.ts';
-import type { ActiveStorms } from '../sources/nhc/sources.ts';
+import { surgeOf } from './nhc/convert.ts';
+import type { ActiveStorms } from './nhc/sources.ts';
 
 /** The time of the storm list's last check would make an old map pass for a current one. */
 const OUT_OF_DATE: Freshness = { state: 'stale', checkedAt: null };

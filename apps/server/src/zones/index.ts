@@ -2,7 +2,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import pLimit from 'p-limit';
-import type { Context } from '../context.ts';
+import type { Context } from '../runtime/context.ts';
 import { zoneSource } from './source.ts';
 import { fetchTimes, ZONE_MIGRATIONS } from './tables.ts';
 import { floridaShapes, Whereabouts } from './whereabouts.ts';

@@ -1,1 +1,1 @@
-export { readOutline, sketchOf } from '../sources/nws/outline.ts';
+export { readOutline, sketchOf } from './nws/outline.ts';

@@ -1,10 +1,10 @@
 import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import type { Kysely } from 'kysely';
 import pLimit from 'p-limit';
-import type { Context } from '../context.ts';
-import { downloadZone, listFloridaZones } from '../sources/nws/zones.ts';
-import type { Source } from '../sources/source.ts';
-import type { WorkerPool } from '../workers.ts';
+import type { Context } from '../runtime/context.ts';
+import type { Source } from '../runtime/polling/source.ts';
+import type { WorkerPool } from '../runtime/workers.ts';
+import { downloadZone, listFloridaZones } from './nws/zones.ts';
 import { fetchTimes, type ZoneTables } from './tables.ts';
 import { isInFlorida, type ZoneKey } from './zone.ts';
 

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { Migration } from '../store/store.ts';
+import type { Migration } from '../runtime/store/store.ts';
 import type { ZoneKey } from './zone.ts';
 
 export interface ZoneTables {

@@ -1,9 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import { levelOfDbz } from '@storm/core/radar/levels';
 import { siteById } from '@storm/core/radar/sites';
-import { GRIB_PARAMETERS, packDbz, writeGrib, writeScan } from '../../src/drill/radar/formats.ts';
-import { compositeDayPrefix } from '../../src/sources/mrms/bucket.ts';
-import { stamp } from '../../src/sources/s3/listing.ts';
+import { stamp } from '../../src/formats/s3-listing.ts';
+import { GRIB_PARAMETERS, packDbz, writeGrib, writeScan } from '../../src/radar/drill/formats.ts';
+import { compositeDayPrefix } from '../../src/radar/mrms/bucket.ts';
 
 export const RAINY = { lat: 27.95, lon: -82.46 };
 export const DRY = { lat: 29.5, lon: -82.5 };

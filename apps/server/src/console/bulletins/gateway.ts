@@ -4,8 +4,8 @@ import { polygonThrough } from '@storm/core/console/target';
 import { COUNTIES } from '@storm/florida/counties';
 import { boundsWithCoast, countyAt, outlineOf } from '@storm/florida/county-outlines';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
-import { HttpError } from '../../http/errors.ts';
 import type { Composer, Coverage, Push, SendNotice } from '../../push/index.ts';
+import { HttpError } from '../../runtime/http/errors.ts';
 import type { StaffBoard } from '../records.ts';
 import { inEachLanguage, isOurs, type PlannedPush } from './plan.ts';
 

@@ -13,9 +13,9 @@ import { wordLift, wordOrder } from '@storm/strings/order-pushes';
 import { nameGroups } from '@storm/strings/order-wording';
 import { orderStrings } from '@storm/strings/orders';
 import type { Evac } from '../../evac/index.ts';
-import { HttpError } from '../../http/errors.ts';
 import type { Orders, StaffOrder } from '../../orders/index.ts';
 import { fromStaff, readInstructions } from '../../orders/staff.ts';
+import { HttpError } from '../../runtime/http/errors.ts';
 import { inEachLanguage, type Occasion, type Plan, type PlannedPush } from './plan.ts';
 import { joinAreas, requireCounty } from './reach.ts';
 

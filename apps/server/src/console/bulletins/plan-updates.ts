@@ -3,7 +3,7 @@ import { wordingIn, type Update } from '@storm/core/console/update';
 import { isAtLeast } from '@storm/core/severity';
 import { DAY, HOUR, toInstant } from '@storm/core/time';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
-import { HttpError } from '../../http/errors.ts';
+import { HttpError } from '../../runtime/http/errors.ts';
 import type { Write } from '../board.ts';
 import type { Records } from '../records.ts';
 import type { Gateway } from './gateway.ts';

@@ -3,7 +3,7 @@ import { contains, pathsOf, polygonsOf, toLatLon, type Area } from '@storm/core/
 import type { LatLon } from '@storm/core/geo/point';
 import { COUNTIES, countyByFips, type County } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
-import { HttpError } from '../../http/errors.ts';
+import { HttpError } from '../../runtime/http/errors.ts';
 
 /** An area that takes in a third of the counties is as grave as the whole state, however it was chosen. */
 const STATEWIDE_FROM_COUNTIES = 23;

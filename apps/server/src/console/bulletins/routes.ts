@@ -8,8 +8,8 @@ import {
 } from '@storm/core/console/bulletin';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Api } from '../../http/api.ts';
-import { HttpError } from '../../http/errors.ts';
+import type { Api } from '../../runtime/http/api.ts';
+import { HttpError } from '../../runtime/http/errors.ts';
 import { audit } from '../audit.ts';
 import { changeAccount } from '../staff/accounts.ts';
 import { accountOf } from '../staff/sessions.ts';

@@ -3,9 +3,9 @@ import rateLimit, { normalizeIP, type FastifyRateLimitStoreCtor } from '@fastify
 import { MINUTE } from '@storm/core/time';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import type { Api } from '../../http/api.ts';
-import { HttpError } from '../../http/errors.ts';
-import { fullDigestOf } from '../../digest.ts';
+import { fullDigestOf } from '../../runtime/digest.ts';
+import type { Api } from '../../runtime/http/api.ts';
+import { HttpError } from '../../runtime/http/errors.ts';
 import type { Db } from '../tables.ts';
 
 const WINDOW_MS = 15 * MINUTE;

@@ -1,8 +1,8 @@
 import { PasswordChange, PasswordProof, SecondFactorSetup } from '@storm/core/console/staff';
 import type { FastifyReply } from 'fastify';
 import type { Updateable } from 'kysely';
-import type { Api } from '../../http/api.ts';
-import { HttpError } from '../../http/errors.ts';
+import type { Api } from '../../runtime/http/api.ts';
+import { HttpError } from '../../runtime/http/errors.ts';
 import { audit } from '../audit.ts';
 import type { AccountRow, Db } from '../tables.ts';
 import { changeAccount } from './accounts.ts';

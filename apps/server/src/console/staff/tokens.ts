@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY, HOUR } from '@storm/core/time';
-import { fullDigestOf } from '../../digest.ts';
+import { fullDigestOf } from '../../runtime/digest.ts';
 import type { AccountRow, Db } from '../tables.ts';
 
 /** A session outlasts a 12-hour shift and its handover. */

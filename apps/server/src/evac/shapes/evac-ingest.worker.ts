@@ -2,9 +2,9 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { TileLayer } from '@storm/core/evac/map-data';
 import type { Road } from '@storm/core/evac/routes';
-import { fieldsOf, readPage, type Page } from '../../sources/arcgis/page.ts';
-import { toRouteRow, toZoneGap, toZoneRow, type ShapeRow } from '../../sources/fdem/shapes.ts';
-import { convertEach, reasonOf, type Reject } from '../../sources/source.ts';
+import { fieldsOf, readPage, type Page } from '../../formats/arcgis/page.ts';
+import { convertEach, reasonOf, type Reject } from '../../runtime/polling/source.ts';
+import { toRouteRow, toZoneGap, toZoneRow, type ShapeRow } from '../fdem/shapes.ts';
 import { packRoutes } from './pack-routes.ts';
 import type { Shapes } from './shapes.ts';
 import { packZones, type ZoneShapes } from './zone-index.ts';

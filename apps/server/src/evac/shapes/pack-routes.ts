@@ -2,9 +2,9 @@ import { decodePath, encodePath } from '@storm/core/evac/path-codec';
 import type { Road } from '@storm/core/evac/routes';
 import type { Position } from '@storm/core/geo/geometry';
 import { simplify } from '@turf/simplify';
-import { stableId } from '../../sources/arcgis/values.ts';
-import type { ShapeRow } from '../../sources/fdem/shapes.ts';
-import { STEPS_PER_DEGREE } from '../../sources/fdem/steps.ts';
+import { stableId } from '../../formats/arcgis/values.ts';
+import type { ShapeRow } from '../fdem/shapes.ts';
+import { STEPS_PER_DEGREE } from '../fdem/steps.ts';
 import { packShapes, type LooseShape, type Shapes } from './shapes.ts';
 
 /** About 4 m: less than the width of the road. */

@@ -3,7 +3,7 @@ import type { Road, Stretch } from '@storm/core/evac/routes';
 import { boundsAround, nearestOn } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type Flatbush from 'flatbush';
-import { STEPS_PER_DEGREE } from '../../sources/fdem/steps.ts';
+import { STEPS_PER_DEGREE } from '../fdem/steps.ts';
 import { inSteps, treeOf, unpack, type Shapes } from './shapes.ts';
 
 /** Enough to hold the nearest several roads, and few enough to measure each exactly. */

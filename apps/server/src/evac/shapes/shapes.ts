@@ -1,7 +1,7 @@
 import type { EncodedPath } from '@storm/core/evac/path-codec';
 import type { Bounds, Position } from '@storm/core/geo/geometry';
 import Flatbush from 'flatbush';
-import { STEPS_PER_DEGREE } from '../../sources/fdem/steps.ts';
+import { STEPS_PER_DEGREE } from '../fdem/steps.ts';
 
 /**
  * Polygons or lines in flat arrays: 8 bytes a position, against about 80 as GeoJSON. The arrays are in shared

@@ -16,8 +16,8 @@ import {
 import { HALF_CELL_DEGREES, isRounded, type LatLon } from '@storm/core/geo/point';
 import { pointsBeside } from '@storm/core/geo/probes';
 import type Flatbush from 'flatbush';
-import type { ShapeRow } from '../../sources/fdem/shapes.ts';
-import { STEPS_PER_DEGREE } from '../../sources/fdem/steps.ts';
+import type { ShapeRow } from '../fdem/shapes.ts';
+import { STEPS_PER_DEGREE } from '../fdem/steps.ts';
 import { bandAt, bandsOf, type Bands } from './bands.ts';
 import { inSteps, packShapes, treeOf, type Shapes } from './shapes.ts';
 

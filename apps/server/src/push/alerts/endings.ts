@@ -4,10 +4,10 @@ import { groupBy } from '@storm/core/group-by';
 import { getsEndedNotice, type Pushable } from '@storm/core/push/decision';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { Alerts, Ending } from '../../alerts/index.ts';
+import { digestOf } from '../../runtime/digest.ts';
 import type { Machinery } from '../machinery.ts';
 import type { Draft } from '../notices.ts';
 import { priorityOf } from '../priority.ts';
-import { digestOf } from '../../digest.ts';
 import { wordEnded, type Ended } from './wording.ts';
 
 const { source, severity, lifetimeMs } = PUSH_KINDS.ended;

@@ -2,8 +2,8 @@ import { rulesAt, type ProviderName, type Registration } from '@storm/core/push/
 import { SECOND } from '@storm/core/time';
 import { timeZoneAt } from '@storm/florida/county-outlines';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Context } from '../../context.ts';
-import type { Engine } from '../../store/store.ts';
+import type { Context } from '../../runtime/context.ts';
+import type { Engine } from '../../runtime/store/store.ts';
 import { recheckRows, type Look } from '../matching/rechecks.ts';
 import type { PushDb } from '../tables.ts';
 import { LAYERS, type Layer } from './grid.ts';

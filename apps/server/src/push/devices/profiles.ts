@@ -2,8 +2,8 @@ import type { PlaceRules } from '@storm/core/push/preferences';
 import type { ProviderName } from '@storm/core/push/registration';
 import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../../clock.ts';
-import { digestOf } from '../../digest.ts';
+import type { Clock } from '../../runtime/clock.ts';
+import { digestOf } from '../../runtime/digest.ts';
 import type { PushDb } from '../tables.ts';
 
 export interface Profile extends PlaceRules {

@@ -1,7 +1,7 @@
 import type { Bounds } from '@storm/core/geo/geometry';
 import { PUSH_KINDS, type PushKind } from '@storm/core/push/kinds';
 import { sql } from 'kysely';
-import { Stretch } from '../../stretch.ts';
+import { Stretch } from '../../runtime/time-slice.ts';
 import { cellAt, LAYERS, type Layer } from '../devices/grid.ts';
 import { ENTRY_LENGTH } from '../devices/record.ts';
 import type { Coverage } from '../notice.ts';

@@ -5,7 +5,7 @@ import type { Standing } from '@storm/core/orders/standing';
 import { HomeKind } from '@storm/core/places/household';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { OrderRank } from '@storm/core/push/orders';
-import { digestOf } from '../../digest.ts';
+import { digestOf } from '../../runtime/digest.ts';
 import type { Draft } from '../notices.ts';
 import { liftDraft, orderDraft, type Homes } from './drafts.ts';
 

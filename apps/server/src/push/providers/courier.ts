@@ -1,6 +1,6 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE } from '@storm/core/time';
-import type { Context } from '../../context.ts';
+import type { Context } from '../../runtime/context.ts';
 import { outcomesIn, packPushes } from './parcel.ts';
 import { unanswered, type Provider } from './provider.ts';
 import { servicesOf } from './services.ts';

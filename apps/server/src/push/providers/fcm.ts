@@ -1,7 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { MINUTE, SECOND } from '@storm/core/time';
 import { z } from 'zod';
-import type { Upstream } from '../../sources/upstream.ts';
+import type { Upstream } from '../../runtime/upstream/upstream.ts';
 import {
   GONE,
   LONGEST_TTL_SECONDS,

@@ -1,6 +1,6 @@
 import { connect, constants, type ClientHttp2Session } from 'node:http2';
 import { SECOND } from '@storm/core/time';
-import type { Upstream } from '../../sources/upstream.ts';
+import type { Upstream } from '../../runtime/upstream/upstream.ts';
 import { answerOf, TIMEOUT_MS, type Answer } from './provider.ts';
 import { MOST_REPLY_BYTES, timedOut, type Transport } from './transports.ts';
 

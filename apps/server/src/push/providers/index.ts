@@ -1,5 +1,5 @@
 import type { ProviderName } from '@storm/core/push/registration';
-import type { Context } from '../../context.ts';
+import type { Context } from '../../runtime/context.ts';
 import type { PushDb } from '../tables.ts';
 import { throughCourier } from './courier.ts';
 import { mailboxProvider } from './mailbox.ts';

@@ -1,6 +1,6 @@
 import type { PushMessage } from '@storm/core/push/message';
 import { SECOND } from '@storm/core/time';
-import type { Clock } from '../../clock.ts';
+import type { Clock } from '../../runtime/clock.ts';
 import { hashOf } from '../devices/record.ts';
 import type { PushDb } from '../tables.ts';
 import { SENT, unanswered, type Provider } from './provider.ts';

@@ -8,7 +8,7 @@ import { testMirror } from '../../../test/mirror.ts';
 import { pushServer, tokenOf } from '../../../test/phones.ts';
 import { playApns, playExpo, playFcm, playWebPush, relayTo } from '../../../test/push-providers.ts';
 import { emptyStore, testServer } from '../../../test/server.ts';
-import { Upstream } from '../../sources/upstream.ts';
+import { Upstream } from '../../runtime/upstream/upstream.ts';
 import { apnsProvider } from './apns.ts';
 import { expoProvider } from './expo.ts';
 import { fcmProvider } from './fcm.ts';

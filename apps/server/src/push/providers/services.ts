@@ -1,4 +1,4 @@
-import { Upstream } from '../../sources/upstream.ts';
+import { Upstream } from '../../runtime/upstream/upstream.ts';
 import { apnsProvider } from './apns.ts';
 import { expoProvider } from './expo.ts';
 import { fcmProvider } from './fcm.ts';

@@ -1,10 +1,10 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import type { Context } from '../../context.ts';
-import { readEnv, wholeNumber, type Settings } from '../../settings.ts';
-import type { UpstreamSettings } from '../../sources/upstream.ts';
-import { StartupError } from '../../startup-error.ts';
+import type { Context } from '../../runtime/context.ts';
+import { readEnv, wholeNumber, type Settings } from '../../runtime/settings.ts';
+import { StartupError } from '../../runtime/startup-error.ts';
+import type { UpstreamSettings } from '../../runtime/upstream/upstream.ts';
 import type { ApnsSettings } from './apns.ts';
 import type { ExpoSettings } from './expo.ts';
 import type { FcmSettings } from './fcm.ts';

@@ -1,5 +1,5 @@
 import type { Dispatcher } from 'undici';
-import type { Upstream } from '../../sources/upstream.ts';
+import type { Upstream } from '../../runtime/upstream/upstream.ts';
 import { answerOf, TIMEOUT_MS, type Answer } from './provider.ts';
 
 // `Upstream.request` is built on fetch, which costs several times as much for each request and has no HTTP/2.

@@ -4,7 +4,7 @@ import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import type { Store } from '../../store/store.ts';
+import type { Store } from '../../runtime/store/store.ts';
 import {
   GONE,
   LONGEST_TTL_SECONDS,

@@ -2,13 +2,13 @@ import { finishWording } from '@storm/core/push/message';
 import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import type { Reader } from '@storm/strings/format';
+import { digestOf } from '../../runtime/digest.ts';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import { addresseeIn, type Addressee } from '../devices/record.ts';
 import type { Machinery } from '../machinery.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import { providerOfToken, type Outgoing } from '../providers/provider.ts';
-import { digestOf } from '../../digest.ts';
 import { WITHDRAWN, type Dropped } from './dropped.ts';
 
 /** Ids come from outside, and a push has only so much room. */

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
-import type { Clock } from '../../clock.ts';
+import type { Clock } from '../../runtime/clock.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import { BATCH_SIZES, type Provider } from '../providers/provider.ts';

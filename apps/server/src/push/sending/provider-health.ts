@@ -1,6 +1,6 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE } from '@storm/core/time';
-import type { Clock } from '../../clock.ts';
+import type { Clock } from '../../runtime/clock.ts';
 
 /** Longer than the wait for a retry or a receipt, so that a lasting fault shows without a gap. */
 const REMEMBERED_MS = 20 * MINUTE;

@@ -1,5 +1,5 @@
 import type { RadarProduct } from '@storm/core/radar/frame';
-import type { Projection } from './projection.ts';
+import type { Projection } from '../../formats/projection.ts';
 
 /** One level (see `@storm/core/radar/levels`) for each cell, row after row. */
 export interface Raster {

@@ -3,8 +3,8 @@
 import { constants, deflateRawSync } from 'node:zlib';
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { NO_COVERAGE } from '@storm/core/radar/levels';
+import type { Projection } from '../../formats/projection.ts';
 import type { Grid, Raster } from './grid.ts';
-import type { Projection } from './projection.ts';
 
 export const SIDE = 256;
 export const LENGTH_BYTES = 4;

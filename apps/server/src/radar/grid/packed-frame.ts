@@ -2,9 +2,9 @@ import { inflateRawSync } from 'node:zlib';
 import type { Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { NO_COVERAGE } from '@storm/core/radar/levels';
+import { cellAt, type LatLonProjection } from '../../formats/projection.ts';
 import type { Grid, Raster } from './grid.ts';
 import { LENGTH_BYTES, OVERVIEW_FACTOR, SIDE, type Header } from './pack.ts';
-import { cellAt, type LatLonProjection } from './projection.ts';
 
 export { packFrame } from './pack.ts';
 

@@ -5,9 +5,9 @@ import { siteById } from '@storm/core/radar/sites';
 import { expect, test } from 'vitest';
 import { DRY, mosaicFile, RAINY, scanFile, UNSEEN } from '../../../test/radar/files.ts';
 import { pixelsOf, tileAt } from '../../../test/tiles.ts';
-import { decodeMrms } from '../../sources/mrms/decode.ts';
-import { decodeScan } from '../../sources/nexrad/decode.ts';
 import { PackedFrame, packFrame } from '../grid/packed-frame.ts';
+import { decodeMrms } from '../mrms/decode.ts';
+import { decodeScan } from '../nexrad/decode.ts';
 import { renderTile } from './render.ts';
 
 const TIME = Date.parse('2024-10-09T20:48:00Z');

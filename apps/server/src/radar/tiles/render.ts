@@ -2,11 +2,11 @@ import { positionIn, type Tile } from '@storm/core/geo/tile';
 import type { RadarProduct } from '@storm/core/radar/frame';
 import { dbzOfLevel, levelOfDbz, NO_COVERAGE, NO_ECHO, velocityOfLevel } from '@storm/core/radar/levels';
 import { channelsOf, colorAt, NO_COVERAGE_COLOR, PALETTES, type Palette } from '@storm/core/radar/palette';
+import { encodePng, paletteChunks } from '../../formats/png.ts';
+import { locate, type Cells } from '../../formats/projection.ts';
 import type { Raster } from '../grid/grid.ts';
 import { OVERVIEW_FACTOR } from '../grid/pack.ts';
 import type { PackedFrame, Window } from '../grid/packed-frame.ts';
-import { locate, type Cells } from '../grid/projection.ts';
-import { encodePng, paletteChunks } from './png.ts';
 
 const SIDE = 256;
 const ROW_BYTES = SIDE + 1;

@@ -4,10 +4,10 @@ import { Palette } from '@storm/core/radar/palette';
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import type { Context } from '../../context.ts';
-import { BUSY, HttpError } from '../../http/errors.ts';
-import { sendBytes } from '../../http/send-bytes.ts';
-import type { BaronFrame } from '../../sources/baron/radar.ts';
+import type { Context } from '../../runtime/context.ts';
+import { BUSY, HttpError } from '../../runtime/http/errors.ts';
+import { sendBytes } from '../../runtime/http/send-bytes.ts';
+import type { BaronFrame } from '../baron/source.ts';
 import type { FrameStore } from '../frame-store.ts';
 import type { Layers } from '../layers.ts';
 

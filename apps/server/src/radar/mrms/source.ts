@@ -1,0 +1,34 @@
+import { DOWN_AFTER_MS } from '@storm/core/radar/loop';
+import { MINUTE } from '@storm/core/time';
+import { listTimedFiles } from '../../formats/s3-listing.ts';
+import type { Source } from '../../runtime/polling/source.ts';
+import type { StoredFrame } from '../frame-store.ts';
+import { listingSpan, type Ingest, type Series } from '../ingest.ts';
+import { compositeDayPrefix } from './bucket.ts';
+
+const SERIES: Series = { name: 'national', format: 'mrms', product: 'reflectivity' };
+
+/** NOAA's national mosaic. A file is posted every 2 minutes. */
+export function mrmsSource(bucket: string, ingest: Ingest): Source<StoredFrame[]> {
+  return {
+    id: 'mrms',
+    pollEveryMs: MINUTE,
+    staleAfterMs: 6 * MINUTE,
+    async poll(poll) {
+      const { upstream, now, publish } = poll;
+      const files = await listTimedFiles(upstream, bucket, {
+        dayPrefix: compositeDayPrefix,
+        ...listingSpan(now),
+      });
+      let frames = poll.previous ?? [];
+      for await (frames of ingest.fillLoop(SERIES, files, frames, poll)) await publish(frames);
+      await ingest.frames.retain(SERIES.name, frames);
+
+      const newestAt = frames.at(-1)?.validAt ?? -Infinity;
+      if (files.some(({ validAt }) => validAt > newestAt))
+        throw new Error('the newest file could not be read');
+      if (now - newestAt > DOWN_AFTER_MS) throw new Error('no recent file is listed');
+      return frames;
+    },
+  };
+}
