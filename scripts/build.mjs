@@ -68,13 +68,21 @@ async function addPreview(folder) {
   );
 }
 
+/** Workers and the drill's parts are found by the ends of their names, so that no list has to name them. */
+function entriesEndingIn(ending, folder) {
+  rmSync(`dist/${folder}`, { recursive: true, force: true });
+  return filesUnder('apps/server/src')
+    .filter((file) => file.endsWith(ending))
+    .map((file) => ({ in: file, out: `${folder}/${basename(file, ending)}` }));
+}
+
 async function buildServer() {
-  const workers = filesUnder('apps/server/src').filter((file) => file.endsWith('.worker.ts'));
-  for (const folder of ['dist/workers', 'dist/chunks']) rmSync(folder, { recursive: true, force: true });
+  rmSync('dist/chunks', { recursive: true, force: true });
   await build({
     entryPoints: [
       { in: 'apps/server/src/cli.ts', out: 'cli' },
-      ...workers.map((file) => ({ in: file, out: `workers/${basename(file, '.worker.ts')}` })),
+      ...entriesEndingIn('.worker.ts', 'workers'),
+      ...entriesEndingIn('.drill.ts', 'drill'),
     ],
     outdir: 'dist',
     chunkNames: 'chunks/[name]-[hash]',

@@ -4,8 +4,6 @@ import { isStrong } from '@storm/core/cells/signs';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
-import type { Push } from '../push/index.ts';
-import { pushStrongStorms } from '../push/storm-signs/strong-storms.ts';
 import type { Context } from '../runtime/context.ts';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { openDecoders } from './decoders.ts';
@@ -16,6 +14,8 @@ import { stormTrackingSource } from './storm-tracking/source.ts';
 export interface Cells {
   /** The current cells as the algorithms give them, before any edit. */
   detected(): readonly StormCell[];
+  /** The current cells as people see them. */
+  edited(): readonly StormCell[];
   /** Replaces the meteorologists' edits in this process. Each one ends by itself at its `expiresAt`. */
   setEdits(edits: readonly CellEdit[]): void;
 }
@@ -32,7 +32,7 @@ const Query = z.object({ only: z.literal('strong').optional().describe('Leaves o
 /** Cells and edits also end with time alone. */
 const REMAKE_AFTER_MS = 15 * SECOND;
 
-export async function serveCells(context: Context, { push }: { push: Push }): Promise<Cells> {
+export async function serveCells(context: Context): Promise<Cells> {
   const { api, clock, env, sources, workers } = context;
   const decoders = openDecoders(workers);
   const probSevere = await sources.watch(probSevereSource(env, decoders));
@@ -71,10 +71,10 @@ export async function serveCells(context: Context, { push }: { push: Push }): Pr
     },
     ({ query }, reply) => current().replies[query.only ?? 'all'].send(reply, freshness()),
   );
-  pushStrongStorms(context, push, () => current().edited);
 
   return {
     detected: () => current().detected,
+    edited: () => current().edited,
     setEdits(all) {
       edits = all;
       picture = undefined;

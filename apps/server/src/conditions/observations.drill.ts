@@ -3,8 +3,7 @@ import { bearingDegrees, distanceKm, type LatLon } from '@storm/core/geo/point';
 import { floorTo, MINUTE, toInstant } from '@storm/core/time';
 import { KM_PER_NAUTICAL_MILE } from '@storm/core/units';
 import { COUNTIES, countyByFips } from '@storm/florida/counties';
-import type { FastifyInstance } from 'fastify';
-import { STORM, type Scene } from '../drill/scene.ts';
+import { STORM, type DrillPart, type Scene } from '../drill/scene.ts';
 import { NWS_API } from '../formats/nws/api.ts';
 
 const measured = (unit: string, value: number): object => ({
@@ -28,7 +27,7 @@ function reportAt(station: LatLon, scene: Scene): object {
 }
 
 /** One station in the middle of each county. */
-export function playObservations(mirror: FastifyInstance, scene: Scene): void {
+export const play: DrillPart = (mirror, scene) => {
   type At = { Params: { at: string } };
   mirror.get<At>('/api.weather.gov/points/:at', ({ params }) => ({
     properties: { observationStations: `${NWS_API}/gridpoints/TBW/${params.at}/stations` },
@@ -46,4 +45,4 @@ export function playObservations(mirror: FastifyInstance, scene: Scene): void {
     const station = countyByFips(params.at);
     return { type: 'FeatureCollection', features: station ? [{ properties: reportAt(station, scene) }] : [] };
   });
-}
+};

@@ -2,7 +2,7 @@ import { StaffName, Username } from '@storm/core/console/staff';
 import { Command, InvalidArgumentError } from 'commander';
 import { pino } from 'pino';
 import type { z } from 'zod';
-import type { ServerOptions } from '../open-context.ts';
+import type { Context } from '../runtime/context.ts';
 import { readSettings } from '../runtime/settings.ts';
 import { StartupError } from '../runtime/startup-error.ts';
 import { openStore } from '../runtime/store/store.ts';
@@ -35,7 +35,7 @@ function stateOf({ disabled, password_hash, totp_secret }: AccountRow): string {
   return totp_secret ? 'password and second factor' : 'password';
 }
 
-export function accountCommands({ env, distDir }: ServerOptions): Command {
+export function accountCommands({ env, distDir }: Pick<Context, 'env' | 'distDir'>): Command {
   const accounts = new Command('accounts')
     .description("manage the storm center's console accounts")
     .option('--demo', "use the drill's store");

@@ -28,7 +28,10 @@ export interface Scene {
   centreAt(time: number): LatLon;
 }
 
-/** Plays outside services: a request for `https://HOST/PATH` arrives as the route `/HOST/PATH`. */
+/**
+ * Plays an outside service: a request for `https://HOST/PATH` arrives as the route `/HOST/PATH`.
+ * Any file named `*.drill.ts` that exports one as `play` is part of the drill.
+ */
 export type DrillPart = (mirror: FastifyInstance, scene: Scene) => void;
 
 export function createScene(firstStartedAt: number, now: () => number): Scene {

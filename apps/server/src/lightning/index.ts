@@ -1,14 +1,16 @@
 import { LightningReply, STRIKE_LIFETIME_MS, strikesSince } from '@storm/core/lightning/strike';
 import type { LightningStrike } from '@storm/core/lightning/strike';
 import { floorTo, MINUTE } from '@storm/core/time';
-import type { Push } from '../push/index.ts';
-import { pushLightning } from '../push/storm-signs/lightning.ts';
 import type { Context } from '../runtime/context.ts';
 import { derived } from '../runtime/derived.ts';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { watchProviders } from './providers.ts';
 
-export async function serveLightning(context: Context, { push }: { push: Push }): Promise<void> {
+export interface Lightning {
+  strikes(): readonly LightningStrike[];
+}
+
+export async function serveLightning(context: Context): Promise<Lightning> {
   const { api, clock } = context;
   const current = await watchProviders(context);
   const prepared = derived(
@@ -25,5 +27,5 @@ export async function serveLightning(context: Context, { push }: { push: Push })
     },
   );
 
-  pushLightning(context, push, () => current().strikes);
+  return { strikes: () => current().strikes };
 }

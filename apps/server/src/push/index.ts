@@ -1,7 +1,10 @@
 import { HOUR, SECOND } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
+import type { Cells } from '../cells/index.ts';
+import type { Lightning } from '../lightning/index.ts';
 import type { Context } from '../runtime/context.ts';
 import { reasonOf } from '../runtime/polling/source.ts';
+import type { Storms } from '../storms/index.ts';
 import { catchUp } from './alerts/catch-up.ts';
 import { pushAlerts } from './alerts/index.ts';
 import { canaryOf } from './canary.ts';
@@ -17,6 +20,9 @@ import { routeDevices } from './routes.ts';
 import { LongestWait } from './sending/longest-wait.ts';
 import { readReceipts } from './sending/receipts.ts';
 import { Sender } from './sending/sender.ts';
+import { pushLightning } from './storm-signs/lightning.ts';
+import { pushStrongStorms } from './storm-signs/strong-storms.ts';
+import { pushStorms } from './storms/storms.ts';
 import { clearOld, weighExpoAudience } from './upkeep.ts';
 
 export type { Composer, Coverage, Notice, Push, SendNotice } from './notice.ts';
@@ -27,7 +33,17 @@ const check = (provider: Provider): Promise<ProviderCheck> =>
     (error: unknown) => ({ provider: provider.name, ok: false, detail: reasonOf(error) }),
   );
 
-export async function servePush(context: Context, { alerts }: { alerts: Alerts }): Promise<Push> {
+interface Subjects {
+  alerts: Alerts;
+  storms: Storms;
+  cells: Cells;
+  lightning: Lightning;
+}
+
+export async function servePush(
+  context: Context,
+  { alerts, storms, cells, lightning }: Subjects,
+): Promise<Push> {
   const machinery = await openMachinery(context);
   const { jobs, bells, notices, devices, providers, settings } = machinery;
   const matcher = new Matcher(machinery);
@@ -57,7 +73,7 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
   jobs.every('push-upkeep', HOUR, () => weighExpoAudience(machinery).then(() => clearOld(machinery)));
   jobs.onStop(() => sender.finished());
 
-  return {
+  const push: Push = {
     define: (kind, composer) => defineKind(machinery, kind, composer),
     followOrders: (subjects) => void (orderPushes = pushOrders(machinery, subjects)),
     count: (kind, coverage, severity) => countAudience(machinery, pushableOfKind(kind, severity), coverage),
@@ -84,4 +100,8 @@ export async function servePush(context: Context, { alerts }: { alerts: Alerts }
       }
     },
   };
+  pushLightning(context, push, lightning);
+  pushStrongStorms(context, push, cells);
+  pushStorms(context, push, { storms, alerts });
+  return push;
 }

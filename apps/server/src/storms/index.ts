@@ -1,10 +1,7 @@
 import { distanceKm } from '@storm/core/geo/point';
 import { placeImpact } from '@storm/core/storms/place-impact';
 import type { Outlook, Storm, StormNote } from '@storm/core/storms/storm';
-import { MINUTE } from '@storm/core/time';
 import type { Alerts } from '../alerts/index.ts';
-import type { Push } from '../push/index.ts';
-import { stormPushes } from '../push/storms/storms.ts';
 import type { Context } from '../runtime/context.ts';
 import { derived } from '../runtime/derived.ts';
 import { toStorm } from './nhc/convert.ts';
@@ -35,11 +32,8 @@ function outlookIn(texts: PublicText[] | undefined): Outlook | null {
   return latest ? readOutlook(latest) : null;
 }
 
-export async function serveStorms(
-  context: Context,
-  { alerts, push }: { alerts: Alerts; push: Push },
-): Promise<Storms> {
-  const { sources, workers, clock, jobs } = context;
+export async function serveStorms(context: Context, { alerts }: { alerts: Alerts }): Promise<Storms> {
+  const { sources, workers, clock } = context;
   const active = await sources.watch(stormsSource(workers('nhc-maps', { occasional: true })));
   const feed = await sources.watch(textsSource);
   let notes: StormNote[] = [];
@@ -73,13 +67,10 @@ export async function serveStorms(
     },
     surge: () => surgeOf(active.value)(active.freshness()),
     texts: () => ({ texts: textsOf(feed.value), freshness: feed.freshness() }),
+    onChange: (listener) => active.onChange(listener),
     setNotes: (given) => void (notes = given),
   };
 
-  const pushNews = stormPushes({ push, alerts });
-  active.onChange(() => pushNews(listed(), clock.now()));
-  // In case the database was away when the news came.
-  jobs.every('push-storm-news', MINUTE, () => pushNews(listed(), clock.now()));
   serveStormRoutes(context, { storms, alerts, outlook: () => outlookOf(feed.value) });
   return storms;
 }

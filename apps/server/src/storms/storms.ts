@@ -19,6 +19,8 @@ export interface Storms {
   /** Each storm with its `impact` on the point. */
   at(point: LatLon): Storm[];
   freshness(): Freshness;
+  /** Calls `listener` when the center says something new. */
+  onChange(listener: () => unknown): void;
   /** Its lists are the same arrays for as long as nothing changes. */
   surge(): SurgeForecast;
   /** The center's texts of the last days, newest first. The same array for as long as nothing changes. */

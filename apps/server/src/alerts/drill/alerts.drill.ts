@@ -1,13 +1,11 @@
 import { toInstant } from '@storm/core/time';
-import { playObservations } from '../../conditions/observations.drill.ts';
 import type { DrillPart } from '../../drill/scene.ts';
-import { playZones } from '../../zones/nws/zones.drill.ts';
 import { ipawsFeed } from './ipaws.ts';
 import { toFeature } from './message.ts';
 import { areaAlerts, stormWarnings } from './storm-warnings.ts';
 import { tropicalMessages } from './tropical.ts';
 
-export const playWeatherService: DrillPart = (mirror, scene) => {
+export const play: DrillPart = (mirror, scene) => {
   const list = (features: object[]): object => ({
     type: 'FeatureCollection',
     features,
@@ -18,6 +16,4 @@ export const playWeatherService: DrillPart = (mirror, scene) => {
   );
   mirror.get('/api.weather.gov/alerts', () => list([]));
   mirror.get('/apps.fema.gov/IPAWSOPEN_EAS_SERVICE/rest/public/recent/:since', () => ipawsFeed(scene));
-  playZones(mirror);
-  playObservations(mirror, scene);
 };

@@ -1,12 +1,12 @@
 import { distanceKm } from '@storm/core/geo/point';
 import { RADAR_SITES } from '@storm/core/radar/sites';
-import { HOUR, MINUTE } from '@storm/core/time';
+import { MINUTE } from '@storm/core/time';
 import { playBucket, postedTimes, type Shelf } from '../../drill/bucket.ts';
 import type { DrillPart, Scene } from '../../drill/scene.ts';
 import { stamp } from '../../formats/s3-listing.ts';
 import { probSevereDayPrefix } from '../probsevere/source.ts';
 import { nmdFile, nstFile, probSevereFile } from './formats.ts';
-import { stormsAt, strikesBetween } from './storms.ts';
+import { stormsAt } from './storms.ts';
 
 type Files = ReturnType<Shelf>;
 
@@ -36,14 +36,7 @@ function trackingFiles(scene: Scene): Files {
   return files;
 }
 
-export const playStormSigns: DrillPart = (mirror, scene) => {
+export const play: DrillPart = (mirror, scene) => {
   playBucket(mirror, 'noaa-mrms-pds', () => probSevereFiles(scene));
   playBucket(mirror, 'unidata-nexrad-level3', () => trackingFiles(scene));
-  mirror.get<{ Querystring: { time_start: string } }>(
-    '/api.velocityweather.com/v1/:key/reports/lightning/region.json',
-    ({ query }) => {
-      const since = Math.max(Date.parse(query.time_start), scene.now() - HOUR);
-      return { lightning: { data: strikesBetween(scene, since, scene.now()), meta: { page: 1, pages: 1 } } };
-    },
-  );
 };

@@ -29,15 +29,15 @@ function playLayer(mirror: FastifyInstance, address: string, rows: () => Feature
 }
 
 /** The state's and FEMA's layers. */
-export const playEvacuation: DrillPart = (mirror, scene) => {
-  const play = (setting: keyof typeof DEFAULT_ADDRESSES, rows: () => Feature[], layer = ''): void =>
+export const play: DrillPart = (mirror, scene) => {
+  const playAt = (setting: keyof typeof DEFAULT_ADDRESSES, rows: () => Feature[], layer = ''): void =>
     playLayer(mirror, DEFAULT_ADDRESSES[setting][0] + layer, rows);
   const routes = derived(routeRows);
-  play('EVAC_ZONES_URL', derived(zoneRows));
-  play('EVAC_ROUTES_URL', routes);
-  play('SHELTER_INVENTORY_URL', derived(inventoryRows));
-  play('STATE_OPEN_SHELTERS_URL', derived(stateOpenRows));
-  play('FEMA_OPEN_SHELTERS_URL', derived(femaOpenRows));
-  play('FDOT_ROAD_EVENTS_URL', () => eventRows(routes(), scene.runStartedAt()));
-  play('STATE_ROAD_EVENTS_URL', () => [], '/:layer');
+  playAt('EVAC_ZONES_URL', derived(zoneRows));
+  playAt('EVAC_ROUTES_URL', routes);
+  playAt('SHELTER_INVENTORY_URL', derived(inventoryRows));
+  playAt('STATE_OPEN_SHELTERS_URL', derived(stateOpenRows));
+  playAt('FEMA_OPEN_SHELTERS_URL', derived(femaOpenRows));
+  playAt('FDOT_ROAD_EVENTS_URL', () => eventRows(routes(), scene.runStartedAt()));
+  playAt('STATE_ROAD_EVENTS_URL', () => [], '/:layer');
 };

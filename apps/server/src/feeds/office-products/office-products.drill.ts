@@ -1,7 +1,5 @@
 import { floorTo, HOUR, toInstant } from '@storm/core/time';
 import { STORM, type DrillPart } from '../../drill/scene.ts';
-import { streamChimes } from '../../radio/drill/chimes.ts';
-import { NETWORK_TABLE } from '../../radio/network.ts';
 
 const TEXTS: Record<string, string> = {
   AFD: `.KEY MESSAGES...
@@ -22,7 +20,7 @@ THIS IS A DRILL. Finish preparing for Hurricane ${STORM.name} now, and
 leave if local officials have ordered your zone to evacuate.`,
 };
 
-export const playRadioAndFeeds: DrillPart = (mirror, scene) => {
+export const play: DrillPart = (mirror, scene) => {
   mirror.get<{ Params: { code: string; office: string } }>(
     '/api.weather.gov/products/types/:code/locations/:office',
     ({ params }) => {
@@ -35,8 +33,4 @@ export const playRadioAndFeeds: DrillPart = (mirror, scene) => {
   mirror.get<{ Params: { id: string } }>('/api.weather.gov/products/:id', ({ params }) => ({
     productText: TEXTS[params.id.slice(0, 3)],
   }));
-  for (const [, address] of NETWORK_TABLE.matchAll(/https:\/(\/\S+)/g)) {
-    // The router reads a single colon as the start of a parameter.
-    mirror.get(address!.replace(':', '::'), (_, reply) => streamChimes(reply.hijack().raw));
-  }
 };

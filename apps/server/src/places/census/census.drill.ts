@@ -2,7 +2,7 @@ import { searchPlaces } from '@storm/florida/search';
 import type { DrillPart } from '../../drill/scene.ts';
 
 /** The Census geocoder. Any "number street, town" is found, at the middle of that town. */
-export const playPlaces: DrillPart = (mirror) => {
+export const play: DrillPart = (mirror) => {
   mirror.get<{ Querystring: { address: string } }>(
     '/geocoding.geo.census.gov/geocoder/locations/onelineaddress',
     ({ query }) => {

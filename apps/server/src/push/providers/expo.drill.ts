@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { DrillPart } from '../../drill/scene.ts';
 
 /** Accepts every push and delivers none. The app hears a drill's pushes through its mailbox. */
-export const playPushServices: DrillPart = (mirror) => {
+export const play: DrillPart = (mirror) => {
   mirror.post<{ Body: unknown[] }>('/exp.host/--/api/v2/push/send', ({ body }) => ({
     data: body.map(() => ({ status: 'ok', id: randomUUID() })),
   }));

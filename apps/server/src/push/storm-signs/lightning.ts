@@ -1,12 +1,13 @@
 import { boundsAround, type Bounds } from '@storm/core/geo/geometry';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
-import { STRIKING_DISTANCE_KM, strikesSince, type LightningStrike } from '@storm/core/lightning/strike';
+import { STRIKING_DISTANCE_KM, strikesSince } from '@storm/core/lightning/strike';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import { formatOffset } from '@storm/strings/offset';
 import { lightningStrings } from '@storm/strings/lightning';
+import type { Lightning } from '../../lightning/index.ts';
 import type { Context } from '../../runtime/context.ts';
 import { BoxIndex } from '../../zones/box-index.ts';
-import type { Composer, Push } from '../index.ts';
+import type { Composer, Push } from '../notice.ts';
 
 /** An older strike is history, such as after a restart. */
 const NEWS_FOR_MS = 5 * MINUTE;
@@ -54,14 +55,13 @@ const composer: Composer<LatLon[]> = {
 };
 
 /** Offers the latest strikes once a minute. The cool-down and the daily cap are the push kind's. */
-export function pushLightning(
-  { jobs, clock }: Context,
-  push: Push,
-  strikes: () => readonly LightningStrike[],
-): void {
+export function pushLightning({ jobs, clock }: Context, push: Push, lightning: Lightning): void {
   const send = push.define('lightning', composer);
   jobs.every('push-lightning', 10 * SECOND, async () => {
-    const about = strikesSince(strikes(), clock.now() - NEWS_FOR_MS).map(({ lat, lon }) => ({ lat, lon }));
+    const about = strikesSince(lightning.strikes(), clock.now() - NEWS_FOR_MS).map(({ lat, lon }) => ({
+      lat,
+      lon,
+    }));
     const id = `lightning-${floorTo(clock.now(), MINUTE)}`;
     if (about.length) await send({ id, about, label: 'Lightning nearby', thread: 'lightning' });
   });

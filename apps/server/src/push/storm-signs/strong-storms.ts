@@ -5,8 +5,9 @@ import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import { cellStrings } from '@storm/strings/cells';
+import type { Cells } from '../../cells/index.ts';
 import type { Context } from '../../runtime/context.ts';
-import type { Composer, Push } from '../index.ts';
+import type { Composer, Push } from '../notice.ts';
 
 const DUE_WITHIN_MS = 30 * MINUTE;
 
@@ -57,15 +58,12 @@ const composer: Composer<StrongStorms> = {
 };
 
 /** Offers the strong cells once a minute. The cool-down and the daily cap are the push kind's. */
-export function pushStrongStorms(
-  { jobs, clock }: Context,
-  push: Push,
-  cells: () => readonly StormCell[],
-): void {
+export function pushStrongStorms({ jobs, clock }: Context, push: Push, cells: Cells): void {
   const send = push.define('strong-storm', composer);
   jobs.every('push-strong-storms', 10 * SECOND, async () => {
     const at = clock.now();
-    const storms = cells()
+    const storms = cells
+      .edited()
       .filter(isStrong)
       .map((cell) => ({ cell, reach: reachOf(cell, at + DUE_WITHIN_MS) }));
     const id = `strong-storm-${floorTo(at, MINUTE)}`;

@@ -5,6 +5,7 @@ import { couldAffect, type ForecastImpact } from '@storm/core/storms/forecast-im
 import { newsOf } from '@storm/core/storms/news';
 import { placeImpact } from '@storm/core/storms/place-impact';
 import type { Storm } from '@storm/core/storms/storm';
+import { MINUTE } from '@storm/core/time';
 import type { Reader } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import {
@@ -17,7 +18,9 @@ import {
 } from '@storm/strings/storm-wording';
 import { LRUCache } from 'lru-cache';
 import type { Alerts } from '../../alerts/index.ts';
-import type { Push } from '../index.ts';
+import type { Context } from '../../runtime/context.ts';
+import type { Storms } from '../../storms/index.ts';
+import type { Push } from '../notice.ts';
 
 interface News {
   key: string;
@@ -47,14 +50,12 @@ function wordingOf(storm: Storm, impact: ForecastImpact, placeName: string, read
   };
 }
 
-/** Returns a function that pushes whatever is news about the storms. Calling it again sends nothing twice. */
-export function stormPushes({
-  push,
-  alerts,
-}: {
-  push: Push;
-  alerts: Alerts;
-}): (storms: Storm[], now: number) => Promise<void> {
+/** Pushes whatever is news about the storms, once. */
+export function pushStorms(
+  { jobs, clock }: Context,
+  push: Push,
+  { storms, alerts }: { storms: Storms; alerts: Alerts },
+): void {
   const impacts = new LRUCache<string, ForecastImpact>({ max: 10_000 });
 
   function impactOn({ key, at, storm }: News, { lat, lon }: LatLon): ForecastImpact {
@@ -79,13 +80,14 @@ export function stormPushes({
     word: (news, place, reader) => wordingOf(news.storm, impactOn(news, place), place.name, reader),
   });
 
-  return async (storms, now) => {
-    for (const storm of storms) {
+  async function pushNews(): Promise<void> {
+    const now = clock.now();
+    for (const storm of storms.all()) {
       const news = newsOf(storm, now);
       if (!news) continue;
       const { key, strongerKeys } = news;
       if (strongerKeys.length && (await push.progress(strongerKeys)).length) continue;
-      const withoutTexts = { ...storm, advisoryText: '', update: null, discussion: null };
+      const withoutTexts = { ...storm, advisoryText: '', update: null, discussion: null, notes: [] };
       await send({
         id: key,
         about: { key, at: now, storm: withoutTexts },
@@ -95,7 +97,11 @@ export function stormPushes({
         severity: storm.trackPoints.some(({ windKt }) => windKt >= 64) ? 'severe' : 'moderate',
       });
     }
-  };
+  }
+
+  storms.onChange(pushNews);
+  // In case the database was away when the news came.
+  jobs.every('push-storm-news', MINUTE, pushNews);
 }
 
 function reachOf({ trackPoints }: Storm): Bounds {

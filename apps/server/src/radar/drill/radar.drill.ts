@@ -59,7 +59,7 @@ function modelFiles(scene: Scene, model: Model): Files {
   return files;
 }
 
-export const playRadar: DrillPart = (mirror, scene) => {
+export const play: DrillPart = (mirror, scene) => {
   // All seven radars scan at the same moments, so they share each picture.
   const mosaics = new LRUCache<number, Field>({
     max: 4,

@@ -38,7 +38,7 @@ function listOf(scene: Scene): object {
   return { activeStorms: [storm] };
 }
 
-export const playHurricaneCenter: DrillPart = (mirror, scene) => {
+export const play: DrillPart = (mirror, scene) => {
   mirror.get(`/${HOST}/CurrentStorms.json`, () => listOf(scene));
   mirror.get(`/${HOST}/index-at.xml`, () => feedOf(advisoryOf(scene)));
   mirror.get(`/${FILES}/*`, ({ url }) => {

@@ -1,6 +1,6 @@
 import { COUNTIES, countyNamed, type County } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
-import type { FastifyInstance } from 'fastify';
+import type { DrillPart } from '../../drill/scene.ts';
 import { NWS_API } from '../../formats/nws/api.ts';
 
 export interface Office {
@@ -36,7 +36,7 @@ function zoneFeature(kind: string, county: County): object {
   return { id: zoneAddress(kind, county), type: 'Feature', geometry: null, properties };
 }
 
-export function playZones(mirror: FastifyInstance): void {
+export const play: DrillPart = (mirror) => {
   mirror.get<{ Params: { kind: string } }>('/api.weather.gov/zones/:kind', ({ params }) => ({
     type: 'FeatureCollection',
     features: COUNTIES.map((county) => zoneFeature(params.kind, county)),
@@ -50,4 +50,4 @@ export function playZones(mirror: FastifyInstance): void {
         : reply.code(404).send();
     },
   );
-}
+};
