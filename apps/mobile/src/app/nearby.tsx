@@ -1,1 +1,1 @@
-export { NearbyScreen as default } from '@/features/nowcast/nearby-screen.tsx';
+export { NearbyScreen as default } from '@/features/nearby/nearby-screen.tsx';

@@ -14,7 +14,7 @@ test('everything that release 0.1.0 saved opens whole', async () => {
 
   const preferences = require('./preferences.ts');
   const values = {
-    places: require('@/features/places/saved-places.ts').savedPlaces,
+    places: require('./saved-places.ts').savedPlaces,
     checklist: require('@/features/prepare/checklist.ts').checklist,
     notifications: require('@/features/notifications/choices.ts').choices,
     registration: require('@/features/notifications/channels.ts').registered,
@@ -24,7 +24,7 @@ test('everything that release 0.1.0 saved opens whole', async () => {
     language: preferences.language,
     onboarded: preferences.onboarded,
   };
-  require('@/features/map/layers.ts');
+  require('@/features/map-state/layers.ts');
   require('@/features/radar/choices.ts');
   require('@/features/radio/stations.ts');
   await require('./load.ts').loadStoredData();

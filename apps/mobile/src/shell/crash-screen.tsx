@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { pointQuery, SERVER_URL } from '@/data/api.ts';
-import { useActivePlace } from '@/features/places/saved-places.ts';
+import { useActivePlace } from '@/data/saved-places.ts';
 import { Button } from '@/ui/button.tsx';
 import { Message } from '@/ui/message.tsx';
 import { useColors } from '@/ui/theme.ts';

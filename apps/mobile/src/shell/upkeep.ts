@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { lowData, onboarded } from '@/data/preferences.ts';
 import { saveHeldValues } from '@/data/saved-value.ts';
 import { keepServerData } from '@/data/server-data.ts';
-import { useEvacuationPacks } from '@/features/evacuation/offline-packs.ts';
+import { useEvacuationPacks } from '@/features/evacuation-report/offline-packs.ts';
 import { usePushes } from '@/features/notifications/use-pushes.ts';
 import { followGps } from '@/features/places/gps-place.ts';
 import { useHurricaneMemory } from '@/features/prepare/hurricane-memory.ts';

@@ -1,1 +1,1 @@
-export { AlertsScreen as default } from '@/features/alerts/alerts-screen.tsx';
+export { AlertsScreen as default } from '@/features/alerts-tab/alerts-screen.tsx';

@@ -1,1 +1,1 @@
-export { MapScreen as default } from '@/features/map/map-screen.tsx';
+export { MapScreen as default } from '@/features/map-tab/map-screen.tsx';

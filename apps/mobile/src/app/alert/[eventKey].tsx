@@ -1,1 +1,1 @@
-export { SplitView as default } from '@/features/alerts/split-view.tsx';
+export { SplitView as default } from '@/features/alert-detail/split-view.tsx';

@@ -11,8 +11,8 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 import { knownServer, useNow } from '@/data/clock.ts';
 import { receivedAt } from '@/data/received-at.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { useServerData, type ServerData, type ServerQuery } from '@/data/server-data.ts';
-import { usePlaces } from '@/features/places/saved-places.ts';
 import { withUnreadOrders } from './unread-orders.ts';
 
 export const ALERTS_REFRESH_MS = 30 * SECOND;

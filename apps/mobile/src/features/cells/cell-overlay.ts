@@ -12,9 +12,9 @@ import { formatClock } from '@storm/strings/format';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { language as chosenLanguage } from '@/data/preferences.ts';
-import { useLayerShown } from '@/features/map/layers.ts';
-import { selectOnMap, useMapSelection } from '@/features/map/selection.ts';
-import { useShowsPresent } from '@/features/nowcast/shows-present.ts';
+import { useLayerShown } from '@/features/map-state/layers.ts';
+import { selectOnMap, useMapSelection } from '@/features/map-state/selection.ts';
+import { useShowsPresent } from '@/features/radar/shows-present.ts';
 import { useColors } from '@/ui/theme.ts';
 import { isCalled, useCells } from './cells.ts';
 

@@ -9,7 +9,7 @@ import { cellStrings } from '@storm/strings/cells';
 import { formatOffset } from '@storm/strings/offset';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { showOnMap } from '@/features/map/selection.ts';
+import { showOnMap } from '@/features/map-state/selection.ts';
 import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';

@@ -3,8 +3,8 @@ import { cellArrival, cellMovement, cellName } from '@storm/strings/cell-wording
 import { cellStrings } from '@storm/strings/cells';
 import { formatAge } from '@storm/strings/format';
 import type { ReactNode } from 'react';
-import type { MapSelection } from '@/features/map/selection.ts';
-import { useActivePlace } from '@/features/places/saved-places.ts';
+import { useActivePlace } from '@/data/saved-places.ts';
+import type { MapSelection } from '@/features/map-state/selection.ts';
 import { Footnote } from '@/ui/footnote.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Loading } from '@/ui/message.tsx';

@@ -3,7 +3,7 @@ import { placesInPath } from '@storm/core/cells/path';
 import { cellStrings } from '@storm/strings/cells';
 import { formatClock } from '@storm/strings/format';
 import type { ReactNode } from 'react';
-import { usePlaces } from '@/features/places/saved-places.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { useGazetteer } from '@/features/places/use-gazetteer.ts';
 import { Loading } from '@/ui/message.tsx';
 import { Row } from '@/ui/row.tsx';

@@ -7,7 +7,7 @@ import Caravan from 'lucide-react-native/icons/caravan';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
-import { showOnMap } from '@/features/map/selection.ts';
+import { showOnMap } from '@/features/map-state/selection.ts';
 import { startAdding } from '@/features/places/adding.ts';
 import { LinkRow } from '@/ui/link.tsx';
 import { Row } from '@/ui/row.tsx';

@@ -12,8 +12,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
+import { useActivePlace } from '@/data/saved-places.ts';
+import { useEvacuation, type Evacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { HouseholdRow } from '@/features/household/household-row.tsx';
-import { useActivePlace } from '@/features/places/saved-places.ts';
 import { HelpLineRow } from '@/features/prepare/help-line-row.tsx';
 import { useSituation } from '@/features/situation/use-situation.ts';
 import { signWords } from '@/features/situation/words.ts';
@@ -31,7 +32,6 @@ import { LINKS } from './links.ts';
 import { PlaceSwitch } from './place-switch.tsx';
 import { Quotation } from './quotation.tsx';
 import { ShelterList } from './shelter-list.tsx';
-import { useEvacuation, type Evacuation } from './use-evacuation.ts';
 
 interface AnsweredProps extends Pick<Evacuation, 'isCurrent'> {
   place: SavedLocation;

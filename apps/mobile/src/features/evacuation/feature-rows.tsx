@@ -6,7 +6,7 @@ import { evacuationStrings } from '@storm/strings/evacuation';
 import { formatMiles } from '@storm/strings/format';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { showOnMap } from '@/features/map/selection.ts';
+import { showOnMap } from '@/features/map-state/selection.ts';
 import { IconButton } from '@/ui/button.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useStrings } from '@/ui/wording.ts';

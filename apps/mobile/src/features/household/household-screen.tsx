@@ -1,7 +1,7 @@
 import { householdStrings } from '@storm/strings/household';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { usePlaces } from '@/features/places/saved-places.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { Button } from '@/ui/button.tsx';
 import { goBack } from '@/ui/header.tsx';
 import { Block, Section } from '@/ui/layout.tsx';

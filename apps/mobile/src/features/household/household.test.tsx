@@ -2,7 +2,7 @@ import { fireEventAsync } from '@testing-library/react-native';
 import { phone } from 'expo-notifications';
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { savedPlaces } from '@/features/places/saved-places.ts';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { order, shelter } from '../../../../../packages/core/test/evac.mjs';
 import { evacOf, statusWith } from '../../../test/alerts.mjs';
 import { NOW, openApp } from '../../../test/app.tsx';

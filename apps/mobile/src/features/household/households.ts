@@ -2,8 +2,8 @@ import { Household } from '@storm/core/places/household';
 import type { SavedLocation } from '@storm/core/places/place';
 import { router } from 'expo-router';
 import { atom, useAtomValue } from 'jotai';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { savedValue } from '@/data/saved-value.ts';
-import { savedPlaces } from '@/features/places/saved-places.ts';
 
 const NOT_SAID: Household = {};
 

@@ -6,9 +6,9 @@ import { geoJsonSource, NO_OVERLAY } from '@storm/map-style/overlay';
 import type { Expression, Overlay, OverlayLayer, Source } from '@storm/map-style/overlay';
 import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
-import { useLayerShown } from '@/features/map/layers.ts';
-import { selectOnMap } from '@/features/map/selection.ts';
-import { useShowsPresent } from '@/features/nowcast/shows-present.ts';
+import { useLayerShown } from '@/features/map-state/layers.ts';
+import { selectOnMap } from '@/features/map-state/selection.ts';
+import { useShowsPresent } from '@/features/radar/shows-present.ts';
 import { useLightning } from './lightning.ts';
 
 /** The same in both schemes, since they lie on the radar's colours and not on the land. */

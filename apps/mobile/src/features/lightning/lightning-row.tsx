@@ -5,7 +5,7 @@ import { lightningStrings } from '@storm/strings/lightning';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { showOnMap } from '@/features/map/selection.ts';
+import { showOnMap } from '@/features/map-state/selection.ts';
 import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';

@@ -35,7 +35,7 @@ export function receivePushes(channel: PushChannel): Unsubscribe {
     void queryClient.invalidateQueries({ queryKey: ['server'] }, { cancelRefetch: false });
     // The system has shown a real push already.
     if (channel === deviceChannel) return;
-    tray.show(message).catch(() => {});
+    tray.show(message, language.get()).catch(() => {});
     // Of several that come together, the first is the most urgent.
     if (deviceNow() - toastedAt < 100) return;
     toastedAt = deviceNow();

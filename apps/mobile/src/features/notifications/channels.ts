@@ -5,13 +5,13 @@ import { atom } from 'jotai';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { knownServer, now } from '@/data/clock.ts';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { savedValue } from '@/data/saved-value.ts';
-import { savedPlaces } from '@/features/places/saved-places.ts';
 import type { PushChannel } from '@/platform/push/channel.ts';
 import { deviceChannel } from '@/platform/push/device';
-import { LOCAL_TOKEN, localChannel } from '@/platform/push/local.ts';
-import { mailboxChannel } from '@/platform/push/mailbox.ts';
 import { registrationOf } from './choices.ts';
+import { LOCAL_TOKEN, localChannel } from './local-channel.ts';
+import { mailboxChannel } from './mailbox-channel.ts';
 
 /** What the server last confirmed. */
 export const registered = savedValue({

@@ -8,8 +8,8 @@ import { Severity } from '@storm/core/severity';
 import { getCalendars } from 'expo-localization';
 import { z } from 'zod';
 import { language } from '@/data/preferences.ts';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { savedValue } from '@/data/saved-value.ts';
-import { savedPlaces } from '@/features/places/saved-places.ts';
 
 const PlaceChoices = z.object({ sourcesOff: z.array(PushSource), minSeverity: Severity.optional() });
 export type PlaceChoices = z.infer<typeof PlaceChoices>;

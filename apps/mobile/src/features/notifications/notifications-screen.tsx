@@ -5,7 +5,7 @@ import { notificationStrings } from '@storm/strings/notifications';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { usePlaces } from '@/features/places/saved-places.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';

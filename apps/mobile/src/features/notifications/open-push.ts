@@ -1,8 +1,8 @@
 import { PUSH_KINDS, type Screen } from '@storm/core/push/kinds';
 import type { PushData } from '@storm/core/push/message';
 import { router, type Href } from 'expo-router';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { activatePlace } from '@/features/places/change-places.ts';
-import { savedPlaces } from '@/features/places/saved-places.ts';
 
 // An alert is opened by its event, because its id changes with every update.
 const DESTINATIONS: Record<Screen, (data: PushData) => Href> = {

@@ -3,7 +3,7 @@ import { choiceStrings } from '@storm/strings/notification-choices';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { usePlaces } from '@/features/places/saved-places.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { Section } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { ToggleRow } from '@/ui/toggle-row.tsx';

@@ -6,11 +6,11 @@ import { atom, getDefaultStore } from 'jotai';
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { z } from 'zod';
-import { callServer } from '@/data/api.ts';
+import { callServer, SERVER_URL } from '@/data/api.ts';
 import { knownServer, now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { areSavedValuesLoaded } from '@/data/saved-value.ts';
-import { savedPlaces } from '@/features/places/saved-places.ts';
 import type { Permission, PushChannel } from '@/platform/push/channel.ts';
 import { deviceChannel, tray } from '@/platform/push/device';
 import { channelAtom, registered } from './channels.ts';
@@ -40,7 +40,7 @@ async function tokenOf(channel: PushChannel): Promise<string> {
   const token = await new Promise<string>((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('The push service gave no token')), TOKEN_PATIENCE_MS);
     void channel
-      .register(config)
+      .register(config, language.get())
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });
@@ -74,7 +74,7 @@ async function tellServer(channel: PushChannel, pushToken: string, force: boolea
   // A server of release 0.1.0 ignores that field.
   if (previousToken) await removeFromServer(previousToken);
   await registered.set({ pushToken, locationIds: body.locations.map(({ id }) => id), prefsHash, ...reply });
-  await channel.keepRecord?.(body);
+  await channel.keepRecord?.({ url: `${SERVER_URL}/devices`, record: body });
 }
 
 /** The server has no reason to hold the places of a device that will show no push. */
@@ -128,7 +128,7 @@ export function syncRegistration({ force = false } = {}): Promise<boolean> {
 
 /** Resolves to whether they are allowed. Registering goes on behind it. */
 export async function askForNotifications(): Promise<boolean> {
-  store.set(permissionAtom, await tray.ask().catch(() => 'unsupported' as const));
+  store.set(permissionAtom, await tray.ask(language.get()).catch(() => 'unsupported' as const));
   return store.get(permissionAtom) === 'granted';
 }
 

@@ -7,9 +7,9 @@ import { HouseholdForm } from '@/features/household/household-form.tsx';
 import { startAdding } from '@/features/places/adding.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
+import { Step } from '@/ui/step.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { Step } from './step.tsx';
 
 export function HomeStep({
   onNoAddress,

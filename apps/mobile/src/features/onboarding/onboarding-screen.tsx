@@ -10,22 +10,22 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onboarded } from '@/data/preferences.ts';
+import { useActivePlace } from '@/data/saved-places.ts';
 import { changeHousehold } from '@/features/household/households.ts';
 import { FollowMeStep } from '@/features/notifications/follow-me.tsx';
 import { askForNotifications } from '@/features/notifications/registration.ts';
 import { addGpsPlace } from '@/features/places/gps-place.ts';
-import { useActivePlace } from '@/features/places/saved-places.ts';
 import { LanguageChoice } from '@/features/settings/language-choice.tsx';
 import { canFollow } from '@/platform/push/background';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
+import { Step } from '@/ui/step.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useRoom } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import logo from '../../../assets/logo.png';
 import { CityStep } from './city-step.tsx';
 import { HomeStep, HouseholdStep } from './home-step.tsx';
-import { Step } from './step.tsx';
 
 function Welcome(): ReactNode {
   return (

@@ -8,6 +8,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { callServer } from '@/data/api.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { goBack } from '@/ui/header.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
@@ -17,7 +18,6 @@ import { activateAddedAtom, pinStartAtom } from './adding.ts';
 import { AttemptRow } from './attempt-row.tsx';
 import { addPlace, type Problem } from './change-places.ts';
 import { addGpsPlace } from './gps-place.ts';
-import { usePlaces } from './saved-places.ts';
 import { SearchField } from './search-field.tsx';
 import { TownResults } from './town-results.tsx';
 

@@ -6,9 +6,9 @@ import { shellStrings } from '@storm/strings/shell';
 import { randomUUID } from 'expo-crypto';
 import { now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { showToast } from '@/ui/toast.tsx';
 import { checkFollowing, follow } from './following.ts';
-import { savedPlaces } from './saved-places.ts';
 
 export type NewPlace = Omit<SavedLocation, 'id' | 'isCurrentGps' | 'isActive' | 'createdAt' | 'locatedAt'>;
 

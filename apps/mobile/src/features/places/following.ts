@@ -1,3 +1,4 @@
+import { language } from '@/data/preferences.ts';
 import { queryClient } from '@/data/query-client.ts';
 import { isFollowing, startFollowing, stopFollowing } from '@/platform/push/background';
 
@@ -8,6 +9,6 @@ export const checkFollowing = (): Promise<boolean> => queryClient.fetchQuery(FOL
 
 /** Turns background tracking on or off. Resolves to whether it is now on. */
 export async function follow(wanted: boolean): Promise<boolean> {
-  await (wanted ? startFollowing() : stopFollowing()).catch(() => {});
+  await (wanted ? startFollowing(language.get()) : stopFollowing()).catch(() => {});
   return checkFollowing();
 }

@@ -5,10 +5,10 @@ import { placeStrings } from '@storm/strings/places';
 import { AppState } from 'react-native';
 import { now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { locate, mayLocate } from '@/platform/location';
 import { addPlace, type NewPlace, type Problem } from './change-places.ts';
 import { noteGpsAttempt } from './gps-state.ts';
-import { savedPlaces } from './saved-places.ts';
 import { loadGazetteer } from './use-gazetteer.ts';
 
 const FOLLOW_EVERY_MS = 2 * MINUTE;

@@ -1,9 +1,9 @@
 import * as Location from 'expo-location';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { FRESH, openApp } from '../../../test/app.tsx';
 import { ORLANDO, TAMPA } from '../../../test/places.mjs';
 import { moveGpsPlace } from './gps-place.ts';
-import { savedPlaces } from './saved-places.ts';
 
 jest.mock('expo-location', () => ({
   Accuracy: {},

@@ -1,6 +1,6 @@
 import { DAY, SECOND } from '@storm/core/time';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { savedPlaces } from '@/features/places/saved-places.ts';
+import { savedPlaces } from '@/data/saved-places.ts';
 import { alertOf, evacOf, statusOf } from '../../../test/alerts.mjs';
 import { NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';

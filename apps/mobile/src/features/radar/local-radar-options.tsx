@@ -3,7 +3,7 @@ import { RADAR_SITES, siteById } from '@storm/core/radar/sites';
 import { radarStrings } from '@storm/strings/radar';
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useLayerShown } from '@/features/map/layers.ts';
+import { useLayerShown } from '@/features/map-state/layers.ts';
 import { NamedChoice } from '@/ui/choice.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';

@@ -6,9 +6,9 @@ import { MINUTE, SECOND } from '@storm/core/time';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { lowData } from '@/data/preferences.ts';
+import { activePlaceAtom } from '@/data/saved-places.ts';
 import { keepServerData, useServerData, type ServerData } from '@/data/server-data.ts';
-import { useLayerShown } from '@/features/map/layers.ts';
-import { activePlaceAtom } from '@/features/places/saved-places.ts';
+import { useLayerShown } from '@/features/map-state/layers.ts';
 import { mayLoadRadarAtom, productAtom, radarPalette, siteAtom } from './choices.ts';
 
 export const RADAR_REFRESH_MS = 2 * MINUTE;

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
 import { lowData } from '@/data/preferences.ts';
 import type { ServerData } from '@/data/server-data.ts';
-import { useLayerShown } from '@/features/map/layers.ts';
+import { useLayerShown } from '@/features/map-state/layers.ts';
 import { mayLoadRadarAtom, productAtom } from './choices.ts';
 import { useHourlyFrames, useRadarFrames, useSketch } from './radar-data.ts';
 

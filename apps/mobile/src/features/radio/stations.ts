@@ -3,10 +3,10 @@ import type { SavedLocation } from '@storm/core/places/place';
 import { HOUR } from '@storm/core/time';
 import { atom, useAtomValue } from 'jotai';
 import { z } from 'zod';
+import { useActivePlace, usePlaces } from '@/data/saved-places.ts';
 import { savedValue } from '@/data/saved-value.ts';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
 import { useIsGpsLost } from '@/features/places/gps-state.ts';
-import { useActivePlace, usePlaces } from '@/features/places/saved-places.ts';
 import { playerAtom, playStation, stopRadio } from './player.ts';
 
 export const STATIONS = { path: '/stations', schema: StationsReply, refreshMs: HOUR };

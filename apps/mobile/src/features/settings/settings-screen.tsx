@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
 import { NotificationsSection } from '@/features/notifications/notifications-section.tsx';
 import { UnsentStrip } from '@/features/notifications/unsent-strip.tsx';
-import { PlacesSection } from '@/features/places/places-section.tsx';
 import { PaletteRow } from '@/features/radar/palette-row.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
@@ -14,6 +13,7 @@ import { ToggleRow } from '@/ui/toggle-row.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { DisplayChoices } from './display-choices.tsx';
 import { LanguageChoice } from './language-choice.tsx';
+import { PlacesSection } from './places-section.tsx';
 
 export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);

@@ -1,7 +1,7 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { atom, useSetAtom } from 'jotai';
 import { useEffect, type ReactNode } from 'react';
-import { usePlaces } from '@/features/places/saved-places.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { useSituation, type KnownSituation } from './use-situation.ts';
 
 export type Situations = Record<string, KnownSituation | undefined>;

@@ -8,7 +8,7 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { lowData } from '@/data/preferences.ts';
 import { useStatus } from '@/features/alerts/status.ts';
-import { useEvacuation } from '@/features/evacuation/use-evacuation.ts';
+import { useEvacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { useHousehold } from '@/features/household/households.ts';
 
 export interface KnownSituation extends Situation {

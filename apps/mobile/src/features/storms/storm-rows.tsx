@@ -6,8 +6,8 @@ import { impactAnswer, stormMovement, stormStrength, stormTitle } from '@storm/s
 import { stormStrings } from '@storm/strings/storms';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { usePlaces } from '@/data/saved-places.ts';
 import type { ServerData } from '@/data/server-data.ts';
-import { usePlaces } from '@/features/places/saved-places.ts';
 import { Row } from '@/ui/row.tsx';
 import { Tag } from '@/ui/sign.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';

@@ -1,6 +1,6 @@
 import { NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
 import { useMemo } from 'react';
-import { useLayerShown } from '@/features/map/layers.ts';
+import { useLayerShown } from '@/features/map-state/layers.ts';
 import { useOverlayOf } from './storm-overlay.ts';
 import { openStorm, useStorms } from './storms.ts';
 

@@ -1,10 +1,10 @@
+import type { Language } from '@storm/core/language';
 import type { Fix } from '@storm/core/places/place';
 import { MINUTE } from '@storm/core/time';
 import { followMeStrings } from '@storm/strings/follow-me';
 import * as BackgroundTask from 'expo-background-task';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { language } from '@/data/preferences.ts';
 import { fixOf } from '@/platform/location';
 
 const [REFRESH_TASK, FOLLOW_TASK] = ['refresh-alerts', 'follow-me'];
@@ -45,10 +45,10 @@ export async function isFollowing(): Promise<boolean> {
 }
 
 /** Asks for permission if need be, and does nothing if it is refused. */
-export async function startFollowing(): Promise<void> {
+export async function startFollowing(language: Language): Promise<void> {
   if (!(await Location.requestForegroundPermissionsAsync()).granted) return;
   if (!(await Location.requestBackgroundPermissionsAsync()).granted) return;
-  const { title, running } = followMeStrings[language.get()];
+  const { title, running } = followMeStrings[language];
   await Location.startLocationUpdatesAsync(FOLLOW_TASK, {
     accuracy: Location.Accuracy.Balanced,
     distanceInterval: 1000,

@@ -1,10 +1,10 @@
+import type { Language } from '@storm/core/language';
 import { SOUND_OF_TONE, soundsAsWarning, Tone } from '@storm/core/push/kinds';
 import { PushData, PushMessage } from '@storm/core/push/message';
 import { notificationStrings } from '@storm/strings/notifications';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { language } from '@/data/preferences.ts';
 import type { Permission, PushChannel, Tray } from './channel.ts';
 
 const { AndroidImportance, AndroidNotificationVisibility } = Notifications;
@@ -18,11 +18,11 @@ const IMPORTANCE: Record<Tone, Notifications.AndroidImportance> = {
 const WARNING_VIBRATION_MS = [0, 900, 300, 400, 300, 400];
 
 /** Android shows nothing on a channel that the app has not made, and asks for permission only once there is one. */
-async function createChannels(): Promise<void> {
+async function createChannels(language: Language): Promise<void> {
   if (Platform.OS !== 'android') return;
   for (const tone of Tone.options) {
     await Notifications.setNotificationChannelAsync(tone, {
-      name: notificationStrings[language.get()].tones[tone],
+      name: notificationStrings[language].tones[tone],
       importance: IMPORTANCE[tone],
       lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
       // Leaving the sound out gives the phone's own.
@@ -63,8 +63,8 @@ export const tray: Tray = {
     const channels = await Notifications.getNotificationChannelsAsync();
     return channels.some(({ id, importance }) => loud.includes(id) && importance < AndroidImportance.DEFAULT);
   },
-  async ask() {
-    await createChannels();
+  async ask(language) {
+    await createChannels(language);
     const allowCriticalAlerts = Boolean(Constants.expoConfig?.extra?.criticalAlerts);
     return permissionOf(
       await Notifications.requestPermissionsAsync({
@@ -73,9 +73,9 @@ export const tray: Tray = {
     );
   },
   openSettings: () => Linking.openSettings(),
-  async show(content) {
+  async show(content, language) {
     const trigger = Platform.OS === 'android' ? { channelId: 'watch' satisfies Tone } : null;
-    await createChannels();
+    await createChannels(language);
     await Notifications.scheduleNotificationAsync({ identifier: content.data.eventKey, content, trigger });
   },
   onTap(handler) {
@@ -101,8 +101,8 @@ export const tray: Tray = {
 };
 
 export const deviceChannel: PushChannel = {
-  async register(config) {
-    await createChannels();
+  async register(config, language) {
+    await createChannels(language);
     // Expo's service takes 600 pushes a second, so it is only for a server that has nothing faster.
     const native = Platform.OS === 'ios' ? 'apns' : 'fcm';
     if (!(await config()).providers.includes(native))

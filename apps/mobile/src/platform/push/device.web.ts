@@ -1,7 +1,6 @@
 // public/push-worker.js receives the pushes, also while no page is open, and passes them on to any that is.
 import { PushData, PushMessage } from '@storm/core/push/message';
 import { z } from 'zod';
-import { SERVER_URL } from '@/data/api.ts';
 import { activeWorker } from '@/platform/service-worker.web.ts';
 import type { Permission, PushChannel, Tray, Unsubscribe } from './channel.ts';
 
@@ -60,11 +59,11 @@ export const deviceChannel: PushChannel = {
   },
   onMessage: (handler) => hear('push-received', PushMessage, handler),
   onNewToken: (handler) => hear('push-token-changed', z.literal(true), handler),
-  async keepRecord(record) {
+  async keepRecord(copy) {
     // Without the copy, a new subscription is still registered when the app next opens.
     try {
-      const copy = new Response(JSON.stringify({ url: `${SERVER_URL}/devices`, record }));
-      await (record ? (await caches.open('push')).put('/app/push-record', copy) : caches.delete('push'));
+      if (copy) await (await caches.open('push')).put('/app/push-record', new Response(JSON.stringify(copy)));
+      else await caches.delete('push');
     } catch {}
   },
 };

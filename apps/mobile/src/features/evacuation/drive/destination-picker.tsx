@@ -2,7 +2,7 @@ import { isGeneralArea, type SavedLocation } from '@storm/core/places/place';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { useState, type ReactNode } from 'react';
-import { usePlaces } from '@/features/places/saved-places.ts';
+import { usePlaces } from '@/data/saved-places.ts';
 import { SearchField } from '@/features/places/search-field.tsx';
 import { useGazetteer } from '@/features/places/use-gazetteer.ts';
 import { Block } from '@/ui/layout.tsx';

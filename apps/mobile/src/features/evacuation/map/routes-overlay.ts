@@ -3,7 +3,7 @@ import type { ClosuresReply } from '@storm/core/evac/map-data';
 import { stretchesIn, type EvacPack } from '@storm/core/evac/pack';
 import type { Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
-import { selectOnMap } from '@/features/map/selection.ts';
+import { selectOnMap } from '@/features/map-state/selection.ts';
 import { closureMarks } from './closure-marks.ts';
 import { byZoom, inksFor, labelPaint } from './look.ts';
 import { tileSource } from './map-data.ts';

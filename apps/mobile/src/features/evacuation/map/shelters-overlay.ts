@@ -2,7 +2,7 @@ import type { Shelter } from '@storm/core/evac/features';
 import { shelterState } from '@storm/core/evac/shelters';
 import type { Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
-import { selectOnMap } from '@/features/map/selection.ts';
+import { selectOnMap } from '@/features/map-state/selection.ts';
 import { byZoom, inksFor, labelPaint } from './look.ts';
 
 const ID = 'evac-shelters';

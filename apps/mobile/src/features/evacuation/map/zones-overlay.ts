@@ -2,7 +2,7 @@ import { zonesIn, type EvacPack } from '@storm/core/evac/pack';
 import { zoneRank } from '@storm/core/evac/zones';
 import type { Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
-import { selectOnMap } from '@/features/map/selection.ts';
+import { selectOnMap } from '@/features/map-state/selection.ts';
 import { labelPaint, ZONE_COLORS } from './look.ts';
 import { tileSource } from './map-data.ts';
 

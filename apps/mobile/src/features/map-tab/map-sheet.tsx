@@ -1,0 +1,95 @@
+import { SPACE } from '@storm/design/tokens';
+import { mapStrings } from '@storm/strings/map';
+import { shellStrings } from '@storm/strings/shell';
+import { useFocusEffect } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { selectOnMap, type OpenSheet } from '@/features/map-state/selection.ts';
+import { onDismissal } from '@/platform/map/dismissal';
+import { BottomSheet } from '@/ui/bottom-sheet';
+import { IconButton } from '@/ui/button.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useColors } from '@/ui/theme.ts';
+import { useStrings } from '@/ui/wording.ts';
+import { useMapRoom } from './map-room.ts';
+import { Plate } from './plate.tsx';
+import { SheetContent } from './sheet-content.tsx';
+
+const close = (): void => selectOnMap(null);
+
+/** Takes a keyboard or a screen reader to the sheet, so that it is not left on the map behind. */
+function moveFocusTo(view: View | null): void {
+  if (Platform.OS === 'web') view?.focus();
+  else if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}
+
+/** Over the lower half of a phone's map, or a panel beside a wide one. The map stays usable behind it. */
+export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): ReactNode {
+  const t = useStrings(mapStrings);
+  const shell = useStrings(shellStrings);
+  const { rule, outline } = useColors();
+  const { beside, tight, scant } = useMapRoom();
+  const [raised, setRaised] = useState(
+    scant || (tight && (sheet.kind === 'layers' || sheet.kind === 'places')),
+  );
+  const title = useRef<View>(null);
+  useFocusEffect(
+    useCallback(() => {
+      const stop = onDismissal(close);
+      moveFocusTo(title.current);
+      return stop;
+    }, []),
+  );
+
+  const header = (
+    <View style={[styles.header, { borderColor: rule }]}>
+      {!beside && <View style={[styles.grip, { backgroundColor: outline }]} />}
+      <View ref={title} accessible tabIndex={-1} style={styles.title}>
+        <Text variant="heading" level={2} maxFontSizeMultiplier={1.3}>
+          {t.sheets[sheet.kind]}
+        </Text>
+      </View>
+      {!beside && (
+        <IconButton
+          label={raised ? t.shrink : t.enlarge}
+          icon={raised ? ChevronDown : ChevronUp}
+          onPress={() => setRaised(!raised)}
+        />
+      )}
+      <IconButton label={shell.close} icon={X} onPress={close} />
+    </View>
+  );
+  const content = <SheetContent sheet={sheet} />;
+
+  return (
+    <View role="dialog" aria-label={t.sheets[sheet.kind]} style={beside ? styles.beside : styles.over}>
+      {beside ? (
+        <Plate style={styles.beside}>
+          {header}
+          <ScrollView tabIndex={0}>{content}</ScrollView>
+        </Plate>
+      ) : (
+        <BottomSheet room={room} raised={raised} onRaisedChange={setRaised} onClose={close} header={header}>
+          {content}
+        </BottomSheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  over: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  beside: { flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.xs,
+    borderBottomWidth: 1,
+  },
+  grip: { position: 'absolute', top: 6, left: '50%', width: 36, height: 4, marginLeft: -18, borderRadius: 1 },
+  title: { flex: 1, paddingVertical: SPACE.s, outlineStyle: 'solid', outlineWidth: 0 },
+});

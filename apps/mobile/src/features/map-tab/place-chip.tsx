@@ -1,0 +1,71 @@
+import type { SavedLocation } from '@storm/core/places/place';
+import { SPACE, TOUCH } from '@storm/design/tokens';
+import { mapStrings } from '@storm/strings/map';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useConditions } from '@/features/conditions/conditions.ts';
+import { selectOnMap } from '@/features/map-state/selection.ts';
+import { Icon } from '@/ui/icon.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useRoom } from '@/ui/theme.ts';
+import { Touchable } from '@/ui/touchable.tsx';
+import { useStrings } from '@/ui/wording.ts';
+import { Plate } from './plate.tsx';
+
+const rounded = (value: number | null | undefined): number | undefined =>
+  value == null ? undefined : Math.round(value);
+
+/** The active place with its temperature and wind. It opens the list of places. */
+export function PlaceChip({ place }: { place: SavedLocation }): ReactNode {
+  const t = useStrings(mapStrings);
+  const { cramped } = useRoom();
+  const conditions = useConditions(place);
+  const [degrees, windMph, gustMph] = [
+    conditions?.temperatureF,
+    conditions?.windMph,
+    conditions?.gustMph,
+  ].map(rounded);
+  const temperature = degrees === undefined ? undefined : `${degrees}°F`;
+  const wind = windMph === undefined ? t.noWind : t.wind(windMph, cramped ? undefined : gustMph);
+  return (
+    <Plate style={styles.plate}>
+      <Touchable aria-haspopup="dialog" onPress={() => selectOnMap({ kind: 'places' })} style={styles.chip}>
+        <View style={styles.words}>
+          <View style={styles.name}>
+            {place.isCurrentGps && <Icon glyph={Navigation} size={13} ink="link" filled />}
+            <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.shrinking}>
+              {place.name}
+            </Text>
+            <Icon glyph={ChevronDown} size={16} ink="quietInk" />
+          </View>
+          <Text variant="small" ink="quietInk" maxFontSizeMultiplier={1.2}>
+            {cramped && temperature ? `${temperature}, ${wind}` : wind}
+          </Text>
+        </View>
+        {!cramped && temperature && (
+          <Text variant="title" maxFontSizeMultiplier={1.2}>
+            {temperature}
+          </Text>
+        )}
+      </Touchable>
+    </Plate>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { flex: 1 },
+  // With the plate's edge, it is as high as the buttons beside it.
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: TOUCH - 2,
+    paddingHorizontal: SPACE.m - 2,
+    paddingVertical: 2,
+  },
+  words: { flex: 1 },
+  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  shrinking: { flexShrink: 1 },
+});

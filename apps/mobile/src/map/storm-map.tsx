@@ -1,0 +1,64 @@
+import { loadBundledBase } from '@storm/map-style/bundled-base';
+import type { Size } from '@storm/map-style/camera';
+import { PALETTES } from '@storm/map-style/palette';
+import { mapStrings } from '@storm/strings/map';
+import { shellStrings } from '@storm/strings/shell';
+import MapIcon from 'lucide-react-native/icons/map';
+import { Component, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Button } from '@/ui/button.tsx';
+import { Loading, Message } from '@/ui/message.tsx';
+import { useScheme } from '@/ui/theme.ts';
+import { useStrings } from '@/ui/wording.ts';
+import type { MapProps } from './loaded-map.tsx';
+
+export interface StormMapProps extends MapProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+async function loadMap() {
+  const [{ LoadedMap }, base] = await Promise.all([import('./loaded-map.tsx'), loadBundledBase()]);
+  return { LoadedMap, base };
+}
+
+/** A browser with no WebGL throws as the map is made. The warnings around it must stay. */
+class Catching extends Component<{ onError: () => void; children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+  static getDerivedStateFromError = (): { failed: boolean } => ({ failed: true });
+  override componentDidCatch = this.props.onError;
+  override render = (): ReactNode => (this.state.failed ? null : this.props.children);
+}
+
+/** The base map and the user's places, with `overlays` between them. Its code loads once its screen is showing. */
+export function StormMap({ style, ...props }: StormMapProps): ReactNode {
+  const t = useStrings(mapStrings);
+  const { tryAgain } = useStrings(shellStrings);
+  const [size, setSize] = useState<Size>();
+  const [code, setCode] = useState<Awaited<ReturnType<typeof loadMap>> | 'failed'>();
+  useEffect(() => {
+    if (size && !code) loadMap().then(setCode, () => setCode('failed'));
+  }, [size, code]);
+
+  return (
+    <View
+      testID="map-frame"
+      style={[styles.frame, { backgroundColor: PALETTES[useScheme()].water }, style]}
+      // A hidden tab measures as nothing.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      {code === 'failed' ? (
+        <Message icon={MapIcon} title={t.couldNotDraw} detail={t.alertsStillWork}>
+          <Button label={tryAgain} onPress={() => setCode(undefined)} />
+        </Message>
+      ) : code && size ? (
+        <Catching onError={() => setCode('failed')}>
+          <code.LoadedMap {...props} base={code.base} size={size} />
+        </Catching>
+      ) : (
+        <Loading />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { justifyContent: 'center', overflow: 'hidden' } });

@@ -1,0 +1,37 @@
+import { SPACE } from '@storm/design/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './icon.tsx';
+import { Block } from './layout.tsx';
+import { Sign } from './sign.tsx';
+import { Text } from './text.tsx';
+
+export interface StepProps {
+  icon: Glyph;
+  title: string;
+  reason: string;
+  /** 1 where nothing stands above it. */
+  level?: 1 | 2;
+  /** The answers. */
+  children: ReactNode;
+}
+
+/** One question of onboarding, with the reason for asking it. */
+export function Step({ icon, title, reason, level = 2, children }: StepProps): ReactNode {
+  return (
+    <Block>
+      <View aria-live="polite">
+        <Sign tone="service" style={styles.sign}>
+          <Icon glyph={icon} size={36} />
+          <Text variant="display" level={level}>
+            {title}
+          </Text>
+          <Text>{reason}</Text>
+        </Sign>
+      </View>
+      {children}
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({ sign: { marginBottom: SPACE.s } });
