@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
@@ -41,15 +41,15 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
   /** Every read sees the change from the first line on. The pauses let requests in between the steps. */
   async function announce(): Promise<void> {
     isOutdated = true;
-    await breathe();
+    await yieldToEventLoop();
     current();
-    await breathe();
+    await yieldToEventLoop();
     await Promise.all(listeners.map((listener) => listener()));
   }
 
   async function takeNewMessages(): Promise<void> {
     // Nothing waits for outlines: when they come, they are announced in their turn.
-    await Promise.all([announce(), breathe().then(() => zones.need(current().zonesNeeded))]);
+    await Promise.all([announce(), yieldToEventLoop().then(() => zones.need(current().zonesNeeded))]);
   }
 
   function findAt(now: Snapshot, point: LatLon): Finding {

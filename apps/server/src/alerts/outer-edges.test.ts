@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { box } from '../../test/alerts.ts';
 import { outerEdges } from './outer-edges.ts';
@@ -32,7 +32,7 @@ test('tracing many small zones lets requests in, but not after each zone', async
   onTestFinished(() => clock.mockRestore());
   const tracing = outerEdges(Array.from({ length: 150 }, (_, at) => box(at, 0, at + 1, 1)));
   let turns = 0;
-  while (!(await Promise.race([tracing, nextTurn()]))) turns++;
+  while (!(await Promise.race([tracing, yieldToEventLoop()]))) turns++;
   expect(turns).toBeGreaterThan(5);
   expect(turns).toBeLessThan(20);
 });

@@ -7,7 +7,7 @@ import {
   type Line,
   type Position,
 } from '@storm/core/geo/geometry';
-import { Stretch } from '../runtime/time-slice.ts';
+import { TimeSlice } from '../runtime/time-slice.ts';
 import { BoxIndex } from '../zones/box-index.ts';
 
 /** Neighbouring outlines are simplified apart, which leaves gaps and overlaps narrower than this. */
@@ -42,11 +42,11 @@ function withoutSeams(ring: Position[], covers: Covers): Position[][] {
 }
 
 /** Each area's share of the line around all of them. Drawn zone by zone, a hurricane warning is a net. */
-export async function outerEdges(areas: Area[], stretch = new Stretch()): Promise<Line[]> {
+export async function outerEdges(areas: Area[], slice = new TimeSlice()): Promise<Line[]> {
   const covers = unionOf(areas);
   const edges: Line[] = [];
   for (const area of areas) {
-    if (stretch.isOver) await stretch.breathe();
+    if (slice.isOver) await slice.yield();
     const coordinates = polygonsOf(area).flatMap((rings) =>
       rings.flatMap((ring) => withoutSeams(ring, covers)),
     );

@@ -1,7 +1,7 @@
 import { AlertShape, NEAR_FLORIDA, type ShapeScope } from '@storm/core/alerts/status';
 import { overlaps, polygonsOf } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
-import { Stretch } from '../runtime/time-slice.ts';
+import { TimeSlice } from '../runtime/time-slice.ts';
 import type { ActiveAlert } from './alerts.ts';
 import { outerEdges } from './outer-edges.ts';
 
@@ -14,9 +14,9 @@ function isDrawn({ alert }: ActiveAlert): boolean {
 }
 
 /** Each message's `AlertShape` as JSON. */
-async function trace(event: ActiveAlert[], stretch: Stretch): Promise<string[]> {
+async function trace(event: ActiveAlert[], slice: TimeSlice): Promise<string[]> {
   const areas = event.map(({ alert }) => alert.geometry!);
-  const edges = areas.flatMap(polygonsOf).length > 1 ? await outerEdges(areas, stretch) : [];
+  const edges = areas.flatMap(polygonsOf).length > 1 ? await outerEdges(areas, slice) : [];
   return event.map(({ alert }, index) =>
     JSON.stringify({
       ...Object.fromEntries(FIELDS.map((field) => [field, alert[field]])),
@@ -28,11 +28,11 @@ async function trace(event: ActiveAlert[], stretch: Stretch): Promise<string[]> 
 /** An event is traced again only when one of its messages has changed. Found by its first message. */
 const traced = new WeakMap<ActiveAlert, { event: ActiveAlert[]; shapes: Promise<string[]> }>();
 
-function shapesOf(event: ActiveAlert[], stretch: Stretch): Promise<string[]> {
+function shapesOf(event: ActiveAlert[], slice: TimeSlice): Promise<string[]> {
   const known = traced.get(event[0]!);
   if (known?.event.length === event.length && known.event.every((part, at) => part === event[at]))
     return known.shapes;
-  const shapes = trace(event, stretch);
+  const shapes = trace(event, slice);
   traced.set(event[0]!, { event, shapes });
   return shapes;
 }
@@ -40,10 +40,10 @@ function shapesOf(event: ActiveAlert[], stretch: Stretch): Promise<string[]> {
 /** The body of a `ShapesReply`. */
 export async function shapesJson(active: readonly ActiveAlert[], scope: ShapeScope): Promise<string> {
   const shapes: string[] = [];
-  const stretch = new Stretch();
+  const slice = new TimeSlice();
   for (const event of groupBy(active.filter(isDrawn), ({ alert }) => alert.eventKey).values()) {
     const isWanted = scope === 'nation' || event.some(({ bounds }) => overlaps(bounds, NEAR_FLORIDA));
-    if (isWanted) shapes.push(...(await shapesOf(event, stretch)));
+    if (isWanted) shapes.push(...(await shapesOf(event, slice)));
   }
   return `{"shapes":[${shapes.join()}]}`;
 }

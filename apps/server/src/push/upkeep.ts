@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { PUSH_KINDS, PushKind } from '@storm/core/push/kinds';
 import { ProviderName } from '@storm/core/push/registration';
 import { DAY, HOUR } from '@storm/core/time';
@@ -20,7 +20,7 @@ export async function clearOld({ db, devices, clock, jobs }: Machinery): Promise
     .where('provider', 'in', ProviderName.options)
     .where('seen_at', '<', now - SILENT_DEVICE_MS)
     .limit(100);
-  for (let rows; (rows = await silent.execute()).length; await breathe()) {
+  for (let rows; (rows = await silent.execute()).length; await yieldToEventLoop()) {
     if (jobs.signal.aborted) return;
     await devices.remove(
       rows.map(({ id }) => id),

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 const LONGEST_MS = 15;
 
@@ -6,15 +6,15 @@ const LONGEST_MS = 15;
  * Lets requests in during a long loop. On a busy server each pause waits for a whole turn of requests, so a loop
  * that paused after every small item would take seconds.
  */
-export class Stretch {
+export class TimeSlice {
   #endsAt = 0;
 
   get isOver(): boolean {
     return performance.now() > this.#endsAt;
   }
 
-  async breathe(): Promise<void> {
-    await nextTurn();
+  async yield(): Promise<void> {
+    await yieldToEventLoop();
     this.#endsAt = performance.now() + LONGEST_MS;
   }
 }

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import pLimit from 'p-limit';
@@ -51,7 +51,7 @@ export async function openZones(context: Context): Promise<Zones> {
       for (const row of await db.selectFrom('zone_outlines').selectAll().where('key', 'in', keys).execute()) {
         next.set(row.key, { fetchedAt: row.fetched_at, outline: JSON.parse(row.outline ?? 'null') });
       }
-      await breathe();
+      await yieldToEventLoop();
     }
     const changed = unread.length > 0 || next.size !== held.size;
     held = next;

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Mode } from '@storm/core/server-info';
 import { HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { NWS_API } from '../../formats/nws/api.ts';
@@ -54,7 +54,7 @@ export function nwsAlertSource({ read, ipaws, lastReadAt, mode }: Needs): Source
       const others = [...local, ...carried];
       const entries = record([...before, ...cancelled], messages, { now, isWholeList: true, others, unread });
       // Taking the list in and storing it are each brief, but too long a stall together.
-      await breathe();
+      await yieldToEventLoop();
       const value = { entries, unread, ...timeOfList(list, previous, readAt, now) };
       if (!entries.some((entry) => wentMissing(entry, now))) return value;
 

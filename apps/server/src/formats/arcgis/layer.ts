@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
 import { convertEach, type Poll } from '../../runtime/polling/source.ts';
@@ -96,7 +96,7 @@ export class ArcgisLayer {
           (reason) => reasons.push(reason),
         ),
       );
-      await nextTurn();
+      await yieldToEventLoop();
     }
     if (rows.length > 1 && reasons.length === rows.length) throw new Error(`no row is usable: ${reasons[0]}`);
     reasons.forEach((reason) => reject(reason));

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
@@ -124,7 +124,7 @@ export class Announcer {
       if (this.#machinery.jobs.signal.aborted) return;
       // One event's fault must not hold back the less urgent ones.
       await this.#announceEvent(eventKey, groups).catch((error: unknown) => failures.push(error));
-      await breathe();
+      await yieldToEventLoop();
     }
     if (failures.length) throw failures[0];
   }

@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { PushKind } from '@storm/core/push/kinds';
 import { SECOND } from '@storm/core/time';
 import type { Updateable } from 'kysely';
@@ -162,7 +162,7 @@ export class Matcher {
       if (id !== undefined) yield candidateAt(id, (await devices.places([id])).get(id)?.[0]);
     } else {
       for await (const told of ledger.recipients(notice.to.recipientsOf, RECIPIENTS_PER_CHUNK)) {
-        await breathe();
+        await yieldToEventLoop();
         yield [...(await devices.places([...told.keys()]))].flatMap(([id, places]) => {
           const known = places.filter(({ slot }) => knewOfSlot(told.get(id)!, slot));
           return candidateAt(id, choose(notice, known.length ? known : places));

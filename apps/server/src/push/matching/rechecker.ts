@@ -1,4 +1,4 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
 import { resumeAfterOutage } from '../sending/resume.ts';
@@ -28,7 +28,7 @@ export class Rechecker {
   async run(): Promise<boolean> {
     const { db, jobs } = this.#machinery;
     let foundAny = false;
-    for (; !jobs.signal.aborted; await breathe()) {
+    for (; !jobs.signal.aborted; await yieldToEventLoop()) {
       const due = await this.#due();
       if (!due.length) {
         if (await resumeAfterOutage(this.#machinery)) continue;

@@ -1,7 +1,7 @@
 import type { Bounds } from '@storm/core/geo/geometry';
 import { PUSH_KINDS, type PushKind } from '@storm/core/push/kinds';
 import { sql } from 'kysely';
-import { Stretch } from '../../runtime/time-slice.ts';
+import { TimeSlice } from '../../runtime/time-slice.ts';
 import { cellAt, LAYERS, type Layer } from '../devices/grid.ts';
 import { ENTRY_LENGTH } from '../devices/record.ts';
 import type { Coverage } from '../notice.ts';
@@ -80,7 +80,7 @@ async function readChunk(db: PushDb, cursors: Cursor[], wanted: number): Promise
 async function coveredAmong(chunk: number[][], index: CoverIndex): Promise<Candidate[]> {
   const candidates: Candidate[] = [];
   // A subject's own test of a place can be slow.
-  const stretch = new Stretch();
+  const slice = new TimeSlice();
   let [lat, lon, tests] = [NaN, NaN, 0];
   let part: number | undefined;
   for (const entries of chunk) {
@@ -90,7 +90,7 @@ async function coveredAmong(chunk: number[][], index: CoverIndex): Promise<Candi
         lat = entries[at + 2]!;
         lon = entries[at + 3]!;
         part = index.partAt(lat, lon);
-        if (tests++ % 64 === 0 && stretch.isOver) await stretch.breathe();
+        if (tests++ % 64 === 0 && slice.isOver) await slice.yield();
       }
       if (part !== undefined) candidates.push({ place: entries[at]!, part, profile: entries[at + 1]! });
     }

@@ -1,5 +1,5 @@
 import { ECDH, generateKeyPairSync } from 'node:crypto';
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
@@ -123,7 +123,7 @@ export function webPushProvider(
     accepts: (token) => token.startsWith(PREFIX) && isUsable(token),
     async send(pushes) {
       // Encrypting is slow, so each batch gets its own turn of the event loop.
-      await inTurn(breathe);
+      await inTurn(yieldToEventLoop);
       return Promise.all(pushes.map((push) => sendOne(push).catch(unanswered)));
     },
     async check() {

@@ -1,4 +1,4 @@
-import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import pLimit from 'p-limit';
@@ -90,7 +90,7 @@ export class Sender {
   /** Clears the queue of notices that have expired or been stopped, without using up any provider's rate. */
   async dropStale(): Promise<void> {
     const { outbox, clock } = this.#machinery;
-    for (let batches; (batches = await outbox.leaseStale()).length; await breathe()) {
+    for (let batches; (batches = await outbox.leaseStale()).length; await yieldToEventLoop()) {
       const reckonings = (await this.#withNotices(batches)).map(({ batch, notice }) => {
         const outcomes = batch.recipients.map(() => WITHDRAWN);
         return new Reckoning(batch, notice, outcomes, clock.now());
@@ -117,7 +117,7 @@ export class Sender {
           .finally(() => flights.delete(flight));
         flights.set(flight, some);
       }
-      await (waitMs ? sleep(Math.min(waitMs, SECOND)) : breathe());
+      await (waitMs ? sleep(Math.min(waitMs, SECOND)) : yieldToEventLoop());
     }
   }
 

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { testContext, testServer } from '../../../test/server.ts';
 
@@ -34,8 +34,8 @@ test('an urgent read overtakes a burst of costly ones, and every one of those is
 test('work of many short steps, as a push is, waits for a few costly reads at each step and not for all', async () => {
   const { ask, answered } = await serving({ costMs: 2 });
   const flood = ask('/costly', 200);
-  while (!answered.length) await nextTurn();
-  for (let step = 0; step < 10; step++) await nextTurn();
+  while (!answered.length) await yieldToEventLoop();
+  for (let step = 0; step < 10; step++) await yieldToEventLoop();
   expect(answered.length).toBeLessThan(100);
   await flood;
 });
@@ -63,7 +63,7 @@ test('a process that is behind, as at start-up, still queues a burst, and refuse
   const { ask, api } = await serving();
   while (!api.isUnderPressure()) {
     holdLoop(300);
-    await nextTurn();
+    await yieldToEventLoop();
   }
   const replies = await ask('/costly', 600);
   expect(countOf(replies.slice(0, 500), 200)).toBe(500);

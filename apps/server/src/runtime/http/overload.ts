@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import underPressure from '@fastify/under-pressure';
 import { SECOND } from '@storm/core/time';
 import type { FastifyRequest, onRequestHookHandler } from 'fastify';
@@ -40,7 +40,7 @@ export async function putWarningsFirst(api: Api, clock: Clock): Promise<void> {
 
   async function giveWay(): Promise<void> {
     const since = performance.now();
-    await nextTurn();
+    await yieldToEventLoop();
     const now = performance.now();
     sliceEndsAt = now + sliceAfter(now - since);
   }

@@ -1,4 +1,4 @@
-import { setImmediate as breathe, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Settings } from '../settings.ts';
@@ -89,7 +89,7 @@ export class Upstream {
     await pacer?.turn(url);
     const reply = await this.#exchange(url, options);
     pacer?.heed(url, reply);
-    if (!pacer?.isUrgent(url)) await this.#inTurn(breathe);
+    if (!pacer?.isUrgent(url)) await this.#inTurn(yieldToEventLoop);
     return reply;
   }
 
