@@ -37,7 +37,7 @@ async function wire(context: Context) {
   const radio = await serveRadio(context);
   const feeds = await serveFeeds(context, { alerts, storms, evac });
   const push = await servePush(context, { alerts, storms, cells, lightning });
-  await serveConsole(context, { push, cells, storms, evac, orders, feeds });
+  await serveConsole(context, push, { feeds, cells, storms, evac, orders });
   push.followOrders({ orders, evac, situations });
   serveText(context, { places, alerts, storms, situations, radio });
   serveHealth(context, { alerts, push });

@@ -58,3 +58,6 @@ export async function testContext(given = {}) {
   onTestFinished(() => context.jobs.stop());
   return { ...context, logs: options.logs };
 }
+
+/** Stands in for the console's records, given as lists by kind. */
+export const staffRecords = (byKind) => ({ all: (kind) => byKind[kind] ?? [] });

@@ -16,7 +16,7 @@ import { townAt, townsTouchedBy, type TownArea } from '@storm/florida/town-areas
 import { digestOf } from '../runtime/digest.ts';
 import type { Zones } from '../zones/index.ts';
 import { outlineDistanceKm } from '../zones/outline-distance.ts';
-import { OFFSHORE_KM, type Whereabouts } from '../zones/whereabouts.ts';
+import { OFFSHORE_KM, type PointZones } from '../zones/point-zones.ts';
 import { floridaFipsOf, isAtSea, isInFlorida, kindOf, ZONE_KINDS, type ZoneKey } from '../zones/zone.ts';
 import type { ActiveAlert } from './alerts.ts';
 import { floridaCountiesOf } from './civil.ts';
@@ -27,7 +27,7 @@ export const MATCHES = ['exact', 'approximate', 'part-of-town'] as const;
 export type Match = (typeof MATCHES)[number] | undefined;
 
 export interface Coverage extends ActiveAlert {
-  match(where: Whereabouts): Match;
+  match(where: PointZones): Match;
   /** It names only marine zones. */
   isAtSea: boolean;
 }
@@ -49,7 +49,7 @@ function boundsOfAll(areas: Area[], marginKm: number): Bounds {
 }
 
 /** Whether the point's county, forecast zone or fire zone in Florida is one of `keys`. */
-export function zoneTest(keys: ZoneKey[]): (where: Whereabouts) => boolean {
+export function zoneTest(keys: ZoneKey[]): (where: PointZones) => boolean {
   const florida = new Set<ZoneKey | null>(keys.filter(isInFlorida));
   const kinds = ZONE_KINDS.filter((kind) => keys.some((key) => florida.has(key) && kindOf(key) === kind));
   return (where) => kinds.some((kind) => florida.has(where.zone(kind)));
@@ -75,7 +75,7 @@ const shapeOf = (area: Area, edgeKm: number): Shape => ({
 });
 
 /** Whether the point is in an area, or within `edgeKm` of it and not in a Florida zone, which settles its own. */
-function reaches({ area, bounds, edgeKm }: Shape, where: Whereabouts): boolean {
+function reaches({ area, bounds, edgeKm }: Shape, where: PointZones): boolean {
   const { point } = where;
   if (!overlaps(bounds, [point.lon, point.lat, point.lon, point.lat])) return false;
   if (containsIndexed(area, point)) return true;
@@ -116,7 +116,7 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
   const shape = shapeOf(polygon, edgeKm);
   const cancelled = message.zones.filter((key) => isInFlorida(key) && !entry.zones.includes(key));
   const isInCancelledZone = zoneTest(cancelled);
-  const isInside = (where: Whereabouts): boolean => reaches(shape, where) && !isInCancelledZone(where);
+  const isInside = (where: PointZones): boolean => reaches(shape, where) && !isInCancelledZone(where);
   const drawn = { inside: cancelled.length ? [] : [polygon], drawing: message.alert.geometry };
   if (!landZones.length) {
     return {

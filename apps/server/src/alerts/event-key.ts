@@ -1,24 +1,24 @@
 import { digestOf } from '../runtime/digest.ts';
 import { isCopy } from './civil.ts';
-import type { Known } from './known.ts';
+import type { EntryIndex } from './entry-index.ts';
 import type { Entry } from './ledger.ts';
 import type { Message } from './message.ts';
 
 const yearOf = ({ alert }: Message): string => alert.sent.slice(0, 4);
 
 /**
- * Ties a message to the event of an earlier one, or names a new event. `known` holds the messages of its own
+ * Ties a message to the event of an earlier one, or names a new event. `own` holds the messages of its own
  * source, and `others` those of the source that may have carried a copy.
  */
-export function eventKeyFor(message: Message, known: Known, others: Known): string {
+export function eventKeyFor(message: Message, own: EntryIndex, others: EntryIndex): string {
   const { alert, series, zones, counties, block } = message;
   const references = new Set(message.references);
   const isReferenced = (entry: Entry): boolean => references.has(entry.message.alert.id);
 
   if (series.kind === 'single') {
-    if (alert.source === 'nws') return known.all.find(isReferenced)?.eventKey ?? `nws.${digestOf(alert.id)}`;
+    if (alert.source === 'nws') return own.all.find(isReferenced)?.eventKey ?? `nws.${digestOf(alert.id)}`;
     const local = others.all.filter((entry) => entry.message.alert.source === alert.source);
-    const cited = [...known.all, ...local].filter(isReferenced);
+    const cited = [...own.all, ...local].filter(isReferenced);
     const earlier =
       cited.find((entry) => entry.message.block?.number === block?.number) ??
       (block ? undefined : cited[0]) ??
@@ -28,11 +28,11 @@ export function eventKeyFor(message: Message, known: Known, others: Known): stri
     return earlier?.eventKey ?? `local.${digestOf(shared)}`;
   }
 
-  const relatives = [...others.inSeriesOf(message), ...known.inSeriesOf(message)];
+  const relatives = [...others.inSeriesOf(message), ...own.inSeriesOf(message)];
   const sharesZone = (entry: Entry): boolean => entry.message.zones.some((zone) => zones.includes(zone));
   const closest = relatives.findLast(isReferenced) ?? relatives.findLast(sharesZone);
   if (series.kind === 'reissued') {
-    const earlier = closest ?? (references.size ? known.all.findLast(isReferenced) : undefined);
+    const earlier = closest ?? (references.size ? own.all.findLast(isReferenced) : undefined);
     return earlier?.eventKey ?? `${series.name}.${digestOf(alert.id)}`;
   }
 

@@ -7,7 +7,7 @@ import { groupBy } from '@storm/core/group-by';
 import type { ZoneKey } from '../zones/zone.ts';
 import { floridaCountiesOf, isCopy, isLocal, isRepeat } from './civil.ts';
 import { eventKeyFor } from './event-key.ts';
-import { Known } from './known.ts';
+import { EntryIndex } from './entry-index.ts';
 import type { Message } from './message.ts';
 import { renewalsOf } from './renewals.ts';
 import { supersede } from './supersede.ts';
@@ -98,16 +98,16 @@ interface Occasion {
 }
 
 /** Ties a new message to its event. */
-function admit(given: Message, known: Known, elsewhere: Known): Entry {
+function admit(given: Message, own: EntryIndex, elsewhere: EntryIndex): Entry {
   const original = isLocal(given)
-    ? known.all.findLast((entry) => !entry.replaced && isRepeat(given, entry.message))
+    ? own.all.findLast((entry) => !entry.replaced && isRepeat(given, entry.message))
     : undefined;
   const isUncited = original && !given.references.includes(original.message.alert.id);
   let message = isUncited
     ? { ...given, references: [...given.references, original.message.alert.id] }
     : given;
-  const eventKey = eventKeyFor(message, known, elsewhere);
-  const event = [...known.ofEvent(eventKey), ...elsewhere.ofEvent(eventKey)];
+  const eventKey = eventKeyFor(message, own, elsewhere);
+  const event = [...own.ofEvent(eventKey), ...elsewhere.ofEvent(eventKey)];
   if (message.isLast && !message.alert.geometry) {
     // Without its polygon, a warning's last minutes would cover whole counties.
     const last = event.findLast(({ zones }) => zones.some((zone) => given.zones.includes(zone)));
@@ -150,14 +150,14 @@ export function record(
     return { ...entry, misses, missingSince: entry.missingSince ?? now };
   });
   const arrivals = [...listed.values()].sort((a, b) => Date.parse(a.alert.sent) - Date.parse(b.alert.sent));
-  const [known, elsewhere] = [new Known(entries), new Known(others)];
-  for (const message of arrivals) known.add(admit(message, known, elsewhere));
+  const [own, elsewhere] = [new EntryIndex(entries), new EntryIndex(others)];
+  for (const message of arrivals) own.add(admit(message, own, elsewhere));
   const floridaEvents = new Set(
-    [...known.all, ...others]
+    [...own.all, ...others]
       .filter(({ message }) => isLocal(message) && floridaCountiesOf(message).length)
       .map(({ eventKey }) => eventKey),
   );
   return withoutOldestReplaced(
-    supersede(known.all).filter((entry) => isWorthKeeping(entry, floridaEvents, now)),
+    supersede(own.all).filter((entry) => isWorthKeeping(entry, floridaEvents, now)),
   );
 }

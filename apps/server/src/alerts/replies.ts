@@ -5,7 +5,7 @@ import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { ReplyCache } from '../runtime/http/reply-cache.ts';
 import { MATCHES } from './coverage.ts';
 import { NearbyOrders } from './nearby-orders.ts';
-import { shapesJson } from './shapes.ts';
+import { drawnShapes } from './shapes.ts';
 import type { Hit, Snapshot } from './snapshot.ts';
 
 /** What is known of one point. */
@@ -63,8 +63,8 @@ export class Replies {
   }
 
   shapes(scope: ShapeScope): Promise<PreparedReply> {
-    return (this.#shapes[scope] ??= shapesJson(this.snapshot.active, scope).then(
-      (json) => new PreparedReply(json),
+    return (this.#shapes[scope] ??= drawnShapes(this.snapshot.active, scope).then(
+      (shapes) => new PreparedReply({ shapes }),
     ));
   }
 

@@ -13,22 +13,22 @@ function isDrawn({ alert }: ActiveAlert): boolean {
   return alert.motion !== null || (alert.hazard !== 'marine' && alert.level !== 'advisory');
 }
 
-/** Each message's `AlertShape` as JSON. */
-async function trace(event: ActiveAlert[], slice: TimeSlice): Promise<string[]> {
+async function trace(event: ActiveAlert[], slice: TimeSlice): Promise<AlertShape[]> {
   const areas = event.map(({ alert }) => alert.geometry!);
   const edges = areas.flatMap(polygonsOf).length > 1 ? await outerEdges(areas, slice) : [];
-  return event.map(({ alert }, index) =>
-    JSON.stringify({
-      ...Object.fromEntries(FIELDS.map((field) => [field, alert[field]])),
-      edge: edges[index] ?? null,
-    }),
+  return event.map(
+    ({ alert }, index) =>
+      ({
+        ...Object.fromEntries(FIELDS.map((field) => [field, alert[field]])),
+        edge: edges[index] ?? null,
+      }) as AlertShape,
   );
 }
 
 /** An event is traced again only when one of its messages has changed. Found by its first message. */
-const traced = new WeakMap<ActiveAlert, { event: ActiveAlert[]; shapes: Promise<string[]> }>();
+const traced = new WeakMap<ActiveAlert, { event: ActiveAlert[]; shapes: Promise<AlertShape[]> }>();
 
-function shapesOf(event: ActiveAlert[], slice: TimeSlice): Promise<string[]> {
+function shapesOf(event: ActiveAlert[], slice: TimeSlice): Promise<AlertShape[]> {
   const known = traced.get(event[0]!);
   if (known?.event.length === event.length && known.event.every((part, at) => part === event[at]))
     return known.shapes;
@@ -37,13 +37,12 @@ function shapesOf(event: ActiveAlert[], slice: TimeSlice): Promise<string[]> {
   return shapes;
 }
 
-/** The body of a `ShapesReply`. */
-export async function shapesJson(active: readonly ActiveAlert[], scope: ShapeScope): Promise<string> {
-  const shapes: string[] = [];
+export async function drawnShapes(active: readonly ActiveAlert[], scope: ShapeScope): Promise<AlertShape[]> {
+  const shapes: AlertShape[] = [];
   const slice = new TimeSlice();
   for (const event of groupBy(active.filter(isDrawn), ({ alert }) => alert.eventKey).values()) {
     const isWanted = scope === 'nation' || event.some(({ bounds }) => overlaps(bounds, NEAR_FLORIDA));
     if (isWanted) shapes.push(...(await shapesOf(event, slice)));
   }
-  return `{"shapes":[${shapes.join()}]}`;
+  return shapes;
 }

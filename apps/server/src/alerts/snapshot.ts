@@ -4,7 +4,7 @@ import { groupBy } from '@storm/core/group-by';
 import { MINUTE } from '@storm/core/time';
 import { BoxIndex } from '../zones/box-index.ts';
 import type { Zones } from '../zones/index.ts';
-import type { Whereabouts } from '../zones/whereabouts.ts';
+import type { PointZones } from '../zones/point-zones.ts';
 import { isInFlorida, type ZoneKey } from '../zones/zone.ts';
 import type { Ending } from './alerts.ts';
 import { keptOffshore } from './ashore.ts';
@@ -126,7 +126,7 @@ export class Snapshot {
   }
 
   /** Most urgent first, each event once: by its surest match. */
-  hitsAt(where: Whereabouts): Hit[] {
+  hitsAt(where: PointZones): Hit[] {
     const hits: Hit[] = [];
     const events: number[] = [];
     for (const { position, event, match } of this.#index.around(where.point)) {
@@ -166,7 +166,7 @@ export class Snapshot {
   }
 
   /** Whether an alert could cover the point unseen. In Florida the bundled counties rule that out. */
-  lacksOutlinesAt(where: Whereabouts): boolean {
+  lacksOutlinesAt(where: PointZones): boolean {
     return this.#lacksOutlines && !where.county;
   }
 }

@@ -1,7 +1,7 @@
 // A record that we cannot read may be a warning, so no answer is fresh for the area that it may cover.
 import type { Instant } from '@storm/core/time';
 import { reasonOf } from '../runtime/polling/source.ts';
-import type { Whereabouts } from '../zones/whereabouts.ts';
+import type { PointZones } from '../zones/point-zones.ts';
 import { floridaFipsOf, isAtSea, isInFlorida, kindOf } from '../zones/zone.ts';
 import type { Message } from './message.ts';
 
@@ -82,7 +82,7 @@ export class UnreadArea {
     return this.#allFlorida || this.#counties.size > 0;
   }
 
-  holds(where: Whereabouts): boolean {
+  holds(where: PointZones): boolean {
     if (this.isEmpty) return false;
     if (!where.county) return this.#elsewhere;
     return this.#allFlorida || this.#counties.has(where.county) || (this.#waters && !where.isOnFloridaLand);

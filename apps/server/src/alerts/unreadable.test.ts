@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { alertServer, at, box, feature } from '../../test/alerts.ts';
 import { cap, feedOf } from '../../test/cap.ts';
 import { ORLANDO, TAMPA } from '../../test/nws-alert.ts';
-import { floridaShapes, Whereabouts } from '../zones/whereabouts.ts';
+import { floridaShapes, PointZones } from '../zones/point-zones.ts';
 import { readIpawsFeed } from './ipaws/feed.ts';
 import { readAlertList } from './nws/alert-list.ts';
 import { UnreadArea } from './unread.ts';
@@ -38,7 +38,7 @@ test('however its fields are spoiled, a warning is either read for its place or 
   const { properties } = tornado();
   const junk = fc.constantFrom(null, undefined, '', 'x', 0, [], {}, [null], true);
   const spoiled = fc.dictionary(fc.constantFrom(...Object.keys(properties)), junk);
-  const where = new Whereabouts(TAMPA, floridaShapes([]));
+  const where = new PointZones(TAMPA, floridaShapes([]));
   const isKept = fc.property(spoiled, fc.oneof(fc.constant(POLYGON), junk), (changes, geometry) => {
     const { messages, unread } = read({ geometry, properties: { ...properties, ...changes } });
     const isRead = messages.some(

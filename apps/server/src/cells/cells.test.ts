@@ -2,7 +2,7 @@ import { CellsReply } from '@storm/core/cells/cell';
 import { HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { testMirror } from '../../test/mirror.ts';
-import { testServer } from '../../test/server.ts';
+import { staffRecords, testServer } from '../../test/server.ts';
 import { serveTrackers, stormWestOfTampa } from '../../test/storm-signs.ts';
 
 async function start() {
@@ -78,9 +78,20 @@ test('an edit shows at once and ends by itself', async () => {
   trackers.probSevere(now, [stormWestOfTampa(30)]);
   const [cell] = (await poll()).cells;
   const signed = { author: 'Author', editedAt: toInstant(now) };
-  server.cells.setEdits([
-    { cellId: cell.id, position: cell, ...signed, expiresAt: toInstant(now + HOUR / 12), hidden: true },
-  ]);
+  await server.cells.readStaffRecords(
+    staffRecords({
+      edit: [
+        {
+          kind: 'cell',
+          subjectId: cell.id,
+          position: cell,
+          ...signed,
+          expiresAt: toInstant(now + HOUR / 12),
+          hidden: true,
+        },
+      ],
+    }),
+  );
   expect(await server.json('/cells')).toMatchObject({ cells: [], dismissed: [{ review: signed }] });
   expect(server.cells.detected()).toEqual([cell]);
   server.clock.advance(HOUR / 12);

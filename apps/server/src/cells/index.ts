@@ -1,23 +1,23 @@
 import { CellsReply, type StormCell } from '@storm/core/cells/cell';
 import { applyEdits, type CellEdit } from '@storm/core/cells/edits';
 import { isStrong } from '@storm/core/cells/signs';
+import type { EditRecords } from '@storm/core/console/edit';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { SECOND } from '@storm/core/time';
 import { z } from 'zod';
 import type { Context } from '../runtime/context.ts';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
+import type { FollowsStaff } from '../runtime/staff-records.ts';
 import { openDecoders } from './decoders.ts';
 import { mergeCells } from './merge.ts';
 import { probSevereSource } from './probsevere/source.ts';
 import { stormTrackingSource } from './storm-tracking/source.ts';
 
-export interface Cells {
+export interface Cells extends FollowsStaff<EditRecords> {
   /** The current cells as the algorithms give them, before any edit. */
   detected(): readonly StormCell[];
   /** The current cells as people see them. */
   edited(): readonly StormCell[];
-  /** Replaces the meteorologists' edits in this process. Each one ends by itself at its `expiresAt`. */
-  setEdits(edits: readonly CellEdit[]): void;
 }
 
 interface Picture {
@@ -75,8 +75,11 @@ export async function serveCells(context: Context): Promise<Cells> {
   return {
     detected: () => current().detected,
     edited: () => current().edited,
-    setEdits(all) {
-      edits = all;
+    readStaffRecords(records) {
+      edits = records
+        .all('edit')
+        .filter((edit) => edit.kind === 'cell')
+        .map((edit) => ({ ...edit, cellId: edit.subjectId, note: edit.note || null }));
       picture = undefined;
     },
   };

@@ -10,7 +10,7 @@ import type { Clock } from '../runtime/clock.ts';
 import type { Api } from '../runtime/http/api.ts';
 import { HttpError } from '../runtime/http/errors.ts';
 import type { Storms } from '../storms/index.ts';
-import type { StaffBoard } from './records.ts';
+import type { StaffRecords } from './staff-records.ts';
 import { accountOf } from './staff/sessions.ts';
 
 interface Subjects {
@@ -57,11 +57,11 @@ const detailOf = (edit: Edit): string =>
   [edit.subjectName, effectOf(edit), edit.note].filter(Boolean).join(': ');
 
 /** Notes, tracks and statuses that staff lay over the sources. */
-export function serveEdits(api: Api, board: StaffBoard, clock: Clock, subjects: Subjects): void {
+export function serveEdits(api: Api, records: StaffRecords, clock: Clock, subjects: Subjects): void {
   api.put('/edits', { schema: { body: EditRequest } }, async (request) => {
     const { username, name } = accountOf(request);
     const edit = toEdit(request.body, name, clock.now(), subjects);
-    await board.change(() => ({
+    await records.change(() => ({
       writes: [{ kind: 'edit', id: edit.id, value: edit, keepUntil: Date.parse(edit.expiresAt) }],
       log: { actor: username, action: 'Made an edit', detail: detailOf(edit) },
     }));
@@ -69,8 +69,8 @@ export function serveEdits(api: Api, board: StaffBoard, clock: Clock, subjects: 
   });
 
   api.delete('/edits', { schema: { body: z.object({ id: z.string() }) } }, async (request, reply) => {
-    await board.change(() => {
-      const edit = board.get('edit', request.body.id);
+    await records.change(() => {
+      const edit = records.get('edit', request.body.id);
       if (!edit) return undefined;
       return {
         writes: [{ kind: 'edit', id: edit.id, value: null }],

@@ -9,7 +9,7 @@ import type { Orders } from '../orders/index.ts';
 import type { Clock } from '../runtime/clock.ts';
 import type { Api } from '../runtime/http/api.ts';
 import { HttpError } from '../runtime/http/errors.ts';
-import type { StaffBoard } from './records.ts';
+import type { StaffRecords } from './staff-records.ts';
 import { accountOf } from './staff/sessions.ts';
 
 interface Subjects {
@@ -17,9 +17,9 @@ interface Subjects {
   evac: Evac;
 }
 
-export function inboxOf(board: StaffBoard, { orders, evac }: Subjects): InboxItem[] {
+export function inboxOf(records: StaffRecords, { orders, evac }: Subjects): InboxItem[] {
   const items = orders.received().map(({ message, order }): InboxItem => {
-    const reading = board.get('reading', message.id);
+    const reading = records.get('reading', message.id);
     return {
       order,
       event: message.event,
@@ -32,13 +32,13 @@ export function inboxOf(board: StaffBoard, { orders, evac }: Subjects): InboxIte
 }
 
 /** Each county message beside our reading of it, for staff to confirm or correct. */
-export function serveInbox(api: Api, board: StaffBoard, clock: Clock, subjects: Subjects): void {
+export function serveInbox(api: Api, records: StaffRecords, clock: Clock, subjects: Subjects): void {
   const { evac } = subjects;
-  api.get('/inbox', async () => inboxOf(board, subjects));
+  api.get('/inbox', async () => inboxOf(records, subjects));
 
   api.put('/readings', { schema: { body: StaffReading } }, async (request, reply) => {
     const { messageId: id, ...reading } = request.body;
-    const item = inboxOf(board, subjects).find(({ order }) => order.id === id);
+    const item = inboxOf(records, subjects).find(({ order }) => order.id === id);
     if (!item) throw new HttpError(404, 'not_found', 'That message is no longer in the inbox.');
     const { order, zones } = item;
     const known = [...zones, ...order.directives.map(({ zone }) => zone)];
@@ -49,7 +49,7 @@ export function serveInbox(api: Api, board: StaffBoard, clock: Clock, subjects: 
     const { username, name } = accountOf(request);
     const [was, is] = [describeReading(order), describeReading(reading)];
     const value = { ...request.body, author: name, at: toInstant(clock.now()) };
-    await board.change(() => ({
+    await records.change(() => ({
       writes: [{ kind: 'reading', id, value, keepUntil: Date.parse(order.issuedAt) + ORDERS_KEPT_MS }],
       log: {
         actor: username,

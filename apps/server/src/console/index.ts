@@ -1,12 +1,16 @@
 import { ApprovalPolicy } from '@storm/core/console/safeguards';
 import { HOUR, SECOND } from '@storm/core/time';
+import type { Cells } from '../cells/index.ts';
+import type { Evac } from '../evac/index.ts';
+import type { Feeds } from '../feeds/index.ts';
+import type { Orders } from '../orders/index.ts';
 import type { Push } from '../push/index.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Api } from '../runtime/http/api.ts';
 import { readEnv } from '../runtime/settings.ts';
 import { ignoreOutage } from '../runtime/store/unavailable.ts';
+import type { Storms } from '../storms/index.ts';
 import { pruneAudit } from './audit.ts';
-import { Board } from './board.ts';
 import { Gateway } from './bulletins/gateway.ts';
 import { Publisher } from './bulletins/publisher.ts';
 import { serveBulletins } from './bulletins/routes.ts';
@@ -14,8 +18,7 @@ import { Clips } from './clips.ts';
 import { serveEdits } from './edits.ts';
 import { serveInbox } from './inbox.ts';
 import { serveOverview } from './overview.ts';
-import type { StaffBoard } from './records.ts';
-import { share, type Audiences } from './share.ts';
+import { StaffRecords } from './staff-records.ts';
 import { limitAttempts } from './staff/attempts.ts';
 import { printDemoSignIn } from './staff/demo-sign-in.ts';
 import { serveOwnAccount } from './staff/own-account.ts';
@@ -23,48 +26,56 @@ import { guard, serveSessions } from './staff/sessions.ts';
 import { pruneTokens } from './staff/tokens.ts';
 import { consoleTables } from './tables.ts';
 
-export async function serveConsole(context: Context, uses: Audiences & { push: Push }): Promise<void> {
+type Subjects = {
+  feeds: Feeds;
+  cells: Cells;
+  storms: Storms;
+  evac: Evac;
+  orders: Orders;
+};
+
+export async function serveConsole(context: Context, push: Push, subjects: Subjects): Promise<void> {
   const { api, clock, jobs, settings } = context;
   const { CONSOLE_SECOND_APPROVER: policy } = readEnv(context.env, {
     CONSOLE_SECOND_APPROVER: ApprovalPolicy.default('off'),
   });
   const db = await consoleTables(context.store);
   let isShared = false;
-  async function shareBoard(): Promise<void> {
+  async function shareRecords(): Promise<void> {
     isShared = false;
-    await share(board, uses);
+    for (const subject of Object.values(subjects)) await subject.readStaffRecords(records);
     isShared = true;
   }
   // A subject that fails to take its part must not stop staff from publishing. The job tries again, and logs.
-  const board: StaffBoard = new Board(db, () => shareBoard().catch(() => {}));
-  const gateway = new Gateway(uses.push, board);
+  const records = new StaffRecords(db, () => shareRecords().catch(() => {}));
+  const gateway = new Gateway(push, records);
   const clips = new Clips(db, settings.dataDir);
   const publisher = new Publisher({
-    board,
+    records,
     gateway,
     clips,
-    orders: uses.orders,
-    evac: uses.evac,
+    orders: subjects.orders,
+    evac: subjects.evac,
     clock,
     mode: settings.mode,
     policy,
   });
-  await board.sync().catch(ignoreOutage);
+  await records.sync().catch(ignoreOutage);
 
   jobs.every('console-sync', SECOND / 2, async () => {
-    await board.sync();
+    await records.sync();
     await gateway.flush();
-    if (!isShared) await shareBoard();
+    if (!isShared) await shareRecords();
   });
   jobs.every('console-retention', HOUR, async () => {
-    await board.prune(clock.now());
-    await clips.prune(new Set(board.all('update').map(({ content }) => content.clipId)));
+    await records.prune(clock.now());
+    await clips.prune(new Set(records.all('update').map(({ content }) => content.clipId)));
     await pruneTokens(db);
     await pruneAudit(db);
   });
 
   clips.serveToPublic(api, (id) =>
-    board.all('update').some(({ content, retraction }) => content.clipId === id && !retraction),
+    records.all('update').some(({ content, retraction }) => content.clipId === id && !retraction),
   );
   await api.register(
     async (staffApi: Api) => {
@@ -72,14 +83,14 @@ export async function serveConsole(context: Context, uses: Audiences & { push: P
       staffApi.addHook('onRoute', (route) => void (route.schema = { ...route.schema, hide: true }));
       await guard(staffApi, db, context);
       // A balancer may send the next request to a process that has not yet seen the last one's change.
-      staffApi.addHook('preHandler', () => board.sync());
+      staffApi.addHook('preHandler', () => records.sync());
       const attempt = await limitAttempts(staffApi, db);
       serveSessions(staffApi, db, attempt);
       serveOwnAccount(staffApi, db, attempt);
       serveBulletins(staffApi, db, publisher, gateway);
-      serveEdits(staffApi, board, clock, uses);
-      serveInbox(staffApi, board, clock, uses);
-      serveOverview(staffApi, db, board, clock, uses);
+      serveEdits(staffApi, records, clock, subjects);
+      serveInbox(staffApi, records, clock, subjects);
+      serveOverview(staffApi, db, records, clock, { ...subjects, push });
       clips.serveToStaff(staffApi);
     },
     { prefix: '/console/api' },

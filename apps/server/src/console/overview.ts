@@ -7,6 +7,7 @@ import { line } from '@storm/core/console/text';
 import { HOUR } from '@storm/core/time';
 import { z } from 'zod';
 import type { Evac } from '../evac/index.ts';
+import { latestUpdates } from '../feeds/staff.ts';
 import type { Orders } from '../orders/index.ts';
 import type { Push } from '../push/index.ts';
 import type { Clock } from '../runtime/clock.ts';
@@ -16,7 +17,8 @@ import { numberParam } from '../runtime/http/query.ts';
 import { audit, readAudit } from './audit.ts';
 import { restIdOf } from './bulletins/plan-updates.ts';
 import { inboxOf } from './inbox.ts';
-import { latestUpdates, newestFirst, type StaffBoard } from './records.ts';
+import { newestFirst } from './record-kinds.ts';
+import type { StaffRecords } from './staff-records.ts';
 import { accountOf } from './staff/sessions.ts';
 import type { Db } from './tables.ts';
 
@@ -28,9 +30,9 @@ interface Subjects {
   evac: Evac;
 }
 
-function ordersInForce(board: StaffBoard, orders: Orders): ListedOrder[] {
+function ordersInForce(records: StaffRecords, orders: Orders): ListedOrder[] {
   return orders.all().flatMap((order) => {
-    const author = board.get('entry', order.id)?.author;
+    const author = records.get('entry', order.id)?.author;
     const standing = order.counties.flatMap(orders.standingIn).filter((each) => each.order === order);
     const directives =
       author && kindOf(order) === 'lift' ? order.directives : standing.map(({ directive }) => directive);
@@ -38,24 +40,24 @@ function ordersInForce(board: StaffBoard, orders: Orders): ListedOrder[] {
   });
 }
 
-function deskAt(board: StaffBoard, subjects: Subjects, now: number): Desk {
+function deskAt(records: StaffRecords, subjects: Subjects, now: number): Desk {
   const stands = ({ expiresAt }: { expiresAt: string }): boolean => Date.parse(expiresAt) > now;
-  const unreleased = newestFirst(board.all('bulletin'), ({ submittedAt }) => submittedAt).filter(
+  const unreleased = newestFirst(records.all('bulletin'), ({ submittedAt }) => submittedAt).filter(
     ({ state, submittedAt }) => state !== 'released' && Date.parse(submittedAt) > now - SHIFT_MS,
   );
   return {
     waiting: unreleased.filter((bulletin) => isWaiting(bulletin, now)),
     unsent: unreleased.filter((bulletin) => !isWaiting(bulletin, now)),
-    updates: latestUpdates(board).filter((update) => stands(update) && !update.retraction),
-    orders: ordersInForce(board, subjects.orders),
-    messagesToCheck: inboxOf(board, subjects).filter(needsChecking).length,
-    edits: newestFirst(board.all('edit').filter(stands), ({ editedAt }) => editedAt),
+    updates: latestUpdates(records).filter((update) => stands(update) && !update.retraction),
+    orders: ordersInForce(records, subjects.orders),
+    messagesToCheck: inboxOf(records, subjects).filter(needsChecking).length,
+    edits: newestFirst(records.all('edit').filter(stands), ({ editedAt }) => editedAt),
   };
 }
 
 /** The shift's own are asked for by id: in an outbreak, warnings would crowd them and their stop button out. */
-async function pushesAt(board: StaffBoard, push: Push, now: number): Promise<PushProgress[]> {
-  const ownIds = board
+async function pushesAt(records: StaffRecords, push: Push, now: number): Promise<PushProgress[]> {
+  const ownIds = records
     .all('bulletin')
     .filter(({ submittedAt }) => Date.parse(submittedAt) > now - SHIFT_MS)
     .flatMap(({ id }) => [id, restIdOf(id)]);
@@ -66,11 +68,17 @@ async function pushesAt(board: StaffBoard, push: Push, now: number): Promise<Pus
 }
 
 /** What is in effect, how far each push has come, and who did what. */
-export function serveOverview(api: Api, db: Db, board: StaffBoard, clock: Clock, subjects: Subjects): void {
+export function serveOverview(
+  api: Api,
+  db: Db,
+  records: StaffRecords,
+  clock: Clock,
+  subjects: Subjects,
+): void {
   const { push } = subjects;
-  api.get('/desk', async () => deskAt(board, subjects, clock.now()));
-  api.get('/updates', async () => latestUpdates(board));
-  api.get('/pushes', () => pushesAt(board, push, clock.now()));
+  api.get('/desk', async () => deskAt(records, subjects, clock.now()));
+  api.get('/updates', async () => latestUpdates(records));
+  api.get('/pushes', () => pushesAt(records, push, clock.now()));
 
   api.post(
     '/pushes/stop',

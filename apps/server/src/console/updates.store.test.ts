@@ -290,7 +290,7 @@ describe('the store', () => {
 
   test('a subject that fails to take an update stops nothing, and is given it again', async () => {
     const { server, ana, pushed } = await stormCenter();
-    vi.spyOn(server.feeds, 'setStormCenter').mockImplementation(() => {
+    vi.spyOn(server.feeds, 'readStaffRecords').mockImplementation(() => {
       throw new Error('Out of order');
     });
     expect((await ana.submit(updateDraft())).statusCode).toBe(200);

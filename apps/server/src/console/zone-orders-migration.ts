@@ -3,7 +3,7 @@ import type { Area } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
 import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
 import type { OrderLevel } from '@storm/core/orders/order';
-import type { Records } from './records.ts';
+import type { RecordKinds } from './record-kinds.ts';
 import type { Db } from './tables.ts';
 
 interface ZoneOrder {
@@ -18,7 +18,7 @@ interface ZoneOrder {
   area: Area;
 }
 
-function toEntries(all: ZoneOrder[]): Records['entry'][] {
+function toEntries(all: ZoneOrder[]): RecordKinds['entry'][] {
   const orders = [...groupBy(all, ({ orderId }) => orderId)].map(([id, zones]) => {
     const { countyFips, text, issuedAt, author } = zones[0]!;
     const directives = zones.map(({ zone, level }) => ({ action: level, zone }));

@@ -1,4 +1,5 @@
 import type { FeatureMatch } from '@storm/core/console/desk';
+import type { EditRecords } from '@storm/core/console/edit';
 import type { RoadEvent, Shelter } from '@storm/core/evac/features';
 import type { Freshness } from '@storm/core/freshness';
 import type { Area } from '@storm/core/geo/geometry';
@@ -8,6 +9,7 @@ import { countyByFips } from '@storm/florida/counties';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../runtime/context.ts';
 import { derived } from '../runtime/derived.ts';
+import type { FollowsStaff } from '../runtime/staff-records.ts';
 import type { Storms } from '../storms/index.ts';
 import { addPackRoute, addTileRoute, type Cutter } from './cut-routes.ts';
 import { searchSummaries, summariesOf } from './directory.ts';
@@ -16,10 +18,10 @@ import { locate } from './locate.ts';
 import type { RouteStatuses } from './route-statuses.ts';
 import { addListRoutes } from './routes.ts';
 import type { Zone } from './shapes/zone-index.ts';
-import { StaffEntries, type StaffStatus } from './staff.ts';
+import { StaffStatuses } from './staff.ts';
 import { Surge } from './surge.ts';
 
-export interface Evac {
+export interface Evac extends FollowsStaff<EditRecords> {
   layers: Layers;
   surge: Surge;
   locate(point: LatLon): Location;
@@ -32,8 +34,6 @@ export interface Evac {
   zonesOf(countyFips: string): string[];
   /** Those zones as one area, true to about 40 m. */
   zoneArea(countyFips: string, zones: string[]): Promise<Area | undefined>;
-  /** Replaces the whole list, in this process only. */
-  setStaffStatuses(statuses: StaffStatus[]): void;
 }
 
 export async function serveEvac(
@@ -41,7 +41,7 @@ export async function serveEvac(
   { alerts, storms }: { alerts: Alerts; storms: Storms },
 ): Promise<Evac> {
   const { api, clock, workers } = context;
-  const staff = new StaffEntries(clock);
+  const staff = new StaffStatuses(clock);
   const layers = await watchLayers(context, staff);
   const surge = new Surge(alerts, storms);
   const cutter: Cutter = workers('evac-cut', { maxQueue: 500 });
@@ -71,6 +71,6 @@ export async function serveEvac(
       if (!shapes || !wanted.length) return undefined;
       return cutter.run('areaOfZones', { shapes, labels: wanted.map((zone) => shapes.labels.indexOf(zone)) });
     },
-    setStaffStatuses: (statuses) => staff.setStatuses(statuses),
+    readStaffRecords: (records) => staff.read(records.all('edit')),
   };
 }

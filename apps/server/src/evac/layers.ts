@@ -13,7 +13,7 @@ import type { RouteIndex } from './shapes/route-index.ts';
 import type { ZoneIndex } from './shapes/zone-index.ts';
 import { joinSites, toShelter, type OpenList, type Site } from './shelter-directory.ts';
 import type { ListedShelter } from './shelter-rows.ts';
-import type { StaffEntries, StaffStatus } from './staff.ts';
+import type { StaffStatuses, StaffStatus } from './staff.ts';
 import { watchStoredLayers, type StoredLayer } from './stored-layers.ts';
 
 /** The state's and FEMA's layers, joined. Each result is the same object for as long as nothing changes. */
@@ -57,7 +57,7 @@ function toShelters(
   return sites.map((site) => toShelter(site, surroundings));
 }
 
-export async function watchLayers(context: Context, staff: StaffEntries): Promise<Layers> {
+export async function watchLayers(context: Context, staff: StaffStatuses): Promise<Layers> {
   const { sources, clock, env } = context;
   const addresses = readAddresses(env);
   const { zones, routes } = await watchStoredLayers(context, addresses);

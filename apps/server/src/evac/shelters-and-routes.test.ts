@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { describe, expect, test } from 'vitest';
 import { addressOf, arcgisLayer, arcgisMirror, pointRow, routeRow } from '../../test/arcgis.ts';
-import { testServer } from '../../test/server.ts';
+import { staffRecords, testServer } from '../../test/server.ts';
 
 async function setUp() {
   const mirror = await arcgisMirror();
@@ -14,9 +14,11 @@ async function setUp() {
       await server.sources.poll(source);
     },
     report: () => server.json('/evac?lat=27.3&lon=-82.55'),
-    staffStatus(featureId, status, note) {
-      const [updatedAt, expiresAt] = [0, HOUR].map((ms) => toInstant(server.clock.now() + ms));
-      server.evac.setStaffStatuses([{ featureId, status, note, updatedAt, expiresAt }]);
+    staffStatus(subjectId, status, note) {
+      const [editedAt, expiresAt] = [0, HOUR].map((ms) => toInstant(server.clock.now() + ms));
+      void server.evac.readStaffRecords(
+        staffRecords({ edit: [{ kind: 'status', subjectId, status, note, editedAt, expiresAt }] }),
+      );
     },
   };
 }

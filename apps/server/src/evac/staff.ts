@@ -1,3 +1,4 @@
+import type { Edit } from '@storm/core/console/edit';
 import type { Instant } from '@storm/core/time';
 import type { Clock } from '../runtime/clock.ts';
 
@@ -10,8 +11,7 @@ export interface StaffStatus {
   expiresAt: Instant;
 }
 
-/** What the console has handed to this process. */
-export class StaffEntries {
+export class StaffStatuses {
   readonly #clock: Clock;
   #statuses: ReadonlyMap<string, StaffStatus> = new Map();
   #nextExpiry = Infinity;
@@ -20,7 +20,21 @@ export class StaffEntries {
     this.#clock = clock;
   }
 
-  setStatuses(statuses: readonly StaffStatus[]): void {
+  read(edits: readonly Edit[]): void {
+    this.#keepCurrent(
+      edits
+        .filter((edit) => edit.kind === 'status')
+        .map(({ subjectId, status, note, editedAt, expiresAt }) => ({
+          featureId: subjectId,
+          status,
+          note: note || null,
+          updatedAt: editedAt,
+          expiresAt,
+        })),
+    );
+  }
+
+  #keepCurrent(statuses: readonly StaffStatus[]): void {
     const current = statuses.filter(({ expiresAt }) => Date.parse(expiresAt) > this.#clock.now());
     this.#statuses = new Map(current.map((status) => [status.featureId, status]));
     this.#nextExpiry = Math.min(...current.map(({ expiresAt }) => Date.parse(expiresAt)));
@@ -28,7 +42,7 @@ export class StaffEntries {
 
   /** By feature id. The same object until one is set or expires. */
   statuses(): ReadonlyMap<string, StaffStatus> {
-    if (this.#clock.now() >= this.#nextExpiry) this.setStatuses([...this.#statuses.values()]);
+    if (this.#clock.now() >= this.#nextExpiry) this.#keepCurrent([...this.#statuses.values()]);
     return this.#statuses;
   }
 }

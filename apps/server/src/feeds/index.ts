@@ -17,16 +17,15 @@ import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { numberParam, OptionalPointQuery, pointOf } from '../runtime/http/query.ts';
 import type { Watched } from '../runtime/polling/source.ts';
 import { readEnv } from '../runtime/settings.ts';
+import type { FollowsStaff } from '../runtime/staff-records.ts';
 import type { Storms } from '../storms/index.ts';
 import { countyFeed, CountyFeedList } from './county-feeds/index.ts';
 import { newestFirst, type FeedView } from './feed.ts';
 import { officeProducts, OFFICES, type Office } from './office-products/index.ts';
+import { latestUpdates, toFeedUpdate, type UpdateRecords } from './staff.ts';
 import { emergencyView, hurricaneCenterView, mergedView, officeView, transportView } from './views.ts';
 
-export interface Feeds {
-  /** Replaces the storm center's updates in this process. */
-  setStormCenter(updates: StormCenterUpdate[]): void;
-}
+export type Feeds = FollowsStaff<UpdateRecords>;
 
 const FeedQuery = OptionalPointQuery.extend({
   source: FeedSource.optional(),
@@ -100,5 +99,5 @@ export async function serveFeeds(
     return page.reply.send(reply, view.freshness);
   });
 
-  return { setStormCenter: (published) => void (updates = published) };
+  return { readStaffRecords: (records) => void (updates = latestUpdates(records).map(toFeedUpdate)) };
 }

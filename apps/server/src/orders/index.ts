@@ -8,10 +8,11 @@ import type { Alerts } from '../alerts/index.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Context } from '../runtime/context.ts';
 import { derived } from '../runtime/derived.ts';
+import type { FollowsStaff } from '../runtime/staff-records.ts';
 import { readingOf, toOrder } from './county-messages.ts';
-import { fromStaff, toAlert, type StaffWork } from './staff.ts';
+import { fromStaff, staffWorkIn, toAlert, type OrderRecords, type StaffWork } from './staff.ts';
 
-export type { StaffOrder, StaffWork } from './staff.ts';
+export type { OrderRecords, StaffOrder } from './staff.ts';
 
 /** A county's message beside what we make of it. */
 export interface Received {
@@ -22,15 +23,13 @@ export interface Received {
 }
 
 /** The one owner of evacuation and shelter orders. Everything answers from memory. */
-export interface Orders {
+export interface Orders extends FollowsStaff<OrderRecords> {
   /** Florida's orders, lifts and cancels of the past days, newest first. The same array until one changes. */
   all(): readonly Order[];
   /** What is in force in a county, by its name. */
   standingIn(county: string): Standing[];
   /** Every local message for Florida, also those that order nothing, oldest first. */
   received(): readonly Received[];
-  /** Replaces all that was given before. Memory only, so call it in every process. */
-  setStaffWork(work: StaffWork): Promise<void>;
   /** Calls `listener` in every process after `all` has changed. */
   onChange(listener: () => unknown): void;
 }
@@ -98,8 +97,8 @@ export function serveOrders(
     all,
     standingIn,
     received,
-    async setStaffWork(work) {
-      staff = work;
+    async readStaffRecords(records) {
+      staff = staffWorkIn(records);
       await (
         await sync()
       ).shared;

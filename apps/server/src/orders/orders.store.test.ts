@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { at, feature, IPAWS } from '../../test/alerts.ts';
 import { countyServer, POINTS } from '../../test/county.ts';
-import { emptyStore } from '../../test/server.ts';
+import { emptyStore, staffRecords } from '../../test/server.ts';
 
 const { A, B, C, inland } = POINTS;
 const ORDER = 'A mandatory evacuation is ordered for Zones A and B and all mobile homes.';
@@ -69,10 +69,9 @@ test("staff's reading wins, and an order that it ends leaves the alerts", async 
   const server = await countyServer();
   await server.send(ORDER);
   const read = (...directives) =>
-    server.orders.setStaffWork({
-      orders: [],
-      readings: new Map([['m1', { directives, isIncident: false }]]),
-    });
+    server.orders.readStaffRecords(
+      staffRecords({ reading: [{ messageId: 'm1', directives, isIncident: false }] }),
+    );
   await read({ action: 'voluntary', zone: 'C' });
   expect(await results(server)).toEqual(['elsewhere', 'elsewhere', 'voluntary', 'elsewhere']);
   expect(listed(server)).toEqual(['evacuation']);
@@ -90,7 +89,7 @@ test("after staff lift a county's order it is no longer listed", async () => {
     text: '',
     issuedAt: at(2),
   };
-  await server.orders.setStaffWork({ orders: [lift], readings: new Map() });
+  await server.orders.readStaffRecords(staffRecords({ entry: [lift] }));
   expect([(await server.ask(A)).order.result, listed(server)]).toEqual(['none_known', []]);
 });
 
@@ -98,7 +97,7 @@ test("staff's order lapses as a county's does", async () => {
   const server = await countyServer();
   const directives = [{ action: 'mandatory', zone: 'A' }];
   const entry = { id: 'entry', countyFips: '12115', directives, text: 'Leave.', issuedAt: at(0) };
-  await server.orders.setStaffWork({ orders: [entry], readings: new Map() });
+  await server.orders.readStaffRecords(staffRecords({ entry: [entry] }));
   const resultAfter = async (ms) => (
     server.clock.advance(ms),
     await server.serve(),

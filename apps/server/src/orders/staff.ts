@@ -1,4 +1,5 @@
 // What the storm center enters by hand, as orders.
+import type { StaffReading } from '@storm/core/console/order';
 import { polygonsOf, type Area } from '@storm/core/geo/geometry';
 import type { LocalMessage } from '@storm/core/orders/local-message';
 import type { Directive, NamedHome, Order, Reading } from '@storm/core/orders/order';
@@ -9,6 +10,7 @@ import { countyByFips, type County } from '@storm/florida/counties';
 import { nameGroups } from '@storm/strings/order-wording';
 import { orderStrings } from '@storm/strings/orders';
 import type { StaffAlert } from '../alerts/index.ts';
+import type { StaffRecordReader } from '../runtime/staff-records.ts';
 
 /** A county's order or lift that staff relay. Phones are told once for each id. */
 export interface StaffOrder {
@@ -21,10 +23,24 @@ export interface StaffOrder {
   outlines?: Record<string, Area>;
 }
 
+export type OrderRecords = {
+  /** An order or a lifting that staff entered. */
+  entry: StaffOrder & { author: string };
+  /** Of a county's message, by its id. */
+  reading: StaffReading & { author: string; at: Instant };
+};
+
 export interface StaffWork {
   orders: readonly StaffOrder[];
   /** By the id of a county's message. Each takes the place of our own reading. */
   readings: ReadonlyMap<string, Reading>;
+}
+
+export function staffWorkIn(records: StaffRecordReader<OrderRecords>): StaffWork {
+  const readings = records
+    .all('reading')
+    .map(({ messageId, directives, isIncident }) => [messageId, { directives, isIncident }] as const);
+  return { orders: records.all('entry'), readings: new Map(readings) };
 }
 
 /** As long as a county's own message can last. It is then "not known to be lifted", like theirs. */

@@ -11,24 +11,16 @@ import { scansNear, stillAhead, type Layers } from './layers.ts';
 
 const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'private, no-cache' };
 
-/** By level. A frame has few different readings, so each is serialised once. */
-const knownReadings = new WeakMap<StoredFrame, string[]>();
-
-/** A `RadarReading` as JSON. Undefined where the frame has no coverage. */
+/** Undefined where the frame has no coverage. */
 function readingOf(
   frame: StoredFrame | undefined,
   packed: PackedFrame | undefined,
   point: LatLon,
-): string | undefined {
+): RadarReading | undefined {
   const level = packed?.levelAt(point) ?? NO_COVERAGE;
   if (!frame || level === NO_COVERAGE) return undefined;
-  let known = knownReadings.get(frame);
-  if (!known) knownReadings.set(frame, (known = Array<string>(256)));
   const dbz = level === NO_ECHO ? null : dbzOfLevel(level);
-  return (known[level] ??= JSON.stringify({
-    dbz,
-    validTime: toInstant(frame.validAt),
-  } satisfies RadarReading));
+  return { dbz, validTime: toInstant(frame.validAt) };
 }
 
 export function servePointReadings({ api, clock }: Context, layers: Layers, frames: FrameStore): void {
@@ -43,13 +35,13 @@ export function servePointReadings({ api, clock }: Context, layers: Layers, fram
     const wanted = [layers.national.value?.at(-1), scans.at(-1), ...stillAhead(layers.nowcast, now)];
     function answer(packed: (PackedFrame | undefined)[]): undefined {
       const [national, local, ...steps] = wanted.map((frame, at) => readingOf(frame, packed[at], point));
-      const fields = [
-        `"national":${national ?? null}`,
-        `"local":${local ? `{"site":"${site}",${local.slice(1)}` : null}`,
-        `"nowcast":[${steps.filter(Boolean).join()}]`,
-        `"freshness":${JSON.stringify(layers.national.freshness())}`,
-      ];
-      return sendBytes(reply, HEADERS, Buffer.from(`{${fields.join()}}`));
+      const body: RadarPointReply = {
+        national: national ?? null,
+        local: local ? { site: site!, ...local } : null,
+        nowcast: steps.filter((step) => step !== undefined),
+        freshness: layers.national.freshness(),
+      };
+      return sendBytes(reply, HEADERS, Buffer.from(JSON.stringify(body)));
     }
     const inMemory = wanted.map((frame) => frame && frames.cached(frame.id));
     if (wanted.every((frame, at) => !frame || inMemory[at])) return answer(inMemory);

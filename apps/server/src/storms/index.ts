@@ -68,7 +68,18 @@ export async function serveStorms(context: Context, { alerts }: { alerts: Alerts
     surge: () => surgeOf(active.value)(active.freshness()),
     texts: () => ({ texts: textsOf(feed.value), freshness: feed.freshness() }),
     onChange: (listener) => active.onChange(listener),
-    setNotes: (given) => void (notes = given),
+    readStaffRecords(records) {
+      notes = records
+        .all('edit')
+        .filter((edit) => edit.kind === 'storm')
+        .map(({ subjectId, note, author, editedAt, expiresAt }) => ({
+          stormId: subjectId,
+          text: note,
+          author,
+          writtenAt: editedAt,
+          expiresAt,
+        }));
+    },
   };
 
   serveStormRoutes(context, { storms, alerts, outlook: () => outlookOf(feed.value) });

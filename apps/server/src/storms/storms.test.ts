@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { advisory, listed, NHC, serverWithCenter } from '../../test/hurricane-center.ts';
 import { nwsAlert, boxAround } from '../../test/nws-alert.ts';
-import { emptyStore, testServer } from '../../test/server.ts';
+import { emptyStore, staffRecords, testServer } from '../../test/server.ts';
 import { createScene } from '../drill/scene.ts';
 import { advisoryOf } from './drill/advisories.ts';
 import { feedOf } from './drill/texts.ts';
@@ -202,7 +202,8 @@ test("the storm center's note shows until it expires", async () => {
   await issue(advisory(1), { maps: false });
   const times = { writtenAt: toInstant(clock.now()), expiresAt: toInstant(clock.now() + HOUR) };
   const note = { stormId: 'al142024', text: 'Wobbling south.', author: 'Night shift', ...times };
-  storms.setNotes([note, { ...note, stormId: 'al012024' }]);
+  const edit = { ...note, kind: 'storm', subjectId: note.stormId, note: note.text, editedAt: note.writtenAt };
+  await storms.readStaffRecords(staffRecords({ edit: [edit, { ...edit, subjectId: 'al012024' }] }));
   expect((await json('/storms')).storms[0].notes).toEqual([note]);
   clock.advance(HOUR);
   expect((await json('/storms')).storms[0].notes).toEqual([]);

@@ -1,8 +1,10 @@
+import type { EditRecords } from '@storm/core/console/edit';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
-import type { Storm, StormNote } from '@storm/core/storms/storm';
+import type { Storm } from '@storm/core/storms/storm';
 import type { SurgeForecast } from '@storm/core/storms/surge';
 import type { Instant } from '@storm/core/time';
+import type { FollowsStaff } from '../runtime/staff-records.ts';
 
 export interface CenterText {
   id: string;
@@ -13,7 +15,7 @@ export interface CenterText {
   url: string | null;
 }
 
-export interface Storms {
+export interface Storms extends FollowsStaff<EditRecords> {
   /** Atlantic storms first, and the nearest to Florida first among them. The same array for as long as nothing changes. */
   all(): Storm[];
   /** Each storm with its `impact` on the point. */
@@ -25,6 +27,4 @@ export interface Storms {
   surge(): SurgeForecast;
   /** The center's texts of the last days, newest first. The same array for as long as nothing changes. */
   texts(): { texts: CenterText[]; freshness: Freshness };
-  /** Replaces all of the storm center's notes in this process. Each shows until it expires. */
-  setNotes(notes: StormNote[]): void;
 }

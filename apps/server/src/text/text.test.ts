@@ -5,7 +5,7 @@ import { arcgisMirror, pointRow, routeRow } from '../../test/arcgis.ts';
 import { cap } from '../../test/cap.ts';
 import { advisory, serverWithCenter } from '../../test/hurricane-center.ts';
 import { testMirror } from '../../test/mirror.ts';
-import { testServer } from '../../test/server.ts';
+import { staffRecords, testServer } from '../../test/server.ts';
 import { HOUR, toInstant } from '@storm/core/time';
 
 const TAMPA = '/text?lat=27.9512&lon=-82.4612';
@@ -153,10 +153,9 @@ describe('ways out', () => {
       ]),
     ]);
     const { id } = (await server.json('/evac?lat=27.95&lon=-82.46')).routes[0];
-    const [updatedAt, expiresAt] = [0, HOUR].map((ms) => toInstant(server.clock.now() + ms));
-    server.evac.setStaffStatuses([
-      { featureId: id, status: 'closed', note: 'Bridge flooded', updatedAt, expiresAt },
-    ]);
+    const [editedAt, expiresAt] = [0, HOUR].map((ms) => toInstant(server.clock.now() + ms));
+    const closure = { kind: 'status', subjectId: id, status: 'closed', note: 'Bridge flooded' };
+    await server.evac.readStaffRecords(staffRecords({ edit: [{ ...closure, editedAt, expiresAt }] }));
 
     const words = wordsOf(await server.get(TAMPA));
     expect(words).toMatch(

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { Context } from '../runtime/context.ts';
 import { zoneSource } from './source.ts';
 import { fetchTimes, ZONE_MIGRATIONS } from './tables.ts';
-import { floridaShapes, Whereabouts } from './whereabouts.ts';
+import { floridaShapes, PointZones } from './point-zones.ts';
 import type { Outline, ZoneKey } from './zone.ts';
 
 export interface FetchedZone {
@@ -18,7 +18,7 @@ export interface FetchedZone {
 export interface Zones {
   /** Undefined until it has been fetched. */
   get(key: ZoneKey): FetchedZone | undefined;
-  locate(point: LatLon): Whereabouts;
+  locate(point: LatLon): PointZones;
   /** Replaces the list of zones to hold. Stored ones are loaded now, and the others by a coming poll. */
   need(keys: Iterable<ZoneKey>): Promise<void>;
   onChange(listener: () => unknown): void;
@@ -74,7 +74,7 @@ export async function openZones(context: Context): Promise<Zones> {
   if (catalogue.value) await sync();
   return {
     get: (key) => held.get(key),
-    locate: (point) => new Whereabouts(point, shapes),
+    locate: (point) => new PointZones(point, shapes),
     async need(keys) {
       needed = new Set(keys);
       await sync();

@@ -64,6 +64,9 @@ export type Edit = Signature &
     | z.infer<typeof StatusReport>
   );
 
+/** Edits are stored as one kind of record. Each subject picks out its own. */
+export type EditRecords = { edit: Edit };
+
 /** What an edit does, without its note. */
 export function effectOf(edit: EditRequest): string {
   if (edit.kind === 'status') return `Marked ${edit.status}`;

@@ -6,7 +6,7 @@ import { boundsWithCoast, countyAt, outlineOf } from '@storm/florida/county-outl
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
 import type { Composer, Coverage, Push, SendNotice } from '../../push/index.ts';
 import { HttpError } from '../../runtime/http/errors.ts';
-import type { StaffBoard } from '../records.ts';
+import type { StaffRecords } from '../staff-records.ts';
 import { inEachLanguage, isOurs, type PlannedPush } from './plan.ts';
 
 type About = Pick<PlannedPush, 'wordings' | 'audience'>;
@@ -34,12 +34,12 @@ const COMPOSER: Composer<About> = {
 /** The console's side of the push gateway. */
 export class Gateway {
   readonly #push: Push;
-  readonly #board: StaffBoard;
+  readonly #records: StaffRecords;
   readonly #send: SendNotice<About>;
 
-  constructor(push: Push, board: StaffBoard) {
+  constructor(push: Push, records: StaffRecords) {
     this.#push = push;
-    this.#board = board;
+    this.#records = records;
     this.#send = push.define('storm-center', COMPOSER);
   }
 
@@ -50,7 +50,7 @@ export class Gateway {
 
   /** Whether some phones may be still to get one of these, if only when their quiet hours end. */
   async isSending(ids: string[]): Promise<boolean> {
-    if (ids.some((id) => this.#board.get('outgoing', id))) return true;
+    if (ids.some((id) => this.#records.get('outgoing', id))) return true;
     return (await this.#push.progress(ids)).some(
       (push) => isUnderWay(push) || (push.state === 'done' && 'quiet-hours' in push.passedOver),
     );
@@ -77,7 +77,7 @@ export class Gateway {
    * between loses nothing, and the gateway ignores an id that it has seen.
    */
   async flush(): Promise<void> {
-    for (const outgoing of this.#board.all('outgoing').sort((a, b) => a.position - b.position)) {
+    for (const outgoing of this.#records.all('outgoing').sort((a, b) => a.position - b.position)) {
       const { id, eventKey, wordings, audience, subjectId, severity, expiresAt } = outgoing;
       for (const superseded of outgoing.supersedes) await this.#push.stop(superseded);
       if (isOurs(outgoing))
@@ -94,7 +94,7 @@ export class Gateway {
             thread: audience.of,
           }),
         });
-      await this.#board.change(() => ({ writes: [{ kind: 'outgoing', id, value: null }] }));
+      await this.#records.change(() => ({ writes: [{ kind: 'outgoing', id, value: null }] }));
     }
   }
 }

@@ -95,7 +95,7 @@ export async function planOrder(
   // Staff can lower their own order. The county's may be newer than what they are relaying.
   function isOursToLower(zone: string): boolean {
     const mandatory = standingFor(zone).filter(({ directive }) => directive.action === 'mandatory');
-    return mandatory.length > 0 && mandatory.every(({ since }) => occasion.board.get('entry', since));
+    return mandatory.length > 0 && mandatory.every(({ since }) => occasion.records.get('entry', since));
   }
   const stepsDown = zones
     .filter((zone) => level === 'voluntary' && isOursToLower(zone))

@@ -4,8 +4,7 @@ import { isAtLeast } from '@storm/core/severity';
 import { DAY, HOUR, toInstant } from '@storm/core/time';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
 import { HttpError } from '../../runtime/http/errors.ts';
-import type { Write } from '../board.ts';
-import type { Records } from '../records.ts';
+import type { Write } from '../staff-records.ts';
 import type { Gateway } from './gateway.ts';
 import { inEachLanguage, type Occasion, type Plan, type PlannedPush } from './plan.ts';
 import { reachOf } from './reach.ts';
@@ -15,13 +14,13 @@ const KEPT_AFTER_EXPIRY_MS = 30 * DAY;
 /** A correction's second push, to the phones that the original had not reached. */
 export const restIdOf = (bulletinId: string): string => `${bulletinId}-rest`;
 
-function save(update: Update): Write<Records>[] {
+function save(update: Update): Write[] {
   const keepUntil = Date.parse(update.expiresAt) + KEPT_AFTER_EXPIRY_MS;
   return [{ kind: 'update', id: update.id, value: update, keepUntil }];
 }
 
-function standingUpdate({ board }: Occasion, id: string): Update {
-  const update = board.get('update', id);
+function standingUpdate({ records }: Occasion, id: string): Update {
+  const update = records.get('update', id);
   if (!update) throw new HttpError(404, 'not_found', 'There is no such update.');
   if (update.retraction) throw new HttpError(409, 'retracted', 'This update was retracted. Write a new one.');
   return update;

@@ -3,8 +3,8 @@ import type { Area } from '@storm/core/geo/geometry';
 import { Language } from '@storm/core/language';
 import type { Wording } from '@storm/core/push/message';
 import type { Severity } from '@storm/core/severity';
-import type { Write } from '../board.ts';
-import type { Records, StaffBoard } from '../records.ts';
+import type { Write } from '../staff-records.ts';
+import type { StaffRecords } from '../staff-records.ts';
 import type { Reach } from './reach.ts';
 
 export interface PlannedPush {
@@ -30,13 +30,13 @@ export const isOurs = ({ kind }: PlannedPush): boolean => kind === 'storm-center
 export interface Plan {
   summary: string;
   reach: Reach;
-  writes: Write<Records>[];
+  writes: Write[];
   /** None for the feed alone. The first is the one that the review shows. */
   pushes: PlannedPush[];
 }
 
 export interface Occasion {
-  board: StaffBoard;
+  records: StaffRecords;
   /** The bulletin's id, which is also that of its push and of the update or order that it makes. */
   id: string;
   author: string;

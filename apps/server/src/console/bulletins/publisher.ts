@@ -9,9 +9,9 @@ import type { Evac } from '../../evac/index.ts';
 import type { Orders } from '../../orders/index.ts';
 import type { Clock } from '../../runtime/clock.ts';
 import { HttpError } from '../../runtime/http/errors.ts';
-import type { Change, Write } from '../board.ts';
+import type { Change, Write } from '../staff-records.ts';
 import type { Clips } from '../clips.ts';
-import type { Records, StaffBoard } from '../records.ts';
+import type { StaffRecords } from '../staff-records.ts';
 import type { Gateway } from './gateway.ts';
 import { planLifting, planOrder } from './plan-orders.ts';
 import { planCorrection, planRetraction, planUpdate } from './plan-updates.ts';
@@ -21,7 +21,7 @@ type Person = Bulletin['author'];
 type GuardedPlan = Plan & Pick<Review, 'phrase' | 'needsApprover'>;
 
 interface Parts {
-  board: StaffBoard;
+  records: StaffRecords;
   gateway: Gateway;
   clips: Clips;
   orders: Orders;
@@ -34,7 +34,7 @@ interface Parts {
 /** For this long a retry is known for what it is. */
 const BULLETIN_KEPT_MS = 30 * DAY;
 
-function save(bulletin: Bulletin): Write<Records> {
+function save(bulletin: Bulletin): Write {
   const keepUntil = Date.parse(bulletin.submittedAt) + BULLETIN_KEPT_MS;
   return { kind: 'bulletin', id: bulletin.id, value: bulletin, keepUntil };
 }
@@ -150,8 +150,8 @@ export class Publisher {
   }
 
   #planByKind(draft: Draft, author: Person, id: string): Plan | Promise<Plan> {
-    const { board, clock, orders, evac, gateway } = this.#parts;
-    const occasion = { board, id, author: author.name, now: clock.now() };
+    const { records, clock, orders, evac, gateway } = this.#parts;
+    const occasion = { records, id, author: author.name, now: clock.now() };
     switch (draft.kind) {
       case 'update':
         return planUpdate(draft, occasion);
@@ -166,9 +166,9 @@ export class Publisher {
     }
   }
 
-  #release(bulletin: Bulletin, { writes, pushes }: Plan): Write<Records>[] {
-    const next = 1 + Math.max(0, ...this.#parts.board.all('outgoing').map(({ position }) => position));
-    const queued = pushes.filter(isOurs).map((push, index): Write<Records> => ({
+  #release(bulletin: Bulletin, { writes, pushes }: Plan): Write[] {
+    const next = 1 + Math.max(0, ...this.#parts.records.all('outgoing').map(({ position }) => position));
+    const queued = pushes.filter(isOurs).map((push, index): Write => ({
       kind: 'outgoing',
       id: push.id,
       value: { ...push, position: next + index },
@@ -186,11 +186,11 @@ export class Publisher {
 
   async #change(
     id: string,
-    decide: (bulletin: Bulletin | undefined) => Promise<Change<Records> | undefined>,
+    decide: (bulletin: Bulletin | undefined) => Promise<Change | undefined>,
   ): Promise<Bulletin> {
-    const { board, gateway } = this.#parts;
-    await board.change(() => decide(board.get('bulletin', id)));
+    const { records, gateway } = this.#parts;
+    await records.change(() => decide(records.get('bulletin', id)));
     await gateway.flush();
-    return board.get('bulletin', id)!;
+    return records.get('bulletin', id)!;
   }
 }

@@ -3,6 +3,7 @@ import { HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { KM_PER_MILE } from '@storm/core/units';
 import { expect, test } from 'vitest';
 import { pushServer, TAMPA, titles } from '../../../test/phones.ts';
+import { staffRecords } from '../../../test/server.ts';
 import { serveTrackers, stormWestOfTampa } from '../../../test/storm-signs.ts';
 
 const HAIL = { chances: { severe: 60, hail: 50, wind: 10, tornado: 0 } };
@@ -104,10 +105,12 @@ test('a hidden storm is not pushed, and a corrected track decides who is', async
   await server.register('east', placeAt('Tampa', 0, 0));
   await server.register('north', [{ ...travel(storm, 0, 20), id: 'north', name: 'Odessa', isActive: true }]);
   const [editedAt, expiresAt] = [0, HOUR].map((ms) => toInstant(server.clock.now() + ms));
-  const edit = { cellId: 'ps-1', position: storm, author: 'Author', editedAt, expiresAt };
+  const edit = { kind: 'cell', subjectId: 'ps-1', position: storm, author: 'Author', editedAt, expiresAt };
 
-  server.cells.setEdits([{ ...edit, hidden: true }]);
+  await server.cells.readStaffRecords(staffRecords({ edit: [{ ...edit, hidden: true }] }));
   expect(await server.track(storm)).toEqual([]);
-  server.cells.setEdits([{ ...edit, motion: { headingDegrees: 0, speedKt: 27 } }]);
+  await server.cells.readStaffRecords(
+    staffRecords({ edit: [{ ...edit, motion: { headingDegrees: 0, speedKt: 27 } }] }),
+  );
   expect((await server.track(storm)).map(({ phone }) => phone)).toEqual(['north']);
 });

@@ -29,7 +29,7 @@ export function floridaShapes(areas: [ZoneKey, Area][]): FloridaShapes {
 }
 
 /** Where a point lies among Florida's zones. Each answer is worked out once, and only if it is asked for. */
-export class Whereabouts {
+export class PointZones {
   readonly point: LatLon;
   readonly #shapes: FloridaShapes;
   readonly #inside: Partial<Record<ZoneKind, ZoneKey | null>> = {};

@@ -6,7 +6,7 @@ const seriesOf = ({ series }: Message): string =>
   series.kind === 'single' ? series.kind : `${series.kind} ${series.name}`;
 
 /** A source's entries, oldest first, filed so that an arrival need not read them all. */
-export class Known {
+export class EntryIndex {
   readonly all: Entry[] = [];
   readonly #bySeries = new Map<string, Entry[]>();
   readonly #byEvent = new Map<string, Entry[]>();

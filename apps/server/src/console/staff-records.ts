@@ -1,15 +1,22 @@
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
+import type { StaffRecordReader } from '../runtime/staff-records.ts';
 import { audit } from './audit.ts';
+import type { RecordKinds } from './record-kinds.ts';
 import type { Db } from './tables.ts';
 
 /** Null removes a record. One without `keepUntil` is kept until it is replaced. */
-export type Write<Records> = {
-  [Kind in keyof Records]: { kind: Kind; id: string; value: Records[Kind] | null; keepUntil?: number };
-}[keyof Records];
+export type Write = {
+  [Kind in keyof RecordKinds]: {
+    kind: Kind;
+    id: string;
+    value: RecordKinds[Kind] | null;
+    keepUntil?: number;
+  };
+}[keyof RecordKinds];
 
-export interface Change<Records> {
-  writes: Write<Records>[];
+export interface Change {
+  writes: Write[];
   log?: { actor: string; action: string; detail: string };
 }
 
@@ -17,7 +24,7 @@ export interface Change<Records> {
  * Everything that staff have put out, by kind and id. Each process holds a copy in memory and follows the
  * store by its revision number.
  */
-export class Board<Records extends Record<string, unknown>> {
+export class StaffRecords implements StaffRecordReader<RecordKinds> {
   readonly #db: Db;
   readonly #onChange: () => Promise<void>;
   readonly #oneAtATime = pLimit(1);
@@ -29,12 +36,12 @@ export class Board<Records extends Record<string, unknown>> {
     this.#onChange = onChange;
   }
 
-  get<Kind extends keyof Records & string>(kind: Kind, id: string): Records[Kind] | undefined {
-    return this.#records.get(kind)?.get(id) as Records[Kind] | undefined;
+  get<Kind extends keyof RecordKinds>(kind: Kind, id: string): RecordKinds[Kind] | undefined {
+    return this.#records.get(kind)?.get(id) as RecordKinds[Kind] | undefined;
   }
 
-  all<Kind extends keyof Records & string>(kind: Kind): Records[Kind][] {
-    return [...(this.#records.get(kind)?.values() ?? [])] as Records[Kind][];
+  all<Kind extends keyof RecordKinds>(kind: Kind): RecordKinds[Kind][] {
+    return [...(this.#records.get(kind)?.values() ?? [])] as RecordKinds[Kind][];
   }
 
   /** Takes over what any process has written. It costs one small query when nothing has changed. */
@@ -47,7 +54,7 @@ export class Board<Records extends Record<string, unknown>> {
       const records = new Map<string, Map<string, unknown>>();
       for (const { kind, id, changed } of rows) {
         if (!records.has(kind)) records.set(kind, new Map());
-        records.get(kind)!.set(id, changed === null ? this.get(kind, id) : JSON.parse(changed));
+        records.get(kind)!.set(id, changed === null ? this.#records.get(kind)?.get(id) : JSON.parse(changed));
       }
       [this.#records, this.#revision] = [records, revision];
       await this.#onChange();
@@ -55,12 +62,10 @@ export class Board<Records extends Record<string, unknown>> {
   }
 
   /**
-   * Stores what `decide` makes of the present board. If someone else writes in the meantime, it decides again,
+   * Stores what `decide` makes of the present records. If someone else writes in the meantime, it decides again,
    * so that two people acting at once cannot both pass the same check.
    */
-  async change(
-    decide: () => Promise<Change<Records> | undefined> | Change<Records> | undefined,
-  ): Promise<void> {
+  async change(decide: () => Promise<Change | undefined> | Change | undefined): Promise<void> {
     for (let stored = false; !stored;) {
       await this.sync();
       const basis = this.#revision;
@@ -78,12 +83,12 @@ export class Board<Records extends Record<string, unknown>> {
         .select(['kind', 'id'])
         .where('keep_until', '<', now)
         .execute();
-      return old.length ? { writes: old.map((key) => ({ ...key, value: null })) } : undefined;
+      return old.length ? { writes: old.map((key) => ({ ...key, value: null }) as Write) } : undefined;
     });
   }
 }
 
-async function store<Records>(db: Db, basis: number, { writes, log }: Change<Records>): Promise<boolean> {
+async function store(db: Db, basis: number, { writes, log }: Change): Promise<boolean> {
   const revision = basis + 1;
   const { numUpdatedRows } = await db
     .updateTable('staff_revision')
@@ -91,8 +96,7 @@ async function store<Records>(db: Db, basis: number, { writes, log }: Change<Rec
     .where('revision', '=', basis)
     .executeTakeFirst();
   if (!numUpdatedRows) return false;
-  for (const { id, value, keepUntil = null, ...write } of writes) {
-    const kind = String(write.kind);
+  for (const { kind, id, value, keepUntil = null } of writes) {
     await db.deleteFrom('staff_records').where('kind', '=', kind).where('id', '=', id).execute();
     if (value === null) continue;
     await db

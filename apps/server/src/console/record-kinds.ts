@@ -1,0 +1,17 @@
+import type { Bulletin } from '@storm/core/console/bulletin';
+import type { EditRecords } from '@storm/core/console/edit';
+import type { UpdateRecords } from '../feeds/staff.ts';
+import type { OrderRecords } from '../orders/index.ts';
+import type { PlannedPush } from './bulletins/plan.ts';
+
+export type RecordKinds = UpdateRecords &
+  OrderRecords &
+  EditRecords & {
+    bulletin: Bulletin;
+    /** A push that is released but not yet with the gateway. They are handed over by `position`. */
+    outgoing: PlannedPush & { position: number };
+  };
+
+export function newestFirst<Item>(items: Item[], timeOf: (item: Item) => string): Item[] {
+  return items.toSorted((a, b) => timeOf(b).localeCompare(timeOf(a)));
+}
