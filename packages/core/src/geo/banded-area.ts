@@ -20,7 +20,7 @@ function flattened(area: Area): { coords: Float64Array; edges: number[] } {
 }
 
 /** An area cut into horizontal bands, so that a test of a point reads only the few edges at its latitude. */
-class BandedArea {
+export class BandedArea {
   readonly #coords: Float64Array;
   /** The edges of each band in turn, and where each band begins among them. */
   readonly #edges: Uint32Array;

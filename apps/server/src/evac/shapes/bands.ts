@@ -3,6 +3,7 @@ import { shared, sharedCopy, type Shapes } from './shapes.ts';
 /**
  * Each polygon cut into horizontal bands, with the runs of its edges that touch each band. A point-in-polygon
  * test then reads one band, not an outline of 45,000 positions. It costs about a byte per position.
+ * Core's `BandedArea` cannot serve here: it would copy every zone out of shared memory, into each thread.
  */
 export interface Bands {
   /** Each shape's first band, and then the number of bands. */

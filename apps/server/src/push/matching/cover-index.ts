@@ -1,5 +1,7 @@
 import { addTo } from '@storm/core/group-by';
-import { crossesEastOf, crossingAt, polygonsOf, type Position } from '@storm/core/geo/geometry';
+import { BandedArea } from '@storm/core/geo/banded-area';
+import { crossingAt, polygonsOf, type Position } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
 import { columnOf, rowOf, southOf } from '../devices/grid.ts';
 import type { Coverage } from '../notice.ts';
 
@@ -10,7 +12,7 @@ interface Strip {
   part: number;
   west: number;
   east: number;
-  covers(lat: number, lon: number): boolean;
+  covers(point: LatLon): boolean;
 }
 
 /** Columns `from` to `to` of a row, both included. */
@@ -33,38 +35,24 @@ function merged(extents: Extent[], gap = 0): Extent[] {
   return joined;
 }
 
-function edgesByRow(rings: Position[][]): Map<number, [Position, Position][]> {
-  const rows = new Map<number, [Position, Position][]>();
+/** How far a polygon reaches west and east in each row of the grid. */
+function extentsByRow(rings: Position[][]): Map<number, Extent> {
+  const rows = new Map<number, Extent>();
   for (const ring of rings) {
     ring.forEach((b, index) => {
       const a = ring.at(index - 1)!;
       if (a[1] === b[1]) return;
-      const last = rowOf(Math.max(a[1], b[1]));
-      for (let row = rowOf(Math.min(a[1], b[1])); row <= last; row++) addTo(rows, row, [a, b]);
+      const [south, north] = [Math.min(a[1], b[1]), Math.max(a[1], b[1])];
+      for (let row = rowOf(south); row <= rowOf(north); row++) {
+        const crossings = [southOf(row) - SLACK_DEGREES, southOf(row + 1) + SLACK_DEGREES].map((lat) =>
+          crossingAt(Math.max(south, Math.min(north, lat)), a[0], a[1], b[0], b[1]),
+        );
+        const ends = [...crossings, ...(rows.get(row) ?? [])];
+        rows.set(row, [Math.min(...ends), Math.max(...ends)]);
+      }
     });
   }
   return rows;
-}
-
-/** The even-odd test of `contains`, on only the edges that reach this row. */
-function polygonStrip(part: number, row: number, edges: [Position, Position][]): Strip {
-  let [west, east] = [Infinity, -Infinity];
-  for (const [a, b] of edges) {
-    for (const lat of [southOf(row) - SLACK_DEGREES, southOf(row + 1) + SLACK_DEGREES]) {
-      const onEdge = Math.max(Math.min(a[1], b[1]), Math.min(Math.max(a[1], b[1]), lat));
-      const lon = crossingAt(onEdge, a[0], a[1], b[0], b[1]);
-      west = Math.min(west, lon - SLACK_DEGREES);
-      east = Math.max(east, lon + SLACK_DEGREES);
-    }
-  }
-  function covers(lat: number, lon: number): boolean {
-    let inside = false;
-    for (const edge of edges) {
-      if (crossesEastOf(lon, lat, edge[0][0], edge[0][1], edge[1][0], edge[1][1])) inside = !inside;
-    }
-    return inside;
-  }
-  return { part, west, east, covers };
 }
 
 /** The coverages of a notice's parts, cut into the rows of the grid. It says where to read, and who is covered. */
@@ -74,8 +62,10 @@ export class CoverIndex {
   constructor(coverages: readonly Coverage[]) {
     coverages.forEach(({ inside = [] }, part) => {
       for (const rings of inside.flatMap(polygonsOf)) {
-        for (const [row, edges] of edgesByRow(rings))
-          addTo(this.#strips, row, polygonStrip(part, row, edges));
+        const polygon = new BandedArea({ type: 'Polygon', coordinates: rings });
+        const covers = (point: LatLon): boolean => polygon.contains(point);
+        for (const [row, [west, east]] of extentsByRow(rings))
+          addTo(this.#strips, row, { part, west: west - SLACK_DEGREES, east: east + SLACK_DEGREES, covers });
       }
     });
     // After every polygon, so that the slower tests run only for the places that those leave out.
@@ -87,7 +77,7 @@ export class CoverIndex {
     for (const [west, south, east, north] of nearby.boxes) {
       for (let row = rowOf(south); row <= rowOf(north); row++) addTo(rows, row, [west, east]);
     }
-    const covers = (lat: number, lon: number): boolean => nearby.covers({ lat, lon });
+    const covers = (point: LatLon): boolean => nearby.covers(point);
     for (const [row, extents] of rows) {
       for (const [west, east] of merged(extents)) addTo(this.#strips, row, { part, west, east, covers });
     }
@@ -105,7 +95,7 @@ export class CoverIndex {
 
   partAt(lat: number, lon: number): number | undefined {
     for (const strip of this.#strips.get(rowOf(lat)) ?? []) {
-      if (lon >= strip.west && lon <= strip.east && strip.covers(lat, lon)) return strip.part;
+      if (lon >= strip.west && lon <= strip.east && strip.covers({ lat, lon })) return strip.part;
     }
     return undefined;
   }
