@@ -9,7 +9,7 @@ import './styles/base.css';
 import './styles/controls.css';
 import './styles/layout.css';
 import './styles/parts.css';
-import { followScheme } from './theme.ts';
+import { followScheme } from './ui/theme.ts';
 
 followScheme();
 createRoot(document.getElementById('root')!).render(

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { send, useChange } from '../data/api.ts';
 import { useStaff } from '../data/queries.ts';
-import { useAnnounce } from '../shell/notice.tsx';
 import { TextField } from '../ui/fields.tsx';
 import { Form, useSchemaForm } from '../ui/form.tsx';
+import { useAnnounce } from '../ui/notice.tsx';
 import { Problem } from '../ui/signs.tsx';
 
 const TypedTwice = PasswordChange.extend({ again: z.string().normalize() }).refine(

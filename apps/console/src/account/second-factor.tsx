@@ -3,9 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { toQR } from 'toqr';
 import { request, send, useChange } from '../data/api.ts';
-import { useAnnounce } from '../shell/notice.tsx';
 import { TextField } from '../ui/fields.tsx';
 import { Form, useSchemaForm } from '../ui/form.tsx';
+import { useAnnounce } from '../ui/notice.tsx';
 import { Problem } from '../ui/signs.tsx';
 
 /** Scanners need this many light squares around a code. */

@@ -4,9 +4,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useLocationProperty } from 'wouter/use-browser-location';
 import { codeOf, queryClient, send, SESSION_PATH } from '../data/api.ts';
-import { ModeBand } from '../shell/mode-band.tsx';
 import { TextField } from '../ui/fields.tsx';
 import { Form, useSchemaForm } from '../ui/form.tsx';
+import { ModeBand } from '../ui/mode-band.tsx';
 import { Problem } from '../ui/signs.tsx';
 
 /** The token of a one-time link, if that is how the console was opened. */
@@ -15,14 +15,14 @@ export const useLinkToken = (): string =>
 
 const begin = (session: Session): void => void queryClient.setQueryData([SESSION_PATH], session);
 
-export function Entrance({ title, children }: { title: string; children: ReactNode }): ReactNode {
+export function SignInLayout({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <>
       <title>{`${title}: storm center console`}</title>
       <header>
         <ModeBand />
       </header>
-      <main className="entrance stack">
+      <main className="sign-in stack">
         <p className="brand">Storm center</p>
         <h1>{title}</h1>
         {children}
@@ -43,7 +43,7 @@ export function SignInForm(): ReactNode {
     if (needsCode) form.setFocus('code');
   }, [form, needsCode]);
   return (
-    <Entrance title="Sign in">
+    <SignInLayout title="Sign in">
       <Form form={form} onValid={signIn.mutate}>
         <TextField
           name="username"
@@ -70,7 +70,7 @@ export function SignInForm(): ReactNode {
       <p className="quiet">
         No account, or locked out? Whoever runs the server can send you a one-time link.
       </p>
-    </Entrance>
+    </SignInLayout>
   );
 }
 
@@ -84,13 +84,13 @@ export function LinkSignIn({ token }: { token: string }): ReactNode {
     },
   });
   return (
-    <Entrance title="One-time sign-in">
+    <SignInLayout title="One-time sign-in">
       <p>This link works once.</p>
       <Problem error={signIn.error} />
       <button type="button" className="main" disabled={signIn.isPending} onClick={() => signIn.mutate()}>
         Sign in
       </button>
       {signIn.error && <Link href="/">Go on without the link</Link>}
-    </Entrance>
+    </SignInLayout>
   );
 }

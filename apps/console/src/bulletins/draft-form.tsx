@@ -2,9 +2,9 @@ import type { Draft } from '@storm/core/console/bulletin';
 import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { KeptDraft } from '../data/use-draft.ts';
 import { ConfirmButton } from '../ui/confirm-button.tsx';
 import { Form } from '../ui/form.tsx';
+import type { KeptDraft } from '../ui/use-draft.ts';
 import { ReviewDialog } from './review-dialog.tsx';
 
 interface DraftFormProps<Input extends FieldValues, Output extends Draft> {

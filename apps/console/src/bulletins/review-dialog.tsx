@@ -8,12 +8,12 @@ import { useId, useMemo, useState, type ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { codeOf, send, useChange } from '../data/api.ts';
 import { useMode } from '../data/queries.ts';
-import type { KeptDraft } from '../data/use-draft.ts';
 import { RadarMap } from '../map/radar-map.tsx';
-import { useAnnounce } from '../shell/notice.tsx';
 import { Dialog } from '../ui/dialog.tsx';
+import { useAnnounce } from '../ui/notice.tsx';
 import { count, Section } from '../ui/page.tsx';
 import { Problem, Sign, Tag } from '../ui/signs.tsx';
+import type { KeptDraft } from '../ui/use-draft.ts';
 import { FeedPreview, NotificationPreviews } from './previews.tsx';
 import { TestSendForm } from './test-send.tsx';
 

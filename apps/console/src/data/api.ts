@@ -3,7 +3,7 @@ import { ApiError } from '@storm/core/server-info';
 import { SECOND } from '@storm/core/time';
 import { QueryClient, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-const PATIENCE_MS = { request: 30 * SECOND, upload: 300 * SECOND };
+const TIMEOUT_MS = { request: 30 * SECOND, upload: 300 * SECOND };
 
 export class ApiFailure extends Error {
   readonly code: string;
@@ -25,7 +25,7 @@ export const queryClient = new QueryClient({
 export const SESSION_PATH = '/console/api/session';
 
 export async function request<Reply>(path: string, init: RequestInit = {}): Promise<Reply> {
-  const signal = AbortSignal.timeout(init.body instanceof Blob ? PATIENCE_MS.upload : PATIENCE_MS.request);
+  const signal = AbortSignal.timeout(init.body instanceof Blob ? TIMEOUT_MS.upload : TIMEOUT_MS.request);
   const noAnswer = new ApiFailure({ code: 'no_answer', message: 'The server did not answer. Try again.' });
   const response = await fetch(path, { ...init, signal }).catch(() => Promise.reject(noAnswer));
   if (response.status === 204) return undefined as Reply;

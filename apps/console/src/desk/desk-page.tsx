@@ -3,6 +3,7 @@ import { HOUR } from '@storm/core/time';
 import { CloudOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useDesk, useHealth, useNow, usePushes } from '../data/queries.ts';
+import { EditRows } from '../edits/edit-rows.tsx';
 import { OrderRows } from '../evacuation/order-rows.tsx';
 import { PushRow } from '../status/push-row.tsx';
 import { failingSources } from '../status/sources.tsx';
@@ -11,7 +12,6 @@ import { Sign } from '../ui/signs.tsx';
 import { UpdateRow } from '../updates/update-row.tsx';
 import { WriteLink } from '../updates/updates-page.tsx';
 import { UnsentRow, useApproval, WaitingRow } from './bulletin-rows.tsx';
-import { EditRows } from './edit-rows.tsx';
 
 function SourceTrouble(): ReactNode {
   const failing = failingSources(useHealth().data);

@@ -1,7 +1,7 @@
 import type { Desk } from '@storm/core/console/desk';
 import type { ReactNode } from 'react';
 import { useDesk } from '../data/queries.ts';
-import { EditRows } from '../desk/edit-rows.tsx';
+import { EditRows } from '../edits/edit-rows.tsx';
 import { Loaded, Page, Section } from '../ui/page.tsx';
 import { LiftingForm, OrderForm } from './order-forms.tsx';
 import { OrderRows } from './order-rows.tsx';

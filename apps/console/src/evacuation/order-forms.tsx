@@ -8,9 +8,9 @@ import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { DraftForm } from '../bulletins/draft-form.tsx';
 import { usePolled } from '../data/queries.ts';
-import { useDraft } from '../data/use-draft.ts';
 import { ChoiceField, SelectField, TextField, type Option } from '../ui/fields.tsx';
 import { Loaded } from '../ui/page.tsx';
+import { useDraft } from '../ui/use-draft.ts';
 
 const LEVELS: Option[] = [
   { value: 'mandatory', label: 'Mandatory', detail: 'Wakes people up.' },

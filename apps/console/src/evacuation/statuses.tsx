@@ -3,7 +3,7 @@ import { StatusReport } from '@storm/core/console/edit';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId, useState, type ReactNode } from 'react';
 import { request } from '../data/api.ts';
-import { EditForm } from '../desk/edit-form.tsx';
+import { EditForm } from '../edits/edit-form.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { ChoiceField, type Option } from '../ui/fields.tsx';
 import { Loaded, Row, Rows } from '../ui/page.tsx';

@@ -9,8 +9,8 @@ import { useMemo, type ReactNode } from 'react';
 import { usePolled } from '../data/queries.ts';
 import { filledOverlay } from '../map/overlays.ts';
 import { RadarMap } from '../map/radar-map.tsx';
-import { useScheme } from '../theme.ts';
 import { Tag } from '../ui/signs.tsx';
+import { useScheme } from '../ui/theme.ts';
 import { ACTIONS } from './actions.ts';
 
 const NOTHING: Area[] = [];

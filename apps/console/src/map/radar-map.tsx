@@ -7,7 +7,7 @@ import type { Overlay } from '@storm/map-style/overlay';
 import { formatAge } from '@storm/strings/format';
 import { Component, lazy, Suspense, useMemo, type ReactNode } from 'react';
 import { useNow, usePolled } from '../data/queries.ts';
-import { useScheme } from '../theme.ts';
+import { useScheme } from '../ui/theme.ts';
 import { chosenOverlay, linesOverlay, radarOverlay, warningsOverlay } from './overlays.ts';
 import type { RendererProps } from './renderer.tsx';
 

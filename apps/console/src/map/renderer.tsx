@@ -5,7 +5,7 @@ import { loadBundledBase, mapStyle } from '@storm/map-style/style';
 import { Map as MapLibre, Marker, NavigationControl, setWorkerUrl, type LngLat } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { useScheme } from '../theme.ts';
+import { useScheme } from '../ui/theme.ts';
 
 setWorkerUrl('/console/maplibre-gl-worker.mjs');
 const base = await loadBundledBase();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Link, Route, Switch } from 'wouter';
 import { AccountPage } from '../account/account-page.tsx';
 import { PasswordForm } from '../account/password-form.tsx';
-import { Entrance, LinkSignIn, SignInForm, useLinkToken } from '../account/sign-in.tsx';
+import { SignInLayout, LinkSignIn, SignInForm, useLinkToken } from '../account/sign-in.tsx';
 import { useInfo, useSession } from '../data/queries.ts';
 import { DeskPage } from '../desk/desk-page.tsx';
 import { EvacuationPage } from '../evacuation/evacuation-page.tsx';
@@ -23,7 +23,7 @@ export function App(): ReactNode {
   const linkToken = useLinkToken();
   if (!info.data || !session.data) {
     return (
-      <main className="entrance">
+      <main className="sign-in">
         <h1>Storm center console</h1>
         <Problem error={info.error ?? session.error} />
       </main>
@@ -34,9 +34,9 @@ export function App(): ReactNode {
   if (!staff) return <SignInForm />;
   if (!staff.hasPassword && info.data.mode !== 'drill') {
     return (
-      <Entrance title="Choose a password">
+      <SignInLayout title="Choose a password">
         <PasswordForm />
-      </Entrance>
+      </SignInLayout>
     );
   }
   return (

@@ -17,9 +17,9 @@ import { Link, useLocation } from 'wouter';
 import { send } from '../data/api.ts';
 import { useDesk, useHealth, useMode, useNow, useStaff } from '../data/queries.ts';
 import { failingSources } from '../status/sources.tsx';
+import { ModeBand } from '../ui/mode-band.tsx';
+import { Notices } from '../ui/notice.tsx';
 import { Problem, Tag } from '../ui/signs.tsx';
-import { ModeBand } from './mode-band.tsx';
-import { Notices } from './notice.tsx';
 import { PipelineTrouble } from './pipeline-trouble.tsx';
 
 function Navigation(): ReactNode {

@@ -4,7 +4,7 @@ import { CellJudgement } from '@storm/core/console/edit';
 import { formatDirection } from '@storm/strings/format';
 import { useEffect, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { EditForm } from '../desk/edit-form.tsx';
+import { EditForm } from '../edits/edit-form.tsx';
 import { Choice, NumberField } from '../ui/fields.tsx';
 
 interface CellProps {

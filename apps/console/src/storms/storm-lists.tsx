@@ -3,7 +3,7 @@ import type { TrackedCell } from '@storm/core/console/desk';
 import { StormJudgement } from '@storm/core/console/edit';
 import type { Storm, StormsReply } from '@storm/core/storms/storm';
 import { useState, type ReactNode } from 'react';
-import { EditForm } from '../desk/edit-form.tsx';
+import { EditForm } from '../edits/edit-form.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { count, Row, Rows, When } from '../ui/page.tsx';
 import { Tag } from '../ui/signs.tsx';

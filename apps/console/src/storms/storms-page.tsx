@@ -6,7 +6,7 @@ import type { LatLon } from '@storm/core/geo/point';
 import { FLORIDA_BOUNDS } from '@storm/florida/counties';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useCells, useDesk, useStorms } from '../data/queries.ts';
-import { EditRows } from '../desk/edit-rows.tsx';
+import { EditRows } from '../edits/edit-rows.tsx';
 import { RadarMap } from '../map/radar-map.tsx';
 import { Loaded, Page, Section } from '../ui/page.tsx';
 import { CellForm } from './cell-form.tsx';

@@ -113,7 +113,7 @@ html {
   }
 }
 
-.entrance {
+.sign-in {
   max-width: 28rem;
   margin: 10vh auto;
   padding: var(--l);

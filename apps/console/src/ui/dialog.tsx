@@ -1,6 +1,6 @@
 import { X } from 'lucide-react';
 import { useEffect, useId, useRef, type ReactNode } from 'react';
-import { ModeBand } from '../shell/mode-band.tsx';
+import { ModeBand } from './mode-band.tsx';
 
 interface DialogProps {
   title: string;

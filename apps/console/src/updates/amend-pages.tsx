@@ -3,9 +3,9 @@ import { LONGEST_UPDATE_HOURS, type Update } from '@storm/core/console/update';
 import type { ReactNode } from 'react';
 import { DraftForm } from '../bulletins/draft-form.tsx';
 import { useUpdates } from '../data/queries.ts';
-import { useDraft } from '../data/use-draft.ts';
 import { durationsUpTo, SelectField, TextField } from '../ui/fields.tsx';
 import { Loaded, Page, Section } from '../ui/page.tsx';
+import { useDraft } from '../ui/use-draft.ts';
 import { ContentFields } from './content-fields.tsx';
 import { UpdateRow } from './update-row.tsx';
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Redirect } from 'wouter';
 import { DraftForm } from '../bulletins/draft-form.tsx';
 import { useDesk } from '../data/queries.ts';
-import { useDraft } from '../data/use-draft.ts';
 import { ChoiceField, durationsUpTo, SelectField, type Option } from '../ui/fields.tsx';
 import { Loaded, Page } from '../ui/page.tsx';
+import { useDraft } from '../ui/use-draft.ts';
 import { ContentFields } from './content-fields.tsx';
 import { TargetField } from './target-field.tsx';
 

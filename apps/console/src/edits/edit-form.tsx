@@ -4,11 +4,11 @@ import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { send, useChange } from '../data/api.ts';
 import { useDesk, useStaff } from '../data/queries.ts';
-import { useDraft } from '../data/use-draft.ts';
-import { useAnnounce } from '../shell/notice.tsx';
 import { durationsUpTo, SelectField, TextField } from '../ui/fields.tsx';
 import { Form } from '../ui/form.tsx';
+import { useAnnounce } from '../ui/notice.tsx';
 import { Problem } from '../ui/signs.tsx';
+import { useDraft } from '../ui/use-draft.ts';
 
 interface EditFormProps<Request extends EditRequest & FieldValues> {
   schema: z.ZodType<Request, Request>;

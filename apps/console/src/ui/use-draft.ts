@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useSchemaForm } from '../ui/form.tsx';
-import { useMode, useStaff } from './queries.ts';
+import { useMode, useStaff } from '../data/queries.ts';
+import { useSchemaForm } from './form.tsx';
 
 /** `crypto.randomUUID` is missing on a plain-HTTP page, such as a demo on the office network. */
 const newBulletinId = (): string =>
