@@ -2,22 +2,22 @@ import { setMaxListeners } from 'node:events';
 import { SECOND } from '@storm/core/time';
 import type { DestinationStream } from 'pino';
 import { Registry } from 'prom-client';
-import { clockFrom, type Clock } from './clock.ts';
-import type { Context } from './context.ts';
 import { startDrill } from './drill/start.ts';
-import { createApi } from './http/api.ts';
-import { Jobs } from './jobs.ts';
-import { openLog } from './log.ts';
-import { readSettings, type Env } from './settings.ts';
-import { lookupsIn } from './sources/lookup.ts';
-import { nwsPace } from './sources/nws/api.ts';
-import { PACE_MIGRATIONS } from './sources/pace-table.ts';
-import { Pacer } from './sources/pacer.ts';
-import { Poller } from './sources/poller.ts';
-import { SOURCE_MIGRATIONS } from './sources/tables.ts';
-import { Upstream } from './sources/upstream.ts';
-import { Store } from './store/store.ts';
-import { workersIn } from './workers.ts';
+import { nwsPace } from './formats/nws/api.ts';
+import { clockFrom, type Clock } from './runtime/clock.ts';
+import type { Context } from './runtime/context.ts';
+import { createApi } from './runtime/http/api.ts';
+import { Jobs } from './runtime/jobs.ts';
+import { openLog } from './runtime/log.ts';
+import { lookupsIn } from './runtime/polling/lookup.ts';
+import { Poller } from './runtime/polling/poller.ts';
+import { SOURCE_MIGRATIONS } from './runtime/polling/tables.ts';
+import { readSettings, type Env } from './runtime/settings.ts';
+import { Store } from './runtime/store/store.ts';
+import { PACE_MIGRATIONS } from './runtime/upstream/pace-table.ts';
+import { Pacer } from './runtime/upstream/pacer.ts';
+import { Upstream } from './runtime/upstream/upstream.ts';
+import { workersIn } from './runtime/workers.ts';
 
 export interface ServerOptions {
   env: Env;
@@ -26,6 +26,17 @@ export interface ServerOptions {
   clock?: Clock;
   /** Standard output by default. */
   logTo?: DestinationStream;
+}
+
+function watchStore(store: Store, jobs: Jobs): void {
+  jobs.every('check-database', SECOND, () => store.check());
+  // The checks outlast the other jobs, which could not end while they wait for a database that hangs.
+  let lastChecks: NodeJS.Timeout | undefined;
+  jobs.signal.addEventListener('abort', () => (lastChecks = setInterval(() => void store.check(), SECOND)));
+  jobs.onStop(() => {
+    clearInterval(lastChecks);
+    return store.close();
+  });
 }
 
 /** Opens the store and everything else that subjects share. `context.jobs.stop()` closes it all. */
@@ -38,8 +49,7 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   const store = new Store(asked, log, distDir);
   // The drill's own time is kept in the store.
   await (drill ? store.openOrRefuse() : store.open());
-  jobs.onStop(() => store.close());
-  jobs.every('check-database', SECOND, () => store.check());
+  watchStore(store, jobs);
 
   const settings = drill ? { ...asked, mirror: await startDrill({ distDir, store, clock, jobs }) } : asked;
   // The drill plays the weather service itself, and has no limit.

@@ -1,15 +1,15 @@
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
 import { groupBy } from '@storm/core/group-by';
 import { LRUCache } from 'lru-cache';
 import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
+import { digestOf } from '../../runtime/digest.ts';
 import { piecesOf } from '../../zones/outline-distance.ts';
 import type { Machinery } from '../machinery.ts';
 import { anyoneNear } from '../matching/scan.ts';
 import type { Coverage } from '../notice.ts';
 import { CATCH_UP_LABEL, type Draft } from '../notices.ts';
-import { digestOf } from '../../digest.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { outdatedAlert } from './outdated.ts';
 import { Pace } from './pace.ts';
@@ -124,7 +124,7 @@ export class Announcer {
       if (this.#machinery.jobs.signal.aborted) return;
       // One event's fault must not hold back the less urgent ones.
       await this.#announceEvent(eventKey, groups).catch((error: unknown) => failures.push(error));
-      await breathe();
+      await yieldToEventLoop();
     }
     if (failures.length) throw failures[0];
   }

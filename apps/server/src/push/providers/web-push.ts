@@ -1,10 +1,10 @@
 import { ECDH, generateKeyPairSync } from 'node:crypto';
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import type { Store } from '../../store/store.ts';
+import type { Store } from '../../runtime/store/store.ts';
 import {
   GONE,
   LONGEST_TTL_SECONDS,
@@ -123,7 +123,7 @@ export function webPushProvider(
     accepts: (token) => token.startsWith(PREFIX) && isUsable(token),
     async send(pushes) {
       // Encrypting is slow, so each batch gets its own turn of the event loop.
-      await inTurn(breathe);
+      await inTurn(yieldToEventLoop);
       return Promise.all(pushes.map((push) => sendOne(push).catch(unanswered)));
     },
     async check() {
