@@ -15,7 +15,7 @@ const SIGNS = phrasesOf({
   declares: `this|it message|alert? is|was only|just? a|an|our|the? test|drill|exercise,
     this|it message|alert? is|was only|just? a|an|our|the? scheduled|routine|required|annual|monthly|weekly|system|training|hurricane|evacuation|emergency|wea test|drill|exercise,
     part of a|an|our|the annual|statewide|scheduled|training? hurricane|evacuation? drill|exercise,
-    test|drill|exercise only, only|just a|an test|drill|exercise, test test, drill drill, exercise exercise,
+    test|drill|exercise|practice|training message|alert? only, testing 1|testing, is only practice, only|just a|an test|drill|exercise, test test, drill drill, exercise exercise,
     weekly|monthly|quarterly test, simulated evacuation|emergency|hurricane|order|alert,
     test of the|our|its? wireless|emergency|alert|alerting|ipaws|wea|notification|county,
     is|are testing|conducting the|our|its|a|an wireless|emergency|alert|alerting|ipaws|wea|notification|test|drill|exercise,
@@ -24,10 +24,10 @@ const SIGNS = phrasesOf({
     es solo|solamente? una|un prueba|simulacro|ejercicio, mensaje de prueba solamente`,
   /** It declares a test only as a label: "TEST: ...", "Monthly test". */
   labels:
-    'test|drill|exercise|prueba|simulacro, test|drill|exercise message|alert, proficiency demonstration',
+    'test|testing|drill|exercise|prueba|simulacro, test|drill|exercise|practice|training message|alert, proficiency demonstration',
   means: 'test your|the|all|each, exercise extreme? caution|care',
   excuses:
-    'no further? action is? required|needed|necessary, take no action, please disregard, do not take any? action',
+    'no further? action is? required|needed|necessary, take no action, please disregard|ignore, do not act, do not take any? action',
 });
 
 const isMark = (token: Token | undefined): boolean =>
@@ -44,7 +44,11 @@ function signsIn(text: string): string[] {
       (at === 0 || sign.end === tokens.length) &&
       /^\s*TEST$/.test(tokens[at]!.text) &&
       tokens[sign.end]?.word !== 'your';
-    signs.push(sign.meaning === 'labels' && (isLabel || isShouted) ? 'declares' : sign.meaning);
+    signs.push(
+      sign.meaning === 'labels' && (isLabel || isShouted || tokens[sign.end]?.word === ':')
+        ? 'declares'
+        : sign.meaning,
+    );
     at = sign.end - 1;
   }
   return signs;

@@ -87,6 +87,7 @@ export function readOrder(message: LocalMessage, { name, zones, timeZone }: Coun
     isIncident: isIncident(codes, terms, statementsByText),
     isCancel: message.isCancel,
     isFollowUp: message.references.length > 0,
+    isCorrection: has(terms, 'correction'),
     hasPolygon: message.polygon !== null,
     zones,
     areaZones: distinct(

@@ -1,7 +1,7 @@
 // Who a clause is about.
 import { distinct } from '../distinct.ts';
 import type { Group } from '../../order.ts';
-import { has, is, NAMED, SITES, type Terms } from '../words/kinds.ts';
+import { has, HOMES, is, isBoundary, isCue, NAMED, SITES, type Terms } from '../words/kinds.ts';
 import type { WrittenTime } from '../words/times.ts';
 import { namedIn, placeIn, textOf, wordsOfWho } from './groups.ts';
 import { itemsOf, type Item } from './items.ts';
@@ -69,8 +69,10 @@ function lastLabelIn(items: readonly Item[]): number {
 function describe({ groups, scope }: Audience, item: Item, words: Terms): Group[] {
   const last = groups.at(-1);
   if (!has(words, ...NAMED)) {
-    const isPart = has(words, 'only', 'part') || (is(item.after, 'open') && is(words[0], 'bearing'));
-    if (isPart && last?.zone && has(words, ...SITES, 'name', 'bearing')) last.place = textOf(words);
+    const isPart =
+      has(words, 'only') ||
+      (is(item.after, 'open') && (isBoundary(words[0]) || (has(words, 'part') && !has(words, 'name'))));
+    if (isPart && last?.zone && has(words, ...SITES, 'name', 'bearing', 'part')) last.place = textOf(words);
     return [];
   }
   // "Everyone, including Zone A" and "mobile homes, including those in Zone D" are examples.
@@ -89,18 +91,28 @@ function addMeant(audience: Audience, item: Item, words: Terms, own: Group[]): v
   const isNamed = has(words, ...NAMED);
   // "All of the county, coastal and inland".
   if (scope === 'countywide' && !isNamed && is(item.after, 'comma', 'and')) return;
+  // "Zone A must leave the island", "Zone A should move inland".
+  if (!isNamed && item.after && isCue(item.after) && (groups.at(-1)?.zone ?? groups.at(-1)?.home)) return;
   // "The barrier islands (Zone A)" says the same thing twice.
   const last = groups.at(-1);
   if (is(item.after, 'open') && own[0]?.zone && last?.place && !last.zone) groups.pop();
 
-  const isVague = !isNamed && !has(words, 'name', 'number', 'bearing', 'between');
+  const isVague = !isNamed && !has(words, 'name', 'number', 'between') && !words.some(isBoundary);
   const isPremises = !isNamed && has(words, 'premises') && !has(words, 'bearing', 'coast');
   // "Only workers may return to Zone A."
   const isForSome = some.length > 0 && !groups.length && !item.isBeforeCues && scope === 'none';
   (isForSome ? some : groups).push(...own.map((group) => ({ ...group, isVague, isPremises })));
 }
 
-function add(audience: Audience, item: Item, words: Terms): void {
+/** "Zone B (mobile homes only)", "In Zone C, only mobile homes". */
+function isOfLastZones({ role, after }: Item, words: Terms, previous: Target[]): boolean {
+  const isOnlyHomes = has(words, 'only') && has(words, ...HOMES) && !has(words, 'zone');
+  const isAttached = role === 'detail' || (is(after, 'comma') && is(words[0], 'only'));
+  return isOnlyHomes && isAttached && previous.length > 0 && previous.every(({ zone }) => zone);
+}
+
+/** `previous` has the groups of the item before. */
+function add(audience: Audience, item: Item, words: Terms, previous: Target[]): void {
   const isNamed = has(words, ...NAMED);
   const own = isNamed ? namedIn(words) : placeIn(words, item, audience.groups.length > 0);
   const widen = (scope: Scope): void => {
@@ -113,6 +125,8 @@ function add(audience: Audience, item: Item, words: Terms): void {
   } else if (item.role === 'except' || item.role === 'outside') {
     audience.except.push(...own);
     if (item.role === 'outside') widen('rest');
+  } else if (isOfLastZones(item, words, previous)) {
+    for (const group of previous) group.home = own[0]!.home;
   } else if (item.role === 'detail') audience.groups.push(...describe(audience, item, words));
   else if (own.length) addMeant(audience, item, words, own);
   else widen(scopeOf(words));
@@ -124,13 +138,15 @@ export function audienceOf(terms: Terms): Audience {
   const { groups, except, some } = audience;
   const [hasIssuer, lastLabel] = [startsWithIssuer(terms), lastLabelIn(items)];
   const namesOurCounty = has(terms, 'ownCounty');
-  let dated = 0;
+  let [counted, dated] = [0, 0];
 
   items.forEach((item, at) => {
     const words = wordsOfWho(item);
     const isSender = item.isBeforeCues && (hasIssuer || at <= lastLabel) && !has(words, ...NAMED);
     const isAbroad = namesOurCounty && has(words, 'otherCounty');
-    if (item.role !== 'away' && !isSender && !isAbroad) add(audience, item, words);
+    const previous = groups.slice(counted);
+    counted = groups.length;
+    if (item.role !== 'away' && !isSender && !isAbroad) add(audience, item, words, previous);
 
     // A deadline is for the groups since the last one: "Zone A by 6 PM and Zone B by noon".
     const by = deadlineIn(item);

@@ -39,7 +39,10 @@ function completes(draft: Draft, { anchor, gap, ahead }: Step): boolean {
   if (subject ? is(subject, 'pronoun', 'authority') : is(joint, 'and') || is(anchor, 'not')) return false;
   // A headline needs no verb, so in "Order for Zone A, Zone B possible" the comma ends it.
   const isSpliced = !is(joint, 'and') && !!subject && !subject.isBare;
-  return draft.needsVerb || (!isSpliced && !has([anchor, ...ahead], ...STRENGTHS, 'not'));
+  const isOneList =
+    is(joint, 'and') && !!subject?.isBare && gap.filter((term) => is(term, 'and')).length === 1;
+  const contradicts = draft.has(...STRENGTHS, 'order') && has([anchor, ...ahead], ...STRENGTHS, 'not');
+  return draft.needsVerb || isOneList || (!isSpliced && !contradicts);
 }
 
 function goesOn(draft: Draft, step: Step): boolean {
@@ -66,7 +69,8 @@ function startsUnmarked(draft: Draft, { anchor, gap, ahead }: Step): boolean {
   if (is(draft.first, ...OTHER_NOUNS)) return is(anchor, ...ORDER_NOUNS, 'leave');
   if (is(anchor, ...STRENGTHS))
     return draft.has(...STRENGTHS, 'lift') || (draft.has('leave') && !is(last, 'open'));
-  const isCommand = is(anchor, ...COMMANDS) || (anchor.word === 'do' && is(ahead[1], ...COMMANDS));
+  const isCommand =
+    is(anchor, ...COMMANDS) || anchor.word === 'no' || (anchor.word === 'do' && is(ahead[1], ...COMMANDS));
   return (
     draft.has(...ORDER_NOUNS, 'leave', 'lift') &&
     !draft.needsVerb &&
@@ -125,9 +129,20 @@ function jointOfCut(draft: Draft, { anchor, gap, ahead }: Step): number {
 export function cutIn(draft: Draft, step: Step): number | undefined {
   const { anchor, gap, ahead } = step;
   if (!draft.first) return undefined;
+  // "ZONE A MUST LEAVE ZONE B MAY LEAVE".
+  const isNextSubject =
+    is(without(gap, ...SLIGHT, 'time', 'by')[0], 'zone') &&
+    is(without(gap, ...SLIGHT).at(-1), 'zone', 'mobile', 'people');
+  if (
+    draft.leadsWithGroup &&
+    isNextSubject &&
+    isCue(anchor) &&
+    draft.has('leave', 'shelter', 'lift', ...ORDER_NOUNS) &&
+    !draft.has('add', 'cover', 'tooLate')
+  )
+    return gap.findIndex((term) => is(term, 'zone'));
   const isUnmarked = startsUnmarked(draft, step);
-  if (!has(gap, ...JOINTS))
-    return isUnmarked ? (draft.leadsWithGroup && isCue(anchor) ? 0 : gap.length) : undefined;
+  if (!has(gap, ...JOINTS)) return isUnmarked ? gap.length : undefined;
   // The list belongs to the order before it in "EVAC ZONES A AND B SHELTERS OPEN".
   const isOneList = !has(gap, 'but') && is(weighty(gap)[0], 'for', 'zone') && !draft.leadsWithGroup;
   const takesNoList =

@@ -129,8 +129,13 @@ function standsForPlace(words: Terms, { after, before, isBeforeCues }: Item, isI
 /** Of an item with no zone or kind of home. `isInList` if a group has come before it. */
 export function placeIn(words: Terms, item: Item, isInList: boolean): Group[] {
   if (has(words, 'rest', 'countywide', 'anywhere')) return [];
+  // "Parts of the county", but not "part of the order".
+  const isPart =
+    has(words, 'part') &&
+    (has(words, 'ownCounty', 'county', 'area', 'zoneWord', 'name') || !has(words, 'for'));
   const isPlace =
-    has(words, ...SITES, ...NARROWING) ||
+    isPart ||
+    has(words, ...SITES, 'bearing', 'near', 'between') ||
     (has(words, 'name', 'word') && !has(words, 'county') && standsForPlace(words, item, isInList));
   if (!isPlace) return [];
   const isCoast =

@@ -3,6 +3,7 @@ import {
   has,
   HOMES,
   is,
+  isBoundary,
   isCue,
   JOINTS,
   NAMED,
@@ -32,7 +33,7 @@ function isInside(item: Terms, joint: Term, following: Terms): boolean {
   const last = recent.at(-1);
   if (!last || !next || is(joint, 'but')) return false;
   if (is(last, ...JOINTS)) return true;
-  if (is(next, 'bearing') && /of$/i.test(next.text))
+  if (isBoundary(next))
     return is(joint, 'comma') ? is(last, 'zone') : is(joint, 'and') && has(recent, 'bearing');
   if (is(last, 'zone'))
     return !!next.isBare || (is(joint, 'and') && is(next, 'zone') && has(recent, ...HOMES, 'some'));
@@ -78,7 +79,9 @@ export function itemsOf(terms: Terms): Item[] {
     if (is(joint, 'comma') && is(item.terms.at(-1), 'zone') && ahead[0]?.word === 'the' && isInsert)
       return 'detail';
     // "Zone A, except the port, and Zone B".
-    const endsInsert = is(joint, 'and') && is(terms[at - 1], 'comma') && items.at(-2)?.role !== item.role;
+    const endsInsert = is(joint, 'and')
+      ? is(terms[at - 1], 'comma') && items.at(-2)?.role !== item.role
+      : is(ahead[0], 'allZones', 'everyone', 'countywide', 'rest');
     return (endsInsert || is(joint, 'line', 'bullet', 'but')) && !item.isInBrackets ? 'meant' : item.role;
   };
 

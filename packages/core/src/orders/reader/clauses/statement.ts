@@ -2,6 +2,7 @@
 import {
   DANGERS,
   has,
+  indexOf,
   is,
   isAnchor,
   isCue,
@@ -22,8 +23,8 @@ export interface Statement extends Audience {
   predicate: Predicate;
   /** Its groups are those of an earlier clause. */
   isBorrowed?: boolean;
-  /** It names only "coastal areas" or the like, before its text has named a zone. */
-  mayBeSummary?: boolean;
+  /** It says "also", or that what it orders is new or goes on. */
+  isAddition?: boolean;
   /** It is only for those who have not left. */
   isForStayers?: boolean;
   isOfOtherCounty?: boolean;
@@ -98,11 +99,15 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
   // "Leave now because of surge in Zone A", "The order, which was issued for Zone A, is lifted".
   if (!audience.groups.length && audience.scope === 'none' && predicate.says !== 'shelter') {
     const words = asidesOf(terms, 'because', 'which').flat();
-    audience.groups = audienceOf(words.filter((term) => is(term, 'zone'))).groups;
+    const { groups } = audienceOf(words.filter((term) => is(term, ...NAMED, 'and', 'comma', 'in')));
+    audience.groups = groups.filter(({ zone, home }) => zone ?? home);
   }
   return {
     ...audience,
     predicate,
+    isAddition:
+      has(terms, 'also', 'add', 'remain', 'replaces', 'change', 'upgrade', 'downgrade') ||
+      is(terms[indexOf(terms, 'now') - 1], 'be', 'must'),
     isForStayers: asks(asidesOf(terms, 'if', 'who'), 'stayed'),
     isOfOtherCounty: has(terms, 'otherCounty') && !has(terms, 'ownCounty'),
     tellsOfIncident: tellsOfIncident(terms, setting),

@@ -17,7 +17,6 @@ interface Context {
   /** The last groups named, and those that the text is addressed to: "Zone A: ...". */
   named: Group[];
   addressed: Group[];
-  hasNamedZone: boolean;
 }
 
 /** Whether a clause has no more than its groups, like a line of a list under a heading. */
@@ -87,7 +86,7 @@ function isAsideOf({ predicate, groups }: Statement, { terms, startsSentence }: 
 }
 
 export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
-  const context: Context = { named: [], addressed: [], hasNamedZone: false };
+  const context: Context = { named: [], addressed: [] };
   return sentencesOf(terms)
     .flatMap(clausesOf)
     .map((clause) => {
@@ -95,12 +94,6 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
       const { groups, except, predicate } = statement;
       if (groups.length) {
         if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;
-        context.hasNamedZone ||= groups.some(({ zone }) => zone);
-        statement.mayBeSummary =
-          !context.hasNamedZone &&
-          !has(clause.terms, 'also') &&
-          groups.every(({ place, isVague }) => !place || isVague) &&
-          groups.some(({ place }) => place);
         context.named = predicate.says === 'other' ? [] : groups;
         context.addressed = isAddress(clause) ? groups : [];
       } else if (isTelling(statement) && !statement.some.length) {

@@ -54,11 +54,11 @@ export function toLeave(scene: Scene): Directive[] {
   );
 
   const directives = claims.flatMap(({ order, target }): Directive[] => {
-    const { level, isDoubtful, change } = winners.get(keyOf(target))!.predicate;
+    const { level, isDoubtful } = winners.get(keyOf(target))!.predicate;
     const isAlsoLifted = level === 'mandatory' && lifted.has(keyOf(target));
-    // A Cancel often carries the words of the order that it cancels.
+
     if (scene.isCancel && isAlsoLifted) return [];
-    const isUnsure = isDoubtful || isAlsoLifted || (scene.isCancel && !lifts.length && !change);
+    const isUnsure = isDoubtful || isAlsoLifted;
 
     const group = target.home === 'low-lying' && !hasZones ? { place: 'low-lying areas' } : groupOf(target);
     const by = target.by ?? order.by ?? (level === firmest ? general?.by : undefined);

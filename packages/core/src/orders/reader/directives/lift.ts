@@ -87,6 +87,17 @@ function ofChanges(scene: Scene): Directive[] {
   ];
 }
 
+/** A correction takes back the zones that it denies, and may take back any that it leaves out. */
+function ofCorrection(scene: Scene, others: readonly Directive[]): Directive[] {
+  const kept = others.filter(({ action }) => action !== 'shelter').map(groupOf);
+  if (!scene.isCorrection || !kept.some(({ zone }) => zone)) return [];
+  const denied = groupsOf(saying(scene, 'notOrdered')).filter(
+    ({ zone }) => zone && !kept.some((group) => group.zone === zone),
+  );
+  if (denied.length) return denied.map((group) => ({ action: 'lift', ...group }));
+  return saying(scene, 'lift').length ? [] : withExcept({ action: 'lift', isDoubtful: true }, kept);
+}
+
 /** `others` are the same message's directives to leave or to shelter. */
 export function toLift(scene: Scene, others: readonly Directive[]): Directive[] {
   const lifts = liftsIn(scene);
@@ -116,5 +127,6 @@ export function toLift(scene: Scene, others: readonly Directive[]): Directive[] 
       others,
     ),
     ...ofChanges(scene),
+    ...ofCorrection(scene, others),
   ]);
 }

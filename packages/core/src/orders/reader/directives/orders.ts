@@ -1,16 +1,7 @@
 // The orders to leave that a message makes. A clause that names nobody, or no strength, leans on those that do.
-import type { Group } from '../../order.ts';
+import { THIS_AREA, type Group } from '../../order.ts';
 import { FIRMNESS, type ToLeave } from '../clauses/says/predicate.ts';
-import {
-  groupsOf,
-  highest,
-  isWide,
-  namesSomeone,
-  saying,
-  THIS_AREA,
-  type Saying,
-  type Scene,
-} from './scene.ts';
+import { groupsOf, highest, isWide, namesSomeone, saying, type Saying, type Scene } from './scene.ts';
 
 export type Order = Saying<'leave'>;
 
@@ -34,11 +25,12 @@ function isOutweighed(order: Order, scene: Scene): boolean {
   const { level, firmness } = order.predicate;
   const lifts = saying(scene, 'lift').filter(({ predicate }) => predicate.ends !== 'shelter');
   const isLifted = lifts.some((lift) => !namesSomeone(lift) && (lift.predicate.ends ?? level) === level);
-  if (scene.isCancel || isLifted) return true;
-  if (firmness === 'named') return false;
-
   const sheltering = saying(scene, 'shelter').filter(({ predicate }) => predicate.force !== 'indoors');
-  if (lifts.length || sheltering.some(({ predicate }) => predicate.force === 'tooLate')) return true;
+  if (scene.isCancel || isLifted || sheltering.some(({ predicate }) => predicate.force === 'tooLate'))
+    return true;
+  if (firmness === 'named') return false;
+  if (lifts.length) return true;
+
   const saysOtherwise = sheltering.length > 0 || saying(scene, 'notYet', 'notOrdered').length > 0;
   if (order !== BY_CODE) return saysOtherwise && !scene.isCodedToLeave && firmness !== 'must';
   const standing = saying(scene, 'stands', 'keepOut');
@@ -111,10 +103,24 @@ function statedIn(all: readonly Order[], scene: Scene): Order[] {
     : [];
 }
 
+/** A Cancel often carries the words of the order that it cancels. What follows "is cancelled" may be a new one. */
+function newsIn(scene: Scene): Order[] {
+  const [lift] = saying(scene, 'lift');
+  const afterLift = new Set(lift ? scene.statements.slice(scene.statements.indexOf(lift)) : []);
+  return saying(scene, 'leave').flatMap((order) => {
+    if (order.isAddition) return order;
+    return afterLift.has(order)
+      ? revised(order, { isDoubtful: !namesSomeone(lift!) && !lift!.predicate.ends })
+      : [];
+  });
+}
+
 /** Each with its groups and its strength. */
 export function ordersIn(scene: Scene): Order[] {
   const hasLift = saying(scene, 'lift').length > 0;
-  const all = saying(scene, 'leave').filter(({ predicate }) => !(predicate.isPast && hasLift));
+  const all = (scene.isCancel ? newsIn(scene) : saying(scene, 'leave')).filter(
+    ({ predicate }) => !(predicate.isPast && hasLift),
+  );
   const orders = statedIn(all, scene);
   // "Should leave", with the code for an order and no other word on its strength, could be either.
   const isUnstated = all.every(

@@ -18,6 +18,7 @@ export interface Scene {
   isIncident: boolean;
   isCancel: boolean;
   isFollowUp: boolean;
+  isCorrection: boolean;
   hasPolygon: boolean;
   /** The county's. */
   zones: readonly string[];
@@ -39,7 +40,6 @@ export function highest<Each>(all: readonly Each[], rank: (each: Each) => number
   );
 }
 
-export const THIS_AREA: Group = { place: 'this area' };
 const WIDE: Scope[] = ['countywide', 'allZones', 'rest'];
 
 export const isWide = ({ groups, scope }: Statement): boolean => !groups.length && WIDE.includes(scope);

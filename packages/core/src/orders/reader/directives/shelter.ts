@@ -1,16 +1,7 @@
 // Who must shelter now. The advice on staying put that an order to leave gives to others is no such thing.
-import type { Directive } from '../../order.ts';
+import { THIS_AREA, type Directive } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import {
-  groupOf,
-  namesSomeone,
-  saying,
-  targetsOf,
-  THIS_AREA,
-  withExcept,
-  type Saying,
-  type Scene,
-} from './scene.ts';
+import { groupOf, namesSomeone, saying, targetsOf, withExcept, type Saying, type Scene } from './scene.ts';
 
 type Call = Saying<'shelter'>;
 

@@ -6,19 +6,41 @@ function keyOf({ predicate }: Statement): string {
   return predicate.says === 'leave' && predicate.level === 'voluntary' ? 'voluntary' : predicate.says;
 }
 
-/** "Evacuation of coastal areas" and "orders partly lifted" name nobody beside a clause that names zones. */
-function withoutVaguePlaces(all: Statement[]): Statement[] {
-  const withZones = new Set(all.filter(({ groups }) => groups.some(({ zone }) => zone)).map(keyOf));
-  return all.map((statement): Statement => {
-    const { predicate, groups } = statement;
-    const hasNoStrength =
-      predicate.says === 'leave' && (predicate.firmness === 'bare' || predicate.firmness === 'order');
-    const isSummary =
-      statement.mayBeSummary &&
-      (withZones.has(keyOf(statement)) || (hasNoStrength && withZones.has('voluntary')));
-    return isSummary
-      ? { ...statement, groups: groups.filter(({ place }) => !place), scope: 'area' }
-      : statement;
+const namesZone = ({ groups }: Statement): boolean => groups.some(({ zone }) => zone);
+
+/** An order whose words could go with either strength. */
+const isLoose = ({ predicate }: Statement): boolean =>
+  predicate.says === 'leave' && ['bare', 'should', 'order'].includes(predicate.firmness);
+
+/** Whether a clause orders its places besides the zones, and does not only put the zones in other words. */
+function addsPlaces(
+  { predicate, groups, isAddition }: Statement,
+  isInHeadline: boolean,
+  followsZones: boolean,
+): boolean {
+  if (isAddition || isInHeadline) return !!isAddition;
+  const isMereAdvice =
+    predicate.says === 'leave' && (predicate.firmness === 'bare' || predicate.firmness === 'should');
+  return groups.some(({ place, isVague }) => place && !isVague) || (followsZones && !isMereAdvice);
+}
+
+/** "Evacuation of coastal areas", "orders partly lifted" and "leave the islands" name nobody beside named zones. */
+function withoutLoosePlaces(texts: readonly Statement[][]): Statement[][] {
+  const withZones = new Set(texts.flat().filter(namesZone).map(keyOf));
+  return texts.map((text, index) => {
+    const firstZone = text.findIndex(namesZone);
+    return text.map((statement, at): Statement => {
+      const { groups } = statement;
+      const isOfZones = (isLoose(statement) ? ['leave', 'voluntary'] : [keyOf(statement)]).some((key) =>
+        withZones.has(key),
+      );
+      const isKept =
+        namesZone(statement) ||
+        addsPlaces(statement, index === 0 && firstZone < 0, firstZone >= 0 && at > firstZone);
+      return isOfZones && !isKept
+        ? { ...statement, groups: groups.filter(({ place }) => !place) }
+        : statement;
+    });
   });
 }
 
@@ -49,6 +71,6 @@ function withoutShortenedZones(texts: readonly Statement[][]): Statement[] {
   }));
 }
 
-/** `texts` has the statements of each of the message's texts. */
+/** `texts` has the statements of each of the message's texts, its headline first. */
 export const withoutSummaries = (texts: readonly Statement[][]): Statement[] =>
-  withoutVaguePlaces(withoutShortenedZones(texts));
+  withoutShortenedZones(withoutLoosePlaces(texts));

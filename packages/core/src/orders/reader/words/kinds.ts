@@ -41,7 +41,7 @@ export function indexOf(terms: Terms, ...kinds: Kinds): number {
 }
 
 export const JOINTS: Kinds = ['comma', 'and', 'but', 'colon', 'dash', 'bullet', 'line'];
-export const SLIGHT: Kinds = ['filler', 'now', 'also', 'only'];
+export const SLIGHT: Kinds = ['filler', 'now', 'also', 'only', 'correction'];
 
 export const HOMES: Kinds = ['mobile', 'boat', 'lowLying'];
 export const NAMED: Kinds = ['zone', ...HOMES];
@@ -88,5 +88,8 @@ const GROUPS = new Set([...NAMED, ...SITES, 'allZones', 'countywide', 'rest']);
 
 /** A word of what is said, as opposed to whom it is said of. */
 export const isCue = ({ kind }: Term): boolean => CUES.has(kind);
+/** "West of", and not "western". */
+export const isBoundary = (term: Term | undefined): boolean =>
+  is(term, 'bearing') && /(of|del?)$/i.test(term!.text);
 export const isAnchor = (term: Term): boolean => isCue(term) || OTHER_NOUNS.includes(term.kind);
 export const isGroup = ({ kind, terms }: Term): boolean => GROUPS.has(kind) || !!terms?.some(isGroup);

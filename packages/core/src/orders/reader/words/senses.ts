@@ -2,6 +2,7 @@
 import {
   has,
   is,
+  isBoundary,
   isCue,
   JOINTS,
   MODALS,
@@ -38,7 +39,8 @@ function senseOfEvacuation({ term, before, ahead }: Around): Kind {
       ? 'evacuation'
       : 'verb';
   if (term.word === 'evac' && is(before, 'must', 'should', 'to', 'not')) return 'leave';
-  if (term.word === 'evacuating' || is(before, ...STRENGTHS, 'order', 'ordered', 'lift')) return 'evacuation';
+  if (term.word === 'evacuating' || is(before, ...STRENGTHS, 'order', 'ordered', 'lift', 'zone', 'not'))
+    return 'evacuation';
   if (is(after, 'zoneWord', 'levelWord', 'area')) return 'filler';
   if (!is(after, 'zone')) return 'evacuation';
   const isSubject = is(without(ahead, 'zone', 'comma', 'and')[0], 'be', 'was', 'remain', 'people', ...MODALS);
@@ -98,11 +100,14 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   in: ({ term, before }) => term.word === 'staying' && startsClause(before) && 'stay',
   // "Main St", but not "St. Marks".
   site: ({ term, before }) => term.word === 'st' && is(before, 'name', 'number') && 'premises',
+  // "The same order as Zone A."
+  because: ({ term, before, ahead: [after] }) =>
+    term.word === 'as' && is(before, 'order', 'evacuation') && is(after, 'zone') && 'and',
   // "Section 2."
   part: ({ ahead: [after] }) => is(after, 'number') && 'filler',
   // "Evacuate north on I-75".
   bearing: ({ term, before, ahead: [after] }) =>
-    is(before, 'leave') && !/of$/i.test(term.text) && !is(after, 'name', 'ownCounty', 'zone') && 'to',
+    is(before, 'leave') && !isBoundary(term) && !is(after, 'name', 'ownCounty', 'zone') && 'to',
   name: ({ before }) =>
     is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard',
   // "Every zone but E".

@@ -46,7 +46,7 @@ const BEFORE_BARE_NAME: Kinds = [
   ...JOINTS,
   ...ORDER_NOUNS,
   ...(['stop', 'open', 'for', 'in', 'to', 'except', 'including', 'not', 'all', 'whole', 'article'] as const),
-  ...(['leave', 'lift', 'cover', 'add', 'zone'] as const),
+  ...(['leave', 'lift', 'cover', 'add', 'zone', 'be', 'from'] as const),
 ];
 const BETWEEN_WORD_AND_NAME = new Set([':', '-', HYPHEN, '(', BULLET]);
 

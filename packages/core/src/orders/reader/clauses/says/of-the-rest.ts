@@ -1,4 +1,4 @@
-import { DANGERS, has, indexOf, isGroup, VERBS, type Terms } from '../../words/kinds.ts';
+import { DANGERS, has, indexOf, is, isGroup, NAMED, VERBS, type Terms } from '../../words/kinds.ts';
 import { isDenied, isHedged } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
@@ -9,7 +9,7 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
   if (has(terms, 'question')) return { says: 'unread' };
   if (has(terms, 'stay'))
     return { says: isDenied(terms) || has(terms, ...DANGERS) ? 'danger' : 'notOrdered' };
-  if (has(terms, 'outside') || isDenied(terms))
+  if ((has(terms, 'outside') && !has(terms, 'should', 'must')) || isDenied(terms))
     return has(terms, 'be', 'cover', 'must') || !has(terms, 'verb') ? { says: 'notOrdered' } : OTHER;
   if (isHedged(terms) || condition === 'if') return { says: 'notYet' };
   if (has(terms, 'topic', 'passed') || (has(terms, 'was') && has(terms, 'left'))) return OTHER;
@@ -27,11 +27,11 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
   const startsWithGroup = terms.slice(0, indexOf(terms, ...VERBS)).some(isGroup);
   // "Zone B is advised to".
   if (has(terms, 'should'))
-    return terms.some(isGroup) && !has(terms, 'word')
+    return (has(terms, ...NAMED, 'cover') || is(terms.at(-1), 'to')) && !has(terms, 'word')
       ? { says: 'leave', level: 'voluntary', firmness: 'urged' }
       : OTHER;
   // "Zone A includes the islands" only says where the zone is.
-  if (has(terms, 'cover') && startsWithGroup && !has(terms, 'be')) return OTHER;
+  if (has(terms, 'cover') && startsWithGroup && !has(terms, 'be', 'must')) return OTHER;
   const goesOn =
     has(terms, 'cover', 'add') || (has(terms, 'also', 'inEffect', 'must') && !has(terms, 'word'));
   return goesOn
