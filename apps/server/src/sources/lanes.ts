@@ -1,17 +1,17 @@
 interface Lane<Item> {
   items: Item[];
   weight: number;
-  /** The lane with the lowest goes next. It rises slowly for a heavy one. */
+  /** The lane with the lowest goes next. It rises with each turn, slowly for a heavy lane. */
   mark: number;
 }
 
-/** Queues that take turns by weight, so that a flood in one holds up no other. */
+/** A few queues that take turns by weight, so that a flood in one holds up no other. */
 export class Lanes<Item> {
   readonly #lanes = new Map<string, Lane<Item>>();
   #mark = 0;
 
   get isEmpty(): boolean {
-    return this.#lanes.size === 0;
+    return !this.#busy().length;
   }
 
   lengthOf(name: string): number {
@@ -19,18 +19,22 @@ export class Lanes<Item> {
   }
 
   add(name: string, weight: number, item: Item): void {
-    const lane = this.#lanes.get(name) ?? { items: [], weight, mark: this.#mark + 1 / weight };
+    const lane = this.#lanes.get(name) ?? { items: [], weight, mark: 0 };
+    // A lane that was quiet goes next, but has saved up no turns.
+    lane.mark = Math.max(lane.mark, this.#mark);
     lane.items.push(item);
     this.#lanes.set(name, lane);
   }
 
   take(): Item | undefined {
-    const [next] = [...this.#lanes].sort(([, a], [, b]) => a.mark - b.mark);
-    if (!next) return undefined;
-    const [name, lane] = next;
+    const [lane] = this.#busy().sort((a, b) => a.mark - b.mark);
+    if (!lane) return undefined;
     this.#mark = lane.mark;
     lane.mark += 1 / lane.weight;
-    if (lane.items.length === 1) this.#lanes.delete(name);
     return lane.items.shift();
+  }
+
+  #busy(): Lane<Item>[] {
+    return [...this.#lanes.values()].filter(({ items }) => items.length);
   }
 }
