@@ -1,4 +1,6 @@
+import { setImmediate as breathe } from 'node:timers/promises';
 import type { ProviderName } from '@storm/core/push/registration';
+import pLimit from 'p-limit';
 import { workerData } from 'piscina';
 import { packOutcomes, pushesIn, type PackedOutcomes, type Parcel } from './parcel.ts';
 import type { Outcome, Provider } from './provider.ts';
@@ -12,6 +14,7 @@ interface Errand {
 
 let webPushKeys: WebPushKeys | undefined;
 const services = servicesOf(workerData, async () => webPushKeys!);
+const turns = new Map(services.map(({ name }) => [name, pLimit(1)]));
 
 function serviceFor({ name, keys }: Errand): Provider {
   webPushKeys ??= keys;
@@ -23,8 +26,14 @@ export async function warmUp(): Promise<void> {
   await import('undici');
 }
 
-export const send = (errand: Errand & { parcel: Parcel }): Promise<PackedOutcomes> =>
-  serviceFor(errand).send(pushesIn(errand.parcel)).then(packOutcomes);
+/**
+ * A provider starts one batch in each turn of the event loop, so that answers are read in between. Otherwise a busy
+ * thread would open thousands of requests before it finished one, and spend its time on collecting garbage.
+ */
+export async function send(errand: Errand & { parcel: Parcel }): Promise<PackedOutcomes> {
+  await turns.get(errand.name)!(breathe);
+  return serviceFor(errand).send(pushesIn(errand.parcel)).then(packOutcomes);
+}
 
 export const check = (errand: Errand): Promise<string> => serviceFor(errand).check();
 

@@ -1,8 +1,6 @@
 import { ECDH, generateKeyPairSync } from 'node:crypto';
-import { setImmediate as breathe } from 'node:timers/promises';
 import { HOUR } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Store } from '../../store/store.ts';
 import {
@@ -74,7 +72,6 @@ export function webPushProvider(
 ): Provider {
   // Apple asks that a signature be reused for at least an hour. Each is valid for twelve.
   const signatures = new LRUCache<string, string>({ max: 1000, ttl: 6 * HOUR });
-  const inTurn = pLimit(1);
 
   async function signatureFor(origin: string): Promise<string> {
     const { getVapidHeaders } = await import('web-push');
@@ -121,11 +118,7 @@ export function webPushProvider(
     name: 'webpush',
     perSecond: settings.perSecond,
     accepts: (token) => token.startsWith(PREFIX) && isUsable(token),
-    async send(pushes) {
-      // Encrypting is slow, so each batch gets its own turn of the event loop.
-      await inTurn(breathe);
-      return Promise.all(pushes.map((push) => sendOne(push).catch(unanswered)));
-    },
+    send: (pushes) => Promise.all(pushes.map((push) => sendOne(push).catch(unanswered))),
     async check() {
       await signatureFor('https://fcm.googleapis.com');
       return 'signed with the stored key (Web Push has no account to check)';
