@@ -1,11 +1,14 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE } from '@storm/core/time';
 import type { Context } from '../../context.ts';
-import { outcomesIn, packPushes } from './parcel.ts';
-import { unanswered, type Provider } from './provider.ts';
+import { outcomesIn, packPushes, type PackedOutcomes, type Parcel } from './parcel.ts';
+import { unanswered, type Outcome, type Provider } from './provider.ts';
 import { servicesOf } from './services.ts';
 import type { ServiceSettings } from './settings.ts';
 import type { WebPushKeys } from './web-push.ts';
+
+/** Made apart from the pushes, so that they need not be kept while their answer is awaited. */
+const allUnanswered = (count: number) => (error: unknown): Outcome[] => Array(count).fill(unanswered(error));
 
 /** The outside services, reached from another thread. Requests and encryption would otherwise compete with readers. */
 export function throughCourier(
@@ -25,16 +28,14 @@ export function throughCourier(
   const keysFor = async (name: ProviderName): Promise<WebPushKeys | undefined> =>
     name === 'webpush' ? webPushKeys() : undefined;
 
+  const send = async (name: ProviderName, parcel: Parcel): Promise<PackedOutcomes> =>
+    courier.run('send', { name, keys: await keysFor(name), parcel });
+
   return servicesOf(settings, webPushKeys).map(({ name, perSecond, accepts, receiptsFor }) => ({
     name,
     perSecond,
     accepts,
-    send(pushes) {
-      const [count, parcel] = [pushes.length, packPushes(pushes)];
-      return keysFor(name)
-        .then((keys) => courier.run('send', { name, keys, parcel }))
-        .then(outcomesIn, (error: unknown) => Array(count).fill(unanswered(error)));
-    },
+    send: (pushes) => send(name, packPushes(pushes)).then(outcomesIn, allUnanswered(pushes.length)),
     check: async () => courier.run('check', { name, keys: await keysFor(name) }),
     receiptsFor: receiptsFor && ((tickets) => courier.run('receiptsFor', { name, tickets })),
   }));

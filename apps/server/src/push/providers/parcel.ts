@@ -15,16 +15,16 @@ export interface Parcel {
 export function packPushes(pushes: Outgoing[]): Parcel {
   const samples: Outgoing[] = [];
   const titles: string[] = [];
-  let fields = '';
+  const fields: (string | number)[] = [];
   for (const push of pushes) {
     let sample = 0;
     while (sample < samples.length && !areAlike(push, samples[sample]!)) sample++;
     samples[sample] ??= push;
     let title = titles.indexOf(push.title);
     if (title < 0) title = titles.push(push.title) - 1;
-    fields += push.to + SEPARATOR + push.data.locationId + SEPARATOR + sample + SEPARATOR + title + SEPARATOR;
+    fields.push(push.to, push.data.locationId, sample, title);
   }
-  return { samples, titles, fields };
+  return { samples, titles, fields: fields.join(SEPARATOR) };
 }
 
 export function pushesIn({ samples, titles, fields }: Parcel): Outgoing[] {
