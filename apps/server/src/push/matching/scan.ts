@@ -21,8 +21,11 @@ interface Cursor {
 }
 
 const READS_AT_ONCE = 4;
-/** The first chunk is small so that the first phones hear at once. Later ones are large to spare the database. */
-const CHUNK_ROWS = { first: 400, most: 20_000 };
+/**
+ * The first chunk is small so that the first phones hear at once. Later ones are larger to spare the database,
+ * but not so large that they outlive the garbage collector's young generation.
+ */
+const CHUNK_ROWS = { first: 400, most: 6000 };
 const PLACES_PER_CELL = 2 ** 36;
 
 function layersOf(kind: PushKind): Layer[] {

@@ -8,7 +8,10 @@ import type { ServiceSettings } from './settings.ts';
 import type { WebPushKeys } from './web-push.ts';
 
 /** Made apart from the pushes, so that they need not be kept while their answer is awaited. */
-const allUnanswered = (count: number) => (error: unknown): Outcome[] => Array(count).fill(unanswered(error));
+const allUnanswered =
+  (count: number) =>
+  (error: unknown): Outcome[] =>
+    Array(count).fill(unanswered(error));
 
 /** The outside services, reached from another thread. Requests and encryption would otherwise compete with readers. */
 export function throughCourier(

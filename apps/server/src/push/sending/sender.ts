@@ -16,7 +16,7 @@ import { settle, weighRefusals } from './settle.ts';
 /** A process takes no new lease while this many batches are out with a provider. Only those can repeat if it dies. */
 export const MOST_IN_FLIGHT = 100;
 /** Wording more at once would hold up the event loop. */
-const BATCHES_PER_FLIGHT = 20;
+const BATCHES_PER_FLIGHT = 10;
 /** Tries at recording answers while the database does renew their leases. More would be a fault of ours. */
 const MOST_SETTLE_TRIES = 30;
 
