@@ -13,7 +13,8 @@ export function isIncident(codes: readonly string[], terms: Terms, texts: readon
   if (isOfStorm && namesZones) return false;
 
   // A storm's order may warn of fires further down. An incident's leads with its cause, or gives it as the reason.
-  const mustLead = isOfStorm || namesZones;
+  const mustLead =
+    isOfStorm || namesZones || has(terms, 'tooLate', 'window') || terms.some(({ word }) => word === 'winds');
   const isCause = (statement: Statement, at: number): boolean =>
     !!statement.tellsOfIncident && (!mustLead || at === 0 || isTelling(statement));
   if (texts.some((statements) => statements.some(isCause))) return true;

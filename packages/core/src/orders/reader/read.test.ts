@@ -22,6 +22,22 @@ describe.each(readdirSync(WORDINGS).filter((file) => file.endsWith('.txt')))('%s
   });
 });
 
+test.each([
+  '[EVI] Zones A and B and mobile homes must evacuate.',
+  'Residents of Zone A are encouraged to evacuate.',
+  '[Update] The evacuation order has been lifted.',
+  '[SPW] Shelter in place now.',
+  'All of Manatee County must evacuate.',
+  'An evacuation order could come tonight.',
+])('small talk changes nothing in "%s", in small letters or in capitals', (written) => {
+  const [message, county] = messageOf(written);
+  const sentences = textOf('small-talk.list').trim().split('\n');
+  const texts = sentences.map((sentence) => `${message.headline} ${sentence}`);
+  const changes = (description) =>
+    summaryOf(readOrder({ ...message, headline: '', description }, county)) !== summaryOf(read(written));
+  expect([...texts, ...texts.map((text) => text.toUpperCase())].filter(changes)).toEqual([]);
+});
+
 test('every household of the scenes gets the exact answer, but for one that is told to read the words', () => {
   const answers = JSON.parse(textOf('scenes.json')).flatMap(play);
   const inexact = answers.filter(({ mark }) => mark !== 'exact');

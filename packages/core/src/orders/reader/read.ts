@@ -48,10 +48,16 @@ function directivesOf(scene: Scene): Directive[] {
 
 /** What is said of another county is left out. If nothing is said of ours, it may have been meant for us. */
 function ownDirectivesOf(scene: Scene): Directive[] {
-  const isForeign = (statement: Statement): boolean => !!statement.isOfOtherCounty && isTelling(statement);
+  const isForeign = (statement: Statement): boolean =>
+    !!statement.isOfOtherCounty && isTelling(statement) && !statement.predicate.says.startsWith('not');
   if (!scene.statements.some(isForeign)) return directivesOf(scene);
   const own = scene.statements.filter(({ isOfOtherCounty }) => !isOfOtherCounty);
-  if (own.some((statement) => isTelling(statement) && statement.groups.length))
+  if (
+    own.some(
+      (statement) =>
+        isTelling(statement) && (statement.groups.length || statement.predicate.says === 'notOrdered'),
+    )
+  )
     return directivesOf({ ...scene, statements: own });
   return distinct(directivesOf(scene).map((directive) => ({ ...directive, isDoubtful: true as const })));
 }

@@ -27,6 +27,7 @@ export interface Clause {
 }
 
 const LOOK_AHEAD = 12;
+const LONGEST_CONDITION = 30;
 const SHARED_VERBS: Kinds = ['lift', 'hedge', 'not', 'noLonger', 'will', 'was', 'remain'];
 
 /** Up to the next joint. A colon only brings in what the anchor is about. */
@@ -71,6 +72,13 @@ function share(left: Clause, right: Clause): void {
   const [earlier, later] = [[...left.borrowed, ...left.terms], right.terms];
   const [lead] = without(later, ...JOINTS, ...SLIGHT);
   const isJoined = is(later[0], 'and');
+
+  // "Once winds rise, crews will stop and [once winds rise] you must shelter."
+  const condition = left.terms
+    .slice(0, 2)
+    .find(({ terms }) => is(terms?.[0], 'if', 'when') && terms!.length < LONGEST_CONDITION);
+  if (isJoined && condition && (has(later, 'will') || !later.some(isGroup)))
+    right.terms = [later[0]!, condition, ...later.slice(1)];
 
   if (is(later[0], 'and', 'but') && is(lead, ...STATES)) {
     // "The order is lifted for C but [the order] remains for A."

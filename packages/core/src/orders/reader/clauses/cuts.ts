@@ -59,7 +59,14 @@ function goesOn(draft: Draft, step: Step): boolean {
   if (lacksNoun && (is(anchor, 'evacuation', 'inEffect') || (is(anchor, ...ORDER_NOUNS) && !draft.hasGroup)))
     return true;
   if (lacksNoun && !draft.hasGroup && is(anchor, 'topic') && is(gap[0], 'colon')) return true;
-  return completes(draft, step);
+  // "The nearest shelter, Mills Elementary, is in Zone E."
+  const isAfterInsert =
+    is(draft.first, 'topic') &&
+    !draft.hasVerb &&
+    is(anchor, ...STATES) &&
+    is(gap.at(-1), 'comma') &&
+    !has(gap, 'zone');
+  return isAfterInsert || completes(draft, step);
 }
 
 /** Phone texts leave out their marks: "MANDATORY ZONE A VOLUNTARY ZONE B SHELTERS OPEN". */

@@ -44,7 +44,7 @@ function canSayWhere(phrase: Terms): boolean {
   if (is(phrase[0], 'time', 'by', 'starting')) return false;
   if (has(phrase, 'near', 'bearing', 'between')) return true;
   const isAnyOne = phrase.slice(0, 2).some(({ word }) => /^(a|an|your|un|una)$/.test(word));
-  if (isAnyOne && !has(phrase, ...NAMED)) return false;
+  if (isAnyOne && !has(phrase, ...NAMED, 'countywide')) return false;
   return !is(
     phrase.findLast((term) => is(term, ...NO_PLACE, ...SITES)),
     ...NO_PLACE,

@@ -70,7 +70,8 @@ export function itemsOf(terms: Terms): Item[] {
   };
 
   const roleAfter = (joint: Term, at: number): Role => {
-    if (is(joint, 'colon', 'dash') && is(item.terms.at(-1), 'zone')) return 'detail';
+    if ((is(joint, 'colon', 'dash') || is(terms[at + 1], 'from')) && is(item.terms.at(-1), 'zone'))
+      return 'detail';
     // "Zone A, the barrier islands, must leave", "Zone A, the area by the Gulf, and Zone B".
     const ahead = terms.slice(at + 1, at + 10);
     const isInsert =

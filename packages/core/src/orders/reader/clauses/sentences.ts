@@ -43,8 +43,10 @@ function isInList(terms: Terms, at: number): boolean {
 
 /** A reason ends at a mark, or where the sentence goes on to say what is ordered, or for whom. */
 function endOfReason(terms: Terms, start: number, isLeading: boolean): number {
+  let hasVerb = false;
   for (let at = start + 1; at < terms.length; at++) {
-    if (is(terms[at], ...BREAKS, 'by', 'starting')) return at;
+    if (is(terms[at], ...BREAKS) || (!hasVerb && is(terms[at], 'by', 'starting'))) return at;
+    hasVerb ||= is(terms[at], ...VERBS);
     const isWho = is(terms[at], ...NAMED, 'everyone') || (isLeading && is(terms[at], 'people'));
     if (!isWho && !is(terms[at], ...ORDER_WORDS)) continue;
     let from = at;

@@ -39,7 +39,8 @@ type Test = 'lives' | 'stayed' | 'left' | 'something';
 
 function testOf([opener, ...words]: Terms): Test {
   if (has(words, 'outside')) return 'lives';
-  const hasNotLeft = has(words, 'not') && has(words, 'left', 'leave') && !has(words, 'can');
+  const hasNotLeft =
+    has(words, 'left', 'leave') && !has(words, 'can') && (has(words, 'not') || has(words, 'hedge'));
   if (hasNotLeft || has(words, 'stay', 'remain')) return 'stayed';
   if (has(words, 'left')) return 'left';
   const isOfHousehold = is(opener, 'who') || has(words, 'people', 'pronoun', 'in');
@@ -60,6 +61,14 @@ const asidesOf = (terms: Terms, ...openers: Kinds): Terms[] =>
   terms.flatMap((term) => (is(term.terms?.[0], ...openers) ? [term.terms!] : []));
 const asks = (asides: Terms[], test: Test): boolean => asides.some((aside) => testOf(aside) === test);
 
+function conditionOf(terms: Terms): Setting['condition'] {
+  // "Do not try to leave unless you must" is only advice.
+  const conditions = has(terms, 'tooLate') ? asidesOf(terms, 'if', 'unless') : asidesOf(terms, 'if');
+  const events = asidesOf(terms, 'when');
+  if (asks(conditions, 'something') || events.some((aside) => has(aside, 'ordered'))) return 'if';
+  return events.length ? 'when' : undefined;
+}
+
 function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audience): Predicate {
   const main = predicateOf([...borrowed, ...without(terms, 'aside')], setting);
   if (main.says === 'lift') return main;
@@ -79,18 +88,16 @@ function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audie
 function tellsOfIncident(terms: Terms, { condition }: Setting): boolean {
   const reasons = asidesOf(terms, 'because').filter(([opener]) => opener!.word !== 'to');
   const isAdvice =
-    condition === 'if' || (has(terms, 'verb') && is(terms.find(isAnchor), 'verb', 'topic', 'be', 'not'));
+    condition === 'if' ||
+    terms.some(({ word }) => word === 'can') ||
+    (has(terms, 'verb') && is(terms.find(isAnchor), 'verb', 'topic', 'be', 'not'));
   return !isAdvice && [terms, ...reasons].some((words) => has(words, 'incident'));
 }
 
 export function statementOf(clause: Clause, isLater: IsLater): Statement {
   const { terms } = clause;
   const setting: Setting = {
-    condition: asks(asidesOf(terms, 'if'), 'something')
-      ? 'if'
-      : asidesOf(terms, 'when').length
-        ? 'when'
-        : undefined,
+    condition: conditionOf(terms),
     isLater: terms.some(({ time }) => time && isLater(time)),
   };
   const audience = audienceOf(terms.flatMap((term) => (term.terms ? wordsFrom(term.terms) : term)));

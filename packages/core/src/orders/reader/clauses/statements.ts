@@ -1,9 +1,9 @@
 // One text as statements, with "they", "this" and what stands under a heading filled in from what came before.
 import type { Group } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import { has, is, isCue, STRENGTHS, without, type Terms } from '../words/kinds.ts';
+import { has, is, isCue, NAMED, STRENGTHS, without, type Terms } from '../words/kinds.ts';
 import { clausesOf, type Clause } from './clauses.ts';
-import type { Predicate } from './says/predicate.ts';
+import { OTHER, type Predicate } from './says/predicate.ts';
 import { sentencesOf } from './sentences.ts';
 import { statementOf, type IsLater, type Statement } from './statement.ts';
 
@@ -17,32 +17,49 @@ interface Context {
   /** The last groups named, and those that the text is addressed to: "Zone A: ...". */
   named: Group[];
   addressed: Group[];
+  /** `told` has a colon, so a list may follow it. */
+  isUnderHeading?: boolean;
 }
 
 /** Whether a clause has no more than its groups, like a line of a list under a heading. */
 function isListed({ terms }: Clause): boolean {
   const isHeading = is(terms.at(-1), 'colon', 'question');
-  return !isHeading && !terms.some(isCue) && terms.filter((term) => is(term, 'word')).length < 4;
+  return (
+    !isHeading &&
+    !terms.some(isCue) &&
+    !has(terms, 'number', 'pronoun') &&
+    terms.filter((term) => is(term, 'word')).length < 4
+  );
 }
 
 /** "This includes mobile homes", and a line of a list, say what the clause before said. */
-function goingOn(statement: Statement, clause: Clause, { told, previous }: Context): Statement {
-  const { predicate, groups, scope } = statement;
-  if (!told || (!groups.length && scope !== 'countywide' && scope !== 'rest')) return statement;
-  if (predicate.says === 'unread') {
-    const isItem = previous === told && scope !== 'rest' && isListed(clause) && !has(clause.terms, 'number');
-    return isItem ? { ...statement, predicate: told.predicate } : statement;
-  }
-  if (predicate.says !== 'likewise') return statement;
-  if (has(clause.terms, 'evacuation', 'order') && told.predicate.says !== 'leave') return statement;
-  if (predicate.isAddition) return { ...statement, predicate: told.predicate };
-  // What zones "include" describes them, and what an order for all includes takes nobody out of it.
+function goingOn(
+  statement: Statement,
+  clause: Clause,
+  { told, previous, named, isUnderHeading }: Context,
+): Statement {
+  const { predicate, scope } = statement;
+  const isItem = predicate.says === 'unread' && previous === told && isListed(clause);
+  if (!isItem && predicate.says !== 'likewise') return statement;
+  // The places that zones "include" describe them.
+  const isAddition = predicate.says !== 'likewise' || predicate.isAddition;
+  const describes = isItem
+    ? !isUnderHeading && !is(clause.terms[0], 'bullet')
+    : !isAddition && named.some(({ zone }) => zone);
+  const groups = statement.groups.filter(({ zone, home }) => !describes || (zone ?? home));
+  const isOfAnotherOrder = has(clause.terms, 'evacuation', 'order') && told?.predicate.says !== 'leave';
+  const namesSomeone = groups.length > 0 || (!isItem && (scope === 'countywide' || scope === 'rest'));
+  if (!told || isOfAnotherOrder || !namesSomeone) return isItem ? statement : { ...statement, groups };
+  // What a call to all includes takes nobody out of it.
   const isForAll = !told.groups.length && (told.predicate.says !== 'leave' || told.scope === 'countywide');
-  const added = groups.filter(({ zone, home }) => zone || home || !told.groups.some((group) => group.zone));
-  return added.length && !isForAll
-    ? { ...statement, groups: added, predicate: told.predicate }
-    : { ...statement, predicate: { says: 'other' } };
+  return { ...statement, groups, predicate: isForAll && !isAddition ? OTHER : told.predicate };
 }
+
+/** "A post says that Zone A must leave. That is false." */
+const isRetraction = ({ terms }: Clause): boolean =>
+  has(terms, 'be') &&
+  !has(terms, 'not', ...NAMED) &&
+  terms.some(({ word }) => /^(false|untrue|hoax|fake)$/.test(word));
 
 /** The groups that a clause with none of its own is about. */
 function groupsMeant({ predicate, scope }: Statement, clause: Clause, context: Context): Group[] {
@@ -92,6 +109,8 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
     .map((clause) => {
       const statement = goingOn(statementOf(clause, isLater), clause, context);
       const { groups, except, predicate } = statement;
+      if (context.previous && isTelling(context.previous) && isRetraction(clause))
+        context.previous.predicate = { says: 'notYet' };
       if (groups.length) {
         if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;
         context.named = predicate.says === 'other' ? [] : groups;
@@ -104,6 +123,7 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
         context.told.except = distinct([...context.told.except, ...except]);
       }
       if (isTelling(statement)) context.told = statement;
+      if (clause.terms.some(isCue)) context.isUnderHeading = has(clause.terms, 'colon');
       return (context.previous = statement);
     });
 }

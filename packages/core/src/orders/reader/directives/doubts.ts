@@ -3,56 +3,50 @@ import type { Directive, Group } from '../../order.ts';
 import { distinct } from '../distinct.ts';
 import { groupOf, groupsOf, saying, type Scene } from './scene.ts';
 
+const nameOf = ({ zone, home }: Group): string | undefined => zone ?? home;
+const doubtful = (group: Group): Directive => ({ action: 'mandatory', ...groupOf(group), isDoubtful: true });
+const hasAction = (read: readonly Directive[], ...actions: Directive['action'][]): boolean =>
+  read.some(({ action }) => actions.includes(action));
+
 /** An order that "remains in effect" is news only if there is no earlier message for it to lean on. */
 function restated(scene: Scene, read: readonly Directive[]): Directive[] {
-  if (scene.isFollowUp || read.some(({ action }) => action === 'lift')) return [];
-  const isOrder = scene.isCodedToLeave && !read.some(({ action }) => action === 'shelter');
-  return saying(scene, 'stands')
-    .filter(({ predicate }) => predicate.isNamed || isOrder)
-    .flatMap(({ groups, predicate: { level } }) =>
-      groups.map((group) => ({
-        action: level ?? 'mandatory',
-        ...groupOf(group),
-        ...(!level && !isOrder && { isDoubtful: true as const }),
-      })),
-    );
+  if (scene.isFollowUp || hasAction(read, 'lift')) return [];
+  const isOrder = scene.isCodedToLeave && !hasAction(read, 'shelter');
+  return saying(scene, 'stands').flatMap(({ groups, predicate: { level, isNamed } }) =>
+    groups
+      .filter((group) => isNamed || (isOrder && nameOf(group)))
+      .map((group) =>
+        level || isOrder ? { action: level ?? 'mandatory', ...groupOf(group) } : doubtful(group),
+      ),
+  );
 }
 
-/** "Zone B need not leave, except for mobile homes." */
-function exceptionsToDenials(scene: Scene): Group[] {
+/** "Zone B need not leave, except for its mobile homes", "You need not leave unless you live in Zone A". */
+function exceptedFromDenials(scene: Scene): Directive[] {
   return saying(scene, 'notOrdered').flatMap(({ groups, except }) =>
-    except.flatMap((spared) =>
-      (groups.length && spared.home ? groups : [{}]).map((group) => groupOf({ ...group, ...spared })),
-    ),
+    except.filter(nameOf).flatMap((group) => {
+      const zones = group.home ? groups.filter(({ zone }) => zone) : [];
+      return zones.length
+        ? zones.map(({ zone }): Directive => ({ action: 'mandatory', zone, home: group.home }))
+        : doubtful(group);
+    }),
   );
+}
+
+/** Zones in a clause that we could not read, and mobile homes that an order calls unsafe. */
+function unexplained(scene: Scene, read: readonly Directive[]): Directive[] {
+  const denied = new Set(groupsOf(saying(scene, 'notOrdered', 'notYet')).map(nameOf));
+  const isOfHomes = !hasAction(read, 'lift', 'shelter');
+  const endangered = hasAction(read, 'mandatory', 'voluntary') ? groupsOf(saying(scene, 'danger')) : [];
+  return [...groupsOf(saying(scene, 'unread')), ...endangered.filter(({ zone }) => !zone)]
+    .filter((group) => (group.zone ?? (isOfHomes && group.home === 'mobile')) && !denied.has(nameOf(group)))
+    .map(doubtful);
 }
 
 /** `read` is what the message has been understood to say. */
 export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
   if (!scene.isOfEvacuating || scene.isCancel) return [];
-  const denied = groupsOf(saying(scene, 'notOrdered', 'notYet'));
-  const namesIn = (groups: readonly Group[]): Set<string | undefined> =>
-    new Set(groups.map(({ zone, home }) => zone ?? home));
-  const directed = namesIn([...read, ...read.flatMap(({ except = [] }) => except)]);
-  const settled = new Set([...directed, ...namesIn(denied), undefined, 'low-lying']);
-
-  const ordersLeaving = read.some(({ action }) => action === 'mandatory' || action === 'voluntary');
-  const endangered = ordersLeaving
-    ? groupsOf(saying(scene, 'danger')).filter(({ zone, home }) => home && !zone)
-    : [];
-  const unread = [...groupsOf(saying(scene, 'unread')), ...endangered].filter(
-    ({ zone, home }) => !settled.has(zone ?? home),
-  );
-  const excepted = exceptionsToDenials(scene).filter(
-    ({ zone, home }) => (zone ?? home) && !directed.has(home ?? zone),
-  );
-  return distinct([
-    ...restated(scene, read).filter(({ zone, home }) => !directed.has(zone ?? home)),
-    ...excepted.map((group): Directive => ({
-      action: 'mandatory',
-      ...group,
-      ...(!(group.zone && group.home) && { isDoubtful: true }),
-    })),
-    ...unread.map((group): Directive => ({ action: 'mandatory', ...group, isDoubtful: true })),
-  ]);
+  const directed = new Set([...read, ...read.flatMap(({ except = [] }) => except)].map(nameOf));
+  const all = [...restated(scene, read), ...exceptedFromDenials(scene), ...unexplained(scene, read)];
+  return distinct(all.filter((directive) => !directed.has(nameOf(directive))));
 }

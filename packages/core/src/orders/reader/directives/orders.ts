@@ -94,7 +94,7 @@ function statedIn(all: readonly Order[], scene: Scene): Order[] {
   if (orders.length) return general ? leaningOn(general, orders, scene) : orders;
 
   // An order for visitors or patients is none for a household, but whoever reads this may be one of them.
-  const forSome = all.filter(({ some }) => some.length);
+  const forSome = saying(scene, 'lift', 'shelter').length ? [] : all.filter(({ some }) => some.length);
   if (forSome.length)
     return forSome.map((order) => ({ ...revised(order, { isDoubtful: true }), groups: order.some }));
   const order = general ?? (scene.isCodedToLeave ? BY_CODE : undefined);

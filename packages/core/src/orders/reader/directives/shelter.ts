@@ -31,7 +31,12 @@ export function toShelter(scene: Scene, leaving: readonly Directive[]): Directiv
   const firm = calls.filter(({ predicate }) => predicate.force !== 'indoors');
   const named = (firm.length ? firm : calls).filter(namesSomeone);
   const isTooLateForAll = calls.some(isTooLate) && !named.some(isTooLate);
-  if (named.length && !(isTooLateForAll && named.every(({ isForStayers }) => isForStayers))) {
+  const isForAll =
+    (isTooLateForAll && named.every(({ isForStayers }) => isForStayers)) ||
+    firm.some(({ scope, groups, isBorrowed }) =>
+      groups.length ? scope === 'rest' && !isBorrowed : scope === 'everyone',
+    );
+  if (named.length && !isForAll) {
     const directives = named.flatMap((call) => {
       const except = call.scope === 'rest' ? [...call.except, ...ordered] : call.except;
       return targetsOf(call, scene).flatMap((target) =>

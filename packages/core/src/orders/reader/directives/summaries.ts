@@ -1,5 +1,6 @@
 // A headline or a phone text often says loosely what the description says exactly. The exact words count.
 import type { Statement } from '../clauses/statement.ts';
+import { isWide } from './scene.ts';
 
 /** Statements with the same key say the same of their groups. */
 function keyOf({ predicate }: Statement): string {
@@ -26,7 +27,12 @@ function addsPlaces(
 
 /** "Evacuation of coastal areas", "orders partly lifted" and "leave the islands" name nobody beside named zones. */
 function withoutLoosePlaces(texts: readonly Statement[][]): Statement[][] {
-  const withZones = new Set(texts.flat().filter(namesZone).map(keyOf));
+  const withZones = new Set(
+    texts
+      .flat()
+      .filter((statement) => namesZone(statement) || isWide(statement))
+      .map(keyOf),
+  );
   return texts.map((text, index) => {
     const firstZone = text.findIndex(namesZone);
     return text.map((statement, at): Statement => {

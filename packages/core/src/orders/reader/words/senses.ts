@@ -70,7 +70,9 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   // "Leave your pets", "leave a light on".
   leave: ({ term, ahead }) =>
     /^\s*leave$/i.test(term.text) &&
-    (is(objectOf(ahead), 'topic', 'word') || ahead[0]?.word === 'a') &&
+    (is(objectOf(ahead), 'topic', 'word') ||
+      ahead[0]?.word === 'a' ||
+      (ahead[0]?.word === 'your' && is(ahead[1], 'name'))) &&
     'verb',
   // "Zone A must go", "must move to a shelter".
   verb: ({ term, before, ahead: [after] }) =>
@@ -108,8 +110,10 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   // "Evacuate north on I-75".
   bearing: ({ term, before, ahead: [after] }) =>
     is(before, 'leave') && !isBoundary(term) && !is(after, 'name', 'ownCounty', 'zone') && 'to',
-  name: ({ before }) =>
-    is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard',
+  name: ({ before }) => {
+    if (is(before, 'must', 'can', 'will')) return 'word';
+    return is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard';
+  },
   // "Every zone but E".
   but: ({ term, before, ahead: [after] }) =>
     term.word === 'but' &&
@@ -177,7 +181,11 @@ const CANNOT_START_LINE: Kinds = [
 function isWrap(terms: Terms, at: number): boolean {
   const [before, after] = [terms[at - 1], terms[at + 1]];
   const partsOneName = is(before, ...STRENGTHS, 'evacuation') && is(after, 'evacuation', 'order');
-  return partsOneName || is(before, ...CANNOT_END_LINE) || is(after, ...CANNOT_START_LINE);
+  return (
+    partsOneName ||
+    is(before, ...CANNOT_END_LINE) ||
+    (is(after, ...CANNOT_START_LINE) && !(is(before, 'time') && is(after, 'for')))
+  );
 }
 
 export function withSenses(all: Terms): Term[] {

@@ -24,6 +24,8 @@ const SHORTENED = new Set(
 );
 /** Their dot may end the sentence as well. */
 const MAY_END_SENTENCE = new Set('st dr rd ave blvd hwy pkwy ln co evac vol mand a.m p.m'.split(' '));
+const STARTS_SENTENCE =
+  /^ (A|An|The|For|In|If|All|This|These|Those|Residents|People|Anyone|Everyone|It|We|You|No|Do)$/;
 const CONTRACTIONS: Record<string, string[]> = {
   "can't": ['can', 'not'],
   cant: ['can', 'not'],
@@ -83,6 +85,8 @@ export function tokensOf(text: string): Token[] {
       startsLine = MAY_END_SENTENCE.has(last.word);
       return;
     }
+    if (startsLine && last?.text.endsWith('.') && STARTS_SENTENCE.test(written))
+      tokens.push({ word: '.', text: '', startsLine: false });
     tokens.push({ word, text: written, startsLine });
     startsLine = false;
   };

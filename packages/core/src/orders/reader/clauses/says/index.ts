@@ -1,5 +1,5 @@
 // What a clause says. Its words choose the subject, and each subject has a file.
-import { has, indexOf, OF_LEAVING, OTHER_NOUNS, type Kinds, type Terms } from '../../words/kinds.ts';
+import { has, indexOf, is, OF_LEAVING, OTHER_NOUNS, type Kinds, type Terms } from '../../words/kinds.ts';
 import { isDenied, isHedged } from './mood.ts';
 import { ofLeaving } from './of-leaving.ts';
 import { ofLifting, speaksOfLifting } from './of-lifting.ts';
@@ -15,6 +15,9 @@ function isOfOtherMatter(terms: Terms): boolean {
   const acting = indexOf(terms, ...OF_ACTING);
   if (indexOf(terms, 'topic') < Math.min(acting, indexOf(terms, 'must', 'should', 'issue', 'add')))
     return true;
+  // "Has ordered tolls suspended".
+  const isOnlyOrdered = is(terms[acting], 'ordered') && !has(terms.slice(acting + 1), ...OF_ACTING, 'left');
+  if (isOnlyOrdered && has(terms.slice(acting), 'topic', 'verb', 'word', 'passed')) return true;
   if (acting === Infinity) return has(terms, ...OTHER_NOUNS) && has(terms, 'lift', 'noLonger');
   return indexOf(terms, 'verb') < acting && !has(terms, 'tooLate', 'shelter', 'must', 'ordered', 'return');
 }
@@ -22,7 +25,10 @@ function isOfOtherMatter(terms: Terms): boolean {
 export function predicateOf(terms: Terms, setting: Setting): Predicate {
   if (isOfOtherMatter(terms)) {
     const namesOrder = has(terms, 'mandatory') && has(terms, 'evacuation', 'order');
-    return namesOrder && !isHedged(terms) && !isDenied(terms) ? { says: 'stands', isNamed: true } : OTHER;
+    if (isHedged(terms) || isDenied(terms)) return OTHER;
+    // "Schools and residents in Zone A must evacuate."
+    if (has(terms, 'zone') && has(terms, 'must', 'ordered') && has(terms, 'leave')) return { says: 'unread' };
+    return namesOrder ? { says: 'stands', isNamed: true } : OTHER;
   }
   if (has(terms, ...OF_SHELTERING)) return ofSheltering(terms, setting);
   if (has(terms, 'keepOut')) return has(terms, 'zone', 'coast') ? { says: 'stands' } : { says: 'keepOut' };

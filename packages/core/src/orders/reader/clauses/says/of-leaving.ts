@@ -41,7 +41,8 @@ export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
     !has(terms, 'starting', 'inEffect');
   const isSettled = has(terms, ...NAMED) && terms.some(({ time }) => time?.minutes !== undefined);
   const hangsOnEvent =
-    condition === 'when' && (has(terms, 'will') || !has(terms, 'evacuation', 'ordered', ...STRENGTHS));
+    condition === 'when' &&
+    (has(terms, 'will') || !has(terms, 'evacuation', 'ordered', 'must', 'zone', ...STRENGTHS));
   if (isHedged(terms) || condition === 'if' || hangsOnEvent || (isPromised && !isSettled))
     return { says: 'notYet' };
 

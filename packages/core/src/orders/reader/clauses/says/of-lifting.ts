@@ -32,7 +32,12 @@ function isOfAnOrder(terms: Terms): boolean {
 /** What a clause with a word for lifting or returning says. One that is denied or still to come leaves the order. */
 export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predicate {
   const isEnded = has(terms, 'lift', 'noLonger', 'passed') || isOpened(terms);
-  if (!isOfAnOrder(terms) || (!isEnded && (condition === 'if' || has(terms, 'must')))) return OTHER;
+  if (
+    !isOfAnOrder(terms) ||
+    (!isEnded &&
+      (condition === 'if' || has(terms, 'must') || (has(terms, 'verb') && !has(terms, 'can', 'not'))))
+  )
+    return OTHER;
   const isToCome = has(terms, 'will') || isLater || condition === 'if' || (condition === 'when' && !isEnded);
   if (isToCome || isDenied(terms) || isHedged(terms)) return standing(terms);
   if (!isEnded && !has(terms, 'can', 'allowed', 'inEffect', 'allClear')) return OTHER;

@@ -1,20 +1,33 @@
-import { has, type Terms } from '../../words/kinds.ts';
+import { has, indexOf, is, SLIGHT, without, type Terms } from '../../words/kinds.ts';
 import { isDenied, isHedged } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
+
+/** "Too late to board up", "unsafe to drive through floodwater", "do not try to leave by boat". */
+function isTooLateForOther(terms: Terms): boolean {
+  const [next, object] = without(terms.slice(indexOf(terms, 'tooLate') + 1), ...SLIGHT, 'article');
+  if (!is(next, 'to', 'for')) return is(next, 'topic', 'by') || next?.word === 'through';
+  return (
+    is(object, 'topic', 'word', 'verb') && !/^(go|drive|travel|move|head|try|attempt|run)$/.test(object!.word)
+  );
+}
 
 /** What a clause with a word for sheltering, or for the time to leave, says. */
 export function ofSheltering(terms: Terms, { condition, isLater }: Setting): Predicate {
   // "The time to leave is now", "the time to leave is short".
   if (has(terms, 'window') && !has(terms, 'passed', 'lift'))
     return has(terms, 'now') ? { says: 'leave', level: 'mandatory', firmness: 'bare' } : { says: 'danger' };
-  const isToCome = !!condition || (has(terms, 'will') && !has(terms, 'remain'));
+  // "If you meant to leave, it is now too late" is so for everyone.
+  const isSoNow = has(terms, 'tooLate') && has(terms, 'be') && has(terms, 'now');
+  const isToCome =
+    (!!condition && !isSoNow) || (has(terms, 'will') && !is(terms[indexOf(terms, 'will') + 1], 'remain'));
   if (isToCome || isHedged(terms) || isDenied(terms)) return OTHER;
-  if (has(terms, 'tooLate', 'window')) return isLater ? OTHER : { says: 'shelter', force: 'tooLate' };
+  if (has(terms, 'tooLate', 'window'))
+    return isLater || isTooLateForOther(terms) ? OTHER : { says: 'shelter', force: 'tooLate' };
   if (has(terms, 'lift', 'noLonger', 'allClear', 'passed'))
     return isLater ? OTHER : { says: 'lift', ends: 'shelter' };
   // "Zone D may shelter in place" says that it need not leave.
   if (has(terms, 'can', 'allowed')) return has(terms, 'zone') ? { says: 'notOrdered' } : OTHER;
-  if (isLater && has(terms, 'starting')) return OTHER;
+  if (isLater && !has(terms, 'now', 'remain') && !terms.some(({ word }) => word === 'through')) return OTHER;
   if (!has(terms, 'shelter')) return { says: 'shelter', force: 'indoors' };
   const isOrder = has(terms, 'must', 'order', 'ordered', 'mandatory', 'issue', 'inEffect');
   return { says: 'shelter', force: isOrder ? 'ordered' : 'told' };

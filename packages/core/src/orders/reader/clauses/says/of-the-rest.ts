@@ -7,10 +7,12 @@ const MAY_MEAN_LEAVING = /^(go|head|move|get|seek|pack)$/;
 /** A clause with no word for leaving, sheltering or returning can still go on from the one before. */
 export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
   if (has(terms, 'question')) return { says: 'unread' };
-  if (has(terms, 'stay'))
+  if (has(terms, 'stay') && !has(terms, 'verb'))
     return { says: isDenied(terms) || has(terms, ...DANGERS) ? 'danger' : 'notOrdered' };
   if ((has(terms, 'outside') && !has(terms, 'should', 'must')) || isDenied(terms))
-    return has(terms, 'be', 'cover', 'must') || !has(terms, 'verb') ? { says: 'notOrdered' } : OTHER;
+    return has(terms, ...NAMED, 'cover', 'inEffect', 'issue') || !has(terms, 'verb', 'word', 'name')
+      ? { says: 'notOrdered' }
+      : OTHER;
   if (isHedged(terms) || condition === 'if') return { says: 'notYet' };
   if (has(terms, 'topic', 'passed') || (has(terms, 'was') && has(terms, 'left'))) return OTHER;
   if (has(terms, ...DANGERS)) return { says: 'danger' };
@@ -20,16 +22,19 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
       fromVerb.some(({ word }) => MAY_MEAN_LEAVING.test(word)) && !fromVerb.some(isGroup);
     return mayMeanLeaving && !has(terms, 'can') ? { says: 'unread' } : OTHER;
   }
-  if (has(terms, 'allowed')) return { says: 'notOrdered' };
+  // In capitals an unknown verb or noun looks like a name.
+  const isUnknown = has(terms, 'word') || (has(terms, 'name') && !has(terms, 'zone', 'coast'));
+  if (has(terms, 'allowed')) return has(terms, 'zone') ? { says: 'notOrdered' } : OTHER;
   if (has(terms, 'remain'))
-    return has(terms, 'inEffect', 'left') || !has(terms, 'be', 'word') ? { says: 'stands' } : OTHER;
+    return !isUnknown && (has(terms, 'inEffect', 'left') || !has(terms, 'be')) ? { says: 'stands' } : OTHER;
 
   const startsWithGroup = terms.slice(0, indexOf(terms, ...VERBS)).some(isGroup);
   // "Zone B is advised to".
-  if (has(terms, 'should'))
-    return (has(terms, ...NAMED, 'cover') || is(terms.at(-1), 'to')) && !has(terms, 'word')
-      ? { says: 'leave', level: 'voluntary', firmness: 'urged' }
-      : OTHER;
+  if (has(terms, 'should')) {
+    if (isUnknown) return { says: 'unread' };
+    const isOfLeaving = has(terms, ...NAMED, 'cover') || is(terms.at(-1), 'to');
+    return isOfLeaving ? { says: 'leave', level: 'voluntary', firmness: 'urged' } : OTHER;
+  }
   // "Zone A includes the islands" only says where the zone is.
   if (has(terms, 'cover') && startsWithGroup && !has(terms, 'be', 'must')) return OTHER;
   const goesOn =
