@@ -9,8 +9,13 @@ const LAYERS = {
     'push console text health',
   ],
   'apps/mobile/src': ['platform data ui map features shell app'],
-  'apps/mobile/src/features': ['FEATURES'],
-  'apps/console/src': ['CONSOLE'],
+  'apps/mobile/src/features': [
+    'map-state places household conditions evacuation-report radio alerts radar lightning cells storms feeds',
+    'situation notifications prepare evacuation alert-detail * nearby settings onboarding alerts-tab map-tab',
+  ],
+  'apps/console/src': [
+    'data ui map account edits status bulletins inbox storms updates evacuation * desk shell',
+  ],
 };
 
 const NOT_SHIPPED = '\\.test\\.tsx?$|/(test|scripts|__mocks__)/';
@@ -73,7 +78,7 @@ export default {
   options: {
     doNotFollow: { path: 'node_modules' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: 'apps/mobile/tsconfig.json' },
+    tsConfig: { fileName: 'tsconfig.imports.json' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'node', 'default', 'types'],

@@ -5,7 +5,7 @@ import { nmdFile, nstFile, probSevereFile } from '../src/cells/drill/formats.ts'
 import { probSevereDayPrefix } from '../src/cells/probsevere/source.ts';
 import { stamp } from '../src/formats/s3-listing.ts';
 
-export const TAMPA = { lat: 27.95, lon: -82.46 };
+const TAMPA = { lat: 27.95, lon: -82.46 };
 
 /** Serves a bucket on a test mirror, and returns its files by key for the test to change. */
 export function serveBucket(mirror, name) {

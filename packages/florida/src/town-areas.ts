@@ -37,7 +37,7 @@ const radiusOf = ({ population }: Town): number =>
   Math.max(LEAST_RADIUS_KM, Math.sqrt(population / PEOPLE_PER_KM2 / Math.PI));
 
 /** No part of any town's area is further than this from its centre. */
-export const TOWN_REACH_KM = radiusOf(TOWNS[0]!);
+const TOWN_REACH_KM = radiusOf(TOWNS[0]!);
 
 const CIRCLES = TOWNS.map((town) => ({ town, radius: radiusOf(town) }));
 

@@ -5,7 +5,7 @@ import { QueryClient, useMutation, type UseMutationResult } from '@tanstack/reac
 
 const TIMEOUT_MS = { request: 30 * SECOND, upload: 300 * SECOND };
 
-export class ApiFailure extends Error {
+class ApiFailure extends Error {
   readonly code: string;
 
   constructor({ code, message }: ApiError) {

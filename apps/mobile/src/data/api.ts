@@ -17,7 +17,7 @@ export const SERVER_URL: string =
 const TIMEOUT_MS = 12 * SECOND;
 
 /** The server understood and said no. Any error but this and `Busy` means that it could not be reached or read. */
-export class Refusal extends Error {
+class Refusal extends Error {
   readonly status: number;
   readonly code: string;
 

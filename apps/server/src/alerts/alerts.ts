@@ -58,7 +58,7 @@ export interface StaffAlert extends AlertText {
 }
 
 /** What the orders subject has made of local messages and of staff's entries. */
-export interface GivenOrders {
+interface GivenOrders {
   /** For `/status`. */
   orders: readonly Order[];
   /** Staff's orders, to list as alerts. */
@@ -68,7 +68,7 @@ export interface GivenOrders {
 }
 
 /** The weather service's names for where a point in or just off Florida lies. */
-export interface Jurisdiction {
+interface Jurisdiction {
   /** Five-digit FIPS code. */
   county: string | undefined;
   /** Such as FLZ151. Undefined until the outlines have been fetched, like `office`. */

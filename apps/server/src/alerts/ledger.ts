@@ -34,7 +34,7 @@ export interface Entry {
 }
 
 /** The weather service's caches can hide a live alert for a poll or two. */
-export const MISSES_TO_END = 4;
+const MISSES_TO_END = 4;
 export const REMEMBERED_MS = HOUR;
 /** Four national lists' worth. A list lags by minutes, so only those that left it last could come back. */
 export const MOST_REPLACED_KEPT = 2000;

@@ -13,7 +13,7 @@ export interface AccountRow {
   disabled: 0 | 1;
 }
 
-export interface ConsoleTables {
+interface ConsoleTables {
   staff_accounts: AccountRow;
   /** Sessions and one-time links. Their times, like the log's, are by the wall clock even in a replay. */
   staff_tokens: { digest: string; kind: 'session' | 'link'; username: string; expires_at: number };

@@ -70,7 +70,7 @@ function pagedSource(
   });
 }
 
-export interface Loaded<Index> {
+interface Loaded<Index> {
   index: Index;
   /** Changes with the layer's content, and is the same in every process. */
   version: string;

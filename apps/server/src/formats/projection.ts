@@ -9,7 +9,7 @@ export interface LatLonProjection {
 }
 
 /** A cone that touches a sphere along one parallel. Rows run north. */
-export interface LambertProjection {
+interface LambertProjection {
   kind: 'lambert';
   first: LatLon;
   tangentLat: number;
@@ -19,7 +19,7 @@ export interface LambertProjection {
 }
 
 /** One row for each radial, clockwise from north, and one column for each gate. */
-export interface PolarProjection {
+interface PolarProjection {
   kind: 'polar';
   site: LatLon;
   radials: number;

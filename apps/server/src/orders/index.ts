@@ -15,7 +15,7 @@ import { fromStaff, staffWorkIn, toAlert, type OrderRecords, type StaffWork } fr
 export type { OrderRecords, StaffOrder } from './staff.ts';
 
 /** A county's message beside what we make of it. */
-export interface Received {
+interface Received {
   message: LocalMessage;
   ourReading: Reading;
   /** With staff's reading if they have given one. It has no directives if it orders nothing. */

@@ -25,7 +25,7 @@ import { pushStrongStorms } from './storm-signs/strong-storms.ts';
 import { pushStorms } from './storms/storms.ts';
 import { clearOld, weighExpoAudience } from './upkeep.ts';
 
-export type { Composer, Coverage, Notice, Push, SendNotice } from './notice.ts';
+export type { Composer, Coverage, Push, SendNotice } from './notice.ts';
 
 const check = (provider: Provider): Promise<ProviderCheck> =>
   provider.check().then(

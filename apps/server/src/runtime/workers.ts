@@ -18,7 +18,7 @@ export interface WorkerPool<Module> {
   ): Promise<Awaited<ReturnType<Extract<Module[Name], Task>>>>;
 }
 
-export interface PoolOptions {
+interface PoolOptions {
   /** Its tasks come now and then, keep nothing in between and can wait. All such pools share one thread. */
   occasional?: boolean;
   threads?: number;

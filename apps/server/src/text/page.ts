@@ -11,7 +11,7 @@ import { statusSections } from './sections.ts';
 import type { PlaceStatus } from './status.ts';
 import type { Found, Where } from './where.ts';
 
-export const MOST_PAGE_BYTES = 9900;
+const MOST_PAGE_BYTES = 9900;
 
 /** What the reader has chosen, which every link on a page keeps. */
 export interface Frame {

@@ -8,7 +8,7 @@ import { fetchTimes, ZONE_MIGRATIONS } from './tables.ts';
 import { floridaShapes, PointZones } from './point-zones.ts';
 import type { Outline, ZoneKey } from './zone.ts';
 
-export interface FetchedZone {
+interface FetchedZone {
   fetchedAt: number;
   /** Null for a code that the weather service does not know. */
   outline: Outline | null;

@@ -61,7 +61,7 @@ export interface Unclassified {
   hazard?: Hazard;
 }
 
-export function hazardOf(event: string): Hazard {
+function hazardOf(event: string): Hazard {
   return HAZARDS.find(([name]) => name.test(event))?.[1] ?? 'other';
 }
 

@@ -69,7 +69,7 @@ export interface Session {
   csrfToken: string;
 }
 
-export interface AuditEntry {
+interface AuditEntry {
   id: number;
   at: Instant;
   /** A username, or "(command line)". */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { toPosition, type Area } from '../geo/geometry.ts';
 import { LatLon } from '../geo/point.ts';
 
-export const MOST_CORNERS = 100;
+const MOST_CORNERS = 100;
 /** About a tenth of a square kilometre. Anything less is a line or a slip of the mouse. */
 const LEAST_SQUARE_DEGREES = 1e-5;
 

@@ -56,7 +56,7 @@ export function travel(from: LatLon, bearing: number, km: number): LatLon {
   return { lat: end / RADIANS_PER_DEGREE, lon: from.lon + across / RADIANS_PER_DEGREE };
 }
 
-export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export function compassPoint(bearing: number): CompassPoint {

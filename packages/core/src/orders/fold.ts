@@ -13,7 +13,7 @@ const inDoubt = (standing: Standing): Standing => ({
 });
 
 /** When it ends if nothing more is heard. */
-export function lapsesAt({ directive, order }: Stated): number {
+function lapsesAt({ directive, order }: Stated): number {
   const issued = Date.parse(order.issuedAt);
   if (isToLeave(directive) && !order.isIncident) return issued + ORDERS_KEPT_MS;
   return order.expires ? Date.parse(order.expires) : issued + DAY;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Instant } from '../time.ts';
 
-export const LONGEST_LABEL = 80;
+const LONGEST_LABEL = 80;
 export const MOST_QUANTITY = 999;
 export const MOST_ITEMS = 300;
 

@@ -1,7 +1,7 @@
 import type { Hazard } from '../alerts/alert.ts';
 
 export const PHASES = ['before', 'during', 'after'] as const;
-export type Phase = (typeof PHASES)[number];
+type Phase = (typeof PHASES)[number];
 
 export const HELP_LINES = {
   emergency: '911',

@@ -90,7 +90,7 @@ export function toneOfKind(kind: PushKind, severity: Severity): Tone {
 }
 
 /** The file that the app bundles for warnings. Watches use the phone's ordinary sound. */
-export const WARNING_SOUND = 'warning.wav';
+const WARNING_SOUND = 'warning.wav';
 
 export const SOUND_OF_TONE: Record<Tone, string | undefined> = {
   quiet: undefined,

@@ -23,7 +23,7 @@ export const PushMessage = z.object({ title: z.string(), body: z.string(), data:
 export type PushMessage = z.infer<typeof PushMessage>;
 
 /** In UTF-16 units. Even at six bytes of JSON for each, a push stays under every provider's 4 kB. */
-export const LONGEST = { title: 100, body: 340 };
+const LONGEST = { title: 100, body: 340 };
 
 const MARKS: Record<Mode, string> = { live: '', replay: '', drill: 'DRILL: ' };
 

@@ -1,7 +1,7 @@
 import { floorTo, MINUTE } from '../time.ts';
 import type { SourcePref } from './preferences.ts';
 
-export const MINUTES_PER_DAY = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 /** Clocks go forward or back only at the start of such a step. */
 const STEP_MS = 30 * MINUTE;
 

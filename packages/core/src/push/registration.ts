@@ -15,7 +15,7 @@ export type ProviderName = z.infer<typeof ProviderName>;
 
 const ONE_LINE = [/^\P{Cc}*$/u, 'expected no control characters'] as const;
 
-export const PushToken = z
+const PushToken = z
   .string()
   .trim()
   .regex(...ONE_LINE)
@@ -62,7 +62,7 @@ const DeviceLocation = LatLon.extend({
   isCurrentGps: z.boolean().optional(),
   isActive: z.boolean().optional().describe('With no GPS or active place, the first one counts as active'),
 });
-export type DeviceLocation = z.infer<typeof DeviceLocation>;
+type DeviceLocation = z.infer<typeof DeviceLocation>;
 
 const MOST_LOCATIONS = MOST_SAVED_LOCATIONS + 1;
 

@@ -3,7 +3,7 @@
 /** No radar sees this cell. It says nothing about rain. */
 export const NO_COVERAGE = 0;
 export const NO_ECHO = 1;
-export const LOWEST_ECHO = 2;
+const LOWEST_ECHO = 2;
 
 const echoLevel = (steps: number): number => LOWEST_ECHO + Math.min(253, Math.max(0, Math.round(steps)));
 

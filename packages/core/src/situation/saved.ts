@@ -21,7 +21,7 @@ export interface Saved {
 export type SavedSpot = LatLon & { county: string | null };
 
 /** A report may have waited this long in a cache on its way, so one that came just after a status is not newer. */
-export const REPORT_DELAY_MS = MINUTE;
+const REPORT_DELAY_MS = MINUTE;
 /** Warnings come in minutes, so a report stands in for a live status only this long. */
 const REPORT_IS_LIVE_MS = 2 * MINUTE;
 

@@ -35,7 +35,7 @@ const aroundTampaBay = countiesNamed('Pinellas, Hillsborough, Manatee, Sarasota'
 );
 
 /** One county goes through a whole evacuation in the first hour of a run, far faster than the storm moves. */
-export const SEQUENCE_COUNTY = countiesNamed('Citrus')[0]!;
+const SEQUENCE_COUNTY = countiesNamed('Citrus')[0]!;
 export const STEP_MS = 10 * MINUTE;
 
 // prettier-ignore

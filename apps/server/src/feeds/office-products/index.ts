@@ -18,7 +18,7 @@ export const OFFICES = {
 };
 export type Office = keyof typeof OFFICES;
 
-export const PRODUCTS = {
+const PRODUCTS = {
   AFD: 'Area Forecast Discussion',
   HWO: 'Hazardous Weather Outlook',
   HLS: 'Hurricane Local Statement',

@@ -25,7 +25,7 @@ function homeGroups(standing: Standing[]): Homes[] {
 }
 
 /** Every notice of an order or lift has a name that starts so. */
-export const noticePrefixOf = (orderId: string): string => `order:${digestOf(orderId)}:`;
+const noticePrefixOf = (orderId: string): string => `order:${digestOf(orderId)}:`;
 
 const nameOf = (order: Order, ...parts: unknown[]): string =>
   noticePrefixOf(order.id) + digestOf(JSON.stringify([order.directives, ...parts]));

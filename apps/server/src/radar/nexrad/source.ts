@@ -8,7 +8,7 @@ import { listingSpan, type Ingest } from '../ingest.ts';
 import { listLevel3 } from './bucket.ts';
 
 /** The super-resolution products of the lowest tilt. */
-export const SCAN_PRODUCTS: Record<RadarProduct, string> = { reflectivity: 'N0B', velocity: 'N0G' };
+const SCAN_PRODUCTS: Record<RadarProduct, string> = { reflectivity: 'N0B', velocity: 'N0G' };
 
 /** The past hour's frames of each series, oldest first. */
 export type Scans = Record<string, StoredFrame[]>;

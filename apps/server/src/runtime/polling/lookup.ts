@@ -10,7 +10,7 @@ import { reasonOf } from './source.ts';
 import type { SourceTables } from './tables.ts';
 
 /** Something fetched on first need instead of on a schedule, such as one station's reports. */
-export interface LookupRules<Value> {
+interface LookupRules<Value> {
   kind: string;
   /** How long an answer is used without asking again. */
   freshForMs: number;

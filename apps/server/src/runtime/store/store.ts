@@ -11,7 +11,7 @@ import { postgres } from './postgres.ts';
 import { sqlite } from './sqlite.ts';
 import { StoreUnavailable } from './unavailable.ts';
 
-export type { ColumnTypes, Migration } from './migrate.ts';
+export type { Migration } from './migrate.ts';
 
 export type Engine = 'sqlite' | 'postgres';
 

@@ -12,7 +12,7 @@ const KINDS = {
   TCU: 'update',
   TWO: 'outlook',
 } as const;
-export type BulletinKind = (typeof KINDS)[keyof typeof KINDS];
+type BulletinKind = (typeof KINDS)[keyof typeof KINDS];
 
 /** One text product of the hurricane center. */
 export interface Bulletin {

@@ -14,7 +14,7 @@ import {
 } from '../words/kinds.ts';
 
 /** `detail` describes what came before it. `away` is where to go, and `outside` where those meant are not. */
-export type Role = 'meant' | 'detail' | 'except' | 'outside' | 'away';
+type Role = 'meant' | 'detail' | 'except' | 'outside' | 'away';
 
 export interface Item {
   terms: Term[];
