@@ -1,17 +1,22 @@
 // Who may import whom, types included. `npm run lint` checks it.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
-/** Each app's folders, lowest first. `*` is any folder that is not named, so a new one needs no entry. */
+/** Folders, lowest first. `*` is any folder that is not named, so a new one needs no entry. */
 const LAYERS = {
+  'packages/core/src': [
+    'text geo places alerts orders radar nowcast cells lightning evac storms radio feeds prepare *',
+    'situation push console',
+  ],
   'apps/server/src': [
     'runtime formats drill',
-    'places conditions zones alerts radar nowcast cells lightning storms evac orders radio feeds * situation',
-    'push console text health',
+    'places conditions zones alerts radar nowcast cells lightning storms evac orders radio feeds *',
+    'situation push console text health commands',
   ],
   'apps/mobile/src': ['platform data ui map features shell app'],
   'apps/mobile/src/features': [
-    'map-state places household conditions evacuation-report radio alerts radar lightning cells storms feeds',
-    'situation notifications prepare evacuation alert-detail * nearby settings onboarding alerts-tab map-tab',
+    'map-state places household conditions evacuation-report radio alerts radar lightning cells feeds',
+    'situation storms notifications prepare evacuation alert-detail *',
+    'nearby settings onboarding alerts-tab map-tab',
   ],
   'apps/console/src': [
     'data ui map account edits status bulletins inbox storms updates evacuation * desk shell',
@@ -26,13 +31,15 @@ function layerRules([root, lines]) {
   const order = lines.flatMap((line) => line.split(' '));
   const named = order.filter((name) => name !== '*').join('|');
   const pattern = (name) => (name === '*' ? `(?!(?:${named})/)[^/]+` : name);
-  return order.map((name, rank) =>
+  // The last folder may import anything.
+  return order.slice(0, -1).map((name, rank) =>
     forbid(
       'one-way-layers',
       'A folder imports only from the folders listed before it in .dependency-cruiser.mjs.',
       { path: `^${root}/(${pattern(name)})/`, pathNot: NOT_SHIPPED },
       {
-        path: `^${root}/`,
+        // Of the files beside the folders, these stand above them all.
+        path: `^${root}/([^/]+/|(app|cli|open-context|main)\\.tsx?$)`,
         pathNot: ['$1', ...order.slice(0, rank).map(pattern)].map((lower) => `^${root}/${lower}/`),
       },
     ),
@@ -61,7 +68,12 @@ export default {
   forbidden: [
     ...Object.entries(LAYERS).flatMap(layerRules),
     ...workspaces.map(workspaceRule),
-    forbid('no-cycle', 'Files form no cycle.', {}, { circular: true }),
+    forbid(
+      'no-cycle',
+      'Files that need each other cannot be loaded in order.',
+      {},
+      { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    ),
     forbid(
       'resolvable',
       'An import that is not found would escape every other rule.',
@@ -71,7 +83,7 @@ export default {
     forbid(
       'declared-packages',
       'Add it to the nearest package.json.',
-      {},
+      { pathNot: 'query-string\\.test' },
       { dependencyTypes: ['npm-no-pkg', 'npm-unknown'] },
     ),
   ],

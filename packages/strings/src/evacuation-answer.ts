@@ -1,6 +1,6 @@
 // A place's zone, surge result, shelters and routes in words, for the app and for the text page.
 import type { NearRoute, Shelter } from '@storm/core/evac/features';
-import type { CoastSurge, SurgeAnswer, ZoneAnswer } from '@storm/core/evac/report';
+import type { CoastSurge, SurgeAnswer, ZoneAnswer } from '@storm/core/evac/findings';
 import { shelterState } from '@storm/core/evac/shelters';
 import { peakAt } from '@storm/core/evac/surge';
 import type { Language } from '@storm/core/language';

@@ -1,4 +1,5 @@
-import { AlertsReply, ShapesReply, StatusReply } from '@storm/core/alerts/status';
+import { AlertsReply, ShapesReply } from '@storm/core/alerts/status';
+import { StatusReply } from '@storm/core/situation/status';
 import { contains, distanceToKm } from '@storm/core/geo/geometry';
 import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import fc from 'fast-check';

@@ -1,4 +1,5 @@
-import type { EventReply, ShapeScope, StatusReply } from '@storm/core/alerts/status';
+import type { EventReply, ShapeScope } from '@storm/core/alerts/status';
+import type { StatusReply } from '@storm/core/situation/status';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';

@@ -1,11 +1,5 @@
-import {
-  AlertsReply,
-  EventReply,
-  ShapeScope,
-  ShapesReply,
-  StatusReply,
-  StatusRequest,
-} from '@storm/core/alerts/status';
+import { AlertsReply, EventReply, ShapeScope, ShapesReply } from '@storm/core/alerts/status';
+import { StatusReply, StatusRequest } from '@storm/core/situation/status';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';

@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { Shelter } from '@storm/core/evac/features';
 import { TILE_LAYERS, TILE_ZOOMS, type TileLayer } from '@storm/core/evac/map-data';
-import { EvacPack, PACK_STEPS_PER_DEGREE } from '@storm/core/evac/pack';
+import { EvacPack, PACK_STEPS_PER_DEGREE } from '@storm/core/situation/offline-pack';
 import { encodePath } from '@storm/core/evac/path-codec';
 import type { Stretch } from '@storm/core/evac/routes';
 import { sheltersFor } from '@storm/core/evac/shelters';

@@ -1,9 +1,9 @@
 import { situationOf } from '@storm/core/situation/situation';
 import { phraseSituation } from '@storm/strings/situation-wording';
 import { gzipSync } from 'node:zlib';
-import { DriveReport } from '@storm/core/evac/drive';
-import { EvacPack, reportFromPack } from '@storm/core/evac/pack';
-import { EvacReport } from '@storm/core/evac/report';
+import { DriveReport } from '@storm/core/situation/drive';
+import { EvacPack, reportFromPack } from '@storm/core/situation/offline-pack';
+import { EvacReport } from '@storm/core/situation/report';
 import { expect, onTestFinished, test } from 'vitest';
 import { startUpstream } from '../../test/recordings.ts';
 import { testServer } from '../../test/server.ts';

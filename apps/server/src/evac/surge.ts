@@ -1,7 +1,7 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import type { SurgeFeature } from '@storm/core/evac/map-data';
 import { roundKm } from '@storm/core/evac/features';
-import type { SurgeAnswer, ZoneAnswer } from '@storm/core/evac/report';
+import type { SurgeAnswer, ZoneAnswer } from '@storm/core/evac/findings';
 import { COAST_REACH_KM, highestSurgeLevel, surgeAnswer, surgeLevel } from '@storm/core/evac/surge';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import { containsIndexed } from '@storm/core/geo/banded-area';

@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
-import { EvacPack, reportFromPack } from '@storm/core/evac/pack';
-import { EvacReport } from '@storm/core/evac/report';
+import { EvacPack, reportFromPack } from '@storm/core/situation/offline-pack';
+import { EvacReport } from '@storm/core/situation/report';
 import { contains } from '@storm/core/geo/geometry';
 import { expect, test, vi } from 'vitest';
 import { addressOf, arcgisLayer, arcgisMirror, boxRing, zoneRow } from '../../test/arcgis.ts';

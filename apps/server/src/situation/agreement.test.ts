@@ -1,6 +1,6 @@
-import { StatusReply } from '@storm/core/alerts/status';
-import { DriveReport } from '@storm/core/evac/drive';
-import { EvacReport } from '@storm/core/evac/report';
+import { StatusReply } from '@storm/core/situation/status';
+import { DriveReport } from '@storm/core/situation/drive';
+import { EvacReport } from '@storm/core/situation/report';
 import { savedSituation } from '@storm/core/situation/saved';
 import { DAY, MINUTE } from '@storm/core/time';
 import { phraseSituation } from '@storm/strings/situation-wording';

@@ -5,7 +5,7 @@ import {
   corridorBetween,
   type DriveReport,
   type Milestone,
-} from '@storm/core/evac/drive';
+} from '@storm/core/situation/drive';
 import { combineFreshness } from '@storm/core/freshness';
 import { boundsAround } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';

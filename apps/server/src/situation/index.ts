@@ -1,4 +1,4 @@
-import type { EvacReport } from '@storm/core/evac/report';
+import type { EvacReport } from '@storm/core/situation/report';
 import type { LatLon } from '@storm/core/geo/point';
 import type { HomeKind } from '@storm/core/places/household';
 import type { Asker } from '@storm/core/situation/findings';

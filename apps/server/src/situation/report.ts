@@ -1,4 +1,4 @@
-import type { EvacReport, EvacuationOrder } from '@storm/core/evac/report';
+import type { EvacReport, EvacuationOrder } from '@storm/core/situation/report';
 import { routesFor } from '@storm/core/evac/routes';
 import { sheltersFor } from '@storm/core/evac/shelters';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';

@@ -1,5 +1,5 @@
-import { DriveReport, LONGEST_DRIVE_KM } from '@storm/core/evac/drive';
-import { EvacReport } from '@storm/core/evac/report';
+import { DriveReport, LONGEST_DRIVE_KM } from '@storm/core/situation/drive';
+import { EvacReport } from '@storm/core/situation/report';
 import { combineFreshness } from '@storm/core/freshness';
 import { distanceKm } from '@storm/core/geo/point';
 import { HomeKind } from '@storm/core/places/household';

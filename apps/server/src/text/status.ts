@@ -1,5 +1,5 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
-import type { EvacReport } from '@storm/core/evac/report';
+import type { EvacReport } from '@storm/core/situation/report';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import { nearestSignal, type Station } from '@storm/core/radio/station';

@@ -1,59 +1,25 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
 import { Area, Line, type Bounds } from '../geo/geometry.ts';
-import { LatLon } from '../geo/point.ts';
-import { Order } from '../orders/order.ts';
-import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
 import { Instant } from '../time.ts';
 import { WarningAlert } from './alert.ts';
 
-const Partial = z
+export const IsPartial = z
   .boolean()
   .describe(
     'An alert may be missing here: an outline outside Florida is still being fetched, or a record could not be read',
   );
-const IsCovered = z
+export const IsCovered = z
   .boolean()
   .describe('False where no source warns, as abroad. An empty list then says nothing.');
 
 export const AlertsReply = z.object({
   alerts: z.array(WarningAlert),
-  partial: Partial.optional(),
+  partial: IsPartial.optional(),
   isCovered: IsCovered.optional(),
   freshness: Freshness,
 });
 export type AlertsReply = z.infer<typeof AlertsReply>;
-
-export const StatusRequest = z.object({
-  // The saved places, and the GPS place.
-  locations: z.array(LatLon).max(MOST_SAVED_LOCATIONS + 1),
-  geometry: z.boolean().default(false),
-});
-
-export const StatusReply = z.object({
-  locations: z
-    .array(
-      z.object({
-        alerts: z.array(z.int()).describe('Positions in `alerts`, most urgent first'),
-        approximate: z.array(z.int()).describe('Those of them that were matched only by county'),
-        partOfTown: z
-          .array(z.int())
-          .default([])
-          .describe('Those that cover a part of the town whose centre this is'),
-        partial: Partial,
-        isCovered: IsCovered.default(true),
-      }),
-    )
-    .describe('In the order of the request'),
-  alerts: z.array(WarningAlert),
-  orders: z.array(Order).default([]).describe('Of the counties in or near which the locations lie'),
-  localAlerts: Freshness.shape.state.describe("Of local authorities' alerts"),
-  localMissingBefore: Instant.nullable()
-    .default(null)
-    .describe("Local authorities' messages from before this time may have been missed"),
-  freshness: Freshness.describe("Of the weather service's alerts"),
-});
-export type StatusReply = z.infer<typeof StatusReply>;
 
 export const EndReason = z.enum(['cancelled', 'expired', 'upgraded']);
 export type EndReason = z.infer<typeof EndReason>;

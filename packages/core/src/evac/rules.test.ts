@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { AT, order, report, shelter, SURGE } from '../../test/evac.mjs';
+import { corridorBetween } from '../situation/drive.ts';
+import { PACK_STEPS_PER_DEGREE, reportFromPack, withZoneFromPack } from '../situation/offline-pack.ts';
 import { HOUR, MINUTE } from '../time.ts';
-import { corridorBetween } from './drive.ts';
-import { PACK_STEPS_PER_DEGREE, reportFromPack, withZoneFromPack } from './pack.ts';
 import { decodePath, encodePath } from './path-codec.ts';
 import { shelterCallsIn } from './shelter-call.ts';
 import { sheltersFor, shelterState } from './shelters.ts';

@@ -1,6 +1,6 @@
 import { actionsOf } from '../alerts/actions.ts';
 import { isTropical, type Hazard, type WarningAlert } from '../alerts/alert.ts';
-import type { ShelterCall } from './report.ts';
+import type { ShelterCall } from './findings.ts';
 
 /** Under a warning of these, nobody should be on the road, whatever its text. They pass within the hour. */
 const TAKE_COVER_HAZARDS: Hazard[] = ['tornado', 'extreme-wind', 'shelter-in-place'];

@@ -1,7 +1,7 @@
 import type { WarningAlert } from '../alerts/alert.ts';
 import type { Freshness } from '../freshness.ts';
+import type { CoastSurge, SurgeAnswer, ZoneAnswer } from './findings.ts';
 import { MINUTE } from '../time.ts';
-import type { CoastSurge, SurgeAnswer, ZoneAnswer } from './report.ts';
 
 /** The peak surge map draws open coast as a line, so the homes that it is about lie beside it. */
 const ON_COAST_KM = 3;

@@ -1,4 +1,4 @@
-import type { ZoneAnswer } from './report.ts';
+import type { ZoneAnswer } from './findings.ts';
 
 /** Rounding moves a point by up to 75 m, and GPS adds its own error. A zone this close is worth a mention. */
 export const ZONE_EDGE_KM = 0.12;

@@ -1,5 +1,5 @@
 import { isOver, type WarningAlert } from '@storm/core/alerts/alert';
-import { StatusReply } from '@storm/core/alerts/status';
+import { StatusReply } from '@storm/core/situation/status';
 import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import { distanceKm, LatLon, roundPoint } from '@storm/core/geo/point';
 import { Order } from '@storm/core/orders/order';

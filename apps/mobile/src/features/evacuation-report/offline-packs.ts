@@ -1,5 +1,5 @@
-import { EvacPack, packCovers, packPoint } from '@storm/core/evac/pack';
-import { EvacReport } from '@storm/core/evac/report';
+import { EvacPack, packCovers, packPoint } from '@storm/core/situation/offline-pack';
+import { EvacReport } from '@storm/core/situation/report';
 import { distanceKm, travel, type LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
 import { DAY, HOUR, MINUTE, SECOND } from '@storm/core/time';

@@ -1,5 +1,5 @@
-import { reportFromNeighbour, reportFromPack, withZoneFromPack } from '@storm/core/evac/pack';
-import type { EvacReport } from '@storm/core/evac/report';
+import { reportFromNeighbour, reportFromPack, withZoneFromPack } from '@storm/core/situation/offline-pack';
+import type { EvacReport } from '@storm/core/situation/report';
 import { UNAVAILABLE } from '@storm/core/freshness';
 import type { SavedLocation } from '@storm/core/places/place';
 import { useMemo } from 'react';

@@ -1,4 +1,4 @@
-import type { EvacReport } from '@storm/core/evac/report';
+import type { EvacReport } from '@storm/core/situation/report';
 import type { SavedLocation } from '@storm/core/places/place';
 import type { Situation } from '@storm/core/situation/situation';
 import { evacuationStrings } from '@storm/strings/evacuation';

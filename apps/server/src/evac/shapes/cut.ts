@@ -1,7 +1,7 @@
 import { positionIn, type Tile } from '@storm/core/geo/tile';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { TILE_ZOOMS, type TileLayer } from '@storm/core/evac/map-data';
-import { PACK_STEPS_PER_DEGREE, type EvacPack } from '@storm/core/evac/pack';
+import { PACK_STEPS_PER_DEGREE, type EvacPack } from '@storm/core/situation/offline-pack';
 import { encodePath } from '@storm/core/evac/path-codec';
 import type { Road } from '@storm/core/evac/routes';
 import { zoneRank } from '@storm/core/evac/zones';

@@ -1,4 +1,4 @@
-import { packPoint, withZoneFromPack } from '@storm/core/evac/pack';
+import { packPoint, withZoneFromPack } from '@storm/core/situation/offline-pack';
 import { compareZones, zoneAnswer } from '@storm/core/evac/zones';
 import { pathsOf, polygonsOf, toLatLon } from '@storm/core/geo/geometry';
 import { encodePath } from '@storm/core/evac/path-codec';

@@ -1,4 +1,4 @@
-import { CORRIDOR_KM, type Milestone } from '@storm/core/evac/drive';
+import { CORRIDOR_KM, type Milestone } from '@storm/core/situation/drive';
 import type { RoadEvent } from '@storm/core/evac/features';
 import { toPosition } from '@storm/core/geo/geometry';
 import type { Scheme } from '@storm/design/tokens';

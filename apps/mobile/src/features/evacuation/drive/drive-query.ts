@@ -1,5 +1,5 @@
-import { DriveReport } from '@storm/core/evac/drive';
-import { packPoint } from '@storm/core/evac/pack';
+import { DriveReport } from '@storm/core/situation/drive';
+import { packPoint } from '@storm/core/situation/offline-pack';
 import { roundPoint, type LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
 import { nothingKnown } from '@storm/core/situation/known';

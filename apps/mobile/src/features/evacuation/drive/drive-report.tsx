@@ -1,4 +1,4 @@
-import { CORRIDOR_KM, type DriveReport, type Milestone } from '@storm/core/evac/drive';
+import { CORRIDOR_KM, type DriveReport, type Milestone } from '@storm/core/situation/drive';
 import { isOver } from '@storm/core/alerts/alert';
 import type { LatLon } from '@storm/core/geo/point';
 import { nearestSignal, type Station } from '@storm/core/radio/station';

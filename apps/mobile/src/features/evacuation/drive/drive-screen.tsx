@@ -1,4 +1,4 @@
-import { corridorBetween, LONGEST_DRIVE_KM } from '@storm/core/evac/drive';
+import { corridorBetween, LONGEST_DRIVE_KM } from '@storm/core/situation/drive';
 import { boundsOf, toPosition } from '@storm/core/geo/geometry';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';

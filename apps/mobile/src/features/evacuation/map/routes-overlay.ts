@@ -1,6 +1,6 @@
 import type { Route } from '@storm/core/evac/features';
 import type { ClosuresReply } from '@storm/core/evac/map-data';
-import { stretchesIn, type EvacPack } from '@storm/core/evac/pack';
+import { stretchesIn, type EvacPack } from '@storm/core/situation/offline-pack';
 import type { Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
 import { selectOnMap } from '@/features/map-state/selection.ts';

@@ -1,4 +1,4 @@
-import { zonesIn, type EvacPack } from '@storm/core/evac/pack';
+import { zonesIn, type EvacPack } from '@storm/core/situation/offline-pack';
 import { zoneRank } from '@storm/core/evac/zones';
 import type { Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';

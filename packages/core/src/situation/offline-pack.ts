@@ -1,15 +1,16 @@
 import { z } from 'zod';
+import { Shelter } from '../evac/features.ts';
+import { decodePath } from '../evac/path-codec.ts';
+import { routesFor, type Stretch } from '../evac/routes.ts';
+import { sheltersFor } from '../evac/shelters.ts';
+import { compareZones, ZONE_EDGE_KM, zoneAnswer } from '../evac/zones.ts';
 import { Freshness } from '../freshness.ts';
 import { contains, nearestOn, type Area } from '../geo/geometry.ts';
 import { CELL_REACH_KM, distanceKm, isRounded, type LatLon } from '../geo/point.ts';
-import { nothingKnown } from '../situation/known.ts';
 import { Instant } from '../time.ts';
-import { Shelter } from './features.ts';
-import { decodePath } from './path-codec.ts';
-import type { EvacReport, ZoneAnswer } from './report.ts';
-import { routesFor, type Stretch } from './routes.ts';
-import { sheltersFor } from './shelters.ts';
-import { compareZones, ZONE_EDGE_KM, zoneAnswer } from './zones.ts';
+import { nothingKnown } from './known.ts';
+import type { ZoneAnswer } from '../evac/findings.ts';
+import type { EvacReport } from './report.ts';
 
 /** About a metre. */
 export const PACK_STEPS_PER_DEGREE = 1e5;

@@ -1,11 +1,9 @@
 import { z } from 'zod';
+import { NearRoute, NearShelter } from '../evac/features.ts';
 import { Freshness } from '../freshness.ts';
 import { OrderResult } from '../orders/answer.ts';
 import { Order, OrderLevel } from '../orders/order.ts';
-import { Facts, SourceState } from '../situation/facts.ts';
-import { NearRoute, NearShelter } from './features.ts';
-
-export * from './findings.ts';
+import { Facts, SourceState } from './facts.ts';
 
 /** An order with a summary of its directives. The defaults show a copy saved without them as `unclear`. */
 export const EvacuationOrder = Order.extend({

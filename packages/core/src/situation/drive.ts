@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { RoadEvent } from '../evac/features.ts';
 import { Freshness } from '../freshness.ts';
 import { bearingDegrees, distanceKm, KM_PER_DEGREE, travel, type LatLon } from '../geo/point.ts';
-import { AlertBrief, Facts } from '../situation/facts.ts';
-import { RoadEvent } from './features.ts';
+import { AlertBrief, Facts } from './facts.ts';
 
 /** To each side of the line. We do not know which roads the driver will take. */
 export const CORRIDOR_KM = 30;
