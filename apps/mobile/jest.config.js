@@ -24,4 +24,5 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+// With an empty cache, a worker's first test compiles the whole app, which takes a busy machine two minutes.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };

@@ -1,6 +1,12 @@
 // Stand-ins for native modules that every test needs. A feature mocks its own in its test.
 require('react-native-gesture-handler/jestSetup');
 
+// Mapbox's own stand-in lacks two events that its native module has.
+Object.assign(require('react-native').NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'CameraChanged',
+  MapLoadingError: 'MapLoadingError',
+});
+
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({

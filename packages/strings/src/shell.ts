@@ -25,7 +25,7 @@ export const shellStrings = defineStrings({
     updatedSourceDown: (when: string) => `Updated ${when}. A source is not answering.`,
     modes: { drill: 'DRILL. This weather is made up.', replay: 'Replay. This is not live weather.' },
     noSources: 'The server reaches no weather source. To try the app without one, run "npm run demo".',
-    troubles: {
+    fetchFailures: {
       server: 'Could not reach the server. Showing what was saved.',
       source: 'A weather source is not answering. Its data is old or missing.',
     },
@@ -66,7 +66,7 @@ export const shellStrings = defineStrings({
       replay: 'Repetición. No es el tiempo actual.',
     },
     noSources: 'El servidor no llega a ninguna fuente. Para probar la app sin ellas, ejecute "npm run demo".',
-    troubles: {
+    fetchFailures: {
       server: 'No se pudo contactar al servidor. Se muestra lo guardado.',
       source: 'Una fuente del tiempo no responde. Sus datos son antiguos o faltan.',
     },
@@ -107,7 +107,7 @@ export const shellStrings = defineStrings({
       replay: 'Repetisyon. Se pa tan k ap fèt kounye a.',
     },
     noSources: 'Sèvè a pa ka jwenn okenn sous meteyo. Pou eseye app la san yo, lanse "npm run demo".',
-    troubles: {
+    fetchFailures: {
       server: 'Nou pa ka jwenn sèvè a. Men sa ki te anrejistre.',
       source: 'Yon sous meteyo pa reponn. Done li yo ansyen oswa yo manke.',
     },

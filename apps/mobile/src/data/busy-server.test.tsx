@@ -6,9 +6,9 @@ import { z } from 'zod';
 import { evacOf } from '../../test/alerts.mjs';
 import { FRESH, NOW, openApp, refusal } from '../../test/app.tsx';
 import { retryAfterMs } from './busy.ts';
+import { fetchFailureAtom } from './fetch-failure.ts';
 import { cachedReply } from './reply-cache.ts';
 import { keepServerData } from './server-data.ts';
-import { troubleAtom } from './trouble.ts';
 
 const CLEAR = {
   locations: [{ alerts: [], approximate: [], partial: false }],
@@ -25,13 +25,13 @@ test.each([503, 429])('a %i with Retry-After is neither an answer nor being offl
   const asked = () => requests.filter(({ path }) => path === '/status').length;
   await screen.findByText(/^No watches/);
 
-  const [store, troubles] = [getDefaultStore(), []];
-  const stop = store.sub(troubleAtom, () => troubles.push(store.get(troubleAtom).route));
+  const [store, fetchFailures] = [getDefaultStore(), []];
+  const stop = store.sub(fetchFailureAtom, () => fetchFailures.push(store.get(fetchFailureAtom).route));
   routes['/status'] = refusal(status, { 'retry-after': '40' });
   await resume();
   expect(await screen.findByText(/^Updated .*:50.*The server is busy/)).toBeOnTheScreen();
   expect(screen.queryByText(/^No watches|offline/i)).toBeNull();
-  expect(troubles).not.toContain('/status');
+  expect(fetchFailures).not.toContain('/status');
   stop();
 
   routes['/status'] = CLEAR;

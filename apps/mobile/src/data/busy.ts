@@ -8,7 +8,7 @@ const WAIT_MS = { least: SECOND, unstated: 15 * SECOND, most: 5 * MINUTE };
 const JITTER = 0.5;
 
 /** The server was reached, and asks to be tried again later. */
-export class Busy extends Error {
+export class ServerBusy extends Error {
   readonly status: number;
 
   constructor(status: number) {
@@ -37,12 +37,12 @@ export function busyForMs(path: string): number | undefined {
   return last && (time < last.at ? 0 : Math.max(0, last.until - time));
 }
 
-/** Sends a request unless the server has asked us to wait. Rejects with `Busy` then, and when it asks anew. */
+/** Sends a request unless the server has asked us to wait. Then, or if it asks anew, rejects with `ServerBusy`. */
 export async function unlessBusy(path: string, send: () => Promise<Response>): Promise<Response> {
-  if (busyForMs(path)) throw new Busy(turnedAway.get(path)!.status);
+  if (busyForMs(path)) throw new ServerBusy(turnedAway.get(path)!.status);
   const response = await send().finally(() => turnedAway.delete(path));
   const waitMs = retryAfterMs(response);
   if (waitMs === undefined) return response;
   turnedAway.set(path, { status: response.status, at: deviceNow(), until: deviceNow() + Math.floor(waitMs) });
-  throw new Busy(response.status);
+  throw new ServerBusy(response.status);
 }

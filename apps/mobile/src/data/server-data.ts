@@ -4,11 +4,11 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { createContext, use, useMemo } from 'react';
 import { callServer, type ApiRequest } from './api.ts';
-import { Busy, busyForMs } from './busy.ts';
+import { ServerBusy, busyForMs } from './busy.ts';
 import { deviceNow, deviceNowAtom, isAhead, now } from './clock.ts';
+import { noteFetchFailure } from './fetch-failure.ts';
 import { queryClient } from './query-client.ts';
 import { cachedReply, cacheReply } from './reply-cache.ts';
-import { noteTrouble } from './trouble.ts';
 
 export interface ServerQuery<Reply> extends ApiRequest<Reply> {
   refreshMs: number;
@@ -67,12 +67,13 @@ function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: Se
     queryKey: ['server', request.path, request.body],
     async queryFn({ queryKey }): Promise<Reply> {
       const reply = await callServer(request).catch((error: unknown) => {
-        if (!(error instanceof Busy)) noteTrouble('server', request.path, error);
+        if (!(error instanceof ServerBusy)) noteFetchFailure('server', request.path, error);
         throw error;
       });
       const state = freshnessIn(reply)?.state;
       const hasLasted = (queryClient.getQueryState(queryKey)?.dataUpdateCount ?? 0) >= FIRST_DATA_TRIES - 1;
-      if (state === 'stale' || (state === 'unavailable' && hasLasted)) noteTrouble('source', request.path);
+      if (state === 'stale' || (state === 'unavailable' && hasLasted))
+        noteFetchFailure('source', request.path);
       // A server with nothing must not wipe out what this phone already knows.
       const kept =
         state === 'unavailable'

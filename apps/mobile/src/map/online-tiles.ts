@@ -11,7 +11,7 @@ import { useServerData } from '@/data/server-data.ts';
 import { showToast } from '@/ui/toast.tsx';
 
 const tileFailedAtAtom = atom(0);
-let hasBeenTold = false;
+let hasShownToast = false;
 
 async function reach(url: string): Promise<true> {
   const response = await fetch(url, { cache: 'no-cache' });
@@ -47,8 +47,8 @@ export function useOnlineTiles(mapboxToken: string | undefined): {
   const failed = !!url && Math.max(tileFailedAt, probe.errorUpdatedAt) > probe.dataUpdatedAt;
 
   useEffect(() => {
-    if (!failed || hasBeenTold) return;
-    hasBeenTold = true;
+    if (!failed || hasShownToast) return;
+    hasShownToast = true;
     showToast(mapStrings[language.get()].tilesFailed);
   }, [failed]);
 

@@ -22,7 +22,7 @@ async function loadMap() {
 }
 
 /** A browser with no WebGL throws as the map is made. The warnings around it must stay. */
-class Catching extends Component<{ onError: () => void; children: ReactNode }, { failed: boolean }> {
+class MapErrorBoundary extends Component<{ onError: () => void; children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
   static getDerivedStateFromError = (): { failed: boolean } => ({ failed: true });
   override componentDidCatch = this.props.onError;
@@ -51,9 +51,9 @@ export function StormMap({ style, ...props }: StormMapProps): ReactNode {
           <Button label={tryAgain} onPress={() => setCode(undefined)} />
         </Message>
       ) : code && size ? (
-        <Catching onError={() => setCode('failed')}>
+        <MapErrorBoundary onError={() => setCode('failed')}>
           <code.LoadedMap {...props} base={code.base} size={size} />
-        </Catching>
+        </MapErrorBoundary>
       ) : (
         <Loading />
       )}

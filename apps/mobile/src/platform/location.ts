@@ -3,7 +3,7 @@ import { SECOND } from '@storm/core/time';
 import * as Location from 'expo-location';
 
 /** Indoors, or with the towers down, a fix may never come. */
-const PATIENCE_MS = 15 * SECOND;
+const TIMEOUT_MS = 15 * SECOND;
 const OPTIONS = { accuracy: Location.Accuracy.High };
 
 export const fixOf = ({ coords }: Location.LocationObject): Fix => ({
@@ -22,7 +22,7 @@ export async function locate(): Promise<Fix | 'denied' | 'no-fix'> {
   try {
     if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
     const givenUp = new Promise<'no-fix'>(
-      (resolve) => (timer = setTimeout(() => resolve('no-fix'), PATIENCE_MS)),
+      (resolve) => (timer = setTimeout(() => resolve('no-fix'), TIMEOUT_MS)),
     );
     return await Promise.race([Location.getCurrentPositionAsync(OPTIONS).then(fixOf), givenUp]);
   } catch {

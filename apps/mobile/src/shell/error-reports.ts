@@ -4,9 +4,9 @@ import { useSegments } from 'expo-router';
 import { getDefaultStore } from 'jotai';
 import { useEffect } from 'react';
 import type Rollbar from 'rollbar';
+import { fetchFailureAtom } from '@/data/fetch-failure.ts';
 import { lowData } from '@/data/preferences.ts';
 import { useServerInfo } from '@/data/server-info.ts';
-import { troubleAtom } from '@/data/trouble.ts';
 import { onUncaughtError } from '@/platform/uncaught-errors';
 
 const MOST_REPORTS = 20;
@@ -61,8 +61,8 @@ export function useErrorReports(): void {
   useEffect(() => onUncaughtError(reportError), []);
   useEffect(() => {
     const store = getDefaultStore();
-    return store.sub(troubleAtom, () => {
-      const { error, route: source } = store.get(troubleAtom)!;
+    return store.sub(fetchFailureAtom, () => {
+      const { error, route: source } = store.get(fetchFailureAtom)!;
       if (error) reportError(error, source);
     });
   }, []);

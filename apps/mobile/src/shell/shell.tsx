@@ -13,10 +13,10 @@ import { useFontsReady } from '@/ui/fonts.ts';
 import { useColors, useScheme } from '@/ui/theme.ts';
 import { ToastHost } from '@/ui/toast.tsx';
 import { NewWarningBanner } from './banner/new-warning-banner.tsx';
+import { toastFailures } from './failure-toasts.ts';
 import { NewRelease } from './new-release';
 import { useEndOfPreview } from './preview/use-preview';
 import { ServerStrip } from './server-strip.tsx';
-import { toastTroubles } from './trouble-toasts.ts';
 import { UnreadNotice } from './unread-notice.tsx';
 
 const UPKEEP_RETRY_MS = { first: 2 * SECOND, most: MINUTE };
@@ -79,7 +79,7 @@ function Screens(): ReactNode {
 export function Shell(): ReactNode {
   const ready = [useStoredDataReady(), useFontsReady()].every(Boolean);
   useEffect(() => refreshWithDevice(), []);
-  useEffect(() => toastTroubles(), []);
+  useEffect(() => toastFailures(), []);
   usePageLanguage();
   return <QueryClientProvider client={queryClient}>{ready && <Screens />}</QueryClientProvider>;
 }

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
 
@@ -26,7 +26,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useStrings(shellStrings);
   const { surface, rule, ink, quietInk, signs } = useColors();
-  const { wide } = useRoom();
+  const { wide } = useScreenLayout();
   const frame = { backgroundColor: surface, borderColor: rule, paddingBottom: insets.bottom };
   return (
     <View role="tablist" style={[wide ? styles.rail : styles.bar, frame]}>

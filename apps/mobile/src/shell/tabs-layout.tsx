@@ -6,7 +6,7 @@ import { Platform, View, type ViewStyle } from 'react-native';
 import { onboarded } from '@/data/preferences.ts';
 import { InFrontContext } from '@/data/server-data.ts';
 import { MiniPlayer } from '@/features/radio/mini-player.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { TabBar } from './tab-bar.tsx';
 
 /** Otherwise a browser lays out every tab, and resizes the map, on each return from another screen. */
@@ -23,7 +23,7 @@ function Tab({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
-  const { wide } = useRoom();
+  const { wide } = useScreenLayout();
   if (!useAtomValue(onboarded.atom)) return <Redirect href="/onboarding" />;
   return (
     <>

@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { InkContext, Text } from './text.tsx';
-import { useColors, useRoom } from './theme.ts';
+import { useColors, useScreenLayout } from './theme.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
@@ -23,7 +23,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const surrounding = use(InkContext);
   const { face, ink } =
     look === 'solid' ? colors.signs[tone] : { face: undefined, ink: surrounding ?? colors.link };

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from './button.tsx';
 import { Text } from './text.tsx';
-import { useColors, useRoom } from './theme.ts';
+import { useColors, useScreenLayout } from './theme.ts';
 import { useStrings } from './wording.ts';
 
 /** After a push or a link there is no screen to go back to. */
@@ -20,7 +20,7 @@ export function goBack(): void {
 /** The screens that have no tab, one tap from every tab. `raised` is for the map. */
 export function Shortcuts({ raised }: { raised?: boolean }): ReactNode {
   const t = useStrings(shellStrings);
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const prepare = { label: t.prepare, icon: Backpack, onPress: () => router.push('/prepare') };
   return (
     <>

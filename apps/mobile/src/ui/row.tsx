@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { Text } from './text.tsx';
-import { useColors, useRoom } from './theme.ts';
+import { useColors, useScreenLayout } from './theme.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
 
 export interface RowProps extends Pick<
@@ -41,7 +41,7 @@ export function Row({
   ...access
 }: RowProps): ReactNode {
   const { surface, rule } = useColors();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const figureText = figure !== undefined && <Text variant="heading">{figure}</Text>;
   const titleText = <Text variant="strong">{title}</Text>;
   const detailText = detail ? (

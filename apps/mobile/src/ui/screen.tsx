@@ -8,7 +8,7 @@ import type { ServerData } from '@/data/server-data.ts';
 import { IconButton } from './button.tsx';
 import { Header, type HeaderProps } from './header.tsx';
 import { FreshnessStrip } from './strip.tsx';
-import { useColors, useRoom } from './theme.ts';
+import { useColors, useScreenLayout } from './theme.ts';
 import { useStrings } from './wording.ts';
 
 export interface ScreenProps extends HeaderProps {
@@ -23,7 +23,7 @@ export interface ScreenProps extends HeaderProps {
 export function Screen({ data, fixed, children, actions, ...header }: ScreenProps): ReactNode {
   const t = useStrings(shellStrings);
   const { ground } = useColors();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
   function refresh(): void {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { Text, type TextProps } from './text.tsx';
-import { useRoom } from './theme.ts';
+import { useScreenLayout } from './theme.ts';
 
 export interface SignTitleProps {
   glyph: Glyph;
@@ -26,7 +26,7 @@ export function SignTitle({
   leads,
   mostScale,
 }: SignTitleProps): ReactNode {
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   return (
     <View style={styles.line}>
       {!cramped && <Icon glyph={glyph} size={variant === 'title' ? 28 : 22} />}

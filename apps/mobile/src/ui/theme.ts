@@ -23,14 +23,14 @@ export function useTextScale(): number {
   return useAtomValue(textScale.atom) * BROWSER_SCALE;
 }
 
-export interface Room {
+export interface ScreenLayout {
   /** A desktop or a tablet on its side. */
   wide: boolean;
   /** Text is large for this screen, so what would sit side by side should stack. */
   cramped: boolean;
 }
 
-export function useRoom(): Room {
+export function useScreenLayout(): ScreenLayout {
   const { width, fontScale } = useWindowDimensions();
   return { wide: width >= 900, cramped: width / (fontScale * useTextScale()) < 280 };
 }

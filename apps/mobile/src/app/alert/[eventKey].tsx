@@ -1,1 +1,1 @@
-export { SplitView as default } from '@/features/alert-detail/split-view.tsx';
+export { AlertScreen as default } from '@/features/alert-detail/alert-screen.tsx';

@@ -13,7 +13,7 @@ import { selectOnMap, type MapSelection } from '@/features/map-state/selection.t
 import { Chip } from '@/ui/choice.tsx';
 import { FoldingRow } from '@/ui/folding-row.tsx';
 import { Block } from '@/ui/layout.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { AlertText } from './alert-text.tsx';
 import { useEvent } from './event.ts';
@@ -24,7 +24,7 @@ const Tap = LatLon.extend({ messageId: z.string(), scope: ShapeScope });
 export function AlertSheet({ selection }: { selection: MapSelection }): ReactNode {
   const t = useStrings(alertStrings);
   const { language } = useReader();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const tap = Tap.parse(selection.properties);
   const event = useEvent({ eventKey: selection.id, point: tap, messageId: tap.messageId });
   const here = useShapes(tap.scope)

@@ -16,7 +16,7 @@ import { useLayerShown } from '@/features/map-state/layers.ts';
 import { selectOnMap, useMapSelection } from '@/features/map-state/selection.ts';
 import { useShowsPresent } from '@/features/radar/shows-present.ts';
 import { useColors } from '@/ui/theme.ts';
-import { isCalled, useCells } from './cells.ts';
+import { hasCellId, useCells } from './cells.ts';
 
 type Part = 'outline' | 'track' | 'tick' | 'tip' | 'centre';
 
@@ -159,7 +159,7 @@ export function useCellOverlay(zoom = 0): Overlay {
   const cells = useCellsToDraw(enabled, drawsOrdinary);
   return useMemo(() => {
     if (!enabled || !isPresent) return NO_OVERLAY;
-    const features = cells.flatMap((cell) => featuresOf(cell, isCalled(cell, selectedId), language));
+    const features = cells.flatMap((cell) => featuresOf(cell, hasCellId(cell, selectedId), language));
     return {
       sources: { cells: geoJsonSource(features) },
       layers: layersFor(colors),

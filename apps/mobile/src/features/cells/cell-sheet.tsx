@@ -14,7 +14,7 @@ import { FreshnessStrip } from '@/ui/strip.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { Review, SignTags } from './cell-parts.tsx';
-import { isCalled, useCells } from './cells.ts';
+import { hasCellId, useCells } from './cells.ts';
 import { TownsInPath } from './towns-in-path.tsx';
 
 function Measurements({
@@ -43,7 +43,7 @@ export function CellSheet({ selection }: { selection: MapSelection }): ReactNode
   const reader = useReader();
   const place = useActivePlace();
   const reply = useCells();
-  const cell = reply.cells.find((each) => isCalled(each, selection.id));
+  const cell = reply.cells.find((each) => hasCellId(each, selection.id));
   if (!cell && reply.loading) return <Loading />;
   if (!cell) return <Row title={reply.freshness.state === 'fresh' ? t.gone : t.unknown} />;
   return (

@@ -23,6 +23,6 @@ export function useCells({ enabled = true, strongOnly = false } = {}): ServerDat
 }
 
 /** A storm keeps its sheet open when another tracker takes it over. */
-export function isCalled(cell: StormCell, id: string | undefined): boolean {
+export function hasCellId(cell: StormCell, id: string | undefined): boolean {
   return id !== undefined && (cell.id === id || cell.otherIds.includes(id));
 }

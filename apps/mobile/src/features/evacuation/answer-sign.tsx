@@ -13,13 +13,13 @@ import type { KnownSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
 import { openLink } from '@/ui/link.tsx';
 import { Text, useInk } from '@/ui/text.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { LINKS } from './links.ts';
 
 /** One line of a mileage sign: what it is on the left, and the answer on the right. */
 function Line({ label, value, figure }: { label: string; value: string; figure?: string }): ReactNode {
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   return (
     <View style={[styles.line, !cramped && styles.across, { borderColor: useInk() }]}>
       <Text>{label}</Text>

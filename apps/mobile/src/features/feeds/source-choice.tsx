@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Choice } from '@/ui/choice.tsx';
 import { FoldingRow } from '@/ui/folding-row.tsx';
 import { Block } from '@/ui/layout.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 
 /** In large text the five tabs would fill the screen, so there they fold away. */
@@ -27,5 +27,5 @@ export function SourceChoice({ source }: { source: FeedSource }): ReactNode {
       />
     </Block>
   );
-  return useRoom().cramped ? <FoldingRow title={sources[source]}>{choice}</FoldingRow> : choice();
+  return useScreenLayout().cramped ? <FoldingRow title={sources[source]}>{choice}</FoldingRow> : choice();
 }

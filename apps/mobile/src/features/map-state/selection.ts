@@ -21,21 +21,21 @@ export type OpenSheet =
 export const openSheetAtom = atom<OpenSheet | null>(null);
 
 /** Differs for another place, or when the GPS place has gone a few miles, and not at every fix. */
-export function whereaboutsOf(place: SavedLocation | undefined): string {
+export function placeKeyOf(place: SavedLocation | undefined): string {
   return `${place?.id} ${place?.lat.toFixed(1)} ${place?.lon.toFixed(1)}`;
 }
 
-const sentAtom = atom<{ view: MapView; whereabouts: string } | null>(null);
+const sentAtom = atom<{ view: MapView; placeKey: string } | null>(null);
 
 /** Where the Map tab was last sent, until the active place changes. */
 export const sentViewAtom = atom((get) => {
   const sent = get(sentAtom);
-  return sent?.whereabouts === whereaboutsOf(get(activePlaceAtom)) ? sent.view : null;
+  return sent?.placeKey === placeKeyOf(get(activePlaceAtom)) ? sent.view : null;
 });
 
 export function sendMapTo(view: MapView): void {
   const store = getDefaultStore();
-  store.set(sentAtom, { view: { ...view }, whereabouts: whereaboutsOf(store.get(activePlaceAtom)) });
+  store.set(sentAtom, { view: { ...view }, placeKey: placeKeyOf(store.get(activePlaceAtom)) });
 }
 
 export function returnToPlace(): void {

@@ -3,7 +3,7 @@ import type { SavedLocation } from '@storm/core/places/place';
 import type { Storm } from '@storm/core/storms/storm';
 import { ZOOM, type MapView } from '@storm/map-style/camera';
 import { useState } from 'react';
-import { whereaboutsOf } from '@/features/map-state/selection.ts';
+import { placeKeyOf } from '@/features/map-state/selection.ts';
 import { useStorms } from '@/features/storms/storms.ts';
 
 /** A storm this close has its rain bands over the place, and is why the app was opened. */
@@ -32,11 +32,11 @@ function homeViewOf(place: LatLon, eye: LatLon | undefined): MapView {
 export function useHomeView(place: SavedLocation, touched: boolean): MapView {
   const storm = useNearestStorm(place);
   const next = {
-    whereabouts: whereaboutsOf(place),
+    placeKey: placeKeyOf(place),
     stormId: storm?.id,
     view: homeViewOf(place, storm?.position),
   };
   const [home, setHome] = useState(next);
-  if (home.whereabouts !== next.whereabouts || (!touched && home.stormId !== next.stormId)) setHome(next);
+  if (home.placeKey !== next.placeKey || (!touched && home.stormId !== next.stormId)) setHome(next);
   return home.view;
 }

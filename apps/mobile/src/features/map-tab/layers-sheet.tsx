@@ -23,11 +23,11 @@ import { Button } from '@/ui/button.tsx';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { HurricaneGlyph } from './hurricane-glyph.tsx';
-import { useMapRoom } from './map-room.ts';
+import { useMapLayout } from './map-layout.ts';
 
 const ICONS: Record<LayerId, Glyph> = {
   nationalRadar: CloudRain,
@@ -51,7 +51,7 @@ const REGIONS = {
 /** Two to a row, so that all of them fit in a sheet that leaves the map in view. */
 function LayerSwitch({ id }: { id: LayerId }): ReactNode {
   const { signs, outline, ink } = useColors();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const shown = useLayerShown(id);
   const face = shown
     ? { backgroundColor: signs.service.face, borderColor: signs.service.face }
@@ -75,7 +75,7 @@ function LayerSwitch({ id }: { id: LayerId }): ReactNode {
 }
 
 export function LayersSheet(): ReactNode {
-  const { tight } = useMapRoom();
+  const { tight } = useMapLayout();
   const t = useStrings(mapStrings);
   return (
     <>

@@ -12,10 +12,10 @@ import { ZoomButtons } from '@/map/zoom-buttons.tsx';
 import { SHEET_SHARES } from '@/ui/bottom-sheet-props.ts';
 import { Shortcuts } from '@/ui/header.tsx';
 import { LayersButton, RecentreButton, StormButton } from './map-buttons.tsx';
-import { useMapRoom } from './map-room.ts';
+import { useMapLayout } from './map-layout.ts';
 import { MapSheet } from './map-sheet.tsx';
 import { PlaceChip } from './place-chip.tsx';
-import { RadarPlate, RadarTimeTag } from './radar-plate.tsx';
+import { RadarPanel, RadarTimeTag } from './radar-panel.tsx';
 import { UncheckedLayers } from './unchecked-layers.tsx';
 
 const GAP = SPACE.s;
@@ -32,7 +32,7 @@ interface ControlsProps {
 }
 
 function Signs({ place }: { place: SavedLocation }): ReactNode {
-  const { tight } = useMapRoom();
+  const { tight } = useMapLayout();
   const hasSign = useSituation(place).level !== undefined;
   return (
     <>
@@ -48,7 +48,7 @@ export function narrowInsets({ map, top, bottom }: Heights, hasSheet: boolean): 
 }
 
 export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsProps): ReactNode {
-  const { tight } = useMapRoom();
+  const { tight } = useMapLayout();
   return (
     <>
       <View
@@ -63,7 +63,7 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
       </View>
       {/* Hidden and not removed, so that the loop plays on above the sheet. */}
       <View style={[styles.bottom, sheet && styles.hidden]}>
-        <View style={[styles.row, styles.overPlate]}>
+        <View style={[styles.row, styles.overPanel]}>
           <View style={styles.notes}>{!sheet && <UncheckedLayers place={place} />}</View>
           <View style={tight ? styles.row : styles.stack}>
             <StormButton place={place} />
@@ -71,7 +71,7 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
             <LayersButton />
           </View>
         </View>
-        <RadarPlate
+        <RadarPanel
           place={place}
           style={styles.docked}
           onLayout={({ nativeEvent }) => onMeasured('bottom', nativeEvent.layout.height)}
@@ -93,7 +93,7 @@ export function NarrowControls({ place, sheet, heights, onMeasured }: ControlsPr
 export const WIDE_INSETS: Insets = { left: PANEL_WIDTH + GAP };
 
 export function WideControls({ place, sheet, heights, onZoom }: ControlsProps): ReactNode {
-  const { tight } = useMapRoom();
+  const { tight } = useMapLayout();
   return (
     <View style={styles.wide}>
       <View style={[styles.stack, styles.panel]}>
@@ -101,7 +101,7 @@ export function WideControls({ place, sheet, heights, onZoom }: ControlsProps): 
           <PlaceChip place={place} />
         </View>
         {sheet ? <MapSheet key={sheet.kind} sheet={sheet} room={heights.map} /> : <Signs place={place} />}
-        <RadarPlate place={place} style={[styles.last, sheet && tight && styles.hidden]} />
+        <RadarPanel place={place} style={[styles.last, sheet && tight && styles.hidden]} />
       </View>
       <View style={[styles.stack, styles.side]}>
         <View style={styles.row}>
@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   row: { ...clear, flexDirection: 'row', gap: GAP },
   top: { padding: GAP },
   bottom: { ...clear, position: 'absolute', right: 0, bottom: 0, left: 0 },
-  overPlate: { alignItems: 'flex-end', margin: GAP },
+  overPanel: { alignItems: 'flex-end', margin: GAP },
   notes: { flex: 1, pointerEvents: 'none' },
   docked: { borderWidth: 0, borderTopWidth: 1, borderRadius: 0 },
   hidden: { display: 'none' },

@@ -14,14 +14,14 @@ import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { useHomeView } from './home-view.ts';
 import { NarrowControls, narrowInsets, WideControls, WIDE_INSETS, type Heights } from './map-controls.tsx';
-import { useMapRoom } from './map-room.ts';
+import { useMapLayout } from './map-layout.ts';
 import { WeatherMap } from './weather-map.tsx';
 
 const CLEAR_OF_SHEET_POINTS = 80;
 
 function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
-  const { beside } = useMapRoom();
+  const { beside } = useMapLayout();
   const [sentView, sheet] = [useAtomValue(sentViewAtom), useAtomValue(openSheetAtom)];
   const [touched, setTouched] = useState(false);
   const homeView = useHomeView(place, touched || sheet !== null);

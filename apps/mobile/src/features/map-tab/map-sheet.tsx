@@ -14,8 +14,8 @@ import { IconButton } from '@/ui/button.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
-import { useMapRoom } from './map-room.ts';
-import { Plate } from './plate.tsx';
+import { useMapLayout } from './map-layout.ts';
+import { MapPanel } from './map-panel.tsx';
 import { SheetContent } from './sheet-content.tsx';
 
 const close = (): void => selectOnMap(null);
@@ -31,7 +31,7 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
   const t = useStrings(mapStrings);
   const shell = useStrings(shellStrings);
   const { rule, outline } = useColors();
-  const { beside, tight, scant } = useMapRoom();
+  const { beside, tight, scant } = useMapLayout();
   const [raised, setRaised] = useState(
     scant || (tight && (sheet.kind === 'layers' || sheet.kind === 'places')),
   );
@@ -67,10 +67,10 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
   return (
     <View role="dialog" aria-label={t.sheets[sheet.kind]} style={beside ? styles.beside : styles.over}>
       {beside ? (
-        <Plate style={styles.beside}>
+        <MapPanel style={styles.beside}>
           {header}
           <ScrollView tabIndex={0}>{content}</ScrollView>
-        </Plate>
+        </MapPanel>
       ) : (
         <BottomSheet room={room} raised={raised} onRaisedChange={setRaised} onClose={close} header={header}>
           {content}

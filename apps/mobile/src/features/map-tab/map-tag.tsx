@@ -2,16 +2,16 @@ import { SPACE } from '@storm/design/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/ui/text.tsx';
-import { Plate } from './plate.tsx';
+import { MapPanel } from './map-panel.tsx';
 
 /** A few small words on the map about what it shows. */
 export function MapTag({ text }: { text: string }): ReactNode {
   return (
-    <Plate style={styles.tag}>
+    <MapPanel style={styles.tag}>
       <Text variant="small" maxFontSizeMultiplier={1.2}>
         {text}
       </Text>
-    </Plate>
+    </MapPanel>
   );
 }
 

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getDefaultStore } from 'jotai';
 import { database } from '@/data/database.ts';
+import { fetchFailureAtom } from '@/data/fetch-failure.ts';
 import { savedPlaces } from '@/data/saved-places.ts';
-import { troubleAtom } from '@/data/trouble.ts';
 import { selectOnMap } from '@/features/map-state/selection.ts';
 import { noteGpsAttempt } from '@/features/places/gps-state.ts';
 import { evacOf, statusOf } from '../../../test/alerts.mjs';
@@ -27,8 +27,8 @@ test('a surge layer that could not be checked says so, and one that is freshly e
   const sources = [];
   const store = getDefaultStore();
   store.sub(
-    troubleAtom,
-    () => store.get(troubleAtom).kind === 'source' && sources.push(store.get(troubleAtom).route),
+    fetchFailureAtom,
+    () => store.get(fetchFailureAtom).kind === 'source' && sources.push(store.get(fetchFailureAtom).route),
   );
   const { routes } = await openMap({
     saved: {

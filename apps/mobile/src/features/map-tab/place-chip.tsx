@@ -9,10 +9,10 @@ import { useConditions } from '@/features/conditions/conditions.ts';
 import { selectOnMap } from '@/features/map-state/selection.ts';
 import { Icon } from '@/ui/icon.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { Plate } from './plate.tsx';
+import { MapPanel } from './map-panel.tsx';
 
 const rounded = (value: number | null | undefined): number | undefined =>
   value == null ? undefined : Math.round(value);
@@ -20,7 +20,7 @@ const rounded = (value: number | null | undefined): number | undefined =>
 /** The active place with its temperature and wind. It opens the list of places. */
 export function PlaceChip({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const conditions = useConditions(place);
   const [degrees, windMph, gustMph] = [
     conditions?.temperatureF,
@@ -30,7 +30,7 @@ export function PlaceChip({ place }: { place: SavedLocation }): ReactNode {
   const temperature = degrees === undefined ? undefined : `${degrees}°F`;
   const wind = windMph === undefined ? t.noWind : t.wind(windMph, cramped ? undefined : gustMph);
   return (
-    <Plate style={styles.plate}>
+    <MapPanel style={styles.panel}>
       <Touchable aria-haspopup="dialog" onPress={() => selectOnMap({ kind: 'places' })} style={styles.chip}>
         <View style={styles.words}>
           <View style={styles.name}>
@@ -50,13 +50,13 @@ export function PlaceChip({ place }: { place: SavedLocation }): ReactNode {
           </Text>
         )}
       </Touchable>
-    </Plate>
+    </MapPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  plate: { flex: 1 },
-  // With the plate's edge, it is as high as the buttons beside it.
+  panel: { flex: 1 },
+  // With the panel's edge, it is as high as the buttons beside it.
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

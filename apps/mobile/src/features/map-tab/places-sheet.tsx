@@ -14,7 +14,7 @@ import { Footnote } from '@/ui/footnote.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { useMapRoom } from './map-room.ts';
+import { useMapLayout } from './map-layout.ts';
 
 async function switchTo(id: string): Promise<void> {
   await activatePlace(id);
@@ -35,7 +35,7 @@ function ConditionsSource(): ReactNode {
 }
 
 export function PlacesSheet(): ReactNode {
-  const [active, { tight }] = [useActivePlace(), useMapRoom()];
+  const [active, { tight }] = [useActivePlace(), useMapLayout()];
   return (
     <>
       {tight && active && (

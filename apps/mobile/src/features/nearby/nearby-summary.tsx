@@ -13,7 +13,7 @@ import { useCells } from '@/features/cells/cells.ts';
 import { useLightning, useLightningNear } from '@/features/lightning/lightning.ts';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useRain } from './rain.ts';
@@ -35,7 +35,7 @@ function useLines(place: SavedLocation): { glyph: Glyph; words: string; next?: s
 export function NearbySummary({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(nowcastStrings);
   const lines = useLines(place);
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const shown = lines.slice(0, cramped ? 1 : 2);
   return (
     <Touchable

@@ -9,7 +9,7 @@ import { tray } from '@/platform/push/device';
 import { hasFailedTest } from './arrivals.ts';
 import { channelAtom } from './channels.ts';
 import { choices, choicesAt } from './choices.ts';
-import { permissionAtom, standingAtom } from './registration.ts';
+import { permissionAtom, registrationStateAtom } from './registration.ts';
 
 export function useReachGaps(): ReachGap[] {
   const { places, loading, data } = useStatus();
@@ -21,7 +21,7 @@ export function useReachGaps(): ReachGap[] {
     isAllowed: useAtomValue(permissionAtom) === 'granted',
     isMutedByPhone: Boolean(muted.data),
     onlyReplays: Boolean(useAtomValue(channelAtom)?.replay),
-    registration: useAtomValue(standingAtom),
+    registration: useAtomValue(registrationStateAtom),
     weatherAlerts: loading ? 'checking' : isFresh ? 'fresh' : 'stale',
     localAlerts: data?.localAlerts ?? 'unavailable',
     hasFailedTest: useAtomValue(hasFailedTest.atom),

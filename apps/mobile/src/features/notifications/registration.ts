@@ -21,14 +21,14 @@ const RENEW_AFTER_MS = DAY;
 /** Several switches flipped in a row make one request. */
 const SETTLE_MS = SECOND / 2;
 /** Without a connection, a request for a token may never be answered. */
-const TOKEN_PATIENCE_MS = 30 * SECOND;
+const TOKEN_TIMEOUT_MS = 30 * SECOND;
 const RETRY_MS = { first: 10 * SECOND, most: 5 * MINUTE };
 
 const store = getDefaultStore();
 
 export const permissionAtom = atom<Permission | undefined>(undefined);
 /** Whether the server has this device's present places and choices. */
-export const standingAtom = atom<'checking' | 'current' | 'behind'>('checking');
+export const registrationStateAtom = atom<'checking' | 'current' | 'behind'>('checking');
 /** A change has failed to reach the server. Being offline with nothing new to say does not count. */
 export const unsentAtom = atom(false);
 
@@ -38,7 +38,7 @@ async function tokenOf(channel: PushChannel): Promise<string> {
   const config = (): Promise<PushConfig> => callServer({ path: '/devices/config', schema: PushConfig });
   if (held?.channel === channel) return held.token;
   const token = await new Promise<string>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The push service gave no token')), TOKEN_PATIENCE_MS);
+    const timer = setTimeout(() => reject(new Error('The push service gave no token')), TOKEN_TIMEOUT_MS);
     void channel
       .register(config, language.get())
       .then(resolve, reject)
@@ -81,7 +81,7 @@ async function tellServer(channel: PushChannel, pushToken: string, force: boolea
 async function withdraw(): Promise<void> {
   const before = registered.get();
   held = undefined;
-  store.set(standingAtom, 'checking');
+  store.set(registrationStateAtom, 'checking');
   if (!before) return;
   await registered.set({ ...before, prefsHash: '' });
   await deviceChannel.keepRecord?.(undefined);
@@ -101,7 +101,7 @@ async function register(force: boolean): Promise<void> {
   if (force) held = undefined;
   const token = await tokenOf(channel);
   if (!channel.replay) await tellServer(channel, token, force);
-  store.set(standingAtom, 'current');
+  store.set(registrationStateAtom, 'current');
 }
 
 async function hasUnsentChange(): Promise<boolean> {
@@ -119,7 +119,7 @@ export function syncRegistration({ force = false } = {}): Promise<boolean> {
     return true;
   }
   async function failed(): Promise<false> {
-    store.set(standingAtom, 'behind');
+    store.set(registrationStateAtom, 'behind');
     store.set(unsentAtom, await hasUnsentChange().catch(() => true));
     return false;
   }

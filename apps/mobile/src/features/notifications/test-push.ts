@@ -3,13 +3,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { getDefaultStore } from 'jotai';
 import { z } from 'zod';
 import { callServer } from '@/data/api.ts';
-import { Busy } from '@/data/busy.ts';
+import { ServerBusy } from '@/data/busy.ts';
 import { deviceNow } from '@/data/clock.ts';
 import { arrivalsAtom, hasFailedTest } from './arrivals.ts';
 import { channelAtom, registered } from './channels.ts';
 import { syncRegistration } from './registration.ts';
 
-const PATIENCE_MS = 30 * SECOND;
+const TIMEOUT_MS = 30 * SECOND;
 
 export type TestResult =
   { outcome: 'arrived'; afterMs: number } | { outcome: 'lost' | 'unsent' | 'too-often' | 'replayed' };
@@ -27,7 +27,7 @@ function arrivalOf(alertId: string): Promise<boolean> {
     function look(): void {
       if (store.get(arrivalsAtom).some(({ data }) => data.alertId === alertId)) finish(true);
     }
-    const timer = setTimeout(() => finish(false), PATIENCE_MS);
+    const timer = setTimeout(() => finish(false), TIMEOUT_MS);
     const unsubscribe = store.sub(arrivalsAtom, look);
     look();
   });
@@ -50,7 +50,7 @@ async function sendTestPush(): Promise<TestResult> {
       ? { outcome: 'arrived', afterMs: deviceNow() - startedAt }
       : { outcome: 'lost' };
   } catch (error) {
-    return { outcome: error instanceof Busy && error.status === 429 ? 'too-often' : 'unsent' };
+    return { outcome: error instanceof ServerBusy && error.status === 429 ? 'too-often' : 'unsent' };
   }
 }
 

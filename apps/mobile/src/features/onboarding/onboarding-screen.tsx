@@ -21,7 +21,7 @@ import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Step } from '@/ui/step.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import logo from '../../../assets/logo.png';
 import { CityStep } from './city-step.tsx';
@@ -84,7 +84,7 @@ type Stage = 'location' | 'notifications' | 'home' | 'household' | 'answered';
 /** Asks for location, notifications and the household's home. Someone left with no place then picks a city. */
 export function OnboardingScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const [stage, setStage] = useState<Stage>('location');
   const [household, setHousehold] = useState<Household>({});
   const placeId = useActivePlace()?.id;

@@ -11,7 +11,7 @@ import type { Glyph } from '@/ui/icon.tsx';
 import { Row, type RowProps } from '@/ui/row.tsx';
 import { Tag } from '@/ui/sign.tsx';
 import { View } from 'react-native';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 
 export const PLACE_ICONS: Record<SavedLocation['kind'], Glyph> = {
@@ -29,7 +29,7 @@ export interface PlaceRowProps extends Pick<RowProps, 'onPress' | 'actions' | 'c
 export function PlaceRow({ place, children, ...row }: PlaceRowProps): ReactNode {
   const t = useStrings(placeStrings);
   const reader = useReader();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const where = place.streetAddress ?? (place.county ? t.county(place.county) : t.outsideFlorida);
   const detail = place.isCurrentGps ? `${where}. ${t.located(formatAge(place.locatedAt, reader))}` : where;
   const activeTag = place.isActive ? (

@@ -2,43 +2,43 @@
 // picture before it stays until the map says that it has drawn everything, and none of it failed.
 import type { RadarFrame } from '@storm/core/radar/frame';
 import { stepsAfter } from '@storm/core/radar/timeline';
-import type { Picture, RadarView } from './radar-view.ts';
+import type { FrameStatus, RadarView } from './radar-view.ts';
 
 /** All of the past loop, or a few seconds of the forecast. */
 const FRAMES_AHEAD = 12;
 
 /** A frame whose tiles the map has asked for. */
-export interface Load {
+export interface FrameLoad {
   frame: RadarFrame;
   retries: number;
   /** The tiles of a `late` frame may still come. A `broken` one has lost some. */
   state: 'coming' | 'ready' | 'late' | 'broken';
 }
 
-export interface Loading {
-  held: Load[];
+export interface FrameLoads {
+  held: FrameLoad[];
   /** The one at the cursor. */
-  wanted: Load | undefined;
+  wanted: FrameLoad | undefined;
   /** The one that the map shows. */
-  seen: Load | undefined;
+  seen: FrameLoad | undefined;
 }
 
-export const NOTHING_HELD: Loading = { held: [], wanted: undefined, seen: undefined };
+export const NOTHING_HELD: FrameLoads = { held: [], wanted: undefined, seen: undefined };
 
 /** No renderer can be told to ask for failed tiles again, but each asks for those of a new source. */
-export const sourceIdOf = ({ frame: { layer, model, tileUrlTemplate }, retries }: Load): string =>
+export const sourceIdOf = ({ frame: { layer, model, tileUrlTemplate }, retries }: FrameLoad): string =>
   `radar-${model === 'nowcast' ? model : layer}-${tileUrlTemplate.split('/')[3]}-${retries}`;
 
-export const needsRetry = ({ state }: Load): boolean => state === 'late' || state === 'broken';
+export const needsRetry = ({ state }: FrameLoad): boolean => state === 'late' || state === 'broken';
 
-const isOnFirstTry = ({ state, retries }: Load): boolean => state === 'coming' && !retries;
+const isOnFirstTry = ({ state, retries }: FrameLoad): boolean => state === 'coming' && !retries;
 
 /** The wanted frame loads first and alone. Others are held only while `browsing`, or a pan would fetch them all. */
-export function nextLoading(before: Loading, view: RadarView, browsing: boolean): Loading {
+export function nextLoading(before: FrameLoads, view: RadarView, browsing: boolean): FrameLoads {
   if (view.kind !== 'frames' || !view.step) return NOTHING_HELD;
   const { timeline, step } = view;
   const known = new Map(before.held.map((load) => [load.frame.tileUrlTemplate, load]));
-  const loadOf = (frame: RadarFrame): Load =>
+  const loadOf = (frame: RadarFrame): FrameLoad =>
     known.get(frame.tileUrlTemplate) ?? { frame, retries: 0, state: 'coming' };
 
   const [wanted, last] = [loadOf(step.frame), before.seen && loadOf(before.seen.frame)];
@@ -59,10 +59,10 @@ export const EVENTS = {
   failed: (load) => (load.state === 'broken' ? load : { ...load, state: 'broken' }),
   timedOut: (load) => (load.state === 'coming' ? { ...load, state: 'late' } : load),
   retried: (load) => (needsRetry(load) ? { ...load, retries: load.retries + 1, state: 'coming' } : load),
-} satisfies Record<string, (load: Load) => Load>;
+} satisfies Record<string, (load: FrameLoad) => FrameLoad>;
 
 /** A frame that has failed stays so through its retries, until one of them works. */
-export function pictureOf({ wanted, seen }: Loading): Picture {
+export function frameStatusOf({ wanted, seen }: FrameLoads): FrameStatus {
   if (!wanted || wanted.state === 'ready') return { state: 'loaded' };
   if (isOnFirstTry(wanted)) return { state: 'loading' };
   return { state: 'failed', showsTime: seen === wanted ? undefined : seen?.frame.validTime };

@@ -8,7 +8,7 @@ import { Button } from '@/ui/button.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { askedForRadarAtom } from './choices.ts';
-import { latestPictureAtom, useLatestRadarView, type RadarView } from './radar-view.ts';
+import { latestFrameStatusAtom, useLatestRadarView, type RadarView } from './radar-view.ts';
 import { describeMissing } from './step-words.ts';
 
 function Words({ title, detail }: { title: string; detail?: string }): ReactNode {
@@ -61,15 +61,11 @@ export function RadarCaption(): ReactNode {
   const t = useStrings(radarStrings);
   const reader = useReader();
   const view = useLatestRadarView();
-  const picture = useAtomValue(latestPictureAtom);
+  const status = useAtomValue(latestFrameStatusAtom);
   if (view.kind !== 'frames' || !view.step) return <RadarNotice view={view} />;
   return (
-    <Text
-      variant="small"
-      ink={picture.state === 'failed' ? 'danger' : 'quietInk'}
-      maxFontSizeMultiplier={1.4}
-    >
-      {describeMissing(picture, reader) ?? t.radarFrom(formatAge(view.step.validAt, reader))}
+    <Text variant="small" ink={status.state === 'failed' ? 'danger' : 'quietInk'} maxFontSizeMultiplier={1.4}>
+      {describeMissing(status, reader) ?? t.radarFrom(formatAge(view.step.validAt, reader))}
     </Text>
   );
 }

@@ -3,7 +3,7 @@ import { colorAt, NO_COVERAGE_COLOR, PALETTES, channelsOf, type Palette } from '
 import { shapesOf, type Sketch } from '@storm/core/radar/sketch';
 import { geoJsonSource, type Overlay, type Source } from '@storm/map-style/overlay';
 import { SERVER_URL } from '@/data/api.ts';
-import { sourceIdOf, type Load } from './frame-loading.ts';
+import { sourceIdOf, type FrameLoad } from './frame-loading.ts';
 
 const OPACITY = 0.88;
 
@@ -16,7 +16,7 @@ function sourceOf({ layer, model, tileUrlTemplate }: RadarFrame, palette: Palett
 }
 
 /** Every frame of `held` has its tiles, so that a step of the loop changes only which can be seen. */
-export function frameLayers(held: readonly Load[], seen: Load, palette: Palette): Overlay {
+export function frameLayers(held: readonly FrameLoad[], seen: FrameLoad, palette: Palette): Overlay {
   const byId = new Map(held.map((load) => [sourceIdOf(load), load.frame]));
   return {
     sources: Object.fromEntries([...byId].map(([id, frame]) => [id, sourceOf(frame, palette)])),

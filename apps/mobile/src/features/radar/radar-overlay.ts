@@ -9,18 +9,18 @@ import {
   needsRetry,
   nextLoading,
   NOTHING_HELD,
-  pictureOf,
+  frameStatusOf,
   sourceIdOf,
-  type Loading,
+  type FrameLoads,
 } from './frame-loading.ts';
 import { frameLayers, sketchLayers } from './radar-layers.ts';
 import {
   browsingAtom,
-  latestPictureAtom,
-  pictureAtom,
+  latestFrameStatusAtom,
+  frameStatusAtom,
   useLatestRadarView,
   useRadarView,
-  type Picture,
+  type FrameStatus,
   type RadarView,
 } from './radar-view.ts';
 
@@ -31,7 +31,7 @@ const RETRY_MS = { first: 5 * SECOND, most: 30 * SECOND };
 /** With no source, it happens to every frame that is held. */
 type Report = (event: keyof typeof EVENTS, sourceId?: string) => void;
 
-function useLoading(view: RadarView, browsing: boolean): [Loading, Report] {
+function useLoading(view: RadarView, browsing: boolean): [FrameLoads, Report] {
   const [state, setState] = useState(() => ({
     view,
     browsing,
@@ -69,14 +69,14 @@ function useLoading(view: RadarView, browsing: boolean): [Loading, Report] {
 }
 
 /** Keeps `toldAtom` up to date with what is really on the map. */
-function useOverlayOf(view: RadarView, browsing: boolean, toldAtom: PrimitiveAtom<Picture>): Overlay {
+function useOverlayOf(view: RadarView, browsing: boolean, toldAtom: PrimitiveAtom<FrameStatus>): Overlay {
   const palette = useAtomValue(radarPalette.atom);
   const [loading, report] = useLoading(view, browsing);
-  const tell = useSetAtom(toldAtom);
+  const setStatus = useSetAtom(toldAtom);
   useEffect(() => {
-    const picture = pictureOf(loading);
-    tell((told) => (areEqual(told, picture) ? told : picture));
-  }, [loading, tell]);
+    const status = frameStatusOf(loading);
+    setStatus((last) => (areEqual(last, status) ? last : status));
+  }, [loading, setStatus]);
 
   const sketch = view.kind === 'sketch' ? view.sketch : undefined;
   const saved = useMemo(() => sketch && sketchLayers(sketch, palette), [sketch, palette]);
@@ -92,10 +92,10 @@ function useOverlayOf(view: RadarView, browsing: boolean, toldAtom: PrimitiveAto
 
 /** The radar of the Map tab, at the time that the time bar shows. */
 export function useRadarOverlay(): Overlay {
-  return useOverlayOf(useRadarView(), useAtomValue(browsingAtom), pictureAtom);
+  return useOverlayOf(useRadarView(), useAtomValue(browsingAtom), frameStatusAtom);
 }
 
 /** The newest national frame alone, for a map within another screen. Put `<RadarCaption />` beside that map. */
 export function useLatestRadarOverlay(): Overlay {
-  return useOverlayOf(useLatestRadarView(), false, latestPictureAtom);
+  return useOverlayOf(useLatestRadarView(), false, latestFrameStatusAtom);
 }

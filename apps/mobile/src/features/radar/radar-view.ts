@@ -17,7 +17,7 @@ export const playingAtom = atom(false);
 export const browsingAtom = atom(false);
 
 /** What has become of the frame that is wanted. Only a `loaded` one may be given an age. */
-export type Picture =
+export type FrameStatus =
   | { state: 'loaded' | 'loading' }
   | {
       state: 'failed';
@@ -26,9 +26,9 @@ export type Picture =
     };
 
 /** Of the Map tab. */
-export const pictureAtom = atom<Picture>({ state: 'loading' });
+export const frameStatusAtom = atom<FrameStatus>({ state: 'loading' });
 /** Of a map within another screen. */
-export const latestPictureAtom = atom<Picture>({ state: 'loading' });
+export const latestFrameStatusAtom = atom<FrameStatus>({ state: 'loading' });
 
 /** What there is to show. With no picture, the reason is always one that can be told to the user. */
 export type RadarView =

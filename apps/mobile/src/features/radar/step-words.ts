@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '@storm/core/time';
 import { calendarStrings } from '@storm/strings/calendar';
 import { formatAge, formatWhen, type Reader } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
-import type { Picture } from './radar-view.ts';
+import type { FrameStatus } from './radar-view.ts';
 
 /** In hours all the way to 48, where `formatSpan` would turn to days. */
 export function formatLead(ms: number, { language }: Reader): string {
@@ -29,7 +29,7 @@ export function describeStep(
 
 /** What happens next when a frame did not load, and how to read the map meanwhile. */
 export function describeFailure(
-  { showsTime }: Extract<Picture, { state: 'failed' }>,
+  { showsTime }: Extract<FrameStatus, { state: 'failed' }>,
   reader: Reader,
 ): string {
   const t = radarStrings[reader.language];
@@ -37,8 +37,8 @@ export function describeFailure(
 }
 
 /** Stands in for a frame's time and age where there is one line for them. Undefined once it has loaded. */
-export function describeMissing(picture: Picture, reader: Reader): string | undefined {
+export function describeMissing(status: FrameStatus, reader: Reader): string | undefined {
   const t = radarStrings[reader.language];
-  if (picture.state === 'failed') return `${t.radarDidNotLoad} ${describeFailure(picture, reader)}`;
-  return picture.state === 'loading' ? t.loading : undefined;
+  if (status.state === 'failed') return `${t.radarDidNotLoad} ${describeFailure(status, reader)}`;
+  return status.state === 'loading' ? t.loading : undefined;
 }

@@ -11,13 +11,13 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/button.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { DirectionSwitch } from './direction-switch.tsx';
 import { RadarNotice } from './radar-caption.tsx';
 import { useFillingLists } from './radar-data.ts';
-import { pictureAtom, useRadarView, type RadarView } from './radar-view.ts';
+import { frameStatusAtom, useRadarView, type RadarView } from './radar-view.ts';
 import { describeFailure, describeStep } from './step-words.ts';
 import { TimeTrack } from './time-track.tsx';
 import { usePlayback, type Playback } from './use-playback.ts';
@@ -53,17 +53,17 @@ function Controls({
 }: Extract<RadarView, { kind: 'frames' }> & TimeBarProps): ReactNode {
   const t = useStrings(radarStrings);
   const reader = useReader();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const playback = usePlayback(timeline, step);
   const [unfolded, setUnfolded] = useState(false);
   const mostScale = folds ? 1.2 : 1.4;
   useFillingLists(list, hourlyList);
 
-  const picture = useAtomValue(pictureAtom);
+  const status = useAtomValue(frameStatusAtom);
   const { when, detail: ageAndMaker } = step
     ? describeStep(step, reader)
     : { when: t.unavailable, detail: t.unavailableDetail };
-  const failure = picture.state === 'failed' ? picture : undefined;
+  const failure = status.state === 'failed' ? status : undefined;
   const detail = failure ? t.didNotLoad : ageAndMaker;
   const isOld = playback.direction === 'past' && (!step || (timeline.behindMs ?? 0) > DOWN_AFTER_MS);
   // While a loop passes over one bad frame, a line that came and went would shake the bar.
@@ -81,7 +81,7 @@ function Controls({
         maxFontSizeMultiplier={mostScale}
         style={styles.figures}
       >
-        {picture.state === 'loading' ? t.loading : detail}
+        {status.state === 'loading' ? t.loading : detail}
       </Text>
     </View>
   );

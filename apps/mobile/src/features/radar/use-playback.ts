@@ -4,7 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { browsingAtom, cursorAtom, pictureAtom, playingAtom } from './radar-view.ts';
+import { browsingAtom, cursorAtom, frameStatusAtom, playingAtom } from './radar-view.ts';
 
 /** The rest at the end of a loop marks where it ends. */
 const FRAME_MS = { past: 280, future: 340, last: 900 };
@@ -27,7 +27,7 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
   const [wantsPlaying, setPlaying] = useAtom(playingAtom);
   const setBrowsing = useSetAtom(browsingAtom);
   // A frame that failed is passed over, or one bad frame would stop the loop for good.
-  const waiting = useAtomValue(pictureAtom).state === 'loading';
+  const waiting = useAtomValue(frameStatusAtom).state === 'loading';
   const direction = cursor?.direction ?? 'past';
   const loop = loopOf(timeline, direction);
   const canPlay = loop.length >= 2;

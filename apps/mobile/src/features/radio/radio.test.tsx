@@ -82,6 +82,7 @@ test('a listener far from the playing station is offered the nearer one', async 
   await listening();
   fireEvent.press(screen.getByText('WMFE 90.7 FM'));
   fireEvent.press(await screen.findByText('Switch to WUSF in Tampa, which is nearer'));
+  await wait(300);
   expect(players.map(({ uri }) => uri.slice(-4))).toEqual(['wusf', 'wmfe', 'wusf']);
 });
 

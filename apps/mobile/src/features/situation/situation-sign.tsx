@@ -7,7 +7,7 @@ import { Icon, type Glyph } from '@/ui/icon.tsx';
 import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader } from '@/ui/wording.ts';
 import type { KnownSituation } from './use-situation.ts';
 import { signWords, type SignWords } from './words.ts';
@@ -33,7 +33,7 @@ const sentences = (lines: SituationSignProps['notes'] = []): string =>
 function Beside({ glyph, size, children }: { glyph: Glyph; size?: number; children: ReactNode }): ReactNode {
   return (
     <View style={styles.beside}>
-      {!useRoom().cramped && <Icon glyph={glyph} size={size} />}
+      {!useScreenLayout().cramped && <Icon glyph={glyph} size={size} />}
       <View style={styles.filling}>{children}</View>
     </View>
   );

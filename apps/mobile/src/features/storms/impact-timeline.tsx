@@ -8,7 +8,7 @@ import { formatHour } from '@storm/strings/storm-wording';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/text.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { WIND_COLORS } from './look.ts';
 
 function wordsFor(
@@ -42,7 +42,7 @@ function wordsFor(
 export function ImpactTimeline({ impact, reader }: { impact: ForecastImpact; reader: Reader }): ReactNode {
   const t = stormImpactStrings[reader.language];
   const { surface, ink, outline, link } = useColors();
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const milestones = timelineOf(impact, reader.now);
   const roadAfter = (index: number): { width: number; backgroundColor: string } | undefined => {
     if (index < 0 || index === milestones.length - 1) return undefined;

@@ -19,7 +19,7 @@ import { leadingAlert, signWords } from '@/features/situation/words.ts';
 import { IconButton } from '@/ui/button.tsx';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useNewOrders, type NewOrder } from './new-orders.ts';
@@ -39,7 +39,7 @@ interface BannerProps {
 
 function Banner({ tone, glyph, news, title, advice, isBeingRead, onOpen, onSeen }: BannerProps): ReactNode {
   const t = useStrings(alertStrings);
-  const { cramped } = useRoom();
+  const { cramped } = useScreenLayout();
   const { face, ink } = useColors().signs[tone];
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${news}: ${title}. ${advice}`),

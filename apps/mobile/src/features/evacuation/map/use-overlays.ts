@@ -11,10 +11,10 @@ import { useLayerShown } from '@/features/map-state/layers.ts';
 import { useMapSelection } from '@/features/map-state/selection.ts';
 import { useScheme } from '@/ui/theme.ts';
 import { useClosures, useShelters, useSurgeAreas } from './map-data.ts';
+import { radarFadeOverlay } from './radar-fade-overlay.ts';
 import { routesOverlay } from './routes-overlay.ts';
 import { sheltersOverlay } from './shelters-overlay.ts';
 import { surgeOverlay } from './surge-overlay.ts';
-import { veilOverlay } from './veil-overlay.ts';
 import { zonesOverlay } from './zones-overlay.ts';
 
 /** Surge, zones, routes and shelters, bottom to top. Offline, the active place's pack stands in for the tiles. */
@@ -39,7 +39,7 @@ export function useEvacuationOverlays(place: SavedLocation): Overlay[] {
   const sites = useShelters(report?.shelters, shelters && !isLowData);
   const now = floorTo(useNow(), 10 * MINUTE);
   return [
-    useMemo(() => (surge || zones ? veilOverlay(scheme) : NO_OVERLAY), [surge, zones, scheme]),
+    useMemo(() => (surge || zones ? radarFadeOverlay(scheme) : NO_OVERLAY), [surge, zones, scheme]),
     useMemo(() => (surge && areas ? surgeOverlay(scheme, areas) : NO_OVERLAY), [surge, scheme, areas]),
     useMemo(() => (zones ? zonesOverlay(scheme, pack) : NO_OVERLAY), [zones, scheme, pack]),
     useMemo(

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { useRoom } from '@/ui/theme.ts';
+import { useScreenLayout } from '@/ui/theme.ts';
 
-export interface MapRoom {
+export interface MapLayout {
   /** The controls stand in a column beside the map: on a desktop, and on a phone turned on its side. */
   beside: boolean;
   /** A small screen or large text leaves little map, so what is not essential moves into a sheet. */
@@ -10,8 +10,8 @@ export interface MapRoom {
   scant: boolean;
 }
 
-export function useMapRoom(): MapRoom {
-  const { wide, cramped } = useRoom();
+export function useMapLayout(): MapLayout {
+  const { wide, cramped } = useScreenLayout();
   const { width, height } = useWindowDimensions();
   return {
     beside: wide || (width > height && width >= 640),

@@ -17,7 +17,7 @@ import { askedForRadarAtom } from '@/features/radar/choices.ts';
 import { Button, IconButton } from '@/ui/button.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
-import { useColors, useRoom } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { AlertRadar } from './alert-radar.tsx';
 import { AlertText } from './alert-text.tsx';
@@ -50,13 +50,13 @@ function useAlertToRead({ eventKey, place: placeId, message: messageId }: Wanted
 }
 
 /** An alert's text above the radar, or beside it on a wide screen. */
-export function SplitView(): ReactNode {
+export function AlertScreen(): ReactNode {
   const wanted = useLocalSearchParams<Wanted>();
   const { eventKey } = wanted;
   const t = useStrings(alertStrings);
   const { language } = useReader();
   const { surface, outline } = useColors();
-  const { wide, cramped } = useRoom();
+  const { wide, cramped } = useScreenLayout();
   const { bottom } = useSafeAreaInsets();
   const [radarAsked, setRadarAsked] = useAtom(askedForRadarAtom);
   const [radarLarge, setRadarLarge] = useState(false);

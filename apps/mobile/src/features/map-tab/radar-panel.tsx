@@ -8,22 +8,27 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLayerShown } from '@/features/map-state/layers.ts';
 import { NearbySummary } from '@/features/nearby/nearby-summary.tsx';
 import { RadarLegend } from '@/features/radar/radar-legend.tsx';
-import { pictureAtom, useRadarView, type Picture, type RadarView } from '@/features/radar/radar-view.ts';
+import {
+  frameStatusAtom,
+  useRadarView,
+  type FrameStatus,
+  type RadarView,
+} from '@/features/radar/radar-view.ts';
 import { describeMissing, describeStep } from '@/features/radar/step-words.ts';
 import { TimeBar } from '@/features/radar/time-bar.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader } from '@/ui/wording.ts';
-import { useMapRoom } from './map-room.ts';
+import { useMapLayout } from './map-layout.ts';
+import { MapPanel } from './map-panel.tsx';
 import { MapTag } from './map-tag.tsx';
-import { Plate } from './plate.tsx';
 
 /** What is coming for the place in words, the radar's time, and what the colours mean. */
-export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocation }): ReactNode {
+export function RadarPanel({ place, ...rest }: ViewProps & { place: SavedLocation }): ReactNode {
   const { rule } = useColors();
-  const { tight, scant } = useMapRoom();
+  const { tight, scant } = useMapLayout();
   const hasRadar = [useLayerShown('nationalRadar'), useLayerShown('localRadar')].includes(true);
   return (
-    <Plate {...rest}>
+    <MapPanel {...rest}>
       {!(tight && hasRadar) && (
         <View style={[styles.summary, hasRadar && styles.ruled, { borderColor: rule }]}>
           <NearbySummary place={place} />
@@ -35,11 +40,11 @@ export function RadarPlate({ place, ...rest }: ViewProps & { place: SavedLocatio
           {!tight && <RadarLegend />}
         </View>
       )}
-    </Plate>
+    </MapPanel>
   );
 }
 
-function describeView(view: RadarView, picture: Picture, reader: Reader): string | undefined {
+function describeView(view: RadarView, status: FrameStatus, reader: Reader): string | undefined {
   const t = radarStrings[reader.language];
   switch (view.kind) {
     case 'off':
@@ -55,14 +60,14 @@ function describeView(view: RadarView, picture: Picture, reader: Reader): string
     case 'frames': {
       if (!view.step) return `${t.unavailable}. ${t.unavailableDetail}`;
       const { when, detail } = describeStep(view.step, reader);
-      return describeMissing(picture, reader) ?? `${when}, ${detail}`;
+      return describeMissing(status, reader) ?? `${when}, ${detail}`;
     }
   }
 }
 
 /** While a sheet hides the time bar, a forecast, an old picture or a missing one must still not pass for now. */
 export function RadarTimeTag(): ReactNode {
-  const text = describeView(useRadarView(), useAtomValue(pictureAtom), useReader());
+  const text = describeView(useRadarView(), useAtomValue(frameStatusAtom), useReader());
   return text ? <MapTag text={text} /> : null;
 }
 

@@ -4,11 +4,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useColors } from '@/ui/theme.ts';
 
 /** A face for things that float over the map. */
-export function Plate({ style, ...rest }: ViewProps): ReactNode {
+export function MapPanel({ style, ...rest }: ViewProps): ReactNode {
   const { surface, rule } = useColors();
-  return <View {...rest} style={[styles.plate, { backgroundColor: surface, borderColor: rule }, style]} />;
+  return <View {...rest} style={[styles.panel, { backgroundColor: surface, borderColor: rule }, style]} />;
 }
 
 const styles = StyleSheet.create({
-  plate: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.control },
+  panel: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS.control },
 });

@@ -2,16 +2,16 @@ import { MINUTE } from '@storm/core/time';
 import { shellStrings } from '@storm/strings/shell';
 import { getDefaultStore } from 'jotai';
 import { deviceNow } from '@/data/clock.ts';
+import { fetchFailureAtom } from '@/data/fetch-failure.ts';
 import { language } from '@/data/preferences.ts';
 import { failedSaveAtom } from '@/data/saved-value.ts';
-import { troubleAtom } from '@/data/trouble.ts';
 import { showToast } from '@/ui/toast.tsx';
 
 /** Failures closer together than this are one outage. */
 const OUTAGE_GAP_MS = 6 * MINUTE;
 
 /** One toast for each outage, however many requests fail in it, and one for every failed save. */
-export function toastTroubles(): () => void {
+export function toastFailures(): () => void {
   const store = getDefaultStore();
   const lastSeenAt = { server: -Infinity, source: -Infinity };
   const stops = [
@@ -19,10 +19,10 @@ export function toastTroubles(): () => void {
       const { saveHeld, saveFailed } = shellStrings[language.get()];
       showToast(store.get(failedSaveAtom)!.isHeld ? saveHeld : saveFailed);
     }),
-    store.sub(troubleAtom, () => {
-      const { kind } = store.get(troubleAtom)!;
+    store.sub(fetchFailureAtom, () => {
+      const { kind } = store.get(fetchFailureAtom)!;
       if (deviceNow() - lastSeenAt[kind] > OUTAGE_GAP_MS)
-        showToast(shellStrings[language.get()].troubles[kind]);
+        showToast(shellStrings[language.get()].fetchFailures[kind]);
       lastSeenAt[kind] = deviceNow();
     }),
   ];

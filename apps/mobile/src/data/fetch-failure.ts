@@ -1,6 +1,6 @@
 import { atom, getDefaultStore } from 'jotai';
 
-export interface Trouble {
+export interface FetchFailure {
   /** Our server could not be reached, or it could not reach one of its sources. */
   kind: 'server' | 'source';
   /** The route, without its query. */
@@ -9,8 +9,8 @@ export interface Trouble {
 }
 
 /** The latest failure to get data. The shell turns these into a few toasts. */
-export const troubleAtom = atom<Trouble | undefined>(undefined);
+export const fetchFailureAtom = atom<FetchFailure | undefined>(undefined);
 
-export function noteTrouble(kind: Trouble['kind'], path: string, error?: unknown): void {
-  getDefaultStore().set(troubleAtom, { kind, route: path.split('?')[0]!, error });
+export function noteFetchFailure(kind: FetchFailure['kind'], path: string, error?: unknown): void {
+  getDefaultStore().set(fetchFailureAtom, { kind, route: path.split('?')[0]!, error });
 }

@@ -3,7 +3,7 @@ import type { Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Overlay } from '@storm/map-style/overlay';
 import { PALETTES } from '@storm/map-style/palette';
 
-const ID = 'evac-veil';
+const ID = 'evac-radar-fade';
 const WORLD: Position[] = [
   [-180, -85],
   [180, -85],
@@ -13,7 +13,7 @@ const WORLD: Position[] = [
 ];
 
 /** Fades the radar beneath the zones and the surge. Its reds and greens would otherwise pass for zones. */
-export function veilOverlay(scheme: Scheme): Overlay {
+export function radarFadeOverlay(scheme: Scheme): Overlay {
   return {
     sources: { [ID]: geoJsonSource([{ geometry: { type: 'Polygon', coordinates: [WORLD] } }]) },
     layers: [
