@@ -44,7 +44,7 @@ function canSayWhere(phrase: Terms): boolean {
   if (is(phrase[0], 'time', 'by', 'starting')) return false;
   if (has(phrase, 'near', 'bearing', 'between')) return true;
   const isAnyOne = phrase.slice(0, 2).some(({ word }) => /^(a|an|your|un|una)$/.test(word));
-  if (isAnyOne && !has(phrase, ...NAMED)) return false;
+  if (isAnyOne && !has(phrase, ...NAMED, 'countywide')) return false;
   return !is(
     phrase.findLast((term) => is(term, ...NO_PLACE, ...SITES)),
     ...NO_PLACE,
@@ -129,8 +129,13 @@ function standsForPlace(words: Terms, { after, before, isBeforeCues }: Item, isI
 /** Of an item with no zone or kind of home. `isInList` if a group has come before it. */
 export function placeIn(words: Terms, item: Item, isInList: boolean): Group[] {
   if (has(words, 'rest', 'countywide', 'anywhere')) return [];
+  // "Parts of the county", but not "part of the order".
+  const isPart =
+    has(words, 'part') &&
+    (has(words, 'ownCounty', 'county', 'area', 'zoneWord', 'name') || !has(words, 'for'));
   const isPlace =
-    has(words, ...SITES, ...NARROWING) ||
+    isPart ||
+    has(words, ...SITES, 'bearing', 'near', 'between') ||
     (has(words, 'name', 'word') && !has(words, 'county') && standsForPlace(words, item, isInList));
   if (!isPlace) return [];
   const isCoast =

@@ -1,16 +1,7 @@
 // Who must shelter now. The advice on staying put that an order to leave gives to others is no such thing.
-import type { Directive } from '../../order.ts';
+import { THIS_AREA, type Directive } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import {
-  groupOf,
-  namesSomeone,
-  saying,
-  targetsOf,
-  THIS_AREA,
-  withExcept,
-  type Saying,
-  type Scene,
-} from './scene.ts';
+import { groupOf, namesSomeone, saying, targetsOf, withExcept, type Saying, type Scene } from './scene.ts';
 
 type Call = Saying<'shelter'>;
 
@@ -40,7 +31,12 @@ export function toShelter(scene: Scene, leaving: readonly Directive[]): Directiv
   const firm = calls.filter(({ predicate }) => predicate.force !== 'indoors');
   const named = (firm.length ? firm : calls).filter(namesSomeone);
   const isTooLateForAll = calls.some(isTooLate) && !named.some(isTooLate);
-  if (named.length && !(isTooLateForAll && named.every(({ isForStayers }) => isForStayers))) {
+  const isForAll =
+    (isTooLateForAll && named.every(({ isForStayers }) => isForStayers)) ||
+    firm.some(({ scope, groups, isBorrowed }) =>
+      groups.length ? scope === 'rest' && !isBorrowed : scope === 'everyone',
+    );
+  if (named.length && !isForAll) {
     const directives = named.flatMap((call) => {
       const except = call.scope === 'rest' ? [...call.except, ...ordered] : call.except;
       return targetsOf(call, scene).flatMap((target) =>

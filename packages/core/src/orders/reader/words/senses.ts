@@ -2,6 +2,7 @@
 import {
   has,
   is,
+  isBoundary,
   isCue,
   JOINTS,
   MODALS,
@@ -38,7 +39,8 @@ function senseOfEvacuation({ term, before, ahead }: Around): Kind {
       ? 'evacuation'
       : 'verb';
   if (term.word === 'evac' && is(before, 'must', 'should', 'to', 'not')) return 'leave';
-  if (term.word === 'evacuating' || is(before, ...STRENGTHS, 'order', 'ordered', 'lift')) return 'evacuation';
+  if (term.word === 'evacuating' || is(before, ...STRENGTHS, 'order', 'ordered', 'lift', 'zone', 'not'))
+    return 'evacuation';
   if (is(after, 'zoneWord', 'levelWord', 'area')) return 'filler';
   if (!is(after, 'zone')) return 'evacuation';
   const isSubject = is(without(ahead, 'zone', 'comma', 'and')[0], 'be', 'was', 'remain', 'people', ...MODALS);
@@ -68,7 +70,9 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   // "Leave your pets", "leave a light on".
   leave: ({ term, ahead }) =>
     /^\s*leave$/i.test(term.text) &&
-    (is(objectOf(ahead), 'topic', 'word') || ahead[0]?.word === 'a') &&
+    (is(objectOf(ahead), 'topic', 'word') ||
+      ahead[0]?.word === 'a' ||
+      (ahead[0]?.word === 'your' && is(ahead[1], 'name'))) &&
     'verb',
   // "Zone A must go", "must move to a shelter".
   verb: ({ term, before, ahead: [after] }) =>
@@ -98,13 +102,18 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   in: ({ term, before }) => term.word === 'staying' && startsClause(before) && 'stay',
   // "Main St", but not "St. Marks".
   site: ({ term, before }) => term.word === 'st' && is(before, 'name', 'number') && 'premises',
+  // "The same order as Zone A."
+  because: ({ term, before, ahead: [after] }) =>
+    term.word === 'as' && is(before, 'order', 'evacuation') && is(after, 'zone') && 'and',
   // "Section 2."
   part: ({ ahead: [after] }) => is(after, 'number') && 'filler',
   // "Evacuate north on I-75".
   bearing: ({ term, before, ahead: [after] }) =>
-    is(before, 'leave') && !/of$/i.test(term.text) && !is(after, 'name', 'ownCounty', 'zone') && 'to',
-  name: ({ before }) =>
-    is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard',
+    is(before, 'leave') && !isBoundary(term) && !is(after, 'name', 'ownCounty', 'zone') && 'to',
+  name: ({ before }) => {
+    if (is(before, 'must', 'can', 'will')) return 'word';
+    return is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard';
+  },
   // "Every zone but E".
   but: ({ term, before, ahead: [after] }) =>
     term.word === 'but' &&
@@ -172,7 +181,11 @@ const CANNOT_START_LINE: Kinds = [
 function isWrap(terms: Terms, at: number): boolean {
   const [before, after] = [terms[at - 1], terms[at + 1]];
   const partsOneName = is(before, ...STRENGTHS, 'evacuation') && is(after, 'evacuation', 'order');
-  return partsOneName || is(before, ...CANNOT_END_LINE) || is(after, ...CANNOT_START_LINE);
+  return (
+    partsOneName ||
+    is(before, ...CANNOT_END_LINE) ||
+    (is(after, ...CANNOT_START_LINE) && !(is(before, 'time') && is(after, 'for')))
+  );
 }
 
 export function withSenses(all: Terms): Term[] {
