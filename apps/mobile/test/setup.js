@@ -1,6 +1,9 @@
 // Stand-ins for native modules that every test needs. A feature mocks its own in its test.
 require('react-native-gesture-handler/jestSetup');
 
+// Phones have this. Without it RxDB waits on a chain of timers, which holds a worker open after its last test.
+globalThis.requestIdleCallback = (run) => setTimeout(run).unref();
+
 // Mapbox's own stand-in lacks two events that its native module has.
 Object.assign(require('react-native').NativeModules.RNMBXModule.EventTypes, {
   CameraChanged: 'CameraChanged',

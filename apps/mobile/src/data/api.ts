@@ -16,18 +16,6 @@ export const SERVER_URL: string =
 /** Long enough for one bar of signal, short enough that a silent server soon reads as offline. */
 const TIMEOUT_MS = 12 * SECOND;
 
-/** The server understood and said no. Any other error but `ServerBusy` means that no answer could be read. */
-export class ApiFailure extends Error {
-  readonly status: number;
-  readonly code: string;
-
-  constructor(status: number, { code, message }: ApiError) {
-    super(message);
-    this.status = status;
-    this.code = code;
-  }
-}
-
 export interface ApiRequest<Reply> {
   path: string;
   schema: z.ZodType<Reply>;
@@ -69,7 +57,7 @@ export async function callServer<Reply>({
     const isUnchanged = response.status === 304;
     const reply = isUnchanged ? known?.reply : response.status === 204 ? undefined : await response.json();
     if (response.status >= 500) throw new Error(`The server answered ${response.status}`);
-    if (!response.ok && !isUnchanged) throw new ApiFailure(response.status, ApiError.parse(reply));
+    if (!response.ok && !isUnchanged) throw new Error(ApiError.parse(reply).message);
     const etag = response.headers.get('etag');
     if (etag && body !== undefined) lastPosted.set(path, { etag, reply });
     // After a 304 the body is the old one, and only the headers are new.

@@ -4,7 +4,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { createContext, use, useMemo } from 'react';
 import { callServer, type ApiRequest } from './api.ts';
-import { ServerBusy, busyForMs } from './busy.ts';
+import { busyForMs, ServerBusy } from './busy.ts';
 import { deviceNow, deviceNowAtom, isAhead, now } from './clock.ts';
 import { noteFetchFailure } from './fetch-failure.ts';
 import { queryClient } from './query-client.ts';

@@ -13,7 +13,7 @@ export interface StepProps {
   /** 1 where nothing stands above it. */
   level?: 1 | 2;
   /** The answers. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** One question of onboarding, with the reason for asking it. */
@@ -29,6 +29,19 @@ export function Step({ icon, title, reason, level = 2, children }: StepProps): R
           <Text>{reason}</Text>
         </Sign>
       </View>
+      {children}
+    </Block>
+  );
+}
+
+/** The same with no sign, to leave room for a form. */
+export function FormStep({ title, reason, children }: Omit<StepProps, 'icon' | 'level'>): ReactNode {
+  return (
+    <Block>
+      <Text variant="display" level={1}>
+        {title}
+      </Text>
+      <Text ink="quietInk">{reason}</Text>
       {children}
     </Block>
   );

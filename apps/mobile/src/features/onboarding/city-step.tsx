@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { addPlace } from '@/features/places/change-places.ts';
 import { SearchField } from '@/features/places/search-field.tsx';
 import { TownResults } from '@/features/places/town-results.tsx';
-import { Block } from '@/ui/layout.tsx';
-import { Text } from '@/ui/text.tsx';
+import { FormStep } from '@/ui/step.tsx';
 import { useStrings } from '@/ui/wording.ts';
 
 export function CityStep(): ReactNode {
@@ -13,13 +12,9 @@ export function CityStep(): ReactNode {
   const [typed, setTyped] = useState('');
   return (
     <>
-      <Block>
-        <Text variant="display" level={1}>
-          {title}
-        </Text>
-        <Text ink="quietInk">{reason}</Text>
+      <FormStep title={title} reason={reason}>
         <SearchField label={useStrings(placeStrings).searchCities} value={typed} onChangeText={setTyped} />
-      </Block>
+      </FormStep>
       <TownResults typed={typed} onPick={(place) => addPlace({ ...place, kind: 'city' })} />
     </>
   );

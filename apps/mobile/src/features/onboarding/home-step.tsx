@@ -7,8 +7,7 @@ import { HouseholdForm } from '@/features/household/household-form.tsx';
 import { startAdding } from '@/features/places/adding.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
-import { Step } from '@/ui/step.tsx';
-import { Text } from '@/ui/text.tsx';
+import { FormStep, Step } from '@/ui/step.tsx';
 import { useStrings } from '@/ui/wording.ts';
 
 export function HomeStep({
@@ -33,12 +32,7 @@ export function HouseholdStep({ onDone }: { onDone: (household: Household) => vo
   const [household, change] = useState<Household>({});
   return (
     <>
-      <Block>
-        <Text variant="display" level={1}>
-          {title}
-        </Text>
-        <Text ink="quietInk">{reason}</Text>
-      </Block>
+      <FormStep title={title} reason={reason} />
       <HouseholdForm household={household} onChange={change} />
       <Block>
         <Button look="solid" label={useStrings(householdStrings).done} onPress={() => onDone(household)} />
