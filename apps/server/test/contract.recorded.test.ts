@@ -160,7 +160,8 @@ test('records, order, ETags and pushes hold through an outage and a restart', { 
   const pref = { locationId: HOME.id, enabled: true, minSeverity: 'minor', quietStart: null, quietEnd: null };
   const register = (to, prefs) => to.json('/devices', { pushToken, locations: [HOME], prefs });
   await register(server, [{ ...pref, source: 'nws' }]);
-  await vi.waitFor(() => expect(upstream.pushes).toHaveLength(2), PATIENTLY);
+  // The flash flood warning, the county's order, and a summary of the rest.
+  await vi.waitFor(() => expect(upstream.pushes).toHaveLength(3), PATIENTLY);
   const data = z.object({ alertId: text, locationId: z.literal(HOME.id) });
   some({ to: z.literal(pushToken), title: text.includes('Home'), body: text, data }).parse(upstream.pushes);
 
@@ -187,8 +188,8 @@ test('records, order, ETags and pushes hold through an outage and a restart', { 
     locations: [{ ...HOME, id: '1' }],
   });
   const sentTo = (token) => upstream.pushes.filter(({ to }) => to === token);
-  await vi.waitFor(() => expect(sentTo('ExponentPushToken[next]')).toHaveLength(2), PATIENTLY);
-  expect(sentTo(pushToken)).toHaveLength(2);
+  await vi.waitFor(() => expect(sentTo('ExponentPushToken[next]')).toHaveLength(3), PATIENTLY);
+  expect(sentTo(pushToken)).toHaveLength(3);
 });
 
 test('with every source down from the start, nothing reads as an all-clear', { timeout: SLOW }, async () => {
