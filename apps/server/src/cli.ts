@@ -1,4 +1,4 @@
-#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node --heap-growing-percent=30
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node --heap-growing-percent=50
 // Without the two variables, glibc keeps some 300 MB that ended worker threads have freed. It reads them only at start-up.
 // Without the option, V8 lets each heap grow to four times what is in use before it collects.
 import { program } from 'commander';
