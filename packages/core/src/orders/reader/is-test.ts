@@ -10,46 +10,49 @@ type Words = Pick<
 
 const TEST_CODES = new Set(['RWT', 'RMT', 'NPT', 'DMO']);
 
+const TEST = 'test|drill|exercise';
+const SORT =
+  'scheduled|routine|required|annual|monthly|weekly|statewide|system|training|hurricane|evacuation';
+const SYSTEM = 'wireless|emergency|alert|alerting|warning|ipaws|wea|notification|county';
+
 const SIGNS = phrasesOf({
-  denies: `not just|only? a|an? test|drill|exercise, no drill|test, no es una|un prueba|simulacro`,
-  declares: `this|it message|alert? is|was only|just? a|an|our|the? test|drill|exercise,
-    this|it message|alert? is|was only|just? a|an|our|the? scheduled|routine|required|annual|monthly|weekly|system|training|hurricane|evacuation|emergency|wea test|drill|exercise,
-    part of a|an|our|the annual|statewide|scheduled|training? hurricane|evacuation? drill|exercise,
-    test|drill|exercise|practice|training message|alert? only, testing 1|testing, is only practice, only|just a|an test|drill|exercise, test test, drill drill, exercise exercise,
-    weekly|monthly|quarterly test, simulated evacuation|emergency|hurricane|order|alert,
-    test of the|our|its? wireless|emergency|alert|alerting|ipaws|wea|notification|county,
-    is|are testing|conducting the|our|its|a|an wireless|emergency|alert|alerting|ipaws|wea|notification|test|drill|exercise,
-    for testing|training|exercise|test purposes, no|not actual|real emergency|evacuation, not a|an actual|real emergency|evacuation|alert|order,
+  denies: `not just|only? a|an? ${TEST}, no drill, this one? is real, no es una|un prueba|simulacro`,
+  declares: `this|it message|alert? is|was only|just? a|an|our|the? ${SORT}? ${SORT}? ${TEST},
+    part of a|an|our|the ${SORT}? ${SORT}? drill|exercise, is|are conducting a|an|our|its ${SORT}? ${TEST},
+    ${TEST}|practice|training message|alert? only, only|just a|an ${TEST}, is only practice,
+    test test, drill drill, exercise exercise, testing 1|testing, required weekly|monthly test,
+    test of the|our|its? ${SYSTEM}, weekly|monthly|quarterly|annual test of, is|are testing the|our|its ${SYSTEM},
+    simulated evacuation|emergency|hurricane|order|alert, for testing|training|exercise|test purposes,
+    no actual|real emergency|evacuation, this is not a|an actual|real emergency|evacuation|alert|order,
     had this been a|an actual|real, if this were|was a|an actual|real, if this had been a|an actual|real,
-    es solo|solamente? una|un prueba|simulacro|ejercicio, mensaje de prueba solamente`,
-  /** It declares a test only as a label: "TEST: ...", "Monthly test". */
-  labels:
-    'test|testing|drill|exercise|prueba|simulacro, test|drill|exercise|practice|training message|alert, proficiency demonstration',
-  means: 'test your|the|all|each, exercise extreme? caution|care',
-  excuses:
-    'no further? action is? required|needed|necessary, take no action, please disregard|ignore, do not act, do not take any? action',
+    es solo|solamente? una|un prueba|simulacro|ejercicio`,
+  /** These declare a test only where they stand as a label, or beside an excuse. */
+  names: `${SORT}? ${TEST}, ${TEST}|practice|training message|alert, prueba|simulacro, proficiency demonstration`,
+  excuses: `no further? action is? required|needed|necessary, take no action, please disregard|ignore,
+    do not act, do not take any? action`,
+  meansOther: `test your|the|all|each, exercise extreme? caution|care,
+    this is a test of our|your resolve|patience|strength|resilience|community`,
 });
 
-const isMark = (token: Token | undefined): boolean =>
-  !token || token.startsLine || !/^[a-z\d]/.test(token.word);
+const isMark = (token: Token | undefined): boolean => !token || !/^[a-z\d]/.test(token.word);
+
+/** "TEST: ...", "*** Exercise ***", and "TEST" in capitals at either end of a text. */
+function isLabel(tokens: readonly Token[], start: number, end: number): boolean {
+  const isSetOff =
+    (tokens[start]!.startsLine || isMark(tokens[start - 1])) &&
+    (tokens[end]?.startsLine || isMark(tokens[end]));
+  const isShouted = (start === 0 || end === tokens.length) && tokens[start]!.text.trim() === 'TEST';
+  return isSetOff || isShouted || tokens[end]?.word === ':';
+}
 
 function signsIn(text: string): string[] {
   const tokens = tokensOf(text);
   const signs: string[] = [];
-  for (let at = 0; at < tokens.length; at++) {
+  for (let at = 0; at < tokens.length;) {
     const sign = phraseAt(SIGNS, tokens, at);
-    if (!sign) continue;
-    const isLabel = (tokens[at]!.startsLine || isMark(tokens[at - 1])) && isMark(tokens[sign.end]);
-    const isShouted =
-      (at === 0 || sign.end === tokens.length) &&
-      /^\s*TEST$/.test(tokens[at]!.text) &&
-      tokens[sign.end]?.word !== 'your';
-    signs.push(
-      sign.meaning === 'labels' && (isLabel || isShouted || tokens[sign.end]?.word === ':')
-        ? 'declares'
-        : sign.meaning,
-    );
-    at = sign.end - 1;
+    if (sign)
+      signs.push(sign.meaning === 'names' && isLabel(tokens, at, sign.end) ? 'declares' : sign.meaning);
+    at = sign?.end ?? at + 1;
   }
   return signs;
 }
@@ -59,5 +62,5 @@ export function isTest({ event, codes, headline, description, instruction, phone
   const signs = new Set([event, headline, description, instruction ?? '', ...phoneTexts].flatMap(signsIn));
   if (signs.has('denies')) return false;
   const isCoded = codes.some((code) => TEST_CODES.has(code));
-  return isCoded || signs.has('declares') || (signs.has('labels') && signs.has('excuses'));
+  return isCoded || signs.has('declares') || (signs.has('names') && signs.has('excuses'));
 }

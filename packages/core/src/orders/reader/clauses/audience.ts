@@ -12,6 +12,8 @@ export interface Target extends Group {
   isVague?: boolean;
   /** One street or building. */
   isPremises?: boolean;
+  /** Named only as one of all: "everyone, including mobile homes". */
+  isExample?: boolean;
 }
 
 /** Who is meant when no group is named, the most telling first. */
@@ -48,7 +50,7 @@ function deadlineIn({ terms }: Item): WrittenTime | undefined {
 /** Whether the clause starts with who gives the order: "The City of Venice has ordered ...". */
 function startsWithIssuer(terms: Terms): boolean {
   const at = terms.findIndex((term) =>
-    is(term, 'issue', 'ordered', 'order', 'lift', 'add', 'upgrade', 'should'),
+    is(term, 'issue', 'ordered', 'order', 'lift', 'add', 'upgrade', 'should', 'allowed'),
   );
   const [before, word] = [terms.slice(0, at), terms[at]?.word ?? ''];
   if (at < 0 || has(before, 'evacuation', 'inEffect') || /^(should|consider|ought|may|might)$/.test(word))
@@ -66,7 +68,7 @@ function lastLabelIn(items: readonly Item[]): number {
 }
 
 /** Adds an item that describes the group before it. It names nobody new, unless by a zone or a kind of home. */
-function describe({ groups, scope }: Audience, item: Item, words: Terms): Group[] {
+function describe({ groups, scope }: Audience, item: Item, words: Terms): Target[] {
   const last = groups.at(-1);
   if (!has(words, ...NAMED)) {
     const isPart =
@@ -75,18 +77,16 @@ function describe({ groups, scope }: Audience, item: Item, words: Terms): Group[
     if (isPart && last?.zone && has(words, ...SITES, 'name', 'bearing', 'part')) last.place = textOf(words);
     return [];
   }
-  // "Everyone, including Zone A" and "mobile homes, including those in Zone D" are examples.
-  const isExample = last ? !!last.home && !last.zone : scope !== 'none';
-  return namedIn(words).filter(
-    ({ zone, home }) =>
-      !(zone && isExample) &&
-      !(!last && scope === 'countywide') &&
-      !(home === 'low-lying' && item.isInBrackets),
-  );
+  // "Everyone, including Zone A" and "mobile homes, including those in Zone D" name no zone of their own.
+  const isOfWider = last ? !!last.home && !last.zone : scope !== 'none';
+  if ((!last && scope === 'countywide') || words[0]!.word === 'its') return [];
+  return namedIn(words)
+    .filter(({ zone, home }) => !(zone && isOfWider) && !(home === 'low-lying' && item.isInBrackets))
+    .map((group) => ({ ...group, isExample: last ? last.isExample : true }));
 }
 
 /** Adds the groups of an item that says who is meant. */
-function addMeant(audience: Audience, item: Item, words: Terms, own: Group[]): void {
+function addMeant(audience: Audience, item: Item, words: Terms, own: Group[], hasZone: boolean): void {
   const { groups, some, scope } = audience;
   const isNamed = has(words, ...NAMED);
   // "All of the county, coastal and inland".
@@ -98,6 +98,10 @@ function addMeant(audience: Audience, item: Item, words: Terms, own: Group[]): v
   if (is(item.after, 'open') && own[0]?.zone && last?.place && !last.zone) groups.pop();
 
   const isVague = !isNamed && !has(words, 'name', 'number', 'between') && !words.some(isBoundary);
+  // "Two zones, A and B", "homes and condos in Zone A", "Zone A, in cities and unincorporated areas".
+  const isKindOfPlace =
+    has(words, 'zoneWord', 'premises') || words.some(({ word }) => word === 'unincorporated');
+  if (isVague && isKindOfPlace && hasZone) return;
   const isPremises = !isNamed && has(words, 'premises') && !has(words, 'bearing', 'coast');
   // "Only workers may return to Zone A."
   const isForSome = some.length > 0 && !groups.length && !item.isBeforeCues && scope === 'none';
@@ -111,8 +115,8 @@ function isOfLastZones({ role, after }: Item, words: Terms, previous: Target[]):
   return isOnlyHomes && isAttached && previous.length > 0 && previous.every(({ zone }) => zone);
 }
 
-/** `previous` has the groups of the item before. */
-function add(audience: Audience, item: Item, words: Terms, previous: Target[]): void {
+/** `previous` has the groups of the item before, and `hasZone` is of the whole clause. */
+function add(audience: Audience, item: Item, words: Terms, previous: Target[], hasZone: boolean): void {
   const isNamed = has(words, ...NAMED);
   const own = isNamed ? namedIn(words) : placeIn(words, item, audience.groups.length > 0);
   const widen = (scope: Scope): void => {
@@ -128,7 +132,7 @@ function add(audience: Audience, item: Item, words: Terms, previous: Target[]): 
   } else if (isOfLastZones(item, words, previous)) {
     for (const group of previous) group.home = own[0]!.home;
   } else if (item.role === 'detail') audience.groups.push(...describe(audience, item, words));
-  else if (own.length) addMeant(audience, item, words, own);
+  else if (own.length) addMeant(audience, item, words, own, hasZone);
   else widen(scopeOf(words));
 }
 
@@ -137,7 +141,7 @@ export function audienceOf(terms: Terms): Audience {
   const audience: Audience = { groups: [], except: [], some: [], scope: 'none' };
   const { groups, except, some } = audience;
   const [hasIssuer, lastLabel] = [startsWithIssuer(terms), lastLabelIn(items)];
-  const namesOurCounty = has(terms, 'ownCounty');
+  const [namesOurCounty, hasZone] = [has(terms, 'ownCounty'), has(terms, 'zone')];
   let [counted, dated] = [0, 0];
 
   items.forEach((item, at) => {
@@ -146,7 +150,7 @@ export function audienceOf(terms: Terms): Audience {
     const isAbroad = namesOurCounty && has(words, 'otherCounty');
     const previous = groups.slice(counted);
     counted = groups.length;
-    if (item.role !== 'away' && !isSender && !isAbroad) add(audience, item, words, previous);
+    if (item.role !== 'away' && !isSender && !isAbroad) add(audience, item, words, previous, hasZone);
 
     // A deadline is for the groups since the last one: "Zone A by 6 PM and Zone B by noon".
     const by = deadlineIn(item);

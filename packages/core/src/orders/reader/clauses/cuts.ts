@@ -55,7 +55,7 @@ function goesOn(draft: Draft, step: Step): boolean {
   if (is(anchor, ...STRENGTHS) && gap.length === 1 && is(gap[0], 'and') && !draft.hasGroup && !draft.hasVerb)
     return true;
   // "CANCELLED: evacuation of Zone A", "has placed Zones A and B under an order".
-  const lacksNoun = !draft.has(...ORDER_NOUNS, ...COMMANDS, ...OTHER_NOUNS);
+  const lacksNoun = !draft.has(...ORDER_NOUNS, ...COMMANDS, ...OTHER_NOUNS) && !is(gap[0], 'word');
   if (lacksNoun && (is(anchor, 'evacuation', 'inEffect') || (is(anchor, ...ORDER_NOUNS) && !draft.hasGroup)))
     return true;
   if (lacksNoun && !draft.hasGroup && is(anchor, 'topic') && is(gap[0], 'colon')) return true;
@@ -82,6 +82,24 @@ function startsUnmarked(draft: Draft, { anchor, gap, ahead }: Step): boolean {
     draft.has(...ORDER_NOUNS, 'leave', 'lift') &&
     !draft.needsVerb &&
     (isCommand || is(anchor, ...OTHER_NOUNS))
+  );
+}
+
+/** "The order for Zone A may be widened", or "does not include Zone B", takes it as given that there is one. */
+function isAfterStandingOrder(draft: Draft, { anchor, gap, ahead }: Step): boolean {
+  const isOrder =
+    draft.needsVerb &&
+    !draft.hasVerb &&
+    draft.has(...ORDER_NOUNS) &&
+    has(gap, 'zone') &&
+    !has(gap, 'but', 'comma');
+  const verb = [anchor, ...ahead];
+  const isUnreal = has(verb, 'not', 'hedge', 'can') || (has(verb, 'will') && has(verb, 'aside'));
+  return (
+    isOrder &&
+    is(anchor, ...STATES) &&
+    isUnreal &&
+    (has(verb, 'cover', 'add', 'change', 'upgrade') || (draft.has('voluntary') && has(verb, 'mandatory')))
   );
 }
 
@@ -136,6 +154,7 @@ function jointOfCut(draft: Draft, { anchor, gap, ahead }: Step): number {
 export function cutIn(draft: Draft, step: Step): number | undefined {
   const { anchor, gap, ahead } = step;
   if (!draft.first) return undefined;
+  if (isAfterStandingOrder(draft, step)) return gap.length;
   // "ZONE A MUST LEAVE ZONE B MAY LEAVE".
   const isNextSubject =
     is(without(gap, ...SLIGHT, 'time', 'by')[0], 'zone') &&

@@ -63,7 +63,7 @@ export function wordsOfWho({ terms }: Item): Term[] {
   return phrases.flatMap((phrase) => {
     if (canSayWhere(phrase)) return phrase;
     if (has(phrase, ...NAMED, 'otherCounty')) return without(phrase, ...NO_PLACE, ...SITES, 'word', 'name');
-    return phrase.filter((term) => is(term, 'pronoun', 'area'));
+    return phrase.filter((term) => is(term, 'pronoun', 'area', 'some'));
   });
 }
 

@@ -7,6 +7,7 @@ import {
   isCue,
   JOINTS,
   NAMED,
+  ORDER_NOUNS,
   without,
   type Kind,
   type Term,
@@ -73,12 +74,11 @@ export function itemsOf(terms: Terms): Item[] {
     if ((is(joint, 'colon', 'dash') || is(terms[at + 1], 'from')) && is(item.terms.at(-1), 'zone'))
       return 'detail';
     // "Zone A, the barrier islands, must leave", "Zone A, the area by the Gulf, and Zone B".
-    const ahead = terms.slice(at + 1, at + 10);
+    const ahead = terms.slice(at + 1, at + 12);
     const isInsert =
-      is(ahead[1], 'area') ||
+      (ahead[0]?.word === 'the' && is(ahead[1], 'area')) ||
       is(ahead[ahead.findIndex((term) => is(term, 'comma')) + 1], 'must', 'be', 'should');
-    if (is(joint, 'comma') && is(item.terms.at(-1), 'zone') && ahead[0]?.word === 'the' && isInsert)
-      return 'detail';
+    if (is(joint, 'comma') && is(item.terms.at(-1), 'zone') && isInsert) return 'detail';
     // "Zone A, except the port, and Zone B".
     const endsInsert = is(joint, 'and')
       ? is(terms[at - 1], 'comma') && items.at(-2)?.role !== item.role
@@ -104,6 +104,7 @@ export function itemsOf(terms: Terms): Item[] {
     else if (is(term, 'outside')) next(term, { role: item.role === 'away' ? 'away' : 'outside' });
     else {
       hasNamed ||= is(term, ...NAMED, 'countywide', 'allZones', 'everyone', 'whole');
+      hasNamed ||= is(term, 'all') && is(terms[at + 1], ...ORDER_NOUNS);
       item.terms.push(term);
     }
   });

@@ -121,8 +121,11 @@ function withRemarksApart(terms: Terms): Term[][] {
 export function sentencesOf(terms: Terms): Term[][] {
   const sentences: Term[][] = [[]];
   for (const term of terms) {
-    if (term.kind !== 'stop') sentences.at(-1)!.push(term);
-    if (is(term, 'stop', 'question')) sentences.push([]);
+    const sentence = sentences.at(-1)!;
+    // "Who must leave?" is the heading of its answer.
+    const isHeading = is(term, 'question') && sentence.slice(0, 2).some(({ word }) => word === 'who');
+    if (term.kind !== 'stop') sentence.push(isHeading ? { ...term, kind: 'colon' } : term);
+    if (is(term, 'stop', 'question') && !isHeading) sentences.push([]);
   }
   return sentences
     .flatMap(withRemarksApart)

@@ -7,6 +7,7 @@ import {
   isAnchor,
   isCue,
   NAMED,
+  OF_LEAVING,
   SITES,
   without,
   type Kinds,
@@ -70,8 +71,17 @@ function conditionOf(terms: Terms): Setting['condition'] {
 }
 
 function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audience): Predicate {
-  const main = predicateOf([...borrowed, ...without(terms, 'aside')], setting);
+  const words = [...borrowed, ...without(terms, 'aside')];
+  const main = predicateOf(words, setting);
   if (main.says === 'lift') return main;
+  // An order for a zone that hangs on neither the storm nor another order may well be one now.
+  const isOfFuture = asidesOf(terms, 'if', 'when').some((aside) =>
+    has(aside, ...OF_LEAVING, ...DANGERS, 'issue'),
+  );
+  if (main.says === 'notYet' && has(words, 'zone') && !has(words, 'will') && !isOfFuture) {
+    const regardless = predicateOf(words, { ...setting, condition: undefined });
+    if (regardless.says === 'leave') return { ...regardless, isDoubtful: true };
+  }
   // "Zone A, where evacuation is mandatory, could flood."
   const [remark] = asidesOf(terms, 'which').map((aside) => predicateOf(aside, setting));
   if (main.says !== 'leave' && main.says !== 'shelter' && remark?.says === 'leave' && !remark.isPast)
@@ -103,6 +113,7 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
   const audience = audienceOf(terms.flatMap((term) => (term.terms ? wordsFrom(term.terms) : term)));
   const predicate = saidBy(clause, setting, audience);
 
+  if (predicate.says === 'lift') audience.groups = audience.groups.filter(({ isExample }) => !isExample);
   // "Leave now because of surge in Zone A", "The order, which was issued for Zone A, is lifted".
   if (!audience.groups.length && audience.scope === 'none' && predicate.says !== 'shelter') {
     const words = asidesOf(terms, 'because', 'which').flat();

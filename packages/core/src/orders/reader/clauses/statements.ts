@@ -1,7 +1,7 @@
 // One text as statements, with "they", "this" and what stands under a heading filled in from what came before.
 import type { Group } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import { has, is, isCue, NAMED, STRENGTHS, without, type Terms } from '../words/kinds.ts';
+import { has, indexOf, is, isCue, NAMED, STRENGTHS, without, type Terms } from '../words/kinds.ts';
 import { clausesOf, type Clause } from './clauses.ts';
 import { OTHER, type Predicate } from './says/predicate.ts';
 import { sentencesOf } from './sentences.ts';
@@ -61,8 +61,15 @@ const isRetraction = ({ terms }: Clause): boolean =>
   !has(terms, 'not', ...NAMED) &&
   terms.some(({ word }) => /^(false|untrue|hoax|fake)$/.test(word));
 
+/** "They" and "these zones" are those last named. "It" and "this order" are only where the clause has news of them. */
+function refersBack({ predicate, isAddition }: Statement, { terms, startsSentence }: Clause): boolean {
+  const isOfPeople = terms.some((term) => is(term, 'pronoun') && !/^\s*(it|this)('s)?$/i.test(term.text));
+  return isOfPeople || predicate.says !== 'leave' || !!isAddition || !startsSentence;
+}
+
 /** The groups that a clause with none of its own is about. */
-function groupsMeant({ predicate, scope }: Statement, clause: Clause, context: Context): Group[] {
+function groupsMeant(statement: Statement, clause: Clause, context: Context): Group[] {
+  const { predicate, scope } = statement;
   const { previous, named, addressed } = context;
   if (scope !== 'none' && scope !== 'pronoun' && scope !== 'everyone') return [];
   if (addressed.length) return addressed;
@@ -70,25 +77,25 @@ function groupsMeant({ predicate, scope }: Statement, clause: Clause, context: C
   // "It is too late" has no one in mind.
   if (predicate.says === 'shelter' && predicate.force === 'tooLate') return [];
   if (clause.sharesSubject) return previous?.groups ?? [];
-  const isAfterAddress = previous?.predicate.says === 'unread' && previous.groups.length > 0;
+  if (scope === 'pronoun') return refersBack(statement, clause) ? named : [];
+
+  // "Zone C is no longer under an order, but leaving is still advised."
   const isSecondHalf =
-    !clause.startsSentence &&
-    is(clause.terms[0], 'but', 'comma') &&
+    !clause.startsSentence && is(clause.terms[0], 'but', 'comma') && predicate.says === 'leave';
+  const contradicts =
+    previous?.predicate.says === 'notOrdered' &&
     predicate.says === 'leave' &&
-    !!previous?.groups.length &&
-    (previous.predicate.says !== 'notOrdered' || predicate.level === 'voluntary');
-  return scope === 'pronoun' || isAfterAddress || isSecondHalf ? named : [];
+    predicate.level === 'mandatory';
+  return isSecondHalf && !contradicts ? (previous?.groups ?? []) : [];
 }
 
-const isAddress = ({ terms, startsSentence }: Clause): boolean => {
-  const colon = terms.findIndex((term) => is(term, 'colon'));
-  return (
-    startsSentence &&
-    colon > 0 &&
-    has(terms.slice(0, colon), 'zone') &&
-    !without(terms.slice(0, colon), 'remain').some(isCue)
-  );
-};
+/** "Zone A: ...", "Attention Zone A residents.", "Do you live in Zone A?" */
+function isAddress({ terms, startsSentence }: Clause, { says }: Predicate): boolean {
+  const label = terms.slice(0, indexOf(terms, 'colon'));
+  const isWhole = label.length === terms.length;
+  if (!startsSentence || !has(label, 'zone') || (isWhole && says !== 'unread')) return false;
+  return has(label, 'question') || !without(label, 'remain').some(isCue);
+}
 
 /** In "leaving is recommended but not required for Zone B", the zone belongs to both halves. */
 function isAsideOf({ predicate, groups }: Statement, { terms, startsSentence }: Clause): boolean {
@@ -114,10 +121,10 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
       if (groups.length) {
         if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;
         context.named = predicate.says === 'other' ? [] : groups;
-        context.addressed = isAddress(clause) ? groups : [];
+        context.addressed = isAddress(clause, predicate) ? groups : [];
       } else if (isTelling(statement) && !statement.some.length) {
         statement.groups = groupsMeant(statement, clause, context);
-        statement.isBorrowed = statement.groups.length > 0;
+        statement.isBorrowed = statement.groups.length > 0 && !clause.sharesSubject;
       } else if (context.told && predicate.says === 'unread' && statement.scope !== 'rest') {
         // "Except Zone E."
         context.told.except = distinct([...context.told.except, ...except]);

@@ -24,6 +24,8 @@ const BY_CODE: Lift = {
 
 const saysWho = (lift: Lift): boolean => namesSomeone(lift) || !!lift.predicate.isOfAll;
 
+const freedBy = ({ groups }: Lift): Group[] => (groups.length ? groups.map(groupOf) : [{}]);
+
 function liftsIn(scene: Scene): Lift[] {
   const lifts = saying(scene, 'lift').filter(({ groups, some }) => groups.length || !some.length);
   const isOfOrder = scene.isCodedToLeave || scene.isCodedToShelter;
@@ -62,7 +64,7 @@ function ofOrders(all: Lift[], scene: Scene, others: readonly Directive[]): Dire
         if (group.home || group.place) return [];
         return isWide(lift) && lift.scope === 'rest' ? [...held, ...ordered] : held;
       };
-      return (lift.groups.length ? lift.groups.map(groupOf) : [{}]).flatMap((group) =>
+      return freedBy(lift).flatMap((group) =>
         withExcept({ action: 'lift', ...group, ...(ends && { ends }), ...doubt }, [
           ...lift.except,
           ...keptFrom(group),
@@ -98,34 +100,31 @@ function ofCorrection(scene: Scene, others: readonly Directive[]): Directive[] {
   return saying(scene, 'lift').length ? [] : withExcept({ action: 'lift', isDoubtful: true }, kept);
 }
 
+/** An all-clear ends an order to leave only where the message is about one. */
+function endsSheltering(
+  { groups, predicate: { ends, isAllClear } }: Lift,
+  scene: Scene,
+  isOfSheltering: boolean,
+): boolean {
+  if (ends) return ends === 'shelter';
+  if (isOfSheltering && !scene.isOfEvacuating) return true;
+  const isOfOrder = scene.isCodedToLeave || scene.isIncident || (groups.length > 0 && scene.isOfEvacuating);
+  return !!isAllClear && !isOfOrder;
+}
+
 /** `others` are the same message's directives to leave or to shelter. */
 export function toLift(scene: Scene, others: readonly Directive[]): Directive[] {
   const lifts = liftsIn(scene);
-  const isOfShelterMessage =
-    !scene.isOfEvacuating &&
-    (scene.isCodedToShelter || lifts.some(({ predicate }) => predicate.ends === 'shelter'));
-  // An all-clear ends an order to leave only where the message is about one.
-  const isOfSheltering = ({ groups, predicate: { ends, isAllClear } }: Lift): boolean =>
-    ends
-      ? ends === 'shelter'
-      : isOfShelterMessage ||
-        (!!isAllClear &&
-          !scene.isCodedToLeave &&
-          !scene.isIncident &&
-          !(groups.length && scene.isOfEvacuating));
-
-  const ofSheltering = counted(lifts.filter(isOfSheltering), scene).flatMap(({ groups, except }) =>
-    (groups.length ? groups.map(groupOf) : [{}]).flatMap((group) =>
-      withExcept({ action: 'lift', ends: 'shelter', ...group }, except),
-    ),
+  const isOfSheltering =
+    scene.isCodedToShelter || lifts.some(({ predicate }) => predicate.ends === 'shelter');
+  const ofShelter = lifts.filter((lift) => endsSheltering(lift, scene, isOfSheltering));
+  const ofLeaving = lifts.filter((lift) => !endsSheltering(lift, scene, isOfSheltering));
+  const allClears = counted(ofShelter, scene).flatMap((lift) =>
+    freedBy(lift).flatMap((group) => withExcept({ action: 'lift', ends: 'shelter', ...group }, lift.except)),
   );
   return distinct([
-    ...ofSheltering,
-    ...ofOrders(
-      lifts.filter((lift) => !isOfSheltering(lift)),
-      scene,
-      others,
-    ),
+    ...allClears,
+    ...ofOrders(ofLeaving, scene, others),
     ...ofChanges(scene),
     ...ofCorrection(scene, others),
   ]);

@@ -1,7 +1,7 @@
 // The orders to leave that a message makes. A clause that names nobody, or no strength, leans on those that do.
 import { THIS_AREA, type Group } from '../../order.ts';
 import { FIRMNESS, type ToLeave } from '../clauses/says/predicate.ts';
-import { groupsOf, highest, isWide, namesSomeone, saying, type Saying, type Scene } from './scene.ts';
+import { groupsOf, highest, isWide, keyOf, namesSomeone, saying, type Saying, type Scene } from './scene.ts';
 
 export type Order = Saying<'leave'>;
 
@@ -115,13 +115,25 @@ function newsIn(scene: Scene): Order[] {
   });
 }
 
+/** After "Zone B: no order", "leave by 6 PM" is not for Zone B, though it was the last to be named. */
+function withoutSpared(orders: Order[], scene: Scene): Order[] {
+  const spared = new Set(
+    groupsOf(saying(scene, 'notOrdered', 'notYet').filter(({ isBorrowed }) => !isBorrowed)).map(keyOf),
+  );
+  return orders.map((order) => {
+    const isGuess =
+      order.isBorrowed && order.predicate.level === 'mandatory' && order.predicate.firmness !== 'named';
+    return isGuess ? { ...order, groups: order.groups.filter((group) => !spared.has(keyOf(group))) } : order;
+  });
+}
+
 /** Each with its groups and its strength. */
 export function ordersIn(scene: Scene): Order[] {
   const hasLift = saying(scene, 'lift').length > 0;
   const all = (scene.isCancel ? newsIn(scene) : saying(scene, 'leave')).filter(
     ({ predicate }) => !(predicate.isPast && hasLift),
   );
-  const orders = statedIn(all, scene);
+  const orders = statedIn(withoutSpared(all, scene), scene);
   // "Should leave", with the code for an order and no other word on its strength, could be either.
   const isUnstated = all.every(
     ({ predicate }) => predicate.firmness === 'should' || predicate.firmness === 'bare',

@@ -4,6 +4,7 @@ import { isWide } from './scene.ts';
 
 /** Statements with the same key say the same of their groups. */
 function keyOf({ predicate }: Statement): string {
+  if (predicate.says === 'likewise') return 'leave';
   return predicate.says === 'leave' && predicate.level === 'voluntary' ? 'voluntary' : predicate.says;
 }
 

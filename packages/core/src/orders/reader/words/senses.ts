@@ -89,7 +89,9 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
     (is(before, 'storm', 'hazard') || (is(after, 'storm', 'hazard') && term.word.startsWith('p'))) &&
     'hazard',
   topic: ({ term, before }) => term.word === 'shelter' && is(before, 'must', 'should') && 'shelter',
-  return: ({ ahead }) => is(without(ahead, 'to')[0], 'topic') && 'verb',
+  return: ({ ahead }) =>
+    (is(without(ahead, 'to')[0], 'topic') || (is(ahead[0], 'word') && is(ahead[1], 'word', 'topic'))) &&
+    'verb',
   passed: ({ term, before }) => term.word === 'over' && !is(before, 'be', 'not') && 'filler',
   before: ({ ahead: [after] }) => (is(after, 'time') ? 'by' : 'until'),
   near: ({ ahead: [after] }) => is(after, 'time') && 'by',
@@ -105,6 +107,8 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   // "The same order as Zone A."
   because: ({ term, before, ahead: [after] }) =>
     term.word === 'as' && is(before, 'order', 'evacuation') && is(after, 'zone') && 'and',
+  // "Flood-prone Zone A."
+  lowLying: ({ ahead: [after] }) => is(after, 'zone') && 'filler',
   // "Section 2."
   part: ({ ahead: [after] }) => is(after, 'number') && 'filler',
   // "Evacuate north on I-75".

@@ -96,7 +96,8 @@ export function tokensOf(text: string): Token[] {
     if (!runs.length && tokens.at(-1)?.word !== ':') add('.', '');
     startsLine = tokens.length > 0;
     runs.forEach((run, at) => {
-      if (at === 0 && runs.length > 1 && IS_BULLET.test(run)) return add(BULLET, '');
+      const isNumbering = /^\([a-h\d]\)$/i.test(run) && /^[:;,]$|^and$/.test(tokens.at(-1)?.word ?? '');
+      if (isNumbering || (at === 0 && runs.length > 1 && IS_BULLET.test(run))) return add(BULLET, '');
       split(run).forEach(({ word, text: written }, part) => add(word, part ? written : ` ${written}`));
     });
   }

@@ -31,7 +31,8 @@ export function predicateOf(terms: Terms, setting: Setting): Predicate {
     return namesOrder ? { says: 'stands', isNamed: true } : OTHER;
   }
   if (has(terms, ...OF_SHELTERING)) return ofSheltering(terms, setting);
-  if (has(terms, 'keepOut')) return has(terms, 'zone', 'coast') ? { says: 'stands' } : { says: 'keepOut' };
+  if (has(terms, 'keepOut'))
+    return has(terms, 'zone', 'coast', 'mobile') ? { says: 'stands' } : { says: 'keepOut' };
   if (speaksOfLifting(terms)) return ofLifting(terms, setting);
   return has(terms, ...OF_LEAVING) ? ofLeaving(terms, setting) : ofTheRest(terms, setting);
 }

@@ -54,7 +54,8 @@ export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
       firmness: 'named',
       change: level === 'voluntary' ? 'stepDown' : undefined,
     };
-  if (!has(terms, 'leave', 'ordered', ...STRENGTHS)) {
+  const isNarrowed = has(terms, 'reduce') || (has(terms, 'cover') && has(terms, 'now') && has(terms, 'only'));
+  if (!isNarrowed && !has(terms, 'leave', 'ordered', ...STRENGTHS)) {
     if (has(terms, 'remain')) return standing(terms);
     if (has(terms, 'cover', 'add')) return { says: 'likewise', isAddition: true };
   }
@@ -63,6 +64,6 @@ export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
     ...strengthOf(terms),
     isPast: has(terms, 'was'),
     isDoubtful: isPromised || (has(terms, ...STRENGTHS) && !strengthIn(terms)) || hasUnknownVerb(terms),
-    change: has(terms, 'reduce') ? 'narrowed' : undefined,
+    change: isNarrowed ? 'narrowed' : undefined,
   };
 }

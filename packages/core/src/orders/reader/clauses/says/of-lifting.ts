@@ -9,9 +9,11 @@ export const standing = (terms: Terms): Predicate => ({
 });
 
 const hasWord = (terms: Terms, wanted: string): boolean => terms.some(({ word }) => word === wanted);
-const isOpened = (terms: Terms): boolean => has(terms, 'reopened') || hasWord(terms, 'open');
+const isOpened = (terms: Terms): boolean =>
+  has(terms, 'reopened') || (hasWord(terms, 'open') && !has(terms, 'remain', 'stay'));
 
 export function speaksOfLifting(terms: Terms): boolean {
+  if (has(terms, 'upgrade')) return false;
   const isOver = has(terms, 'passed') && hasWord(terms, 'over') && has(terms, 'evacuation', 'order');
   return (
     isOver ||

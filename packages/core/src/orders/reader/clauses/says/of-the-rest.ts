@@ -10,10 +10,10 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
   if (has(terms, 'stay') && !has(terms, 'verb'))
     return { says: isDenied(terms) || has(terms, ...DANGERS) ? 'danger' : 'notOrdered' };
   if ((has(terms, 'outside') && !has(terms, 'should', 'must')) || isDenied(terms))
-    return has(terms, ...NAMED, 'cover', 'inEffect', 'issue') || !has(terms, 'verb', 'word', 'name')
+    return has(terms, ...NAMED, 'cover', 'inEffect', 'issue') || !has(terms, 'verb', 'word', 'name', 'should')
       ? { says: 'notOrdered' }
       : OTHER;
-  if (isHedged(terms) || condition === 'if') return { says: 'notYet' };
+  if (isHedged(terms) || condition === 'if') return { says: has(terms, ...DANGERS) ? 'danger' : 'notYet' };
   if (has(terms, 'topic', 'passed') || (has(terms, 'was') && has(terms, 'left'))) return OTHER;
   if (has(terms, ...DANGERS)) return { says: 'danger' };
   if (has(terms, 'verb')) {
