@@ -86,6 +86,7 @@ describe('a deadline, in a message of Tuesday 8 October at 10 AM in the east', (
     ['Mandatory evacuation for Zone A. Deadline: 6 PM.', ['08T22:00']],
     ['Mandatory evacuation for Zone A. Be in a safe place by 6 PM.', ['08T22:00']],
     ['Zone A must leave by 9 PM. || Zone A must leave by 6 PM.', ['08T22:00']],
+    ['Mandatory evacuation for Zone A. The deadline to evacuate is 6 PM.', ['08T22:00']],
     ['Residents of Zone A have until 6 PM to leave.', ['08T22:00']],
     ['Zone A must leave. Shelters will open by 3 PM. Winds arrive by 8 PM.', [undefined]],
     ['Mandatory evacuation for Zone A until 6 PM Friday.', [undefined]],

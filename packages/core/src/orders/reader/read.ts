@@ -39,7 +39,7 @@ const hasStem = (terms: Terms, stem: string): boolean => terms.some(({ word }) =
 const speaksOfEvacuating = (terms: Terms): boolean =>
   has(terms, 'evacuation', 'leave', 'return') ||
   hasStem(terms, 'evac') ||
-  (has(terms, 'mandatory', 'voluntary', 'order') && has(terms, 'zone'));
+  (has(terms, 'mandatory', 'voluntary', 'order') && has(terms, 'zone') && !has(terms, 'topic'));
 
 /** Senders also choose the response Shelter to say that shelters are open. */
 function speaksOfShelters(terms: Terms): boolean {

@@ -58,6 +58,8 @@ function goesOn(draft: Draft, step: Step): boolean {
   const lacksNoun = !draft.has(...ORDER_NOUNS, ...COMMANDS, ...OTHER_NOUNS) && !is(gap[0], 'word');
   if (lacksNoun && (is(anchor, 'evacuation', 'inEffect') || (is(anchor, ...ORDER_NOUNS) && !draft.hasGroup)))
     return true;
+  // "We advise, for safety, that Zone B leave."
+  if (lacksNoun && is(anchor, 'leave') && gap.some(({ word }) => word === 'that')) return true;
   if (lacksNoun && !draft.hasGroup && is(anchor, 'topic') && is(gap[0], 'colon')) return true;
   // "The nearest shelter, Mills Elementary, is in Zone E."
   const isAfterInsert =

@@ -113,6 +113,7 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
   const audience = audienceOf(terms.flatMap((term) => (term.terms ? wordsFrom(term.terms) : term)));
   const predicate = saidBy(clause, setting, audience);
 
+  if (has(terms, 'window')) audience.by ??= terms.find(({ time }) => time?.minutes !== undefined)?.time;
   if (predicate.says === 'lift') audience.groups = audience.groups.filter(({ isExample }) => !isExample);
   // "Leave now because of surge in Zone A", "The order, which was issued for Zone A, is lifted".
   if (!audience.groups.length && audience.scope === 'none' && predicate.says !== 'shelter') {

@@ -55,6 +55,16 @@ function senseOfStrength({ term, ahead }: Around): Kind {
     : term.kind;
 }
 
+/** "A no-wake order" and "an order closing the beaches" are other matters. "We order" is a verb. */
+function senseOfOrder({ before, ahead: [after, next] }: Around): Kind {
+  const isOfOtherAct =
+    !is(before, 'evacuation', ...STRENGTHS) && is(after, 'verb', 'word') && after!.word.endsWith('ing');
+  if (is(before, 'topic', 'word') || isOfOtherAct) return 'topic';
+  const isVerb =
+    is(before, 'authority', 'ownCounty', 'county', 'to') || (is(after, 'zone') && is(next, 'to'));
+  return isVerb ? 'ordered' : 'order';
+}
+
 /** "The order remains", "nobody may remain", "remain in place". */
 function senseOfRemain({ term, before, ahead: [after] }: Around): Kind {
   if (term.word !== 'remain' || !(isCommand(before) || is(before, 'can'))) return 'remain';
@@ -82,11 +92,11 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
       : is(before, 'should') && startsClause(after)) &&
     'leave',
   stay: ({ before }) => is(before, 'order', 'evacuation') && 'remain',
-  order: ({ before }) =>
-    is(before, 'topic', 'word') ? 'topic' : is(before, 'authority', 'ownCounty', 'county', 'to') && 'ordered',
+  order: senseOfOrder,
   // "Possible storm surge" casts no doubt on the order.
   hedge: ({ term, before, ahead: [after] }) =>
-    (is(before, 'storm', 'hazard') || (is(after, 'storm', 'hazard') && term.word.startsWith('p'))) &&
+    (is(before, 'storm', 'hazard') ||
+      (is(after, 'storm', 'hazard') && /^(po|imminent|expected|anticipated|coming)/.test(term.word))) &&
     'hazard',
   topic: ({ term, before }) => term.word === 'shelter' && is(before, 'must', 'should') && 'shelter',
   return: ({ ahead }) =>

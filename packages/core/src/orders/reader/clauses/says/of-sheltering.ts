@@ -13,9 +13,11 @@ function isTooLateForOther(terms: Terms): boolean {
 
 /** What a clause with a word for sheltering, or for the time to leave, says. */
 export function ofSheltering(terms: Terms, { condition, isLater }: Setting): Predicate {
-  // "The time to leave is now", "the time to leave is short".
+  // "The time to leave is now", "the window to leave closes at 6 PM", "the time to leave is short".
   if (has(terms, 'window') && !has(terms, 'passed', 'lift'))
-    return has(terms, 'now') ? { says: 'leave', level: 'mandatory', firmness: 'bare' } : { says: 'danger' };
+    return has(terms, 'now') || isLater
+      ? { says: 'leave', level: 'mandatory', firmness: 'bare' }
+      : { says: 'danger' };
   // "If you meant to leave, it is now too late" is so for everyone.
   const isSoNow = has(terms, 'tooLate') && has(terms, 'be') && has(terms, 'now');
   const isToCome =
