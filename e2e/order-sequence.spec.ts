@@ -20,7 +20,7 @@ const FOR_OTHERS = /Evacuation order for others/;
 const STEPS = [
   { name: 'voluntary',      mobile: [/Consider leaving/, /Consider leaving.*Voluntary evacuation/], house: [STORM, FOR_OTHERS] },
   { name: 'mandatory',      mobile: [/Leave (by|now)/, /Leave (by|now).*Mandatory evacuation/],     house: [STORM] },
-  { name: 'widened',        mobile: [/Leave (by|now)/],                                             house: [STORM] },
+  { name: 'widened',        mobile: [/Leave (by|now)/],                                             house: [STORM, /for others: Zones A, B, C/] },
   { name: 'too late',       mobile: [SHELTER, SHELTER],                                             house: [SHELTER, SHELTER] },
   { name: 'lifted in part', mobile: [/Leave (by|now)/],                                             house: [STORM] },
   { name: 'lifted',         mobile: [/Get ready to leave/, /Evacuation order lifted/],              house: [STORM] },
@@ -30,14 +30,19 @@ const STEPS = [
 async function phoneOf(browser, server, place) {
   const context = await browser.newContext({ permissions: ['notifications'], serviceWorkers: 'allow' });
   const page = await context.newPage();
-  const pushes = [];
-  page.on('response', async (reply) => {
-    if (!reply.url().endsWith('/devices/mailbox')) return;
-    const { messages = [] } = await reply.json().catch(() => ({}));
-    pushes.push(...messages.map(({ title, body }) => `${title} ${body}`));
-  });
+  // The test empties the mailbox in the page's stead, since a page that reloads could drop a reply unread.
+  await context.route('**/devices/mailbox', (route) => route.fulfill({ json: { messages: [] } }));
+  const registered = page.waitForResponse((reply) => reply.url().endsWith('/devices'));
   const saved = { 'low-data': true, 'drive-destination': { ...ORLANDO, isCityCentre: true } };
   await openApp(page, server, '/', { places: [place], saved });
+  const body = JSON.stringify({ pushToken: (await registered).request().postDataJSON().pushToken });
+  const told = [];
+  async function pushes() {
+    const request = { method: 'POST', headers: { 'content-type': 'application/json' }, body };
+    const { messages } = await (await fetch(`${server.url}/devices/mailbox`, request)).json();
+    told.push(...messages.map((message) => `${message.title} ${message.body}`));
+    return told;
+  }
   return { page, pushes, place };
 }
 
@@ -67,7 +72,7 @@ async function expectEverywhere({ page, pushes, place }, server, [headline, push
   const query = new URLSearchParams({ lat: place.lat, lon: place.lon, home: place.household.home });
   const text = await (await fetch(`${server.url}/text?${query}`)).text();
   expect(text.match(/<h2[^>]*>([^<]*)/)[1]).toMatch(opensWith);
-  if (push) await expect.poll(() => pushes).toContainEqual(expect.stringMatching(push));
+  if (push) await expect.poll(pushes).toContainEqual(expect.stringMatching(push));
 }
 
 test("a mobile home and a house are each told one thing through a county's whole sequence", async ({
@@ -87,7 +92,9 @@ test("a mobile home and a house are each told one thing through a county's whole
         );
       });
     }
-    expect(phones.house.pushes).not.toContainEqual(expect.stringMatching(/Leave (by|now)|Consider leaving/));
+    expect(await phones.house.pushes()).not.toContainEqual(
+      expect.stringMatching(/Leave (by|now)|Consider leaving/),
+    );
   } finally {
     await Promise.all(Object.values(phones).map(({ page }) => page.context().close()));
     await server.stop();

@@ -87,6 +87,21 @@ test('a street address becomes a place, and is sent only to be looked up', async
   ]);
 });
 
+test('a first start can add a home by its address, and say who lives there', async ({ page, milton }) => {
+  await page.goto(`${milton.url}/app/`);
+  for (const name of ['Pick a city instead', 'Not now', 'Add my address or a pin']) await press(page, name);
+  await page.getByRole('textbox').fill('100 Example St, Anna Maria');
+  await press(page, /^Look up this address/);
+  await press(page, '100 Example St, Anna Maria, FL 34216');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Address in Anna Maria');
+  await press(page, 'Save this place');
+  await page.getByRole('radio', { name: 'Mobile home or RV' }).click();
+  await press(page, 'More: Pets');
+  await press(page, 'Done');
+  await page.getByRole('tab', { name: 'Evacuation' }).click();
+  await expect(page.getByRole('button', { name: 'Your household Mobile home or RV, 1 pet' })).toBeVisible();
+});
+
 test('with a full disk, a first start still leads to the warnings, and is saved once there is room', async ({
   page,
   drill,

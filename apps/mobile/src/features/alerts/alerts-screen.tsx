@@ -2,10 +2,12 @@ import { alertStrings } from '@storm/strings/alerts';
 import { formatWhen } from '@storm/strings/format';
 import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { UnsentStrip } from '@/features/notifications/unsent-strip.tsx';
 import { AfterStorm } from '@/features/prepare/after-storm.tsx';
+import { situationsAtom } from '@/features/situation/situations.tsx';
 import { TropicsSection } from '@/features/storms/tropics-section.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Footnote } from '@/ui/footnote.tsx';
@@ -23,8 +25,8 @@ export function AlertsScreen(): ReactNode {
   const { places, freshness, data } = status;
   const sources = data?.localAlerts === 'fresh' ? t.checked : t.checkedWithoutLocal;
   // Advice for the days after a storm must not push a warning out of view.
-  const isWarned = places.some(({ alerts }) =>
-    alerts.some(({ level }) => level === 'warning' || level === 'emergency'),
+  const isWarned = Object.values(useAtomValue(situationsAtom)).some(
+    (situation) => situation?.level === 'warning' || situation?.level === 'emergency',
   );
   return (
     <Screen tab title={tabs.alerts} data={places.length ? status : undefined}>

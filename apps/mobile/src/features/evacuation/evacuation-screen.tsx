@@ -12,6 +12,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
+import { useStatus } from '@/features/alerts/status.ts';
 import { HouseholdRow } from '@/features/household/household-row.tsx';
 import { useActivePlace } from '@/features/places/saved-places.ts';
 import { HelpLineRow } from '@/features/prepare/help-line-row.tsx';
@@ -89,6 +90,8 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
   const evacuation = useEvacuation(place);
   const { data: report, freshness, unanswered } = evacuation;
   const situation = useSituation(place);
+  const status = useStatus();
+  const refresh = (): Promise<unknown> => Promise.all([evacuation.refresh(), status.refresh()]);
   const words = signWords(situation, reader);
   const about = [
     place.county && t.county(place.county),
@@ -96,7 +99,7 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
     freshness.checkedAt && t.checked(formatAge(freshness.checkedAt, reader)),
   ];
   return (
-    <Screen tab title={useStrings(shellStrings).tabs.evacuation} data={evacuation}>
+    <Screen tab title={useStrings(shellStrings).tabs.evacuation} data={{ ...evacuation, refresh }}>
       <PlaceSwitch place={place} detail={about.filter(Boolean).join('. ')} />
       <Block>
         <AnswerSign place={place} situation={situation} isLoading={!report && !unanswered} />
@@ -115,7 +118,7 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
           isCurrent={evacuation.isCurrent}
         />
       ) : unanswered ? (
-        <Unanswered retry={evacuation.refresh} />
+        <Unanswered retry={refresh} />
       ) : (
         <Loading />
       )}

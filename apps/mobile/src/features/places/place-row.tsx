@@ -29,7 +29,8 @@ export interface PlaceRowProps extends Pick<RowProps, 'onPress' | 'actions' | 'c
 export function PlaceRow({ place, children, ...row }: PlaceRowProps): ReactNode {
   const t = useStrings(placeStrings);
   const reader = useReader();
-  const { cramped } = useRoom();
+  // Beside two buttons, the tag would leave the name no room.
+  const isTagBelow = useRoom().cramped || !!row.actions;
   const where = place.streetAddress ?? (place.county ? t.county(place.county) : t.outsideFlorida);
   const detail = place.isCurrentGps ? `${where}. ${t.located(formatAge(place.locatedAt, reader))}` : where;
   const activeTag = place.isActive ? (
@@ -43,9 +44,9 @@ export function PlaceRow({ place, children, ...row }: PlaceRowProps): ReactNode 
       icon={PLACE_ICONS[place.kind]}
       title={place.name}
       detail={detail}
-      marker={cramped ? null : activeTag}
+      marker={isTagBelow ? null : activeTag}
     >
-      {cramped && activeTag}
+      {isTagBelow && activeTag}
       {children}
     </Row>
   );

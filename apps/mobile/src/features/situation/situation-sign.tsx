@@ -41,10 +41,13 @@ function Beside({ glyph, size, children }: { glyph: Glyph; size?: number; childr
 
 type FormProps = SituationSignProps & { words: SignWords };
 
-function Compact({ situation: { action }, words, notes = [], onPress }: FormProps): ReactNode {
+function Compact({ situation, words, notes = [], onPress }: FormProps): ReactNode {
+  const { action, order, isTooLateToDrive } = situation;
   // "Leave by" has the deadline already, and a forecast's deadline names its storm.
   const why = action === 'prepare' ? words.deadline : words.reasons[0];
-  const details = sentences([why, ...notes, ...words.unchecked]);
+  // An order "for others" may be for this home, if its kind is not known. The advice then opens with that.
+  const mayBeOrdered = order.alsoOrdered.length > 0 && !isTooLateToDrive;
+  const details = sentences([why, mayBeOrdered && words.advice[0], ...notes, ...words.unchecked]);
   return (
     <>
       <SignTitle
