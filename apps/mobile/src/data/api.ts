@@ -17,7 +17,7 @@ export const SERVER_URL: string =
 const TIMEOUT_MS = 12 * SECOND;
 
 /** The server understood and said no. Any other error but `ServerBusy` means that no answer could be read. */
-export class ApiFailure extends Error {
+class ApiFailure extends Error {
   readonly status: number;
   readonly code: string;
 

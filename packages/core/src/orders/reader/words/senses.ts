@@ -55,6 +55,16 @@ function senseOfStrength({ term, ahead }: Around): Kind {
     : term.kind;
 }
 
+/** "A no-wake order" and "an order closing the beaches" are other matters. "We order" is a verb. */
+function senseOfOrder({ before, ahead: [after, next] }: Around): Kind {
+  const isOfOtherAct =
+    !is(before, 'evacuation', ...STRENGTHS) && is(after, 'verb', 'word') && after!.word.endsWith('ing');
+  if (is(before, 'topic', 'word') || isOfOtherAct) return 'topic';
+  const isVerb =
+    is(before, 'authority', 'ownCounty', 'county', 'to') || (is(after, 'zone') && is(next, 'to'));
+  return isVerb ? 'ordered' : 'order';
+}
+
 /** "The order remains", "nobody may remain", "remain in place". */
 function senseOfRemain({ term, before, ahead: [after] }: Around): Kind {
   if (term.word !== 'remain' || !(isCommand(before) || is(before, 'can'))) return 'remain';
@@ -82,14 +92,16 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
       : is(before, 'should') && startsClause(after)) &&
     'leave',
   stay: ({ before }) => is(before, 'order', 'evacuation') && 'remain',
-  order: ({ before }) =>
-    is(before, 'topic', 'word') ? 'topic' : is(before, 'authority', 'ownCounty', 'county', 'to') && 'ordered',
+  order: senseOfOrder,
   // "Possible storm surge" casts no doubt on the order.
   hedge: ({ term, before, ahead: [after] }) =>
-    (is(before, 'storm', 'hazard') || (is(after, 'storm', 'hazard') && term.word.startsWith('p'))) &&
+    (is(before, 'storm', 'hazard') ||
+      (is(after, 'storm', 'hazard') && /^(po|imminent|expected|anticipated|coming)/.test(term.word))) &&
     'hazard',
   topic: ({ term, before }) => term.word === 'shelter' && is(before, 'must', 'should') && 'shelter',
-  return: ({ ahead }) => is(without(ahead, 'to')[0], 'topic') && 'verb',
+  return: ({ ahead }) =>
+    (is(without(ahead, 'to')[0], 'topic') || (is(ahead[0], 'word') && is(ahead[1], 'word', 'topic'))) &&
+    'verb',
   passed: ({ term, before }) => term.word === 'over' && !is(before, 'be', 'not') && 'filler',
   before: ({ ahead: [after] }) => (is(after, 'time') ? 'by' : 'until'),
   near: ({ ahead: [after] }) => is(after, 'time') && 'by',
@@ -105,6 +117,8 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   // "The same order as Zone A."
   because: ({ term, before, ahead: [after] }) =>
     term.word === 'as' && is(before, 'order', 'evacuation') && is(after, 'zone') && 'and',
+  // "Flood-prone Zone A."
+  lowLying: ({ ahead: [after] }) => is(after, 'zone') && 'filler',
   // "Section 2."
   part: ({ ahead: [after] }) => is(after, 'number') && 'filler',
   // "Evacuate north on I-75".
