@@ -14,6 +14,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useActivePlace } from '@/data/saved-places.ts';
 import { useEvacuation, type Evacuation } from '@/features/evacuation-report/use-evacuation.ts';
+import { useStatus } from '@/features/alerts/status.ts';
 import { HouseholdRow } from '@/features/household/household-row.tsx';
 import { HelpLineRow } from '@/features/prepare/help-line-row.tsx';
 import { useSituation } from '@/features/situation/use-situation.ts';
@@ -89,6 +90,8 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
   const evacuation = useEvacuation(place);
   const { data: report, freshness, unanswered } = evacuation;
   const situation = useSituation(place);
+  const status = useStatus();
+  const refresh = (): Promise<unknown> => Promise.all([evacuation.refresh(), status.refresh()]);
   const words = signWords(situation, reader);
   const about = [
     place.county && t.county(place.county),
@@ -96,7 +99,7 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
     freshness.checkedAt && t.checked(formatAge(freshness.checkedAt, reader)),
   ];
   return (
-    <Screen tab title={useStrings(shellStrings).tabs.evacuation} data={evacuation}>
+    <Screen tab title={useStrings(shellStrings).tabs.evacuation} data={{ ...evacuation, refresh }}>
       <PlaceSwitch place={place} detail={about.filter(Boolean).join('. ')} />
       <Block>
         <AnswerSign place={place} situation={situation} isLoading={!report && !unanswered} />
@@ -115,7 +118,7 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
           isCurrent={evacuation.isCurrent}
         />
       ) : unanswered ? (
-        <Unanswered retry={evacuation.refresh} />
+        <Unanswered retry={refresh} />
       ) : (
         <Loading />
       )}
