@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { expect, expectAccessible, openApp, ORLANDO, TAMPA, test } from './fixtures.ts';
 import { drawnIn, mapCamera, mapLayers, moveMap } from './map.ts';
@@ -70,12 +71,15 @@ test('low-data mode asks for no street tiles', async ({ page, drill }) => {
   expect(tiles.requests).toBe(0);
 });
 
+/** The sign leads with what to do, and then names the worst alert. */
+const warningSign = (page: Page) => page.getByRole('button', { name: /Flash Flood Warning/ });
+
 test('with the server gone, the map is still drawn and says how old its warnings are', async ({
   page,
   milton,
 }) => {
   await openApp(page, milton);
-  await expect(page.getByRole('button', { name: /^Flash Flood Warning/ })).toBeVisible();
+  await expect(warningSign(page)).toBeVisible();
   await expect.poll(() => townsOn(page, 'base-towns')).toContain('Tampa');
   await page.route(
     ({ pathname }) => !pathname.startsWith('/app/'),
@@ -83,7 +87,7 @@ test('with the server gone, the map is still drawn and says how old its warnings
   );
   await page.reload();
   await expect(page.getByText(/^Updated .*, offline$/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Flash Flood Warning/ })).toBeVisible();
+  await expect(warningSign(page)).toBeVisible();
   await expect.poll(() => townsOn(page, 'base-towns')).toContain('Tampa');
 });
 
@@ -91,7 +95,7 @@ test("the place's warning shows even if the map's code never arrives", async ({ 
   await page.route('**/loaded-map-*.js', (route) => route.abort());
   await openApp(page, milton);
   await expect(page.getByText('The map could not be drawn')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Flash Flood Warning/ })).toBeVisible();
+  await expect(warningSign(page)).toBeVisible();
 
   await page.unroute('**/loaded-map-*.js');
   await press(page, 'Try again');
