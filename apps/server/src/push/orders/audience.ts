@@ -1,6 +1,6 @@
 // Which places an order's message is news to.
 import { containsIndexed } from '@storm/core/geo/banded-area';
-import type { LatLon } from '@storm/core/geo/point';
+import { isRounded, type LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import type { HomeKind } from '@storm/core/places/household';
 import { orderNews, type OrderNews } from '@storm/core/push/orders';
@@ -8,8 +8,11 @@ import { residenceOf } from '@storm/core/situation/findings';
 import { townAt } from '@storm/florida/town-areas';
 import type { Evac } from '../../evac/index.ts';
 
-/** The server knows a saved city by its point. */
-export const isSavedCity = (point: LatLon): boolean => townAt(point) !== undefined;
+/** The server knows a saved city by its point: the town's centre, rounded or as `/places` gives it. */
+export function isSavedCity(point: LatLon): boolean {
+  const town = townAt(point)?.town;
+  return !!town && (isRounded(point) || (point.lat === town.lat && point.lon === town.lon));
+}
 
 type NewsFor = (kind: HomeKind | undefined) => OrderNews[];
 export type NewsAt = (point: LatLon, kind: HomeKind | undefined) => OrderNews[];

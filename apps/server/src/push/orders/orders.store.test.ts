@@ -1,6 +1,10 @@
+import { roundPoint } from '@storm/core/geo/point';
 import { HOUR } from '@storm/core/time';
+import { TOWNS } from '@storm/florida/towns';
 import { expect, test } from 'vitest';
+import { addressOf, arcgisLayer, zoneRow } from '../../../test/arcgis.ts';
 import { countyServer, POINTS } from '../../../test/county.ts';
+import { boxAround } from '../../../test/phones.ts';
 
 const { A, B, C, inland } = POINTS;
 const CIVIL = { code: 'CEM', event: 'Civil Emergency Message' };
@@ -111,4 +115,18 @@ test('an order that is lifted while its push waits is not sent', async () => {
   server.clock.advance(1.5 * HOUR);
   await server.serve();
   expect(await heard(server)).toEqual(['a: Consider leaving']);
+});
+
+test("a saved city is not lent its centre's zone, but an exact pin near that centre has its own", async () => {
+  const server = await countyServer();
+  const { lat, lon } = TOWNS.find(({ name }) => name === 'Venice');
+  server.mirror.serve(
+    addressOf('EVAC_ZONES_URL'),
+    arcgisLayer([zoneRow('A', boxAround({ lat, lon }).coordinates)]),
+  );
+  await server.sources.poll('fdem-zones');
+  await server.live('city', roundPoint({ lat, lon }), 'house');
+  await server.live('pin', { lat: lat + 0.00001, lon }, 'house');
+  await server.send(ORDER);
+  expect(await heard(server)).toEqual(['city: Read the evacuation order!', 'pin: Leave now!']);
 });
