@@ -7,7 +7,7 @@ import { MINUTE } from '@storm/core/time';
 import { COUNTIES, countyByFips } from '@storm/florida/counties';
 import { countyAt } from '@storm/florida/county-outlines';
 import { floridaFipsOf } from '../zones/zone.ts';
-import type { Coding, Message } from './message.ts';
+import type { CapCodes, Message } from './message.ts';
 
 type Worded = AlertText & { event: string };
 
@@ -20,7 +20,7 @@ const A_TEST = /required (weekly|monthly) test|^test message|practice\/demo/i;
 const OF_LEAVING = /\bevac|\bshelter|\b(must|to) leave\b|\bleave (now|immediately)|\bzones?\b/i;
 
 /** Missing-person messages hold personal details and are not about the weather. One that may hold an order stays. */
-export function isLeftOut(text: Worded, { codes, responses, phoneTexts }: Coding): boolean {
+export function isLeftOut(text: Worded, { codes, responses, phoneTexts }: CapCodes): boolean {
   const { event, headline, description, instruction } = text;
   if (codes.includes('EVI')) return false;
   if (codes.some((code) => TEST_CODES.includes(code)) || A_TEST.test(event)) return true;

@@ -19,7 +19,7 @@ export type Series =
   | { kind: 'single' };
 
 /** What a local authority's message says beside its words. */
-export type Coding = Pick<LocalMessage, 'codes' | 'responses' | 'phoneTexts'>;
+export type CapCodes = Pick<LocalMessage, 'codes' | 'responses' | 'phoneTexts'>;
 
 /** One message as any source gives it, before it is tied to an event. */
 export interface Message {
@@ -38,7 +38,7 @@ export interface Message {
   zones: ZoneKey[];
   /** Five-digit FIPS codes. Too wide for matching, since a county can hold several zones. */
   counties: string[];
-  coding?: Coding;
+  coding?: CapCodes;
   /** Set on each info block of a message but the first, which has the message's own id. It counts from 2. */
   block?: { of: string; number: number };
 }

@@ -5,7 +5,7 @@ import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import { countyAt } from '@storm/florida/county-outlines';
 import { nearestTown } from '@storm/florida/towns';
 import type { Context } from '../runtime/context.ts';
-import type { Looked, Lookup } from '../runtime/polling/lookup.ts';
+import type { LookupResult, Lookup } from '../runtime/polling/lookup.ts';
 import { reportsOf, stationsNear, type Report } from './observations.ts';
 
 const STATIONS_TRIED = 4;
@@ -26,7 +26,7 @@ function areaOf(point: LatLon): string {
   return `${Number(lat.toFixed(decimals))},${Number(lon.toFixed(decimals))}`;
 }
 
-type Ask = <Value>(lookup: Lookup<Value>, key: string) => Looked<Value> | Promise<Looked<Value>>;
+type Ask = <Value>(lookup: Lookup<Value>, key: string) => LookupResult<Value> | Promise<LookupResult<Value>>;
 
 export type FindConditions = (point: LatLon) => Promise<Omit<Conditions, 'locationId'>>;
 

@@ -11,7 +11,7 @@ import { readEnv } from '../runtime/settings.ts';
 import { ignoreOutage } from '../runtime/store/unavailable.ts';
 import type { Storms } from '../storms/index.ts';
 import { pruneAudit } from './audit.ts';
-import { Gateway } from './bulletins/gateway.ts';
+import { PushGateway } from './bulletins/gateway.ts';
 import { Publisher } from './bulletins/publisher.ts';
 import { serveBulletins } from './bulletins/routes.ts';
 import { Clips } from './clips.ts';
@@ -48,7 +48,7 @@ export async function serveConsole(context: Context, push: Push, subjects: Subje
   }
   // A subject that fails to take its part must not stop staff from publishing. The job tries again, and logs.
   const records = new StaffRecords(db, () => shareRecords().catch(() => {}));
-  const gateway = new Gateway(push, records);
+  const gateway = new PushGateway(push, records);
   const clips = new Clips(db, settings.dataDir);
   const publisher = new Publisher({
     records,

@@ -1,14 +1,14 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 /** Some of a bucket's files, each under its key, built only when it is asked for. */
-export type Shelf = () => Map<string, () => Uint8Array | string>;
+export type BucketFiles = () => Map<string, () => Uint8Array | string>;
 
 type BucketRequest = FastifyRequest<{
   Params: { '*': string };
   Querystring: Record<string, string | undefined>;
 }>;
 
-const shelvesOf = new WeakMap<FastifyInstance, Map<string, Shelf[]>>();
+const partsOf = new WeakMap<FastifyInstance, Map<string, BucketFiles[]>>();
 
 function listing(keys: string[], { prefix = '', 'start-after': after = '' }: BucketRequest['query']): string {
   const listed = keys.filter((key) => key.startsWith(prefix) && key > after).sort();
@@ -16,16 +16,16 @@ function listing(keys: string[], { prefix = '', 'start-after': after = '' }: Buc
   return `<ListBucketResult><IsTruncated>false</IsTruncated>${contents}</ListBucketResult>`;
 }
 
-/** Plays an S3 bucket. Several parts of the drill may each put a shelf in the same one. */
-export function playBucket(mirror: FastifyInstance, bucket: string, shelf: Shelf): void {
-  const buckets = shelvesOf.get(mirror) ?? new Map<string, Shelf[]>();
-  shelvesOf.set(mirror, buckets);
-  if (buckets.has(bucket)) return void buckets.get(bucket)!.push(shelf);
-  const shelves = [shelf];
-  buckets.set(bucket, shelves);
+/** Plays an S3 bucket. Several parts of the drill may each put files in the same one. */
+export function playBucket(mirror: FastifyInstance, bucket: string, part: BucketFiles): void {
+  const buckets = partsOf.get(mirror) ?? new Map<string, BucketFiles[]>();
+  partsOf.set(mirror, buckets);
+  if (buckets.has(bucket)) return void buckets.get(bucket)!.push(part);
+  const parts = [part];
+  buckets.set(bucket, parts);
 
   mirror.get(`/${bucket}.s3.amazonaws.com/*`, ({ params, query, headers }: BucketRequest, reply) => {
-    const held = shelves.map((each) => each());
+    const held = parts.map((each) => each());
     const key = params['*'];
     if (!key)
       return reply.type('application/xml').send(

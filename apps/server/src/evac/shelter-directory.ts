@@ -62,7 +62,7 @@ function statusOf({ listings: [listing] }: Site, staff: StaffStatus | undefined)
   };
 }
 
-export interface Surroundings {
+export interface ShelterInputs {
   zones: ZoneIndex | undefined;
   staff: ReadonlyMap<string, StaffStatus>;
   /** The date of a site that no list mentions. */
@@ -71,7 +71,7 @@ export interface Surroundings {
 }
 
 /** What a live list says is what is shown: the name on the door, the address, and whether pets may come this time. */
-export function toShelter(site: Site, { zones, staff, surveyedAt, now }: Surroundings): Shelter {
+export function toShelter(site: Site, { zones, staff, surveyedAt, now }: ShelterInputs): Shelter {
   const rows: ShelterRow[] = [...site.listings.map(({ row }) => row), site];
   const first = <Key extends keyof ShelterRow>(key: Key): ShelterRow[Key] | undefined =>
     rows.find((row) => row[key] !== undefined)?.[key];

@@ -1,14 +1,14 @@
 import { distanceKm } from '@storm/core/geo/point';
 import { RADAR_SITES } from '@storm/core/radar/sites';
 import { MINUTE } from '@storm/core/time';
-import { playBucket, postedTimes, type Shelf } from '../../drill/bucket.ts';
+import { playBucket, postedTimes, type BucketFiles } from '../../drill/bucket.ts';
 import type { DrillPart, Scene } from '../../drill/scene.ts';
 import { stamp } from '../../formats/s3-listing.ts';
 import { probSevereDayPrefix } from '../probsevere/source.ts';
 import { nmdFile, nstFile, probSevereFile } from './formats.ts';
 import { stormsAt } from './storms.ts';
 
-type Files = ReturnType<Shelf>;
+type Files = ReturnType<BucketFiles>;
 
 const LISTED_MS = 10 * MINUTE;
 const TRACKING_RANGE_KM = 345;

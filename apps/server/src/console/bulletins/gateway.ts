@@ -32,7 +32,7 @@ const COMPOSER: Composer<About> = {
 };
 
 /** The console's side of the push gateway. */
-export class Gateway {
+export class PushGateway {
   readonly #push: Push;
   readonly #records: StaffRecords;
   readonly #send: SendNotice<About>;

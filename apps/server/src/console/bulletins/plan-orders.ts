@@ -16,7 +16,7 @@ import type { Evac } from '../../evac/index.ts';
 import type { Orders, StaffOrder } from '../../orders/index.ts';
 import { fromStaff, readInstructions } from '../../orders/staff.ts';
 import { HttpError } from '../../runtime/http/errors.ts';
-import { inEachLanguage, type Occasion, type Plan, type PlannedPush } from './plan.ts';
+import { inEachLanguage, type PlanInputs, type Plan, type PlannedPush } from './plan.ts';
 import { joinAreas, requireCounty } from './reach.ts';
 
 interface Subjects {
@@ -48,7 +48,7 @@ async function outlinesOf(
 
 function planEntry(
   entry: StaffOrder,
-  { author }: Occasion,
+  { author }: PlanInputs,
   title: string,
   area: Area,
   preview: Pick<PlannedPush, 'kind' | 'severity' | 'wordings' | 'audience'>,
@@ -70,11 +70,11 @@ function planEntry(
 /** Phones are told only what is news to them, so an order that the county has sent itself does not sound twice. */
 export async function planOrder(
   draft: DraftOf<'order'>,
-  occasion: Occasion,
+  inputs: PlanInputs,
   subjects: Subjects,
 ): Promise<Plan> {
   const { countyFips, level, text } = draft;
-  const { id, now } = occasion;
+  const { id, now } = inputs;
   const [county, zones] = [requireCounty(countyFips), [...new Set(draft.zones)]];
   const outlines = await outlinesOf(subjects, county, zones);
   const unknown = zones.find((zone) => !Object.hasOwn(outlines, zone));
@@ -95,7 +95,7 @@ export async function planOrder(
   // Staff can lower their own order. The county's may be newer than what they are relaying.
   function isOursToLower(zone: string): boolean {
     const mandatory = standingFor(zone).filter(({ directive }) => directive.action === 'mandatory');
-    return mandatory.length > 0 && mandatory.every(({ since }) => occasion.records.get('entry', since));
+    return mandatory.length > 0 && mandatory.every(({ since }) => inputs.records.get('entry', since));
   }
   const stepsDown = zones
     .filter((zone) => level === 'voluntary' && isOursToLower(zone))
@@ -112,7 +112,7 @@ export async function planOrder(
   const { titles } = orderStrings.en;
   return planEntry(
     entry,
-    occasion,
+    inputs,
     stepsDown.length ? 'Lowered to a voluntary evacuation' : titles[level],
     joinAreas(Object.values(outlines)),
     {
@@ -129,11 +129,11 @@ export async function planOrder(
 /** Of the county's own orders as well as of staff's. */
 export async function planLifting(
   draft: DraftOf<'lifting'>,
-  occasion: Occasion,
+  inputs: PlanInputs,
   subjects: Subjects,
 ): Promise<Plan> {
   const { countyFips, everything } = draft;
-  const { id, now } = occasion;
+  const { id, now } = inputs;
   const [county, zones] = [requireCounty(countyFips), everything ? [] : [...new Set(draft.zones)]];
   const standing = subjects.orders.standingIn(county.name);
   const free = zones.find((zone) => !standing.some(({ directive }) => directive.zone === zone));
@@ -151,7 +151,7 @@ export async function planLifting(
   const entry = { id, countyFips, directives, text: '', issuedAt: issuedAfter(subjects, county, now) };
   const outlines = Object.values(await outlinesOf(subjects, county, zones));
   const area = outlines.length ? joinAreas(outlines) : outlineOf(county);
-  return planEntry(entry, occasion, orderStrings.en.lifted, area, {
+  return planEntry(entry, inputs, orderStrings.en.lifted, area, {
     kind: 'order-lifted',
     severity: 'severe',
     wordings: inEachLanguage((language) =>

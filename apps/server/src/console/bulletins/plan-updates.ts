@@ -5,8 +5,8 @@ import { DAY, HOUR, toInstant } from '@storm/core/time';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
 import { HttpError } from '../../runtime/http/errors.ts';
 import type { Write } from '../staff-records.ts';
-import type { Gateway } from './gateway.ts';
-import { inEachLanguage, type Occasion, type Plan, type PlannedPush } from './plan.ts';
+import type { PushGateway } from './gateway.ts';
+import { inEachLanguage, type PlanInputs, type Plan, type PlannedPush } from './plan.ts';
 import { reachOf } from './reach.ts';
 
 const KEPT_AFTER_EXPIRY_MS = 30 * DAY;
@@ -19,7 +19,7 @@ function save(update: Update): Write[] {
   return [{ kind: 'update', id: update.id, value: update, keepUntil }];
 }
 
-function standingUpdate({ records }: Occasion, id: string): Update {
+function standingUpdate({ records }: PlanInputs, id: string): Update {
   const update = records.get('update', id);
   if (!update) throw new HttpError(404, 'not_found', 'There is no such update.');
   if (update.retraction) throw new HttpError(409, 'retracted', 'This update was retracted. Write a new one.');
@@ -50,7 +50,7 @@ function followUp(original: Update, push: Pick<PlannedPush, 'id' | 'severity' | 
   ];
 }
 
-export function planUpdate(draft: DraftOf<'update'>, { id, author, now }: Occasion): Plan {
+export function planUpdate(draft: DraftOf<'update'>, { id, author, now }: PlanInputs): Plan {
   const { content, target } = draft;
   const reach = reachOf(target);
   const update: Update = {
@@ -76,12 +76,12 @@ export function planUpdate(draft: DraftOf<'update'>, { id, author, now }: Occasi
 
 export async function planCorrection(
   draft: DraftOf<'correction'>,
-  occasion: Occasion,
-  gateway: Gateway,
+  inputs: PlanInputs,
+  gateway: PushGateway,
 ): Promise<Plan> {
   const { content, lastsHours } = draft;
-  const { id, author, now } = occasion;
-  const original = standingUpdate(occasion, draft.updateId);
+  const { id, author, now } = inputs;
+  const original = standingUpdate(inputs, draft.updateId);
   const { severity } = original.content;
   const followUps = followUp(original, {
     id,
@@ -111,14 +111,14 @@ export async function planCorrection(
   };
 }
 
-export function planRetraction({ updateId, reason }: DraftOf<'retraction'>, occasion: Occasion): Plan {
-  const original = standingUpdate(occasion, updateId);
+export function planRetraction({ updateId, reason }: DraftOf<'retraction'>, inputs: PlanInputs): Plan {
+  const original = standingUpdate(inputs, updateId);
   return {
     summary: strings.en.retraction(original.content.en.title),
     reach: reachOf(original.target),
-    writes: save({ ...original, retraction: { at: toInstant(occasion.now), reason } }),
+    writes: save({ ...original, retraction: { at: toInstant(inputs.now), reason } }),
     pushes: followUp(original, {
-      id: occasion.id,
+      id: inputs.id,
       severity: original.content.severity,
       wordings: inEachLanguage((language) => ({
         title: strings[language].retraction(wordingIn(original.content, language).title),

@@ -35,7 +35,7 @@ export interface Plan {
   pushes: PlannedPush[];
 }
 
-export interface Occasion {
+export interface PlanInputs {
   records: StaffRecords;
   /** The bulletin's id, which is also that of its push and of the update or order that it makes. */
   id: string;

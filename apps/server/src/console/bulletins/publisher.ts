@@ -12,7 +12,7 @@ import { HttpError } from '../../runtime/http/errors.ts';
 import type { Change, Write } from '../staff-records.ts';
 import type { Clips } from '../clips.ts';
 import type { StaffRecords } from '../staff-records.ts';
-import type { Gateway } from './gateway.ts';
+import type { PushGateway } from './gateway.ts';
 import { planLifting, planOrder } from './plan-orders.ts';
 import { planCorrection, planRetraction, planUpdate } from './plan-updates.ts';
 import { inEachLanguage, isOurs, type Plan } from './plan.ts';
@@ -22,7 +22,7 @@ type GuardedPlan = Plan & Pick<Review, 'phrase' | 'needsApprover'>;
 
 interface Parts {
   records: StaffRecords;
-  gateway: Gateway;
+  gateway: PushGateway;
   clips: Clips;
   orders: Orders;
   evac: Evac;
@@ -151,18 +151,18 @@ export class Publisher {
 
   #planByKind(draft: Draft, author: Person, id: string): Plan | Promise<Plan> {
     const { records, clock, orders, evac, gateway } = this.#parts;
-    const occasion = { records, id, author: author.name, now: clock.now() };
+    const inputs = { records, id, author: author.name, now: clock.now() };
     switch (draft.kind) {
       case 'update':
-        return planUpdate(draft, occasion);
+        return planUpdate(draft, inputs);
       case 'correction':
-        return planCorrection(draft, occasion, gateway);
+        return planCorrection(draft, inputs, gateway);
       case 'retraction':
-        return planRetraction(draft, occasion);
+        return planRetraction(draft, inputs);
       case 'order':
-        return planOrder(draft, occasion, { evac, orders });
+        return planOrder(draft, inputs, { evac, orders });
       case 'lifting':
-        return planLifting(draft, occasion, { evac, orders });
+        return planLifting(draft, inputs, { evac, orders });
     }
   }
 

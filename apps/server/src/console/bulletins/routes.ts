@@ -14,7 +14,7 @@ import { audit } from '../audit.ts';
 import { changeAccount } from '../staff/accounts.ts';
 import { accountOf } from '../staff/sessions.ts';
 import type { Db } from '../tables.ts';
-import type { Gateway } from './gateway.ts';
+import type { PushGateway } from './gateway.ts';
 import type { Publisher } from './publisher.ts';
 
 /** Room for the longest text in three languages, even if all of it were emoji. */
@@ -26,7 +26,7 @@ function personOf(request: FastifyRequest): Bulletin['author'] {
   return { username, name };
 }
 
-export function serveBulletins(api: Api, db: Db, publisher: Publisher, gateway: Gateway): void {
+export function serveBulletins(api: Api, db: Db, publisher: Publisher, gateway: PushGateway): void {
   api.post('/reviews', { bodyLimit, schema: { body: Draft } }, (request) =>
     publisher.review(request.body, personOf(request)),
   );

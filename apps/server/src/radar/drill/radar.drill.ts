@@ -3,7 +3,7 @@ import { LOOP_STEP_MS } from '@storm/core/radar/loop';
 import { RADAR_SITES } from '@storm/core/radar/sites';
 import { HOUR, MINUTE, SECOND } from '@storm/core/time';
 import { LRUCache } from 'lru-cache';
-import { playBucket, postedTimes, type Shelf } from '../../drill/bucket.ts';
+import { playBucket, postedTimes, type BucketFiles } from '../../drill/bucket.ts';
 import type { DrillPart, Scene } from '../../drill/scene.ts';
 import { stamp } from '../../formats/s3-listing.ts';
 import { MODELS, type Model } from '../models/catalogue.ts';
@@ -12,7 +12,7 @@ import { GRIB_PARAMETERS, writeGrib, writeScan, type Field } from './formats.ts'
 import { hurricaneAt } from './hurricane.ts';
 import { forecastOf, mosaicOf, scanOf } from './pictures.ts';
 
-type Files = ReturnType<Shelf>;
+type Files = ReturnType<BucketFiles>;
 type MosaicAt = (time: number) => Field;
 
 const LISTED_MS = 70 * MINUTE;

@@ -20,16 +20,16 @@ interface LookupRules<Value> {
   load(key: string): Promise<Value>;
 }
 
-export interface Looked<Value> {
+export interface LookupResult<Value> {
   value: Value | undefined;
   freshness: Freshness;
 }
 
 export interface Lookup<Value> {
   /** Never rejects. Callers that ask for one key together share one request. */
-  (key: string): Promise<Looked<Value>>;
+  (key: string): Promise<LookupResult<Value>>;
   /** What this process has, for a caller that can wait no longer. It asks nobody. */
-  known: (key: string) => Looked<Value>;
+  known: (key: string) => LookupResult<Value>;
 }
 export type OpenLookup = <Value>(rules: LookupRules<Value>) => Lookup<Value>;
 
@@ -91,7 +91,7 @@ export function lookupsIn(
       return db.deleteFrom('lookups').where('kind', '=', kind).where('fetched_at', '<', oldest).execute();
     });
 
-    function looked(found: Entry<Value>['found'], isFresh: boolean): Looked<Value> {
+    function looked(found: Entry<Value>['found'], isFresh: boolean): LookupResult<Value> {
       if (!found || clock.now() > found.fetchedAt + keepForMs)
         return { value: undefined, freshness: UNAVAILABLE };
       const freshness: Freshness = {
@@ -104,7 +104,7 @@ export function lookupsIn(
     // A plain `get` would give nothing for a key that is being refreshed.
     const entryOf = (key: string): Entry<Value> | undefined => entries.get(key, { allowStale: true });
 
-    async function look(key: string): Promise<Looked<Value>> {
+    async function look(key: string): Promise<LookupResult<Value>> {
       const known = entryOf(key);
       const current = known && clock.now() < known.askAgainAt;
       const { found, askAgainAt } = current ? known : await entries.forceFetch(key, { forceRefresh: true });

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@storm/core/time';
-import { Lanes } from './lanes.ts';
+import { WeightedQueue } from './weighted-queue.ts';
 import { UpstreamError } from './upstream-error.ts';
 
 /** How a host with a rate limit is asked. A kind of request is the first part of its path. */
@@ -32,12 +32,12 @@ const SLOWING = { most: 8, forWaits: 12, forMostMs: 10 * MINUTE };
 export class HostQueue {
   readonly #rules: PaceRules;
   readonly #needs: QueueNeeds;
-  readonly #waiting = new Lanes<() => void>();
+  readonly #waiting = new WeightedQueue<() => void>();
   #isRunning = false;
   #nextAt = 0;
   #heldUntil = 0;
   #slowed = { times: 1, until: 0 };
-  #stretch = { turns: 0, gapMs: 0, until: 0 };
+  #grant = { turns: 0, gapMs: 0, until: 0 };
 
   constructor(rules: PaceRules, needs: QueueNeeds) {
     this.#rules = rules;
@@ -76,12 +76,11 @@ export class HostQueue {
     this.#isRunning = true;
     while (!this.#waiting.isEmpty) {
       await this.#waitUntil(this.#heldUntil);
-      if (!stopping.aborted && (!this.#stretch.turns || Date.now() > this.#stretch.until))
-        await this.#reserve();
+      if (!stopping.aborted && (!this.#grant.turns || Date.now() > this.#grant.until)) await this.#reserve();
       await this.#waitUntil(this.#nextAt);
       if (!stopping.aborted && Date.now() < this.#heldUntil) continue;
-      this.#stretch.turns--;
-      this.#nextAt = Math.max(this.#nextAt, Date.now()) + this.#stretch.gapMs;
+      this.#grant.turns--;
+      this.#nextAt = Math.max(this.#nextAt, Date.now()) + this.#grant.gapMs;
       this.#waiting.take()!();
     }
     this.#isRunning = false;
@@ -94,10 +93,10 @@ export class HostQueue {
     try {
       const from = await this.#needs.reserve(ms);
       this.#nextAt = Math.max(this.#nextAt, from);
-      this.#stretch = { turns, gapMs, until: from + ms };
+      this.#grant = { turns, gapMs, until: from + ms };
     } catch {
       const processes = this.#needs.processes();
-      this.#stretch = { turns, gapMs: gapMs * processes, until: Date.now() + ms * processes };
+      this.#grant = { turns, gapMs: gapMs * processes, until: Date.now() + ms * processes };
     }
   }
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { Lanes } from './lanes.ts';
+import { WeightedQueue } from './weighted-queue.ts';
 
 function flooded(weights) {
-  const lanes = new Lanes();
+  const lanes = new WeightedQueue();
   for (const [name, weight] of Object.entries(weights))
     for (let count = 0; count < 100; count++) lanes.add(name, weight, name);
   return lanes;

@@ -6,7 +6,7 @@ interface Lane<Item> {
 }
 
 /** A few queues that take turns by weight, so that a flood in one holds up no other. */
-export class Lanes<Item> {
+export class WeightedQueue<Item> {
   readonly #lanes = new Map<string, Lane<Item>>();
   #mark = 0;
 
