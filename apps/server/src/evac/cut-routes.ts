@@ -15,7 +15,6 @@ import type { Api } from '../runtime/http/api.ts';
 import { BUSY } from '../runtime/http/errors.ts';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { numberParam, PointQuery } from '../runtime/http/query.ts';
-import { sendBytes } from '../runtime/http/send-bytes.ts';
 import type { WorkerPool } from '../runtime/workers.ts';
 import type { Layers } from './layers.ts';
 import type { TileRequest } from './shapes/cut.ts';
@@ -58,29 +57,23 @@ export function addTileRoute(api: Api, layers: Layers, cutter: Cutter): void {
   api.get(
     '/evac/tiles/:layer/:z/:x/:y',
     { schema: { tags, summary: 'A Mapbox vector tile of the zones or the routes', params: TileParams } },
-    ({ params: { layer, ...tile }, headers }, reply) => {
+    async ({ params: { layer, ...tile }, headers }, reply) => {
       const version = layers[layer].loaded?.version;
       // Empty, and not to be kept: the layer may be there in a moment.
-      if (!version) return void reply.code(204).header('cache-control', 'no-store').send();
+      if (!version) return reply.code(204).header('cache-control', 'no-store').send();
       const etag = `W/"${version}"`;
-      if (headers['if-none-match'] === etag) return void reply.code(304).header('etag', etag).send();
+      if (headers['if-none-match'] === etag) return reply.code(304).header('etag', etag).send();
 
-      function send(gzipped: Buffer): undefined {
-        const plain = {
-          etag,
-          'content-type': 'application/vnd.mapbox-vector-tile',
-          'cache-control': 'public, max-age=3600',
-          vary: 'accept-encoding',
-        };
-        if (!headers['accept-encoding']?.includes('gzip'))
-          return sendBytes(reply, plain, gunzipSync(gzipped));
-        return sendBytes(reply.header('content-encoding', 'gzip'), plain, gzipped);
-      }
-      const key = `${version} ${tile.z} ${tile.x} ${tile.y}`;
-      const known = tiles.get(key);
-      return known
-        ? send(known)
-        : tiles.forceFetch(key, { context: { request: requestFor(layer, tile) } }).then(send);
+      const context = { request: requestFor(layer, tile) };
+      const gzipped = await tiles.forceFetch(`${version} ${tile.z} ${tile.x} ${tile.y}`, { context });
+      reply.headers({
+        etag,
+        'content-type': 'application/vnd.mapbox-vector-tile',
+        'cache-control': 'public, max-age=3600',
+        vary: 'accept-encoding',
+      });
+      if (!headers['accept-encoding']?.includes('gzip')) return reply.send(gunzipSync(gzipped));
+      return reply.header('content-encoding', 'gzip').send(gzipped);
     },
   );
 }

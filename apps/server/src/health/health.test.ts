@@ -77,6 +77,24 @@ test('refused requests show in /health and /metrics, and a stranger cannot make 
   expect((await get('/metrics')).body).toMatch(/storm_refused_requests_total\{reason="overLimit".*\} 1\n/);
 });
 
+test('/metrics times requests by route, and holds nothing of their addresses', async () => {
+  const { get } = await testServer();
+  for (const url of [
+    '/alerts?lat=27.951&lon=-82.457',
+    '/alerts',
+    '/evac/tiles/zones/9/138/214',
+    '/home/27.951',
+  ])
+    await get(url);
+  const lines = (await get('/metrics')).body.split('\n').filter((line) => line.startsWith('storm_request_'));
+  expect(lines.filter((line) => line.includes('_count'))).toEqual([
+    'storm_request_duration_seconds_count{method="GET",route="/alerts"} 2',
+    'storm_request_duration_seconds_count{method="GET",route="/evac/tiles/:layer/:z/:x/:y"} 1',
+    'storm_request_duration_seconds_count{method="GET",route="none"} 1',
+  ]);
+  expect(Number(lines.find((line) => line.includes('_sum')).split(' ')[1])).toBeGreaterThan(0);
+});
+
 test('an alert that cannot be read is counted in /health, which then fails', async () => {
   const { mirror, server } = await watched();
   mirror.serve(ALERTS, { features: [nwsAlert('TO.W', server.clock.now()), { properties: 7 }] });

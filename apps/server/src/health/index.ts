@@ -6,13 +6,10 @@ import { z } from 'zod';
 import type { Alerts } from '../alerts/index.ts';
 import type { Push } from '../push/index.ts';
 import type { Context } from '../runtime/context.ts';
-import { sendBytes } from '../runtime/http/send-bytes.ts';
 import { RecentTraffic } from '../runtime/http/traffic.ts';
 import { ROLLBAR_URL } from '../runtime/log.ts';
 import { readEnv } from '../runtime/settings.ts';
 import { Canary, startWatchdog } from './watchdog.ts';
-
-const UNCACHED_JSON = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' };
 
 const Health = z.object({
   status: z.enum(['ok', 'failing']).describe('Whether warnings are getting through'),
@@ -33,6 +30,7 @@ const Health = z.object({
 
 function registerMetrics({ api, metrics, sources, clock }: Context): void {
   metrics.registerMetric(api.traffic.refusals);
+  metrics.registerMetric(api.traffic.latency);
   new Gauge({
     name: 'storm_source_age_seconds',
     help: 'Time since each source last gave a usable answer',
@@ -78,7 +76,7 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
     }
   });
 
-  /** The answer of this moment, which no cache may keep. Requests that arrive in one turn share it. */
+  /** The answer of this moment, which no cache may keep. */
   function answerNow<Reply>(
     path: string,
     summary: string,
@@ -86,11 +84,11 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
     answer: () => Reply,
   ): void {
     const response: Record<200, z.ZodType> = { 200: schema };
-    let bytes: Buffer | undefined;
-    api.get(path, { schema: { summary, response } }, (_, reply) => {
-      if (!bytes) setImmediate(() => (bytes = undefined));
-      return sendBytes(reply, UNCACHED_JSON, (bytes ??= Buffer.from(JSON.stringify(answer()))));
-    });
+    api.get(
+      path,
+      { schema: { summary, response } },
+      (_, reply) => void reply.header('cache-control', 'no-store').send(answer()),
+    );
   }
 
   answerNow(

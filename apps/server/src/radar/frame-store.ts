@@ -144,11 +144,6 @@ export class FrameStore {
     return this.#held.get(id)?.frame ?? this.#frames.fetch(id);
   }
 
-  /** The frame, if it is in memory already. */
-  cached(id: string): PackedFrame | undefined {
-    return this.#held.get(id)?.frame ?? this.#frames.get(id);
-  }
-
   async #load(id: string): Promise<PackedFrame | undefined> {
     const query = this.#db.selectFrom('radar_blocks').select('bytes').where('frame_id', '=', id);
     const row = await query.executeTakeFirst();

@@ -4,12 +4,9 @@ import { dbzOfLevel, NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
 import { toInstant } from '@storm/core/time';
 import type { Context } from '../runtime/context.ts';
 import { PointQuery } from '../runtime/http/query.ts';
-import { sendBytes } from '../runtime/http/send-bytes.ts';
 import type { FrameStore, StoredFrame } from './frame-store.ts';
 import type { PackedFrame } from './grid/packed-frame.ts';
 import { scansNear, stillAhead, type Layers } from './layers.ts';
-
-const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'private, no-cache' };
 
 /** Undefined where the frame has no coverage. */
 function readingOf(
@@ -29,25 +26,21 @@ export function servePointReadings({ api, clock }: Context, layers: Layers, fram
     querystring: PointQuery,
     response: { 200: RadarPointReply },
   };
-  api.get('/radar/point', { schema }, ({ query: point }, reply) => {
+  api.get('/radar/point', { schema }, async ({ query: point }, reply): Promise<RadarPointReply> => {
     const now = clock.now();
     const { site, frames: scans } = scansNear(layers, point, 'reflectivity', now);
     const wanted = [layers.national.value?.at(-1), scans.at(-1), ...stillAhead(layers.nowcast, now)];
-    function answer(packed: (PackedFrame | undefined)[]): undefined {
-      const [national, local, ...steps] = wanted.map((frame, at) => readingOf(frame, packed[at], point));
-      const body: RadarPointReply = {
-        national: national ?? null,
-        local: local ? { site: site!, ...local } : null,
-        nowcast: steps.filter((step) => step !== undefined),
-        freshness: layers.national.freshness(),
-      };
-      return sendBytes(reply, HEADERS, Buffer.from(JSON.stringify(body)));
-    }
-    const inMemory = wanted.map((frame) => frame && frames.cached(frame.id));
-    if (wanted.every((frame, at) => !frame || inMemory[at])) return answer(inMemory);
     // With the database down, a frame that is not in memory reads as no coverage, never as no rain.
-    return Promise.all(
+    const packed = await Promise.all(
       wanted.map(async (frame) => frame && frames.read(frame.id).catch(() => undefined)),
-    ).then(answer);
+    );
+    const [national, local, ...steps] = wanted.map((frame, at) => readingOf(frame, packed[at], point));
+    reply.header('cache-control', 'private, no-cache');
+    return {
+      national: national ?? null,
+      local: local ? { site: site!, ...local } : null,
+      nowcast: steps.filter((step) => step !== undefined),
+      freshness: layers.national.freshness(),
+    };
   });
 }

@@ -6,7 +6,6 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../../runtime/context.ts';
 import { BUSY, HttpError } from '../../runtime/http/errors.ts';
-import { sendBytes } from '../../runtime/http/send-bytes.ts';
 import type { BaronFrame } from '../baron/source.ts';
 import type { FrameStore } from '../frame-store.ts';
 import type { Layers } from '../layers.ts';
@@ -108,6 +107,6 @@ export function serveTiles({ api, workers }: Context, layers: Layers, frames: Fr
   api.get('/radar/tiles/:frame/:z/:x/:y.png', { schema }, ({ params, query: { palette } }, reply) => {
     const tile = tileOf(params);
     const png = cache.get(keyOf(params.frame, tile, palette));
-    return png ? sendBytes(reply, IMMUTABLE, png) : sendNew(reply, params.frame, tile, palette);
+    return png ? void reply.headers(IMMUTABLE).send(png) : sendNew(reply, params.frame, tile, palette);
   });
 }

@@ -1,5 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import swagger from '@fastify/swagger';
+import { SECOND } from '@storm/core/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -14,8 +15,7 @@ import { readEnv, wholeNumber } from '../settings.ts';
 import { errorHandler, HttpError, refuseUnreadable } from './errors.ts';
 import { putWarningsFirst } from './overload.ts';
 import { limitRequests, USUAL_REQUESTS_PER_SECOND } from './rate-limit.ts';
-import { NO_SNIFFING } from './send-bytes.ts';
-import { Traffic } from './traffic.ts';
+import { routeOf, Traffic } from './traffic.ts';
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -62,12 +62,16 @@ export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env'
     clientErrorHandler: refuseUnreadable,
   }).withTypeProvider<ZodTypeProvider>();
   api.addHook('onSend', (_, reply, payload, done) => {
-    reply.header(...NO_SNIFFING);
+    reply.header('x-content-type-options', 'nosniff');
     done(null, payload);
   });
   api.decorate('traffic', traffic);
   api.addHook('onRequest', (request, _, done) => {
     traffic.noteIfProxyIsUntrusted(request);
+    done();
+  });
+  api.addHook('onResponse', (request, reply, done) => {
+    traffic.latency.observe({ method: request.method, route: routeOf(request) }, reply.elapsedTime / SECOND);
     done();
   });
   api.addHook('onRequest', limitRequests(REQUESTS_PER_SECOND, clock));

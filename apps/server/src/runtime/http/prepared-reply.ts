@@ -3,10 +3,12 @@ import { promisify } from 'node:util';
 import { gunzipSync, gzip } from 'node:zlib';
 import type { Freshness } from '@storm/core/freshness';
 import type { FastifyReply } from 'fastify';
-import { sendBytes } from './send-bytes.ts';
 
 const SMALLEST_WORTH_COMPRESSING = 512;
 const gzipAsync = promisify(gzip);
+
+const textOf = (payload: object | string, freshness?: Freshness): string =>
+  typeof payload === 'string' ? payload : JSON.stringify(freshness ? { ...payload, freshness } : payload);
 
 /** Some bytes, plain and compressed. Each form is made on first need. */
 class Body {
@@ -39,7 +41,6 @@ interface Edition {
   freshness: Freshness | undefined;
   etag: string;
   headers: Record<string, string>;
-  gzipHeaders: Record<string, string>;
   body: Body;
 }
 
@@ -52,8 +53,8 @@ interface Options {
 }
 
 /**
- * A JSON reply that is serialised and compressed once, however often it is sent. Keep one for as long as its
- * data stands. Its ETag leaves `checkedAt` out, so a poll that found nothing new costs a phone only a 304.
+ * A JSON reply that is serialised and compressed once for each freshness, however often it is sent. Keep one for as
+ * long as its data stands. Its ETag leaves `checkedAt` out, so a poll that found nothing new costs a phone only a 304.
  */
 export class PreparedReply {
   readonly #length: number;
@@ -61,39 +62,40 @@ export class PreparedReply {
   readonly #cacheControl: string;
   readonly #type: string;
   readonly #isKeptCompressed: boolean;
-  /** The payload, perhaps with a freshness in place of its closing brace. */
-  #body: Body;
+  /** One that is kept compressed lets go of this, and reads it back from its last edition. */
+  #payload: object | string | undefined;
   #edition: Edition | undefined;
 
-  /** `payload` may be text already, of JSON or of another `type`. */
+  /** `payload` must not change afterwards. Text is for another `type`, and is sent as it is. */
   constructor(
     payload: object | string,
     { sharedSeconds = 5, type = 'application/json', isKeptCompressed = false }: Options = {},
   ) {
-    const bytes = Buffer.from(typeof payload === 'string' ? payload : JSON.stringify(payload));
-    this.#body = new Body(bytes);
-    this.#length = bytes.length;
+    const text = textOf(payload);
+    this.#payload = payload;
+    this.#length = Buffer.byteLength(text);
     this.#type = `${type}; charset=utf-8`;
-    this.#digest = createHash('sha1').update(bytes).digest('base64url').slice(0, 16);
+    this.#digest = createHash('sha1').update(text).digest('base64url').slice(0, 16);
     this.#cacheControl = sharedSeconds ? `public, max-age=0, s-maxage=${sharedSeconds}` : 'private, no-cache';
     this.#isKeptCompressed = isKeptCompressed;
   }
 
   /** About how much memory it holds once sent, for caches that are bounded in bytes. */
   get size(): number {
-    return Math.ceil((this.#isKeptCompressed ? 0.4 : 1.3) * this.#length) + 1024;
+    return Math.ceil((this.#isKeptCompressed ? 0.4 : 2.3) * this.#length) + 1024;
   }
 
   /** Sends the payload with `freshness` added to it. A route handler returns what this returns. */
   send(reply: FastifyReply, freshness?: Freshness): Promise<void> | undefined {
-    const { etag, headers, gzipHeaders, body } = this.#editionFor(freshness);
+    const { etag, headers, body } = this.#editionFor(freshness);
     const { 'if-none-match': known, 'accept-encoding': accepted } = reply.request.headers;
-    if (known?.includes(etag)) return sendBytes(reply, headers);
+    if (known?.includes(etag)) return void reply.code(304).headers(headers).send();
     if (body.length < SMALLEST_WORTH_COMPRESSING || !accepted?.includes('gzip'))
-      return sendBytes(reply, headers, body.plain());
+      return void reply.headers(headers).send(body.plain());
+    const sendGzipped = (bytes: Buffer): undefined =>
+      void reply.headers(headers).header('content-encoding', 'gzip').send(bytes);
     const gzipped = body.gzipped();
-    if (Buffer.isBuffer(gzipped)) return sendBytes(reply, gzipHeaders, gzipped);
-    return gzipped.then((bytes) => sendBytes(reply, gzipHeaders, bytes));
+    return Buffer.isBuffer(gzipped) ? sendGzipped(gzipped) : gzipped.then(sendGzipped);
   }
 
   #editionFor(freshness: Freshness | undefined): Edition {
@@ -114,14 +116,12 @@ export class PreparedReply {
     };
     if (freshness) headers['x-freshness-state'] = freshness.state;
     if (freshness?.checkedAt) headers['x-freshness-checked-at'] = freshness.checkedAt;
-    if (freshness || last) {
-      const ending = freshness ? `,"freshness":${JSON.stringify(freshness)}}` : '}';
-      this.#body = new Body(
-        Buffer.concat([this.#body.plain().subarray(0, this.#length - 1), Buffer.from(ending)]),
-      );
+    const payload = this.#payload ?? { ...JSON.parse(String(last!.body.plain())), freshness: undefined };
+    const body = new Body(Buffer.from(textOf(payload, freshness)));
+    if (this.#isKeptCompressed) {
+      this.#payload = undefined;
+      void body.keepOnlyCompressed();
     }
-    if (this.#isKeptCompressed) void this.#body.keepOnlyCompressed();
-    const gzipHeaders = { 'content-encoding': 'gzip', ...headers };
-    return (this.#edition = { freshness, etag, headers, gzipHeaders, body: this.#body });
+    return (this.#edition = { freshness, etag, headers, body });
   }
 }

@@ -1,7 +1,7 @@
 import { MINUTE } from '@storm/core/time';
 import type { FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
-import { Counter } from 'prom-client';
+import { Counter, Histogram } from 'prom-client';
 import { z } from 'zod';
 import type { Clock } from '../clock.ts';
 
@@ -26,12 +26,22 @@ const ADVICE: Record<Trouble, string> = {
 
 const none = (): RecentTraffic => ({ overLimit: 0, shed: 0, throughUntrustedProxy: 0 });
 
-/** Tells the operator of requests that were refused or miscounted. It keeps no address. */
+/** The route's pattern. A URL would hold coordinates, and make a series for each. */
+export const routeOf = (request: FastifyRequest): string => request.routeOptions.url ?? 'none';
+
+/** Tells the operator of requests that were slow, refused or miscounted. It keeps no address. */
 export class Traffic {
   readonly refusals = new Counter({
     name: 'storm_refused_requests_total',
     help: 'Requests refused because an address was past a limit (overLimit) or the process was too busy (shed)',
     labelNames: ['reason', 'route'],
+    registers: [],
+  });
+  readonly latency = new Histogram({
+    name: 'storm_request_duration_seconds',
+    help: "Time from a request's arrival to the end of its reply",
+    labelNames: ['method', 'route'],
+    buckets: [0.001, 0.005, 0.025, 0.1, 0.25, 1, 2.5, 10],
     registers: [],
   });
   readonly #byMinute = new Map<number, RecentTraffic>();
@@ -45,7 +55,7 @@ export class Traffic {
   }
 
   noteRefusal(reason: 'overLimit' | 'shed', request: FastifyRequest): void {
-    this.refusals.inc({ reason, route: request.routeOptions.url ?? 'none' });
+    this.refusals.inc({ reason, route: routeOf(request) });
     this.#note(reason, request);
   }
 
