@@ -31,6 +31,8 @@ export interface Draft extends Pushable, News {
   /** The lowest goes first. */
   priority: number;
   parts: Part[];
+  /** The same for the notices of an event that are for the same places and of the same rank. */
+  audience?: string;
   to?: Notice<unknown>['to'];
   /** A notice to an earlier one's recipients is otherwise sent whatever their preferences. */
   heedsChoices?: true;

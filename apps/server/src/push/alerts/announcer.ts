@@ -12,7 +12,7 @@ import { CATCH_UP_LABEL, type Draft } from '../notices.ts';
 import { digestOf } from '../../digest.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { outdatedAlert } from './outdated.ts';
-import { Pace } from './pace.ts';
+import { audienceOf, Pace } from './pace.ts';
 import { wordAlert, type Gist } from './wording.ts';
 
 /** More notices than one round of an event ever has. */
@@ -147,24 +147,28 @@ export class Announcer {
       const round = bookOf(eventKey).event.round + 1;
       const stored = await db
         .selectFrom('push_notices')
-        .select(['name', 'content'])
+        .select(['name', 'content', 'match_due_at'])
         .where('event_key', '=', eventKey)
         .where('kind', '=', 'alert')
         .where('label', '!=', CATCH_UP_LABEL)
         .orderBy('id', 'desc')
         .limit(LATEST_COMPARED)
         .execute();
+      const unfinished = stored
+        .filter(({ match_due_at }) => match_due_at !== null)
+        .map(({ content }) => JSON.parse(content) as Draft)
+        .filter((draft) => draft.round === round - 1);
       let isNews = false;
       for (const [name, alike] of groups) {
         // An outline that arrives late is not the event reaching a new place.
         const twin = stored.find((notice) => messagesIn(notice.name) === messagesIn(name));
-        const draft = draftOf(
-          name,
-          versionsOf(alike),
-          twin ? (JSON.parse(twin.content) as Draft).round : round,
-          clock.now(),
-        );
-        if (await notices.add(db, draft)) isNews ||= !twin;
+        // Nor is a place that a notice for the same area had not come to when it was replaced.
+        const audience = digestOf(audienceOf(alike));
+        const earlier = twin
+          ? (JSON.parse(twin.content) as Draft)
+          : unfinished.find((draft) => draft.audience === audience);
+        const draft = { ...draftOf(name, versionsOf(alike), earlier?.round ?? round, clock.now()), audience };
+        if (await notices.add(db, draft)) isNews ||= !earlier;
         else if (this.#lapsed.has(name)) await notices.matchAgain(db, name);
       }
       if (isNews) await db.updateTable('push_events').set({ round }).where('key', '=', eventKey).execute();
