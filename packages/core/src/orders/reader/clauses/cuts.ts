@@ -111,7 +111,8 @@ function weightOf(gap: Terms, at: number): number {
   if (is(joint, 'line', 'bullet')) return 9;
   const [next] = weighty(gap.slice(at + 1, at + 4));
   const isNewList = is(next, 'zone') && !next!.isBare && (!!before?.isBare || next!.word.endsWith('s'));
-  const isAfterLastItem = is(gap[at - 2], 'and') && !is(gap[at - 3], 'comma');
+  const isAfterLastItem =
+    is(gap[at - 2], 'and') && gap[at - 2]!.word !== joint.word && !is(gap[at - 3], 'comma');
   const isLongPause =
     is(joint, 'colon', 'dash') || joint.word === '/' || (is(joint, 'and') && is(before, 'comma'));
   const own = isLongPause ? 2.5 : is(joint, 'comma') ? 2 : 1;
