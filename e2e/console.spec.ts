@@ -283,12 +283,13 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     await page.getByLabel('Closed').check();
     await expectAccessibleInBothSchemes(page);
     await button(page, 'Show in the app').click();
-    await field(page, 'County').selectOption('Pinellas');
+    const orderForm = page.getByRole('region', { name: 'Enter or widen an order' });
+    await field(orderForm, 'County').selectOption('Pinellas');
     await page.getByLabel('Zone C').check();
     await page.getByRole('radio', { name: /^Mandatory/ }).check();
     await page.getByLabel("The county's instructions").fill('Leave by 8 PM.');
     await expectAccessibleInBothSchemes(page);
-    await button(page, 'Review').click();
+    await button(orderForm, 'Review').click();
     await expect(page.getByRole('dialog')).toContainText('DRILL: Leave by 8 PM EDT: Home');
     await page.getByLabel('Type DRILL EVACUATE to confirm').fill('DRILL EVACUATE');
     await button(page, 'Send DRILL push').click();

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { MINUTE } from '@storm/core/time';
 import { spawnServer } from '../apps/server/test/process.ts';
 import { startUpstream } from '../apps/server/test/recordings.ts';
 import { startDrill } from './drill.ts';
@@ -30,10 +31,12 @@ async function startMilton({ env = {}, whole = false, arrange = async (_upstream
 const shared = (start) => [
   async ({}, provide) => {
     const server = await start();
+    // Any test may be the first on its worker, and must find what the others find.
+    await server.settled();
     await provide(server);
     await server.stop();
   },
-  { scope: 'worker' },
+  { scope: 'worker', timeout: 3 * MINUTE },
 ];
 
 /**

@@ -102,13 +102,14 @@ function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line 
   }
 }
 
-function deadlineLine({ deadline, storm }: Situation, reader: Reader): string | undefined {
+function deadlineLine({ action, deadline, storm }: Situation, reader: Reader): string | undefined {
   const t = situationStrings[reader.language];
   if (!deadline) return undefined;
   const when = deadlineTime(deadline, reader);
   if (deadline.setBy === 'county')
     return (deadline.hasPassed ? t.countyDeadlinePassed : t.countyDeadline)(when);
-  return deadline.hasPassed ? t.finishNow(storm!.stormName) : t.finishBy(storm!.stormName, when);
+  if (!deadline.hasPassed) return t.finishBy(storm!.stormName, when);
+  return (action === 'leave' ? t.windsSoon : t.finishNow)(storm!.stormName);
 }
 
 function householdLines(situation: Situation, { language }: Reader): Line[] {

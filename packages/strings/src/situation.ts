@@ -46,6 +46,7 @@ export const situationStrings = defineStrings({
     countyDeadline: (when: string) => `The county says to be out by ${when}.`,
     countyDeadlinePassed: (when: string) => `The county’s deadline was ${when}.`,
     finishBy: (storm: string, when: string) => `${storm}: finish preparing, or be gone, by ${when}.`,
+    windsSoon: (storm: string) => `${storm}: winds could arrive soon.`,
     finishNow: (storm: string) => `${storm}: winds could arrive soon. If you are leaving, go now.`,
     allow: (hours: number) => `Allow about ${hours} hours to get away, and more for the drive.`,
     couldNotCheck: {
@@ -111,6 +112,7 @@ export const situationStrings = defineStrings({
     countyDeadline: (when) => `El condado pide haber salido antes de ${when}.`,
     countyDeadlinePassed: (when) => `El plazo del condado venció: ${when}.`,
     finishBy: (storm, when) => `${storm}: termine de prepararse, o salga, antes de ${when}.`,
+    windsSoon: (storm) => `${storm}: los vientos podrían llegar pronto.`,
     finishNow: (storm) => `${storm}: los vientos podrían llegar pronto. Si va a salir, hágalo ya.`,
     allow: (hours) => `Calcule unas ${hours} horas para ponerse en camino, y más para el viaje.`,
     couldNotCheck: {
@@ -174,6 +176,7 @@ export const situationStrings = defineStrings({
     countyDeadline: (when) => `Konte a di pou w deja pati anvan ${when}.`,
     countyDeadlinePassed: (when) => `Delè konte a te ${when}.`,
     finishBy: (storm, when) => `${storm}: fin prepare w, oswa pati, anvan ${when}.`,
+    windsSoon: (storm) => `${storm}: van an ka rive byento.`,
     finishNow: (storm) => `${storm}: van an ka rive byento. Si w ap pati, ale kounye a.`,
     allow: (hours) => `Prevwa anviwon ${hours} èdtan pou w pran wout, ak plis pou vwayaj la.`,
     couldNotCheck: {

@@ -25,7 +25,8 @@ export interface SituationSignProps {
   children?: ReactNode;
 }
 
-const COMPACT_SCALE = 1.3;
+/** How far large text may grow on the map, which the sign must not hide. */
+const COMPACT_SCALE = { title: 1.3, details: 1.1 };
 
 const sentences = (lines: SituationSignProps['notes'] = []): string =>
   lines.flatMap((line) => (line ? (line.endsWith('.') ? line : `${line}.`) : [])).join(' ');
@@ -52,13 +53,13 @@ function Compact({ situation, words, notes = [], onPress }: FormProps): ReactNod
     <>
       <SignTitle
         variant="heading"
-        mostScale={COMPACT_SCALE}
+        mostScale={COMPACT_SCALE.title}
         glyph={words.glyph}
         title={words.headline}
         leads={!!onPress}
       />
       {details !== '' && (
-        <Text variant="small" maxFontSizeMultiplier={COMPACT_SCALE}>
+        <Text variant="small" maxFontSizeMultiplier={COMPACT_SCALE.details}>
           {details}
         </Text>
       )}
