@@ -14,6 +14,7 @@ export function fakeClock(start = '2024-10-09T20:50:00Z') {
   let time = Date.parse(start);
   return {
     now: () => time,
+    wallNow: () => Date.now(),
     advance: (ms) => void (time += ms),
     set: (instant) => void (time = new Date(instant).getTime()),
   };

@@ -1,15 +1,16 @@
 import { MINUTE } from '@storm/core/time';
 import type { Logger } from 'pino';
+import type { Clock } from '../runtime/clock.ts';
 import { StoreUnavailable } from '../runtime/store/unavailable.ts';
 
 export type Complain = (details: { err: unknown; [more: string]: unknown }, message: string) => void;
 
 /** Logs an error, and the same message not again for a minute. The store logs its outages itself. */
-export function complainTo(log: Logger): Complain {
+export function complainTo(log: Logger, clock: Clock): Complain {
   const quietUntil = new Map<string, number>();
   return (details, message) => {
-    if (details.err instanceof StoreUnavailable || Date.now() < (quietUntil.get(message) ?? 0)) return;
-    quietUntil.set(message, Date.now() + MINUTE);
+    if (details.err instanceof StoreUnavailable || clock.wallNow() < (quietUntil.get(message) ?? 0)) return;
+    quietUntil.set(message, clock.wallNow() + MINUTE);
     log.error(details, message);
   };
 }

@@ -40,7 +40,7 @@ export async function openMachinery(context: Context): Promise<Machinery> {
     clock,
     jobs,
     log,
-    complain: complainTo(log),
+    complain: complainTo(log, clock),
     settings,
     db,
     profiles,

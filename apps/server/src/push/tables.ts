@@ -2,7 +2,7 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { sql, type ColumnDefinitionBuilder, type Generated, type Kysely } from 'kysely';
 import type { Migration } from '../runtime/store/store.ts';
 
-// Leases, retries and rates follow the wall clock, which processes share even in a replay. Those columns say so.
+// Leases, retries and rates follow the wall clock (`Clock.wallNow`). Those columns say so.
 export interface PushTables {
   push_devices: {
     id: Generated<number>;

@@ -9,9 +9,9 @@ import type { DevicePlace } from '../devices/record.ts';
 import type { Machinery } from '../machinery.ts';
 import type { OpenBook } from '../matching/ledger.ts';
 import { forgetPlace, noteEvent } from '../matching/once.ts';
-import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
-import { CATCH_UP_LABEL, type Draft, type Part } from '../notices.ts';
-import type { PushDb } from '../tables.ts';
+import { queueCatchUp } from '../matching/queue-catch-up.ts';
+import { storeHeld, type Look } from '../matching/rechecks.ts';
+import type { Draft, Part } from '../notices.ts';
 import { draftOf, partOf } from './drafts.ts';
 import { gistOf, type Summary } from './wording.ts';
 
@@ -90,10 +90,7 @@ function plan(news: Finding[], now: number): [Draft, Finding[]][] {
     if (own.length > 1) summaries.push(own);
     else alone.push(...own);
   }
-  const draftFor = ({ alert }: Finding): Draft => ({
-    ...draftOf(randomUUID(), [alert], 0, now),
-    label: CATCH_UP_LABEL,
-  });
+  const draftFor = ({ alert }: Finding): Draft => draftOf(randomUUID(), [alert], 0, now);
   const singles = [...groupBy(alone, ({ alert }) => `${alert.isPartOfTown} ${alert.id}`).values()].map(
     (alike): [Draft, Finding[]] => [draftFor(alike[0]!), alike],
   );
@@ -108,22 +105,6 @@ function plan(news: Finding[], now: number): [Draft, Finding[]][] {
     },
   );
   return [...singles, ...combined];
-}
-
-async function queue(
-  { notices, outbox }: Machinery,
-  db: PushDb,
-  draft: Draft,
-  findings: Finding[],
-): Promise<void> {
-  const queued = new Map<ProviderName, Recipient[]>();
-  findings.forEach(({ device, place, provider }, index) =>
-    addTo(queued, provider, {
-      place: placeNumber(device, place.slot),
-      part: draft.kind === 'summary' ? index : 0,
-    }),
-  );
-  await outbox.add(db, (await notices.add(db, draft, findings.length))!, queued);
 }
 
 function isNews({ device, place, alert, isNewPlace }: Finding, book: OpenBook): boolean {
@@ -143,10 +124,15 @@ export async function catchUp(machinery: Machinery, alerts: Alerts, looks: Look[
     async (db, bookOf) => {
       for (const { device, slot, eventKey } of departed) forgetPlace(bookOf(eventKey), device, slot);
       const news = findings.filter((finding) => isNews(finding, bookOf(finding.alert.eventKey)));
-      for (const [draft, recipients] of plan(news, clock.now()))
-        await queue(machinery, db, draft, recipients);
-      const later = [...held].flatMap(([until, waiting]) => recheckRows(waiting, until));
-      if (later.length) await db.insertInto('push_rechecks').values(later).execute();
+      for (const [draft, alike] of plan(news, clock.now())) {
+        const recipients = alike.map(({ device, place, provider }, index) => ({
+          provider,
+          place: placeNumber(device, place.slot),
+          part: draft.kind === 'summary' ? index : 0,
+        }));
+        await queueCatchUp(machinery, db, draft, recipients);
+      }
+      await storeHeld(db, held);
     },
   );
   bells.send.ring();

@@ -4,7 +4,7 @@ import { timeZoneAt } from '@storm/florida/county-outlines';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../runtime/context.ts';
 import type { Engine } from '../../runtime/store/store.ts';
-import { recheckRows, type Look } from '../matching/rechecks.ts';
+import { recheckRows, storeRechecks, type Look } from '../matching/rechecks.ts';
 import type { PushDb } from '../tables.ts';
 import { LAYERS, type Layer } from './grid.ts';
 import type { Profiles } from './profiles.ts';
@@ -113,11 +113,10 @@ export class Devices {
 
       const look = lookAfterChange(id, before, places);
       if (!look || only === LAYERS.canary) return;
-      const looks = [
+      await storeRechecks(db, [
         ...recheckRows([look], 0),
         ...recheckRows([{ device: id, newSlots: 0 }], now + SECOND_LOOK_MS),
-      ];
-      await db.insertInto('push_rechecks').values(looks).execute();
+      ]);
     });
   }
 

@@ -8,7 +8,7 @@ import type { Profiles } from '../devices/profiles.ts';
 import type { Machinery } from '../machinery.ts';
 import type { StoredNotice } from '../notices.ts';
 import { noteEvent, noteRation, rationKey, type Book, type Verdict } from './once.ts';
-import { CAUGHT_UP, recheckRows, type Recipient } from './rechecks.ts';
+import { CAUGHT_UP, recheckRows, storeRechecks, type Recipient } from './rechecks.ts';
 import type { Candidate } from './scan.ts';
 
 type Ruling = PushDecision & { provider: ProviderName };
@@ -90,7 +90,7 @@ export class Claim {
         if (verdict.because === 'quiet-hours') addTo(held, verdict.until, candidate);
       }
       const rechecks = [...held].flatMap(([until, recipients]) => this.#holding(recipients, until));
-      if (rechecks.length) await db.insertInto('push_rechecks').values(rechecks).execute();
+      await storeRechecks(db, rechecks);
       const count = await outbox.add(db, notice, queued);
       return db
         .updateTable('push_notices')

@@ -2,7 +2,7 @@ import type { LatLon } from '@storm/core/geo/point';
 import type { PushKind } from '@storm/core/push/kinds';
 import type { Insertable } from 'kysely';
 import { chunksOf } from '../support.ts';
-import type { PushTables } from '../tables.ts';
+import type { PushDb, PushTables } from '../tables.ts';
 
 /** The kinds of notice that a look at a phone finds again for as long as they stand. */
 export const CAUGHT_UP: PushKind[] = ['alert', 'summary', 'order'];
@@ -25,14 +25,27 @@ export interface Recipient {
 /** Few enough that checking them does not hold up the event loop. */
 export const MOST_PER_RECHECK = 200;
 
+type Row = Insertable<PushTables['push_rechecks']>;
+
 export function recheckRows(
   entries: readonly (Look | Recipient)[],
   dueAt: number,
   noticeId: number | null = null,
-): Insertable<PushTables['push_rechecks']>[] {
+): Row[] {
   return chunksOf(entries, MOST_PER_RECHECK).map((chunk) => ({
     due_at: dueAt,
     notice_id: noticeId,
     entries: JSON.stringify(chunk),
   }));
 }
+
+export async function storeRechecks(db: PushDb, rows: Row[]): Promise<void> {
+  if (rows.length) await db.insertInto('push_rechecks').values(rows).execute();
+}
+
+/** For phones in their quiet hours, by when those end. */
+export const storeHeld = (db: PushDb, held: Map<number, Look[]>): Promise<void> =>
+  storeRechecks(
+    db,
+    [...held].flatMap(([until, waiting]) => recheckRows(waiting, until)),
+  );

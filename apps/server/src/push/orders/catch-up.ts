@@ -8,8 +8,8 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { placeNumber } from '../devices/grid.ts';
 import type { Machinery } from '../machinery.ts';
 import { noteEvent } from '../matching/once.ts';
-import { recheckRows, type Look, type Recipient } from '../matching/rechecks.ts';
-import { CATCH_UP_LABEL } from '../notices.ts';
+import { queueCatchUp } from '../matching/queue-catch-up.ts';
+import { storeHeld, type Look } from '../matching/rechecks.ts';
 import type { NewsAt } from './audience.ts';
 import { eventKeyOf, orderDraft, pushableOf } from './drafts.ts';
 
@@ -52,7 +52,7 @@ export async function catchUpOnOrders(
   newsAt: NewsAt,
   looks: Look[],
 ): Promise<void> {
-  const { ledger, notices, outbox, clock, bells } = machinery;
+  const { ledger, clock, bells } = machinery;
   const { findings, held } = await examine(machinery, newsAt, looks);
   if (!findings.length && !held.size) return;
   await ledger.update(
@@ -73,17 +73,19 @@ export async function catchUpOnOrders(
       ).values()) {
         const { news, home } = alike[0]!;
         const order = orders.find(({ id }) => id === news.since)!;
-        const draft = {
-          ...orderDraft(randomUUID(), order, news, [home], clock.now()),
-          label: CATCH_UP_LABEL,
-        };
-        const queued = new Map<ProviderName, Recipient[]>();
-        for (const { provider, device, slot } of alike)
-          addTo(queued, provider, { place: placeNumber(device, slot), part: 0 });
-        await outbox.add(db, (await notices.add(db, draft, alike.length))!, queued);
+        const recipients = alike.map(({ provider, device, slot }) => ({
+          provider,
+          place: placeNumber(device, slot),
+          part: 0,
+        }));
+        await queueCatchUp(
+          machinery,
+          db,
+          orderDraft(randomUUID(), order, news, [home], clock.now()),
+          recipients,
+        );
       }
-      const later = [...held].flatMap(([until, waiting]) => recheckRows(waiting, until));
-      if (later.length) await db.insertInto('push_rechecks').values(later).execute();
+      await storeHeld(db, held);
     },
   );
   bells.send.ring();

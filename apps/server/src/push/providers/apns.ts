@@ -2,6 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import { SOUND_OF_TONE } from '@storm/core/push/kinds';
 import { MINUTE, SECOND } from '@storm/core/time';
 import { z } from 'zod';
+import type { Clock } from '../../runtime/clock.ts';
 import {
   GONE,
   interruptionLevel,
@@ -35,11 +36,11 @@ const Failure = z.object({ reason: z.string() });
 const reasonOf = ({ status, json }: Answer): string =>
   Failure.safeParse(json).data?.reason ?? `HTTP ${status}`;
 
-async function signProviderToken({ key, keyId, teamId }: ApnsSettings): Promise<string> {
+async function signProviderToken({ key, keyId, teamId }: ApnsSettings, now: number): Promise<string> {
   const { SignJWT } = await import('jose');
   return new SignJWT({ iss: teamId })
     .setProtectedHeader({ alg: 'ES256', kid: keyId })
-    .setIssuedAt(new Date(Date.now()))
+    .setIssuedAt(new Date(now))
     .sign(key);
 }
 
@@ -51,8 +52,10 @@ function payloadOf({ title, body, data, tone }: Outgoing, criticalAlerts: boolea
   return { aps: { alert: { title, body }, sound, 'interruption-level': level }, body: data };
 }
 
-export function apnsProvider(transport: Transport, settings: ApnsSettings): Provider {
-  const providerToken = new Renewed(2 * SOONEST_RENEWAL_MS, () => signProviderToken(settings));
+export function apnsProvider(transport: Transport, settings: ApnsSettings, clock: Clock): Provider {
+  const providerToken = new Renewed(2 * SOONEST_RENEWAL_MS, clock, () =>
+    signProviderToken(settings, clock.wallNow()),
+  );
 
   async function post(
     deviceToken: string,
@@ -72,7 +75,7 @@ export function apnsProvider(transport: Transport, settings: ApnsSettings): Prov
     const headers = {
       'apns-priority': '10',
       'apns-collapse-id': push.collapseId,
-      'apns-expiration': String(Math.floor(Date.now() / SECOND) + push.ttlSeconds),
+      'apns-expiration': String(Math.floor(clock.wallNow() / SECOND) + push.ttlSeconds),
     };
     const answer = await post(
       push.to.slice(PREFIX.length),

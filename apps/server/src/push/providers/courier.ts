@@ -15,7 +15,7 @@ const allUnanswered =
 
 /** The outside services, reached from another thread. Requests and encryption would otherwise compete with readers. */
 export function throughCourier(
-  { workers, jobs }: Context,
+  { workers, jobs, clock }: Context,
   settings: ServiceSettings,
   webPushKeys: () => Promise<WebPushKeys>,
 ): Provider[] {
@@ -34,7 +34,7 @@ export function throughCourier(
   const send = async (name: ProviderName, parcel: Parcel): Promise<PackedOutcomes> =>
     courier.run('send', { name, keys: await keysFor(name), parcel });
 
-  return servicesOf(settings, webPushKeys).map(({ name, perSecond, accepts, receiptsFor }) => ({
+  return servicesOf(settings, webPushKeys, clock).map(({ name, perSecond, accepts, receiptsFor }) => ({
     name,
     perSecond,
     accepts,

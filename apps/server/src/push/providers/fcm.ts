@@ -1,6 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { MINUTE, SECOND } from '@storm/core/time';
 import { z } from 'zod';
+import type { Clock } from '../../runtime/clock.ts';
 import type { Upstream } from '../../runtime/upstream/upstream.ts';
 import {
   GONE,
@@ -40,12 +41,13 @@ const Failure = z.object({
 async function fetchAccessToken(
   upstream: Upstream,
   { clientEmail, privateKey }: FcmSettings,
+  now: number,
 ): Promise<string> {
   const { SignJWT } = await import('jose');
   const assertion = await new SignJWT({ scope: SCOPE, iss: clientEmail, aud: TOKEN_URL })
     .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
-    .setIssuedAt(new Date(Date.now()))
-    .setExpirationTime(new Date(Date.now() + 60 * MINUTE))
+    .setIssuedAt(new Date(now))
+    .setExpirationTime(new Date(now + 60 * MINUTE))
     .sign(privateKey);
   const reply = await upstream.bytes(TOKEN_URL, {
     method: 'POST',
@@ -75,9 +77,16 @@ function reasonOf({ status, json }: Answer): string {
   return error?.details.find(({ errorCode }) => errorCode)?.errorCode ?? error?.status ?? `HTTP ${status}`;
 }
 
-export function fcmProvider(transport: Transport, upstream: Upstream, settings: FcmSettings): Provider {
+export function fcmProvider(
+  transport: Transport,
+  upstream: Upstream,
+  settings: FcmSettings,
+  clock: Clock,
+): Provider {
   const url = `https://fcm.googleapis.com/v1/projects/${settings.projectId}/messages:send`;
-  const accessToken = new Renewed(50 * MINUTE, () => fetchAccessToken(upstream, settings));
+  const accessToken = new Renewed(50 * MINUTE, clock, () =>
+    fetchAccessToken(upstream, settings, clock.wallNow()),
+  );
 
   async function post(request: object): Promise<Answer> {
     const headers = {

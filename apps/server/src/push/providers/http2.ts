@@ -1,5 +1,6 @@
 import { connect, constants, type ClientHttp2Session } from 'node:http2';
 import { SECOND } from '@storm/core/time';
+import type { Clock } from '../../runtime/clock.ts';
 import type { Upstream } from '../../runtime/upstream/upstream.ts';
 import { answerOf, TIMEOUT_MS, type Answer } from './provider.ts';
 import { MOST_REPLY_BYTES, timedOut, type Transport } from './transports.ts';
@@ -10,13 +11,18 @@ const PING_PATIENCE_MS = SECOND;
 
 /** A lasting connection, opened on first need and again whenever it has ended or gone deaf. */
 class Connection {
+  readonly #clock: Clock;
   #session: ClientHttp2Session | undefined;
   #heardAt = 0;
   #pinging: Promise<void> | undefined;
 
+  constructor(clock: Clock) {
+    this.#clock = clock;
+  }
+
   async post(origin: string, headers: Record<string, string>, body: string | Buffer): Promise<Answer> {
     const open = this.#open();
-    if (open && !open.connecting && Date.now() - this.#heardAt > DOUBTED_AFTER_MS)
+    if (open && !open.connecting && this.#clock.wallNow() - this.#heardAt > DOUBTED_AFTER_MS)
       await (this.#pinging ??= this.#ping(open).finally(() => (this.#pinging = undefined)));
     return this.#exchange(this.#open() ?? this.#connect(origin), headers, body);
   }
@@ -26,7 +32,7 @@ class Connection {
   }
 
   #connect(origin: string): ClientHttp2Session {
-    this.#heardAt = Date.now();
+    this.#heardAt = this.#clock.wallNow();
     // APNs allows a new connection one stream until it has seen a valid token. Each stream hears of an error itself.
     this.#session = connect(origin, { peerMaxConcurrentStreams: 1, maxSessionMemory: 64 });
     return this.#session.on('error', () => {});
@@ -37,7 +43,7 @@ class Connection {
       setTimeout(resolve, PING_PATIENCE_MS, false).unref();
       session.ping((error) => resolve(!error));
     });
-    if (isAnswered) this.#heardAt = Date.now();
+    if (isAnswered) this.#heardAt = this.#clock.wallNow();
     else retire(session);
   }
 
@@ -62,8 +68,8 @@ class Connection {
         .on('close', () => {
           clearTimeout(timer);
           if (!status) return reject(Object.assign(new Error('Closed early'), { code: 'ECONNRESET' }));
-          this.#heardAt = Date.now();
-          resolve(answerOf(status, retryAfter, text));
+          this.#heardAt = this.#clock.wallNow();
+          resolve(answerOf(status, retryAfter, text, this.#heardAt));
         })
         .end(body);
     });
@@ -78,8 +84,8 @@ function retire(session: ClientHttp2Session): void {
 }
 
 /** Takes turns on a few connections. Node queues the requests beyond what the server allows at once. */
-export function http2(upstream: Upstream, count: number): Transport {
-  const connections = Array.from({ length: count }, () => new Connection());
+export function http2(upstream: Upstream, count: number, clock: Clock): Transport {
+  const connections = Array.from({ length: count }, () => new Connection(clock));
   let turn = 0;
   return {
     post(url, headers, body) {

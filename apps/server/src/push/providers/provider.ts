@@ -67,9 +67,8 @@ export interface Answer {
   json: unknown;
 }
 
-export function answerOf(status: number, retryAfter: unknown, body: string): Answer {
-  const retryAfterMs =
-    Number(retryAfter) * SECOND || Date.parse(String(retryAfter)) - Date.now() || undefined;
+export function answerOf(status: number, retryAfter: unknown, body: string, now: number): Answer {
+  const retryAfterMs = Number(retryAfter) * SECOND || Date.parse(String(retryAfter)) - now || undefined;
   try {
     return { status, retryAfterMs, json: body ? JSON.parse(body) : undefined };
   } catch {

@@ -8,6 +8,7 @@ import { testMirror } from '../../../test/mirror.ts';
 import { pushServer, tokenOf } from '../../../test/phones.ts';
 import { playApns, playExpo, playFcm, playWebPush, relayTo } from '../../../test/push-providers.ts';
 import { emptyStore, testServer } from '../../../test/server.ts';
+import { clockFrom } from '../../runtime/clock.ts';
 import { Upstream } from '../../runtime/upstream/upstream.ts';
 import { apnsProvider } from './apns.ts';
 import { expoProvider } from './expo.ts';
@@ -42,6 +43,7 @@ const largest = (to) =>
     ttlSeconds: 10 ** 8,
   });
 
+const clock = clockFrom();
 const upstreamTo = ({ url }) => new Upstream({ mirror: url }, new AbortController().signal);
 const results = (outcomes) => outcomes.map(({ result }) => result);
 
@@ -55,7 +57,7 @@ describe('Expo', () => {
   test('past 600 a second, a batch is put off together with all the others', async () => {
     const mirror = await testMirror();
     const expo = playExpo(mirror, { perSecond: 600 });
-    const provider = expoProvider(http1(upstreamTo(mirror)), {});
+    const provider = expoProvider(http1(upstreamTo(mirror), clock), {});
     const batch = Array.from({ length: 100 }, (_, phone) => pushTo(tokenOf(phone)));
     // The clock stands still from here on.
     skipAhead(0);
@@ -69,7 +71,7 @@ describe('Expo', () => {
     const mirror = await testMirror();
     const expo = playExpo(mirror, { accessToken: 'right' });
     const open = (accessToken) =>
-      expoProvider(http1(upstreamTo(mirror)), { accessToken, criticalAlerts: true });
+      expoProvider(http1(upstreamTo(mirror), clock), { accessToken, criticalAlerts: true });
 
     await expect(open('wrong').check()).rejects.toThrow('Expo answered 401');
     expect(await open('wrong').send([pushTo(tokenOf('a'))])).toMatchObject([
@@ -88,7 +90,7 @@ describe('Expo', () => {
   test('a service that never answers costs a retry after ten seconds', async () => {
     const mirror = await testMirror();
     const asked = new Promise((resolve) => mirror.serve('exp.host', () => resolve()));
-    const provider = expoProvider(http1(upstreamTo(mirror)), {});
+    const provider = expoProvider(http1(upstreamTo(mirror), clock), {});
     vi.useFakeTimers({ toFake: ['setTimeout'] });
     onTestFinished(() => vi.useRealTimers());
     const sending = provider.send([pushTo(tokenOf('a'))]);
@@ -108,7 +110,10 @@ describe('FCM', () => {
       privateKey: fcm.privateKey,
       ...settings,
     };
-    return { fcm, provider: fcmProvider(http2(upstreamTo(fcm), 2), upstreamTo(mirror), account) };
+    return {
+      fcm,
+      provider: fcmProvider(http2(upstreamTo(fcm), 2, clock), upstreamTo(mirror), account, clock),
+    };
   }
 
   test('sends data messages on one access token, and tells each error from the others', async () => {
@@ -170,7 +175,10 @@ describe('APNs', () => {
       bundleId: 'org.example.storm',
       environment: 'production',
     };
-    return { apns, provider: apnsProvider(http2(upstreamTo(apns), 2), { ...own, ...settings }) };
+    return {
+      apns,
+      provider: apnsProvider(http2(upstreamTo(apns), 2, clock), { ...own, ...settings }, clock),
+    };
   }
 
   test('deletes only unregistered tokens, and sends time-sensitive pushes that expire', async () => {
@@ -226,7 +234,7 @@ test('connections that died without a word are replaced before any push is lost 
   const fcm = await playFcm(mirror);
   const network = await relayTo(fcm);
   const account = { projectId: 'storm', clientEmail: 'push@example.org', privateKey: fcm.privateKey };
-  const provider = fcmProvider(http2(upstreamTo(network), 2), upstreamTo(mirror), account);
+  const provider = fcmProvider(http2(upstreamTo(network), 2, clock), upstreamTo(mirror), account, clock);
   const pushes = ['ana', 'bo', 'cy'].map((name) => pushTo(`fcm:${name}`));
   await provider.send(pushes);
   skipAhead(MINUTE);
@@ -243,7 +251,7 @@ test('Web Push encrypts for the browser, signs, and tells each answer from the o
   const [mirror, keys] = [await testMirror(), createWebPushKeys()];
   const service = playWebPush(mirror, keys.publicKey);
   const provider = webPushProvider(
-    http1(upstreamTo(mirror)),
+    http1(upstreamTo(mirror), clock),
     { contact: 'mailto:desk@example.org' },
     async () => keys,
   );

@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ProviderName } from '@storm/core/push/registration';
 import pLimit from 'p-limit';
 import { workerData } from 'piscina';
+import { clockFrom } from '../../runtime/clock.ts';
 import { packOutcomes, pushesIn, type PackedOutcomes, type Parcel } from './parcel.ts';
 import type { Outcome, Provider } from './provider.ts';
 import { servicesOf } from './services.ts';
@@ -13,7 +14,7 @@ interface Errand {
 }
 
 let webPushKeys: WebPushKeys | undefined;
-const services = servicesOf(workerData, async () => webPushKeys!);
+const services = servicesOf(workerData, async () => webPushKeys!, clockFrom());
 const turns = new Map(services.map(({ name }) => [name, pLimit(1)]));
 
 function serviceFor({ name, keys }: Errand): Provider {

@@ -1,19 +1,23 @@
+import type { Clock } from '../../runtime/clock.ts';
+
 /** A credential that is made on first need, shared by everyone who waits for it, and made again when it ages. */
 export class Renewed {
   readonly #make: () => Promise<string>;
   readonly #lifetimeMs: number;
+  readonly #clock: Clock;
   #value: Promise<string> | undefined;
   #madeAt = 0;
 
-  constructor(lifetimeMs: number, make: () => Promise<string>) {
+  constructor(lifetimeMs: number, clock: Clock, make: () => Promise<string>) {
     this.#make = make;
     this.#lifetimeMs = lifetimeMs;
+    this.#clock = clock;
   }
 
   get(): Promise<string> {
     this.dropIfOlderThan(this.#lifetimeMs);
     if (!this.#value) {
-      this.#madeAt = Date.now();
+      this.#madeAt = this.#clock.wallNow();
       this.#value = this.#make();
       this.#value.catch(() => (this.#value = undefined));
     }
@@ -22,6 +26,6 @@ export class Renewed {
 
   /** For when the provider refuses it. The age keeps a thousand refusals from making a thousand new ones. */
   dropIfOlderThan(ageMs: number): void {
-    if (Date.now() - this.#madeAt >= ageMs) this.#value = undefined;
+    if (this.#clock.wallNow() - this.#madeAt >= ageMs) this.#value = undefined;
   }
 }

@@ -1,3 +1,4 @@
+import type { Clock } from '../../runtime/clock.ts';
 import { Upstream } from '../../runtime/upstream/upstream.ts';
 import { apnsProvider } from './apns.ts';
 import { expoProvider } from './expo.ts';
@@ -12,12 +13,13 @@ import { webPushProvider, type WebPushKeys } from './web-push.ts';
 export function servicesOf(
   { expo, webPush, fcm, apns, ...settings }: ServiceSettings,
   webPushKeys: () => Promise<WebPushKeys>,
+  clock: Clock,
 ): Provider[] {
   const upstream = new Upstream(settings.upstream, new AbortController().signal);
   return [
-    expoProvider(http1(upstream), expo),
-    webPushProvider(http1(upstream), webPush, webPushKeys),
-    ...(fcm ? [fcmProvider(http2(upstream, 16), upstream, fcm)] : []),
-    ...(apns ? [apnsProvider(http2(upstream, 4), apns)] : []),
+    expoProvider(http1(upstream, clock), expo),
+    webPushProvider(http1(upstream, clock), webPush, webPushKeys),
+    ...(fcm ? [fcmProvider(http2(upstream, 16, clock), upstream, fcm, clock)] : []),
+    ...(apns ? [apnsProvider(http2(upstream, 4, clock), apns, clock)] : []),
   ];
 }

@@ -1,4 +1,5 @@
 import type { Dispatcher } from 'undici';
+import type { Clock } from '../../runtime/clock.ts';
 import type { Upstream } from '../../runtime/upstream/upstream.ts';
 import { answerOf, TIMEOUT_MS, type Answer } from './provider.ts';
 
@@ -12,7 +13,7 @@ export const MOST_REPLY_BYTES = 2 ** 20;
 export const timedOut = (): Error => Object.assign(new Error('Timed out'), { code: 'ETIMEDOUT' });
 
 /** undici's `request` wraps this in a stream and an abort signal, which cost as much as the request itself. */
-function exchange(agent: Dispatcher, request: Dispatcher.DispatchOptions): Promise<Answer> {
+function exchange(agent: Dispatcher, request: Dispatcher.DispatchOptions, clock: Clock): Promise<Answer> {
   return new Promise((resolve, reject) => {
     const chunks: Buffer[] = [];
     let [status, retryAfter, isLate]: [number, unknown, boolean] = [0, undefined, false];
@@ -29,7 +30,7 @@ function exchange(agent: Dispatcher, request: Dispatcher.DispatchOptions): Promi
       onResponseData: (_, chunk) => chunks.push(chunk),
       onResponseEnd() {
         clearTimeout(timer);
-        resolve(answerOf(status, retryAfter, String(Buffer.concat(chunks))));
+        resolve(answerOf(status, retryAfter, String(Buffer.concat(chunks)), clock.wallNow()));
       },
       onResponseError(_, error) {
         clearTimeout(timer);
@@ -39,7 +40,7 @@ function exchange(agent: Dispatcher, request: Dispatcher.DispatchOptions): Promi
   });
 }
 
-export function http1(upstream: Upstream): Transport {
+export function http1(upstream: Upstream, clock: Clock): Transport {
   let agent: Promise<Dispatcher> | undefined;
   return {
     async post(url, headers, body) {
@@ -47,7 +48,7 @@ export function http1(upstream: Upstream): Transport {
       agent ??= import('undici').then(
         ({ Agent }) => new Agent({ connections: 256, maxResponseSize: MOST_REPLY_BYTES }),
       );
-      return exchange(await agent, { origin, path: pathname + search, method: 'POST', headers, body });
+      return exchange(await agent, { origin, path: pathname + search, method: 'POST', headers, body }, clock);
     },
   };
 }

@@ -97,7 +97,7 @@ export class Outbox {
       .select('provider')
       .distinct()
       .where('provider', 'in', among)
-      .where('due_at', '<=', Date.now())
+      .where('due_at', '<=', this.#clock.wallNow())
       .execute();
     return rows.map(({ provider }) => provider);
   }
@@ -110,7 +110,7 @@ export class Outbox {
     { name: provider, perSecond }: Provider,
     inFlight: Batch[],
   ): Promise<{ batches: Batch[]; waitMs: number }> {
-    const now = Date.now();
+    const now = this.#clock.wallNow();
     const budget = this.#db.selectFrom('push_budgets').select('next_at').where('provider', '=', provider);
     const due = await this.#db
       .selectFrom('push_batches')
@@ -156,7 +156,7 @@ export class Outbox {
 
   /** Leases those that are still due. */
   async #take(ids: number[]): Promise<Batch[]> {
-    const now = Date.now();
+    const now = this.#clock.wallNow();
     const rows = await this.#db
       .updateTable('push_batches')
       .set((is) => ({
@@ -172,8 +172,12 @@ export class Outbox {
     return rows.sort((a, b) => a.id - b.id).map(batchOf);
   }
 
+  isLeased({ leasedUntil }: Batch): boolean {
+    return this.#clock.wallNow() < leasedUntil;
+  }
+
   async renew(batches: Batch[]): Promise<void> {
-    const until = Date.now() + LEASE_MS;
+    const until = this.#clock.wallNow() + LEASE_MS;
     const aging = batches.filter(({ leasedUntil }) => until - leasedUntil >= RENEW_AFTER_MS);
     if (!aging.length) return;
     const rows = await this.#db
@@ -239,7 +243,7 @@ export class Outbox {
     const rows = await this.#db
       .selectFrom('push_batches')
       .select('id')
-      .where('due_at', '<=', Date.now())
+      .where('due_at', '<=', this.#clock.wallNow())
       .where('notice_id', 'in', idsOf(ended))
       .limit(100)
       .execute();

@@ -1,6 +1,7 @@
 import { addTo } from '@storm/core/group-by';
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE, SECOND } from '@storm/core/time';
+import type { Clock } from '../../runtime/clock.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { Outcome } from '../providers/provider.ts';
@@ -36,9 +37,8 @@ export class Reckoning {
   retryAt: number;
   pauseUntil = 0;
 
-  /** `triedAt` is by the server's clock. Retries follow the wall clock. */
-  constructor(batch: Batch, notice: StoredNotice, outcomes: Outcomes, triedAt: number) {
-    const now = Date.now();
+  constructor(batch: Batch, notice: StoredNotice, outcomes: Outcomes, triedAt: number, clock: Clock) {
+    const now = clock.wallNow();
     const tickets: Ticket[] = [];
     this.batch = batch;
     this.notice = notice;

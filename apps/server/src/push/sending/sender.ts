@@ -45,8 +45,6 @@ function outcomesOf(provider: Provider, pushes: (Outgoing | Dropped)[]): Promise
   );
 }
 
-const isLeased = ({ leasedUntil }: Batch): boolean => Date.now() < leasedUntil;
-
 const NOT_WORDED: Outcome = { result: 'retry', reason: 'not worded' };
 
 /** Sends the queue through the gateway's providers, each at its own pace. */
@@ -93,7 +91,7 @@ export class Sender {
     for (let batches; (batches = await outbox.leaseStale()).length; await yieldToEventLoop()) {
       const reckonings = (await this.#withNotices(batches)).map(({ batch, notice }) => {
         const outcomes = batch.recipients.map(() => WITHDRAWN);
-        return new Reckoning(batch, notice, outcomes, clock.now());
+        return new Reckoning(batch, notice, outcomes, clock.now(), clock);
       });
       await settle(this.#machinery, reckonings);
     }
@@ -131,10 +129,11 @@ export class Sender {
   async #deliver(provider: Provider, batches: Batch[]): Promise<void> {
     const { answered, oneAtATime } = this.#lanes.get(provider.name)!;
     const leased = await this.#withNotices(batches);
-    const triedAt = this.#machinery.clock.now();
+    const { clock } = this.#machinery;
+    const triedAt = clock.now();
     const reckonings = await Promise.all(
       (await this.#handOver(provider, leased)).map(
-        async ({ batch, notice, answer }) => new Reckoning(batch, notice, await answer, triedAt),
+        async ({ batch, notice, answer }) => new Reckoning(batch, notice, await answer, triedAt, clock),
       ),
     );
     answered.push(...reckonings);
@@ -143,13 +142,13 @@ export class Sender {
 
   /** Waits out a lock or a database outage, since a batch whose answer is lost is sent again. */
   async #record(provider: ProviderName, reckonings: Reckoning[]): Promise<void> {
-    const { jobs, complain } = this.#machinery;
+    const { outbox, jobs, complain } = this.#machinery;
     weighRefusals(this.#machinery, provider, reckonings);
     for (let tries = 1; ; await sleep(SECOND)) {
       try {
         return await settle(this.#machinery, reckonings, provider);
       } catch (error) {
-        if (reckonings.some(({ batch }) => isLeased(batch))) tries++;
+        if (reckonings.some(({ batch }) => outbox.isLeased(batch))) tries++;
         if (tries > MOST_SETTLE_TRIES || jobs.signal.aborted) throw error;
         complain({ provider, err: error }, "Could not record a provider's answers yet");
       }
@@ -158,7 +157,7 @@ export class Sender {
 
   /** Resolves without waiting for the provider, so that the phones' records are let go meanwhile. */
   async #handOver(provider: Provider, leased: Leased[]): Promise<(Leased & { answer: Promise<Outcomes> })[]> {
-    const { devices, log } = this.#machinery;
+    const { devices, outbox, log } = this.#machinery;
     const ids: number[] = [];
     for (const { batch } of leased) for (const { place } of batch.recipients) ids.push(deviceOf(place));
     const compose = composer(this.#machinery, provider.name, await devices.records(ids));
@@ -172,6 +171,8 @@ export class Sender {
       }
     }
     // If this process has stalled since it took them, another may have sent them.
-    return leased.filter(({ batch }) => isLeased(batch)).map((one) => ({ ...one, answer: answerTo(one) }));
+    return leased
+      .filter(({ batch }) => outbox.isLeased(batch))
+      .map((one) => ({ ...one, answer: answerTo(one) }));
   }
 }

@@ -3,7 +3,7 @@ import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { ProviderName } from '@storm/core/push/registration';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import { unnoteEvent, type Book } from '../matching/once.ts';
-import { CAUGHT_UP, recheckRows, type Recipient } from '../matching/rechecks.ts';
+import { CAUGHT_UP, recheckRows, storeRechecks, type Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { PushDb } from '../tables.ts';
 
@@ -41,5 +41,5 @@ export async function takeBack(db: PushDb, bookOf: (key: string) => Book, untold
     const looks = recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 }));
     return recheckRows(looks, lookAt).map((row) => ({ ...row, awaits }));
   });
-  if (rows.length) await db.insertInto('push_rechecks').values(rows).execute();
+  await storeRechecks(db, rows);
 }
