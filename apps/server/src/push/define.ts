@@ -1,7 +1,7 @@
 import type { Pushable } from '@storm/core/push/decision';
 import { PUSH_KINDS, toneOfKind, type PushKind } from '@storm/core/push/kinds';
 import type { Severity } from '@storm/core/severity';
-import type { Machinery } from './machinery.ts';
+import type { PushContext } from './context.ts';
 import type { Composer, SendNotice } from './notice.ts';
 import { priorityOf } from './priority.ts';
 
@@ -14,7 +14,7 @@ export function pushableOfKind(
 
 /** Teaches this process a kind of notice, and returns the way to send one. */
 export function defineKind<About>(
-  { kinds, notices, db, clock, bells }: Machinery,
+  { kinds, notices, db, clock, signals }: PushContext,
   kind: PushKind,
   composer: Composer<About>,
 ): SendNotice<About> {
@@ -39,6 +39,6 @@ export function defineKind<About>(
       parts: [{ subjectId, about, expiresAt }],
       to,
     });
-    bells.match.ring();
+    signals.match.wake();
   };
 }

@@ -9,7 +9,7 @@ import { catchUp } from './alerts/catch-up.ts';
 import { pushAlerts } from './alerts/index.ts';
 import { canaryOf } from './canary.ts';
 import { defineKind, pushableOfKind } from './define.ts';
-import { openMachinery } from './machinery.ts';
+import { openPushContext } from './context.ts';
 import { countAudience } from './matching/audience.ts';
 import { Matcher } from './matching/matcher.ts';
 import { Rechecker } from './matching/rechecker.ts';
@@ -44,39 +44,39 @@ export async function servePush(
   context: Context,
   { alerts, storms, cells, lightning }: Subjects,
 ): Promise<Push> {
-  const machinery = await openMachinery(context);
-  const { jobs, bells, notices, devices, providers, settings } = machinery;
-  const matcher = new Matcher(machinery);
-  const sender = new Sender(machinery);
-  const longestWait = new LongestWait(machinery);
+  const pushContext = await openPushContext(context);
+  const { jobs, signals, notices, devices, providers, settings } = pushContext;
+  const matcher = new Matcher(pushContext);
+  const sender = new Sender(pushContext);
+  const longestWait = new LongestWait(pushContext);
   let orderPushes: OrderPushes | undefined;
-  const rechecker = new Rechecker(machinery, async (looks) => {
+  const rechecker = new Rechecker(pushContext, async (rechecks) => {
     // An alert stored before these phones registered may already have been matched without them.
     await context.sources.sync();
-    await catchUp(machinery, alerts, looks);
-    await orderPushes?.catchUp(looks);
+    await catchUp(pushContext, alerts, rechecks);
+    await orderPushes?.catchUp(rechecks);
   });
 
-  const alertPushes = pushAlerts(machinery, alerts, (eventKey) =>
+  const alertPushes = pushAlerts(pushContext, alerts, (eventKey) =>
     notices.expire(eventKey).then(() => sender.dropStale()),
   );
-  await routeDevices(context, machinery);
+  await routeDevices(context, pushContext);
 
-  bells.match.drive(jobs, 'push-match', () => matcher.run());
-  bells.recheck.drive(jobs, 'push-recheck', () => rechecker.run());
-  bells.send.drive(jobs, 'push-send', () => sender.start());
+  signals.match.runJob(jobs, 'push-match', () => matcher.run());
+  signals.recheck.runJob(jobs, 'push-recheck', () => rechecker.run());
+  signals.send.runJob(jobs, 'push-send', () => sender.start());
   jobs.every('push-drop-stale', SECOND, () => sender.dropStale());
   jobs.every('push-measure-wait', 2 * SECOND, () => longestWait.measure());
   jobs.every('push-receipts', settings.pollEveryMs ?? 30 * SECOND, () =>
-    readReceipts(machinery, providers.get('expo')!.receiptsFor!),
+    readReceipts(pushContext, providers.get('expo')!.receiptsFor!),
   );
-  jobs.every('push-upkeep', HOUR, () => weighExpoAudience(machinery).then(() => clearOld(machinery)));
+  jobs.every('push-upkeep', HOUR, () => weighExpoAudience(pushContext).then(() => clearOld(pushContext)));
   jobs.onStop(() => sender.finished());
 
   const push: Push = {
-    define: (kind, composer) => defineKind(machinery, kind, composer),
-    followOrders: (subjects) => void (orderPushes = pushOrders(machinery, subjects)),
-    count: (kind, coverage, severity) => countAudience(machinery, pushableOfKind(kind, severity), coverage),
+    define: (kind, composer) => defineKind(pushContext, kind, composer),
+    followOrders: (subjects) => void (orderPushes = pushOrders(pushContext, subjects)),
+    count: (kind, coverage, severity) => countAudience(pushContext, pushableOfKind(kind, severity), coverage),
     knowsPhone: async (phoneCode) => (await devices.find(phoneCode)) !== undefined,
     stop: (id) => notices.stop(id).then(() => sender.dropStale()),
     progress: (ids) => notices.progress(ids),
@@ -84,11 +84,11 @@ export async function servePush(
       Promise.all([...providers.values()].filter(({ name }) => name !== 'mailbox').map(check)),
     problems: () => [
       ...(alertPushes.isFailing() ? ['Some alerts are not being turned into pushes.'] : []),
-      ...machinery.providerHealth.failing().map((provider) => `Pushes through ${provider} are failing.`),
+      ...pushContext.providerHealth.failing().map((provider) => `Pushes through ${provider} are failing.`),
       ...longestWait.problems(),
     ],
     oldestWaitingSeconds: () => longestWait.seconds(),
-    canary: canaryOf(machinery),
+    canary: canaryOf(pushContext),
     async drain() {
       await alertPushes.announce();
       await orderPushes?.announce();

@@ -55,7 +55,7 @@ export interface KindRules {
   /** For a notice that has been outdated in some places while it waited: the test of a place. */
   outdated?(notice: StoredNotice): ((place: LatLon) => Dropped | undefined) | undefined;
   /** For a notice to an earlier one's recipients: which of the places they were told about gets it, if any. */
-  choose?(notice: StoredNotice, told: DevicePlace[]): DevicePlace | undefined;
+  choose?(notice: StoredNotice, notified: DevicePlace[]): DevicePlace | undefined;
 }
 
 export type Kinds = Map<PushKind, KindRules>;

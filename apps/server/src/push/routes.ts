@@ -18,7 +18,7 @@ import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { readEnv, wholeNumber } from '../runtime/settings.ts';
 import { defineKind } from './define.ts';
 import { hashOf, phoneCodeOf } from './devices/record.ts';
-import type { Machinery } from './machinery.ts';
+import type { PushContext } from './context.ts';
 import { collect } from './providers/mailbox.ts';
 
 const BODY_LIMIT_BYTES = 32 * 1024;
@@ -27,7 +27,7 @@ const TESTS_PER_MINUTE = 3;
 const tooMany = (_: unknown, { after }: { after: string }): HttpError =>
   new HttpError(429, 'too_many_requests', `Too many requests. Try again in ${after}.`);
 
-function providerOf({ providers }: Machinery, token: string): ProviderName {
+function providerOf({ providers }: PushContext, token: string): ProviderName {
   const provider = [...providers.values()].find((candidate) => candidate.accepts(token));
   if (provider) return provider.name;
   const message =
@@ -35,8 +35,8 @@ function providerOf({ providers }: Machinery, token: string): ProviderName {
   throw new HttpError(400, 'invalid_request', message);
 }
 
-function routeRegistration(api: Api, machinery: Machinery): void {
-  const { devices, bells, clock } = machinery;
+function routeRegistration(api: Api, pushContext: PushContext): void {
+  const { devices, signals, clock } = pushContext;
   const summary = "Register a phone, or replace its token's record";
   api.post(
     '/devices',
@@ -45,8 +45,8 @@ function routeRegistration(api: Api, machinery: Machinery): void {
       schema: { summary, body: Registration, response: { 200: RegistrationReply } },
     },
     async ({ body }) => {
-      await devices.save(body, providerOf(machinery, body.pushToken));
-      bells.recheck.ring();
+      await devices.save(body, providerOf(pushContext, body.pushToken));
+      signals.recheck.wake();
       return { phoneCode: phoneCodeOf(body.pushToken), updatedAt: toInstant(clock.now()) };
     },
   );
@@ -61,7 +61,7 @@ function routeRegistration(api: Api, machinery: Machinery): void {
     },
   );
 
-  const send = defineKind<null>(machinery, 'test', {
+  const send = defineKind<null>(pushContext, 'test', {
     locate: () => ({}),
     word: (_about, _place, { language }) => ({
       title: pushStrings[language].testTitle,
@@ -90,8 +90,8 @@ function routeRegistration(api: Api, machinery: Machinery): void {
   });
 }
 
-export async function routeDevices({ api, env }: Context, machinery: Machinery): Promise<void> {
-  const { providers, webPushKeys, settings, db, clock } = machinery;
+export async function routeDevices({ api, env }: Context, pushContext: PushContext): Promise<void> {
+  const { providers, webPushKeys, settings, db, clock } = pushContext;
   // A carrier can put ten thousand phones behind one address, and a storm makes them all register at once.
   const { REGISTRATIONS_PER_MINUTE } = readEnv(env, {
     REGISTRATIONS_PER_MINUTE: wholeNumber(1, 100_000_000).default(30_000),
@@ -102,7 +102,7 @@ export async function routeDevices({ api, env }: Context, machinery: Machinery):
       timeWindow: MINUTE,
       errorResponseBuilder: tooMany,
     });
-    routeRegistration(scope as Api, machinery);
+    routeRegistration(scope as Api, pushContext);
   });
 
   const hasMailboxes = settings.mode !== 'live';

@@ -64,7 +64,7 @@ export interface PushTables {
   };
   /** Wall clock: when a provider's rate allows the next batch. */
   push_budgets: { provider: ProviderName; next_at: number };
-  /** Phones to look at again: for one notice, or with none for every active alert. */
+  /** Phones to recheck: for one notice, or with none for every active alert. */
   push_rechecks: {
     id: Generated<number>;
     due_at: number;

@@ -2,17 +2,17 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { PUSH_KINDS, PushKind } from '@storm/core/push/kinds';
 import { ProviderName } from '@storm/core/push/registration';
 import { DAY, HOUR } from '@storm/core/time';
-import type { Machinery } from './machinery.ts';
+import type { PushContext } from './context.ts';
 
 /** A phone may sleep through the winter and must still be warned in the next hurricane season. */
 export const SILENT_DEVICE_MS = 550 * DAY;
 /** Long enough for a correction to find its recipients, and over before an event's number is used again. */
 export const LEDGER_MS = 14 * DAY;
 /** Radar notices are bulky and come every minute, and nothing refers back to them. */
-const RATIONED = PushKind.options.filter((kind) => PUSH_KINDS[kind].ration);
+const CAPPED_KINDS = PushKind.options.filter((kind) => PUSH_KINDS[kind].frequencyCap);
 const LONGEST_EXPO_SECONDS = 60;
 
-export async function clearOld({ db, devices, clock, jobs }: Machinery): Promise<void> {
+export async function clearOld({ db, devices, clock, jobs }: PushContext): Promise<void> {
   const now = clock.now();
   const silent = db
     .selectFrom('push_devices')
@@ -46,7 +46,7 @@ export async function clearOld({ db, devices, clock, jobs }: Machinery): Promise
     .where((is) =>
       is.or([
         is('expires_at', '<', longAgo),
-        is('kind', 'in', RATIONED).and('expires_at', '<', now - HOUR),
+        is('kind', 'in', CAPPED_KINDS).and('expires_at', '<', now - HOUR),
         // A summary holds the names of people's places.
         is('kind', '=', 'summary').and('created_at', '<', now - HOUR),
       ]),
@@ -60,7 +60,7 @@ export async function clearOld({ db, devices, clock, jobs }: Machinery): Promise
     .execute();
 }
 
-export async function weighExpoAudience({ db, providers, metrics, log }: Machinery): Promise<void> {
+export async function weighExpoAudience({ db, providers, metrics, log }: PushContext): Promise<void> {
   const { phones } = await db
     .selectFrom('push_devices')
     .select(({ fn }) => fn.countAll<number>().as('phones'))

@@ -30,7 +30,7 @@ export type PushKind = z.infer<typeof PushKind>;
 export type Screen = 'alert' | 'alerts' | 'storm' | 'map' | 'feeds' | 'evacuation' | 'reach';
 
 /** A limit on pushes that would otherwise repeat all afternoon. Kinds with the same `name` share it. */
-export interface Ration {
+export interface FrequencyCap {
   name: string;
   coolDownMs: number;
   mostPerDay: number;
@@ -48,7 +48,7 @@ export interface KindPolicy {
   screen: Screen;
   /** Only for the GPS place and the active place. */
   onlyWhereYouAre?: true;
-  ration?: Ration;
+  frequencyCap?: FrequencyCap;
 }
 
 const RADAR: KindPolicy = {
@@ -58,7 +58,7 @@ const RADAR: KindPolicy = {
   lifetimeMs: 10 * MINUTE,
   screen: 'map',
   onlyWhereYouAre: true,
-  ration: { name: 'radar', coolDownMs: 4 * HOUR, mostPerDay: 3 },
+  frequencyCap: { name: 'radar', coolDownMs: 4 * HOUR, mostPerDay: 3 },
 };
 
 // prettier-ignore

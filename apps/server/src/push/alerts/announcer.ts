@@ -6,14 +6,14 @@ import { LRUCache } from 'lru-cache';
 import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
 import { digestOf } from '../../runtime/digest.ts';
 import { piecesOf } from '../../zones/outline-distance.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import { anyoneNear } from '../matching/scan.ts';
 import type { Coverage } from '../notice.ts';
 import { CATCH_UP_LABEL, type Draft } from '../notices.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { outdatedAlert } from './outdated.ts';
-import { audienceOf, Pace } from './pace.ts';
-import { wordAlert, type Gist } from './wording.ts';
+import { audienceOf, RematchThrottle } from './rematch-throttle.ts';
+import { wordAlert, type AlertGist } from './wording.ts';
 
 /** More notices than one round of an event ever has. */
 const LATEST_COMPARED = 20;
@@ -71,31 +71,31 @@ const messagesIn = (name: string): string => name.slice(0, name.lastIndexOf(':')
 
 /** Stores a notice for each new or changed event. Every process does so, and the first to arrive wins. */
 export class Announcer {
-  readonly #machinery: Machinery;
+  readonly #context: PushContext;
   readonly #alerts: Alerts;
-  readonly #pace: Pace;
+  readonly #throttle: RematchThrottle;
   readonly #announced = new Set<string>();
   /** A list can lose an alert for minutes and bring it back, to phones that have registered meanwhile. */
   readonly #lapsed = new LRUCache<string, true>({ max: 5000 });
   #seen: readonly ActiveAlert[] | undefined;
   #groups = new Map<string, ActiveAlert[]>();
 
-  constructor(machinery: Machinery, alerts: Alerts) {
-    this.#machinery = machinery;
+  constructor(context: PushContext, alerts: Alerts) {
+    this.#context = context;
     this.#alerts = alerts;
-    this.#pace = new Pace(machinery);
-    machinery.kinds.set('alert', {
+    this.#throttle = new RematchThrottle(context);
+    context.kinds.set('alert', {
       knows: (name) => this.#current().has(name),
       locate: ({ name, parts }) => {
         const alike = this.#current().get(name) ?? [];
         return parts.map(({ subjectId, about }) => {
           const message = alike.find(({ alert }) => alert.id === subjectId);
           if (!message) return {};
-          return (about as Gist).isPartOfTown ? townsOf(message) : coverageOf(message);
+          return (about as AlertGist).isPartOfTown ? townsOf(message) : coverageOf(message);
         });
       },
       word: wordAlert,
-      outdated: (notice) => outdatedAlert(alerts, notice, machinery.clock.now()),
+      outdated: (notice) => outdatedAlert(alerts, notice, context.clock.now()),
     });
   }
 
@@ -107,7 +107,7 @@ export class Announcer {
       const official = active.filter(({ alert, isLast }) => !alert.isOrder && !isLast);
       const groups = [...groupBy(official, ({ alert }) => likenessOf(alert)).values()];
       this.#groups = new Map(groups.map((alike) => [nameOf(alike), alike]));
-      this.#pace.keepOnly(groups);
+      this.#throttle.keepOnly(groups);
       this.#seen = active;
     }
     return this.#groups;
@@ -121,7 +121,7 @@ export class Announcer {
     const unannounced = [...current].filter(([name]) => !this.#announced.has(name));
     const failures: unknown[] = [];
     for (const [eventKey, groups] of groupBy(unannounced, ([, alike]) => alike[0]!.alert.eventKey)) {
-      if (this.#machinery.jobs.signal.aborted) return;
+      if (this.#context.jobs.signal.aborted) return;
       // One event's fault must not hold back the less urgent ones.
       await this.#announceEvent(eventKey, groups).catch((error: unknown) => failures.push(error));
       await yieldToEventLoop();
@@ -130,21 +130,21 @@ export class Announcer {
   }
 
   async #announceEvent(eventKey: string, groups: Group[]): Promise<void> {
-    const canWait = await Promise.all(groups.map(([, alike]) => this.#pace.canWait(alike)));
+    const canWait = await Promise.all(groups.map(([, alike]) => this.#throttle.canWait(alike)));
     if (canWait.every(Boolean)) return;
     const boxes = groups.flatMap(([, alike]) => alike.map(({ bounds }) => bounds));
     // Whoever registers there later is caught up on registering.
-    if (await anyoneNear(this.#machinery.db, boxes)) await this.#store(eventKey, groups);
+    if (await anyoneNear(this.#context.db, boxes)) await this.#store(eventKey, groups);
     for (const [name, alike] of groups) {
       this.#announced.add(name);
-      this.#pace.note(name, alike);
+      this.#throttle.note(name, alike);
     }
   }
 
   async #store(eventKey: string, groups: Group[]): Promise<void> {
-    const { ledger, notices, clock, bells } = this.#machinery;
-    await ledger.update([eventKey], async (db, bookOf) => {
-      const round = bookOf(eventKey).event.round + 1;
+    const { ledger, notices, clock, signals } = this.#context;
+    await ledger.update([eventKey], async (db, ledgerOf) => {
+      const round = ledgerOf(eventKey).event.round + 1;
       const stored = await db
         .selectFrom('push_notices')
         .select(['name', 'content', 'match_due_at'])
@@ -173,6 +173,6 @@ export class Announcer {
       }
       if (isNews) await db.updateTable('push_events').set({ round }).where('key', '=', eventKey).execute();
     });
-    bells.match.ring();
+    signals.match.wake();
   }
 }

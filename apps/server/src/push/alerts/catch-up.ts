@@ -6,11 +6,11 @@ import type { ProviderName } from '@storm/core/push/registration';
 import type { Alerts } from '../../alerts/index.ts';
 import { placeNumber } from '../devices/grid.ts';
 import type { DevicePlace } from '../devices/record.ts';
-import type { Machinery } from '../machinery.ts';
-import type { OpenBook } from '../matching/ledger.ts';
+import type { PushContext } from '../context.ts';
+import type { LockedLedger } from '../matching/ledger.ts';
 import { forgetPlace, noteEvent } from '../matching/once.ts';
 import { queueCatchUp } from '../matching/queue-catch-up.ts';
-import { storeHeld, type Look } from '../matching/rechecks.ts';
+import { storeHeld, type Recheck } from '../matching/rechecks.ts';
 import type { Draft, Part } from '../notices.ts';
 import { draftOf, partOf } from './drafts.ts';
 import { gistOf, type Summary } from './wording.ts';
@@ -31,8 +31,8 @@ interface Departure {
 }
 
 /** The events that covered a place before it was moved or removed, and do not now. */
-function departures(alerts: Alerts, looks: Look[], places: Map<number, DevicePlace[]>): Departure[] {
-  return looks.flatMap(({ device, left = [] }) =>
+function departures(alerts: Alerts, rechecks: Recheck[], places: Map<number, DevicePlace[]>): Departure[] {
+  return rechecks.flatMap(({ device, left = [] }) =>
     left.flatMap(({ slot, ...point }) => {
       const moved = places.get(device)?.find((place) => place.slot === slot);
       const still = new Set(moved && alerts.at(moved).map(({ eventKey }) => eventKey));
@@ -44,15 +44,15 @@ function departures(alerts: Alerts, looks: Look[], places: Map<number, DevicePla
 }
 
 async function examine(
-  { profiles, clock }: Machinery,
+  { profiles, clock }: PushContext,
   alerts: Alerts,
-  looks: Look[],
+  rechecks: Recheck[],
   places: Map<number, DevicePlace[]>,
-): Promise<{ findings: Finding[]; held: Map<number, Look[]> }> {
+): Promise<{ findings: Finding[]; held: Map<number, Recheck[]> }> {
   const findings: Finding[] = [];
-  const held = new Map<number, Look[]>();
+  const held = new Map<number, Recheck[]>();
   const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
-  for (const { device, newSlots } of looks) {
+  for (const { device, newSlots } of rechecks) {
     const wakings = new Set<number>();
     for (const place of places.get(device) ?? []) {
       const rules = rulesById.get(place.profile)!;
@@ -77,7 +77,7 @@ async function examine(
 
 function summaryPart(news: Finding[], now: number): Part {
   const about: Summary = news.map(({ alert, place }) => ({ gist: gistOf(alert), placeName: place.name }));
-  // Once the worst has ended the text is wrong. The phone is then looked at again.
+  // Once the worst has ended the text is wrong. The phone is then rechecked.
   return { ...partOf(news[0]!.alert, now), about, eventKeys: news.map(({ alert }) => alert.eventKey) };
 }
 
@@ -107,33 +107,38 @@ function plan(news: Finding[], now: number): [Draft, Finding[]][] {
   return [...singles, ...combined];
 }
 
-function isNews({ device, place, alert, isNewPlace }: Finding, book: OpenBook): boolean {
-  return noteEvent(book, device, place.slot, { threat: alert.threat, round: book.event.round }, isNewPlace)
-    .send;
+function isNews({ device, place, alert, isNewPlace }: Finding, ledger: LockedLedger): boolean {
+  return noteEvent(
+    ledger,
+    device,
+    place.slot,
+    { threat: alert.threat, round: ledger.event.round },
+    isNewPlace,
+  ).send;
 }
 
 /** Tells phones of the active alerts that they have not heard of: after registering, moving, or quiet hours. */
-export async function catchUp(machinery: Machinery, alerts: Alerts, looks: Look[]): Promise<void> {
-  const { devices, ledger, clock, bells } = machinery;
-  const places = await devices.places(looks.map(({ device }) => device));
-  const { findings, held } = await examine(machinery, alerts, looks, places);
-  const departed = departures(alerts, looks, places);
+export async function catchUp(context: PushContext, alerts: Alerts, rechecks: Recheck[]): Promise<void> {
+  const { devices, ledger, clock, signals } = context;
+  const places = await devices.places(rechecks.map(({ device }) => device));
+  const { findings, held } = await examine(context, alerts, rechecks, places);
+  const departed = departures(alerts, rechecks, places);
   if (!findings.length && !held.size && !departed.length) return;
   await ledger.update(
     [...findings.map(({ alert }) => alert), ...departed].map(({ eventKey }) => eventKey),
-    async (db, bookOf) => {
-      for (const { device, slot, eventKey } of departed) forgetPlace(bookOf(eventKey), device, slot);
-      const news = findings.filter((finding) => isNews(finding, bookOf(finding.alert.eventKey)));
+    async (db, ledgerOf) => {
+      for (const { device, slot, eventKey } of departed) forgetPlace(ledgerOf(eventKey), device, slot);
+      const news = findings.filter((finding) => isNews(finding, ledgerOf(finding.alert.eventKey)));
       for (const [draft, alike] of plan(news, clock.now())) {
         const recipients = alike.map(({ device, place, provider }, index) => ({
           provider,
           place: placeNumber(device, place.slot),
           part: draft.kind === 'summary' ? index : 0,
         }));
-        await queueCatchUp(machinery, db, draft, recipients);
+        await queueCatchUp(context, db, draft, recipients);
       }
       await storeHeld(db, held);
     },
   );
-  bells.send.ring();
+  signals.send.wake();
 }

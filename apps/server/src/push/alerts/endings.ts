@@ -5,7 +5,7 @@ import { getsEndedNotice, type Pushable } from '@storm/core/push/decision';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { Alerts, Ending } from '../../alerts/index.ts';
 import { digestOf } from '../../runtime/digest.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import type { Draft } from '../notices.ts';
 import { priorityOf } from '../priority.ts';
 import { wordEnded, type Ended } from './wording.ts';
@@ -37,25 +37,25 @@ function draftOf(name: string, { eventKey, event, reason, endedAt }: Ending): Dr
 
 /** Stops the pushes of events that are over, and quietly tells those who were sheltering. */
 export class Endings {
-  readonly #machinery: Machinery;
+  readonly #context: PushContext;
   readonly #alerts: Alerts;
   #handled = new Set<string>();
 
-  constructor(machinery: Machinery, alerts: Alerts) {
-    this.#machinery = machinery;
+  constructor(context: PushContext, alerts: Alerts) {
+    this.#context = context;
     this.#alerts = alerts;
     const isWarned = (place: LatLon): boolean => alerts.at(place).some(getsEndedNotice);
-    machinery.kinds.set('ended', {
+    context.kinds.set('ended', {
       knows: (name) => this.#current().has(name),
       locate: () => [],
       // A new warning overtakes this notice while it waits in the queue.
       word: (ended: Ended, place, reader) => (isWarned(place) ? undefined : wordEnded(ended, place, reader)),
-      choose: ({ thread }, told) => {
-        if (told.some(isWarned)) return undefined;
+      choose: ({ thread }, notified) => {
+        if (notified.some(isWarned)) return undefined;
         const endings = alerts
           .endings()
           .filter((ending) => ending.eventKey === thread && this.#isCertain(ending));
-        return told.find((place) => endings.some((ending) => ending.appliesTo(place)));
+        return notified.find((place) => endings.some((ending) => ending.appliesTo(place)));
       },
     });
   }
@@ -79,7 +79,7 @@ export class Endings {
   }
 
   async announce(stop: (eventKey: string) => Promise<void>): Promise<void> {
-    const { db, ledger, notices, clock, bells } = this.#machinery;
+    const { db, ledger, notices, clock, signals } = this.#context;
     const current = this.#current();
     this.#handled = new Set([...this.#handled].filter((name) => current.has(name)));
     for (const [name, { ending, goesOn }] of current) {
@@ -92,7 +92,7 @@ export class Endings {
           clock.now() < Date.parse(endedAt) + lifetimeMs &&
           getsEndedNotice(classify({ event, severity: null, damageThreat: null }));
         if (isWorthTelling) await notices.add(db, draftOf(name, ending));
-        bells.match.ring();
+        signals.match.wake();
       }
       this.#handled.add(name);
     }

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@storm/core/time';
 import pLimit from 'p-limit';
 import type { Alerts } from '../../alerts/index.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import { Announcer } from './announcer.ts';
 import { Endings } from './endings.ts';
 import { outdatedAlert } from './outdated.ts';
@@ -16,14 +16,14 @@ export interface AlertPushes {
 
 /** Turns official alerts into notices. */
 export function pushAlerts(
-  machinery: Machinery,
+  context: PushContext,
   alerts: Alerts,
   stop: (eventKey: string) => Promise<void>,
 ): AlertPushes {
-  const { clock } = machinery;
-  const announcer = new Announcer(machinery, alerts);
-  const endings = new Endings(machinery, alerts);
-  machinery.kinds.set('summary', {
+  const { clock } = context;
+  const announcer = new Announcer(context, alerts);
+  const endings = new Endings(context, alerts);
+  context.kinds.set('summary', {
     locate: () => [],
     word: wordSummary,
     // Its title is its worst alert, which is the same for all its phones.
@@ -45,6 +45,6 @@ export function pushAlerts(
     });
   alerts.onChange(announce);
   // For what no poll announces: a restart, a failure to store, and time running out.
-  machinery.jobs.every('push-announce', SECOND, announce);
+  context.jobs.every('push-announce', SECOND, announce);
   return { announce, isFailing: () => clock.now() - (failingSince ?? Infinity) >= MINUTE };
 }

@@ -1,7 +1,7 @@
 import { MINUTE } from '@storm/core/time';
 import { expect, test, vi } from 'vitest';
 import { boxAround, ORLANDO, pushServer, TAMPA, timeTravel, titles } from '../../../test/phones.ts';
-import { Claim } from '../matching/claims.ts';
+import { FanOut } from '../matching/fan-out.ts';
 
 test.each([
   ['the same area repeats nothing', 0.1, [TAMPA, { ...TAMPA, id: 'work', name: 'Work', lat: 27.96 }], []],
@@ -13,9 +13,9 @@ test.each([
   await server.register('bo', [ORLANDO, { ...TAMPA, id: 'boat', name: 'Boat' }]);
   await wait(MINUTE);
   // The places where people are now are matched, and the saved ones are not.
-  const take = Claim.prototype.take;
+  const take = FanOut.prototype.take;
   const cut = vi
-    .spyOn(Claim.prototype, 'take')
+    .spyOn(FanOut.prototype, 'take')
     .mockImplementationOnce(take)
     .mockRejectedValue(new Error('lost'));
   const first = server.alert('HU.W');

@@ -3,10 +3,10 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { alertServer } from '../../../test/alerts.ts';
 import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../../test/phones.ts';
 import { emptyStore } from '../../../test/server.ts';
-import { Claim } from '../matching/claims.ts';
+import { FanOut } from '../matching/fan-out.ts';
 import { Notices } from '../notices.ts';
 import { Announcer } from './announcer.ts';
-import { REMATCH_AFTER_MS } from './pace.ts';
+import { REMATCH_AFTER_MS } from './rematch-throttle.ts';
 
 const BRANDON = { id: 'brandon', name: 'Brandon', lat: 27.94, lon: -82.29 };
 const BOTH = boxAround(TAMPA, 0.3);
@@ -264,7 +264,7 @@ test('updates for the same places are matched once in three minutes, and a wider
   await server.register('bo', [BRANDON]);
   const first = server.alert('SV.W');
   await server.issue([first]);
-  const chunks = vi.spyOn(Claim.prototype, 'take');
+  const chunks = vi.spyOn(FanOut.prototype, 'take');
   onTestFinished(() => vi.restoreAllMocks());
   const update = (more) => {
     server.clock.advance(MINUTE / 2);
@@ -333,8 +333,8 @@ test('an update that arrives while another process is matching repeats nothing f
   // The first process pauses after the chunk with the place where Ana is.
   let resume;
   const paused = new Promise((pause) => {
-    const { take } = Claim.prototype;
-    vi.spyOn(Claim.prototype, 'take').mockImplementationOnce(async function (candidates) {
+    const { take } = FanOut.prototype;
+    vi.spyOn(FanOut.prototype, 'take').mockImplementationOnce(async function (candidates) {
       await take.call(this, candidates);
       return new Promise((goOn) => pause((resume = () => goOn(true))));
     });

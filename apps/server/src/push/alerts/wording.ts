@@ -8,7 +8,7 @@ import type { Ending } from '../../alerts/index.ts';
 import type { NamedPlace } from '../notice.ts';
 
 /** As much of an alert as its push says. */
-export type Gist = Pick<
+export type AlertGist = Pick<
   WarningAlert,
   | 'event'
   | 'hazard'
@@ -24,7 +24,7 @@ export type Gist = Pick<
   headline?: string;
 };
 
-export function gistOf(alert: WarningAlert): Gist {
+export function gistOf(alert: WarningAlert): AlertGist {
   const { event, hazard, level, damageThreat, sent, onset, expires, untilFurtherNotice, isPartOfTown } =
     alert;
   const headline =
@@ -43,14 +43,14 @@ export function gistOf(alert: WarningAlert): Gist {
   };
 }
 
-function bodyOf(gist: Gist, reader: Reader): string {
+function bodyOf(gist: AlertGist, reader: Reader): string {
   const damage = gist.damageThreat && eventWords[reader.language].damage[gist.damageThreat];
   return [gist.headline, damage, eventPeriod(gist, reader), whatToDo(gist, reader.language)]
     .filter(Boolean)
     .join('. ');
 }
 
-function titleOf(gist: Gist, event: string, place: string, { language }: Reader): string {
+function titleOf(gist: AlertGist, event: string, place: string, { language }: Reader): string {
   const { atPlace, partOf } = pushStrings[language];
   return atPlace(event, gist.isPartOfTown ? partOf(place) : place);
 }
@@ -62,9 +62,9 @@ interface Worded {
 }
 
 /** A reader lasts for a thousand pushes, which go to a few towns and differ only in their names. */
-const worded = new WeakMap<Reader, Map<Gist, Worded>>();
+const worded = new WeakMap<Reader, Map<AlertGist, Worded>>();
 
-export function wordAlert(gist: Gist, { name }: Pick<NamedPlace, 'name'>, reader: Reader): Wording {
+export function wordAlert(gist: AlertGist, { name }: Pick<NamedPlace, 'name'>, reader: Reader): Wording {
   let known = worded.get(reader);
   if (!known) worded.set(reader, (known = new Map()));
   if (!known.has(gist))
@@ -80,7 +80,7 @@ export function wordAlert(gist: Gist, { name }: Pick<NamedPlace, 'name'>, reader
 }
 
 /** Worst first. The first is at the place that the push is sent for. */
-export type Summary = { gist: Gist; placeName: string }[];
+export type Summary = { gist: AlertGist; placeName: string }[];
 
 export function wordSummary([worst, ...others]: Summary, place: NamedPlace, reader: Reader): Wording {
   const { summaryTitle } = pushStrings[reader.language];

@@ -4,7 +4,7 @@ import { timeZoneAt } from '@storm/florida/county-outlines';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context } from '../../runtime/context.ts';
 import type { Engine } from '../../runtime/store/store.ts';
-import { recheckRows, storeRechecks, type Look } from '../matching/rechecks.ts';
+import { recheckRows, storeRechecks, type Recheck } from '../matching/rechecks.ts';
 import type { PushDb } from '../tables.ts';
 import { LAYERS, type Layer } from './grid.ts';
 import type { Profiles } from './profiles.ts';
@@ -18,8 +18,8 @@ import {
   type DevicePlace,
 } from './record.ts';
 
-/** The process that takes the first look may not have heard yet of an alert that another has just matched. */
-const SECOND_LOOK_MS = 10 * SECOND;
+/** The process that takes the first recheck may not have heard yet of an alert that another has just matched. */
+const SECOND_RECHECK_MS = 10 * SECOND;
 /** A push that is being worded as a token changes goes to the old one, and its failure must not delete the phone. */
 const NEW_TOKEN_GRACE_MS = 10 * SECOND;
 
@@ -48,7 +48,11 @@ async function removeWhere(db: PushDb, condition: Expression<SqlBool>): Promise<
   for (const { id, record } of removed) await unfile(db, id, placesIn(record));
 }
 
-function lookAfterChange(device: number, before: DevicePlace[], after: DevicePlace[]): Look | undefined {
+function recheckAfterChange(
+  device: number,
+  before: DevicePlace[],
+  after: DevicePlace[],
+): Recheck | undefined {
   const unchanged = new Set(before.map((place) => placeRow(device, place).entry));
   const changed = after.filter((place) => !unchanged.has(placeRow(device, place).entry));
   const left = before
@@ -111,11 +115,11 @@ export class Devices {
       const rows = places.map((place) => placeRow(id, place));
       if (rows.length) await db.insertInto('push_places').values(rows).execute();
 
-      const look = lookAfterChange(id, before, places);
-      if (!look || only === LAYERS.canary) return;
+      const recheck = recheckAfterChange(id, before, places);
+      if (!recheck || only === LAYERS.canary) return;
       await storeRechecks(db, [
-        ...recheckRows([look], 0),
-        ...recheckRows([{ device: id, newSlots: 0 }], now + SECOND_LOOK_MS),
+        ...recheckRows([recheck], 0),
+        ...recheckRows([{ device: id, newSlots: 0 }], now + SECOND_RECHECK_MS),
       ]);
     });
   }

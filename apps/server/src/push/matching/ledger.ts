@@ -2,51 +2,51 @@ import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../runtime/clock.ts';
 import type { PushDb } from '../tables.ts';
-import type { Book, Told } from './once.ts';
+import type { EventLedger, LedgerEntry } from './once.ts';
 
 const MOST_CACHED_BYTES = 96 * 2 ** 20;
-const SHEET_BITS = 10;
-const SHEET = 2 ** SHEET_BITS;
+const BLOCK_BITS = 10;
+const BLOCK = 2 ** BLOCK_BITS;
 
-/** One process's copy of an event's pages. A sheet of devices takes memory only once one of them is told. */
-class Copy implements Book {
-  readonly sheets: (Int32Array | undefined)[] = [];
+/** One process's copy of an event's pages. A block of devices takes memory only once one of them is told. */
+class CachedLedger implements EventLedger {
+  readonly blocks: (Int32Array | undefined)[] = [];
   pages = 0;
   bytes = 256;
 
-  get(device: number): Told {
-    return this.sheets[device >> SHEET_BITS]?.[device & (SHEET - 1)] ?? 0;
+  get(device: number): LedgerEntry {
+    return this.blocks[device >> BLOCK_BITS]?.[device & (BLOCK - 1)] ?? 0;
   }
 
-  set(device: number, told: Told): void {
-    const index = device >> SHEET_BITS;
+  set(device: number, entry: LedgerEntry): void {
+    const index = device >> BLOCK_BITS;
     // Filling the gap keeps the array from turning into a slow dictionary.
-    while (this.sheets.length <= index) this.sheets.push(undefined);
-    if (!this.sheets[index]) this.bytes += (this.sheets[index] = new Int32Array(SHEET)).byteLength + 200;
-    this.sheets[index][device & (SHEET - 1)] = told;
+    while (this.blocks.length <= index) this.blocks.push(undefined);
+    if (!this.blocks[index]) this.bytes += (this.blocks[index] = new Int32Array(BLOCK)).byteLength + 200;
+    this.blocks[index][device & (BLOCK - 1)] = entry;
   }
 }
 
 /** An event under its lock. */
-export class OpenBook implements Book {
+export class LockedLedger implements EventLedger {
   /** The page being written: pairs of a device and what it has now been told. */
   readonly page: number[] = [];
-  readonly copy: Copy;
+  readonly cached: CachedLedger;
   readonly event: { key: string; edition: string; round: number; pages: number };
 
-  constructor(copy: Copy, event: OpenBook['event']) {
-    this.copy = copy;
+  constructor(cached: CachedLedger, event: LockedLedger['event']) {
+    this.cached = cached;
     this.event = event;
   }
 
-  get(device: number): Told {
-    return this.copy.get(device);
+  get(device: number): LedgerEntry {
+    return this.cached.get(device);
   }
 
-  set(device: number, told: Told): void {
-    if (told === this.copy.get(device)) return;
-    this.copy.set(device, told);
-    this.page.push(device, told);
+  set(device: number, entry: LedgerEntry): void {
+    if (entry === this.cached.get(device)) return;
+    this.cached.set(device, entry);
+    this.page.push(device, entry);
   }
 }
 
@@ -57,24 +57,24 @@ export class OpenBook implements Book {
 export class Ledger {
   readonly #db: PushDb;
   readonly #clock: Clock;
-  readonly #copies = new LRUCache<string, Copy>({ maxSize: MOST_CACHED_BYTES });
+  readonly #cache = new LRUCache<string, CachedLedger>({ maxSize: MOST_CACHED_BYTES });
 
   constructor(db: PushDb, clock: Clock) {
     this.#db = db;
     this.#clock = clock;
   }
 
-  /** Runs `work` in one transaction that holds these events' locks, and stores what it notes in their books. */
+  /** Runs `work` in one transaction that holds these events' locks, and stores what it notes in their ledgers. */
   async update<Result>(
     keys: Iterable<string>,
-    work: (db: PushDb, bookOf: (key: string) => OpenBook) => Promise<Result>,
+    work: (db: PushDb, ledgerOf: (key: string) => LockedLedger) => Promise<Result>,
   ): Promise<Result> {
-    const books = new Map<string, OpenBook>();
+    const ledgers = new Map<string, LockedLedger>();
     const result = await this.#db.transaction().execute(async (db) => {
       // Always in the same order, so that two transactions cannot wait for each other.
-      for (const key of [...new Set(keys)].sort()) books.set(key, await this.#open(db, key));
-      const outcome = await work(db, (key) => books.get(key)!);
-      const pages = [...books.values()]
+      for (const key of [...new Set(keys)].sort()) ledgers.set(key, await this.#open(db, key));
+      const outcome = await work(db, (key) => ledgers.get(key)!);
+      const pages = [...ledgers.values()]
         .filter(({ page }) => page.length)
         .map(({ event, page }) => ({
           event_key: event.key,
@@ -84,11 +84,12 @@ export class Ledger {
       if (pages.length) await db.insertInto('push_ledger').values(pages).execute();
       return outcome;
     });
-    for (const { copy, event } of books.values()) this.#copies.set(event.edition, copy, { size: copy.bytes });
+    for (const { cached, event } of ledgers.values())
+      this.#cache.set(event.edition, cached, { size: cached.bytes });
     return result;
   }
 
-  async #open(db: PushDb, key: string): Promise<OpenBook> {
+  async #open(db: PushDb, key: string): Promise<LockedLedger> {
     const active_at = this.#clock.now();
     const event = await db
       .insertInto('push_events')
@@ -98,22 +99,22 @@ export class Ledger {
       )
       .returning(['key', 'edition', 'round', 'pages'])
       .executeTakeFirstOrThrow();
-    const copy = this.#copies.get(event.edition) ?? new Copy();
+    const cached = this.#cache.get(event.edition) ?? new CachedLedger();
     // It comes back only after a commit, so the changes of a failed transaction go with it.
-    this.#copies.delete(event.edition);
-    if (copy.pages < event.pages - 1) {
+    this.#cache.delete(event.edition);
+    if (cached.pages < event.pages - 1) {
       const unread = db
         .selectFrom('push_ledger')
         .select('entries')
         .where('event_key', '=', key)
-        .where('page', '>', copy.pages);
+        .where('page', '>', cached.pages);
       for (const { entries } of await unread.orderBy('page').execute()) {
         const pairs = new Int32Array(new Uint8Array(entries).buffer);
-        for (let at = 0; at < pairs.length; at += 2) copy.set(pairs[at]!, pairs[at + 1]!);
+        for (let at = 0; at < pairs.length; at += 2) cached.set(pairs[at]!, pairs[at + 1]!);
       }
     }
-    copy.pages = event.pages;
-    return new OpenBook(copy, event);
+    cached.pages = event.pages;
+    return new LockedLedger(cached, event);
   }
 
   /** Whether anyone was ever noted for an event. */
@@ -129,11 +130,11 @@ export class Ledger {
   }
 
   /** The phones that have been told of an event, in chunks. */
-  async *recipients(key: string, chunkSize: number): AsyncGenerator<Map<number, Told>> {
-    const { sheets } = await this.update([key], async (_, bookOf) => bookOf(key).copy);
-    let chunk = new Map<number, Told>();
-    for (const [index, sheet] of sheets.entries()) {
-      sheet?.forEach((told, offset) => told && chunk.set(index * SHEET + offset, told));
+  async *recipients(key: string, chunkSize: number): AsyncGenerator<Map<number, LedgerEntry>> {
+    const { blocks } = await this.update([key], async (_, ledgerOf) => ledgerOf(key).cached);
+    let chunk = new Map<number, LedgerEntry>();
+    for (const [index, block] of blocks.entries()) {
+      block?.forEach((entry, offset) => entry && chunk.set(index * BLOCK + offset, entry));
       if (chunk.size < chunkSize) continue;
       yield chunk;
       chunk = new Map();

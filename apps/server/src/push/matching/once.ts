@@ -1,30 +1,31 @@
-import type { Ration } from '@storm/core/push/kinds';
+import type { FrequencyCap } from '@storm/core/push/kinds';
 import { DAY, floorTo, HOUR, MINUTE } from '@storm/core/time';
 import { SLOTS } from '../devices/grid.ts';
 
 /**
  * What one phone has been told of one event, in 32 bits: the slots of the places known to be covered, a tally,
  * a stamp, and whether it was pushed more than once. For an event the tally and stamp are the highest threat pushed
- * and the round of the last push. For a ration they are the pushes of the day and the minute of the last. Zero means
- * nothing.
+ * and the round of the last push. For a frequency cap they are the pushes of the day and the minute of the last.
+ * Zero means nothing.
  */
-export type Told = number;
+export type LedgerEntry = number;
 
 const [TALLY_BITS, STAMP_BITS] = [6, 11];
 const PUSHED_AGAIN = 1 << (SLOTS + TALLY_BITS + STAMP_BITS);
 const [ALL_SLOTS, MOST_TALLY, MOST_STAMP] = [2 ** SLOTS - 1, 2 ** TALLY_BITS - 1, 2 ** STAMP_BITS - 1];
 
-const slotsOf = (told: Told): number => told & ALL_SLOTS;
-const tallyOf = (told: Told): number => (told >> SLOTS) & MOST_TALLY;
-const stampOf = (told: Told): number => (told >> (SLOTS + TALLY_BITS)) & MOST_STAMP;
-const toldOf = (slots: number, tally: number, stamp: number): Told =>
+const slotsOf = (entry: LedgerEntry): number => entry & ALL_SLOTS;
+const tallyOf = (entry: LedgerEntry): number => (entry >> SLOTS) & MOST_TALLY;
+const stampOf = (entry: LedgerEntry): number => (entry >> (SLOTS + TALLY_BITS)) & MOST_STAMP;
+const entryOf = (slots: number, tally: number, stamp: number): LedgerEntry =>
   slots | (Math.min(tally, MOST_TALLY) << SLOTS) | (Math.min(stamp, MOST_STAMP) << (SLOTS + TALLY_BITS));
 
-export const knewOfSlot = (told: Told, slot: number): boolean => (told & (1 << slot)) !== 0;
+export const knewOfSlot = (entry: LedgerEntry, slot: number): boolean => (entry & (1 << slot)) !== 0;
 
-export interface Book {
-  get(device: number): Told;
-  set(device: number, told: Told): void;
+/** One event's part of the ledger, or one day's of a frequency cap. */
+export interface EventLedger {
+  get(device: number): LedgerEntry;
+  set(device: number, entry: LedgerEntry): void;
 }
 
 export type Verdict =
@@ -40,55 +41,64 @@ export interface News {
 const FIRST: Verdict = { send: true, because: 'first' };
 const ALREADY_SENT: Verdict = { send: false, because: 'already-sent' };
 
-function verdictOn(told: Told, slot: number, { threat, round }: News): Verdict {
-  if (!told) return FIRST;
-  if (threat > tallyOf(told)) return { send: true, because: 'escalated' };
-  const isLater = Math.min(round, MOST_STAMP) > stampOf(told);
-  if (isLater && !knewOfSlot(told, slot)) return { send: true, because: 'another-place' };
+function verdictOn(entry: LedgerEntry, slot: number, { threat, round }: News): Verdict {
+  if (!entry) return FIRST;
+  if (threat > tallyOf(entry)) return { send: true, because: 'escalated' };
+  const isLater = Math.min(round, MOST_STAMP) > stampOf(entry);
+  if (isLater && !knewOfSlot(entry, slot)) return { send: true, because: 'another-place' };
   return ALREADY_SENT;
 }
 
-/** Whether a covered place makes an event news to its phone. The book notes the place either way. */
-export function noteEvent(book: Book, device: number, slot: number, news: News, isNewPlace = false): Verdict {
-  const told = book.get(device);
+/** Whether a covered place makes an event news to its phone. The ledger notes the place either way. */
+export function noteEvent(
+  ledger: EventLedger,
+  device: number,
+  slot: number,
+  news: News,
+  isNewPlace = false,
+): Verdict {
+  const entry = ledger.get(device);
   // A place that moved into the event is not the event reaching it.
-  const verdict = verdictOn(told, slot, isNewPlace ? { ...news, round: 0 } : news);
-  const round = verdict.send ? Math.max(stampOf(told), news.round) : stampOf(told);
-  const again = told && verdict.send ? PUSHED_AGAIN : told & PUSHED_AGAIN;
-  book.set(device, again | toldOf(slotsOf(told) | (1 << slot), Math.max(tallyOf(told), news.threat), round));
+  const verdict = verdictOn(entry, slot, isNewPlace ? { ...news, round: 0 } : news);
+  const round = verdict.send ? Math.max(stampOf(entry), news.round) : stampOf(entry);
+  const again = entry && verdict.send ? PUSHED_AGAIN : entry & PUSHED_AGAIN;
+  ledger.set(
+    device,
+    again | entryOf(slotsOf(entry) | (1 << slot), Math.max(tallyOf(entry), news.threat), round),
+  );
   return verdict;
 }
 
 /** Takes back a push that never left, so that the event is news again. A phone that had an earlier one stays listed. */
-export function unnoteEvent(book: Book, device: number, slot: number): void {
-  const told = book.get(device);
-  book.set(device, told & PUSHED_AGAIN ? PUSHED_AGAIN | (slotsOf(told) & ~(1 << slot)) : 0);
+export function unnoteEvent(ledger: EventLedger, device: number, slot: number): void {
+  const entry = ledger.get(device);
+  ledger.set(device, entry & PUSHED_AGAIN ? PUSHED_AGAIN | (slotsOf(entry) & ~(1 << slot)) : 0);
 }
 
 /** For a place that has moved out of an event, so that it is news if the event follows. The phone stays listed. */
-export function forgetPlace(book: Book, device: number, slot: number): void {
-  const told = book.get(device);
-  if (told) book.set(device, told & ~(1 << slot) || PUSHED_AGAIN);
+export function forgetPlace(ledger: EventLedger, device: number, slot: number): void {
+  const entry = ledger.get(device);
+  if (entry) ledger.set(device, entry & ~(1 << slot) || PUSHED_AGAIN);
 }
 
-/** A ration's day begins at 8:00 UTC, when Florida sleeps and its storms are fewest. */
+/** A frequency cap's day begins at 8:00 UTC, when Florida sleeps and its storms are fewest. */
 const DAY_BEGINS_MS = 8 * HOUR;
 
 const dayStart = (now: number): number => floorTo(now - DAY_BEGINS_MS, DAY) + DAY_BEGINS_MS;
 
-export const rationKey = ({ name }: Ration, now: number): string => `ration:${name}:${dayStart(now)}`;
+/** Ledgers are stored under this spelling. */
+export const capKey = ({ name }: FrequencyCap, now: number): string => `ration:${name}:${dayStart(now)}`;
 
-export function noteRation(
-  books: { today: Book; yesterday: Book },
+export function noteCapped(
+  ledgers: { today: EventLedger; yesterday: EventLedger },
   device: number,
-  ration: Ration,
+  cap: FrequencyCap,
   now: number,
 ): Verdict {
-  const [today, yesterday] = [books.today.get(device), books.yesterday.get(device)];
+  const [today, yesterday] = [ledgers.today.get(device), ledgers.yesterday.get(device)];
   const lastAt = dayStart(now) + (today ? stampOf(today) * MINUTE : stampOf(yesterday) * MINUTE - DAY);
-  if ((today || yesterday) && now - lastAt < ration.coolDownMs)
-    return { send: false, because: 'cooling-down' };
-  if (tallyOf(today) >= ration.mostPerDay) return { send: false, because: 'daily-cap' };
-  books.today.set(device, toldOf(0, tallyOf(today) + 1, Math.floor((now - dayStart(now)) / MINUTE)));
+  if ((today || yesterday) && now - lastAt < cap.coolDownMs) return { send: false, because: 'cooling-down' };
+  if (tallyOf(today) >= cap.mostPerDay) return { send: false, because: 'daily-cap' };
+  ledgers.today.set(device, entryOf(0, tallyOf(today) + 1, Math.floor((now - dayStart(now)) / MINUTE)));
   return FIRST;
 }

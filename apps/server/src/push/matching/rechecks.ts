@@ -4,11 +4,11 @@ import type { Insertable } from 'kysely';
 import { chunksOf } from '../support.ts';
 import type { PushDb, PushTables } from '../tables.ts';
 
-/** The kinds of notice that a look at a phone finds again for as long as they stand. */
+/** The kinds of notice that a recheck of a phone finds again for as long as they stand. */
 export const CAUGHT_UP: PushKind[] = ['alert', 'summary', 'order'];
 
 /** A phone to hold against the active alerts and orders. */
-export interface Look {
+export interface Recheck {
   device: number;
   /** A bit for each place that its owner has just added, moved or changed. */
   newSlots: number;
@@ -28,7 +28,7 @@ export const MOST_PER_RECHECK = 200;
 type Row = Insertable<PushTables['push_rechecks']>;
 
 export function recheckRows(
-  entries: readonly (Look | Recipient)[],
+  entries: readonly (Recheck | Recipient)[],
   dueAt: number,
   noticeId: number | null = null,
 ): Row[] {
@@ -44,7 +44,7 @@ export async function storeRechecks(db: PushDb, rows: Row[]): Promise<void> {
 }
 
 /** For phones in their quiet hours, by when those end. */
-export const storeHeld = (db: PushDb, held: Map<number, Look[]>): Promise<void> =>
+export const storeHeld = (db: PushDb, held: Map<number, Recheck[]>): Promise<void> =>
   storeRechecks(
     db,
     [...held].flatMap(([until, waiting]) => recheckRows(waiting, until)),

@@ -6,10 +6,10 @@ import { decide } from '@storm/core/push/decision';
 import { ORDER_RANKS, type OrderNews } from '@storm/core/push/orders';
 import type { ProviderName } from '@storm/core/push/registration';
 import { placeNumber } from '../devices/grid.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import { noteEvent } from '../matching/once.ts';
 import { queueCatchUp } from '../matching/queue-catch-up.ts';
-import { storeHeld, type Look } from '../matching/rechecks.ts';
+import { storeHeld, type Recheck } from '../matching/rechecks.ts';
 import type { NewsAt } from './audience.ts';
 import { eventKeyOf, orderDraft, pushableOf } from './drafts.ts';
 
@@ -24,13 +24,13 @@ interface Finding {
 const threatOf = ({ news }: Finding): number => ORDER_RANKS[news.rank].threat;
 
 async function examine(
-  { devices, profiles, clock }: Machinery,
+  { devices, profiles, clock }: PushContext,
   newsAt: NewsAt,
-  looks: Look[],
-): Promise<{ findings: Finding[]; held: Map<number, Look[]> }> {
-  const places = await devices.places(looks.map(({ device }) => device));
+  rechecks: Recheck[],
+): Promise<{ findings: Finding[]; held: Map<number, Recheck[]> }> {
+  const places = await devices.places(rechecks.map(({ device }) => device));
   const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
-  const [findings, held]: [Finding[], Map<number, Look[]>] = [[], new Map()];
+  const [findings, held]: [Finding[], Map<number, Recheck[]>] = [[], new Map()];
   for (const [device, own] of places) {
     for (const place of own) {
       const rules = rulesById.get(place.profile)!;
@@ -47,20 +47,20 @@ async function examine(
 
 /** Tells phones of the standing orders that they have not heard of, with one push for a place. */
 export async function catchUpOnOrders(
-  machinery: Machinery,
+  context: PushContext,
   orders: readonly Order[],
   newsAt: NewsAt,
-  looks: Look[],
+  rechecks: Recheck[],
 ): Promise<void> {
-  const { ledger, clock, bells } = machinery;
-  const { findings, held } = await examine(machinery, newsAt, looks);
+  const { ledger, clock, signals } = context;
+  const { findings, held } = await examine(context, newsAt, rechecks);
   if (!findings.length && !held.size) return;
   await ledger.update(
     findings.map(({ news }) => eventKeyOf(news.since)),
-    async (db, bookOf) => {
+    async (db, ledgerOf) => {
       const unheard = findings.filter(
         (finding) =>
-          noteEvent(bookOf(eventKeyOf(finding.news.since)), finding.device, finding.slot, {
+          noteEvent(ledgerOf(eventKeyOf(finding.news.since)), finding.device, finding.slot, {
             threat: threatOf(finding),
             round: 0,
           }).send,
@@ -79,7 +79,7 @@ export async function catchUpOnOrders(
           part: 0,
         }));
         await queueCatchUp(
-          machinery,
+          context,
           db,
           orderDraft(randomUUID(), order, news, [home], clock.now()),
           recipients,
@@ -88,5 +88,5 @@ export async function catchUpOnOrders(
       await storeHeld(db, held);
     },
   );
-  bells.send.ring();
+  signals.send.wake();
 }

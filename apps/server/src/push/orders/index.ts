@@ -12,8 +12,8 @@ import type { Evac } from '../../evac/index.ts';
 import type { Orders } from '../../orders/index.ts';
 import { derived } from '../../runtime/derived.ts';
 import type { Situations } from '../../situation/index.ts';
-import type { Machinery } from '../machinery.ts';
-import type { Look } from '../matching/rechecks.ts';
+import type { PushContext } from '../context.ts';
+import type { Recheck } from '../matching/rechecks.ts';
 import type { NamedPlace } from '../notice.ts';
 import { announcements } from './announcements.ts';
 import { isSavedCity, newsOf, type NewsAt } from './audience.ts';
@@ -29,12 +29,12 @@ export interface OrderSubjects {
 export interface OrderPushes {
   /** It also runs by itself. */
   announce(): Promise<void>;
-  catchUp(looks: Look[]): Promise<void>;
+  catchUp(rechecks: Recheck[]): Promise<void>;
 }
 
 /** Tells every phone in an ordering county what the order means for its place. */
-export function pushOrders(machinery: Machinery, { orders, evac, situations }: OrderSubjects): OrderPushes {
-  const { kinds, notices, db, clock, jobs, bells } = machinery;
+export function pushOrders(context: PushContext, { orders, evac, situations }: OrderSubjects): OrderPushes {
+  const { kinds, notices, db, clock, jobs, signals } = context;
   const zonesIn = (county: string): string[] => evac.zonesOf(countyNamed(county)!.fips);
   const present = derived((all: readonly Order[], _zoneMap: unknown, _minute: number) => ({
     drafts: announcements(all, zonesIn, clock.now()),
@@ -100,7 +100,7 @@ export function pushOrders(machinery: Machinery, { orders, evac, situations }: O
   kinds.set('order-lifted', {
     knows,
     locate: () => [],
-    choose: ({ parts }, told) => told.find((place) => liftedAt(place, parts[0]!.about as AboutLift)),
+    choose: ({ parts }, notified) => notified.find((place) => liftedAt(place, parts[0]!.about as AboutLift)),
     word(about: AboutLift, place, reader) {
       const [lift, lifted] = [requireOrder(about.liftId), liftedAt(place, about)];
       return lifted && wordLift(lift, lifted.rank, place.name, reader);
@@ -117,7 +117,7 @@ export function pushOrders(machinery: Machinery, { orders, evac, situations }: O
         if (stored.has(name)) continue;
         await notices.add(db, draft);
         stored.add(name);
-        bells.match.ring();
+        signals.match.wake();
       }
     });
   orders.onChange(announce);
@@ -126,8 +126,8 @@ export function pushOrders(machinery: Machinery, { orders, evac, situations }: O
 
   return {
     announce,
-    async catchUp(looks) {
-      if (orders.all().length) await catchUpOnOrders(machinery, orders.all(), current().newsAt, looks);
+    async catchUp(rechecks) {
+      if (orders.all().length) await catchUpOnOrders(context, orders.all(), current().newsAt, rechecks);
     },
   };
 }

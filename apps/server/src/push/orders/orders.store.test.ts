@@ -24,20 +24,20 @@ test("each phone hears of a county's sequence in words for its place, and of not
   await server.live('b', B, 'apartment');
   await server.live('house', inland, 'house');
   await server.live('mobile', inland, 'mobile');
-  await server.live('untold', inland);
+  await server.live('undelivered', inland);
   const after = (words, more) => server.send(words, more).then(() => heard(server));
   const OTHERS = 'Evacuation order for others nearby';
 
   expect(await after('A voluntary evacuation is recommended for Zone A.', CIVIL)).toEqual([
     'a: Consider leaving',
-    ...['b', 'house', 'mobile', 'untold'].map((phone) => `${phone}: ${OTHERS}`),
+    ...['b', 'house', 'mobile', 'undelivered'].map((phone) => `${phone}: ${OTHERS}`),
   ]);
   expect(await after(ORDER)).toEqual([
     'a: Leave now!',
     `b: ${OTHERS}`,
     `house: ${OTHERS}`,
     'mobile: Leave now!',
-    `untold: ${OTHERS}!`,
+    `undelivered: ${OTHERS}!`,
   ]);
   expect(await after(ORDER)).toEqual([]);
   expect(await after('The mandatory evacuation now includes Zone B.')).toEqual([
@@ -45,7 +45,7 @@ test("each phone hears of a county's sequence in words for its place, and of not
     `house: ${OTHERS}`,
   ]);
   expect(await after('It is now too late to evacuate. Shelter in place.', { code: 'SPW' })).toEqual(
-    ['a', 'b', 'house', 'mobile', 'untold'].map((phone) => `${phone}: Shelter in place now!`),
+    ['a', 'b', 'house', 'mobile', 'undelivered'].map((phone) => `${phone}: Shelter in place now!`),
   );
   server.clock.advance(3 * HOUR);
   expect(await after('Zone B may return.', CIVIL)).toEqual(['b: Evacuation order lifted']);
@@ -54,7 +54,7 @@ test("each phone hears of a county's sequence in words for its place, and of not
     `house: ${OTHERS}`,
   ]);
   expect(await after('All evacuation orders are lifted.', CIVIL)).toEqual(
-    ['a', 'b', 'mobile', 'untold'].map((phone) => `${phone}: Evacuation order lifted`),
+    ['a', 'b', 'mobile', 'undelivered'].map((phone) => `${phone}: Evacuation order lifted`),
   );
 });
 

@@ -13,7 +13,7 @@ import {
   type Outgoing,
   type Provider,
 } from './provider.ts';
-import { Renewed } from './renewed.ts';
+import { CachedCredential } from './cached-credential.ts';
 import type { Transport } from './transports.ts';
 
 const HOSTS = { production: 'api.push.apple.com', sandbox: 'api.sandbox.push.apple.com' };
@@ -53,7 +53,7 @@ function payloadOf({ title, body, data, tone }: Outgoing, criticalAlerts: boolea
 }
 
 export function apnsProvider(transport: Transport, settings: ApnsSettings, clock: Clock): Provider {
-  const providerToken = new Renewed(2 * SOONEST_RENEWAL_MS, clock, () =>
+  const providerToken = new CachedCredential(2 * SOONEST_RENEWAL_MS, clock, () =>
     signProviderToken(settings, clock.wallNow()),
   );
 

@@ -13,7 +13,7 @@ import {
   type Outgoing,
   type Provider,
 } from './provider.ts';
-import { Renewed } from './renewed.ts';
+import { CachedCredential } from './cached-credential.ts';
 import type { Transport } from './transports.ts';
 
 const TOKEN_URL = 'https://oauth2.googleapis.com/token';
@@ -84,7 +84,7 @@ export function fcmProvider(
   clock: Clock,
 ): Provider {
   const url = `https://fcm.googleapis.com/v1/projects/${settings.projectId}/messages:send`;
-  const accessToken = new Renewed(50 * MINUTE, clock, () =>
+  const accessToken = new CachedCredential(50 * MINUTE, clock, () =>
     fetchAccessToken(upstream, settings, clock.wallNow()),
   );
 

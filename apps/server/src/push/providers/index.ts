@@ -1,7 +1,7 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import type { Context } from '../../runtime/context.ts';
 import type { PushDb } from '../tables.ts';
-import { throughCourier } from './courier.ts';
+import { providersInThread } from './thread.ts';
 import { mailboxProvider } from './mailbox.ts';
 import type { Provider } from './provider.ts';
 import { readServiceSettings } from './settings.ts';
@@ -13,7 +13,7 @@ export function openProviders(
   webPushKeys: () => Promise<WebPushKeys>,
 ): Map<ProviderName, Provider> {
   const providers = [
-    ...throughCourier(context, readServiceSettings(context), webPushKeys),
+    ...providersInThread(context, readServiceSettings(context), webPushKeys),
     mailboxProvider(db, context.clock, { isPublic: context.settings.mode !== 'live' }),
   ];
   return new Map(providers.map((provider) => [provider.name, provider]));

@@ -5,7 +5,7 @@ import type { Reader } from '@storm/strings/format';
 import { digestOf } from '../../runtime/digest.ts';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import { addresseeIn, type Addressee } from '../devices/record.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import { providerOfToken, type Outgoing } from '../providers/provider.ts';
@@ -18,7 +18,7 @@ type Compose = (notice: StoredNotice, recipients: Recipient[]) => (Outgoing | Dr
 
 /** Words the pushes of one lease, from the records of its phones. */
 export function composer(
-  { kinds, settings, clock }: Machinery,
+  { kinds, settings, clock }: PushContext,
   through: ProviderName,
   records: Map<number, string>,
 ): Compose {

@@ -1,21 +1,21 @@
 import { MINUTE, SECOND } from '@storm/core/time';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 
 /** At FCM's default rate, a warning for 600,000 phones takes half as long. */
 const LATE_AFTER_MS = 2 * MINUTE;
 
 /** How long the oldest push has waited for its provider, whichever process queued it. */
 export class LongestWait {
-  readonly #machinery: Machinery;
+  readonly #context: PushContext;
   /** Null while the queue cannot be read. */
   #ms: number | null = null;
 
-  constructor(machinery: Machinery) {
-    this.#machinery = machinery;
+  constructor(context: PushContext) {
+    this.#context = context;
   }
 
   async measure(): Promise<void> {
-    const { db, clock } = this.#machinery;
+    const { db, clock } = this.#context;
     const queued = db.selectFrom('push_batches').select(({ fn }) => fn.min('queued_at').as('at'));
     const awaiting = db
       .selectFrom('push_rechecks')

@@ -1,30 +1,30 @@
 import { DAY, MINUTE } from '@storm/core/time';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import { BATCH_SIZES, type Outcome, type Provider } from '../providers/provider.ts';
 import { chunksOf } from '../support.ts';
 import type { PushDb } from '../tables.ts';
 import { heedRejections, type Rejections } from './rejections.ts';
 import { packTickets, ticketsIn, type BatchTickets } from './tickets.ts';
-import { eventsOf, takeBack, type Untold } from './untold.ts';
+import { eventsOf, takeBack, type Undelivered } from './undelivered.ts';
 
 const MOST_PER_REQUEST = 1000;
 const READY_AFTER_MS = 15 * MINUTE;
 const ERASED_AFTER_MS = DAY;
 
 /** A replay that polls faster also asks for receipts sooner. */
-const nextAsking = ({ clock, settings }: Machinery): number =>
+const nextAsking = ({ clock, settings }: PushContext): number =>
   Math.round(clock.now() + (settings.pollEveryMs ?? READY_AFTER_MS));
 
 /** Takes the packed tickets of each batch. */
 export async function keepTickets(
   db: PushDb,
-  machinery: Machinery,
+  context: PushContext,
   lines: string[],
   sentAt: number,
 ): Promise<void> {
   if (!lines.length) return;
-  const times = { sent_at: sentAt, due_at: nextAsking(machinery) };
+  const times = { sent_at: sentAt, due_at: nextAsking(context) };
   const rows = chunksOf(lines, MOST_PER_REQUEST / BATCH_SIZES.expo).map((chunk) => ({
     ...times,
     tickets: chunk.join('\n'),
@@ -51,14 +51,14 @@ function whose(
 
 /** Acts on the receipts that tell of a push that never arrived. */
 async function heedFailures(
-  machinery: Machinery,
+  context: PushContext,
   batches: BatchTickets[],
   receipts: Map<string, Outcome>,
   sentAt: number,
 ): Promise<void> {
-  const { notices, ledger } = machinery;
+  const { notices, ledger } = context;
   const rejections: Rejections[] = [];
-  const untold: Untold[] = [];
+  const undelivered: Undelivered[] = [];
   for (const { noticeId, tickets } of whose(batches, receipts, isFailure)) {
     const recipients = (test: (receipt: Outcome) => boolean): Recipient[] =>
       tickets.filter(([id]) => test(receipts.get(id)!)).map(([, place, part]) => ({ place, part }));
@@ -69,13 +69,14 @@ async function heedFailures(
       refused: recipients((receipt) => receipt.result === 'refused' && !isOurFault(receipt)),
     });
     // The operator may have mended the credentials in the quarter of an hour since.
-    if (notice) untold.push({ notice, recipients: recipients(isOurFault), lookAt: 0 });
+    if (notice) undelivered.push({ notice, recipients: recipients(isOurFault), recheckAt: 0 });
   }
-  untold.push(...rejections.flatMap(await heedRejections(machinery, rejections, sentAt)));
-  if (untold.length) await ledger.update(eventsOf(untold), (db, bookOf) => takeBack(db, bookOf, untold));
+  undelivered.push(...rejections.flatMap(await heedRejections(context, rejections, sentAt)));
+  if (undelivered.length)
+    await ledger.update(eventsOf(undelivered), (db, ledgerOf) => takeBack(db, ledgerOf, undelivered));
 }
 
-function report({ log, providerHealth }: Machinery, receipts: Outcome[]): void {
+function report({ log, providerHealth }: PushContext, receipts: Outcome[]): void {
   const sent = receipts.filter(({ result }) => result === 'sent').length;
   providerHealth.note('expo', { sent, failed: receipts.filter(isOurFault).length }, 'receipts');
   const reasons = receipts.flatMap((receipt) => ('reason' in receipt ? receipt.reason : []));
@@ -85,10 +86,10 @@ function report({ log, providerHealth }: Machinery, receipts: Outcome[]): void {
 
 /** Expo may report a dead token or wrong credentials only in the receipt. One that is not ready is asked for again. */
 export async function readReceipts(
-  machinery: Machinery,
+  context: PushContext,
   receiptsFor: NonNullable<Provider['receiptsFor']>,
 ): Promise<void> {
-  const { db, clock, jobs } = machinery;
+  const { db, clock, jobs } = context;
   const now = clock.now();
   await db
     .deleteFrom('push_receipts')
@@ -97,7 +98,7 @@ export async function readReceipts(
   while (!jobs.signal.aborted) {
     const row = await db
       .updateTable('push_receipts')
-      .set({ due_at: Math.max(now + 1, nextAsking(machinery)) })
+      .set({ due_at: Math.max(now + 1, nextAsking(context)) })
       .where(
         'id',
         '=',
@@ -110,8 +111,8 @@ export async function readReceipts(
 
     const batches = ticketsIn(row.tickets);
     const receipts = await receiptsFor(batches.flatMap(({ tickets }) => tickets.map(([id]) => id)));
-    await heedFailures(machinery, batches, receipts, row.sent_at);
-    report(machinery, [...receipts.values()]);
+    await heedFailures(context, batches, receipts, row.sent_at);
+    report(context, [...receipts.values()]);
 
     const unready = whose(batches, receipts, (receipt) => !receipt);
     const change = unready.length

@@ -1,9 +1,9 @@
 import { SECOND } from '@storm/core/time';
 import { deviceOf } from '../devices/grid.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
-import type { Untold } from './untold.ts';
+import type { Undelivered } from './undelivered.ts';
 
 /** The pushes of one notice whose tokens a provider did not accept. */
 export interface Rejections {
@@ -20,10 +20,10 @@ const devicesOf = (recipients: Recipient[]): number[] => recipients.map(({ place
  * have a new token, so it is spared and is still owed its push: the result tells which of some rejections those are.
  */
 export async function heedRejections(
-  { devices, clock }: Machinery,
+  { devices, clock }: PushContext,
   all: Rejections[],
   sentAt: number,
-): Promise<(rejections: Rejections) => Untold[]> {
+): Promise<(rejections: Rejections) => Undelivered[]> {
   const gone = devicesOf(all.flatMap((rejections) => rejections.gone));
   const refused = devicesOf(all.flatMap((rejections) => rejections.refused));
   await devices.remove(gone, sentAt);
@@ -33,6 +33,6 @@ export async function heedRejections(
     const recipients = [...rejected.gone, ...rejected.refused].filter(({ place }) =>
       spared.has(deviceOf(place)),
     );
-    return notice && recipients.length ? [{ notice, recipients, lookAt: clock.now() + SECOND }] : [];
+    return notice && recipients.length ? [{ notice, recipients, recheckAt: clock.now() + SECOND }] : [];
   };
 }

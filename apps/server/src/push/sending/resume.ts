@@ -1,10 +1,10 @@
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 
 /**
- * Makes phones due another look that have been waiting for their provider: all of them once it has taken a push, and
+ * Makes phones due a recheck that have been waiting for their provider: all of them once it has taken a push, and
  * until then one row at a time, whose retries find out when it is back. Resolves to whether it made any due.
  */
-export async function resumeAfterOutage({ db, providerHealth }: Machinery): Promise<boolean> {
+export async function resumeAfterOutage({ db, providerHealth }: PushContext): Promise<boolean> {
   const outages = await db
     .selectFrom('push_rechecks')
     .select(({ fn }) => ['awaits', fn.min('id').as('first'), fn.min('due_at').as('since')])

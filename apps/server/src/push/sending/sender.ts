@@ -3,20 +3,20 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import pLimit from 'p-limit';
 import { deviceOf } from '../devices/grid.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { Outcome, Outgoing, Provider } from '../providers/provider.ts';
 import { chunksOf } from '../support.ts';
 import { composer } from './compose.ts';
 import { WITHDRAWN, type Dropped } from './dropped.ts';
 import type { Batch } from './outbox.ts';
-import { Reckoning, type Outcomes } from './reckoning.ts';
+import { Delivery, type Outcomes } from './delivery.ts';
 import { settle, weighRefusals } from './settle.ts';
 
 /** A process takes no new lease while this many batches are out with a provider. Only those can repeat if it dies. */
 export const MOST_IN_FLIGHT = 100;
 /** Wording more at once would hold up the event loop. */
-const BATCHES_PER_FLIGHT = 10;
+const BATCHES_PER_TASK = 10;
 /** Tries at recording answers while the database does renew their leases. More would be a fault of ours. */
 const MOST_SETTLE_TRIES = 30;
 
@@ -27,13 +27,13 @@ interface Leased {
 
 /** One provider's batches on their way. */
 class Lane {
-  readonly flights = new Map<Promise<void>, Batch[]>();
+  readonly tasks = new Map<Promise<void>, Batch[]>();
   /** Whatever is answered during one transaction goes into the next together. */
-  readonly answered: Reckoning[] = [];
+  readonly answered: Delivery[] = [];
   readonly oneAtATime = pLimit(1);
 
   get inFlight(): Batch[] {
-    return [...this.flights.values()].flat();
+    return [...this.tasks.values()].flat();
   }
 }
 
@@ -49,30 +49,30 @@ const NOT_WORDED: Outcome = { result: 'retry', reason: 'not worded' };
 
 /** Sends the queue through the gateway's providers, each at its own pace. */
 export class Sender {
-  readonly #machinery: Machinery;
+  readonly #context: PushContext;
   readonly #pumps = new Map<ProviderName, Promise<void>>();
   /** Counts the calls of `start`. A pump that has missed one looks again before it ends. */
   #starts = 0;
   readonly #lanes = new Map<ProviderName, Lane>();
 
-  constructor(machinery: Machinery) {
-    this.#machinery = machinery;
-    for (const name of machinery.providers.keys()) this.#lanes.set(name, new Lane());
-    machinery.jobs.every('push-renew-leases', SECOND, () =>
-      machinery.outbox.renew([...this.#lanes.values()].flatMap(({ inFlight }) => inFlight)),
+  constructor(context: PushContext) {
+    this.#context = context;
+    for (const name of context.providers.keys()) this.#lanes.set(name, new Lane());
+    context.jobs.every('push-renew-leases', SECOND, () =>
+      context.outbox.renew([...this.#lanes.values()].flatMap(({ inFlight }) => inFlight)),
     );
   }
 
   /** Sets sending going where batches are due, without waiting for it. Resolves to whether it found any. */
   async start(): Promise<boolean> {
-    const { outbox, providers, complain } = this.#machinery;
+    const { outbox, providers, logError } = this.#context;
     this.#starts++;
     const idle = [...providers.keys()].filter((name) => !this.#pumps.has(name));
     const due = (await outbox.providersWithWork(idle)).map((name) => providers.get(name)!);
     for (const provider of due.filter(({ name }) => !this.#pumps.has(name))) {
       const pump = this.#pump(provider)
         .catch((error: unknown) =>
-          complain({ provider: provider.name, err: error }, 'Could not read the queue'),
+          logError({ provider: provider.name, err: error }, 'Could not read the queue'),
         )
         .finally(() => this.#pumps.delete(provider.name));
       this.#pumps.set(provider.name, pump);
@@ -82,38 +82,38 @@ export class Sender {
 
   async finished(): Promise<void> {
     await Promise.all(this.#pumps.values());
-    for (const { flights } of this.#lanes.values()) await Promise.all(flights.keys());
+    for (const { tasks } of this.#lanes.values()) await Promise.all(tasks.keys());
   }
 
   /** Clears the queue of notices that have expired or been stopped, without using up any provider's rate. */
   async dropStale(): Promise<void> {
-    const { outbox, clock } = this.#machinery;
+    const { outbox, clock } = this.#context;
     for (let batches; (batches = await outbox.leaseStale()).length; await yieldToEventLoop()) {
-      const reckonings = (await this.#withNotices(batches)).map(({ batch, notice }) => {
+      const deliveries = (await this.#withNotices(batches)).map(({ batch, notice }) => {
         const outcomes = batch.recipients.map(() => WITHDRAWN);
-        return new Reckoning(batch, notice, outcomes, clock.now(), clock);
+        return new Delivery(batch, notice, outcomes, clock.now(), clock);
       });
-      await settle(this.#machinery, reckonings);
+      await settle(this.#context, deliveries);
     }
   }
 
   async #pump(provider: Provider): Promise<void> {
-    const { outbox, jobs, complain } = this.#machinery;
+    const { outbox, jobs, logError } = this.#context;
     const lane = this.#lanes.get(provider.name)!;
-    const { flights } = lane;
+    const { tasks } = lane;
     for (;;) {
-      while (lane.inFlight.length >= MOST_IN_FLIGHT) await Promise.race(flights.keys());
+      while (lane.inFlight.length >= MOST_IN_FLIGHT) await Promise.race(tasks.keys());
       if (jobs.signal.aborted) return;
       const starts = this.#starts;
       const { batches, waitMs } = await outbox.lease(provider, lane.inFlight);
       if (!batches.length && !waitMs && starts === this.#starts) return;
-      for (const some of chunksOf(batches, BATCHES_PER_FLIGHT)) {
-        const flight = this.#deliver(provider, some)
+      for (const some of chunksOf(batches, BATCHES_PER_TASK)) {
+        const task = this.#deliver(provider, some)
           .catch((error: unknown) =>
-            complain({ provider: provider.name, err: error }, 'Could not send batches'),
+            logError({ provider: provider.name, err: error }, 'Could not send batches'),
           )
-          .finally(() => flights.delete(flight));
-        flights.set(flight, some);
+          .finally(() => tasks.delete(task));
+        tasks.set(task, some);
       }
       await (waitMs ? sleep(Math.min(waitMs, SECOND)) : yieldToEventLoop());
     }
@@ -122,45 +122,45 @@ export class Sender {
   async #withNotices(batches: Batch[]): Promise<Leased[]> {
     const leased: Leased[] = [];
     for (const batch of batches)
-      leased.push({ batch, notice: await this.#machinery.notices.get(batch.noticeId) });
+      leased.push({ batch, notice: await this.#context.notices.get(batch.noticeId) });
     return leased;
   }
 
   async #deliver(provider: Provider, batches: Batch[]): Promise<void> {
     const { answered, oneAtATime } = this.#lanes.get(provider.name)!;
     const leased = await this.#withNotices(batches);
-    const { clock } = this.#machinery;
+    const { clock } = this.#context;
     const triedAt = clock.now();
-    const reckonings = await Promise.all(
+    const deliveries = await Promise.all(
       (await this.#handOver(provider, leased)).map(
-        async ({ batch, notice, answer }) => new Reckoning(batch, notice, await answer, triedAt, clock),
+        async ({ batch, notice, answer }) => new Delivery(batch, notice, await answer, triedAt, clock),
       ),
     );
-    answered.push(...reckonings);
+    answered.push(...deliveries);
     await oneAtATime(() => this.#record(provider.name, answered.splice(0)));
   }
 
   /** Waits out a lock or a database outage, since a batch whose answer is lost is sent again. */
-  async #record(provider: ProviderName, reckonings: Reckoning[]): Promise<void> {
-    const { outbox, jobs, complain } = this.#machinery;
-    weighRefusals(this.#machinery, provider, reckonings);
+  async #record(provider: ProviderName, deliveries: Delivery[]): Promise<void> {
+    const { outbox, jobs, logError } = this.#context;
+    weighRefusals(this.#context, provider, deliveries);
     for (let tries = 1; ; await sleep(SECOND)) {
       try {
-        return await settle(this.#machinery, reckonings, provider);
+        return await settle(this.#context, deliveries, provider);
       } catch (error) {
-        if (reckonings.some(({ batch }) => outbox.isLeased(batch))) tries++;
+        if (deliveries.some(({ batch }) => outbox.isLeased(batch))) tries++;
         if (tries > MOST_SETTLE_TRIES || jobs.signal.aborted) throw error;
-        complain({ provider, err: error }, "Could not record a provider's answers yet");
+        logError({ provider, err: error }, "Could not record a provider's answers yet");
       }
     }
   }
 
   /** Resolves without waiting for the provider, so that the phones' records are let go meanwhile. */
   async #handOver(provider: Provider, leased: Leased[]): Promise<(Leased & { answer: Promise<Outcomes> })[]> {
-    const { devices, outbox, log } = this.#machinery;
+    const { devices, outbox, log } = this.#context;
     const ids: number[] = [];
     for (const { batch } of leased) for (const { place } of batch.recipients) ids.push(deviceOf(place));
-    const compose = composer(this.#machinery, provider.name, await devices.records(ids));
+    const compose = composer(this.#context, provider.name, await devices.records(ids));
     function answerTo({ batch, notice }: Leased): Promise<Outcomes> {
       try {
         return outcomesOf(provider, compose(notice, batch.recipients));

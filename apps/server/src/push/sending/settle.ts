@@ -1,42 +1,42 @@
 import { groupBy } from '@storm/core/group-by';
 import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE, SECOND } from '@storm/core/time';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import type { PushDb } from '../tables.ts';
 import { keepTickets } from './receipts.ts';
-import type { Reckoning } from './reckoning.ts';
+import type { Delivery } from './delivery.ts';
 import { heedRejections } from './rejections.ts';
-import { eventsOf, takeBack, type Untold } from './untold.ts';
+import { eventsOf, takeBack, type Undelivered } from './undelivered.ts';
 
 /** Providers ask that a push refused for its credentials is not simply retried, but the operator may mend them. */
 const AFTER_OUR_FAULT_MS = 5 * MINUTE;
 
-function untoldIn(reckoning: Reckoning, provider: ProviderName | undefined, now: number): Untold[] {
-  const { notice, withdrawn, givenUp, refusedForUs } = reckoning;
+function undeliveredIn(delivery: Delivery, provider: ProviderName | undefined, now: number): Undelivered[] {
+  const { notice, withdrawn, givenUp, refusedForUs } = delivery;
   return [
     // A withdrawn alert may have been extended meanwhile, or may cover another of the phone's places.
-    { notice, recipients: withdrawn, lookAt: 0 },
-    { notice, recipients: refusedForUs, lookAt: now + AFTER_OUR_FAULT_MS },
-    { notice, recipients: givenUp, lookAt: now, awaits: provider },
+    { notice, recipients: withdrawn, recheckAt: 0 },
+    { notice, recipients: refusedForUs, recheckAt: now + AFTER_OUR_FAULT_MS },
+    { notice, recipients: givenUp, recheckAt: now, awaits: provider },
   ];
 }
 
 /** A wrong environment or project makes a provider blame the tokens, and then it blames nearly all of them. */
 export function weighRefusals(
-  { providerHealth }: Machinery,
+  { providerHealth }: PushContext,
   provider: ProviderName,
-  reckonings: Reckoning[],
+  deliveries: Delivery[],
 ): void {
-  for (const { sent, refused } of reckonings)
+  for (const { sent, refused } of deliveries)
     providerHealth.count(provider, { sent, refused: refused.length });
   if (!providerHealth.refusesMost(provider)) return;
-  for (const { refused, refusedForUs } of reckonings) refusedForUs.push(...refused.splice(0));
+  for (const { refused, refusedForUs } of deliveries) refusedForUs.push(...refused.splice(0));
 }
 
-async function count(db: PushDb, reckonings: Reckoning[]): Promise<void> {
-  const byNotice = [...groupBy(reckonings, ({ notice }) => notice.id)].sort(([a], [b]) => a - b);
+async function count(db: PushDb, deliveries: Delivery[]): Promise<void> {
+  const byNotice = [...groupBy(deliveries, ({ notice }) => notice.id)].sort(([a], [b]) => a - b);
   for (const [id, own] of byNotice) {
-    const total = (of: 'sent' | 'failed'): number => own.reduce((sum, reckoning) => sum + reckoning[of], 0);
+    const total = (of: 'sent' | 'failed'): number => own.reduce((sum, delivery) => sum + delivery[of], 0);
     await db
       .updateTable('push_notices')
       .set((is) => ({ sent: is('sent', '+', total('sent')), failed: is('failed', '+', total('failed')) }))
@@ -46,12 +46,11 @@ async function count(db: PushDb, reckonings: Reckoning[]): Promise<void> {
 }
 
 function report(
-  { log, metrics, clock, providerHealth }: Machinery,
+  { log, metrics, clock, providerHealth }: PushContext,
   provider: ProviderName | 'none',
-  reckoning: Reckoning,
+  delivery: Delivery,
 ): void {
-  const { batch, notice, sent, failed, again, givenUp, withdrawn, refused, refusedForUs, reasons } =
-    reckoning;
+  const { batch, notice, sent, failed, again, givenUp, withdrawn, refused, refusedForUs, reasons } = delivery;
   const { kind, createdAt } = notice;
   if (provider !== 'none')
     providerHealth.note(provider, { sent, failed: again.length + givenUp.length + refusedForUs.length });
@@ -69,36 +68,36 @@ function report(
 }
 
 /** Takes batches out of the queue, or puts them off. Leaves out any that have passed to another process. */
-async function dequeue({ outbox }: Machinery, db: PushDb, reckonings: Reckoning[]): Promise<Reckoning[]> {
-  const finished = reckonings.filter(({ remaining }) => !remaining.length).map(({ batch }) => batch);
+async function dequeue({ outbox }: PushContext, db: PushDb, deliveries: Delivery[]): Promise<Delivery[]> {
+  const finished = deliveries.filter(({ remaining }) => !remaining.length).map(({ batch }) => batch);
   const ours = new Set(await outbox.remove(db, finished));
-  for (const { batch, remaining, retryAt } of reckonings)
+  for (const { batch, remaining, retryAt } of deliveries)
     if (remaining.length && (await outbox.putOff(db, batch, remaining, retryAt))) ours.add(batch.id);
-  return reckonings.filter(({ batch }) => ours.has(batch.id));
+  return deliveries.filter(({ batch }) => ours.has(batch.id));
 }
 
 /** Records what became of some batches, and is safe to repeat. Without a provider, none of them was sent. */
 export async function settle(
-  machinery: Machinery,
-  reckonings: Reckoning[],
+  context: PushContext,
+  deliveries: Delivery[],
   provider?: ProviderName,
 ): Promise<void> {
-  if (!reckonings.length) return;
-  const { ledger, outbox, clock } = machinery;
-  const triedAt = Math.min(...reckonings.map((reckoning) => reckoning.triedAt));
-  const pauseUntil = Math.max(...reckonings.map((reckoning) => reckoning.pauseUntil));
+  if (!deliveries.length) return;
+  const { ledger, outbox, clock } = context;
+  const triedAt = Math.min(...deliveries.map((delivery) => delivery.triedAt));
+  const pauseUntil = Math.max(...deliveries.map((delivery) => delivery.pauseUntil));
   if (provider && pauseUntil) await outbox.pause(provider, pauseUntil);
-  const owedIn = await heedRejections(machinery, reckonings, triedAt);
-  const untold = (some: Reckoning[]): Untold[] =>
-    some.flatMap((reckoning) => [...untoldIn(reckoning, provider, clock.now()), ...owedIn(reckoning)]);
-  const settled = await ledger.update(eventsOf(untold(reckonings)), async (db, bookOf) => {
-    const ours = await dequeue(machinery, db, reckonings);
+  const owedIn = await heedRejections(context, deliveries, triedAt);
+  const undelivered = (some: Delivery[]): Undelivered[] =>
+    some.flatMap((delivery) => [...undeliveredIn(delivery, provider, clock.now()), ...owedIn(delivery)]);
+  const settled = await ledger.update(eventsOf(undelivered(deliveries)), async (db, ledgerOf) => {
+    const ours = await dequeue(context, db, deliveries);
     for (const { notice, moved } of ours) await outbox.add(db, notice, moved);
-    await takeBack(db, bookOf, untold(ours));
-    const tickets = ours.flatMap((reckoning) => reckoning.tickets ?? []);
-    await keepTickets(db, machinery, tickets, triedAt);
+    await takeBack(db, ledgerOf, undelivered(ours));
+    const tickets = ours.flatMap((delivery) => delivery.tickets ?? []);
+    await keepTickets(db, context, tickets, triedAt);
     await count(db, ours);
     return ours;
   });
-  for (const reckoning of settled) report(machinery, provider ?? 'none', reckoning);
+  for (const delivery of settled) report(context, provider ?? 'none', delivery);
 }

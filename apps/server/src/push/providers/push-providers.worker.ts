@@ -3,12 +3,12 @@ import type { ProviderName } from '@storm/core/push/registration';
 import pLimit from 'p-limit';
 import { workerData } from 'piscina';
 import { clockFrom } from '../../runtime/clock.ts';
-import { packOutcomes, pushesIn, type PackedOutcomes, type Parcel } from './parcel.ts';
+import { packOutcomes, pushesIn, type PackedOutcomes, type PackedPushes } from './packing.ts';
 import type { Outcome, Provider } from './provider.ts';
 import { servicesOf } from './services.ts';
 import type { WebPushKeys } from './web-push.ts';
 
-interface Errand {
+interface ProviderCall {
   name: ProviderName;
   keys?: WebPushKeys;
 }
@@ -17,7 +17,7 @@ let webPushKeys: WebPushKeys | undefined;
 const services = servicesOf(workerData, async () => webPushKeys!, clockFrom());
 const turns = new Map(services.map(({ name }) => [name, pLimit(1)]));
 
-function serviceFor({ name, keys }: Errand): Provider {
+function serviceFor({ name, keys }: ProviderCall): Provider {
   webPushKeys ??= keys;
   return services.find((service) => service.name === name)!;
 }
@@ -31,12 +31,12 @@ export async function warmUp(): Promise<void> {
  * A provider starts one batch in each turn of the event loop, so that answers are read in between. Otherwise a busy
  * thread would open thousands of requests before it finished one, and spend its time on collecting garbage.
  */
-export async function send(errand: Errand & { parcel: Parcel }): Promise<PackedOutcomes> {
-  await turns.get(errand.name)!(yieldToEventLoop);
-  return serviceFor(errand).send(pushesIn(errand.parcel)).then(packOutcomes);
+export async function send(call: ProviderCall & { packed: PackedPushes }): Promise<PackedOutcomes> {
+  await turns.get(call.name)!(yieldToEventLoop);
+  return serviceFor(call).send(pushesIn(call.packed)).then(packOutcomes);
 }
 
-export const check = (errand: Errand): Promise<string> => serviceFor(errand).check();
+export const check = (call: ProviderCall): Promise<string> => serviceFor(call).check();
 
-export const receiptsFor = (errand: Errand & { tickets: string[] }): Promise<Map<string, Outcome>> =>
-  serviceFor(errand).receiptsFor!(errand.tickets);
+export const receiptsFor = (call: ProviderCall & { tickets: string[] }): Promise<Map<string, Outcome>> =>
+  serviceFor(call).receiptsFor!(call.tickets);

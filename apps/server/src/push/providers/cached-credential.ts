@@ -1,7 +1,7 @@
 import type { Clock } from '../../runtime/clock.ts';
 
 /** A credential that is made on first need, shared by everyone who waits for it, and made again when it ages. */
-export class Renewed {
+export class CachedCredential {
   readonly #make: () => Promise<string>;
   readonly #lifetimeMs: number;
   readonly #clock: Clock;

@@ -1,7 +1,7 @@
 import type { ProviderName } from '@storm/core/push/registration';
 import type { Context } from '../runtime/context.ts';
-import { Bell } from './bell.ts';
-import { complainTo, type Complain } from './complain.ts';
+import { WakeSignal } from './wake-signal.ts';
+import { logErrorsTo, type LogError } from './log-error.ts';
 import { Devices } from './devices/devices.ts';
 import { Profiles } from './devices/profiles.ts';
 import { Ledger } from './matching/ledger.ts';
@@ -15,8 +15,8 @@ import { ProviderHealth } from './sending/provider-health.ts';
 import { PUSH_MIGRATIONS, type PushDb } from './tables.ts';
 
 /** What the stages of a push share. */
-export interface Machinery extends Pick<Context, 'clock' | 'jobs' | 'log' | 'settings'> {
-  complain: Complain;
+export interface PushContext extends Pick<Context, 'clock' | 'jobs' | 'log' | 'settings'> {
+  logError: LogError;
   db: PushDb;
   profiles: Profiles;
   devices: Devices;
@@ -28,10 +28,10 @@ export interface Machinery extends Pick<Context, 'clock' | 'jobs' | 'log' | 'set
   providerHealth: ProviderHealth;
   webPushKeys: () => Promise<WebPushKeys>;
   metrics: PushMetrics;
-  bells: Record<'match' | 'recheck' | 'send', Bell>;
+  signals: Record<'match' | 'recheck' | 'send', WakeSignal>;
 }
 
-export async function openMachinery(context: Context): Promise<Machinery> {
+export async function openPushContext(context: Context): Promise<PushContext> {
   const { store, clock, jobs, log, settings } = context;
   const db = await store.tables('push', PUSH_MIGRATIONS);
   const webPushKeys = storedWebPushKeys(store);
@@ -40,7 +40,7 @@ export async function openMachinery(context: Context): Promise<Machinery> {
     clock,
     jobs,
     log,
-    complain: complainTo(log, clock),
+    logError: logErrorsTo(log, clock),
     settings,
     db,
     profiles,
@@ -53,6 +53,6 @@ export async function openMachinery(context: Context): Promise<Machinery> {
     providerHealth: new ProviderHealth(clock),
     webPushKeys,
     metrics: pushMetrics(context.metrics, db),
-    bells: { match: new Bell(), recheck: new Bell(), send: new Bell() },
+    signals: { match: new WakeSignal(), recheck: new WakeSignal(), send: new WakeSignal() },
   };
 }

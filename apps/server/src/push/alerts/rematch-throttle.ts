@@ -1,6 +1,6 @@
 import { MINUTE } from '@storm/core/time';
 import type { ActiveAlert } from '../../alerts/index.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import { likenessOf } from './drafts.ts';
 
 export const REMATCH_AFTER_MS = 3 * MINUTE;
@@ -12,12 +12,12 @@ export const audienceOf = (alike: ActiveAlert[]): string =>
  * An update with the same places and rank as a notice of the last minutes would read a million places to find
  * nobody. It waits, so that a source which reissues at every poll cannot keep the database busy.
  */
-export class Pace {
-  readonly #machinery: Machinery;
+export class RematchThrottle {
+  readonly #context: PushContext;
   #latest = new Map<string, { name: string; at: number }>();
 
-  constructor(machinery: Machinery) {
-    this.#machinery = machinery;
+  constructor(context: PushContext) {
+    this.#context = context;
   }
 
   /** While an audience was not in effect, phones may have joined it without being told. */
@@ -27,11 +27,11 @@ export class Pace {
   }
 
   note(name: string, alike: ActiveAlert[]): void {
-    this.#latest.set(audienceOf(alike), { name, at: this.#machinery.clock.now() });
+    this.#latest.set(audienceOf(alike), { name, at: this.#context.clock.now() });
   }
 
   async canWait(alike: ActiveAlert[]): Promise<boolean> {
-    const { clock, notices } = this.#machinery;
+    const { clock, notices } = this.#context;
     const latest = this.#latest.get(audienceOf(alike));
     if (!latest) return false;
     const age = clock.now() - latest.at;

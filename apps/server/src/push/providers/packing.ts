@@ -4,7 +4,7 @@ import { areAlike, type Outcome, type Outgoing } from './provider.ts';
 /** Tokens and place ids hold no control characters. */
 const SEPARATOR = '\t';
 
-export interface Parcel {
+export interface PackedPushes {
   /** One push for each wording. */
   samples: Outgoing[];
   titles: string[];
@@ -12,7 +12,7 @@ export interface Parcel {
   fields: string;
 }
 
-export function packPushes(pushes: Outgoing[]): Parcel {
+export function packPushes(pushes: Outgoing[]): PackedPushes {
   const samples: Outgoing[] = [];
   const titles: string[] = [];
   const fields: (string | number)[] = [];
@@ -27,7 +27,7 @@ export function packPushes(pushes: Outgoing[]): Parcel {
   return { samples, titles, fields: fields.join(SEPARATOR) };
 }
 
-export function pushesIn({ samples, titles, fields }: Parcel): Outgoing[] {
+export function pushesIn({ samples, titles, fields }: PackedPushes): Outgoing[] {
   const list = fields.split(SEPARATOR);
   const pushes: Outgoing[] = [];
   for (let at = 0; at < list.length - 1; at += 4) {

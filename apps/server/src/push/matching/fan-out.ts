@@ -5,16 +5,16 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { DAY } from '@storm/core/time';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import type { Profiles } from '../devices/profiles.ts';
-import type { Machinery } from '../machinery.ts';
+import type { PushContext } from '../context.ts';
 import type { StoredNotice } from '../notices.ts';
-import { noteEvent, noteRation, rationKey, type Book, type Verdict } from './once.ts';
+import { noteEvent, noteCapped, capKey, type EventLedger, type Verdict } from './once.ts';
 import { CAUGHT_UP, recheckRows, storeRechecks, type Recipient } from './rechecks.ts';
 import type { Candidate } from './scan.ts';
 
-type Ruling = PushDecision & { provider: ProviderName };
+type ProfileDecision = PushDecision & { provider: ProviderName };
 
 /** What each profile decides about one notice, worked out when the profile is first met. */
-export class Rulings extends Map<number, Ruling> {
+export class ProfileDecisions extends Map<number, ProfileDecision> {
   readonly #decide: (profile: Parameters<typeof decide>[1]) => PushDecision;
 
   /** Without a pushable, everyone wants it. */
@@ -23,10 +23,10 @@ export class Rulings extends Map<number, Ruling> {
     this.#decide = (rules) => (pushable ? decide(pushable, rules, now()) : { send: true, because: 'wanted' });
   }
 
-  async meet(candidates: readonly Candidate[], profiles: Profiles): Promise<void> {
-    const unmet = new Set<number>();
-    for (const { profile } of candidates) if (!this.has(profile)) unmet.add(profile);
-    for (const [id, rules] of await profiles.load(unmet))
+  async load(candidates: readonly Candidate[], profiles: Profiles): Promise<void> {
+    const unknown = new Set<number>();
+    for (const { profile } of candidates) if (!this.has(profile)) unknown.add(profile);
+    for (const [id, rules] of await profiles.load(unknown))
       this.set(id, { ...this.#decide(rules), provider: rules.provider });
   }
 }
@@ -39,53 +39,58 @@ function judgedAs(notice: StoredNotice): Pushable | undefined {
 
 interface OnceRule {
   keys: string[];
-  note(bookOf: (key: string) => Book, place: number): Verdict;
+  note(ledgerOf: (key: string) => EventLedger, place: number): Verdict;
 }
 
 function onceRuleOf(notice: StoredNotice, now: number): OnceRule {
-  const { ration } = PUSH_KINDS[notice.kind];
-  if (!ration) {
+  const { frequencyCap } = PUSH_KINDS[notice.kind];
+  if (!frequencyCap) {
     return {
       keys: [notice.eventKey],
-      note: (bookOf, place) => noteEvent(bookOf(notice.eventKey), deviceOf(place), slotOf(place), notice),
+      note: (ledgerOf, place) => noteEvent(ledgerOf(notice.eventKey), deviceOf(place), slotOf(place), notice),
     };
   }
-  const [today, yesterday] = [rationKey(ration, now), rationKey(ration, now - DAY)];
+  const [today, yesterday] = [capKey(frequencyCap, now), capKey(frequencyCap, now - DAY)];
   return {
     keys: [today, yesterday],
-    note: (bookOf, place) =>
-      noteRation({ today: bookOf(today), yesterday: bookOf(yesterday) }, deviceOf(place), ration, now),
+    note: (ledgerOf, place) =>
+      noteCapped(
+        { today: ledgerOf(today), yesterday: ledgerOf(yesterday) },
+        deviceOf(place),
+        frequencyCap,
+        now,
+      ),
   };
 }
 
 /** Turns one notice's covered places into queued pushes, a chunk at a time. */
-export class Claim {
+export class FanOut {
   /** Places that were not notified, by reason. */
   readonly passedOver: Record<string, number> = {};
   readonly notice: StoredNotice;
-  readonly #machinery: Machinery;
-  readonly #rulings: Rulings;
+  readonly #context: PushContext;
+  readonly #decisions: ProfileDecisions;
 
-  constructor(notice: StoredNotice, machinery: Machinery) {
+  constructor(notice: StoredNotice, context: PushContext) {
     this.notice = notice;
-    this.#machinery = machinery;
-    this.#rulings = new Rulings(judgedAs(notice), () => machinery.clock.now());
+    this.#context = context;
+    this.#decisions = new ProfileDecisions(judgedAs(notice), () => context.clock.now());
   }
 
   /** Resolves to false once the notice has been stopped. */
-  async take(candidates: readonly Candidate[]): Promise<boolean> {
+  async queue(candidates: readonly Candidate[]): Promise<boolean> {
     if (!candidates.length) return true;
-    const { ledger, outbox, profiles, clock, bells } = this.#machinery;
+    const { ledger, outbox, profiles, clock, signals } = this.#context;
     const { notice } = this;
-    await this.#rulings.meet(candidates, profiles);
+    await this.#decisions.load(candidates, profiles);
     const rule = onceRuleOf(notice, clock.now());
-    const { stopped } = await ledger.update(rule.keys, async (db, bookOf) => {
+    const { stopped } = await ledger.update(rule.keys, async (db, ledgerOf) => {
       const queued = new Map<ProviderName, Recipient[]>();
       const held = new Map<number, Recipient[]>();
       for (const candidate of candidates) {
-        const ruling = this.#rulings.get(candidate.profile)!;
-        const verdict = ruling.send ? rule.note(bookOf, candidate.place) : ruling;
-        if (verdict.send) addTo(queued, ruling.provider, candidate);
+        const decision = this.#decisions.get(candidate.profile)!;
+        const verdict = decision.send ? rule.note(ledgerOf, candidate.place) : decision;
+        if (verdict.send) addTo(queued, decision.provider, candidate);
         else this.passedOver[verdict.because] = (this.passedOver[verdict.because] ?? 0) + 1;
         if (verdict.because === 'quiet-hours') addTo(held, verdict.until, candidate);
       }
@@ -99,19 +104,19 @@ export class Claim {
         .returning('stopped')
         .executeTakeFirstOrThrow();
     });
-    bells.send.ring();
+    signals.send.wake();
     return !stopped;
   }
 
   #holding(recipients: Recipient[], until: number): ReturnType<typeof recheckRows> {
     const { kind, id, parts } = this.notice;
-    // An alert or order may be updated, lifted or joined by others before morning, so the phone is looked at anew.
+    // An alert or order may be updated, lifted or joined by others before morning, so the phone is rechecked.
     if (CAUGHT_UP.includes(kind))
       return recheckRows(
         recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 })),
         until,
       );
-    if (PUSH_KINDS[kind].ration) return [];
+    if (PUSH_KINDS[kind].frequencyCap) return [];
     const lasting = recipients.filter(({ part }) => parts[part]!.expiresAt > until);
     return recheckRows(
       lasting.map(({ place, part }) => ({ place, part })),

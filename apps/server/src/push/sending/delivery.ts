@@ -18,7 +18,7 @@ const backoffMs = (attempts: number): number =>
   Math.min(SECOND * 2 ** (attempts - 1), MINUTE) * (1 + Math.random() / 4);
 
 /** A batch's recipients after one attempt, sorted by what is to become of them. */
-export class Reckoning {
+export class Delivery {
   readonly batch: Batch;
   readonly notice: StoredNotice;
   readonly triedAt: number;

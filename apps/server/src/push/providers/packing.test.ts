@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { outcomesIn, packOutcomes, packPushes, pushesIn } from './parcel.ts';
+import { outcomesIn, packOutcomes, packPushes, pushesIn } from './packing.ts';
 
 const text = fc.oneof(fc.constantFrom('Tampa', 'a\tb\n', ''), fc.string({ unit: 'grapheme' }));
 const oneLine = fc.string({ unit: 'grapheme' });
