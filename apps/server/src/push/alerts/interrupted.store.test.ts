@@ -13,10 +13,10 @@ test.each([
   await server.register('bo', [ORLANDO, { ...TAMPA, id: 'boat', name: 'Boat' }]);
   await wait(MINUTE);
   // The places where people are now are matched, and the saved ones are not.
-  const take = FanOut.prototype.take;
+  const queue = FanOut.prototype.queue;
   const cut = vi
-    .spyOn(FanOut.prototype, 'take')
-    .mockImplementationOnce(take)
+    .spyOn(FanOut.prototype, 'queue')
+    .mockImplementationOnce(queue)
     .mockRejectedValue(new Error('lost'));
   const first = server.alert('HU.W');
   expect(titles(await server.issue([first]))).toEqual(['ana: Hurricane Warning: Tampa']);

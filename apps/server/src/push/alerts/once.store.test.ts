@@ -264,7 +264,7 @@ test('updates for the same places are matched once in three minutes, and a wider
   await server.register('bo', [BRANDON]);
   const first = server.alert('SV.W');
   await server.issue([first]);
-  const chunks = vi.spyOn(FanOut.prototype, 'take');
+  const chunks = vi.spyOn(FanOut.prototype, 'queue');
   onTestFinished(() => vi.restoreAllMocks());
   const update = (more) => {
     server.clock.advance(MINUTE / 2);
@@ -333,9 +333,9 @@ test('an update that arrives while another process is matching repeats nothing f
   // The first process pauses after the chunk with the place where Ana is.
   let resume;
   const paused = new Promise((pause) => {
-    const { take } = FanOut.prototype;
-    vi.spyOn(FanOut.prototype, 'take').mockImplementationOnce(async function (candidates) {
-      await take.call(this, candidates);
+    const { queue } = FanOut.prototype;
+    vi.spyOn(FanOut.prototype, 'queue').mockImplementationOnce(async function (candidates) {
+      await queue.call(this, candidates);
       return new Promise((goOn) => pause((resume = () => goOn(true))));
     });
   });
