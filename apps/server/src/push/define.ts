@@ -3,7 +3,6 @@ import { PUSH_KINDS, toneOfKind, type PushKind } from '@storm/core/push/kinds';
 import type { Severity } from '@storm/core/severity';
 import type { PushContext } from './context.ts';
 import type { Composer, SendNotice } from './notice.ts';
-import { priorityOf } from './priority.ts';
 
 export function pushableOfKind(
   kind: PushKind,
@@ -25,9 +24,8 @@ export function defineKind<About>(
   return async (notice) => {
     const { id, about, label, to, subjectId = id, eventKey = id, thread = eventKey } = notice;
     const { expiresAt = clock.now() + PUSH_KINDS[kind].lifetimeMs } = notice;
-    const pushable = pushableOfKind(kind, notice.severity);
     await notices.add(db, {
-      ...pushable,
+      ...pushableOfKind(kind, notice.severity),
       name: id,
       label,
       // Those who are singled out get it whatever they have had before.
@@ -35,7 +33,6 @@ export function defineKind<About>(
       thread,
       threat: 0,
       round: 0,
-      priority: priorityOf(pushable),
       parts: [{ subjectId, about, expiresAt }],
       to,
     });

@@ -1,5 +1,6 @@
+import { Hazard } from '@storm/core/alerts/alert';
 import type { Pushable } from '@storm/core/push/decision';
-import type { PushKind, PushSource } from '@storm/core/push/kinds';
+import { Tone, type PushKind, type PushSource } from '@storm/core/push/kinds';
 import type { Wording } from '@storm/core/push/message';
 import type { PushProgress } from '@storm/core/push/progress';
 import type { Reader } from '@storm/strings/format';
@@ -28,8 +29,6 @@ export interface Draft extends Pushable, News {
   label: string;
   eventKey: string;
   thread: string;
-  /** The lowest goes first. */
-  priority: number;
   parts: Part[];
   /** The same for the notices of an event that are for the same places and of the same rank. */
   audience?: string;
@@ -41,6 +40,8 @@ export interface Draft extends Pushable, News {
 export interface StoredNotice extends Draft {
   id: number;
   createdAt: number;
+  /** The lowest goes first. */
+  priority: number;
 }
 
 export interface KindRules {
@@ -67,6 +68,12 @@ const LATEST_RADAR_LISTED = 5;
 const UNLISTED: PushKind[] = ['summary', 'test', 'canary'];
 export const CATCH_UP_LABEL = 'Catching up';
 
+/** A notice's place in the queue: by loudness, then by hazard. Any tornado warning goes with the emergencies. */
+function priorityOf({ tone, hazard = 'other' }: Pushable): number {
+  const loudness = Tone.options.indexOf(tone === 'warning' && hazard === 'tornado' ? 'emergency' : tone);
+  return (Tone.options.length - 1 - loudness) * 100 + Hazard.options.indexOf(hazard);
+}
+
 export class Notices {
   readonly #db: PushDb;
   readonly #clock: Clock;
@@ -79,7 +86,8 @@ export class Notices {
 
   /** Undefined when a notice of this name exists. With `matched`, its recipients are the caller's to queue. */
   async add(db: PushDb, draft: Draft, matched?: number): Promise<StoredNotice | undefined> {
-    const { name, kind, source, priority } = draft;
+    const { name, kind, source } = draft;
+    const priority = priorityOf(draft);
     const createdAt = this.#clock.now();
     const row = await db
       .insertInto('push_notices')
@@ -92,7 +100,7 @@ export class Notices {
         // PostgreSQL refuses this one character.
         label: draft.label.replaceAll('\0', ''),
         event_key: draft.eventKey,
-        content: JSON.stringify(draft),
+        content: JSON.stringify({ ...draft, priority }),
         created_at: createdAt,
         expires_at: Math.round(Math.max(...draft.parts.map(({ expiresAt }) => expiresAt))),
         match_due_at: matched === undefined ? 0 : null,
@@ -100,7 +108,7 @@ export class Notices {
       .onConflict((conflict) => conflict.column('name').doNothing())
       .returning('id')
       .executeTakeFirst();
-    return row && { ...draft, id: row.id, createdAt };
+    return row && { ...draft, id: row.id, createdAt, priority };
   }
 
   async get(id: number): Promise<StoredNotice> {

@@ -116,14 +116,12 @@ export async function routeDevices({ api, env }: Context, pushContext: PushConte
         retryAfterSeconds: 5,
       });
     });
-    return (config = new PreparedReply({ providers: offered, webPushKey } satisfies PushConfig, {
-      sharedSeconds: 60,
-    }));
+    return new PreparedReply({ providers: offered, webPushKey } satisfies PushConfig, { sharedSeconds: 60 });
   }
   api.get(
     '/devices/config',
     { schema: { summary: 'How a phone can be reached', response: { 200: PushConfig } } },
-    (_, reply) => (config ? config.send(reply) : prepareConfig().then((prepared) => prepared.send(reply))),
+    async (_, reply) => (config ??= await prepareConfig()).send(reply),
   );
 
   if (!hasMailboxes) return;

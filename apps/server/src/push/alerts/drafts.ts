@@ -2,7 +2,6 @@ import type { WarningAlert } from '@storm/core/alerts/alert';
 import { pushableOf } from '@storm/core/push/decision';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { Draft, Part } from '../notices.ts';
-import { priorityOf } from '../priority.ts';
 import { gistOf } from './wording.ts';
 
 export function partOf(alert: WarningAlert, now: number): Part {
@@ -16,9 +15,8 @@ export const likenessOf = ({ eventKey, threat, level, severity, source, hazard }
 
 export function draftOf(name: string, alike: WarningAlert[], round: number, now: number): Draft {
   const first = alike[0]!;
-  const pushable = pushableOf(first);
   return {
-    ...pushable,
+    ...pushableOf(first),
     name,
     round,
     kind: 'alert',
@@ -26,7 +24,6 @@ export function draftOf(name: string, alike: WarningAlert[], round: number, now:
     eventKey: first.eventKey,
     thread: first.eventKey,
     threat: first.threat,
-    priority: priorityOf(pushable),
     parts: alike.map((alert) => partOf(alert, now)),
   };
 }

@@ -1,21 +1,21 @@
 import { classify } from '@storm/core/alerts/classify';
 import type { LatLon } from '@storm/core/geo/point';
 import { groupBy } from '@storm/core/group-by';
-import { getsEndedNotice, type Pushable } from '@storm/core/push/decision';
+import { getsEndedNotice } from '@storm/core/push/decision';
 import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { Alerts, Ending } from '../../alerts/index.ts';
 import { digestOf } from '../../runtime/digest.ts';
 import type { PushContext } from '../context.ts';
 import type { Draft } from '../notices.ts';
-import { priorityOf } from '../priority.ts';
 import { wordEnded, type Ended } from './wording.ts';
 
 const { source, severity, lifetimeMs } = PUSH_KINDS.ended;
-const QUIETLY: Pushable = { source, severity, tone: 'quiet' };
 
 function draftOf(name: string, { eventKey, event, reason, endedAt }: Ending): Draft {
   return {
-    ...QUIETLY,
+    source,
+    severity,
+    tone: 'quiet',
     name,
     kind: 'ended',
     label: `${event} ended`,
@@ -23,7 +23,6 @@ function draftOf(name: string, { eventKey, event, reason, endedAt }: Ending): Dr
     thread: eventKey,
     threat: 0,
     round: 0,
-    priority: priorityOf(QUIETLY),
     parts: [
       {
         subjectId: eventKey,

@@ -8,7 +8,7 @@ import type { Profiles } from '../devices/profiles.ts';
 import type { PushContext } from '../context.ts';
 import type { StoredNotice } from '../notices.ts';
 import { noteEvent, noteCapped, capKey, type EventLedger, type Verdict } from './once.ts';
-import { CAUGHT_UP, recheckRows, storeRechecks, type Recipient } from './rechecks.ts';
+import { CAUGHT_UP, phonesOf, recheckRows, storeRechecks, type Recipient } from './rechecks.ts';
 import type { Candidate } from './scan.ts';
 
 type ProfileDecision = PushDecision & { provider: ProviderName };
@@ -111,17 +111,11 @@ export class FanOut {
   #holding(recipients: Recipient[], until: number): ReturnType<typeof recheckRows> {
     const { kind, id, parts } = this.notice;
     // An alert or order may be updated, lifted or joined by others before morning, so the phone is rechecked.
-    if (CAUGHT_UP.includes(kind))
-      return recheckRows(
-        recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 })),
-        until,
-      );
+    if (CAUGHT_UP.includes(kind)) return recheckRows(phonesOf(recipients), until);
     if (PUSH_KINDS[kind].frequencyCap) return [];
-    const lasting = recipients.filter(({ part }) => parts[part]!.expiresAt > until);
-    return recheckRows(
-      lasting.map(({ place, part }) => ({ place, part })),
-      until,
-      id,
+    const lasting = recipients.flatMap(({ place, part }) =>
+      parts[part]!.expiresAt > until ? { place, part } : [],
     );
+    return recheckRows(lasting, until, id);
   }
 }

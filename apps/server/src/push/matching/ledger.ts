@@ -119,14 +119,8 @@ export class Ledger {
 
   /** Whether anyone was ever noted for an event. */
   async knows(key: string): Promise<boolean> {
-    return Boolean(
-      await this.#db
-        .selectFrom('push_ledger')
-        .select('page')
-        .where('event_key', '=', key)
-        .limit(1)
-        .executeTakeFirst(),
-    );
+    const query = this.#db.selectFrom('push_ledger').select('page').where('event_key', '=', key);
+    return Boolean(await query.limit(1).executeTakeFirst());
   }
 
   /** The phones that have been told of an event, in chunks. */

@@ -1,6 +1,7 @@
 import type { LatLon } from '@storm/core/geo/point';
 import type { PushKind } from '@storm/core/push/kinds';
 import type { Insertable } from 'kysely';
+import { deviceOf } from '../devices/grid.ts';
 import { chunksOf } from '../support.ts';
 import type { PushDb, PushTables } from '../tables.ts';
 
@@ -21,6 +22,9 @@ export interface Recipient {
   place: number;
   part: number;
 }
+
+export const phonesOf = (recipients: Recipient[]): Recheck[] =>
+  recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 }));
 
 /** Few enough that checking them does not hold up the event loop. */
 export const MOST_PER_RECHECK = 200;

@@ -5,7 +5,6 @@ import { PUSH_KINDS } from '@storm/core/push/kinds';
 import { ORDER_RANKS, type OrderNews } from '@storm/core/push/orders';
 import { pushableOfKind } from '../define.ts';
 import type { Draft } from '../notices.ts';
-import { priorityOf } from '../priority.ts';
 
 /** Kinds of home that the orders treat alike. Null is one that was not given. */
 export type Homes = (HomeKind | null)[];
@@ -34,10 +33,9 @@ export function pushableOf({ rank }: OrderNews): Pushable {
 }
 
 export function orderDraft(name: string, order: Order, news: OrderNews, homes: Homes, now: number): Draft {
-  const pushable = pushableOf(news);
   const about: About = { ...news, home: homes[0] ?? null, counties: order.counties };
   return {
-    ...pushable,
+    ...pushableOf(news),
     homes,
     name,
     kind: 'order',
@@ -46,18 +44,16 @@ export function orderDraft(name: string, order: Order, news: OrderNews, homes: H
     thread: threadOf(order, news.rank !== 'elsewhere'),
     threat: ORDER_RANKS[news.rank].threat,
     round: 0,
-    priority: priorityOf(pushable),
     parts: [{ subjectId: order.id, about, expiresAt: now + PUSH_KINDS.order.lifetimeMs }],
   };
 }
 
 /** For the phones that were told of the message `since`, so that one that registers afterwards hears nothing. */
 export function liftDraft(name: string, lift: Order, since: string, homes: Homes): Draft {
-  const pushable = pushableOfKind('order-lifted');
   const about: AboutLift = { liftId: lift.id, home: homes[0] ?? null };
   const expiresAt = Date.parse(lift.issuedAt) + PUSH_KINDS['order-lifted'].lifetimeMs;
   return {
-    ...pushable,
+    ...pushableOfKind('order-lifted'),
     homes,
     name,
     label: `${lift.sender}: lifted`,
@@ -65,7 +61,6 @@ export function liftDraft(name: string, lift: Order, since: string, homes: Homes
     thread: threadOf(lift, true),
     threat: 0,
     round: 0,
-    priority: priorityOf(pushable),
     parts: [{ subjectId: lift.id, about, expiresAt }],
     to: { recipientsOf: eventKeyOf(since) },
     heedsChoices: true,

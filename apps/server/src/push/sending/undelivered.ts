@@ -3,7 +3,7 @@ import { PUSH_KINDS } from '@storm/core/push/kinds';
 import type { ProviderName } from '@storm/core/push/registration';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import { unnoteEvent, type EventLedger } from '../matching/once.ts';
-import { CAUGHT_UP, recheckRows, storeRechecks, type Recipient } from '../matching/rechecks.ts';
+import { CAUGHT_UP, phonesOf, recheckRows, storeRechecks, type Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { PushDb } from '../tables.ts';
 
@@ -43,8 +43,7 @@ export async function takeBack(
   if (givenUp.length) await marked.where('key', 'in', givenUp).execute();
   const rows = undelivered.flatMap(({ notice, recipients, recheckAt, awaits = null }) => {
     if (!CAUGHT_UP.includes(notice.kind)) return [];
-    const rechecks = recipients.map(({ place }) => ({ device: deviceOf(place), newSlots: 0 }));
-    return recheckRows(rechecks, recheckAt).map((row) => ({ ...row, awaits }));
+    return recheckRows(phonesOf(recipients), recheckAt).map((row) => ({ ...row, awaits }));
   });
   await storeRechecks(db, rows);
 }
