@@ -26,7 +26,7 @@ export interface Addressee extends Pick<Device, 'token' | 'language'> {
 }
 
 // A record is separated by control characters, which no registration can hold. Each push reads one place of one
-// record, and parsing whole records as JSON took a quarter of the sender's time.
+// record, and parsing records as JSON, even of arrays, makes a send cost a sixth more.
 const [FIELD, PLACE] = ['\t', '\v'];
 
 export function pack({ token, language, places }: Device): string {

@@ -3,7 +3,6 @@ import { SOUND_OF_TONE } from '@storm/core/push/kinds';
 import { z } from 'zod';
 import { chunksOf } from '../support.ts';
 import {
-  areAlike,
   GONE,
   interruptionLevel,
   unanswered,
@@ -22,9 +21,7 @@ export interface ExpoSettings {
   criticalAlerts: boolean;
 }
 
-interface Message {
-  to: string;
-}
+type Message = { to: string; [field: string]: unknown };
 
 /** A ticket or a receipt. Read by hand, since there is one for every push. */
 interface Ticket {
@@ -48,15 +45,15 @@ function outcomeOf(ticket: Ticket | null): Outcome {
   return { result: 'refused', reason, isOurFault: /^(InvalidCredentials|MismatchSenderId)$/.test(reason) };
 }
 
-/** What a push has in common with others of its notice: the JSON of a message without its opening. */
-function sharedJson(
-  { title, body, data, tone, collapseId, ttlSeconds }: Outgoing,
+function messageOf(
+  { to, title, body, data, tone, collapseId, ttlSeconds }: Outgoing,
   criticalAlerts: boolean,
-): string {
+): Message {
   const level = interruptionLevel(tone, criticalAlerts);
   const name = SOUND_OF_TONE[tone];
-  const message = {
-    data: { ...data, locationId: undefined },
+  return {
+    to,
+    data,
     title,
     body,
     ttl: ttlSeconds,
@@ -67,22 +64,6 @@ function sharedJson(
     collapseId,
     tag: collapseId,
   };
-  return JSON.stringify(message).slice('{"data":{'.length);
-}
-
-/** Most text needs no escaping, and finding that out costs far less than a call of `stringify`. */
-const quoted = (text: string): string => (/[^ !#-[\]-~]/.test(text) ? JSON.stringify(text) : `"${text}"`);
-
-/** Most of a message is the same for a whole town, so that part is serialised once. */
-function requestOf(pushes: Outgoing[], criticalAlerts: boolean): string {
-  const byTitle = new Map<string, { push: Outgoing; json: string }>();
-  const messages = pushes.map((push) => {
-    let shared = byTitle.get(push.title);
-    if (!shared || !areAlike(push, shared.push))
-      byTitle.set(push.title, (shared = { push, json: sharedJson(push, criticalAlerts) }));
-    return `{"to":${quoted(push.to)},"data":{"locationId":${quoted(push.data.locationId)},${shared.json}`;
-  });
-  return `[${messages.join()}]`;
 }
 
 /** By project where Expo says which token belongs to which, and otherwise in halves. */
@@ -116,16 +97,18 @@ export function expoProvider(
     // Anyone can register a token, and one bad or foreign token fails the whole request.
     const messages: Message[] = JSON.parse(String(request));
     const groups = split(messages, refusal?.details);
-    const outcomes = await Promise.all(
-      groups.map((group) => send(Buffer.from(JSON.stringify(group)), group.length)),
-    );
+    const outcomes = await Promise.all(groups.map(send));
     const [regrouped, inThatOrder] = [groups.flat(), outcomes.flat()];
     return messages.map((message) => inThatOrder[regrouped.indexOf(message)]!);
   }
 
   /** Only bytes wait for the answer. The collector would copy the pushes themselves again and again. */
-  const send = (request: Buffer, count: number): Promise<Outcome[]> =>
-    attempt(request, count).catch((error: unknown) => Array(count).fill(unanswered(error)));
+  function send(messages: Message[]): Promise<Outcome[]> {
+    const count = messages.length;
+    return attempt(Buffer.from(JSON.stringify(messages)), count).catch((error: unknown) =>
+      Array(count).fill(unanswered(error)),
+    );
+  }
 
   async function receiptsFor(ids: string[]): Promise<Map<string, Outcome>> {
     const { status, json } = await post('getReceipts', Buffer.from(JSON.stringify({ ids })));
@@ -139,7 +122,7 @@ export function expoProvider(
     name: 'expo',
     perSecond,
     accepts: (token) => /^Expo(nent)?PushToken\[[!-~]{1,200}\]$/.test(token),
-    send: (pushes) => send(Buffer.from(requestOf(pushes, criticalAlerts)), pushes.length),
+    send: (pushes) => send(pushes.map((push) => messageOf(push, criticalAlerts))),
     receiptsFor,
     async check() {
       await receiptsFor(['00000000-0000-4000-8000-000000000000']);

@@ -1,5 +1,5 @@
 // Pushes and their outcomes as they cross between threads. Objects take longer to copy than to send.
-import { areAlike, type Outcome, type Outgoing } from './provider.ts';
+import type { Outcome, Outgoing } from './provider.ts';
 
 /** Tokens and place ids hold no control characters. */
 const SEPARATOR = '\t';
@@ -11,6 +11,13 @@ export interface PackedPushes {
   /** For each push: its token, its place's id, and the indexes of its sample and title. */
   fields: string;
 }
+
+/** Whether two pushes differ in no more than their token, place and title. The push id stands for the notice. */
+const areAlike = (a: Outgoing, b: Outgoing): boolean =>
+  a.body === b.body &&
+  a.ttlSeconds === b.ttlSeconds &&
+  a.data.alertId === b.data.alertId &&
+  a.data.pushId === b.data.pushId;
 
 export function packPushes(pushes: Outgoing[]): PackedPushes {
   const samples: Outgoing[] = [];

@@ -11,13 +11,6 @@ export interface Outgoing extends PushMessage {
   ttlSeconds: number;
 }
 
-/** Whether two pushes differ in no more than their token, place and title. The push id stands for the notice. */
-export const areAlike = (a: Outgoing, b: Outgoing): boolean =>
-  a.body === b.body &&
-  a.ttlSeconds === b.ttlSeconds &&
-  a.data.alertId === b.data.alertId &&
-  a.data.pushId === b.data.pushId;
-
 export type Outcome =
   | { result: 'sent'; ticket?: string }
   /** The token is not registered any more. */
