@@ -1,6 +1,8 @@
 /**
  * The network, in the format that STATIONS_FILE replaces. Frequencies are the FCC's of 2021 and city centres are
- * GeoNames'. docs/radio.md says which rows are unconfirmed.
+ * GeoNames'. Streams are from public playlists of 2026. No official roster was found: WMFE, WMNF and WGCU carried the
+ * network's coverage of Hurricane Milton, WFIT, WLRN, WDNA and the parents of WJUF and WKWM are inferred, and the other
+ * partners are named as members by the University of Florida or by the station.
  */
 export const NETWORK_TABLE = `Call sign,MHz,City,Lat,Lon,Parent,Stream
 WUWF,88.1,Pensacola,30.421,-87.217,,https://wuwf.streamguys1.com/WUWFFM.mp3

@@ -10,7 +10,11 @@ import { useStormsOverlay } from '@/features/storms/storms-layer.ts';
 import { StormMap, type StormMapProps } from '@/map/storm-map.tsx';
 import { usePointMark } from './point-mark.ts';
 
-/** The map with every feature's layer. It is apart from the controls, which a radar step need not render again. */
+/**
+ * The map with every feature's layer. It is apart from the controls, which a radar step need not render again.
+ * A new layer is a hook that returns an `Overlay`, listed here. Its switch goes in map-state/layers.ts and
+ * layers-sheet.tsx. For a sheet, call `selectOnMap` from its `onPress` and add the content to sheet-content.tsx.
+ */
 export function WeatherMap({
   place,
   onMoved,

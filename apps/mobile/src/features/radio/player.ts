@@ -23,7 +23,10 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 let leaving: NativeEventSubscription | undefined;
 let volume = 1;
 
-/** Behind the lock screen Android stops timers, and iOS suspends an app that has gone silent. */
+/**
+ * Behind the lock screen Android stops timers, and iOS suspends an app that has gone silent. There a retry follows
+ * each error at once, and silence without an error goes unnoticed until the app is in front.
+ */
 const mayWait = (): boolean => Platform.OS === 'web' || AppState.currentState !== 'background';
 
 function silence(): void {

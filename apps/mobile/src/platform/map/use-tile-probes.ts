@@ -4,7 +4,8 @@ import type { CanvasProps } from './canvas-props.ts';
 
 /**
  * Asks whether one tile of each new raster source is there, without fetching it. MapLibre Native takes a 404 for an
- * empty tile, and Mapbox on Android reports no failure at all.
+ * empty tile, and Mapbox on Android (@rnmapbox/maps 10.3.5) reports no failure at all. Such failures of the other
+ * tiles go unnoticed.
  */
 export function useTileProbes({
   drawing,

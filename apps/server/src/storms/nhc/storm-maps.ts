@@ -1,3 +1,4 @@
+// The center's own files are read, and not its GeoJSON service, which keeps features that have expired.
 import type { PeakSurge, SurgeAlertArea } from '@storm/core/storms/surge';
 import { reasonOf, type Poll } from '../../runtime/polling/source.ts';
 import type { WorkerPool } from '../../runtime/workers.ts';
