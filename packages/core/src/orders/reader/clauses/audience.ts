@@ -33,8 +33,8 @@ export interface Audience {
 function scopeOf(words: Terms): Scope {
   const isCounty = has(words, 'ownCounty', 'county');
   if (has(words, 'rest')) return 'rest';
+  if (has(words, 'allZones') || (has(words, 'all') && has(words, 'zoneWord', 'levelWord'))) return 'allZones';
   if (has(words, 'countywide') || (isCounty && has(words, 'whole', 'everyone', 'all'))) return 'countywide';
-  if (has(words, 'allZones')) return 'allZones';
   if (has(words, 'area', 'zoneWord')) return has(words, 'all') && has(words, 'area') ? 'everyone' : 'area';
   if (has(words, 'pronoun')) return 'pronoun';
   if (has(words, 'everyone')) return 'everyone';

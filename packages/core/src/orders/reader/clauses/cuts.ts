@@ -28,9 +28,22 @@ export interface Step {
 const weighty = (terms: Terms): Term[] => without(terms, ...SLIGHT, 'article', 'all', 'aside');
 const jointsIn = (gap: Terms): number[] => gap.flatMap((term, at) => (is(term, ...JOINTS) ? at : []));
 
+/** The gap with the joints inside "Zones A, B and C" taken out of play, so that no list is cut in two. */
+function withListsWhole(gap: Terms): Term[] {
+  let [isPlural, isClosed] = [false, false];
+  return gap.map((term, at) => {
+    if (is(term, 'zone') && !term.isBare) [isPlural, isClosed] = [term.word.endsWith('s'), false];
+    if (!is(term, 'comma', 'and') || isClosed || !without(gap.slice(at + 1, at + 3), 'and')[0]?.isBare)
+      return term;
+    const isInside = isPlural || (is(term, 'and') && is(gap[at - 1], 'zone'));
+    isClosed = is(term, 'and') && term.word !== '/' && term.word !== '+';
+    return isInside ? { ...term, kind: 'filler' } : term;
+  });
+}
+
 /** Whether a verb after a joint still has the order before it as its subject: "The order for A and B is lifted". */
 function completes(draft: Draft, { anchor, gap, ahead }: Step): boolean {
-  const lacksVerb = draft.has(...ORDER_NOUNS) && (!draft.hasVerb || draft.hasOnlyParticiple);
+  const lacksVerb = draft.has(...ORDER_NOUNS, 'topic') && (!draft.hasVerb || draft.hasOnlyParticiple);
   if (!lacksVerb || !is(anchor, ...STATES) || is(anchor, 'must', 'should')) return false;
   if (has(ahead, 'upgrade', 'downgrade', 'change')) return true;
   if (has(ahead, ...COMMANDS, 'evacuation', 'order')) return false;
@@ -39,10 +52,9 @@ function completes(draft: Draft, { anchor, gap, ahead }: Step): boolean {
   if (subject ? is(subject, 'pronoun', 'authority') : is(joint, 'and') || is(anchor, 'not')) return false;
   // A headline needs no verb, so in "Order for Zone A, Zone B possible" the comma ends it.
   const isSpliced = !is(joint, 'and') && !!subject && !subject.isBare;
-  const isOneList =
-    is(joint, 'and') && !!subject?.isBare && gap.filter((term) => is(term, 'and')).length === 1;
-  const contradicts = draft.has(...STRENGTHS, 'order') && has([anchor, ...ahead], ...STRENGTHS, 'not');
-  return draft.needsVerb || isOneList || (!isSpliced && !contradicts);
+  const contradicts =
+    draft.has(...STRENGTHS, 'order', 'topic') && has([anchor, ...ahead], ...STRENGTHS, 'not');
+  return draft.needsVerb || (!isSpliced && !contradicts);
 }
 
 function goesOn(draft: Draft, step: Step): boolean {
@@ -112,7 +124,7 @@ function weightOf(gap: Terms, at: number): number {
   const [next] = weighty(gap.slice(at + 1, at + 4));
   const isNewList = is(next, 'zone') && !next!.isBare && (!!before?.isBare || next!.word.endsWith('s'));
   const isAfterLastItem =
-    is(gap[at - 2], 'and') && gap[at - 2]!.word !== joint.word && !is(gap[at - 3], 'comma');
+    /^(and|or|&)$/.test(gap[at - 2]?.word ?? '') && (!!before?.isBare || !is(gap[at - 3], 'comma'));
   const isLongPause =
     is(joint, 'colon', 'dash') || joint.word === '/' || (is(joint, 'and') && is(before, 'comma'));
   const own = isLongPause ? 2.5 : is(joint, 'comma') ? 2 : 1;
@@ -154,7 +166,8 @@ function jointOfCut(draft: Draft, { anchor, gap, ahead }: Step): number {
 }
 
 /** Where in the gap a new clause starts, if one does. */
-export function cutIn(draft: Draft, step: Step): number | undefined {
+export function cutIn(draft: Draft, written: Step): number | undefined {
+  const step = { ...written, gap: withListsWhole(written.gap) };
   const { anchor, gap, ahead } = step;
   if (!draft.first) return undefined;
   if (isAfterStandingOrder(draft, step)) return gap.length;

@@ -39,6 +39,16 @@ function goingOn(
   { told, previous, named, isUnderHeading }: Context,
 ): Statement {
   const { predicate, scope } = statement;
+  // "The curfew is lifted for Zone A. It has ended for Zone B too."
+  const isOfIt =
+    clause.terms.find((term) => is(term, 'pronoun'))?.word === 'it' &&
+    !has(clause.terms, 'evacuation', 'leave', 'return', 'shelter', 'tooLate');
+  if (
+    isOfIt &&
+    previous?.predicate.says === 'other' &&
+    (predicate.says === 'lift' || predicate.says === 'leave')
+  )
+    return { ...statement, predicate: OTHER };
   const isItem = predicate.says === 'unread' && previous === told && isListed(clause);
   if (!isItem && predicate.says !== 'likewise') return statement;
   // The places that zones "include" describe them.

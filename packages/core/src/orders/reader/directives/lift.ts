@@ -47,18 +47,16 @@ function ofOrders(all: Lift[], scene: Scene, others: readonly Directive[]): Dire
     all.some(({ predicate }) => predicate.ends) &&
     all.every(({ predicate }) => predicate.ends !== 'mandatory' && !predicate.isOfAll);
   // "Evacuations have ended. Shelter in place" says that it is too late, and "The order is lifted" may be of any.
-  const isOfEvacuation =
-    !others.some(({ action }) => action === 'shelter') &&
-    (scene.isOfEvacuating || scene.isFollowUp || scene.isIncident);
+  const isOfOrders = scene.isOfEvacuating || scene.isFollowUp || scene.isIncident;
+  const isOfEvacuation = isOfOrders && !others.some(({ action }) => action === 'shelter');
   const isContradicted = standing.some((each) => !namesSomeone(each));
 
   return counted(all, scene)
     .filter((lift) => isOfEvacuation || saysWho(lift))
     .flatMap((lift) => {
       const ends = lift.predicate.ends ?? (isOnlyVoluntary && !saysWho(lift) ? 'voluntary' : undefined);
-      const doubt = (lift.predicate.isDoubtful || (isContradicted && !saysWho(lift))) && {
-        isDoubtful: true as const,
-      };
+      const lacksEvidence = saysWho(lift) ? !lift.predicate.namesOrder && !isOfOrders : isContradicted;
+      const doubt = (lift.predicate.isDoubtful || lacksEvidence) && { isDoubtful: true as const };
       const keptFrom = (group: Group): Group[] => {
         if (group.zone) return held.filter(({ zone }) => zone === group.zone);
         if (group.home || group.place) return [];

@@ -130,8 +130,12 @@ function withoutSpared(orders: Order[], scene: Scene): Order[] {
 /** Each with its groups and its strength. */
 export function ordersIn(scene: Scene): Order[] {
   const hasLift = saying(scene, 'lift').length > 0;
+  // "There are no evacuation orders in the county."
+  const deniesAny = saying(scene, 'notOrdered').some(
+    ({ groups, predicate }) => !groups.length && predicate.isOfAny,
+  );
   const all = (scene.isCancel ? newsIn(scene) : saying(scene, 'leave')).filter(
-    ({ predicate }) => !(predicate.isPast && hasLift),
+    ({ predicate }) => !(predicate.isPast && hasLift) && !(predicate.isDoubtful && deniesAny),
   );
   const orders = statedIn(withoutSpared(all, scene), scene);
   // "Should leave", with the code for an order and no other word on its strength, could be either.

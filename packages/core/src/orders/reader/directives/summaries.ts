@@ -4,7 +4,7 @@ import { isWide } from './scene.ts';
 
 /** Statements with the same key say the same of their groups. */
 function keyOf({ predicate }: Statement): string {
-  if (predicate.says === 'likewise') return 'leave';
+  if (predicate.says === 'likewise' || predicate.says === 'unread') return 'leave';
   return predicate.says === 'leave' && predicate.level === 'voluntary' ? 'voluntary' : predicate.says;
 }
 
@@ -20,7 +20,7 @@ function addsPlaces(
   isInHeadline: boolean,
   followsZones: boolean,
 ): boolean {
-  if (isAddition || isInHeadline) return !!isAddition;
+  if (isAddition || isInHeadline) return !isInHeadline;
   const isMereAdvice =
     predicate.says === 'leave' && (predicate.firmness === 'bare' || predicate.firmness === 'should');
   return groups.some(({ place, isVague }) => place && !isVague) || (followsZones && !isMereAdvice);

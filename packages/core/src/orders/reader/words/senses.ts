@@ -38,6 +38,12 @@ function senseOfEvacuation({ term, before, ahead }: Around): Kind {
     return has(ahead.slice(0, 6), ...STRENGTHS) || is(after, 'be') || is(before, 'should')
       ? 'evacuation'
       : 'verb';
+  if (
+    term.word === 'evacuating' &&
+    /^(its|their)$/.test(after?.word ?? '') &&
+    !is(ahead[1], 'people', 'zone')
+  )
+    return 'verb';
   if (term.word === 'evac' && is(before, 'must', 'should', 'to', 'not')) return 'leave';
   if (term.word === 'evacuating' || is(before, ...STRENGTHS, 'order', 'ordered', 'lift', 'zone', 'not'))
     return 'evacuation';
@@ -91,7 +97,10 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
       ? !is(after, 'article', 'topic', 'mobile', 'boat')
       : is(before, 'should') && startsClause(after)) &&
     'leave',
-  stay: ({ before }) => is(before, 'order', 'evacuation') && 'remain',
+  stay: ({ before, ahead: [after] }) =>
+    is(after, 'inEffect') && isCommand(before)
+      ? 'shelter'
+      : (is(after, 'inEffect') || is(before, 'order', 'evacuation')) && 'remain',
   order: senseOfOrder,
   // "Possible storm surge" casts no doubt on the order.
   hedge: ({ term, before, ahead: [after] }) =>

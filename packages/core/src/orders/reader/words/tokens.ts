@@ -16,7 +16,8 @@ export const BULLET = '•';
 export const HYPHEN = '‐';
 
 const IS_LINK = /www\.|:\/\/|\w@\w|\w\.(com|org|net|gov|us|info|ly)\b/i;
-const PIECE = /[ap]\.m\b|u\.s\b|a1a|[a-zà-ÿ]+(?:['’][a-z]+)?|\d+(?:[:.]\d+)?(?:st|nd|rd|th)?|\.{2,}|-+|\S/gi;
+const PIECE =
+  /[ap]\.m\b|[uf]\.s\b|a1a|[a-zà-ÿ]+(?:['’][a-z]+)?|\d+(?:[:.]\d+)?(?:st|nd|rd|th)?|\.{2,}|-+|\S/gi;
 const IS_BULLET = /^([-–—•*·▪●◦>]+|\(?\d{1,2}[.)])$/;
 const SHORTENED = new Set(
   `st ft mt dr rd ave blvd hwy pkwy ln co gov dept approx mand vol evac mfg incl u.s a.m p.m n s w

@@ -104,7 +104,7 @@ export function bareZoneAt({ tokens, start, before, list }: Position, zones: Zon
   if (own === 'number')
     return before === 'colon' && zones.names.includes(word) && AFTER_NAME.includes(next) ? term : undefined;
   const isOrdinaryWord = word.length > 1 && own !== 'word';
-  return !isOrdinaryWord && BEFORE_BARE_NAME.includes(before) && next !== 'word' && next !== 'number'
+  return !isOrdinaryWord && BEFORE_BARE_NAME.includes(before) && !['word', 'number', 'part'].includes(next)
     ? term
     : undefined;
 }

@@ -1,6 +1,15 @@
 // What a clause says. Its words choose the subject, and each subject has a file.
-import { has, indexOf, is, OF_LEAVING, OTHER_NOUNS, type Kinds, type Terms } from '../../words/kinds.ts';
-import { isDenied, isHedged } from './mood.ts';
+import {
+  has,
+  indexOf,
+  is,
+  OF_LEAVING,
+  OTHER_NOUNS,
+  STRENGTHS,
+  type Kinds,
+  type Terms,
+} from '../../words/kinds.ts';
+import { isDenied, isHedged, strengthIn } from './mood.ts';
 import { ofLeaving } from './of-leaving.ts';
 import { ofLifting, speaksOfLifting } from './of-lifting.ts';
 import { ofSheltering } from './of-sheltering.ts';
@@ -22,14 +31,27 @@ function isOfOtherMatter(terms: Terms): boolean {
   return indexOf(terms, 'verb') < acting && !has(terms, 'tooLate', 'shelter', 'must', 'ordered', 'return');
 }
 
+/** What a clause on another matter still tells of an order. */
+function inPassing(terms: Terms): Predicate {
+  if (isHedged(terms) || isDenied(terms)) return OTHER;
+  const isOfTopic = indexOf(terms, 'topic') < indexOf(terms, ...OF_LEAVING);
+  if (has(terms, ...STRENGTHS) && has(terms, 'evacuation', 'order'))
+    return {
+      says: 'stands',
+      isNamed: !isOfTopic || has(terms, 'mandatory'),
+      level: isOfTopic ? undefined : strengthIn(terms),
+    };
+  // "Schools and residents in Zone A must evacuate", "Zone A is ordered up the road".
+  const mayOrder =
+    has(terms, 'zone') &&
+    !has(terms, 'will') &&
+    has(terms, 'must', 'ordered') &&
+    (has(terms, 'leave') || !has(terms, 'topic'));
+  return mayOrder ? { says: 'unread' } : OTHER;
+}
+
 export function predicateOf(terms: Terms, setting: Setting): Predicate {
-  if (isOfOtherMatter(terms)) {
-    const namesOrder = has(terms, 'mandatory') && has(terms, 'evacuation', 'order');
-    if (isHedged(terms) || isDenied(terms)) return OTHER;
-    // "Schools and residents in Zone A must evacuate."
-    if (has(terms, 'zone') && has(terms, 'must', 'ordered') && has(terms, 'leave')) return { says: 'unread' };
-    return namesOrder ? { says: 'stands', isNamed: true } : OTHER;
-  }
+  if (isOfOtherMatter(terms)) return inPassing(terms);
   if (has(terms, ...OF_SHELTERING)) return ofSheltering(terms, setting);
   if (has(terms, 'keepOut'))
     return has(terms, 'zone', 'coast', 'mobile') ? { says: 'stands' } : { says: 'keepOut' };

@@ -31,8 +31,12 @@ function strengthOf(terms: Terms): Pick<ToLeave, 'level' | 'firmness'> {
 export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
   const isNoneLeft =
     terms.find(isCue)?.word === 'no' && has(terms, 'remain') && has(terms, 'evacuation', 'order');
-  if (isNoneLeft) return { says: 'lift', isOfAll: true };
-  if (isDenied(terms)) return { says: 'notOrdered' };
+  if (isNoneLeft) return { says: 'lift', namesOrder: true, isOfAll: true };
+  if (isDenied(terms))
+    return {
+      says: 'notOrdered',
+      isOfAny: has(terms, 'evacuation') && !has(terms, ...STRENGTHS, 'rest', 'pronoun'),
+    };
 
   // An order that "will be issued" has not been, unless the county says when it starts.
   const isPromised =

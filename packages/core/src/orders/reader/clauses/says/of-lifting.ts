@@ -1,4 +1,15 @@
-import { has, indexOf, is, OF_LEAVING, ORDER_NOUNS, type Terms } from '../../words/kinds.ts';
+import {
+  has,
+  indexOf,
+  is,
+  NAMED,
+  OF_LEAVING,
+  ORDER_NOUNS,
+  PEOPLE,
+  SLIGHT,
+  without,
+  type Terms,
+} from '../../words/kinds.ts';
 import { hasUnknownVerb, isDenied, isHedged, strengthIn } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
@@ -22,13 +33,22 @@ export function speaksOfLifting(terms: Terms): boolean {
   );
 }
 
-/** Whether what has ended is an order, and not a parking ban, a festival or the safety of the roads. */
-function isOfAnOrder(terms: Terms): boolean {
-  if (has(terms, ...OF_LEAVING, 'return', 'allClear')) return true;
-  if (has(terms, 'noLonger')) return has(terms, 'inEffect', 'cover') && !has(terms, 'word', 'name');
-  const isError = terms.some(({ kind, text }) => kind === 'lift' && /error|mistake/i.test(text));
-  const subject = terms.slice(0, indexOf(terms, 'lift', 'reopened', 'verb'));
-  return isError || !has(subject, 'word', 'name', 'site', 'premises', 'topic');
+/** Whether what has ended is an order, and not a parking ban, a meeting on the evacuation or the safety of a road. */
+function isOfAnOrder(all: Terms): boolean {
+  const terms = without(all, ...SLIGHT, 'article');
+  const order = indexOf(terms, ...OF_LEAVING);
+  const isInPassing = is(terms[order - 1], 'for', 'in') && is(terms[order - 2], 'word', 'name');
+  if (order < Infinity) return !isInPassing;
+  // "Mail carriers may return."
+  const subject = terms.slice(0, indexOf(terms, 'can', 'allowed', 'return'));
+  if (has(terms, 'return', 'allClear'))
+    return !has(subject, 'word') || has(subject, ...PEOPLE, ...NAMED, 'authority');
+  if (terms.some(({ kind, text }) => kind === 'lift' && /error|mistake/i.test(text))) return true;
+  // "Zone C is lifted" has no other noun.
+  return (
+    !has(terms, 'word', 'name', 'site', 'premises', 'topic') &&
+    (!has(terms, 'noLonger') || has(terms, 'inEffect', 'cover'))
+  );
 }
 
 /** What a clause with a word for lifting or returning says. One that is denied or still to come leaves the order. */
@@ -47,6 +67,7 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     says: 'lift',
     ends: strengthIn(terms),
     isOfAll: terms.some((term, at) => is(term, 'all') && is(terms[at + 1], ...ORDER_NOUNS, 'ownCounty')),
+    namesOrder: has(terms, ...OF_LEAVING, 'return'),
     isAllClear: !isEnded && !has(terms, 'return'),
     isDoubtful: hasUnknownVerb(terms),
   };

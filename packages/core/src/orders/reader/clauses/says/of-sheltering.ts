@@ -1,4 +1,4 @@
-import { has, indexOf, is, SLIGHT, without, type Terms } from '../../words/kinds.ts';
+import { has, indexOf, is, PEOPLE, SLIGHT, VERBS, without, type Terms } from '../../words/kinds.ts';
 import { isDenied, isHedged } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
@@ -27,6 +27,9 @@ export function ofSheltering(terms: Terms, { condition, isLater }: Setting): Pre
     return isLater || isTooLateForOther(terms) ? OTHER : { says: 'shelter', force: 'tooLate' };
   if (has(terms, 'lift', 'noLonger', 'allClear', 'passed'))
     return isLater ? OTHER : { says: 'lift', ends: 'shelter' };
+  // Only people shelter: "the barricades stay put".
+  const subject = terms.slice(0, indexOf(terms, ...VERBS));
+  if (has(subject, 'word', 'evacuation') && !has(subject, ...PEOPLE, 'zone', 'authority')) return OTHER;
   // "Zone D may shelter in place" says that it need not leave.
   if (has(terms, 'can', 'allowed')) return has(terms, 'zone') ? { says: 'notOrdered' } : OTHER;
   if (isLater && !has(terms, 'now', 'remain') && !terms.some(({ word }) => word === 'through')) return OTHER;

@@ -20,7 +20,11 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
     const fromVerb = terms.slice(indexOf(terms, 'verb'));
     const mayMeanLeaving =
       fromVerb.some(({ word }) => MAY_MEAN_LEAVING.test(word)) && !fromVerb.some(isGroup);
-    return mayMeanLeaving && !has(terms, 'can') ? { says: 'unread' } : OTHER;
+    if (mayMeanLeaving && !has(terms, 'can')) return { says: 'unread' };
+    // "Deputies will sweep Zone A and check each door" says which zone an order that names none is for.
+    return has(terms.slice(0, indexOf(terms, 'verb')), 'zone') && !has(terms, 'can')
+      ? { says: 'danger' }
+      : OTHER;
   }
   // In capitals an unknown verb or noun looks like a name.
   const isUnknown = has(terms, 'word') || (has(terms, 'name') && !has(terms, 'zone', 'coast'));

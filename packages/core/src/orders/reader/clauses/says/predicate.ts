@@ -18,12 +18,20 @@ export type Predicate =
   | ToLeave
   /** `told` is a plain "shelter in place", and `indoors` what any storm message might add. */
   | { says: 'shelter'; force: 'tooLate' | 'ordered' | 'told' | 'indoors' }
-  | { says: 'lift'; ends?: Directive['ends']; isOfAll?: boolean; isAllClear?: boolean; isDoubtful?: boolean }
+  | {
+      says: 'lift';
+      ends?: Directive['ends'];
+      namesOrder?: boolean;
+      isOfAll?: boolean;
+      isAllClear?: boolean;
+      isDoubtful?: boolean;
+    }
   /** An order goes on, or is spoken of in passing. `isNamed`: as an evacuation, and not only as "the order". */
   | { says: 'stands'; isNamed?: boolean; level?: OrderLevel }
   /** The same as the clause before: "This includes mobile homes". `isAddition` if it says that they are new. */
   | { says: 'likewise'; isAddition: boolean }
-  | { says: 'notOrdered' | 'notYet' | 'keepOut' }
+  | { says: 'notOrdered'; isOfAny?: boolean }
+  | { says: 'notYet' | 'keepOut' }
   /** It warns of a danger, is about something else altogether, or says nothing that we understand. */
   | { says: 'danger' | 'other' | 'unread' };
 
