@@ -2,7 +2,7 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { sql, type ColumnDefinitionBuilder, type Generated, type Kysely } from 'kysely';
 import type { Migration } from '../runtime/store/store.ts';
 
-// Leases, retries and rates follow the wall clock, which processes share even in a replay. Those columns say so.
+// Leases, retries and rates follow the wall clock (`Clock.wallNow`). Those columns say so.
 export interface PushTables {
   push_devices: {
     id: Generated<number>;
@@ -64,7 +64,7 @@ export interface PushTables {
   };
   /** Wall clock: when a provider's rate allows the next batch. */
   push_budgets: { provider: ProviderName; next_at: number };
-  /** Phones to look at again: for one notice, or with none for every active alert. */
+  /** Phones to recheck: for one notice, or with none for every active alert. */
   push_rechecks: {
     id: Generated<number>;
     due_at: number;
