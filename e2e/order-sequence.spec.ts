@@ -30,8 +30,10 @@ const STEPS = [
 async function phoneOf(browser, server, place) {
   const context = await browser.newContext({ permissions: ['notifications'], serviceWorkers: 'allow' });
   const page = await context.newPage();
-  // The test empties the mailbox in the page's stead, since a page that reloads could drop a reply unread.
+  // The test empties the mailbox in the page's stead, so that no push prompts the screens to catch up.
   await context.route('**/devices/mailbox', (route) => route.fulfill({ json: { messages: [] } }));
+  // Drawing the map under the sign, in software, would take most of the test's time.
+  await context.route('**/loaded-map*', (route) => route.abort());
   const registered = page.waitForResponse((reply) => reply.url().endsWith('/devices'));
   const saved = { 'low-data': true, 'drive-destination': { ...ORLANDO, isCityCentre: true } };
   await openApp(page, server, '/', { places: [place], saved });
@@ -52,7 +54,9 @@ async function expectEverywhere({ page, pushes, place }, server, [headline, push
   const sign = (within, name = opensWith) =>
     expect(within.getByRole('button', { name }).first()).toBeVisible();
 
-  await page.goto(`${server.url}/app/evacuation`);
+  // The app stays open throughout, and asks again as it does when it comes back to the front.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await tab('Evacuation');
   const answer = page.getByRole('heading', { level: 2 }).first();
   await expect(answer).toHaveText(opensWith);
   await expect(page.getByText('Not in a zone', { exact: true })).toBeVisible();
