@@ -56,7 +56,8 @@ function startsWithIssuer(terms: Terms): boolean {
   if (at < 0 || has(before, 'evacuation', 'inEffect') || /^(should|consider|ought|may|might)$/.test(word))
     return false;
   const isPassive =
-    before.some((term) => /^(is|are|was|were|be|been)$/.test(term.word)) || is(terms[at + 1], 'to');
+    before.some((term) => /^(is|are|was|were|be|been)$/.test(term.word)) ||
+    (is(terms[at + 1], 'to') && !is(terms[at], 'issue'));
   return !isPassive || word.endsWith('ing');
 }
 
@@ -93,9 +94,10 @@ function addMeant(audience: Audience, item: Item, words: Terms, own: Group[], ha
   if (scope === 'countywide' && !isNamed && is(item.after, 'comma', 'and')) return;
   // "Zone A must leave the island", "Zone A should move inland".
   if (!isNamed && item.after && isCue(item.after) && (groups.at(-1)?.zone ?? groups.at(-1)?.home)) return;
-  // "The barrier islands (Zone A)" says the same thing twice.
+  // "The barrier islands (Zone A)" and "Cortez and the rest of Zone A" say the same thing twice.
   const last = groups.at(-1);
-  if (is(item.after, 'open') && own[0]?.zone && last?.place && !last.zone) groups.pop();
+  if ((is(item.after, 'open') || has(words, 'rest')) && own[0]?.zone && last?.place && !last.zone)
+    groups.pop();
 
   const isVague = !isNamed && !has(words, 'name', 'number', 'between') && !words.some(isBoundary);
   // "Two zones, A and B", "homes and condos in Zone A", "Zone A, in cities and unincorporated areas".

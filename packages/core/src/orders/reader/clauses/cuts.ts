@@ -68,7 +68,12 @@ function goesOn(draft: Draft, step: Step): boolean {
     return true;
   // "CANCELLED: evacuation of Zone A", "has placed Zones A and B under an order".
   const lacksNoun = !draft.has(...ORDER_NOUNS, ...COMMANDS, ...OTHER_NOUNS) && !is(gap[0], 'word');
-  if (lacksNoun && (is(anchor, 'evacuation', 'inEffect') || (is(anchor, ...ORDER_NOUNS) && !draft.hasGroup)))
+  if (
+    lacksNoun &&
+    (is(anchor, 'inEffect') ||
+      (is(anchor, ...ORDER_NOUNS) && !draft.hasGroup && !has(gap, 'and')) ||
+      (is(anchor, 'evacuation') && !has(gap, 'and')))
+  )
     return true;
   // "We advise, for safety, that Zone B leave."
   if (lacksNoun && is(anchor, 'leave') && gap.some(({ word }) => word === 'that')) return true;

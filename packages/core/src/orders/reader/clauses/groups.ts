@@ -7,6 +7,7 @@ import {
   MODALS,
   NAMED,
   OTHER_NOUNS,
+  PEOPLE,
   SITES,
   SLIGHT,
   without,
@@ -95,6 +96,10 @@ export function namedIn(words: Terms): Group[] {
   const homes = [...new Set(words.flatMap(({ kind }) => HOME_NAMES[kind] ?? []))];
   const place = textOf(words);
 
+  // "Buildings A, B and C at Palm Court".
+  if (zoneTerms.length && zoneTerms.every(({ isBare }) => isBare) && has(words, 'premises'))
+    return [{ place }];
+
   const part = narrows(words) && { place };
   // "ZONES A B MOBILE HOMES" is a list without its commas.
   const isList = zoneTerms.length > 1 && !has(words, 'and', 'in', 'comma');
@@ -128,7 +133,12 @@ function standsForPlace(words: Terms, { after, before, isBeforeCues }: Item, isI
 
 /** Of an item with no zone or kind of home. `isInList` if a group has come before it. */
 export function placeIn(words: Terms, item: Item, isInList: boolean): Group[] {
-  if (has(words, 'rest', 'countywide', 'anywhere')) return [];
+  const isCounty =
+    has(words, 'ownCounty') &&
+    without(words, 'ownCounty', ...PEOPLE, 'all', 'article', ...SLIGHT).every(
+      ({ word }) => word === 'within',
+    );
+  if (isCounty || has(words, 'rest', 'countywide', 'anywhere')) return [];
   // "Parts of the county", but not "part of the order".
   const isPart =
     has(words, 'part') &&

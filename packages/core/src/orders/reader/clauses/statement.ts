@@ -83,7 +83,8 @@ function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audie
     if (regardless.says === 'leave') return { ...regardless, isDoubtful: true };
   }
   // "Zone A, where evacuation is mandatory, could flood."
-  const [remark] = asidesOf(terms, 'which').map((aside) => predicateOf(aside, setting));
+  const afterGroups = terms.filter((_, at) => has(terms.slice(Math.max(0, at - 2), at), ...NAMED));
+  const [remark] = asidesOf(afterGroups, 'which').map((aside) => predicateOf(aside, setting));
   if (main.says !== 'leave' && main.says !== 'shelter' && remark?.says === 'leave' && !remark.isPast)
     return remark;
 

@@ -41,12 +41,12 @@ function goingOn(
   const { predicate, scope } = statement;
   // "The curfew is lifted for Zone A. It has ended for Zone B too."
   const isOfIt =
-    clause.terms.find((term) => is(term, 'pronoun'))?.word === 'it' &&
-    !has(clause.terms, 'evacuation', 'leave', 'return', 'shelter', 'tooLate');
+    /^(it|this)$/.test(clause.terms.find((term) => is(term, 'pronoun'))?.word ?? '') &&
+    !has(clause.terms, 'evacuation', 'order', 'leave', 'return', 'shelter', 'tooLate');
   if (
     isOfIt &&
     previous?.predicate.says === 'other' &&
-    (predicate.says === 'lift' || predicate.says === 'leave')
+    ['lift', 'leave', 'likewise'].includes(predicate.says)
   )
     return { ...statement, predicate: OTHER };
   const isItem = predicate.says === 'unread' && previous === told && isListed(clause);
@@ -134,7 +134,7 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
         context.addressed = isAddress(clause, predicate) ? groups : [];
       } else if (isTelling(statement) && !statement.some.length) {
         statement.groups = groupsMeant(statement, clause, context);
-        statement.isBorrowed = statement.groups.length > 0 && !clause.sharesSubject;
+        statement.isBorrowed = statement.groups.length > 0 && clause.startsSentence;
       } else if (context.told && predicate.says === 'unread' && statement.scope !== 'rest') {
         // "Except Zone E."
         context.told.except = distinct([...context.told.except, ...except]);

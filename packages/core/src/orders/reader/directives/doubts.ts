@@ -36,7 +36,7 @@ function exceptedFromDenials(scene: Scene): Directive[] {
 /** Zones in a clause that we could not read, and mobile homes that an order calls unsafe. */
 function unexplained(scene: Scene, read: readonly Directive[]): Directive[] {
   const denied = new Set(groupsOf(saying(scene, 'notOrdered', 'notYet')).map(nameOf));
-  const isOfHomes = !hasAction(read, 'lift', 'shelter');
+  const isOfHomes = !scene.isIncident && !hasAction(read, 'lift', 'shelter');
   const endangered = hasAction(read, 'mandatory', 'voluntary') ? groupsOf(saying(scene, 'danger')) : [];
   return [...groupsOf(saying(scene, 'unread')), ...endangered.filter(({ zone }) => !zone)]
     .filter((group) => (group.zone ?? (isOfHomes && group.home === 'mobile')) && !denied.has(nameOf(group)))

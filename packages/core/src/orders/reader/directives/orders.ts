@@ -31,7 +31,11 @@ function isOutweighed(order: Order, scene: Scene): boolean {
   if (firmness === 'named') return false;
   if (lifts.length) return true;
 
-  const saysOtherwise = sheltering.length > 0 || saying(scene, 'notYet', 'notOrdered').length > 0;
+  // That some are not ordered out leaves room for others who are.
+  const isDenied = saying(scene, 'notOrdered').some(
+    ({ groups }) => !groups.length || scene.isFollowUp || !scene.isCodedToLeave,
+  );
+  const saysOtherwise = sheltering.length > 0 || isDenied || saying(scene, 'notYet').length > 0;
   if (order !== BY_CODE) return saysOtherwise && !scene.isCodedToLeave && firmness !== 'must';
   const standing = saying(scene, 'stands', 'keepOut');
   const isOtherNews = scene.isFollowUp && (!scene.hasPolygon || standing.length > 0);
@@ -41,7 +45,7 @@ function isOutweighed(order: Order, scene: Scene): boolean {
 /** Who an order that names nobody is for. */
 function groupsAround(unnamed: readonly Order[], scene: Scene): Group[] {
   const mentioned = groupsOf(saying(scene, 'unread', 'danger', 'stands'));
-  const named = mentioned.filter(({ zone, home }) => zone ?? home);
+  const named = mentioned.filter(({ zone, home }) => zone ?? (home && !scene.isIncident));
   if (named.length) return named;
   if (scene.areaZones.length) return scene.areaZones;
   const isForAll = unnamed.some(

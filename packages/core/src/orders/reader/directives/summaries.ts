@@ -23,7 +23,10 @@ function addsPlaces(
   if (isAddition || isInHeadline) return !isInHeadline;
   const isMereAdvice =
     predicate.says === 'leave' && (predicate.firmness === 'bare' || predicate.firmness === 'should');
-  return groups.some(({ place, isVague }) => place && !isVague) || (followsZones && !isMereAdvice);
+  return (
+    groups.some(({ place, isVague, isCoast }) => place && !isVague && !(isCoast && isMereAdvice)) ||
+    (followsZones && !isMereAdvice)
+  );
 }
 
 /** "Evacuation of coastal areas", "orders partly lifted" and "leave the islands" name nobody beside named zones. */
@@ -34,10 +37,16 @@ function withoutLoosePlaces(texts: readonly Statement[][]): Statement[][] {
       .filter((statement) => namesZone(statement) || isWide(statement))
       .map(keyOf),
   );
+  const ofZones = new Set(texts.flat().filter(namesZone).map(keyOf));
   return texts.map((text, index) => {
     const firstZone = text.findIndex(namesZone);
     return text.map((statement, at): Statement => {
       const { groups } = statement;
+      // "Evacuations across the county" may head an order for a few zones.
+      const isWideHeadline =
+        index === 0 && firstZone < 0 && isWide(statement) && statement.scope === 'countywide';
+      if (isWideHeadline && statement.predicate.says === 'leave' && ofZones.has(keyOf(statement)))
+        return { ...statement, predicate: { ...statement.predicate, isDoubtful: true } };
       const isOfZones = (isLoose(statement) ? ['leave', 'voluntary'] : [keyOf(statement)]).some((key) =>
         withZones.has(key),
       );

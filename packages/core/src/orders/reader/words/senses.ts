@@ -71,6 +71,25 @@ function senseOfOrder({ before, ahead: [after, next] }: Around): Kind {
   return isVerb ? 'ordered' : 'order';
 }
 
+/** "Mobile Highway" and "Trailer Estates" are places, and a mobile phone is no home. */
+function senseOfHome({ term, ahead: [after] }: Around): Kind {
+  const isOneWord = term.text.trim().length === term.word.length;
+  if (isOneWord && is(after, 'site', 'premises')) return 'name';
+  return isOneWord && term.word === 'mobile' && is(after, 'word', 'topic') ? 'topic' : term.kind;
+}
+
+/** "Leave your pets" and "leave a light on" send nobody away. "Zone A out by 6" does. */
+function senseOfLeave({ term, before, ahead }: Around): Kind {
+  const [after, next] = ahead;
+  if (term.word === 'out')
+    return is(before, 'zone', 'colon') && (startsClause(after) || is(after, 'by')) ? 'leave' : 'word';
+  const hasObject =
+    is(objectOf(ahead), 'topic', 'word') ||
+    after?.word === 'a' ||
+    (after?.word === 'your' && is(next, 'name'));
+  return /^\s*leave$/i.test(term.text) && hasObject ? 'verb' : 'leave';
+}
+
 /** "The order remains", "nobody may remain", "remain in place". */
 function senseOfRemain({ term, before, ahead: [after] }: Around): Kind {
   if (term.word !== 'remain' || !(isCommand(before) || is(before, 'can'))) return 'remain';
@@ -83,13 +102,8 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   mandatory: senseOfStrength,
   voluntary: senseOfStrength,
   remain: senseOfRemain,
-  // "Leave your pets", "leave a light on".
-  leave: ({ term, ahead }) =>
-    /^\s*leave$/i.test(term.text) &&
-    (is(objectOf(ahead), 'topic', 'word') ||
-      ahead[0]?.word === 'a' ||
-      (ahead[0]?.word === 'your' && is(ahead[1], 'name'))) &&
-    'verb',
+
+  leave: senseOfLeave,
   // "Zone A must go", "must move to a shelter".
   verb: ({ term, before, ahead: [after] }) =>
     /^(go|move)$/.test(term.word) &&
@@ -126,6 +140,10 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   // "The same order as Zone A."
   because: ({ term, before, ahead: [after] }) =>
     term.word === 'as' && is(before, 'order', 'evacuation') && is(after, 'zone') && 'and',
+  // "In 2017" tells of another storm.
+  number: ({ term, before }) => before?.word === 'in' && /^(19|20)\d\d$/.test(term.word) && 'hedge',
+  mobile: senseOfHome,
+  boat: senseOfHome,
   // "Flood-prone Zone A."
   lowLying: ({ ahead: [after] }) => is(after, 'zone') && 'filler',
   // "Section 2."

@@ -41,6 +41,8 @@ const AFTER_NAME: Kinds = [
   ...(['not', 'noLonger', 'only', 'also', 'now', 'by', 'starting', 'for', 'in', 'to'] as const),
   ...(['except', 'including', 'because'] as const),
 ];
+/** Nouns and adjectives that the vocabulary has among those. */
+const AFTER_ARTICLE = /^(good|deadline|suggested|requested|lift|cancellation|beginning)$/;
 /** What a letter with no "Zone" can follow, unlike the one in "Plan B" or "Building C". */
 const BEFORE_BARE_NAME: Kinds = [
   ...JOINTS,
@@ -67,6 +69,7 @@ function standsAlone(tokens: readonly Token[], start: number, { end, isShort }: 
     );
   if (own === 'word') return next !== 'site' && next !== 'premises';
   if (word === 'i' && /^(am|have|will|can|do|was)$/.test(tokens[end]?.word ?? '')) return false;
+  if (AFTER_ARTICLE.test(tokens[end]?.word ?? '')) return false;
   return own !== 'bearing' && (AFTER_NAME.includes(next) || /^[b-h]$/.test(tokens[end]?.word ?? ''));
 }
 
@@ -100,7 +103,10 @@ export function bareZoneAt({ tokens, start, before, list }: Position, zones: Zon
   // In "Zones A, B and F", a county with no F has not named a second area.
   if (list)
     return { ...term, zones: name.zones.filter((zone) => !zones.names.length || zones.names.includes(zone)) };
-  if (!name.isShort) return own === 'word' && !name.isFamily ? { ...term, isBare: false } : undefined;
+  // "The LAKE and NPBC zones".
+  const startsList = JOINTS.includes(next) && zoneNameAt(tokens, name.end + 1, zones)?.isShort === false;
+  if (!name.isShort)
+    return (own === 'word' || startsList) && !name.isFamily ? { ...term, isBare: false } : undefined;
   if (own === 'number')
     return before === 'colon' && zones.names.includes(word) && AFTER_NAME.includes(next) ? term : undefined;
   const isOrdinaryWord = word.length > 1 && own !== 'word';

@@ -28,7 +28,9 @@ function isOfOtherMatter(terms: Terms): boolean {
   const isOnlyOrdered = is(terms[acting], 'ordered') && !has(terms.slice(acting + 1), ...OF_ACTING, 'left');
   if (isOnlyOrdered && has(terms.slice(acting), 'topic', 'verb', 'word', 'passed')) return true;
   if (acting === Infinity) return has(terms, ...OTHER_NOUNS) && has(terms, 'lift', 'noLonger');
-  return indexOf(terms, 'verb') < acting && !has(terms, 'tooLate', 'shelter', 'must', 'ordered', 'return');
+  const isCommand =
+    has(terms, 'tooLate', 'shelter', 'return') || (has(terms, 'must', 'ordered') && has(terms, 'leave'));
+  return indexOf(terms, 'verb') < acting && !isCommand;
 }
 
 /** What a clause on another matter still tells of an order. */
@@ -50,7 +52,18 @@ function inPassing(terms: Terms): Predicate {
   return mayOrder ? { says: 'unread' } : OTHER;
 }
 
-export function predicateOf(terms: Terms, setting: Setting): Predicate {
+/** "We are glad to report that ..." only leads in to what is said. */
+function withoutLeadIn(terms: Terms): Terms {
+  const that = terms.findIndex(({ word }) => word === 'that');
+  const leadIn = terms.slice(0, Math.max(0, that));
+  const isIdle =
+    has(leadIn, 'authority') &&
+    !has(leadIn, ...OF_ACTING, 'lift', 'not', 'exempt', 'hedge', 'should', 'will', 'can');
+  return isIdle ? terms.slice(that) : terms;
+}
+
+export function predicateOf(all: Terms, setting: Setting): Predicate {
+  const terms = withoutLeadIn(all);
   if (isOfOtherMatter(terms)) return inPassing(terms);
   if (has(terms, ...OF_SHELTERING)) return ofSheltering(terms, setting);
   if (has(terms, 'keepOut'))

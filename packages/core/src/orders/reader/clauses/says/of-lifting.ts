@@ -60,7 +60,17 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
       (condition === 'if' || has(terms, 'must') || (has(terms, 'verb') && !has(terms, 'can', 'not'))))
   )
     return OTHER;
-  const isToCome = has(terms, 'will') || isLater || condition === 'if' || (condition === 'when' && !isEnded);
+  // "Is lifted as of noon", sent a little before, may be the only word that the county sends.
+  const isToday = terms.every(
+    ({ time }) => !time || (!time.daysAhead && (time.weekday ?? time.dayOfMonth) === undefined),
+  );
+  const isAboutToBe =
+    isLater && ((isToday && has(terms, 'lift')) || has(terms, 'now') || hasWord(terms, 'today'));
+  const isToCome =
+    has(terms, 'will') ||
+    (isLater && !isAboutToBe) ||
+    condition === 'if' ||
+    (condition === 'when' && !isEnded);
   if (isToCome || isDenied(terms) || isHedged(terms)) return standing(terms);
   if (!isEnded && !has(terms, 'can', 'allowed', 'inEffect', 'allClear')) return OTHER;
   return {
@@ -69,6 +79,6 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     isOfAll: terms.some((term, at) => is(term, 'all') && is(terms[at + 1], ...ORDER_NOUNS, 'ownCounty')),
     namesOrder: has(terms, ...OF_LEAVING, 'return'),
     isAllClear: !isEnded && !has(terms, 'return'),
-    isDoubtful: hasUnknownVerb(terms),
+    isDoubtful: isAboutToBe || hasUnknownVerb(terms),
   };
 }

@@ -1,4 +1,15 @@
-import { DANGERS, has, indexOf, is, isGroup, NAMED, VERBS, type Terms } from '../../words/kinds.ts';
+import {
+  DANGERS,
+  has,
+  indexOf,
+  is,
+  isGroup,
+  NAMED,
+  SLIGHT,
+  VERBS,
+  without,
+  type Terms,
+} from '../../words/kinds.ts';
 import { isDenied, isHedged } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
@@ -20,6 +31,10 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
     const fromVerb = terms.slice(indexOf(terms, 'verb'));
     const mayMeanLeaving =
       fromVerb.some(({ word }) => MAY_MEAN_LEAVING.test(word)) && !fromVerb.some(isGroup);
+    // "We would like Zone B to go."
+    const isOnlyGo = without(fromVerb, ...SLIGHT, 'comma').length === 1 && fromVerb[0]!.word === 'go';
+    if (isOnlyGo && has(terms, 'should') && has(terms, ...NAMED))
+      return { says: 'leave', level: 'voluntary', firmness: 'urged' };
     if (mayMeanLeaving && !has(terms, 'can')) return { says: 'unread' };
     // "Deputies will sweep Zone A and check each door" says which zone an order that names none is for.
     return has(terms.slice(0, indexOf(terms, 'verb')), 'zone') && !has(terms, 'can')
@@ -36,13 +51,20 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
   // "Zone B is advised to".
   if (has(terms, 'should')) {
     if (isUnknown) return { says: 'unread' };
-    const isOfLeaving = has(terms, ...NAMED, 'cover') || is(terms.at(-1), 'to');
+    const isOfLeaving =
+      has(terms, ...NAMED, 'cover') ||
+      is(terms.at(-1), 'to') ||
+      (has(terms, 'pronoun') && is(terms.at(-1), 'should'));
     return isOfLeaving ? { says: 'leave', level: 'voluntary', firmness: 'urged' } : OTHER;
   }
   // "Zone A includes the islands" only says where the zone is.
   if (has(terms, 'cover') && startsWithGroup && !has(terms, 'be', 'must')) return OTHER;
+  const isEcho = has(terms, 'also', 'must')
+    ? !has(terms, 'be')
+    : has(terms, 'inEffect') && has(terms, ...NAMED);
   const goesOn =
-    has(terms, 'cover', 'add') || (has(terms, 'also', 'inEffect', 'must') && !has(terms, 'word'));
+    (has(terms, 'cover', 'add') || (isEcho && !has(terms, 'will'))) &&
+    !has(terms.slice(0, terms.findIndex(isGroup)), 'word');
   return goesOn
     ? { says: 'likewise', isAddition: !has(terms, 'cover') || has(terms, 'also') }
     : { says: 'unread' };
