@@ -1,9 +1,8 @@
 import type { Pushable } from '@storm/core/push/decision';
 import { PUSH_KINDS, toneOfKind, type PushKind } from '@storm/core/push/kinds';
 import type { Severity } from '@storm/core/severity';
-import type { Machinery } from './machinery.ts';
+import type { PushContext } from './context.ts';
 import type { Composer, SendNotice } from './notice.ts';
-import { priorityOf } from './priority.ts';
 
 export function pushableOfKind(
   kind: PushKind,
@@ -14,7 +13,7 @@ export function pushableOfKind(
 
 /** Teaches this process a kind of notice, and returns the way to send one. */
 export function defineKind<About>(
-  { kinds, notices, db, clock, bells }: Machinery,
+  { kinds, notices, db, clock, signals }: PushContext,
   kind: PushKind,
   composer: Composer<About>,
 ): SendNotice<About> {
@@ -25,9 +24,8 @@ export function defineKind<About>(
   return async (notice) => {
     const { id, about, label, to, subjectId = id, eventKey = id, thread = eventKey } = notice;
     const { expiresAt = clock.now() + PUSH_KINDS[kind].lifetimeMs } = notice;
-    const pushable = pushableOfKind(kind, notice.severity);
     await notices.add(db, {
-      ...pushable,
+      ...pushableOfKind(kind, notice.severity),
       name: id,
       label,
       // Those who are singled out get it whatever they have had before.
@@ -35,10 +33,9 @@ export function defineKind<About>(
       thread,
       threat: 0,
       round: 0,
-      priority: priorityOf(pushable),
       parts: [{ subjectId, about, expiresAt }],
       to,
     });
-    bells.match.ring();
+    signals.match.wake();
   };
 }

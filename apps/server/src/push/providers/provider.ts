@@ -11,13 +11,6 @@ export interface Outgoing extends PushMessage {
   ttlSeconds: number;
 }
 
-/** Whether two pushes differ in no more than their token, place and title. The push id stands for the notice. */
-export const areAlike = (a: Outgoing, b: Outgoing): boolean =>
-  a.body === b.body &&
-  a.ttlSeconds === b.ttlSeconds &&
-  a.data.alertId === b.data.alertId &&
-  a.data.pushId === b.data.pushId;
-
 export type Outcome =
   | { result: 'sent'; ticket?: string }
   /** The token is not registered any more. */
@@ -67,9 +60,8 @@ export interface Answer {
   json: unknown;
 }
 
-export function answerOf(status: number, retryAfter: unknown, body: string): Answer {
-  const retryAfterMs =
-    Number(retryAfter) * SECOND || Date.parse(String(retryAfter)) - Date.now() || undefined;
+export function answerOf(status: number, retryAfter: unknown, body: string, now: number): Answer {
+  const retryAfterMs = Number(retryAfter) * SECOND || Date.parse(String(retryAfter)) - now || undefined;
   try {
     return { status, retryAfterMs, json: body ? JSON.parse(body) : undefined };
   } catch {

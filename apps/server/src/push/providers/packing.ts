@@ -1,10 +1,10 @@
 // Pushes and their outcomes as they cross between threads. Objects take longer to copy than to send.
-import { areAlike, type Outcome, type Outgoing } from './provider.ts';
+import type { Outcome, Outgoing } from './provider.ts';
 
 /** Tokens and place ids hold no control characters. */
 const SEPARATOR = '\t';
 
-export interface Parcel {
+export interface PackedPushes {
   /** One push for each wording. */
   samples: Outgoing[];
   titles: string[];
@@ -12,7 +12,14 @@ export interface Parcel {
   fields: string;
 }
 
-export function packPushes(pushes: Outgoing[]): Parcel {
+/** Whether two pushes differ in no more than their token, place and title. The push id stands for the notice. */
+const areAlike = (a: Outgoing, b: Outgoing): boolean =>
+  a.body === b.body &&
+  a.ttlSeconds === b.ttlSeconds &&
+  a.data.alertId === b.data.alertId &&
+  a.data.pushId === b.data.pushId;
+
+export function packPushes(pushes: Outgoing[]): PackedPushes {
   const samples: Outgoing[] = [];
   const titles: string[] = [];
   const fields: (string | number)[] = [];
@@ -27,7 +34,7 @@ export function packPushes(pushes: Outgoing[]): Parcel {
   return { samples, titles, fields: fields.join(SEPARATOR) };
 }
 
-export function pushesIn({ samples, titles, fields }: Parcel): Outgoing[] {
+export function pushesIn({ samples, titles, fields }: PackedPushes): Outgoing[] {
   const list = fields.split(SEPARATOR);
   const pushes: Outgoing[] = [];
   for (let at = 0; at < list.length - 1; at += 4) {
