@@ -32,6 +32,8 @@ test('a new release arrives on resume, though not over typed text, and the old p
   const typing = await context.newPage();
   await typing.goto(`${releases.url}/app/prepare/checklist`);
   await typing.getByLabel('New item').fill('Insulin');
+  // A browser joins a look for an update to one under way, and the new tab's began before this release.
+  await typing.evaluate(async () => (await (await navigator.serviceWorker.ready).update()).scope);
   releases.deploy('second', corrected);
   await resume(page);
   await expect(page.getByText(NEW)).toBeVisible();
