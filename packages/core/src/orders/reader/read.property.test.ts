@@ -84,6 +84,54 @@ test('an order put together from parts is read as its parts, in any case and spa
   fc.assert(fc.property(generatedOrder, restyle, readsRight), RUNS);
 });
 
+const unknownWords = fc
+  .array(fc.constantFrom('skedaddle', 'Vamoose', 'forthrightly', 'decamps', 'quitted', 'yonder'), {
+    maxLength: 4,
+  })
+  .map((words) => words.join(' '));
+const mark = fc.constantFrom(...' ,:;.!?"()[]*/|–•\n'.split(''), ' - ', '...');
+const helper = fc.constantFrom(
+  '',
+  'is',
+  'must',
+  'shall',
+  'should',
+  'has been',
+  'to',
+  'includes',
+  'residents',
+  'and',
+);
+const around = fc
+  .array(fc.oneof(unknownWords, mark, helper), { maxLength: 5 })
+  .map((parts) => parts.join(' '));
+
+test('a zone that an order names among unknown words and marks is never left without a directive', () => {
+  const name = fc.constantFrom(
+    'Zone C',
+    'Zone "C"',
+    'Level C',
+    'Zones B and C',
+    'evacuation zone (C)',
+    'Zone-C',
+  );
+  const frame = fc.constantFrom(
+    '#',
+    'Zone A must evacuate. #',
+    '#. Mandatory evacuation for Zone A.',
+    'Evacuate Zone A || #',
+  );
+  const isDirected = (whole, before, zone, after, isInCapitals) => {
+    const text = whole.replace('#', `${before} ${zone} ${after}`);
+    const { directives } = read(`[EVI] ${isInCapitals ? text.toUpperCase() : text}`);
+    expect(
+      directives.map((directive) => directive.zone),
+      text,
+    ).toContain('C');
+  };
+  fc.assert(fc.property(frame, around, name, around, fc.boolean(), isDirected), { ...RUNS, numRuns: 2000 });
+});
+
 const KNOWN = Object.values(ENGLISH).map((phrases) => phrases.split(',')[0].replace(/\|\S+|\?/g, ''));
 const jumble = fc
   .array(

@@ -38,7 +38,7 @@ test.each([
   expect([...texts, ...texts.map((text) => text.toUpperCase())].filter(changes)).toEqual([]);
 });
 
-test('every household of the scenes gets the exact answer, but for three that are told to read the words', () => {
+test('every household of the scenes gets the exact answer, but for five that are told to read the words', () => {
   const answers = JSON.parse(textOf('scenes.json')).flatMap(play);
   const inexact = answers.filter(({ mark }) => mark !== 'exact');
   expect(answers.length).toBeGreaterThan(200);
@@ -46,6 +46,8 @@ test('every household of the scenes gets the exact answer, but for three that ar
     ['zone L', 'unclear'],
     ['lifted in part, long', 'unclear'],
     ['lifted in part, long', 'unclear'],
+    ['chatty', 'unclear'],
+    ['corrected strength', 'unclear'],
   ]);
 });
 

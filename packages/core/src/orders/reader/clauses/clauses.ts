@@ -88,14 +88,15 @@ function share(left: Clause, right: Clause): void {
   } else if (
     isJoined &&
     is(lead, 'leave', 'shelter') &&
-    has(earlier, 'must', 'should') &&
+    has(earlier, 'must', 'should', 'ordered') &&
     subjectOf(earlier).some(isGroup)
   ) {
     // "Zone A must prepare and [Zone A must] leave."
     right.sharesSubject = true;
     right.borrowed = oneOfEach(
       earlier.filter(
-        (term, at) => is(term, 'must', 'should') || (is(term, 'hedge') && is(earlier[at + 1], 'to')),
+        (term, at) =>
+          is(term, 'must', 'should', 'ordered') || (is(term, 'hedge') && is(earlier[at + 1], 'to')),
       ),
     );
   } else if (isJoined && !has(later, ...VERBS) && isOfOrder(later)) {

@@ -63,8 +63,9 @@ function goesOn(draft: Draft, step: Step): boolean {
   // "Has ordered Zones A and B to leave", "has ordered Zones A and B evacuated".
   if (draft.hasVerb && isCue(anchor) && is(weighty(gap).at(-1), 'to')) return true;
   if (draft.has('ordered') && is(anchor, 'left', 'leave') && !draft.has('leave', 'evacuation')) return true;
-  // "Mandatory and voluntary orders".
-  if (is(anchor, ...STRENGTHS) && gap.length === 1 && is(gap[0], 'and') && !draft.hasGroup && !draft.hasVerb)
+  // "Mandatory and voluntary orders", "has lifted the mandatory and the voluntary order".
+  const isOpen = !draft.hasVerb || (draft.has('lift') && !draft.has('evacuation', 'order'));
+  if (is(anchor, ...STRENGTHS) && weighty(gap).length === 1 && is(gap[0], 'and') && !draft.hasGroup && isOpen)
     return true;
   // "CANCELLED: evacuation of Zone A", "has placed Zones A and B under an order".
   const lacksNoun = !draft.has(...ORDER_NOUNS, ...COMMANDS, ...OTHER_NOUNS) && !is(gap[0], 'word');

@@ -47,6 +47,7 @@ function endOfReason(terms: Terms, start: number, isLeading: boolean): number {
   for (let at = start + 1; at < terms.length; at++) {
     if (is(terms[at], ...BREAKS) || (!hasVerb && is(terms[at], 'by', 'starting'))) return at;
     hasVerb ||= is(terms[at], ...VERBS);
+    if (terms[at]!.isBare) continue;
     const isWho = is(terms[at], ...NAMED, 'everyone') || (isLeading && is(terms[at], 'people'));
     if (!isWho && !is(terms[at], ...ORDER_WORDS)) continue;
     let from = at;

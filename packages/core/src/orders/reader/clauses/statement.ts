@@ -6,6 +6,7 @@ import {
   is,
   isAnchor,
   isCue,
+  JOINTS,
   NAMED,
   OF_LEAVING,
   SITES,
@@ -22,6 +23,8 @@ import { OTHER, type Predicate, type Setting } from './says/predicate.ts';
 
 export interface Statement extends Audience {
   predicate: Predicate;
+  /** Every term of its clause, asides included, whatever was made of it. */
+  words: Terms;
   /** Its groups are those of an earlier clause. */
   isBorrowed?: boolean;
   /** It says "also", or that what it orders is new or goes on. */
@@ -116,6 +119,18 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
 
   if (has(terms, 'window')) audience.by ??= terms.find(({ time }) => time?.minutes !== undefined)?.time;
   if (predicate.says === 'lift') audience.groups = audience.groups.filter(({ isExample }) => !isExample);
+  // "Shelter in place in the middle of your home" says where to go, and not who.
+  const isIndoors = terms.some(({ word }) => word === 'your') && !has(terms, ...SITES, 'area', 'zoneWord');
+  if (
+    predicate.says === 'shelter' &&
+    isIndoors &&
+    is(
+      terms.find((term) => !is(term, ...JOINTS)),
+      'shelter',
+      'indoors',
+    )
+  )
+    audience.groups = audience.groups.filter(({ isVague }) => !isVague);
   // "Leave now because of surge in Zone A", "The order, which was issued for Zone A, is lifted".
   if (!audience.groups.length && audience.scope === 'none' && predicate.says !== 'shelter') {
     const words = asidesOf(terms, 'because', 'which').flat();
@@ -125,6 +140,7 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
   return {
     ...audience,
     predicate,
+    words: terms.flatMap((term) => term.terms ?? term),
     isAddition:
       has(terms, 'also', 'add', 'remain', 'replaces', 'change', 'upgrade', 'downgrade') ||
       is(terms[indexOf(terms, 'now') - 1], 'be', 'must'),

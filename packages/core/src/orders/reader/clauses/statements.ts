@@ -1,7 +1,7 @@
 // One text as statements, with "they", "this" and what stands under a heading filled in from what came before.
 import type { Group } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import { has, indexOf, is, isCue, NAMED, STRENGTHS, without, type Terms } from '../words/kinds.ts';
+import { has, indexOf, is, isCue, NAMED, SITES, STRENGTHS, without, type Terms } from '../words/kinds.ts';
 import { clausesOf, type Clause } from './clauses.ts';
 import { OTHER, type Predicate } from './says/predicate.ts';
 import { sentencesOf } from './sentences.ts';
@@ -51,6 +51,9 @@ function goingOn(
     return { ...statement, predicate: OTHER };
   const isItem = predicate.says === 'unread' && previous === told && isListed(clause);
   if (!isItem && predicate.says !== 'likewise') return statement;
+  // "The order for Zone B has ended and the one for Zone A is extended."
+  if (told?.predicate.says === 'lift' && clause.terms.some(({ word }) => word.startsWith('extend')))
+    return { ...statement, predicate: { says: 'stands' } };
   // The places that zones "include" describe them.
   const isAddition = predicate.says !== 'likewise' || predicate.isAddition;
   const describes = isItem
@@ -87,11 +90,17 @@ function groupsMeant(statement: Statement, clause: Clause, context: Context): Gr
   // "It is too late" has no one in mind.
   if (predicate.says === 'shelter' && predicate.force === 'tooLate') return [];
   if (clause.sharesSubject) return previous?.groups ?? [];
+  if (!named.length && clause.terms.some(({ text }) => /^ ?(that|th[eo]se) zones?$/i.test(text)))
+    return previous?.groups ?? [];
   if (scope === 'pronoun') return refersBack(statement, clause) ? named : [];
 
   // "Zone C is no longer under an order, but leaving is still advised."
+  const isInstead =
+    predicate.says === 'shelter' && previous?.predicate.says === 'notOrdered' && scope === 'none';
   const isSecondHalf =
-    !clause.startsSentence && is(clause.terms[0], 'but', 'comma') && predicate.says === 'leave';
+    !clause.startsSentence &&
+    is(clause.terms[0], 'but', 'comma') &&
+    (predicate.says === 'leave' || isInstead);
   const contradicts =
     previous?.predicate.says === 'notOrdered' &&
     predicate.says === 'leave' &&
@@ -130,7 +139,9 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
         context.previous.predicate = { says: 'notYet' };
       if (groups.length) {
         if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;
-        context.named = predicate.says === 'other' ? [] : groups;
+        // In capitals, the subject of "DRIVING IS DANGEROUS" looks like a place.
+        const isGuess = predicate.says === 'danger' && !has(clause.terms, ...NAMED, ...SITES, 'in');
+        context.named = predicate.says === 'other' || isGuess ? [] : groups;
         context.addressed = isAddress(clause, predicate) ? groups : [];
       } else if (isTelling(statement) && !statement.some.length) {
         statement.groups = groupsMeant(statement, clause, context);

@@ -1,7 +1,14 @@
-// Those that a message about evacuating names without our knowing why. They must not be told that it is not for them.
+// Those that a message about evacuating or sheltering names without our knowing why.
+// They must not be told that it is not for them.
 import type { Directive, Group } from '../../order.ts';
+import { namedIn } from '../clauses/groups.ts';
+import { MAY_MEAN_LEAVING } from '../clauses/says/of-the-rest.ts';
+import type { Statement } from '../clauses/statement.ts';
 import { distinct } from '../distinct.ts';
+import { has, indexOf, is, JOINTS, NAMED, OTHER_NOUNS, type Terms } from '../words/kinds.ts';
 import { groupOf, groupsOf, saying, type Scene } from './scene.ts';
+
+const REFUGES = /^(shelters?|friends|relatives|hotel|sturdier)$/;
 
 const nameOf = ({ zone, home }: Group): string | undefined => zone ?? home;
 const doubtful = (group: Group): Directive => ({ action: 'mandatory', ...groupOf(group), isDoubtful: true });
@@ -33,20 +40,76 @@ function exceptedFromDenials(scene: Scene): Directive[] {
   );
 }
 
-/** Zones in a clause that we could not read, and mobile homes that an order calls unsafe. */
-function unexplained(scene: Scene, read: readonly Directive[]): Directive[] {
-  const denied = new Set(groupsOf(saying(scene, 'notOrdered', 'notYet')).map(nameOf));
+/** Whether a clause about pets, the surge or the like may be sending its groups away too: "... and get out". */
+function mayOrder(words: Terms, next: Statement | undefined): boolean {
+  if (has(words, 'not', 'hedge', 'can')) return has(words, 'not') && has(words, 'stay', 'indoors');
+  if (next?.predicate.says === 'leave' && !next.groups.length && is(next.words[0], ...JOINTS)) return true;
+  const rest = words.slice(indexOf(words, ...NAMED));
+  const going = has(rest, 'must', 'should', 'ordered') && !has(rest, 'shelter') ? [REFUGES] : [];
+  const isSent = [MAY_MEAN_LEAVING, ...going].some((pattern) => rest.some(({ word }) => pattern.test(word)));
+  return isSent || has(rest, 'mandatory') || (!has(words, 'if', 'who', 'until') && has(rest, 'leave'));
+}
+
+/** Whether a clause is known to leave its groups out of an order, or to be about other business. */
+function isExplained({ predicate, words, groups, some }: Statement, next: Statement | undefined): boolean {
+  const { says } = predicate;
+  if (says === 'notOrdered' || says === 'notYet' || says === 'stands') return true;
+  const hasHouseholds = words.some(
+    (term, at) => is(term, 'people', 'everyone') && !is(words[at - 1], 'some'),
+  );
+  if (some.length && !groups.length) return !hasHouseholds || !has(words, 'and');
+  if (says === 'shelter') return predicate.force === 'indoors' && !has(words, 'must', 'ordered');
+  const hasSubject = has(words, ...OTHER_NOUNS, 'verb', 'hedge', 'not', 'if', 'pronoun', 'some');
+  return (says === 'other' || says === 'danger') && hasSubject && !mayOrder(words, next);
+}
+
+/** All that a clause's words name, up to where they turn to where to go or to what may be. */
+function mentionedIn(words: Terms): Group[] {
+  const end = words.findIndex(
+    (term, at) =>
+      /^(could|might|outside|instead|rather)$/.test(term.word) ||
+      (is(term, 'to') && is(words[at - 1], 'leave')) ||
+      (is(term, 'including') && has(words.slice(Math.max(0, at - 2), at), 'mobile')),
+  );
+  const named = words.slice(0, end < 0 ? undefined : end).filter((term) => is(term, ...NAMED));
+  // Homes beside a zone are that zone's, and letters with no "Zone" may be buildings.
+  const hasZone = named.some(({ zones, isBare }) => zones && !isBare);
+  return named.filter(({ zones }) => !!zones === hasZone).flatMap((term) => namedIn([term]));
+}
+
+/** The safety net. It goes by the words, so a zone or a kind of home is in doubt wherever the reading lost it. */
+function unaccounted(scene: Scene, read: readonly Directive[]): Directive[] {
+  const isOrder = scene.isCodedToLeave || hasAction(read, 'mandatory', 'voluntary');
+  const isForAll = read.some((each) => !nameOf(each) && !each.place && each.action !== 'voluntary');
+  const isForSome = (isOrder || scene.isCodedToShelter || hasAction(read, 'shelter')) && !isForAll;
   const isOfHomes = !scene.isIncident && !hasAction(read, 'lift', 'shelter');
-  const endangered = hasAction(read, 'mandatory', 'voluntary') ? groupsOf(saying(scene, 'danger')) : [];
-  return [...groupsOf(saying(scene, 'unread')), ...endangered.filter(({ zone }) => !zone)]
-    .filter((group) => (group.zone ?? (isOfHomes && group.home === 'mobile')) && !denied.has(nameOf(group)))
-    .map(doubtful);
+  const excepted = scene.statements.flatMap(({ except }) => except).filter(({ place }) => !place);
+  const spared = new Set([...groupsOf(saying(scene, 'notOrdered', 'notYet')), ...excepted].map(nameOf));
+
+  return scene.statements.flatMap((statement, at) => {
+    const { predicate, words, groups } = statement;
+    const counts = isForSome || (predicate.says === 'unread' && scene.isOfEvacuating);
+    const isLeftOver = counts && !isExplained(statement, scene.statements[at + 1]);
+    // Mobile homes that an order calls unsafe.
+    const endangered = isOrder && predicate.says === 'danger' ? groups.filter(({ zone }) => !zone) : [];
+    const kept = new Set([...groups, ...read].flatMap(({ zone, home }) => [zone, home]));
+    const lost = mentionedIn(words).filter((group) => !kept.has(nameOf(group)));
+    const shelters =
+      !scene.isOfEvacuating || (has(words, 'shelter', 'indoors', 'tooLate') && !has(words, 'not'));
+    // Boats also turn up in advice on mooring and ramps.
+    const homes = has(words, 'must', 'ordered', 'leave', 'evacuation') ? ['mobile', 'boat'] : ['mobile'];
+    return (isLeftOver ? [...groups, ...lost] : endangered)
+      .filter(({ zone, home }) => zone ?? (isOfHomes && !shelters && homes.includes(home ?? '')))
+      .filter((group) => !spared.has(nameOf(group)))
+      .map((group): Directive => ({ ...doubtful(group), ...(shelters && { action: 'shelter' }) }));
+  });
 }
 
 /** `read` is what the message has been understood to say. */
 export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
-  if (!scene.isOfEvacuating || scene.isCancel) return [];
+  if (scene.isCancel) return [];
   const directed = new Set([...read, ...read.flatMap(({ except = [] }) => except)].map(nameOf));
-  const all = [...restated(scene, read), ...exceptedFromDenials(scene), ...unexplained(scene, read)];
+  const implied = scene.isOfEvacuating ? [...restated(scene, read), ...exceptedFromDenials(scene)] : [];
+  const all = [...implied, ...unaccounted(scene, read)];
   return distinct(all.filter((directive) => !directed.has(nameOf(directive))));
 }

@@ -1,6 +1,8 @@
 // What a message lifts. Taking an order for its end would tell people to stay, so a lift goes no further than it says.
 import type { Directive, Group } from '../../order.ts';
+import { namedIn } from '../clauses/groups.ts';
 import { distinct } from '../distinct.ts';
+import { indexOf, is } from '../words/kinds.ts';
 import {
   groupOf,
   groupsOf,
@@ -16,6 +18,7 @@ type Lift = Saying<'lift'>;
 
 const BY_CODE: Lift = {
   predicate: { says: 'lift', isAllClear: true },
+  words: [],
   groups: [],
   except: [],
   some: [],
@@ -35,7 +38,8 @@ function liftsIn(scene: Scene): Lift[] {
 
 /** A lift that names nobody gives way to those that do, and in a Cancel to the messages that it withdraws. */
 function counted(lifts: Lift[], scene: Scene): Lift[] {
-  if (lifts.some(saysWho)) return lifts.filter(saysWho);
+  if (lifts.some(namesSomeone)) return lifts.filter(saysWho);
+  if (lifts.some(saysWho)) return lifts.filter((lift) => saysWho(lift) || lift.predicate.ends);
   return scene.isCancel && scene.isFollowUp ? [] : lifts;
 }
 
@@ -91,7 +95,10 @@ function ofChanges(scene: Scene): Directive[] {
 function ofCorrection(scene: Scene, others: readonly Directive[]): Directive[] {
   const kept = others.filter(({ action }) => action !== 'shelter').map(groupOf);
   if (!scene.isCorrection || !kept.some(({ zone }) => zone)) return [];
-  const denied = groupsOf(saying(scene, 'notOrdered')).filter(
+  const replaced = scene.statements.flatMap(({ words }) =>
+    namedIn(words.slice(indexOf(words, 'replaces')).filter((term) => is(term, 'zone'))),
+  );
+  const denied = [...groupsOf(saying(scene, 'notOrdered')), ...replaced].filter(
     ({ zone }) => zone && !kept.some((group) => group.zone === zone),
   );
   if (denied.length) return denied.map((group) => ({ action: 'lift', ...group }));

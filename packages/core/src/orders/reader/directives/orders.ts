@@ -7,6 +7,7 @@ export type Order = Saying<'leave'>;
 
 const BY_CODE: Order = {
   predicate: { says: 'leave', level: 'mandatory', firmness: 'bare' },
+  words: [],
   groups: [],
   except: [],
   some: [],
@@ -138,8 +139,9 @@ export function ordersIn(scene: Scene): Order[] {
   const deniesAny = saying(scene, 'notOrdered').some(
     ({ groups, predicate }) => !groups.length && predicate.isOfAny,
   );
+  const isOvertaken = hasLift || (scene.isCodedToShelter && !scene.isCodedToLeave);
   const all = (scene.isCancel ? newsIn(scene) : saying(scene, 'leave')).filter(
-    ({ predicate }) => !(predicate.isPast && hasLift) && !(predicate.isDoubtful && deniesAny),
+    ({ predicate }) => !(predicate.isPast && isOvertaken) && !(predicate.isDoubtful && deniesAny),
   );
   const orders = statedIn(withoutSpared(all, scene), scene);
   // "Should leave", with the code for an order and no other word on its strength, could be either.

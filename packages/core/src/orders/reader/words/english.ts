@@ -9,7 +9,7 @@ const ACTS = {
   ordered: `ordered|ordering|directed|directs|directing|instructed|told|mandated|mandates|requires|requiring,
     require, commanded`,
   mandatory: `mandatory|mand|mandatry|manditory|compulsory|obligatory|required, not optional,
-    no longer optional|voluntary, not a choice`,
+    no longer optional|voluntary, not a choice, not voluntary`,
   voluntary: `voluntary|vol|voluntarily|optional|precautionary|nonmandatory|recommended|recommendation,
     recommendations, non mandatory, evacuation|evac advisory|advisories, your choice, up to you`,
   must: `must|shall, need|needs|have|has|got to, is|are to, time to, time for, we need`,
@@ -63,7 +63,8 @@ const ACTS = {
   downgrade: 'downgraded|downgrades|downgrade|downgrading',
   reduce: 'reduced|eased|relaxed|lowered|narrowed, scaled back',
   change: 'changed|changes|converted|replaced|superseded|becomes|become|became|amended|revised',
-  correction: 'correction|corrected|correcting|clarification',
+  correction: `correction|corrected|correcting|clarification|typo|misstated|misprint, we meant,
+    should have said|read|listed|named`,
   replaces: 'replaces|replacing|supersedes, instead of, rather than',
 };
 
@@ -84,7 +85,8 @@ const VERBS = {
     stay|stays in effect|force, stay|stays under, stays in place, no change|changes, not changed`,
   cover: `includes|include|included|covers|cover|covered|applies|apply|affects|affect|encompasses|means,
     same goes|applies, do the same, limited to, do so, same is true, take|takes in,
-    affecting|covering|concerns|concerning`,
+    affecting|covering|concerns|concerning, is|are no different|exception, this|that|which goes for,
+    is|are not exempt|excluded from?`,
   add: `added|adds|add|adding|joins|join|expanded|expands|expand|expanding|expansion|extended|extends|extend,
     widened|widens|broadened`,
   exempt: `exempt|exempted|excluded|unaffected|unlikely|unnecessary|declined|refuses|refused|wrong|incorrect,
@@ -98,7 +100,8 @@ const VERBS = {
     meet|claim|claims|claiming|claimed|alleged|alleges|supposedly, ruled out, under consideration|review,
     be next, be|get|stay ready|set, plan|plans|planning|intend|intends to|for|on, stand by, evacuation watch,
     stay|be|remain alert|tuned|informed|aware|vigilant|patient, make a? plan|plans|preparations, a chance,
-    chance of|that, too early|soon to, last year|season, reports|posts of|that, evacuates first`,
+    chance of|that, too early|soon to, last year|season, reports|posts of|that, evacuates first,
+    going around says|saying|that, circulating`,
   not: `not|no|never|none|neither|nor|nobody, no one, there is|are no, nothing, unlawful|illegal`,
   noLonger: 'no longer, there is|are no longer|more',
   passed: 'passed|closed|over, run out',
@@ -110,7 +113,7 @@ const VERBS = {
     tell|share|learn|look|watch|get|finish|protect|reach|respond|come|approaches|arrive|arrives|need|needs,
     feel|feels|rely|relies|depend|depends|want|wants|choose|chooses|plan|face|faces|threatens|refuse|show,
     carry|expire|expires|act|heed|obey|comply|ignore|disregard|allow|confuse|exercise|prevent|unplug|charge,
-    review|stock|fill|notify|inspect|stow|store|ignored, board up, do not wait for`,
+    review|stock|fill|notify|inspect|stow|store|ignored, board up, do not wait for, stay with`,
 };
 
 /** Who is meant. */
@@ -197,7 +200,7 @@ const SUBJECTS = {
     friend|friends|family|relatives|warning|warnings|watches|statute|statutes|misdemeanor|valuables,
     belongings|light|lights|furniture, boil water notice|order|advisory|notices?, burn ban, swim advisory,
     state of local? emergency, local state of emergency, know|find|check your evacuation|evac? zone|level,
-    evacuation|evac plan|plans|planning|drill, higher ground,
+    evacuation|evac plan|plans|planning|drill, higher ground, upper|lower floor|floors|story|stories,
     hurricane|storm|tornado|flood|surge watch|warning, storm surge watch|warning,
     failure|failing|refusing to evacuate|leave, smoke alarm|alarms|detector|detectors,
     fire extinguisher|extinguishers|hazard|risk, boil order|orders|notice|advisory`,
@@ -231,7 +234,8 @@ const GRAMMAR = {
   but: 'but|however|while|whereas|so|then|therefore|otherwise|although|though|despite',
   if: 'if, in case, in the event, should you|they|it|conditions|the|an|a',
   when: 'when|once|after|whenever|during, as soon as',
-  until: 'until|till|til|unlike, even if|though, whether or not, regardless of, no matter',
+  until: `until|till|til|unlike, even if|though, whether or not, regardless of, no matter,
+    despite the|a|an|any? mandatory|evacuation, even in an|the evacuation|evac zone`,
   unless: 'unless',
   before: 'before, prior to',
   because: `because|since|as|following|via|using, due|owing to, ahead of, in advance|anticipation|light of,
@@ -242,7 +246,7 @@ const GRAMMAR = {
   which: 'which|where',
   except: `except|excluding|excepting, other than, apart|aside from, with the exception of, not including,
     all but, besides`,
-  including: `including|incl|especially|particularly|namely|specifically, such as, i . e, e . g,
+  including: `including|incl|especially|particularly|namely|specifically, such as, even in, i . e, e . g,
     which|that also? includes|include|covers|cover, including but not limited to`,
   upTo: 'up to|through and including?',
   outside: 'outside|beyond, not living|located|live|reside? in',
@@ -277,7 +281,8 @@ const GRAMMAR = {
     expected to be complete|completed, as a result, with no exceptions, if it is safe to? do? so?,
     if you are receiving|reading this message|alert?, if you|they have not already,
     but|though do|does not require, lettered|numbered|designated|mapped|single|herein,
-    known|designated|identified|listed|classified|defined|mapped as, forthwith`,
+    known|designated|identified|listed|classified|defined|mapped as, forthwith,
+    there? is? no time to waste|lose, residing|living or|and lodging|working|visiting|vacationing`,
 };
 
 export const ENGLISH = { ...ACTS, ...VERBS, ...GROUPS, ...SUBJECTS, ...GRAMMAR };

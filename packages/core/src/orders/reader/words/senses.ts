@@ -75,7 +75,7 @@ function senseOfOrder({ before, ahead: [after, next] }: Around): Kind {
 function senseOfHome({ term, ahead: [after] }: Around): Kind {
   const isOneWord = term.text.trim().length === term.word.length;
   if (isOneWord && is(after, 'site', 'premises')) return 'name';
-  return isOneWord && term.word === 'mobile' && is(after, 'word', 'topic') ? 'topic' : term.kind;
+  return isOneWord && /^(mobile|boat)$/.test(term.word) && is(after, 'word', 'topic') ? 'topic' : term.kind;
 }
 
 /** "Leave your pets" and "leave a light on" send nobody away. "Zone A out by 6" does. */
@@ -132,6 +132,8 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   between: ({ ahead: [after] }) => is(after, 'time') && 'starting',
   and: ({ term, before, ahead: [after] }) =>
     term.word === 'and' && is(before, 'time') && !!after?.time?.minutes && 'by',
+  // "Zone A (includes the islands)".
+  cover: ({ before }) => is(before, 'open') && 'including',
   colon: ({ before }) => is(before, 'by') && 'filler',
   // "Staying in Zone A is no option."
   in: ({ term, before }) => term.word === 'staying' && startsClause(before) && 'stay',

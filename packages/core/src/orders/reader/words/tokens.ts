@@ -24,7 +24,9 @@ const SHORTENED = new Set(
   jan feb aug sep sept oct nov dec mon tue tues wed thu thur thurs fri`.split(/\s+/),
 );
 /** Their dot may end the sentence as well. */
-const MAY_END_SENTENCE = new Set('st dr rd ave blvd hwy pkwy ln co evac vol mand a.m p.m'.split(' '));
+const MAY_END_SENTENCE = new Set(
+  'st dr rd ave blvd hwy pkwy ln co evac vol mand a.m p.m mon tue tues wed thu thur thurs fri'.split(' '),
+);
 const STARTS_SENTENCE =
   /^ (A|An|The|For|In|If|All|This|These|Those|Residents|People|Anyone|Everyone|It|We|You|No|Do)$/;
 const CONTRACTIONS: Record<string, string[]> = {

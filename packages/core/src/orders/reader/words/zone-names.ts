@@ -20,6 +20,7 @@ export interface ZoneList {
 
 const LETTERS = 'abcdefghijklm';
 const DIGITS = '123456789';
+const SPELLED = ['one', 'two', 'three', 'four', 'five'];
 const IS_SINGLE = /^([a-m]|\d\d?)$/;
 const IS_JOINED = /^(?=..)a?b?c?d?e?f?$/;
 const THROUGH = new Set([HYPHEN, '-', 'through', 'thru', 'to', 'hasta', 'a']);
@@ -52,8 +53,15 @@ function zonesAmong(shorts: string[], list: ZoneList): string[] {
 }
 
 /** The letters or numbers of "B", "ABC" or "A through C". */
-function shortsAt(tokens: readonly Token[], start: number): { shorts: string[]; end: number } | undefined {
-  const wordAt = (ahead: number): string => tokens[start + ahead]?.word ?? '';
+function shortsAt(
+  tokens: readonly Token[],
+  start: number,
+  isNumbered = false,
+): { shorts: string[]; end: number } | undefined {
+  const wordAt = (ahead: number): string => {
+    const word = tokens[start + ahead]?.word ?? '';
+    return (isNumbered && DIGITS[SPELLED.indexOf(word)]) || word;
+  };
   const first = wordAt(0);
   const isInterstate = first === 'i' && /^\d/.test(wordAt(wordAt(1) === HYPHEN ? 2 : 1));
   if (!isShortName(first) || isInterstate) return undefined;
@@ -90,7 +98,7 @@ function wordedAt(tokens: readonly Token[], start: number, { worded }: ZoneList)
 
 export function zoneNameAt(tokens: readonly Token[], start: number, list: ZoneList): ZoneName | undefined {
   const worded = wordedAt(tokens, start, list);
-  const short = worded ? undefined : shortsAt(tokens, start);
+  const short = worded ? undefined : shortsAt(tokens, start, list.names.includes('1'));
   if (!short) return worded;
   return { zones: zonesAmong(short.shorts, list), end: short.end, isShort: true };
 }

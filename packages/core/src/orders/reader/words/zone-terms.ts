@@ -67,6 +67,7 @@ function standsAlone(tokens: readonly Token[], start: number, { end, isShort }: 
       next !== 'site' &&
       next !== 'premises'
     );
+  if (own === 'filler' && next === 'people') return true;
   if (own === 'word') return next !== 'site' && next !== 'premises';
   if (word === 'i' && /^(am|have|will|can|do|was)$/.test(tokens[end]?.word ?? '')) return false;
   if (AFTER_ARTICLE.test(tokens[end]?.word ?? '')) return false;

@@ -50,6 +50,14 @@ export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
   if (isHedged(terms) || condition === 'if' || hangsOnEvent || (isPromised && !isSettled))
     return { says: 'notYet' };
 
+  // It may be too late, or no longer needed.
+  if (
+    terms.some(
+      ({ word }, at) => /^(suspended|halted|paused|stopped)$/.test(word) && is(terms[at - 1], 'be', 'now'),
+    )
+  )
+    return { says: 'stands', isNamed: true };
+
   const level = changedTo(terms);
   if (level)
     return {

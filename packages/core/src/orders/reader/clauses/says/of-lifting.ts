@@ -13,6 +13,8 @@ import {
 import { hasUnknownVerb, isDenied, isHedged, strengthIn } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
+const FOR_A_VISIT = /^(temporarily|temporary|briefly|belongings|daylight)$/;
+
 export const standing = (terms: Terms): Predicate => ({
   says: 'stands',
   isNamed: has(terms, 'evacuation'),
@@ -79,6 +81,6 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     isOfAll: terms.some((term, at) => is(term, 'all') && is(terms[at + 1], ...ORDER_NOUNS, 'ownCounty')),
     namesOrder: has(terms, ...OF_LEAVING, 'return'),
     isAllClear: !isEnded && !has(terms, 'return'),
-    isDoubtful: isAboutToBe || hasUnknownVerb(terms),
+    isDoubtful: isAboutToBe || hasUnknownVerb(terms) || terms.some(({ word }) => FOR_A_VISIT.test(word)),
   };
 }

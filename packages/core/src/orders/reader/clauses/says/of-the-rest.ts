@@ -13,7 +13,7 @@ import {
 import { isDenied, isHedged } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
-const MAY_MEAN_LEAVING = /^(go|head|move|get|seek|pack)$/;
+export const MAY_MEAN_LEAVING = /^(go|head|move|get|seek|pack)$/;
 
 /** A clause with no word for leaving, sheltering or returning can still go on from the one before. */
 export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
