@@ -81,6 +81,8 @@ export interface StoredLayer<Index> {
   /** Undefined until the layer has been read once. */
   readonly loaded: Loaded<Index> | undefined;
   freshness(): Freshness;
+  /** Resolves when the loading that is under way has ended, well or not. */
+  settled(): Promise<void>;
 }
 
 async function watchLayer<Index>(
@@ -121,6 +123,7 @@ async function watchLayer<Index>(
       return loaded;
     },
     freshness: () => watched.freshness(),
+    settled: () => inTurn(() => {}),
   };
 }
 
@@ -131,18 +134,19 @@ export async function watchStoredLayers(
 ): Promise<{ zones: StoredLayer<ZoneIndex>; routes: StoredLayer<RouteIndex> }> {
   const db = await context.store.tables('evac', MIGRATIONS);
   const ingest: Ingest = context.workers('evac-ingest', { occasional: true });
-  return {
-    zones: await watchLayer(
-      context,
-      db,
-      pagedSource('zones', addresses.EVAC_ZONES_URL, db, ingest),
-      async (pages) => new ZoneIndex(await ingest.run('indexZones', pages)),
-    ),
-    routes: await watchLayer(
-      context,
-      db,
-      pagedSource('routes', addresses.EVAC_ROUTES_URL, db, ingest),
-      async (pages) => new RouteIndex(await ingest.run('indexRoutes', pages)),
-    ),
-  };
+  const zones = await watchLayer(
+    context,
+    db,
+    pagedSource('zones', addresses.EVAC_ZONES_URL, db, ingest),
+    async (pages) => new ZoneIndex(await ingest.run('indexZones', pages)),
+  );
+  // Without its stored zones, a restarted process would push every standing order again as unclear.
+  await zones.settled();
+  const routes = await watchLayer(
+    context,
+    db,
+    pagedSource('routes', addresses.EVAC_ROUTES_URL, db, ingest),
+    async (pages) => new RouteIndex(await ingest.run('indexRoutes', pages)),
+  );
+  return { zones, routes };
 }
