@@ -79,6 +79,8 @@ export function itemsOf(terms: Terms): Item[] {
       (ahead[0]?.word === 'the' && is(ahead[1], 'area')) ||
       is(ahead[ahead.findIndex((term) => is(term, 'comma')) + 1], 'must', 'be', 'should');
     if (is(joint, 'comma') && is(item.terms.at(-1), 'zone') && isInsert) return 'detail';
+    // "Outside Zone A, mobile homes must leave".
+    if (is(joint, 'comma') && !items.length && is(item.after, 'except', 'outside')) return 'meant';
     // "Zone A, except the port, and Zone B".
     const endsInsert = is(joint, 'and')
       ? is(terms[at - 1], 'comma') && items.at(-2)?.role !== item.role

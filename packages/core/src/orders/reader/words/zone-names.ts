@@ -22,7 +22,8 @@ const LETTERS = 'abcdefghijklm';
 const DIGITS = '123456789';
 const SPELLED = ['one', 'two', 'three', 'four', 'five'];
 const IS_SINGLE = /^([a-m]|\d\d?)$/;
-const IS_JOINED = /^(?=..)a?b?c?d?e?f?$/;
+/** "BC" or "ABD", but not the English words that those letters spell. */
+const IS_JOINED = /^(?=..)(?!(be|ad|ace)$)a?b?c?d?e?f?$/;
 const THROUGH = new Set([HYPHEN, '-', 'through', 'thru', 'to', 'hasta', 'a']);
 const ZONE_WORD = /^(zones?|levels?|zonas?|la)$/;
 const LONGEST_LIST = 24;
@@ -62,14 +63,16 @@ function shortsAt(
     const word = tokens[start + ahead]?.word ?? '';
     return (isNumbered && DIGITS[SPELLED.indexOf(word)]) || word;
   };
+  const isInterstate = (at: number): boolean =>
+    wordAt(at) === 'i' && /^\d/.test(wordAt(at + (wordAt(at + 1) === HYPHEN ? 2 : 1)));
+  const isName = (at: number): boolean => isShortName(wordAt(at)) && !isInterstate(at);
   const first = wordAt(0);
-  const isInterstate = first === 'i' && /^\d/.test(wordAt(wordAt(1) === HYPHEN ? 2 : 1));
-  if (!isShortName(first) || isInterstate) return undefined;
+  if (!isName(0)) return undefined;
 
   // A dash before a second "Zone" is a bullet.
   const lastAt = ZONE_WORD.test(wordAt(2)) && wordAt(1) !== '-' ? 3 : 2;
   const last = wordAt(lastAt);
-  if (THROUGH.has(wordAt(1)) && isShortName(last) && !/\d\d/.test(first + ' ' + last)) {
+  if (THROUGH.has(wordAt(1)) && isName(lastAt) && !/\d\d/.test(first + ' ' + last)) {
     const row = /\d/.test(first) ? DIGITS : LETTERS;
     const [from, to] = [row.indexOf(first[0]!), row.indexOf(last.at(-1)!)];
     if (from >= 0 && to > from) return { shorts: row.slice(from, to + 1).split(''), end: start + lastAt + 1 };
