@@ -56,13 +56,32 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   raised?: boolean;
 }
 
-export function IconButton({ label, icon, raised, style, ...rest }: IconButtonProps): ReactNode {
+export function IconButton({
+  label,
+  icon,
+  raised,
+  style,
+  children,
+  ...rest
+}: IconButtonProps & { children?: ReactNode }): ReactNode {
   const { surface, rule } = useColors();
   const face = raised && { backgroundColor: surface, borderColor: rule, borderWidth: 1 };
   return (
     <Touchable aria-label={label} {...rest} style={[styles.iconButton, face, style]}>
       <Icon glyph={icon} />
+      {children}
     </Touchable>
+  );
+}
+
+/** An icon over its word, as on the tab bar, for a button whose icon alone would say too little. */
+export function LabelledButton({ label, icon, style, ...rest }: IconButtonProps): ReactNode {
+  return (
+    <IconButton {...rest} label={label} icon={icon} style={[styles.labelled, style]}>
+      <Text variant="legend" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.word}>
+        {label}
+      </Text>
+    </IconButton>
   );
 }
 
@@ -81,4 +100,6 @@ const styles = StyleSheet.create({
   quiet: { paddingHorizontal: SPACE.s },
   label: { flexShrink: 1, textAlign: 'center' },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+  labelled: { paddingHorizontal: 6, paddingTop: SPACE.xs },
+  word: { textTransform: 'none', letterSpacing: 0 },
 });

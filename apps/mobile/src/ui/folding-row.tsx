@@ -14,7 +14,7 @@ export function FoldingRow({ children, ...row }: FoldingRowProps): ReactNode {
   const marker = <Icon glyph={open ? ChevronUp : ChevronDown} ink="quietInk" />;
   return (
     <>
-      <Row {...row} aria-expanded={open} marker={marker} onPress={() => setOpen(!open)} />
+      <Row {...row} repeats aria-expanded={open} marker={marker} onPress={() => setOpen(!open)} />
       {open && children(() => setOpen(false))}
     </>
   );

@@ -5,10 +5,10 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Backpack from 'lucide-react-native/icons/backpack';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, IconButton } from './button.tsx';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, LabelledButton } from './button.tsx';
 import { Text } from './text.tsx';
-import { useColors, useScreenLayout } from './theme.ts';
+import { useColors } from './theme.ts';
 import { useStrings } from './wording.ts';
 
 /** After a push or a link there is no screen to go back to. */
@@ -17,23 +17,18 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** On a narrower phone, a long title and a labelled button push Settings off the screen. */
-const ROOM_FOR_LABEL = 360;
-
 /** The screens that have no tab, one tap from every tab. `raised` is for the map. */
 export function Shortcuts({ raised }: { raised?: boolean }): ReactNode {
   const t = useStrings(shellStrings);
-  const { cramped } = useScreenLayout();
-  const isNarrow = useWindowDimensions().width < ROOM_FOR_LABEL;
-  const prepare = { label: t.prepare, icon: Backpack, onPress: () => router.push('/prepare') };
   return (
     <>
-      {raised || cramped || isNarrow ? (
-        <IconButton {...prepare} raised={raised} />
-      ) : (
-        <Button {...prepare} look="quiet" />
-      )}
-      <IconButton
+      <LabelledButton
+        label={t.prepare}
+        icon={Backpack}
+        raised={raised}
+        onPress={() => router.push('/prepare')}
+      />
+      <LabelledButton
         label={t.settings}
         icon={Settings}
         raised={raised}

@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from './touchable.tsx';
 
 export interface RowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+  'role' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'repeats'
 > {
   title: string;
   detail?: string;

@@ -1,11 +1,11 @@
 import { COLUMN_WIDTH, SPACE } from '@storm/design/tokens';
 import { shellStrings } from '@storm/strings/shell';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactNode } from 'react';
-import { Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ServerData } from '@/data/server-data.ts';
-import { IconButton } from './button.tsx';
+import { LabelledButton } from './button.tsx';
 import { Header, type HeaderProps } from './header.tsx';
 import { FreshnessStrip } from './strip.tsx';
 import { useColors, useScreenLayout } from './theme.ts';
@@ -16,14 +16,33 @@ export interface ScreenProps extends HeaderProps {
   data?: ServerData<unknown>;
   /** The children fill the screen and do their own scrolling. */
   fixed?: boolean;
+  /** Stays under the header while the rest scrolls. */
+  pinned?: ReactNode;
+  /** A map or a text that fills the room beside the column on a wide screen. A phone does not mount it. */
+  beside?: ReactNode;
+  scroller?: Ref<ScrollView>;
   children: ReactNode;
 }
 
+/** On a narrower screen, Refresh would squeeze the title. */
+const ROOM_FOR_REFRESH = 360;
+
 /** A header over one scrolling column. */
-export function Screen({ data, fixed, children, actions, ...header }: ScreenProps): ReactNode {
+export function Screen({
+  data,
+  fixed,
+  pinned,
+  beside,
+  scroller,
+  children,
+  actions,
+  ...header
+}: ScreenProps): ReactNode {
   const t = useStrings(shellStrings);
-  const { ground } = useColors();
-  const { cramped } = useScreenLayout();
+  const { ground, rule } = useColors();
+  const { wide, cramped } = useScreenLayout();
+  const hasRoom = useWindowDimensions().width >= ROOM_FOR_REFRESH && !cramped;
+  const isSplit = wide && !!beside;
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
   function refresh(): void {
@@ -31,8 +50,8 @@ export function Screen({ data, fixed, children, actions, ...header }: ScreenProp
     void data?.refresh().finally(() => setRefreshing(false));
   }
   // A browser has nothing to pull.
-  const refreshButton = data && Platform.OS === 'web' && !cramped && (
-    <IconButton label={t.refresh} icon={RefreshCw} disabled={refreshing} onPress={refresh} />
+  const refreshButton = data && Platform.OS === 'web' && hasRoom && (
+    <LabelledButton label={t.refresh} icon={RefreshCw} disabled={refreshing} onPress={refresh} />
   );
   return (
     <View style={[styles.screen, { backgroundColor: ground }]}>
@@ -46,18 +65,24 @@ export function Screen({ data, fixed, children, actions, ...header }: ScreenProp
         }
       />
       {data && <FreshnessStrip of={data} />}
+      {pinned}
       {fixed ? (
         children
       ) : (
-        <ScrollView
-          tabIndex={0}
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, { paddingBottom: SPACE.xxl + (header.tab ? 0 : bottom) }]}
-          refreshControl={data && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
-        >
-          {children}
-        </ScrollView>
+        <View style={styles.panes}>
+          <ScrollView
+            ref={scroller}
+            style={isSplit && styles.list}
+            tabIndex={0}
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, { paddingBottom: SPACE.xxl + (header.tab ? 0 : bottom) }]}
+            refreshControl={data && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+          >
+            {children}
+          </ScrollView>
+          {isSplit && <View style={[styles.beside, { borderColor: rule }]}>{beside}</View>}
+        </View>
       )}
     </View>
   );
@@ -65,5 +90,8 @@ export function Screen({ data, fixed, children, actions, ...header }: ScreenProp
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { width: 440, flexGrow: 0, flexShrink: 0 },
+  beside: { flex: 1, borderLeftWidth: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

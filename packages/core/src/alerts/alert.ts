@@ -105,6 +105,15 @@ export function isUpcoming({ onset }: Pick<WarningAlert, 'onset'>, now: number):
   return onset !== null && Date.parse(onset) > now;
 }
 
+/**
+ * The level whose colour an alert wears, wherever it is shown. It is that of what the alert asks for: a tornado
+ * warning means "take cover" like any emergency, and an order means "leave" like a warning.
+ */
+export function shownLevel({ level, hazard }: Pick<WarningAlert, 'level' | 'hazard'>): AlertLevel {
+  if (level === 'warning' && hazard === 'tornado') return 'emergency';
+  return level === 'emergency' && hazard === 'evacuation' ? 'warning' : level;
+}
+
 type Ranked = Pick<WarningAlert, 'level' | 'hazard' | 'threat' | 'sent'>;
 
 /** A tornado warning comes before an evacuation order: one leaves minutes and the other hours. */

@@ -11,7 +11,7 @@ import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign, Tag } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { GLYPHS, TONES } from './look.ts';
+import { GLYPHS, toneOf } from './look.ts';
 import { officialText } from './official-text.ts';
 import { openAlert } from './open-alert.ts';
 
@@ -51,7 +51,7 @@ export function AlertSign({ alert, timeZone, town }: AlertSignProps): ReactNode 
   const reader = useReader(timeZone);
   const { language } = reader;
   return (
-    <Sign tone={alert.isOrder ? 'plain' : TONES[alert.level]}>
+    <Sign tone={alert.isOrder ? 'plain' : toneOf(alert)}>
       {alert.damageThreat && <Text variant="legend">{eventWords[language].damage[alert.damageThreat]}</Text>}
       <SignTitle glyph={GLYPHS[alert.hazard]} title={eventName(alert, language)} />
       {!alert.isOrder && <Text variant="strong">{eventPeriod(alert, reader)}</Text>}
@@ -70,7 +70,7 @@ export function AlertRow({ alert, place }: { alert: WarningAlert; place: SavedLo
       <LocalHeadline alert={alert} />
       {!alert.isOrder && (
         <Wrap style={styles.tags}>
-          <Tag tone={TONES[alert.level]} icon={GLYPHS[alert.hazard]} label={t.levels[alert.level]} />
+          <Tag tone={toneOf(alert)} icon={GLYPHS[alert.hazard]} label={t.levels[alert.level]} />
           <Text variant="small" style={styles.shrinking}>
             {eventPeriod(alert, reader)}
           </Text>

@@ -1,4 +1,4 @@
-import type { AlertLevel, Hazard } from '@storm/core/alerts/alert';
+import { shownLevel, type AlertLevel, type Hazard, type WarningAlert } from '@storm/core/alerts/alert';
 import type { Tone } from '@storm/design/tokens';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
@@ -23,6 +23,9 @@ export const TONES: Record<AlertLevel, Tone> = {
   watch: 'watch',
   advisory: 'plain',
 };
+
+/** One hazard has one colour: on a sign, in a list, in the banner and on the map. */
+export const toneOf = (alert: Pick<WarningAlert, 'level' | 'hazard'>): Tone => TONES[shownLevel(alert)];
 
 export const GLYPHS: Record<Hazard, Glyph> = {
   tornado: Tornado,

@@ -36,6 +36,7 @@ function CountRow({ of, least, household, onChange }: CountRowProps): ReactNode 
     <View style={styles.steppers}>
       <IconButton
         raised
+        repeats
         label={t.fewer(title)}
         icon={Minus}
         disabled={count <= least}
@@ -46,6 +47,7 @@ function CountRow({ of, least, household, onChange }: CountRowProps): ReactNode 
       </Text>
       <IconButton
         raised
+        repeats
         label={t.more(title)}
         icon={Plus}
         disabled={count >= MOST_IN_HOUSEHOLD}
