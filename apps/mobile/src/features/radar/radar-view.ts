@@ -7,11 +7,10 @@ import { useNow } from '@/data/clock.ts';
 import { lowData } from '@/data/preferences.ts';
 import type { ServerData } from '@/data/server-data.ts';
 import { useLayerShown } from '@/features/map-state/layers.ts';
+import { cursorAtom } from '@/features/map-state/time-shown.ts';
 import { mayLoadRadarAtom, productAtom } from './choices.ts';
 import { useHourlyFrames, useRadarFrames, useSketch } from './radar-data.ts';
 
-/** Null follows the newest frame. */
-export const cursorAtom = atom<Cursor | null>(null);
 export const playingAtom = atom(false);
 /** Whether the user has been using the time bar lately, so that the frames ahead are worth loading. */
 export const browsingAtom = atom(false);

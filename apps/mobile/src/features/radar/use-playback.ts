@@ -4,7 +4,8 @@ import { useFocusEffect } from 'expo-router';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { useCallback, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { browsingAtom, cursorAtom, frameStatusAtom, playingAtom } from './radar-view.ts';
+import { cursorAtom } from '@/features/map-state/time-shown.ts';
+import { browsingAtom, frameStatusAtom, playingAtom } from './radar-view.ts';
 
 /** The rest at the end of a loop marks where it ends. */
 const FRAME_MS = { past: 280, future: 340, last: 900 };
@@ -79,7 +80,8 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
     },
     turn(next) {
       setBrowsing(true);
-      setCursor(next === 'past' ? null : { direction: next, validAt: 0 });
+      const nearestNow = loopOf(timeline, next).at(next === 'past' ? -1 : 0);
+      if (nearestNow) show(nearestNow);
     },
   };
 }
