@@ -9,10 +9,11 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { loadStoredData } from '@/data/load.ts';
 import { language } from '@/data/preferences.ts';
 import { queryClient, refreshWithDevice } from '@/data/query-client.ts';
+import { DoubleTapShield } from '@/ui/double-tap.tsx';
 import { useFontsReady } from '@/ui/fonts.ts';
 import { useColors, useScheme } from '@/ui/theme.ts';
-import { ToastHost } from '@/ui/toast.tsx';
 import { NewWarningBanner } from './banner/new-warning-banner.tsx';
+import { Dock } from './dock.tsx';
 import { toastFailures } from './failure-toasts.ts';
 import { NewRelease } from './new-release';
 import { useEndOfPreview } from './preview/use-preview';
@@ -65,8 +66,9 @@ function Screens(): ReactNode {
           <UnreadNotice />
           <NewRelease />
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+          <Dock at="window" />
         </SafeAreaView>
-        <ToastHost />
+        <DoubleTapShield />
         <Suspense>
           <Upkeep />
         </Suspense>

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { onboarded } from '@/data/preferences.ts';
 import { InFrontContext } from '@/data/server-data.ts';
-import { MiniPlayer } from '@/features/radio/mini-player.tsx';
 import { useColors, useScreenLayout } from '@/ui/theme.ts';
+import { Dock } from './dock.tsx';
 import { TabBar } from './tab-bar.tsx';
 
 /** Otherwise a browser lays out every tab, and resizes the map, on each return from another screen. */
@@ -26,18 +26,15 @@ export function TabsLayout(): ReactNode {
   const { wide } = useScreenLayout();
   if (!useAtomValue(onboarded.atom)) return <Redirect href="/onboarding" />;
   return (
-    <>
-      <Tabs
-        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-        screenLayout={({ children }) => <Tab>{children}</Tab>}
-        tabBar={(props) => (
-          <>
-            {!wide && <MiniPlayer />}
-            <TabBar {...props} />
-          </>
-        )}
-      />
-      {wide && <MiniPlayer />}
-    </>
+    <Tabs
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <Tab>{children}</Tab>}
+      tabBar={(props) => (
+        <>
+          <Dock at="tab-bar" />
+          <TabBar {...props} />
+        </>
+      )}
+    />
   );
 }
