@@ -26,7 +26,17 @@ interface PolarProjection {
   gateM: number;
 }
 
-export type Projection = LatLonProjection | LambertProjection | PolarProjection;
+/** What a GOES imager sees from above the equator. `x` and `y` are scan angles in radians, to the middle of a cell. */
+export interface GeostationaryProjection {
+  kind: 'geostationary';
+  lon: number;
+  /** Above the ellipsoid. */
+  heightM: number;
+  x: { first: number; step: number };
+  y: { first: number; step: number };
+}
+
+export type Projection = LatLonProjection | LambertProjection | PolarProjection | GeostationaryProjection;
 
 /** Fractional positions in a grid. Cell 0 spans from 0 up to 1. */
 export interface Cells {
@@ -101,10 +111,47 @@ function onPolar(
   });
 }
 
+/** The position of a point that is behind the earth. */
+export const OUT_OF_SIGHT = -10_000;
+
+/** The whole earth spans 0.15 radians each way, within which this is true to a thousandth of a cell. */
+function smallArctan(ratio: number): number {
+  const square = ratio * ratio;
+  return ratio * (1 - square * (1 / 3 - square * (1 / 5 - square / 7)));
+}
+
+function onGeostationary(
+  projection: GeostationaryProjection,
+  lats: number[],
+  lons: number[],
+  cells: Cells,
+): void {
+  const { x: across, y: down } = projection;
+  const orbitM = WGS84.radiusM + projection.heightM;
+  const horizonM = WGS84.radiusM ** 2 / orbitM;
+  const sines = lons.map((lon) => Math.sin((lon - projection.lon) * RADIANS_PER_DEGREE));
+  const cosines = lons.map((lon) => Math.cos((lon - projection.lon) * RADIANS_PER_DEGREE));
+  lats.forEach((lat, y) => {
+    const { fromAxisM, heightM: north } = parallelAt(lat);
+    for (let x = 0, at = y * lons.length; x < lons.length; x++, at++) {
+      const toward = fromAxisM * cosines[x]!;
+      if (toward < horizonM) {
+        cells.cols[at] = cells.rows[at] = OUT_OF_SIGHT;
+        continue;
+      }
+      const depth = orbitM - toward;
+      const eastward = smallArctan((fromAxisM * sines[x]!) / Math.sqrt(depth * depth + north * north));
+      cells.cols[at] = (eastward - across.first) / across.step + 0.5;
+      cells.rows[at] = (smallArctan(north / depth) - down.first) / down.step + 0.5;
+    }
+  });
+}
+
 /** Where each crossing of these parallels and meridians falls in a grid, one parallel after another. */
 export function locate(projection: Projection, lats: number[], lons: number[], into: Cells): void {
   if (projection.kind === 'latlon') onLatLon(projection, lats, lons, into);
   else if (projection.kind === 'lambert') onLambert(projection, lats, lons, into);
+  else if (projection.kind === 'geostationary') onGeostationary(projection, lats, lons, into);
   else onPolar(projection, lats, lons, into);
 }
 

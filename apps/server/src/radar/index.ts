@@ -27,7 +27,8 @@ export interface Radar {
 export async function serveRadar(context: Context): Promise<Radar> {
   const { env, store, clock, sources, workers } = context;
   const frames = await FrameStore.open(store, clock);
-  const ingest = new Ingest(frames, workers);
+  const decoder = workers<typeof import('./radar-decode.worker.ts')>('radar-decode', { occasional: true });
+  const ingest: Ingest = new Ingest(frames, (task) => decoder.run('decode', task));
   const layers: Layers = {
     national: await sources.watch(frames.backing(mrmsSource(mrmsBucket(env), ingest))),
     local: await sources.watch(frames.backing(nexradSource(level3Bucket(env), ingest))),

@@ -45,20 +45,12 @@ export function scansNear({ local }: Layers, point: LatLon, product: RadarProduc
 export const stillAhead = (frames: readonly StoredFrame[], now: number): StoredFrame[] =>
   frames.filter(({ validAt }) => validAt > now);
 
-function recordOf(
-  { id, validAt }: StoredFrame,
-  layer: RadarFrame['layer'],
-  more?: Partial<RadarFrame>,
-): RadarFrame {
-  const tileUrlTemplate = `/radar/tiles/${id}/{z}/{x}/{y}.png`;
-  return {
-    layer,
-    validTime: toInstant(validAt),
-    tileUrlTemplate,
-    provider: 'noaa',
-    product: 'reflectivity',
-    ...more,
-  };
+export function tilesOf({ id, validAt }: StoredFrame): Pick<RadarFrame, 'validTime' | 'tileUrlTemplate'> {
+  return { validTime: toInstant(validAt), tileUrlTemplate: `/radar/tiles/${id}/{z}/{x}/{y}.png` };
+}
+
+function recordOf(frame: StoredFrame, layer: RadarFrame['layer'], more?: Partial<RadarFrame>): RadarFrame {
+  return { layer, ...tilesOf(frame), provider: 'noaa', product: 'reflectivity', ...more };
 }
 
 function futureRecords({ future }: Layers, baron: BaronRadar | undefined, now: number): RadarFrame[] {

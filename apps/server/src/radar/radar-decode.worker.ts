@@ -1,5 +1,5 @@
-import type { RadarProduct } from '@storm/core/radar/frame';
 import { packFrame } from './grid/pack.ts';
+import type { Decoded } from './ingest.ts';
 import { decodeModel } from './models/decode.ts';
 import { decodeMrms } from './mrms/decode.ts';
 import { decodeScan } from './nexrad/decode.ts';
@@ -10,12 +10,6 @@ export type FileFormat = keyof typeof DECODERS;
 interface Task {
   format: FileFormat;
   file: Uint8Array;
-}
-
-interface Decoded {
-  product: RadarProduct;
-  validAt: number;
-  packed: Uint8Array;
 }
 
 export async function decode({ format, file }: Task): Promise<Decoded> {

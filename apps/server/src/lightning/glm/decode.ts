@@ -1,7 +1,8 @@
 import type { LatLon } from '@storm/core/geo/point';
 import { SECOND } from '@storm/core/time';
-import { Dataset, File, ready } from 'h5wasm';
+import type { File } from 'h5wasm';
 import { z } from 'zod';
+import { readNetcdf, variableIn } from '../../formats/netcdf.ts';
 
 export interface Flash extends LatLon {
   /** Unique only within its file. */
@@ -13,18 +14,12 @@ export interface Flash extends LatLon {
 
 /** The instrument reports at most 600 flashes a second. */
 const MOST_FLASHES = 12_600;
-const PATH = '/glm.nc';
 const TIME_UNITS = /^(milli)?seconds since (\d{4}-\d\d-\d\d) ([\d:.]+)$/;
-
-const { FS, activate_throwing_error_handler } = await ready;
-// Otherwise HDF5 prints its errors and carries on with whatever is in memory.
-activate_throwing_error_handler();
 
 const Numbers = z.union([z.instanceof(Float32Array), z.instanceof(Int16Array), z.instanceof(Uint16Array)]);
 
 function column(file: File, name: string) {
-  const dataset = file.get(name);
-  if (!(dataset instanceof Dataset)) throw new Error(`the file has no ${name}`);
+  const dataset = variableIn(file, name);
   const { shape, size } = dataset.metadata;
   if (shape?.length !== 1 || shape[0]! > MOST_FLASHES || size > 4) throw new Error(`${name} is too large`);
   const { attrs } = dataset;
@@ -58,16 +53,4 @@ function flashesIn(file: File): Flash[] {
 }
 
 /** Every flash in one 20-second file of the Geostationary Lightning Mapper. */
-export function decodeGlm(bytes: Uint8Array): Flash[] {
-  FS.writeFile(PATH, bytes);
-  let file: File | undefined;
-  try {
-    file = new File(PATH, 'r');
-    return flashesIn(file);
-  } catch (error) {
-    throw new Error('not a readable GLM file', { cause: error });
-  } finally {
-    file?.close();
-    FS.unlink(PATH);
-  }
-}
+export const decodeGlm = (bytes: Uint8Array): Flash[] => readNetcdf(bytes, 'GLM', flashesIn);

@@ -1,10 +1,10 @@
 import { STRIKE_LIFETIME_MS, type LightningStrike } from '@storm/core/lightning/strike';
 import { MINUTE, SECOND } from '@storm/core/time';
+import { GOES_BUCKET, listGoesFiles } from '../../formats/goes-listing.ts';
 import { bucketUrl } from '../../formats/s3-listing.ts';
 import type { Context } from '../../runtime/context.ts';
 import { reasonOf, type Source } from '../../runtime/polling/source.ts';
 import { httpUrl, readEnv } from '../../runtime/settings.ts';
-import { listGlm } from './bucket.ts';
 
 export interface GlmLightning {
   strikes: LightningStrike[];
@@ -21,14 +21,14 @@ const LONGEST_SILENCE_MS = 5 * MINUTE;
 const FILES_AT_ONCE = 6;
 
 export function glmSource({ env, workers }: Pick<Context, 'env' | 'workers'>): Source<GlmLightning> {
-  const { GLM_URL } = readEnv(env, { GLM_URL: httpUrl.default(bucketUrl('noaa-goes19')) });
+  const { GLM_URL } = readEnv(env, { GLM_URL: httpUrl.default(bucketUrl(GOES_BUCKET)) });
   const pool = workers<typeof import('./glm.worker.ts')>('glm', { occasional: true });
   return {
     id: 'glm',
     pollEveryMs: MINUTE,
     async poll({ upstream, previous, now, reject, publish }) {
       const since = now - STRIKE_LIFETIME_MS;
-      const listed = await listGlm(upstream, GLM_URL, { since, until: now });
+      const listed = await listGoesFiles(upstream, GLM_URL, { product: 'GLM-L2-LCFA', since, until: now });
       let strikes = previous?.strikes ?? [];
       const read = previous?.read.filter((time) => time >= since) ?? [];
       const unreadable = previous?.unreadable.filter((time) => time >= since) ?? [];

@@ -1,6 +1,8 @@
 import type { RadarProduct } from '@storm/core/radar/frame';
 import type { Projection } from '../../formats/projection.ts';
 
+export type Product = RadarProduct | 'infrared';
+
 /** One level (see `@storm/core/radar/levels`) for each cell, row after row. */
 export interface Raster {
   width: number;
@@ -9,7 +11,7 @@ export interface Raster {
 }
 
 export interface Grid<Where extends Projection = Projection> extends Raster {
-  product: RadarProduct;
+  product: Product;
   projection: Where;
 }
 

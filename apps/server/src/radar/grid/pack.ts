@@ -1,10 +1,9 @@
 // A frame as it is stored: the length of a JSON header, the header, then square blocks of levels. Each block is
 // compressed alone, so a tile or a point inflates only the few that it touches.
 import { constants, deflateRawSync } from 'node:zlib';
-import type { RadarProduct } from '@storm/core/radar/frame';
 import { NO_COVERAGE } from '@storm/core/radar/levels';
 import type { Projection } from '../../formats/projection.ts';
-import type { Grid, Raster } from './grid.ts';
+import type { Grid, Product, Raster } from './grid.ts';
 
 export const SIDE = 256;
 export const LENGTH_BYTES = 4;
@@ -16,7 +15,7 @@ const PATCHES = SIDE / OVERVIEW_FACTOR;
 type Block = number | [start: number, end: number];
 
 export interface Header {
-  product: RadarProduct;
+  product: Product;
   projection: Projection;
   /** The full grid, then each overview of the one before. */
   scales: { width: number; height: number; blocks: Block[] }[];

@@ -1,4 +1,3 @@
-import { DOWN_AFTER_MS } from '@storm/core/radar/loop';
 import { MINUTE } from '@storm/core/time';
 import { listTimedFiles } from '../../formats/s3-listing.ts';
 import type { Source } from '../../runtime/polling/source.ts';
@@ -15,20 +14,12 @@ export function mrmsSource(bucket: string, ingest: Ingest): Source<StoredFrame[]
     pollEveryMs: MINUTE,
     staleAfterMs: 6 * MINUTE,
     async poll(poll) {
-      const { upstream, now, publish } = poll;
+      const { upstream, now } = poll;
       const files = await listTimedFiles(upstream, bucket, {
         dayPrefix: compositeDayPrefix,
         ...listingSpan(now),
       });
-      let frames = poll.previous ?? [];
-      for await (frames of ingest.fillLoop(SERIES, files, frames, poll)) await publish(frames);
-      await ingest.frames.retain(SERIES.name, frames);
-
-      const newestAt = frames.at(-1)?.validAt ?? -Infinity;
-      if (files.some(({ validAt }) => validAt > newestAt))
-        throw new Error('the newest file could not be read');
-      if (now - newestAt > DOWN_AFTER_MS) throw new Error('no recent file is listed');
-      return frames;
+      return ingest.renewLoop(SERIES, files, poll);
     },
   };
 }

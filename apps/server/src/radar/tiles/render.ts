@@ -1,12 +1,12 @@
 import { positionIn, type Tile } from '@storm/core/geo/tile';
-import type { RadarProduct } from '@storm/core/radar/frame';
-import { dbzOfLevel, levelOfDbz, NO_COVERAGE, NO_ECHO, velocityOfLevel } from '@storm/core/radar/levels';
-import { channelsOf, colorAt, NO_COVERAGE_COLOR, PALETTES, type Palette } from '@storm/core/radar/palette';
-import { encodePng, paletteChunks } from '../../formats/png.ts';
-import { locate, type Cells } from '../../formats/projection.ts';
+import { NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
+import type { Palette } from '@storm/core/radar/palette';
+import { encodePng } from '../../formats/png.ts';
+import { locate, OUT_OF_SIGHT, type Cells } from '../../formats/projection.ts';
 import type { Raster } from '../grid/grid.ts';
 import { OVERVIEW_FACTOR } from '../grid/pack.ts';
 import type { PackedFrame, Window } from '../grid/packed-frame.ts';
+import { blendingOf, paletteOf, type Blending } from './look.ts';
 
 const SIDE = 256;
 const ROW_BYTES = SIDE + 1;
@@ -18,25 +18,7 @@ const EDGE_PIXELS = Array.from({ length: SIDE }, (_, at) => [
   SIDE * at,
   SIDE * at + SIDE - 1,
 ]).flat();
-
-/** A tile's pixels are levels, so a palette is only a table of colours in front of them. */
-function paletteOf(product: RadarProduct, palette: Palette): Buffer {
-  const valueOf = product === 'velocity' ? velocityOfLevel : dbzOfLevel;
-  const colors = Array.from({ length: 256 }, (_, level) =>
-    colorAt(PALETTES[product][palette], valueOf(level)),
-  );
-  colors[NO_COVERAGE] = channelsOf(NO_COVERAGE_COLOR);
-  colors[NO_ECHO] = [0, 0, 0, 0];
-  return paletteChunks(colors);
-}
-
-const palettes = new Map<string, Buffer>();
-
-/** Blending starts from here at the edge of an echo, which rounds the edge off. */
-const FLOOR = levelOfDbz(0);
-const WEAKEST_DRAWN = levelOfDbz(6);
-/** A single radar's scans are not cleaned of insects and ground clutter, which are mostly this weak. */
-const WEAKEST_IN_SCAN = levelOfDbz(10);
+const ALL_PIXELS = Array.from({ length: SIDE * SIDE }, (_, at) => at);
 
 // Rendering is synchronous, so one set of buffers serves every tile.
 const cells: Cells = { cols: new Float32Array(SIDE * SIDE), rows: new Float32Array(SIDE * SIDE) };
@@ -60,11 +42,13 @@ function scaleFor({ header }: PackedFrame): number {
   return Math.max(0, Math.min(scale || 0, header.scales.length - 1));
 }
 
-/** The cells that the tile's pixels touch, with a margin to blend from. Its edges reach furthest. */
+/** The cells that the tile's pixels touch, with a margin to blend from. */
 function windowOf({ header }: PackedFrame, scale: number): Window {
   const { width, height } = header.scales[0]!;
   let [west, east, first, last] = [width, 0, height, 0];
-  for (const at of EDGE_PIXELS) {
+  // The edges reach furthest, unless some are hidden behind the earth.
+  const isEdgeHidden = EDGE_PIXELS.some((at) => cells.cols[at] === OUT_OF_SIGHT);
+  for (const at of isEdgeHidden ? ALL_PIXELS : EDGE_PIXELS) {
     west = Math.min(west, cells.cols[at]!);
     east = Math.max(east, cells.cols[at]!);
     first = Math.min(first, cells.rows[at]!);
@@ -78,15 +62,15 @@ function windowOf({ header }: PackedFrame, scale: number): Window {
   return { left, top, width: cellOf(east, width) + 2 - left, height: cellOf(last, height) + 2 - top };
 }
 
-const mix = (from: number, to: number, share: number): number =>
-  Math.max(from, FLOOR) * (256 - share) + Math.max(to, FLOOR) * share;
+const mix = (from: number, to: number, share: number, floor: number): number =>
+  Math.max(from, floor) * (256 - share) + Math.max(to, floor) * share;
 
 /** Blends the four cells around each pixel, unless `weakest` is 0. Positions are in 256ths of a cell. */
 function paint(
   { levels, width, height }: Raster,
   { left, top }: Window,
   shrink: number,
-  weakest: number,
+  { floor, weakest }: Blending,
 ): void {
   const { cols, rows } = cells;
   const [factor, firstCol, firstRow] = [256 * shrink, 256 * left + 128, 256 * top + 128];
@@ -108,9 +92,9 @@ function paint(
         nearest = row & 128 ? (col & 128 ? d : c) : col & 128 ? b : a;
         if (nearest !== NO_COVERAGE && weakest) {
           // A neighbour that no radar sees must not pull an echo down.
-          const upper = mix(a || nearest, b || nearest, col & 255);
-          const lower = mix(c || nearest, d || nearest, col & 255);
-          // Whole dBZ look the same as halves and make a much smaller file.
+          const upper = mix(a || nearest, b || nearest, col & 255, floor);
+          const lower = mix(c || nearest, d || nearest, col & 255, floor);
+          // Whole dBZ or degrees look the same as halves and make a much smaller file.
           const level = ((upper * 256 + (lower - upper) * (row & 255) + 65536) >> 16) & ~1;
           nearest = level < weakest ? NO_ECHO : Math.min(level, 254);
         }
@@ -120,17 +104,12 @@ function paint(
   }
 }
 
-/** Draws a Web Mercator tile as a PNG. Reflectivity is blended between cells, and velocity is not. */
+/** Draws a Web Mercator tile as a PNG. */
 export function renderTile(frame: PackedFrame, tile: Tile, palette: Palette): Buffer {
-  const { product, projection } = frame.header;
   locatePixels(frame, tile);
   const scale = scaleFor(frame);
   const window = windowOf(frame, scale);
-  // Blending velocity would average away the opposite winds that mark a rotation.
-  const weakest = product === 'velocity' ? 0 : projection.kind === 'polar' ? WEAKEST_IN_SCAN : WEAKEST_DRAWN;
-  paint(frame.read(window, scale), window, 1 / OVERVIEW_FACTOR ** scale, weakest);
-
-  const key = `${product} ${palette}`;
-  if (!palettes.has(key)) palettes.set(key, paletteOf(product, palette));
-  return encodePng({ width: SIDE, height: SIDE, bits: 8, palette: palettes.get(key) }, pixels, { level: 3 });
+  paint(frame.read(window, scale), window, 1 / OVERVIEW_FACTOR ** scale, blendingOf(frame.header));
+  const image = { width: SIDE, height: SIDE, bits: 8, palette: paletteOf(frame.header.product, palette) };
+  return encodePng(image, pixels, { level: 3 });
 }
