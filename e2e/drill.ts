@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MINUTE, toInstant } from '@storm/core/time';
 import { pino } from 'pino';
+import { STAGES, USUAL_STAGE } from '../apps/server/src/drill/stages.ts';
 import { readSettings } from '../apps/server/src/runtime/settings.ts';
 import { openStore } from '../apps/server/src/runtime/store/store.ts';
 import { DIST_DIR, spawnServer } from '../apps/server/test/process.ts';
@@ -13,9 +14,10 @@ const JOINED_AFTER_MS = 6 * MINUTE;
 
 /**
  * The demo, always at the same moment of the same day, and with no news due that would cover a test's screen.
- * `restartAt(ms)` brings it back on the same port and data, that long after the drill began.
+ * `restartAt(ms)` brings it back on the same port and data, that long after the drill began, and
+ * `restartAtStage(name)` at a later stage.
  */
-export async function startDrill() {
+export async function startDrill(stage = USUAL_STAGE) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'storm-drill-'));
   const store = await openStore(
     readSettings({ DATA_DIR }, { drill: true }),
@@ -25,14 +27,16 @@ export async function startDrill() {
   await store.fact('drill-started-at', () => String(BEGAN_AT));
   await store.close();
   const spawnAt = (ms, PORT = '0') =>
-    spawnServer('demo', { DATA_DIR, PORT, CLOCK_START: toInstant(BEGAN_AT + ms) });
+    spawnServer('demo', { DATA_DIR, PORT, DRILL_STAGE: stage, CLOCK_START: toInstant(BEGAN_AT + ms) });
   let server = await spawnAt(JOINED_AFTER_MS);
+  async function restartAt(ms) {
+    await server.stop();
+    server = await spawnAt(ms, new URL(server.url).port);
+  }
   return {
     ...server,
-    async restartAt(ms) {
-      await server.stop();
-      server = await spawnAt(ms, new URL(server.url).port);
-    },
+    restartAt,
+    restartAtStage: (later) => restartAt(STAGES[later] - STAGES[stage] + JOINED_AFTER_MS),
     stop: () => server.stop().then(() => rmSync(DATA_DIR, { recursive: true })),
   };
 }

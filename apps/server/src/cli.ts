@@ -9,6 +9,7 @@ import { StartupError } from './runtime/startup-error.ts';
 const where = { env: process.env, distDir: import.meta.dirname };
 // Loading the whole server takes most of a second, so each command loads only its own part.
 const serving = () => import('./commands/serve.ts');
+const drilling = () => import('./commands/demo.ts');
 const checking = () => import('./commands/check.ts');
 const backups = () => import('./commands/backup.ts');
 
@@ -23,7 +24,7 @@ program
 program
   .command('demo')
   .description('serve a fictional hurricane drill, with no network')
-  .action(async () => (await serving()).serve({ ...where, drill: true }));
+  .action(async () => (await drilling()).demo(where));
 program
   .command('check')
   .description('call each configured service once and report what it answered')

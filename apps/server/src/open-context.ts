@@ -51,7 +51,9 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   await (drill ? store.openOrRefuse() : store.open());
   watchStore(store, jobs);
 
-  const settings = drill ? { ...asked, mirror: await startDrill({ distDir, store, clock, jobs }) } : asked;
+  const settings = drill
+    ? { ...asked, mirror: await startDrill({ distDir, env, store, clock, jobs }) }
+    : asked;
   // The drill plays the weather service itself, and has no limit.
   const paces = drill ? {} : nwsPace(settings.nwsRequestsPerSecond);
   const pacer = new Pacer(await store.tables('paces', PACE_MIGRATIONS), paces, {

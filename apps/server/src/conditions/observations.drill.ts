@@ -16,7 +16,7 @@ function reportAt(station: LatLon, scene: Scene): object {
   const time = floorTo(scene.now(), 5 * MINUTE) - 5 * MINUTE;
   const centre = scene.centreAt(time);
   const closeness = Math.min(1, (2 * STORM.eyeRadiusKm) / distanceKm(station, centre)) ** 0.75;
-  const windKmh = STORM.windKt * KM_PER_NAUTICAL_MILE * closeness * 0.8;
+  const windKmh = scene.windKtAt(time) * KM_PER_NAUTICAL_MILE * closeness * 0.8;
   return {
     timestamp: toInstant(time),
     temperature: measured('degC', 29 - 10 * Math.min(closeness, 0.5)),

@@ -3,14 +3,16 @@ import { parentPort, workerData } from 'node:worker_threads';
 import Fastify from 'fastify';
 import { clockFrom } from '../runtime/clock.ts';
 import { createScene, type DrillPart } from './scene.ts';
+import type { Stage } from './stages.ts';
 
 export interface DrillStart {
-  firstStartedAt: number;
+  stage: Stage;
+  startedAt: number;
   clockStart: number;
 }
 
-const { firstStartedAt, clockStart } = workerData as DrillStart;
-const scene = createScene(firstStartedAt, clockFrom(clockStart).now);
+const { stage, startedAt, clockStart } = workerData as DrillStart;
+const scene = createScene(startedAt, clockFrom(clockStart).now, stage);
 const mirror = Fastify({ routerOptions: { maxParamLength: 1000 } });
 // The build puts every `*.drill.ts` there.
 const parts = new URL('../drill/', import.meta.url);

@@ -1,40 +1,42 @@
 // What the drill's counties say. A message that called itself a drill would be read as one, and order nobody out.
-import { HOUR, MINUTE } from '@storm/core/time';
+import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import type { County } from '@storm/florida/counties';
-import { RUN_MS } from '../../drill/scene.ts';
+import type { Stage } from '../../drill/stages.ts';
 import { countiesNamed } from '../../zones/nws/zones.drill.ts';
 
 export interface CountyMessage {
   county: County;
-  /** From the start of a run. */
+  stage: Stage;
+  /** From the start of that stage. */
   sentAfterMs: number;
   lastsMs: number;
   code: 'EVI' | 'CEM' | 'SPW';
   words: Record<'en-US' | 'es-US', [headline: string, description: string, instruction?: string]>;
 }
 
-const aroundTampaBay = countiesNamed('Pinellas, Hillsborough, Manatee, Sarasota').map(
-  (county): CountyMessage => ({
-    county,
-    sentAfterMs: -HOUR,
-    lastsMs: RUN_MS + HOUR,
-    code: 'EVI',
-    words: {
-      'en-US': [
-        `Fictional: Mandatory evacuation of zones A and B in ${county.name} County`,
-        `${county.name} County has ordered everyone in zones A and B, and in any mobile home, to leave.`,
-        'Go to a shelter, or to a strong building outside the evacuation zones.',
-      ],
-      'es-US': [
-        `Ficticio: Evacuación obligatoria de las zonas A y B del condado de ${county.name}`,
-        `El condado de ${county.name} ordenó salir a quienes estén en las zonas A y B o en casas móviles.`,
-        'Vaya a un refugio o a un edificio resistente fuera de las zonas de evacuación.',
-      ],
-    },
-  }),
-);
+const TAMPA_BAY = countiesNamed('Pinellas, Hillsborough, Manatee, Sarasota');
 
-/** One county goes through a whole evacuation in the first hour of a run, far faster than the storm moves. */
+const orders = TAMPA_BAY.map((county): CountyMessage => ({
+  county,
+  stage: 'orders',
+  sentAfterMs: -10 * MINUTE,
+  lastsMs: 30 * HOUR,
+  code: 'EVI',
+  words: {
+    'en-US': [
+      `Fictional: Mandatory evacuation of zones A and B in ${county.name} County`,
+      `${county.name} County has ordered everyone in zones A and B, and in any mobile home, to leave.`,
+      'Go to a shelter, or to a strong building outside the evacuation zones.',
+    ],
+    'es-US': [
+      `Ficticio: Evacuación obligatoria de las zonas A y B del condado de ${county.name}`,
+      `El condado de ${county.name} ordenó salir a quienes estén en las zonas A y B o en casas móviles.`,
+      'Vaya a un refugio o a un edificio resistente fuera de las zonas de evacuación.',
+    ],
+  },
+}));
+
+/** One county goes through a whole evacuation in the first hour of the outer bands, far faster than the storm moves. */
 const SEQUENCE_COUNTY = countiesNamed('Citrus')[0]!;
 export const STEP_MS = 10 * MINUTE;
 
@@ -48,15 +50,47 @@ const STEPS: [CountyMessage['code'], english: string, spanish: string][] = [
   ['CEM', 'All evacuation orders are lifted. Residents may return.', 'Se levantan todas las órdenes de evacuación. Los residentes pueden regresar.'],
 ];
 
+function messageFrom(
+  county: County,
+  english: string,
+  spanish: string,
+): Pick<CountyMessage, 'county' | 'words'> {
+  return {
+    county,
+    words: {
+      'en-US': [`Fictional message from ${county.name} County`, english],
+      'es-US': [`Mensaje ficticio del condado de ${county.name}`, spanish],
+    },
+  };
+}
+
 const sequence = STEPS.map(([code, english, spanish], step): CountyMessage => ({
-  county: SEQUENCE_COUNTY,
+  ...messageFrom(SEQUENCE_COUNTY, english, spanish),
+  stage: 'outer-bands',
   sentAfterMs: step * STEP_MS,
   lastsMs: code === 'SPW' ? STEP_MS : HOUR,
   code,
-  words: {
-    'en-US': [`Fictional message from ${SEQUENCE_COUNTY.name} County`, english],
-    'es-US': [`Mensaje ficticio del condado de ${SEQUENCE_COUNTY.name}`, spanish],
-  },
 }));
 
-export const COUNTY_MESSAGES = [...aroundTampaBay, ...sequence];
+// prettier-ignore
+const AFTERWARD: [Stage, english: string, spanish: string][] = [
+  ['aftermath', 'Water, ice and tarps are being handed out at the Practice Way fairgrounds from 9 AM to 5 PM.', 'Se reparten agua, hielo y lonas en el recinto ferial de Practice Way de 9 a. m. a 5 p. m.'],
+  ['aftermath', 'The bridges to the barrier islands are closed until they have been inspected.', 'Los puentes a las islas de barrera están cerrados hasta que se inspeccionen.'],
+  ['aftermath', 'A boil water notice is in effect for the whole county. Boil tap water for one minute before you drink it.', 'Hay un aviso de hervir el agua en todo el condado. Hierva el agua del grifo un minuto antes de beberla.'],
+  ['aftermath', 'A curfew is in effect from 8 PM to 6 AM each night.', 'Hay toque de queda cada noche de 8 p. m. a 6 a. m.'],
+  ['aftermath', 'Re-entry is not yet allowed. Crews are still searching homes and clearing power lines.', 'Aún no se permite el reingreso. Los equipos siguen revisando viviendas y retirando cables.'],
+  ['return', 'A boil water notice is still in effect for the whole county.', 'Sigue vigente el aviso de hervir el agua en todo el condado.'],
+  ['return', 'All evacuation orders are lifted. Residents may return. Bring proof of your address.', 'Se levantan todas las órdenes de evacuación. Los residentes pueden regresar. Lleve un comprobante de domicilio.'],
+];
+
+const afterward = TAMPA_BAY.flatMap((county) =>
+  AFTERWARD.map(([stage, english, spanish], index): CountyMessage => ({
+    ...messageFrom(county, english, spanish),
+    stage,
+    sentAfterMs: (index - AFTERWARD.length) * STEP_MS,
+    lastsMs: stage === 'return' ? 18 * HOUR : DAY + 6 * HOUR,
+    code: 'CEM',
+  })),
+);
+
+export const COUNTY_MESSAGES = [...orders, ...sequence, ...afterward];

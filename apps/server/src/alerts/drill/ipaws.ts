@@ -11,11 +11,17 @@ const KINDS: Record<CountyMessage['code'], [event: string, response: string]> = 
 const pair = (tag: string, value: string): string =>
   `<${tag}><valueName>SAME</valueName><value>${value}</value></${tag}>`;
 
-function toCap(
-  { county: { name, fips }, sentAfterMs, lastsMs, code, words }: CountyMessage,
-  scene: Scene,
-): string {
-  const sent = scene.runStartedAt() + sentAfterMs;
+const sentAt = ({ stage, sentAfterMs }: CountyMessage, scene: Scene): number =>
+  scene.timeOf(stage) + sentAfterMs;
+
+function toCap(message: CountyMessage, scene: Scene): string {
+  const {
+    county: { name, fips },
+    lastsMs,
+    code,
+    words,
+  } = message;
+  const sent = sentAt(message, scene);
   const [event, response] = KINDS[code];
   const infos = Object.entries(words).map(
     ([language, [headline, description, instruction = '']]) =>
@@ -32,7 +38,7 @@ function toCap(
 }
 
 export function ipawsFeed(scene: Scene): string {
-  const sent = COUNTY_MESSAGES.filter(({ sentAfterMs }) => scene.runStartedAt() + sentAfterMs <= scene.now());
+  const sent = COUNTY_MESSAGES.filter((message) => sentAt(message, scene) <= scene.now());
   const alerts = sent.map((message) => toCap(message, scene));
   return `<ns1:alerts xmlns:ns1="http://gov.fema.ipaws.services/feed">${alerts.join('')}</ns1:alerts>`;
 }

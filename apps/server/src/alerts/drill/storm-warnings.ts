@@ -1,7 +1,8 @@
 import { toPosition, type Area } from '@storm/core/geo/geometry';
 import { travel, type LatLon } from '@storm/core/geo/point';
 import { HOUR, MINUTE, toInstant } from '@storm/core/time';
-import { RUN_MS, type Scene } from '../../drill/scene.ts';
+import type { Scene } from '../../drill/scene.ts';
+import { RUN_MS } from '../../drill/stages.ts';
 import { countiesNamed } from '../../zones/nws/zones.drill.ts';
 import type { DrillMessage } from './message.ts';
 
@@ -45,7 +46,7 @@ const STORMS = [
 
 const HEADING_DEGREES = 325;
 const SPEED_KT = 25;
-/** Each warning has been out this long when a run begins, and gets worse this long after it was issued. */
+/** Each warning has been out this long when the outer bands arrive, and gets worse this long after it was issued. */
 const [HEAD_START_MS, ESCALATES_AFTER_MS] = [4 * MINUTE, 9 * MINUTE];
 
 /** The usual wedge, which widens ahead of the storm. */
@@ -62,7 +63,8 @@ function wedgeFrom(storm: LatLon): Area {
 }
 
 export function stormWarnings(scene: Scene): DrillMessage[] {
-  const firstIssued = scene.runStartedAt() - HEAD_START_MS;
+  if (!scene.hasReached('outer-bands') || scene.hasReached('landfall')) return [];
+  const firstIssued = scene.timeOf('outer-bands') - HEAD_START_MS;
   return STORMS.map(({ everyMs, from, hazard, escalation, ...storm }) => {
     const round = Math.floor((scene.now() - firstIssued) / everyMs);
     const issued = firstIssued + round * everyMs;
@@ -86,12 +88,13 @@ export function stormWarnings(scene: Scene): DrillMessage[] {
 
 /** These have no polygon, like the real ones. */
 export function areaAlerts(scene: Scene): DrillMessage[] {
-  const sent = scene.runStartedAt() - HOUR;
+  const [sent, expires] = [scene.timeOf('outer-bands') - HOUR, scene.timeOf('landfall') + 6 * HOUR];
+  if (scene.now() < sent || scene.now() >= expires) return [];
   const all = {
     action: 'NEW',
     number: 1 + (scene.run() % 999),
     sent,
-    expires: scene.runStartedAt() + RUN_MS,
+    expires,
   } as const;
   return [
     {

@@ -2,7 +2,7 @@ import { polygonsOf, type Area } from '@storm/core/geo/geometry';
 import { floorTo, HOUR } from '@storm/core/time';
 import type { County } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
-import type { Scene } from '../../drill/scene.ts';
+import { haveWarningsEnded, type Scene } from '../../drill/scene.ts';
 import { countiesNamed } from '../../zones/nws/zones.drill.ts';
 import type { DrillMessage } from './message.ts';
 
@@ -91,17 +91,20 @@ function westOf(limit: number, area: Area): Area {
 
 /** One message for each zone and hazard, renewed every three hours under a new id. */
 export function tropicalMessages(scene: Scene): DrillMessage[] {
-  const age = floorTo(scene.now() - scene.runStartedAt(), 3 * HOUR);
-  const sent = scene.runStartedAt() + age - HOUR / 2;
+  if (!scene.hasReached('watches') || haveWarningsEnded(scene)) return [];
+  const bandsAt = scene.timeOf('outer-bands');
+  const isWarning = scene.hasReached('orders');
+  const renewedAt = bandsAt + floorTo(scene.now() - bandsAt, 3 * HOUR);
+  const sent = Math.max(renewedAt, scene.timeOf(isWarning ? 'orders' : 'watches')) - HOUR / 2;
   const warning = (
-    event: string,
+    hazard: string,
     code: string,
     county: County,
     geometry = outlineOf(county),
   ): DrillMessage => ({
-    event,
-    code,
-    severity: code === 'TR.W' ? 'Severe' : 'Extreme',
+    event: `${hazard} ${isWarning ? 'Warning' : 'Watch'}`,
+    code: `${code}.${isWarning ? 'W' : 'A'}`,
+    severity: code === 'TR' ? 'Severe' : 'Extreme',
     // The hurricane center's drill numbers its storms from 50.
     number: 1050 + (scene.run() % 30),
     action: 'CON',
@@ -114,15 +117,10 @@ export function tropicalMessages(scene: Scene): DrillMessage[] {
     description: threatsIn(county),
   });
   return [
-    ...[...COAST, ...INLAND].map((county) => warning('Hurricane Warning', 'HU.W', county)),
-    ...FRINGE.map((county) => warning('Tropical Storm Warning', 'TR.W', county)),
+    ...[...COAST, ...INLAND].map((county) => warning('Hurricane', 'HU', county)),
+    ...FRINGE.map((county) => warning('Tropical Storm', 'TR', county)),
     ...COAST.map((county) =>
-      warning(
-        'Storm Surge Warning',
-        'SS.W',
-        county,
-        westOf(SURGE[county.name]!.eastToLon, outlineOf(county)),
-      ),
+      warning('Storm Surge', 'SS', county, westOf(SURGE[county.name]!.eastToLon, outlineOf(county))),
     ),
   ];
 }

@@ -36,8 +36,9 @@ export const play: DrillPart = (mirror, scene) => {
   playAt('EVAC_ZONES_URL', derived(zoneRows));
   playAt('EVAC_ROUTES_URL', routes);
   playAt('SHELTER_INVENTORY_URL', derived(inventoryRows));
-  playAt('STATE_OPEN_SHELTERS_URL', derived(stateOpenRows));
-  playAt('FEMA_OPEN_SHELTERS_URL', derived(femaOpenRows));
-  playAt('FDOT_ROAD_EVENTS_URL', () => eventRows(routes(), scene.runStartedAt()));
+  const onceOrdered = (rows: () => Feature[]) => () => (scene.hasReached('orders') ? rows() : []);
+  playAt('STATE_OPEN_SHELTERS_URL', onceOrdered(derived(stateOpenRows)));
+  playAt('FEMA_OPEN_SHELTERS_URL', onceOrdered(derived(femaOpenRows)));
+  playAt('FDOT_ROAD_EVENTS_URL', () => eventRows(routes(), scene));
   playAt('STATE_ROAD_EVENTS_URL', () => [], '/:layer');
 };

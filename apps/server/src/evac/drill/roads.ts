@@ -3,6 +3,8 @@ import { MINUTE } from '@storm/core/time';
 import { baseMapFeatures } from '@storm/florida/base-map';
 import { countyAt } from '@storm/florida/county-outlines';
 import type { Feature, MultiLineString } from 'geojson';
+import type { Scene } from '../../drill/scene.ts';
+import type { Stage } from '../../drill/stages.ts';
 
 /** The base map's numbered highways, a row for each segment as in the state's layer. */
 export function routeRows(): Feature<MultiLineString>[] {
@@ -44,9 +46,18 @@ const EVENTS = [
   ['I-75', 29.187, -82.185, 'Marion', 'congestion', 'Heavy evacuation traffic on I-75 North at Ocala.'],
 ] as const;
 
+/** Roads jam while people leave, and close from the first wind until they may return. */
+const LASTS: Record<(typeof EVENTS)[number][4], [from: Stage, until: Stage]> = {
+  closure: ['outer-bands', 'return'],
+  crash: ['orders', 'landfall'],
+  congestion: ['orders', 'landfall'],
+};
+
 /** Rows of the transportation department's event layer, each moved onto its road. */
-export function eventRows(routes: Feature<MultiLineString>[], since: number): Feature[] {
-  return EVENTS.map(([highway, lat, lon, county, type, description], index) => {
+export function eventRows(routes: Feature<MultiLineString>[], scene: Scene): Feature[] {
+  return EVENTS.flatMap(([highway, lat, lon, county, type, description], index): Feature | [] => {
+    const [from, until] = LASTS[type];
+    if (!scene.hasReached(from) || scene.hasReached(until)) return [];
     const paths = routes
       .filter(({ properties }) => properties?.NAME === highway)
       .flatMap(({ geometry }) => geometry.coordinates);
@@ -54,7 +65,7 @@ export function eventRows(routes: Feature<MultiLineString>[], since: number): Fe
       { type: 'MultiLineString', coordinates: paths as Position[][] },
       { lat, lon },
     );
-    const datalastupdatedat = since - (index + 1) * 12 * MINUTE;
+    const datalastupdatedat = scene.timeOf(from) - (index + 1) * 12 * MINUTE;
     return {
       type: 'Feature',
       geometry: { type: 'Point', coordinates: toPosition(point) },

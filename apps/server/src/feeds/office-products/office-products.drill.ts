@@ -1,5 +1,5 @@
 import { floorTo, HOUR, toInstant } from '@storm/core/time';
-import { STORM, type DrillPart } from '../../drill/scene.ts';
+import { haveWarningsEnded, STORM, type DrillPart } from '../../drill/scene.ts';
 
 const TEXTS: Record<string, string> = {
   AFD: `.KEY MESSAGES...
@@ -20,6 +20,13 @@ THIS IS A DRILL. Finish preparing for Hurricane ${STORM.name} now, and
 leave if local officials have ordered your zone to evacuate.`,
 };
 
+const DISTANT = `.DISCUSSION...
+THIS IS A DRILL. Fair weather lasts a few more days. ${STORM.name} may then
+near the west coast as a hurricane, so check your supplies now.`;
+const PASSED = `.DISCUSSION...
+THIS IS A DRILL. ${STORM.name} has moved out to sea. Rivers are still rising,
+and it will be hot where the power is out.`;
+
 export const play: DrillPart = (mirror, scene) => {
   mirror.get<{ Params: { code: string; office: string } }>(
     '/api.weather.gov/products/types/:code/locations/:office',
@@ -31,6 +38,10 @@ export const play: DrillPart = (mirror, scene) => {
     },
   );
   mirror.get<{ Params: { id: string } }>('/api.weather.gov/products/:id', ({ params }) => ({
-    productText: TEXTS[params.id.slice(0, 3)],
+    productText: haveWarningsEnded(scene)
+      ? PASSED
+      : scene.hasReached('orders')
+        ? TEXTS[params.id.slice(0, 3)]
+        : DISTANT,
   }));
 };

@@ -81,8 +81,8 @@ function bandsAt(km: number, spiral: number): number {
 
 export function hurricaneAt(scene: Scene, time: number): Hurricane {
   const centre = scene.centreAt(time);
-  const hours = (time - scene.runStartedAt()) / HOUR;
-  const decay = smoothStep(0, 26, hours - STORM.landfallAfterMs / HOUR);
+  const hours = (time - scene.timeOf('outer-bands')) / HOUR;
+  const decay = smoothStep(0, 26, (time - scene.timeOf('landfall')) / HOUR);
   const cores = coresAt(centre, hours);
   const kmEast = kmPerDegreeEast(centre.lat);
   const wallKm = STORM.eyeRadiusKm * 1.55;
@@ -130,7 +130,7 @@ export function hurricaneAt(scene: Scene, time: number): Hurricane {
     return dbz * (1 - 0.15 * decay);
   }
 
-  const peakWind = STORM.windKt * 0.5144 * (1 - 0.5 * decay);
+  const peakWind = scene.windKtAt(time) * 0.5144;
   const windAt = (km: number): number => peakWind * (km < wallKm ? km / wallKm : (wallKm / km) ** 0.45);
   return { centre, cores, dbzAt, windAt };
 }

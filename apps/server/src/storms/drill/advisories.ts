@@ -1,6 +1,7 @@
-import { travel, type LatLon } from '@storm/core/geo/point';
+import { distanceKm, travel, type LatLon } from '@storm/core/geo/point';
 import { floorTo, HOUR, MINUTE } from '@storm/core/time';
-import { STORM, type Scene } from '../../drill/scene.ts';
+import { KM_PER_NAUTICAL_MILE, knotsToMph } from '@storm/core/units';
+import { haveWarningsEnded, STORM, type Scene } from '../../drill/scene.ts';
 
 export interface ForecastPoint extends LatLon {
   time: number;
@@ -14,51 +15,62 @@ export interface Advisory {
   number: number;
   issuedAt: number;
   points: ForecastPoint[];
+  /** How things stand for Florida. Without it, the coast is under warnings. */
+  coast?: 'distant' | 'watched' | 'warned' | 'passed';
 }
 
 const ADVISORY_EVERY_MS = 6 * HOUR;
-const FORECAST_HOURS = [0, 12, 24, 36, 48, 60, 72];
+const FORECAST_HOURS = [0, 12, 24, 36, 48, 60, 72, 96, 120];
 const RADII_NM: ForecastPoint['radiiNm'] = [
   [64, [30, 30, 25, 25]],
   [50, [45, 50, 40, 35]],
   [34, [60, 80, 70, 60]],
 ];
 
-/** The storm keeps its strength up to the coast, and weakens after. */
-function windAt(hoursPastLandfall: number): number {
-  const weakened = STORM.windKt - 5 * Math.round(Math.max(0, hoursPastLandfall) / 2);
-  return Math.max(45, weakened);
-}
+/** The center writes its last advisory this long after landfall, and forecasts half a day beyond it. */
+const LISTED_FOR_MS = 48 * HOUR;
+const FORECAST_FOR_MS = LISTED_FOR_MS + 12 * HOUR;
+/** Of the advisory in force when the outer bands arrive. */
+const BANDS_NUMBER = 19;
 
-/** A special advisory soon corrects a run's first forecast, so that there is a change to show. */
+/** A special advisory soon corrects that one, so that there is a change to show. */
 const SPECIAL_AFTER_MS = 3 * MINUTE;
-const FIRST_FORECAST_ERROR = { kmPerHour: 1.2, pace: 0.75 };
+const FORECAST_ERROR = { kmPerHour: 1.2, pace: 0.75 };
+
+export const isListed = (scene: Scene): boolean => scene.now() < scene.timeOf('landfall') + LISTED_FOR_MS;
 
 /** The advisory in force. */
 export function advisoryOf(scene: Scene): Advisory {
-  const runStart = floorTo(scene.runStartedAt(), HOUR);
-  const specialAt = floorTo(scene.runStartedAt() + SPECIAL_AFTER_MS, MINUTE);
-  const issueTimes = [runStart, specialAt, ...[1, 2].map((count) => runStart + count * ADVISORY_EVERY_MS)];
-  const index = Math.max(
-    0,
-    issueTimes.findLastIndex((time) => time <= scene.now()),
-  );
-  const issuedAt = issueTimes[index]!;
-  const { kmPerHour, pace } = index === 0 ? FIRST_FORECAST_ERROR : { kmPerHour: 0, pace: 1 };
+  const bandsAt = floorTo(scene.timeOf('outer-bands'), HOUR);
+  const specialAt = floorTo(scene.timeOf('outer-bands') + SPECIAL_AFTER_MS, MINUTE);
+  const round = Math.floor((scene.now() - bandsAt) / ADVISORY_EVERY_MS);
+  const isCorrected = scene.now() >= specialAt;
+  const issuedAt = round === 0 && isCorrected ? specialAt : bandsAt + round * ADVISORY_EVERY_MS;
+  const { kmPerHour, pace } = round === 0 && !isCorrected ? FORECAST_ERROR : { kmPerHour: 0, pace: 1 };
   const points = FORECAST_HOURS.map((hours) => {
     const time = issuedAt + hours * HOUR;
     const trueTime = issuedAt + pace * hours * HOUR;
-    const windKt = windAt((trueTime - scene.runStartedAt() - STORM.landfallAfterMs) / HOUR);
+    const windKt = scene.windKtAt(trueTime);
     return {
       ...travel(scene.centreAt(trueTime), STORM.headingDegrees + 90, kmPerHour * hours),
       time,
       windKt,
       radiiNm: RADII_NM.filter(([kt]) => windKt >= kt),
     };
-  });
-  // Real storms are numbered below 50.
-  const stormId = `AL${50 + (scene.run() % 30)}${new Date(runStart).getUTCFullYear()}`;
-  return { stormId, number: 12 + index, issuedAt, points };
+  }).filter(({ time }) => time <= scene.timeOf('landfall') + FORECAST_FOR_MS);
+  return {
+    // Real storms are numbered below 50.
+    stormId: `AL${50 + (scene.run() % 30)}${new Date(bandsAt).getUTCFullYear()}`,
+    number: BANDS_NUMBER + round + Number(isCorrected),
+    issuedAt,
+    points,
+    coast: coastAt(scene),
+  };
+}
+
+function coastAt(scene: Scene): Advisory['coast'] {
+  if (haveWarningsEnded(scene)) return 'passed';
+  return scene.hasReached('orders') ? 'warned' : scene.hasReached('watches') ? 'watched' : 'distant';
 }
 
 // prettier-ignore
@@ -77,3 +89,15 @@ export const COASTS: Record<string, [number, number][]> = {
   TWR: [[-81.85, 26.33], [-81.73, 25.91], [-81.36, 25.81], [-81.1, 25.14]],
   HWA: [[-80.45, 27.86], [-80.6, 28.2], [-80.53, 28.46], [-81.0, 29.22], [-81.15, 29.5]],
 };
+
+export const hasCoastalAlerts = ({ coast }: Advisory): boolean => coast !== 'distant' && coast !== 'passed';
+export const isHurricane = ({ points }: Advisory): boolean => points[0]!.windKt >= 64;
+
+/** The storm's speed and pressure, as the center would give them beside its wind. */
+export function vitalsOf({ points: [centre, next] }: Advisory): { speedMph: number; pressureMb: number } {
+  const kmPerHour = distanceKm(centre!, next!) / ((next!.time - centre!.time) / HOUR);
+  return {
+    speedMph: Math.round(knotsToMph(kmPerHour / KM_PER_NAUTICAL_MILE)),
+    pressureMb: Math.round(STORM.pressureMb + 0.8 * (STORM.windKt - centre!.windKt)),
+  };
+}

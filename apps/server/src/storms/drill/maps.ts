@@ -45,8 +45,10 @@ export function coneKmz(advisory: Advisory): Buffer {
   return kmz(kml('Cone', [`${polygon(coneRing(advisory))}<ExtendedData>${data.join('')}</ExtendedData>`]));
 }
 
-export function coastsKmz(): Buffer {
-  const coasts = Object.entries(COASTS).map(([code, path]) => `<styleUrl>#${code}</styleUrl>${line(path)}`);
+export function coastsKmz(isWatch = false): Buffer {
+  const coasts = Object.entries(COASTS).map(
+    ([code, path]) => `<styleUrl>#${isWatch ? code.replace('WR', 'WA') : code}</styleUrl>${line(path)}`,
+  );
   return kmz(kml('Watches and warnings', coasts));
 }
 

@@ -1,14 +1,17 @@
-import { floorTo, MINUTE, toInstant } from '@storm/core/time';
+import { floorTo, HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { STORM, type DrillPart, type Scene } from '../../drill/scene.ts';
-import { advisoryOf } from './advisories.ts';
+import { advisoryOf, hasCoastalAlerts, isHurricane, isListed, vitalsOf } from './advisories.ts';
 import { coastsKmz, coneKmz, peakSurgeKml } from './maps.ts';
-import { feedOf, SPEED_MPH } from './texts.ts';
+import { feedOf, quietFeed } from './texts.ts';
 
 const HOST = 'www.nhc.noaa.gov';
 const FILES = `${HOST}/storm_graphics/api`;
 
 function listOf(scene: Scene): object {
-  const { stormId, number, issuedAt } = advisoryOf(scene);
+  if (!isListed(scene)) return { activeStorms: [] };
+  const advisory = advisoryOf(scene);
+  const { stormId, number, issuedAt, points } = advisory;
+  const { speedMph, pressureMb } = vitalsOf(advisory);
   const advNum = String(number).padStart(3, '0');
   const edition = { advNum, issuance: toInstant(issuedAt) };
   // Like the center near landfall, the drill moves the storm between advisories. It thus stays over the radar's eye.
@@ -18,31 +21,36 @@ function listOf(scene: Scene): object {
     id: stormId.toLowerCase(),
     binNumber: 'AT5',
     name: STORM.name,
-    classification: 'HU',
-    intensity: String(STORM.windKt),
-    pressure: String(STORM.pressureMb),
+    classification: isHurricane(advisory) ? 'HU' : 'TS',
+    intensity: String(points[0]!.windKt),
+    pressure: String(pressureMb),
     latitudeNumeric: Number(lat.toFixed(1)),
     longitudeNumeric: Number(lon.toFixed(1)),
     movementDir: STORM.headingDegrees,
-    movementSpeed: SPEED_MPH,
+    movementSpeed: speedMph,
     lastUpdate: toInstant(observedAt),
     publicAdvisory: edition,
     forecastAdvisory: edition,
     trackCone: { ...edition, kmzFile: `https://${FILES}/${stormId}_${advNum}adv_CONE.kmz` },
+  };
+  const coastal = {
     windWatchesWarnings: { ...edition, kmzFile: `https://${FILES}/${stormId}_${advNum}adv_WW.kmz` },
     peakSurgeKML: {
       ...edition,
       peakSurgeKMLFile: `https://${FILES}/${stormId}_PeakStormSurge_${advNum}adv.kml`,
     },
   };
-  return { activeStorms: [storm] };
+  return { activeStorms: [{ ...storm, ...(hasCoastalAlerts(advisory) && coastal) }] };
 }
 
 export const play: DrillPart = (mirror, scene) => {
   mirror.get(`/${HOST}/CurrentStorms.json`, () => listOf(scene));
-  mirror.get(`/${HOST}/index-at.xml`, () => feedOf(advisoryOf(scene)));
+  mirror.get(`/${HOST}/index-at.xml`, () =>
+    isListed(scene) ? feedOf(advisoryOf(scene)) : quietFeed(floorTo(scene.now(), 6 * HOUR)),
+  );
   mirror.get(`/${FILES}/*`, ({ url }) => {
-    if (url.endsWith('_CONE.kmz')) return coneKmz(advisoryOf(scene));
-    return url.endsWith('_WW.kmz') ? coastsKmz() : peakSurgeKml(advisoryOf(scene));
+    const advisory = advisoryOf(scene);
+    if (url.endsWith('_CONE.kmz')) return coneKmz(advisory);
+    return url.endsWith('_WW.kmz') ? coastsKmz(advisory.coast === 'watched') : peakSurgeKml(advisory);
   });
 };
