@@ -15,6 +15,7 @@ import { serveRadar } from './radar/index.ts';
 import { serveRadio } from './radio/index.ts';
 import type { Context } from './runtime/context.ts';
 import { serveWebApps } from './runtime/http/web-apps.ts';
+import { serveSatellite } from './satellite/index.ts';
 import { serveSituations } from './situation/index.ts';
 import { serveStorms } from './storms/index.ts';
 import { serveText } from './text/index.ts';
@@ -28,6 +29,7 @@ async function wire(context: Context) {
   const alerts = await serveAlerts(context);
   const radar = await serveRadar(context);
   await serveNowcast(context, { radar });
+  await serveSatellite(context, { radar });
   const lightning = await serveLightning(context);
   const cells = await serveCells(context);
   const storms = await serveStorms(context, { alerts });
