@@ -89,7 +89,8 @@ test('a street address becomes a place, and is sent only to be looked up', async
 
 test('a first start can add a home by its address, and say who lives there', async ({ page, milton }) => {
   await page.goto(`${milton.url}/app/`);
-  for (const name of ['Pick a city instead', 'Not now', 'Add my address or a pin']) await press(page, name);
+  for (const name of ['Pick a city instead', /^Tampa Hills/, 'Not now', 'Add my address or a pin'])
+    await press(page, name);
   await page.getByRole('textbox').fill('100 Example St, Anna Maria');
   await press(page, /^Look up this address/);
   await press(page, '100 Example St, Anna Maria, FL 34216');
@@ -117,14 +118,14 @@ test('with a full disk, a first start still leads to the warnings, and is saved 
     Object.assign(IDBObjectStore.prototype, { put: refuse, add: refuse });
     window.freeSpace = () => Object.assign(IDBObjectStore.prototype, { put, add });
   });
-  await press(page, 'Not now');
-  await press(page, 'Skip');
   await page.getByRole('textbox').fill('tampa');
   await page
     .getByRole('button', { name: /^Tampa/ })
     .first()
     .click();
   await expect(page.getByText(/^Not saved\. It lasts only while the app is open/)).toBeVisible();
+  await press(page, 'Not now');
+  await press(page, 'Skip');
   await expect(page.getByRole('button', { name: /^Tornado Warning/ })).toBeVisible();
 
   await expect(async () => {

@@ -44,7 +44,7 @@ test('a kit fits the household, and items can be edited, checked, reordered and 
   await page.getByRole('button', { name: 'Share' }).click();
   await expect(page.getByText('Copied.')).toBeVisible();
   expect((await page.evaluate(() => navigator.clipboard.readText())).split('\n').slice(1, 4)).toEqual([
-    '[ ] Medicines and a list of doses, 1',
+    '[ ] Medicines and a list of doses',
     '[ ] Meals that need no fridge, 70',
     '[x] Water, in gallons, 21',
   ]);

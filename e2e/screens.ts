@@ -72,10 +72,10 @@ export async function* everyScreen(page, server, saved = {}) {
 
   const screens = {
     Welcome: [start('/onboarding', { places: [] }), titled(onboarding.location.title)],
-    'Allow notifications': [press(onboarding.location.decline), titled(onboarding.notifications.title)],
+    'Pick a city': [press(onboarding.location.decline), type('palm'), shows('Palm Bay')],
+    'Allow notifications': [press('Palm Bay'), titled(onboarding.notifications.title)],
     Home: [press(onboarding.notifications.decline), titled(onboarding.home.title)],
     Household: [press(onboarding.home.noAddress), titled(onboarding.household.title)],
-    'Pick a city': [press(householdStrings[language].done), type('palm'), shows('Palm Bay')],
     Prepare: [start('/prepare', { places }), shows(prepare.imSafe)],
     Article: [at('/prepare/guide/generators'), titled(prepare.sources)],
     'Empty checklist': [at('/prepare/checklist'), shows(prepare.empty)],

@@ -4,5 +4,6 @@ const refused = async () => ({ granted: false });
 module.exports = {
   Accuracy: {},
   getForegroundPermissionsAsync: refused,
+  requestForegroundPermissionsAsync: refused,
   getBackgroundPermissionsAsync: refused,
 };

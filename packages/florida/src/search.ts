@@ -2,12 +2,13 @@ import type { Place } from '@storm/core/places/place';
 import { COUNTIES } from './counties.ts';
 import towns from './generated/towns.ts';
 import zipCodes from './generated/zip-codes.ts';
-import { plainWords, spelledOut, spellingKey, startsWithOneTypo } from './spelling.ts';
+import { plainWords, soundKey, spelledOut, spellingKey, startsWithOneTypo } from './spelling.ts';
 import { placeOf } from './towns.ts';
 
 export const MOST_RESULTS = 12;
 /** Anything shorter is one typo away from too many names. */
 const SHORTEST_WITH_TYPO = 4;
+const SHORTEST_BY_SOUND = 6;
 
 /** What people call a town, where that is not how its name starts. */
 const NICKNAMES = new Map([
@@ -29,6 +30,7 @@ const ENTRIES = towns.map((row) => {
     countyKey: spellingKey(place.county),
     // As it is written too, for "stpete" typed with no space.
     keys: [...new Set([full.join(''), words.join(''), full.join('').replace(/^fort/, 'ft')])],
+    sound: soundKey(full.join('')),
     laterWords: full.slice(1).map((_, index) => full.slice(index + 1).join('')),
   };
 });
@@ -48,8 +50,11 @@ const MATCHES: ((entry: Entry, typed: string) => boolean)[] = [
   ({ countyKey }, typed) => countyKey === typed,
 ];
 const MATCHES_WITH_TYPO: typeof MATCHES = [
+  ({ sound }, typed) => sound === soundKey(typed),
   ({ keys }, typed) => keys.some((key) => key.length <= typed.length + 1 && startsWithOneTypo(key, typed)),
   ({ keys }, typed) => keys.some((key) => startsWithOneTypo(key, typed)),
+  ({ sound }, typed) =>
+    soundKey(typed).length >= SHORTEST_BY_SOUND && startsWithOneTypo(sound, soundKey(typed)),
 ];
 
 function find(entries: Entry[], matches: typeof MATCHES, spellings: string[]): Place[] {
@@ -101,7 +106,8 @@ function findZipAreas(words: string[]): Place[] {
 
 /**
  * Florida's towns and ZIP codes that match what someone typed, best first. It forgives case, accents, spacing,
- * short forms, a trailing state or county, and one typo. With nothing typed, it gives the largest cities.
+ * short forms, a trailing state or county, spelling by ear, and one typo.
+ * With nothing typed, it gives the largest cities.
  */
 export function searchPlaces(typed: string, { forgivesTypos = true } = {}): Place[] {
   const text = plainWords(typed).join(' ');

@@ -24,6 +24,16 @@ export function spellingKey(name: string): string {
   return plainWords(name).map(spelledOut).join('');
 }
 
+/** The same for spellings that sound alike, which is how most people get "Kissimmee" wrong. */
+export function soundKey(key: string): string {
+  return key
+    .replace(/ph/g, 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/c(?!h)/g, 'k')
+    .replace(/y/g, 'i')
+    .replace(/(.)\1+/g, '$1');
+}
+
 /** Whether one letter added, dropped, changed or swapped with its neighbour makes `name` start with `typed`. */
 export function startsWithOneTypo(name: string, typed: string): boolean {
   let at = 0;

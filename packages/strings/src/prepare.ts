@@ -35,6 +35,7 @@ export const prepareStrings = defineStrings({
       pets: 'Pets',
       medicalPower: 'Someone needs power for a medical device',
     },
+    withoutInfants: 'Not counting infants',
     fewer: (what: string) => `Fewer: ${what}`,
     more: (what: string) => `More: ${what}`,
     supplies: {
@@ -118,6 +119,7 @@ export const prepareStrings = defineStrings({
       pets: 'Mascotas',
       medicalPower: 'Alguien necesita electricidad para un equipo médico',
     },
+    withoutInfants: 'Sin contar a los bebés',
     fewer: (what) => `Menos: ${what}`,
     more: (what) => `Más: ${what}`,
     supplies: {
@@ -201,6 +203,7 @@ export const prepareStrings = defineStrings({
       pets: 'Bèt kay',
       medicalPower: 'Gen moun ki bezwen kouran pou yon aparèy medikal',
     },
+    withoutInfants: 'San konte tibebe yo',
     fewer: (what) => `Mwens: ${what}`,
     more: (what) => `Plis: ${what}`,
     supplies: {

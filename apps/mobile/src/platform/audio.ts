@@ -6,7 +6,6 @@ export interface Sound {
   seconds(): number;
   /** Paused from outside the app: the lock screen, headphones or a phone call. */
   isHeld(): boolean;
-  setVolume(volume: number): void;
   /** Starts another address on the same player, which keeps its place on the lock screen. */
   replace(url: string): void;
   close(): void;
@@ -51,7 +50,6 @@ export function playSound({ url, title, artist, live, onEnd }: SoundRequest): So
   return {
     seconds: () => player.currentTime,
     isHeld: () => player.paused && !player.isBuffering && player.currentTime > 0,
-    setVolume: (volume) => void (player.volume = volume),
     replace(uri) {
       player.replace({ uri });
       // A player that has failed is not playing, so it would not go on by itself.

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { looksLikeStreetAddress } from './replies.ts';
-import { unusedName, withActive, withAdded, without } from './saved-locations.ts';
+import { unusedName, withActive, withAdded, without, withRestored } from './saved-locations.ts';
 
 let count = 0;
 const place = (name, more) => ({
@@ -31,6 +32,43 @@ test('a name, an address or the GPS place is saved only once', () => {
   );
   expect(withAdded(saved, place('Near Estero', gps))).toBe('already-saved');
   expect(withAdded(saved, place('Near Alva', { kind: 'pin' }))).toHaveLength(3);
+});
+
+test('one spot is saved once, whatever it is called, but the house next door is another', () => {
+  const spot = { kind: 'pin', lat: 27.5, lon: -82.7 };
+  const saved = listOf(place('Pin', spot));
+  expect(withAdded(saved, place('Pin 2', spot))).toBe('already-saved');
+  expect(withAdded(saved, place('Home', { ...spot, kind: 'address', lat: 27.50005 }))).toBe('already-saved');
+  expect(withAdded(saved, place('Next door', { ...spot, lat: 27.5002 }))).toHaveLength(2);
+  expect(withAdded(saved, place('Anna Maria', { ...spot, kind: 'city' }))).toHaveLength(2);
+});
+
+test('undoing any run of removals, the latest first, gives back the very list', () => {
+  // Release 0.1.0 let one spot be saved twice.
+  const twins = ['Pin', 'Pin 2'].map((name) => place(name, { kind: 'pin', lat: 27.5 }));
+  const all = [...listOf(place('Alva'), place('Estero'), place('Sanibel')), ...twins];
+  fc.assert(
+    fc.property(
+      fc.shuffledSubarray(
+        all.map(({ id }) => id),
+        { maxLength: 4 },
+      ),
+      (ids) => {
+        const lists = ids.reduce((past, id) => [...past, without(past.at(-1), id)], [all]);
+        const restored = ids.reduceRight(
+          (saved, id, step) =>
+            withRestored(
+              saved,
+              lists[step].find((each) => each.id === id),
+              lists[step],
+            ),
+          lists.at(-1),
+        );
+        expect(restored).toEqual(all);
+      },
+    ),
+    { seed: 1 },
+  );
 });
 
 test('a namesake in another county is saved under its county, once', () => {

@@ -9,6 +9,8 @@ export const ChecklistItem = z.object({
   id: z.string(),
   label: z.string().min(1),
   quantity: z.int().min(1).max(MOST_QUANTITY),
+  /** What of the seven-day kit it stands for, whatever it is called. */
+  supply: z.string().optional(),
   checked: z.boolean(),
   position: z.int(),
   updatedAt: Instant,
@@ -27,15 +29,19 @@ export function readSupply(labelText: string, quantityText: string): Supply | { 
   return quantity >= 1 && quantity <= MOST_QUANTITY ? { label, quantity } : { problem: 'quantity' };
 }
 
-const QUANTITY_LAST = /^(.*?)(?:[,;:×]|\sx)\s*(-?\d[\d.,]*)\s*$/is;
-const QUANTITY_FIRST = /^\s*(\d+)\s*[x×]\s+(\D.*)$/is;
+// A figure that follows another is part of a sum, a size or a date. One with a leading zero or four digits is a code.
+const COUNT = String.raw`(-?(?:0|[1-9]\d{0,2})(?:\.\d+)?)`;
+const AFTER_COMMA = new RegExp(String.raw`^(.*[^\d\s]|)\s*[,;]\s*${COUNT}$`, 's');
+const AFTER_TIMES = new RegExp(String.raw`^(\D*?)(?:×|\sx)\s*${COUNT}$`, 'is');
+const BEFORE_TIMES = /^([1-9]\d{0,2})\s*[x×]\s+(\D.*)$/s;
 
-/** "Water, 3", "Water x3" or "3x Water". A bare number stays in the label, as in "SPF 50". */
-export function readSupplyLine(line: string): ReturnType<typeof readSupply> {
-  const [, label, quantity] = QUANTITY_LAST.exec(line) ?? [];
+/** "Water, 3", "Water x3" or "3x Water". Any other figure stays as typed, as in "Cash $1,500" or "Pills at 8:30". */
+export function readSupplyLine(typed: string): ReturnType<typeof readSupply> {
+  const line = typed.trim();
+  const [, label, quantity] = AFTER_COMMA.exec(line) ?? AFTER_TIMES.exec(line) ?? [];
   if (quantity) return readSupply(label!, quantity);
-  const [, count, rest] = QUANTITY_FIRST.exec(line) ?? [];
-  return count ? readSupply(rest!, count) : readSupply(line.replace(/[,;]\s*$/, ''), '1');
+  const [, count, rest] = BEFORE_TIMES.exec(line) ?? [];
+  return count ? readSupply(rest!, count) : readSupply(line.replace(/[,;]$/, ''), '1');
 }
 
 /** Positions always count up from 0 in the list's order. */

@@ -1,4 +1,5 @@
 import type { Household } from '../places/household.ts';
+import type { ChecklistItem } from './checklist.ts';
 
 /** The state's advice: supplies for at least seven days. */
 const DAYS = 7;
@@ -42,8 +43,44 @@ const KIT = {
 
 export type KitSupply = keyof typeof KIT;
 
-export function kitFor(household: Household): { supply: KitSupply; quantity: number }[] {
+export interface Need {
+  supply: KitSupply;
+  quantity: number;
+}
+
+export function kitFor(household: Household): Need[] {
   return Object.entries(KIT)
     .map(([supply, needed]) => ({ supply: supply as KitSupply, quantity: needed(membersOf(household)) }))
     .filter(({ quantity }) => quantity > 0);
+}
+
+export interface Repacking {
+  /** Whom the list was last packed for, if that is known. */
+  before: Household | undefined;
+  after: Household;
+  /** The whole kit was asked for. Otherwise what was deleted or lowered stays so, until the need for it changes. */
+  addsAll: boolean;
+}
+
+/** A list's kit items, counted for another household. A count that was raised by hand is never lowered. */
+export function repacked(
+  items: readonly ChecklistItem[],
+  { before, after, addsAll }: Repacking,
+): { kept: ChecklistItem[]; lacking: Need[] } {
+  const needOf = (household: Household, supply: string | undefined): number =>
+    kitFor(household).find((need) => need.supply === supply)?.quantity ?? 0;
+  const kept = items.flatMap((item) => {
+    if (!item.supply) return item;
+    const [was, is] = [before ? needOf(before, item.supply) : 0, needOf(after, item.supply)];
+    if (was === is && !addsAll) return item;
+    const quantity = item.quantity === was ? is : Math.max(item.quantity, is);
+    // What has been bought stays on the list, also when nobody needs it any more.
+    if (!quantity) return item.checked ? item : [];
+    return { ...item, quantity, checked: item.checked && quantity <= item.quantity };
+  });
+  const lacking = kitFor(after).filter(
+    ({ supply }) =>
+      !items.some((item) => item.supply === supply) && (addsAll || !before || !needOf(before, supply)),
+  );
+  return { kept, lacking };
 }

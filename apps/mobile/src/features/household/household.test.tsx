@@ -16,7 +16,7 @@ beforeEach(() => phone.reset({ permission: 'granted' }));
 
 test('onboarding keeps the answers for the place that is picked afterwards', async () => {
   await openApp('/', { places: [] });
-  for (const name of ['Pick a city instead', 'Not now', 'Answer without an address']) await press(name);
+  for (const name of ['Use my location', 'Not now', 'Answer without an address']) await press(name);
   await press('Apartment', 'radio');
   await fireEventAsync.changeText(screen.getByLabelText(/^Floor/), '0');
   expect(screen.getByText(/^Give a floor from 1 to 120/)).toBeOnTheScreen();

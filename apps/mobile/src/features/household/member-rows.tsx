@@ -55,7 +55,7 @@ function CountRow({ of, least, household, onChange }: CountRowProps): ReactNode 
       />
     </View>
   );
-  return <Row title={title} actions={steppers} />;
+  return <Row title={title} detail={of === 'people' ? t.withoutInfants : undefined} actions={steppers} />;
 }
 
 /** The part of a household that it shares with its kit. */

@@ -1,41 +1,58 @@
+import { SPACE } from '@storm/design/tokens';
 import { quietHoursStrings } from '@storm/strings/quiet-hours';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/button.tsx';
 import { Block, Section, Wrap } from '@/ui/layout.tsx';
 import { TextField } from '@/ui/text-field.tsx';
 import { Text } from '@/ui/text.tsx';
 import { ToggleRow } from '@/ui/toggle-row.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { choices, choose } from './choices.ts';
-import { readTime, showTime } from './time-of-day.ts';
+import { readTimes, showTime } from './time-of-day.ts';
 
 function TimeField({ label, name }: { label: string; name: 'quietStart' | 'quietEnd' }): ReactNode {
-  const { badTime } = useStrings(quietHoursStrings);
+  const { badTime, whichTime } = useStrings(quietHoursStrings);
   const saved = useAtomValue(choices.atom)[name];
   const [draft, setDraft] = useState<{ typed: string; before: string; isLeft?: true }>();
+  const meanings = draft ? readTimes(draft.typed) : [];
 
-  // Saved at every key, so that leaving the screen loses nothing. What is not a time leaves the old one.
+  // Saved at every key, so that leaving the screen loses nothing. What is not one time leaves the old one.
   function type(typed: string): void {
     const before = draft?.before ?? saved;
+    const [time, other] = readTimes(typed);
     setDraft({ typed, before });
-    void choose({ [name]: readTime(typed) ?? before });
+    void choose({ [name]: time && !other ? time : before });
   }
-  const leave = (): void =>
-    setDraft(draft && !readTime(draft.typed) ? { ...draft, isLeft: true } : undefined);
+  function answer(time: string): void {
+    setDraft(undefined);
+    void choose({ [name]: time });
+  }
   return (
-    <TextField
-      label={label}
-      value={draft?.typed ?? showTime(saved)}
-      error={draft?.isLeft && badTime}
-      onChangeText={type}
-      onBlur={leave}
-      keyboardType="numbers-and-punctuation"
-      autoCorrect={false}
-      selectTextOnFocus
-      maxLength={14}
-      style={styles.field}
-    />
+    <View style={styles.field}>
+      <TextField
+        label={label}
+        value={draft?.typed ?? showTime(saved)}
+        error={draft?.isLeft && !meanings.length ? badTime : undefined}
+        onChangeText={type}
+        onBlur={() => setDraft(draft && meanings.length !== 1 ? { ...draft, isLeft: true } : undefined)}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        selectTextOnFocus
+        maxLength={14}
+      />
+      {meanings.length > 1 && (
+        <>
+          <Text variant="strong" role="alert">
+            {whichTime}
+          </Text>
+          {meanings.map((time) => (
+            <Button key={time} label={showTime(time)} onPress={() => answer(time)} />
+          ))}
+        </>
+      )}
+    </View>
   );
 }
 
@@ -79,5 +96,5 @@ export function QuietHours(): ReactNode {
 
 const styles = StyleSheet.create({
   times: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: 130 },
+  field: { flexGrow: 1, flexBasis: 130, gap: SPACE.s },
 });

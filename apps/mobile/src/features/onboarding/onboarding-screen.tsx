@@ -40,7 +40,7 @@ function Welcome(): ReactNode {
   );
 }
 
-function LocationStep({ onDone }: { onDone: () => void }): ReactNode {
+function LocationStep({ onDone, onDecline }: { onDone: () => void; onDecline: () => void }): ReactNode {
   const t = useStrings(onboardingStrings).location;
   const { useGps, locating } = useStrings(placeStrings);
   const [busy, setBusy] = useState(false);
@@ -51,7 +51,7 @@ function LocationStep({ onDone }: { onDone: () => void }): ReactNode {
   return (
     <Step icon={Navigation} title={t.title} reason={t.reason}>
       <Button look="solid" label={busy ? locating : useGps} disabled={busy} onPress={share} />
-      <Button label={t.decline} onPress={onDone} />
+      <Button label={t.decline} onPress={onDecline} />
     </Step>
   );
 }
@@ -79,9 +79,9 @@ async function finish(placeId: string, household: Household): Promise<void> {
   await onboarded.set(true);
 }
 
-type Stage = 'location' | 'notifications' | 'home' | 'household' | 'answered';
+type Stage = 'location' | 'city' | 'notifications' | 'home' | 'household' | 'answered';
 
-/** Asks for location, notifications and the household's home. Someone left with no place then picks a city. */
+/** Asks for location or a city, notifications and the household's home. Someone left with no place then picks a city. */
 export function OnboardingScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { cramped } = useScreenLayout();
@@ -92,6 +92,7 @@ export function OnboardingScreen(): ReactNode {
   const [lastPlaceId, setLastPlaceId] = useState(placeId);
   if (placeId !== lastPlaceId) {
     setLastPlaceId(placeId);
+    if (stage === 'city') setStage('notifications');
     if (stage === 'home') setStage('household');
   }
   useEffect(() => {
@@ -104,14 +105,20 @@ export function OnboardingScreen(): ReactNode {
     setStage('answered');
   }
   const steps: Record<Stage, ReactNode> = {
-    location: <LocationStep onDone={() => setStage('notifications')} />,
+    location: (
+      <LocationStep
+        onDone={() => setStage('notifications')}
+        onDecline={() => setStage(placeId ? 'notifications' : 'city')}
+      />
+    ),
+    city: <CityStep />,
     notifications: <NotificationsStep onDone={() => setStage('home')} />,
     home: <HomeStep onNoAddress={() => setStage('household')} onSkip={() => setStage('answered')} />,
     household: <HouseholdStep onDone={saveHousehold} />,
     answered: !placeId && <CityStep />,
   };
   const isWelcomed = stage === 'location' || (stage === 'notifications' && !cramped);
-  const isForm = stage === 'household' || stage === 'answered';
+  const isForm = stage === 'city' || stage === 'household' || stage === 'answered';
   return (
     <ScrollView
       // Each question starts at its top.

@@ -23,6 +23,14 @@ export function useAttempt(attempt: Attempt): {
   return { run, busy: state === 'busy', problem: state && state !== 'busy' ? problems[state] : undefined };
 }
 
+export function ProblemText({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="strong" ink="danger" role="alert">
+      {children}
+    </Text>
+  );
+}
+
 export interface AttemptRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
   attempt: Attempt;
   busyTitle?: string;
@@ -33,11 +41,7 @@ export function AttemptRow({ attempt, busyTitle, title, ...row }: AttemptRowProp
   const { run, busy, problem } = useAttempt(attempt);
   return (
     <Row {...row} title={(busy && busyTitle) || title} onPress={run}>
-      {problem && (
-        <Text variant="strong" ink="danger" role="alert">
-          {problem}
-        </Text>
-      )}
+      {problem && <ProblemText>{problem}</ProblemText>}
     </Row>
   );
 }

@@ -1,13 +1,18 @@
 import type { SavedLocation } from '@storm/core/places/place';
-import { withActive, withAdded, without, type Refused } from '@storm/core/places/saved-locations';
+import {
+  withActive,
+  withAdded,
+  without,
+  withRestored,
+  type Refused,
+} from '@storm/core/places/saved-locations';
 import { toInstant } from '@storm/core/time';
 import { placeStrings } from '@storm/strings/places';
-import { shellStrings } from '@storm/strings/shell';
 import { randomUUID } from 'expo-crypto';
 import { now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
 import { savedPlaces } from '@/data/saved-places.ts';
-import { showToast } from '@/ui/toast.tsx';
+import { offerUndo, showToast } from '@/ui/toast.tsx';
 import { checkFollowing, follow } from './following.ts';
 
 export type NewPlace = Omit<SavedLocation, 'id' | 'isCurrentGps' | 'isActive' | 'createdAt' | 'locatedAt'>;
@@ -15,10 +20,12 @@ export type NewPlace = Omit<SavedLocation, 'id' | 'isCurrentGps' | 'isActive' | 
 /** Why a place was not added. Each has its sentence in `placeStrings`. */
 export type Problem = keyof (typeof placeStrings)['en']['problems'];
 
-async function add(place: SavedLocation): Promise<Problem | undefined> {
+async function add(
+  change: (places: SavedLocation[]) => SavedLocation[] | Refused,
+): Promise<Problem | undefined> {
   let refused: Refused | undefined;
   const saved = await savedPlaces.update((places) => {
-    const outcome = withAdded(places, place);
+    const outcome = change(places);
     refused = typeof outcome === 'string' ? outcome : undefined;
     return typeof outcome === 'string' ? places : outcome;
   });
@@ -27,14 +34,15 @@ async function add(place: SavedLocation): Promise<Problem | undefined> {
 
 export function addPlace(place: NewPlace, { activate = true } = {}): Promise<Problem | undefined> {
   const at = toInstant(now());
-  return add({
+  const added = {
     ...place,
     id: randomUUID(),
     isCurrentGps: place.kind === 'gps',
     isActive: activate,
     createdAt: at,
     locatedAt: at,
-  });
+  };
+  return add((places) => withAdded(places, added));
 }
 
 export function activatePlace(id: string): Promise<boolean> {
@@ -43,14 +51,18 @@ export function activatePlace(id: string): Promise<boolean> {
 
 /** Offers to undo it, since a removed place stops its warnings. */
 export async function removePlace(place: SavedLocation): Promise<void> {
-  if (!(await savedPlaces.update((places) => without(places, place.id)))) return;
+  let before: SavedLocation[] = [];
+  const isSaved = await savedPlaces.update((places) => without((before = places), place.id));
+  // As it was stored, since another removal may have made it the active one.
+  const removed = before.find(({ id }) => id === place.id);
+  if (!isSaved || !removed || before.length === 1) return;
   const wasFollowed = place.isCurrentGps && (await checkFollowing());
   if (place.isCurrentGps) await follow(false);
   const t = placeStrings[language.get()];
-  async function restore(): Promise<void> {
-    const problem = await add(place);
+  const restore = async (): Promise<void> => {
+    const problem = await add((places) => withRestored(places, removed, before));
     if (problem) showToast(t.problems[problem]);
     else if (wasFollowed) await follow(true);
-  }
-  showToast(t.removed(place.name), { label: shellStrings[language.get()].undo, onPress: restore });
+  };
+  offerUndo(t.removed(place.name), restore);
 }

@@ -1,3 +1,4 @@
+import { distanceKm } from '@storm/core/geo/point';
 import { LONGEST_NAME, unusedName } from '@storm/core/places/saved-locations';
 import { COLORS, COLUMN_WIDTH, SPACE } from '@storm/design/tokens';
 import { ZOOM, type Camera } from '@storm/map-style/camera';
@@ -23,6 +24,8 @@ import { addPlace } from './change-places.ts';
 import { useGazetteer } from './use-gazetteer.ts';
 
 const PIN_SIZE = 44;
+/** A lookup finds the street in front of a house, so a pin moved no farther than this is still at that address. */
+const SAME_ADDRESS_KM = 0.06;
 const MIDDLE_OF_FLORIDA = { lat: 28.5, lon: -82 };
 
 /** The pin stays in the middle and the map moves under it, which also works with a keyboard. */
@@ -40,15 +43,16 @@ export function PinScreen(): ReactNode {
   const [typedName, setTypedName] = useState<string>();
 
   const { lat, lon } = camera.centre;
+  const address = start && distanceKm(start, camera.centre) <= SAME_ADDRESS_KM ? start.address : undefined;
   const whereabouts = useGazetteer().data?.whereIs(camera.centre);
-  const suggestedName = unusedName(places, (start?.address ? t.addressName : t.pinName)(whereabouts?.town));
+  const suggestedName = unusedName(places, (address ? t.addressName : t.pinName)(whereabouts?.town));
   const { run: save, problem } = useAttempt(async () => {
     if (!whereabouts) return 'not-saved';
     const { county, timeZone } = whereabouts;
     const name = typedName?.trim() || suggestedName;
-    const kind = start?.address ? 'address' : 'pin';
+    const kind = address ? 'address' : 'pin';
     const refused = await addPlace(
-      { kind, name, lat, lon, county, timeZone, streetAddress: start?.address },
+      { kind, name, lat, lon, county, timeZone, streetAddress: address },
       { activate },
     );
     if (!refused) goBack();
@@ -86,7 +90,7 @@ export function PinScreen(): ReactNode {
           <Block>
             <View aria-live="polite">
               <Text variant="strong">
-                {start?.address ??
+                {address ??
                   (whereabouts?.county ? t.county(whereabouts.county) : whereabouts && t.outsideFlorida)}
               </Text>
               <Text variant="small" ink="quietInk">

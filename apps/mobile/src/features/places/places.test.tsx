@@ -1,8 +1,9 @@
 import * as Location from 'expo-location';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { savedPlaces } from '@/data/saved-places.ts';
+import { StormMap } from '@/map/storm-map.tsx';
 import { FRESH, openApp } from '../../../test/app.tsx';
-import { ORLANDO, TAMPA } from '../../../test/places.mjs';
+import { ORLANDO, PENSACOLA, TAMPA } from '../../../test/places.mjs';
 import { moveGpsPlace } from './gps-place.ts';
 
 jest.mock('expo-location', () => ({
@@ -73,4 +74,44 @@ test('a geocoder that is down is not taken for "no such address"', async () => {
   routes['/addresses'] = { matches: [], freshness: FRESH };
   await press(/^Look up this address/);
   expect(await screen.findByText(/^No such address was found/)).toBeOnTheScreen();
+});
+
+test('"Pick a city instead" leads to the city search, and the questions follow', async () => {
+  await openApp('/', { places: [] });
+  await press('Pick a city instead');
+  fireEvent.changeText(await screen.findByLabelText('City or ZIP code'), 'Kisimee');
+  await press('Kissimmee');
+  expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
+});
+
+test("Enter looks an address up, and its pin loses the street's name when it is moved off it", async () => {
+  const match = { address: '100 Example St, Anna Maria', lat: 27.53115, lon: -82.73343 };
+  await openApp('/places/add', { routes: { '/addresses': { matches: [match], freshness: FRESH } } });
+  const field = await screen.findByLabelText('City, ZIP code or street address');
+  fireEvent.changeText(field, '100 Example St');
+  fireEvent(field, 'submitEditing');
+  await press(match.address);
+  await screen.findByDisplayValue('Address in Anna Maria');
+  const moveTo = (lat) =>
+    act(() => screen.UNSAFE_getByType(StormMap).props.onMoved({ centre: { ...match, lat }, zoom: 13 }));
+
+  await moveTo(match.lat - 0.0002);
+  expect(screen.getByText(match.address)).toBeOnTheScreen();
+  await moveTo(match.lat - 0.003);
+  expect(screen.queryByText(match.address)).toBeNull();
+  await press('Save this place');
+  await waitFor(() => expect(savedPlaces.get()).toHaveLength(2));
+  expect(savedPlaces.get()[1]).toMatchObject({ kind: 'pin', name: 'Pin near Anna Maria' });
+  expect(savedPlaces.get()[1].streetAddress).toBeUndefined();
+});
+
+test('Undo brings back every removed place, in order, with the same one active', async () => {
+  await openApp('/settings', { places: [TAMPA, ORLANDO, PENSACOLA] });
+  const before = savedPlaces.get();
+  await press('Remove Tampa');
+  await screen.findByText('Removed Tampa');
+  await press('Remove Orlando');
+  await screen.findByText('Removed Orlando and 1 more');
+  await press('Undo');
+  await waitFor(() => expect(savedPlaces.get()).toEqual(before));
 });

@@ -11,7 +11,7 @@ import { Icon } from '@/ui/icon.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { TextField } from '@/ui/text-field.tsx';
-import { showToast } from '@/ui/toast.tsx';
+import { offerUndo } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { changeItem, putItem, removeItem } from './checklist.ts';
 
@@ -56,13 +56,11 @@ function ItemForm({ item, onClose }: { item: ChecklistItem; onClose: () => void 
 
 export function ChecklistRow({ item }: { item: ChecklistItem }): ReactNode {
   const t = useStrings(prepareStrings);
-  const { undo } = useStrings(shellStrings);
   const [editing, setEditing] = useState(false);
   if (editing) return <ItemForm item={item} onClose={() => setEditing(false)} />;
 
   async function remove(): Promise<void> {
-    if (await removeItem(item.id))
-      showToast(t.removed(item.label), { label: undo, onPress: () => putItem(item, item.position) });
+    if (await removeItem(item.id)) offerUndo(t.removed(item.label), () => putItem(item, item.position));
   }
 
   return (
@@ -77,7 +75,7 @@ export function ChecklistRow({ item }: { item: ChecklistItem }): ReactNode {
         />
       }
       title={item.label}
-      figure={String(item.quantity)}
+      figure={item.quantity > 1 ? String(item.quantity) : undefined}
       onPress={() => changeItem(item.id, { checked: !item.checked })}
       actions={
         <>

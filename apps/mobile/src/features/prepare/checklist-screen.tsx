@@ -1,7 +1,6 @@
 import { readSupplyLine, type SupplyProblem } from '@storm/core/prepare/checklist';
 import { prepareStrings } from '@storm/strings/prepare';
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Backpack from 'lucide-react-native/icons/backpack';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -18,7 +17,8 @@ import { Text } from '@/ui/text.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { ChecklistRow } from './checklist-row.tsx';
-import { addItem, asText, checklist, hasRoomFor } from './checklist.ts';
+import { addItem, asText, hasRoomFor } from './checklist.ts';
+import { useChecklist } from './kit.ts';
 
 function NewItem(): ReactNode {
   const t = useStrings(prepareStrings);
@@ -59,7 +59,7 @@ function NewItem(): ReactNode {
 
 export function ChecklistScreen(): ReactNode {
   const t = useStrings(prepareStrings);
-  const items = useAtomValue(checklist.atom);
+  const items = useChecklist();
   const kitOffer = <Button icon={Backpack} label={t.kitOffer} onPress={() => router.push('/prepare/kit')} />;
 
   async function share(): Promise<void> {

@@ -1,5 +1,7 @@
+import { Language } from '@storm/core/language';
 import { ChecklistItem, MOST_ITEMS, placeAt, renumber, type Supply } from '@storm/core/prepare/checklist';
 import { toInstant } from '@storm/core/time';
+import { prepareStrings } from '@storm/strings/prepare';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { now } from '@/data/clock.ts';
@@ -11,7 +13,7 @@ export const checklist = savedValue<ChecklistItem[]>({
   initial: [],
 });
 
-function newItem(supply: Supply): ChecklistItem {
+export function newItem(supply: Supply): ChecklistItem {
   return { ...supply, id: randomUUID(), checked: false, position: 0, updatedAt: toInstant(now()) };
 }
 
@@ -21,23 +23,21 @@ export function addItem(supply: Supply): Promise<boolean> {
   return checklist.update((items) => renumber([...items, newItem(supply)]));
 }
 
-/** Adds what the list lacks and tops up what it has too little of, so adding a kit twice doubles nothing. */
-export function addKit(supplies: Supply[]): Promise<boolean> {
-  return checklist.update((items) => {
-    const toppedUp = items.map((item) => {
-      const needed = supplies.find(({ label }) => label === item.label)?.quantity ?? 0;
-      return needed > item.quantity
-        ? { ...item, quantity: needed, checked: false, updatedAt: toInstant(now()) }
-        : item;
-    });
-    const lacking = supplies.filter(({ label }) => !items.some((item) => item.label === label));
-    return renumber([...toppedUp, ...lacking.map(newItem)]);
-  });
+export function supplyNamed(label: string): string | undefined {
+  const names = Language.options.flatMap((code) => Object.entries(prepareStrings[code].supplies));
+  return names.find(([, name]) => name === label)?.[0];
+}
+
+/** Release 0.1.0 knew the kit's items only by their names. */
+export function withSupply(item: ChecklistItem): ChecklistItem {
+  return { ...item, supply: item.supply ?? supplyNamed(item.label) };
 }
 
 export function changeItem(id: string, change: Partial<Supply & { checked: boolean }>): Promise<boolean> {
   return checklist.update((items) =>
-    items.map((item) => (item.id === id ? { ...item, ...change, updatedAt: toInstant(now()) } : item)),
+    items.map((item) =>
+      item.id === id ? { ...withSupply(item), ...change, updatedAt: toInstant(now()) } : item,
+    ),
   );
 }
 
@@ -52,6 +52,9 @@ export function putItem(item: ChecklistItem, position: number): Promise<boolean>
 export function asText(title: string, items: ChecklistItem[]): string {
   return [
     title,
-    ...items.map(({ checked, label, quantity }) => `[${checked ? 'x' : ' '}] ${label}, ${quantity}`),
+    ...items.map(
+      ({ checked, label, quantity }) =>
+        `[${checked ? 'x' : ' '}] ${label}${quantity > 1 ? `, ${quantity}` : ''}`,
+    ),
   ].join('\n');
 }

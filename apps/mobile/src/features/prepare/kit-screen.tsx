@@ -14,7 +14,8 @@ import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { addKit, hasRoomFor } from './checklist.ts';
+import { hasRoomFor } from './checklist.ts';
+import { addKit, countLacking } from './kit.ts';
 
 function Kit({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(prepareStrings);
@@ -23,8 +24,8 @@ function Kit({ place }: { place: SavedLocation }): ReactNode {
   const supplies = kitFor(household).map(({ supply, quantity }) => ({ label: t.supplies[supply], quantity }));
 
   async function add(): Promise<void> {
-    if (!hasRoomFor(supplies.length)) return showToast(t.problems.full);
-    if (!(await addKit(supplies))) return;
+    if (!hasRoomFor(countLacking(household))) return showToast(t.problems.full);
+    if (!(await addKit({ placeId: place.id, household }))) return;
     showToast(t.kitAdded);
     goBack();
   }

@@ -4,7 +4,6 @@ import { guideStrings } from '@storm/strings/guide';
 import { prepareStrings } from '@storm/strings/prepare';
 import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
@@ -18,7 +17,7 @@ import { Text } from '@/ui/text.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useIsAfterStorm } from './hurricane-memory.ts';
-import { checklist } from './checklist.ts';
+import { useChecklist } from './kit.ts';
 import { ARTICLE_GLYPHS } from './glyphs.ts';
 
 /** The two platforms start the body of an sms: link differently. */
@@ -29,7 +28,7 @@ export function PrepareScreen(): ReactNode {
   const t = useStrings(prepareStrings);
   const guide = useStrings(guideStrings);
   const reader = useReader();
-  const items = useAtomValue(checklist.atom);
+  const items = useChecklist();
   const first = useIsAfterStorm() && 'after';
 
   function sayImSafe(): void {

@@ -1,6 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { openApp } from '../../../test/app.tsx';
+import { language } from '@/data/preferences.ts';
+import { changeHousehold } from '@/features/household/households.ts';
+import { NOW, openApp } from '../../../test/app.tsx';
+import { TAMPA } from '../../../test/places.mjs';
+import { changeItem, checklist } from './checklist.ts';
 
 async function addWater() {
   await openApp('/prepare/checklist');
@@ -33,6 +37,60 @@ test('undo is offered for five seconds', async () => {
   expect(screen.getByText('Undo')).toBeOnTheScreen();
   await act(() => jest.advanceTimersByTimeAsync(600));
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const labels = () => checklist.get().map(({ label }) => label);
+const listOf = (...rows) =>
+  rows.map(([label, quantity = 1], position) => ({
+    id: label,
+    label,
+    quantity,
+    checked: false,
+    position,
+    updatedAt: NOW,
+  }));
+
+test('a double tap deletes one item, and Undo brings back every deleted one in its place', async () => {
+  await openApp('/prepare/checklist', { saved: { checklist: listOf(['Rope'], ['Tarp'], ['Ice'], ['Gas']) } });
+  async function tapDelete(label) {
+    fireEvent.press(await screen.findByLabelText(`Delete ${label}`), {
+      nativeEvent: { pageX: 350, pageY: 300 },
+    });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+  await tapDelete('Tarp');
+  await tapDelete('Ice');
+  await act(() => jest.advanceTimersByTimeAsync(500));
+  expect(labels()).toEqual(['Rope', 'Ice', 'Gas']);
+
+  await tapDelete('Ice');
+  await screen.findByText('Deleted Ice and 1 more');
+  await press('Undo');
+  await waitFor(() => expect(labels()).toEqual(['Rope', 'Tarp', 'Ice', 'Gas']));
+});
+
+test('the kit doubles nothing after a rename or in another language, and follows the household', async () => {
+  // As release 0.1.0 saved a kit's items: by name alone.
+  await openApp('/prepare/checklist', {
+    saved: { checklist: listOf(['Water, in gallons', 14], ['Flashlights', 2]) },
+  });
+  await act(() => changeItem('Flashlights', { label: 'Headlamps' }));
+  await press('Add a seven-day kit');
+  expect(await screen.findByText('Not counting infants')).toBeOnTheScreen();
+  await press('Add to my checklist');
+  await screen.findByText('0 of 16 ready');
+
+  await act(() => language.set('es'));
+  await press(/kit/i);
+  await press(/^Añadir a mi lista/);
+  await screen.findByText(/^El kit/);
+  expect(labels()).toHaveLength(16);
+
+  await act(() => changeHousehold(TAMPA.id, () => ({ people: 3, infants: 1 })));
+  await screen.findByText('0 de 18 listos');
+  expect(screen.getByRole('checkbox', { name: /^Agua/ })).toHaveTextContent(/28$/);
+  expect(screen.getByRole('checkbox', { name: 'Headlamps' })).toHaveTextContent('Headlamps3');
 });
 
 test('phone numbers dial, and "I\'m safe" opens a written message', async () => {

@@ -1,7 +1,6 @@
 import type { ChecklistItem } from '@storm/core/prepare/checklist';
 import { COLUMN_WIDTH } from '@storm/design/tokens';
 import { prepareStrings } from '@storm/strings/prepare';
-import { useAtomValue } from 'jotai';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Grip from 'lucide-react-native/icons/grip-vertical';
@@ -15,7 +14,8 @@ import { Icon } from '@/ui/icon.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { checklist, putItem } from './checklist.ts';
+import { putItem } from './checklist.ts';
+import { useChecklist } from './kit.ts';
 
 /** The grip is for dragging. The arrows do the same for a keyboard, a screen reader or an unsteady hand. */
 function MovableRow({ item, isLast }: { item: ChecklistItem; isLast: boolean }): ReactNode {
@@ -47,7 +47,7 @@ function MovableRow({ item, isLast }: { item: ChecklistItem; isLast: boolean }):
 }
 
 export function ReorderScreen(): ReactNode {
-  const items = useAtomValue(checklist.atom);
+  const items = useChecklist();
   const { bottom } = useSafeAreaInsets();
   return (
     <Screen fixed title={useStrings(prepareStrings).reorder}>

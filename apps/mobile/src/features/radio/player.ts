@@ -12,6 +12,8 @@ export const playerAtom = atom<{ station: Station; state: PlayerState } | undefi
 
 const RETRIES = 3;
 const RETRY_AFTER_MS = 5 * SECOND;
+/** Once those are spent, the frequencies show and the stream is tried this often until it is back. */
+const OUTAGE_RETRY_MS = 15 * SECOND;
 const CHECK_EVERY_MS = SECOND / 4;
 /** Silence this long is a lost stream. A slow one may take longer to begin. */
 const STALL_MS = { playing: 6 * SECOND, opening: 12 * SECOND };
@@ -21,7 +23,8 @@ const STEADY_SECONDS = 20;
 let sound: Sound | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let leaving: NativeEventSubscription | undefined;
-let volume = 1;
+/** The clip or the reading that has the speaker. */
+let interruption: { stop(): void; isRadioWaiting: boolean } | undefined;
 
 /**
  * Behind the lock screen Android stops timers, and iOS suspends an app that has gone silent. There a retry follows
@@ -42,8 +45,15 @@ function show(station: Station, state: PlayerState): void {
   );
 }
 
+function endInterruption(): void {
+  const ended = interruption;
+  interruption = undefined;
+  ended?.stop();
+}
+
 /** One player serves every retry: a phone in the background may not open a new lock-screen session. */
 export function playStation(station: Station): void {
+  endInterruption();
   silence();
   show(station, 'connecting');
   const addresses = [station.streamUrl, ...station.spareStreamUrls];
@@ -61,7 +71,6 @@ export function playStation(station: Station): void {
   function listen(): void {
     clearTimeout(timer);
     [heardSeconds, silentMs, isWaiting] = [0, 0, false];
-    opened.setVolume(volume);
     timer = setTimeout(check, CHECK_EVERY_MS);
   }
 
@@ -75,7 +84,8 @@ export function playStation(station: Station): void {
     clearTimeout(timer);
     failures = Math.max(heardSeconds, opened.seconds()) >= STEADY_SECONDS ? 1 : failures + 1;
     if (failures > RETRIES) {
-      silence();
+      isWaiting = true;
+      timer = setTimeout(retry, OUTAGE_RETRY_MS);
       return show(station, 'no-connection');
     }
     show(station, 'reconnecting');
@@ -107,8 +117,22 @@ export function stopRadio(): void {
   getDefaultStore().set(playerAtom, undefined);
 }
 
-/** Turns the radio down while something is read aloud. */
-export function duckRadio(ducked: boolean): void {
-  volume = ducked ? 0.1 : 1;
-  sound?.setVolume(volume);
+/**
+ * Gives the speaker to another voice, which `stop` ends if yet another wants it.
+ * Call the result when that voice is done, and the radio goes on if it was playing.
+ */
+export function interruptRadio(stop: () => void): () => void {
+  const store = getDefaultStore();
+  const player = store.get(playerAtom);
+  const isRadioWaiting = !!player && (player.state !== 'paused' || !!interruption?.isRadioWaiting);
+  endInterruption();
+  const own = (interruption = { stop, isRadioWaiting });
+  silence();
+  if (player) show(player.station, 'paused');
+  return () => {
+    if (interruption !== own) return;
+    interruption = undefined;
+    const station = store.get(playerAtom)?.station;
+    if (station && isRadioWaiting) playStation(station);
+  };
 }

@@ -4,7 +4,7 @@ import { formatMiles } from '@storm/strings/format';
 import { radioStrings } from '@storm/strings/radio';
 import { shellStrings } from '@storm/strings/shell';
 import { useIsFocused } from 'expo-router';
-import { getDefaultStore, useAtomValue, useSetAtom } from 'jotai';
+import { getDefaultStore, useAtomValue } from 'jotai';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
@@ -20,7 +20,7 @@ import { useStrings } from '@/ui/wording.ts';
 import { playerAtom, playStation } from './player.ts';
 import { stationName, StationSign } from './station-sign.tsx';
 import {
-  pickedStationAtom,
+  pickedStation,
   playsOnOpen,
   turnOn,
   useListenerPlace,
@@ -46,7 +46,6 @@ export function RadioScreen(): ReactNode {
   const place = useListenerPlace();
   const selected = useSelectedStation();
   const state = useAtomValue(playerAtom)?.state;
-  const setPicked = useSetAtom(pickedStationAtom);
   usePlayOnOpen(reply.offline ? undefined : selected);
 
   const all = reply.data?.stations ?? [];
@@ -55,7 +54,7 @@ export function RadioScreen(): ReactNode {
   const isLost = state === 'no-connection' || (reply.offline && !state);
 
   function pick(station: Station): void {
-    setPicked(station);
+    void pickedStation.set(station.id);
     turnOn(station);
   }
 

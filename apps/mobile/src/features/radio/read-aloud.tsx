@@ -1,12 +1,12 @@
 import { radioStrings } from '@storm/strings/radio';
 import * as Speech from 'expo-speech';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { duckRadio } from './player.ts';
 import { StopGlyph } from './stop-glyph.tsx';
+import { useVoice } from './use-voice.ts';
 
 /** Speech engines refuse or cut off long texts, so a text is spoken a sentence at a time. */
 const SENTENCE = /\S[^\n]{0,400}?(?:[.!?](?=\s|$)|(?=\n|$))|\S[^\n]{0,400}(?=\s)|\S{1,400}/g;
@@ -17,32 +17,28 @@ const VOICES: Record<string, string> = { en: 'en-US', es: 'es-US', ht: 'fr' };
 /** A button that speaks `text`, which is in `lang`. */
 export function ReadAloud({ text, lang = 'en' }: { text: string; lang?: string }): ReactNode {
   const t = useStrings(radioStrings);
-  const [spoken, setSpoken] = useState<string[]>();
-
-  useEffect(() => {
-    if (!spoken) return;
-    let current = true;
-    function onStopped(): void {
-      if (current) setSpoken(undefined);
-    }
+  const { isSpeaking, toggle } = useVoice((end) => {
+    let isStopped = false;
+    // A browser reports each sentence that was cancelled as an error.
     function onError(): void {
-      if (current) showToast(t.noVoice);
-      onStopped();
+      if (!isStopped) showToast(t.noVoice);
+      end();
     }
-    duckRadio(true);
-    spoken.forEach((sentence, index) => {
-      const onDone = index === spoken.length - 1 ? onStopped : undefined;
-      Speech.speak(sentence, { language: VOICES[lang] ?? lang, onDone, onStopped, onError });
+    const sentences = text.match(SENTENCE) ?? [text];
+    sentences.forEach((sentence, index) => {
+      const onDone = index === sentences.length - 1 ? end : undefined;
+      Speech.speak(sentence, { language: VOICES[lang] ?? lang, onDone, onStopped: end, onError });
     });
     return () => {
-      current = false;
-      duckRadio(false);
+      isStopped = true;
       void Speech.stop();
     };
-  }, [spoken, lang, t]);
-
-  if (spoken) return <Button icon={StopGlyph} label={t.stopReading} onPress={() => setSpoken(undefined)} />;
+  });
   return (
-    <Button icon={Volume2} label={t.readAloud} onPress={() => setSpoken(text.match(SENTENCE) ?? undefined)} />
+    <Button
+      icon={isSpeaking ? StopGlyph : Volume2}
+      label={isSpeaking ? t.stopReading : t.readAloud}
+      onPress={toggle}
+    />
   );
 }

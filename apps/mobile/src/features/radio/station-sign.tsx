@@ -38,6 +38,12 @@ export function StationSign({
         {station && (
           <Button look="solid" tone="plain" icon={Play} label={tryAgain} onPress={() => turnOn(station)} />
         )}
+        {state && (
+          <>
+            <Text>{t.willResume}</Text>
+            <Button icon={StopGlyph} label={t.stop} onPress={turnOff} />
+          </>
+        )}
       </Sign>
     );
   }

@@ -1,7 +1,7 @@
 import { nearestPartner, StationsReply, type Station } from '@storm/core/radio/station';
 import type { SavedLocation } from '@storm/core/places/place';
 import { HOUR } from '@storm/core/time';
-import { atom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import { z } from 'zod';
 import { useActivePlace, usePlaces } from '@/data/saved-places.ts';
 import { savedValue } from '@/data/saved-value.ts';
@@ -25,13 +25,18 @@ export function useListenerPlace(): SavedLocation | undefined {
 /** Whether opening the Radio tab starts it. Someone who last pressed Stop gets no surprise. */
 export const playsOnOpen = savedValue({ key: 'radio-plays-on-open', schema: z.boolean(), initial: true });
 
-/** The station that the user picked, which stays selected while the radio is off. */
-export const pickedStationAtom = atom<Station | undefined>(undefined);
+/** The id of the station that the user picked. It stays selected while the radio is off, and after a restart. */
+export const pickedStation = savedValue<string | null>({
+  key: 'radio-station',
+  schema: z.string().nullable(),
+  initial: null,
+});
 
 export function useSelectedStation(): Station | undefined {
   const { data } = useStations();
   const place = useListenerPlace();
-  const picked = useAtomValue(pickedStationAtom);
+  const pickedId = useAtomValue(pickedStation.atom);
+  const picked = data?.stations.find(({ id }) => id === pickedId);
   return (
     useAtomValue(playerAtom)?.station ?? picked ?? (place && data && nearestPartner(place, data.stations))
   );
