@@ -1,7 +1,7 @@
 import type { RadarProduct } from '@storm/core/radar/frame';
 import type { Projection } from '../../formats/projection.ts';
 
-export type Product = RadarProduct | 'infrared';
+export type Product = RadarProduct | 'infrared' | 'rain';
 
 /** One level (see `@storm/core/radar/levels`) for each cell, row after row. */
 export interface Raster {

@@ -1,8 +1,9 @@
 import { gunzipSync } from 'node:zlib';
 import { levelOfDbz, NO_COVERAGE, NO_ECHO } from '@storm/core/radar/levels';
 import { unpackField } from '../../formats/grib/field.ts';
-import { readGrib } from '../../formats/grib/message.ts';
-import type { TimedGrid } from '../grid/grid.ts';
+import { readGrib, type GribMessage } from '../../formats/grib/message.ts';
+import type { LatLonProjection } from '../../formats/projection.ts';
+import type { Grid, TimedGrid } from '../grid/grid.ts';
 
 /**
  * The national grid has 24.5 million. Room for this many is always set aside, at no cost until it is written:
@@ -18,8 +19,10 @@ function levelOf(dbz: number): number {
   return dbz > CODES.noCoverage ? NO_ECHO : NO_COVERAGE;
 }
 
-/** A gzipped MRMS reflectivity file. */
-export async function decodeMrms(file: Uint8Array): Promise<TimedGrid> {
+type MrmsGrid = Omit<Grid<LatLonProjection>, 'product'> & Pick<GribMessage, 'validAt' | 'parameter'>;
+
+/** A gzipped file of any MRMS product, with each value as `convert` makes it a level. */
+export async function unpackMrms(file: Uint8Array, convert: (value: number) => number): Promise<MrmsGrid> {
   const message = readGrib(
     gunzipSync(file, { maxOutputLength: LARGEST_MESSAGE_BYTES, chunkSize: 2 ** 21 }),
     MOST_CELLS,
@@ -28,6 +31,10 @@ export async function decodeMrms(file: Uint8Array): Promise<TimedGrid> {
   if (parameter[0] !== MRMS_DISCIPLINE || projection.kind !== 'latlon' || projection.latStep > 0)
     throw new Error('not an MRMS product');
   const levels = new Uint8Array(MOST_CELLS).subarray(0, width * height);
-  await unpackField(message, levelOf, levels);
-  return { product: 'reflectivity', validAt, projection, width, height, levels };
+  await unpackField(message, convert, levels);
+  return { parameter, validAt, projection, width, height, levels };
+}
+
+export async function decodeMrms(file: Uint8Array): Promise<TimedGrid> {
+  return { product: 'reflectivity', ...(await unpackMrms(file, levelOf)) };
 }

@@ -25,10 +25,13 @@ export function blendingOf({ product, projection }: Header): Blending {
   return product === 'infrared' ? CLOUD : SHARP;
 }
 
+const CLEAR = [0, 0, 0, 0];
 const COLOR_OF: Record<Product, (level: number, palette: Palette) => number[]> = {
   reflectivity: (level, palette) => colorAt(PALETTES.reflectivity[palette], dbzOfLevel(level)),
   velocity: (level, palette) => colorAt(PALETTES.velocity[palette], velocityOfLevel(level)),
   infrared: (level) => colorAt(INFRARED_COLORS, celsiusOfLevel(level)),
+  // Kept for its numbers. No route lists its tiles.
+  rain: () => CLEAR,
 };
 
 const palettes = new Map<string, Buffer>();
@@ -39,7 +42,7 @@ export function paletteOf(product: Product, palette: Palette): Buffer {
   if (!palettes.has(key)) {
     const colors = Array.from({ length: 256 }, (_, level) => COLOR_OF[product](level, palette));
     colors[NO_COVERAGE] = channelsOf(NO_COVERAGE_COLOR);
-    colors[NO_ECHO] = [0, 0, 0, 0];
+    colors[NO_ECHO] = CLEAR;
     palettes.set(key, paletteChunks(colors));
   }
   return palettes.get(key)!;

@@ -1,0 +1,35 @@
+import type { ClosestApproach, Phase } from '../storms/impact.ts';
+import { HOUR } from '../time.ts';
+import type { HighTide } from './tide.ts';
+
+/** A surge lasts for hours, and so does the upper half of a tide. */
+const NEAR_MS = 3 * HOUR;
+const NO_THREAT: readonly Phase[] = ['distant', 'passed', 'outdated'];
+
+export interface StormAtPlace {
+  name: string;
+  impact: { phase: Phase; closestApproach: ClosestApproach } | null;
+}
+
+export interface StormTide {
+  storm: string;
+  closestAt: string;
+  highTide: HighTide;
+}
+
+/** The storms that come closest near a high tide. A storm that comes at low tide gets no word, which could pass for comfort. */
+export function stormTides(
+  highTides: readonly HighTide[],
+  storms: readonly StormAtPlace[],
+  now: number,
+): StormTide[] {
+  return storms.flatMap(({ name, impact }) => {
+    if (!impact || NO_THREAT.includes(impact.phase) || impact.closestApproach.when !== 'ahead') return [];
+    const closestAt = impact.closestApproach.time;
+    const gapOf = ({ time }: HighTide): number => Math.abs(Date.parse(time) - Date.parse(closestAt));
+    const [highTide] = highTides
+      .filter((high) => gapOf(high) <= NEAR_MS && Date.parse(high.time) > now - NEAR_MS)
+      .sort((a, b) => gapOf(a) - gapOf(b));
+    return highTide ? { storm: name, closestAt, highTide } : [];
+  });
+}
