@@ -12,6 +12,7 @@ import { withoutSummaries } from './directives/summaries.ts';
 import { distinct } from './distinct.ts';
 import { isIncident } from './incident.ts';
 import { isTest } from './is-test.ts';
+import { asCallForCover, isCallForCover } from './tornado.ts';
 import { has, type Terms } from './words/kinds.ts';
 import { localNamesOf, termsOf } from './words/terms.ts';
 import { deadlineOf, instantsOf, type WrittenTime } from './words/times.ts';
@@ -65,13 +66,15 @@ export function readOrder(message: LocalMessage, { name, zones, timeZone }: Coun
   const terms = termsByText.flat();
   const areaZones = termsOf(message.areaDesc, names).flatMap((term) => term.zones ?? []);
   const isCodedToLeave = codes.includes('EVI') || responses.includes('Evacuate');
+  const statements = withoutSummaries(statementsByText);
+  const isTornado = !isCodedToLeave && isCallForCover(statements);
   const scene = {
-    statements: withoutSummaries(statementsByText),
+    statements: isTornado ? statements.map(asCallForCover) : statements,
     isCodedToLeave,
     isCodedToShelter: codes.includes('SPW') || (responses.includes('Shelter') && !speaksOfShelters(terms)),
     isCodedAllClear: responses.includes('AllClear'),
     isOfEvacuating: isCodedToLeave || speaksOfEvacuating(terms),
-    isIncident: isIncident(codes, terms, statementsByText),
+    isIncident: isTornado || isIncident(codes, terms, statementsByText),
     isCancel: message.isCancel,
     isFollowUp: message.references.length > 0,
     isCorrection: has(terms, 'correction'),

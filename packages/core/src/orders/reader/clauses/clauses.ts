@@ -102,7 +102,8 @@ function share(left: Clause, right: Clause): void {
   } else if (isJoined && !has(later, ...VERBS) && isOfOrder(later)) {
     // "Has lifted the order for A and [has lifted] the order for B."
     const isObject = !isOfOrder(earlier) && has(earlier, ...ORDER_NOUNS) && !subjectOf(earlier).some(isGroup);
-    if (isObject || later[0]!.word === 'as') right.borrowed = verbsOf(earlier);
+    if ((isObject && has(later, 'evacuation', 'order')) || later[0]!.word === 'as')
+      right.borrowed = verbsOf(earlier);
   } else if (isJoined && !has(earlier, ...VERBS) && isOfOrder(earlier) && subjectOf(later).some(isAnchor)) {
     // "The order for A [is lifted] and the order for B are lifted", but not "Order for A and schools cancelled".
     const isPlural = later.some(({ word }) => /^(are|have|were)$/.test(word));

@@ -73,10 +73,24 @@ function conditionOf(terms: Terms): Setting['condition'] {
   return events.length ? 'when' : undefined;
 }
 
+/** "During Hurricane Ian", "for the last storm", "two years ago". */
+function isOfEarlierStorm(terms: Terms, isPast: boolean): boolean {
+  const words = terms.flatMap((term) => term.terms ?? term);
+  const isOfNow =
+    has(terms, 'be', 'must', 'now', 'time') || words.some(({ word }) => /^(since|as)$/.test(word));
+  if (isOfNow || !(isPast || has(terms, 'ordered', 'issue'))) return false;
+  return words.some(
+    ({ word }, at) =>
+      (/^(during|last|previous|past)$/.test(word) && has(words.slice(at + 1, at + 3), 'storm')) ||
+      (/^(years?|months?)$/.test(word) && (words[at + 1]?.word === 'ago' || words[at - 1]?.word === 'last')),
+  );
+}
+
 function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audience): Predicate {
   const words = [...borrowed, ...without(terms, 'aside')];
   const main = predicateOf(words, setting);
   if (main.says === 'lift') return main;
+  if (main.says === 'leave' && isOfEarlierStorm(terms, !!main.isPast)) return { says: 'notYet' };
   // An order for a zone that hangs on neither the storm nor another order may well be one now.
   const isOfFuture = asidesOf(terms, 'if', 'when').some((aside) =>
     has(aside, ...OF_LEAVING, ...DANGERS, 'issue'),

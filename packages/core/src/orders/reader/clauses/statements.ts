@@ -19,6 +19,7 @@ interface Context {
   addressed: Group[];
   /** `told` has a colon, so a list may follow it. */
   isUnderHeading?: boolean;
+  hasMandatory?: boolean;
 }
 
 /** Whether a clause has no more than its groups, like a line of a list under a heading. */
@@ -36,7 +37,7 @@ function isListed({ terms }: Clause): boolean {
 function goingOn(
   statement: Statement,
   clause: Clause,
-  { told, previous, named, isUnderHeading }: Context,
+  { told, previous, named, isUnderHeading, hasMandatory }: Context,
 ): Statement {
   const { predicate, scope } = statement;
   // "The curfew is lifted for Zone A. It has ended for Zone B too."
@@ -63,6 +64,11 @@ function goingOn(
   const isOfAnotherOrder = has(clause.terms, 'evacuation', 'order') && told?.predicate.says !== 'leave';
   const namesSomeone = groups.length > 0 || (!isItem && (scope === 'countywide' || scope === 'rest'));
   if (!told || isOfAnotherOrder || !namesSomeone) return isItem ? statement : { ...statement, groups };
+  // "Zone A must leave. Zone B may. Mobile homes anywhere" could go with either.
+  const isOfEither =
+    isItem && describes && clause.startsSentence && hasMandatory && told.predicate.says === 'leave';
+  if (isOfEither && told.predicate.level === 'voluntary')
+    return { ...statement, groups, predicate: { ...told.predicate, level: 'mandatory', isDoubtful: true } };
   // What a call to all includes takes nobody out of it.
   const isForAll = !told.groups.length && (told.predicate.says !== 'leave' || told.scope === 'countywide');
   return { ...statement, groups, predicate: isForAll && !isAddition ? OTHER : told.predicate };
@@ -151,6 +157,7 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
         context.told.except = distinct([...context.told.except, ...except]);
       }
       if (isTelling(statement)) context.told = statement;
+      context.hasMandatory ||= predicate.says === 'leave' && predicate.level === 'mandatory';
       if (clause.terms.some(isCue)) context.isUnderHeading = has(clause.terms, 'colon');
       return (context.previous = statement);
     });

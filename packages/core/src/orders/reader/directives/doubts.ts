@@ -2,13 +2,11 @@
 // They must not be told that it is not for them.
 import type { Directive, Group } from '../../order.ts';
 import { namedIn } from '../clauses/groups.ts';
-import { MAY_MEAN_LEAVING } from '../clauses/says/of-the-rest.ts';
-import type { Statement } from '../clauses/statement.ts';
 import { distinct } from '../distinct.ts';
-import { has, indexOf, is, JOINTS, NAMED, OTHER_NOUNS, type Terms } from '../words/kinds.ts';
+import { has, is, NAMED, type Term, type Terms } from '../words/kinds.ts';
+import { zoneListOf, zonesUpTo } from '../words/zone-names.ts';
 import { groupOf, groupsOf, saying, type Scene } from './scene.ts';
-
-const REFUGES = /^(shelters?|friends|relatives|hotel|sturdier)$/;
+import { isExplained, isPressing, spares } from './spared.ts';
 
 const nameOf = ({ zone, home }: Group): string | undefined => zone ?? home;
 const doubtful = (group: Group): Directive => ({ action: 'mandatory', ...groupOf(group), isDoubtful: true });
@@ -40,27 +38,15 @@ function exceptedFromDenials(scene: Scene): Directive[] {
   );
 }
 
-/** Whether a clause about pets, the surge or the like may be sending its groups away too: "... and get out". */
-function mayOrder(words: Terms, next: Statement | undefined): boolean {
-  if (has(words, 'not', 'hedge', 'can')) return has(words, 'not') && has(words, 'stay', 'indoors');
-  if (next?.predicate.says === 'leave' && !next.groups.length && is(next.words[0], ...JOINTS)) return true;
-  const rest = words.slice(indexOf(words, ...NAMED));
-  const going = has(rest, 'must', 'should', 'ordered') && !has(rest, 'shelter') ? [REFUGES] : [];
-  const isSent = [MAY_MEAN_LEAVING, ...going].some((pattern) => rest.some(({ word }) => pattern.test(word)));
-  return isSent || has(rest, 'mandatory') || (!has(words, 'if', 'who', 'until') && has(rest, 'leave'));
-}
-
-/** Whether a clause is known to leave its groups out of an order, or to be about other business. */
-function isExplained({ predicate, words, groups, some }: Statement, next: Statement | undefined): boolean {
-  const { says } = predicate;
-  if (says === 'notOrdered' || says === 'notYet' || says === 'stands') return true;
-  const hasHouseholds = words.some(
-    (term, at) => is(term, 'people', 'everyone') && !is(words[at - 1], 'some'),
-  );
-  if (some.length && !groups.length) return !hasHouseholds || !has(words, 'and');
-  if (says === 'shelter') return predicate.force === 'indoors' && !has(words, 'must', 'ordered');
-  const hasSubject = has(words, ...OTHER_NOUNS, 'verb', 'hedge', 'not', 'if', 'pronoun', 'some');
-  return (says === 'other' || says === 'danger') && hasSubject && !mayOrder(words, next);
+/** Surge floods the first zones first, so "a Level C evacuation" and "seaward of Zone C" may take in A and B. */
+function nearerTheWater(scene: Scene): Directive[] {
+  const isCumulative = (term: Term, at: number, words: Terms): boolean =>
+    term.word === 'seaward' || (term.word === 'level' && is(words[at + 1], 'evacuation'));
+  const names = zoneListOf(scene.zones);
+  return saying(scene, 'leave')
+    .filter(({ words }) => !scene.isFollowUp && words.some(isCumulative))
+    .flatMap(({ groups }) => groups.flatMap(({ zone }) => (zone ? zonesUpTo(zone, names) : [])))
+    .map((zone) => doubtful({ zone }));
 }
 
 /** All that a clause's words name, up to where they turn to where to go or to what may be. */
@@ -84,12 +70,14 @@ function unaccounted(scene: Scene, read: readonly Directive[]): Directive[] {
   const isForSome = (isOrder || scene.isCodedToShelter || hasAction(read, 'shelter')) && !isForAll;
   const isOfHomes = !scene.isIncident && !hasAction(read, 'lift', 'shelter');
   const excepted = scene.statements.flatMap(({ except }) => except).filter(({ place }) => !place);
-  const spared = new Set([...groupsOf(saying(scene, 'notOrdered', 'notYet')), ...excepted].map(nameOf));
+  const sparing = scene.statements.filter((statement, at) => spares(statement, scene.statements[at + 1]));
+  const spared = new Set([...groupsOf(sparing), ...excepted].map(nameOf));
 
   return scene.statements.flatMap((statement, at) => {
     const { predicate, words, groups } = statement;
-    const counts = isForSome || (predicate.says === 'unread' && scene.isOfEvacuating);
-    const isLeftOver = counts && !isExplained(statement, scene.statements[at + 1]);
+    const next = scene.statements[at + 1];
+    const mayOrder = scene.isOfEvacuating && (predicate.says === 'unread' || isPressing(statement, next));
+    const isLeftOver = (isForSome || mayOrder) && !isExplained(statement, next);
     // Mobile homes that an order calls unsafe.
     const endangered = isOrder && predicate.says === 'danger' ? groups.filter(({ zone }) => !zone) : [];
     const kept = new Set([...groups, ...read].flatMap(({ zone, home }) => [zone, home]));
@@ -109,7 +97,9 @@ function unaccounted(scene: Scene, read: readonly Directive[]): Directive[] {
 export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
   if (scene.isCancel) return [];
   const directed = new Set([...read, ...read.flatMap(({ except = [] }) => except)].map(nameOf));
-  const implied = scene.isOfEvacuating ? [...restated(scene, read), ...exceptedFromDenials(scene)] : [];
+  const implied = scene.isOfEvacuating
+    ? [...restated(scene, read), ...exceptedFromDenials(scene), ...nearerTheWater(scene)]
+    : [];
   const all = [...implied, ...unaccounted(scene, read)];
   return distinct(all.filter((directive) => !directed.has(nameOf(directive))));
 }

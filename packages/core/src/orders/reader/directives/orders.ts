@@ -1,6 +1,8 @@
 // The orders to leave that a message makes. A clause that names nobody, or no strength, leans on those that do.
 import { THIS_AREA, type Group } from '../../order.ts';
 import { FIRMNESS, type ToLeave } from '../clauses/says/predicate.ts';
+import type { Statement } from '../clauses/statement.ts';
+import { has, ORDER_NOUNS } from '../words/kinds.ts';
 import { groupsOf, highest, isWide, keyOf, namesSomeone, saying, type Saying, type Scene } from './scene.ts';
 
 export type Order = Saying<'leave'>;
@@ -21,6 +23,12 @@ const revised = (order: Order, changes: Partial<ToLeave>): Order => ({
   predicate: { ...order.predicate, ...changes },
 });
 
+/** "If you can see the water, leave" puts nothing off. It is only not for everyone. */
+const isOfLaterOrder = ({ words }: Statement): boolean =>
+  !has(words, 'leave') ||
+  has(words, 'hedge', 'will', 'ordered', 'should', ...ORDER_NOUNS) ||
+  !has(words, 'if');
+
 /** Whether an order that names nobody is only a headline, a code or a turn of phrase in a message with other news. */
 function isOutweighed(order: Order, scene: Scene): boolean {
   const { level, firmness } = order.predicate;
@@ -36,7 +44,7 @@ function isOutweighed(order: Order, scene: Scene): boolean {
   const isDenied = saying(scene, 'notOrdered').some(
     ({ groups }) => !groups.length || scene.isFollowUp || !scene.isCodedToLeave,
   );
-  const saysOtherwise = sheltering.length > 0 || isDenied || saying(scene, 'notYet').length > 0;
+  const saysOtherwise = sheltering.length > 0 || isDenied || saying(scene, 'notYet').some(isOfLaterOrder);
   if (order !== BY_CODE) return saysOtherwise && !scene.isCodedToLeave && firmness !== 'must';
   const standing = saying(scene, 'stands', 'keepOut');
   const isOtherNews = scene.isFollowUp && (!scene.hasPolygon || standing.length > 0);

@@ -21,9 +21,12 @@ interface Around {
   /** The nearest terms of any weight. None at the start of the text, and a few of those that follow. */
   before: Term | undefined;
   ahead: Term[];
+  /** A few of those that come before, as far back as the last verb or joint. */
+  behind: Term[];
 }
 
 const LOOK_AHEAD = 16;
+const LOOK_BEHIND = 8;
 
 const startsClause = (before: Term | undefined): boolean => !before || is(before, 'stop', ...JOINTS);
 const isCommand = (before: Term | undefined): boolean =>
@@ -97,6 +100,12 @@ function senseOfRemain({ term, before, ahead: [after] }: Around): Kind {
   return /place$/i.test(after!.text) ? 'shelter' : 'remain';
 }
 
+/** "Near the high school" and "west of Lakewood Hospital" say where. */
+function isLandmark({ behind }: Around): boolean {
+  const from = behind.findIndex((term) => is(term, 'near') || isBoundary(term));
+  return from >= 0 && has(behind.slice(from), 'article', 'name') && !has(behind.slice(from), 'zone', 'to');
+}
+
 const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   evacuation: senseOfEvacuation,
   mandatory: senseOfStrength,
@@ -121,7 +130,14 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
     (is(before, 'storm', 'hazard') ||
       (is(after, 'storm', 'hazard') && /^(po|imminent|expected|anticipated|coming)/.test(term.word))) &&
     'hazard',
-  topic: ({ term, before }) => term.word === 'shelter' && is(before, 'must', 'should') && 'shelter',
+  topic: (around) =>
+    around.term.word === 'shelter'
+      ? is(around.before, 'must', 'should') && 'shelter'
+      : isLandmark(around) && 'site',
+  some: (around) => isLandmark(around) && 'site',
+  // "Everyone by the hospital".
+  by: ({ before, ahead: [after, next] }) =>
+    is(before, 'people', 'everyone') && is(after, 'article') && !is(next, 'time', 'authority') && 'near',
   return: ({ ahead }) =>
     (is(without(ahead, 'to')[0], 'topic') || (is(ahead[0], 'word') && is(ahead[1], 'word', 'topic'))) &&
     'verb',
@@ -234,10 +250,16 @@ function isWrap(terms: Terms, at: number): boolean {
 export function withSenses(all: Terms): Term[] {
   const terms = all.filter((term, at) => term.kind !== 'line' || !isWrap(all, at));
   let before: Term | undefined;
+  let behind: Term[] = [];
   return terms.map((term, at) => {
-    const senseOf = SENSES[term.kind];
-    const kind = senseOf?.({ term, before, ahead: without(terms.slice(at + 1, at + LOOK_AHEAD), ...SLIGHT) });
+    const kind = SENSES[term.kind]?.({
+      term,
+      before,
+      behind,
+      ahead: without(terms.slice(at + 1, at + LOOK_AHEAD), ...SLIGHT),
+    });
     const sensed = kind ? { ...term, kind } : term;
+    behind = isCue(sensed) || startsClause(sensed) ? [] : [...behind.slice(-LOOK_BEHIND), sensed];
     if (!is(sensed, ...SLIGHT)) before = sensed;
     return sensed;
   });

@@ -48,7 +48,7 @@ const BEFORE_BARE_NAME: Kinds = [
   ...JOINTS,
   ...ORDER_NOUNS,
   ...(['stop', 'open', 'for', 'in', 'to', 'except', 'including', 'not', 'all', 'whole', 'article'] as const),
-  ...(['leave', 'lift', 'cover', 'add', 'zone', 'be', 'from'] as const),
+  ...(['leave', 'lift', 'cover', 'add', 'zone', 'be', 'from', 'upTo'] as const),
 ];
 const BETWEEN_WORD_AND_NAME = new Set([':', '-', HYPHEN, '(', BULLET]);
 
@@ -74,8 +74,21 @@ function standsAlone(tokens: readonly Token[], start: number, { end, isShort }: 
   return own !== 'bearing' && (AFTER_NAME.includes(next) || /^[b-h]$/.test(tokens[end]?.word ?? ''));
 }
 
+/** "Up to Zone C" and "Zone C and below" start at the first zone. */
+function termOf(name: ZoneName, { tokens, before }: Position, zones: ZoneList, isBare: boolean): ZoneTerm {
+  const after = entryAt(tokens, name.end);
+  const isRange = before === 'upTo' || after.kind === 'andBelow';
+  return {
+    kind: 'zone',
+    zones: isRange ? name.zones.flatMap((last) => zonesUpTo(last, zones)) : name.zones,
+    isBare,
+    end: after.kind === 'andBelow' ? after.end : name.end,
+  };
+}
+
 /** A name after "Zone", "Level" or "Area". */
-export function namedZoneAt({ tokens, start, before }: Position, zones: ZoneList): ZoneTerm | undefined {
+export function namedZoneAt(position: Position, zones: ZoneList): ZoneTerm | undefined {
+  const { tokens, start } = position;
   const { kind, end } = entryAt(tokens, start);
   const isArea = /^areas?$/.test(tokens[start]!.word);
   if (kind !== 'zoneWord' && kind !== 'levelWord' && !isArea) return undefined;
@@ -84,17 +97,17 @@ export function namedZoneAt({ tokens, start, before }: Position, zones: ZoneList
   if (!name) return undefined;
   const isSure = at === end && !isArea && /^[a-m]$/.test(tokens[at]!.word);
   if (!isSure && !standsAlone(tokens, at, name)) return undefined;
-  const all = before === 'upTo' ? name.zones.flatMap((last) => zonesUpTo(last, zones)) : name.zones;
-  return { kind: 'zone', zones: all, isBare: false, end: name.end };
+  return termOf(name, position, zones, false);
 }
 
 /** A name that comes before "Zone", goes on with a list, or can be nothing else where it stands. */
-export function bareZoneAt({ tokens, start, before, list }: Position, zones: ZoneList): ZoneTerm | undefined {
+export function bareZoneAt(position: Position, zones: ZoneList): ZoneTerm | undefined {
+  const { tokens, start, before, list } = position;
   const name = zoneNameAt(tokens, start, zones);
   if (!name) return undefined;
   const { word } = tokens[start]!;
   const [own, next] = [entryAt(tokens, start).kind, kindAt(tokens, name.end)];
-  const term: ZoneTerm = { kind: 'zone', zones: name.zones, isBare: true, end: name.end };
+  const term = termOf(name, position, zones, true);
 
   const isBeforeZoneWord = next === 'zoneWord' && !zoneNameAt(tokens, name.end + 1, zones);
   if (isBeforeZoneWord)

@@ -55,7 +55,8 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
       has(terms, ...NAMED, 'cover') ||
       is(terms.at(-1), 'to') ||
       (has(terms, 'pronoun') && is(terms.at(-1), 'should'));
-    return isOfLeaving ? { says: 'leave', level: 'voluntary', firmness: 'urged' } : OTHER;
+    const firmness = terms.some(({ word }) => word === 'should') ? 'should' : 'urged';
+    return isOfLeaving ? { says: 'leave', level: 'voluntary', firmness } : OTHER;
   }
   // "Zone A includes the islands" only says where the zone is.
   if (has(terms, 'cover') && startsWithGroup && !has(terms, 'be', 'must')) return OTHER;
