@@ -110,10 +110,11 @@ function addMeant(audience: Audience, item: Item, words: Terms, own: Group[], ha
   (isForSome ? some : groups).push(...own.map((group) => ({ ...group, isVague, isPremises })));
 }
 
-/** "Zone B (mobile homes only)", "In Zone C, only mobile homes". */
+/** "Zone B (mobile homes only)", "In Zone C, only mobile homes", "In Zone C it covers only mobile homes". */
 function isOfLastZones({ role, after }: Item, words: Terms, previous: Target[]): boolean {
   const isOnlyHomes = has(words, 'only') && has(words, ...HOMES) && !has(words, 'zone');
-  const isAttached = role === 'detail' || (is(after, 'comma') && is(words[0], 'only'));
+  const isAttached =
+    role === 'detail' || (!!after && isCue(after)) || (is(after, 'comma') && is(words[0], 'only'));
   return isOnlyHomes && isAttached && previous.length > 0 && previous.every(({ zone }) => zone);
 }
 

@@ -93,7 +93,9 @@ function goesOn(draft: Draft, step: Step): boolean {
 function startsUnmarked(draft: Draft, { anchor, gap, ahead }: Step): boolean {
   const last = without(gap, ...SLIGHT, 'close', 'number').at(-1);
   if (!last || !(isGroup(last) || is(last, 'time', 'open'))) return false;
-  if (is(draft.first, ...OTHER_NOUNS)) return is(anchor, ...ORDER_NOUNS, 'leave');
+  // "Buses for Zone B's evacuation" and "for the Zone B evacuation" name one thing.
+  const isOneName = /['’]s$/i.test(last.text) || (is(last, 'zone') && is(gap.at(-2), 'article'));
+  if (is(draft.first, ...OTHER_NOUNS)) return !isOneName && is(anchor, ...ORDER_NOUNS, 'leave');
   if (is(anchor, ...STRENGTHS))
     return draft.has(...STRENGTHS, 'lift') || (draft.has('leave') && !is(last, 'open'));
   const isCommand =

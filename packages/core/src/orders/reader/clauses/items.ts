@@ -88,6 +88,10 @@ export function itemsOf(terms: Terms): Item[] {
     return (endsInsert || is(joint, 'line', 'bullet', 'but')) && !item.isInBrackets ? 'meant' : item.role;
   };
 
+  // "Outside Zone A only mobile homes must leave".
+  const endsLeadingException = (term: Term): boolean =>
+    !items.length && item.role === 'outside' && is(item.terms.at(-1), 'zone') && is(term, 'only', ...HOMES);
+
   terms.forEach((term, at) => {
     if (is(term, 'replaces') && is(item.terms.at(-1), 'zone')) next(term, { role: 'away' });
     else if (isCue(term)) {
@@ -103,6 +107,7 @@ export function itemsOf(terms: Terms): Item[] {
       next(term, { role: hasNamed && item.role === 'meant' ? 'detail' : item.role });
     else if (is(term, 'except')) next(term, { role: 'except' });
     else if (item.role !== 'except' && isWhereTo(term, cue)) next(term, { role: 'away' });
+    else if (endsLeadingException(term)) next(undefined, { role: 'meant', terms: [term] });
     else if (is(term, 'outside')) next(term, { role: item.role === 'away' ? 'away' : 'outside' });
     else {
       hasNamed ||= is(term, ...NAMED, 'countywide', 'allZones', 'everyone', 'whole');

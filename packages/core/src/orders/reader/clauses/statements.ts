@@ -118,7 +118,7 @@ function groupsMeant(statement: Statement, clause: Clause, context: Context): Gr
 function isAddress({ terms, startsSentence }: Clause, { says }: Predicate): boolean {
   const label = terms.slice(0, indexOf(terms, 'colon'));
   const isWhole = label.length === terms.length;
-  if (!startsSentence || !has(label, 'zone') || (isWhole && says !== 'unread')) return false;
+  if (!startsSentence || !has(label, 'zone', 'mobile') || (isWhole && says !== 'unread')) return false;
   return has(label, 'question') || !without(label, 'remain').some(isCue);
 }
 
@@ -143,6 +143,7 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
       const { groups, except, predicate } = statement;
       if (context.previous && isTelling(context.previous) && isRetraction(clause))
         context.previous.predicate = { says: 'notYet' };
+      if (statement.scope === 'rest') context.addressed = [];
       if (groups.length) {
         if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;
         // In capitals, the subject of "DRIVING IS DANGEROUS" looks like a place.

@@ -1,16 +1,24 @@
 // Who must shelter now. The advice on staying put that an order to leave gives to others is no such thing.
 import { THIS_AREA, type Directive } from '../../order.ts';
 import { distinct } from '../distinct.ts';
+import { has } from '../words/kinds.ts';
 import { groupOf, namesSomeone, saying, targetsOf, withExcept, type Saying, type Scene } from './scene.ts';
 
 type Call = Saying<'shelter'>;
 
 const isTooLate = ({ predicate }: Call): boolean => predicate.force === 'tooLate';
 
+/** A bare "Do not evacuate", as opposed to "you need not". */
+const forbidsLeaving = (scene: Scene): boolean =>
+  saying(scene, 'notOrdered').some(
+    ({ words, groups }) => words[0]?.word === 'do' && has(words, 'leave') && !groups.length,
+  );
+
 function isOfficial(call: Call, scene: Scene, ordersLeaving: boolean): boolean {
   const { force } = call.predicate;
   if (force === 'tooLate') return true;
-  if (force === 'indoors') return (scene.isCodedToShelter || scene.isIncident) && !ordersLeaving;
+  if (force === 'indoors')
+    return (scene.isCodedToShelter || scene.isIncident || forbidsLeaving(scene)) && !ordersLeaving;
   if (scene.isCodedToShelter) return true;
   if (call.scope === 'rest' && !call.groups.length) return force === 'ordered';
   if (call.isBorrowed || call.isForStayers) return !ordersLeaving;

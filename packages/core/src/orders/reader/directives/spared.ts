@@ -32,7 +32,8 @@ const goesOnToLeave = (next: Statement | undefined): boolean =>
 /** "Be ready to leave" is no order yet. With a day or an hour, or as "plan to leave", it may well be one. */
 export function isPressing({ predicate, words }: Statement, next: Statement | undefined): boolean {
   const hedges = words.filter((term) => is(term, 'hedge')).map(({ text }) => text);
-  if (predicate.says !== 'notYet' || has(words, 'if', 'when', 'unless', 'can', 'question')) return false;
+  if (predicate.says !== 'notYet' || has(words, 'if', 'when', 'unless', 'can', 'question', 'otherCounty'))
+    return false;
   if (!hedges.length || !hedges.every((text) => OF_READYING.test(text) || OF_WISHING.test(text)))
     return false;
   if (goesOnToLeave(next)) return true;
@@ -46,7 +47,7 @@ export function isPressing({ predicate, words }: Statement, next: Statement | un
 const deniesOrder = (words: Terms): boolean =>
   !has(words, 'not') ||
   has(words, ...OF_LEAVING, 'cover', 'inEffect', 'issue', 'add', 'outside') ||
-  !has(words, 'should', 'allowed', 'can');
+  !(has(words, 'should', 'allowed', 'can') || has(words.slice(indexOf(words, 'not')), 'word'));
 
 /** Whether a clause about pets, the surge or the like may be sending its groups away too. */
 function mayOrder(words: Terms, next: Statement | undefined): boolean {
@@ -67,16 +68,24 @@ function mayOrder(words: Terms, next: Statement | undefined): boolean {
     isSent ||
     hasGone ||
     has(rest, 'mandatory') ||
+    is(rest[1], 'evacuation') ||
     (has(rest, 'who') && hasDeadline(rest)) ||
     (!has(words, 'if', 'who', 'until') && has(rest, 'leave'))
   );
 }
 
 /** Whether the clause says that its groups are under no order, or none yet. */
-export const spares = (statement: Statement, next: Statement | undefined): boolean =>
-  statement.predicate.says === 'notOrdered'
-    ? deniesOrder(statement.words)
-    : statement.predicate.says === 'notYet' && !isPressing(statement, next) && !goesOnToLeave(statement);
+export function spares(statement: Statement, next: Statement | undefined): boolean {
+  const { predicate, words } = statement;
+  // "Zone B was not included, but is now."
+  const isOutdated =
+    !!next && is(next.words[0], 'but') && has(next.words, 'now') && !has(next.words, ...NAMED);
+  if (isOutdated) return false;
+  if (predicate.says === 'notOrdered') return deniesOrder(words);
+  // A question, and what "always" goes with an order, put nothing off.
+  const putsOff = !has(words, 'question') && !words.some(({ word }) => /^(always|yesterday)$/.test(word));
+  return predicate.says === 'notYet' && putsOff && !isPressing(statement, next) && !goesOnToLeave(statement);
+}
 
 /** Whether the clause spares its groups, or is about other business. */
 export function isExplained(statement: Statement, next: Statement | undefined): boolean {

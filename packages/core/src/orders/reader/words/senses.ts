@@ -88,6 +88,7 @@ function senseOfLeave({ term, before, ahead }: Around): Kind {
     return is(before, 'zone', 'colon') && (startsClause(after) || is(after, 'by')) ? 'leave' : 'word';
   const hasObject =
     is(objectOf(ahead), 'topic', 'word') ||
+    (is(after, 'storm') && is(next, 'topic')) ||
     after?.word === 'a' ||
     (after?.word === 'your' && is(next, 'name'));
   return /^\s*leave$/i.test(term.text) && hasObject ? 'verb' : 'leave';
@@ -184,6 +185,12 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
     if (term.word === 'who') return (!before || is(before, 'stop', 'line', 'bullet')) && 'filler';
     return term.word === 'with' && (startsClause(before) || isCue(objectOf(ahead) ?? term)) && 'but';
   },
+  // A question is a sentence of its own.
+  line: ({ ahead }) =>
+    is(
+      ahead.find((term) => is(term, 'stop', 'line', 'question')),
+      'question',
+    ) && 'stop',
   // "You must leave if: ..." has a list after it.
   if: ({ ahead: [after] }) => is(after, 'colon') && 'filler',
 };

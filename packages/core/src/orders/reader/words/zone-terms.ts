@@ -124,7 +124,6 @@ export function bareZoneAt(position: Position, zones: ZoneList): ZoneTerm | unde
   if (own === 'number')
     return before === 'colon' && zones.names.includes(word) && AFTER_NAME.includes(next) ? term : undefined;
   const isOrdinaryWord = word.length > 1 && own !== 'word';
-  return !isOrdinaryWord && BEFORE_BARE_NAME.includes(before) && !['word', 'number', 'part'].includes(next)
-    ? term
-    : undefined;
+  const endsName = !['word', 'number', 'part'].includes(next) || /^[b-h]$/.test(tokens[name.end]?.word ?? '');
+  return !isOrdinaryWord && BEFORE_BARE_NAME.includes(before) && endsName ? term : undefined;
 }

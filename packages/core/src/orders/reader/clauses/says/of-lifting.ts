@@ -13,7 +13,8 @@ import {
 import { hasUnknownVerb, isDenied, isHedged, strengthIn } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
-const FOR_A_VISIT = /^(temporarily|temporary|briefly|belongings|daylight)$/;
+/** A return that is only for a visit, and a "previous message" that could be any. */
+const LEAVES_DOUBT = /^(temporarily|temporary|briefly|belongings|daylight|disregard)$/;
 
 export const standing = (terms: Terms): Predicate => ({
   says: 'stands',
@@ -81,6 +82,6 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     isOfAll: terms.some((term, at) => is(term, 'all') && is(terms[at + 1], ...ORDER_NOUNS, 'ownCounty')),
     namesOrder: has(terms, ...OF_LEAVING, 'return'),
     isAllClear: !isEnded && !has(terms, 'return'),
-    isDoubtful: isAboutToBe || hasUnknownVerb(terms) || terms.some(({ word }) => FOR_A_VISIT.test(word)),
+    isDoubtful: isAboutToBe || hasUnknownVerb(terms) || terms.some(({ word }) => LEAVES_DOUBT.test(word)),
   };
 }

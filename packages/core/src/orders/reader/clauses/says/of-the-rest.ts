@@ -47,7 +47,8 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
   if (has(terms, 'remain'))
     return !isUnknown && (has(terms, 'inEffect', 'left') || !has(terms, 'be')) ? { says: 'stands' } : OTHER;
 
-  const startsWithGroup = terms.slice(0, indexOf(terms, ...VERBS)).some(isGroup);
+  const subject = terms.slice(0, indexOf(terms, ...VERBS));
+  const startsWithGroup = subject.some(isGroup) && !has(subject, 'pronoun');
   // "Zone B is advised to".
   if (has(terms, 'should')) {
     if (isUnknown) return { says: 'unread' };
