@@ -29,7 +29,7 @@ const SIGNS = phrasesOf({
   /** These declare a test only where they stand as a label, or beside an excuse. */
   names: `${SORT}? ${TEST}, ${TEST}|practice|training message|alert, prueba|simulacro, proficiency demonstration`,
   excuses: `no further? action is? required|needed|necessary, take no action, please disregard|ignore,
-    do not act, do not take any? action`,
+    do not act, do not take any? action, no need to shelter|evacuate|act|respond`,
   meansOther: `test your|the|all|each, exercise extreme? caution|care,
     this is a test of our|your resolve|patience|strength|resilience|community`,
 });

@@ -38,6 +38,12 @@ function exceptedFromDenials(scene: Scene): Directive[] {
   );
 }
 
+/** What is coded as an order, follows no other and may lift one, may as well be one. */
+function perhapsNotLifted(scene: Scene, read: readonly Directive[]): Directive[] {
+  const isOnlyLift = read.every(({ action, isDoubtful }) => action === 'lift' && isDoubtful);
+  return scene.isCodedToLeave && !scene.isFollowUp && isOnlyLift ? read.map(doubtful) : [];
+}
+
 /** Surge floods the first zones first, so "a Level C evacuation" and "seaward of Zone C" may take in A and B. */
 function nearerTheWater(scene: Scene): Directive[] {
   const isCumulative = (term: Term, at: number, words: Terms): boolean =>
@@ -101,5 +107,8 @@ export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
     ? [...restated(scene, read), ...exceptedFromDenials(scene), ...nearerTheWater(scene)]
     : [];
   const all = [...implied, ...unaccounted(scene, read)];
-  return distinct(all.filter((directive) => !directed.has(nameOf(directive))));
+  return distinct([
+    ...all.filter((directive) => !directed.has(nameOf(directive))),
+    ...perhapsNotLifted(scene, read),
+  ]);
 }

@@ -126,6 +126,12 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
       ? 'shelter'
       : (is(after, 'inEffect') || is(before, 'order', 'evacuation')) && 'remain',
   order: senseOfOrder,
+  // "Has released an order", but "Zone A is released from it".
+  lift: ({ term, ahead: [after, next] }) =>
+    term.word === 'released' &&
+    [after, next].some((each) => is(each, 'evacuation', 'order', ...STRENGTHS)) &&
+    'issue',
+
   // "Possible storm surge" casts no doubt on the order.
   hedge: ({ term, before, ahead: [after] }) =>
     (is(before, 'storm', 'hazard') ||
@@ -165,8 +171,8 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   boat: senseOfHome,
   // "Flood-prone Zone A."
   lowLying: ({ ahead: [after] }) => is(after, 'zone') && 'filler',
-  // "Section 2."
-  part: ({ ahead: [after] }) => is(after, 'number') && 'filler',
+  // "Section 2", "half a million people".
+  part: ({ ahead: [after, next] }) => (is(after, 'number') || next?.word === 'million') && 'filler',
   // "Evacuate north on I-75".
   bearing: ({ term, before, ahead: [after] }) =>
     is(before, 'leave') && !isBoundary(term) && !is(after, 'name', 'ownCounty', 'zone') && 'to',

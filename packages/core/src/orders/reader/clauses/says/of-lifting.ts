@@ -54,6 +54,23 @@ function isOfAnOrder(all: Terms): boolean {
   );
 }
 
+/** "Re-entry is cancelled", "the all-clear was sent in error". */
+function takesBackLift(terms: Terms): boolean {
+  const [first, ...others] = terms.filter((term) => is(term, 'lift', 'return', 'allClear'));
+  const isNoun = is(first, 'allClear') || /^(re|reentry|lifting|lift)$/.test(first?.word ?? '');
+  return (
+    (isNoun && has(others, 'lift')) ||
+    (is(first, 'lift') && hasWord(terms, 'mistake') && hasWord(terms, 'that'))
+  );
+}
+
+/** A false lift keeps people at home, so one is certain only where we know every word that leads up to it. */
+function isPlain(terms: Terms): boolean {
+  const subject = terms.slice(0, indexOf(terms, 'lift', 'noLonger', 'passed', 'reopened', 'return'));
+  const isOfOrder = has(subject, ...OF_LEAVING);
+  return !isOfOrder || !has(subject.slice(0, indexOf(subject, ...OF_LEAVING)), 'word', 'verb', 'not');
+}
+
 /** What a clause with a word for lifting or returning says. One that is denied or still to come leaves the order. */
 export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predicate {
   const isEnded = has(terms, 'lift', 'noLonger', 'passed') || isOpened(terms);
@@ -74,7 +91,7 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     (isLater && !isAboutToBe) ||
     condition === 'if' ||
     (condition === 'when' && !isEnded);
-  if (isToCome || isDenied(terms) || isHedged(terms)) return standing(terms);
+  if (isToCome || isDenied(terms) || isHedged(terms) || takesBackLift(terms)) return standing(terms);
   if (!isEnded && !has(terms, 'can', 'allowed', 'inEffect', 'allClear')) return OTHER;
   return {
     says: 'lift',
@@ -82,6 +99,10 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     isOfAll: terms.some((term, at) => is(term, 'all') && is(terms[at + 1], ...ORDER_NOUNS, 'ownCounty')),
     namesOrder: has(terms, ...OF_LEAVING, 'return'),
     isAllClear: !isEnded && !has(terms, 'return'),
-    isDoubtful: isAboutToBe || hasUnknownVerb(terms) || terms.some(({ word }) => LEAVES_DOUBT.test(word)),
+    isDoubtful:
+      isAboutToBe ||
+      !isPlain(terms) ||
+      hasUnknownVerb(terms) ||
+      terms.some(({ word }) => LEAVES_DOUBT.test(word)),
   };
 }
