@@ -19,6 +19,7 @@ import { serveSatellite } from './satellite/index.ts';
 import { serveSituations } from './situation/index.ts';
 import { serveStorms } from './storms/index.ts';
 import { serveText } from './text/index.ts';
+import { serveWater } from './water/index.ts';
 
 const CLOSING_GRACE_MS = 2000;
 
@@ -30,6 +31,7 @@ async function wire(context: Context) {
   const radar = await serveRadar(context);
   await serveNowcast(context, { radar });
   await serveSatellite(context, { radar });
+  await serveWater(context, { radar });
   const lightning = await serveLightning(context);
   const cells = await serveCells(context);
   const storms = await serveStorms(context, { alerts });
