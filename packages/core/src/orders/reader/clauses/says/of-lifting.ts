@@ -39,6 +39,7 @@ export function speaksOfLifting(terms: Terms): boolean {
 /** Whether what has ended is an order, and not a parking ban, a meeting on the evacuation or the safety of a road. */
 function isOfAnOrder(all: Terms): boolean {
   const terms = without(all, ...SLIGHT, 'article');
+  if (hasWord(terms, 'available')) return false;
   const order = indexOf(terms, ...OF_LEAVING);
   const isInPassing = is(terms[order - 1], 'for', 'in') && is(terms[order - 2], 'word', 'name');
   if (order < Infinity) return !isInPassing;
