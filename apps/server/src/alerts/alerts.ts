@@ -19,7 +19,9 @@ export interface ActiveAlert {
   marginKm: number;
   /** Holds every covered point. */
   bounds: Bounds;
-  /** The same for messages that name the same area, while its outlines stay the same. */
+  /** The same for messages that name the same polygon and zones. */
+  namedArea: string;
+  /** The same for messages that cover the same points, so it also changes with an outline. */
   footprint: string;
   /** The matching rule, which `/alerts` and push share. */
   covers(point: LatLon): boolean;

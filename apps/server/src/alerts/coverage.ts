@@ -150,12 +150,8 @@ function byPolygon(entry: Entry, polygon: Area, zones: Zones): Rule {
 export const outlinesVersionOf = (entry: Entry, zones: Zones): string =>
   entry.zones.map((key) => key + zones.get(key)?.fetchedAt).join();
 
-/** Of all that `byZones` and `byPolygon` read from the entry. */
-function footprintOf(entry: Entry, zones: Zones): string {
-  const { alert, zones: named, counties } = entry.message;
-  const polygon = entry.exactArea ?? alert.geometry;
-  return digestOf(JSON.stringify([outlinesVersionOf(entry, zones), named, counties, polygon, alert.event]));
-}
+const namedAreaOf = ({ message: { alert, zones, counties }, exactArea }: Entry): string =>
+  digestOf(JSON.stringify([zones, counties, exactArea ?? alert.geometry]));
 
 /** A town's area is only an estimate, so polygons that follow the coast or county lines are not held against it. */
 function townsUnder({ message, zones: left, exactArea }: Entry): TownArea[] {
@@ -180,6 +176,7 @@ export function coverageOf(entry: Entry, zones: Zones): Coverage {
     ? (where) => rule.match(where) ?? (towns.has(townAt(where.point)) ? 'part-of-town' : undefined)
     : rule.match;
   const named = entry.message.zones;
+  const namedArea = namedAreaOf(entry);
   return {
     ...rule,
     match,
@@ -195,7 +192,9 @@ export function coverageOf(entry: Entry, zones: Zones): Coverage {
     },
     touchesFlorida: entry.message.zones.some(isInFlorida),
     bounds: boundsOfAll([...rule.areas, ...touched.map(({ area }) => area)], rule.marginKm),
-    footprint: footprintOf(entry, zones),
+    namedArea,
+    // Of all that `byZones` and `byPolygon` read from the entry.
+    footprint: digestOf([namedArea, outlinesVersionOf(entry, zones), entry.message.alert.event].join()),
     covers: (point) => match(zones.locate(point)) !== undefined,
   };
 }

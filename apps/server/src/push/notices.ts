@@ -20,6 +20,8 @@ export interface Part {
   expiresAt: number;
   /** The events that a summary stands for. */
   eventKeys?: string[];
+  /** The round in which its event came to its area. The notice's own by default. */
+  since?: number;
 }
 
 export interface Draft extends Pushable, News {
@@ -30,8 +32,6 @@ export interface Draft extends Pushable, News {
   eventKey: string;
   thread: string;
   parts: Part[];
-  /** The same for the notices of an event that are for the same places and of the same rank. */
-  audience?: string;
   to?: Notice<unknown>['to'];
   /** A notice to an earlier one's recipients is otherwise sent whatever their preferences. */
   heedsChoices?: true;

@@ -40,6 +40,8 @@ export interface PushTables {
     /** Tells an event from a later one that reuses its key. */
     edition: string;
     round: number;
+    /** With `round`, its `Spread`. */
+    areas: Generated<string>;
     pages: number;
     active_at: number;
     /** When a push of it was last dropped, whose phone now waits for an update. */
@@ -193,5 +195,11 @@ export const PUSH_MIGRATIONS: Migration<PushTables>[] = [
         .where('awaits', 'is not', null),
     ];
     for (const step of steps) await step.execute();
+  },
+  async ({ schema }) => {
+    await schema
+      .alterTable('push_events')
+      .addColumn('areas', 'text', (column) => column.notNull().defaultTo('{}'))
+      .execute();
   },
 ];

@@ -9,14 +9,12 @@ import { piecesOf } from '../../zones/outline-distance.ts';
 import type { PushContext } from '../context.ts';
 import { anyoneNear } from '../matching/scan.ts';
 import type { Coverage } from '../notice.ts';
-import { CATCH_UP_LABEL, type Draft } from '../notices.ts';
 import { draftOf, likenessOf } from './drafts.ts';
 import { outdatedAlert } from './outdated.ts';
-import { audienceOf, RematchThrottle } from './rematch-throttle.ts';
+import { RematchThrottle } from './rematch-throttle.ts';
+import { readSpreads, spreadWith, storeSpread } from './spread.ts';
 import { wordAlert, type AlertGist } from './wording.ts';
 
-/** More notices than one round of an event ever has. */
-const LATEST_COMPARED = 20;
 /** Holds every point that rounds to a town's centre. */
 const AROUND_CENTRE_KM = 0.15;
 
@@ -66,8 +64,6 @@ function nameOf(alike: ActiveAlert[]): string {
 }
 
 type Group = [name: string, alike: ActiveAlert[]];
-
-const messagesIn = (name: string): string => name.slice(0, name.lastIndexOf(':'));
 
 /** Stores a notice for each new or changed event. Every process does so, and the first to arrive wins. */
 export class Announcer {
@@ -143,35 +139,20 @@ export class Announcer {
 
   async #store(eventKey: string, groups: Group[]): Promise<void> {
     const { ledger, notices, clock, signals } = this.#context;
-    await ledger.update([eventKey], async (db, ledgerOf) => {
-      const round = ledgerOf(eventKey).event.round + 1;
-      const stored = await db
-        .selectFrom('push_notices')
-        .select(['name', 'content', 'match_due_at'])
-        .where('event_key', '=', eventKey)
-        .where('kind', '=', 'alert')
-        .where('label', '!=', CATCH_UP_LABEL)
-        .orderBy('id', 'desc')
-        .limit(LATEST_COMPARED)
-        .execute();
-      const unfinished = stored
-        .filter(({ match_due_at }) => match_due_at !== null)
-        .map(({ content }) => JSON.parse(content) as Draft)
-        .filter((draft) => draft.round === round - 1);
-      let isNews = false;
+    const active = this.#alerts.active().filter(({ alert }) => alert.eventKey === eventKey);
+    // The list may have changed since the groups were made.
+    const messages = [...active, ...groups.flatMap(([, alike]) => alike)];
+    await ledger.update([eventKey], async (db) => {
+      const spread = spreadWith((await readSpreads(db, [eventKey])).get(eventKey)!, messages);
+      let isStored = false;
       for (const [name, alike] of groups) {
-        // An outline that arrives late is not the event reaching a new place.
-        const twin = stored.find((notice) => messagesIn(notice.name) === messagesIn(name));
-        // Nor is a place that a notice for the same area had not come to when it was replaced.
-        const audience = digestOf(audienceOf(alike));
-        const earlier = twin
-          ? (JSON.parse(twin.content) as Draft)
-          : unfinished.find((draft) => draft.audience === audience);
-        const draft = { ...draftOf(name, versionsOf(alike), earlier?.round ?? round, clock.now()), audience };
-        if (await notices.add(db, draft)) isNews ||= !earlier;
+        const draft = draftOf(name, versionsOf(alike), spread.round, clock.now());
+        const areas = new Map(alike.map(({ alert, namedArea }) => [alert.id, namedArea]));
+        for (const part of draft.parts) part.since = spread.since[areas.get(part.subjectId)!];
+        if (await notices.add(db, draft)) isStored = true;
         else if (this.#lapsed.has(name)) await notices.matchAgain(db, name);
       }
-      if (isNews) await db.updateTable('push_events').set({ round }).where('key', '=', eventKey).execute();
+      if (isStored) await storeSpread(db, eventKey, spread);
     });
     signals.match.wake();
   }

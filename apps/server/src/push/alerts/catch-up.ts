@@ -5,12 +5,12 @@ import { goesOnItsOwn, pushableOf } from '@storm/core/push/decision';
 import type { Alerts } from '../../alerts/index.ts';
 import type { DevicePlace } from '../devices/record.ts';
 import type { PushContext } from '../context.ts';
-import type { LockedLedger } from '../matching/ledger.ts';
-import { forgetPlace, noteEvent } from '../matching/once.ts';
+import { forgetPlace, noteEvent, type EventLedger } from '../matching/once.ts';
 import { examine, queueCatchUp, type Finding } from '../matching/catch-up.ts';
 import { storeHeld, type Recheck } from '../matching/rechecks.ts';
 import type { Draft, Part } from '../notices.ts';
 import { draftOf, partOf } from './drafts.ts';
+import { readSpreads, type Spread } from './spread.ts';
 import { gistOf, type Summary } from './wording.ts';
 
 type AlertFinding = Finding<WarningAlert>;
@@ -70,9 +70,15 @@ function plan(news: AlertFinding[], now: number): [Draft, AlertFinding[]][] {
   return [...singles, ...combined];
 }
 
-function isNews({ device, place, subject, isNewPlace }: AlertFinding, ledger: LockedLedger): boolean {
-  const news = { threat: subject.threat, round: ledger.event.round };
-  return noteEvent(ledger, device, place.slot, news, isNewPlace).send;
+function isNews(
+  { device, place, subject, isNewPlace }: AlertFinding,
+  ledger: EventLedger,
+  { round, since }: Spread,
+  namedArea: string,
+): boolean {
+  // A place that moved into the event is not the event reaching it.
+  const reachedIn = isNewPlace ? 0 : since[namedArea];
+  return noteEvent(ledger, device, place.slot, { threat: subject.threat, round }, reachedIn).send;
 }
 
 /** Tells phones of the active alerts that they have not heard of: after registering, moving, or quiet hours. */
@@ -85,14 +91,17 @@ export async function catchUp(context: PushContext, alerts: Alerts, rechecks: Re
   findings.sort(worstFirst);
   const departed = departures(alerts, rechecks, places);
   if (!findings.length && !held.size && !departed.length) return;
-  await ledger.update(
-    [...findings.map(({ subject }) => subject), ...departed].map(({ eventKey }) => eventKey),
-    async (db, ledgerOf) => {
-      for (const { device, slot, eventKey } of departed) forgetPlace(ledgerOf(eventKey), device, slot);
-      const news = findings.filter((finding) => isNews(finding, ledgerOf(finding.subject.eventKey)));
-      for (const [draft, alike] of plan(news, clock.now())) await queueCatchUp(context, db, draft, alike);
-      await storeHeld(db, held);
-    },
-  );
+  const areas = new Map(alerts.active().map(({ alert, namedArea }) => [alert.id, namedArea]));
+  const found = [...new Set(findings.map(({ subject }) => subject.eventKey))];
+  await ledger.update([...found, ...departed.map(({ eventKey }) => eventKey)], async (db, ledgerOf) => {
+    for (const { device, slot, eventKey } of departed) forgetPlace(ledgerOf(eventKey), device, slot);
+    const spreads = await readSpreads(db, found);
+    const news = findings.filter((finding) => {
+      const { id, eventKey } = finding.subject;
+      return isNews(finding, ledgerOf(eventKey), spreads.get(eventKey)!, areas.get(id) ?? '');
+    });
+    for (const [draft, alike] of plan(news, clock.now())) await queueCatchUp(context, db, draft, alike);
+    await storeHeld(db, held);
+  });
   signals.send.wake();
 }

@@ -5,7 +5,7 @@ import { likenessOf } from './drafts.ts';
 
 export const REMATCH_AFTER_MS = 3 * MINUTE;
 
-export const audienceOf = (alike: ActiveAlert[]): string =>
+const audienceOf = (alike: ActiveAlert[]): string =>
   [likenessOf(alike[0]!.alert), ...alike.map(({ footprint }) => footprint).sort()].join();
 
 /**

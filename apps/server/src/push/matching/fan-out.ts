@@ -39,7 +39,7 @@ function judgedAs(notice: StoredNotice): Pushable | undefined {
 
 interface OnceRule {
   keys: string[];
-  note(ledgerOf: (key: string) => EventLedger, place: number): Verdict;
+  note(ledgerOf: (key: string) => EventLedger, recipient: Recipient): Verdict;
 }
 
 function onceRuleOf(notice: StoredNotice, now: number): OnceRule {
@@ -47,13 +47,20 @@ function onceRuleOf(notice: StoredNotice, now: number): OnceRule {
   if (!frequencyCap) {
     return {
       keys: [notice.eventKey],
-      note: (ledgerOf, place) => noteEvent(ledgerOf(notice.eventKey), deviceOf(place), slotOf(place), notice),
+      note: (ledgerOf, { place, part }) =>
+        noteEvent(
+          ledgerOf(notice.eventKey),
+          deviceOf(place),
+          slotOf(place),
+          notice,
+          notice.parts[part]!.since,
+        ),
     };
   }
   const [today, yesterday] = [capKey(frequencyCap, now), capKey(frequencyCap, now - DAY)];
   return {
     keys: [today, yesterday],
-    note: (ledgerOf, place) =>
+    note: (ledgerOf, { place }) =>
       noteCapped(
         { today: ledgerOf(today), yesterday: ledgerOf(yesterday) },
         deviceOf(place),
@@ -89,7 +96,7 @@ export class FanOut {
       const held = new Map<number, Recipient[]>();
       for (const candidate of candidates) {
         const decision = this.#decisions.get(candidate.profile)!;
-        const verdict = decision.send ? rule.note(ledgerOf, candidate.place) : decision;
+        const verdict = decision.send ? rule.note(ledgerOf, candidate) : decision;
         if (verdict.send) addTo(queued, decision.provider, candidate);
         else this.passedOver[verdict.because] = (this.passedOver[verdict.because] ?? 0) + 1;
         if (verdict.because === 'quiet-hours') addTo(held, verdict.until, candidate);

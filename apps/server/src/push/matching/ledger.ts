@@ -32,7 +32,7 @@ export class LockedLedger implements EventLedger {
   /** The page being written: pairs of a device and what it has now been told. */
   readonly page: number[] = [];
   readonly cached: CachedLedger;
-  readonly event: { key: string; edition: string; round: number; pages: number };
+  readonly event: { key: string; edition: string; pages: number };
 
   constructor(cached: CachedLedger, event: LockedLedger['event']) {
     this.cached = cached;
@@ -97,7 +97,7 @@ export class Ledger {
       .onConflict((conflict) =>
         conflict.column('key').doUpdateSet((is) => ({ pages: is('push_events.pages', '+', 1), active_at })),
       )
-      .returning(['key', 'edition', 'round', 'pages'])
+      .returning(['key', 'edition', 'pages'])
       .executeTakeFirstOrThrow();
     const cached = this.#cache.get(event.edition) ?? new CachedLedger();
     // It comes back only after a commit, so the changes of a failed transaction go with it.

@@ -34,32 +34,34 @@ export type Verdict =
 
 export interface News {
   threat: number;
-  /** Counts an event's updates. A place that a later round covers is news. Round 0 never is. */
+  /** Counts the times that an event has spread. */
   round: number;
 }
 
 const FIRST: Verdict = { send: true, because: 'first' };
 const ALREADY_SENT: Verdict = { send: false, because: 'already-sent' };
 
-function verdictOn(entry: LedgerEntry, slot: number, { threat, round }: News): Verdict {
+function verdictOn(entry: LedgerEntry, slot: number, threat: number, since: number): Verdict {
   if (!entry) return FIRST;
   if (threat > tallyOf(entry)) return { send: true, because: 'escalated' };
-  const isLater = Math.min(round, MOST_STAMP) > stampOf(entry);
+  const isLater = Math.min(since, MOST_STAMP) > stampOf(entry);
   if (isLater && !knewOfSlot(entry, slot)) return { send: true, because: 'another-place' };
   return ALREADY_SENT;
 }
 
-/** Whether a covered place makes an event news to its phone. The ledger notes the place either way. */
+/**
+ * Whether a covered place makes an event news to its phone. The ledger notes the place either way. `since` is the round
+ * in which the event came to the place, and makes it news if that is later than the phone's last push. Round 0 never is.
+ */
 export function noteEvent(
   ledger: EventLedger,
   device: number,
   slot: number,
   news: News,
-  isNewPlace = false,
+  since = news.round,
 ): Verdict {
   const entry = ledger.get(device);
-  // A place that moved into the event is not the event reaching it.
-  const verdict = verdictOn(entry, slot, isNewPlace ? { ...news, round: 0 } : news);
+  const verdict = verdictOn(entry, slot, news.threat, since);
   const round = verdict.send ? Math.max(stampOf(entry), news.round) : stampOf(entry);
   const again = entry && verdict.send ? PUSHED_AGAIN : entry & PUSHED_AGAIN;
   ledger.set(
