@@ -22,12 +22,21 @@ const STYLES = {
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** `Intl` is slow, and a push to a million phones names the same few times. */
+const formatted = new Map<string, string>();
+const MOST_FORMATTED = 2000;
+
 function inStyle(style: keyof typeof STYLES, time: Time, timeZone: string | undefined): string {
   const key = `${style} ${timeZone}`;
+  const known = formatted.get(`${key} ${time}`);
+  if (known) return known;
   if (!formatters.has(key))
     formatters.set(key, new Intl.DateTimeFormat('en-US', { ...STYLES[style], timeZone }));
   // Some platforms put a narrow space before AM and PM, which not every font has.
-  return formatters.get(key)!.format(new Date(time)).replace(/\s/g, ' ');
+  const text = formatters.get(key)!.format(new Date(time)).replace(/\s/g, ' ');
+  if (formatted.size >= MOST_FORMATTED) formatted.clear();
+  formatted.set(`${key} ${time}`, text);
+  return text;
 }
 
 /** The calendar day in a time zone, as that date's midnight in UTC. */

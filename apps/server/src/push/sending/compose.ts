@@ -3,6 +3,7 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { SECOND } from '@storm/core/time';
 import type { Reader } from '@storm/strings/format';
 import { digestOf } from '../../runtime/digest.ts';
+import { TimeSlice } from '../../runtime/time-slice.ts';
 import { deviceOf, slotOf } from '../devices/grid.ts';
 import { addresseeIn, type Addressee } from '../devices/record.ts';
 import type { PushContext } from '../context.ts';
@@ -14,7 +15,7 @@ import { WITHDRAWN, type Dropped } from './dropped.ts';
 /** Ids come from outside, and a push has only so much room. */
 const LONGEST_ID = 200;
 
-type Compose = (notice: StoredNotice, recipients: Recipient[]) => (Outgoing | Dropped)[];
+type Compose = (notice: StoredNotice, recipients: Recipient[]) => Promise<(Outgoing | Dropped)[]>;
 
 /** Words the pushes of one lease, from the records of its phones. */
 export function composer(
@@ -23,6 +24,8 @@ export function composer(
   records: Map<number, string>,
 ): Compose {
   const now = clock.now();
+  // An order's words are worked out for each place.
+  const slice = new TimeSlice();
   const readers: Reader[] = [];
   function readerOf({ language, place: { timeZone } }: Addressee): Reader {
     for (const reader of readers)
@@ -30,12 +33,12 @@ export function composer(
     return readers[readers.push({ language, timeZone, now }) - 1]!;
   }
 
-  return (notice, recipients) => {
+  return async (notice, recipients) => {
     const { name, kind, tone, thread, parts } = notice;
     const { word, outdated } = kinds.get(kind)!;
     const droppedAt = outdated?.(notice);
     const [pushId, collapseId, eventKey] = [digestOf(name), digestOf(thread), thread.slice(0, LONGEST_ID)];
-    return recipients.map(({ place, part }) => {
+    function pushTo({ place, part }: Recipient): Outgoing | Dropped {
       const { about, subjectId, expiresAt } = parts[part]!;
       const addressee = addresseeIn(records.get(deviceOf(place)) ?? '', slotOf(place));
       if (!addressee || expiresAt <= now) return WITHDRAWN;
@@ -62,6 +65,11 @@ export function composer(
         collapseId,
         ttlSeconds: Math.ceil((expiresAt - now) / SECOND),
       };
-    });
+    }
+    const pushes: (Outgoing | Dropped)[] = [];
+    for (const recipient of recipients) {
+      if (pushes.push(pushTo(recipient)) % 10 === 0 && slice.isOver) await slice.yield();
+    }
+    return pushes;
   };
 }

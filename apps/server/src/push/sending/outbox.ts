@@ -109,6 +109,7 @@ export class Outbox {
   async lease(
     { name: provider, perSecond }: Provider,
     inFlight: Batch[],
+    mostBatches = MOST_BATCHES_PER_LEASE,
   ): Promise<{ batches: Batch[]; waitMs: number }> {
     const now = this.#clock.wallNow();
     const budget = this.#db.selectFrom('push_budgets').select('next_at').where('provider', '=', provider);
@@ -121,7 +122,7 @@ export class Outbox {
       .where(this.#isLive())
       .orderBy('priority')
       .orderBy('id')
-      .limit(MOST_BATCHES_PER_LEASE)
+      .limit(mostBatches)
       .execute();
     const waitMs = Math.max(0, (due[0]?.next_at ?? 0) - now);
     if (!due.length || waitMs) return { batches: [], waitMs };

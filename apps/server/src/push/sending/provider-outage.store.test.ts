@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@storm/core/time';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { failWith, phonesOf, pushServer, registerMany, timeTravel, titles } from '../../../test/phones.ts';
+import { Outbox } from './outbox.ts';
 
 /** Phones in Tampa, and a push service that is down. `pass` gives the pushes of some minutes. */
 async function outage(phones) {
@@ -44,6 +45,20 @@ test('while a provider stays down only a few pushes try it, and all follow the f
 
   const reached = phonesOf(await pass(2));
   expect([reached.length, new Set(reached).size]).toEqual([500, 500]);
+});
+
+test('a provider that fails everything is tried with one batch at a time, until it takes one', async () => {
+  const { server, pass, mend } = await outage(1);
+  await server.issue(Array.from({ length: 30 }, (_, number) => server.alert('FF.W', { number })));
+  const lease = vi.spyOn(Outbox.prototype, 'lease');
+  onTestFinished(() => lease.mockRestore());
+  const largestLease = () => Math.max(...lease.mock.settledResults.map(({ value }) => value.batches.length));
+
+  await pass(1 / 3);
+  expect(largestLease()).toBe(1);
+  mend();
+  expect(await pass(1 / 3)).toHaveLength(30);
+  expect(largestLease()).toBeGreaterThan(1);
 });
 
 test('/health gives the age of the oldest waiting push, and fails while that is old', async () => {

@@ -19,6 +19,12 @@ export const MOST_IN_FLIGHT = 100;
 const BATCHES_PER_TASK = 10;
 /** Tries at recording answers while the database does renew their leases. More would be a fault of ours. */
 const MOST_SETTLE_TRIES = 30;
+/** After this many batches in a row have failed, one at a time tries the provider. Wording the rest would be wasted. */
+const DOWN_AFTER_FAILURES = 10;
+/** A try that hangs holds up the next for no longer. */
+const PROBE_PATIENCE_MS = 250;
+
+const NOT_WORDED = { result: 'retry', reason: 'not worded' } satisfies Outcome;
 
 interface Leased {
   batch: Batch;
@@ -31,9 +37,15 @@ class Lane {
   /** Whatever is answered during one transaction goes into the next together. */
   readonly answered: Delivery[] = [];
   readonly oneAtATime = pLimit(1);
+  failuresInARow = 0;
 
   get inFlight(): Batch[] {
     return [...this.tasks.values()].flat();
+  }
+
+  note({ sent, again, reasons }: Delivery): void {
+    if (sent) this.failuresInARow = 0;
+    else if (again.length && !reasons.has(NOT_WORDED.reason)) this.failuresInARow++;
   }
 }
 
@@ -44,8 +56,6 @@ function outcomesOf(provider: Provider, pushes: (Outgoing | Dropped)[]): Promise
     pushes.map((push) => ('to' in push ? outcomes.shift()! : push)),
   );
 }
-
-const NOT_WORDED: Outcome = { result: 'retry', reason: 'not worded' };
 
 /** Sends the queue through the gateway's providers, each at its own pace. */
 export class Sender {
@@ -105,7 +115,9 @@ export class Sender {
       while (lane.inFlight.length >= MOST_IN_FLIGHT) await Promise.race(tasks.keys());
       if (jobs.signal.aborted) return;
       const starts = this.#starts;
-      const { batches, waitMs } = await outbox.lease(provider, lane.inFlight);
+      const failures = lane.failuresInARow;
+      const isDown = failures >= DOWN_AFTER_FAILURES;
+      const { batches, waitMs } = await outbox.lease(provider, lane.inFlight, isDown ? 1 : undefined);
       if (!batches.length && !waitMs && starts === this.#starts) return;
       for (const some of chunksOf(batches, BATCHES_PER_TASK)) {
         const task = this.#deliver(provider, some)
@@ -114,7 +126,10 @@ export class Sender {
           )
           .finally(() => tasks.delete(task));
         tasks.set(task, some);
+        if (isDown) await Promise.race([task, sleep(PROBE_PATIENCE_MS)]);
       }
+      // The next poll of the queue tries again.
+      if (isDown && lane.failuresInARow > failures) return;
       await (waitMs ? sleep(Math.min(waitMs, SECOND)) : yieldToEventLoop());
     }
   }
@@ -127,7 +142,7 @@ export class Sender {
   }
 
   async #deliver(provider: Provider, batches: Batch[]): Promise<void> {
-    const { answered, oneAtATime } = this.#lanes.get(provider.name)!;
+    const lane = this.#lanes.get(provider.name)!;
     const leased = await this.#withNotices(batches);
     const { clock } = this.#context;
     const triedAt = clock.now();
@@ -136,8 +151,9 @@ export class Sender {
         async ({ batch, notice, answer }) => new Delivery(batch, notice, await answer, triedAt, clock),
       ),
     );
-    answered.push(...deliveries);
-    await oneAtATime(() => this.#record(provider.name, answered.splice(0)));
+    for (const delivery of deliveries) lane.note(delivery);
+    lane.answered.push(...deliveries);
+    await lane.oneAtATime(() => this.#record(provider.name, lane.answered.splice(0)));
   }
 
   /** Waits out a lock or a database outage, since a batch whose answer is lost is sent again. */
@@ -161,18 +177,19 @@ export class Sender {
     const ids: number[] = [];
     for (const { batch } of leased) for (const { place } of batch.recipients) ids.push(deviceOf(place));
     const compose = composer(this.#context, provider.name, await devices.records(ids));
-    function answerTo({ batch, notice }: Leased): Promise<Outcomes> {
-      try {
-        return outcomesOf(provider, compose(notice, batch.recipients));
-      } catch (error) {
-        // Throwing would keep the other batches of this lease from being settled, and they would all repeat.
-        log.error({ kind: notice.kind, err: error }, 'Could not word a notice');
-        return Promise.resolve(batch.recipients.map(() => NOT_WORDED));
-      }
+    const handedOver = [];
+    for (const { batch, notice } of leased) {
+      // Throwing would keep the other batches of this lease from being settled, and they would all repeat.
+      const pushes = await compose(notice, batch.recipients).catch((error: unknown) =>
+        log.error({ kind: notice.kind, err: error }, 'Could not word a notice'),
+      );
+      // If this process has stalled since it took the batch, another may have sent it.
+      if (!outbox.isLeased(batch)) continue;
+      const answer = pushes
+        ? outcomesOf(provider, pushes)
+        : Promise.resolve(batch.recipients.map(() => NOT_WORDED));
+      handedOver.push({ batch, notice, answer });
     }
-    // If this process has stalled since it took them, another may have sent them.
-    return leased
-      .filter(({ batch }) => outbox.isLeased(batch))
-      .map((one) => ({ ...one, answer: answerTo(one) }));
+    return handedOver;
   }
 }

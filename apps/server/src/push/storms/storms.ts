@@ -33,6 +33,8 @@ const FARTHEST_KM = 1800;
 
 /** Places within a square of about 5 km share one answer, so a million of them take a few thousand. */
 const SQUARES_PER_DEGREE = 20;
+/** How many advisories' answers are kept. Two storms can be news together, but hardly more. */
+const NEWS_AT_ONCE = 3;
 
 function wordingOf(storm: Storm, impact: ForecastImpact, placeName: string, reader: Reader): Wording {
   const { language } = reader;
@@ -56,16 +58,17 @@ export function pushStorms(
   push: Push,
   { storms, alerts }: { storms: Storms; alerts: Alerts },
 ): void {
-  const impacts = new LRUCache<string, ForecastImpact>({ max: 10_000 });
+  const impacts = new LRUCache<string, Map<number, ForecastImpact>>({ max: NEWS_AT_ONCE });
 
   function impactOn({ key, at, storm }: News, { lat, lon }: LatLon): ForecastImpact {
+    let bySquare = impacts.get(key);
+    if (!bySquare) impacts.set(key, (bySquare = new Map()));
     const [row, column] = [Math.round(lat * SQUARES_PER_DEGREE), Math.round(lon * SQUARES_PER_DEGREE)];
-    const square = `${key} ${row} ${column}`;
-    let impact = impacts.get(square);
+    const square = row * 360 * SQUARES_PER_DEGREE + column;
+    let impact = bySquare.get(square);
     if (!impact) {
       const middle = { lat: row / SQUARES_PER_DEGREE, lon: column / SQUARES_PER_DEGREE };
-      impact = placeImpact(storm, middle, alerts.at(middle), at)!;
-      impacts.set(square, impact);
+      bySquare.set(square, (impact = placeImpact(storm, middle, alerts.at(middle), at)!));
     }
     return impact;
   }
