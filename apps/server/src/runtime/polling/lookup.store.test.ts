@@ -25,3 +25,26 @@ test('while the service fails, the last answer is stale and then gone', async ()
   clock.advance(2 * MINUTE);
   expect(await reports('KTPA')).toMatchObject({ value: undefined, freshness: { state: 'unavailable' } });
 });
+
+test('a caller in doubt has an older answer asked for again', async () => {
+  const { lookup, clock } = await testContext();
+  const load = vi.fn().mockResolvedValueOnce('calm').mockResolvedValue('windy');
+  const reports = lookup({ ...rules, load });
+  await reports('KTPA');
+  expect((await reports('KTPA', MINUTE)).value).toBe('calm');
+  clock.advance(MINUTE);
+  expect((await reports('KTPA')).value).toBe('calm');
+  expect((await reports('KTPA', MINUTE)).value).toBe('windy');
+});
+
+test('what memory has let go of is still kept, and reading it asks nobody', async () => {
+  const { lookup, clock } = await testContext();
+  const load = vi.fn(async (key) => `${key} is calm`);
+  const reports = lookup({ ...rules, keysInMemory: 1, load });
+  await reports('KTPA');
+  await reports('KMIA');
+  clock.advance(6 * MINUTE);
+  expect(reports.known('KTPA').value).toBeUndefined();
+  expect(await reports.kept('KTPA')).toMatchObject({ value: 'KTPA is calm', freshness: { state: 'stale' } });
+  expect(load).toHaveBeenCalledTimes(2);
+});

@@ -16,6 +16,8 @@ interface LookupRules<Value> {
   freshForMs: number;
   /** How long it is still used, as stale, while the service fails. It is deleted after that. */
   keepForMs: number;
+  /** Fewer for bulky values. The rest are read back from the database. */
+  keysInMemory?: number;
   /** Keys are stored and shared between users, so they must not be anyone's exact position. */
   load(key: string): Promise<Value>;
 }
@@ -26,10 +28,15 @@ export interface LookupResult<Value> {
 }
 
 export interface Lookup<Value> {
-  /** Never rejects. Callers that ask for one key together share one request. */
-  (key: string): Promise<LookupResult<Value>>;
+  /**
+   * Never rejects. Callers that ask for one key together share one request. One who has reason to doubt the answer
+   * gives `maxAgeMs`, and an older one is then asked for again.
+   */
+  (key: string, maxAgeMs?: number): Promise<LookupResult<Value>>;
   /** What this process has, for a caller that can wait no longer. It asks nobody. */
   known: (key: string) => LookupResult<Value>;
+  /** The same, or else what the database has. */
+  kept: (key: string) => Promise<LookupResult<Value>>;
 }
 export type OpenLookup = <Value>(rules: LookupRules<Value>) => Lookup<Value>;
 
@@ -55,11 +62,15 @@ export function lookupsIn(
       return row && { value: JSON.parse(row.value), fetchedAt: row.fetched_at };
     }
 
-    async function refresh(key: string, known: Entry<Value> | undefined): Promise<Entry<Value>> {
+    async function refresh(
+      key: string,
+      known: Entry<Value> | undefined,
+      maxAgeMs: number,
+    ): Promise<Entry<Value>> {
       // The database only spares requests here, so its failure must not fail the lookup.
       const shared = await stored(key).catch(() => undefined);
       let found = shared && shared.fetchedAt >= (known?.found?.fetchedAt ?? 0) ? shared : known?.found;
-      if (!found || clock.now() >= found.fetchedAt + freshForMs) {
+      if (!found || clock.now() >= found.fetchedAt + maxAgeMs) {
         try {
           found = { value: await load(key), fetchedAt: Math.round(clock.now()) };
         } catch (error) {
@@ -81,9 +92,9 @@ export function lookupsIn(
       return { found, askAgainAt: found.fetchedAt + freshForMs };
     }
 
-    const entries = new LRUCache<string, Entry<Value>>({
-      max: KEYS_IN_MEMORY,
-      fetchMethod: refresh,
+    const entries = new LRUCache<string, Entry<Value>, number>({
+      max: rules.keysInMemory ?? KEYS_IN_MEMORY,
+      fetchMethod: (key, known, { context }) => refresh(key, known, context),
       ignoreFetchAbort: true,
     });
     jobs.every(`forget-${kind}`, HOUR, () => {
@@ -104,18 +115,25 @@ export function lookupsIn(
     // A plain `get` would give nothing for a key that is being refreshed.
     const entryOf = (key: string): Entry<Value> | undefined => entries.get(key, { allowStale: true });
 
-    async function look(key: string): Promise<LookupResult<Value>> {
+    const isCurrent = ({ found, askAgainAt }: Entry<Value>): boolean =>
+      !!found && askAgainAt === found.fetchedAt + freshForMs;
+
+    async function look(key: string, maxAgeMs = freshForMs): Promise<LookupResult<Value>> {
       const known = entryOf(key);
-      const current = known && clock.now() < known.askAgainAt;
-      const { found, askAgainAt } = current ? known : await entries.forceFetch(key, { forceRefresh: true });
-      return looked(found, !!found && askAgainAt === found.fetchedAt + freshForMs);
+      const context = Math.min(maxAgeMs, freshForMs);
+      // Doubt does not shorten the pause after a failure.
+      const isDue =
+        !known || clock.now() >= (isCurrent(known) ? known.found!.fetchedAt + context : known.askAgainAt);
+      const entry = isDue ? await entries.forceFetch(key, { forceRefresh: true, context }) : known;
+      return looked(entry.found, isCurrent(entry));
     }
 
+    const byAge = (found: Entry<Value>['found']): LookupResult<Value> =>
+      looked(found, !!found && clock.now() < found.fetchedAt + freshForMs);
+
     return Object.assign(look, {
-      known(key: string) {
-        const found = entryOf(key)?.found;
-        return looked(found, !!found && clock.now() < found.fetchedAt + freshForMs);
-      },
+      known: (key: string) => byAge(entryOf(key)?.found),
+      kept: async (key: string) => byAge(entryOf(key)?.found ?? (await stored(key).catch(() => undefined))),
     });
   };
 }
