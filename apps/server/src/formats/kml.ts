@@ -26,7 +26,7 @@ export function unzip(bytes: Uint8Array, wanted: RegExp): Record<string, Uint8Ar
   });
 }
 
-const partsOf = (geometry: GeoJSON.Geometry | null): GeoJSON.Geometry[] =>
+export const partsOf = (geometry: GeoJSON.Geometry | null): GeoJSON.Geometry[] =>
   geometry?.type === 'GeometryCollection' ? geometry.geometries.flatMap(partsOf) : geometry ? [geometry] : [];
 
 /** The lines and areas among features. Points are only labels. */
@@ -38,11 +38,34 @@ export function shapesOf(features: GeoJSON.Feature<GeoJSON.Geometry | null>[]): 
   );
 }
 
-export function readKml(bytes: Uint8Array): { name: string; shapes: Shape[] } {
+export interface KmlDocument {
+  name: string;
+  /** The document's own `ExtendedData`. */
+  data: Record<string, string>;
+  /** Unchecked, so that an odd one need not cost the others. */
+  placemarks: GeoJSON.Feature<GeoJSON.Geometry | null>[];
+}
+
+function openKml(bytes: Uint8Array): KmlDocument {
   const document = new DOMParser().parseFromString(checkXml(new TextDecoder().decode(bytes)), 'text/xml');
   if (document.documentElement?.localName !== 'kml') throw new Error('a map file is not KML');
   const name = document.getElementsByTagName('name').item(0)?.textContent ?? '';
-  return { name, shapes: shapesOf(kml(document).features) };
+  const data = [...document.getElementsByTagName('Data')]
+    .filter(({ parentNode }) => parentNode?.parentNode?.localName === 'Document')
+    .map((field) => [field.getAttribute('name'), field.textContent?.trim()]);
+  return { name, data: Object.fromEntries(data), placemarks: kml(document).features };
+}
+
+/** As KML has it, the first document in the zip is the main one. */
+export function openKmz(bytes: Uint8Array): KmlDocument {
+  const [main] = Object.values(unzip(bytes, /\.kml$/i));
+  if (!main) throw new Error('a map file holds no KML');
+  return openKml(main);
+}
+
+export function readKml(bytes: Uint8Array): { name: string; shapes: Shape[] } {
+  const { name, placemarks } = openKml(bytes);
+  return { name, shapes: shapesOf(placemarks) };
 }
 
 export function readKmz(bytes: Uint8Array): Shape[] {

@@ -4,9 +4,11 @@ import type { Outlook, Storm, StormNote } from '@storm/core/storms/storm';
 import type { Alerts } from '../alerts/index.ts';
 import type { Context } from '../runtime/context.ts';
 import { derived } from '../runtime/derived.ts';
+import { serveGuidance } from './guidance/index.ts';
 import { toStorm } from './nhc/convert.ts';
 import { readOutlook } from './nhc/public-texts.ts';
 import { isOutOfDate, stormsSource, textId, textsSource, type PublicText } from './nhc/sources.ts';
+import { serveOutlook } from './outlook/index.ts';
 import { serveStormRoutes } from './routes.ts';
 import type { CenterText, Storms } from './storms.ts';
 import { surgeForecast } from './surge.ts';
@@ -36,6 +38,8 @@ export async function serveStorms(context: Context, { alerts }: { alerts: Alerts
   const { sources, workers, clock } = context;
   const active = await sources.watch(stormsSource(workers('nhc-maps', { occasional: true })));
   const feed = await sources.watch(textsSource);
+  const tropics = await serveOutlook(context);
+  const withGuidance = await serveGuidance(context);
   let notes: StormNote[] = [];
 
   const sorted = derived((value: typeof active.value) => value?.files.map(toStorm).sort(byConcern) ?? []);
@@ -46,7 +50,7 @@ export async function serveStorms(context: Context, { alerts }: { alerts: Alerts
   const textsOf = derived((texts: typeof feed.value) => texts?.map(toCenterText) ?? []);
   const outlookOf = derived(outlookIn);
 
-  const listed = (): Storm[] => sorted(active.value);
+  const listed = (): Storm[] => withGuidance(sorted(active.value));
   const all = (): Storm[] =>
     annotated(listed(), ...notes.filter(({ expiresAt }) => Date.parse(expiresAt) > clock.now()));
 
@@ -65,6 +69,7 @@ export async function serveStorms(context: Context, { alerts }: { alerts: Alerts
         ? { ...freshness, state: 'stale' }
         : freshness;
     },
+    tropics,
     surge: () => surgeOf(active.value)(active.freshness()),
     texts: () => ({ texts: textsOf(feed.value), freshness: feed.freshness() }),
     onChange: (listener) => active.onChange(listener),

@@ -3,6 +3,7 @@ import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Storm } from '@storm/core/storms/storm';
 import type { SurgeForecast } from '@storm/core/storms/surge';
+import type { TropicsReply } from '@storm/core/storms/tropics';
 import type { Instant } from '@storm/core/time';
 import type { FollowsStaff } from '../runtime/staff-records.ts';
 
@@ -23,6 +24,8 @@ export interface Storms extends FollowsStaff<EditRecords> {
   freshness(): Freshness;
   /** Calls `listener` when the center says something new. */
   onChange(listener: () => unknown): void;
+  /** Where a storm may form. */
+  tropics(): TropicsReply;
   /** Its lists are the same arrays for as long as nothing changes. */
   surge(): SurgeForecast;
   /** The center's texts of the last days, newest first. The same array for as long as nothing changes. */

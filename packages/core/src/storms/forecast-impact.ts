@@ -1,6 +1,8 @@
 import { contains } from '../geo/geometry.ts';
 import { distanceKm, type LatLon } from '../geo/point.ts';
 import { floorTo, HOUR, toInstant } from '../time.ts';
+import { officialArrival } from './arrival.ts';
+import { strengthAround } from './course.ts';
 import type { ForecastChange, StormImpact } from './impact.ts';
 import type { Storm } from './storm.ts';
 import { windMph } from './strength.ts';
@@ -27,15 +29,30 @@ const LEAST_CHANGE = { mph: 5, km: 16, hours: 2 };
 export type ForecastImpact = Omit<StormImpact, 'threats'>;
 export type StormForecast = Pick<
   Storm,
-  'windMph' | 'forecast' | 'trackPoints' | 'previousForecast' | 'conePolygon' | 'windChances'
+  | 'windKt'
+  | 'windMph'
+  | 'observedAt'
+  | 'arrivalMaps'
+  | 'forecast'
+  | 'trackPoints'
+  | 'previousForecast'
+  | 'conePolygon'
+  | 'windChances'
 >;
-type Course = Pick<StormImpact, 'winds' | 'closestApproach'>;
+type Course = Pick<StormImpact, 'winds' | 'closestApproach' | 'arrival'>;
 type Timing = Pick<StormImpact, 'phase' | 'prepareBy'>;
 
 const DISTANT: Timing = { phase: 'distant', prepareBy: null };
 const OUTDATED: Timing = { phase: 'outdated', prepareBy: null };
 
-function timingOf(passage: Passage, { winds, closestApproach }: Course, now: number): Timing {
+/** The center advises being ready by its earliest time. That can bring our deadline forward, and never puts it off. */
+function officialDeadline(arrival: Course['arrival']): number {
+  const { after, before } = arrival?.earliest ?? {};
+  if (after) return Date.parse(after);
+  return before ? Date.parse(before) - TIMING_MARGIN_MS : Infinity;
+}
+
+function timingOf(passage: Passage, { winds, closestApproach, arrival }: Course, now: number): Timing {
   const cautious = passage.cautiousSpan();
   if (!cautious) return DISTANT;
   // An advisory comes out before its nominal time, and winds that it starts with are already blowing.
@@ -45,7 +62,7 @@ function timingOf(passage: Passage, { winds, closestApproach }: Course, now: num
   }
   const hasGoneBy = !winds[34] && (closestApproach.when === 'moving_away' || now > cautious.until);
   if (hasGoneBy) return { phase: 'passed', prepareBy: null };
-  const prepareBy = floorTo(cautious.from - TIMING_MARGIN_MS, HOUR);
+  const prepareBy = floorTo(Math.min(cautious.from - TIMING_MARGIN_MS, officialDeadline(arrival)), HOUR);
   return { phase: now < prepareBy ? 'prepare' : 'hurry', prepareBy: toInstant(prepareBy) };
 }
 
@@ -86,7 +103,11 @@ export function forecastImpact(storm: StormForecast, place: LatLon, now: number)
   if (!storm.trackPoints.length) return null;
   const passage = new Passage(storm.trackPoints, place);
   const winds = { 34: passage.windWindow(34), 50: passage.windWindow(50), 64: passage.windWindow(64) };
-  const course = { closestApproach: passage.closestApproach(now), winds };
+  const course = {
+    closestApproach: passage.closestApproach(now),
+    winds,
+    arrival: officialArrival(storm, place),
+  };
   const chances = nearestChances(storm, place);
   const isUnlikely =
     !winds[34] &&
@@ -98,6 +119,7 @@ export function forecastImpact(storm: StormForecast, place: LatLon, now: number)
   return {
     ...(isOld && (timing.phase === 'distant' || timing.phase === 'passed') ? OUTDATED : timing),
     ...course,
+    strength: strengthAround(storm, course.closestApproach.time),
     isInCone: storm.conePolygon && contains(storm.conePolygon, place),
     chances,
     change: changeOf(storm, course, place, now),

@@ -32,6 +32,26 @@ export const WindChanceSite = LatLon.extend({
 });
 export type WindChanceSite = z.infer<typeof WindChanceSite>;
 
+/** The forecast wind at the storm's core just before and just after it passes. It is not the wind at the place. */
+export const PassingStrength = z.object({
+  fromKt: z.number(),
+  toKt: z.number(),
+  isPostTropical: z.boolean(),
+});
+export type PassingStrength = z.infer<typeof PassingStrength>;
+
+/** A null end is open: the place is before the center's first line, or beyond its last. */
+export const ArrivalWindow = z.object({ after: Instant.nullable(), before: Instant.nullable() });
+export type ArrivalWindow = z.infer<typeof ArrivalWindow>;
+
+/** When tropical-storm winds would begin, if they come at all. */
+export const OfficialArrival = z.object({
+  advisory: z.string(),
+  earliest: ArrivalWindow.nullable().describe('One chance in ten that they come sooner'),
+  mostLikely: ArrivalWindow.nullable().describe('As likely sooner as later'),
+});
+export type OfficialArrival = z.infer<typeof OfficialArrival>;
+
 /** One hazard, in the words of the local weather office. */
 export const LocalThreat = z.object({
   hazard: z.enum(['wind', 'surge', 'rain', 'tornado']),
@@ -71,12 +91,14 @@ export const Phase = z.enum([
 ]);
 export type Phase = z.infer<typeof Phase>;
 
-/** What a storm means for one place. The times and distances are our arithmetic on the official forecast. */
+/** What a storm means for one place. But for `arrival`, the times and distances are our arithmetic on the official forecast. */
 export const StormImpact = z
   .object({
     phase: Phase,
     prepareBy: Instant.nullable().describe('Null once it is too late to drive'),
     closestApproach: ClosestApproach,
+    strength: PassingStrength.optional().describe('Around the closest approach'),
+    arrival: OfficialArrival.nullish().describe("The center's own times. Null where it gives none."),
     winds: z.object({ 34: WindWindow, 50: WindWindow, 64: WindWindow }).describe('By wind speed in knots'),
     isInCone: z.boolean().nullable(),
     chances: WindChanceSite.extend({ distanceKm: z.number() }).nullable(),

@@ -23,9 +23,21 @@ export const TrackPoint = LatLon.extend({
 }).meta({ id: 'TrackPoint' });
 export type TrackPoint = z.infer<typeof TrackPoint>;
 
+export const PastPoint = LatLon.extend({ time: Instant, windMph: z.number().nullable() });
+export type PastPoint = z.infer<typeof PastPoint>;
+
 /** Products lag each other, so each names the advisory that it belongs to, such as "17" or "17A". */
 const Edition = z.object({ advisory: z.string(), issuedAt: Instant });
 export type Edition = z.infer<typeof Edition>;
+
+export const ArrivalMap = Edition.extend({
+  reach: Area.describe('Where the chance of tropical-storm winds is 5 percent or more'),
+  lines: z.array(z.object({ time: Instant, geometry: Line })).describe('Earliest first'),
+}).meta({ id: 'ArrivalMap' });
+export type ArrivalMap = z.infer<typeof ArrivalMap>;
+
+export const ArrivalMaps = z.object({ earliest: ArrivalMap.nullable(), mostLikely: ArrivalMap.nullable() });
+export type ArrivalMaps = z.infer<typeof ArrivalMaps>;
 
 export const CoastalAlert = z.object({
   kind: z.enum(['hurricaneWarning', 'hurricaneWatch', 'tropicalStormWarning', 'tropicalStormWatch']),
@@ -76,6 +88,8 @@ export const Storm = z
     coastalAlerts: z.array(CoastalAlert),
     forecast: Edition.nullable().describe('The edition of trackPoints'),
     trackPoints: z.array(TrackPoint),
+    pastTrack: z.array(PastPoint).default([]).describe('Oldest first. It lags the advisory.'),
+    arrivalMaps: ArrivalMaps.nullable().default(null),
     previousForecast: Edition.extend({ trackPoints: z.array(TrackPoint) }).nullable(),
     windChances: Edition.extend({ sites: z.array(WindChanceSite) }).nullable(),
     notes: z.array(StormNote),

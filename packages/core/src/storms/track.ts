@@ -21,7 +21,7 @@ const TRACK_ERROR_NM = [
   [120, 220],
 ] as const;
 
-const between = (from: number, to: number, share: number): number => from + (to - from) * share;
+export const between = (from: number, to: number, share: number): number => from + (to - from) * share;
 
 export function trackErrorNm(hours: number): number {
   const next = TRACK_ERROR_NM.findIndex(([hour]) => hour > hours);

@@ -3,23 +3,10 @@ import { travel } from '@storm/core/geo/point';
 import { trackErrorNm } from '@storm/core/storms/track';
 import { HOUR } from '@storm/core/time';
 import { KM_PER_NAUTICAL_MILE } from '@storm/core/units';
-import { strToU8, zipSync } from 'fflate';
 import { STORM } from '../../drill/scene.ts';
 import { COASTS, PEAK_SURGE, type Advisory, type ForecastPoint } from './advisories.ts';
+import { extendedData, kml, kmz, line, polygon } from './kml.ts';
 import { dateLine } from './texts.ts';
-
-const coordinates = (path: readonly number[][]): string =>
-  `<coordinates>${path.map((at) => `${at.join()},0`).join(' ')}</coordinates>`;
-const line = (path: readonly number[][]): string => `<LineString>${coordinates(path)}</LineString>`;
-const polygon = (ring: readonly number[][]): string =>
-  `<Polygon><outerBoundaryIs><LinearRing>${coordinates(ring)}</LinearRing></outerBoundaryIs></Polygon>`;
-
-function kml(name: string, placemarks: string[]): string {
-  const body = placemarks.map((placemark) => `<Placemark>${placemark}</Placemark>`).join('\n');
-  return `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${name}</name>${body}</Document></kml>`;
-}
-
-const kmz = (document: string): Buffer => Buffer.from(zipSync({ 'doc.kml': strToU8(document) }));
 
 /** The drill's track is straight, so its cone is two sides and two rounded ends. */
 function coneRing({ points, issuedAt }: Advisory): Position[] {
@@ -38,11 +25,8 @@ function coneRing({ points, issuedAt }: Advisory): Position[] {
 }
 
 export function coneKmz(advisory: Advisory): Buffer {
-  const data = Object.entries({
-    advisoryNum: advisory.number,
-    advisoryDate: dateLine(advisory.issuedAt),
-  }).map(([name, value]) => `<Data name="${name}"><value>${value}</value></Data>`);
-  return kmz(kml('Cone', [`${polygon(coneRing(advisory))}<ExtendedData>${data.join('')}</ExtendedData>`]));
+  const data = extendedData({ advisoryNum: advisory.number, advisoryDate: dateLine(advisory.issuedAt) });
+  return kmz(kml('Cone', [polygon(coneRing(advisory)) + data]));
 }
 
 export function coastsKmz(isWatch = false): Buffer {

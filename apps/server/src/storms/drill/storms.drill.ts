@@ -1,6 +1,7 @@
 import { floorTo, HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { STORM, type DrillPart, type Scene } from '../../drill/scene.ts';
 import { advisoryOf, hasCoastalAlerts, isHurricane, isListed, vitalsOf } from './advisories.ts';
+import { arrivalKmz } from './arrival.ts';
 import { coastsKmz, coneKmz, peakSurgeKml } from './maps.ts';
 import { feedOf, quietFeed } from './texts.ts';
 
@@ -17,6 +18,10 @@ function listOf(scene: Scene): object {
   // Like the center near landfall, the drill moves the storm between advisories. It thus stays over the radar's eye.
   const observedAt = Math.max(issuedAt, floorTo(scene.now(), 15 * MINUTE));
   const { lat, lon } = scene.centreAt(observedAt);
+  const kmzOf = (name: string): object => ({
+    ...edition,
+    kmzFile: `https://${FILES}/${stormId}_${advNum}adv_${name}.kmz`,
+  });
   const storm = {
     id: stormId.toLowerCase(),
     binNumber: 'AT5',
@@ -31,10 +36,12 @@ function listOf(scene: Scene): object {
     lastUpdate: toInstant(observedAt),
     publicAdvisory: edition,
     forecastAdvisory: edition,
-    trackCone: { ...edition, kmzFile: `https://${FILES}/${stormId}_${advNum}adv_CONE.kmz` },
+    trackCone: kmzOf('CONE'),
+    earliestArrivalTimeTSWindsGIS: kmzOf('earliest_reasonable_toa_34'),
+    mostLikelyTimeTSWindsGIS: kmzOf('most_likely_toa_34'),
   };
   const coastal = {
-    windWatchesWarnings: { ...edition, kmzFile: `https://${FILES}/${stormId}_${advNum}adv_WW.kmz` },
+    windWatchesWarnings: kmzOf('WW'),
     peakSurgeKML: {
       ...edition,
       peakSurgeKMLFile: `https://${FILES}/${stormId}_PeakStormSurge_${advNum}adv.kml`,
@@ -51,6 +58,7 @@ export const play: DrillPart = (mirror, scene) => {
   mirror.get(`/${FILES}/*`, ({ url }) => {
     const advisory = advisoryOf(scene);
     if (url.endsWith('_CONE.kmz')) return coneKmz(advisory);
+    if (url.endsWith('_toa_34.kmz')) return arrivalKmz(advisory, url.includes('earliest'));
     return url.endsWith('_WW.kmz') ? coastsKmz(advisory.coast === 'watched') : peakSurgeKml(advisory);
   });
 };

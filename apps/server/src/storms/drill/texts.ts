@@ -10,6 +10,7 @@ import {
   type Advisory,
   type ForecastPoint,
 } from './advisories.ts';
+import { DISTURBANCE } from './outlook.ts';
 
 const TAMPA = { lat: 27.95, lon: -82.46 };
 const DRILL_NOTICE = 'THIS IS A DRILL. THE STORM IS NOT REAL.';
@@ -173,11 +174,7 @@ ${dateLine(issuedAt)}
 
 ${DRILL_NOTICE}
 
-Eastern Tropical Atlantic:
-A wave south of the Cabo Verde Islands may develop slowly as it
-moves west next week.
-* Formation chance through 48 hours...low...10 percent.
-* Formation chance through 7 days...medium...40 percent.
+${DISTURBANCE}
 
 $$`;
 

@@ -50,6 +50,9 @@ const DATE_LINE = /^(\d{1,2})(\d\d) +(?:([AP]M) +)?([A-Z]{3}) +[A-Z]{3} +([A-Z]{
 const PRODUCT_LINE = /^(?:ZCZC [A-Z]{3})?(TCP|TCM|TCD|PWS|TCU|TWO)(?:AT|EP|CP)\d?(?: ALL)?$/m;
 const ROUTING_LINES = /^(?:TTAA00 .*|BULLETIN|NNNN)$/gm;
 
+/** Undefined for a zone that the center does not use. */
+export const hoursBehindUtc = (zone: string): number | undefined => HOURS_BEHIND_UTC[zone.toUpperCase()];
+
 /** Reads the first line like "400 AM CDT Wed Oct 09 2024" or "0900 UTC WED OCT 09 2024". */
 export function readIssueTime(text: string): Instant {
   const [, hour, minute, half, zone = '', month = '', day, year] = text.toUpperCase().match(DATE_LINE) ?? [];

@@ -53,6 +53,8 @@ export function toStorm({ listed, texts, maps }: StormFile): Storm {
     coastalAlerts: cone?.coastalAlerts ?? [],
     forecast: forecast ? editionOf(forecast) : null,
     trackPoints: forecast ? readTrack(forecast) : [],
+    pastTrack: [],
+    arrivalMaps: null,
     previousForecast: previousForecast
       ? { ...editionOf(previousForecast), trackPoints: readTrack(previousForecast) }
       : null,

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@storm/core/time';
 import { reasonOf, type Source } from '../../runtime/polling/source.ts';
 import { FEED_URL, readFeed, type FeedBulletin } from './bulletin.ts';
-import { isAtlantic, LIST_URL, readStormList, type ListedStorm } from './storm-list.ts';
+import { fetchStormList, isAtlantic, type ListedStorm } from './storm-list.ts';
 import { gatherMaps, type MapReaders, type StormMaps } from './storm-maps.ts';
 import { gatherTexts, lacksForecast, type StormTexts } from './storm-texts.ts';
 
@@ -40,7 +40,7 @@ export function stormsSource(readers: MapReaders): Source<ActiveStorms> {
     pollEveryMs: POLL_EVERY_MS,
     async poll({ upstream, previous, now, reject, publish }) {
       const [{ storms, unreadable }, feed] = await Promise.all([
-        upstream.json(LIST_URL, FEED_LIMITS).then((json) => readStormList(json, reject)),
+        fetchStormList({ upstream, reject }),
         upstream
           .text(FEED_URL, FEED_LIMITS)
           .then((xml) => readFeed(xml, reject))

@@ -2,9 +2,9 @@ import { normalizeAdvisory } from '@storm/core/storms/advisory';
 import { Classification } from '@storm/core/storms/storm';
 import { toInstant } from '@storm/core/time';
 import { z } from 'zod';
-import { reasonOf, type Reject } from '../../runtime/polling/source.ts';
+import { reasonOf, type Poll, type Reject } from '../../runtime/polling/source.ts';
 
-export const LIST_URL = 'https://www.nhc.noaa.gov/CurrentStorms.json';
+const LIST_URL = 'https://www.nhc.noaa.gov/CurrentStorms.json';
 
 /** The busiest days have had about eight. */
 const MOST_STORMS = 30;
@@ -68,6 +68,8 @@ const ListedStorm = StormId.extend({
   windWatchesWarnings: Product,
   peakSurgeKML: Product,
   stormSurgeWatchWarningGIS: Product,
+  earliestArrivalTimeTSWindsGIS: Product,
+  mostLikelyTimeTSWindsGIS: Product,
 });
 /** How the list says "stationary". A figure that is absent or cannot be read says nothing of the kind. */
 const NoMovement = z.object({ movementDir: z.null(), movementSpeed: z.null() });
@@ -96,4 +98,11 @@ export function readStormList(json: unknown, reject: Reject): StormList {
   }
   if (list.unreadable.length && !list.storms.length) throw new Error('no listed storm can be read');
   return list;
+}
+
+export async function fetchStormList({
+  upstream,
+  reject,
+}: Pick<Poll<unknown>, 'upstream' | 'reject'>): Promise<StormList> {
+  return readStormList(await upstream.json(LIST_URL, { maxBytes: 2 ** 20 }), reject);
 }

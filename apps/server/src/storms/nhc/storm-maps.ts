@@ -9,7 +9,7 @@ export type MapReaders = WorkerPool<typeof import('./nhc-maps.worker.ts')>;
 type Needs = Pick<Poll<unknown>, 'upstream' | 'reject'> & { readers: MapReaders };
 
 /** What a file held, and which issue of it that was. */
-interface Download<Content> {
+export interface Download<Content> {
   version: string;
   content: Content;
 }
