@@ -95,7 +95,7 @@ test('the keyboard stays on the screen that shows, with a visible focus', async 
   await tab('Alerts').press('Enter');
   await expect(page.getByRole('region', { name: 'Tampa' })).toBeVisible();
   await tab('Feeds').press('Space');
-  await expect(page.getByRole('button', { name: /Discussion.*Tampa Bay/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Local Statement.*Tampa Bay/ })).toBeVisible();
 
   const stops = [];
   await page.getByRole('button', { name: 'Refresh' }).focus();

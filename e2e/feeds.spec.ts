@@ -6,7 +6,7 @@ test('an item opens and loses its unread mark, and stays when the phone goes off
   context,
 }) => {
   await milton.sourcesReady('nws-office-tbw', 'nws-zones');
-  await openApp(page, milton, '/feeds');
+  await openApp(page, milton, '/feeds?source=nws_office');
   const discussion = page.getByRole('button', { name: /Area Forecast Discussion.*NWS Tampa Bay/ });
   await expect(discussion).toContainText('New');
   await discussion.click();
@@ -17,4 +17,19 @@ test('an item opens and loses its unread mark, and stays when the phone goes off
   await context.setOffline(true);
   await expect(page.getByText(/^Updated \d+:\d\d PM, offline$/)).toBeVisible();
   await expect(discussion).toBeVisible();
+});
+
+test('the next item opens at its top, and advisory 18A has its headline and its surge table', async ({
+  page,
+  milton,
+}) => {
+  await openApp(page, milton, '/feeds');
+  const advisory = page.getByRole('button', { name: /Advisory Number 18A/ });
+  await expect(advisory).toContainText('MILTON GROWING IN SIZE');
+  await advisory.click();
+  await expect(page.getByRole('row', { name: 'Tampa Bay 8-12 ft' })).toBeAttached();
+  const outlook = page.getByRole('button', { name: /Tropical Weather Outlook/ });
+  await outlook.click();
+  await expect(advisory).toHaveAttribute('aria-expanded', 'false');
+  await expect(outlook).toBeInViewport({ ratio: 1 });
 });

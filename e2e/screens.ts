@@ -96,7 +96,7 @@ export async function* everyScreen(page, server, saved = {}) {
     Feeds: [tab(tabs.feeds), shows(unread)],
     'Feed item': [press(unread), () => seen(page.getByRole('button', { expanded: true }))],
     Alerts: [tab(tabs.alerts), shows(alerts.levels.warning)],
-    Alert: [pressUnder('Tampa'), titled(alerts.fullText)],
+    Alert: [pressUnder(alerts.inEffect), titled(alerts.fullText)],
     Evacuation: [at('/evacuation'), titled(evacuation.shelters)],
     Map: [tab(tabs.map), () => seen(page.getByTestId('map')), shows(radarStrings[language].national)],
     'Layers sheet': [press(map.layers), sheet(sheets.layers)],

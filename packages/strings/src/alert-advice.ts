@@ -7,7 +7,19 @@ interface Advice {
   act: Record<Hazard, string>;
   /** For a watch, an advisory or a statement, where the warning's line would say too much. */
   prepare: Partial<Record<Hazard, string>>;
+  /** For a warning that can kill, where its hazard's line would say too little or the wrong thing. */
+  special: Record<Special, string>;
 }
+
+const SPECIAL_EVENTS = {
+  fumes: /hazardous materials/i,
+  radiation: /nuclear|radiological/i,
+  violence: /civil danger|law enforcement/i,
+  dust: /dust storm|blowing dust/i,
+  ice: /blizzard|ice storm|winter storm|snow squall/i,
+  earthquake: /earthquake/i,
+};
+type Special = keyof typeof SPECIAL_EVENTS;
 
 export const adviceStrings = defineStrings<Advice>({
   en: {
@@ -35,6 +47,16 @@ export const adviceStrings = defineStrings<Advice>({
       fog: 'Drive slowly with low beams and leave extra room.',
       air: 'Spend less time outdoors, above all with heart or lung trouble.',
       other: 'Read the full message and follow its advice.',
+    },
+    special: {
+      fumes:
+        'Get away from any fumes. Unless told to leave, go indoors, shut windows and turn off the air conditioning.',
+      radiation:
+        'Unless told to leave, go to the middle of a solid building, shut windows and listen to officials.',
+      violence: 'Stay away from the area. If you are in it, lock yourself indoors and follow the police.',
+      dust: 'Pull well off the road, stop and turn your lights off. Do not drive into the dust.',
+      ice: 'Stay off the roads and keep warm indoors. Never heat a home with a grill or generator.',
+      earthquake: 'Get down, shelter under something sturdy and hold on until the shaking stops.',
     },
     prepare: {
       tornado: 'Tornadoes are possible. Know where you would shelter and keep alerts on.',
@@ -74,6 +96,16 @@ export const adviceStrings = defineStrings<Advice>({
       air: 'Pase menos tiempo afuera, sobre todo si padece del corazón o los pulmones.',
       other: 'Lea el mensaje completo y siga sus consejos.',
     },
+    special: {
+      fumes:
+        'Aléjese de los gases. Si no le piden salir, entre, cierre las ventanas y apague el aire acondicionado.',
+      radiation:
+        'Si no le piden salir, vaya al centro de un edificio sólido, cierre las ventanas y escuche a las autoridades.',
+      violence: 'No se acerque a la zona. Si está en ella, enciérrese bajo llave y obedezca a la policía.',
+      dust: 'Salga bien de la vía, deténgase y apague las luces. No conduzca hacia el polvo.',
+      ice: 'No conduzca y abríguese bajo techo. Nunca caliente la casa con una parrilla o un generador.',
+      earthquake: 'Agáchese, cúbrase bajo algo firme y sujétese hasta que deje de temblar.',
+    },
     prepare: {
       tornado: 'Puede haber tornados. Sepa dónde refugiarse y mantenga las alertas activas.',
       tsunami: 'Manténgase fuera del agua y de la playa. Esté atento a las novedades.',
@@ -111,6 +143,14 @@ export const adviceStrings = defineStrings<Advice>({
       air: 'Pase mwens tan deyò, sitou si ou gen pwoblèm kè oswa poumon.',
       other: 'Li tout mesaj la epi suiv konsèy li yo.',
     },
+    special: {
+      fumes: 'Ale lwen gaz la. Si yo pa di w pati, antre anndan, fèmen fenèt yo epi etenn èkondisyone a.',
+      radiation: 'Si yo pa di w pati, ale nan mitan yon kay ki solid, fèmen fenèt yo epi koute otorite yo.',
+      violence: 'Pa pwoche zòn nan. Si ou ladan, fèmen kò w anndan ak kle epi fè sa lapolis di.',
+      dust: 'Soti nèt sou wout la, kanpe epi etenn limyè yo. Pa kondui antre nan pousyè a.',
+      ice: 'Pa pran lari, rete anndan kote ki cho. Pa janm chofe kay ak gri oswa dèlko.',
+      earthquake: 'Bese, kache anba yon bagay ki solid epi kenbe fèm jiskaske tè a sispann tranble.',
+    },
     prepare: {
       tornado: 'Ka gen tònad. Konnen ki kote ou ta kache epi kite alèt yo limen.',
       tsunami: 'Pa rete nan dlo a ni sou plaj la. Suiv nouvèl yo.',
@@ -125,9 +165,13 @@ export const adviceStrings = defineStrings<Advice>({
 
 /** One fixed line on what to do, for a push, a list or a reader who cannot read the English text. */
 export function whatToDo(
-  { hazard, level }: Pick<WarningAlert, 'hazard' | 'level'>,
+  { hazard, level, event = '' }: Pick<WarningAlert, 'hazard' | 'level'> & { event?: string },
   language: Language,
 ): string {
-  const { act, prepare } = adviceStrings[language];
-  return (level === 'watch' || level === 'advisory' ? prepare[hazard] : undefined) ?? act[hazard];
+  const { act, prepare, special } = adviceStrings[language];
+  if (level === 'watch' || level === 'advisory') return prepare[hazard] ?? act[hazard];
+  // An order to leave or to shelter can come under any event's name.
+  const isOrder = hazard === 'evacuation' || hazard === 'shelter-in-place';
+  const [kind] = Object.entries(SPECIAL_EVENTS).find(([, name]) => name.test(event)) ?? [];
+  return kind && !isOrder ? special[kind as Special] : act[hazard];
 }

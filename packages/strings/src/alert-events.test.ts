@@ -1,6 +1,8 @@
+import { classify } from '@storm/core/alerts/classify';
 import { expect, test } from 'vitest';
 import { whatToDo } from './alert-advice.ts';
 import { eventName, eventPeriod } from './alert-events.ts';
+import { furtherSteps } from './alert-steps.ts';
 
 test('a name keeps watches apart from warnings in every language, and an unknown one stays as sent', () => {
   const names = (alert) => ['en', 'es', 'ht'].map((language) => eventName(alert, language));
@@ -41,4 +43,25 @@ test("times are the place's own, and an order's message expiry is never shown as
 test('a watch does not send people to shelter', () => {
   expect(whatToDo({ hazard: 'tornado', level: 'watch' }, 'en')).toMatch(/^Tornadoes are possible/);
   expect(whatToDo({ hazard: 'tornado', level: 'emergency' }, 'en')).toMatch(/^Take shelter now/);
+});
+
+const DEADLY =
+  `Tornado, Extreme Wind, Hurricane, Storm Surge, Tropical Storm, Tsunami, Flash Flood, Flood, Coastal Flood,
+  Severe Thunderstorm, Special Marine, Hurricane Force Wind, High Wind, High Surf, Extreme Heat, Extreme Cold, Fire, Dust Storm,
+  Blizzard, Ice Storm, Winter Storm, Snow Squall, Earthquake, Shelter In Place, Hazardous Materials, Nuclear Power Plant,
+  Radiological Hazard, Civil Danger, Law Enforcement`.split(/,\s+/);
+
+test.each(DEADLY)('a %s Warning has a name and an action of its own in Spanish and Creole', (subject) => {
+  const event = `${subject} Warning`;
+  const alert = { event, ...classify({ event, severity: 'severe', damageThreat: null }) };
+  for (const language of ['es', 'ht']) {
+    const vague = ['civil', 'other', 'air'].map((hazard) => whatToDo({ hazard, level: 'warning' }, language));
+    expect(eventName(alert, language)).not.toBe(event);
+    expect([...vague, whatToDo(alert, 'en')]).not.toContain(whatToDo(alert, language));
+  }
+});
+
+test('further steps come with a warning, and not with its watch', () => {
+  expect(furtherSteps({ hazard: 'surge', level: 'warning' }, 'ht').join()).toContain('Rele 911');
+  expect(furtherSteps({ hazard: 'surge', level: 'watch' }, 'ht')).toEqual([]);
 });

@@ -17,7 +17,6 @@ export const prepareStrings = defineStrings({
     removed: (label: string) => `Deleted ${label}`,
     moveUp: (label: string) => `Move ${label} up`,
     moveDown: (label: string) => `Move ${label} down`,
-    copied: 'Copied. Paste it into a message.',
     shareFailed: 'This device could not share it.',
     problems: {
       'no-label': 'Type what you need.',
@@ -101,7 +100,6 @@ export const prepareStrings = defineStrings({
     removed: (label) => `Se eliminó ${label}`,
     moveUp: (label) => `Subir ${label}`,
     moveDown: (label) => `Bajar ${label}`,
-    copied: 'Copiado. Péguelo en un mensaje.',
     shareFailed: 'Este dispositivo no pudo compartirlo.',
     problems: {
       'no-label': 'Escriba lo que necesita.',
@@ -185,7 +183,6 @@ export const prepareStrings = defineStrings({
     removed: (label) => `${label} efase`,
     moveUp: (label) => `Monte ${label}`,
     moveDown: (label) => `Desann ${label}`,
-    copied: 'Li kopye. Kole l nan yon mesaj.',
     shareFailed: 'Aparèy sa a pa t ka pataje l.',
     problems: {
       'no-label': 'Ekri sa ou bezwen an.',

@@ -8,6 +8,8 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAlertsBadge } from '@/features/alerts-tab/badge.ts';
+import { Count, describedBy } from '@/ui/count.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
 import { useColors, useScreenLayout } from '@/ui/theme.ts';
@@ -27,15 +29,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const t = useStrings(shellStrings);
   const { surface, rule, ink, quietInk, signs } = useColors();
   const { wide } = useScreenLayout();
+  const badge = useAlertsBadge();
   const frame = { backgroundColor: surface, borderColor: rule, paddingBottom: insets.bottom };
   return (
     <View role="tablist" style={[wide ? styles.rail : styles.bar, frame]}>
       {TABS.map(({ route, name, icon }) => {
         const selected = state.routes[state.index]?.name === route;
+        const count = route === 'alerts' ? badge : undefined;
         return (
           <Touchable
             key={route}
             role="tab"
+            aria-label={t.tabs[name]}
+            {...describedBy(count)}
             aria-selected={selected}
             onPress={() => navigation.navigate(route)}
             style={[styles.tab, !wide && styles.sharing]}
@@ -44,6 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <InkContext value={selected ? signs.service.ink : quietInk}>
                 <Icon glyph={icon} />
               </InkContext>
+              {count && <Count {...count} style={styles.badge} />}
             </View>
             <Text
               variant="legend"
@@ -66,5 +73,6 @@ const styles = StyleSheet.create({
   tab: { alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: SPACE.xs },
   sharing: { flexGrow: 1, flexShrink: 1 },
   plate: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs, borderRadius: RADIUS.control },
+  badge: { position: 'absolute', top: -4, right: -4 },
   label: { textTransform: 'none', letterSpacing: 0 },
 });

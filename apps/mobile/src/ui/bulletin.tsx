@@ -1,11 +1,31 @@
-import { reflow, type Block } from '@storm/core/text/reflow';
+import { figureRows, reflow, type Block } from '@storm/core/text/reflow';
 import { SPACE } from '@storm/design/tokens';
 import { shellStrings } from '@storm/strings/shell';
 import { useMemo, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { Bullet } from './bullet.tsx';
 import { Text, type TextProps } from './text.tsx';
+import { useColors } from './theme.ts';
 import { useReader, useStrings } from './wording.ts';
+
+/** Places with their heights, as on a mileage sign. */
+function Figures({ text, lang }: { text: string; lang: string }): ReactNode {
+  const { rule } = useColors();
+  return (
+    <View role="table" style={[styles.figures, { borderColor: rule }]}>
+      {figureRows(text)?.map(([name, figure], index) => (
+        <View key={index} role="row" style={[styles.figureRow, { borderColor: rule }]}>
+          <Text role="rowheader" lang={lang} style={styles.figureName}>
+            {name}
+          </Text>
+          <Text role="cell" variant="strong" lang={lang}>
+            {figure}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 function BlockText({ block: { kind, label, text }, lang }: { block: Block; lang: string }): ReactNode {
   if (kind === 'heading') {
@@ -15,6 +35,7 @@ function BlockText({ block: { kind, label, text }, lang }: { block: Block; lang:
       </Text>
     );
   }
+  if (kind === 'figures') return <Figures text={text} lang={lang} />;
   if (kind === 'table') {
     return (
       <ScrollView horizontal tabIndex={0}>
@@ -63,5 +84,8 @@ const styles = StyleSheet.create({
   bulletin: { gap: SPACE.s },
   heading: { marginTop: SPACE.s },
   label: { top: 0 },
+  figures: { borderTopWidth: 1 },
+  figureRow: { flexDirection: 'row', gap: SPACE.l, paddingVertical: SPACE.s, borderBottomWidth: 1 },
+  figureName: { flex: 1 },
   table: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 });

@@ -12,6 +12,8 @@ export interface RowProps extends Pick<
   'role' | 'aria-checked' | 'aria-expanded' | 'disabled' | 'repeats'
 > {
   title: string;
+  /** Says whose row it is, above the title. */
+  legend?: string;
   detail?: string;
   icon?: Glyph;
   /** Goes where the icon would, and unlike it stays when text is large. */
@@ -30,6 +32,7 @@ export interface RowProps extends Pick<
 /** One full-width line of a list, with a rule under it. */
 export function Row({
   title,
+  legend,
   detail,
   icon,
   lead,
@@ -43,7 +46,16 @@ export function Row({
   const { surface, rule } = useColors();
   const { cramped } = useScreenLayout();
   const figureText = figure !== undefined && <Text variant="heading">{figure}</Text>;
-  const titleText = <Text variant="strong">{title}</Text>;
+  const titleText = (
+    <>
+      {legend && (
+        <Text variant="legend" ink="quietInk">
+          {legend}
+        </Text>
+      )}
+      <Text variant="strong">{title}</Text>
+    </>
+  );
   const detailText = detail ? (
     <Text variant="small" ink="quietInk">
       {detail}

@@ -8,7 +8,7 @@ import type { ServerData } from '@/data/server-data.ts';
 import { LabelledButton } from './button.tsx';
 import { Header, type HeaderProps } from './header.tsx';
 import { FreshnessStrip } from './strip.tsx';
-import { useColors, useScreenLayout } from './theme.ts';
+import { useColors, useScreenLayout, useTextScale } from './theme.ts';
 import { useStrings } from './wording.ts';
 
 export interface ScreenProps extends HeaderProps {
@@ -18,7 +18,7 @@ export interface ScreenProps extends HeaderProps {
   fixed?: boolean;
   /** Stays under the header while the rest scrolls. */
   pinned?: ReactNode;
-  /** A map or a text that fills the room beside the column on a wide screen. A phone does not mount it. */
+  /** A map or a text that fills the room beside the column on a desktop or a tablet. A phone does not mount it. */
   beside?: ReactNode;
   scroller?: Ref<ScrollView>;
   children: ReactNode;
@@ -26,6 +26,7 @@ export interface ScreenProps extends HeaderProps {
 
 /** On a narrower screen, Refresh would squeeze the title. */
 const ROOM_FOR_REFRESH = 360;
+const LIST_WIDTH = 440;
 
 /** A header over one scrolling column. */
 export function Screen({
@@ -40,9 +41,11 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const t = useStrings(shellStrings);
   const { ground, rule } = useColors();
-  const { wide, cramped } = useScreenLayout();
-  const hasRoom = useWindowDimensions().width >= ROOM_FOR_REFRESH && !cramped;
-  const isSplit = wide && !!beside;
+  const { split, cramped } = useScreenLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const scale = fontScale * useTextScale();
+  const hasRoom = width >= ROOM_FOR_REFRESH && !cramped;
+  const isSplit = split && !!beside;
   const { bottom } = useSafeAreaInsets();
   const [refreshing, setRefreshing] = useState(false);
   function refresh(): void {
@@ -72,7 +75,7 @@ export function Screen({
         <View style={styles.panes}>
           <ScrollView
             ref={scroller}
-            style={isSplit && styles.list}
+            style={isSplit && [styles.list, { width: Math.min(width / 2, LIST_WIDTH * scale) }]}
             tabIndex={0}
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
@@ -91,7 +94,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: 440, flexGrow: 0, flexShrink: 0 },
+  list: { flexGrow: 0, flexShrink: 0 },
   beside: { flex: 1, borderLeftWidth: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

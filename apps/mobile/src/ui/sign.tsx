@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { InkContext, Text } from './text.tsx';
-import { useColors } from './theme.ts';
+import { useColors, useScreenLayout } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 export interface SignProps {
@@ -56,6 +56,19 @@ export function Tag({ tone, label, icon, sentence }: TagProps): ReactNode {
   );
 }
 
+/** A sign too small for words, to lead the row that has them. In large text it shrinks to a stripe. */
+export function Plate({ tone, glyph }: { tone: Tone; glyph: Glyph }): ReactNode {
+  const { signs, outline } = useColors();
+  const { cramped } = useScreenLayout();
+  const { face, ink } = signs[tone];
+  const look = { backgroundColor: face, borderColor: tone === 'plain' ? outline : face };
+  return (
+    <View style={[cramped ? styles.stripe : styles.small, look]}>
+      <InkContext value={ink}>{!cramped && <Icon glyph={glyph} />}</InkContext>
+    </View>
+  );
+}
+
 const KEYLINE_INSET = 3;
 const keyline = { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.sign - KEYLINE_INSET } as const;
 
@@ -63,6 +76,8 @@ const styles = StyleSheet.create({
   plate: { padding: KEYLINE_INSET, borderRadius: RADIUS.sign },
   roomy: { ...keyline, borderWidth: 2, padding: SPACE.l, gap: SPACE.s },
   compact: { ...keyline, borderWidth: 1.5, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, gap: 2 },
+  small: { padding: SPACE.s, borderWidth: 1, borderRadius: RADIUS.control },
+  stripe: { alignSelf: 'stretch', width: SPACE.m, borderWidth: 1, borderRadius: RADIUS.tag },
   tag: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { SPACE, type Tone } from '@storm/design/tokens';
 import { formatWhen } from '@storm/strings/format';
 import { shellStrings } from '@storm/strings/shell';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -10,19 +11,37 @@ import type { ServerData } from '@/data/server-data.ts';
 import { Icon, type Glyph } from './icon.tsx';
 import { InkContext, Text } from './text.tsx';
 import { useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
 import { useReader, useStrings } from './wording.ts';
 
+export interface StripProps {
+  tone: Tone;
+  icon: Glyph;
+  text: string;
+  /** Leads to what to do about it. */
+  onPress?: () => void;
+}
+
 /** One thin line across the screen about the state of things. */
-export function Strip({ tone, icon, text }: { tone: Tone; icon: Glyph; text: string }): ReactNode {
+export function Strip({ tone, icon, text, onPress }: StripProps): ReactNode {
   const { face, ink } = useColors().signs[tone];
-  return (
-    <View role="status" style={[styles.strip, { backgroundColor: face }]}>
-      <InkContext value={ink}>
-        <Icon glyph={icon} size={16} />
-        <Text variant="small" maxFontSizeMultiplier={1.4} style={styles.text}>
-          {text}
-        </Text>
-      </InkContext>
+  const style = [styles.strip, { backgroundColor: face }];
+  const content = (
+    <InkContext value={ink}>
+      <Icon glyph={icon} size={16} />
+      <Text variant="small" maxFontSizeMultiplier={1.4} style={styles.text}>
+        {text}
+      </Text>
+      {onPress && <Icon glyph={ChevronRight} size={20} />}
+    </InkContext>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View role="status" style={style}>
+      {content}
     </View>
   );
 }

@@ -26,11 +26,14 @@ export function useTextScale(): number {
 export interface ScreenLayout {
   /** A desktop or a tablet on its side. */
   wide: boolean;
+  /** There is room for a map or a text beside a list, as also on an upright tablet. */
+  split: boolean;
   /** Text is large for this screen, so what would sit side by side should stack. */
   cramped: boolean;
 }
 
 export function useScreenLayout(): ScreenLayout {
   const { width, fontScale } = useWindowDimensions();
-  return { wide: width >= 900, cramped: width / (fontScale * useTextScale()) < 280 };
+  const room = width / (fontScale * useTextScale());
+  return { wide: width >= 900, split: width >= 760 && room >= 560, cramped: room < 280 };
 }

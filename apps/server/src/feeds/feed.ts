@@ -14,3 +14,16 @@ export interface FeedView {
 export function newestFirst(items: FeedItem[]): FeedItem[] {
   return items.toSorted((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
 }
+
+/** Of each series, such as one storm's advisories, only the newest is news. Items of no series are never. */
+export function withBackground(
+  items: FeedItem[],
+  seriesOf: (item: FeedItem) => string | undefined,
+): FeedItem[] {
+  const seen = new Set<string | undefined>([undefined]);
+  return newestFirst(items).map((item) => {
+    const isBackground = seen.has(seriesOf(item));
+    seen.add(seriesOf(item));
+    return isBackground ? { ...item, isBackground } : item;
+  });
+}

@@ -1,3 +1,4 @@
+import { figureRows } from '@storm/core/text/reflow';
 import { expect, onTestFinished, test } from 'vitest';
 import { startUpstream } from '../../test/recordings.ts';
 import { testServer } from '../../test/server.ts';
@@ -35,4 +36,21 @@ test('the other outside feeds carry Milton, the Manatee order, and closures befo
   expect(items).toHaveLength(3);
   expect(items[0].closed).toBe(true);
   expect(items).toEqual(items.toSorted((a, b) => b.closed - a.closed || a.distanceKm - b.distanceKm));
+});
+
+test("advisory 18A has its headline and a row for each surge height, and only Milton's public texts are news", async () => {
+  const { server } = await afterPolling(/nhc/);
+  const { items } = await server.json('/feeds?source=nhc');
+  const advisory = items.find(({ title }) => title.endsWith('18A'));
+  expect(advisory.headline).toMatch(
+    /^MILTON GROWING IN SIZE .* FLORIDA\. LIFE-THREATENING STORM SURGE.* FLORIDA\.$/,
+  );
+  const heights = advisory.body.split('\n\n').map(figureRows).find(Boolean);
+  expect(heights).toHaveLength(12);
+  expect(heights).toContainEqual(['Tampa Bay', '8-12 ft']);
+  expect(items.filter(({ isBackground }) => !isBackground).map(({ title }) => title)).toEqual([
+    'Hurricane Milton Tropical Cyclone Update',
+    'Hurricane Milton Intermediate Advisory Number 18A',
+    expect.stringContaining('Outlook'),
+  ]);
 });

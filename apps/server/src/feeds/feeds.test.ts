@@ -53,6 +53,19 @@ test('a county feed that turns into an error page keeps its items, and pages do 
   expect(page).toMatchObject({ items: [{ title: 'Water' }], total: 3, freshness: { state: 'stale' } });
 });
 
+test('a post that its county rewrites says when, and goes on saying so', async () => {
+  const { mirror, server, poll } = await withCountyFeeds();
+  const corrected = async () => {
+    await poll();
+    const { items } = await server.json('/feeds?source=emergency_mgmt');
+    return items.filter(({ correctedAt }) => correctedAt).map(({ body }) => body);
+  };
+  expect(await corrected()).toEqual([]);
+  mirror.serve('manatee.example', RSS.replace('8 AM', '9 AM'));
+  expect(await corrected()).toEqual(['Open at 9 AM.']);
+  expect(await corrected()).toEqual(['Open at 9 AM.']);
+});
+
 test('with its source down a feed is unavailable, and an unknown source is a 400', async () => {
   const server = await testServer();
   expect(await server.json('/feeds?source=nws_office')).toMatchObject({

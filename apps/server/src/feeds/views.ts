@@ -1,14 +1,16 @@
-import type { WarningAlert } from '@storm/core/alerts/alert';
+import { shownLevel, type WarningAlert } from '@storm/core/alerts/alert';
 import { roundKm, type RoadEvent } from '@storm/core/evac/features';
-import { readableBulletin } from '@storm/core/feeds/body';
+import { headlineOf, readableBulletin } from '@storm/core/feeds/body';
 import { WebAddress, type FeedItem } from '@storm/core/feeds/item';
 import { combineFreshness } from '@storm/core/freshness';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
+import type { Storm } from '@storm/core/storms/storm';
 import type { Alerts } from '../alerts/index.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Watched } from '../runtime/polling/source.ts';
-import type { Storms } from '../storms/index.ts';
-import { newestFirst, type FeedView } from './feed.ts';
+import type { CenterText, Storms } from '../storms/index.ts';
+import { newestFirst, withBackground, type FeedView } from './feed.ts';
+import { PRODUCTS } from './office-products/index.ts';
 
 type Polled = Watched<FeedItem[]>;
 const itemsOf = (feeds: Polled[]): FeedItem[] => feeds.flatMap(({ value }) => value ?? []);
@@ -20,24 +22,42 @@ export function officeView(offices: Map<string, Polled>, office: string | undefi
   return {
     area: own ? office! : 'all',
     inputs: shown.map(({ value }) => value),
-    items: () => newestFirst(itemsOf(shown)),
+    items: () =>
+      withBackground(itemsOf(shown), ({ author, title }) =>
+        title === PRODUCTS.AFD ? undefined : `${author} ${title}`,
+      ),
     freshness: combineFreshness(shown.map((feed) => feed.freshness())),
   };
 }
 
+const MID_FLORIDA = { lat: 28, lon: -82 };
+/** The whole Gulf, the Bahamas and the western Caribbean. */
+const NEARBY_STORM_KM = 1800;
+
+const staysFarAway = ({ position, trackPoints }: Storm): boolean =>
+  [position, ...trackPoints].every((point) => distanceKm(point, MID_FLORIDA) > NEARBY_STORM_KM);
+
 export function hurricaneCenterView(storms: Storms): FeedView {
-  const { texts, freshness } = storms.texts();
-  const items = (): FeedItem[] =>
-    texts.map(({ id, title, body, publishedAt, url }) => ({
+  const [{ texts, freshness }, active] = [storms.texts(), storms.all()];
+  function seriesOf({ id, kind }: CenterText): string | undefined {
+    const isFar = active.some((storm) => id.includes(storm.id.toLowerCase()) && staysFarAway(storm));
+    return kind === 'discussion' || isFar ? undefined : id.slice(0, id.indexOf(kind) + kind.length);
+  }
+  function items(): FeedItem[] {
+    const series = new Map(texts.map((text) => [text.id, seriesOf(text)]));
+    const all = texts.map(({ id, title, body, publishedAt, url }): FeedItem => ({
       id,
       source: 'nhc',
       title,
+      headline: headlineOf(body),
       body: readableBulletin(body),
       publishedAt,
       author: 'National Hurricane Center',
       url: WebAddress.safeParse(url).data ?? null,
     }));
-  return { area: 'all', inputs: [texts], items, freshness };
+    return withBackground(all, ({ id }) => series.get(id));
+  }
+  return { area: 'all', inputs: [texts, active], items, freshness };
 }
 
 const ROAD_EVENT_NAMES: Record<RoadEvent['kind'], string> = {
@@ -59,9 +79,13 @@ function roadItem({ id, kind, road, direction, county, description, updatedAt }:
     author: 'FL511',
     url: 'https://fl511.com/',
     closed: kind === 'closure',
+    isBackground: kind !== 'closure',
     ...(county && { areaDesc: `${county} County` }),
   };
 }
+
+/** About an hour and a half by car. */
+const NEARBY_ROAD_KM = 150;
 
 /** From a point: closures first, each group nearest first. Neighbours within a kilometre share one reply. */
 export function transportView(evac: Evac, point: LatLon | undefined): FeedView {
@@ -71,6 +95,7 @@ export function transportView(evac: Evac, point: LatLon | undefined): FeedView {
     if (!from) return newestFirst(events.map(roadItem));
     return events
       .map((event) => ({ ...roadItem(event), distanceKm: roundKm(distanceKm(from, event)) }))
+      .map((item) => (item.distanceKm > NEARBY_ROAD_KM ? { ...item, isBackground: true } : item))
       .sort((a, b) => Number(b.closed) - Number(a.closed) || a.distanceKm - b.distanceKm);
   }
   return { area: from ? `${from.lat},${from.lon}` : 'all', inputs: [events], items, freshness };
@@ -90,6 +115,7 @@ function localAlertItem(alert: WarningAlert): FeedItem {
     url: null,
     areaDesc: alert.areaDesc,
     severity: alert.severity,
+    level: shownLevel(alert),
     translations: spanish ? { es: { title: spanish.headline || alert.headline, body: bodyOf(spanish) } } : {},
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AlertLevel } from '../alerts/alert.ts';
 import { Freshness } from '../freshness.ts';
 import { Severity } from '../severity.ts';
 import { Instant } from '../time.ts';
@@ -36,6 +37,12 @@ export const FeedItem = BasicItem.extend({
   ...StaffFields.partial().shape,
   source: FeedSource,
   url: WebAddress.nullable(),
+  headline: z.string().optional().describe("A bulletin's own headline"),
+  level: AlertLevel.optional().describe('Of a local alert: the level whose colour it wears'),
+  isBackground: z
+    .boolean()
+    .optional()
+    .describe('It is written for specialists, replaced by a newer item, or about something far away'),
   areaDesc: z.string().optional(),
   closed: z.boolean().optional().describe('A road is closed'),
   distanceKm: z.number().optional().describe('From the point asked about'),

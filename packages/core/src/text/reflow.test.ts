@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { actionsOf } from '../alerts/actions.ts';
-import { reflow } from './reflow.ts';
+import { figureRows, reflow } from './reflow.ts';
 
 test('a warning loses its teletype code and its line breaks, and keeps its labels', () => {
   const text =
@@ -37,4 +37,23 @@ test("a tropical warning's actions are its ACT lines, under their threats", () =
     { kind: 'paragraph', label: 'WIND', text: 'Shelter now.' },
     { kind: 'paragraph', label: 'STORM SURGE', text: 'Move up.' },
   ]);
+});
+
+test('surge heights keep a row each, also where a name wraps', () => {
+  const [block] = reflow(
+    'Tampa Bay...8-12 ft\nAnclote River, FL to\nAnna Maria Island, FL...8 to 12 ft\nDry Tortugas...2-4 ft',
+  );
+  expect(block.kind).toBe('figures');
+  expect(figureRows(block.text)).toEqual([
+    ['Tampa Bay', '8-12 ft'],
+    ['Anclote River, FL to Anna Maria Island, FL', '8 to 12 ft'],
+    ['Dry Tortugas', '2-4 ft'],
+  ]);
+});
+
+test("an advisory's headlines are parted, and its summary keeps its lines", () => {
+  const summary = 'LOCATION...26.3N 84.0W\nWINDS...130 MPH\nPRESSURE...944 MB';
+  expect(
+    reflow(`...GROWING IN\nSIZE...\n...SURGE EXPECTED...\n\n${summary}`).map(({ text }) => text),
+  ).toEqual(['GROWING IN SIZE', 'SURGE EXPECTED', summary]);
 });

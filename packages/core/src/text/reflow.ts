@@ -1,7 +1,7 @@
 /** A piece of a bulletin with its line wrapping undone. */
 export interface Block {
-  /** A table keeps its line breaks and needs a fixed-width font. */
-  kind: 'heading' | 'paragraph' | 'bullet' | 'table';
+  /** A table keeps its line breaks and needs a fixed-width font. Figures have a line for each of `figureRows`. */
+  kind: 'heading' | 'paragraph' | 'bullet' | 'table' | 'figures';
   /** The lead-in of a line like "HAZARD...60 mph wind gusts", without its dots or colon. */
   label?: string;
   text: string;
@@ -18,6 +18,17 @@ const CAPITALS = /^[A-Z][^a-z]*$/;
 const TOPIC = /^\.([A-Z][^.]*)\.\.\.(.*)$/;
 const COLUMNS = /\S {3,}\S/;
 
+/** "Tampa Bay...8-12 ft" */
+const FIGURE = /^(\S.*?)\s*\.{3,}\s*(\d+(?: ?(?:-|to) ?\d+)? (?:ft|feet))\.?$/;
+/** "MINIMUM CENTRAL PRESSURE...944 MB" */
+const DOTTED_FACT = /^[A-Z][A-Z\d ]+\.\.\.\S/;
+
+/** The rows of a list of places and heights, or nothing if the text is not one. */
+export function figureRows(text: string): [name: string, figure: string][] | undefined {
+  const rows = text.split('\n').map((line) => FIGURE.exec(line));
+  return rows.every((row) => !!row) ? rows.map(([, name, figure]) => [name!, figure!]) : undefined;
+}
+
 const isHeading = (line: string): boolean =>
   CAPITALS.test(line) && line.length < 40 && !/[.!,]\S*\s*\S/.test(line);
 
@@ -29,6 +40,13 @@ function toBlock(lines: string[]): Block {
     return { kind: 'table', text: lines.join('\n') };
   }
   const trimmed = lines.map((line) => line.trim());
+  if (trimmed.length > 1 && FIGURE.test(trimmed.at(-1)!) && !BULLET.test(trimmed[0]!)) {
+    // A long name wraps, so a row ends only at its figure.
+    const rows = trimmed.map((line) => line + (FIGURE.test(line) ? '\n' : ' '));
+    return { kind: 'figures', text: rows.join('').trim() };
+  }
+  if (trimmed.length > 2 && trimmed.every((line) => DOTTED_FACT.test(line) && CAPITALS.test(line)))
+    return { kind: 'paragraph', text: trimmed.join('\n') };
   const joined = trimmed.join(' ').replace(/\s+/g, ' ');
   const text = joined.replace(BULLET, '').replace(/^(?:\.\.\.|\*\*)\s*(.*?)\s*(?:\.\.\.|\*\*)?$/, '$1');
   if (joined.startsWith('* ') && isHeading(text))
@@ -63,7 +81,8 @@ export function reflow(bulletin: string): Block[] {
       if (afterTopic?.trim()) open.push(afterTopic);
       return;
     }
-    if (BULLET.test(line) || (hasLabel(line) && /[.!]$/.test(open.at(-1) ?? ''))) close();
+    const isNextHeadline = line.startsWith('...') && open.at(-1)?.endsWith('...');
+    if (BULLET.test(line) || isNextHeadline || (hasLabel(line) && /[.!]$/.test(open.at(-1) ?? ''))) close();
     open.push(raw);
     if (/^\* [^a-z]+:$/.test(line)) close();
   });

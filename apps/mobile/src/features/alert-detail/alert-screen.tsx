@@ -10,11 +10,12 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lowData } from '@/data/preferences.ts';
-import { AlertRow } from '@/features/alerts/alert-sign.tsx';
+import { EventRow } from '@/features/alerts/event-row.tsx';
 import { readAtAtom } from '@/features/alerts/open-alert.ts';
 import { useStatus, type PlaceAlerts } from '@/features/alerts/status.ts';
 import { askedForRadarAtom } from '@/features/radar/choices.ts';
 import { Button, IconButton } from '@/ui/button.tsx';
+import { Chip } from '@/ui/choice.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useColors, useScreenLayout } from '@/ui/theme.ts';
@@ -37,6 +38,9 @@ function useAlertToRead({ eventKey, place: placeId, message: messageId }: Wanted
   const held = heldIn(own);
   const point = readAt && readAt.messageId === messageId ? readAt.point : own?.place;
   const event = useEvent({ eventKey, point, messageId }, wantsOutline || !held);
+  // A warning that is trimmed goes on without this place, and has no ending for it.
+  const isGoneHere = !!point && event.data?.alert === null && !event.data.ending;
+  const anywhere = useEvent({ eventKey, point: undefined }, isGoneHere).data;
   const isEventNewer = (event.freshness.checkedAt ?? '') >= (own?.freshness.checkedAt ?? '');
   const prefersEvent = !held || (isEventNewer && !!event.freshness.checkedAt);
   return {
@@ -45,7 +49,9 @@ function useAlertToRead({ eventKey, place: placeId, message: messageId }: Wanted
     source: prefersEvent ? event : status,
     alert: prefersEvent ? event.data?.alert : held,
     outlined: event.data?.alert,
-    ending: event.data?.ending,
+    ending: isGoneHere ? anywhere?.ending : event.data?.ending,
+    elsewhere: isGoneHere ? anywhere?.alert : undefined,
+    covered: messageId ? [] : status.places.filter(heldIn).map(({ place }) => place),
   };
 }
 
@@ -61,7 +67,10 @@ export function AlertScreen(): ReactNode {
   const [radarAsked, setRadarAsked] = useAtom(askedForRadarAtom);
   const [radarLarge, setRadarLarge] = useState(false);
   const showsRadar = !useAtomValue(lowData.atom) || radarAsked;
-  const { own, point, source, alert, outlined, ending } = useAlertToRead(wanted, showsRadar);
+  const { own, point, source, alert, outlined, ending, elsewhere, covered } = useAlertToRead(
+    wanted,
+    showsRadar,
+  );
   const others = own?.alerts.filter((other) => other.eventKey !== eventKey) ?? [];
   // Large text needs the room to show what to do.
   const radarShare = cramped && !wide ? 1.2 : 2.2;
@@ -78,11 +87,29 @@ export function AlertScreen(): ReactNode {
           aria-label={name}
           style={wide ? styles.column : { flex: radarLarge ? 1 : 3 }}
         >
-          <AlertText source={source} alert={alert} ending={ending} place={own?.place} />
+          {own && covered.some(({ id }) => id !== own.place.id) && (
+            <ScrollView
+              horizontal
+              role="tablist"
+              aria-label={t.readFor}
+              contentContainerStyle={styles.places}
+            >
+              {covered.map(({ id, name: label }) => (
+                <Chip
+                  key={id}
+                  role="tab"
+                  label={label}
+                  selected={id === own.place.id}
+                  onPress={() => router.setParams({ place: id })}
+                />
+              ))}
+            </ScrollView>
+          )}
+          <AlertText source={source} alert={alert} ending={ending} elsewhere={elsewhere} place={own?.place} />
           {own && others.length > 0 && (
             <Section title={t.inEffectFor(own.place.name)}>
               {others.map((other) => (
-                <AlertRow key={other.eventKey} alert={other} place={own.place} />
+                <EventRow key={other.eventKey} covered={[{ alert: other, place: own.place }]} />
               ))}
             </Section>
           )}
@@ -122,6 +149,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   column: { width: 480, flexGrow: 0 },
+  places: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
   underText: { borderTopWidth: 1 },
   besideText: { borderLeftWidth: 1 },
   resize: { position: 'absolute', top: SPACE.s, right: SPACE.s },

@@ -5,12 +5,15 @@ import type { SavedLocation } from '@storm/core/places/place';
 import { plainText, reflow } from '@storm/core/text/reflow';
 import { knotsToMph } from '@storm/core/units';
 import { SPACE } from '@storm/design/tokens';
-import { eventName } from '@storm/strings/alert-events';
+import { whatToDo } from '@storm/strings/alert-advice';
+import { eventName, eventPeriod } from '@storm/strings/alert-events';
+import { furtherSteps } from '@storm/strings/alert-steps';
 import { alertStrings } from '@storm/strings/alerts';
 import { formatDirection, formatWhen } from '@storm/strings/format';
 import { shellStrings } from '@storm/strings/shell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Clock from 'lucide-react-native/icons/clock';
+import Share from 'lucide-react-native/icons/share-2';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ServerData } from '@/data/server-data.ts';
@@ -26,6 +29,7 @@ import { Blocks, Bulletin, LanguageNote } from '@/ui/bulletin.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { Loading } from '@/ui/message.tsx';
+import { shareWeather } from '@/ui/share.ts';
 import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -61,7 +65,19 @@ function FullAlert({ alert, place }: { alert: WarningAlert; place: SavedLocation
     () => [eventName(alert, text.lang), plainText(actions), plainText(reflow(text.description))].join('\n'),
     [alert, text, actions],
   );
+  const isToldAlready = alert.isOrder || (text.lang === reader.language && actions.length > 0);
+  const steps = isToldAlready
+    ? []
+    : furtherSteps(alert, reader.language).map((step) => ({ kind: 'bullet' as const, text: step }));
   const { motion } = alert;
+  const issued = `${t.issued(formatWhen(alert.sent, reader, { zone: true }))}. ${t.area}: ${alert.areaDesc}`;
+  function share(): Promise<void> {
+    const name = eventName(alert, reader.language);
+    const gist = alert.isOrder
+      ? `${text.headline}\n${text.description}`
+      : `${eventPeriod(alert, reader)}. ${whatToDo(alert, reader.language)}`;
+    return shareWeather([`${name}. ${gist}`, `${alert.senderName}. ${issued}`]);
+  }
   return (
     <Block>
       {alert.isOrder && place && <WhatItMeans place={place} />}
@@ -72,22 +88,20 @@ function FullAlert({ alert, place }: { alert: WarningAlert; place: SavedLocation
           {t.moving(formatDirection(motion.headingDegrees, reader), Math.round(knotsToMph(motion.speedKt)))}
         </Text>
       )}
+      {steps.length + actions.length > 0 && <Heading>{t.whatToDo}</Heading>}
+      {steps.length > 0 && <Blocks blocks={steps} lang={reader.language} />}
       <LanguageNote lang={text.lang} />
-      {actions.length > 0 && (
-        <>
-          <Heading>{t.whatToDo}</Heading>
-          <Blocks blocks={actions} lang={text.lang} />
-        </>
-      )}
+      {actions.length > 0 && <Blocks blocks={actions} lang={text.lang} />}
       <Wrap>
         <ReadAloud text={spoken} lang={text.lang} />
         <ListenLive />
+        <Button icon={Share} label={useStrings(shellStrings).share} onPress={share} />
         <GuidanceLink alert={alert} />
       </Wrap>
       <Heading>{t.fullText}</Heading>
       <Bulletin text={text.description || text.headline} lang={text.lang} />
       <Text variant="small" ink="quietInk">
-        {`${t.issued(formatWhen(alert.sent, reader, { zone: true }))}. ${t.area}: ${alert.areaDesc}`}
+        {issued}
       </Text>
     </Block>
   );
@@ -98,12 +112,14 @@ export interface AlertTextProps {
   source: ServerData<unknown>;
   alert: WarningAlert | null | undefined;
   ending: EventReply['ending'] | undefined;
+  /** The event's present message, when it goes on but no longer covers the spot that it is read for. */
+  elsewhere?: WarningAlert | null;
   /** The saved place that it is read for. */
   place?: SavedLocation;
 }
 
 /** An alert in full with what to do first, or else how it ended, or else that we cannot tell. */
-export function AlertText({ source, alert, ending: told, place }: AlertTextProps): ReactNode {
+export function AlertText({ source, alert, ending: told, elsewhere, place }: AlertTextProps): ReactNode {
   const t = useStrings(alertStrings);
   const { couldNotCheck, tryAgain } = useStrings(shellStrings);
   const reader = useReader(place?.timeZone);
@@ -112,16 +128,18 @@ export function AlertText({ source, alert, ending: told, place }: AlertTextProps
     return <FullAlert alert={alert} place={place} />;
   }
   const ending = alert ? { event: alert.event, reason: 'expired' as const, endedAt: alert.expires } : told;
-  if (ending || source.freshness.state === 'fresh') {
+  const gone = ending ?? elsewhere;
+  if (gone || source.freshness.state === 'fresh') {
     return (
       <Block>
         <Sign tone="plain">
-          <SignTitle glyph={Clock} title={ending ? eventName(ending, reader.language) : t.notListed} />
+          <SignTitle glyph={Clock} title={gone ? eventName(gone, reader.language) : t.notListed} />
           {ending && (
             <Text variant="strong">
               {t.ended[ending.reason](formatWhen(ending.endedAt, reader, { zone: true }))}
             </Text>
           )}
+          {!ending && elsewhere && <Text variant="strong">{t.noLongerCovers(place?.name)}</Text>}
           <Text>{t.dangerMayRemain}</Text>
         </Sign>
       </Block>

@@ -1,19 +1,14 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
-import type { SavedLocation } from '@storm/core/places/place';
 import { whatToDo } from '@storm/strings/alert-advice';
 import { eventName, eventPeriod, eventWords } from '@storm/strings/alert-events';
 import { alertStrings } from '@storm/strings/alerts';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Wrap } from '@/ui/layout.tsx';
-import { Row } from '@/ui/row.tsx';
 import { SignTitle } from '@/ui/sign-title.tsx';
-import { Sign, Tag } from '@/ui/sign.tsx';
+import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { GLYPHS, toneOf } from './look.ts';
 import { officialText } from './official-text.ts';
-import { openAlert } from './open-alert.ts';
 
 /** A local message's name says little, and the same name can order a thing or call it off. */
 export function LocalHeadline({ alert }: { alert: WarningAlert }): ReactNode {
@@ -24,9 +19,11 @@ export function LocalHeadline({ alert }: { alert: WarningAlert }): ReactNode {
 export function Provenance({ alert, town }: { alert: WarningAlert; town?: string }): ReactNode {
   const t = useStrings(alertStrings);
   const sender = alert.senderName || t.sources[alert.source];
+  // The weather service rates a Tornado Watch extreme, which would read as worse than most warnings.
+  const isRated = !alert.isOrder && (alert.level === 'warning' || alert.level === 'emergency');
   const notes = [
     alert.isPartOfTown && town && t.partOf(town),
-    alert.isOrder ? sender : `${t.severities[alert.severity]}, ${sender}`,
+    isRated ? `${t.severities[alert.severity]}, ${sender}` : sender,
     alert.approximate && t.approximate,
   ];
   return (
@@ -61,27 +58,3 @@ export function AlertSign({ alert, timeZone, town }: AlertSignProps): ReactNode 
     </Sign>
   );
 }
-
-export function AlertRow({ alert, place }: { alert: WarningAlert; place: SavedLocation }): ReactNode {
-  const t = useStrings(alertStrings);
-  const reader = useReader(place.timeZone);
-  return (
-    <Row title={eventName(alert, reader.language)} onPress={() => openAlert(alert.eventKey, place.id)}>
-      <LocalHeadline alert={alert} />
-      {!alert.isOrder && (
-        <Wrap style={styles.tags}>
-          <Tag tone={toneOf(alert)} icon={GLYPHS[alert.hazard]} label={t.levels[alert.level]} />
-          <Text variant="small" style={styles.shrinking}>
-            {eventPeriod(alert, reader)}
-          </Text>
-        </Wrap>
-      )}
-      <Provenance alert={alert} town={place.name} />
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1 },
-  tags: { marginVertical: 2, rowGap: 2 },
-});

@@ -1,4 +1,4 @@
-import type { Block } from '@storm/core/text/reflow';
+import { figureRows, type Block } from '@storm/core/text/reflow';
 
 const BULLET = /^• /;
 const HAS_COLUMNS = /\S {3,}\S/;
@@ -6,6 +6,7 @@ const HEADING = /^[A-Z][A-Z\d /&-]{2,50}$/;
 const PREVIEW_CHARACTERS = 240;
 
 function kindOf(text: string): Block['kind'] {
+  if (figureRows(text)) return 'figures';
   if (HAS_COLUMNS.test(text) && text.includes('\n')) return 'table';
   if (BULLET.test(text)) return 'bullet';
   return HEADING.test(text) ? 'heading' : 'paragraph';

@@ -13,7 +13,13 @@ const UPDATE = {
 };
 
 function openFeed(item, saved) {
-  const routes = { '/feeds': { items: [item], total: 1, freshness: FRESH } };
+  const routes = {
+    '/feeds': ({ query }) => ({
+      items: query.get('source') === item.source ? [item] : [],
+      total: 1,
+      freshness: FRESH,
+    }),
+  };
   return openApp('/feeds?source=storm_center', { routes, saved });
 }
 

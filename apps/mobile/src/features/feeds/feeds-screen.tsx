@@ -1,92 +1,124 @@
-import { FeedSource, MOST_FEED_ITEMS, type FeedItem } from '@storm/core/feeds/item';
+import { FeedSource, type FeedItem } from '@storm/core/feeds/item';
+import { COLUMN_WIDTH } from '@storm/design/tokens';
 import { feedStrings } from '@storm/strings/feeds';
 import { shellStrings } from '@storm/strings/shell';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { lowData } from '@/data/preferences.ts';
 import { useActivePlace } from '@/data/saved-places.ts';
-import { keepServerData, useServerData } from '@/data/server-data.ts';
-import { readMarks } from '@/data/weather-memory.ts';
+import { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
 import { Button } from '@/ui/button.tsx';
-import { Block } from '@/ui/layout.tsx';
+import { Block, Section } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
-import { feedQuery, markOf, markRead, PAGE_SIZE } from './feed-data.ts';
-import { FeedEntry } from './feed-entry.tsx';
-import { SourceChoice } from './source-choice.tsx';
+import { markOf, markRead } from './feed-data.ts';
+import { FeedEntry, FeedText } from './feed-entry.tsx';
+import { SourceTabs } from './source-tabs.tsx';
+import { useFeeds, type Feed, type FeedTab } from './use-feeds.ts';
 
-/** `?source=` picks the tab and `&item=` opens an item, which is how a push leads here. */
+function Nothing({ tab, reply }: { tab: FeedTab; reply: Feed['reply'] }): ReactNode {
+  const t = useStrings(feedStrings);
+  const { couldNotCheck, tryAgain } = useStrings(shellStrings);
+  if (reply.loading) return <Loading />;
+  if (reply.freshness.state === 'fresh')
+    return (
+      <Message
+        icon={Newspaper}
+        title={tab === 'latest' ? t.nothingNew : t.empty}
+        detail={t.emptyDetails[tab]}
+      />
+    );
+  return (
+    <Message icon={CloudOff} title={couldNotCheck}>
+      <Button label={tryAgain} onPress={() => void reply.refresh()} />
+    </Message>
+  );
+}
+
+/** An open item has been read, and one that a push names may be newer than the list at hand. */
+function useOpened({ items, unread, reply }: Feed, id: string | undefined): FeedItem | undefined {
+  const opened = items.find((item) => item.id === id);
+  const isUnread = !!opened && unread.includes(opened);
+  useEffect(() => {
+    if (opened && isUnread) markRead([opened]);
+  }, [opened, isUnread]);
+  const askedFor = useRef<string>(undefined);
+  useEffect(() => {
+    if (!id || opened || askedFor.current === id) return;
+    askedFor.current = id;
+    void reply.refresh();
+  }, [id, opened, reply]);
+  return opened;
+}
+
+/** Opens on the latest of all sources. `?source=` picks one and `&item=` opens an item, which is how a push leads here. */
 export function FeedsScreen(): ReactNode {
   const t = useStrings(feedStrings);
-  const shell = useStrings(shellStrings);
+  const { tabs } = useStrings(shellStrings);
+  const { surface } = useColors();
+  const { split } = useScreenLayout();
+  const [place, isLowData] = [useActivePlace(), useAtomValue(lowData.atom)];
   const params = useLocalSearchParams<{ source?: string; item?: string }>();
-  const source = FeedSource.catch('nws_office').parse(params.source);
-  const place = useActivePlace();
-  const [limits, setLimits] = useState<Partial<Record<FeedSource, number>>>({});
-  const limit = limits[source] ?? PAGE_SIZE;
-  const focused = useIsFocused();
-  const feed = useServerData(feedQuery(source, place, limit), { enabled: focused });
-  const marks = useAtomValue(readMarks.atom);
+  const tab = FeedSource.safeParse(params.source).data ?? 'latest';
+  const feeds = useFeeds();
+  const { reply, items, unread, showMore, markAllRead } = feeds[tab];
+  const opened = useOpened(feeds[tab], params.item);
+  const list = useRef<ScrollView>(null);
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [tab]);
 
-  const items = feed.data?.items ?? [];
-  const unread = items.filter((item) => !marks.includes(markOf(item)));
-  const opened: FeedItem | undefined = unread.find(({ id }) => id === params.item);
-  useEffect(() => {
-    if (opened) markRead([opened]);
-  }, [opened]);
-
-  // A pushed item is newer than the list at hand.
-  const { refresh } = feed;
-  const isMissing = Boolean(params.item) && !items.some(({ id }) => id === params.item);
-  useEffect(() => {
-    if (isMissing) void refresh();
-  }, [isMissing, params.item, refresh]);
-
-  // So that every tab has something to show offline.
-  useEffect(() => {
-    if (focused && !lowData.get())
-      for (const other of FeedSource.options) void keepServerData(feedQuery(other, place));
-  }, [focused, place]);
-
-  function nothing(): ReactNode {
-    if (feed.loading) return <Loading />;
-    if (feed.freshness.state === 'fresh')
-      return <Message icon={Newspaper} title={t.empty} detail={t.emptyDetails[source]} />;
-    return (
-      <Message icon={CloudOff} title={shell.couldNotCheck}>
-        <Button label={shell.tryAgain} onPress={refresh} />
-      </Message>
-    );
-  }
-
+  const entry = (item: FeedItem): ReactNode => (
+    <FeedEntry
+      key={item.id}
+      item={item}
+      unread={unread.includes(item)}
+      open={item === opened}
+      onToggle={() => router.setParams({ item: item === opened ? undefined : item.id })}
+      // The item that closes above it would otherwise pull it out of view.
+      onUnfolded={(y) => list.current?.scrollTo({ y, animated: false })}
+    />
+  );
+  const [news, background] = [
+    items.filter((item) => !item.isBackground),
+    items.filter((item) => item.isBackground),
+  ];
+  const reading = opened && (
+    <ScrollView
+      key={markOf(opened)}
+      tabIndex={0}
+      style={{ backgroundColor: surface }}
+      contentContainerStyle={styles.page}
+    >
+      <FeedText item={opened} />
+    </ScrollView>
+  );
   return (
-    <Screen tab title={shell.tabs.feeds} data={feed}>
-      <SourceChoice source={source} />
-      {items.length === 0 && nothing()}
-      {items.map((item) => (
-        <FeedEntry
-          key={item.id}
-          item={item}
-          unread={unread.includes(item)}
-          open={item.id === params.item}
-          onToggle={() => router.setParams({ item: item.id === params.item ? undefined : item.id })}
-        />
-      ))}
+    <Screen
+      tab
+      title={tabs.feeds}
+      data={reply}
+      scroller={list}
+      pinned={<SourceTabs chosen={tab} feeds={feeds} />}
+      beside={split && (reading || (!isLowData && <WeatherAround places={place ? [place] : []} />))}
+    >
+      {items.length === 0 && <Nothing tab={tab} reply={reply} />}
+      {news.map(entry)}
+      {news.length > 0 && background.length > 0 && <Section title={t.background}>{null}</Section>}
+      {background.map(entry)}
       <Block>
-        {items.length < Math.min(feed.data?.total ?? 0, MOST_FEED_ITEMS) && (
-          <Button
-            label={t.more}
-            onPress={() =>
-              setLimits({ ...limits, [source]: Math.min(limit + 2 * PAGE_SIZE, MOST_FEED_ITEMS) })
-            }
-          />
+        {showMore && <Button label={t.more} onPress={showMore} />}
+        {(tab === 'latest' ? Object.values(feeds) : [feeds[tab]]).some((feed) => feed.unread.length) && (
+          <Button look="quiet" icon={CheckCheck} label={t.markAllRead} onPress={markAllRead} />
         )}
-        {unread.length > 0 && <Button look="quiet" label={t.markAllRead} onPress={() => markRead(unread)} />}
       </Block>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ page: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' } });

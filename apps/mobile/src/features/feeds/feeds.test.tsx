@@ -1,9 +1,10 @@
 import { decide } from '@storm/core/push/decision';
 import { Registration, rulesAt } from '@storm/core/push/registration';
-import { MINUTE } from '@storm/core/time';
+import { DAY, MINUTE, toInstant } from '@storm/core/time';
 import { phone } from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { queryClient } from '@/data/query-client.ts';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { TAMPA } from '../../../test/places.mjs';
 
@@ -22,7 +23,7 @@ const feedOf =
   (items) =>
   ({ query }) => {
     const own = items.filter(({ source }) => source === query.get('source'));
-    return { items: own, total: own.length, freshness: FRESH };
+    return { items: own.slice(0, Number(query.get('limit'))), total: own.length, freshness: FRESH };
   };
 
 test('Acceptance 10: offline after one load, Feeds shows the saved items under the offline banner', async () => {
@@ -57,4 +58,53 @@ test('Acceptance 12: with the storm center switched off, an update is not to be 
   routes['/feeds'] = feedOf([UPDATE]);
   act(() => router.navigate('/feeds?source=storm_center'));
   expect(await screen.findByText(UPDATE.title, {}, PATIENTLY)).toBeOnTheScreen();
+});
+
+const ago = (ms) => toInstant(Date.parse(NOW) - ms);
+const itemOf = (source, title, more) => ({ ...UPDATE, id: title, source, title, ...more });
+const countOn = (name) => screen.getByRole('tab', { name }).props.accessibilityHint;
+
+test('it opens on what is new and for the public, from every source, and counts the unread of each', async () => {
+  const items = [
+    itemOf('nws_office', 'Item: discussion', { isBackground: true }),
+    itemOf('nws_office', 'Item: old statement', { publishedAt: ago(3 * DAY) }),
+    itemOf('nhc', 'Item: advisory', { publishedAt: ago(MINUTE), headline: 'MILTON GROWING.' }),
+    itemOf('transport', 'Item: bridge closed', { publishedAt: ago(4 * DAY), closed: true }),
+    itemOf('storm_center', 'Item: expired', { expiresAt: ago(MINUTE) }),
+    itemOf('emergency_mgmt', 'Item: sandbags'),
+  ];
+  await openApp('/feeds', { routes: { '/feeds': feedOf(items) } });
+  await screen.findByText('MILTON GROWING.');
+  await waitFor(() => expect(countOn('Latest')).toBe('3 unread'));
+  expect(screen.getAllByText(/^Item: /).map(({ props }) => props.children)).toEqual([
+    'Item: sandbags',
+    'Item: advisory',
+    'Item: bridge closed',
+  ]);
+  expect(countOn('Weather office')).toBe('2 unread');
+});
+
+test('"Mark all as read" marks the pages not yet shown, and an edited post is new again', async () => {
+  const items = Array.from({ length: 40 }, (_, index) => itemOf('emergency_mgmt', `Post ${index}`));
+  await openApp('/feeds?source=emergency_mgmt', { routes: { '/feeds': feedOf(items) } });
+  await screen.findByText('Post 0');
+  expect(countOn('Emergency management')).toBe('15+ unread');
+  fireEvent.press(screen.getByText('Mark all as read'));
+  fireEvent.press(screen.getByText('Show more'));
+  await screen.findByText('Post 39');
+  await waitFor(() => expect(screen.queryAllByText('New')).toHaveLength(0));
+
+  items[3] = { ...items[3], body: 'The bridges are open.', correctedAt: NOW };
+  await act(() => jest.advanceTimersByTimeAsync(5 * MINUTE + 1000));
+  expect(countOn('Emergency management')).toBe('1 unread');
+});
+
+test('Feeds is there offline without ever having been opened', async () => {
+  const { routes, requests } = await openApp('/settings', { routes: { '/feeds': feedOf([UPDATE]) } });
+  await waitFor(() => expect(requests.filter(({ path }) => path === '/feeds')).toHaveLength(5), PATIENTLY);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  for (const route of Object.keys(routes)) delete routes[route];
+  queryClient.clear();
+  act(() => router.navigate('/feeds'));
+  expect(await screen.findByText(UPDATE.title)).toBeOnTheScreen();
 });

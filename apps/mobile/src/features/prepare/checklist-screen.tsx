@@ -7,14 +7,13 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { shareText } from '@/platform/share';
 import { Button } from '@/ui/button.tsx';
 import { Block, Section, Wrap } from '@/ui/layout.tsx';
 import { Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
+import { share } from '@/ui/share.ts';
 import { TextField } from '@/ui/text-field.tsx';
 import { Text } from '@/ui/text.tsx';
-import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { ChecklistRow } from './checklist-row.tsx';
 import { addItem, asText, hasRoomFor } from './checklist.ts';
@@ -62,11 +61,6 @@ export function ChecklistScreen(): ReactNode {
   const items = useChecklist();
   const kitOffer = <Button icon={Backpack} label={t.kitOffer} onPress={() => router.push('/prepare/kit')} />;
 
-  async function share(): Promise<void> {
-    const outcome = await shareText(asText(t.checklist, items));
-    if (outcome !== 'offered') showToast(outcome === 'copied' ? t.copied : t.shareFailed);
-  }
-
   return (
     <Screen title={t.checklist}>
       <NewItem />
@@ -88,7 +82,7 @@ export function ChecklistScreen(): ReactNode {
                   onPress={() => router.push('/prepare/reorder')}
                 />
               )}
-              <Button icon={Share} label={t.share} onPress={share} />
+              <Button icon={Share} label={t.share} onPress={() => share(asText(t.checklist, items))} />
               {kitOffer}
             </Wrap>
           </Block>

@@ -35,13 +35,18 @@ export function countyFeed({ county, url }: CountyFeed): Source<FeedItem[]> {
       function convert({ guid, title, description, link, publishedAt }: RssItem): FeedItem {
         if (!title) throw new Error('an item has no title');
         const id = `county-${digestOf(`${url} ${guid ?? link ?? ''} ${title}`)}`;
+        const body = htmlToPlainText(description.slice(0, MOST_CHARACTERS)).trim();
+        const known = previous?.find((item) => item.id === id);
+        // Counties rewrite a post as things change, and keep its date.
+        const correctedAt = known && (known.body === body ? known.correctedAt : toInstant(now));
         return {
           id,
           source: 'emergency_mgmt',
           title: title.slice(0, 300),
-          body: htmlToPlainText(description.slice(0, MOST_CHARACTERS)).trim(),
+          body,
+          ...(correctedAt && { correctedAt }),
           // An item with no date keeps the time at which we first saw it.
-          publishedAt: publishedAt ?? previous?.find((item) => item.id === id)?.publishedAt ?? toInstant(now),
+          publishedAt: publishedAt ?? known?.publishedAt ?? toInstant(now),
           author: `${county} County`,
           url: WebAddress.safeParse(link).data ?? null,
         };

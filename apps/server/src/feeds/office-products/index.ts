@@ -1,7 +1,7 @@
 import type { FeedItem } from '@storm/core/feeds/item';
 import { MINUTE, toInstant } from '@storm/core/time';
 import { z } from 'zod';
-import { readableBulletin } from '@storm/core/feeds/body';
+import { headlineOf, readableBulletin } from '@storm/core/feeds/body';
 import { NWS_API } from '../../formats/nws/api.ts';
 import { convertEach, type Poll, type Source } from '../../runtime/polling/source.ts';
 import { UpstreamError } from '../../runtime/upstream/upstream.ts';
@@ -18,7 +18,7 @@ export const OFFICES = {
 };
 export type Office = keyof typeof OFFICES;
 
-const PRODUCTS = {
+export const PRODUCTS = {
   AFD: 'Area Forecast Discussion',
   HWO: 'Hazardous Weather Outlook',
   HLS: 'Hurricane Local Statement',
@@ -47,8 +47,19 @@ async function readProducts(
     try {
       const { productText } = Product.parse(await upstream.json(`${NWS_API}/products/${id}`));
       const [author, url] = [`NWS ${OFFICES[office]}`, `https://www.weather.gov/${office.toLowerCase()}/`];
-      const body = readableBulletin(productText);
-      return [{ id, source: 'nws_office', title, body, publishedAt: toInstant(issuanceTime), author, url }];
+      const [headline, body] = [headlineOf(productText), readableBulletin(productText)];
+      return [
+        {
+          id,
+          source: 'nws_office',
+          title,
+          headline,
+          body,
+          publishedAt: toInstant(issuanceTime),
+          author,
+          url,
+        },
+      ];
     } catch (error) {
       // One bad product is left out, but a service that fails must show as stale.
       if (error instanceof UpstreamError && error.status !== 404) throw error;
