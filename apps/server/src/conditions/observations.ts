@@ -1,9 +1,9 @@
 import { Point, toLatLon } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
-import { kmToMiles, knotsToMph } from '@storm/core/units';
 import { z } from 'zod';
 import { CapTime } from '../formats/cap.ts';
 import { NWS_API } from '../formats/nws/api.ts';
+import { BEARING, DEGREES_F, measure, MPH, type Quantity } from '../formats/nws/units.ts';
 import { convertEach } from '../runtime/polling/source.ts';
 import { UpstreamError, type Upstream } from '../runtime/upstream/upstream.ts';
 
@@ -26,23 +26,14 @@ const REPORTS_ASKED = 13;
 /** Quality control's marks for rejected, questioned and bad. */
 const FAILED_CHECKS = ['X', 'Q', 'B'];
 
-type Conversions = Record<string, (value: number) => number>;
-const TO_FAHRENHEIT: Conversions = { degC: (celsius) => celsius * 1.8 + 32, degF: (same) => same };
-const TO_MPH: Conversions = {
-  'km_h-1': kmToMiles,
-  'm_s-1': (speed) => kmToMiles(speed * 3.6),
-  kt: knotsToMph,
-};
-const TO_DEGREES: Conversions = { 'degree_(angle)': (same) => same };
-
 /** Null if it is missing, failed its checks or is in a unit we do not know. */
-const measured = (conversions: Conversions) =>
+const measured = (quantity: Quantity) =>
   z
     .object({ unitCode: z.string(), value: z.number(), qualityControl: z.string().default('') })
     .transform(({ unitCode, value, qualityControl }) => {
-      const convert = conversions[unitCode.replace(/^.*:/, '')];
-      const isUsable = convert && !FAILED_CHECKS.includes(qualityControl.replace(/^.*:/, ''));
-      return isUsable ? Math.round(convert(value) * 10) / 10 : null;
+      const converted = measure(quantity, value, unitCode);
+      const isUsable = converted !== null && !FAILED_CHECKS.includes(qualityControl.replace(/^.*:/, ''));
+      return isUsable ? Math.round(converted * 10) / 10 : null;
     })
     .catch(null);
 
@@ -55,10 +46,10 @@ const StationFeature = z.object({
 const Observation = z.object({
   properties: z.object({
     timestamp: CapTime,
-    temperature: measured(TO_FAHRENHEIT),
-    windSpeed: measured(TO_MPH),
-    windGust: measured(TO_MPH),
-    windDirection: measured(TO_DEGREES),
+    temperature: measured(DEGREES_F),
+    windSpeed: measured(MPH),
+    windGust: measured(MPH),
+    windDirection: measured(BEARING),
   }),
 });
 

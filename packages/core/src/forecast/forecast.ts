@@ -1,23 +1,10 @@
 import { z } from 'zod';
 import { Freshness } from '../freshness.ts';
-import { Instant } from '../time.ts';
+import { HOUR, Instant } from '../time.ts';
+import { joinPeriods, SKIES } from './sky.ts';
 
 export const HOURS_AHEAD = 48;
 export const DAYS_AHEAD = 7;
-
-/** What the sky does, mildest first. */
-export const SKIES = [
-  'clear',
-  'partly-cloudy',
-  'cloudy',
-  'fog',
-  'rain',
-  'wintry',
-  'storms',
-  'tropical-storm',
-  'hurricane',
-] as const;
-export type Sky = (typeof SKIES)[number];
 
 /** The Storm Prediction Center's categories, lowest first. From `marginal` on they are its levels 1 to 5. */
 export const RISKS = ['none', 'thunder', 'marginal', 'slight', 'enhanced', 'moderate', 'high'] as const;
@@ -36,7 +23,8 @@ export const ForecastHour = z
     gustMph: measure,
     rainChance: percent,
     rainInches: measure.describe("This hour's share of its interval's total, so hours can be added up"),
-    thunderChance: percent,
+    thunderChance: percent.describe('Percent. Many offices give none.'),
+    mayThunder: z.boolean().nullable().describe('Whether the forecaster mentions thunderstorms at all'),
     sky,
   })
   .meta({ id: 'ForecastHour' });
@@ -98,3 +86,20 @@ export type Forecast = z.infer<typeof Forecast>;
 
 export const ForecastReply = Forecast.extend({ freshness: Freshness }).meta({ id: 'Forecast' });
 export type ForecastReply = z.infer<typeof ForecastReply>;
+
+/** What is left of a saved forecast by now. */
+export function stillAhead<Saved extends Forecast>(forecast: Saved, now: number): Saved {
+  const days = forecast.days.flatMap((day) => {
+    const periods = day.periods.filter(({ end }) => Date.parse(end) > now);
+    if (!periods.length) return [];
+    return periods.length === day.periods.length
+      ? day
+      : { ...day, highF: null, ...joinPeriods(periods), periods };
+  });
+  return {
+    ...forecast,
+    hours: forecast.hours.filter(({ time }) => Date.parse(time) + HOUR > now),
+    days,
+    severe: forecast.severe && Date.parse(forecast.severe.until) > now ? forecast.severe : null,
+  };
+}

@@ -1,12 +1,13 @@
 import type { AlertLevel, Hazard, WarningAlert } from '../alerts/alert.ts';
 import type { HomeKind } from '../places/household.ts';
 import { isAtLeast, type Severity } from '../severity.ts';
-import { soundsAsWarning, type PushSource, type Tone } from './kinds.ts';
+import { soundsAsWarning, type PushKind, type PushSource, type Tone } from './kinds.ts';
 import { DEFAULT_PREF, type PlaceRules } from './preferences.ts';
 import { quietUntil } from './quiet-hours.ts';
 
 /** What people's preferences are held against. */
 export interface Pushable {
+  kind?: PushKind;
   source: PushSource;
   severity: Severity;
   tone: Tone;
@@ -21,7 +22,10 @@ export type PushDecision =
   | { send: false; because: 'quiet-hours'; until: number };
 
 export function decide(pushable: Pushable, rules: PlaceRules, now: number): PushDecision {
-  const { source, severity, tone, hazard, homes } = pushable;
+  const { kind, source, severity, tone, hazard, homes } = pushable;
+  // It has a switch of its own, and wakes nobody.
+  if (kind === 'morning')
+    return rules.morningSummary ? { send: true, because: 'wanted' } : { send: false, because: 'source-off' };
   if (homes && !homes.includes(rules.home ?? null)) return { send: false, because: 'other-home' };
   const pref = rules.prefs[source] ?? DEFAULT_PREF;
   if (!pref.enabled) return { send: false, because: 'source-off' };

@@ -22,12 +22,13 @@ export const PushKind = z.enum([
   'storm-center',
   'order',
   'order-lifted',
+  'morning',
   'test',
   'canary',
 ]);
 export type PushKind = z.infer<typeof PushKind>;
 
-export type Screen = 'alert' | 'alerts' | 'storm' | 'map' | 'feeds' | 'evacuation' | 'reach';
+export type Screen = 'alert' | 'alerts' | 'storm' | 'map' | 'forecast' | 'feeds' | 'evacuation' | 'reach';
 
 /** A limit on pushes that would otherwise repeat all afternoon. Kinds with the same `name` share it. */
 export interface FrequencyCap {
@@ -72,6 +73,7 @@ export const PUSH_KINDS: Record<PushKind, KindPolicy> = {
   'storm-center': { source: 'storm_center',   severity: 'moderate', loudest: 'warning',   lifetimeMs: 6 * HOUR,    screen: 'feeds' },
   order:          { source: 'emergency_mgmt', severity: 'extreme',  loudest: 'emergency', lifetimeMs: 12 * HOUR,   screen: 'evacuation' },
   'order-lifted': { source: 'emergency_mgmt', severity: 'severe',   loudest: 'watch',     lifetimeMs: 12 * HOUR,   screen: 'evacuation' },
+  morning:        { source: 'nws',            severity: 'minor',    loudest: 'quiet',     lifetimeMs: 4 * HOUR,    screen: 'forecast', onlyWhereYouAre: true },
   test:           { source: 'storm_center',   severity: 'severe',   loudest: 'watch',     lifetimeMs: 5 * MINUTE,  screen: 'reach' },
   canary:         { source: 'nws',            severity: 'extreme',  loudest: 'warning',   lifetimeMs: 5 * MINUTE,  screen: 'alerts' },
 };

@@ -31,6 +31,8 @@ export interface PlaceRules {
   timeZone: string;
   mutedHazards: readonly Hazard[];
   wakeForWarnings: boolean;
+  /** Absent when off, so that the profiles stored before it existed stay the same. */
+  morningSummary?: true;
   home?: HomeKind;
   prefs: Partial<Record<PushSource, SourcePref>>;
 }

@@ -5,6 +5,7 @@ import { Language } from '../language.ts';
 import { HomeKind } from '../places/household.ts';
 import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
 import { Instant } from '../time.ts';
+import { TimeZone } from '../time-zone.ts';
 import { PushSource } from './kinds.ts';
 import { PushMessage } from './message.ts';
 import { NotificationPref, type PlaceRules } from './preferences.ts';
@@ -24,27 +25,6 @@ const PushToken = z
   .describe('ExponentPushToken[...], or fcm:, apns: or webpush: and then the token or subscription');
 
 export const LONGEST_PLACE_NAME = 80;
-
-/** Checking a zone builds a formatter, which costs more than the rest of a registration. */
-const canonicalZones = new Map<string, string>();
-
-const TimeZone = z
-  .string()
-  .max(64)
-  .transform((name, context) => {
-    const key = name.toLowerCase();
-    try {
-      if (!canonicalZones.has(key)) {
-        canonicalZones.set(
-          key,
-          new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone,
-        );
-      }
-    } catch {
-      context.addIssue({ code: 'custom', message: 'expected a time zone like America/New_York' });
-    }
-    return canonicalZones.get(key) ?? z.NEVER;
-  });
 
 const DeviceLocation = LatLon.extend({
   id: z
@@ -82,6 +62,10 @@ export const Registration = z
     timeZone: TimeZone.optional().describe("The phone's. Without it, quiet hours follow each place's."),
     mutedHazards: z.array(Hazard).max(Hazard.options.length).default([]),
     wakeForWarnings: z.boolean().default(false),
+    morningSummary: z
+      .boolean()
+      .optional()
+      .describe("A silent push with the day's forecast, from 7 AM at the GPS or active place"),
   })
   .superRefine(({ locations, prefs }, context) => {
     const refuse = (path: (string | number)[], message: string): void =>
@@ -111,6 +95,7 @@ export function rulesAt(registration: Registration, locationId: string, placeTim
     timeZone: registration.timeZone ?? placeTimeZone,
     mutedHazards: Hazard.options.filter((hazard) => registration.mutedHazards.includes(hazard)),
     wakeForWarnings: registration.wakeForWarnings,
+    morningSummary: registration.morningSummary || undefined,
     home: registration.locations.find(({ id }) => id === locationId)?.home ?? undefined,
     prefs,
   };

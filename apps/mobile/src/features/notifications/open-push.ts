@@ -16,13 +16,14 @@ const DESTINATIONS: Record<Screen, (data: PushData) => Href> = {
     params: { id: alertId, place: locationId },
   }),
   map: () => '/',
+  forecast: () => '/nearby',
   feeds: ({ alertId }) => ({ pathname: '/feeds', params: { source: 'storm_center', item: alertId } }),
   evacuation: () => '/evacuation',
   reach: () => '/settings/reach',
 };
 
 /** These show the active place, and an order for one place must not open on the answer for another. */
-const FOR_THE_ACTIVE_PLACE: Screen[] = ['map', 'evacuation'];
+const FOR_THE_ACTIVE_PLACE: Screen[] = ['map', 'forecast', 'evacuation'];
 
 export async function openPush(data: PushData, how: 'navigate' | 'replace' = 'navigate'): Promise<void> {
   const { screen } = PUSH_KINDS[data.kind];
