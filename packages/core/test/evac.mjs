@@ -60,6 +60,8 @@ export const report = (more = {}) => ({
   mustShelter: false,
   shelterCalls: [],
   winds: null,
+  recovery: [],
+  contacts: null,
   routes: [],
   shelters: [],
   sources: {

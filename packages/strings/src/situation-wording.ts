@@ -6,6 +6,8 @@ import { eventName, eventPeriod } from './alert-events.ts';
 import { formatWhen, type Reader } from './format.ts';
 import { orderLine, quoteOrder, type Quote } from './order-wording.ts';
 import { orderStrings } from './orders.ts';
+import { goingBackLine, nameTopics, quoteNotice } from './recovery-wording.ts';
+import { recoveryStrings } from './recovery.ts';
 import { situationStrings } from './situation.ts';
 import { formatHour } from './storm-wording.ts';
 
@@ -26,6 +28,7 @@ export interface PhrasedSituation {
   orders: Quote[];
   /** Shown with the orders or without, because a list of them is never known to be whole. */
   ordersNote: string;
+  notices: Quote[];
 }
 
 type Line = string | false | undefined | null | 0;
@@ -40,7 +43,8 @@ function deadlineTime({ at, setBy }: NonNullable<Situation['deadline']>, reader:
 function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
   const { language } = reader;
   const t = situationStrings[language];
-  const { action, reasons, alert, deadline, surge, storm, shelterCalls } = situation;
+  const after = recoveryStrings[language];
+  const { action, reasons, alert, deadline, surge, storm, shelterCalls, goingBack, notices } = situation;
   const isShelterOrder = reasons[0] === 'shelter-order';
   const whileSheltering = [surge.result === 'in' && t.risingWater, t.call911];
   switch (action) {
@@ -62,6 +66,16 @@ function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
       return isShelterOrder
         ? [t.mayHaveToShelter, t.mayHaveToShelterAdvice]
         : [t.readOrder, t.readOrderAdvice];
+    case 'stay-away':
+      return [after.headlines.no, after.ifStayed, after.dangers];
+    case 'recover':
+      return [
+        after.headlines[goingBack!.answer],
+        goingBack!.answer === 'yes' && after.byDaylight,
+        after.dangers,
+      ];
+    case 'heed-notice':
+      return [nameTopics(notices, reader), after.readNotice];
     case 'consider-leaving':
       return [t.considerLeaving, t.considerLeavingAdvice];
     case 'prepare-to-leave':
@@ -83,7 +97,7 @@ function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
 
 function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line {
   const t = situationStrings[reader.language].reasons;
-  const { alert, order, household, storm, reasons } = situation;
+  const { alert, order, household, storm, reasons, goingBack, notices } = situation;
   switch (reason) {
     case 'alert': {
       const name = reasons[0] === 'alert' ? '' : `${eventName(alert!, reader.language)}. `;
@@ -97,6 +111,11 @@ function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line 
       return household.home === 'boat' ? t.boat : t.mobile;
     case 'storm':
       return t.storm(storm!.stormName);
+    case 'going-back':
+      return goingBackLine(goingBack!, reader);
+    case 'notice':
+      if (reasons[0] === 'notice') return `${quoteNotice(notices[0]!, reader).byline}.`;
+      return recoveryStrings[reader.language].noticeList(nameTopics(notices, reader).toLowerCase());
     default:
       return t[reason];
   }
@@ -115,9 +134,9 @@ function deadlineLine({ action, deadline, storm }: Situation, reader: Reader): s
 function householdLines(situation: Situation, { language }: Reader): Line[] {
   const { allow, household: t } = situationStrings[language];
   const { hasCar, medicalPower, pets, home, floor } = situation.household;
-  const { hoursToAllow, order, storm, surge, isTooLateToDrive } = situation;
+  const { hoursToAllow, order, storm, surge, isTooLateToDrive, goingBack } = situation;
   const mayLeave = ['mandatory', 'voluntary', 'unclear'].includes(order.result) || storm;
-  if (isTooLateToDrive || !mayLeave) return [];
+  if (isTooLateToDrive || goingBack || !mayLeave) return [];
   return [
     hoursToAllow && allow(hoursToAllow),
     hasCar === false && t.noCar,
@@ -128,10 +147,10 @@ function householdLines(situation: Situation, { language }: Reader): Line[] {
 }
 
 /** "Also ordered out: mobile homes and RVs. If yours is one, leave." */
-function alsoOrderedLine({ order, isTooLateToDrive }: Situation, { language }: Reader): Line {
+function alsoOrderedLine({ order, isTooLateToDrive, goingBack }: Situation, { language }: Reader): Line {
   const t = orderStrings[language];
   const homes = order.alsoOrdered.map((home) => t.homes[home]).join('; ');
-  return !isTooLateToDrive && homes && t.alsoOrdered(homes);
+  return !isTooLateToDrive && !goingBack && homes && t.alsoOrdered(homes);
 }
 
 /** Give the reader the place's own time zone. */
@@ -163,5 +182,6 @@ export function phraseSituation(situation: Situation, reader: Reader): PhrasedSi
       })),
     orders: situation.orders.map((order) => quoteOrder(order, reader)),
     ordersNote: ordersNote.join(' '),
+    notices: situation.notices.map((notice) => quoteNotice(notice, reader)),
   };
 }

@@ -62,6 +62,8 @@ export function factsAt({ clock, alerts, storms, evac, orders }: Subjects, point
     orders: own,
     ordersMissingBefore: alerts.localGapUntil(),
     winds: firstWinds(stormsThere),
+    recovery: [],
+    contacts: null,
     sources: {
       alerts: alerts.freshnessAt(point).state,
       orders: alerts.localFreshnessAt(point).state,

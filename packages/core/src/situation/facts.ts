@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { WarningAlert } from '../alerts/alert.ts';
+import { CountyContacts } from '../county/contacts.ts';
 import { ShelterCall, StormWinds, SurgeAnswer, ZoneAnswer } from '../evac/findings.ts';
 import { Freshness } from '../freshness.ts';
 import { LatLon } from '../geo/point.ts';
 import { Order } from '../orders/order.ts';
+import { CountyRecovery } from '../recovery/public-notice.ts';
 import { Instant } from '../time.ts';
 
 /** An alert without its text and outline, which `/alerts` has. */
@@ -44,6 +46,8 @@ export const Facts = z.object({
     .default(null)
     .describe("Counties' messages sent before then may have been missed"),
   winds: StormWinds.nullable(),
+  recovery: z.array(CountyRecovery).default([]).describe('Of `county` and `nearCounties`'),
+  contacts: CountyContacts.nullable().default(null),
   sources: z.object({
     alerts: SourceState.default('unavailable'),
     orders: SourceState,

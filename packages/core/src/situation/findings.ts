@@ -1,11 +1,13 @@
 // What the facts about a point come to for one household at one time.
-import { isOver } from '../alerts/alert.ts';
+import { isOver, isTropical } from '../alerts/alert.ts';
 import type { ShelterCall, StormWinds, SurgeAnswer, ZoneAnswer } from '../evac/findings.ts';
 import { orderAt, type OrderAnswer, type OrderResult } from '../orders/answer.ts';
 import type { Residence } from '../orders/covers.ts';
 import { currentOrders } from '../orders/current.ts';
 import type { Order } from '../orders/order.ts';
 import type { HomeKind, Household } from '../places/household.ts';
+import { goingBackTo, type GoingBack } from '../recovery/going-back.ts';
+import { noticesFor, type PublicNotice } from '../recovery/public-notice.ts';
 import type { AlertBrief, Facts } from './facts.ts';
 import { comingStorm, deadlineOf, isPast, mayBeBlowing, type Deadline } from './timing.ts';
 
@@ -15,7 +17,7 @@ export interface Asker {
   household: Household;
 }
 
-export interface Findings extends Pick<Facts, 'isCovered' | 'county' | 'ordersMissingBefore'> {
+export interface Findings extends Pick<Facts, 'isCovered' | 'county' | 'contacts' | 'ordersMissingBefore'> {
   household: Household;
   /** Null for a city or a rough fix: the zone of its point is nobody's own. */
   zone: ZoneAnswer | null;
@@ -23,7 +25,7 @@ export interface Findings extends Pick<Facts, 'isCovered' | 'county' | 'ordersMi
   order: Omit<OrderAnswer, 'result'> & { result: OrderResult };
   /** The county's messages to quote, the one that decided first. */
   orders: Order[];
-  /** Most urgent first, without the county's orders. */
+  /** Most urgent first, without the county's orders and notices. */
   alerts: AlertBrief[];
   shelterCalls: ShelterCall[];
   /** One whose winds could come within five days. */
@@ -36,6 +38,10 @@ export interface Findings extends Pick<Facts, 'isCovered' | 'county' | 'ordersMi
   isTooLateToDrive: boolean;
   /** Undefined once it is too late to drive. */
   deadline: Deadline | undefined;
+  /** In force for this home, most pressing first. */
+  notices: PublicNotice[];
+  /** Only after a storm. An order that stands is then one not to go back, and no longer one to leave. */
+  goingBack: GoingBack | undefined;
   /** Silence from these sources says nothing. */
   unchecked: (keyof Facts['sources'])[];
 }
@@ -54,8 +60,18 @@ export function residenceOf(at: Location, isGeneralArea: boolean, kind: HomeKind
   };
 }
 
+/** A notice's message is an alert too, whose name says less. After a storm it outranks the notice only as an emergency. */
+function isToldAsNotice(
+  { eventKey, level }: AlertBrief,
+  notices: PublicNotice[],
+  isAfterStorm: boolean,
+): boolean {
+  const yields = isAfterStorm ? level !== 'emergency' : level === 'advisory';
+  return yields && notices.some((notice) => notice.eventKey === eventKey);
+}
+
 export function findingsOf(facts: Facts, { isGeneralArea, household }: Asker, now: number): Findings {
-  const { isCovered, county, ordersMissingBefore, surge, sources } = facts;
+  const { isCovered, county, contacts, ordersMissingBefore, surge, sources } = facts;
   const home = residenceOf(facts, isGeneralArea, household.home);
   const order = orderAt(facts.orders, home, now);
   const isUnread = order.result === 'none_known' && (sources.orders !== 'fresh' || !isCovered);
@@ -66,22 +82,32 @@ export function findingsOf(facts: Facts, { isGeneralArea, household }: Asker, no
   const areWindsHere = mayBeBlowing(facts, now) || shelterCalls.some(({ isBrief }) => !isBrief);
   const isTooLateToDrive = mustShelter || areWindsHere;
   const storm = areWindsHere ? undefined : comingStorm(facts, now);
+  const alerts = facts.alerts.filter((alert) => isHere(alert) && !isOver(alert, now));
+  const notices = noticesFor(facts.recovery, home, now);
+  const stormEndedAt = facts.recovery.find((each) => each.county === county)?.stormEndedAt;
+  const goingBack =
+    stormEndedAt && !storm && !areWindsHere && !alerts.some(isTropical)
+      ? goingBackTo(home, { stormEndedAt, orders: facts.orders, order, notices }, now)
+      : undefined;
   return {
     isCovered,
     county,
+    contacts,
     ordersMissingBefore,
     household,
     zone: isGeneralArea ? null : facts.zone,
     surge,
     order: isUnread ? { ...order, result: 'unknown' } : order,
     orders: currentOrders(facts.orders, home.counties, order, now),
-    alerts: facts.alerts.filter((alert) => isHere(alert) && !isOver(alert, now)),
+    alerts: alerts.filter((alert) => !isToldAsNotice(alert, notices, !!goingBack)),
     shelterCalls,
     storm,
     areWindsHere,
     mustShelter,
     isTooLateToDrive,
-    deadline: isTooLateToDrive ? undefined : deadlineOf(order.deadline, storm, now),
+    deadline: isTooLateToDrive || goingBack ? undefined : deadlineOf(order.deadline, storm, now),
+    notices,
+    goingBack,
     unchecked: (['alerts', 'orders', 'storms'] as const).filter((source) => sources[source] !== 'fresh'),
   };
 }

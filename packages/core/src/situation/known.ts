@@ -29,6 +29,8 @@ export function nothingKnown(point: LatLon, county: string | null): Facts {
     orders: [],
     ordersMissingBefore: null,
     winds: null,
+    recovery: [],
+    contacts: null,
     sources: { alerts: 'unavailable', orders: 'unavailable', storms: 'unavailable' },
   };
 }
@@ -46,6 +48,8 @@ export function aged(facts: Facts, ageMs: number): Facts {
 /** One place's share of `POST /status`, which a phone asks for far more often than for a report. */
 export interface Status extends Pick<Facts, 'isCovered' | 'orders' | 'ordersMissingBefore'> {
   alerts: readonly WarningAlert[];
+  /** A copy that an earlier release saved has none. */
+  recovery?: Facts['recovery'];
   sources: Pick<Facts['sources'], 'alerts' | 'orders'>;
 }
 
@@ -56,7 +60,7 @@ function together<Item>(newer: Item[], older: Item[], keyOf: (item: Item) => str
 
 /** A report with a later status. Only a fresh source takes away what the report had. */
 export function withStatus(facts: Facts, status: Status): Facts {
-  const { isCovered, ordersMissingBefore, sources } = status;
+  const { isCovered, ordersMissingBefore, recovery = facts.recovery, sources } = status;
   const kept = sources.alerts === 'fresh' ? { alerts: [], shelterCalls: [] } : facts;
   const orders =
     sources.orders === 'fresh' ? status.orders : together(status.orders, facts.orders, ({ id }) => id);
@@ -67,6 +71,7 @@ export function withStatus(facts: Facts, status: Status): Facts {
     isCovered,
     orders,
     ordersMissingBefore,
+    recovery,
     alerts: together<AlertBrief>(alerts, kept.alerts, ({ eventKey }) => eventKey),
     shelterCalls: distinctCalls([...shelterCallsIn(alerts), ...kept.shelterCalls]),
     surge: decidedBy ? { ...facts.surge, result: 'in', decidedBy } : facts.surge,

@@ -121,6 +121,8 @@ function carriedOver(
     surge: sharesSurge ? { ...known.surge, decidedBy: 'nearby' } : nothing.surge,
     alerts: known?.alerts ?? [],
     orders: known?.county === place.county ? known.orders : [],
+    recovery: known?.recovery ?? [],
+    contacts: known?.county === place.county ? known.contacts : null,
     order: { result: 'unknown' },
     mustShelter: known?.mustShelter ?? false,
     shelterCalls: known?.shelterCalls ?? [],

@@ -1,5 +1,6 @@
 // Which one thing to do, when several things are so at once.
 import type { AlertLevel, Hazard } from '../alerts/alert.ts';
+import type { OrderResult } from '../orders/answer.ts';
 import type { AlertBrief } from './facts.ts';
 import type { Findings } from './findings.ts';
 
@@ -12,19 +13,26 @@ export type Action =
   | 'leave'
   // The county's words may be meant for this home.
   | 'read-order'
+  // After a storm: the county has not let people back to this home.
+  | 'stay-away'
   | 'consider-leaving'
   | 'prepare-to-leave'
   // Do what the alert says.
   | 'heed-alert'
   // For a storm that could come within five days.
   | 'prepare'
+  // After a storm, whether or not people may go back.
+  | 'recover'
   // Orders stand for others in the county.
   | 'stay-alert'
+  // A curfew, a notice to boil water or the like, on any other day.
+  | 'heed-notice'
   | 'not-covered'
   | 'unchecked'
   | 'none';
 
-export type Reason = 'shelter-order' | 'winds' | 'alert' | 'order' | 'surge' | 'weak-home' | 'storm';
+export type Reason =
+  'shelter-order' | 'winds' | 'alert' | 'order' | 'surge' | 'weak-home' | 'storm' | 'notice' | 'going-back';
 
 export interface Rule {
   action: Action;
@@ -61,6 +69,11 @@ function isWeakHomeThreatened({ household: { home }, storm, alerts }: Findings):
   return (home === 'mobile' || home === 'boat') && isHurricane;
 }
 
+const ordered =
+  (result: OrderResult) =>
+  ({ order, goingBack }: Findings): boolean =>
+    order.result === result && !goingBack;
+
 /** Most pressing first. Shelter outranks leave. */
 // prettier-ignore
 export const RULES: Rule[] = [
@@ -70,16 +83,20 @@ export const RULES: Rule[] = [
   { action: 'shelter',          level: 'emergency', reason: 'shelter-order', applies: shelterOrder({ isCertain: true, isIncident: false }) },
   { action: 'shelter',          level: 'emergency', reason: 'winds',         applies: ({ areWindsHere }) => areWindsHere },
   { action: 'read-order',       level: 'warning',   reason: 'shelter-order', applies: shelterOrder({ isCertain: false, isIncident: false }) },
-  { action: 'leave',            level: 'warning',   reason: 'order',         applies: ({ order }) => order.result === 'mandatory' },
+  { action: 'leave',            level: 'warning',   reason: 'order',         applies: ordered('mandatory') },
   heed(({ level, hazard }) => level === 'emergency' || (level === 'warning' && SUDDEN.includes(hazard))),
   { action: 'read-order',       level: 'warning',   reason: 'shelter-order', applies: shelterOrder({ isCertain: false, isIncident: true }) },
-  { action: 'read-order',       level: 'warning',   reason: 'order',         applies: ({ order }) => order.result === 'unclear' },
-  { action: 'consider-leaving', level: 'watch',     reason: 'order',         applies: ({ order }) => order.result === 'voluntary' },
-  { action: 'prepare-to-leave', level: 'watch',     reason: 'surge',         applies: ({ surge }) => surge.result === 'in' },
+  { action: 'read-order',       level: 'warning',   reason: 'order',         applies: ordered('unclear') },
+  { action: 'stay-away',        level: 'warning',   reason: 'going-back',    applies: ({ goingBack }) => goingBack?.answer === 'no' },
+  { action: 'consider-leaving', level: 'watch',     reason: 'order',         applies: ordered('voluntary') },
+  { action: 'prepare-to-leave', level: 'watch',     reason: 'surge',         applies: ({ surge, goingBack }) => surge.result === 'in' && !goingBack },
   { action: 'prepare-to-leave', level: 'watch',     reason: 'weak-home',     applies: isWeakHomeThreatened },
-  heed(({ level }) => level !== 'advisory'),
+  heed(({ level }) => level === 'warning'),
+  { action: 'recover',          level: 'watch',     reason: 'going-back',    applies: ({ goingBack }) => goingBack },
+  heed(({ level }) => level === 'watch'),
   { action: 'prepare',          level: 'watch',     reason: 'storm',         applies: ({ storm }) => storm },
-  { action: 'stay-alert',       level: 'advisory',  reason: 'order',         applies: ({ order }) => order.result === 'elsewhere' },
+  { action: 'stay-alert',       level: 'advisory',  reason: 'order',         applies: ordered('elsewhere') },
+  { action: 'heed-notice',      level: 'advisory',  reason: 'notice',        applies: ({ notices }) => notices.length },
   heed(() => true),
   { action: 'not-covered', applies: ({ isCovered }) => !isCovered },
   { action: 'unchecked',   applies: ({ unchecked }) => unchecked.length },

@@ -6,6 +6,7 @@ import { Freshness } from '../freshness.ts';
 import { LatLon } from '../geo/point.ts';
 import { Order } from '../orders/order.ts';
 import { MOST_SAVED_LOCATIONS } from '../places/place.ts';
+import { CountyRecovery } from '../recovery/public-notice.ts';
 import { Instant } from '../time.ts';
 
 export const StatusRequest = z.object({
@@ -31,6 +32,7 @@ export const StatusReply = z.object({
     .describe('In the order of the request'),
   alerts: z.array(WarningAlert),
   orders: z.array(Order).default([]).describe('Of the counties in or near which the locations lie'),
+  recovery: z.array(CountyRecovery).optional().describe('Of those counties too'),
   localAlerts: Freshness.shape.state.describe("Of local authorities' alerts"),
   localMissingBefore: Instant.nullable()
     .default(null)

@@ -22,7 +22,9 @@ export interface SituationSignProps {
   /** Short remarks of the screen's own, such as the answer's age. */
   notes?: (string | false | null | undefined)[];
   onPress?: () => void;
+  /** The one action. On a full sign it follows the answer at once. */
   children?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** How far large text may grow on the map, which the sign must not hide. */
@@ -43,12 +45,13 @@ function Beside({ glyph, size, children }: { glyph: Glyph; size?: number; childr
 type FormProps = SituationSignProps & { words: SignWords };
 
 function Compact({ situation, words, notes = [], onPress }: FormProps): ReactNode {
-  const { action, order, isTooLateToDrive } = situation;
+  const { action, order, reasons, goingBack, isTooLateToDrive } = situation;
   // "Leave by" has the deadline already, and a forecast's deadline names its storm.
   const why = action === 'prepare' ? words.deadline : words.reasons[0];
+  const notices = reasons[0] === 'going-back' && words.reasons[reasons.indexOf('notice')];
   // An order "for others" may be for this home, if its kind is not known. The advice then opens with that.
-  const mayBeOrdered = order.alsoOrdered.length > 0 && !isTooLateToDrive;
-  const details = sentences([why, mayBeOrdered && words.advice[0], ...notes, ...words.unchecked]);
+  const mayBeOrdered = order.alsoOrdered.length > 0 && !isTooLateToDrive && !goingBack;
+  const details = sentences([notices || why, mayBeOrdered && words.advice[0], ...notes, ...words.unchecked]);
   return (
     <>
       <SignTitle
@@ -67,7 +70,7 @@ function Compact({ situation, words, notes = [], onPress }: FormProps): ReactNod
   );
 }
 
-function Roomy({ form, words, notes, onPress, children }: FormProps): ReactNode {
+function Roomy({ situation, form, words, notes, onPress, children, footer }: FormProps): ReactNode {
   const { glyph, headline, reasons, advice, deadline, unchecked } = words;
   const [reason, ...otherReasons] = reasons;
   const remarks = sentences(notes);
@@ -83,20 +86,24 @@ function Roomy({ form, words, notes, onPress, children }: FormProps): ReactNode 
         <SignTitle glyph={glyph} title={headline} leads={!!onPress} />
       )}
       {reason && <Text variant="strong">{reason}</Text>}
+      {form === 'full' && children}
       {advice.length > 0 && <Text>{advice.join(' ')}</Text>}
       {deadline && (
         <Beside glyph={Clock} size={20}>
           <Text variant="strong">{deadline}</Text>
         </Beside>
       )}
-      {form === 'full' && otherReasons.length > 0 && <Text variant="small">{otherReasons.join(' ')}</Text>}
+      {(form === 'full' || situation.reasons[0] === 'going-back') && otherReasons.length > 0 && (
+        <Text variant="small">{otherReasons.join(' ')}</Text>
+      )}
       {unchecked.length > 0 && (
         <Beside glyph={CloudOff} size={20}>
           <Text variant="small">{unchecked.join(' ')}</Text>
         </Beside>
       )}
       {remarks !== '' && <Text variant="small">{remarks}</Text>}
-      {children}
+      {form !== 'full' && children}
+      {footer}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { alertStrings } from '@storm/strings/alerts';
 import type { Reader } from '@storm/strings/format';
 import { phraseSituation, type PhrasedSituation } from '@storm/strings/situation-wording';
 import Backpack from 'lucide-react-native/icons/backpack';
+import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -16,7 +17,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { GLYPHS, TONES } from '@/features/alerts/look.ts';
+import { GLYPHS, toneOf, TONES } from '@/features/alerts/look.ts';
 import type { Glyph } from '@/ui/icon.tsx';
 import type { KnownSituation } from './use-situation.ts';
 
@@ -25,11 +26,14 @@ const ACTION_GLYPHS: Record<Action, Glyph> = {
   shelter: House,
   leave: LogOut,
   'read-order': Megaphone,
+  'stay-away': Ban,
   'consider-leaving': LogOut,
   'prepare-to-leave': Backpack,
   'heed-alert': TriangleAlert,
   prepare: Clock,
+  recover: TriangleAlert,
   'stay-alert': Megaphone,
+  'heed-notice': Megaphone,
   'not-covered': Info,
   unchecked: CloudOff,
   none: CircleCheck,
@@ -56,7 +60,7 @@ export function signWords(situation: KnownSituation, reader: Reader): SignWords 
   const alert = leadingAlert(situation);
   return {
     ...words,
-    tone: level ? TONES[level] : action === 'none' ? 'plain' : 'unknown',
+    tone: alert ? toneOf(alert) : level ? TONES[level] : action === 'none' ? 'plain' : 'unknown',
     glyph: alert ? GLYPHS[alert.hazard] : ACTION_GLYPHS[action],
   };
 }

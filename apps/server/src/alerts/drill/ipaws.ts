@@ -26,7 +26,7 @@ function toCap(message: CountyMessage, scene: Scene): string {
   const infos = Object.entries(words).map(
     ([language, [headline, description, instruction = '']]) =>
       `<info><language>${language}</language><category>Safety</category><event>${event}</event>
-       <responseType>${response}</responseType><urgency>Immediate</urgency><severity>Extreme</severity>
+       <responseType>${response}</responseType><urgency>Immediate</urgency><severity>${code === 'CEM' ? 'Severe' : 'Extreme'}</severity>
        <certainty>Observed</certainty>${pair('eventCode', code)}<expires>${toInstant(sent + lastsMs)}</expires>
        <senderName>${name} County Emergency Management</senderName><headline>${headline}</headline>
        <description>${description}</description><instruction>${instruction}</instruction>
