@@ -2,30 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../runtime/clock.ts';
 import type { PushDb } from '../tables.ts';
+import { CachedLedger } from './cached-ledger.ts';
 import type { EventLedger, LedgerEntry } from './once.ts';
 
-const MOST_CACHED_BYTES = 96 * 2 ** 20;
-const BLOCK_BITS = 10;
-const BLOCK = 2 ** BLOCK_BITS;
-
-/** One process's copy of an event's pages. A block of devices takes memory only once one of them is told. */
-class CachedLedger implements EventLedger {
-  readonly blocks: (Int32Array | undefined)[] = [];
-  pages = 0;
-  bytes = 256;
-
-  get(device: number): LedgerEntry {
-    return this.blocks[device >> BLOCK_BITS]?.[device & (BLOCK - 1)] ?? 0;
-  }
-
-  set(device: number, entry: LedgerEntry): void {
-    const index = device >> BLOCK_BITS;
-    // Filling the gap keeps the array from turning into a slow dictionary.
-    while (this.blocks.length <= index) this.blocks.push(undefined);
-    if (!this.blocks[index]) this.bytes += (this.blocks[index] = new Int32Array(BLOCK)).byteLength + 200;
-    this.blocks[index][device & (BLOCK - 1)] = entry;
-  }
-}
+const MOST_CACHED_BYTES = 40 * 2 ** 20;
 
 /** An event under its lock. */
 export class LockedLedger implements EventLedger {
@@ -125,11 +105,10 @@ export class Ledger {
 
   /** The phones that have been told of an event, in chunks. */
   async *recipients(key: string, chunkSize: number): AsyncGenerator<Map<number, LedgerEntry>> {
-    const { blocks } = await this.update([key], async (_, ledgerOf) => ledgerOf(key).cached);
+    const cached = await this.update([key], async (_, ledgerOf) => ledgerOf(key).cached);
     let chunk = new Map<number, LedgerEntry>();
-    for (const [index, block] of blocks.entries()) {
-      block?.forEach((entry, offset) => entry && chunk.set(index * BLOCK + offset, entry));
-      if (chunk.size < chunkSize) continue;
+    for (const [device, entry] of cached) {
+      if (chunk.set(device, entry).size < chunkSize) continue;
       yield chunk;
       chunk = new Map();
     }
