@@ -5,6 +5,7 @@ import type { Area, Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { LocalMessage } from '@storm/core/orders/local-message';
 import type { Order } from '@storm/core/orders/order';
+import type { CountyRecovery } from '@storm/core/recovery/public-notice';
 import type { Instant } from '@storm/core/time';
 
 /** One message in effect. An event can have many at once, one for each group of zones. */
@@ -122,4 +123,6 @@ export interface Alerts {
    * It calls and awaits the `onChange` listeners only if `entered` or `ended` differ from the last.
    */
   setOrders(given: GivenOrders): Promise<void>;
+  /** For `/status`. `read` gives the same array until it changes. */
+  followRecovery(read: () => readonly CountyRecovery[]): void;
 }

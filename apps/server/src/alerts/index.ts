@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
+import type { CountyRecovery } from '@storm/core/recovery/public-notice';
 import { isCovered } from '@storm/florida/coverage';
 import type { Context } from '../runtime/context.ts';
 import { openZones } from '../zones/index.ts';
@@ -22,6 +23,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
   const staff = new StaffEntries(zones.sketch);
   const listeners: (() => unknown)[] = [];
   let orders: readonly Order[] = [];
+  let readRecovery = (): readonly CountyRecovery[] => [];
   let ended: ReadonlySet<string> = new Set();
 
   function ledgers(): Ledgers {
@@ -114,7 +116,15 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       if (endsOthers) [ended, isOutdated] = [new Set(given.ended), true];
       if ((await staff.replace(given.entered)) || endsOthers) await announce();
     },
+    followRecovery: (read) => void (readRecovery = read),
   };
-  routeAlerts(context.api, { alerts, feeds, current, orders: () => orders, findAt });
+  routeAlerts(context.api, {
+    alerts,
+    feeds,
+    current,
+    orders: () => orders,
+    recovery: () => readRecovery(),
+    findAt,
+  });
   return alerts;
 }

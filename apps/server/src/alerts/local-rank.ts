@@ -13,10 +13,11 @@ import { eventOfCodes } from './event-codes.ts';
 import type { Message } from './message.ts';
 import { senderNameOf } from './sender.ts';
 
-const BOIL_WATER = /\bboil(ing)?\b.{0,20}\bwater|\bwater\b.{0,30}\bboil|\bboil (notice|order|advisory)/i;
+export const BOIL_WATER =
+  /\bboil(ing)?\b.{0,20}\bwater|\bwater\b.{0,30}\bboil|\bboil (notice|order|advisory)/i;
 const ROUTINE =
   /sand ?bag|water (main|pressure|service|restriction)|conserve water|\b(garbage|trash|recycling)\b|debris (pick|remov|collect)|\b(roads?|lanes?|streets?|schools?|offices?|parks?)\b.{0,30}\b(clos|reopen)|detour|burn ban|power outage|mosquito|\bdistribution\b/i;
-const DEADLY =
+export const DEADLY =
   /life.threatening|\b(deadly|imminent|toxic|poison\w*|explosi\w+|shoot\w+|gun\w*|armed|bomb|chemical|higher ground|take cover|dam|levee|dike)\b/i;
 const DANGER =
   /\b(danger(ous)?|leak|spill|(wild)?fire|tornado|surge|flood\w*|rising|collapse\w*|do not drink)\b/i;

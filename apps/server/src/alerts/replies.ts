@@ -2,6 +2,7 @@ import type { EventReply, ShapeScope } from '@storm/core/alerts/status';
 import type { StatusReply } from '@storm/core/situation/status';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
+import type { CountyRecovery } from '@storm/core/recovery/public-notice';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { ReplyCache } from '../runtime/http/reply-cache.ts';
 import { MATCHES } from './coverage.ts';
@@ -38,8 +39,8 @@ export class Replies {
   readonly #prepared = new ReplyCache(24);
   readonly #shapes: Partial<Record<ShapeScope, Promise<PreparedReply>>> = {};
 
-  constructor(snapshot: Snapshot, orders: readonly Order[]) {
-    this.#orders = new NearbyOrders(orders);
+  constructor(snapshot: Snapshot, orders: readonly Order[], recovery: readonly CountyRecovery[]) {
+    this.#orders = new NearbyOrders(orders, recovery);
     this.snapshot = snapshot;
   }
 
@@ -107,7 +108,7 @@ export class Replies {
             const { alert } = this.snapshot.active[position]!;
             return withGeometry ? alert : { ...alert, geometry: null };
           }),
-          orders: this.#orders.of(counties),
+          ...this.#orders.of(counties),
           ...local,
         };
         return new PreparedReply(status, { sharedSeconds: 0 });

@@ -3,6 +3,7 @@ import { StatusReply, StatusRequest } from '@storm/core/situation/status';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
+import type { CountyRecovery } from '@storm/core/recovery/public-notice';
 import { z } from 'zod';
 import { derived } from '../runtime/derived.ts';
 import type { Api } from '../runtime/http/api.ts';
@@ -22,13 +23,14 @@ interface Needs {
   feeds: Feeds;
   current: () => Snapshot;
   orders: () => readonly Order[];
+  recovery: () => readonly CountyRecovery[];
   findAt: (snapshot: Snapshot, point: LatLon) => Finding;
 }
 
-export function routeAlerts(api: Api, { alerts, feeds, current, orders, findAt }: Needs): void {
+export function routeAlerts(api: Api, { alerts, feeds, current, orders, recovery, findAt }: Needs): void {
   const freshness = (isUnread: boolean): Freshness => doubted(feeds.freshness(), isUnread);
-  const repliesOf = derived((snapshot: Snapshot, given: readonly Order[]) => new Replies(snapshot, given));
-  const replies = (): Replies => repliesOf(current(), orders());
+  const repliesOf = derived((...inputs: ConstructorParameters<typeof Replies>) => new Replies(...inputs));
+  const replies = (): Replies => repliesOf(current(), orders(), recovery());
 
   api.get(
     '/alerts',
