@@ -8,15 +8,18 @@ export function tileAt({ lat, lon }, z) {
   return { z, x, y, pixel: 256 * Math.floor(256 * (down - y)) + Math.floor(256 * (across - x)) };
 }
 
-export const FLORIDA_TILES = [3, 4, 5, 6, 7, 8].flatMap((z) => {
-  const [first, last] = [tileAt({ lat: 31.5, lon: -88 }, z), tileAt({ lat: 24, lon: -79.5 }, z)];
-  const across = last.x - first.x + 1;
-  return Array.from({ length: across * (last.y - first.y + 1) }, (_, index) => ({
-    z,
-    x: first.x + (index % across),
-    y: first.y + Math.floor(index / across),
-  }));
-});
+export const tilesOver = ([west, south, east, north], zooms) =>
+  zooms.flatMap((z) => {
+    const [first, last] = [tileAt({ lat: north, lon: west }, z), tileAt({ lat: south, lon: east }, z)];
+    const across = last.x - first.x + 1;
+    return Array.from({ length: across * (last.y - first.y + 1) }, (_, index) => ({
+      z,
+      x: first.x + (index % across),
+      y: first.y + Math.floor(index / across),
+    }));
+  });
+
+export const FLORIDA_TILES = tilesOver([-88, 24, -79.5, 31.5], [3, 4, 5, 6, 7, 8]);
 
 export const tilePath = ({ tileUrlTemplate }, { z, x, y }) =>
   tileUrlTemplate.replace('{z}/{x}/{y}', `${z}/${x}/${y}`);
