@@ -23,13 +23,13 @@ test('the next item opens at its top, and advisory 18A has its headline and its 
   page,
   milton,
 }) => {
-  await openApp(page, milton, '/feeds');
+  await openApp(page, milton, '/feeds?source=nhc');
   const advisory = page.getByRole('button', { name: /Advisory Number 18A/ });
   await expect(advisory).toContainText('MILTON GROWING IN SIZE');
   await advisory.click();
   await expect(page.getByRole('row', { name: 'Tampa Bay 8-12 ft' })).toBeAttached();
-  const outlook = page.getByRole('button', { name: /Tropical Weather Outlook/ });
-  await outlook.click();
+  const next = page.getByRole('button', { name: /Leslie Discussion/ });
+  await next.click();
   await expect(advisory).toHaveAttribute('aria-expanded', 'false');
-  await expect(outlook).toBeInViewport({ ratio: 1 });
+  await expect(next).toBeInViewport({ ratio: 1 });
 });

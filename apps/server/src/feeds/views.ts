@@ -40,6 +40,8 @@ const staysFarAway = ({ position, trackPoints }: Storm): boolean =>
 export function hurricaneCenterView(storms: Storms): FeedView {
   const [{ texts, freshness }, active] = [storms.texts(), storms.all()];
   function seriesOf({ id, kind }: CenterText): string | undefined {
+    // With a storm near, what else may form is not the news.
+    if (kind === 'outlook' && !active.every(staysFarAway)) return undefined;
     const isFar = active.some((storm) => id.includes(storm.id.toLowerCase()) && staysFarAway(storm));
     return kind === 'discussion' || isFar ? undefined : id.slice(0, id.indexOf(kind) + kind.length);
   }

@@ -12,9 +12,11 @@ function isNews(item: FeedItem, now: number): boolean {
   return !!item.closed || !!item.level || now - changedAt(item) < NEWS_FOR_MS;
 }
 
-/** Of all sources' items, those that are new and meant for the public, the last to change first. */
+const isWarning = ({ level }: FeedItem): boolean => level === 'warning' || level === 'emergency';
+
+/** Of all sources' items, those that are new and meant for the public: local warnings, and then the last to change. */
 export function latestOf(items: readonly FeedItem[], now: number): FeedItem[] {
   return items
     .filter((item) => !item.isBackground && isNews(item, now))
-    .sort((a, b) => changedAt(b) - changedAt(a));
+    .sort((a, b) => Number(isWarning(b)) - Number(isWarning(a)) || changedAt(b) - changedAt(a));
 }

@@ -57,3 +57,15 @@ test("an advisory's headlines are parted, and its summary keeps its lines", () =
     reflow(`...GROWING IN\nSIZE...\n...SURGE EXPECTED...\n\n${summary}`).map(({ text }) => text),
   ).toEqual(['GROWING IN SIZE', 'SURGE EXPECTED', summary]);
 });
+
+test('the coasts under a warning are a list', () => {
+  const blocks = reflow(
+    'A Hurricane Watch is in effect for...\n* Dry Tortugas\n* The coast from\nFlamingo\n\n* At noon, it moved.',
+  );
+  expect(blocks.map(({ kind, text }) => `${kind}: ${text}`)).toEqual([
+    'paragraph: A Hurricane Watch is in effect for...',
+    'bullet: Dry Tortugas',
+    'bullet: The coast from Flamingo',
+    'paragraph: At noon, it moved.',
+  ]);
+});

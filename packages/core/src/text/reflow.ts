@@ -60,6 +60,8 @@ function toBlock(lines: string[]): Block {
 export function reflow(bulletin: string): Block[] {
   const blocks: Block[] = [];
   let open: string[] = [];
+  /** Stars that follow "is in effect for..." with no empty line are a list. Elsewhere they only open a paragraph. */
+  let isListing = false;
   function close(): void {
     if (open.length) blocks.push(toBlock(open));
     open = [];
@@ -74,6 +76,7 @@ export function reflow(bulletin: string): Block[] {
     const line = raw.trim();
     const [, topic, afterTopic] = TOPIC.exec(line) ?? [];
     const isCode = !blocks.length && !open.length && index < lines.length - 1 && TELETYPE_CODE.test(line);
+    if (!line) isListing = false;
     if (!line || isCode || RULE.test(line) || SECTION_END.test(line)) return close();
     if (RULE.test(lines[index + 1]?.trim() ?? '') && isHeading(line)) return head(line);
     if (topic) {
@@ -82,8 +85,9 @@ export function reflow(bulletin: string): Block[] {
       return;
     }
     const isNextHeadline = line.startsWith('...') && open.at(-1)?.endsWith('...');
+    isListing ||= line.startsWith('* ') && /^[^*-].*[a-z]\.\.\.$/.test(open.join(' ').trim());
     if (BULLET.test(line) || isNextHeadline || (hasLabel(line) && /[.!]$/.test(open.at(-1) ?? ''))) close();
-    open.push(raw);
+    open.push(isListing ? line.replace(/^\* /, '- ') : raw);
     if (/^\* [^a-z]+:$/.test(line)) close();
   });
   close();

@@ -49,8 +49,8 @@ export function PlaceSituation({ of, isWorst, mayTick }: PlaceSituationProps): R
             form="listed"
             situation={situation}
             timeZone={place.timeZone}
-            legend={[place.name, threat].filter(Boolean).join(', ')}
-            notes={[lastChecked]}
+            legend={place.name}
+            notes={[threat, lastChecked]}
             onPress={open}
           >
             {leading && <LocalHeadline alert={leading} />}

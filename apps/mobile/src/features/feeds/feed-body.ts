@@ -2,7 +2,7 @@ import { figureRows, type Block } from '@storm/core/text/reflow';
 
 const BULLET = /^• /;
 const HAS_COLUMNS = /\S {3,}\S/;
-const HEADING = /^[A-Z][A-Z\d /&-]{2,50}$/;
+const HEADING = /^[A-Z][A-Z\d /&-]{2,50}:?$/;
 const PREVIEW_CHARACTERS = 240;
 
 function kindOf(text: string): Block['kind'] {

@@ -72,11 +72,13 @@ test('it opens on what is new and for the public, from every source, and counts 
     itemOf('transport', 'Item: bridge closed', { publishedAt: ago(4 * DAY), closed: true }),
     itemOf('storm_center', 'Item: expired', { expiresAt: ago(MINUTE) }),
     itemOf('emergency_mgmt', 'Item: sandbags'),
+    itemOf('emergency_mgmt', 'Item: order', { publishedAt: ago(3 * DAY), level: 'warning' }),
   ];
   await openApp('/feeds', { routes: { '/feeds': feedOf(items) } });
   await screen.findByText('MILTON GROWING.');
-  await waitFor(() => expect(countOn('Latest')).toBe('3 unread'));
+  await waitFor(() => expect(countOn('Latest')).toBe('4 unread'));
   expect(screen.getAllByText(/^Item: /).map(({ props }) => props.children)).toEqual([
+    'Item: order',
     'Item: sandbags',
     'Item: advisory',
     'Item: bridge closed',
