@@ -94,6 +94,7 @@ function alertsOf(
     isCovered: answer.isCovered,
     alerts,
     orders,
+    recovery: data.recovery,
     ordersMissingBefore: data.localMissingBefore,
     sources: {
       alerts: isDoubtful ? 'stale' : data.freshness.state,
