@@ -4,6 +4,7 @@ import { serveConditions } from './conditions/index.ts';
 import { serveConsole } from './console/index.ts';
 import { serveEvac } from './evac/index.ts';
 import { serveFeeds } from './feeds/index.ts';
+import { serveForecast } from './forecast/index.ts';
 import { serveHealth } from './health/index.ts';
 import { serveLightning } from './lightning/index.ts';
 import { serveNowcast } from './nowcast/index.ts';
@@ -28,10 +29,11 @@ async function wire(context: Context) {
   const places = await servePlaces(context);
   await serveConditions(context);
   const alerts = await serveAlerts(context);
+  const forecasts = await serveForecast(context);
   const radar = await serveRadar(context);
   await serveNowcast(context, { radar });
   await serveSatellite(context, { radar });
-  await serveWater(context, { radar });
+  const water = await serveWater(context, { radar });
   const lightning = await serveLightning(context);
   const cells = await serveCells(context);
   const storms = await serveStorms(context, { alerts });
@@ -43,10 +45,10 @@ async function wire(context: Context) {
   const push = await servePush(context, { alerts, storms, cells, lightning });
   await serveConsole(context, push, { feeds, cells, storms, evac, orders });
   push.followOrders({ orders, evac, situations });
-  serveText(context, { places, alerts, storms, situations, radio });
+  serveText(context, { places, alerts, storms, situations, radio, forecasts, water });
   serveHealth(context, { alerts, push });
   await serveWebApps(context);
-  return { alerts, push, radar, cells, storms, evac, orders, situations, radio, feeds };
+  return { alerts, forecasts, push, radar, cells, storms, evac, orders, situations, radio, feeds };
 }
 
 export interface App extends Context, Awaited<ReturnType<typeof wire>> {

@@ -8,17 +8,20 @@ export interface Detail {
   mostAlerts: number;
   /** Of the shelters with room, and of the routes. */
   mostWays: number;
+  /** Of the forecast. With none, its section goes. */
+  mostDays: number;
+  mostWaterLines: number;
 }
 
 /** Tried in turn until the page fits. A county's words go last, since the answer can be to read them. */
 // prettier-ignore
 export const DETAILS: Detail[] = [
-  { orderCharacters: 2000, mostOrders: 3, quoteCharacters: 420, mostAlerts: 12, mostWays: 3 },
-  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 160, mostAlerts: 12, mostWays: 3 },
-  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 8,  mostWays: 2 },
-  { orderCharacters: 1200, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 5,  mostWays: 1 },
-  { orderCharacters: 600,  mostOrders: 2, quoteCharacters: 0,   mostAlerts: 4,  mostWays: 1 },
-  { orderCharacters: 300,  mostOrders: 1, quoteCharacters: 0,   mostAlerts: 3,  mostWays: 1 },
+  { orderCharacters: 2000, mostOrders: 3, quoteCharacters: 420, mostAlerts: 12, mostWays: 3, mostDays: 4, mostWaterLines: 4 },
+  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 160, mostAlerts: 12, mostWays: 3, mostDays: 2, mostWaterLines: 3 },
+  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 8,  mostWays: 2, mostDays: 1, mostWaterLines: 2 },
+  { orderCharacters: 1200, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 5,  mostWays: 1, mostDays: 0, mostWaterLines: 1 },
+  { orderCharacters: 600,  mostOrders: 2, quoteCharacters: 0,   mostAlerts: 4,  mostWays: 1, mostDays: 0, mostWaterLines: 1 },
+  { orderCharacters: 300,  mostOrders: 1, quoteCharacters: 0,   mostAlerts: 3,  mostWays: 1, mostDays: 0, mostWaterLines: 0 },
 ];
 
 export const clip = (text: string, most: number): string =>

@@ -13,7 +13,7 @@ import type { Context } from '../runtime/context.ts';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../runtime/http/query.ts';
 import { askingPage, statusPage, type Frame } from './page.ts';
-import { statusAt, type Subjects } from './status.ts';
+import { statusAt, untilForecast, type PlaceStatus, type Subjects } from './status.ts';
 import { atAddress, atPoint, findTown, isStreetAddress, type Found } from './where.ts';
 
 const TextQuery = OptionalPointQuery.extend({
@@ -50,12 +50,23 @@ export function serveText(
   { api, clock, settings: { mode } }: Context,
   { places, ...subjects }: Subjects & { places: Places },
 ): void {
-  function pageFor(frame: Frame, typed: string | undefined, found: Found): string {
+  function pageFor(frame: Frame, typed: string | undefined, found: Found): string | Promise<string> {
     const { where } = found;
     if (!where) return askingPage({ ...frame, typed }, found);
     const asker = { isGeneralArea: where.isGeneralArea, household: { home: frame.home } };
-    const reader = { language: frame.language, timeZone: where.timeZone, now: clock.now() };
-    return statusPage(frame, { ...found, where }, statusAt(subjects, where.point, asker), reader);
+    const write = (status: PlaceStatus): string =>
+      statusPage(frame, { ...found, where }, status, {
+        language: frame.language,
+        timeZone: where.timeZone,
+        now: clock.now(),
+      });
+    const status = statusAt(subjects, where.point, asker);
+    // A warning may have come meanwhile.
+    return (
+      untilForecast(status, subjects, where.point)?.then(() =>
+        write(statusAt(subjects, where.point, asker)),
+      ) ?? write(status)
+    );
   }
 
   /** A person gets a refusal as a page. A program that asks for JSON gets it as on any other route. */
@@ -90,22 +101,24 @@ export function serveText(
     }
 
     const key = frame.language + request.url;
-    let cached = pages.get(key);
-    if (!cached || clock.now() >= cached.until) {
-      const found: Found = point
-        ? { where: atPoint(point, { isRough: rough }), others: [] }
-        : q
-          ? findTown(q, county, t)
-          : { notice: t.intro, others: [] };
-      // A shared cache cannot know which language a page without `lang` was in, and an exact point is a home.
-      const isShared = lang && (!point || isRounded(point));
-      const options = { type: 'text/html', sharedSeconds: isShared ? PAGE_LASTS_MS / SECOND : 0 };
-      cached = {
-        until: clock.now() + PAGE_LASTS_MS,
-        reply: new PreparedReply(pageFor(frame, q, found), options),
-      };
-      pages.set(key, cached);
+    const cached = pages.get(key);
+    if (cached && clock.now() < cached.until) return cached.reply.send(reply);
+    const found: Found = point
+      ? { where: atPoint(point, { isRough: rough }), others: [] }
+      : q
+        ? findTown(q, county, t)
+        : { notice: t.intro, others: [] };
+    // A shared cache cannot know which language a page without `lang` was in, and an exact point is a home.
+    const isShared = lang && (!point || isRounded(point));
+    function keepAndSend(markup: string): Promise<void> | undefined {
+      const page = new PreparedReply(markup, {
+        type: 'text/html',
+        sharedSeconds: isShared ? PAGE_LASTS_MS / SECOND : 0,
+      });
+      pages.set(key, { until: clock.now() + PAGE_LASTS_MS, reply: page });
+      return page.send(reply);
     }
-    return cached.reply.send(reply);
+    const markup = pageFor(frame, q, found);
+    return typeof markup === 'string' ? keepAndSend(markup) : markup.then(keepAndSend);
   });
 }

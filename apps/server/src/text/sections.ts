@@ -23,9 +23,12 @@ import {
   stormTitle,
 } from '@storm/strings/storm-wording';
 import { textPageStrings } from '@storm/strings/text-page';
+import { waterStrings } from '@storm/strings/water';
+import { waterInBrief } from '@storm/strings/water-wording';
 import { clip, sentences, short, type Detail } from './detail.ts';
+import { forecastSection } from './forecast.ts';
 import { html, type Content, type Html } from './html.ts';
-import type { PlaceStatus } from './status.ts';
+import { isUrgent, type PlaceStatus } from './status.ts';
 import { routesSection, sheltersSection } from './ways-out.ts';
 
 const MOST_STORMS = 3;
@@ -141,6 +144,16 @@ function stormsSection({ storms, stormsFreshness }: PlaceStatus, reader: Reader)
     })}`;
 }
 
+function waterSection({ water, storms }: PlaceStatus, reader: Reader, { mostWaterLines }: Detail): Content {
+  const near = storms.map(({ name, impact = null }) => ({ name, impact }));
+  const lines = waterInBrief(water, near, reader).slice(0, mostWaterLines);
+  return (
+    lines.length > 0 &&
+    html`<h2>${waterStrings[reader.language].title}</h2>
+      ${lines.map((line) => html`<p>${line}</p>`)}`
+  );
+}
+
 function radioSection({ signal, situation }: PlaceStatus, { language }: Reader): Content {
   const t = radioStrings[language];
   const frequencies = weatherRadioFor(situation.county).map(({ frequency }) => `${frequency} MHz`);
@@ -165,12 +178,13 @@ export function statusSections(
   if (!status.situation.isCovered) return [answerSection(phrased), stormsSection(status, reader)];
   const dangers = [alertsSection(status, reader, detail), evacuationSection(status, phrased, reader, detail)];
   const isAboutAlert = status.situation.reasons[0] === 'alert';
+  const rest = isUrgent(status)
+    ? [stormsSection, sheltersSection, routesSection, waterSection, forecastSection, radioSection]
+    : [forecastSection, stormsSection, waterSection, sheltersSection, routesSection, radioSection];
   return [
     answerSection(phrased),
     choices,
     isAboutAlert || !phrased.orders.length ? dangers : dangers.toReversed(),
-    [stormsSection, sheltersSection, routesSection, radioSection].map((section) =>
-      section(status, reader, detail),
-    ),
+    rest.map((section) => section(status, reader, detail)),
   ];
 }
