@@ -6,6 +6,7 @@ import { lowData, onboarded } from '@/data/preferences.ts';
 import { saveHeldValues } from '@/data/saved-value.ts';
 import { keepServerData } from '@/data/server-data.ts';
 import { useEvacuationPacks } from '@/features/evacuation-report/offline-packs.ts';
+import { keepFeeds } from '@/features/feeds/feed-data.ts';
 import { usePushes } from '@/features/notifications/use-pushes.ts';
 import { followGps } from '@/features/places/gps-place.ts';
 import { useHurricaneMemory } from '@/features/prepare/hurricane-memory.ts';
@@ -22,6 +23,7 @@ const LOW_DATA_STATIONS_MS = 7 * DAY;
 function keepForOffline(): void {
   void keepServerData({ ...STATIONS, ...(lowData.get() && { refreshMs: LOW_DATA_STATIONS_MS }) });
   if (!lowData.get()) keepAppOffline();
+  if (!lowData.get()) keepFeeds();
   void keepLastRadar();
 }
 
