@@ -1,14 +1,14 @@
-import type { ClosestApproach, Phase } from '../storms/impact.ts';
+import { couldAffect } from '../storms/forecast-impact.ts';
+import type { StormImpact } from '../storms/impact.ts';
 import { HOUR } from '../time.ts';
 import type { HighTide } from './tide.ts';
 
 /** A surge lasts for hours, and so does the upper half of a tide. */
 const NEAR_MS = 3 * HOUR;
-const NO_THREAT: readonly Phase[] = ['distant', 'passed', 'outdated'];
 
 export interface StormAtPlace {
   name: string;
-  impact: { phase: Phase; closestApproach: ClosestApproach } | null;
+  impact: StormImpact | null;
 }
 
 export interface StormTide {
@@ -24,7 +24,7 @@ export function stormTides(
   now: number,
 ): StormTide[] {
   return storms.flatMap(({ name, impact }) => {
-    if (!impact || NO_THREAT.includes(impact.phase) || impact.closestApproach.when !== 'ahead') return [];
+    if (!impact || !couldAffect(impact) || impact.closestApproach.when !== 'ahead') return [];
     const closestAt = impact.closestApproach.time;
     const gapOf = ({ time }: HighTide): number => Math.abs(Date.parse(time) - Date.parse(closestAt));
     const [highTide] = highTides
