@@ -19,4 +19,6 @@ mkdir -p "$scratch"
 )
 
 # Each step reads what the one before it wrote.
-for step in counties county-lines places base-map coverage; do npx tsx "$scripts/$step.mjs" "$scratch"; done
+for step in counties county-lines places base-map coverage highways inland-towns; do
+  npx tsx "$scripts/$step.mjs" "$scratch"
+done

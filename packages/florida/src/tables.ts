@@ -2,6 +2,7 @@
 import type { EncodedPath } from '@storm/core/evac/path-codec';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import type { PackedWay } from '@storm/core/roads/ways';
 
 /** Its point is the middle of its largest piece of land. */
 export interface County extends LatLon {
@@ -62,3 +63,8 @@ export interface BaseMapTable {
   roads: [name: string, major: 0 | 1, lines: PackedPath[]][];
   towns: [name: string, lat: number, lon: number, fromZoom: number][];
 }
+
+/** Towns large enough to have beds and fuel, and away from the sea. Each is its position in the table of towns. */
+export type InlandTownTable = number[];
+
+export type HighwayTable = PackedWay[];

@@ -1,7 +1,8 @@
 // Whether there is still time, and how much of it a household needs.
 import type { StormWinds } from '../evac/findings.ts';
 import type { Household } from '../places/household.ts';
-import type { Instant } from '../time.ts';
+import { floorTo, HOUR, toInstant, type Instant } from '../time.ts';
+import { kmToMiles } from '../units.ts';
 import type { Facts } from './facts.ts';
 
 export const isPast = (time: Instant | null, now: number): boolean =>
@@ -35,6 +36,25 @@ export function deadlineOf(
   const ours = storm?.prepareBy ?? undefined;
   const at = ofCounty && (!ours || Date.parse(ofCounty) <= Date.parse(ours)) ? ofCounty : ours;
   return at ? { at, setBy: at === ofCounty ? 'county' : 'forecast', hasPassed: isPast(at, now) } : undefined;
+}
+
+/** Our own assumption for the average speed of an evacuation's traffic, stops included. */
+export const EVACUATION_MPH = 25;
+
+/** In whole hours, and never none. */
+export const evacuationHours = (km: number): number => Math.max(1, Math.ceil(kmToMiles(km) / EVACUATION_MPH));
+
+/** When to start a drive so that it is over by the deadline. */
+export interface Departure {
+  at: Instant;
+  driveHours: number;
+  hasPassed: boolean;
+}
+
+export function departureFor(deadline: Deadline, driveKm: number, now: number): Departure {
+  const driveHours = evacuationHours(driveKm);
+  const at = toInstant(floorTo(Date.parse(deadline.at) - driveHours * HOUR, HOUR));
+  return { at, driveHours, hasPassed: isPast(at, now) };
 }
 
 /** Our own rule of thumb for getting from "we are going" to the road. It leaves the drive out. */
