@@ -13,6 +13,7 @@ import { openPushContext } from './context.ts';
 import { countAudience } from './matching/audience.ts';
 import { Matcher } from './matching/matcher.ts';
 import { Rechecker } from './matching/rechecker.ts';
+import { pushMornings } from './morning/index.ts';
 import type { ProviderCheck, Push } from './notice.ts';
 import { pushOrders, type OrderPushes } from './orders/index.ts';
 import type { Provider } from './providers/provider.ts';
@@ -76,6 +77,7 @@ export async function servePush(
   const push: Push = {
     define: (kind, composer) => defineKind(pushContext, kind, composer),
     followOrders: (subjects) => void (orderPushes = pushOrders(pushContext, subjects)),
+    followForecasts: (forecasts) => pushMornings(pushContext, { forecasts, alerts }),
     count: (kind, coverage, severity) => countAudience(pushContext, pushableOfKind(kind, severity), coverage),
     knowsPhone: async (phoneCode) => (await devices.find(phoneCode)) !== undefined,
     stop: (id) => notices.stop(id).then(() => sender.dropStale()),

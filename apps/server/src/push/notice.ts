@@ -5,6 +5,7 @@ import type { Wording } from '@storm/core/push/message';
 import type { PushProgress } from '@storm/core/push/progress';
 import type { Severity } from '@storm/core/severity';
 import type { Reader } from '@storm/strings/format';
+import type { Forecasts } from '../forecast/index.ts';
 import type { OrderSubjects } from './orders/index.ts';
 
 /** The places that a notice is for. With neither field it is for nobody. */
@@ -60,6 +61,8 @@ export interface Push {
   define<About>(kind: PushKind, composer: Composer<About>): SendNotice<About>;
   /** Call it once, at start-up. From then on every order, staff's too, is pushed in words for each place. */
   followOrders(subjects: OrderSubjects): void;
+  /** Call it once, at start-up. From then on the phones that ask for it get the morning summary. */
+  followForecasts(forecasts: Forecasts): void;
   /** How many phones a notice would reach now. */
   count(kind: PushKind, coverage: Coverage, severity?: Severity): Promise<number>;
   /** Whether a phone shows this code under "Will alerts reach me?". Case, spaces and dashes do not matter. */
