@@ -1,8 +1,10 @@
+import type { WarningAlert } from '@storm/core/alerts/alert';
 import type { EventReply, ShapeScope } from '@storm/core/alerts/status';
 import type { StatusReply } from '@storm/core/situation/status';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import type { CountyRecovery } from '@storm/core/recovery/public-notice';
+import { jsonList, sharedJson, type Json } from '../runtime/http/json-pieces.ts';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { ReplyCache } from '../runtime/http/reply-cache.ts';
 import { MATCHES } from './coverage.ts';
@@ -28,6 +30,14 @@ function nameOf(found: Finding[]): string {
     for (const { position, how } of hits) codes.push(MATCHES.length * position + MATCHES.indexOf(how));
   }
   return String.fromCharCode(...codes);
+}
+
+const withoutGeometry = new WeakMap<WarningAlert, WarningAlert>();
+
+function written(alert: WarningAlert, withGeometry: boolean): Json {
+  if (withGeometry) return sharedJson(alert);
+  if (!withoutGeometry.has(alert)) withoutGeometry.set(alert, { ...alert, geometry: null });
+  return sharedJson(withoutGeometry.get(alert)!);
 }
 
 type Local = Pick<StatusReply, 'localAlerts' | 'localMissingBefore'>;
@@ -57,7 +67,7 @@ export class Replies {
       `at ${nameOf([found])}`,
       () =>
         new PreparedReply({
-          alerts: hits.map((hit) => this.snapshot.alertOf(hit)),
+          alerts: jsonList(hits.map((hit) => sharedJson(this.snapshot.alertOf(hit)))),
           partial: partial || undefined,
           isCovered,
         }),
@@ -95,7 +105,7 @@ export class Replies {
           ...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position))),
         ].sort((a, b) => a - b);
         const indexOf = ({ position }: Hit): number => positions.indexOf(position);
-        const status: Omit<StatusReply, 'freshness'> = {
+        const status: Omit<StatusReply, 'freshness' | 'alerts'> = {
           locations: found.map(({ hits, partial, isCovered }) => ({
             alerts: hits.map(indexOf),
             approximate: hits.filter(({ how }) => how === 'approximate').map(indexOf),
@@ -104,14 +114,13 @@ export class Replies {
             partial: partial || !isCovered,
             isCovered,
           })),
-          alerts: positions.map((position) => {
-            const { alert } = this.snapshot.active[position]!;
-            return withGeometry ? alert : { ...alert, geometry: null };
-          }),
           ...this.#orders.of(counties),
           ...local,
         };
-        return new PreparedReply(status, { sharedSeconds: 0 });
+        const alerts = positions.map((position) =>
+          written(this.snapshot.active[position]!.alert, withGeometry),
+        );
+        return new PreparedReply({ ...status, alerts: jsonList(alerts) }, { sharedSeconds: 0 });
       },
     );
   }

@@ -4,7 +4,7 @@ import { TILE_LAYERS, TILE_ZOOMS, type TileLayer } from '@storm/core/evac/map-da
 import { EvacPack, PACK_STEPS_PER_DEGREE } from '@storm/core/situation/offline-pack';
 import { encodePath } from '@storm/core/evac/path-codec';
 import type { Stretch } from '@storm/core/evac/routes';
-import { sheltersFor } from '@storm/core/evac/shelters';
+import { sheltersFor } from '@storm/core/evac/near-shelters';
 import { combineFreshness, UNAVAILABLE } from '@storm/core/freshness';
 import { toLatLon } from '@storm/core/geo/geometry';
 import { positionIn, tileAt, type Tile } from '@storm/core/geo/tile';

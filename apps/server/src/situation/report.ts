@@ -1,6 +1,6 @@
 import type { EvacReport, EvacuationOrder } from '@storm/core/situation/report';
 import { routesFor } from '@storm/core/evac/routes';
-import { sheltersFor } from '@storm/core/evac/shelters';
+import { sheltersFor, sheltersNear } from '@storm/core/evac/near-shelters';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import { historyOf } from '@storm/core/orders/fold';
@@ -9,6 +9,8 @@ import { endedBy, kindOf, zonesOf } from '@storm/core/orders/summary';
 import type { HomeKind } from '@storm/core/places/household';
 import { situationOf } from '@storm/core/situation/situation';
 import { floorTo, SECOND } from '@storm/core/time';
+import { jsonList, sharedJson } from '../runtime/http/json-pieces.ts';
+import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { factsAt, type Subjects } from './facts.ts';
 
 /** The state of the sources that are the same for every point, and of the whole. */
@@ -71,7 +73,7 @@ function withSummary(order: Order, all: readonly Order[]): EvacuationOrder {
   };
 }
 
-export function reportAt(subjects: Subjects, point: LatLon, home?: HomeKind): EvacReport {
+function besideShelters(subjects: Subjects, point: LatLon, home?: HomeKind): Omit<EvacReport, 'shelters'> {
   const { layers } = subjects.evac;
   const facts = factsAt(subjects, point);
   const asker = { isGeneralArea: false, household: { home } };
@@ -85,8 +87,20 @@ export function reportAt(subjects: Subjects, point: LatLon, home?: HomeKind): Ev
     mustShelter,
     orders: facts.orders.map((each) => withSummary(each, facts.orders)),
     routes: routes.map((route) => layers.routeStatuses().apply(route, point)),
-    shelters: sheltersFor(point, layers.shelters()),
     sources: { ...facts.sources, ...sources },
     freshness,
   };
+}
+
+export function reportAt(subjects: Subjects, point: LatLon, home?: HomeKind): EvacReport {
+  const shelters = sheltersFor(point, subjects.evac.layers.shelters());
+  return { ...besideShelters(subjects, point, home), shelters };
+}
+
+/** The same report to send. Most of it is shelters, which everyone shares but for their distances. */
+export function preparedReportAt(subjects: Subjects, point: LatLon, home?: HomeKind): PreparedReply {
+  const near = sheltersNear(point, subjects.evac.layers.shelters());
+  const shelters = jsonList(near.map(({ shelter, distanceKm }) => sharedJson(shelter, { distanceKm })));
+  const report = { ...besideShelters(subjects, point, home), shelters, freshness: undefined };
+  return new PreparedReply(report, { compression: 'quick' });
 }

@@ -12,7 +12,7 @@ import { PointQuery } from '../runtime/http/query.ts';
 import { PointReplyCache } from '../runtime/http/reply-cache.ts';
 import { driveBetween } from './drive.ts';
 import type { Subjects } from './facts.ts';
-import { currencyOf, inputsOf, reportAt } from './report.ts';
+import { currencyOf, inputsOf, preparedReportAt } from './report.ts';
 
 const tags = ['evacuation'];
 
@@ -46,9 +46,9 @@ export function addAnswerRoutes(api: Api, subjects: Subjects): void {
     },
     ({ query }, reply) => {
       const currency = currencyOf(subjects);
-      return cached(`${query.lat} ${query.lon} ${query.home}`, currency, () =>
-        reportAt(subjects, query, query.home),
-      ).send(reply, currency.freshness);
+      return cacheFor(...inputsOf(subjects, currency))
+        .get(`${query.lat} ${query.lon} ${query.home}`, () => preparedReportAt(subjects, query, query.home))
+        .send(reply, currency.freshness);
     },
   );
 

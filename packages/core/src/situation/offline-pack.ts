@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { Shelter } from '../evac/features.ts';
 import { decodePath } from '../evac/path-codec.ts';
 import { routesFor, type Stretch } from '../evac/routes.ts';
-import { sheltersFor } from '../evac/shelters.ts';
+import { sheltersFor } from '../evac/near-shelters.ts';
 import { compareZones, ZONE_EDGE_KM, zoneAnswer } from '../evac/zones.ts';
 import { Freshness } from '../freshness.ts';
 import { contains, nearestOn, type Area } from '../geo/geometry.ts';

@@ -1,47 +1,22 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gunzipSync, gzip } from 'node:zlib';
+import { crc32 } from 'node:zlib';
 import type { Freshness } from '@storm/core/freshness';
 import type { FastifyReply } from 'fastify';
+import { deflatePart, gzipOf, inflatePart, partOf } from './gzip-parts.ts';
+import { bytesOf, openingOf } from './json-pieces.ts';
 
 const SMALLEST_WORTH_COMPRESSING = 512;
-const gzipAsync = promisify(gzip);
+/** Takes less than half of the usual time, for a tenth more bytes. */
+const QUICK_LEVEL = 3;
 
-const textOf = (payload: object | string, freshness?: Freshness): string =>
-  typeof payload === 'string' ? payload : JSON.stringify(freshness ? { ...payload, freshness } : payload);
-
-/** Some bytes, plain and compressed. Each form is made on first need. */
-class Body {
-  readonly length: number;
-  #plain: Buffer | undefined;
-  #gzipped: Buffer | Promise<Buffer> | undefined;
-
-  constructor(plain: Buffer) {
-    this.length = plain.length;
-    this.#plain = plain;
-  }
-
-  plain(): Buffer {
-    return this.#plain ?? gunzipSync(this.#gzipped as Buffer);
-  }
-
-  gzipped(): Buffer | Promise<Buffer> {
-    // Copied, because zlib gives part of a larger buffer, which would all stay in memory.
-    return (this.#gzipped ??= gzipAsync(this.#plain!).then((bytes) => (this.#gzipped = Buffer.from(bytes))));
-  }
-
-  async keepOnlyCompressed(): Promise<void> {
-    await this.gzipped();
-    this.#plain = undefined;
-  }
-}
-
-/** The bytes and headers of a reply under one freshness. */
+/** The headers and bytes of a reply under one freshness. */
 interface Edition {
   freshness: Freshness | undefined;
   etag: string;
   headers: Record<string, string>;
-  body: Body;
+  /** What follows the opening: the freshness and the closing brace. */
+  ending: string;
+  gzipped?: Buffer;
 }
 
 interface Options {
@@ -50,52 +25,66 @@ interface Options {
   type?: string;
   /** For one of thousands that are kept for long. It is unpacked for each client that takes no gzip. */
   isKeptCompressed?: boolean;
+  /** For one that is mostly sent once: `quick`, or `by-piece` when nearly all of it is a few shared records. */
+  compression?: 'quick' | 'by-piece';
 }
 
 /**
- * A JSON reply that is serialised and compressed once for each freshness, however often it is sent. Keep one for as
- * long as its data stands. Its ETag leaves `checkedAt` out, so a poll that found nothing new costs a phone only a 304.
+ * A JSON reply that is serialised and compressed once, however often it is sent. Keep one for as long as its data
+ * stands. Its ETag leaves `checkedAt` out, so a poll that found nothing new costs a phone only a 304.
  */
 export class PreparedReply {
-  readonly #length: number;
+  readonly #options: Options;
   readonly #digest: string;
-  readonly #cacheControl: string;
-  readonly #type: string;
-  readonly #isKeptCompressed: boolean;
-  /** One that is kept compressed lets go of this, and reads it back from its last edition. */
-  #payload: object | string | undefined;
+  /** Of the opening, which is all but the ending. */
+  readonly #length: number;
+  readonly #crc: number;
+  readonly #isJson: boolean;
+  #opening: Buffer | undefined;
+  #deflated: Buffer[] | Promise<Buffer[]> | undefined;
   #edition: Edition | undefined;
 
-  /** `payload` must not change afterwards. Text is for another `type`, and is sent as it is. */
-  constructor(
-    payload: object | string,
-    { sharedSeconds = 5, type = 'application/json', isKeptCompressed = false }: Options = {},
-  ) {
-    const text = textOf(payload);
-    this.#payload = payload;
-    this.#length = Buffer.byteLength(text);
-    this.#type = `${type}; charset=utf-8`;
-    this.#digest = createHash('sha1').update(text).digest('base64url').slice(0, 16);
-    this.#cacheControl = sharedSeconds ? `public, max-age=0, s-maxage=${sharedSeconds}` : 'private, no-cache';
-    this.#isKeptCompressed = isKeptCompressed;
+  /** A field of `payload` can be a `Json`. Text is for another `type`, and is sent as it is. */
+  constructor(payload: object | string, options: Options = {}) {
+    const pieces = typeof payload === 'string' ? [payload] : openingOf(payload);
+    this.#options = options;
+    this.#isJson = typeof payload !== 'string';
+    this.#opening = bytesOf(pieces);
+    this.#length = this.#opening.length;
+    this.#crc = crc32(this.#opening);
+    this.#digest = createHash('sha1').update(this.#opening).digest('base64url').slice(0, 16);
+    if (options.compression === 'by-piece') this.#deflated = pieces.map(partOf);
   }
 
   /** About how much memory it holds once sent, for caches that are bounded in bytes. */
   get size(): number {
-    return Math.ceil((this.#isKeptCompressed ? 0.4 : 2.3) * this.#length) + 1024;
+    return Math.ceil((this.#options.isKeptCompressed ? 0.7 : 1.6) * this.#length) + 1024;
   }
 
   /** Sends the payload with `freshness` added to it. A route handler returns what this returns. */
   send(reply: FastifyReply, freshness?: Freshness): Promise<void> | undefined {
-    const { etag, headers, body } = this.#editionFor(freshness);
+    const edition = this.#editionFor(freshness);
+    const { etag, headers, ending } = edition;
     const { 'if-none-match': known, 'accept-encoding': accepted } = reply.request.headers;
     if (known?.includes(etag)) return void reply.code(304).headers(headers).send();
-    if (body.length < SMALLEST_WORTH_COMPRESSING || !accepted?.includes('gzip'))
-      return void reply.headers(headers).send(body.plain());
-    const sendGzipped = (bytes: Buffer): undefined =>
-      void reply.headers(headers).header('content-encoding', 'gzip').send(bytes);
-    const gzipped = body.gzipped();
-    return Buffer.isBuffer(gzipped) ? sendGzipped(gzipped) : gzipped.then(sendGzipped);
+    if (this.#length < SMALLEST_WORTH_COMPRESSING || !accepted?.includes('gzip')) {
+      const opening = this.#opening ?? inflatePart(Buffer.concat(this.#deflated as Buffer[]));
+      return void reply.headers(headers).send(bytesOf([opening, ending]));
+    }
+    const sendGzipped = (parts: Buffer[]): undefined => {
+      const length = this.#length + Buffer.byteLength(ending);
+      edition.gzipped ??= gzipOf(parts, ending, crc32(ending, this.#crc), length);
+      void reply.headers(headers).header('content-encoding', 'gzip').send(edition.gzipped);
+    };
+    const deflated = (this.#deflated ??= this.#deflate());
+    return Array.isArray(deflated) ? sendGzipped(deflated) : deflated.then(sendGzipped);
+  }
+
+  async #deflate(): Promise<Buffer[]> {
+    const { compression, isKeptCompressed } = this.#options;
+    const part = await deflatePart(this.#opening!, compression === 'quick' ? QUICK_LEVEL : undefined);
+    if (isKeptCompressed) this.#opening = undefined;
+    return (this.#deflated = [part]);
   }
 
   #editionFor(freshness: Freshness | undefined): Edition {
@@ -107,21 +96,22 @@ export class PreparedReply {
     ) {
       return last;
     }
+    const { sharedSeconds = 5, type = 'application/json' } = this.#options;
     const etag = freshness ? `"${this.#digest}-${freshness.state}"` : `"${this.#digest}"`;
     const headers: Record<string, string> = {
-      'content-type': this.#type,
-      'cache-control': this.#cacheControl,
+      'content-type': `${type}; charset=utf-8`,
+      'cache-control': sharedSeconds ? `public, max-age=0, s-maxage=${sharedSeconds}` : 'private, no-cache',
       vary: 'accept-encoding',
       etag: `W/${etag}`,
     };
     if (freshness) headers['x-freshness-state'] = freshness.state;
     if (freshness?.checkedAt) headers['x-freshness-checked-at'] = freshness.checkedAt;
-    const payload = this.#payload ?? { ...JSON.parse(String(last!.body.plain())), freshness: undefined };
-    const body = new Body(Buffer.from(textOf(payload, freshness)));
-    if (this.#isKeptCompressed) {
-      this.#payload = undefined;
-      void body.keepOnlyCompressed();
-    }
-    return (this.#edition = { freshness, etag, headers, body });
+    return (this.#edition = { freshness, etag, headers, ending: this.#endingWith(freshness) });
+  }
+
+  #endingWith(freshness: Freshness | undefined): string {
+    if (!this.#isJson) return '';
+    if (!freshness) return '}';
+    return `${this.#length > '{'.length ? ',' : ''}"freshness":${JSON.stringify(freshness)}}`;
   }
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { toLatLon } from '../geo/geometry.ts';
 import { distanceKm } from '../geo/point.ts';
 import { roundKm } from './features.ts';
-import { sheltersFor } from './shelters.ts';
+import { sheltersFor } from './near-shelters.ts';
 
 const degrees = (min, max) => fc.integer({ min: min * 1e4, max: max * 1e4 }).map((steps) => steps / 1e4);
 const flag = fc.constantFrom(true, undefined, undefined);
