@@ -70,9 +70,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   rail: { width: 96, gap: SPACE.m, paddingTop: SPACE.m, borderRightWidth: 1 },
-  tab: { alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: SPACE.xs },
+  tab: { alignItems: 'center', paddingTop: SPACE.xs, paddingBottom: 3 },
   sharing: { flexGrow: 1, flexShrink: 1 },
-  plate: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs, borderRadius: RADIUS.control },
-  badge: { position: 'absolute', top: -4, right: -4 },
+  plate: { paddingHorizontal: SPACE.m, paddingVertical: 2, borderRadius: RADIUS.control },
+  badge: { position: 'absolute', top: -3, right: -4 },
   label: { textTransform: 'none', letterSpacing: 0 },
 });

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.xs,
+    paddingBottom: 1,
   },
   text: { flexShrink: 1 },
 });
