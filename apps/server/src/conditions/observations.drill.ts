@@ -3,6 +3,7 @@ import { bearingDegrees, distanceKm, type LatLon } from '@storm/core/geo/point';
 import { floorTo, MINUTE, toInstant } from '@storm/core/time';
 import { KM_PER_NAUTICAL_MILE } from '@storm/core/units';
 import { COUNTIES, countyByFips } from '@storm/florida/counties';
+import { DRILL_GRID, drillCellAt } from '../drill/grid-cells.ts';
 import { STORM, type DrillPart, type Scene } from '../drill/scene.ts';
 import { NWS_API } from '../formats/nws/api.ts';
 
@@ -30,7 +31,10 @@ function reportAt(station: LatLon, scene: Scene): object {
 export const play: DrillPart = (mirror, scene) => {
   type At = { Params: { at: string } };
   mirror.get<At>('/api.weather.gov/points/:at', ({ params }) => ({
-    properties: { observationStations: `${NWS_API}/gridpoints/TBW/${params.at}/stations` },
+    properties: {
+      observationStations: `${NWS_API}/gridpoints/TBW/${params.at}/stations`,
+      forecastGridData: `${NWS_API}${DRILL_GRID}/${drillCellAt(params.at)}`,
+    },
   }));
   mirror.get<At>('/api.weather.gov/gridpoints/TBW/:at/stations', ({ params }) => {
     const [lat = 0, lon = 0] = params.at.split(',').map(Number);
