@@ -1,6 +1,6 @@
 // Sarasota County with three zones side by side, its messages, and phones in it.
 import { MINUTE } from '@storm/core/time';
-import { IPAWS, NOW } from './alerts.ts';
+import { box, IPAWS, NOW } from './alerts.ts';
 import { addressOf, arcgisLayer, boxRing, zoneRow } from './arcgis.ts';
 import { cap } from './cap.ts';
 import { pushServer } from './phones.ts';
@@ -41,6 +41,13 @@ export async function countyServer(given) {
       return serve(
         cap({ id: `m${++count}`, county: '012115', headline: '', extra, sent, description, ...more }),
       );
+    },
+    /** A hurricane warning covers the county for a minute beside the alerts of `others`, and is cancelled. */
+    async passHurricane(others = []) {
+      const area = { number: 1000 + ++count, zones: ['FLC115'], geometry: box(-82.7, 26.9, -82, 27.4) };
+      await server.issue([...others, server.alert('HU.W', area)], { afterMinutes: 1 });
+      clock.advance(MINUTE);
+      await server.issue([...others, server.alert('HU.W', { ...area, action: 'CAN' })]);
     },
     ask: ({ lat, lon }, more = '') => server.json(`/evac?lat=${lat}&lon=${lon}${more}`),
     live: (name, point, home, more) =>

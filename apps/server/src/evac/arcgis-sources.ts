@@ -6,6 +6,8 @@ import type { Poll, Source } from '../runtime/polling/source.ts';
 export interface Reference<Item> {
   items: Item[];
   changedAt: Instant;
+  /** By the service's own word, where `changedAt` is only when we noticed. */
+  editedAt?: number;
   edition: string;
   readAt: number;
 }
@@ -32,13 +34,20 @@ export function referenceSource<Item>({
       firstThatAnswers(addresses, async (address) => {
         const { upstream, previous, now } = poll;
         const layer = new ArcgisLayer(upstream, address, options);
-        const edition = await layer.edition();
+        const [edition, editedAt] = [await layer.edition(), await layer.editedAt()];
         const isLarge = previous !== undefined && previous.items.length > 1;
-        if (isLarge && previous.edition === edition && now - previous.readAt < 7 * DAY) return previous;
+        if (isLarge && previous.edition === edition && now - previous.readAt < 7 * DAY)
+          return previous.editedAt === editedAt ? previous : { ...previous, editedAt };
         const items = await read(layer, poll);
         if (!items.length) throw new Error('the layer is empty');
         const isSame = JSON.stringify(items) === JSON.stringify(previous?.items);
-        return { items, edition, readAt: now, changedAt: isSame ? previous!.changedAt : toInstant(now) };
+        return {
+          items,
+          edition,
+          editedAt,
+          readAt: now,
+          changedAt: isSame ? previous!.changedAt : toInstant(now),
+        };
       }),
   };
 }

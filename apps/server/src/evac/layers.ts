@@ -1,5 +1,6 @@
 import type { RoadEvent, Shelter } from '@storm/core/evac/features';
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
+import type { Order } from '@storm/core/orders/order';
 import { floorTo, MINUTE, toInstant } from '@storm/core/time';
 import type { Context } from '../runtime/context.ts';
 import { derived } from '../runtime/derived.ts';
@@ -28,6 +29,8 @@ export interface Layers {
   inventoryFreshness(): Freshness;
   openSheltersFreshness(): Freshness;
   roadsFreshness(): Freshness;
+  /** Orders are read against the zones, so they come later. `read` gives the same array until one changes. */
+  followOrders(read: () => readonly Order[]): void;
 }
 
 type Listed = LiveList<ListedShelter> | undefined;
@@ -36,6 +39,7 @@ type Inventory = Reference<ShelterSite> | undefined;
 type Staff = ReadonlyMap<string, StaffStatus>;
 
 const NO_STAFF: Staff = new Map();
+const NO_ORDERS: readonly Order[] = [];
 /** A feed that has been silent for this long no longer closes a road. */
 const ROAD_EVENTS_HOLD_MS = 12 * 60 * MINUTE;
 
@@ -51,9 +55,12 @@ function toShelters(
   inventory: Inventory,
   zones: ZoneIndex | undefined,
   staff: Staff,
+  orders: readonly Order[],
   now: number,
 ): Shelter[] {
-  const surroundings = { zones, staff, now, surveyedAt: inventory?.changedAt ?? toInstant(now) };
+  const surveyedAt = inventory?.changedAt ?? toInstant(now);
+  const inventoryYear = inventory?.editedAt && new Date(inventory.editedAt).getUTCFullYear();
+  const surroundings = { zones, staff, orders, now, surveyedAt, inventoryYear };
   return sites.map((site) => toShelter(site, surroundings));
 }
 
@@ -67,12 +74,13 @@ export async function watchLayers(context: Context, staff: StaffStatuses): Promi
   const stateRoads = await sources.watch(stateRoadEvents(addresses.STATE_ROAD_EVENTS_URL));
   const fdotRoads = await sources.watch(transportationRoadEvents(addresses.FDOT_ROAD_EVENTS_URL));
 
+  let orders = (): readonly Order[] => NO_ORDERS;
   const sites = derived((surveyed: Inventory, state: Listed, fema: Listed) =>
     joinSites(surveyed, inOrderOfTrust(state, fema)),
   );
   const shelters = derived(toShelters);
   const surveyed = derived((value: Inventory, index: ZoneIndex | undefined) =>
-    toShelters(joinSites(value, []), value, index, NO_STAFF, clock.now()),
+    toShelters(joinSites(value, []), value, index, NO_STAFF, NO_ORDERS, clock.now()),
   );
   const events = derived((...feeds: Events[]) => eachOnce(feeds.flatMap((feed) => feed?.items ?? [])));
   const statuses = derived(
@@ -93,6 +101,7 @@ export async function watchLayers(context: Context, staff: StaffStatuses): Promi
         inventory.value,
         zones.loaded?.index,
         staff.statuses(),
+        orders(),
         floorTo(clock.now(), MINUTE),
       );
     },
@@ -102,5 +111,6 @@ export async function watchLayers(context: Context, staff: StaffStatuses): Promi
     inventoryFreshness: () => inventory.freshness(),
     openSheltersFreshness: () => combineFreshness([stateList.freshness(), femaList.freshness()]),
     roadsFreshness: () => combineFreshness([stateRoads.freshness(), fdotRoads.freshness()]),
+    followOrders: (read) => void (orders = read),
   };
 }

@@ -1,11 +1,15 @@
 import type { Shelter } from '@storm/core/evac/features';
 import { shelterState } from '@storm/core/evac/shelters';
 import { toPosition } from '@storm/core/geo/geometry';
-import { toInstant } from '@storm/core/time';
+import type { LatLon } from '@storm/core/geo/point';
+import { orderAt } from '@storm/core/orders/answer';
+import type { Order } from '@storm/core/orders/order';
+import { MINUTE, toInstant } from '@storm/core/time';
+import { countyAt } from '@storm/florida/county-outlines';
 import { stableId } from '../formats/arcgis/values.ts';
 import type { LiveList, Reference } from './arcgis-sources.ts';
 import type { ShelterSite } from './fdem/shelters.ts';
-import { isSameSite } from './same-site.ts';
+import { hasSameName, isSameSite } from './same-site.ts';
 import type { ZoneIndex } from './shapes/zone-index.ts';
 import type { ListedShelter, ShelterRow } from './shelter-rows.ts';
 import type { StaffStatus } from './staff.ts';
@@ -19,15 +23,39 @@ export interface Site extends Omit<ShelterSite, 'county'> {
   listings: { row: ListedShelter; list: OpenList }[];
 }
 
-/** Joins the live lists to the inventory. Two rows of one list are never taken for one site. */
+const MOST_ROOM_FIRST: ListedShelter['status'][] = ['open', 'full', 'closed'];
+
+/** A list may have a row for a school and another for its pet wing. The site takes those whom its open rows take. */
+function onePerName(rows: readonly ListedShelter[]): ListedShelter[] {
+  const groups: ListedShelter[][] = [];
+  for (const row of rows) {
+    const group = groups.find(([first]) => hasSameName(first!, row));
+    if (group) group.push(row);
+    else groups.push([row]);
+  }
+  return groups.map((group) => {
+    const status = MOST_ROOM_FIRST.find((wanted) => group.some((row) => row.status === wanted));
+    const best = group.filter((row) => row.status === status);
+    const flag = (name: 'takesPets' | 'specialNeeds'): boolean | undefined =>
+      group.some((row) => row[name]) ? best.some((row) => row[name]) : best[0]![name];
+    return { ...best[0]!, takesPets: flag('takesPets'), specialNeeds: flag('specialNeeds') };
+  });
+}
+
+const idOf = ({ name, lat, lon }: ShelterRow): string => stableId('s', name, lat.toFixed(3), lon.toFixed(3));
+
+/** Joins the live lists to the inventory. Two rows of one list are one site only if they have one name. */
 export function joinSites(inventory: Reference<ShelterSite> | undefined, lists: OpenList[]): Site[] {
   const sites = (inventory?.items ?? []).map((site): Site => ({ ...site, listings: [] }));
   for (const list of lists) {
     const isTaken = ({ listings }: Site): boolean => listings.some((listing) => listing.list === list);
-    for (const row of list.items) {
+    for (const row of onePerName(list.items)) {
       const alike = sites.filter((site) => isSameSite(site, row) && !isTaken(site));
-      const site = alike.find(({ listings }) => listings[0]?.row.name === row.name) ?? alike[0];
-      const id = stableId('s', row.name, row.lat.toFixed(3), row.lon.toFixed(3));
+      const site =
+        alike.find(({ listings }) => listings[0]?.row.name === row.name) ??
+        alike.find((each) => hasSameName(each, row)) ??
+        alike[0];
+      const id = idOf(row);
       if (site) site.listings.push({ row, list });
       else if (!sites.some((other) => other.id === id))
         sites.push({ ...row, id, zoneLetter: undefined, listings: [{ row, list }] });
@@ -43,7 +71,25 @@ function isOvertaken(staff: StaffStatus, row: ListedShelter | undefined): boolea
   return staff.status === 'open' && !!row && row.status !== 'open' && row.since > Date.parse(staff.updatedAt);
 }
 
-function statusOf({ listings: [listing] }: Site, staff: StaffStatus | undefined): Status | undefined {
+/** Lists that were read this close together are equally current. */
+const AS_CURRENT_MS = 10 * MINUTE;
+
+/** The most trusted, unless it has room where another is full: few lists count heads, and a wasted trip is worse. */
+function decidingListing({ listings }: Site): Site['listings'][number] | undefined {
+  const [first] = listings;
+  if (first?.row.status !== 'open') return first;
+  const full = listings.find(
+    ({ row, list }) => row.status === 'full' && list.readAt >= first.list.readAt - AS_CURRENT_MS,
+  );
+  return full ?? first;
+}
+
+function statusOf(site: Site, statuses: ShelterInputs['staff']): Status | undefined {
+  const listing = decidingListing(site);
+  // Staff may have set it while a list's row was a site of its own.
+  const staff = [site.id, ...site.listings.map(({ row }) => idOf(row))]
+    .map((id) => statuses.get(id))
+    .find(Boolean);
   if (staff && !isOvertaken(staff, listing?.row))
     return {
       status: staff.status,
@@ -67,11 +113,34 @@ export interface ShelterInputs {
   staff: ReadonlyMap<string, StaffStatus>;
   /** The date of a site that no list mentions. */
   surveyedAt: string;
+  inventoryYear: number | undefined;
+  orders: readonly Order[];
   now: number;
 }
 
+/** Words that we cannot place count against a shelter only if it stands in some zone. */
+function isOrderedOut(
+  { zoneLetter, isApproximate }: Shelter,
+  point: LatLon,
+  { orders, now }: ShelterInputs,
+): boolean {
+  const county = orders.length ? countyAt(point) : undefined;
+  if (!county) return false;
+  const zones = zoneLetter ? [zoneLetter] : [];
+  const building = {
+    point,
+    counties: [county.name],
+    zones,
+    isGeneralArea: !!isApproximate,
+    kind: 'house' as const,
+  };
+  const { result } = orderAt(orders, building, now);
+  return result === 'mandatory' || (result === 'unclear' && zones.length > 0);
+}
+
 /** What a live list says is what is shown: the name on the door, the address, and whether pets may come this time. */
-export function toShelter(site: Site, { zones, staff, surveyedAt, now }: ShelterInputs): Shelter {
+export function toShelter(site: Site, inputs: ShelterInputs): Shelter {
+  const { zones, staff, surveyedAt, inventoryYear, now } = inputs;
   const rows: ShelterRow[] = [...site.listings.map(({ row }) => row), site];
   const first = <Key extends keyof ShelterRow>(key: Key): ShelterRow[Key] | undefined =>
     rows.find((row) => row[key] !== undefined)?.[key];
@@ -86,7 +155,8 @@ export function toShelter(site: Site, { zones, staff, surveyedAt, now }: Shelter
     zoneLetter: placed.isApproximate ? undefined : (zones?.zoneAt(placed)?.name ?? site.zoneLetter),
     takesPets: first('takesPets') || undefined,
     specialNeeds: first('specialNeeds') || undefined,
-    ...(statusOf(site, staff.get(site.id)) ?? { status: 'unknown', updatedAt: surveyedAt }),
+    ...(statusOf(site, staff) ?? { status: 'unknown', updatedAt: surveyedAt, inventoryYear }),
   };
+  if (isOrderedOut(shelter, placed, inputs)) shelter.isOrderedOut = true;
   return shelterState(shelter, now) === 'was-open' ? { ...shelter, status: 'unknown' } : shelter;
 }

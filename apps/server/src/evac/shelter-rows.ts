@@ -67,10 +67,26 @@ export function toShelterRow(fields: Fields, names: ShelterFields): ShelterRow {
   };
 }
 
+/** Counties write 0 or 1 for a capacity that they do not know. */
+const LEAST_CAPACITY = 10;
+
+interface ListFields extends ShelterFields {
+  status: string;
+  /** The first that holds a real figure counts. */
+  capacity: string[];
+  occupancy: string;
+}
+
+function hasNoRoom(fields: Fields, names: ListFields): boolean {
+  const figure = (name: string): number => Number(fields.text(name)?.replaceAll(',', ''));
+  const capacity = names.capacity.map(figure).find((places) => places >= LEAST_CAPACITY);
+  return capacity !== undefined && figure(names.occupancy) >= capacity;
+}
+
 /** A row that is on standby, or in a state that we do not know, announces nothing. */
 export function toListedShelter(
   fields: Fields,
-  names: ShelterFields & { status: string },
+  names: ListFields,
   { previous, now }: Poll<LiveList<ListedShelter>>,
 ): ListedShelter | undefined {
   const written = fields.text(names.status);
@@ -78,7 +94,11 @@ export function toListedShelter(
   const [status] =
     written.toLowerCase().match(/\bfull\b|^closed\b/) ?? written.toLowerCase().match(/^open\b/) ?? [];
   if (!status) return undefined;
-  const row = { ...toShelterRow(fields, names), status: status as ListedShelter['status'] };
+  const isFull = status === 'open' && hasNoRoom(fields, names);
+  const row = {
+    ...toShelterRow(fields, names),
+    status: isFull ? 'full' : (status as ListedShelter['status']),
+  };
   const unchanged = previous?.items.find(
     (known) => known.name === row.name && known.address === row.address && known.status === row.status,
   );

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { describe, expect, test } from 'vitest';
 import { addressOf, arcgisLayer, arcgisMirror, pointRow, routeRow } from '../../test/arcgis.ts';
+import { countyServer, POINTS } from '../../test/county.ts';
 import { staffRecords, testServer } from '../../test/server.ts';
 
 async function setUp() {
@@ -68,6 +69,61 @@ describe('shelters', () => {
     expect(await statuses()).toEqual(['Booker High Special Needs: open', 'Booker MS: unknown']);
     const [shelter] = (await report()).shelters;
     expect([shelter.isFull, shelter.specialNeeds, shelter.takesPets]).toEqual([true, true, undefined]);
+  });
+
+  const booker = (more) => ({ ...BOOKER, properties: { ...BOOKER.properties, ...more } });
+
+  test.each([
+    [{ EVACUATION_CAPACITY: 500, TOTAL_POPULATION: 520 }, true],
+    [{ EVACUATION_CAPACITY: 500, TOTAL_POPULATION: 500 }, true],
+    [{ EVACUATION_CAPACITY: 500, TOTAL_POPULATION: 499 }, undefined],
+    [{ EVACUATION_CAPACITY: 0, POST_IMPACT_CAPACITY: 100, TOTAL_POPULATION: 161 }, true],
+    // Pinellas gave every shelter a capacity of 1 for Hurricane Ian.
+    [{ EVACUATION_CAPACITY: 1, POST_IMPACT_CAPACITY: 0, TOTAL_POPULATION: 243 }, undefined],
+    [{ EVACUATION_CAPACITY: null, TOTAL_POPULATION: 30 }, undefined],
+  ])('one listed as open with %o is full: %s', async (counts, isFull) => {
+    const { listed, report, load } = await withShelters();
+    await listed([booker(counts)]);
+    await load('fdem-open-shelters', 'STATE_OPEN_SHELTERS_URL', [
+      pointRow([-82.538, 27.364], { label: 'Booker High', status: 'Open' }),
+    ]);
+    expect((await report()).shelters[0].isFull).toBe(isFull);
+  });
+
+  test('a school is one row however it is spelled and placed, so staff close all of it', async () => {
+    const { server, listed, report, statuses, staffStatus } = await withShelters();
+    const upTheRoad = (SHELTER_NAME, SHELTER_STATUS) =>
+      pointRow([-82.549, 27.366], { SHELTER_NAME, SHELTER_STATUS, ADDRESS: '3340 N Orange Ave' });
+    await listed([upTheRoad('Booker High School - Pets', 'FULL'), upTheRoad('Booker HS', 'OPEN')]);
+    expect((await statuses()).sort()).toEqual(['Booker HS: open', 'Booker MS: unknown']);
+    const open = (await report()).shelters.find(({ status }) => status === 'open');
+    expect([open.isFull, open.takesPets]).toEqual([undefined, undefined]);
+    staffStatus(server.evac.search('booker hs')[0].id, 'closed');
+    expect((await statuses()).sort()).toEqual(['Booker HS: closed', 'Booker MS: unknown']);
+  });
+
+  test('one that stands in an ordered zone says so, for as long as the order stands', async () => {
+    const server = await countyServer();
+    const rows = Object.entries(POINTS).map(([zone, { lat, lon }]) =>
+      pointRow([lon, lat], { shelter_name: `Hall ${zone}`, shelter_status: 'OPEN' }),
+    );
+    server.mirror.serve(addressOf('FEMA_OPEN_SHELTERS_URL'), arcgisLayer(rows));
+    await server.sources.poll('fema-open-shelters');
+    const orderedOut = async () =>
+      (await server.ask(POINTS.A)).shelters
+        .filter(({ isOrderedOut }) => isOrderedOut)
+        .map(({ name }) => name);
+    await server.send('A mandatory evacuation is ordered for Zones A and B and all mobile homes.');
+    expect(await orderedOut()).toEqual(['Hall A', 'Hall B']);
+    await server.send('The evacuation order is lifted for Zone B.', { code: 'CEM' });
+    expect(await orderedOut()).toEqual(['Hall A']);
+  });
+
+  test('a site that only the inventory has gives the year in which that was last edited', async () => {
+    const { mirror, server, report } = await setUp();
+    mirror.layer('SHELTER_INVENTORY_URL', INVENTORY, { lastEditDate: Date.parse('2022-12-05') });
+    await server.sources.poll('fdem-shelter-inventory');
+    expect((await report()).shelters[0].inventoryYear).toBe(2022);
   });
 
   test('a list that goes empty is doubted for an hour, and then means unknown, not closed', async () => {

@@ -89,6 +89,7 @@ export function serveOrders(
   });
   const sync = (): ReturnType<typeof share> => share(all(), floorTo(clock.now(), MINUTE));
 
+  evac.layers.followOrders(all);
   alerts.onChange(sync);
   // For a new zone map, which changes how messages read.
   jobs.every('orders-sync', SECOND, async () => (await sync()).shared);

@@ -25,7 +25,9 @@ export const Shelter = EvacFeature.extend({
   takesPets: z.literal(true).optional(),
   specialNeeds: z.literal(true).optional(),
   isApproximate: z.literal(true).optional().describe('The point is only its town, so go by the address'),
-  isFull: z.literal(true).optional(),
+  isFull: z.literal(true).optional().describe('A list says so, or counts as many people as places'),
+  isOrderedOut: z.literal(true).optional().describe('An order to leave covers the shelter itself'),
+  inventoryYear: z.int().optional().describe("Of the state's inventory, for a site that no live list has"),
 });
 export type Shelter = z.infer<typeof Shelter>;
 

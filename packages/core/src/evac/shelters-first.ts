@@ -1,6 +1,6 @@
 import type { Household } from '../places/household.ts';
 import type { NearShelter } from './features.ts';
-import { shelterState } from './shelters.ts';
+import { isRuledOut, shelterState } from './shelters.ts';
 
 export type ShelterNeed = 'specialNeeds' | 'pets';
 
@@ -12,16 +12,26 @@ export function shelterNeeds({ medicalPower, pets }: Household): ShelterNeed[] {
   return [...(medicalPower ? ['specialNeeds' as const] : []), ...(pets ? ['pets' as const] : [])];
 }
 
-/** Those within reach that meet the household's needs, and then the rest. Each group keeps its order. */
-export function sheltersFirstFor(
-  household: Household,
+/** The first of `shelters` that is open, has room, is not ordered out, and takes everyone in the household. */
+export function nearestShelterFor(
+  { medicalPower, pets }: Household,
   shelters: readonly NearShelter[],
   now: number,
-): NearShelter[] {
+): NearShelter | undefined {
+  return shelters.find(
+    (shelter) =>
+      shelterState(shelter, now) === 'open' &&
+      // A special needs shelter takes only those who need it.
+      !!shelter.specialNeeds === !!medicalPower &&
+      (!pets || shelter.takesPets),
+  );
+}
+
+/** Those within reach that meet the household's needs, and then the rest. Each group keeps its order. */
+export function sheltersFirstFor(household: Household, shelters: readonly NearShelter[]): NearShelter[] {
   const needs = shelterNeeds(household);
   function fit(shelter: NearShelter): number {
-    const isShut = ['closed', 'full'].includes(shelterState(shelter, now));
-    if (isShut || shelter.distanceKm > WITHIN_REACH_KM) return 0;
+    if (isRuledOut(shelter) || shelter.distanceKm > WITHIN_REACH_KM) return 0;
     const power = needs.includes('specialNeeds') && shelter.specialNeeds ? 2 : 0;
     return power + (needs.includes('pets') && shelter.takesPets ? 1 : 0);
   }

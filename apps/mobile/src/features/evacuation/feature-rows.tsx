@@ -1,4 +1,5 @@
 import type { NearRoute, NearShelter } from '@storm/core/evac/features';
+import { isRuledOut } from '@storm/core/evac/shelters';
 import { nearestOn, toLatLon } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { ZOOM } from '@storm/map-style/camera';
@@ -61,7 +62,7 @@ export function ShelterRow({
       feature={shelter}
       detail={shelter.address}
       to={destinationOf(shelter)}
-      needsCaution={isTooLate}
+      needsCaution={isTooLate || isRuledOut(shelter)}
       show={show}
     >
       <ShelterStatus shelter={shelter} isCurrent={isCurrent} />

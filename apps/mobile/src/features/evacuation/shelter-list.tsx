@@ -1,6 +1,7 @@
+import { STATE_CONTACTS } from '@storm/core/county/contacts';
 import type { NearShelter } from '@storm/core/evac/features';
 import { passesFilter, type ShelterFilter } from '@storm/core/evac/shelters';
-import { shelterNeeds, sheltersFirstFor } from '@storm/core/evac/shelters-first';
+import { nearestShelterFor, shelterNeeds, sheltersFirstFor } from '@storm/core/evac/shelters-first';
 import type { Household } from '@storm/core/places/household';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import House from 'lucide-react-native/icons/house';
@@ -15,9 +16,9 @@ import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { DriveCaution } from './directions.tsx';
 import { ShelterRow } from './feature-rows.tsx';
-import { LINKS } from './links.ts';
+import { inventoryLine } from './statuses.tsx';
 
-const FIRST_SHOWN = 4;
+const FIRST_SHOWN = 3;
 const MORE_SHOWN = 12;
 const NO_FILTER: ShelterFilter = { open: false, pets: false, specialNeeds: false };
 
@@ -34,17 +35,28 @@ export function ShelterList({ shelters, household, ...conditions }: ShelterListP
   const now = useNow();
   const [filter, setFilter] = useState(NO_FILTER);
   const [count, setCount] = useState(FIRST_SHOWN);
-  const matching = shelters.filter((shelter) => passesFilter(shelter, filter, now));
-  // However many nearer ones are shut, the nearest that is open is in view.
-  const nearestOpen = matching.find((shelter) => passesFilter(shelter, { ...NO_FILTER, open: true }, now));
   const needs = shelterNeeds(household);
-  const shown = sheltersFirstFor(household, matching, now).filter(
+  const best = nearestShelterFor(household, shelters, now);
+  const isOpen = (shelter: NearShelter): boolean => passesFilter(shelter, { ...NO_FILTER, open: true }, now);
+  const matching = shelters.filter((shelter) => shelter !== best && passesFilter(shelter, filter, now));
+  // However many nearer ones are shut, one that is open is in view.
+  const nearestOpen = best ? undefined : matching.find(isOpen);
+  const shown = sheltersFirstFor(household, matching).filter(
     (shelter, index) => index < count || shelter === nearestOpen,
   );
+  const surveyed = shown.find(({ statusBy }) => !statusBy);
   return (
     <Section title={t.shelters}>
+      {(best || conditions.isTooLate) && (
+        <Block>
+          {conditions.isTooLate && <DriveCaution />}
+          {best && <Text variant="legend">{t.nearestForYou}</Text>}
+        </Block>
+      )}
+      {best && <ShelterRow shelter={best} {...conditions} />}
       <Block>
-        {conditions.isTooLate && <DriveCaution />}
+        {best && <Text variant="legend">{t.otherShelters}</Text>}
+        {!best && shelters.some(isOpen) && <Text variant="strong">{t.noneForYou}</Text>}
         <Wrap>
           {(Object.keys(NO_FILTER) as (keyof ShelterFilter)[]).map((name) => (
             <Chip
@@ -59,12 +71,21 @@ export function ShelterList({ shelters, household, ...conditions }: ShelterListP
         {!conditions.isCurrent && <Text variant="small">{t.openUnchecked}</Text>}
       </Block>
       {(filter.specialNeeds || household.medicalPower) && (
-        <LinkRow title={t.registry} detail={t.registryAdvice} url={LINKS.specialNeedsRegistry} />
+        <LinkRow title={t.registry} detail={t.registryAdvice} url={STATE_CONTACTS.registryUrl} />
       )}
       {shown.map((shelter) => (
         <ShelterRow key={shelter.id} shelter={shelter} {...conditions} />
       ))}
-      {matching.length === 0 && <Message icon={House} {...(shelters.length ? t.noMatch : t.noShelters)} />}
+      {matching.length === 0 && !best && (
+        <Message icon={House} {...(shelters.length ? t.noMatch : t.noShelters)} />
+      )}
+      {surveyed && (
+        <Block>
+          <Text variant="small" ink="quietInk">
+            {inventoryLine(surveyed, t)}
+          </Text>
+        </Block>
+      )}
       {matching.length > shown.length && (
         <Button look="quiet" label={t.showMore} onPress={() => setCount(count + MORE_SHOWN)} />
       )}

@@ -1,5 +1,5 @@
 import type { Route, Shelter } from '@storm/core/evac/features';
-import { shelterState, type ShelterState } from '@storm/core/evac/shelters';
+import { isRuledOut, shelterState, type ShelterState } from '@storm/core/evac/shelters';
 import { SPACE, type Tone } from '@storm/design/tokens';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { phraseRoute, phraseShelter } from '@storm/strings/evacuation-answer';
@@ -18,6 +18,7 @@ import { useReader, useStrings } from '@/ui/wording.ts';
 const SHELTER_TONES: Record<ShelterState, Tone> = {
   open: 'guide',
   full: 'work',
+  'ordered-out': 'warning',
   closed: 'work',
   'was-open': 'unknown',
   'not-announced': 'plain',
@@ -26,13 +27,17 @@ const SHELTER_TONES: Record<ShelterState, Tone> = {
 const Note = ({ text }: { text: string | undefined }): ReactNode =>
   text ? <Text variant="small">{text}</Text> : null;
 
+/** How old the entry is of a site that no live list has. */
+export const inventoryLine = ({ inventoryYear }: Shelter, t: typeof evacuationStrings.en): string =>
+  inventoryYear ? t.inventory(inventoryYear) : t.undatedInventory;
+
 /** `isCurrent` is false for a saved copy, whose "Open" does not get the green of a fresh source. */
 export function ShelterStatus({ shelter, isCurrent }: { shelter: Shelter; isCurrent: boolean }): ReactNode {
   const t = useStrings(evacuationStrings);
   const reader = useReader();
   const state = shelterState(shelter, reader.now);
   const { status, detail } = phraseShelter(shelter, reader);
-  const icon = state === 'open' ? Check : state === 'full' || state === 'closed' ? Ban : undefined;
+  const icon = state === 'open' ? Check : isRuledOut(shelter) && shelter.statusBy ? Ban : undefined;
   return (
     <>
       <Wrap style={styles.tags}>
@@ -46,6 +51,7 @@ export function ShelterStatus({ shelter, isCurrent }: { shelter: Shelter; isCurr
         {shelter.specialNeeds && <Tag tone="plain" icon={Accessibility} label={t.filters.specialNeeds} />}
       </Wrap>
       <Note text={detail} />
+      <Note text={shelter.isOrderedOut && t.orderedOut} />
       <Note text={shelter.note} />
     </>
   );

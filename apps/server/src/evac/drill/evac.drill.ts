@@ -8,6 +8,7 @@ import { femaOpenRows, inventoryRows, stateOpenRows } from './shelters.ts';
 import { zoneRows } from './zones.ts';
 
 const MOST_ROWS = 1000;
+const EDITED_AT = Date.parse('2024-12-01');
 
 interface Query {
   returnCountOnly?: string;
@@ -18,7 +19,7 @@ interface Query {
 /** An ArcGIS layer: its description, its count and its pages. */
 function playLayer(mirror: FastifyInstance, address: string, rows: () => Feature[]): void {
   const path = address.replace('https:/', '');
-  mirror.get(path, () => ({ maxRecordCount: MOST_ROWS }));
+  mirror.get(path, () => ({ maxRecordCount: MOST_ROWS, editingInfo: { lastEditDate: EDITED_AT } }));
   mirror.get<{ Querystring: Query }>(`${path}/query`, ({ query }) => {
     if (query.returnCountOnly) return { count: rows().length };
     const from = Number(query.resultOffset ?? 0);

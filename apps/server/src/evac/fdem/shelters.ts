@@ -58,6 +58,8 @@ const OPEN_FIELDS = {
   pets: 'pet_friendly',
   specialNeeds: 'special_needs',
   status: 'status',
+  capacity: ['gen_capacity'],
+  occupancy: 'gen_occupancy',
 };
 
 export function stateOpenShelters(addresses: readonly string[]): Source<LiveList<ListedShelter>> {

@@ -9,6 +9,8 @@ const FIELDS = {
   street: 'address',
   pets: 'pet_accommodations_code',
   status: 'shelter_status',
+  capacity: ['evacuation_capacity', 'post_impact_capacity'],
+  occupancy: 'total_population',
 };
 
 // This server often hangs, and then answers a second try at once.

@@ -56,6 +56,11 @@ export class ArcgisLayer {
     return [this.#address, await this.#countRows(), editingInfo?.lastEditDate].join(' ');
   }
 
+  /** When its owner last edited it, if the service says. */
+  async editedAt(): Promise<number | undefined> {
+    return (await this.#describe()).editingInfo?.lastEditDate || undefined;
+  }
+
   /** Reads every page through `read`. Throws unless the pages add up to the whole layer. */
   async pages<Content>(read: (bytes: Buffer) => Page<Content> | Promise<Page<Content>>): Promise<Content[]> {
     const contents: Content[] = [];
