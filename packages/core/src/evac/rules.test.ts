@@ -6,7 +6,8 @@ import { PACK_STEPS_PER_DEGREE, reportFromPack, withZoneFromPack } from '../situ
 import { HOUR, MINUTE } from '../time.ts';
 import { decodePath, encodePath } from './path-codec.ts';
 import { shelterCallsIn } from './shelter-call.ts';
-import { sheltersFor, shelterState } from './shelters.ts';
+import { sheltersFor } from './near-shelters.ts';
+import { shelterState } from './shelters.ts';
 import { surgeAnswer } from './surge.ts';
 import { compareZones, zoneName } from './zones.ts';
 
