@@ -3,6 +3,7 @@ import type { Reason } from '@storm/core/situation/rules';
 import type { Situation } from '@storm/core/situation/situation';
 import { whatToDo } from './alert-advice.ts';
 import { eventName, eventPeriod } from './alert-events.ts';
+import { phraseDeparture } from './departure.ts';
 import { formatWhen, type Reader } from './format.ts';
 import { orderLine, quoteOrder, type Quote } from './order-wording.ts';
 import { orderStrings } from './orders.ts';
@@ -19,6 +20,8 @@ export interface PhrasedSituation {
   reasons: string[];
   advice: string[];
   deadline: string | undefined;
+  /** When the household's own drive has to start, and the assumption behind that. */
+  departure: string | undefined;
   /** The time to allow, and what else this household has to think of. */
   household: string[];
   /** Shown wherever the headline is. */
@@ -40,11 +43,19 @@ function deadlineTime({ at, setBy }: NonNullable<Situation['deadline']>, reader:
   return (setBy === 'forecast' || isOnTheHour ? formatHour : formatWhen)(at, reader, { zone: true });
 }
 
+function leaveHeadline({ deadline, departure }: Situation, reader: Reader): string {
+  const t = situationStrings[reader.language];
+  if (!deadline || (departure ?? deadline).hasPassed) return t.leaveNow;
+  return t.leaveBy(
+    departure ? formatHour(departure.at, reader, { zone: true }) : deadlineTime(deadline, reader),
+  );
+}
+
 function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
   const { language } = reader;
   const t = situationStrings[language];
   const after = recoveryStrings[language];
-  const { action, reasons, alert, deadline, surge, storm, shelterCalls, goingBack, notices } = situation;
+  const { action, reasons, alert, surge, storm, shelterCalls, goingBack, notices } = situation;
   const isShelterOrder = reasons[0] === 'shelter-order';
   const whileSheltering = [surge.result === 'in' && t.risingWater, t.call911];
   switch (action) {
@@ -58,10 +69,7 @@ function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
     case 'shelter':
       return [isShelterOrder ? t.shelterInPlace : t.tooLate, t.tooLateAdvice, ...whileSheltering];
     case 'leave':
-      return [
-        deadline && !deadline.hasPassed ? t.leaveBy(deadlineTime(deadline, reader)) : t.leaveNow,
-        t.leaveAdvice,
-      ];
+      return [leaveHeadline(situation, reader), t.leaveAdvice];
     case 'read-order':
       return isShelterOrder
         ? [t.mayHaveToShelter, t.mayHaveToShelterAdvice]
@@ -168,6 +176,7 @@ export function phraseSituation(situation: Situation, reader: Reader): PhrasedSi
     reasons: present(reasons.map((reason) => reasonLine(reason, situation, reader))),
     advice: present([alsoOrderedLine(situation, reader), ...advice]),
     deadline: deadlineLine(situation, reader),
+    departure: situation.departure && phraseDeparture(situation.departure, reader),
     household: present(householdLines(situation, reader)),
     unchecked: isCovered
       ? unchecked.map((source) => t.couldNotCheck[source])

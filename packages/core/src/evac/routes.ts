@@ -17,6 +17,8 @@ export interface Stretch {
 }
 
 const MOST_ROUTES = 6;
+/** Fifty miles. A road further off than this is no way out of here. */
+const FARTHEST_ROUTE_KM = 80;
 const STRETCHES_SHOWN = 2;
 
 /** The nearest roads, each once and measured to its line, before anything is known of their status. */
@@ -27,6 +29,7 @@ export function routesFor(point: LatLon, stretches: readonly Stretch[], updatedA
       path,
       distanceKm: nearestOn({ type: 'LineString', coordinates: path }, point).distanceKm,
     }))
+    .filter(({ distanceKm }) => distanceKm <= FARTHEST_ROUTE_KM)
     .sort(nearestFirst);
   const byName = new Map<string, typeof measured>();
   for (const stretch of measured) {

@@ -15,6 +15,8 @@ export interface Asker {
   /** A city or a rough fix, and not a home. */
   isGeneralArea: boolean;
   household: Household;
+  /** To the destination that the household has chosen, which only its phone knows. */
+  driveKm?: number;
 }
 
 export interface Findings extends Pick<Facts, 'isCovered' | 'county' | 'contacts' | 'ordersMissingBefore'> {

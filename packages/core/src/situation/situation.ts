@@ -2,7 +2,7 @@ import type { AlertLevel } from '../alerts/alert.ts';
 import type { AlertBrief, Facts } from './facts.ts';
 import { findingsOf, type Asker, type Findings } from './findings.ts';
 import { RULES, type Action, type Reason } from './rules.ts';
-import { hoursToAllow } from './timing.ts';
+import { departureFor, hoursToAllow, type Departure } from './timing.ts';
 
 export interface Situation extends Findings {
   action: Action;
@@ -14,6 +14,8 @@ export interface Situation extends Findings {
   alert: AlertBrief | undefined;
   /** To get away, while leaving is in question. */
   hoursToAllow: number | undefined;
+  /** The deadline, counted back by the household's own drive. */
+  departure: Departure | undefined;
 }
 
 const ABOUT_LEAVING: Action[] = ['leave', 'read-order', 'consider-leaving', 'prepare-to-leave'];
@@ -34,5 +36,9 @@ export function situationOf(facts: Facts, asker: Asker, now: number): Situation 
     alert,
     hoursToAllow:
       findings.deadline && ABOUT_LEAVING.includes(action) ? hoursToAllow(asker.household) : undefined,
+    departure:
+      findings.deadline && asker.driveKm !== undefined
+        ? departureFor(findings.deadline, asker.driveKm, now)
+        : undefined,
   };
 }

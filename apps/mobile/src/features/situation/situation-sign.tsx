@@ -71,7 +71,7 @@ function Compact({ situation, words, notes = [], onPress }: FormProps): ReactNod
 }
 
 function Roomy({ situation, form, words, notes, onPress, children, footer }: FormProps): ReactNode {
-  const { glyph, headline, reasons, advice, deadline, unchecked } = words;
+  const { glyph, headline, reasons, advice, deadline, departure, unchecked } = words;
   const [reason, ...otherReasons] = reasons;
   const remarks = sentences(notes);
   return (
@@ -91,6 +91,7 @@ function Roomy({ situation, form, words, notes, onPress, children, footer }: For
       {deadline && (
         <Beside glyph={Clock} size={20}>
           <Text variant="strong">{deadline}</Text>
+          {departure && <Text variant="small">{departure}</Text>}
         </Beside>
       )}
       {(form === 'full' || situation.reasons[0] === 'going-back') && otherReasons.length > 0 && (

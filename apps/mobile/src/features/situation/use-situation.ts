@@ -10,6 +10,7 @@ import { lowData } from '@/data/preferences.ts';
 import { useStatus } from '@/features/alerts/status.ts';
 import { useEvacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { useHousehold } from '@/features/household/households.ts';
+import { useDriveKm } from '@/features/places/destination.ts';
 
 export interface KnownSituation extends Situation {
   /** Those of `unchecked` whose answer is on its way. */
@@ -26,6 +27,7 @@ export function useSituation(place: SavedLocation, { asks = true } = {}): KnownS
   const { places, now, loading } = useStatus();
   const status = places.find((each) => each.place.id === place.id)?.status;
   const household = useHousehold(place);
+  const driveKm = useDriveKm(place.id);
   const { data: facts, receivedAt, loading: awaitsReport } = report;
   return useMemo(() => {
     const situation = savedSituation(
@@ -34,10 +36,10 @@ export function useSituation(place: SavedLocation, { asks = true } = {}): KnownS
         report: facts && { facts, ageMs: now - receivedAt },
         status: status && { ...status, ageMs: now - status.receivedAt },
       },
-      { isGeneralArea: isGeneralArea(place), household },
+      { isGeneralArea: isGeneralArea(place), household, driveKm },
       now,
     );
     const awaited = situation.unchecked.filter((source) => (source === 'storms' ? awaitsReport : loading));
     return { ...situation, awaited };
-  }, [place, facts, receivedAt, awaitsReport, status, loading, household, now]);
+  }, [place, facts, receivedAt, awaitsReport, status, loading, household, driveKm, now]);
 }
