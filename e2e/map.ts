@@ -62,6 +62,25 @@ export const clearStretch = (page) =>
     return tallest;
   });
 
+/** The share of the whole screen in which the map shows, with no control, tag or bar over it. */
+export const mapShare = (page) =>
+  onMap(page, ({ map }) => {
+    const canvas = map.getCanvas();
+    // Tags let a finger through, but not the eye.
+    const tags = [...document.querySelectorAll('[data-testid=map-tag]')].map((tag) =>
+      tag.getBoundingClientRect(),
+    );
+    const isUnderTag = (x, y) =>
+      tags.some(({ left, right, top, bottom }) => x >= left && x < right && y >= top && y < bottom);
+    let [seen, all] = [0, 0];
+    for (let y = 1; y < innerHeight; y += 2) {
+      for (let x = 3; x < innerWidth; x += 6, all++) {
+        if (document.elementFromPoint(x, y) === canvas && !isUnderTag(x, y)) seen++;
+      }
+    }
+    return seen / all;
+  });
+
 /** Brings `point` clear of the controls, and taps it once the layer is drawn around it. */
 export async function tapLayerAt(page, layerId, point, zoom) {
   await moveMap(page, point, zoom, await clearStretch(page));

@@ -62,7 +62,7 @@ withProfile(
         page.waitForResponse(`**${route}*`, { timeout: 90_000 }),
       ),
     );
-    await openApp(page, server, '/feeds', { places: [SIESTA_KEY, TAMPA] });
+    await openApp(page, server, '/feeds?source=nws_office', { places: [SIESTA_KEY, TAMPA] });
     await expect(page.getByText('Area Forecast Discussion').first()).toBeVisible();
     await packed;
     await installed(page);
@@ -70,7 +70,7 @@ withProfile(
 
     page = await startBrowser();
     const banner = page.getByText(OFFLINE_BANNER).filter({ visible: true }).first();
-    await page.goto(`${server.url}/app/feeds`);
+    await page.goto(`${server.url}/app/feeds?source=nws_office`);
     await expect(page.getByText('Area Forecast Discussion').first()).toBeVisible();
     await expect(banner).toBeVisible();
     for (const [tab, saved] of [
@@ -86,7 +86,7 @@ withProfile(
     await expect.poll(async () => (await drawnIn(page, 'radar-sketch')).length).toBeGreaterThan(0);
 
     await page.getByRole('tab', { name: 'Alerts', exact: true }).click();
-    const tampa = page.getByRole('region', { name: 'Tampa' });
+    const tampa = page.getByRole('heading', { name: 'In effect' }).locator('../..');
     await expect(tampa).toContainText('Tornado Watch');
     await page.clock.setSystemTime(Date.now() + 12 * 3_600_000);
     await page.reload();

@@ -75,6 +75,8 @@ export const RADIUS = { tag: 4, control: 8, sign: 12 } as const;
 
 /** The smallest thing a thumb is asked to hit. */
 export const TOUCH = 48;
+/** For what lies over the map, where every point is taken from the weather. */
+export const MAP_TOUCH = 44;
 /** Reading columns stop growing here. */
 export const COLUMN_WIDTH = 720;
 
@@ -85,6 +87,8 @@ export const TYPE = {
   body: { size: 16, line: 23, weight: 400 },
   strong: { size: 16, line: 22, weight: 700 },
   small: { size: 14, line: 19, weight: 400 },
+  /** Only on the map's own controls. */
+  caption: { size: 13, line: 16, weight: 400 },
   /** Set in capitals, like the legend on a sign. */
   legend: { size: 12, line: 16, weight: 800 },
 } as const;

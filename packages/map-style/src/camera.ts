@@ -22,7 +22,7 @@ export interface Size {
   height: number;
 }
 
-export const ZOOM = { least: 2, region: 6.6, county: 9, town: 11, street: 14, most: 17 } as const;
+export const ZOOM = { least: 1, region: 6.6, county: 9, town: 11, street: 14, most: 17 } as const;
 
 /** The width of the whole world at zoom 0. */
 const WORLD_POINTS = 512;
@@ -36,9 +36,19 @@ const fromXY = (x: number, y: number): LatLon => ({
   lon: x * 360 - 180,
 });
 
-/** How far above the middle of the map a latitude is drawn. */
-export function pointsAboveCentre({ centre, zoom }: Camera, lat: number): number {
-  return (toY(centre.lat) - toY(lat)) * WORLD_POINTS * 2 ** zoom;
+/** Whether a point is drawn in the uncovered part of a map, and clear of its edges. */
+export function isInView(point: LatLon, { centre, zoom }: Camera, size: Size, insets: Insets = {}): boolean {
+  const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
+  const world = WORLD_POINTS * 2 ** zoom;
+  const x = size.width / 2 + (toX(point.lon) - toX(centre.lon)) * world;
+  const y = size.height / 2 + (toY(point.lat) - toY(centre.lat)) * world;
+  return Math.min(x - left, size.width - right - x, y - top, size.height - bottom - y) >= MARGIN_POINTS;
+}
+
+/** The smallest box around several. */
+export function boundsOfAll(boxes: readonly Bounds[]): Bounds {
+  const sides = (index: number): number[] => boxes.map((box) => box[index]!);
+  return [Math.min(...sides(0)), Math.min(...sides(1)), Math.max(...sides(2)), Math.max(...sides(3))];
 }
 
 /** To within what a renderer rounds away. */

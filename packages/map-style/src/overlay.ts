@@ -66,8 +66,14 @@ export type Properties = Record<string, string | number | boolean | null>;
 export interface Overlay {
   sources: Record<string, Source>;
   layers: OverlayLayer[];
-  /** Gets what its pressable layers have under the finger, top first, unless a higher layer was hit. */
+  /** Gets what its pressable layers have under the finger, nearest first, unless another's thing was nearer. */
   onPress?: (hits: Properties[], point: LatLon) => void;
+  /** What `onPress` would open. With a name, it is still offered when another overlay takes the press. */
+  nameOf?: (hits: Properties[], point: LatLon) => string | undefined;
+  /** Its marks come by the hundred, and would leave no room to press the warning around them. */
+  yields?: boolean;
+  /** An area with a `firm` hold keeps every press from marks that yield. A `loose` one gives up those right on a mark. */
+  holdOf?: (hit: Properties) => 'firm' | 'loose' | undefined;
   /** The map waits for no more tiles, of that source or else of any. Some of them may have failed. */
   onSettled?: (sourceId?: string) => void;
   /** A tile did not come, and its place is blank. The source may be another overlay's. */

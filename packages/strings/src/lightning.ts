@@ -7,7 +7,7 @@ export const lightningStrings = defineStrings({
     noneWithin: (miles: number) => `No lightning seen within ${miles} mi`,
     lastHalfHour: 'In the last 30 minutes',
     unknown: 'Could not check for lightning',
-    asOf: (when: string) => `Lightning as of ${when}. Marks fade with age. Newer strikes are missing.`,
+    asOf: (when: string) => `Lightning only up to ${when}`,
     checking: 'Checking for lightning',
     ifThunder: 'If you hear thunder, go indoors.',
     gone: 'This flash is no longer listed.',
@@ -21,6 +21,7 @@ export const lightningStrings = defineStrings({
     inCluster: (count: number) => `The newest of ${count} here. Zoom in to see each one.`,
     providers: { glm: 'NOAA GOES satellite, good to about 5 mi', baron: 'Baron Weather' },
     legend: {
+      strike: 'A flash in the last 30 minutes. It fades with age.',
       positive: 'Positive',
       noPolarity: 'Polarity unknown',
     },
@@ -36,7 +37,7 @@ export const lightningStrings = defineStrings({
     noneWithin: (miles) => `No se han visto rayos a menos de ${miles} mi`,
     lastHalfHour: 'En los últimos 30 minutos',
     unknown: 'No se pudo comprobar si hay rayos',
-    asOf: (when) => `Rayos (${when}). Las marcas se atenúan con el tiempo. Faltan los más recientes.`,
+    asOf: (when) => `Rayos solo hasta: ${when}`,
     checking: 'Buscando rayos',
     ifThunder: 'Si oye truenos, vaya adentro.',
     gone: 'Este rayo ya no está en la lista.',
@@ -50,6 +51,7 @@ export const lightningStrings = defineStrings({
     inCluster: (count) => `El más reciente de ${count} aquí. Acerque el mapa para ver cada uno.`,
     providers: { glm: 'Satélite GOES de NOAA, con precisión de unas 5 mi', baron: 'Baron Weather' },
     legend: {
+      strike: 'Un rayo de los últimos 30 minutos. Se atenúa con el tiempo.',
       positive: 'Positivo',
       noPolarity: 'Polaridad desconocida',
     },
@@ -65,7 +67,7 @@ export const lightningStrings = defineStrings({
     noneWithin: (miles) => `Yo pa wè zèklè a mwens pase ${miles} mi`,
     lastHalfHour: 'Nan 30 dènye minit yo',
     unknown: 'Nou pa t kapab tcheke pou zèklè',
-    asOf: (when) => `Zèklè jiska ${when}. Mak yo pal lè yo vin ansyen. Dènye zèklè yo manke.`,
+    asOf: (when) => `Zèklè sèlman jiska ${when}`,
     checking: 'N ap tcheke pou zèklè',
     ifThunder: 'Si w tande loraj, antre andedan.',
     gone: 'Zèklè sa a pa nan lis la ankò.',
@@ -78,7 +80,11 @@ export const lightningStrings = defineStrings({
     fromPlace: (offset, place) => `${offset} ${place}`,
     inCluster: (count) => `Dènye a pami ${count} isit la. Rale kat la pi pre pou wè yo chak.`,
     providers: { glm: 'Satelit GOES NOAA, presi a anviwon 5 mi', baron: 'Baron Weather' },
-    legend: { positive: 'Pozitif', noPolarity: 'Polarite enkoni' },
+    legend: {
+      strike: 'Yon zèklè nan dènye 30 minit yo. Li vin pi pal ak tan.',
+      positive: 'Pozitif',
+      noPolarity: 'Polarite enkoni',
+    },
     push: {
       title: (place) => `Zèklè toupre ${place}`,
       body: (offset) =>

@@ -1,1 +1,1 @@
-export { NearbyScreen as default } from '@/features/nearby/nearby-screen.tsx';
+export { ForecastLink as default } from '@/features/map-tab/forecast-link.tsx';

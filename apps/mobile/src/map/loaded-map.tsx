@@ -11,7 +11,7 @@ import {
 } from '@storm/map-style/camera';
 import type { Overlay, Source } from '@storm/map-style/overlay';
 import { PALETTES } from '@storm/map-style/palette';
-import { deliverPress } from '@storm/map-style/press';
+import { targetsAt, type Query, type Target } from '@storm/map-style/press';
 import { drawingOf, NOTHING_DRAWN, type Drawing } from '@storm/map-style/style';
 import { keepingUnchanged } from '@storm/map-style/unchanged';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -45,8 +45,8 @@ export interface MapProps {
   view: MapView;
   insets?: Insets;
   overlays?: readonly Overlay[];
-  /** `taken` when an overlay has dealt with it. */
-  onPress?: (point: LatLon, taken: boolean) => void;
+  /** The first of the `targets`, if there are any, has been opened. */
+  onPress?: (point: LatLon, targets: Target[]) => void;
   onLongPress?: (point: LatLon) => void;
   /** `byUser` when the map is no longer where `view` put it. */
   onMoved?: (camera: Camera, byUser: boolean) => void;
@@ -81,6 +81,12 @@ export function LoadedMap({
   const report = useEffectEvent(() => events.onMoved?.(aim.camera, false));
   useEffect(() => report(), []);
 
+  async function press(point: LatLon, query: Query): Promise<void> {
+    const targets = await targetsAt(overlays, point, query);
+    targets[0]?.open();
+    events.onPress?.(point, targets);
+  }
+
   const corner = { left: (insets.left ?? 0) + SPACE.s, bottom: (insets.bottom ?? 0) + SPACE.xs };
   return (
     <>
@@ -91,9 +97,7 @@ export function LoadedMap({
         camera={aim.camera}
         glideMs={useGlideMs()}
         insets={insets}
-        onPress={(point, query) =>
-          void deliverPress(overlays, point, query).then((taken) => events.onPress?.(point, taken))
-        }
+        onPress={(point, query) => void press(point, query)}
         onLongPress={(point) => events.onLongPress?.(point)}
         onMoved={(camera) => events.onMoved?.(camera, !isSameCamera(camera, aim.camera))}
         onSettled={(sourceId) => overlays.forEach((overlay) => overlay.onSettled?.(sourceId))}

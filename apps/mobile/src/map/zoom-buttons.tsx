@@ -9,8 +9,8 @@ export function ZoomButtons({ onZoom }: { onZoom: (step: 1 | -1) => void }): Rea
   const t = useStrings(mapStrings);
   return (
     <>
-      <IconButton raised label={t.zoomIn} icon={Plus} onPress={() => onZoom(1)} />
-      <IconButton raised label={t.zoomOut} icon={Minus} onPress={() => onZoom(-1)} />
+      <IconButton raised repeats label={t.zoomIn} icon={Plus} onPress={() => onZoom(1)} />
+      <IconButton raised repeats label={t.zoomOut} icon={Minus} onPress={() => onZoom(-1)} />
     </>
   );
 }

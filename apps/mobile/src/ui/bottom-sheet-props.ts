@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-/** The shares of the map's height that a bottom sheet covers. It opens low, to leave the radar in view. */
-export const SHEET_SHARES = { low: 0.48, high: 0.86 } as const;
+/** The share of the map's height that a raised sheet covers. */
+export const HIGH_SHARE = 0.88;
 
 export interface BottomSheetProps {
   /** The height of the map. */
   room: number;
+  /** The share that it covers until it is raised. */
+  lowShare: number;
   raised: boolean;
   onRaisedChange: (raised: boolean) => void;
   onClose: () => void;

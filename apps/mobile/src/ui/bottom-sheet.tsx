@@ -3,11 +3,12 @@ import { RADIUS } from '@storm/design/tokens';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SHEET_SHARES, type BottomSheetProps } from './bottom-sheet-props.ts';
+import { HIGH_SHARE, type BottomSheetProps } from './bottom-sheet-props.ts';
 import { useColors } from './theme.ts';
 
 export function BottomSheet({
   room,
+  lowShare,
   raised,
   onRaisedChange,
   onClose,
@@ -15,7 +16,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactNode {
   const { surface, outline } = useColors();
-  const heights = useMemo(() => [room * SHEET_SHARES.low, room * SHEET_SHARES.high], [room]);
+  const heights = useMemo(() => [room * lowShare, room * HIGH_SHARE], [room, lowShare]);
   return (
     <GestureHandlerRootView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
       <Sheet

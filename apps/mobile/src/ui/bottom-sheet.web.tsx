@@ -2,7 +2,7 @@
 import { RADIUS } from '@storm/design/tokens';
 import { useState, type PointerEvent, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SHEET_SHARES, type BottomSheetProps } from './bottom-sheet-props.ts';
+import { HIGH_SHARE, type BottomSheetProps } from './bottom-sheet-props.ts';
 import { useColors } from './theme.ts';
 
 /** A drag this long moves the sheet to its next height. */
@@ -10,6 +10,7 @@ const DECISIVE_POINTS = 40;
 
 export function BottomSheet({
   room,
+  lowShare,
   raised,
   onRaisedChange,
   onClose,
@@ -18,7 +19,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const { surface, outline } = useColors();
   const [drag, setDrag] = useState<{ fromY: number; lift: number }>();
-  const height = room * (raised ? SHEET_SHARES.high : SHEET_SHARES.low) + (drag?.lift ?? 0);
+  const height = room * (raised ? HIGH_SHARE : lowShare) + (drag?.lift ?? 0);
 
   function grab({ target, currentTarget, pointerId, clientY }: PointerEvent): void {
     if ((target as Element).closest('button')) return;
@@ -28,7 +29,7 @@ export function BottomSheet({
   function release(): void {
     setDrag(undefined);
     if (!drag || Math.abs(drag.lift) < DECISIVE_POINTS) return;
-    if (height < room * SHEET_SHARES.low - DECISIVE_POINTS) onClose();
+    if (height < room * lowShare - DECISIVE_POINTS) onClose();
     else onRaisedChange(drag.lift > 0);
   }
 

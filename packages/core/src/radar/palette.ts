@@ -67,6 +67,8 @@ export const PALETTES: Record<RadarProduct, Record<Palette, ColorStop[]>> = {
   },
 };
 
+export const HAIL_POSSIBLE_DBZ = 55;
+
 /** The thin diagonal lines over ground that no radar sees. */
 export const NO_COVERAGE_COLOR = '#7C889452';
 

@@ -22,6 +22,11 @@ export const RADAR_SITES: readonly RadarSite[] = [
 
 export const siteById = (id: SiteId): RadarSite => RADAR_SITES.find((site) => site.id === id)!;
 
+/** Farther out, the beam passes over most rain. */
+const REACH_KM = 230;
+
+export const reaches = (site: RadarSite, point: LatLon): boolean => distanceKm(site, point) <= REACH_KM;
+
 /** The nearest radar of `among`, or undefined when that is empty. */
 export function nearestSite(point: LatLon, among: readonly RadarSite[] = RADAR_SITES): RadarSite | undefined {
   const distances = among.map((site) => distanceKm(point, site));

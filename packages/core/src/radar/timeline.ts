@@ -5,8 +5,11 @@ import { DOWN_AFTER_MS, FUTURE_HOURS, nearestInTime } from './loop.ts';
 /** The two loops of the time bar: what radar saw, and what is forecast. */
 export type Direction = 'past' | 'future';
 
+/** A picture on the time bar. The satellite's are tiles like the radar's. */
+export type Frame = Omit<RadarFrame, 'layer'> & { layer: RadarFrame['layer'] | 'satellite' };
+
 export interface Step {
-  frame: RadarFrame;
+  frame: Frame;
   validAt: number;
   direction: Direction;
   /** Along the time bar, from 0 to 1. */
@@ -32,9 +35,9 @@ const NOWCAST_END_POSITION = 0.56;
 /** A working radar's newest picture is seldom older. */
 const STILL_NOW_MS = 10 * MINUTE;
 
-const timeOf = (frame: RadarFrame): number => Date.parse(frame.validTime);
+const timeOf = (frame: Frame): number => Date.parse(frame.validTime);
 
-function spread(frames: RadarFrame[], direction: Direction, positionOf: (index: number) => number): Step[] {
+function spread(frames: Frame[], direction: Direction, positionOf: (index: number) => number): Step[] {
   return frames.map((frame, index) => ({
     frame,
     validAt: timeOf(frame),
@@ -45,7 +48,7 @@ function spread(frames: RadarFrame[], direction: Direction, positionOf: (index: 
 
 /** One bar from an hour ago, through the nowcast, to 48 hours ahead. Missing frames take no room on it. */
 export function buildTimeline(
-  frames: { past: RadarFrame[]; nowcast: RadarFrame[]; hourly: RadarFrame[] },
+  frames: { past: Frame[]; nowcast: Frame[]; hourly: Frame[] },
   now: number,
 ): Timeline {
   const { past } = frames;
@@ -83,6 +86,11 @@ export function stepAt(timeline: Timeline, cursor: Cursor | null): Step | undefi
   return cursor
     ? nearestInTime(loopOf(timeline, cursor.direction), cursor.validAt)
     : loopOf(timeline, 'past').at(-1);
+}
+
+/** The newest observed step takes none, so that it goes on following new frames. */
+export function cursorAt(timeline: Timeline, step: Step): Cursor | null {
+  return step === stepAt(timeline, null) ? null : { direction: step.direction, validAt: step.validAt };
 }
 
 export function stepNear({ steps }: Timeline, position: number): Step | undefined {

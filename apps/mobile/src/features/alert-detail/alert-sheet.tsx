@@ -1,9 +1,10 @@
-import { ShapeScope } from '@storm/core/alerts/status';
+import { ShapeScope, type AlertShape } from '@storm/core/alerts/status';
 import { contains } from '@storm/core/geo/geometry';
 import { LatLon } from '@storm/core/geo/point';
 import { SPACE } from '@storm/design/tokens';
-import { eventName } from '@storm/strings/alert-events';
+import { eventName, eventWords } from '@storm/strings/alert-events';
 import { alertStrings } from '@storm/strings/alerts';
+import { formatWhen, type Reader } from '@storm/strings/format';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -20,10 +21,20 @@ import { useEvent } from './event.ts';
 
 const Tap = LatLon.extend({ messageId: z.string(), scope: ShapeScope });
 
+/** Two of one name are numbered, and say when each ends. The map outlines whichever is chosen. */
+function labelOf(shape: AlertShape, here: AlertShape[], reader: Reader): string {
+  const name = eventName(shape, reader.language);
+  const namesakes = here.filter((other) => eventName(other, reader.language) === name);
+  if (namesakes.length === 1) return name;
+  const numbered = `${name} ${namesakes.indexOf(shape) + 1}`;
+  if (shape.untilFurtherNotice) return numbered;
+  return `${numbered}. ${eventWords[reader.language].until(formatWhen(shape.expires, reader))}`;
+}
+
 /** The text of the alert that was tapped on the map. The others that lie under the finger are one tap away. */
 export function AlertSheet({ selection }: { selection: MapSelection }): ReactNode {
   const t = useStrings(alertStrings);
-  const { language } = useReader();
+  const reader = useReader();
   const { cramped } = useScreenLayout();
   const tap = Tap.parse(selection.properties);
   const event = useEvent({ eventKey: selection.id, point: tap, messageId: tap.messageId });
@@ -33,14 +44,14 @@ export function AlertSheet({ selection }: { selection: MapSelection }): ReactNod
   // Offline, the phone may hold this very message for one of its places.
   const held = useStatus().data?.alerts.find(({ id }) => id === tap.messageId);
   const chips = (onChosen?: () => void): ReactNode =>
-    here.map(({ id, eventKey, ...shape }) => (
+    here.map((shape) => (
       <Chip
-        key={eventKey}
+        key={shape.eventKey}
         role="tab"
-        label={eventName(shape, language)}
-        selected={eventKey === selection.id}
+        label={labelOf(shape, here, reader)}
+        selected={shape.eventKey === selection.id}
         onPress={() => {
-          selectOnMap({ kind: 'alert', id: eventKey, properties: { ...tap, messageId: id } });
+          selectOnMap({ kind: 'alert', id: shape.eventKey, properties: { ...tap, messageId: shape.id } });
           onChosen?.();
         }}
       />

@@ -1,14 +1,15 @@
-import type { AlertLevel, Hazard } from '@storm/core/alerts/alert';
+import { shownLevel, type AlertLevel, type Hazard } from '@storm/core/alerts/alert';
 import type { AlertShape } from '@storm/core/alerts/status';
 import { boundsOf, toPosition, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Language } from '@storm/core/language';
-import type { Scheme } from '@storm/design/tokens';
+import { COLORS, type Scheme } from '@storm/design/tokens';
 import { geoJsonSource, type Expression, type Overlay, type OverlayLayer } from '@storm/map-style/overlay';
-import { eventName } from '@storm/strings/alert-events';
+import { eventName, eventWords } from '@storm/strings/alert-events';
+import { formatClock } from '@storm/strings/format';
 
 /** The signs' colours, adjusted to stand out as thin lines on each map. */
-const INKS: Record<Scheme, Record<AlertLevel | 'casing', string>> = {
+export const ALERT_INKS: Record<Scheme, Record<AlertLevel | 'casing', string>> = {
   light: {
     emergency: '#B0008A',
     warning: '#C8101A',
@@ -37,6 +38,10 @@ function edgeOf({ level, hazard }: AlertShape): Edge {
   if (!SUDDEN.includes(hazard)) return 'broad';
   return level === 'emergency' ? level : 'sudden';
 }
+
+/** Drawn around one storm, so that its shape says where the danger is. */
+export const isStormBased = (shape: AlertShape): boolean =>
+  ['emergency', 'sudden', 'flash'].includes(edgeOf(shape));
 
 /** Tints add up, and a hurricane can put six on one spot. */
 const SHADES: Record<Edge, number> = {
@@ -125,11 +130,11 @@ function layersFor(casing: string): OverlayLayer[] {
       level: 'marks',
       type: 'symbol',
       filter: ['has', 'name'],
-      minzoom: 6.5,
+      minzoom: 7,
       layout: {
         'text-field': ['get', 'name'],
         'text-size': 12,
-        'text-max-width': 7,
+        'text-max-width': 10,
         'text-anchor': 'top',
         'text-offset': [0, 0.4],
       },
@@ -140,11 +145,11 @@ function layersFor(casing: string): OverlayLayer[] {
 
 /** Warnings have solid edges, watches dashed and emergencies double. `shapes` come most urgent first. */
 export function alertOverlay(shapes: readonly AlertShape[], scheme: Scheme, language: Language): Overlay {
-  const inks = INKS[scheme];
+  const inks = ALERT_INKS[scheme];
   const features = shapes.flatMap((shape): Feature[] => {
-    const { id, eventKey, level, geometry } = shape;
+    const { id, eventKey, geometry } = shape;
     const edge = edgeOf(shape);
-    const properties = { id, eventKey, color: inks[level] };
+    const properties = { id, eventKey, color: inks[shownLevel(shape)] };
     const drawn: Feature[] = [
       { geometry, properties: { ...properties, shade: shadeOf(shape) } },
       { geometry: shape.edge ?? geometry, properties: { ...properties, edge } },
@@ -152,7 +157,8 @@ export function alertOverlay(shapes: readonly AlertShape[], scheme: Scheme, lang
     if (edge !== 'sudden' && edge !== 'emergency') return drawn;
     const bounds = boundsOf(geometry);
     const below = toPosition({ ...middleOf(bounds), lat: bounds[1] });
-    const name = eventName(shape, language);
+    // Its end tells it from the next warning of the same name.
+    const name = `${eventName(shape, language)}\n${eventWords[language].until(formatClock(shape.expires, {}))}`;
     return [
       ...drawn,
       { geometry: { type: 'Point', coordinates: below }, properties: { ...properties, name } },
@@ -160,4 +166,25 @@ export function alertOverlay(shapes: readonly AlertShape[], scheme: Scheme, lang
   });
   // What comes last is drawn on top, and is the first thing that a finger hits.
   return { sources: { alerts: geoJsonSource(features.reverse()) }, layers: layersFor(inks.casing) };
+}
+
+/** A heavy outline around the alert whose sheet is open, above all the others. */
+export function alertMark(shapes: readonly AlertShape[], scheme: Scheme): Overlay {
+  const { ink, surface } = COLORS[scheme];
+  const line = (id: string, color: string, width: number): OverlayLayer => ({
+    id,
+    source: 'alerts-mark',
+    level: 'lines',
+    type: 'line',
+    layout: { 'line-join': 'round' },
+    paint: { 'line-color': color, 'line-width': width },
+  });
+  const edges = shapes.map(({ eventKey, edge, geometry }) => ({
+    geometry: edge ?? geometry,
+    properties: { eventKey },
+  }));
+  return {
+    sources: { 'alerts-mark': geoJsonSource(edges) },
+    layers: [line('alerts-mark-casing', surface, 8), line('alerts-mark', ink, 4)],
+  };
 }

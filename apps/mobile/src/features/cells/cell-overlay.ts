@@ -9,6 +9,7 @@ import { geoJsonSource, NO_OVERLAY } from '@storm/map-style/overlay';
 import type { Expression, IconName, Overlay, OverlayLayer, Properties } from '@storm/map-style/overlay';
 import { cellStrings } from '@storm/strings/cells';
 import { formatClock } from '@storm/strings/format';
+import { mapStrings } from '@storm/strings/map';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { language as chosenLanguage } from '@/data/preferences.ts';
@@ -108,6 +109,16 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       paint: { 'icon-color': ink, 'icon-halo-color': surface, 'icon-halo-width': 0.75 },
     },
     {
+      ...of('mark', 'centre'),
+      type: 'circle',
+      paint: {
+        'circle-radius': ['+', ['get', 'radius'], 6],
+        'circle-opacity': 0,
+        'circle-stroke-color': ink,
+        'circle-stroke-width': ['case', ['get', 'isSelected'], 3, 0],
+      },
+    },
+    {
       ...of('centre', 'centre'),
       pressable: true,
       type: 'circle',
@@ -163,6 +174,8 @@ export function useCellOverlay(zoom = 0): Overlay {
     return {
       sources: { cells: geoJsonSource(features) },
       layers: layersFor(colors),
+      yields: true,
+      nameOf: () => mapStrings[language].sheets.cell,
       onPress: ([hit]) => selectOnMap({ kind: 'cell', id: String(hit!.id) }),
     };
   }, [enabled, isPresent, cells, selectedId, colors, language]);

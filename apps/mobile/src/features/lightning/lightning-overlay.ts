@@ -4,11 +4,13 @@ import { STRIKE_LIFETIME_MS, type LightningStrike } from '@storm/core/lightning/
 import { MINUTE } from '@storm/core/time';
 import { geoJsonSource, NO_OVERLAY } from '@storm/map-style/overlay';
 import type { Expression, Overlay, OverlayLayer, Source } from '@storm/map-style/overlay';
+import { lightningStrings } from '@storm/strings/lightning';
 import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
 import { useLayerShown } from '@/features/map-state/layers.ts';
-import { selectOnMap } from '@/features/map-state/selection.ts';
+import { selectOnMap, useMapSelection } from '@/features/map-state/selection.ts';
 import { useShowsPresent } from '@/features/radar/shows-present.ts';
+import { useStrings } from '@/ui/wording.ts';
 import { useLightning } from './lightning.ts';
 
 /** The same in both schemes, since they lie on the radar's colours and not on the land. */
@@ -48,6 +50,11 @@ function sourceOf(strikes: readonly LightningStrike[]): Source {
   ]);
 }
 
+const AT_THIS_ZOOM: Expression[] = [
+  ['>=', ['zoom'], ['get', 'fromZoom']],
+  ['<', ['zoom'], ['get', 'belowZoom']],
+];
+
 function layerOf(kind: 'other' | 'positive', nowMinute: number): OverlayLayer {
   const age: Expression = ['-', nowMinute, ['get', 'minute']];
   const lifetime = STRIKE_LIFETIME_MS / MINUTE;
@@ -59,13 +66,7 @@ function layerOf(kind: 'other' | 'positive', nowMinute: number): OverlayLayer {
     level: 'marks',
     pressable: true,
     type: 'symbol',
-    filter: [
-      'all',
-      ['==', ['get', 'isPositive'], isPositive],
-      ['>=', ['zoom'], ['get', 'fromZoom']],
-      ['<', ['zoom'], ['get', 'belowZoom']],
-      ['<=', age, lifetime],
-    ],
+    filter: ['all', ['==', ['get', 'isPositive'], isPositive], ...AT_THIS_ZOOM, ['<=', age, lifetime]],
     layout: {
       'icon-image': isPositive ? 'plus' : 'bolt',
       'icon-size': ['step', ['get', 'count'], 0.5, 5, 0.6, 25, 0.72],
@@ -82,19 +83,42 @@ function layerOf(kind: 'other' | 'positive', nowMinute: number): OverlayLayer {
   };
 }
 
+/** A ring around the strike whose sheet is open. */
+const markOf = (id: string): OverlayLayer => ({
+  id: 'lightning-mark',
+  source: 'lightning',
+  level: 'marks',
+  type: 'circle',
+  filter: ['all', ['==', ['get', 'id'], id], ...AT_THIS_ZOOM],
+  paint: {
+    'circle-radius': 13,
+    'circle-color': STRIKE_COLORS.edge,
+    'circle-stroke-color': STRIKE_COLORS.other,
+    'circle-stroke-width': 2.5,
+  },
+});
+
 /** Strikes that fade with age. A positive one is a plus sign, and any other a bolt. Clusters are larger. */
 export function useLightningOverlay(): Overlay {
   const enabled = useLayerShown('lightning');
   const isPresent = useShowsPresent();
   const strikes = useLightning({ enabled }).data?.strikes;
   const minute = minuteOf(useNow());
+  const [{ title }, selection] = [useStrings(lightningStrings), useMapSelection()];
+  const markedId = selection?.kind === 'strike' ? selection.id : undefined;
   const source = useMemo(() => enabled && strikes && sourceOf(strikes), [enabled, strikes]);
   return useMemo(() => {
     if (!source || !isPresent) return NO_OVERLAY;
     return {
       sources: { lightning: source },
-      layers: [layerOf('other', minute), layerOf('positive', minute)],
+      layers: [
+        ...(markedId ? [markOf(markedId)] : []),
+        layerOf('other', minute),
+        layerOf('positive', minute),
+      ],
+      yields: true,
+      nameOf: () => title,
       onPress: ([hit]) => selectOnMap({ kind: 'strike', id: String(hit!.id), properties: hit }),
     };
-  }, [source, minute, isPresent]);
+  }, [source, minute, isPresent, markedId, title]);
 }

@@ -1,6 +1,6 @@
 import type { LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
-import { ZOOM, type MapView } from '@storm/map-style/camera';
+import type { Camera, MapView } from '@storm/map-style/camera';
 import type { Properties } from '@storm/map-style/overlay';
 import { router } from 'expo-router';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
@@ -9,14 +9,14 @@ import { showLayer, type LayerId } from './layers.ts';
 
 /** Something on the map that has its sheet open. */
 export interface MapSelection {
-  kind: 'alert' | 'cell' | 'strike' | 'shelter' | 'route' | 'zone' | 'surge';
+  kind: 'alert' | 'cell' | 'strike' | 'shelter' | 'route' | 'zone' | 'surge' | 'gauge';
   id: string;
   properties?: Properties;
 }
 
 /** The map shows one sheet at a time: a selection's, or one of its own. */
 export type OpenSheet =
-  MapSelection | { kind: 'layers' } | { kind: 'places' } | { kind: 'point'; point: LatLon };
+  MapSelection | { kind: 'layers' | 'key' | 'places' | 'forecast' } | { kind: 'point'; point: LatLon };
 
 export const openSheetAtom = atom<OpenSheet | null>(null);
 
@@ -38,11 +38,18 @@ export function sendMapTo(view: MapView): void {
   store.set(sentAtom, { view: { ...view }, placeKey: placeKeyOf(store.get(activePlaceAtom)) });
 }
 
+/** Counts the times that the map was sent back to the view that it opens on. */
+export const homecomingsAtom = atom(0);
+
 export function returnToPlace(): void {
-  const place = getDefaultStore().get(activePlaceAtom);
+  const store = getDefaultStore();
   selectOnMap(null);
-  if (place) sendMapTo({ centre: place, zoom: ZOOM.region });
+  store.set(sentAtom, null);
+  store.set(homecomingsAtom, (count) => count + 1);
 }
+
+/** Where the Map tab's camera came to rest. Undefined until the map is drawn. */
+export const cameraAtom = atom<Camera | undefined>(undefined);
 
 const selectionAtom = atom((get) => {
   const sheet = get(openSheetAtom);

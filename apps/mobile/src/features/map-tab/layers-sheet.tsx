@@ -3,44 +3,18 @@ import { RADIUS, SPACE } from '@storm/design/tokens';
 import { FLORIDA_BOUNDS } from '@storm/florida/counties';
 import { mapStrings } from '@storm/strings/map';
 import Check from 'lucide-react-native/icons/check';
-import CloudHail from 'lucide-react-native/icons/cloud-hail';
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import House from 'lucide-react-native/icons/house';
-import LandPlot from 'lucide-react-native/icons/land-plot';
-import Radar from 'lucide-react-native/icons/radar';
-import Route from 'lucide-react-native/icons/route';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Waves from 'lucide-react-native/icons/waves';
-import Zap from 'lucide-react-native/icons/zap';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LightningLegend } from '@/features/lightning/lightning-legend.tsx';
-import { showLayer, useLayerShown, type LayerId } from '@/features/map-state/layers.ts';
-import { showOnMap } from '@/features/map-state/selection.ts';
+import { LAYERS, showLayer, useLayerShown, type LayerId } from '@/features/map-state/layers.ts';
+import { selectOnMap, showOnMap } from '@/features/map-state/selection.ts';
 import { LocalRadarOptions } from '@/features/radar/local-radar-options.tsx';
-import { RadarLegend } from '@/features/radar/radar-legend.tsx';
 import { Button } from '@/ui/button.tsx';
-import { Icon, type Glyph } from '@/ui/icon.tsx';
+import { Icon } from '@/ui/icon.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
 import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { HurricaneGlyph } from './hurricane-glyph.tsx';
-import { useMapLayout } from './map-layout.ts';
-
-const ICONS: Record<LayerId, Glyph> = {
-  nationalRadar: CloudRain,
-  localRadar: Radar,
-  warnings: TriangleAlert,
-  stormTracks: HurricaneGlyph,
-  lightning: Zap,
-  cells: CloudHail,
-  surge: Waves,
-  zones: LandPlot,
-  shelters: House,
-  routes: Route,
-};
 
 const REGIONS = {
   state: FLORIDA_BOUNDS,
@@ -48,7 +22,7 @@ const REGIONS = {
   country: [-125, 24, -66, 50],
 } satisfies Record<string, Bounds>;
 
-/** Two to a row, so that all of them fit in a sheet that leaves the map in view. */
+/** Three to a row, so that all of them fit in a sheet that leaves the map in view. */
 function LayerSwitch({ id }: { id: LayerId }): ReactNode {
   const { signs, outline, ink } = useColors();
   const { cramped } = useScreenLayout();
@@ -64,30 +38,34 @@ function LayerSwitch({ id }: { id: LayerId }): ReactNode {
       style={[styles.switch, cramped && styles.alone, face]}
     >
       <InkContext value={shown ? signs.service.ink : ink}>
-        <Icon glyph={ICONS[id]} size={20} />
-        <Text variant="small" style={styles.name}>
+        {!cramped && <Icon glyph={LAYERS[id].icon} size={18} />}
+        <Text variant="caption" style={!cramped && styles.centred}>
           {useStrings(mapStrings).layerNames[id]}
         </Text>
-        <View style={styles.tick}>{shown && <Icon glyph={Check} size={16} />}</View>
+        <View style={styles.tick}>{shown && <Icon glyph={Check} size={14} />}</View>
       </InkContext>
     </Touchable>
   );
 }
 
 export function LayersSheet(): ReactNode {
-  const { tight } = useMapLayout();
   const t = useStrings(mapStrings);
+  const { cramped } = useScreenLayout();
+  const hasLocalRadar = useLayerShown('localRadar');
+  // The local radar's options stand under the row that holds its switch.
+  const endOfItsRow: LayerId = cramped ? 'localRadar' : 'satellite';
   return (
     <>
-      <Block style={styles.switches}>
-        {(Object.keys(ICONS) as LayerId[]).map((id) => (
-          <LayerSwitch key={id} id={id} />
+      <View style={styles.switches}>
+        {cramped && <Button label={t.sheets.key} onPress={() => selectOnMap({ kind: 'key' })} />}
+        {(Object.keys(LAYERS) as LayerId[]).map((id) => (
+          <Fragment key={id}>
+            <LayerSwitch id={id} />
+            {id === endOfItsRow && hasLocalRadar && <LocalRadarOptions />}
+          </Fragment>
         ))}
-      </Block>
-      <LocalRadarOptions />
+      </View>
       <Block>
-        {tight && <RadarLegend />}
-        <LightningLegend />
         <Text variant="legend" ink="quietInk" level={3}>
           {t.jumpTo.label}
         </Text>
@@ -109,19 +87,18 @@ export function LayersSheet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  switches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s, paddingBottom: 0 },
+  switches: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: SPACE.s, paddingBottom: 0 },
   switch: {
-    flexDirection: 'row',
-    flexBasis: '45%',
+    flexBasis: '30%',
     flexGrow: 1,
+    maxWidth: '33%',
     alignItems: 'center',
-    gap: SPACE.s,
-    paddingHorizontal: SPACE.s,
-    paddingVertical: SPACE.xs,
+    justifyContent: 'center',
+    padding: 3,
     borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
-  alone: { flexBasis: '100%' },
-  name: { flex: 1 },
-  tick: { width: 16 },
+  alone: { flexBasis: '100%', maxWidth: '100%', alignItems: 'flex-start', paddingLeft: SPACE.s, paddingRight: SPACE.xl },
+  centred: { textAlign: 'center' },
+  tick: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 });

@@ -1,78 +1,115 @@
 import type { LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
-import { pointsAboveCentre, type Camera } from '@storm/map-style/camera';
+import { isInView, type Insets } from '@storm/map-style/camera';
+import type { Target } from '@storm/map-style/press';
 import { mapStrings } from '@storm/strings/map';
 import { Redirect } from 'expo-router';
 import { getDefaultStore, useAtomValue } from 'jotai';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActivePlace } from '@/data/saved-places.ts';
 import { useStatus } from '@/features/alerts/status.ts';
-import { openSheetAtom, selectOnMap, sendMapTo, sentViewAtom } from '@/features/map-state/selection.ts';
+import {
+  cameraAtom,
+  openSheetAtom,
+  selectOnMap,
+  sendMapTo,
+  sentViewAtom,
+  type OpenSheet,
+} from '@/features/map-state/selection.ts';
 import { FreshnessStrip } from '@/ui/strip.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
+import { offerOthers } from './also-here.tsx';
 import { useHomeView } from './home-view.ts';
-import { NarrowControls, narrowInsets, WideControls, WIDE_INSETS, type Heights } from './map-controls.tsx';
+import { MapControls } from './map-controls.tsx';
 import { useMapLayout } from './map-layout.ts';
+import { lowShareOf, MapSheet } from './map-sheet.tsx';
+import { SideList } from './side-list.tsx';
 import { WeatherMap } from './weather-map.tsx';
 
-const CLEAR_OF_SHEET_POINTS = 80;
+const CLEAR_OF_SHEET_POINTS = 48;
+
+/** The map's size, and the heights of the controls along its top and bottom. */
+type Measures = Record<'width' | 'height' | 'top' | 'bottom', number>;
+
+/** A hidden tab measures as nothing, and must be ready to be shown again. */
+function useMeasures(): [Measures, (measured: Partial<Measures>) => void] {
+  const [known, setKnown] = useState<Measures>({ width: 0, height: 0, top: 0, bottom: 0 });
+  return [
+    known,
+    (measured) => Object.values(measured).every(Boolean) && setKnown((was) => ({ ...was, ...measured })),
+  ];
+}
 
 function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
   const { beside } = useMapLayout();
   const [sentView, sheet] = [useAtomValue(sentViewAtom), useAtomValue(openSheetAtom)];
-  const [touched, setTouched] = useState(false);
-  const homeView = useHomeView(place, touched || sheet !== null);
-  const [heights, setHeights] = useState<Heights>({ map: 0, top: 0, bottom: 0 });
-  const camera = useRef<Camera>(undefined);
-
-  // A hidden tab measures as nothing, and must be ready to be shown again.
-  const measure = (part: keyof Heights, height: number): void =>
-    setHeights((known) => (height ? { ...known, [part]: height } : known));
-  const insets = beside ? WIDE_INSETS : narrowInsets(heights, sheet !== null);
-  const Controls = beside ? WideControls : NarrowControls;
+  const [isPanned, setPanned] = useState(false);
+  const [{ top, bottom, ...size }, measure] = useMeasures();
+  const homeView = useHomeView(place, isPanned || sheet !== null, top + bottom);
+  const insetsUnder = (open: OpenSheet | null): Insets => ({
+    top,
+    bottom: open && !beside ? size.height * lowShareOf(open) : bottom,
+  });
 
   /** A phone's sheet opens over the lower half of the map, so what was pressed there is slid up into view. */
-  function keepInView({ lat }: LatLon): void {
-    const from = camera.current;
-    if (beside || !from || !getDefaultStore().get(openSheetAtom)) return;
-    if (pointsAboveCentre(from, lat) > CLEAR_OF_SHEET_POINTS) return;
-    sendMapTo({ centre: { lat, lon: from.centre.lon }, zoom: from.zoom });
+  function keepInView(point: LatLon): void {
+    const [from, open] = [getDefaultStore().get(cameraAtom), getDefaultStore().get(openSheetAtom)];
+    if (
+      beside ||
+      !from ||
+      !open ||
+      isInView(point, from, size, { bottom: insetsUnder(open).bottom! + CLEAR_OF_SHEET_POINTS })
+    )
+      return;
+    sendMapTo({ centre: { lat: point.lat, lon: from.centre.lon }, zoom: from.zoom });
   }
   function inspect(point: LatLon): void {
     selectOnMap({ kind: 'point', point });
     keepInView(point);
   }
-  function press(point: LatLon, taken: boolean): void {
-    if (taken) keepInView(point);
-    else if (sheet && sheet.kind !== 'point') selectOnMap(null);
+  function press(point: LatLon, targets: Target[]): void {
+    if (targets.length > 0) {
+      offerOthers(targets);
+      keepInView(point);
+    } else if (sheet && sheet.kind !== 'point') selectOnMap(null);
     else inspect(point);
-  }
-  function zoom(step: number): void {
-    if (camera.current) sendMapTo({ exact: { ...camera.current, zoom: camera.current.zoom + step } });
   }
 
   return (
-    <View style={styles.screen} onLayout={({ nativeEvent }) => measure('map', nativeEvent.layout.height)}>
+    <View style={styles.screen}>
       <Text level={1} style={styles.unseen}>
         {t.mapOf(place.name)}
       </Text>
-      <WeatherMap
-        place={place}
-        label={t.mapOf(place.name)}
-        view={sentView ?? homeView}
-        insets={insets}
-        onPress={press}
-        onLongPress={inspect}
-        onMoved={(moved, byUser) => {
-          camera.current = moved;
-          if (byUser) setTouched(true);
-        }}
-        style={StyleSheet.absoluteFill}
-      />
-      <Controls place={place} sheet={sheet} heights={heights} onMeasured={measure} onZoom={zoom} />
+      {beside && <SideList place={place} sheet={sheet} />}
+      <View
+        style={styles.map}
+        onLayout={({ nativeEvent: { layout } }) => measure({ width: layout.width, height: layout.height })}
+      >
+        <WeatherMap
+          place={place}
+          label={t.mapOf(place.name)}
+          view={sentView ?? homeView}
+          insets={insetsUnder(sheet)}
+          onPress={press}
+          onLongPress={inspect}
+          onMoved={(camera, byUser) => {
+            getDefaultStore().set(cameraAtom, camera);
+            setPanned(byUser);
+          }}
+          style={StyleSheet.absoluteFill}
+        />
+        <MapControls
+          place={place}
+          frame={{ size, insets: insetsUnder(sheet) }}
+          isUnderSheet={!!sheet && !beside}
+          isAway={isPanned || !!sentView}
+          onMeasured={measure}
+        />
+        {sheet && !beside && <MapSheet key={sheet.kind} sheet={sheet} room={size.height} />}
+      </View>
     </View>
   );
 }
@@ -95,6 +132,7 @@ export function MapScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
+  screen: { flex: 1, flexDirection: 'row' },
+  map: { flex: 1, overflow: 'hidden' },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
 });

@@ -10,15 +10,18 @@ import { AccessibilityInfo, Platform, ScrollView, StyleSheet, View } from 'react
 import { selectOnMap, type OpenSheet } from '@/features/map-state/selection.ts';
 import { onDismissal } from '@/platform/map/dismissal';
 import { BottomSheet } from '@/ui/bottom-sheet';
-import { IconButton } from '@/ui/button.tsx';
+import { Button, IconButton } from '@/ui/button.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useColors } from '@/ui/theme.ts';
+import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
+import { AlsoHere } from './also-here.tsx';
 import { useMapLayout } from './map-layout.ts';
-import { MapPanel } from './map-panel.tsx';
 import { SheetContent } from './sheet-content.tsx';
 
 const close = (): void => selectOnMap(null);
+
+/** The share of the map that a sheet covers when it is low. Layers has all its switches in view at once. */
+export const lowShareOf = ({ kind }: OpenSheet): number => (kind === 'layers' ? 0.62 : 0.48);
 
 /** Takes a keyboard or a screen reader to the sheet, so that it is not left on the map behind. */
 function moveFocusTo(view: View | null): void {
@@ -26,15 +29,14 @@ function moveFocusTo(view: View | null): void {
   else if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }
 
-/** Over the lower half of a phone's map, or a panel beside a wide one. The map stays usable behind it. */
-export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): ReactNode {
+/** Over the lower half of a phone's map, or in the list beside a wide one. The map stays usable behind it. */
+export function MapSheet({ sheet, room = 0 }: { sheet: OpenSheet; room?: number }): ReactNode {
   const t = useStrings(mapStrings);
   const shell = useStrings(shellStrings);
   const { rule, outline } = useColors();
-  const { beside, tight, scant } = useMapLayout();
-  const [raised, setRaised] = useState(
-    scant || (tight && (sheet.kind === 'layers' || sheet.kind === 'places')),
-  );
+  const [{ beside, tight }, { cramped }] = [useMapLayout(), useScreenLayout()];
+  const isOfMapThing = 'id' in sheet || sheet.kind === 'point';
+  const [raised, setRaised] = useState(sheet.kind === 'forecast' || cramped || (tight && !isOfMapThing));
   const title = useRef<View>(null);
   useFocusEffect(
     useCallback(() => {
@@ -52,6 +54,9 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
           {t.sheets[sheet.kind]}
         </Text>
       </View>
+      {sheet.kind === 'layers' && !cramped && (
+        <Button look="quiet" label={t.sheets.key} onPress={() => selectOnMap({ kind: 'key' })} />
+      )}
       {!beside && (
         <IconButton
           label={raised ? t.shrink : t.enlarge}
@@ -62,17 +67,29 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
       <IconButton label={shell.close} icon={X} onPress={close} />
     </View>
   );
-  const content = <SheetContent sheet={sheet} />;
+  const content = (
+    <>
+      <AlsoHere sheet={sheet} />
+      <SheetContent sheet={sheet} />
+    </>
+  );
 
   return (
     <View role="dialog" aria-label={t.sheets[sheet.kind]} style={beside ? styles.beside : styles.over}>
       {beside ? (
-        <MapPanel style={styles.beside}>
+        <>
           {header}
           <ScrollView tabIndex={0}>{content}</ScrollView>
-        </MapPanel>
+        </>
       ) : (
-        <BottomSheet room={room} raised={raised} onRaisedChange={setRaised} onClose={close} header={header}>
+        <BottomSheet
+          room={room}
+          lowShare={lowShareOf(sheet)}
+          raised={raised}
+          onRaisedChange={setRaised}
+          onClose={close}
+          header={header}
+        >
           {content}
         </BottomSheet>
       )}
@@ -82,7 +99,7 @@ export function MapSheet({ sheet, room }: { sheet: OpenSheet; room: number }): R
 
 const styles = StyleSheet.create({
   over: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  beside: { flexShrink: 1 },
+  beside: { flex: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,8 +7,8 @@ import { MapPanel } from './map-panel.tsx';
 /** A few small words on the map about what it shows. */
 export function MapTag({ text }: { text: string }): ReactNode {
   return (
-    <MapPanel style={styles.tag}>
-      <Text variant="small" maxFontSizeMultiplier={1.2}>
+    <MapPanel testID="map-tag" style={styles.tag}>
+      <Text variant="caption" maxFontSizeMultiplier={1.2}>
         {text}
       </Text>
     </MapPanel>
@@ -16,5 +16,5 @@ export function MapTag({ text }: { text: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tag: { alignSelf: 'flex-end', paddingHorizontal: SPACE.s, paddingVertical: 2, pointerEvents: 'none' },
+  tag: { maxWidth: '100%', paddingHorizontal: SPACE.s, paddingVertical: 2, pointerEvents: 'none' },
 });

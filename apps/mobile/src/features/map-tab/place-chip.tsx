@@ -1,5 +1,5 @@
 import type { SavedLocation } from '@storm/core/places/place';
-import { SPACE, TOUCH } from '@storm/design/tokens';
+import { MAP_TOUCH, SPACE } from '@storm/design/tokens';
 import { mapStrings } from '@storm/strings/map';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -32,40 +32,31 @@ export function PlaceChip({ place }: { place: SavedLocation }): ReactNode {
   return (
     <MapPanel style={styles.panel}>
       <Touchable aria-haspopup="dialog" onPress={() => selectOnMap({ kind: 'places' })} style={styles.chip}>
-        <View style={styles.words}>
-          <View style={styles.name}>
-            {place.isCurrentGps && <Icon glyph={Navigation} size={13} ink="link" filled />}
-            <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.shrinking}>
-              {place.name}
+        <View style={styles.line}>
+          {place.isCurrentGps && <Icon glyph={Navigation} size={13} ink="link" filled />}
+          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.25} style={styles.name}>
+            {place.name}
+          </Text>
+          <Icon glyph={ChevronDown} size={14} ink="quietInk" />
+          {temperature && (
+            <Text variant="strong" maxFontSizeMultiplier={1.25} style={styles.temperature}>
+              {temperature}
             </Text>
-            <Icon glyph={ChevronDown} size={16} ink="quietInk" />
-          </View>
-          <Text variant="small" ink="quietInk" maxFontSizeMultiplier={1.2}>
-            {cramped && temperature ? `${temperature}, ${wind}` : wind}
-          </Text>
+          )}
         </View>
-        {!cramped && temperature && (
-          <Text variant="title" maxFontSizeMultiplier={1.2}>
-            {temperature}
-          </Text>
-        )}
+        <Text variant="caption" ink="quietInk" numberOfLines={1} maxFontSizeMultiplier={1.2} style={!cramped && styles.wind}>
+          {wind}
+        </Text>
       </Touchable>
     </MapPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1 },
-  // With the panel's edge, it is as high as the buttons beside it.
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    minHeight: TOUCH - 2,
-    paddingHorizontal: SPACE.m - 2,
-    paddingVertical: 2,
-  },
-  words: { flex: 1 },
-  name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  shrinking: { flexShrink: 1 },
+  panel: { maxWidth: '100%' },
+  chip: { justifyContent: 'center', minHeight: MAP_TOUCH, paddingHorizontal: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  wind: { fontSize: 12 },
+  name: { flexShrink: 1 },
+  temperature: { marginLeft: 'auto', paddingLeft: SPACE.xs },
 });

@@ -6,15 +6,12 @@ import type { ReactNode } from 'react';
 import { useActivePlace, usePlaces } from '@/data/saved-places.ts';
 import { useConditions } from '@/features/conditions/conditions.ts';
 import { returnToPlace, selectOnMap } from '@/features/map-state/selection.ts';
-import { NearbySummary } from '@/features/nearby/nearby-summary.tsx';
 import { startAdding } from '@/features/places/adding.ts';
 import { activatePlace } from '@/features/places/change-places.ts';
 import { PlaceRow } from '@/features/places/place-row.tsx';
 import { Footnote } from '@/ui/footnote.tsx';
-import { Block } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { useMapLayout } from './map-layout.ts';
 
 async function switchTo(id: string): Promise<void> {
   await activatePlace(id);
@@ -35,14 +32,8 @@ function ConditionsSource(): ReactNode {
 }
 
 export function PlacesSheet(): ReactNode {
-  const [active, { tight }] = [useActivePlace(), useMapLayout()];
   return (
     <>
-      {tight && active && (
-        <Block>
-          <NearbySummary place={active} />
-        </Block>
-      )}
       {usePlaces().map((place) => (
         <PlaceRow key={place.id} place={place} onPress={() => switchTo(place.id)} />
       ))}

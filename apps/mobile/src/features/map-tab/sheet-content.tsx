@@ -1,15 +1,25 @@
 import type { ReactNode } from 'react';
+import { useActivePlace } from '@/data/saved-places.ts';
 import { AlertSheet } from '@/features/alert-detail/alert-sheet.tsx';
 import { CellSheet } from '@/features/cells/cell-sheet.tsx';
 import { EvacuationSheet } from '@/features/evacuation/map/sheets.tsx';
+import { ForecastContent } from '@/features/forecast/forecast-content.tsx';
 import { StrikeSheet } from '@/features/lightning/strike-sheet.tsx';
 import type { OpenSheet } from '@/features/map-state/selection.ts';
+import { KeySheet } from './key-sheet.tsx';
 import { LayersSheet } from './layers-sheet.tsx';
 import { PlacesSheet } from './places-sheet.tsx';
 import { PointSheet } from './point-sheet.tsx';
 
 export function SheetContent({ sheet }: { sheet: OpenSheet }): ReactNode {
+  const place = useActivePlace();
   switch (sheet.kind) {
+    case 'forecast':
+      return place && <ForecastContent place={place} />;
+    case 'key':
+      return <KeySheet />;
+    case 'gauge':
+      return null;
     case 'layers':
       return <LayersSheet />;
     case 'places':

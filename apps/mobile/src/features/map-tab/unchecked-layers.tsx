@@ -1,5 +1,6 @@
 import { STRIKE_LIFETIME_MS, strikesSince } from '@storm/core/lightning/strike';
 import type { SavedLocation } from '@storm/core/places/place';
+import { DOWN_AFTER_MS } from '@storm/core/radar/loop';
 import { alertStrings } from '@storm/strings/alerts';
 import { formatWhen } from '@storm/strings/format';
 import { lightningStrings } from '@storm/strings/lightning';
@@ -17,6 +18,7 @@ import { useClosures, useStateShelters, useSurgeAreas } from '@/features/evacuat
 import { useLightning } from '@/features/lightning/lightning.ts';
 import { useLayerShown } from '@/features/map-state/layers.ts';
 import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
+import { cloudsStatusAtom, useCloudsBeneath } from '@/features/radar/radar-view.ts';
 import { useStorms } from '@/features/storms/storms.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { MapTag } from './map-tag.tsx';
@@ -58,7 +60,11 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
   const oldStrikesAt = strikes.length > 0 && isUnrenewed(lightning) && lightning.freshness.checkedAt;
   const cells = useCells({ enabled: shown.cells, strongOnly: true });
   const storms = useStorms({ enabled: shown.storms });
+  const [clouds, cloudsStatus] = [useCloudsBeneath(), useAtomValue(cloudsStatusAtom)];
+  const oldCloudsAt =
+    clouds.kind === 'frames' && (clouds.timeline.behindMs ?? 0) > DOWN_AFTER_MS && clouds.step?.validAt;
   const blank = [
+    (clouds.kind === 'unavailable' || cloudsStatus.state === 'failed') && names.satellite,
     shown.warnings && (!shapes || isBlank(shapes, shapes.data?.shapes)) && names.warnings,
     lacksLocal && sources.emergency_mgmt,
     shown.surge && isBlank(surge, surge.data?.areas) && names.surge,
@@ -72,6 +78,7 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
   return (
     <>
       {oldStrikesAt && <MapTag text={asOf(formatWhen(oldStrikesAt, reader))} />}
+      {oldCloudsAt && <MapTag text={`${names.satellite}: ${formatWhen(oldCloudsAt, reader)}`} />}
       {blank.length > 0 && <MapTag text={unchecked(blank.join(', '))} />}
     </>
   );

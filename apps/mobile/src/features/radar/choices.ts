@@ -1,7 +1,8 @@
-import type { RadarProduct } from '@storm/core/radar/frame';
+import { RadarProduct } from '@storm/core/radar/frame';
 import { Palette } from '@storm/core/radar/palette';
-import type { SiteId } from '@storm/core/radar/sites';
+import { SiteId } from '@storm/core/radar/sites';
 import { atom } from 'jotai';
+import { z } from 'zod';
 import { lowData } from '@/data/preferences.ts';
 import { savedValue } from '@/data/saved-value.ts';
 
@@ -11,10 +12,23 @@ export const radarPalette = savedValue<Palette>({
   initial: 'standard',
 });
 
-// These three last until the app closes. Opening it in a storm must show the rain nearby, not last month's wind.
 /** Null is the radar nearest the active place. */
-export const siteAtom = atom<SiteId | null>(null);
-export const productAtom = atom<RadarProduct>('reflectivity');
+export const radarSite = savedValue<SiteId | null>({
+  key: 'radar-site',
+  schema: SiteId.nullable(),
+  initial: null,
+});
+
+export const radarProduct = savedValue<RadarProduct>({
+  key: 'radar-product',
+  schema: RadarProduct,
+  initial: 'reflectivity',
+});
+
+/** Whether the key gives the radar's own numbers beside its words. */
+export const showsDbz = savedValue({ key: 'radar-dbz', schema: z.boolean(), initial: false });
+
+/** In low-data mode. It lasts until the app closes. */
 export const askedForRadarAtom = atom(false);
 
 export const mayLoadRadarAtom = atom((get) => !get(lowData.atom) || get(askedForRadarAtom));

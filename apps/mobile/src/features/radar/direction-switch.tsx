@@ -1,36 +1,40 @@
-import type { Direction } from '@storm/core/radar/timeline';
+import { cursorAt, loopOf, type Direction, type Timeline } from '@storm/core/radar/timeline';
 import { RADIUS, SPACE } from '@storm/design/tokens';
 import { radarStrings } from '@storm/strings/radar';
+import { useAtom, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { cursorAtom } from '@/features/map-state/time-shown.ts';
 import { InkContext, Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
+import { browsingAtom } from './radar-view.ts';
 
 const DIRECTIONS = ['past', 'future'] as const;
 
-/** Smaller to the eye than a `Choice`, to leave the map its room, but as large to the thumb. */
-export function DirectionSwitch({
-  value,
-  onChange,
-}: {
-  value: Direction;
-  onChange: (value: Direction) => void;
-}): ReactNode {
+/** Which loop plays. Smaller to the eye than a `Choice`, to leave the map its room, but as large to the thumb. */
+export function DirectionSwitch({ timeline }: { timeline: Timeline }): ReactNode {
   const t = useStrings(radarStrings);
   const { ink, surface, outline } = useColors();
+  const [cursor, setCursor] = useAtom(cursorAtom);
+  const setBrowsing = useSetAtom(browsingAtom);
+  function turn(direction: Direction): void {
+    const nearestNow = loopOf(timeline, direction).at(direction === 'past' ? -1 : 0);
+    setBrowsing(true);
+    if (nearestNow) setCursor(cursorAt(timeline, nearestNow));
+  }
   return (
     <View role="radiogroup" aria-label={t.loop} style={styles.group}>
       {DIRECTIONS.map((direction) => {
-        const chosen = direction === value;
+        const chosen = direction === (cursor?.direction ?? 'past');
         const face = { backgroundColor: chosen ? ink : surface, borderColor: chosen ? ink : outline };
         return (
           <Touchable
             key={direction}
             role="radio"
             aria-checked={chosen}
-            onPress={() => onChange(direction)}
+            onPress={() => turn(direction)}
             style={styles.target}
           >
             <View style={[styles.half, styles[direction], face]}>

@@ -1,7 +1,6 @@
 // Which frames the map holds. A frame whose tiles are missing is blank, and blank looks like no rain, so the
 // picture before it stays until the map says that it has drawn everything, and none of it failed.
-import type { RadarFrame } from '@storm/core/radar/frame';
-import { stepsAfter } from '@storm/core/radar/timeline';
+import { stepsAfter, type Frame } from '@storm/core/radar/timeline';
 import type { FrameStatus, RadarView } from './radar-view.ts';
 
 /** All of the past loop, or a few seconds of the forecast. */
@@ -9,7 +8,7 @@ const FRAMES_AHEAD = 12;
 
 /** A frame whose tiles the map has asked for. */
 export interface FrameLoad {
-  frame: RadarFrame;
+  frame: Frame;
   retries: number;
   /** The tiles of a `late` frame may still come. A `broken` one has lost some. */
   state: 'coming' | 'ready' | 'late' | 'broken';
@@ -38,7 +37,7 @@ export function nextLoading(before: FrameLoads, view: RadarView, browsing: boole
   if (view.kind !== 'frames' || !view.step) return NOTHING_HELD;
   const { timeline, step } = view;
   const known = new Map(before.held.map((load) => [load.frame.tileUrlTemplate, load]));
-  const loadOf = (frame: RadarFrame): FrameLoad =>
+  const loadOf = (frame: Frame): FrameLoad =>
     known.get(frame.tileUrlTemplate) ?? { frame, retries: 0, state: 'coming' };
 
   const [wanted, last] = [loadOf(step.frame), before.seen && loadOf(before.seen.frame)];

@@ -1,4 +1,4 @@
-import { SPACE, TOUCH } from '@storm/design/tokens';
+import { MAP_TOUCH, SPACE } from '@storm/design/tokens';
 import { formatAge, formatWhen } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
 import { useAtomValue, useSetAtom } from 'jotai';
@@ -71,7 +71,7 @@ export function RadarCaption(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  words: { minHeight: TOUCH, justifyContent: 'center' },
+  words: { minHeight: MAP_TOUCH, justifyContent: 'center' },
   offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.s },
   reason: { flex: 1, minWidth: 140 },
 });

@@ -2,6 +2,7 @@ import { RadarReply, type RadarPart } from '@storm/core/radar/frame';
 import { FUTURE_HOURS } from '@storm/core/radar/loop';
 import { nearestSite, type SiteId } from '@storm/core/radar/sites';
 import { SketchReply, type Sketch } from '@storm/core/radar/sketch';
+import { SatelliteReply } from '@storm/core/satellite/frame';
 import { MINUTE, SECOND } from '@storm/core/time';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
@@ -9,7 +10,7 @@ import { lowData } from '@/data/preferences.ts';
 import { activePlaceAtom } from '@/data/saved-places.ts';
 import { keepServerData, useServerData, type ServerData } from '@/data/server-data.ts';
 import { useLayerShown } from '@/features/map-state/layers.ts';
-import { mayLoadRadarAtom, productAtom, radarPalette, siteAtom } from './choices.ts';
+import { mayLoadRadarAtom, radarPalette, radarProduct, radarSite } from './choices.ts';
 
 export const RADAR_REFRESH_MS = 2 * MINUTE;
 /** The server keeps a replaced frame's tiles for 15 minutes. */
@@ -22,12 +23,12 @@ const SKETCH = { path: '/radar/sketch', schema: SketchReply, refreshMs: 10 * MIN
 /** Worked out here, so that the request names a radar instead of the user's place. */
 export const wantedSiteAtom = atom((get): SiteId => {
   const place = get(activePlaceAtom);
-  return get(siteAtom) ?? (place ? nearestSite(place)!.id : 'TBW');
+  return get(radarSite.atom) ?? (place ? nearestSite(place)!.id : 'TBW');
 });
 
 // Baron draws its tiles in its own colours.
 const providerAtom = atom((get) => (get(radarPalette.atom) === 'standard' ? '' : '&provider=noaa'));
-const localAtom = atom((get) => `,local&site=${get(wantedSiteAtom)}&product=${get(productAtom)}`);
+const localAtom = atom((get) => `,local&site=${get(wantedSiteAtom)}&product=${get(radarProduct.atom)}`);
 
 /** The hours around now. Each frame names its own site and product, so the last list can stand in while another loads. */
 export function useRadarFrames(wanted = true): ServerData<RadarReply> {
@@ -44,6 +45,13 @@ export function useHourlyFrames(wanted: boolean): ServerData<RadarReply> {
   const path = `/radar?only=future${useAtomValue(providerAtom)}`;
   return useServerData(
     { path, schema: RadarReply, refreshMs: HOURLY_REFRESH_MS, seldomChanges: true },
+    { enabled: useAtomValue(mayLoadRadarAtom) && wanted },
+  );
+}
+
+export function useSatelliteFrames(wanted: boolean): ServerData<SatelliteReply> {
+  return useServerData(
+    { path: '/satellite', schema: SatelliteReply, refreshMs: 5 * MINUTE },
     { enabled: useAtomValue(mayLoadRadarAtom) && wanted },
   );
 }

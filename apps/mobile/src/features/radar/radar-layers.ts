@@ -1,6 +1,7 @@
-import type { RadarFrame } from '@storm/core/radar/frame';
 import { colorAt, NO_COVERAGE_COLOR, PALETTES, channelsOf, type Palette } from '@storm/core/radar/palette';
 import { shapesOf, type Sketch } from '@storm/core/radar/sketch';
+import type { Frame } from '@storm/core/radar/timeline';
+import { SATELLITE_MAX_ZOOM } from '@storm/core/satellite/frame';
 import { geoJsonSource, type Overlay, type Source } from '@storm/map-style/overlay';
 import { SERVER_URL } from '@/data/api.ts';
 import { sourceIdOf, type FrameLoad } from './frame-loading.ts';
@@ -8,7 +9,14 @@ import { sourceIdOf, type FrameLoad } from './frame-loading.ts';
 const OPACITY = 0.88;
 
 /** Past `maxzoom` a tile holds no more detail, so the map enlarges the last one. */
-function sourceOf({ layer, model, tileUrlTemplate }: RadarFrame, palette: Palette): Source {
+function sourceOf({ layer, model, tileUrlTemplate }: Frame, palette: Palette): Source {
+  if (layer === 'satellite')
+    return {
+      type: 'raster',
+      tiles: [SERVER_URL + tileUrlTemplate],
+      tileSize: 256,
+      maxzoom: SATELLITE_MAX_ZOOM,
+    };
   const tiles = [SERVER_URL + tileUrlTemplate + (palette === 'standard' ? '' : `?palette=${palette}`)];
   // A model's cells are 3 km or more. Drawing its tiles at twice the size lets a phone hold all 48 hours.
   if (layer === 'future' && model !== 'nowcast') return { type: 'raster', tiles, tileSize: 512, maxzoom: 9 };

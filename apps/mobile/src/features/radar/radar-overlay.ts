@@ -16,6 +16,8 @@ import {
 import { frameLayers, sketchLayers } from './radar-layers.ts';
 import {
   browsingAtom,
+  cloudsStatusAtom,
+  useCloudsBeneath,
   latestFrameStatusAtom,
   frameStatusAtom,
   useLatestRadarView,
@@ -93,6 +95,10 @@ function useOverlayOf(view: RadarView, browsing: boolean, toldAtom: PrimitiveAto
 /** The radar of the Map tab, at the time that the time bar shows. */
 export function useRadarOverlay(): Overlay {
   return useOverlayOf(useRadarView(), useAtomValue(browsingAtom), frameStatusAtom);
+}
+
+export function useCloudsOverlay(): Overlay {
+  return useOverlayOf(useCloudsBeneath(), useAtomValue(browsingAtom), cloudsStatusAtom);
 }
 
 /** The newest national frame alone, for a map within another screen. Put `<RadarCaption />` beside that map. */

@@ -1,6 +1,7 @@
 import type { LatLon } from '@storm/core/geo/point';
 import { rainOf } from '@storm/core/nowcast/outlook';
 import type { RadarReading } from '@storm/core/radar/frame';
+import { HAIL_POSSIBLE_DBZ } from '@storm/core/radar/palette';
 import { siteById } from '@storm/core/radar/sites';
 import { formatAge } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
@@ -12,8 +13,6 @@ import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useRadarPoint } from './use-radar-point.ts';
-
-const HAIL_POSSIBLE_DBZ = 55;
 
 function Reading({
   reading: { dbz, validTime },

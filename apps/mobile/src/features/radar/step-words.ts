@@ -7,7 +7,7 @@ import { radarStrings } from '@storm/strings/radar';
 import type { FrameStatus } from './radar-view.ts';
 
 /** In hours all the way to 48, where `formatSpan` would turn to days. */
-export function formatLead(ms: number, { language }: Reader): string {
+function formatLead(ms: number, { language }: Reader): string {
   const { minutes, hours } = calendarStrings[language];
   return ms < HOUR ? minutes(Math.ceil(ms / MINUTE)) : hours(Math.round(ms / HOUR));
 }
@@ -23,8 +23,10 @@ export function describeStep(
     const maker = frame.model === 'nowcast' ? t.nowcast : t.model(frame.model ?? '');
     return { when, detail: `${t.ahead(formatLead(validAt - reader.now, reader))}, ${maker}` };
   }
+  if (frame.layer === 'satellite') return { when, detail: `${formatAge(validAt, reader)}, ${t.satellite}` };
   const radar = frame.site ? siteById(frame.site).name : frame.provider === 'baron' ? 'Baron' : t.national;
-  return { when, detail: `${formatAge(validAt, reader)}, ${radar}` };
+  const picture = frame.product === 'velocity' ? t.windOf(radar) : radar;
+  return { when, detail: `${formatAge(validAt, reader)}, ${picture}` };
 }
 
 /** What happens next when a frame did not load, and how to read the map meanwhile. */

@@ -1,17 +1,17 @@
 import { stepNear, type Step, type Timeline } from '@storm/core/radar/timeline';
-import { floorTo, HOUR, MINUTE } from '@storm/core/time';
-import { RADIUS, TOUCH } from '@storm/design/tokens';
+import { MAP_TOUCH, RADIUS, SPACE } from '@storm/design/tokens';
+import { formatWhen, type Reader } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
 import { Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { formatLead } from './step-words.ts';
 
-const THUMB = { width: 16, height: 26 };
-const RAIL = { top: 14, height: 6 };
-const MARK_WIDTH = 80;
+const THUMB_WIDTH = 8;
+const BAND_HEIGHT = 17;
+/** A narrower band has no room for the time at which the nowcast ends. */
+const ROOMY_POINTS = 380;
 const KEY_STEPS: Record<string, number> = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -31,32 +31,58 @@ export interface TimeTrackProps {
   /** What a screen reader says of `step`. */
   spoken: string;
   onSeek: (step: Step) => void;
+  /** The time shown, in words. It stands above the band. */
+  children: ReactNode;
 }
 
-function Mark({ label, style }: { label: string; style: ViewStyle }): ReactNode {
+interface Mark {
+  label: string;
+  position: number;
+}
+
+/** "Fri 5 PM" on the hour. */
+const briefly = (time: number, reader: Reader): string => formatWhen(time, reader).replace(':00', '');
+
+/** Where the past loop begins and ends, and where the nowcast does if there is room to say it. */
+function marksOf(
+  { steps, nowPosition, nowcastEndPosition, behindMs }: Timeline,
+  width: number,
+  reader: Reader,
+): Mark[] {
+  const at = (position: number | undefined): Mark[] =>
+    steps
+      .filter((step) => position !== undefined && Math.abs(step.position - position) < 1e-6)
+      .map((step) => ({ label: briefly(step.validAt, reader), position: step.position }));
+  const now = { label: radarStrings[reader.language].now, position: nowPosition };
+  return [
+    ...at(0),
+    ...(behindMs ? at(nowPosition) : [now]),
+    ...(width >= ROOMY_POINTS ? at(nowcastEndPosition) : []),
+  ];
+}
+
+function Label({ text }: { text: string }): ReactNode {
   return (
-    <View style={[styles.mark, style]}>
-      <Text variant="legend" ink="quietInk" maxFontSizeMultiplier={1} style={styles.markText}>
-        {label}
-      </Text>
-    </View>
+    <Text variant="caption" maxFontSizeMultiplier={1} numberOfLines={1} style={styles.label}>
+      {text}
+    </Text>
   );
 }
 
-/** The slider. A solid rail is what radar saw, and a hollow one is forecast. */
-export function TimeTrack({ timeline, step, spoken, onSeek }: TimeTrackProps): ReactNode {
+/** The slider: a band of clock times, shaded where radar saw it and hollow where it is forecast. */
+export function TimeTrack({ timeline, step, spoken, onSeek, children }: TimeTrackProps): ReactNode {
   const t = useStrings(radarStrings);
   const reader = useReader();
-  const { ink, surface, outline, link } = useColors();
-  const { steps, nowPosition, nowcastEndPosition, behindMs } = timeline;
+  const { surface, pressed, outline, link } = useColors();
+  const { steps, nowPosition } = timeline;
   const index = step ? steps.indexOf(step) : -1;
-  const box = useRef({ pageLeft: 0, width: 1 });
+  const [width, setWidth] = useState(1);
+  const pageLeft = useRef(0);
 
   const stepBy = (count: number): void =>
     onSeek(steps[Math.max(0, Math.min(steps.length - 1, index + count))]!);
   function drag({ nativeEvent: { pageX } }: GestureResponderEvent): void {
-    const { pageLeft, width } = box.current;
-    onSeek(stepNear(timeline, (pageX - pageLeft - THUMB.width / 2) / (width - THUMB.width))!);
+    onSeek(stepNear(timeline, (pageX - pageLeft.current) / width)!);
   }
   const keyboard = Platform.OS === 'web' && {
     tabIndex: 0,
@@ -67,12 +93,7 @@ export function TimeTrack({ timeline, step, spoken, onSeek }: TimeTrackProps): R
     },
   };
 
-  const ago = (ms: number): string => `−${formatLead(floorTo(ms, MINUTE), reader)}`;
-  const reachMs = steps.at(-1)!.validAt - reader.now;
-  const centredOn = (position: number): ViewStyle => ({
-    left: percent(position),
-    marginLeft: -MARK_WIDTH / 2,
-  });
+  const last = steps.at(-1)!;
   return (
     <View
       accessible
@@ -84,34 +105,37 @@ export function TimeTrack({ timeline, step, spoken, onSeek }: TimeTrackProps): R
       aria-valuetext={spoken}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
       onAccessibilityAction={({ nativeEvent }) => stepBy(nativeEvent.actionName === 'increment' ? 1 : -1)}
-      onLayout={({ nativeEvent }) => (box.current.width = nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={(event) => {
         // Android measures `locationX` from whatever is under the finger once it has left the track.
-        box.current.pageLeft = event.nativeEvent.pageX - event.nativeEvent.locationX;
+        pageLeft.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
         drag(event);
       }}
       onResponderMove={drag}
       style={[styles.track, Platform.OS === 'web' && WEB_TRACK]}
       {...(keyboard as object)}
     >
-      <View aria-hidden style={styles.span}>
-        <View style={[styles.rail, { right: 0, borderColor: outline }]} />
-        <View
-          style={[styles.rail, { width: percent(nowPosition), borderColor: ink, backgroundColor: ink }]}
-        />
-        <View style={[styles.tick, { left: percent(nowPosition), backgroundColor: ink }]} />
-        <Mark label={ago(HOUR + (behindMs ?? 0))} style={styles.firstMark} />
-        <Mark label={behindMs ? ago(behindMs) : t.now} style={centredOn(nowPosition)} />
-        {nowcastEndPosition !== undefined && (
-          <>
-            <View style={[styles.tick, { left: percent(nowcastEndPosition), backgroundColor: outline }]} />
-            <Mark label={`+${formatLead(HOUR, reader)}`} style={centredOn(nowcastEndPosition)} />
-          </>
-        )}
-        {steps.at(-1)!.position === 1 && (
-          <Mark label={`+${formatLead(reachMs, reader)}`} style={styles.lastMark} />
+      <View style={styles.words}>{children}</View>
+      <View aria-hidden style={[styles.band, { borderColor: outline }]}>
+        <View style={[styles.past, { width: percent(nowPosition), backgroundColor: pressed }]} />
+        {marksOf(timeline, width, reader).map(({ label, position }) => (
+          <View
+            key={position}
+            style={[
+              styles.mark,
+              position > 0 && styles.ruled,
+              { left: percent(position), borderColor: outline },
+            ]}
+          >
+            <Label text={label} />
+          </View>
+        ))}
+        {last.position === 1 && (
+          <View style={styles.lastMark}>
+            <Label text={briefly(last.validAt, reader)} />
+          </View>
         )}
         {step && (
           <View
@@ -127,26 +151,24 @@ export function TimeTrack({ timeline, step, spoken, onSeek }: TimeTrackProps): R
 }
 
 const WEB_TRACK = { cursor: 'pointer', touchAction: 'none', userSelect: 'none' } as ViewStyle;
-const centredOnRail = (height: number): ViewStyle => ({
-  position: 'absolute',
-  top: RAIL.top + (RAIL.height - height) / 2,
-  height,
-});
+const onBand = { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  track: { height: TOUCH, borderRadius: RADIUS.control },
-  span: { flex: 1, marginHorizontal: THUMB.width / 2, pointerEvents: 'none' },
-  rail: { ...centredOnRail(RAIL.height), left: 0, borderWidth: 1.5, borderRadius: 2 },
-  tick: { ...centredOnRail(14), width: 2, marginLeft: -1 },
+  track: { flex: 1, minHeight: MAP_TOUCH, marginRight: SPACE.xs, paddingBottom: SPACE.xs, paddingTop: 1 },
+  words: { flexDirection: 'row', alignItems: 'baseline', gap: 6, pointerEvents: 'none' },
+  band: { height: BAND_HEIGHT, borderWidth: 1, borderRadius: RADIUS.tag, pointerEvents: 'none' },
+  past: { ...onBand, borderTopLeftRadius: RADIUS.tag - 1, borderBottomLeftRadius: RADIUS.tag - 1 },
+  mark: { ...onBand, paddingLeft: 6 },
+  ruled: { borderLeftWidth: 1 },
+  lastMark: { ...onBand, right: 6 },
+  label: { fontSize: 11, lineHeight: 14 },
   thumb: {
-    ...centredOnRail(THUMB.height),
-    width: THUMB.width,
-    marginLeft: -THUMB.width / 2,
-    borderWidth: 2,
-    borderRadius: 6,
+    position: 'absolute',
+    top: -4,
+    bottom: -4,
+    width: THUMB_WIDTH,
+    marginLeft: -THUMB_WIDTH / 2,
+    borderWidth: 1,
+    borderRadius: RADIUS.tag,
   },
-  mark: { position: 'absolute', bottom: 4, width: MARK_WIDTH, alignItems: 'center' },
-  firstMark: { left: 0, alignItems: 'flex-start' },
-  lastMark: { right: 0, alignItems: 'flex-end' },
-  markText: { textTransform: 'none', letterSpacing: 0 },
 });

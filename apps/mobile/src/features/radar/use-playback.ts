@@ -1,4 +1,11 @@
-import { loopOf, stepsAfter, type Direction, type Step, type Timeline } from '@storm/core/radar/timeline';
+import {
+  cursorAt,
+  loopOf,
+  stepsAfter,
+  type Direction,
+  type Step,
+  type Timeline,
+} from '@storm/core/radar/timeline';
 import { SECOND } from '@storm/core/time';
 import { useFocusEffect } from 'expo-router';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
@@ -19,8 +26,6 @@ export interface Playback {
   toggle(): void;
   /** Stops at this step. */
   seek(step: Step): void;
-  /** Goes to the end of that loop which is nearest now. */
-  turn(direction: Direction): void;
 }
 
 export function usePlayback(timeline: Timeline, step: Step | undefined): Playback {
@@ -34,10 +39,7 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
   const canPlay = loop.length >= 2;
   const playing = wantsPlaying && canPlay;
 
-  function show(next: Step): void {
-    const isNewest = next === loopOf(timeline, 'past').at(-1);
-    setCursor(isNewest ? null : { direction: next.direction, validAt: next.validAt });
-  }
+  const show = (next: Step): void => setCursor(cursorAt(timeline, next));
 
   const advance = useEffectEvent(() => stepsAfter(timeline, step!, 1).forEach(show));
   const waitMs = step === loop.at(-1) ? FRAME_MS.last : FRAME_MS[direction];
@@ -77,11 +79,6 @@ export function usePlayback(timeline: Timeline, step: Step | undefined): Playbac
       setBrowsing(true);
       setPlaying(false);
       show(next);
-    },
-    turn(next) {
-      setBrowsing(true);
-      const nearestNow = loopOf(timeline, next).at(next === 'past' ? -1 : 0);
-      if (nearestNow) show(nearestNow);
     },
   };
 }

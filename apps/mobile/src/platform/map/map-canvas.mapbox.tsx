@@ -16,6 +16,7 @@ import {
 import { toLatLon, toPosition, type Position } from '@storm/core/geo/geometry';
 import { SPACE } from '@storm/design/tokens';
 import { ZOOM } from '@storm/map-style/camera';
+import { hitsOf } from '@storm/map-style/press';
 import { memo, useEffect, useMemo, useRef, type ElementType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CanvasProps } from './canvas-props.ts';
@@ -144,7 +145,7 @@ export function MapCanvas({
             [],
             [layerId],
           );
-          return found?.features.map(({ properties }) => properties ?? {}) ?? [];
+          return hitsOf(found?.features);
         })
       }
     >

@@ -14,7 +14,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { toLatLon } from '@storm/core/geo/geometry';
 import { ZOOM } from '@storm/map-style/camera';
-import { boxAround } from '@storm/map-style/press';
+import { boxAround, hitsOf } from '@storm/map-style/press';
 import { memo, useEffect, useEffectEvent, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CanvasProps } from './canvas-props.ts';
@@ -121,7 +121,7 @@ export function MapCanvas({
           const found = await map.current?.queryRenderedFeatures(boxAround(x, y, reach), {
             layers: [layerId],
           });
-          return found?.map(({ properties }) => properties ?? {}) ?? [];
+          return hitsOf(found);
         })
       }
     >

@@ -1,7 +1,7 @@
 import { ZOOM } from '@storm/map-style/camera';
 import icons from '@storm/map-style/generated/icons';
 import { PALETTES } from '@storm/map-style/palette';
-import { boxAround } from '@storm/map-style/press';
+import { boxAround, hitsOf } from '@storm/map-style/press';
 import { blankStyle, FONT, LAND_LAYER, NOTHING_DRAWN } from '@storm/map-style/style';
 import { Map as MapLibreMap, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
@@ -63,8 +63,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
     created.on('click', (event) =>
       latest().onPress(pointOf(event), (layerId, reach) => {
         const { x, y } = event.point;
-        const found = created.queryRenderedFeatures(boxAround(x, y, reach), { layers: [layerId] });
-        return found.map(({ properties }) => properties);
+        return hitsOf(created.queryRenderedFeatures(boxAround(x, y, reach), { layers: [layerId] }));
       }),
     );
     created.on('contextmenu', (event) => latest().onLongPress(pointOf(event)));

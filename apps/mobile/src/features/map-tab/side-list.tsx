@@ -1,0 +1,43 @@
+import type { SavedLocation } from '@storm/core/places/place';
+import { SPACE } from '@storm/design/tokens';
+import { mapStrings } from '@storm/strings/map';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { OpenSheet } from '@/features/map-state/selection.ts';
+import { useColors } from '@/ui/theme.ts';
+import { useStrings } from '@/ui/wording.ts';
+import { useMapLayout } from './map-layout.ts';
+import { MapSheet } from './map-sheet.tsx';
+import { PlaceChip } from './place-chip.tsx';
+import { PlaceSign } from './place-sign.tsx';
+import { SheetContent } from './sheet-content.tsx';
+
+const FORECAST = { kind: 'forecast' } as const;
+
+/** Beside a wide map: the place, its sign and its forecast. A sheet opens in the forecast's room. */
+export function SideList({ place, sheet }: { place: SavedLocation; sheet: OpenSheet | null }): ReactNode {
+  const [{ sheets }, { surface, rule }, { tight }] = [useStrings(mapStrings), useColors(), useMapLayout()];
+  const other = sheet?.kind === 'forecast' ? null : sheet;
+  const head = (
+    <View style={styles.head}>
+      <PlaceChip place={place} />
+      <PlaceSign place={place} />
+    </View>
+  );
+  return (
+    <View style={[styles.list, { backgroundColor: surface, borderColor: rule }]}>
+      {!tight && head}
+      <ScrollView role="region" aria-label={sheets.forecast} tabIndex={0} style={other && styles.hidden}>
+        {tight && head}
+        <SheetContent sheet={FORECAST} />
+      </ScrollView>
+      {other && <MapSheet key={other.kind} sheet={other} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { width: '45%', maxWidth: 400, borderRightWidth: 1 },
+  head: { gap: SPACE.s, padding: SPACE.s },
+  hidden: { display: 'none' },
+});
