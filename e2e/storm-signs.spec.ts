@@ -21,6 +21,7 @@ test('Acceptance 8: with the lightning layer on, positive strikes have their own
   await page.getByRole('button', { name: 'Layers' }).click();
   expect(await drawnIn(page, 'lightning-positive')).toEqual([]);
   await page.getByRole('switch', { name: /Lightning/ }).click();
+  await page.getByRole('button', { name: 'Key', exact: true }).click();
   await expect(page.getByText('Positive', { exact: true })).toBeAttached();
   await page.getByRole('button', { name: 'Close' }).click();
 
@@ -52,6 +53,7 @@ test('a storm bound for Tampa is announced, told in words, and lists the towns i
   await server.sourcesReady('probsevere', 'glm');
   await openApp(page, server, '/', { saved: ONLY_SIGNS });
   await page.getByRole('button', { name: 'Layers' }).click();
+  await page.getByRole('button', { name: 'Key', exact: true }).click();
   await expect(page.getByText('Polarity unknown')).toBeAttached();
   await page.getByRole('button', { name: 'Close' }).click();
 
@@ -63,7 +65,7 @@ test('a storm bound for Tampa is announced, told in words, and lists the towns i
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await page.getByRole('link', { name: /^Strong storm in about (25|30) minutes.*The map in words/ }).click();
+  await page.getByRole('button', { name: /^Forecast: Strong storm in about (25|30) minutes/ }).click();
   await expect(page.getByRole('heading', { name: 'Could not check for rain' })).toBeVisible();
   await expect(
     page.getByRole('button', { name: /Strong storm 1\d mi west.*Reaches Tampa in about/ }),

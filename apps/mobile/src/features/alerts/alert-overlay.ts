@@ -185,6 +185,6 @@ export function alertMark(shapes: readonly AlertShape[], scheme: Scheme): Overla
   }));
   return {
     sources: { 'alerts-mark': geoJsonSource(edges) },
-    layers: [line('alerts-mark-casing', surface, 8), line('alerts-mark', ink, 4)],
+    layers: [line('alerts-mark-casing', surface, 8), line('alerts-mark-edge', ink, 4)],
   };
 }

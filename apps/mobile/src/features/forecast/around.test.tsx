@@ -107,7 +107,7 @@ test('the map fetches ordinary cells only from the zoom that draws them', async 
 
 test('lightning that can no longer be renewed says so on the map, until it has all faded', async () => {
   const { routes } = await openApp('/', { routes: weather() });
-  await screen.findByText('Lightning 6 mi southwest');
+  await screen.findByRole('button', { name: /^Forecast: .*Lightning 6 mi southwest/ });
   expect(screen.queryByText(/^Lightning only up to/)).toBeNull();
   delete routes['/lightning'];
   const skipTo = async (minutes) => {
@@ -116,9 +116,7 @@ test('lightning that can no longer be renewed says so on the map, until it has a
     await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE + 100));
   };
   await skipTo(10);
-  expect(
-    screen.getByText(/^Lightning only up to \d+:50/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/^Lightning only up to \d+:50/)).toBeOnTheScreen();
   await skipTo(31);
   expect(screen.queryByText(/^Lightning only up to/)).toBeNull();
   expect(screen.getByText(/^Could not check.*Lightning/)).toBeOnTheScreen();

@@ -40,7 +40,8 @@ async function openMap(phone) {
   return server;
 }
 
-const drawn = (source) => screen.queryByTestId(source)?.props.data.features.map(({ properties }) => properties);
+const drawn = (source) =>
+  screen.queryByTestId(source)?.props.data.features.map(({ properties }) => properties);
 const said = () => screen.getByRole('slider').props['aria-valuetext'];
 const step = (actionName) =>
   fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -61,10 +62,18 @@ test('an evacuation order is on the sign, even while a tornado warning leads it'
 
 describe('with two tornado warnings over the place', () => {
   const [first, second] = [25, 40].map((minutes) =>
-    alertOf('Tornado Warning', { id: `${minutes}`, eventKey: `TO.W.${minutes}`, expires: after(minutes * MINUTE) }),
+    alertOf('Tornado Warning', {
+      id: `${minutes}`,
+      eventKey: `TO.W.${minutes}`,
+      expires: after(minutes * MINUTE),
+    }),
   );
   const hurricane = alertOf('Hurricane Warning', { untilFurtherNotice: true });
-  const shapes = [shapeOf(first, travel(TAMPA, 90, 10), 15), shapeOf(second, TAMPA, 12), shapeOf(hurricane, TAMPA, 90)];
+  const shapes = [
+    shapeOf(first, travel(TAMPA, 90, 10), 15),
+    shapeOf(second, TAMPA, 12),
+    shapeOf(hurricane, TAMPA, 90),
+  ];
   const routes = {
     '/status': statusOf([TAMPA, first, second, hurricane]),
     '/evac': evacOf(),
@@ -146,7 +155,10 @@ test('the chosen site and Wind outlast a restart', async () => {
 
 describe('the satellite', () => {
   const frames = loop('clouds').map(({ validTime, tileUrlTemplate }) => ({ validTime, tileUrlTemplate }));
-  const routes = { '/radar': radarOf([frame('future', HOUR, { model: 'HRRR' })]), '/satellite': { frames, freshness: FRESH } };
+  const routes = {
+    '/radar': radarOf([frame('future', HOUR, { model: 'HRRR' })]),
+    '/satellite': { frames, freshness: FRESH },
+  };
   const seen = () =>
     screen.root
       .findAll(({ type, props }) => type === 'MapLibreLayer' && props.paint?.['raster-opacity'] > 0)

@@ -98,7 +98,13 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
-  alone: { flexBasis: '100%', maxWidth: '100%', alignItems: 'flex-start', paddingLeft: SPACE.s, paddingRight: SPACE.xl },
+  alone: {
+    flexBasis: '100%',
+    maxWidth: '100%',
+    alignItems: 'flex-start',
+    paddingLeft: SPACE.s,
+    paddingRight: SPACE.xl,
+  },
   centred: { textAlign: 'center' },
   tick: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 });

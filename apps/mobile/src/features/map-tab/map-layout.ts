@@ -9,7 +9,7 @@ export interface MapLayout {
 }
 
 export function useMapLayout(): MapLayout {
-  const { cramped } = useScreenLayout();
+  const { split, cramped } = useScreenLayout();
   const { width, height } = useWindowDimensions();
-  return { beside: width >= (width > height ? 640 : 740), tight: cramped || height < 620 };
+  return { beside: split || (width > height && width >= 640), tight: cramped || height < 620 };
 }

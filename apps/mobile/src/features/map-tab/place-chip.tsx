@@ -44,7 +44,13 @@ export function PlaceChip({ place }: { place: SavedLocation }): ReactNode {
             </Text>
           )}
         </View>
-        <Text variant="caption" ink="quietInk" numberOfLines={1} maxFontSizeMultiplier={1.2} style={!cramped && styles.wind}>
+        <Text
+          variant="caption"
+          ink="quietInk"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={!cramped && styles.wind}
+        >
           {wind}
         </Text>
       </Touchable>

@@ -1,11 +1,11 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { SPACE } from '@storm/design/tokens';
-import { mapStrings } from '@storm/strings/map';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { EventRow } from '@/features/alerts/event-row.tsx';
+import { usePlaceAlerts } from '@/features/alerts/status.ts';
 import type { OpenSheet } from '@/features/map-state/selection.ts';
 import { useColors } from '@/ui/theme.ts';
-import { useStrings } from '@/ui/wording.ts';
 import { useMapLayout } from './map-layout.ts';
 import { MapSheet } from './map-sheet.tsx';
 import { PlaceChip } from './place-chip.tsx';
@@ -14,10 +14,11 @@ import { SheetContent } from './sheet-content.tsx';
 
 const FORECAST = { kind: 'forecast' } as const;
 
-/** Beside a wide map: the place, its sign and its forecast. A sheet opens in the forecast's room. */
+/** Beside a wide map: the place, its sign, its alerts and its forecast. A sheet opens in the list's room. */
 export function SideList({ place, sheet }: { place: SavedLocation; sheet: OpenSheet | null }): ReactNode {
-  const [{ sheets }, { surface, rule }, { tight }] = [useStrings(mapStrings), useColors(), useMapLayout()];
+  const [{ surface, rule }, { tight }] = [useColors(), useMapLayout()];
   const other = sheet?.kind === 'forecast' ? null : sheet;
+  const { alerts = [] } = usePlaceAlerts(place) ?? {};
   const head = (
     <View style={styles.head}>
       <PlaceChip place={place} />
@@ -27,8 +28,10 @@ export function SideList({ place, sheet }: { place: SavedLocation; sheet: OpenSh
   return (
     <View style={[styles.list, { backgroundColor: surface, borderColor: rule }]}>
       {!tight && head}
-      <ScrollView role="region" aria-label={sheets.forecast} tabIndex={0} style={other && styles.hidden}>
+      <ScrollView role="region" aria-label={place.name} tabIndex={0} style={other && styles.hidden}>
         {tight && head}
+        {/* Whoever asked for the forecast finds it at the top. */}
+        {!sheet && alerts.map((alert) => <EventRow key={alert.eventKey} covered={[{ alert, place }]} />)}
         <SheetContent sheet={FORECAST} />
       </ScrollView>
       {other && <MapSheet key={other.kind} sheet={other} />}
