@@ -15,6 +15,7 @@ import { servePush } from './push/index.ts';
 import { serveRadar } from './radar/index.ts';
 import { serveRadio } from './radio/index.ts';
 import type { Context } from './runtime/context.ts';
+import { serveBatches } from './runtime/http/batch-route.ts';
 import { serveWebApps } from './runtime/http/web-apps.ts';
 import { serveSatellite } from './satellite/index.ts';
 import { serveSituations } from './situation/index.ts';
@@ -47,6 +48,7 @@ async function wire(context: Context) {
   push.followOrders({ orders, evac, situations });
   serveText(context, { places, alerts, storms, situations, radio, forecasts, water });
   serveHealth(context, { alerts, push });
+  serveBatches(context.api);
   await serveWebApps(context);
   return { alerts, forecasts, push, radar, cells, storms, evac, orders, situations, radio, feeds };
 }

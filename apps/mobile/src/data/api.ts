@@ -4,6 +4,7 @@ import { SECOND } from '@storm/core/time';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { z } from 'zod';
+import { fetchRead } from './batch.ts';
 import { unlessBusy } from './busy.ts';
 
 /** The web app is served by its server. A phone in development looks on the computer that runs Expo. */
@@ -43,16 +44,19 @@ export async function callServer<Reply>({
   const exchange = new AbortController();
   const timer = setTimeout(() => exchange.abort(), options.timeoutMs ?? TIMEOUT_MS);
   const known = lastPosted.get(path);
+  const method = options.method ?? (body === undefined ? 'GET' : 'POST');
   try {
     const response = await unlessBusy(path, () =>
-      fetch(SERVER_URL + path, {
-        method: options.method ?? (body === undefined ? 'GET' : 'POST'),
-        signal: exchange.signal,
-        ...(body !== undefined && {
-          body: JSON.stringify(body),
-          headers: { 'content-type': 'application/json', ...(known && { 'if-none-match': known.etag }) },
-        }),
-      }),
+      method === 'GET'
+        ? fetchRead(SERVER_URL, path, exchange.signal)
+        : fetch(SERVER_URL + path, {
+            method,
+            signal: exchange.signal,
+            ...(body !== undefined && {
+              body: JSON.stringify(body),
+              headers: { 'content-type': 'application/json', ...(known && { 'if-none-match': known.etag }) },
+            }),
+          }),
     );
     const isUnchanged = response.status === 304;
     const reply = isUnchanged ? known?.reply : response.status === 204 ? undefined : await response.json();
