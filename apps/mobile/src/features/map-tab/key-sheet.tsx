@@ -7,6 +7,7 @@ import { LightningKey } from '@/features/lightning/lightning-key.tsx';
 import { useLayerShown, type LayerId } from '@/features/map-state/layers.ts';
 import { RadarKey, SatelliteKey } from '@/features/radar/radar-key.tsx';
 import { WIND_COLORS } from '@/features/storms/look.ts';
+import { GaugeKey } from '@/features/water/gauge-key.tsx';
 import { KeyGroup, KeyLine } from '@/map/key-line.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { useColors, useScheme } from '@/ui/theme.ts';
@@ -129,6 +130,9 @@ export function KeySheet(): ReactNode {
       </OfLayer>
       <OfLayer id="cells">
         <CellsKey />
+      </OfLayer>
+      <OfLayer id="gauges">
+        <GaugeKey />
       </OfLayer>
     </Block>
   );

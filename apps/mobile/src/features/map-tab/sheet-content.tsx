@@ -6,6 +6,7 @@ import { EvacuationSheet } from '@/features/evacuation/map/sheets.tsx';
 import { ForecastContent } from '@/features/forecast/forecast-content.tsx';
 import { StrikeSheet } from '@/features/lightning/strike-sheet.tsx';
 import type { OpenSheet } from '@/features/map-state/selection.ts';
+import { GaugeSheet } from '@/features/water/gauge-sheet.tsx';
 import { KeySheet } from './key-sheet.tsx';
 import { LayersSheet } from './layers-sheet.tsx';
 import { PlacesSheet } from './places-sheet.tsx';
@@ -19,7 +20,7 @@ export function SheetContent({ sheet }: { sheet: OpenSheet }): ReactNode {
     case 'key':
       return <KeySheet />;
     case 'gauge':
-      return null;
+      return <GaugeSheet id={sheet.id} />;
     case 'layers':
       return <LayersSheet />;
     case 'places':

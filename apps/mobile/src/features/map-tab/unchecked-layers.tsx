@@ -20,6 +20,7 @@ import { useLayerShown } from '@/features/map-state/layers.ts';
 import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { cloudsStatusAtom, useCloudsBeneath } from '@/features/radar/radar-view.ts';
 import { useStorms } from '@/features/storms/storms.ts';
+import { useGauges } from '@/features/water/water-data.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { MapTag } from './map-tag.tsx';
 
@@ -45,6 +46,7 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
     lightning: useLayerShown('lightning') && mayLoadRadar,
     cells: useLayerShown('cells') && mayLoadRadar,
     storms: useLayerShown('stormTracks'),
+    gauges: useLayerShown('gauges'),
   };
   const shapes = useShapesReply(scopeAround(place), shown.warnings);
   const lacksLocal = usePlaceAlerts(place)?.lacksLocal;
@@ -60,6 +62,7 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
   const oldStrikesAt = strikes.length > 0 && isUnrenewed(lightning) && lightning.freshness.checkedAt;
   const cells = useCells({ enabled: shown.cells, strongOnly: true });
   const storms = useStorms({ enabled: shown.storms });
+  const gauges = useGauges(shown.gauges);
   const [clouds, cloudsStatus] = [useCloudsBeneath(), useAtomValue(cloudsStatusAtom)];
   const oldCloudsAt =
     clouds.kind === 'frames' && (clouds.timeline.behindMs ?? 0) > DOWN_AFTER_MS && clouds.step?.validAt;
@@ -74,6 +77,7 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
     shown.lightning && isBlank(lightning, strikes) && names.lightning,
     shown.cells && isBlank(cells, cells.cells) && names.cells,
     shown.storms && isBlank(storms, storms.data?.storms) && names.stormTracks,
+    shown.gauges && isUnrenewed(gauges) && names.gauges,
   ].filter(Boolean);
   return (
     <>

@@ -8,6 +8,7 @@ import { useLightningOverlay } from '@/features/lightning/lightning-overlay.ts';
 import { cameraAtom } from '@/features/map-state/selection.ts';
 import { useCloudsOverlay, useRadarOverlay } from '@/features/radar/radar-overlay.ts';
 import { useStormsOverlay } from '@/features/storms/storms-layer.ts';
+import { useGaugeOverlay } from '@/features/water/gauge-overlay.ts';
 import { StormMap, type StormMapProps } from '@/map/storm-map.tsx';
 import { usePointMark } from './point-mark.ts';
 
@@ -25,6 +26,7 @@ export function WeatherMap({ place, ...props }: StormMapProps & { place: SavedLo
     ...useEvacuationOverlays(place),
     ...useAlertsOverlays(camera),
     useLightningOverlay(),
+    useGaugeOverlay(),
     useCellOverlay(camera?.zoom),
     useStormsOverlay(),
     usePointMark(),
