@@ -12,6 +12,7 @@ import { followGps } from '@/features/places/gps-place.ts';
 import { useHurricaneMemory } from '@/features/prepare/hurricane-memory.ts';
 import { keepLastRadar } from '@/features/radar/radar-data.ts';
 import { STATIONS } from '@/features/radio/stations.ts';
+import { keepWater } from '@/features/water/water-data.ts';
 import { keepAppOffline } from '@/platform/install';
 import { useErrorReports } from './error-reports.ts';
 import { useKeptPreview } from './preview/use-preview';
@@ -25,6 +26,7 @@ function keepForOffline(): void {
   if (!lowData.get()) keepAppOffline();
   if (!lowData.get()) keepFeeds();
   void keepLastRadar();
+  void keepWater();
 }
 
 /** What the app does without being asked. It shows nothing, and loads after the first screen. */
