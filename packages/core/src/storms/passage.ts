@@ -11,7 +11,7 @@ import { KM_PER_NAUTICAL_MILE } from '../units.ts';
 import type { ClosestApproach, WindWindow } from './impact.ts';
 import type { TrackPoint } from './storm.ts';
 import type { WindThresholdKt } from './strength.ts';
-import { trackOf, type Moment, type Track } from './track.ts';
+import { cautiousReachNm, trackOf, type Moment, type Track } from './track.ts';
 
 interface Span {
   from: number;
@@ -36,18 +36,12 @@ export class Passage {
   readonly #place: LatLon;
   readonly #placeVector: UnitVector;
   readonly #stepDistancesNm: number[] = [];
-  /** The steps from which any wind could reach the place. */
-  readonly #inReach: number[] = [];
 
   constructor(points: readonly TrackPoint[], place: LatLon) {
     this.#track = trackOf(points);
     this.#place = place;
     this.#placeVector = toUnitVector(place);
-    for (const step of this.#track.steps) {
-      const distanceNm = this.#distanceNm(step);
-      if (distanceNm < step.reachNm) this.#inReach.push(this.#stepDistancesNm.length);
-      this.#stepDistancesNm.push(distanceNm);
-    }
+    for (const step of this.#track.steps) this.#stepDistancesNm.push(this.#distanceNm(step));
   }
 
   closestApproach(now: number): ClosestApproach {
@@ -74,13 +68,14 @@ export class Passage {
     const isInside: Test = ({ centre, winds }, distanceNm) =>
       distanceNm < winds[kt].widestNm &&
       distanceNm < winds[kt].radiiNm[Math.floor(bearingDegrees(centre, this.#place) / 90)]!;
-    const span = this.#span(isInside);
+    const inReach = this.#stepsWithin(this.#track.reachNm[kt]);
+    const span = this.#span(inReach, isInside);
     if (!span) return null;
     return {
       from: toInstant(span.from),
       until: toInstant(span.until),
       isUnderWay: span.from === this.#track.start,
-      isForecast: this.#inReach.some((index) => {
+      isForecast: inReach.some((index) => {
         const step = this.#track.steps[index]!;
         return step.winds[kt].isSized && isInside(step, this.#stepDistancesNm[index]!);
       }),
@@ -89,18 +84,23 @@ export class Passage {
 
   /** When storm winds could be at the place, were the storm to stray to the cone's edge with its widest side. */
   cautiousSpan(): Span | undefined {
-    return this.#span(
-      ({ winds, trackErrorNm }, distanceNm) =>
-        winds[34].widestNm > 0 && distanceNm < winds[34].widestNm + trackErrorNm,
-    );
+    const inReach = this.#stepsWithin(this.#track.reachNm.cautious);
+    return this.#span(inReach, (moment, distanceNm) => distanceNm < cautiousReachNm(moment));
   }
 
-  #span(isInside: Test): Span | undefined {
+  #stepsWithin(reachNm: number[]): number[] {
+    const steps: number[] = [];
+    for (let step = 0; step < reachNm.length; step++)
+      if (this.#stepDistancesNm[step]! < reachNm[step]!) steps.push(step);
+    return steps;
+  }
+
+  #span(inReach: number[], isInside: Test): Span | undefined {
     const { steps } = this.#track;
     const isInsideAt = (index: number): boolean => isInside(steps[index]!, this.#stepDistancesNm[index]!);
-    const first = this.#inReach.find(isInsideAt);
+    const first = inReach.find(isInsideAt);
     if (first === undefined) return undefined;
-    const last = this.#inReach.findLast(isInsideAt)!;
+    const last = inReach.findLast(isInsideAt)!;
     const edge = (within: Moment, without = within): number =>
       lastMinute(within.time, without.time, (time) => {
         const moment = this.#track.atMinute(time);

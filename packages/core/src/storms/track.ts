@@ -50,8 +50,6 @@ export interface Moment {
   centreVector: UnitVector;
   trackErrorNm: number;
   winds: Record<WindThresholdKt, Winds>;
-  /** None of its winds gets this far, even if it strays. */
-  reachNm: number;
 }
 
 function windsBetween(from: TrackPoint, to: TrackPoint, share: number, kt: WindThresholdKt): Winds {
@@ -61,12 +59,18 @@ function windsBetween(from: TrackPoint, to: TrackPoint, share: number, kt: WindT
   return { radiiNm, widestNm: Math.max(...radiiNm), isSized };
 }
 
+/** How far storm winds could get, were the storm to stray to the cone's edge with its widest side. */
+export const cautiousReachNm = ({ winds, trackErrorNm: errorNm }: Moment): number =>
+  winds[34].widestNm && winds[34].widestNm + errorNm;
+
 /** A forecast of at least one point, whose times increase. */
 export class Track {
   readonly start: number;
   readonly end: number;
   /** Every quarter of an hour, and the end. */
   readonly steps: Moment[] = [];
+  /** For each step, how far its winds get on any side. Most steps are ruled out for a place by this alone. */
+  readonly reachNm: Record<WindThresholdKt | 'cautious', number[]>;
   readonly #points: readonly TrackPoint[];
   readonly #times: number[];
   readonly #minutes = new Map<number, Moment>();
@@ -78,6 +82,13 @@ export class Track {
     this.end = this.#times.at(-1)!;
     for (let time = this.start; time < this.end; time += STEP_MS) this.steps.push(this.at(time));
     this.steps.push(this.at(this.end));
+    const widest = (kt: WindThresholdKt): number[] => this.steps.map(({ winds }) => winds[kt].widestNm);
+    this.reachNm = {
+      34: widest(34),
+      50: widest(50),
+      64: widest(64),
+      cautious: this.steps.map(cautiousReachNm),
+    };
   }
 
   /** `at` for a whole minute of the forecast. Neighbours ask about the same ones, so each is worked out once. */
@@ -94,7 +105,6 @@ export class Track {
     const from = this.#points[leg]!;
     const to = this.#points[leg + 1] ?? from;
     const share = to === from ? 0 : (time - this.#times[leg]!) / (this.#times[leg + 1]! - this.#times[leg]!);
-    const errorNm = trackErrorNm((time - this.start) / HOUR);
     const winds = {
       34: windsBetween(from, to, share, 34),
       50: windsBetween(from, to, share, 50),
@@ -108,9 +118,8 @@ export class Track {
       time,
       centre,
       centreVector: toUnitVector(centre),
-      trackErrorNm: errorNm,
+      trackErrorNm: trackErrorNm((time - this.start) / HOUR),
       winds,
-      reachNm: Math.max(winds[34].widestNm, winds[50].widestNm, winds[64].widestNm) + errorNm,
     };
   }
 }
