@@ -120,7 +120,10 @@ export class Replies {
         const alerts = positions.map((position) =>
           written(this.snapshot.active[position]!.alert, withGeometry),
         );
-        return new PreparedReply({ ...status, alerts: jsonList(alerts) }, { sharedSeconds: 0 });
+        return new PreparedReply(
+          { ...status, alerts: jsonList(alerts) },
+          { sharedSeconds: 0, compression: 'quick' },
+        );
       },
     );
   }

@@ -17,6 +17,9 @@ export function isSavedCity(point: LatLon): boolean {
 type NewsFor = (kind: HomeKind | undefined) => OrderNews[];
 export type NewsAt = (point: LatLon, kind: HomeKind | undefined) => OrderNews[];
 
+/** An order takes several passes over its county. These hold a large one's places, in about 20 MB. */
+const MOST_POINTS_KEPT = 250_000;
+
 /** A county's million places have a few dozen answers between them, and each is worked out once. */
 export function newsOf(orders: readonly Order[], evac: Evac, now: number): NewsAt {
   const polygons = orders.flatMap(({ area }) => area ?? []);
@@ -35,6 +38,7 @@ export function newsOf(orders: readonly Order[], evac: Evac, now: number): NewsA
 
   return (point, kind) => {
     const key = `${point.lat} ${point.lon}`;
+    if (byPoint.size >= MOST_POINTS_KEPT) byPoint.clear();
     if (!byPoint.has(key)) byPoint.set(key, newsFor(point));
     return byPoint.get(key)!(kind);
   };
