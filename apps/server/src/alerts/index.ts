@@ -81,7 +81,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       return now.hitsAt(zones.locate(point)).map((hit) => now.alertOf(hit));
     },
     isPartialAt,
-    isCoveredAt: (point) => findAt(current(), point).isCovered,
+    isCoveredAt: (point) => isCovered(point) || findAt(current(), point).isCovered,
     freshnessAt: (...points) => doubted(feeds.freshness(), points.some(isPartialAt)),
     localFreshnessAt(...points) {
       const unread = feeds.unreadArea('emergency_mgmt');

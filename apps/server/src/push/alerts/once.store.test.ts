@@ -384,3 +384,20 @@ test('a warning that comes back after minutes off the list reaches only those wh
 
   expect(titles(await server.issue([tornado]))).toEqual(['bo: Tornado Warning: Tampa']);
 });
+
+test('a phone that registers while a restart matches the standing alerts hears of each once', async () => {
+  const store = await emptyStore();
+  const first = await pushServer({ store });
+  // With nobody near they get no notices, so the next process to start stores and matches them.
+  await first.issue(['HU.W', 'TO.A', 'FA.A'].map((code) => first.alert(code)));
+  await first.register('ana');
+  expect(titles(await first.delivered())).toEqual(['ana: Hurricane Warning: Tampa, and 2 more']);
+
+  const restarted = await pushServer({ store, after: first });
+  await restarted.register('bo');
+  expect(titles(await restarted.delivered()).sort()).toEqual([
+    'bo: Flood Watch: Tampa',
+    'bo: Hurricane Warning: Tampa',
+    'bo: Tornado Watch: Tampa',
+  ]);
+});
