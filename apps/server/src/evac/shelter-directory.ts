@@ -9,7 +9,7 @@ import { countyAt } from '@storm/florida/county-outlines';
 import { stableId } from '../formats/arcgis/values.ts';
 import type { LiveList, Reference } from './arcgis-sources.ts';
 import type { ShelterSite } from './fdem/shelters.ts';
-import { hasSameName, isSameSite } from './same-site.ts';
+import { isSurelySame, isSameSite } from './same-site.ts';
 import type { ZoneIndex } from './shapes/zone-index.ts';
 import type { ListedShelter, ShelterRow } from './shelter-rows.ts';
 import type { StaffStatus } from './staff.ts';
@@ -20,20 +20,26 @@ export interface OpenList extends LiveList<ListedShelter> {
 
 /** A site with what the lists say of it, the most trusted first. */
 export interface Site extends Omit<ShelterSite, 'county'> {
+  /** Under which staff may have set its status: its own, and those that its rows would have alone. */
+  ids: string[];
   listings: { row: ListedShelter; list: OpenList }[];
 }
 
 const MOST_ROOM_FIRST: ListedShelter['status'][] = ['open', 'full', 'closed'];
 
-/** A list may have a row for a school and another for its pet wing. The site takes those whom its open rows take. */
-function onePerName(rows: readonly ListedShelter[]): ListedShelter[] {
-  const groups: ListedShelter[][] = [];
+function bySite<Row extends ShelterRow>(rows: readonly Row[]): [Row, ...Row[]][] {
+  const groups: [Row, ...Row[]][] = [];
   for (const row of rows) {
-    const group = groups.find(([first]) => hasSameName(first!, row));
+    const group = groups.find(([first]) => isSurelySame(first, row));
     if (group) group.push(row);
     else groups.push([row]);
   }
-  return groups.map((group) => {
+  return groups;
+}
+
+/** A list may have a row for a school and another for its pet wing. The site takes those whom its open rows take. */
+function onePerSite(rows: readonly ListedShelter[]): ListedShelter[] {
+  return bySite(rows).map((group) => {
     const status = MOST_ROOM_FIRST.find((wanted) => group.some((row) => row.status === wanted));
     const best = group.filter((row) => row.status === status);
     const flag = (name: 'takesPets' | 'specialNeeds'): boolean | undefined =>
@@ -44,21 +50,28 @@ function onePerName(rows: readonly ListedShelter[]): ListedShelter[] {
 
 const idOf = ({ name, lat, lon }: ShelterRow): string => stableId('s', name, lat.toFixed(3), lon.toFixed(3));
 
-/** Joins the live lists to the inventory. Two rows of one list are one site only if they have one name. */
+/** Joins the live lists to the inventory. Two rows of one list are one site only if they surely are. */
 export function joinSites(inventory: Reference<ShelterSite> | undefined, lists: OpenList[]): Site[] {
-  const sites = (inventory?.items ?? []).map((site): Site => ({ ...site, listings: [] }));
+  const sites = bySite(inventory?.items ?? []).map((group): Site => ({
+    ...group[0],
+    takesPets: group.some(({ takesPets }) => takesPets) || group[0].takesPets,
+    ids: group.map(({ id }) => id),
+    listings: [],
+  }));
   for (const list of lists) {
     const isTaken = ({ listings }: Site): boolean => listings.some((listing) => listing.list === list);
-    for (const row of onePerName(list.items)) {
+    for (const row of onePerSite(list.items)) {
       const alike = sites.filter((site) => isSameSite(site, row) && !isTaken(site));
       const site =
         alike.find(({ listings }) => listings[0]?.row.name === row.name) ??
-        alike.find((each) => hasSameName(each, row)) ??
+        alike.find((each) => isSurelySame(each, row)) ??
         alike[0];
       const id = idOf(row);
-      if (site) site.listings.push({ row, list });
-      else if (!sites.some((other) => other.id === id))
-        sites.push({ ...row, id, zoneLetter: undefined, listings: [{ row, list }] });
+      if (site) {
+        site.listings.push({ row, list });
+        site.ids.push(id);
+      } else if (!sites.some((other) => other.id === id))
+        sites.push({ ...row, id, ids: [id], zoneLetter: undefined, listings: [{ row, list }] });
     }
   }
   return sites;
@@ -86,10 +99,7 @@ function decidingListing({ listings }: Site): Site['listings'][number] | undefin
 
 function statusOf(site: Site, statuses: ShelterInputs['staff']): Status | undefined {
   const listing = decidingListing(site);
-  // Staff may have set it while a list's row was a site of its own.
-  const staff = [site.id, ...site.listings.map(({ row }) => idOf(row))]
-    .map((id) => statuses.get(id))
-    .find(Boolean);
+  const staff = site.ids.map((id) => statuses.get(id)).find(Boolean);
   if (staff && !isOvertaken(staff, listing?.row))
     return {
       status: staff.status,

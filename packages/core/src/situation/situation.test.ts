@@ -160,3 +160,52 @@ describe('a later status', () => {
     expect(actionOf(withStatus(bare, status('fresh', { alerts: TORNADO.alerts })))).toBe('take-cover');
   });
 });
+
+describe('after a storm', () => {
+  const notice = (reentry, more) => ({
+    id: reentry,
+    topics: ['re-entry'],
+    reentry,
+    readBy: 'staff',
+    issuedAt: hoursOn(-1),
+    endsAt: hoursOn(12),
+    area: null,
+    zones: [],
+    ...more,
+  });
+  const after = (...notices) => ({ recovery: [{ county: 'Sarasota', stormEndedAt: hoursOn(-3), notices }] });
+  const LIFT = order({ id: 'lift', issuedAt: hoursOn(-2), directives: [{ action: 'lift' }] });
+  const LIFTED = { orders: [LIFT, order()] };
+
+  // prettier-ignore
+  test.each([
+    ['recover', 'unknown', after()],
+    ['stay-away', 'no', { ...after(), ...saying(ZONE_A) }],
+    ['recover', 'read', { ...after(), ...saying({ action: 'mandatory', place: 'west of US 41' }) }],
+    ['recover', 'yes', { ...after(), ...LIFTED }],
+    ['stay-away', 'no', { ...after(notice('closed')), ...LIFTED }],
+    ['recover', 'yes', { ...after(notice('closed', { zones: ['B'] })), ...LIFTED }],
+    ['recover', 'read', { ...after(notice('open')), ...saying(ZONE_A) }],
+    ['heed-alert', 'yes', { ...after(), ...LIFTED, alerts: [alert('Flood Warning', 'flood', 'warning')] }],
+    // The next storm, or this one after all.
+    ['leave', undefined, { ...after(), ...saying(ZONE_A), winds: COMING }],
+    ['leave', undefined, { ...after(), ...saying(ZONE_A), alerts: [HURRICANE] }],
+  ])('%s, and going back is %s (%#)', (action, answer, facts) => {
+    const got = situation(facts, { home: 'house' });
+    expect([got.action, got.goingBack?.answer]).toEqual([action, answer]);
+  });
+
+  test('offline, a notice ends by the clock, and its end is no yes', () => {
+    const answerAfter = (hours) =>
+      situation(after(notice('closed')), { after: hours * HOUR }).goingBack.answer;
+    expect([answerAfter(11), answerAfter(12)]).toEqual(['no', 'unknown']);
+  });
+
+  test('an order that lapses unlifted is no yes', () => {
+    const facts = {
+      ...after(notice('limited', { topics: ['curfew'], reentry: undefined, endsAt: hoursOn(300) })),
+      ...saying(ZONE_A),
+    };
+    expect(situation(facts, { after: 250 * HOUR }).goingBack.answer).toBe('unknown');
+  });
+});

@@ -18,7 +18,7 @@ import { DriveCaution } from './directions.tsx';
 import { ShelterRow } from './feature-rows.tsx';
 import { inventoryLine } from './statuses.tsx';
 
-const FIRST_SHOWN = 3;
+const FIRST_SHOWN = 4;
 const MORE_SHOWN = 12;
 const NO_FILTER: ShelterFilter = { open: false, pets: false, specialNeeds: false };
 
