@@ -61,6 +61,7 @@ export function Plate({ tone, glyph }: { tone: Tone; glyph: Glyph }): ReactNode 
   const { signs, outline } = useColors();
   const { cramped } = useScreenLayout();
   const { face, ink } = signs[tone];
+  if (cramped && tone === 'plain') return null;
   const look = { backgroundColor: face, borderColor: tone === 'plain' ? outline : face };
   return (
     <View style={[cramped ? styles.stripe : styles.small, look]}>

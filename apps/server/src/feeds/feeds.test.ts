@@ -66,6 +66,16 @@ test('a post that its county rewrites says when, and goes on saying so', async (
   expect(await corrected()).toEqual(['Open at 9 AM.']);
 });
 
+test("only the reader's own county is news", async () => {
+  const { server } = await withCountyFeeds();
+  const { items } = await server.json('/feeds?source=emergency_mgmt&lat=27.5&lon=-82.55');
+  expect(items.map(({ author, isBackground }) => [author, isBackground])).toEqual([
+    ['Lee County', true],
+    ['Manatee County', undefined],
+    ['Lee County', true],
+  ]);
+});
+
 test('with its source down a feed is unavailable, and an unknown source is a 400', async () => {
   const server = await testServer();
   expect(await server.json('/feeds?source=nws_office')).toMatchObject({
@@ -93,4 +103,6 @@ test("another state's local alert is in the feed only for a reader whom it cover
   expect(await idsAt('')).toEqual(['tampa']);
   expect(await idsAt('&lat=34.05&lon=-118.24')).toEqual(['los-angeles', 'tampa']);
   expect(await idsAt('&lat=28.54&lon=-81.38')).toEqual(['tampa']);
+  const { items } = await server.json('/feeds?source=emergency_mgmt&lat=34.05&lon=-118.24');
+  expect(items.map(({ isBackground }) => isBackground)).toEqual([undefined, true]);
 });

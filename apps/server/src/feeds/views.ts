@@ -5,6 +5,7 @@ import { WebAddress, type FeedItem } from '@storm/core/feeds/item';
 import { combineFreshness } from '@storm/core/freshness';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import type { Storm } from '@storm/core/storms/storm';
+import { countyAt } from '@storm/florida/county-outlines';
 import type { Alerts } from '../alerts/index.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Watched } from '../runtime/polling/source.ts';
@@ -127,14 +128,26 @@ export function emergencyView(alerts: Alerts, counties: Polled[], point: LatLon 
   const active = alerts.active();
   const local = active.filter(({ alert }) => alert.source === 'emergency_mgmt');
   const elsewhere = local.filter((entry) => !entry.touchesFlorida && point && entry.covers(point));
-  const shown = (): FeedItem[] =>
-    [...local.filter(({ touchesFlorida }) => touchesFlorida), ...elsewhere].map(({ alert }) =>
-      localAlertItem(alert),
+  const county = point && countyAt(point)?.name;
+  const own =
+    point &&
+    alerts
+      .at(point)
+      .filter(({ source }) => source === 'emergency_mgmt')
+      .map(({ id }) => id);
+  // In a storm, thirty counties post at once.
+  const isForOthers = ({ id, author }: FeedItem): boolean =>
+    !!own && !own.includes(id) && !author.startsWith(`${county} County`);
+  function items(): FeedItem[] {
+    const shown = [...local.filter(({ touchesFlorida }) => touchesFlorida), ...elsewhere];
+    return newestFirst([...shown.map(({ alert }) => localAlertItem(alert)), ...itemsOf(counties)]).map(
+      (item) => (isForOthers(item) ? { ...item, isBackground: true } : item),
     );
+  }
   return {
-    area: ['florida', ...elsewhere.map(({ alert }) => alert.id)].join(),
+    area: own ? [county, ...own, ...elsewhere.map(({ alert }) => alert.id)].join() : 'all',
     inputs: [active, ...counties.map(({ value }) => value)],
-    items: () => newestFirst([...shown(), ...itemsOf(counties)]),
+    items,
     freshness: combineFreshness([
       alerts.freshness('emergency_mgmt'),
       ...counties.map((feed) => feed.freshness()),

@@ -30,8 +30,9 @@ function TimeField({ label, name }: { label: string; name: 'quietStart' | 'quiet
     void choose({ [name]: time });
   }
   return (
-    <View style={styles.field}>
+    <Wrap style={styles.time}>
       <TextField
+        style={styles.field}
         label={label}
         value={draft?.typed ?? showTime(saved)}
         error={draft?.isLeft && !meanings.length ? badTime : undefined}
@@ -42,17 +43,20 @@ function TimeField({ label, name }: { label: string; name: 'quietStart' | 'quiet
         selectTextOnFocus
         maxLength={14}
       />
+      {/* Beside the field, where the keyboard cannot hide the question. */}
       {meanings.length > 1 && (
-        <>
-          <Text variant="strong" role="alert">
+        <View style={styles.question}>
+          <Text variant="legend" ink="danger" role="alert">
             {whichTime}
           </Text>
-          {meanings.map((time) => (
-            <Button key={time} label={showTime(time)} onPress={() => answer(time)} />
-          ))}
-        </>
+          <Wrap>
+            {meanings.map((time) => (
+              <Button key={time} label={showTime(time)} onPress={() => answer(time)} style={styles.answer} />
+            ))}
+          </Wrap>
+        </View>
       )}
-    </View>
+    </Wrap>
   );
 }
 
@@ -76,10 +80,8 @@ export function QuietHours(): ReactNode {
             onChange={(value) => choose({ wakeForWarnings: value })}
           />
           <Block>
-            <Wrap style={styles.times}>
-              <TimeField label={t.from} name="quietStart" />
-              <TimeField label={t.until} name="quietEnd" />
-            </Wrap>
+            <TimeField label={t.from} name="quietStart" />
+            <TimeField label={t.until} name="quietEnd" />
             <Text variant="strong">
               {quietStart === quietEnd ? t.sameTime : t.between(showTime(quietStart), showTime(quietEnd))}
             </Text>
@@ -95,6 +97,8 @@ export function QuietHours(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  times: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, flexBasis: 130, gap: SPACE.s },
+  time: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexBasis: 80 },
+  question: { maxWidth: '100%', gap: SPACE.xs },
+  answer: { paddingHorizontal: SPACE.s },
 });
