@@ -25,20 +25,15 @@ import {
 import { textPageStrings } from '@storm/strings/text-page';
 import { waterStrings } from '@storm/strings/water';
 import { waterInBrief } from '@storm/strings/water-wording';
-import { clip, sentences, short, type Detail } from './detail.ts';
+import { countySection, recoverySection } from './county.ts';
+import { sentences, short, type Detail } from './detail.ts';
 import { forecastSection } from './forecast.ts';
 import { html, type Content, type Html } from './html.ts';
+import { countyWords, quote } from './quote.ts';
 import { isUrgent, type PlaceStatus } from './status.ts';
 import { routesSection, sheltersSection } from './ways-out.ts';
 
 const MOST_STORMS = 3;
-
-function quote(text: string, language: Language, characters: number, reader: Reader): Content {
-  if (!text || characters === 0) return false;
-  const isUntranslated = language === 'en' && reader.language !== 'en';
-  return html`${isUntranslated && html`<small>${shellStrings[reader.language].inEnglish}</small>`}
-    <blockquote lang="${language}">${clip(text, characters)}</blockquote>`;
-}
 
 /** `nothing` is said only when a fresh source says so. */
 function standing({ state, checkedAt }: Freshness, nothing: Content, reader: Reader): Html {
@@ -76,12 +71,7 @@ function evacuationSection(
   const more = orders.length - detail.mostOrders;
   const facts = [phraseZone(zone, language), phraseSurge(surge, zone === null, language)];
   return html`<h2>${shellStrings[language].tabs.evacuation}</h2>
-    ${orders.slice(0, detail.mostOrders).map(
-      (order) =>
-        html`<h3>${short(order.title)}</h3>
-          ${quote(order.text, order.language, detail.orderCharacters, reader)}
-          <p>${clip(order.byline, 180)}</p>`,
-    )}
+    ${orders.slice(0, detail.mostOrders).map((order) => countyWords(order, detail.orderCharacters, reader))}
     <p>${sentences(more > 0 && textPageStrings[language].moreOrders(more), ordersNote)}</p>
     ${facts.map(({ label, value, details }) => html`<p>${label}: <b>${value}.</b> ${sentences(...details)}</p>`)}`;
 }
@@ -183,8 +173,10 @@ export function statusSections(
     : [forecastSection, stormsSection, waterSection, sheltersSection, routesSection, radioSection];
   return [
     answerSection(phrased),
+    recoverySection(status.situation, phrased, reader, detail),
     choices,
     isAboutAlert || !phrased.orders.length ? dangers : dangers.toReversed(),
+    countySection(status.situation, reader, detail),
     rest.map((section) => section(status, reader, detail)),
   ];
 }
