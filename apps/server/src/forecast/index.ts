@@ -11,7 +11,7 @@ import { openCells, type Found } from './cells.ts';
 import { composeForecast } from './compose.ts';
 import { openFinder } from './finder.ts';
 import { severeAt, severeOutlooks } from './spc/outlook.ts';
-import { middleOf, spotOf, type Spot } from './spots.ts';
+import { middleOf, spotNumberOf, spotOf, type Spot } from './spots.ts';
 
 const PATIENCE_MS = 4 * SECOND;
 /** A reply that is not fresh is made again sooner, since better may have come. */
@@ -50,14 +50,14 @@ export async function serveForecast(context: Context): Promise<Forecasts> {
     known: (point) => replyOf(finder.known(spotOf(point)), spotOf(point)),
   };
 
-  const answers = new LRUCache<Spot, Answer>({
+  const answers = new LRUCache<number, Answer>({
     maxSize: REPLY_MEGABYTES * 2 ** 20,
     sizeCalculation: ({ prepared }) => prepared.size,
   });
   outlooks.onChange(() => answers.clear());
 
   function answerAt(point: LatLon): Answer | undefined {
-    const answer = answers.get(spotOf(point));
+    const answer = answers.get(spotNumberOf(point));
     return answer && clock.now() < answer.goodUntil ? answer : undefined;
   }
 
@@ -84,7 +84,7 @@ export async function serveForecast(context: Context): Promise<Forecasts> {
     if (known) return known.prepared.send(reply, known.freshness);
     return forecasts.at(query).then((forecast) => {
       const answer = answerOf(forecast);
-      if (answer.goodUntil > clock.now()) answers.set(spotOf(query), answer);
+      if (answer.goodUntil > clock.now()) answers.set(spotNumberOf(query), answer);
       return answer.prepared.send(reply, answer.freshness);
     });
   });

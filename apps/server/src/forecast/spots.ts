@@ -13,6 +13,10 @@ export type Spot = string;
 export const spotOf = ({ lat, lon }: LatLon): Spot =>
   `${Math.round(lat * 100) / 100},${Math.round(lon * 100) / 100}`;
 
+/** The same for all points of a spot, and several times quicker to make than its name. */
+export const spotNumberOf = ({ lat, lon }: LatLon): number =>
+  Math.round(lat * 100) * 40_000 + Math.round(lon * 100);
+
 export function middleOf(spot: Spot): LatLon {
   const [lat, lon] = spot.split(',').map(Number);
   return { lat: lat!, lon: lon! };

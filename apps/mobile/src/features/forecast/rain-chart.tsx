@@ -1,20 +1,19 @@
 import type { RainStep } from '@storm/core/nowcast/outlook';
 import { RADIUS, SPACE } from '@storm/design/tokens';
-import { formatClock } from '@storm/strings/format';
+import { formatClock, type Reader } from '@storm/strings/format';
 import { nowcastStrings } from '@storm/strings/nowcast';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
-import { useReader, useStrings } from '@/ui/wording.ts';
+import { useStrings } from '@/ui/wording.ts';
 
 const HEIGHTS = { light: 20, moderate: 40, heavy: 64 };
 const DRY_HEIGHT = 3;
 
 /** A bar for every five minutes, as tall as the rain is heavy. */
-export function RainChart({ steps }: { steps: readonly RainStep[] }): ReactNode {
+export function RainChart({ steps, reader }: { steps: readonly RainStep[]; reader: Reader }): ReactNode {
   const t = useStrings(nowcastStrings);
-  const reader = useReader();
   const { link, outline } = useColors();
   const timeOf = (at: number): string => (at ? formatClock(steps[at]!.time, reader) : t.now);
   const changes = steps.flatMap(({ rain }, at) =>

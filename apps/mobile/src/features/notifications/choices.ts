@@ -21,6 +21,7 @@ const Choices = z.object({
   quietEnd: TimeOfDay,
   wakeForWarnings: z.boolean(),
   mutedHazards: z.array(Hazard),
+  morningSummary: z.boolean().optional(),
   byPlace: z.record(z.string(), PlaceChoices),
 });
 export type Choices = z.infer<typeof Choices>;
@@ -92,5 +93,6 @@ export function registrationOf(pushToken: string): Registration {
     timeZone: getCalendars()[0]?.timeZone ?? undefined,
     mutedHazards: chosen.mutedHazards,
     wakeForWarnings: chosen.wakeForWarnings,
+    morningSummary: chosen.morningSummary,
   };
 }

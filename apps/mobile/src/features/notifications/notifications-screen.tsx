@@ -1,5 +1,6 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { PushSource } from '@storm/core/push/kinds';
+import { forecastStrings } from '@storm/strings/forecast';
 import { MUTABLE_HAZARDS, choiceStrings } from '@storm/strings/notification-choices';
 import { notificationStrings } from '@storm/strings/notifications';
 import { router } from 'expo-router';
@@ -36,7 +37,8 @@ function PlaceRow({ place: { id, name } }: { place: SavedLocation }): ReactNode 
 
 export function NotificationsScreen(): ReactNode {
   const t = useStrings(choiceStrings);
-  const { minSeverity, mutedHazards } = useAtomValue(choices.atom);
+  const { morning } = useStrings(forecastStrings);
+  const { minSeverity, mutedHazards, morningSummary = false } = useAtomValue(choices.atom);
   const places = usePlaces();
   return (
     <Screen title={useStrings(notificationStrings).title}>
@@ -50,6 +52,12 @@ export function NotificationsScreen(): ReactNode {
         ))}
       </Section>
       <Section title={t.kinds}>
+        <ToggleRow
+          title={morning.setting}
+          detail={morning.detail}
+          value={morningSummary}
+          onChange={(wanted) => choose({ morningSummary: wanted })}
+        />
         {MUTABLE_HAZARDS.map((hazard) => (
           <ToggleRow
             key={hazard}

@@ -86,6 +86,8 @@ test('registration follows choices and the token, rounds points, and catches up 
   const { '/devices': devices } = server.routes;
   delete server.routes['/devices'];
   await press(/Rip currents/, 'switch');
+  expect(screen.getByRole('switch', { name: /^Morning forecast/ })).not.toBeChecked();
+  await press(/^Morning forecast/, 'switch');
   await press(/^Orlando/);
   await press(/^Storm center/, 'switch');
   await screen.findByText(/takes effect when the server can be reached/, {}, PATIENTLY);
@@ -93,6 +95,7 @@ test('registration follows choices and the token, rounds points, and catches up 
   server.routes['/devices'] = devices;
   await expectRegistered(server, {
     mutedHazards: ['rip-current'],
+    morningSummary: true,
     prefs: [{ locationId: 'orlando', source: 'storm_center', enabled: false }],
   });
 

@@ -8,8 +8,11 @@ import type { Context } from '../../runtime/context.ts';
 import { UpstreamError } from '../../runtime/upstream/upstream.ts';
 import { middleOf, type Spot } from '../spots.ts';
 
-/** Stations and zones ask for the same kinds of address, and so never queue behind more than these. */
-const REQUESTS_AT_ONCE = 6;
+/**
+ * Stations and zones ask for the same kinds of address, and so never queue behind more than these. With a limit for
+ * each, a place that has its cell is finished without waiting for every newer place to get one.
+ */
+const REQUESTS_AT_ONCE = { points: 2, cells: 6 };
 const RETRY_AFTER_MS = SECOND;
 const MOST_BYTES = 2 * 2 ** 20;
 
@@ -29,9 +32,9 @@ export class NotFound extends Error {
 export type AskService = (path: string) => Promise<unknown>;
 
 export function openService({ upstream, settings }: Pick<Context, 'upstream' | 'settings'>): AskService {
-  const inTurn = pLimit(REQUESTS_AT_ONCE);
+  const [points, cells] = [pLimit(REQUESTS_AT_ONCE.points), pLimit(REQUESTS_AT_ONCE.cells)];
   return async (path) => {
-    const url = NWS_API + path;
+    const [url, inTurn] = [NWS_API + path, path.startsWith('/points/') ? points : cells];
     const request = () => inTurn(() => upstream.request(url, { maxBytes: MOST_BYTES }));
     let reply = await request();
     // These addresses often fail once and then work. A 503 lasts, and is left to the lookup's longer pause.

@@ -1,0 +1,1 @@
+export { ScrollView as NestedScrollView } from 'react-native';
