@@ -1,5 +1,7 @@
 import type { NearRoute, NearShelter } from '@storm/core/evac/features';
-import { shelterState } from '@storm/core/evac/shelters';
+import { isRuledOut, shelterState } from '@storm/core/evac/shelters';
+import { nearestShelterFor } from '@storm/core/evac/shelters-first';
+import type { Household } from '@storm/core/places/household';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { phraseRoute, phraseShelter } from '@storm/strings/evacuation-answer';
 import { formatMiles, type Reader } from '@storm/strings/format';
@@ -8,13 +10,12 @@ import { sentences, short, type Detail } from './detail.ts';
 import { html, type Content, type Html } from './html.ts';
 import type { PlaceStatus } from './status.ts';
 
-/** The nearest with room, one each for pets and special needs, and the nearest of all, whatever its state. */
-function sheltersToList(all: NearShelter[], most: number, now: number): NearShelter[] {
+/** The nearest that can take the household, the nearest with room, one each for pets and special needs, and the nearest of all, whatever its state. */
+function sheltersToList(all: NearShelter[], household: Household, most: number, now: number): NearShelter[] {
   const withRoom = all.filter((shelter) => shelterState(shelter, now) === 'open');
-  const likely = withRoom.length
-    ? withRoom
-    : all.filter(({ status, isFull }) => status !== 'closed' && !isFull);
+  const likely = withRoom.length ? withRoom : all.filter((shelter) => !isRuledOut(shelter));
   const listed = [
+    nearestShelterFor(household, all, now),
     ...likely.slice(0, most),
     likely.find(({ takesPets }) => takesPets),
     likely.find(({ specialNeeds }) => specialNeeds),
@@ -29,7 +30,13 @@ function shelterLine(shelter: NearShelter, reader: Reader): Html {
   const { status, detail } = phraseShelter(shelter, reader);
   const where = [short(name), address && short(address), formatMiles(distanceKm)];
   const flags = [takesPets && ofPage.takesPets, specialNeeds && t.filters.specialNeeds];
-  const remarks = sentences(detail, ...flags, zoneLetter && t.inZone(short(zoneLetter)), note && short(note));
+  const remarks = sentences(
+    detail,
+    shelter.isOrderedOut && t.orderedOut,
+    ...flags,
+    zoneLetter && t.inZone(short(zoneLetter)),
+    note && short(note),
+  );
   return html`<p>${where.filter(Boolean).join(', ')}. <b>${status}.</b> ${remarks}</p>`;
 }
 
@@ -39,7 +46,7 @@ export function sheltersSection(
   { mostWays }: Detail,
 ): Content {
   const t = evacuationStrings[reader.language];
-  const listed = sheltersToList(waysOut.shelters, mostWays, reader.now);
+  const listed = sheltersToList(waysOut.shelters, situation.household, mostWays, reader.now);
   const cautions = sentences(
     situation.isTooLateToDrive && t.driveCaution,
     waysOut.sources.openShelters !== 'fresh' && t.openUnchecked,

@@ -16,6 +16,7 @@ import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { RadarNotice } from '@/features/radar/radar-caption.tsx';
 import { AtlanticRows } from '@/features/storms/storm-rows.tsx';
 import { useStorms } from '@/features/storms/storms.ts';
+import { WaterSection } from '@/features/water/water-section.tsx';
 import { Footnote } from '@/ui/footnote.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
@@ -102,6 +103,7 @@ export function ForecastContent({ place }: { place: SavedLocation }): ReactNode 
       <DangerRows place={place} forecast={forecast} />
       {isStormy && <StormsAround place={place} />}
       <HoursAndDays {...forecast} />
+      <WaterSection place={place} hours={forecast.data?.hours} />
       {!isStormy && <StormsAround place={place} />}
       <Section title={t.tropics}>
         <AtlanticRows storms={storms} />
