@@ -4,13 +4,14 @@ import { PALETTES } from '@storm/map-style/palette';
 import { mapStrings } from '@storm/strings/map';
 import { shellStrings } from '@storm/strings/shell';
 import MapIcon from 'lucide-react-native/icons/map';
-import { Component, useEffect, useState, type ReactNode } from 'react';
+import { Component, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '@/ui/button.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { useScheme } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import type { MapProps } from './loaded-map.tsx';
+import { useLoaded } from './use-loaded.ts';
 
 export interface StormMapProps extends MapProps {
   style?: StyleProp<ViewStyle>;
@@ -34,10 +35,7 @@ export function StormMap({ style, ...props }: StormMapProps): ReactNode {
   const t = useStrings(mapStrings);
   const { tryAgain } = useStrings(shellStrings);
   const [size, setSize] = useState<Size>();
-  const [code, setCode] = useState<Awaited<ReturnType<typeof loadMap>> | 'failed'>();
-  useEffect(() => {
-    if (size && !code) loadMap().then(setCode, () => setCode('failed'));
-  }, [size, code]);
+  const [code, setCode] = useLoaded(loadMap, !!size);
 
   return (
     <View

@@ -16,7 +16,7 @@ import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import { AlsoHere } from './also-here.tsx';
 import { useMapLayout } from './map-layout.ts';
-import { SheetContent } from './sheet-content.tsx';
+import { SheetBody } from './sheet-body.tsx';
 
 const close = (): void => selectOnMap(null);
 
@@ -70,7 +70,7 @@ export function MapSheet({ sheet, room = 0 }: { sheet: OpenSheet; room?: number 
   const content = (
     <>
       <AlsoHere sheet={sheet} />
-      <SheetContent sheet={sheet} />
+      <SheetBody sheet={sheet} />
     </>
   );
 

@@ -10,7 +10,7 @@ import { useMapLayout } from './map-layout.ts';
 import { MapSheet } from './map-sheet.tsx';
 import { PlaceChip } from './place-chip.tsx';
 import { PlaceSign } from './place-sign.tsx';
-import { SheetContent } from './sheet-content.tsx';
+import { SheetBody } from './sheet-body.tsx';
 
 const FORECAST = { kind: 'forecast' } as const;
 
@@ -32,7 +32,7 @@ export function SideList({ place, sheet }: { place: SavedLocation; sheet: OpenSh
         {tight && head}
         {/* Whoever asked for the forecast finds it at the top. */}
         {!sheet && alerts.map((alert) => <EventRow key={alert.eventKey} covered={[{ alert, place }]} />)}
-        <SheetContent sheet={FORECAST} />
+        <SheetBody sheet={FORECAST} />
       </ScrollView>
       {other && <MapSheet key={other.kind} sheet={other} />}
     </View>

@@ -3,24 +3,31 @@ import icons from '@storm/map-style/generated/icons';
 import { PALETTES } from '@storm/map-style/palette';
 import { boxAround, hitsOf } from '@storm/map-style/press';
 import { blankStyle, FONT, LAND_LAYER, NOTHING_DRAWN } from '@storm/map-style/style';
-import { Map as MapLibreMap, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
+import { Map as MapLibreMap, prewarm, setWorkerCount, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { CanvasProps } from './canvas-props.ts';
 import { redraw } from './redraw.web.ts';
 
 setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
+// With one, the warnings would wait in line behind the base map.
+setWorkerCount(2);
+// They start while the map is being made, and outlast it for the next one.
+prewarm();
 
 /** Browsers make no request to Mapbox, whose library for them cannot draw without its servers. */
 export const mapboxToken: string | undefined = undefined;
 
-async function addIcons(map: MapLibreMap): Promise<void> {
-  await Promise.all(
-    Object.entries(icons).map(async ([name, src]) => {
-      const image = Object.assign(new Image(), { src });
-      await image.decode();
-      if (map.style) map.addImage(name, image, { sdf: true, pixelRatio: 2 });
-    }),
-  );
+/** The icons by name. Letters are drawn once and kept, so it also waits for the typeface. */
+async function loadArtwork(): Promise<[string, HTMLImageElement][]> {
+  const images = Object.entries(icons).map(([name, src]): [string, HTMLImageElement] => [
+    name,
+    Object.assign(new Image(), { src }),
+  ]);
+  await Promise.allSettled([
+    document.fonts.load(`12px ${FONT}`),
+    ...images.map(([, image]) => image.decode()),
+  ]);
+  return images;
 }
 
 function createMap(container: HTMLElement, { scheme, camera }: CanvasProps): MapLibreMap {
@@ -58,6 +65,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
+    const artwork = loadArtwork();
     const created = createMap(container.current!, latest());
     const pointOf = ({ lngLat }: MapMouseEvent) => ({ lat: lngLat.lat, lon: lngLat.wrap().lng });
     created.on('click', (event) =>
@@ -82,13 +90,15 @@ export function MapCanvas(props: CanvasProps): ReactNode {
       if (tile.state === 'errored') latest().onTilesFailed(sourceId);
       else if (isSourceLoaded) latest().onSettled(sourceId);
     });
-    // Letters are drawn once and kept, so the typeface has to be there first.
-    const font = document.fonts.load(`12px ${FONT}`);
     let removed = false;
     void created
       .once('style.load')
-      .then(() => Promise.allSettled([font, addIcons(created)]))
-      .then(() => removed || setMap(created));
+      .then(() => artwork)
+      .then((images) => {
+        if (removed) return;
+        for (const [name, image] of images) created.addImage(name, image, { sdf: true, pixelRatio: 2 });
+        setMap(created);
+      });
     return () => {
       removed = true;
       drawn.current = NOTHING_DRAWN;
