@@ -5,9 +5,9 @@ import { Text } from '@/ui/text.tsx';
 import { MapPanel } from './map-panel.tsx';
 
 /** A few small words on the map about what it shows. */
-export function MapTag({ text }: { text: string }): ReactNode {
+export function MapTag({ text, role }: { text: string; role?: 'status' }): ReactNode {
   return (
-    <MapPanel testID="map-tag" style={styles.tag}>
+    <MapPanel testID="map-tag" role={role} style={styles.tag}>
       <Text variant="caption" maxFontSizeMultiplier={1.2}>
         {text}
       </Text>

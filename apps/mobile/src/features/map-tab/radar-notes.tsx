@@ -46,7 +46,7 @@ export function RadarNotes(): ReactNode {
   ];
   return (
     <>
-      {notes.map((note) => note && <MapTag key={note} text={note} />)}
+      {notes.map((note) => note && <MapTag key={note} role="status" text={note} />)}
       <NotOfTimeShown />
     </>
   );

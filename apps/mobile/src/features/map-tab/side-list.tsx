@@ -17,7 +17,6 @@ const FORECAST = { kind: 'forecast' } as const;
 /** Beside a wide map: the place, its sign, its alerts and its forecast. A sheet opens in the list's room. */
 export function SideList({ place, sheet }: { place: SavedLocation; sheet: OpenSheet | null }): ReactNode {
   const [{ surface, rule }, { tight }] = [useColors(), useMapLayout()];
-  const other = sheet?.kind === 'forecast' ? null : sheet;
   const { alerts = [] } = usePlaceAlerts(place) ?? {};
   const head = (
     <View style={styles.head}>
@@ -28,13 +27,14 @@ export function SideList({ place, sheet }: { place: SavedLocation; sheet: OpenSh
   return (
     <View style={[styles.list, { backgroundColor: surface, borderColor: rule }]}>
       {!tight && head}
-      <ScrollView role="region" aria-label={place.name} tabIndex={0} style={other && styles.hidden}>
+      <ScrollView role="region" aria-label={place.name} tabIndex={0} style={sheet && styles.hidden}>
         {tight && head}
-        {/* Whoever asked for the forecast finds it at the top. */}
-        {!sheet && alerts.map((alert) => <EventRow key={alert.eventKey} covered={[{ alert, place }]} />)}
-        <SheetBody sheet={FORECAST} />
+        {alerts.map((alert) => (
+          <EventRow key={alert.eventKey} covered={[{ alert, place }]} />
+        ))}
+        {sheet?.kind !== 'forecast' && <SheetBody sheet={FORECAST} />}
       </ScrollView>
-      {other && <MapSheet key={other.kind} sheet={other} />}
+      {sheet && <MapSheet key={sheet.kind} sheet={sheet} />}
     </View>
   );
 }

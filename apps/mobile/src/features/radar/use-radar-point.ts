@@ -22,7 +22,12 @@ export function useRadarPoint(point: LatLon & { id?: string }): ServerData<Radar
   return useMemo(
     () =>
       isForElsewhere
-        ? { ...reply, data: undefined, freshness: UNAVAILABLE, loading: !reply.unanswered }
+        ? {
+            ...reply,
+            data: undefined,
+            freshness: UNAVAILABLE,
+            loading: reply.loading || reply.freshness.state === 'fresh',
+          }
         : reply,
     [reply, isForElsewhere],
   );
