@@ -1,4 +1,5 @@
-import { database, type Entry } from './database.ts';
+import type { Entry } from './database.ts';
+import { openStore } from './open-store';
 
 /** Enough for every screen of ten places. The reply that is longest out of date goes first. */
 const MOST_REPLIES = 160;
@@ -29,9 +30,9 @@ function renewed(entry: Entry): Entry {
 }
 
 export async function loadReplyCache(): Promise<void> {
-  for (const document of await (await database()).cache.find().exec()) {
-    if (document.key !== RENEWALS_KEY) stored.set(document.key, document.toJSON());
-    else for (const [key, renewal] of JSON.parse(document.json)) renewals.set(key, renewal);
+  for (const entry of await openStore().replies()) {
+    if (entry.key !== RENEWALS_KEY) stored.set(entry.key, entry);
+    else for (const [key, renewal] of JSON.parse(entry.json)) renewals.set(key, renewal);
   }
   const oldestFirst = [...stored.values()].map(renewed).sort((a, b) => a.stamp - b.stamp);
   for (const entry of oldestFirst) replies.set(entry.key, entry);
@@ -42,16 +43,15 @@ export function cachedReply(key: string): Entry | undefined {
 }
 
 async function store(entry: Entry): Promise<void> {
-  const { cache } = await database();
   const { key, json, stamp } = entry;
   const before = stored.get(key);
   if (before?.json.replace(CHECKS, '') === json.replace(CHECKS, '')) {
     renewals.set(key, { of: before.stamp, stamp, checks: json.match(CHECKS) ?? [] });
-    await cache.incrementalUpsert({ key: RENEWALS_KEY, json: JSON.stringify([...renewals]), stamp });
+    await openStore().putReply({ key: RENEWALS_KEY, json: JSON.stringify([...renewals]), stamp });
   } else {
     stored.delete(key);
     renewals.delete(key);
-    await cache.incrementalUpsert(entry);
+    await openStore().putReply(entry);
     stored.set(key, entry);
   }
 }
@@ -73,8 +73,5 @@ export function forgetReplies(): Promise<void> {
 async function forget(keys: string[]): Promise<void> {
   if (!keys.length) return;
   for (const known of [replies, stored, renewals]) for (const key of keys) known.delete(key);
-  const { cache } = await database();
-  await cache.bulkRemove(keys);
-  // RxDB only marks documents as removed.
-  await cache.storageInstance.cleanup(0);
+  await openStore().removeReplies(keys);
 }

@@ -1,7 +1,8 @@
 import { atom, getDefaultStore, type Atom } from 'jotai';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { database, type Entry } from './database.ts';
+import type { Entry } from './database.ts';
+import { openStore } from './open-store';
 import { salvage, upgrade, type Salvaged } from './salvage.ts';
 
 const entriesAtom = atom<ReadonlyMap<string, Entry>>(new Map());
@@ -19,18 +20,11 @@ let hasLoaded = false;
 export const areSavedValuesLoaded = (): boolean => hasLoaded;
 
 /** Resolves once saved values can be read. They then follow the database, other browser tabs included. */
-export async function loadSavedValues(): Promise<void> {
-  const all = (await database()).saved.find();
-  await new Promise<void>((loaded, error) =>
-    all.$.subscribe({
-      next(documents) {
-        getDefaultStore().set(entriesAtom, new Map(documents.map((entry) => [entry.key, entry.toJSON()])));
-        hasLoaded = true;
-        loaded();
-      },
-      error,
-    }),
-  );
+export function loadSavedValues(): Promise<void> {
+  return openStore().watchSaved((entries) => {
+    getDefaultStore().set(entriesAtom, new Map(entries.map((entry) => [entry.key, entry])));
+    hasLoaded = true;
+  });
 }
 
 export interface SavedValue<Value> {
@@ -61,13 +55,11 @@ const ASIDE = '/aside/';
 const inTurn = pLimit(1);
 
 async function write(key: string, changed: (entry?: Entry) => Entry): Promise<void> {
-  const { saved } = await database();
-  const document = await saved.findOne(key).exec();
-  if (document && readers.get(key)!(document).lost.length) {
-    await saved.upsert({ ...document.toJSON(), key: key + ASIDE + document.revision });
-  }
-  await (document ? document.modify((entry) => ({ ...entry, ...changed(entry) })) : saved.insert(changed()));
-  await saved.find().exec();
+  await openStore().changeSaved(key, {
+    asideKey: (entry, revision) =>
+      readers.get(key)!(entry).lost.length ? key + ASIDE + revision : undefined,
+    changed,
+  });
   getDefaultStore().set(heldAtom, (held) =>
     held.has(key) ? new Map([...held].filter(([other]) => other !== key)) : held,
   );

@@ -1,0 +1,3 @@
+import { store, type Store } from './store.ts';
+
+export const openStore = (): Store => store;
