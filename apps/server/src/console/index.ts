@@ -1,10 +1,12 @@
 import { ApprovalPolicy } from '@storm/core/console/safeguards';
 import { HOUR, SECOND } from '@storm/core/time';
 import type { Cells } from '../cells/index.ts';
+import type { Counties } from '../counties/index.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Feeds } from '../feeds/index.ts';
 import type { Orders } from '../orders/index.ts';
 import type { Push } from '../push/index.ts';
+import type { Recovery } from '../recovery/index.ts';
 import type { Context } from '../runtime/context.ts';
 import type { Api } from '../runtime/http/api.ts';
 import { readEnv } from '../runtime/settings.ts';
@@ -15,9 +17,11 @@ import { PushGateway } from './bulletins/gateway.ts';
 import { Publisher } from './bulletins/publisher.ts';
 import { serveBulletins } from './bulletins/routes.ts';
 import { Clips } from './clips.ts';
+import { serveCountyContacts } from './county-contacts.ts';
 import { serveEdits } from './edits.ts';
 import { serveInbox } from './inbox.ts';
 import { serveOverview } from './overview.ts';
+import { servePublicNotices } from './public-notices.ts';
 import { StaffRecords } from './staff-records.ts';
 import { limitAttempts } from './staff/attempts.ts';
 import { printDemoSignIn } from './staff/demo-sign-in.ts';
@@ -32,6 +36,8 @@ type Subjects = {
   storms: Storms;
   evac: Evac;
   orders: Orders;
+  recovery: Recovery;
+  counties: Counties;
 };
 
 export async function serveConsole(context: Context, push: Push, subjects: Subjects): Promise<void> {
@@ -90,6 +96,8 @@ export async function serveConsole(context: Context, push: Push, subjects: Subje
       serveBulletins(staffApi, db, publisher, gateway);
       serveEdits(staffApi, records, clock, subjects);
       serveInbox(staffApi, records, clock, subjects);
+      serveCountyContacts(staffApi, records, clock, subjects.counties);
+      servePublicNotices(staffApi, records, clock, subjects);
       serveOverview(staffApi, db, records, clock, { ...subjects, push });
       clips.serveToStaff(staffApi);
     },

@@ -1,11 +1,15 @@
 import type { Bulletin } from '@storm/core/console/bulletin';
 import type { EditRecords } from '@storm/core/console/edit';
+import type { CountyRecords } from '../counties/index.ts';
 import type { UpdateRecords } from '../feeds/staff.ts';
 import type { OrderRecords } from '../orders/index.ts';
+import type { RecoveryRecords } from '../recovery/index.ts';
 import type { PlannedPush } from './bulletins/plan.ts';
 
 export type RecordKinds = UpdateRecords &
   OrderRecords &
+  RecoveryRecords &
+  CountyRecords &
   EditRecords & {
     bulletin: Bulletin;
     /** A push that is released but not yet with the gateway. They are handed over by `position`. */

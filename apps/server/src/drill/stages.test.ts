@@ -4,6 +4,8 @@ import { emptyStore, fakeClock, testServer } from '../../test/server.ts';
 import { createScene } from './scene.ts';
 
 const BEACH = { lat: 27.725, lon: -82.741 };
+const HOUSE = { isGeneralArea: false, household: { home: 'house' } };
+const GOING_BACK = { aftermath: 'no', return: 'yes' };
 const SOURCES = ['fdem-zones', 'fdem-open-shelters', 'ipaws', 'nws-alerts', 'nhc-storms', 'nhc-texts'];
 
 test.each([
@@ -22,6 +24,7 @@ test.each([
   expect(report.alerts.find(({ hazard }) => hazard === 'hurricane')?.event).toBe(alert);
   expect(report.order.result).toBe(order);
   expect(report.shelters.some(({ status }) => status === 'open')).toBe(hasShelters);
+  expect(server.situations.at(BEACH, HOUSE).goingBack?.answer).toBe(GOING_BACK[stage]);
   expect(server.logs.filter(({ level }) => level >= 40)).toEqual([]);
 });
 

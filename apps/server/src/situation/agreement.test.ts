@@ -22,18 +22,37 @@ const message = fc.oneof(
     ['All evacuation orders are lifted.', { code: 'CEM' }],
   ),
 );
+const notice = fc
+  .constantFrom(
+    'A curfew is in effect from 8 PM to 6 AM.',
+    'Boil your water before you drink it.',
+    'Re-entry is not yet allowed.',
+    'Residents with a pass can re-enter from 8 AM.',
+  )
+  .map((words) => [words, { code: 'CEM', severity: 'Severe' }]);
 const scene = fc.record({
   messages: fc.array(message, { minLength: 1, maxLength: 3 }),
+  // What the county says once a hurricane warning has come and gone, if one does.
+  afterward: fc.option(fc.array(fc.oneof(message, notice), { maxLength: 2 }), { freq: 2 }),
   warning: fc.constantFrom(undefined, undefined, 'TO.W', 'SV.W'),
   point: fc.constantFrom(...Object.values(POINTS)),
   home: fc.constantFrom(undefined, 'house', 'mobile'),
 });
 
-function statusOf({ alerts, locations: [own], orders, localAlerts, localMissingBefore, freshness }) {
+function statusOf({
+  alerts,
+  locations: [own],
+  orders,
+  recovery,
+  localAlerts,
+  localMissingBefore,
+  freshness,
+}) {
   return {
     isCovered: own.isCovered,
     alerts: own.alerts.map((index) => alerts[index]),
     orders,
+    recovery,
     ordersMissingBefore: localMissingBefore,
     sources: { alerts: freshness.state, orders: localAlerts },
   };
@@ -42,7 +61,8 @@ function statusOf({ alerts, locations: [own], orders, localAlerts, localMissingB
 test('in any scene the app, its offline copy, the drive, the push and /text give one answer', async () => {
   const server = await countyServer();
   let [count, pushesSeen] = [0, 0];
-  async function check({ messages, warning, point, home }) {
+  const answersSeen = new Set();
+  async function check({ messages, afterward, warning, point, home }) {
     // Long enough for the last scene's orders to lapse.
     server.clock.advance(11 * DAY);
     await server.serve();
@@ -52,11 +72,19 @@ test('in any scene the app, its offline copy, the drive, the push and /text give
     const area = { number: ++count, geometry: boxAround(point), zones: ['FLC115'] };
     const list = warning ? [server.alert(warning, area)] : [];
     let pushes = await server.issue(list);
-    for (const words of messages) pushes = await server.send(...words).then(() => server.issue(list));
+    async function hear(all) {
+      for (const words of all) pushes = await server.send(...words).then(() => server.issue(list));
+    }
+    await hear(messages);
+    if (afterward) {
+      await server.passHurricane(list);
+      pushes = [];
+      await hear(afterward);
+    }
 
     const asker = { isGeneralArea: false, household: { home } };
     const words = (situation) => {
-      const { headline, reasons, deadline } = phraseSituation(situation, {
+      const { headline, reasons, deadline, notices } = phraseSituation(situation, {
         language: 'en',
         timeZone: 'America/New_York',
         now: server.clock.now(),
@@ -65,6 +93,8 @@ test('in any scene the app, its offline copy, the drive, the push and /text give
         headline,
         reasons,
         deadline,
+        notices,
+        goingBack: situation.goingBack?.answer,
         result: situation.order.result,
         mustShelter: situation.mustShelter,
       };
@@ -91,12 +121,16 @@ test('in any scene the app, its offline copy, the drive, the push and /text give
       status: { ...status, ageMs: 5 * MINUTE, isLive: false },
     });
     expect(offline).toEqual({ ...truth, result: truth.result.replace('none_known', 'unknown') });
-    expect((await server.get(`/text?${query}&lang=en`)).body).toContain(escapeHtml(truth.headline));
+    const page = (await server.get(`/text?${query}&lang=en`)).body;
+    for (const said of [truth.headline, ...truth.notices.map(({ text }) => text)])
+      expect(page).toContain(escapeHtml(said));
+    answersSeen.add(truth.goingBack);
     for (const { title } of pushes.filter(({ data }) => data.kind === 'order')) {
       expect(title).toBe(`${truth.headline}: Home`);
       pushesSeen++;
     }
   }
-  await fc.assert(fc.asyncProperty(scene, check), { seed: 13, numRuns: 60 });
+  await fc.assert(fc.asyncProperty(scene, check), { seed: 13, numRuns: 80 });
   expect(pushesSeen).toBeGreaterThan(20);
+  expect(answersSeen).toEqual(new Set([undefined, 'yes', 'no', 'read', 'unknown']));
 });

@@ -6,8 +6,10 @@ import { besideOrders } from '@storm/core/situation/known';
 import { couldAffect } from '@storm/core/storms/forecast-impact';
 import type { Storm } from '@storm/core/storms/storm';
 import type { Alerts } from '../alerts/index.ts';
+import type { Counties } from '../counties/index.ts';
 import type { Evac } from '../evac/index.ts';
 import type { Orders } from '../orders/index.ts';
+import type { Recovery } from '../recovery/index.ts';
 import type { Clock } from '../runtime/clock.ts';
 import type { Storms } from '../storms/index.ts';
 
@@ -17,6 +19,8 @@ export interface Subjects {
   storms: Storms;
   evac: Evac;
   orders: Orders;
+  recovery: Recovery;
+  counties: Counties;
 }
 
 const HURRICANE_KT = 64;
@@ -41,12 +45,12 @@ function firstWinds(storms: Storm[]): StormWinds | null {
   return coming.find(({ mayHaveBegun }) => mayHaveBegun) ?? byDeadline[0] ?? null;
 }
 
-export function factsAt({ clock, alerts, storms, evac, orders }: Subjects, point: LatLon): Facts {
+export function factsAt(subjects: Subjects, point: LatLon): Facts {
+  const { clock, alerts, storms, evac, orders, recovery } = subjects;
   const location = evac.locate(point);
   const { county, nearCounties, zone } = location;
-  const own = orders
-    .all()
-    .filter(({ counties }) => counties.some((name) => name === county || nearCounties.includes(name)));
+  const isNear = (name: string): boolean => name === county || nearCounties.includes(name);
+  const own = orders.all().filter(({ counties }) => counties.some(isNear));
   const all = alerts.at(point);
   const stormsThere = storms.at(point);
   const hasOldForecast = stormsThere.some(
@@ -62,8 +66,8 @@ export function factsAt({ clock, alerts, storms, evac, orders }: Subjects, point
     orders: own,
     ordersMissingBefore: alerts.localGapUntil(),
     winds: firstWinds(stormsThere),
-    recovery: [],
-    contacts: null,
+    recovery: recovery.all().filter((each) => isNear(each.county)),
+    contacts: subjects.counties.all().get(county ?? '') ?? null,
     sources: {
       alerts: alerts.freshnessAt(point).state,
       orders: alerts.localFreshnessAt(point).state,
