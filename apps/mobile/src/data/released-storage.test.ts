@@ -18,7 +18,7 @@ test('everything that release 0.1.0 saved opens whole', async () => {
     checklist: require('@/features/prepare/checklist.ts').checklist,
     notifications: require('@/features/notifications/choices.ts').choices,
     registration: require('@/features/notifications/channels.ts').registered,
-    'drive-destination': require('@/features/evacuation/drive/destination.ts').destination,
+    'drive-destination': require('@/features/places/destination.ts').destination,
     'hurricane-warned-at': require('./weather-memory.ts').hurricaneWarned,
     server: require('./clock.ts').knownServer,
     language: preferences.language,
