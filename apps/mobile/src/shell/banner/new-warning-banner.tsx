@@ -10,7 +10,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { knownServer } from '@/data/clock.ts';
 import { usePlaces } from '@/data/saved-places.ts';
-import { GLYPHS, TONES } from '@/features/alerts/look.ts';
+import { GLYPHS, toneOf } from '@/features/alerts/look.ts';
 import { openAlert } from '@/features/alerts/open-alert.ts';
 import { openSituation } from '@/features/situation/open-situation.ts';
 import { situationsAtom, SituationWatchers } from '@/features/situation/situations.tsx';
@@ -88,7 +88,7 @@ function WarningBanner({ warnings, situation, onSeen }: WarningBannerProps): Rea
   const isOutranked = situation?.isTooLateToDrive && leadingAlert(situation)?.eventKey !== alert.eventKey;
   return (
     <Banner
-      tone={TONES[alert.level]}
+      tone={toneOf(alert)}
       glyph={GLYPHS[alert.hazard]}
       news={(escalated ? t.worseFor : t.newFor)(names.join(', '))}
       title={eventName(alert, language)}

@@ -9,7 +9,7 @@ import { useAtomValue } from 'jotai';
 import { useEffect, useLayoutEffect } from 'react';
 import { knownServer, useNow } from '@/data/clock.ts';
 import { appearance as appearanceChoice, language as languageChoice } from '@/data/preferences.ts';
-import { TONES } from '@/features/alerts/look.ts';
+import { toneOf } from '@/features/alerts/look.ts';
 import { useStatus } from '@/features/alerts/status.ts';
 import { situationsAtom } from '@/features/situation/situations.tsx';
 import { leadingAlert, signWords } from '@/features/situation/words.ts';
@@ -35,7 +35,7 @@ function usePreview(): Preview | undefined {
   const { modes, updatedChecking } = shellStrings[language];
   const reader = { language, timeZone: active.place.timeZone, now: now - DATED_FROM_MS };
   const signOf = (alert: AlertBrief): PreviewSign => ({
-    tone: TONES[alert.level],
+    tone: toneOf(alert),
     title: eventName(alert, language),
     period: eventPeriod(isUpcoming(alert, now) ? alert : { ...alert, onset: null }, reader),
     endsAt: Number.isFinite(endOf(alert)) ? endOf(alert) - server.clockOffsetMs : null,
