@@ -16,7 +16,7 @@ const LAYERS = {
   'apps/mobile/src/features': [
     'map-state places household conditions evacuation-report radio alerts radar lightning cells feeds',
     'situation storms notifications prepare evacuation alert-detail *',
-    'nearby settings onboarding alerts-tab map-tab',
+    'forecast settings onboarding alerts-tab map-tab',
   ],
   'apps/console/src': [
     'data ui map account edits status bulletins inbox storms updates evacuation * desk shell',

@@ -50,6 +50,7 @@ async function wire(context: Context) {
   const push = await servePush(context, { alerts, storms, cells, lightning });
   await serveConsole(context, push, { feeds, cells, storms, evac, orders, recovery, counties });
   push.followOrders({ orders, evac, situations });
+  push.followForecasts(forecasts);
   serveText(context, { places, alerts, storms, situations, radio, forecasts, water });
   serveHealth(context, { alerts, push });
   serveBatches(context.api);

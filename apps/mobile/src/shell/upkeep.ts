@@ -7,6 +7,7 @@ import { saveHeldValues } from '@/data/saved-value.ts';
 import { keepServerData } from '@/data/server-data.ts';
 import { useEvacuationPacks } from '@/features/evacuation-report/offline-packs.ts';
 import { keepFeeds } from '@/features/feeds/feed-data.ts';
+import { keepForecasts } from '@/features/forecast/use-forecast.ts';
 import { usePushes } from '@/features/notifications/use-pushes.ts';
 import { followGps } from '@/features/places/gps-place.ts';
 import { useHurricaneMemory } from '@/features/prepare/hurricane-memory.ts';
@@ -25,6 +26,7 @@ function keepForOffline(): void {
   void keepServerData({ ...STATIONS, ...(lowData.get() && { refreshMs: LOW_DATA_STATIONS_MS }) });
   if (!lowData.get()) keepAppOffline();
   if (!lowData.get()) keepFeeds();
+  if (!lowData.get()) keepForecasts();
   void keepLastRadar();
   void keepWater();
 }
