@@ -62,7 +62,7 @@ function Controls({ timeline, step, list, hourlyList }: Extract<RadarView, { kin
         spoken={`${when}, ${detail || t.unavailableDetail}`}
         onSeek={playback.seek}
       >
-        <Text variant="strong" maxFontSizeMultiplier={MOST_SCALE} style={styles.figures}>
+        <Text variant="strong" maxFontSizeMultiplier={MOST_SCALE} style={[styles.figures, styles.whole]}>
           {when}
         </Text>
         <Text
@@ -105,5 +105,6 @@ const styles = StyleSheet.create({
   plate: { padding: 9, borderRadius: RADIUS.control },
   notice: { flex: 1, paddingHorizontal: SPACE.s },
   figures: { fontVariant: ['tabular-nums'] },
+  whole: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
 });

@@ -25,8 +25,8 @@ const asSentences = (lines: Line[]): string =>
 
 /** Why the headline is what it is. Whatever leads, an order that may be for this place is always named. */
 function reasonsOf(situation: KnownSituation, words: SignWords, reader: Reader): Line[] {
-  const { action, order, alert, isTooLateToDrive } = situation;
-  const mayBeOrdered = ['mandatory', 'voluntary', 'unclear'].includes(order.result);
+  const { action, reasons, order, alert, isTooLateToDrive } = situation;
+  const mayBeOrdered = reasons.includes('order') && order.result !== 'elsewhere';
   return [
     // "Leave by" has the deadline already, and a forecast's deadline names its storm.
     action === 'prepare' ? words.deadline : words.reasons[0],
