@@ -65,9 +65,8 @@ function goingOn(
   const namesSomeone = groups.length > 0 || (!isItem && (scope === 'countywide' || scope === 'rest'));
   if (!told || isOfAnotherOrder || !namesSomeone) return isItem ? statement : { ...statement, groups };
   // "Zone A must leave. Zone B may. Mobile homes anywhere" could go with either.
-  const isOfEither =
-    isItem && describes && clause.startsSentence && hasMandatory && told.predicate.says === 'leave';
-  if (isOfEither && told.predicate.level === 'voluntary')
+  const isOfEither = isItem && describes && clause.startsSentence && hasMandatory;
+  if (isOfEither && told.predicate.says === 'leave' && told.predicate.level === 'voluntary')
     return { ...statement, groups, predicate: { ...told.predicate, level: 'mandatory', isDoubtful: true } };
   // What a call to all includes takes nobody out of it.
   const isForAll = !told.groups.length && (told.predicate.says !== 'leave' || told.scope === 'countywide');
