@@ -2,8 +2,6 @@ import { defineStrings } from './define.ts';
 
 export const nowcastStrings = defineStrings({
   en: {
-    around: (place: string) => `Around ${place}`,
-    mapInWords: 'The map in words',
     rain: { none: 'Dry', light: 'Light rain', moderate: 'Rain', heavy: 'Heavy rain' },
     coming: (rain: string, minutes: number) => `${rain} in about ${minutes} minutes`,
     raining: (rain: string) => `${rain} now`,
@@ -20,8 +18,6 @@ export const nowcastStrings = defineStrings({
     notCovered: 'Lightning and storms are followed only in and near Florida.',
   },
   es: {
-    around: (place) => `Cerca de ${place}`,
-    mapInWords: 'El mapa en palabras',
     rain: { none: 'Sin lluvia', light: 'Lluvia ligera', moderate: 'Lluvia', heavy: 'Lluvia fuerte' },
     coming: (rain, minutes) => `${rain} en unos ${minutes} minutos`,
     raining: (rain) => `${rain} ahora`,
@@ -38,8 +34,6 @@ export const nowcastStrings = defineStrings({
     notCovered: 'Los rayos y las tormentas solo se siguen en Florida y sus alrededores.',
   },
   ht: {
-    around: (place) => `Toupre ${place}`,
-    mapInWords: 'Kat la an mo',
     rain: { none: 'Pa gen lapli', light: 'Ti lapli', moderate: 'Lapli', heavy: 'Gwo lapli' },
     coming: (rain, minutes) => `${rain} nan anviwon ${minutes} minit`,
     raining: (rain) => `${rain} kounye a`,
