@@ -110,13 +110,14 @@ test('with a full disk, a first start still leads to the warnings, and is saved 
   await drill.sourcesReady('nws-alerts');
   await page.goto(`${drill.url}/app/`);
   await page.getByRole('button', { name: 'Pick a city instead' }).click();
-  await page.evaluate(() => {
+  const database = page.workers().find((worker) => worker.url().includes('store.worker'));
+  await database.evaluate(() => {
     const { put, add } = IDBObjectStore.prototype;
     const refuse = () => {
       throw new DOMException('The disk is full', 'QuotaExceededError');
     };
     Object.assign(IDBObjectStore.prototype, { put: refuse, add: refuse });
-    window.freeSpace = () => Object.assign(IDBObjectStore.prototype, { put, add });
+    self.freeSpace = () => Object.assign(IDBObjectStore.prototype, { put, add });
   });
   await page.getByRole('textbox').fill('tampa');
   await page
@@ -129,10 +130,8 @@ test('with a full disk, a first start still leads to the warnings, and is saved 
   await expect(page.getByRole('button', { name: /^Tornado Warning/ })).toBeVisible();
 
   await expect(async () => {
-    await page.evaluate(() => {
-      window.freeSpace();
-      document.dispatchEvent(new Event('visibilitychange'));
-    });
+    await database.evaluate(() => void self.freeSpace());
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     const another = await page.context().newPage();
     await another.goto(`${drill.url}/app/alerts`);
     await expect(another.getByRole('region', { name: 'Tampa' })).toBeVisible({ timeout: 10_000 });
