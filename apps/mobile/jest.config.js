@@ -1,5 +1,5 @@
 const NEEDS_BABEL =
-  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@maplibre|@gorhom|decode-uri-component|jotai|mingo|p-limit|yocto-queue|lucide-react-native';
+  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@maplibre|@gorhom|decode-uri-component|flatbush|flatqueue|jotai|mingo|p-limit|yocto-queue|lucide-react-native';
 
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -3,6 +3,7 @@ import { encodePath } from '@storm/core/evac/path-codec';
 import { boundsOf, pathsOf, toLatLon } from '@storm/core/geo/geometry';
 import { distanceKm } from '@storm/core/geo/point';
 import { WAY_STEPS_PER_DEGREE } from '@storm/core/roads/ways';
+import { ISLAND_ROADS } from './island-roads.mjs';
 import { sourcePackage, sourcePath, writeModule } from './sources.mjs';
 
 const SHAPEFILE = 'cartopy/share/cartopy/shapefiles/natural_earth/cultural/ne_10m_roads_north_america.shp';
@@ -73,6 +74,15 @@ function grouped(items, keysOf) {
   for (const item of items)
     for (const key of keysOf(item)) groups.set(key, [...(groups.get(key) ?? []), item]);
   return groups;
+}
+
+function withIslandRoads(lines) {
+  return ISLAND_ROADS.reduce((all, [road, [start, ...rest]]) => {
+    const kmTo = (position) => distanceKm(toLatLon(position), toLatLon(start));
+    const corners = all.flatMap((line) => (line.isInFlorida ? line.path : []));
+    const joint = corners.reduce((nearest, corner) => (kmTo(corner) < kmTo(nearest) ? corner : nearest));
+    return [...all, { road, kph: KPH['Other Paved'], isInFlorida: true, path: [joint, ...rest] }];
+  }, lines);
 }
 
 /** Each state's lines stop a few metres short of the next one's, so ends that all but touch become one. */
@@ -186,11 +196,13 @@ function simplified({ path, isInFlorida }) {
 }
 
 // What is cut off from the rest, such as an island's roads without their ferry, leads nowhere.
-const [network] = networksOf(cutAtJunctions(welded(await readLines()))).sort((a, b) => b.length - a.length);
+const [network] = networksOf(cutAtJunctions(withIslandRoads(welded(await readLines())))).sort(
+  (a, b) => b.length - a.length,
+);
 const roads = [...grouped(network, ({ road }) => [road]).values()].flatMap(networksOf);
 
 writeModule('highways', {
-  credit: 'Natural Earth (public domain).',
+  credit: 'Natural Earth (public domain), with the roads of scripts/island-roads.mjs.',
   type: 'HighwayTable',
   value: joined(roads.flatMap(oriented)).map((way) => [
     way.road,

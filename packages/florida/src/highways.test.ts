@@ -1,10 +1,11 @@
 import { containsIndexed } from '@storm/core/geo/banded-area';
-import { boundsAround, edgesIn, nearestOn } from '@storm/core/geo/geometry';
+import { boundsAround, edgesIn, nearestOn, toPosition } from '@storm/core/geo/geometry';
 import { distanceKm } from '@storm/core/geo/point';
 import { mainLegs } from '@storm/core/roads/itinerary';
 import { milestonesAlong } from '@storm/core/roads/milestones';
 import { RoadNetwork } from '@storm/core/roads/network';
 import { Router } from '@storm/core/roads/router';
+import { positionAt } from '@storm/core/roads/ways';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { baseMapFeatures } from './base-map.ts';
@@ -116,6 +117,14 @@ test('over 30 pairs of towns, no drive crosses open water off a bridge', () => {
   expect(wet.filter(([, , point]) => point)).toEqual([]);
 });
 
+test('no town is sent across open water to reach its highway', () => {
+  const cutOff = TOWNS.filter((each) => {
+    const { way, km } = highways().nearestSpot(each);
+    return milestonesAlong([toPosition(each), positionAt(way, km)], 0.5).filter(isOpenWater).length > 1;
+  });
+  expect(cutOff.map(({ name }) => name)).toEqual([]);
+});
+
 test('landmarks only speed the search: without them it finds nothing quicker', () => {
   const [guided, plain] = [highways(), new RoadNetwork(table, [])].map((network) => new Router(network, []));
   const place = fc.constantFrom(...PLACES);
@@ -170,7 +179,7 @@ test('the Keys have one road, and its closure blocks only those who must pass it
 });
 
 test('a trip round the corner takes no highway', () => {
-  const from = town('Horseshoe Beach');
+  const from = town('Flagler Estates');
   const { itinerary } = new Router(highways(), []).drive(from, { lat: from.lat + 0.01, lon: from.lon });
   expect(itinerary).toMatchObject({ roads: [], distanceKm: 1.1, offHighwayKm: 1.1 });
 });

@@ -1,12 +1,18 @@
 import type { ShareOutcome } from './share';
 
-/** Most desktop browsers have no share sheet, so there the text goes to the clipboard. */
+/** Most desktop browsers have no share sheet, or refuse to open it, so there the text goes to the clipboard. */
 export async function shareText(text: string): Promise<ShareOutcome> {
-  const hasSheet = typeof navigator.share === 'function';
   try {
-    await (hasSheet ? navigator.share({ text }) : navigator.clipboard.writeText(text));
-    return hasSheet ? 'offered' : 'copied';
+    await navigator.share({ text });
+    return 'offered';
   } catch (error) {
-    return (error as Error).name === 'AbortError' ? 'offered' : 'failed';
+    // The user closed the sheet.
+    if ((error as Error).name === 'AbortError') return 'offered';
+  }
+  try {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  } catch {
+    return 'failed';
   }
 }

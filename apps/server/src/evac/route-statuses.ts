@@ -7,10 +7,12 @@ import type { StaffStatus } from './staff.ts';
 
 /** A closure just over the county line shuts the same road. One at the other end of the state does not. */
 const SAME_ROAD_KM = 40;
+const NUMBERED = /^(I-|US |SR )/;
 
 /** Which routes are closed, from the road feeds and the storm center. */
 export class RouteStatuses {
   readonly #closures: { road: Road; closure: RoadEvent }[];
+  readonly #reported: readonly RoadEvent[];
   readonly #roads: readonly Road[];
   readonly #staff: ReadonlyMap<string, StaffStatus>;
 
@@ -19,8 +21,9 @@ export class RouteStatuses {
     events: readonly RoadEvent[],
     staff: ReadonlyMap<string, StaffStatus>,
   ) {
-    this.#closures = events.flatMap((closure) => {
-      const road = closure.kind === 'closure' && routes?.roadUnder(closure);
+    this.#reported = events.filter(({ kind }) => kind === 'closure');
+    this.#closures = this.#reported.flatMap((closure) => {
+      const road = routes?.roadUnder(closure);
       return road ? { road, closure } : [];
     });
     this.#roads = routes?.shapes.labels ?? [];
@@ -32,6 +35,28 @@ export class RouteStatuses {
     return this.#roads.flatMap(({ id }) => {
       const closures = this.#closures.filter(({ road }) => road.id === id).map(({ closure }) => closure);
       return this.#statusOf(id, closures) ?? [];
+    });
+  }
+
+  /**
+   * The feeds' closures, on routes or not, without those that staff have since called open.
+   * One that calls a numbered route by its local name, such as Tamiami Trail, is given the number.
+   */
+  standingClosures(): RoadEvent[] {
+    return this.#reported.flatMap((closure) => {
+      const road = this.#closures.find((each) => each.closure === closure)?.road;
+      if (!road) return closure;
+      if (this.#statusOf(road.id, [closure])?.status === 'open') return [];
+      return NUMBERED.test(road.name) && !NUMBERED.test(closure.road ?? '')
+        ? { ...closure, road: road.name }
+        : closure;
+    });
+  }
+
+  closedByStaff(): (Road & StaffStatus)[] {
+    return this.#roads.flatMap((road) => {
+      const staff = this.#staff.get(road.id);
+      return staff?.status === 'closed' ? { ...staff, ...road } : [];
     });
   }
 

@@ -24,8 +24,15 @@ export function DriveCaution(): ReactNode {
   );
 }
 
+interface DirectionsProps {
+  to: LatLon | string;
+  situation: KnownSituation;
+  /** What stands above the button says not to go there. */
+  isAdvisedAgainst?: boolean;
+}
+
 /** The button, and before it the caution once it may be too late to drive, or when that could not be checked. */
-export function Directions({ to, situation }: { to: LatLon | string; situation: KnownSituation }): ReactNode {
+export function Directions({ to, situation, isAdvisedAgainst }: DirectionsProps): ReactNode {
   const t = useStrings(evacuationStrings);
   const { drivingUnchecked } = useStrings(situationStrings);
   const { isTooLateToDrive: isTooLate, unchecked, awaited } = situation;
@@ -40,8 +47,8 @@ export function Directions({ to, situation }: { to: LatLon | string; situation: 
       )}
       <Button
         icon={Navigation}
-        look={isTooLate ? 'outline' : 'solid'}
-        label={isTooLate ? t.directionsAnyway : t.directions}
+        look={isTooLate || isAdvisedAgainst ? 'outline' : 'solid'}
+        label={isTooLate || isAdvisedAgainst ? t.directionsAnyway : t.directions}
         onPress={() => openDirections(to)}
       />
     </>

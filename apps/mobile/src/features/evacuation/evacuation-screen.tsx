@@ -1,84 +1,116 @@
-import type { EvacReport } from '@storm/core/situation/report';
 import type { SavedLocation } from '@storm/core/places/place';
-import type { Situation } from '@storm/core/situation/situation';
 import { evacuationStrings } from '@storm/strings/evacuation';
+import { destinationStrings } from '@storm/strings/evacuation-destinations';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { formatAge } from '@storm/strings/format';
 import { placeStrings } from '@storm/strings/places';
 import { shellStrings } from '@storm/strings/shell';
-import { router } from 'expo-router';
 import Car from 'lucide-react-native/icons/car';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useActivePlace } from '@/data/saved-places.ts';
-import { useEvacuation, type Evacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { useStatus } from '@/features/alerts/status.ts';
+import { useEvacuation, type Evacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { HouseholdRow } from '@/features/household/household-row.tsx';
-import { HelpLineRow } from '@/features/prepare/help-line-row.tsx';
-import { useSituation } from '@/features/situation/use-situation.ts';
+import { FamilyPlanRow } from '@/features/prepare/family-plan-row.tsx';
+import { useSituation, type KnownSituation } from '@/features/situation/use-situation.ts';
 import { signWords } from '@/features/situation/words.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
-import { LinkRow } from '@/ui/link.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { AnswerDetails } from './answer-details.tsx';
 import { AnswerSign } from './answer-sign.tsx';
+import { CountySection, RideRows } from './county/county-section.tsx';
+import { openDrive, WhereToGo } from './drive/where-to-go.tsx';
 import { RouteRow } from './feature-rows.tsx';
-import { LINKS } from './links.ts';
+import { EvacuationMap } from './map/evacuation-map.tsx';
+import { AllOrdersRow, OfficialWords } from './officials-say.tsx';
 import { PlaceSwitch } from './place-switch.tsx';
-import { Quotation } from './quotation.tsx';
+import { RecoverySection } from './recovery/recovery-section.tsx';
 import { ShelterList } from './shelter-list.tsx';
 
-interface AnsweredProps extends Pick<Evacuation, 'isCurrent'> {
+interface PartProps {
   place: SavedLocation;
-  report: EvacReport;
-  situation: Situation;
+  evacuation: Evacuation;
+  situation: KnownSituation;
 }
 
-function Answered({ place, report, situation, isCurrent }: AnsweredProps): ReactNode {
+function Shelters({ evacuation, situation }: Omit<PartProps, 'place'>): ReactNode {
   const t = useStrings(evacuationStrings);
-  const drive = useStrings(driveStrings);
-  const { isTooLateToDrive: isTooLate, household } = situation;
-  return (
-    <>
-      <AnswerDetails place={place} situation={situation} />
-      <Row icon={Car} title={drive.title} detail={drive.invitation} onPress={() => router.push('/drive')} />
+  const { tryAgain } = useStrings(shellStrings);
+  const { data: report, unanswered, isCurrent, refresh } = evacuation;
+  if (report) {
+    return (
       <ShelterList
         shelters={report.shelters}
-        household={household}
+        household={situation.household}
         isCurrent={isCurrent('openShelters')}
-        isTooLate={isTooLate}
+        isTooLate={situation.isTooLateToDrive}
       />
-      <Section title={t.routes}>
-        {report.routes.map((route) => (
-          <RouteRow
-            key={route.id}
-            route={route}
-            from={place}
-            isCurrent={isCurrent('closures')}
-            isTooLate={isTooLate}
-          />
-        ))}
-        {report.routes.length === 0 && <Message icon={RouteIcon} {...t.noRoutes} />}
-      </Section>
-    </>
+    );
+  }
+  if (!unanswered) return <Loading />;
+  return (
+    <Message icon={CloudOff} title={t.noAnswer} detail={t.noAnswerAdvice}>
+      <Button label={tryAgain} onPress={refresh} />
+    </Message>
   );
 }
 
-function Unanswered({ retry }: { retry: () => unknown }): ReactNode {
+function Routes({ place, evacuation: { data: report, isCurrent }, situation }: PartProps): ReactNode {
   const t = useStrings(evacuationStrings);
-  const { tryAgain } = useStrings(shellStrings);
+  if (!report) return null;
+  return (
+    <Section title={t.routes}>
+      {report.routes.map((route) => (
+        <RouteRow
+          key={route.id}
+          route={route}
+          from={place}
+          isCurrent={isCurrent('closures')}
+          isTooLate={situation.isTooLateToDrive}
+        />
+      ))}
+      {report.routes.length === 0 && <Message icon={RouteIcon} {...t.noRoutes} />}
+    </Section>
+  );
+}
+
+/** What follows the answer, the most pressing first. */
+function Details({ place, evacuation, situation }: PartProps): ReactNode {
+  const t = useStrings(destinationStrings);
+  const drive = useStrings(driveStrings);
+  const words = signWords(situation, useReader(place.timeZone));
+  const { action, household, goingBack, isCovered, isTooLateToDrive } = situation;
+  const couldGo = isCovered && !isTooLateToDrive && !goingBack;
+  const mustRead = action === 'read-order' || isTooLateToDrive;
   return (
     <>
-      <HelpLineRow line="state" />
-      <Message icon={CloudOff} title={t.noAnswer} detail={t.noAnswerAdvice}>
-        <Button label={tryAgain} onPress={retry} />
-      </Message>
+      <RecoverySection situation={situation} timeZone={place.timeZone} />
+      {mustRead && <OfficialWords words={words} />}
+      {couldGo && household.hasCar === false && (
+        <Section title={t.noCar}>
+          <RideRows situation={situation} />
+        </Section>
+      )}
+      {couldGo && <WhereToGo from={place} />}
+      <Shelters evacuation={evacuation} situation={situation} />
+      <Section title={t.household}>
+        <FamilyPlanRow />
+        {!couldGo && <Row icon={Car} title={drive.title} onPress={openDrive} />}
+        <HouseholdRow place={place} advice={words.household} />
+      </Section>
+      <Section title={t.about}>
+        {!mustRead && <OfficialWords words={words} />}
+        <AllOrdersRow words={words} />
+        {evacuation.data && <AnswerDetails place={place} situation={situation} />}
+      </Section>
+      <CountySection situation={situation} />
+      <Routes place={place} evacuation={evacuation} situation={situation} />
     </>
   );
 }
@@ -87,41 +119,28 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(evacuationStrings);
   const places = useStrings(placeStrings);
   const reader = useReader(place.timeZone);
-  const evacuation = useEvacuation(place);
-  const { data: report, freshness, unanswered } = evacuation;
+  const ofPlace = useEvacuation(place);
   const situation = useSituation(place);
   const status = useStatus();
-  const refresh = (): Promise<unknown> => Promise.all([evacuation.refresh(), status.refresh()]);
-  const words = signWords(situation, reader);
+  const evacuation = { ...ofPlace, refresh: () => Promise.all([ofPlace.refresh(), status.refresh()]) };
+  const { data: report, freshness, unanswered } = evacuation;
   const about = [
     place.county && t.county(place.county),
     place.isCurrentGps && places.located(formatAge(place.locatedAt, reader)),
     freshness.checkedAt && t.checked(formatAge(freshness.checkedAt, reader)),
   ];
   return (
-    <Screen tab title={useStrings(shellStrings).tabs.evacuation} data={{ ...evacuation, refresh }}>
+    <Screen
+      tab
+      title={useStrings(shellStrings).tabs.evacuation}
+      data={evacuation}
+      beside={<EvacuationMap place={place} />}
+    >
       <PlaceSwitch place={place} detail={about.filter(Boolean).join('. ')} />
       <Block>
         <AnswerSign place={place} situation={situation} isLoading={!report && !unanswered} />
-        {[...words.calls, ...words.orders].map((quote, index) => (
-          <Quotation key={index} quote={quote} />
-        ))}
       </Block>
-      <HouseholdRow place={place} advice={words.household} />
-      <LinkRow icon={Megaphone} title={t.countyOrders} detail={words.ordersNote} url={LINKS.orders} />
-      {report ? (
-        <Answered
-          key={place.id}
-          place={place}
-          report={report}
-          situation={situation}
-          isCurrent={evacuation.isCurrent}
-        />
-      ) : unanswered ? (
-        <Unanswered retry={refresh} />
-      ) : (
-        <Loading />
-      )}
+      <Details key={place.id} place={place} evacuation={evacuation} situation={situation} />
     </Screen>
   );
 }

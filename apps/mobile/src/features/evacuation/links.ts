@@ -5,7 +5,6 @@ import { openLink } from '@/ui/link.tsx';
 export const LINKS = {
   orders: 'https://www.floridadisaster.org/evacuation-orders/',
   knowYourZone: 'https://www.floridadisaster.org/knowyourzone/',
-  specialNeedsRegistry: 'https://snr.flhealthresponse.com',
   emergency: 'tel:911',
 };
 

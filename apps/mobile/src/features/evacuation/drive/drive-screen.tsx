@@ -1,110 +1,162 @@
-import { corridorBetween, LONGEST_DRIVE_KM } from '@storm/core/situation/drive';
-import { boundsOf, toPosition } from '@storm/core/geo/geometry';
-import { distanceKm, type LatLon } from '@storm/core/geo/point';
-import type { SavedLocation } from '@storm/core/places/place';
-import type { MapView } from '@storm/map-style/camera';
+import { isRuledOut } from '@storm/core/evac/shelters';
+import type { LatLon } from '@storm/core/geo/point';
+import { isGeneralArea, type SavedLocation } from '@storm/core/places/place';
+import { milestonesOf } from '@storm/core/roads/itinerary';
+import { phraseDeparture } from '@storm/strings/departure';
 import { driveStrings } from '@storm/strings/evacuation-drive';
-import { formatMiles } from '@storm/strings/format';
-import { useAtomValue } from 'jotai';
+import { router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActivePlace } from '@/data/saved-places.ts';
-import { useServerData } from '@/data/server-data.ts';
+import { destination, type Destination } from '@/features/places/destination.ts';
 import { openSituation } from '@/features/situation/open-situation.ts';
 import { SituationSign } from '@/features/situation/situation-sign.tsx';
-import { useSituation } from '@/features/situation/use-situation.ts';
-import { EmbeddedMap } from '@/map/embedded-map.tsx';
+import { useSituation, type KnownSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
-import { Sign } from '@/ui/sign.tsx';
-import { Text } from '@/ui/text.tsx';
-import { useScheme } from '@/ui/theme.ts';
-import { showToast } from '@/ui/toast.tsx';
-import { useStrings } from '@/ui/wording.ts';
-import { Directions } from '../directions.tsx';
-import { corridorOverlay } from './corridor-overlay.ts';
-import { DestinationPicker } from './destination-picker.tsx';
-import { destination, type Destination } from './destination.ts';
-import { driveQuery } from './drive-query.ts';
-import { AtDestination, OnTheWay, RadioOnTheWay } from './drive-report.tsx';
+import { useScreenLayout } from '@/ui/theme.ts';
+import { useReader, useStrings } from '@/ui/wording.ts';
+import { destinationOf, Directions } from '../directions.tsx';
+import { AtDestination } from './at-destination.tsx';
+import { ChoosingScreen } from './choosing-screen.tsx';
+import { ChosenShelterStatus, useChosenShelter } from './chosen-shelter.tsx';
+import { DriveMap } from './drive-map.tsx';
+import { DriveSign } from './drive-sign.tsx';
+import { Closures, RadioStations, Roads, Warnings } from './on-the-way.tsx';
+import { useChosenDrive, useDestination, useDrive, type Drive } from './use-drive.ts';
 
-function Drive({ from, to }: { from: SavedLocation; to: Destination }): ReactNode {
+interface DrivePageProps {
+  from: LatLon & { name: string };
+  to: Destination;
+  drive: Drive;
+  /** What to know and do before setting out. */
+  children: ReactNode;
+}
+
+function DrivePage({ from, to, drive, children }: DrivePageProps): ReactNode {
   const t = useStrings(driveStrings);
-  const scheme = useScheme();
-  const drive = useServerData(driveQuery(from, to));
-  const situation = useSituation(from);
-  const corridor = useMemo(() => corridorBetween(from, to), [from, to]);
-  const closures = drive.data?.closures;
-  const overlay = useMemo(
-    () => corridorOverlay(scheme, corridor, closures ?? []),
-    [scheme, corridor, closures],
+  const { split } = useScreenLayout();
+  const { report, itinerary, isWorkedOutHere } = drive;
+  const line = itinerary?.line;
+  const milestones = useMemo(
+    () => milestonesOf({ line: line ?? { type: 'LineString', coordinates: [] } }, from, to),
+    [line, from, to],
   );
-  const bounds = boundsOf({ type: 'LineString', coordinates: corridor.map(toPosition) });
-  const sections = drive.data && { report: drive.data, corridor, isLive: drive.isLive };
+  const map = (
+    <DriveMap from={from} to={to} itinerary={itinerary} style={split ? styles.beside : styles.within} />
+  );
+  const isAwaited = !report.data && !report.unanswered;
   return (
-    <Screen title={t.title} data={drive}>
+    <Screen title={t.title} data={report} beside={map}>
       <Block>
-        <Sign tone="service">
-          <Text variant="display" level={2}>
-            {t.to(to.name)}
-          </Text>
-          <Text>{t.from(formatMiles(corridor.at(-1)!.alongKm), from.name)}</Text>
-          <Button label={t.change} onPress={() => destination.set(null)} />
-        </Sign>
-        {situation.action !== 'none' && (
-          <SituationSign
-            form="compact"
-            legend={from.name}
-            situation={situation}
-            timeZone={from.timeZone}
-            onPress={() => openSituation(situation, from)}
-          />
-        )}
-        <Directions to={to} situation={situation} />
+        <DriveSign from={from.name} to={to.name} drive={drive} />
+        {children}
       </Block>
-      <EmbeddedMap label={t.mapLabel} view={{ bounds }} overlays={[overlay]} style={styles.map} />
-      {sections ? (
-        <>
-          <AtDestination {...sections} to={to} isLoading={drive.loading} />
-          <OnTheWay {...sections} />
-        </>
-      ) : drive.unanswered ? (
-        <Message icon={CloudOff} {...t.couldNotCheck} />
-      ) : (
-        <Loading />
+      {!split && map}
+      {isAwaited && <Loading />}
+      {report.data && (
+        <AtDestination
+          to={to}
+          facts={report.data.destination}
+          isLive={report.isLive}
+          isLoading={report.loading}
+        />
       )}
-      <RadioOnTheWay corridor={corridor} />
+      {!report.data && report.unanswered && <Message icon={CloudOff} {...t.couldNotCheck} />}
+      {itinerary && <Roads itinerary={itinerary} isWorkedOutHere={isWorkedOutHere} />}
+      {!isAwaited && <Closures drive={drive} />}
+      {report.data && <Warnings drive={drive} milestones={milestones} />}
+      {itinerary && <RadioStations milestones={milestones} />}
     </Screen>
   );
 }
 
-const SOUTHEAST: MapView = { bounds: [-89, 25, -79.5, 35] };
+interface WayProps {
+  home: SavedLocation;
+  to: Destination;
+  situation: KnownSituation;
+  /** The button that turns the drive round. */
+  turn: ReactNode;
+}
 
-function Choosing({ from }: { from: SavedLocation }): ReactNode {
+function WayOut({ home, to, situation, turn }: WayProps): ReactNode {
   const t = useStrings(driveStrings);
-  function choose(point: LatLon): void {
-    if (distanceKm(from, point) > LONGEST_DRIVE_KM) showToast(t.tooFar);
-    else void destination.set({ ...point, name: t.spotOnMap, isCityCentre: false });
-  }
+  const reader = useReader(home.timeZone);
+  const shelter = useChosenShelter(home, to);
+  const drive = useChosenDrive(home, to);
+  const { action, departure } = situation;
+  const isBlocked = drive.itinerary?.closures.some(({ effect }) => effect === 'blocks');
+  const isShut = to.shelterId !== undefined && (!shelter || isRuledOut(shelter));
   return (
-    <Screen title={t.title}>
-      <DestinationPicker from={from} />
-      <EmbeddedMap label={t.mapLabel} view={SOUTHEAST} onPress={choose} style={styles.tallMap} />
-    </Screen>
+    <DrivePage from={home} to={to} drive={drive}>
+      {to.shelterId && <ChosenShelterStatus from={home} to={to} />}
+      {action !== 'none' && (
+        <SituationSign
+          form="compact"
+          legend={home.name}
+          situation={situation}
+          timeZone={home.timeZone}
+          notes={[departure && phraseDeparture(departure, reader)]}
+          onPress={() => openSituation(situation, home)}
+        />
+      )}
+      <Directions
+        to={shelter ? destinationOf(shelter) : to}
+        situation={situation}
+        isAdvisedAgainst={isBlocked || isShut}
+      />
+      {turn}
+      <Button look="quiet" label={t.change} onPress={() => router.setParams({ choose: '1' })} />
+    </DrivePage>
+  );
+}
+
+function WayBack({ home, to, situation, turn }: WayProps): ReactNode {
+  const end = useMemo(() => ({ ...home, isCityCentre: isGeneralArea(home) }), [home]);
+  return (
+    <DrivePage from={to} to={end} drive={useDrive(to, home)}>
+      <SituationSign
+        form="compact"
+        legend={home.name}
+        situation={situation}
+        timeZone={home.timeZone}
+        onPress={() => openSituation(situation, home)}
+      />
+      <Directions to={home} situation={situation} />
+      {turn}
+    </DrivePage>
+  );
+}
+
+function Planned({ home, to }: Pick<WayProps, 'home' | 'to'>): ReactNode {
+  const t = useStrings(driveStrings);
+  const situation = useSituation(home);
+  const [isBack, setIsBack] = useState(useLocalSearchParams().back !== undefined);
+  const turn = (isBack || situation.goingBack) && (
+    <Button label={isBack ? t.wayOut : t.wayBack} onPress={() => setIsBack(!isBack)} />
+  );
+  const Way = isBack ? WayBack : WayOut;
+  return <Way home={home} to={to} situation={situation} turn={turn} />;
+}
+
+function PlaceDrive({ from }: { from: SavedLocation }): ReactNode {
+  const to = useDestination(from);
+  const isChoosing = !!useLocalSearchParams().choose;
+  const choose = (chosen: Destination): void =>
+    void destination.set(chosen).then(() => router.setParams({ choose: undefined }));
+  return to && !isChoosing ? (
+    <Planned home={from} to={to} />
+  ) : (
+    <ChoosingScreen from={from} onChoose={choose} />
   );
 }
 
 export function DriveScreen(): ReactNode {
-  const [from, to] = [useActivePlace(), useAtomValue(destination.atom)];
-  if (!from) return null;
-  return to && distanceKm(from, to) <= LONGEST_DRIVE_KM ? (
-    <Drive from={from} to={to} />
-  ) : (
-    <Choosing from={from} />
-  );
+  const from = useActivePlace();
+  return from && <PlaceDrive from={from} />;
 }
 
-const styles = StyleSheet.create({ map: { height: 260 }, tallMap: { height: 420 } });
+const styles = StyleSheet.create({ beside: { flex: 1 }, within: { height: 280 } });

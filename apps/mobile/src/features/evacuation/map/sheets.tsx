@@ -1,3 +1,4 @@
+import { isRuledOut } from '@storm/core/evac/shelters';
 import { zoneRank } from '@storm/core/evac/zones';
 import { toLatLon } from '@storm/core/geo/geometry';
 import { distanceKm } from '@storm/core/geo/point';
@@ -19,7 +20,7 @@ import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { destinationOf, Directions } from '../directions.tsx';
 import { SeeAnswer } from '../see-answer.tsx';
-import { RouteStatus, ShelterStatus, type RouteCondition } from '../statuses.tsx';
+import { inventoryLine, RouteStatus, ShelterStatus, type RouteCondition } from '../statuses.tsx';
 import { ZONE_COLORS } from './look.ts';
 import { useClosures, useShelters, useSurgeAreas } from './map-data.ts';
 
@@ -53,10 +54,11 @@ function ShelterSheet({ selection, place }: SheetProps): ReactNode {
       <Title name={shelter.name} about={[shelter.address, t.away(distance, place.name)]} />
       <View>
         <ShelterStatus shelter={shelter} isCurrent={isCurrent('openShelters')} />
-        {shelter.zoneLetter && <Text variant="small">{t.shelterInZone}</Text>}
+        {shelter.zoneLetter && !shelter.isOrderedOut && <Text variant="small">{t.shelterInZone}</Text>}
+        {!shelter.statusBy && <Text variant="small">{inventoryLine(shelter, t)}</Text>}
         {shelter.isApproximate && <Text variant="small">{t.approximate}</Text>}
       </View>
-      <Directions to={destinationOf(shelter)} situation={situation} />
+      <Directions to={destinationOf(shelter)} situation={situation} isAdvisedAgainst={isRuledOut(shelter)} />
     </>
   );
 }

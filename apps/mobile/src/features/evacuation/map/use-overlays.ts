@@ -17,15 +17,27 @@ import { sheltersOverlay } from './shelters-overlay.ts';
 import { surgeOverlay } from './surge-overlay.ts';
 import { zonesOverlay } from './zones-overlay.ts';
 
-/** Surge, zones, routes and shelters, bottom to top. Offline, the active place's pack stands in for the tiles. */
+type Shown = Record<'surge' | 'zones' | 'routes' | 'shelters', boolean>;
+
+/** Those that the Map tab has switched on. */
 export function useEvacuationOverlays(place: SavedLocation): Overlay[] {
+  const shown = {
+    surge: useLayerShown('surge'),
+    zones: useLayerShown('zones'),
+    routes: useLayerShown('routes'),
+    shelters: useLayerShown('shelters'),
+  };
   const scheme = useScheme();
-  const [surge, zones, routes, shelters] = [
-    useLayerShown('surge'),
-    useLayerShown('zones'),
-    useLayerShown('routes'),
-    useLayerShown('shelters'),
+  const fadesRadar = shown.surge || shown.zones;
+  return [
+    useMemo(() => (fadesRadar ? radarFadeOverlay(scheme) : NO_OVERLAY), [fadesRadar, scheme]),
+    ...useOverlaysOf(place, shown),
   ];
+}
+
+/** Surge, zones, routes and shelters, bottom to top. Offline, the place's pack stands in for the tiles. */
+export function useOverlaysOf(place: SavedLocation, { surge, zones, routes, shelters }: Shown): Overlay[] {
+  const scheme = useScheme();
   const selection = useMapSelection();
   const [routeId, shelterId] = ['route', 'shelter'].map((kind) =>
     selection?.kind === kind ? selection.id : undefined,
@@ -39,7 +51,6 @@ export function useEvacuationOverlays(place: SavedLocation): Overlay[] {
   const sites = useShelters(report?.shelters, shelters && !isLowData);
   const now = floorTo(useNow(), 10 * MINUTE);
   return [
-    useMemo(() => (surge || zones ? radarFadeOverlay(scheme) : NO_OVERLAY), [surge, zones, scheme]),
     useMemo(() => (surge && areas ? surgeOverlay(scheme, areas) : NO_OVERLAY), [surge, scheme, areas]),
     useMemo(() => (zones ? zonesOverlay(scheme, pack) : NO_OVERLAY), [zones, scheme, pack]),
     useMemo(
