@@ -92,6 +92,7 @@ export async function* everyScreen(page, server, saved = {}) {
     Tropics: [at('/storm'), shows(storm.name)],
     Storm: [press(storm.name), titled(storm.name)],
     Drive: [at('/drive'), type('atlanta'), press('Atlanta'), shows('WUFT')],
+    'Family plan': [at('/plan'), shows('I-75')],
     Radio: [at('/radio'), shows('WMFE')],
     Feeds: [tab(tabs.feeds), shows(unread)],
     'Feed item': [press(unread), () => seen(page.getByRole('button', { expanded: true }))],

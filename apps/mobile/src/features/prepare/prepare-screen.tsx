@@ -1,40 +1,28 @@
 import { ARTICLE_IDS, ARTICLES, PHASES } from '@storm/core/prepare/guide';
-import { formatWhen } from '@storm/strings/format';
 import { guideStrings } from '@storm/strings/guide';
 import { prepareStrings } from '@storm/strings/prepare';
 import { shellStrings } from '@storm/strings/shell';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import MessageSquare from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
 import { Block, Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { SignTitle } from '@/ui/sign-title.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
-import { showToast } from '@/ui/toast.tsx';
-import { useReader, useStrings } from '@/ui/wording.ts';
+import { useStrings } from '@/ui/wording.ts';
+import { FamilyPlanRow } from './family-plan-row.tsx';
 import { useIsAfterStorm } from './hurricane-memory.ts';
+import { ImSafeRow } from './im-safe-row.tsx';
 import { useChecklist } from './kit.ts';
 import { ARTICLE_GLYPHS } from './glyphs.ts';
-
-/** The two platforms start the body of an sms: link differently. */
-const messageLink = (text: string): string =>
-  `sms:${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`;
 
 export function PrepareScreen(): ReactNode {
   const t = useStrings(prepareStrings);
   const guide = useStrings(guideStrings);
-  const reader = useReader();
   const items = useChecklist();
   const first = useIsAfterStorm() && 'after';
-
-  function sayImSafe(): void {
-    const text = t.safeMessage(formatWhen(reader.now, reader, { zone: true }));
-    Linking.openURL(messageLink(text)).catch(() => showToast(t.shareFailed));
-  }
 
   const guidance = (phases: readonly (typeof PHASES)[number][]): ReactNode =>
     phases.map((phase) => (
@@ -62,7 +50,8 @@ export function PrepareScreen(): ReactNode {
           </Text>
         </Sign>
       </Block>
-      <Row icon={MessageSquare} title={t.imSafe} detail={t.imSafeDetail} onPress={sayImSafe} />
+      <FamilyPlanRow />
+      <ImSafeRow />
       {guidance(PHASES.filter((phase) => phase !== first))}
     </Screen>
   );
