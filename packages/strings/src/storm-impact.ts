@@ -59,6 +59,28 @@ export const stormImpactStrings = defineStrings({
     chancesFor: (site: string, distance: string) => `For ${site}, ${distance} away, over five days`,
     chancesHere: (site: string) => `For ${site}, over five days`,
     under: (percent: number) => `under ${percent}%`,
+    chancesUnlisted: (place: string) =>
+      `The hurricane center lists no town near ${place}. That does not mean no chance.`,
+    chancesUnread: 'They could not be read. They are also at hurricanes.gov.',
+    forecastNear: (place: string) => `Forecast as it nears ${place}`,
+    forecastHere: 'Forecast as it nears here',
+    upTo: (strength: string) => `Up to ${strength}`,
+    passes: (distance: string, direction: string, when: string) =>
+      `The center passes roughly ${distance} ${direction}, around ${when}.`,
+    passesOver: (when: string) => `The center passes very close, around ${when}.`,
+    stillComing: (distance: string, direction: string, when: string) =>
+      `When the forecast ends, ${when}, the center is ${distance} ${direction} and still coming.`,
+    weakensTo: (mph: number) => `It then weakens to ${mph} mph.`,
+    nearCenterOnly: 'The strongest winds are near the center.',
+    arrival: 'Official arrival of storm winds',
+    arrivals: { earliest: 'Earliest', mostLikely: 'Most likely' },
+    between: (from: string, to: string) => `between ${from} and ${to}`,
+    before: (when: string) => `before ${when}`,
+    after: (when: string) => `after ${when}`,
+    ifTheyCome:
+      'For winds of 39 mph, if they come. There is 1 chance in 10 that they come before the earliest time.',
+    mostLikelyBegin: (span: string) => `If storm winds come, the hurricane center expects them ${span}.`,
+    ownTimes: 'These times are our estimates, for a storm that keeps to its track.',
     threats: 'Local threats',
     hazards: { wind: 'Wind', surge: 'Storm surge', rain: 'Flooding rain', tornado: 'Tornadoes' },
     levels: {
@@ -131,6 +153,28 @@ export const stormImpactStrings = defineStrings({
     chancesFor: (site, distance) => `Para ${site}, a ${distance}, en cinco días`,
     chancesHere: (site) => `Para ${site}, en cinco días`,
     under: (percent) => `menos del ${percent}%`,
+    chancesUnlisted: (place) =>
+      `El centro de huracanes no incluye ninguna localidad cerca de ${place}. Eso no significa que no haya riesgo.`,
+    chancesUnread: 'No se pudieron leer. También están en hurricanes.gov.',
+    forecastNear: (place) => `Pronóstico al acercarse a ${place}`,
+    forecastHere: 'Pronóstico al acercarse aquí',
+    upTo: (strength) => `Hasta ${strength}`,
+    passes: (distance, direction, when) =>
+      `El centro pasa a unas ${distance} al ${direction}, aprox. ${when}.`,
+    passesOver: (when) => `El centro pasa muy cerca, aprox. ${when}.`,
+    stillComing: (distance, direction, when) =>
+      `Al final del pronóstico, ${when}, el centro está a ${distance} al ${direction} y sigue acercándose.`,
+    weakensTo: (mph) => `Después se debilita a ${mph} mph.`,
+    nearCenterOnly: 'Los vientos más fuertes están cerca del centro.',
+    arrival: 'Llegada oficial de los vientos de tormenta',
+    arrivals: { earliest: 'Lo más pronto', mostLikely: 'Lo más probable' },
+    between: (from, to) => `entre ${from} y ${to}`,
+    before: (when) => `antes de ${when}`,
+    after: (when) => `después de ${when}`,
+    ifTheyCome:
+      'Para vientos de 39 mph, si llegan. Hay 1 probabilidad entre 10 de que lleguen antes de la hora más temprana.',
+    mostLikelyBegin: (span) => `Si llegan vientos de tormenta, el centro de huracanes los espera ${span}.`,
+    ownTimes: 'Estas horas son estimaciones nuestras, si la tormenta sigue su trayectoria.',
     threats: 'Amenazas locales',
     hazards: {
       wind: 'Viento',
@@ -205,6 +249,27 @@ export const stormImpactStrings = defineStrings({
     chancesFor: (site, distance) => `Pou ${site}, a ${distance}, sou senk jou`,
     chancesHere: (site) => `Pou ${site}, sou senk jou`,
     under: (percent) => `mwens pase ${percent}%`,
+    chancesUnlisted: (place) =>
+      `Sant siklòn nan pa bay chif pou okenn vil toupre ${place}. Sa pa vle di pa gen risk.`,
+    chancesUnread: 'Nou pa t kapab li yo. Yo sou hurricanes.gov tou.',
+    forecastNear: (place) => `Previzyon lè l ap pwoche ${place}`,
+    forecastHere: 'Previzyon lè l ap pwoche isit la',
+    upTo: (strength) => `Jiska ${strength}`,
+    passes: (distance, direction, when) =>
+      `Sant lan ap pase apeprè ${distance} nan ${direction}, vè ${when}.`,
+    passesOver: (when) => `Sant lan ap pase toupre, vè ${when}.`,
+    stillComing: (distance, direction, when) =>
+      `Lè previzyon an fini, ${when}, sant lan a ${distance} nan ${direction} epi l ap pwoche toujou.`,
+    weakensTo: (mph) => `Apre sa l ap febli jiska ${mph} mph.`,
+    nearCenterOnly: 'Van ki pi fò yo toupre sant lan.',
+    arrival: 'Lè ofisyèl van tanpèt yo ap rive',
+    arrivals: { earliest: 'Pi bonè', mostLikely: 'Pi pwobab' },
+    between: (from, to) => `ant ${from} ak ${to}`,
+    before: (when) => `anvan ${when}`,
+    after: (when) => `apre ${when}`,
+    ifTheyCome: 'Pou van 39 mph, si yo vini. Gen 1 chans sou 10 pou yo rive anvan lè ki pi bonè a.',
+    mostLikelyBegin: (span) => `Si van tanpèt vini, sant siklòn nan ap tann yo ${span}.`,
+    ownTimes: 'Lè sa yo se estimasyon pa nou, si tanpèt la rete sou chemen li.',
     threats: 'Menas lokal',
     hazards: { wind: 'Van', surge: 'Lanmè ki monte', rain: 'Lapli ak inondasyon', tornado: 'Tònad' },
     levels: {

@@ -1,13 +1,19 @@
 import type { Language } from '@storm/core/language';
-import type { ForecastChange, StormImpact } from '@storm/core/storms/impact';
-import type { Outlook, Storm } from '@storm/core/storms/storm';
+import { arrivalAhead } from '@storm/core/storms/arrival';
+import { peakAhead } from '@storm/core/storms/course';
+import type {
+  ArrivalWindow,
+  ClosestApproach,
+  ForecastChange,
+  PassingStrength,
+  StormImpact,
+} from '@storm/core/storms/impact';
+import type { Storm, TrackPoint } from '@storm/core/storms/storm';
+import { strengthOf, windMph } from '@storm/core/storms/strength';
 import { floorTo, HOUR } from '@storm/core/time';
 import { formatClock, formatDirection, formatMiles, formatSpan, formatWhen, type Reader } from './format.ts';
 import { stormImpactStrings } from './storm-impact.ts';
 import { stormStrings } from './storms.ts';
-
-/** In season an outlook comes every six hours. The last one of November stays in the feed all winter. */
-const OUTLOOK_LASTS_MS = 12 * HOUR;
 
 /** "Hurricane Milton". */
 export function stormTitle(
@@ -19,10 +25,71 @@ export function stormTitle(
 
 /** "Category 4, 155 mph", or only the speed. */
 export function stormStrength(
-  { category, windMph }: Pick<Storm, 'category' | 'windMph'>,
+  { category, windMph: mph }: Pick<Storm, 'category' | 'windMph'>,
   language: Language,
 ): string {
-  return `${category ? `${stormStrings[language].category(category)}, ` : ''}${windMph} mph`;
+  return `${category ? `${stormStrings[language].category(category)}, ` : ''}${mph} mph`;
+}
+
+/** "Category 3, 125 mph" or "Tropical Storm, 60 mph". */
+export function forecastStrength(
+  { windKt, isPostTropical }: Pick<TrackPoint, 'windKt' | 'isPostTropical'>,
+  language: Language,
+): string {
+  const { postTropical, classes, category } = stormStrings[language];
+  const strength = strengthOf(windKt);
+  const kind = isPostTropical ? postTropical : ([classes.TD, classes.TS][strength + 1] ?? category(strength));
+  return `${kind}, ${windMph(windKt)} mph`;
+}
+
+/** For a storm that is forecast to become more than it is. */
+export function peakSentence(
+  storm: Pick<Storm, 'trackPoints' | 'windKt'>,
+  reader: Reader,
+): string | undefined {
+  const peak = peakAhead(storm, reader.now);
+  return (
+    peak &&
+    stormStrings[reader.language].peak(forecastStrength(peak, reader.language), formatHour(peak.time, reader))
+  );
+}
+
+/** "Up to Category 3, 125 mph": the stronger of the forecasts on either side of a passage. */
+export function passingStrength(
+  { fromKt, toKt, isPostTropical }: PassingStrength,
+  language: Language,
+): string {
+  const strongest = forecastStrength({ windKt: Math.max(fromKt, toKt), isPostTropical }, language);
+  return fromKt === toKt ? strongest : stormImpactStrings[language].upTo(strongest);
+}
+
+/** Nearer than this, a distance and a side would claim more than a track knows. */
+const VERY_CLOSE_KM = 16;
+
+/** How near the centre comes and when, and what that strength does not mean. */
+export function passingSentences(
+  { fromKt, toKt }: PassingStrength,
+  { distanceKm, bearingDegrees, time, when }: ClosestApproach,
+  reader: Reader,
+): string[] {
+  const t = stormImpactStrings[reader.language];
+  const where = [
+    formatMiles(distanceKm),
+    formatDirection(bearingDegrees, reader),
+    formatHour(time, reader),
+  ] as const;
+  if (distanceKm < VERY_CLOSE_KM) return [t.passesOver(where[2])];
+  if (when === 'beyond_forecast') return [t.stillComing(...where)];
+  const isWeakening = strengthOf(toKt) < strengthOf(fromKt);
+  return [t.passes(...where), isWeakening ? t.weakensTo(windMph(toKt)) : t.nearCenterOnly];
+}
+
+/** "between Thu 8 PM and Fri 8 AM EDT". */
+export function arrivalSpan({ after, before }: ArrivalWindow, reader: Reader): string {
+  const t = stormImpactStrings[reader.language];
+  const last = formatHour((before ?? after)!, reader, { zone: true });
+  if (after && before) return t.between(formatHour(after, reader), last);
+  return before ? t.before(last) : t.after(last);
 }
 
 /** "Northeast at 16 mph". */
@@ -62,13 +129,16 @@ export function impactAdvice(impact: Pick<StormImpact, 'phase'> | null, language
   return advice[impact.phase === 'shelter' ? 'winds' : impact.phase];
 }
 
-/** When storm winds may come, for as long as there is still time to prepare. */
+/** When storm winds may come, for as long as there is still time to prepare. The center's word goes before ours. */
 export function windOutlook(
-  { prepareBy, winds }: Pick<StormImpact, 'prepareBy' | 'winds'>,
+  impact: Pick<StormImpact, 'prepareBy' | 'winds' | 'arrival' | 'phase' | 'closestApproach'>,
   reader: Reader,
 ): string | undefined {
+  const { prepareBy, winds } = impact;
   if (!prepareBy) return undefined;
-  const { windsAround, nearMiss } = stormImpactStrings[reader.language];
+  const { windsAround, nearMiss, mostLikelyBegin } = stormImpactStrings[reader.language];
+  const official = arrivalAhead(impact)?.mostLikely;
+  if (official) return mostLikelyBegin(arrivalSpan(official, reader));
   return winds[34] ? windsAround(formatHour(winds[34].from, reader)) : nearMiss;
 }
 
@@ -83,14 +153,4 @@ export function changePhrases(
     closerKm && (closerKm > 0 ? closer : farther)(formatMiles(Math.abs(closerKm))),
     soonerHours && (soonerHours > 0 ? sooner : later)(formatSpan(Math.abs(soonerHours) * HOUR, { language })),
   ].filter((phrase) => typeof phrase === 'string');
-}
-
-/** One line on what may form. It claims a quiet week only while the outlook is current and says so itself. */
-export function outlookSummary({ disturbances, text, issuedAt }: Outlook, reader: Reader): string {
-  const { areasToWatch, nothingForming, asOf } = stormStrings[reader.language];
-  const percents = disturbances.flatMap(({ chances }) => chances.map(({ percent }) => percent));
-  const isCurrent = reader.now - Date.parse(issuedAt) < OUTLOOK_LASTS_MS;
-  if (isCurrent && percents.length) return areasToWatch(disturbances.length, Math.max(...percents));
-  if (isCurrent && /formation\s+is\s+not\s+expected/.test(text)) return nothingForming;
-  return asOf(formatWhen(issuedAt, reader));
 }

@@ -40,7 +40,6 @@ export const stormStrings = defineStrings({
     tryElsewhere: 'Try again, listen to the radio, or see hurricanes.gov.',
     position: (north: string, across: string, isWest: boolean) =>
       `${north}° N, ${across}° ${isWest ? 'W' : 'E'}`,
-    asOf: (when: string) => `As of ${when}`,
     advisory: (number: string) => `Advisory ${number}`,
     advisoryText: 'Latest advisory',
     advisoryUnread: 'The advisory text could not be read. It is also at hurricanes.gov.',
@@ -49,19 +48,19 @@ export const stormStrings = defineStrings({
     keyMessages: 'Key messages',
     note: 'From the storm center',
     track: 'Forecast track',
+    pastTrack: 'Past track',
+    peak: (strength: string, when: string) => `Forecast to reach ${strength}, by ${when}`,
+    modelsAre: 'Where computer models take the center',
+    howToReadModels:
+      'Each thin line is one model, not a forecast. Lines far apart mean less certainty. Plan by the official track and cone.',
+    modelsFrom: (when: string) => `They start at ${when}.`,
+    noModels: 'No recent model tracks could be loaded.',
     mapOf: (title: string) => `Map of the forecast for ${title}`,
     openMap: 'Open on the map',
     cone: 'Cone',
     noCone: 'The cone could not be loaded.',
     beyondCone:
       'Harm reaches far beyond the cone. It shows only where the center is likely to go, and the center leaves it about one time in three.',
-    outlook: 'Tropical outlook',
-    outlookUnread: 'The outlook could not be read. It is also at hurricanes.gov.',
-    nothingForming: 'No new storm is expected to form',
-    disturbance: 'Disturbance',
-    areasToWatch: (count: number, percent: number) =>
-      `Areas to watch: ${count}. Highest chance of forming: ${percent}%`,
-    chanceOfForming: (percent: number, days: number) => `${percent}% chance of forming within ${days} days`,
   },
   es: {
     classes: {
@@ -100,7 +99,6 @@ export const stormStrings = defineStrings({
     atlantic: 'Atlántico',
     tryElsewhere: 'Inténtelo de nuevo, escuche la radio o visite hurricanes.gov.',
     position: (north, across, isWest) => `${north}° N, ${across}° ${isWest ? 'O' : 'E'}`,
-    asOf: (when) => `Datos de: ${when}`,
     advisory: (number) => `Boletín ${number}`,
     advisoryText: 'Último boletín',
     advisoryUnread: 'No se pudo leer el texto del boletín. También está en hurricanes.gov.',
@@ -109,19 +107,19 @@ export const stormStrings = defineStrings({
     keyMessages: 'Mensajes clave',
     note: 'Del centro de tormentas',
     track: 'Trayectoria prevista',
+    pastTrack: 'Trayectoria pasada',
+    peak: (strength, when) => `Se prevé que llegue a ${strength}, hacia: ${when}`,
+    modelsAre: 'Por dónde llevan el centro los modelos',
+    howToReadModels:
+      'Cada línea fina es un modelo, no un pronóstico. Cuanto más separadas, menos certeza. Guíese por la trayectoria y el cono oficiales.',
+    modelsFrom: (when) => `Parten de: ${when}.`,
+    noModels: 'No se pudieron cargar trayectorias recientes de los modelos.',
     mapOf: (title) => `Mapa del pronóstico: ${title}`,
     openMap: 'Abrir en el mapa',
     cone: 'Cono',
     noCone: 'No se pudo cargar el cono.',
     beyondCone:
       'El peligro llega mucho más allá del cono. Solo muestra por dónde es probable que pase el centro, y el centro se sale de él una de cada tres veces.',
-    outlook: 'Perspectiva tropical',
-    outlookUnread: 'No se pudo leer la perspectiva. También está en hurricanes.gov.',
-    nothingForming: 'No se espera que se forme una nueva tormenta',
-    disturbance: 'Perturbación',
-    areasToWatch: (count, percent) =>
-      `Áreas bajo observación: ${count}. Mayor probabilidad de formación: ${percent}%`,
-    chanceOfForming: (percent, days) => `${percent}% de probabilidad de formarse en ${days} días`,
   },
   ht: {
     classes: {
@@ -160,7 +158,6 @@ export const stormStrings = defineStrings({
     atlantic: 'Atlantik',
     tryElsewhere: 'Eseye ankò, koute radyo, oswa gade hurricanes.gov.',
     position: (north, across, isWest) => `${north}° N, ${across}° ${isWest ? 'W' : 'E'}`,
-    asOf: (when) => `Done ${when}`,
     advisory: (number) => `Bilten ${number}`,
     advisoryText: 'Dènye bilten',
     advisoryUnread: 'Nou pa t kapab li tèks bilten an. Li sou hurricanes.gov tou.',
@@ -169,17 +166,18 @@ export const stormStrings = defineStrings({
     keyMessages: 'Mesaj enpòtan',
     note: 'Mesaj sant tanpèt la',
     track: 'Chemen yo prevwa',
+    pastTrack: 'Chemen li deja fè',
+    peak: (strength, when) => `Yo prevwa l ap rive ${strength}, vè ${when}`,
+    modelsAre: 'Kote modèl òdinatè yo mennen sant lan',
+    howToReadModels:
+      'Chak liy fen se yon modèl, se pa yon previzyon. Plis liy yo lwen youn lòt, se mwens nou sèten. Fè plan w dapre chemen ak kòn ofisyèl yo.',
+    modelsFrom: (when) => `Yo kòmanse a ${when}.`,
+    noModels: 'Nou pa t kapab chaje chemen modèl ki resan.',
     mapOf: (title) => `Kat previzyon pou ${title}`,
     openMap: 'Louvri sou kat la',
     cone: 'Kòn',
     noCone: 'Nou pa t kapab chaje kòn nan.',
     beyondCone:
       'Danje a rive byen lwen andeyò kòn nan. Li montre sèlman kote sant lan gen chans pase, epi sant lan soti ladan l anviwon yon fwa sou twa.',
-    outlook: 'Previzyon twopikal',
-    outlookUnread: 'Nou pa t kapab li previzyon an. Li sou hurricanes.gov tou.',
-    nothingForming: 'Yo pa prevwa okenn nouvo tanpèt',
-    disturbance: 'Zòn move tan',
-    areasToWatch: (count, percent) => `Zòn pou siveye: ${count}. Pi gwo chans pou fòme: ${percent}%`,
-    chanceOfForming: (percent, days) => `${percent}% chans pou l fòme nan ${days} jou`,
   },
 });

@@ -1,4 +1,5 @@
 import { distanceKm } from '@storm/core/geo/point';
+import { outlookAnswer } from '@storm/core/storms/outlook-answer';
 import { placeImpact } from '@storm/core/storms/place-impact';
 import type { Outlook, Storm, StormNote } from '@storm/core/storms/storm';
 import type { Alerts } from '../alerts/index.ts';
@@ -69,7 +70,8 @@ export async function serveStorms(context: Context, { alerts }: { alerts: Alerts
         ? { ...freshness, state: 'stale' }
         : freshness;
     },
-    tropics,
+    outlook: () =>
+      outlookAnswer(tropics(), { outlook: outlookOf(feed.value), freshness: feed.freshness() }, clock.now()),
     surge: () => surgeOf(active.value)(active.freshness()),
     texts: () => ({ texts: textsOf(feed.value), freshness: feed.freshness() }),
     onChange: (listener) => active.onChange(listener),

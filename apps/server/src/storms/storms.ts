@@ -1,9 +1,9 @@
 import type { EditRecords } from '@storm/core/console/edit';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
+import type { OutlookAnswer } from '@storm/core/storms/outlook-answer';
 import type { Storm } from '@storm/core/storms/storm';
 import type { SurgeForecast } from '@storm/core/storms/surge';
-import type { TropicsReply } from '@storm/core/storms/tropics';
 import type { Instant } from '@storm/core/time';
 import type { FollowsStaff } from '../runtime/staff-records.ts';
 
@@ -25,7 +25,7 @@ export interface Storms extends FollowsStaff<EditRecords> {
   /** Calls `listener` when the center says something new. */
   onChange(listener: () => unknown): void;
   /** Where a storm may form. */
-  tropics(): TropicsReply;
+  outlook(): OutlookAnswer;
   /** Its lists are the same arrays for as long as nothing changes. */
   surge(): SurgeForecast;
   /** The center's texts of the last days, newest first. The same array for as long as nothing changes. */

@@ -2,7 +2,7 @@
 import { contains, nearestOn } from '../geo/geometry.ts';
 import { distanceKm, type LatLon } from '../geo/point.ts';
 import { compareAdvisories } from './advisory.ts';
-import type { ArrivalWindow, OfficialArrival } from './impact.ts';
+import type { ArrivalWindow, OfficialArrival, StormImpact } from './impact.ts';
 import type { ArrivalMap, Storm } from './storm.ts';
 
 /** Null outside the map's reach, or if it has no lines. `centre` tells the two sides of a lone line apart. */
@@ -40,4 +40,14 @@ export function officialArrival(
   const [earliest, mostLikely] = [windowOn(arrivalMaps.earliest), windowOn(arrivalMaps.mostLikely)];
   const map = (earliest && arrivalMaps.earliest) ?? (mostLikely && arrivalMaps.mostLikely);
   return map && { advisory: map.advisory, earliest, mostLikely };
+}
+
+/** The center's times, for as long as the winds are still to come. */
+export function arrivalAhead({
+  arrival,
+  phase,
+  closestApproach,
+}: Pick<StormImpact, 'arrival' | 'phase' | 'closestApproach'>): OfficialArrival | undefined {
+  const isTooLate = ['winds', 'shelter', 'passed', 'outdated'].includes(phase);
+  return arrival && !isTooLate && closestApproach.when !== 'moving_away' ? arrival : undefined;
 }

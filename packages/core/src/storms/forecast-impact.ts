@@ -131,3 +131,9 @@ export function couldAffect(impact: ForecastImpact | null): boolean {
   if (impact?.phase === 'outdated') return impact.closestApproach.distanceKm < OUTDATED_REACH_KM;
   return !!impact && impact.phase !== 'passed' && (impact.phase !== 'distant' || impact.isInCone === true);
 }
+
+/** The strength with which a storm is still to pass a place that it could affect. */
+export function strengthToCome(impact: ForecastImpact): ForecastImpact['strength'] {
+  const isComing = impact.phase !== 'outdated' && impact.closestApproach.when !== 'moving_away';
+  return isComing && couldAffect(impact) ? impact.strength : undefined;
+}

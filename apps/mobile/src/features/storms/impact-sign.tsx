@@ -1,4 +1,5 @@
 import type { SavedLocation } from '@storm/core/places/place';
+import { arrivalAhead } from '@storm/core/storms/arrival';
 import { couldAffect, type ForecastImpact } from '@storm/core/storms/forecast-impact';
 import type { Storm } from '@storm/core/storms/storm';
 import { formatWhen } from '@storm/strings/format';
@@ -14,6 +15,7 @@ import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { lookOf } from './look.ts';
+import { useAlertsFor } from './storms.ts';
 
 interface ImpactSignProps {
   storm: Storm;
@@ -23,20 +25,22 @@ interface ImpactSignProps {
 }
 
 /** What this storm's forecast means for one place. Whether to leave or shelter is the situation's to say. */
-export function ImpactSign({ storm: { forecast }, place, impact, situation }: ImpactSignProps): ReactNode {
+export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps): ReactNode {
+  const { forecast } = storm;
   const t = useStrings(stormImpactStrings);
   const reader = useReader(place.timeZone);
-  const { tone, icon } = lookOf(impact);
+  const { tone, icon } = lookOf(impact, useAlertsFor(storm, place));
   const isOfficeWord = impact?.phase === 'shelter' || impact?.phase === 'warned';
   const estimate = forecast && t.estimate(forecast.advisory, formatWhen(forecast.issuedAt, reader));
   const outlook = impact && windOutlook(impact, reader);
+  const isOutlookOurs = impact && !arrivalAhead(impact)?.mostLikely;
   const ofPlace = { situation, timeZone: place.timeZone, onPress: () => openSituation(situation, place) };
   const { isTooLateToDrive, order } = situation;
   const isDecided = isTooLateToDrive || ['mandatory', 'unclear', 'voluntary'].includes(order.result);
 
   // Our "finish preparing by" must not stand in bold above a county's deadline, or above "too late".
   if (isDecided && couldAffect(impact)) {
-    const notes = isTooLateToDrive || !outlook ? [] : [outlook, estimate];
+    const notes = isTooLateToDrive || !outlook ? [] : [outlook, isOutlookOurs ? estimate : null];
     return <SituationSign {...ofPlace} form="listed" legend={place.name} notes={notes} />;
   }
   const isTimeToPrepare = impact?.phase === 'prepare' || impact?.phase === 'hurry';

@@ -1,17 +1,59 @@
+import type { WarningAlert } from '@storm/core/alerts/alert';
 import type { ForecastImpact } from '@storm/core/storms/forecast-impact';
 import type { Phase } from '@storm/core/storms/impact';
-import type { CoastalAlert } from '@storm/core/storms/storm';
-import type { WindThresholdKt } from '@storm/core/storms/strength';
+import type { CoastalAlert, Storm, TrackPoint } from '@storm/core/storms/storm';
+import { strengthOf, type WindThresholdKt } from '@storm/core/storms/strength';
 import type { Tone } from '@storm/design/tokens';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
+import { toneOf } from '@/features/alerts/look.ts';
 import type { Glyph } from '@/ui/icon.tsx';
 
 /** The hues of the hurricane center's own maps, which Floridians know. */
 export const WIND_COLORS: Record<WindThresholdKt, string> = { 34: '#E8A400', 50: '#E8650A', 64: '#C81E28' };
+
+/** A hue that no hazard has. */
+export const MODEL_COLORS = { light: '#5B3FB8', dark: '#B9A6FF' };
+
+export interface PlateLook {
+  face: string;
+  ink: string;
+}
+
+const PLATES = {
+  grey: { face: '#5F6B76', ink: '#FFFFFF' },
+  yellow: { face: WIND_COLORS[34], ink: '#000000' },
+  orange: { face: WIND_COLORS[50], ink: '#000000' },
+  red: { face: WIND_COLORS[64], ink: '#FFFFFF' },
+};
+
+export const CHANCE_PLATES = {
+  unknown: PLATES.grey,
+  low: PLATES.yellow,
+  medium: PLATES.orange,
+  high: PLATES.red,
+};
+
+export function plateOfWind(windKt: number): PlateLook {
+  if (windKt >= 50) return windKt >= 64 ? PLATES.red : PLATES.orange;
+  return windKt >= 34 ? PLATES.yellow : PLATES.grey;
+}
+
+export type Strength = Pick<TrackPoint, 'windKt' | 'isPostTropical'>;
+
+export const strengthNow = ({ windKt, classification }: Storm): Strength => ({
+  windKt,
+  isPostTropical: classification === 'PTC',
+});
+
+/** A hurricane's category, or the center's letters for a storm, a depression and a post-tropical system. */
+export function markOf({ windKt, isPostTropical }: Strength): string {
+  const strength = strengthOf(windKt);
+  return isPostTropical ? 'P' : (['D', 'S'][strength + 1] ?? String(strength));
+}
 
 export const COAST_LOOKS: Record<CoastalAlert['kind'], { color: string; isWatch: boolean }> = {
   hurricaneWarning: { color: '#E0121F', isWatch: false },
@@ -36,8 +78,11 @@ const PHASE_LOOKS: Record<Phase, SignLook> = {
   outdated: { tone: 'unknown', icon: CloudOff },
 };
 
-export function lookOf(impact: ForecastImpact | null): SignLook {
+/** `alerts` are the place's own for this storm. Under a warning, nothing is yellow. */
+export function lookOf(impact: ForecastImpact | null, alerts: readonly WarningAlert[]): SignLook {
   if (!impact) return { tone: 'unknown', icon: CloudOff };
   // Red is kept for winds that are on the forecast track, and not only possible.
-  return PHASE_LOOKS[impact.phase === 'hurry' && !impact.winds[34] ? 'prepare' : impact.phase];
+  const look = PHASE_LOOKS[impact.phase === 'hurry' && !impact.winds[34] ? 'prepare' : impact.phase];
+  const isWarned = alerts.some((alert) => ['warning', 'emergency'].includes(toneOf(alert)));
+  return isWarned && look.tone === 'watch' ? { ...look, tone: 'warning' } : look;
 }

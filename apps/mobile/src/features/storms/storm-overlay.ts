@@ -1,6 +1,9 @@
 import { toPosition, type Geometry, type Position } from '@storm/core/geo/geometry';
-import type { Storm, TrackPoint } from '@storm/core/storms/storm';
-import { strengthOf, WIND_THRESHOLDS_KT } from '@storm/core/storms/strength';
+import type { LatLon } from '@storm/core/geo/point';
+import type { Language } from '@storm/core/language';
+import { centreAt, courseOf } from '@storm/core/storms/course';
+import type { Storm } from '@storm/core/storms/storm';
+import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT } from '@storm/core/storms/strength';
 import { nearLon } from '@storm/core/storms/track';
 import { windField } from '@storm/core/storms/wind-field';
 import { floorTo, HOUR } from '@storm/core/time';
@@ -17,51 +20,70 @@ import { formatHour, stormStrength } from '@storm/strings/storm-wording';
 import { useMemo } from 'react';
 import { useColors } from '@/ui/theme.ts';
 import { useReader } from '@/ui/wording.ts';
-import { COAST_LOOKS, WIND_COLORS } from './look.ts';
+import { COAST_LOOKS, markOf, plateOfWind, WIND_COLORS } from './look.ts';
 
-type Part = 'cone' | 'wind' | 'warning' | 'watch' | 'track' | 'point' | 'centre';
+type Part = 'cone' | 'wind' | 'warning' | 'watch' | 'past' | 'past-point' | 'track' | 'point' | 'centre';
 
 interface Feature {
   geometry: Geometry;
   properties: Properties;
 }
 
-/** A hurricane's category, or the center's letters for a storm, a depression and a post-tropical system. */
-function letterOf({ windKt, isPostTropical }: TrackPoint): string {
-  const strength = strengthOf(windKt);
-  return isPostTropical ? 'P' : (['D', 'S'][strength + 1] ?? String(strength));
+const partsOf =
+  ({ id }: Storm) =>
+  (name: Part, geometry: Geometry | null | undefined, properties: Properties = {}): Feature[] =>
+    geometry ? [{ geometry, properties: { id, part: name, ...properties } }] : [];
+
+function colorOfPast(windMph: number | null): string {
+  const kt = WIND_THRESHOLDS_KT.filter((each) => WIND_THRESHOLD_MPH[each] <= (windMph ?? 0)).at(-1);
+  return plateOfWind(kt ?? 0).face;
 }
 
-function featuresOf(storm: Storm, reader: Reader): Feature[] {
-  const { id, position, trackPoints, conePolygon, coastalAlerts } = storm;
-  const part = (name: Part, geometry: Geometry | null | undefined, properties: Properties = {}): Feature[] =>
-    geometry ? [{ geometry, properties: { id, part: name, ...properties } }] : [];
-  const ahead = trackPoints.filter(({ time }) => time > storm.observedAt);
-  const path = [position, ...ahead].map(({ lat, lon }): Position => [nearLon(lon, position.lon), lat]);
+/** What stays put while the map's time moves. */
+function tracksOf(storm: Storm, reader: Reader): Feature[] {
+  const { position, observedAt, pastTrack, trackPoints, conePolygon, coastalAlerts } = storm;
+  const part = partsOf(storm);
+  const at = ({ lat, lon }: LatLon): Position => [nearLon(lon, position.lon), lat];
+  const lineThrough = (points: LatLon[]): Geometry | null =>
+    points.length > 1 ? { type: 'LineString', coordinates: points.map(at) } : null;
+  const behind = pastTrack.filter(({ time }) => time < observedAt);
+  const ahead = trackPoints.filter(({ time }) => time > observedAt);
   return [
     part('cone', conePolygon),
-    // The forecast gives the winds' size, and the storm has moved on since.
-    ...WIND_THRESHOLDS_KT.map((kt) =>
-      part('wind', windField(position, trackPoints[0]?.radiiNm[kt] ?? null), { color: WIND_COLORS[kt] }),
-    ),
     ...coastalAlerts.map(({ kind, geometry }) => {
       const { color, isWatch } = COAST_LOOKS[kind];
       return part(isWatch ? 'watch' : 'warning', geometry, { color });
     }),
-    part('track', ahead.length ? { type: 'LineString', coordinates: path } : null),
-    ...ahead.map((point, index) =>
+    part('past', lineThrough([...behind, position])),
+    ...behind.map((point) =>
+      part('past-point', { type: 'Point', coordinates: at(point) }, { color: colorOfPast(point.windMph) }),
+    ),
+    part('track', lineThrough([position, ...ahead])),
+    ...ahead.map((point) =>
       part(
         'point',
-        { type: 'Point', coordinates: path[index + 1]! },
-        { letter: letterOf(point), label: formatHour(point.time, reader) },
+        { type: 'Point', coordinates: at(point) },
+        { letter: markOf(point), label: formatHour(point.time, reader) },
       ),
+    ),
+  ].flat();
+}
+
+/** The symbol and its winds, at `time` or else as last reported. The forecast's start gives the winds' size. */
+function bodyOf(storm: Storm, time: number | undefined, language: Language): Feature[] {
+  const part = partsOf(storm);
+  const centre = time === undefined ? storm.position : centreAt(courseOf(storm), time);
+  return [
+    ...WIND_THRESHOLDS_KT.map((kt) =>
+      part('wind', windField(centre, storm.trackPoints[0]?.radiiNm[kt] ?? null), { color: WIND_COLORS[kt] }),
     ),
     part(
       'centre',
-      { type: 'Point', coordinates: toPosition(position) },
+      { type: 'Point', coordinates: toPosition(centre) },
       {
         icon: storm.category ? 'hurricane' : 'tropical-storm',
-        label: `${storm.name}\n${stormStrength(storm, reader.language)}`,
+        name: storm.name,
+        label: `${storm.name}\n${stormStrength(storm, language)}`,
       },
     ),
   ].flat();
@@ -71,12 +93,15 @@ function byZoom(farZoom: number, far: number, nearZoom: number, near: number): E
   return ['interpolate', ['linear'], ['zoom'], farZoom, far, nearZoom, near];
 }
 
+/** Farther out, a track's points would cover each other. */
+const LETTERED_FROM_ZOOM = 3;
+
 /** Close in, the storm gives way to the radar and to the warnings' own outlines. */
-function layersFor({ ink, surface }: Colors): OverlayLayer[] {
+function layersFor({ ink, quietInk, surface }: Colors): OverlayLayer[] {
   const of = (part: Part, suffix = '') =>
     ({
       id: `storms-${part}${suffix}`,
-      source: 'storms',
+      source: part === 'wind' || part === 'centre' ? 'storm-bodies' : 'storms',
       filter: ['==', ['get', 'part'], part],
     }) satisfies Partial<OverlayLayer>;
   // The center joins points on the coast with straight lines, which cut across bays.
@@ -126,6 +151,18 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: { 'line-color': ['get', 'color'], 'line-width': 4, 'line-opacity': coastOpacity },
     },
+    {
+      ...of('past'),
+      level: 'lines',
+      type: 'line',
+      paint: { 'line-color': quietInk, 'line-width': 1.5, 'line-dasharray': [2, 1.5] },
+    },
+    {
+      ...of('past-point'),
+      level: 'lines',
+      type: 'circle',
+      paint: { 'circle-radius': byZoom(2, 1.5, 6, 4), 'circle-color': ['get', 'color'] },
+    },
     { ...of('track'), level: 'lines', type: 'line', paint: { 'line-color': ink, 'line-width': 2 } },
     {
       ...of('point'),
@@ -133,14 +170,15 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       pressable: true,
       type: 'circle',
       paint: {
-        'circle-radius': 9,
+        'circle-radius': ['step', ['zoom'], 2.5, LETTERED_FROM_ZOOM, 9],
         'circle-color': ink,
         'circle-stroke-color': surface,
-        'circle-stroke-width': 1.5,
+        'circle-stroke-width': ['step', ['zoom'], 0, LETTERED_FROM_ZOOM, 1.5],
       },
     },
     {
       ...of('point', '-time'),
+      minzoom: LETTERED_FROM_ZOOM,
       level: 'marks',
       type: 'symbol',
       layout: {
@@ -153,6 +191,7 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
     },
     {
       ...of('point', '-letter'),
+      minzoom: LETTERED_FROM_ZOOM,
       level: 'marks',
       type: 'symbol',
       layout: { 'text-field': ['get', 'letter'], 'text-size': 12, 'text-allow-overlap': true },
@@ -165,9 +204,9 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
       type: 'symbol',
       layout: {
         'icon-image': ['get', 'icon'],
-        'icon-size': byZoom(5.5, 1.5, 7, 0.9),
+        'icon-size': ['interpolate', ['linear'], ['zoom'], 2, 0.9, 4, 1.5, 5.5, 1.5, 7, 0.9],
         'icon-allow-overlap': true,
-        'text-field': ['get', 'label'],
+        'text-field': ['step', ['zoom'], ['get', 'name'], LETTERED_FROM_ZOOM, ['get', 'label']],
         'text-size': 13,
         'text-anchor': 'top',
         'text-offset': [0, 1.5],
@@ -179,13 +218,18 @@ function layersFor({ ink, surface }: Colors): OverlayLayer[] {
   ];
 }
 
-/** Cones, tracks, wind fields and coastal watches and warnings. */
-export function useOverlayOf(storms: readonly Storm[] | undefined): Overlay {
+/** Cones, tracks, wind fields and coastal watches and warnings. A new `time` sends the map only what moves. */
+export function useOverlayOf(storms: readonly Storm[] | undefined, time?: number): Overlay {
   const colors = useColors();
   const { language, now } = useReader();
   const hour = floorTo(now, HOUR);
+  const layers = useMemo(() => layersFor(colors), [colors]);
+  const tracks = useMemo(
+    () => geoJsonSource((storms ?? []).flatMap((storm) => tracksOf(storm, { language, now: hour }))),
+    [storms, language, hour],
+  );
   return useMemo(() => {
-    const features = (storms ?? []).flatMap((storm) => featuresOf(storm, { language, now: hour }));
-    return { sources: { storms: geoJsonSource(features) }, layers: layersFor(colors) };
-  }, [storms, colors, language, hour]);
+    const bodies = geoJsonSource((storms ?? []).flatMap((storm) => bodyOf(storm, time, language)));
+    return { sources: { storms: tracks, 'storm-bodies': bodies }, layers };
+  }, [storms, time, language, tracks, layers]);
 }

@@ -2,7 +2,13 @@ import type { SavedLocation } from '@storm/core/places/place';
 import { couldAffect } from '@storm/core/storms/forecast-impact';
 import type { Storm, StormsReply } from '@storm/core/storms/storm';
 import { formatWhen } from '@storm/strings/format';
-import { impactAnswer, stormMovement, stormStrength, stormTitle } from '@storm/strings/storm-wording';
+import {
+  impactAnswer,
+  peakSentence,
+  stormMovement,
+  stormStrength,
+  stormTitle,
+} from '@storm/strings/storm-wording';
 import { stormStrings } from '@storm/strings/storms';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -10,27 +16,36 @@ import { usePlaces } from '@/data/saved-places.ts';
 import type { ServerData } from '@/data/server-data.ts';
 import { Row } from '@/ui/row.tsx';
 import { Tag } from '@/ui/sign.tsx';
+import { Text } from '@/ui/text.tsx';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { lookOf } from './look.ts';
-import { openStorm, useImpact } from './storms.ts';
+import { lookOf, markOf, plateOfWind, strengthNow } from './look.ts';
+import { MarkPlate } from './mark-plate.tsx';
+import { openStorm, useAlertsFor, useImpact } from './storms.ts';
 
 function PlaceTag({ storm, place }: { storm: Storm; place: SavedLocation }): ReactNode {
   const reader = useReader(place.timeZone);
   const impact = useImpact(storm, place);
+  const look = lookOf(impact, useAlertsFor(storm, place));
   if (!couldAffect(impact)) return null;
-  return <Tag sentence {...lookOf(impact)} label={`${place.name}: ${impactAnswer(impact, reader)}`} />;
+  return <Tag sentence {...look} label={`${place.name}: ${impactAnswer(impact, reader)}`} />;
 }
 
 /** A storm, with a tag for each saved place that it could affect. */
 export function StormRow({ storm }: { storm: Storm }): ReactNode {
-  const { language } = useReader();
+  const reader = useReader();
+  const { language } = reader;
+  const peak = peakSentence(storm, reader);
+  const { cramped } = useScreenLayout();
   const places = usePlaces();
   return (
     <Row
       title={stormTitle(storm, language)}
       detail={`${stormStrength(storm, language)}. ${stormMovement(storm, language)}`}
+      lead={!cramped && <MarkPlate mark={markOf(strengthNow(storm))} look={plateOfWind(storm.windKt)} />}
       onPress={() => openStorm(storm.id)}
     >
+      {peak && <Text variant="small">{peak}</Text>}
       {places.map((place) => (
         <PlaceTag key={place.id} storm={storm} place={place} />
       ))}

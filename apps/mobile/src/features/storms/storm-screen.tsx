@@ -1,6 +1,6 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import type { Situation } from '@storm/core/situation/situation';
-import { couldAffect, type ForecastImpact } from '@storm/core/storms/forecast-impact';
+import { couldAffect, strengthToCome, type ForecastImpact } from '@storm/core/storms/forecast-impact';
 import type { Storm } from '@storm/core/storms/storm';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { stormTitle } from '@storm/strings/storm-wording';
@@ -8,7 +8,7 @@ import { stormStrings } from '@storm/strings/storms';
 import { router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useActivePlace, usePlaces } from '@/data/saved-places.ts';
 import { useSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
@@ -17,13 +17,15 @@ import { Block } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { ForecastMap } from './forecast-map.tsx';
+import { ForecastMap, ForecastMapSection } from './forecast-map.tsx';
 import { ImpactDetails } from './impact-details.tsx';
 import { ImpactSign } from './impact-sign.tsx';
 import { LocalThreats } from './local-threats.tsx';
-import { StormNotes, StormSummary, TrackPoints } from './storm-facts.tsx';
+import { StormNotes, TrackPoints } from './storm-facts.tsx';
 import { KeyMessages, StormTexts } from './storm-texts.tsx';
 import { useImpact, useStorms } from './storms.ts';
+import { StrengthNow, StrengthOnArrival } from './strength-summary.tsx';
+import { WindOdds } from './wind-odds.tsx';
 
 /** The timeline's time to be ready is never later than the place's own deadline. */
 function withDeadline(impact: ForecastImpact, { deadline, isTooLateToDrive }: Situation): ForecastImpact {
@@ -32,64 +34,56 @@ function withDeadline(impact: ForecastImpact, { deadline, isTooLateToDrive }: Si
   return isSooner ? { ...impact, prepareBy: deadline.at } : impact;
 }
 
-function ForPlace({ storm, first }: { storm: Storm; first: SavedLocation }): ReactNode {
-  const t = useStrings(stormImpactStrings);
-  const places = usePlaces();
-  const [chosenId, choose] = useState(first.id);
-  const place = places.find(({ id }) => id === chosenId) ?? first;
+const passingTime = (impact: ForecastImpact | null): string | undefined =>
+  couldAffect(impact) && impact?.phase !== 'outdated' ? impact?.closestApproach.time : undefined;
+
+interface PlaceProps {
+  storm: Storm;
+  place: SavedLocation;
+}
+
+function MapForPlace({ storm, place }: PlaceProps): ReactNode {
+  return <ForecastMap storm={storm} passesAt={passingTime(useImpact(storm, place))} />;
+}
+
+/** What the storm will be at the place comes first, if it is coming. What it is now can mislead. */
+function ForPlace({ storm, place }: PlaceProps): ReactNode {
   const impact = useImpact(storm, place);
   const situation = useSituation(place);
-  const isTimely = couldAffect(impact) && impact?.phase !== 'outdated';
-  const options = places.map(({ id, name }) => ({ value: id, label: name }));
+  const current = impact?.phase === 'outdated' ? null : impact;
+  const strength = current && strengthToCome(current);
   return (
     <>
+      {strength ? (
+        <StrengthOnArrival place={place} strength={strength} closestApproach={current.closestApproach} />
+      ) : (
+        <StrengthNow storm={storm} />
+      )}
       <Block>
-        {places.length > 1 && (
-          <Choice label={t.yourPlaces} options={options} value={place.id} onChange={choose} />
-        )}
         <ImpactSign storm={storm} place={place} impact={impact} situation={situation} />
       </Block>
       <StormNotes storm={storm} />
-      <ForecastMap storm={storm} passesAt={isTimely ? impact?.closestApproach.time : undefined} />
-      {impact && impact.phase !== 'outdated' && (
-        <ImpactDetails storm={storm} place={place} impact={withDeadline(impact, situation)} />
-      )}
+      {current && <WindOdds storm={storm} place={place} impact={current} />}
+      {strength && <StrengthNow storm={storm} />}
+      <ForecastMapSection storm={storm} passesAt={passingTime(impact)} />
+      {current && <ImpactDetails storm={storm} place={place} impact={withDeadline(current, situation)} />}
       <LocalThreats stormId={storm.id} place={place} />
     </>
   );
 }
 
-function StormDetail({ storm, placeId }: { storm: Storm; placeId: string | undefined }): ReactNode {
-  const [places, activePlace] = [usePlaces(), useActivePlace()];
-  const place = places.find(({ id }) => id === placeId) ?? activePlace;
-  return (
-    <>
-      <StormSummary storm={storm} />
-      {place && storm.basin === 'atlantic' ? (
-        <ForPlace key={place.id} storm={storm} first={place} />
-      ) : (
-        <>
-          <StormNotes storm={storm} />
-          <ForecastMap storm={storm} passesAt={undefined} />
-        </>
-      )}
-      <KeyMessages storm={storm} />
-      <TrackPoints storm={storm} />
-      <StormTexts storm={storm} />
-    </>
-  );
-}
-
-/** `place` is the saved place to start with, such as the one that a push was about. */
+/** `place` is the saved place that it speaks for, such as the one that a push was about. */
 export function StormScreen(): ReactNode {
-  const { id, place } = useLocalSearchParams<{ id: string; place?: string }>();
-  const t = useStrings(stormStrings);
+  const { id, place: placeId } = useLocalSearchParams<{ id: string; place?: string }>();
+  const [t, { yourPlaces }] = [useStrings(stormStrings), useStrings(stormImpactStrings)];
   const { language } = useReader();
   const storms = useStorms();
   const storm = storms.data?.storms.find((listed) => listed.id === id.toLowerCase());
+  const [places, activePlace] = [usePlaces(), useActivePlace()];
+  const chosen = places.find((saved) => saved.id === placeId) ?? activePlace;
+  const place = storm?.basin === 'atlantic' ? chosen : undefined;
 
-  function content(): ReactNode {
-    if (storm) return <StormDetail storm={storm} placeId={place} />;
+  function absence(): ReactNode {
     if (storms.loading) return <Loading />;
     if (storms.freshness.state !== 'fresh')
       return <Message icon={CloudOff} title={t.couldNotCheck} detail={t.tryElsewhere} />;
@@ -99,9 +93,38 @@ export function StormScreen(): ReactNode {
       </Message>
     );
   }
+  if (!storm)
+    return (
+      <Screen title={t.storm} data={storms}>
+        {absence()}
+      </Screen>
+    );
+
+  const map = place ? <MapForPlace storm={storm} place={place} /> : <ForecastMap storm={storm} />;
   return (
-    <Screen title={storm ? stormTitle(storm, language) : t.storm} data={storms}>
-      {content()}
+    <Screen title={stormTitle(storm, language)} data={storms} beside={map}>
+      {place && places.length > 1 && (
+        <Block>
+          <Choice
+            label={yourPlaces}
+            options={places.map((saved) => ({ value: saved.id, label: saved.name }))}
+            value={place.id}
+            onChange={(value) => router.setParams({ place: value })}
+          />
+        </Block>
+      )}
+      {place ? (
+        <ForPlace storm={storm} place={place} />
+      ) : (
+        <>
+          <StrengthNow storm={storm} />
+          <StormNotes storm={storm} />
+          <ForecastMapSection storm={storm} />
+        </>
+      )}
+      <KeyMessages storm={storm} />
+      <TrackPoints storm={storm} />
+      <StormTexts storm={storm} />
     </Screen>
   );
 }

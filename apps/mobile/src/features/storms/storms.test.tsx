@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { PENSACOLA, TAMPA } from '../../../test/places.mjs';
 
@@ -51,8 +51,11 @@ const STORM = {
   ],
 };
 
-const open = (path, storms, freshness = FRESH) =>
-  openApp(path, { places: [TAMPA, PENSACOLA], routes: { '/storms': { storms, outlook: null, freshness } } });
+const open = (path, storms, freshness = FRESH, routes = {}) =>
+  openApp(path, {
+    places: [TAMPA, PENSACOLA],
+    routes: { '/storms': { storms, outlook: null, freshness }, ...routes },
+  });
 
 test('Storm Detail gives the deadline, what changed and the note, and then another place', async () => {
   await open('/storm/al142024', [STORM]);
@@ -78,4 +81,89 @@ test('an empty list that is not fresh is not a quiet Atlantic', async () => {
   await open('/storm', [], { state: 'stale', checkedAt: NOW });
   expect(await screen.findByText('Could not check for hurricanes')).toBeOnTheScreen();
   expect(screen.queryByText('No active storms in the Atlantic')).toBeNull();
+});
+
+const FORMING = {
+  ...STORM,
+  classification: 'TS',
+  category: null,
+  windKt: 35,
+  windMph: 40,
+  trackPoints: STORM.trackPoints.map((point, index) => ({ ...point, windKt: index ? 100 : 35 })),
+};
+
+// prettier-ignore
+const arrivalMap = (firstHour) => ({
+  advisory: '5',
+  issuedAt: inHours(0),
+  reach: { type: 'Polygon', coordinates: [[[-92, 26], [-78, 26], [-78, 29], [-92, 29], [-92, 26]]] },
+  lines: [-84, -81].map((lon, index) => ({
+    time: inHours(firstHour + 12 * index),
+    geometry: { type: 'LineString', coordinates: [[lon, 26], [lon, 29]] },
+  })),
+});
+
+test('Storm Detail leads with the strength on arrival, and says that its times are ours', async () => {
+  await open('/storm/al142024', [FORMING]);
+  expect(await screen.findByText('Forecast as it nears Tampa')).toBeOnTheScreen();
+  expect(screen.getAllByText(/\d mph/)[0]).toHaveTextContent('Category 3, 115 mph');
+  expect(screen.getByText(/^Our estimate from advisory 5/)).toBeOnTheScreen();
+  expect(screen.queryByText('Official arrival of storm winds')).toBeNull();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Pensacola' }));
+  await screen.findByRole('heading', { name: 'Storm winds are not in this forecast' });
+  expect(screen.getAllByText(/\d mph/)[0]).toHaveTextContent('40 mph');
+  expect(screen.getByText(/^Forecast to reach Category 3, 115 mph/)).toBeOnTheScreen();
+});
+
+test("the center's arrival times are given as its own, and set the deadline when they are sooner", async () => {
+  const arrivalMaps = { earliest: arrivalMap(27), mostLikely: arrivalMap(39) };
+  await open('/storm/al142024', [{ ...FORMING, arrivalMaps }]);
+  expect(await screen.findByText('Between Thu 8 PM and Fri 8 AM EDT')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/hurricane center expects them between Fri 8 AM and Fri 8 PM EDT/),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Finish preparing by Thu 8 PM EDT' })).toBeOnTheScreen();
+});
+
+test('model tracks are not asked for until they are switched on, and an old run is not passed off', async () => {
+  const cycle = { stormId: 'al142024', startsAt: inHours(-30), tracks: [] };
+  const { requests } = await open('/storm/al142024', [STORM], FRESH, {
+    '/storms/models': { storms: [cycle], freshness: FRESH },
+  });
+  const models = await screen.findByRole('switch', { name: /Model tracks/ });
+  expect(requests.map(({ path }) => path)).not.toContain('/storms/models');
+  fireEvent.press(models);
+  expect(await screen.findByText('No recent model tracks could be loaded.')).toBeOnTheScreen();
+  await waitFor(() => expect(requests.map(({ path }) => path)).toContain('/storms/models'));
+});
+
+const openTropics = (storms, tropics) =>
+  open('/storm', storms, FRESH, {
+    '/tropics': { issuedAt: inHours(-3), areas: [], freshness: FRESH, ...tropics },
+  });
+
+test('a quiet Atlantic is an answer, with its age', async () => {
+  await openTropics([]);
+  expect(await screen.findByRole('heading', { name: 'Nothing expected for 7 days' })).toBeOnTheScreen();
+  expect(screen.getByText(/^National Hurricane Center, issued .*, 3 hr ago$/)).toBeOnTheScreen();
+});
+
+test('beside a storm, a quiet outlook speaks only of new ones', async () => {
+  await openTropics([STORM]);
+  expect(await screen.findByText('No new storm expected for 7 days')).toBeOnTheScreen();
+});
+
+test('a quiet outlook that could not be checked again is no answer', async () => {
+  await openTropics([], { freshness: { state: 'stale', checkedAt: NOW } });
+  expect(await screen.findByRole('heading', { name: 'The outlook could not be checked' })).toBeOnTheScreen();
+});
+
+test('an area gives its chances and text, and an unknown chance is not 0', async () => {
+  const text = '1. Gulf: A low may form. Formation chance through 7 days...high...70 percent.';
+  const area = { name: 'Gulf', chance2Day: null, chance7Day: 70, text, geometry: null, position: null };
+  await openTropics([], { areas: [area] });
+  expect(await screen.findByRole('heading', { name: '1 area to watch' })).toBeOnTheScreen();
+  for (const words of ['High chance', 'Not known', '70%', 'A low may form.'])
+    expect(screen.getByText(words)).toBeOnTheScreen();
 });

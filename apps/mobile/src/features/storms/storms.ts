@@ -1,5 +1,7 @@
+import type { WarningAlert } from '@storm/core/alerts/alert';
 import type { SavedLocation } from '@storm/core/places/place';
 import type { StormImpact } from '@storm/core/storms/impact';
+import { isAboutStorm } from '@storm/core/storms/local-threats';
 import { placeImpact } from '@storm/core/storms/place-impact';
 import { StormsReply, type Storm } from '@storm/core/storms/storm';
 import { MINUTE } from '@storm/core/time';
@@ -24,6 +26,10 @@ export function useImpact(storm: Storm, place: SavedLocation): StormImpact | nul
   const now = useNow();
   const alerts = usePlaceAlerts(place)?.alerts;
   return useMemo(() => placeImpact(storm, place, alerts ?? [], now), [storm, place, alerts, now]);
+}
+
+export function useAlertsFor(storm: Storm, place: SavedLocation): WarningAlert[] {
+  return usePlaceAlerts(place)?.alerts.filter((alert) => isAboutStorm(storm.id, alert)) ?? [];
 }
 
 export function openStorm(id: string): void {
