@@ -132,16 +132,19 @@ test("every one of Ian's open shelters is in a reply of under 15 kB", async () =
     'Crosstown Expy',
   ]);
   expect(gzipSync((await server.get('/evac?lat=27.95&lon=-82.46')).rawPayload).length).toBeLessThan(15_000);
+  expect((await server.json('/evac?lat=24.555&lon=-81.78')).routes).toEqual([]);
   expect(server.evac.roadEvents().events.map(({ kind }) => kind)).toEqual(['closure', 'crash', 'congestion']);
 });
 
-test('the drive from Siesta Key to Atlanta passes the closed Skyway and leaves the warnings behind', async () => {
+test('the drive from Siesta Key to Atlanta leaves the warnings behind, and one to St. Petersburg goes round the closed Skyway', async () => {
   const { server } = await milton([...WEATHER, 'fdot-road-events']);
   const drive = DriveReport.parse(
     await server.json('/evac/drive?lat=27.27&lon=-82.55&toLat=33.75&toLon=-84.39'),
   );
   expect(drive.destination).toMatchObject({ county: null, alerts: [] });
-  expect(drive.closures).toMatchObject([{ road: 'I-275', alongKm: 38 }]);
+  expect(drive).toMatchObject({ roads: expect.arrayContaining(['I-75']), closures: [] });
+  const round = await server.json('/evac/drive?lat=27.27&lon=-82.55&toLat=27.77&toLon=-82.64');
+  expect(round.closures).toMatchObject([{ road: 'I-275', effect: 'avoided' }]);
   const firstMet = Object.fromEntries(drive.alerts.map(({ event, alongKm }) => [event, alongKm]));
   expect(firstMet['Hurricane Warning']).toBe(0);
   expect(firstMet['Tropical Storm Warning']).toBeGreaterThan(100);

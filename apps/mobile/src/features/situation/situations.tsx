@@ -1,6 +1,6 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { atom, useSetAtom } from 'jotai';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { usePlaces } from '@/data/saved-places.ts';
 import { useSituation, type KnownSituation } from './use-situation.ts';
 
@@ -20,5 +20,6 @@ function Watcher({ place }: { place: SavedLocation }): null {
 
 /** Keeps `situationsAtom` current, and shows nothing. It is mounted once, with the banner. */
 export function SituationWatchers(): ReactNode {
-  return usePlaces().map((place) => <Watcher key={place.id} place={place} />);
+  // Ten places' reports take a slow phone half a second to read, so the first screen comes first.
+  return useDeferredValue(usePlaces(), []).map((place) => <Watcher key={place.id} place={place} />);
 }
