@@ -231,7 +231,18 @@ test('an extreme push to a drawn area takes a typed phrase and a colleague, and 
   await expect(page.getByRole('heading', { name: 'Desk' })).toBeVisible();
 });
 
-const PAGES = ['Write', 'Updates', 'Storms', 'Inbox', 'Evacuation', 'Status', 'Log', 'Desk'];
+const PAGES = [
+  'Write',
+  'Updates',
+  'Storms',
+  'Inbox',
+  'Evacuation',
+  'Notices',
+  'Counties',
+  'Status',
+  'Log',
+  'Desk',
+];
 
 async function expectToFit(page, name) {
   await goTo(page, name);
@@ -299,6 +310,31 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     );
     const edits = page.getByRole('region', { name: 'Edits in effect' }).getByRole('listitem');
     await expect(edits).toContainText(['Marked closed', 'Wobbling north.', 'Track set toward 90° at 12 kt']);
+
+    await goTo(page, 'Notices');
+    await field(page, 'County').selectOption('Pinellas');
+    await page.getByLabel('Curfew').check();
+    await page.getByLabel("The county's words").fill('From 8 PM to 6 AM.');
+    await button(page, 'Show in the app').click();
+    await expect(page.getByRole('region', { name: 'Notices in force' })).toContainText('Curfew: Pinellas');
+
+    await goTo(page, 'Counties');
+    const sheet = (rows) => ({
+      name: 'a.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(`County;Phone\r\n${rows}`),
+    });
+    await field(page, 'CSV file').setInputFiles(sheet('Lee;555-0100'));
+    await expect(page.getByRole('alert')).toContainText('Line 2, Phone');
+    await field(page, 'CSV file').setInputFiles(sheet('Lee;(239) 555-0100'));
+    await button(page, 'Save 1 county').click();
+    await button(page, 'Edit Lee').click();
+    await expect(field(page, 'Phone')).toHaveValue('239-555-0100');
+    await field(page, 'Transport phone').fill('311');
+    await button(page, 'Show in the app').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    const { contacts } = await (await page.request.get(`${server.url}/evac?lat=26.64&lon=-81.8`)).json();
+    expect(contacts).toMatchObject({ phone: '239-555-0100', transportPhone: '311' });
 
     // A failing push pipeline shows on every page from here on.
     const problems = ['Pushes through fcm are failing.'];

@@ -24,7 +24,7 @@ const directivesIn = (standing: ListedOrder[], countyFips: string): Directive[] 
     order.counties.includes(countyByFips(countyFips)?.name ?? '') ? directives : [],
   );
 
-function CountyField({ counties }: { counties: readonly County[] }): ReactNode {
+export function CountyField({ counties }: { counties: readonly County[] }): ReactNode {
   const { setValue } = useFormContext();
   const options = [
     { value: '', label: 'Choose a county' },

@@ -3,6 +3,8 @@ import { Link, Route, Switch } from 'wouter';
 import { AccountPage } from '../account/account-page.tsx';
 import { PasswordForm } from '../account/password-form.tsx';
 import { SignInLayout, LinkSignIn, SignInForm, useLinkToken } from '../account/sign-in.tsx';
+import { CountiesPage } from '../counties/counties-page.tsx';
+import { NoticesPage } from '../counties/notices-page.tsx';
 import { useInfo, useSession } from '../data/queries.ts';
 import { DeskPage } from '../desk/desk-page.tsx';
 import { EvacuationPage } from '../evacuation/evacuation-page.tsx';
@@ -51,6 +53,8 @@ export function App(): ReactNode {
         <Route path="/storms" component={StormsPage} />
         <Route path="/inbox" component={InboxPage} />
         <Route path="/evacuation" component={EvacuationPage} />
+        <Route path="/notices" component={NoticesPage} />
+        <Route path="/counties" component={CountiesPage} />
         <Route path="/status" component={StatusPage} />
         <Route path="/log" component={LogPage} />
         <Route path="/account" component={AccountPage} />

@@ -1,0 +1,76 @@
+import { LONGEST_COUNTY_TEXT, LONGEST_NOTICE_HOURS, NoticeEntry } from '@storm/core/console/county';
+import { NoticeTopic } from '@storm/core/recovery/public-notice';
+import { MINUTE } from '@storm/core/time';
+import { COUNTIES } from '@storm/florida/counties';
+import { recoveryStrings } from '@storm/strings/recovery';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { send, useChange } from '../data/api.ts';
+import { usePolled } from '../data/queries.ts';
+import { CountyField } from '../evacuation/order-forms.tsx';
+import { ChoiceField, durationsUpTo, SelectField, TextField, type Option } from '../ui/fields.tsx';
+import { Form } from '../ui/form.tsx';
+import { useAnnounce } from '../ui/notice.tsx';
+import { Loaded } from '../ui/page.tsx';
+import { Problem } from '../ui/signs.tsx';
+import { useDraft } from '../ui/use-draft.ts';
+
+const TOPICS = NoticeTopic.options.map((value) => ({ value, label: recoveryStrings.en.topics[value] }));
+
+const WHO_MAY_GO_BACK: Option[] = [
+  { value: 'closed', label: 'Nobody yet' },
+  { value: 'limited', label: 'Some, or on conditions', detail: 'People are told to read the words.' },
+  { value: 'open', label: 'Everybody', detail: 'Lift any order too, or its homes are not told yes.' },
+];
+
+function ZonesField({ countyFips }: { countyFips: string }): ReactNode {
+  return (
+    <Loaded query={usePolled<string[]>(`/console/api/zones/${countyFips}`, MINUTE)}>
+      {(zones) =>
+        zones.length > 0 && (
+          <ChoiceField
+            many
+            name="zones"
+            label="Zones"
+            hint="With none chosen, it is for the whole county."
+            options={zones.map((zone) => ({ value: zone, label: `Zone ${zone}` }))}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function NoticeForm(): ReactNode {
+  const announce = useAnnounce();
+  const blank = { countyFips: '', zones: [], reentry: null, text: '', spanish: '', lastsHours: 24 };
+  const { form, kept } = useDraft('public-notice', NoticeEntry, blank);
+  const [countyFips, topic] = useWatch({ control: form.control, name: ['countyFips', 'topic'] });
+  const save = useChange(
+    (entry: NoticeEntry) => send('PUT', `/public-notices/${kept.id}`, entry),
+    () => {
+      announce('The app now shows the notice.');
+      kept.discard();
+    },
+  );
+  return (
+    <Form form={form} onValid={save.mutate}>
+      <p>It shows in the app and on the text page. To ring phones too, write an update with a push.</p>
+      <CountyField counties={COUNTIES} />
+      {countyFips && <ZonesField countyFips={countyFips} />}
+      <ChoiceField name="topic" label="About" options={TOPICS} />
+      {topic === 're-entry' && (
+        <ChoiceField name="reentry" label="Who may go back" options={WHO_MAY_GO_BACK} />
+      )}
+      <TextField name="text" label="The county's words" most={LONGEST_COUNTY_TEXT} rows={4} />
+      <TextField name="spanish" label="In Spanish (optional)" lang="es" most={LONGEST_COUNTY_TEXT} rows={2} />
+      <SelectField name="lastsHours" label="Ends after" options={durationsUpTo(LONGEST_NOTICE_HOURS)} />
+      <Problem error={save.error} />
+      <div className="buttons">
+        <button className="main" disabled={save.isPending}>
+          Show in the app
+        </button>
+      </div>
+    </Form>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ListedNotice } from '@storm/core/console/county';
+import { SECOND } from '@storm/core/time';
+import { recoveryStrings } from '@storm/strings/recovery';
+import { nameTopics } from '@storm/strings/recovery-wording';
+import type { ReactNode } from 'react';
+import { send, useChange } from '../data/api.ts';
+import { usePolled } from '../data/queries.ts';
+import { ConfirmButton } from '../ui/confirm-button.tsx';
+import { Loaded, Page, Row, Rows, Section, When } from '../ui/page.tsx';
+import { Problem } from '../ui/signs.tsx';
+import { NoticeForm } from './notice-form.tsx';
+
+function NoticeRow({ notice, counties, author }: ListedNotice): ReactNode {
+  const { id, zones, area, reentry, text, sender, issuedAt, endsAt } = notice;
+  const end = useChange(() => send('DELETE', `/public-notices/${id}`));
+  const part = zones.length ? `, zones ${zones.join(', ')}` : area ? ', in part' : '';
+  const title = `${nameTopics([notice], { language: 'en' })}: ${counties.join(', ')}${part}`;
+  return (
+    <Row
+      title={title}
+      actions={
+        author && (
+          <ConfirmButton
+            label="End now"
+            question={`End “${title}”?`}
+            consequence="The app stops showing it."
+            onConfirm={end.mutate}
+          />
+        )
+      }
+    >
+      <p className="written">
+        {reentry && <b>{recoveryStrings.en.reentry[reentry]} </b>}
+        {text}
+      </p>
+      <p className="quiet">
+        {author ? `Entered by ${author}` : `Sent by ${sender}`}, <When time={issuedAt} /> • Until{' '}
+        <When time={endsAt} />
+      </p>
+      <Problem error={end.error} />
+    </Row>
+  );
+}
+
+export function NoticesPage(): ReactNode {
+  const notices = usePolled<ListedNotice[]>('/console/api/public-notices', 15 * SECOND);
+  return (
+    <Page title="County notices">
+      <div className="columns">
+        <Section title="Relay a notice">
+          <NoticeForm />
+        </Section>
+        <Section title="Notices in force">
+          <Loaded query={notices}>
+            {(all) => (
+              <Rows empty="We know of none.">
+                {all.map((listed) => (
+                  <NoticeRow key={listed.notice.id} {...listed} />
+                ))}
+              </Rows>
+            )}
+          </Loaded>
+        </Section>
+      </div>
+    </Page>
+  );
+}
