@@ -3,6 +3,7 @@ import { database } from '@/data/database.ts';
 import { loadStoredData } from '@/data/load.ts';
 import { queryClient } from '@/data/query-client.ts';
 import { forgetReplies } from '@/data/reply-cache.ts';
+import { loadLaterCode } from '@/shell/later.tsx';
 import { savedWith } from './places.mjs';
 
 export const NOW = '2024-10-09T20:50:00.000Z';
@@ -49,7 +50,7 @@ export function serve(given = {}) {
 /** Opens the whole app on a phone that holds only `{ places, saved }`, with `routes` for its server. */
 export async function openApp(initialUrl, { routes, ...phone } = {}) {
   jest.useRealTimers();
-  await loadStoredData();
+  await Promise.all([loadStoredData(), loadLaterCode()]);
   const { saved } = await database();
   await saved.find().remove();
   await saved.bulkUpsert(savedWith(phone));

@@ -1,9 +1,8 @@
-import { MINUTE, SECOND } from '@storm/core/time';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
-import { lazy, Suspense, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { loadStoredData } from '@/data/load.ts';
@@ -15,22 +14,13 @@ import { useColors, useScheme } from '@/ui/theme.ts';
 import { NewWarningBanner } from './banner/new-warning-banner.tsx';
 import { Dock } from './dock.tsx';
 import { toastFailures } from './failure-toasts.ts';
+import { later } from './later.tsx';
 import { NewRelease } from './new-release';
 import { useEndOfPreview } from './preview/use-preview';
 import { ServerStrip } from './server-strip.tsx';
 import { UnreadNotice } from './unread-notice.tsx';
 
-const UPKEEP_RETRY_MS = { first: 2 * SECOND, most: MINUTE };
-
-/** The screens work without it, but pushes and the GPS place do not, so a failed fetch is tried until it works. */
-function loadUpkeep(retryMs = UPKEEP_RETRY_MS.first): Promise<{ default: () => null }> {
-  return import('./upkeep.ts').catch(async () => {
-    await new Promise((resolve) => setTimeout(resolve, retryMs));
-    return loadUpkeep(Math.min(2 * retryMs, UPKEEP_RETRY_MS.most));
-  });
-}
-
-const Upkeep = lazy(loadUpkeep);
+const Upkeep = later('Upkeep', null);
 
 function useStoredDataReady(): boolean {
   const [ready, setReady] = useState(false);
@@ -69,9 +59,7 @@ function Screens(): ReactNode {
           <Dock at="window" />
         </SafeAreaView>
         <DoubleTapShield />
-        <Suspense>
-          <Upkeep />
-        </Suspense>
+        <Upkeep />
       </View>
     </>
   );

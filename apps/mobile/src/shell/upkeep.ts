@@ -32,7 +32,7 @@ function keepForOffline(): void {
 }
 
 /** What the app does without being asked. It shows nothing, and loads after the first screen. */
-export default function Upkeep(): null {
+export function Upkeep(): null {
   const [isOnboarded, isLowData] = [useAtomValue(onboarded.atom), useAtomValue(lowData.atom)];
   useErrorReports();
   useKeptPreview();

@@ -1,1 +1,3 @@
-export { EvacuationScreen as default } from '@/features/evacuation/evacuation-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('EvacuationScreen');

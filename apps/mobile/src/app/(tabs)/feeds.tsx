@@ -1,1 +1,3 @@
-export { FeedsScreen as default } from '@/features/feeds/feeds-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('FeedsScreen');

@@ -1,1 +1,3 @@
-export { RadioScreen as default } from '@/features/radio/radio-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('RadioScreen');

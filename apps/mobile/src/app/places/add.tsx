@@ -1,1 +1,3 @@
-export { AddPlaceScreen as default } from '@/features/places/add-place-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('AddPlaceScreen');

@@ -1,1 +1,3 @@
-export { PinScreen as default } from '@/features/places/pin-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('PinScreen');

@@ -1,1 +1,3 @@
-export { ChecklistScreen as default } from '@/features/prepare/checklist-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('ChecklistScreen');

@@ -1,1 +1,3 @@
-export { PrepareScreen as default } from '@/features/prepare/prepare-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('PrepareScreen');

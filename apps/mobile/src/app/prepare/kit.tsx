@@ -1,1 +1,3 @@
-export { KitScreen as default } from '@/features/prepare/kit-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('KitScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('SettingsScreen');

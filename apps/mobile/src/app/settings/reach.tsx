@@ -1,1 +1,3 @@
-export { ReachScreen as default } from '@/features/notifications/reach-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('ReachScreen');

@@ -1,1 +1,3 @@
-export { HouseholdScreen as default } from '@/features/household/household-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('HouseholdScreen');

@@ -1,1 +1,3 @@
-export { ArticleScreen as default } from '@/features/prepare/article-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('ArticleScreen');

@@ -1,1 +1,3 @@
-export { PlaceNotificationsScreen as default } from '@/features/notifications/place-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('PlaceNotificationsScreen');

@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/features/notifications/notifications-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('NotificationsScreen');

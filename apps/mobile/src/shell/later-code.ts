@@ -1,0 +1,19 @@
+// One file, so that the bundler makes one download of it. What two downloads share would go into the first.
+export { DriveScreen } from '@/features/evacuation/drive/drive-screen.tsx';
+export { EvacuationScreen } from '@/features/evacuation/evacuation-screen.tsx';
+export { FeedsScreen } from '@/features/feeds/feeds-screen.tsx';
+export { HouseholdScreen } from '@/features/household/household-screen.tsx';
+export { NotificationsScreen } from '@/features/notifications/notifications-screen.tsx';
+export { PlaceNotificationsScreen } from '@/features/notifications/place-screen.tsx';
+export { ReachScreen } from '@/features/notifications/reach-screen.tsx';
+export { AddPlaceScreen } from '@/features/places/add-place-screen.tsx';
+export { PinScreen } from '@/features/places/pin-screen.tsx';
+export { ArticleScreen } from '@/features/prepare/article-screen.tsx';
+export { ChecklistScreen } from '@/features/prepare/checklist-screen.tsx';
+export { KitScreen } from '@/features/prepare/kit-screen.tsx';
+export { PrepareScreen } from '@/features/prepare/prepare-screen.tsx';
+export { RadioScreen } from '@/features/radio/radio-screen.tsx';
+export { SettingsScreen } from '@/features/settings/settings-screen.tsx';
+export { StormScreen } from '@/features/storms/storm-screen.tsx';
+export { TropicsScreen } from '@/features/storms/tropics-screen.tsx';
+export { Upkeep } from './upkeep.ts';
