@@ -51,16 +51,25 @@ export function savedReportNear(point: LatLon): EvacReport | undefined {
 }
 
 const renewalsAtom = atom(0);
-const packsAtom = atom((get) => {
+/** Its value is new whenever the packs may be. A pack is large, so none is read before it is asked for. */
+const packAtAtom = atom((get) => {
   get(renewalsAtom);
   // A drill's packs go with its replies.
   get(knownServer.atom);
-  return get(savedPlaces.atom).flatMap((place) => saved(packSlot(place), EvacPack) ?? []);
+  const places = get(savedPlaces.atom);
+  return (point: LatLon): EvacPack | undefined => {
+    for (const place of [...places].sort((a, b) => distanceKm(a, point) - distanceKm(b, point))) {
+      const pack = saved(packSlot(place), EvacPack);
+      if (pack && packCovers(pack, point)) return pack;
+    }
+    return undefined;
+  };
 });
 
 /** The pack that holds the point, whichever saved place it was kept for. */
 export function usePackAt(point: LatLon | undefined): EvacPack | undefined {
-  return useAtomValue(packsAtom).find((pack) => point && packCovers(pack, point));
+  const packAt = useAtomValue(packAtAtom);
+  return point && packAt(point);
 }
 
 /** Usually soon enough that the report has not stopped reassuring by the next round. */
