@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../../runtime/clock.ts';
+import { TimeSlice } from '../../runtime/time-slice.ts';
 import type { PushDb } from '../tables.ts';
 import { CachedLedger } from './cached-ledger.ts';
 import type { EventLedger, LedgerEntry } from './once.ts';
@@ -88,7 +89,10 @@ export class Ledger {
         .select('entries')
         .where('event_key', '=', key)
         .where('page', '>', cached.pages);
-      for (const { entries } of await unread.orderBy('page').execute()) {
+      const pages = await unread.orderBy('page').execute();
+      const slice = new TimeSlice();
+      for (const { entries } of pages) {
+        if (slice.isOver) await slice.yield();
         const pairs = new Int32Array(new Uint8Array(entries).buffer);
         for (let at = 0; at < pairs.length; at += 2) cached.set(pairs[at]!, pairs[at + 1]!);
       }

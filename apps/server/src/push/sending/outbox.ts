@@ -92,14 +92,12 @@ export class Outbox {
 
   async providersWithWork(among: ProviderName[]): Promise<ProviderName[]> {
     if (!among.length) return [];
-    const rows = await this.#db
-      .selectFrom('push_batches')
-      .select('provider')
-      .distinct()
-      .where('provider', 'in', among)
-      .where('due_at', '<=', this.#clock.wallNow())
-      .execute();
-    return rows.map(({ provider }) => provider);
+    const due = this.#db.selectFrom('push_batches').select('id').where('due_at', '<=', this.#clock.wallNow());
+    // Each stops at its first row. `distinct` would read the whole queue, which is long during an outage.
+    const found: Partial<Record<ProviderName, SqlBool>> = await this.#db
+      .selectNoFrom(({ exists }) => among.map((name) => exists(due.where('provider', '=', name)).as(name)))
+      .executeTakeFirstOrThrow();
+    return among.filter((name) => found[name]);
   }
 
   /**

@@ -1,6 +1,6 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import swagger from '@fastify/swagger';
-import { SECOND } from '@storm/core/time';
+import { MINUTE, SECOND } from '@storm/core/time';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -12,6 +12,7 @@ import {
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { readEnv, wholeNumber } from '../settings.ts';
+import { noteNewConnection } from '../time-slice.ts';
 import { errorHandler, HttpError, refuseUnreadable } from './errors.ts';
 import { putWarningsFirst } from './overload.ts';
 import { limitRequests, USUAL_REQUESTS_PER_SECOND } from './rate-limit.ts';
@@ -34,6 +35,8 @@ export type Api = FastifyInstance<
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
+/** Longer than the shipped proxy keeps an idle connection. A busy process is slow to accept new ones. */
+const PROXY_IDLE_MS = 31 * MINUTE;
 
 const Proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])]);
 
@@ -58,9 +61,11 @@ export async function createApi({ log, env, clock }: Pick<Context, 'log' | 'env'
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: TRUST_PROXY,
+    ...(TRUST_PROXY && { keepAliveTimeout: PROXY_IDLE_MS }),
     frameworkErrors: onError,
     clientErrorHandler: refuseUnreadable,
   }).withTypeProvider<ZodTypeProvider>();
+  api.server.on('connection', noteNewConnection);
   api.addHook('onSend', (_, reply, payload, done) => {
     reply.header('x-content-type-options', 'nosniff');
     done(null, payload);
