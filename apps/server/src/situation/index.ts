@@ -4,6 +4,7 @@ import type { HomeKind } from '@storm/core/places/household';
 import type { Asker } from '@storm/core/situation/findings';
 import { situationOf, type Situation } from '@storm/core/situation/situation';
 import type { Context } from '../runtime/context.ts';
+import { addDriveRoutes } from './drives/routes.ts';
 import { factsAt, type Subjects } from './facts.ts';
 import { reportAt } from './report.ts';
 import { addAnswerRoutes } from './routes.ts';
@@ -18,6 +19,7 @@ export interface Situations {
 export function serveSituations({ api, clock }: Context, uses: Omit<Subjects, 'clock'>): Situations {
   const subjects = { ...uses, clock };
   addAnswerRoutes(api, subjects);
+  addDriveRoutes(api, subjects);
   return {
     at: (point, asker) => situationOf(factsAt(subjects, point), asker, clock.now()),
     reportAt: (point, home) => reportAt(subjects, point, home),
