@@ -1,1 +1,3 @@
-export { DriveScreen as default } from '@/features/evacuation/drive/drive-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('DriveScreen');
