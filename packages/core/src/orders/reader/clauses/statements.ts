@@ -27,7 +27,7 @@ function isListed({ terms }: Clause): boolean {
   const isHeading = is(terms.at(-1), 'colon', 'question');
   return (
     !isHeading &&
-    !terms.some(isCue) &&
+    !terms.some((term) => isCue(term) || has(term.terms ?? [], 'leave')) &&
     !has(terms, 'number', 'pronoun') &&
     terms.filter((term) => is(term, 'word')).length < 4
   );

@@ -10,6 +10,7 @@ import {
   OF_LEAVING,
   OTHER_NOUNS,
   SLIGHT,
+  VERBS,
   without,
   type Kinds,
   type Terms,
@@ -87,7 +88,13 @@ export function hasUnknownVerb(all: Terms): boolean {
   const isKeyOrGroup = (term: Terms[number]): boolean => isKey(term) || is(term, ...NAMED);
   const between = terms.slice(terms.findIndex(isKeyOrGroup), terms.findLastIndex(isKeyOrGroup));
   const isWordy = between.filter((term) => is(term, 'word')).length >= TOO_MANY_UNKNOWN;
-  return isInVerbsPlace || (isWordy && !has(between, 'open', 'including', 'colon', 'dash'));
+  // "Zone B narrowly avoided an order" has no verb of ours at all.
+  const isOnlyVerb =
+    is(between[0], 'zone') &&
+    has(between, 'word') &&
+    !has(terms, ...VERBS) &&
+    !has(between, 'open', 'colon', 'dash');
+  return isInVerbsPlace || isOnlyVerb || (isWordy && !has(between, 'open', 'including', 'colon', 'dash'));
 }
 
 /** In the order written, without the one that is given up in "from voluntary" and "replaces the voluntary order". */

@@ -68,6 +68,8 @@ function takesBackLift(terms: Terms): boolean {
 /** A false lift keeps people at home, so one is certain only where we know every word that leads up to it. */
 function isPlain(terms: Terms): boolean {
   const subject = terms.slice(0, indexOf(terms, 'lift', 'noLonger', 'passed', 'reopened', 'return'));
+  // "No longer advised to leave" may mean that it is too late.
+  if (has(terms, 'noLonger') && has(terms, 'should')) return false;
   const isOfOrder = has(subject, ...OF_LEAVING);
   return !isOfOrder || !has(subject.slice(0, indexOf(subject, ...OF_LEAVING)), 'word', 'verb', 'not');
 }
