@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '@/features/family/plan-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('PlanScreen');

@@ -1,6 +1,7 @@
 // One file, so that the bundler makes one download of it. What two downloads share would go into the first.
 export { DriveScreen } from '@/features/evacuation/drive/drive-screen.tsx';
 export { EvacuationScreen } from '@/features/evacuation/evacuation-screen.tsx';
+export { PlanScreen } from '@/features/family/plan-screen.tsx';
 export { FeedsScreen } from '@/features/feeds/feeds-screen.tsx';
 export { HouseholdScreen } from '@/features/household/household-screen.tsx';
 export { NotificationsScreen } from '@/features/notifications/notifications-screen.tsx';
