@@ -87,8 +87,11 @@ export function findingsOf(facts: Facts, { isGeneralArea, household }: Asker, no
   const alerts = facts.alerts.filter((alert) => isHere(alert) && !isOver(alert, now));
   const notices = noticesFor(facts.recovery, home, now);
   const stormEndedAt = facts.recovery.find((each) => each.county === county)?.stormEndedAt;
+  // A last statement outlives the warnings, and is about the aftermath itself.
+  const isThreatened =
+    storm || areWindsHere || alerts.some((alert) => isTropical(alert) && alert.level !== 'advisory');
   const goingBack =
-    stormEndedAt && !storm && !areWindsHere && !alerts.some(isTropical)
+    stormEndedAt && !isThreatened
       ? goingBackTo(home, { stormEndedAt, orders: facts.orders, order, notices }, now)
       : undefined;
   return {

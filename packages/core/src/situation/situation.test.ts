@@ -187,6 +187,7 @@ describe('after a storm', () => {
     ['recover', 'yes', { ...after(notice('closed', { zones: ['B'] })), ...LIFTED }],
     ['recover', 'read', { ...after(notice('open')), ...saying(ZONE_A) }],
     ['heed-alert', 'yes', { ...after(), ...LIFTED, alerts: [alert('Flood Warning', 'flood', 'warning')] }],
+    ['stay-away', 'no', { ...after(), ...saying(ZONE_A), alerts: [alert('Hurricane Local Statement', 'hurricane', 'advisory')] }],
     // The next storm, or this one after all.
     ['leave', undefined, { ...after(), ...saying(ZONE_A), winds: COMING }],
     ['leave', undefined, { ...after(), ...saying(ZONE_A), alerts: [HURRICANE] }],
