@@ -5,7 +5,7 @@ import { send, useChange } from '../data/api.ts';
 import { TextField } from '../ui/fields.tsx';
 import { Form } from '../ui/form.tsx';
 import { useAnnounce } from '../ui/notice.tsx';
-import { Problem } from '../ui/signs.tsx';
+import { SaveButtons } from '../ui/save-buttons.tsx';
 import { useDraft } from '../ui/use-draft.ts';
 
 interface ContactsFormProps {
@@ -47,15 +47,7 @@ export function ContactsForm({ county, known, onDone }: ContactsFormProps): Reac
         most={LONGEST_COUNTY_TEXT}
         rows={4}
       />
-      <Problem error={save.error} />
-      <div className="buttons">
-        <button className="main" disabled={save.isPending}>
-          Show in the app
-        </button>
-        <button type="button" onClick={close}>
-          Cancel
-        </button>
-      </div>
+      <SaveButtons save={save} onCancel={close} />
     </Form>
   );
 }

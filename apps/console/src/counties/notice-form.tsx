@@ -12,7 +12,7 @@ import { ChoiceField, durationsUpTo, SelectField, TextField, type Option } from 
 import { Form } from '../ui/form.tsx';
 import { useAnnounce } from '../ui/notice.tsx';
 import { Loaded } from '../ui/page.tsx';
-import { Problem } from '../ui/signs.tsx';
+import { SaveButtons } from '../ui/save-buttons.tsx';
 import { useDraft } from '../ui/use-draft.ts';
 
 const TOPICS = NoticeTopic.options.map((value) => ({ value, label: recoveryStrings.en.topics[value] }));
@@ -65,12 +65,7 @@ export function NoticeForm(): ReactNode {
       <TextField name="text" label="The county's words" most={LONGEST_COUNTY_TEXT} rows={4} />
       <TextField name="spanish" label="In Spanish (optional)" lang="es" most={LONGEST_COUNTY_TEXT} rows={2} />
       <SelectField name="lastsHours" label="Ends after" options={durationsUpTo(LONGEST_NOTICE_HOURS)} />
-      <Problem error={save.error} />
-      <div className="buttons">
-        <button className="main" disabled={save.isPending}>
-          Show in the app
-        </button>
-      </div>
+      <SaveButtons save={save} />
     </Form>
   );
 }

@@ -7,7 +7,7 @@ import { useDesk, useStaff } from '../data/queries.ts';
 import { durationsUpTo, SelectField, TextField } from '../ui/fields.tsx';
 import { Form } from '../ui/form.tsx';
 import { useAnnounce } from '../ui/notice.tsx';
-import { Problem } from '../ui/signs.tsx';
+import { SaveButtons } from '../ui/save-buttons.tsx';
 import { useDraft } from '../ui/use-draft.ts';
 
 interface EditFormProps<Request extends EditRequest & FieldValues> {
@@ -55,15 +55,7 @@ export function EditForm<Request extends EditRequest>({
         label="Expires after"
         options={durationsUpTo(LONGEST_EDIT_HOURS[kind])}
       />
-      <Problem error={save.error} />
-      <div className="buttons">
-        <button className="main" disabled={save.isPending}>
-          Show in the app
-        </button>
-        <button type="button" onClick={close}>
-          Cancel
-        </button>
-      </div>
+      <SaveButtons save={save} onCancel={close} />
     </Form>
   );
 }

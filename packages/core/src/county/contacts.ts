@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HELP_LINES, REGISTRY, STATE } from '../prepare/guide.ts';
 import { Instant } from '../time.ts';
 
 /** How to reach a county in a storm. What is absent is not known, and the state's is shown in its place. */
@@ -16,11 +17,7 @@ export const CountyContacts = z
   .meta({ id: 'CountyContacts' });
 export type CountyContacts = z.infer<typeof CountyContacts>;
 
-export const STATE_CONTACTS = {
-  phone: '1-800-342-3557',
-  website: 'https://www.floridadisaster.org/',
-  registryUrl: 'https://snr.flhealthresponse.com/',
-};
+export const STATE_CONTACTS = { phone: HELP_LINES.state, website: STATE.url, registryUrl: REGISTRY.url };
 
 /** A comma makes the dialler wait before an extension. */
 export const dialUrl = (phone: string): string => `tel:${phone.replace(' ext. ', ',').replaceAll('-', '')}`;

@@ -1,5 +1,4 @@
 import type { Hazard } from '../alerts/alert.ts';
-import { STATE_CONTACTS } from '../county/contacts.ts';
 
 export const PHASES = ['before', 'during', 'after'] as const;
 type Phase = (typeof PHASES)[number];
@@ -7,16 +6,19 @@ type Phase = (typeof PHASES)[number];
 export const HELP_LINES = {
   emergency: '911',
   poison: '1-800-222-1222',
-  state: STATE_CONTACTS.phone,
+  state: '1-800-342-3557',
   fema: '1-800-621-3362',
   traffic: '511',
 };
 export type HelpLine = keyof typeof HELP_LINES;
 
-const STATE = { name: 'Florida Division of Emergency Management', url: STATE_CONTACTS.website };
+export const STATE = {
+  name: 'Florida Division of Emergency Management',
+  url: 'https://www.floridadisaster.org/',
+};
 const HEALTH = { name: 'Florida Department of Health', url: 'https://www.floridahealth.gov/' };
 const WEATHER = { name: 'National Weather Service', url: 'https://www.weather.gov/safety/' };
-const REGISTRY = { name: 'Florida Special Needs Registry', url: STATE_CONTACTS.registryUrl };
+export const REGISTRY = { name: 'Florida Special Needs Registry', url: 'https://snr.flhealthresponse.com/' };
 const FEMA = { name: 'FEMA', url: 'https://www.disasterassistance.gov/' };
 
 export interface ArticleFacts {
