@@ -7,6 +7,9 @@ const ROUTES = new Set([
   '/cells',
   '/conditions',
   '/evac',
+  '/evac/closures',
+  '/evac/shelters',
+  '/evac/surge',
   '/forecast',
   '/lightning',
   '/radar',
@@ -15,8 +18,10 @@ const ROUTES = new Set([
   '/satellite',
   '/stations',
   '/storms',
+  '/storms/models',
   '/tropics',
   '/water',
+  '/water/gauges',
 ]);
 
 export const MOST_BATCHED = 16;
