@@ -53,7 +53,7 @@ export const mapStrings = defineStrings({
     },
     alsoHere: (name: string) => `Also here: ${name}`,
     notOfTimeShown: {
-      past: 'Warnings and storm marks are those of now.',
+      past: 'Warnings, lightning and cells are those of now.',
       future: 'Forecast. It shows only warnings already issued.',
     },
     key: {
@@ -124,7 +124,7 @@ export const mapStrings = defineStrings({
     },
     alsoHere: (name) => `También aquí: ${name}`,
     notOfTimeShown: {
-      past: 'Los avisos y las marcas de tormenta son los de ahora.',
+      past: 'Los avisos, los rayos y las celdas son los de ahora.',
       future: 'Pronóstico. Solo muestra los avisos ya emitidos.',
     },
     key: {
@@ -190,7 +190,7 @@ export const mapStrings = defineStrings({
     },
     alsoHere: (name) => `Isit la tou: ${name}`,
     notOfTimeShown: {
-      past: 'Avètisman ak mak tanpèt yo se pou kounye a.',
+      past: 'Avètisman, zèklè ak selil loraj yo se pou kounye a.',
       future: 'Previzyon. Li montre sèlman avètisman ki deja soti.',
     },
     key: {

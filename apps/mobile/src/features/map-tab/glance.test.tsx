@@ -108,7 +108,7 @@ describe('with two tornado warnings over the place', () => {
     step('decrement');
     step('decrement');
     expect(events().size).toBe(3);
-    expect(screen.getByText('Warnings and storm marks are those of now.')).toBeOnTheScreen();
+    expect(screen.getByText('Warnings, lightning and cells are those of now.')).toBeOnTheScreen();
   });
 });
 

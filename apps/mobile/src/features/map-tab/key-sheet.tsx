@@ -1,4 +1,5 @@
 import type { AlertLevel } from '@storm/core/alerts/alert';
+import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT } from '@storm/core/storms/strength';
 import { mapStrings } from '@storm/strings/map';
 import type { ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
@@ -6,6 +7,7 @@ import { ALERT_INKS } from '@/features/alerts/alert-overlay.ts';
 import { LightningKey } from '@/features/lightning/lightning-key.tsx';
 import { useLayerShown, type LayerId } from '@/features/map-state/layers.ts';
 import { RadarKey, SatelliteKey } from '@/features/radar/radar-key.tsx';
+import { GuidanceKey } from '@/features/storms/guidance-key.tsx';
 import { WIND_COLORS } from '@/features/storms/look.ts';
 import { GaugeKey } from '@/features/water/gauge-key.tsx';
 import { KeyGroup, KeyLine } from '@/map/key-line.tsx';
@@ -19,13 +21,6 @@ const EDGES: Record<AlertLevel, { strokeWidth: number; strokeDasharray?: string 
   watch: { strokeWidth: 2, strokeDasharray: '6 4' },
   advisory: { strokeWidth: 1.5, strokeDasharray: '1.5 2.5' },
 };
-
-/** The hurricane center's own rounding of its thresholds in knots. */
-const WIND_MPH = [
-  [34, 39],
-  [50, 58],
-  [64, 74],
-] as const;
 
 function WarningsKey(): ReactNode {
   const [t, inks] = [useStrings(mapStrings), ALERT_INKS[useScheme()]];
@@ -70,10 +65,10 @@ function HurricaneKey(): ReactNode {
         words={t.key.cone}
         shapes={<Path d="M2 10L34 1A9 9 0 0 1 34 19z" stroke={ink} fill={ink} fillOpacity={0.1} />}
       />
-      {WIND_MPH.map(([knots, mph]) => (
+      {WIND_THRESHOLDS_KT.map((knots) => (
         <KeyLine
           key={knots}
-          words={t.key.winds(mph)}
+          words={t.key.winds(WIND_THRESHOLD_MPH[knots])}
           shapes={
             <Circle
               cx={22}
@@ -86,6 +81,7 @@ function HurricaneKey(): ReactNode {
           }
         />
       ))}
+      <GuidanceKey />
     </KeyGroup>
   );
 }
