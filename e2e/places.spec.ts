@@ -1,5 +1,9 @@
+import { searchPlaces } from '@storm/florida/search';
 import { expect, expectAccessible, openApp, ORLANDO, TAMPA, test } from './fixtures.ts';
 import { onScreen } from './map.ts';
+
+/** No warning is in force there, which the map would frame along with the place. */
+const PENSACOLA_CENTRE = searchPlaces('Pensacola')[0];
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 
@@ -24,10 +28,10 @@ test('Acceptance 2: with location denied a city must be picked, and the map cent
 
   await expect(page.getByRole('heading', { name: 'Pick your city' })).toBeVisible();
   await expect(page.getByRole('tab')).toHaveCount(0);
-  await page.getByRole('textbox').fill('ft myers, fl');
+  await page.getByRole('textbox').fill('pensacola, fl');
   await expectAccessible(page);
-  await press(page, /^Fort Myers Lee County/);
-  await expectCentredOn(page, { lat: 26.6217, lon: -81.8406 });
+  await press(page, /^Pensacola Escambia County/);
+  await expectCentredOn(page, PENSACOLA_CENTRE);
 });
 
 test('a shared location becomes the place, and follows the phone', async ({ page, context, drill }) => {
@@ -81,7 +85,12 @@ test('a street address becomes a place, and is sent only to be looked up', async
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Address in Anna Maria');
   await expectAccessible(page);
   await press(page, 'Save this place');
-  await expectCentredOn(page, { lat: 27.53115, lon: -82.73343 });
+  await expect(page.getByRole('button', { name: /^Address in Anna Maria/ })).toBeVisible();
+  // Under Milton's warnings the map frames the place with them.
+  await expect(async () => {
+    const { x, y } = await onScreen(page, { lat: 27.53115, lon: -82.73343 });
+    expect([x > 0 && x < 390, y > 150 && y < 700]).toEqual([true, true]);
+  }).toPass();
   expect(sent.filter((request) => /example/i.test(request))).toEqual([
     `${milton.url}/addresses {"address":"100 Example St, Anna Maria"}`,
   ]);
