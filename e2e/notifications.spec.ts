@@ -124,7 +124,7 @@ test('in low-data mode, pushes register without downloading the app, even after 
   await openApp(page, drill, '/settings/reach', { saved: { 'low-data': true } });
   await expect(page.getByText(/^Registered for/)).toBeVisible();
   let tries = 0;
-  await page.route('**/upkeep-*.js', (route) => (++tries === 1 ? route.abort() : route.continue()));
+  await page.route('**/later-code-*.js', (route) => (++tries === 1 ? route.abort() : route.continue()));
   await page.reload();
   await expect.poll(() => tries).toBe(2);
   await page.getByRole('button', { name: 'Send a test notification' }).click();

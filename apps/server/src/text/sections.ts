@@ -2,8 +2,6 @@ import { actionsOf } from '@storm/core/alerts/actions';
 import type { Freshness } from '@storm/core/freshness';
 import type { Language } from '@storm/core/language';
 import { weatherRadioFor } from '@storm/core/radio/weather-radio';
-import type { StormImpact } from '@storm/core/storms/impact';
-import { timelineOf } from '@storm/core/storms/timeline';
 import { plainText } from '@storm/core/text/reflow';
 import { whatToDo } from '@storm/strings/alert-advice';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
@@ -14,14 +12,6 @@ import { radioStrings } from '@storm/strings/radio';
 import { shellStrings } from '@storm/strings/shell';
 import { situationStrings } from '@storm/strings/situation';
 import { phraseSituation, type PhrasedSituation } from '@storm/strings/situation-wording';
-import { stormImpactStrings } from '@storm/strings/storm-impact';
-import {
-  formatHour,
-  impactAnswer,
-  stormMovement,
-  stormStrength,
-  stormTitle,
-} from '@storm/strings/storm-wording';
 import { textPageStrings } from '@storm/strings/text-page';
 import { waterStrings } from '@storm/strings/water';
 import { waterInBrief } from '@storm/strings/water-wording';
@@ -31,6 +21,7 @@ import { forecastSection } from './forecast.ts';
 import { html, type Content, type Html } from './html.ts';
 import { countyWords, quote } from './quote.ts';
 import { isUrgent, type PlaceStatus } from './status.ts';
+import { outlookParagraph, stormParagraph } from './storms.ts';
 import { routesSection, sheltersSection } from './ways-out.ts';
 
 const MOST_STORMS = 3;
@@ -105,33 +96,13 @@ function alertsSection(status: PlaceStatus, reader: Reader, detail: Detail): Htm
     ${more > 0 && html`<p>${t.moreAlerts(more)}</p>`}`;
 }
 
-/** When the winds come and go. It sets no deadline: the page has one, in its answer. */
-function windLines(impact: StormImpact | null, reader: Reader): string[] {
-  const t = stormImpactStrings[reader.language];
-  if (!impact || ['distant', 'passed', 'outdated'].includes(impact.phase))
-    return [impactAnswer(impact, reader)];
-  const toCome = timelineOf(impact, reader.now)
-    .filter(({ time }) => Date.parse(time) > reader.now)
-    .flatMap((milestone) => {
-      const when = formatHour(milestone.time, reader);
-      if (milestone.what === 'winds-end') return `${t.mayEnd}: ${when}`;
-      if (milestone.what !== 'winds-begin' || milestone.kt === 50) return [];
-      return `${(milestone.isForecast ? t.mayBegin : t.notRuledOut)(t.windNames[milestone.kt])}: ${when}`;
-    });
-  if (!impact.prepareBy) return [impactAnswer(impact, reader), ...toCome];
-  return impact.winds[34] ? [...toCome, t.canBeEarly] : [t.nearMiss];
-}
-
-function stormsSection({ storms, stormsFreshness }: PlaceStatus, reader: Reader): Html {
-  const { language } = reader;
-  const t = textPageStrings[language];
+function stormsSection(status: PlaceStatus, reader: Reader): Html {
+  const { storms, stormsFreshness } = status;
+  const t = textPageStrings[reader.language];
   return html`<h2>${t.storms}</h2>
     ${standing(stormsFreshness, !storms.length && t.noStorms, reader)}
-    ${storms.slice(0, MOST_STORMS).map((storm) => {
-      const facts = [stormStrength(storm, language), stormMovement(storm, language)];
-      const lines = sentences(...facts, ...windLines(storm.impact ?? null, reader));
-      return html`<p><b>${short(stormTitle(storm, language))}.</b> ${lines}</p>`;
-    })}`;
+    ${storms.slice(0, MOST_STORMS).map((storm) => stormParagraph(storm, reader))}
+    ${!isUrgent(status) && outlookParagraph(status.outlook, reader)}`;
 }
 
 function waterSection({ water, storms }: PlaceStatus, reader: Reader, { mostWaterLines }: Detail): Content {

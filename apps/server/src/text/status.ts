@@ -6,6 +6,7 @@ import type { LatLon } from '@storm/core/geo/point';
 import { nearestSignal, type Station } from '@storm/core/radio/station';
 import type { Asker } from '@storm/core/situation/findings';
 import type { Situation } from '@storm/core/situation/situation';
+import type { OutlookAnswer } from '@storm/core/storms/outlook-answer';
 import type { Storm } from '@storm/core/storms/storm';
 import { SECOND } from '@storm/core/time';
 import type { WaterReply } from '@storm/core/water/reply';
@@ -33,6 +34,7 @@ export interface PlaceStatus {
   alertsFreshness: Freshness;
   storms: Storm[];
   stormsFreshness: Freshness;
+  outlook: OutlookAnswer;
   waysOut: Pick<EvacReport, 'shelters' | 'routes' | 'sources'>;
   signal: Station | undefined;
   forecast: ForecastReply;
@@ -51,6 +53,7 @@ export function statusAt(
     alertsFreshness: alerts.freshness(),
     storms: storms.at(point).filter(({ basin }) => basin === 'atlantic'),
     stormsFreshness: storms.freshness(),
+    outlook: storms.outlook(),
     waysOut: situations.reportAt(point),
     signal: nearestSignal(point, radio.stations()),
     forecast: forecasts.known(point),

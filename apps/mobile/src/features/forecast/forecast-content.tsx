@@ -14,8 +14,7 @@ import { CellRows } from '@/features/cells/cell-rows.tsx';
 import { LightningRow } from '@/features/lightning/lightning-row.tsx';
 import { mayLoadRadarAtom } from '@/features/radar/choices.ts';
 import { RadarNotice } from '@/features/radar/radar-caption.tsx';
-import { AtlanticRows } from '@/features/storms/storm-rows.tsx';
-import { useStorms } from '@/features/storms/storms.ts';
+import { TropicsSection } from '@/features/storms/tropics-section.tsx';
 import { WaterSection } from '@/features/water/water-section.tsx';
 import { Footnote } from '@/ui/footnote.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
@@ -89,7 +88,6 @@ function StormsAround({ place }: { place: SavedLocation }): ReactNode {
 export function ForecastContent({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(nowcastStrings);
   const forecast = useForecast(place);
-  const storms = useStorms();
   const mayLoadRadar = useAtomValue(mayLoadRadarAtom);
   // Lightning or a strong storm close by cannot wait behind next week.
   const isStormy = useStormSigns(place).length > 0;
@@ -105,9 +103,7 @@ export function ForecastContent({ place }: { place: SavedLocation }): ReactNode 
       <HoursAndDays {...forecast} />
       <WaterSection place={place} hours={forecast.data?.hours} />
       {!isStormy && <StormsAround place={place} />}
-      <Section title={t.tropics}>
-        <AtlanticRows storms={storms} />
-      </Section>
+      <TropicsSection />
     </>
   );
 }
