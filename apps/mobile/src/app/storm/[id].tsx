@@ -1,1 +1,3 @@
-export { StormScreen as default } from '@/features/storms/storm-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('StormScreen');

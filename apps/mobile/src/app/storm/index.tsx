@@ -1,1 +1,3 @@
-export { TropicsScreen as default } from '@/features/storms/tropics-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('TropicsScreen');
