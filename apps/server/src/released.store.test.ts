@@ -2,13 +2,16 @@
 // its voluntary order for zone C, staff's order for A and B, their lifting of B, and an update. Their keys were
 // made for them alone.
 import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 import { POINTS } from '../test/county.ts';
 import { pushServer, TAMPA, titles } from '../test/phones.ts';
 import { emptyStore, fakeClock } from '../test/server.ts';
 import { signedIn } from '../test/staff.ts';
+import { backUp, restore } from './commands/backup.ts';
 import { sqliteFileIn } from './runtime/store/store.ts';
 
 const released = (name) => gunzipSync(readFileSync(new URL(`../test/released/${name}`, import.meta.url)));
@@ -39,4 +42,22 @@ test("the first release's store opens whole", async () => {
   expect(titles(await server.delivered()).sort()).toEqual(['a: Leave now: Home', 'c: Considere salir: Home']);
   const pushes = await server.issue([server.alert('TO.W', { number: 2 })]);
   expect(titles(pushes)).toEqual(['tampa: Tornado Warning: Tampa']);
+});
+
+async function migrationsIn({ DATA_DIR, DATABASE_URL }) {
+  const query = 'select name from console_migrations order by name';
+  if (!DATABASE_URL) return new Sqlite(sqliteFileIn(DATA_DIR), { readonly: true }).prepare(query).all();
+  const client = new pg.Client(DATABASE_URL);
+  await client.connect();
+  return (await client.query(query).finally(() => client.end())).rows;
+}
+
+test('a backup taken before an upgrade leads back to a store that the first release knows', async () => {
+  const [store, restored] = [await releasedStore(), await emptyStore()];
+  const before = await migrationsIn(store);
+  await backUp(store, join(store.DATA_DIR, 'before'));
+  await pushServer({ store });
+  await restore(restored, join(store.DATA_DIR, 'before'));
+  expect(await migrationsIn(store)).not.toEqual(before);
+  expect(await migrationsIn(restored)).toEqual(before);
 });

@@ -1,8 +1,10 @@
-import { statSync, writeFileSync } from 'node:fs';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { emptyStore, testContext } from '../../test/server.ts';
 import { backUp, restore } from './backup.ts';
+import { backUpDaily } from './daily-backups.ts';
 
 async function backedUp() {
   const store = await emptyStore();
@@ -27,4 +29,25 @@ test('nothing is written over, and a file that is no backup is refused', async (
   await expect(restore(await emptyStore(), file)).rejects.toThrow(
     /not a database|not appear to be a valid archive/,
   );
+});
+
+test('a backup is made each day, and only the oldest of ours are removed', async () => {
+  const store = await emptyStore();
+  const BACKUP_DIR = join(store.DATA_DIR, 'backups');
+  const context = await testContext({ store, env: { BACKUP_DIR, BACKUPS_KEPT: '2' } });
+  await context.store.fact('key', () => 'the original');
+  await backUp(store, join(BACKUP_DIR, 'before-upgrade.backup'));
+  backUpDaily(context);
+  for (const hours of [0, 1, 24, 24]) {
+    context.clock.advance(hours * HOUR);
+    await context.jobs.run('daily-backup');
+  }
+  expect(readdirSync(BACKUP_DIR)).toEqual([
+    'before-upgrade.backup',
+    'daily-2024-10-10.backup',
+    'daily-2024-10-11.backup',
+  ]);
+  const restored = await emptyStore();
+  await restore(restored, join(BACKUP_DIR, 'daily-2024-10-11.backup'));
+  expect(await (await testContext({ store: restored })).store.fact('key', () => 'new')).toBe('the original');
 });

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { chmodSync, existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { promisify } from 'node:util';
@@ -31,7 +32,8 @@ async function copySqlite(from: string, to: string): Promise<void> {
 
 /** The file holds phones' places and staff's accounts, so only its owner can read it. It appears whole or not at all. */
 async function writeWhole(file: string, write: (partial: string) => Promise<void>): Promise<void> {
-  const partial = `${file}.partial`;
+  // Several servers can share one folder of backups.
+  const partial = `${file}.${randomUUID()}.partial`;
   try {
     mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
     writeFileSync(partial, '');

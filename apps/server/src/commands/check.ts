@@ -9,6 +9,7 @@ import type { ServerOptions } from '../open-context.ts';
 import { ROLLBAR_URL } from '../runtime/log.ts';
 import { reasonOf } from '../runtime/polling/source.ts';
 import { readSettings, type Env } from '../runtime/settings.ts';
+import { readiness, readinessLines } from './readiness.ts';
 
 /** Resolves with what the service gave, or throws why it gave nothing. */
 type Check = () => Promise<string>;
@@ -132,12 +133,14 @@ export async function checkSources(options: ServerOptions, print: (line: string)
         (error: unknown) => note(name, false, reasonOf(error)),
       ),
     );
-    for (const { provider, ok, detail } of await app.push.checkProviders())
-      note(`push-${provider}`, ok, detail);
+    const providers = await app.push.checkProviders();
+    for (const { provider, ok, detail } of providers) note(`push-${provider}`, ok, detail);
+    print(`${outcomes.filter(Boolean).length} of ${outcomes.length} services answered.`);
+    const working = new Map(providers.map(({ provider, ok }) => [provider, ok]));
+    for (const line of readinessLines(await readiness(app, options.env, working))) print(line);
     await app.close();
   } finally {
     rmSync(DATA_DIR, { recursive: true, force: true });
   }
-  print(`${outcomes.filter(Boolean).length} of ${outcomes.length} services answered.`);
   return outcomes.every(Boolean);
 }

@@ -2,6 +2,7 @@ import type { Mode } from '@storm/core/server-info';
 import { createApp } from '../app.ts';
 import type { ServerOptions } from '../open-context.ts';
 import { StartupError } from '../runtime/startup-error.ts';
+import { backUpDaily } from './daily-backups.ts';
 
 const SERVING: Record<Mode, string> = {
   live: 'live weather',
@@ -12,6 +13,7 @@ const SERVING: Record<Mode, string> = {
 /** Listens and polls until the process is told to stop. */
 export async function serve(options: ServerOptions): Promise<void> {
   const app = await createApp(options);
+  backUpDaily(app);
   const { host, port, mode } = app.settings;
   const address = await app.api.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
     await app.close();
