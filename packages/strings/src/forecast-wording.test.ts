@@ -42,6 +42,8 @@ describe('the first line', () => {
     [DRY, {}, 'Little or no rain through Tuesday night'],
     [DRY, { periods: { 7: rain(null) } }, 'Little or no rain through Saturday'],
     [DRY, { ...showers, periods: { 9: { sky: 'tropical-storm' }, 10: { sky: 'hurricane' } } }, 'Dry for now. Hurricane conditions possible Monday.'],
+    [DRY, { periods: { 1: { sky: 'hurricane', text: 'Tropical storm conditions expected, with hurricane conditions possible.' } } }, 'Dry for now. Hurricane conditions possible tonight.'],
+    [RAINING, { periods: { 1: { sky: 'hurricane', text: 'Hurricane conditions expected. Showers.' } } }, 'Light rain now. Hurricane conditions expected tonight.'],
     [UNKNOWN, showers, 'Rain likely this afternoon. Could not check for rain.'],
   ])('case %#', (outlook, changes, words) => expect(line(outlook, changes)).toBe(words));
 
@@ -77,6 +79,18 @@ test("a saved copy's first day becomes its night, without the high or the day's 
     ['Before dawn', 'Clear', null],
     ['Today', 'Clear', 88],
   ]);
+});
+
+test('a day whose hurricane is expected does not call it possible', () => {
+  const periods = {
+    0: { sky: 'hurricane' },
+    3: { sky: 'hurricane', text: 'Hurricane conditions expected.' },
+  };
+  expect(
+    forecastOf(NOW, { periods })
+      .days.slice(0, 2)
+      .map((day) => skyWords(day, READER)),
+  ).toEqual(['Hurricane conditions possible', 'Hurricane conditions expected']);
 });
 
 test('an hour is read out whole, without what is not known', () => {

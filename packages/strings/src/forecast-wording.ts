@@ -2,7 +2,7 @@ import { levelOf, type Danger } from '@storm/core/forecast/dangers';
 import type { ForecastDay, ForecastHour } from '@storm/core/forecast/forecast';
 import type { Headline, Later } from '@storm/core/forecast/headline';
 import { localTime } from '@storm/core/forecast/local-time';
-import { isTropical, isWet, roundChance, type Weather } from '@storm/core/forecast/sky';
+import { isExpected, isTropical, isWet, roundChance } from '@storm/core/forecast/sky';
 import type { Outlook } from '@storm/core/nowcast/outlook';
 import type { Wording } from '@storm/core/push/message';
 import { DAY } from '@storm/core/time';
@@ -13,6 +13,8 @@ import { outlookWords } from './outlook-wording.ts';
 
 /** Days and nights change at these hours, as in the weather service's periods. */
 const [DAWN, NOON, DUSK] = [6, 12, 18];
+
+export type DayInBrief = Pick<ForecastDay, 'highF' | 'lowF' | 'sky' | 'rainChance' | 'periods'>;
 
 type Phrase = string | false | null | undefined;
 
@@ -52,7 +54,9 @@ export function laterWords(later: Later, reader: Reader): string | undefined {
   const t = forecastStrings[reader.language];
   if (later.kind === 'unknown') return undefined;
   if (later.kind === 'dry') return t.dryThrough(partOfDay(later.through, reader, { isRough: true }));
-  const [sure, unsure] = later.isAgain ? [t.again, t.perhapsAgain] : [t.likely, t.possible];
+  const [sure, unsure] = later.isAgain
+    ? [t.again, t.perhapsAgain]
+    : [isTropical(later.sky) ? t.expected : t.likely, t.possible];
   return (later.isLikely ? sure : unsure)(t.skies[later.sky], partOfDay(later.at, reader, later));
 }
 
@@ -99,11 +103,11 @@ export function dayName({ date, periods }: Pick<ForecastDay, 'date' | 'periods'>
 }
 
 /** "Storms, 40%" or "Partly cloudy". */
-export function skyWords({ sky, rainChance }: Weather, { language }: Reader): string {
+export function skyWords({ sky, rainChance, periods }: DayInBrief, { language }: Reader): string {
   const t = forecastStrings[language];
   const chance = roundChance(rainChance ?? 0);
   // The chance is of rain, and beside "Hurricane conditions" would read as the hurricane's.
-  if (isTropical(sky)) return t.possible(t.skies[sky], '').trim();
+  if (isTropical(sky)) return (isExpected(sky, periods) ? t.expected : t.possible)(t.skies[sky], '').trim();
   if (isWet(sky)) return chance ? `${t.skies[sky]}, ${chance}%` : t.skies[sky];
   return present([sky && t.skies[sky], chance >= 20 && t.rainChance(chance)]).join(', ') || t.noValues;
 }
@@ -195,8 +199,6 @@ export function dangerWords(danger: Danger, reader: Reader): DangerWords {
       return { title: ripCurrents, facts: [], advice: whatToDo(danger.alert, reader.language) ?? '' };
   }
 }
-
-export type DayInBrief = Pick<ForecastDay, 'highF' | 'lowF' | 'sky' | 'rainChance'>;
 
 /** The morning summary. A tornado chance is part of it, and advice is left to the app. */
 export function morningWords(

@@ -1,7 +1,16 @@
 import type { Outlook } from '../nowcast/outlook.ts';
 import { HOUR } from '../time.ts';
-import type { Forecast } from './forecast.ts';
-import { isTropical, isWet, RAIN_LIKELY, RAIN_POSSIBLE, worstOf, type Weather, type WetSky } from './sky.ts';
+import type { Forecast, ForecastPeriod } from './forecast.ts';
+import {
+  isExpected,
+  isTropical,
+  isWet,
+  RAIN_LIKELY,
+  RAIN_POSSIBLE,
+  worstOf,
+  type Weather,
+  type WetSky,
+} from './sky.ts';
 
 interface Stretch extends Weather {
   from: number;
@@ -35,10 +44,7 @@ function leading(stretches: readonly Stretch[], holds: (stretch: Stretch) => boo
 }
 
 /** The hours as far as they are known, and then the periods. */
-function stretchesOf({
-  hours,
-  days,
-}: Pick<Forecast, 'hours' | 'days'>): Record<'all' | 'periods', Stretch[]> {
+function stretchesOf({ hours, days }: Pick<Forecast, 'hours' | 'days'>): Stretch[] {
   const periods = days
     .flatMap((day) => day.periods)
     .map((period) => ({ ...period, from: Date.parse(period.start), to: Date.parse(period.end) }));
@@ -50,7 +56,7 @@ function stretchesOf({
   const beyond = periods
     .filter(({ to }) => to > end)
     .map((period) => ({ ...period, from: Math.max(period.from, end) }));
-  return { all: [...hourly, ...beyond], periods };
+  return [...hourly, ...beyond];
 }
 
 function wetFrom(spell: readonly Stretch[], isAgain: boolean): Later {
@@ -82,11 +88,18 @@ function laterIn(stretches: readonly Stretch[], isAgain: boolean): Later {
 }
 
 /** A hurricane in the forecast is the news, whatever showers come before it. */
-function tropicalIn(periods: readonly Stretch[]): Later | undefined {
+function tropicalIn(periods: readonly ForecastPeriod[]): Later | undefined {
   const sky = worstOf(periods.map((period) => period.sky));
   if (!isTropical(sky)) return undefined;
-  const { from } = periods.find((period) => period.sky === sky)!;
-  return { kind: 'wet', sky, isLikely: false, isAgain: false, at: from, isRough: true };
+  const first = periods.find((period) => period.sky === sky)!;
+  return {
+    kind: 'wet',
+    sky,
+    isLikely: isExpected(sky, periods),
+    isAgain: false,
+    at: Date.parse(first.start),
+    isRough: true,
+  };
 }
 
 /** Joins the nowcast and a forecast that has only what is still ahead. */
@@ -95,8 +108,8 @@ export function headlineOf(
   forecast: Pick<Forecast, 'hours' | 'days'>,
   now: number,
 ): Headline {
-  const { all, periods } = stretchesOf(forecast);
-  const tropical = tropicalIn(periods);
+  const all = stretchesOf(forecast);
+  const tropical = tropicalIn(forecast.days.flatMap((day) => day.periods));
   if (outlook.kind === 'unknown' || outlook.kind === 'dry')
     return { endsBy: undefined, later: tropical ?? laterIn(all, false) };
 

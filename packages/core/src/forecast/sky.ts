@@ -19,6 +19,15 @@ export const isWet = (sky: Sky | null): sky is WetSky => !!sky && SKIES.indexOf(
 export const isTropical = (sky: Sky | null): sky is 'tropical-storm' | 'hurricane' =>
   sky === 'tropical-storm' || sky === 'hurricane';
 
+/** Forecasters call a storm's conditions either possible or expected, and only their words say which. */
+export function isExpected(
+  sky: 'tropical-storm' | 'hurricane',
+  periods: readonly { text: string }[],
+): boolean {
+  const words = new RegExp(`${sky.replace('-', ' ')} conditions( are| also)* (expected|likely)`, 'i');
+  return periods.some(({ text }) => words.test(text));
+}
+
 export function worstOf(skies: readonly (Sky | null)[]): Sky | null {
   return SKIES.filter((sky) => skies.includes(sky)).at(-1) ?? null;
 }

@@ -86,7 +86,6 @@ function StormsAround({ place }: { place: SavedLocation }): ReactNode {
 
 /** What the open sheet holds. Its frame does the scrolling. */
 export function ForecastContent({ place }: { place: SavedLocation }): ReactNode {
-  const t = useStrings(nowcastStrings);
   const forecast = useForecast(place);
   const mayLoadRadar = useAtomValue(mayLoadRadarAtom);
   // Lightning or a strong storm close by cannot wait behind next week.

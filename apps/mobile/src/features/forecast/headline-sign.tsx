@@ -20,7 +20,11 @@ function Measured({ place }: { place: SavedLocation }): ReactNode {
     temperatureF !== null && t.measured(formatDegrees(Math.round(temperatureF))),
     windMph !== null && t.wind(Math.round(windMph), gustMph && Math.round(gustMph)),
   );
-  return words ? <Text ink="quietInk">{words}</Text> : null;
+  return words ? (
+    <Text variant="small" ink="quietInk">
+      {words}
+    </Text>
+  ) : null;
 }
 
 /** The sheet's answer: the next hour from radar, and what follows it from the forecast. */
@@ -39,10 +43,17 @@ export function HeadlineSign({
   return (
     <>
       <Sign tone={isKnown ? 'plain' : 'unknown'}>
+        <Text variant="legend" ink="quietInk">
+          {place.name}
+        </Text>
         <Text variant="title" level={2}>
           {title}
         </Text>
-        {next ? <Text variant="heading">{next}</Text> : null}
+        {next ? (
+          <Text variant="heading" maxFontSizeMultiplier={1.5}>
+            {next}
+          </Text>
+        ) : null}
         {steps.length > 1 && steps.some(({ rain }) => rain) && <RainChart steps={steps} reader={reader} />}
         <Measured place={place} />
       </Sign>

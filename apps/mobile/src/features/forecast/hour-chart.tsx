@@ -18,7 +18,7 @@ import { HOUR_VIEWS, type HourView, type ViewName } from './hour-views.ts';
 import { isDark, skyGlyph } from './sky-glyph.ts';
 
 /** In points, at the usual text size. */
-const SIZES = { column: 54, line: 20, plot: 52, margin: 5 };
+const SIZES = { column: 50, line: 20, plot: 52, margin: 5 };
 const MOST_TEXT_SCALE = 1.6;
 /** A smaller chance is left to the rain view. */
 const CHANCE_SHOWN_FROM = 20;
@@ -55,13 +55,14 @@ interface ColumnProps {
   isFirst: boolean;
   isNight: boolean;
   scale: number;
+  width: number;
   reader: Reader;
 }
 
-function HourColumn({ hour, view, heights, isFirst, isNight, scale, reader }: ColumnProps): ReactNode {
+function HourColumn({ hour, view, heights, isFirst, isNight, scale, width, reader }: ColumnProps): ReactNode {
   const { ground, surface, ink, link, rule } = useColors();
   const plot = HOUR_VIEWS[view];
-  const [value, height, width] = [plot.valueOf(hour), heights[1] ?? 0, Math.round(SIZES.column * scale)];
+  const [value, height] = [plot.valueOf(hour), heights[1] ?? 0];
   const local = localTime(Date.parse(hour.time), reader.timeZone);
   const opensDay = local.hour === 0 && !isFirst;
   const chance = roundChance(hour.rainChance ?? 0);
@@ -83,7 +84,7 @@ function HourColumn({ hour, view, heights, isFirst, isNight, scale, reader }: Co
         <Icon glyph={skyGlyph(hour.sky, isNight)} />
         <View style={[line, styles.centred]}>
           {view === 'rain'
-            ? hour.mayThunder && <Icon glyph={Zap} size={14} filled />
+            ? hour.mayThunder && hour.sky !== 'storms' && <Icon glyph={Zap} size={14} filled />
             : chance >= CHANCE_SHOWN_FROM && <Figure ink="link">{`${chance}%`}</Figure>}
         </View>
         <View style={[styles.plot, { width, height: SIZES.plot + SIZES.margin + line.height }]}>
@@ -122,7 +123,11 @@ export interface HourChartProps {
 
 /** A column for each hour, with nights shaded. A screen reader hears all of each hour, whichever view is drawn. */
 export function HourChart({ hours, day, view, reader }: HourChartProps): ReactNode {
-  const scale = Math.min(MOST_TEXT_SCALE, useTextScale() * useWindowDimensions().fontScale);
+  const screen = useWindowDimensions();
+  const scale = Math.min(MOST_TEXT_SCALE, useTextScale() * screen.fontScale);
+  // On a phone the last column in view is cut in half, which shows that there are more.
+  const room = screen.width - SPACE.s;
+  const width = Math.round(room / (Math.round(room / (SIZES.column * scale)) - 0.5));
   const heights = heightsOf(hours, HOUR_VIEWS[view]);
   return (
     <NestedScrollView horizontal tabIndex={0}>
@@ -136,6 +141,7 @@ export function HourChart({ hours, day, view, reader }: HourChartProps): ReactNo
             isFirst={at === 0}
             isNight={isDark(hour.time, day)}
             scale={scale}
+            width={width}
             reader={reader}
           />
         ))}
@@ -145,7 +151,7 @@ export function HourChart({ hours, day, view, reader }: HourChartProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  hours: { flexDirection: 'row' },
+  hours: { flexDirection: 'row', paddingHorizontal: SPACE.s },
   column: { alignItems: 'center', paddingVertical: SPACE.s },
   midnight: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   time: { marginBottom: SPACE.xs },

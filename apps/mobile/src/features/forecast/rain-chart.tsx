@@ -44,7 +44,7 @@ export function RainChart({ steps, reader }: { steps: readonly RainStep[]; reade
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: SPACE.xs },
+  chart: { gap: SPACE.xs, marginTop: SPACE.xs },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: HEIGHTS.heavy },
   bar: { flex: 1, borderTopLeftRadius: RADIUS.tag, borderTopRightRadius: RADIUS.tag },
   times: { flexDirection: 'row', justifyContent: 'space-between' },

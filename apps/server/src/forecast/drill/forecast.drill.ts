@@ -47,14 +47,15 @@ function gridOf(hours: TimedHour[]): object {
   return { ...Object.fromEntries(measured), weather: { values: weather } };
 }
 
-function summaryOf(chance: number, windMph: number, isDaytime: boolean): string {
-  if (windMph >= 39) return `${windMph >= 74 ? 'Hurricane' : 'Tropical Storm'} Conditions Possible`;
+function summaryOf(chance: number, windMph: number, isDaytime: boolean, isNear: boolean): string {
+  if (windMph >= 39)
+    return `${windMph >= 74 ? 'Hurricane' : 'Tropical Storm'} Conditions ${isNear ? 'Expected' : 'Possible'}`;
   if (chance >= RAIN_LIKELY) return 'Showers And Thunderstorms Likely';
   if (chance >= RAIN_POSSIBLE) return 'Chance Showers And Thunderstorms';
   return isDaytime ? 'Mostly Sunny' : 'Mostly Clear';
 }
 
-function periodOf(hours: TimedHour[]): object {
+function periodOf(hours: TimedHour[], halfDaysAhead: number): object {
   const { time, wallClock } = hours[0]!;
   const all = (name: keyof DrillHour): number[] => hours.map((hour) => hour[name]);
   const isDaytime = (wallClock - 6 * HOUR) % DAY < 12 * HOUR;
@@ -63,7 +64,7 @@ function periodOf(hours: TimedHour[]): object {
     Math.max(...all('probabilityOfPrecipitation')),
     Math.round(kmToMiles(Math.max(...all('windSpeed')))),
   ];
-  const shortForecast = summaryOf(chance, windMph, isDaytime);
+  const shortForecast = summaryOf(chance, windMph, isDaytime, halfDaysAhead < 3);
   const hoursBehind = String((time - wallClock) / HOUR).padStart(2, '0');
   return {
     startTime: `${toInstant(wallClock).slice(0, 19)}-${hoursBehind}:00`,
@@ -79,7 +80,12 @@ function periodOf(hours: TimedHour[]): object {
 function periodsOf(hours: TimedHour[]): object[] {
   const halfDayOf = ({ wallClock }: TimedHour): number => floorTo(wallClock - 6 * HOUR, 12 * HOUR);
   const halves = [...new Set(hours.map(halfDayOf))].slice(0, 14);
-  return halves.map((half) => periodOf(hours.filter((hour) => halfDayOf(hour) === half)));
+  return halves.map((half, ahead) =>
+    periodOf(
+      hours.filter((hour) => halfDayOf(hour) === half),
+      ahead,
+    ),
+  );
 }
 
 /** Radii in km of the areas ahead and to the right of the centre, where a hurricane's tornadoes form. */

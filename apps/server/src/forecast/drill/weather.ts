@@ -32,7 +32,7 @@ export function weatherAt(point: LatLon, time: number, timeZone: string, scene: 
   const km = distanceKm(point, scene.centreAt(time));
   const storm = Math.max(0, Math.min(1, 2 - (2 * km) / RAIN_REACH_KM));
   const closeness = Math.min(1, (2 * STORM.eyeRadiusKm) / km) ** 0.75;
-  const sun = around(hour, 15, 12) * (1 - storm);
+  const sun = around(hour, 15, 12) * (1 - 0.75 * storm);
   const showers = AFTERNOON_CHANCES[(day / DAY) % 7]! * around(hour, 16, 6);
   const chance = Math.max(5, showers, 100 * storm);
   const temperature = 24.5 + (8 + ((day / DAY) % 3) / 2) * sun;

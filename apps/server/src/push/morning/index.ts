@@ -1,5 +1,6 @@
 import { dangersOf, type Danger } from '@storm/core/forecast/dangers';
 import { localTime } from '@storm/core/forecast/local-time';
+import { isTropical } from '@storm/core/forecast/sky';
 import type { Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { MINUTE, toInstant } from '@storm/core/time';
@@ -79,7 +80,12 @@ export function pushMornings(
       const [today] = forecast.days;
       if (forecast.freshness.state !== 'fresh' || today?.date !== date) return;
       const { highF, lowF, sky, rainChance } = today;
-      about[squareOf(place)] = { day: { highF, lowF, sky, rainChance }, dangers: dangersOf(forecast, []) };
+      // The forecaster's words are bulky, and needed only to tell an expected hurricane from a possible one.
+      const periods = today.periods.filter((period) => isTropical(period.sky));
+      about[squareOf(place)] = {
+        day: { highF, lowF, sky, rainChance, periods },
+        dangers: dangersOf(forecast, []),
+      };
     });
     const squares = Object.keys(about).sort();
     if (!squares.length) return;
