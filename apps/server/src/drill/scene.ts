@@ -65,5 +65,5 @@ export function createScene(startedAt: number, now: () => number, stage: Stage =
 }
 
 /** By then the storm's winds have left the east coast. */
-export const haveWarningsEnded = (scene: Scene): boolean =>
-  scene.now() >= scene.timeOf('landfall') + 21 * HOUR;
+export const warningsEndAt = (scene: Scene): number => scene.timeOf('landfall') + 21 * HOUR;
+export const haveWarningsEnded = (scene: Scene): boolean => scene.now() >= warningsEndAt(scene);

@@ -3,7 +3,7 @@ import type { DrillPart } from '../../drill/scene.ts';
 import { ipawsFeed } from './ipaws.ts';
 import { toFeature } from './message.ts';
 import { areaAlerts, stormWarnings } from './storm-warnings.ts';
-import { tropicalMessages } from './tropical.ts';
+import { tropicalCancels, tropicalMessages } from './tropical.ts';
 
 export const play: DrillPart = (mirror, scene) => {
   const list = (features: object[]): object => ({
@@ -14,6 +14,6 @@ export const play: DrillPart = (mirror, scene) => {
   mirror.get('/api.weather.gov/alerts/active', () =>
     list([stormWarnings, areaAlerts, tropicalMessages].flatMap((messages) => messages(scene)).map(toFeature)),
   );
-  mirror.get('/api.weather.gov/alerts', () => list([]));
+  mirror.get('/api.weather.gov/alerts', () => list(tropicalCancels(scene).map(toFeature)));
   mirror.get('/apps.fema.gov/IPAWSOPEN_EAS_SERVICE/rest/public/recent/:since', () => ipawsFeed(scene));
 };

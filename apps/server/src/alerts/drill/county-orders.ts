@@ -58,8 +58,8 @@ function messageFrom(
   return {
     county,
     words: {
-      'en-US': [`Fictional message from ${county.name} County`, english],
-      'es-US': [`Mensaje ficticio del condado de ${county.name}`, spanish],
+      'en-US': [`Fictional message from ${county.name} County.`, english],
+      'es-US': [`Mensaje ficticio del condado de ${county.name}.`, spanish],
     },
   };
 }

@@ -10,7 +10,7 @@ export interface DrillMessage {
   /** Such as `TO.W`. */
   code: string;
   number: number;
-  action: 'NEW' | 'CON';
+  action: 'NEW' | 'CON' | 'CAN';
   /** Whether it names counties or forecast zones. */
   kind: 'county' | 'forecast';
   counties: County[];
@@ -55,7 +55,7 @@ export function toFeature(message: DrillMessage): object {
       expires: toInstant(expires),
       ends: untilFurtherNotice ? null : toInstant(expires),
       status: 'Actual',
-      messageType: action === 'NEW' ? 'Alert' : 'Update',
+      messageType: { NEW: 'Alert', CON: 'Update', CAN: 'Cancel' }[action],
       severity: message.severity,
       event,
       senderName: office.name,

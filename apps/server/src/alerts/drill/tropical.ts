@@ -2,7 +2,7 @@ import { polygonsOf, type Area } from '@storm/core/geo/geometry';
 import { floorTo, HOUR } from '@storm/core/time';
 import type { County } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
-import { haveWarningsEnded, type Scene } from '../../drill/scene.ts';
+import { haveWarningsEnded, warningsEndAt, type Scene } from '../../drill/scene.ts';
 import { countiesNamed } from '../../zones/nws/zones.drill.ts';
 import type { DrillMessage } from './message.ts';
 
@@ -89,13 +89,8 @@ function westOf(limit: number, area: Area): Area {
   return { type: 'MultiPolygon', coordinates: closed };
 }
 
-/** One message for each zone and hazard, renewed every three hours under a new id. */
-export function tropicalMessages(scene: Scene): DrillMessage[] {
-  if (!scene.hasReached('watches') || haveWarningsEnded(scene)) return [];
-  const bandsAt = scene.timeOf('outer-bands');
-  const isWarning = scene.hasReached('orders');
-  const renewedAt = bandsAt + floorTo(scene.now() - bandsAt, 3 * HOUR);
-  const sent = Math.max(renewedAt, scene.timeOf(isWarning ? 'orders' : 'watches')) - HOUR / 2;
+/** One message for each zone and hazard. */
+function messagesSent(sent: number, isWarning: boolean, scene: Scene): DrillMessage[] {
   const warning = (
     hazard: string,
     code: string,
@@ -123,4 +118,20 @@ export function tropicalMessages(scene: Scene): DrillMessage[] {
       warning('Storm Surge', 'SS', county, westOf(SURGE[county.name]!.eastToLon, outlineOf(county))),
     ),
   ];
+}
+
+/** The watches or warnings in effect, renewed every three hours under new ids. */
+export function tropicalMessages(scene: Scene): DrillMessage[] {
+  if (!scene.hasReached('watches') || haveWarningsEnded(scene)) return [];
+  const bandsAt = scene.timeOf('outer-bands');
+  const isWarning = scene.hasReached('orders');
+  const renewedAt = bandsAt + floorTo(scene.now() - bandsAt, 3 * HOUR);
+  const sent = Math.max(renewedAt, scene.timeOf(isWarning ? 'orders' : 'watches')) - HOUR / 2;
+  return messagesSent(sent, isWarning, scene);
+}
+
+/** A tropical warning has no end of its own, and the active list leaves its cancel out. */
+export function tropicalCancels(scene: Scene): DrillMessage[] {
+  if (!haveWarningsEnded(scene)) return [];
+  return messagesSent(warningsEndAt(scene), true, scene).map((message) => ({ ...message, action: 'CAN' }));
 }
