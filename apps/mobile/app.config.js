@@ -9,6 +9,8 @@ const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
 if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://'))
   throw new Error("Set EXPO_PUBLIC_SERVER_URL to the server's https:// address, or the app has no weather.");
+if (process.env.EAS_BUILD_PLATFORM === 'android' && !process.env.GOOGLE_SERVICES_JSON)
+  throw new Error("Set GOOGLE_SERVICES_JSON to Firebase's file, or the app can never get a push.");
 
 module.exports = {
   name: 'Storm Radar Alert',
@@ -57,7 +59,9 @@ module.exports = {
           'Your location finds the warnings, shelters and radio station for where you are.',
         locationAlwaysAndWhenInUsePermission: FOLLOW_ME_REASON,
         locationAlwaysPermission: FOLLOW_ME_REASON,
-        motionUsagePermission: false,
+        // The library links Core Motion, and the App Store wants a reason for whatever is linked.
+        motionUsagePermission:
+          'The app does not read your motion. Its location library can, so this text is required.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

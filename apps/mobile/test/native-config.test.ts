@@ -17,7 +17,10 @@ const CHECKS = {
   ios() {
     const { infoPlist, entitlements } = generated();
     const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
-    expect(reasons.map(([key]) => key)).toContain('NSLocationWhenInUseUsageDescription');
+    // expo-location links Core Motion, and the App Store wants a reason for whatever is linked.
+    expect(reasons.map(([key]) => key)).toEqual(
+      expect.arrayContaining(['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription']),
+    );
     expect(
       reasons.filter(([key, reason]) => /Microphone|Camera/.test(key) || reason.includes('PRODUCT_NAME')),
     ).toEqual([]);
@@ -60,4 +63,17 @@ test("every native module is at its Expo SDK's version", () => {
     return version && minorOf(version) !== minorOf(range);
   });
   expect(mismatched).toEqual([]);
+});
+
+test('an Android store build that could never get a push is refused', () => {
+  const build = {
+    EAS_BUILD: 'true',
+    EAS_BUILD_PLATFORM: 'android',
+    EXPO_PUBLIC_SERVER_URL: 'https://example.org',
+  };
+  const configWith = (env) => () =>
+    execFileSync(process.execPath, [join(__dirname, '../app.config.js')], { env, stdio: 'pipe' });
+  expect(configWith(build)).toThrow('Set GOOGLE_SERVICES_JSON');
+  expect(configWith({ ...build, GOOGLE_SERVICES_JSON: 'google-services.json' })).not.toThrow();
+  expect(configWith({ ...build, EAS_BUILD_PLATFORM: 'ios' })).not.toThrow();
 });

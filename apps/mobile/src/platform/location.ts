@@ -20,7 +20,9 @@ export async function mayLocate(): Promise<boolean> {
 export async function locate(): Promise<Fix | 'denied' | 'no-fix'> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    if (!(await Location.requestForegroundPermissionsAsync()).granted) return 'denied';
+    // On Android even a needless request pauses and resumes the app, and a resume takes a new fix.
+    if (!(await mayLocate()) && !(await Location.requestForegroundPermissionsAsync()).granted)
+      return 'denied';
     const givenUp = new Promise<'no-fix'>(
       (resolve) => (timer = setTimeout(() => resolve('no-fix'), TIMEOUT_MS)),
     );

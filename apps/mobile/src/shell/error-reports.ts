@@ -1,5 +1,6 @@
 import { scrubError } from '@storm/core/scrub';
 import type { ServerInfo } from '@storm/core/server-info';
+import { getRandomValues } from 'expo-crypto';
 import { useSegments } from 'expo-router';
 import { getDefaultStore } from 'jotai';
 import { useEffect } from 'react';
@@ -17,7 +18,9 @@ let client: Promise<Rollbar> | undefined;
 const seen = new Set<string>();
 const waiting: { error: Error; source: string; screen: string }[] = [];
 
-async function openClient({ errorReports, mode }: ServerInfo): Promise<Rollbar> {
+export async function openClient({ errorReports, mode }: ServerInfo): Promise<Rollbar> {
+  // Rollbar makes its ids with this, and Hermes has none.
+  globalThis.crypto ??= { getRandomValues } as Crypto;
   const { default: Client } = await import('rollbar');
   return new Client({
     ...errorReports,
