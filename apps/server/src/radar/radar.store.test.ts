@@ -218,9 +218,14 @@ test('with the database down, the newest scan still gives readings and tiles', a
   expect((await server.get(tilePath(frame, tileAt(RAINY, 7)))).statusCode).toBe(200);
 });
 
-test('each hour ahead comes from the newest HRRR run that has it, then RRFS, then GFS', async () => {
+test.each([
+  [17, 2],
+  [16, 3],
+])('each hour ahead comes from the newest HRRR run that has it, then RRFS, then GFS %i', async (_, gfs) => {
   const server = await start();
-  const buckets = MODELS.map(({ bucket }) => serveBucket(server.mirror, bucket));
+  const buckets = Object.fromEntries(
+    [0, 1, gfs].map((at) => [at, serveBucket(server.mirror, MODELS[at].bucket)]),
+  );
   function postRun(index, instant, hours, spoiled = []) {
     const [model, run] = [MODELS[index], Date.parse(instant)];
     for (let hour = 0; hour <= hours; hour++) {
@@ -232,7 +237,7 @@ test('each hour ahead comes from the newest HRRR run that has it, then RRFS, the
   postRun(0, '2024-10-09T22:00Z', 18);
   postRun(0, '2024-10-09T18:00Z', 48, [30]);
   postRun(1, '2024-10-09T18:00Z', 52);
-  postRun(2, '2024-10-09T18:00Z', 60);
+  postRun(gfs, '2024-10-09T18:00Z', 60);
   await server.sources.poll('future-radar');
 
   const frames = await server.framesOf('future');

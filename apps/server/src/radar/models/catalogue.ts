@@ -15,6 +15,14 @@ export interface Model {
 
 const padded = (hour: number, digits: number): string => String(hour).padStart(digits, '0');
 
+const GFS = {
+  name: 'GFS',
+  bucket: 'noaa-gfs-bdp-pds',
+  runsEveryHours: 6,
+  usableForHours: 24,
+  reachHours: () => 120,
+} as const;
+
 /** Best first. HRRR alone ends 2 to 8 hours short of two days ahead, because its long runs are that old. */
 export const MODELS: readonly Model[] = [
   {
@@ -35,12 +43,15 @@ export const MODELS: readonly Model[] = [
     prefix: (run) => `rrfs.${stamp(run, 'YYYYMMDD/hh')}/rrfs.t${stamp(run, 'hh')}z.2dfld.3km.f`,
     suffix: (hour) => `${padded(hour, 3)}.conus.grib2`,
   },
+  // Version 17 renamed its files.
   {
-    name: 'GFS',
-    bucket: 'noaa-gfs-bdp-pds',
-    runsEveryHours: 6,
-    usableForHours: 24,
-    reachHours: () => 120,
+    ...GFS,
+    prefix: (run) =>
+      `gfs.${stamp(run, 'YYYYMMDD/hh')}/products/atmos/grib2/0p25/gfs.t${stamp(run, 'hh')}z.pres_a.0p25.f`,
+    suffix: (hour) => `${padded(hour, 3)}.grib2`,
+  },
+  {
+    ...GFS,
     prefix: (run) => `gfs.${stamp(run, 'YYYYMMDD/hh')}/atmos/gfs.t${stamp(run, 'hh')}z.pgrb2.0p25.f`,
     suffix: (hour) => padded(hour, 3),
   },
