@@ -117,7 +117,7 @@ test('the brief has the storm at high tide, the far gauge and the rain that is o
   expect(waterInBrief(water, [storm], READER)).toEqual([
     'East Bay gauge, 37 mi away, 6 min ago: 2.1 ft above normal high tide, rising. Minor flooding. ' +
       'Flooding starts at 2.0 ft above normal high tide. High tide comes as Milton is closest: Thu 12:50 AM. ' +
-      'This gauge is 37 mi away. The water near you can be very different.',
+      'The East Bay gauge is 37 mi away. The water near you can be very different.',
     'Rain that has fallen: 3.2 in (24 hours, up to 3:50 PM. Only 20 of them could be read, so more may have fallen).',
   ]);
 });

@@ -76,7 +76,7 @@ export function tideDoubts({ tide, silentTideGauge }: WaterReply, reader: Reader
   return present([
     silentTideGauge && t.nearestSilent(silentTideGauge.station),
     silentTideGauge && lastTideReading(silentTideGauge, reader),
-    tide && tide.distanceKm > TIDE_NEAR_KM && t.far(formatMiles(tide.distanceKm)),
+    tide && tide.distanceKm > TIDE_NEAR_KM && t.far(tide.station, formatMiles(tide.distanceKm)),
   ]);
 }
 

@@ -31,7 +31,8 @@ export const waterStrings = defineStrings({
       stormDetail: (highTide: string, closest: string) =>
         `High tide: ${highTide}. Closest: about ${closest}. Storm surge rides on top of the tide, and the timing can change.`,
       gauge: (station: string, distance: string) => `${station} gauge, ${distance} away`,
-      far: (distance: string) => `This gauge is ${distance} away. The water near you can be very different.`,
+      far: (station: string, distance: string) =>
+        `The ${station} gauge is ${distance} away. The water near you can be very different.`,
       nearestSilent: (station: string) => `The nearest gauge, ${station}, has no recent reading.`,
       none: 'No tide gauge is near here',
       unknown: 'Could not check the tide',
@@ -48,6 +49,7 @@ export const waterStrings = defineStrings({
       stage: (feet: string, age: string) => `${feet} on the gauge, ${age}.`,
       floodStage: (feet: string) => `Floods at ${feet}.`,
       crest: (feet: string, when: string) => `Forecast to reach ${feet}, ${when}.`,
+      atStage: (feet: string) => `At ${feet}:`,
       forecast: (category: string) => `${category} forecast`,
       notDepth: "A river's height is measured from the gauge's own zero. It is not a depth.",
       none: (miles: number) => `No river gauge within ${miles} mi`,
@@ -96,7 +98,8 @@ export const waterStrings = defineStrings({
       stormDetail: (highTide, closest) =>
         `Marea alta: ${highTide}. Más cerca: aprox. ${closest}. La marejada ciclónica se suma a la marea, y las horas pueden cambiar.`,
       gauge: (station, distance) => `Medidor de ${station}, a ${distance}`,
-      far: (distance) => `Este medidor está a ${distance}. Cerca de usted el agua puede estar muy distinta.`,
+      far: (station, distance) =>
+        `El medidor de ${station} está a ${distance}. Cerca de usted el agua puede estar muy distinta.`,
       nearestSilent: (station) => `El medidor más cercano, ${station}, no tiene una lectura reciente.`,
       none: 'No hay un medidor de marea cerca',
       unknown: 'No se pudo consultar la marea',
@@ -113,6 +116,7 @@ export const waterStrings = defineStrings({
       stage: (feet, age) => `${feet} en el medidor, ${age}.`,
       floodStage: (feet) => `Se desborda a ${feet}.`,
       crest: (feet, when) => `Se pronostica que llegue a ${feet}, ${when}.`,
+      atStage: (feet) => `A ${feet}:`,
       forecast: (category) => `Pronóstico: ${category}`,
       notDepth: 'La altura de un río se mide desde el cero del medidor. No es la profundidad.',
       none: (miles) => `No hay un medidor de río a menos de ${miles} mi`,
@@ -161,7 +165,7 @@ export const waterStrings = defineStrings({
       stormDetail: (highTide, closest) =>
         `Mare wo: ${highTide}. Pi pre: anviwon ${closest}. Lanmè tanpèt la fè monte a ajoute sou mare a, epi lè yo ka chanje.`,
       gauge: (station, distance) => `Estasyon ${station}, a ${distance}`,
-      far: (distance) => `Estasyon sa a a ${distance}. Dlo ki toupre w la ka diferan anpil.`,
+      far: (station, distance) => `Estasyon ${station} a ${distance}. Dlo ki toupre w la ka diferan anpil.`,
       nearestSilent: (station) => `Estasyon ki pi pre a, ${station}, pa gen mezi resan.`,
       none: 'Pa gen estasyon mare toupre isit la',
       unknown: 'Nou pa t kapab tcheke mare a',
@@ -178,6 +182,7 @@ export const waterStrings = defineStrings({
       stage: (feet, age) => `${feet} nan estasyon an, ${age}.`,
       floodStage: (feet) => `Li debòde a ${feet}.`,
       crest: (feet, when) => `Yo prevwa l ap rive ${feet}, ${when}.`,
+      atStage: (feet) => `Lè l rive ${feet}:`,
       forecast: (category) => `Previzyon: ${category}`,
       notDepth: 'Yo mezire wotè yon rivyè apati zewo estasyon an. Se pa pwofondè l.',
       none: (miles) => `Pa gen estasyon rivyè a mwens pase ${miles} mi`,

@@ -24,7 +24,7 @@ export const RiverGauge = LatLon.extend({
   crest: z.object({ time: Instant, stageFeet: StageFeet, category: FloodCategory }).nullable(),
   floodStageFeet: StageFeet.describe('Looked up only during high water'),
   impact: z
-    .string()
+    .object({ stageFeet: z.number(), statement: z.string() })
     .nullable()
     .describe("What floods at the reading or the crest, in the weather service's words"),
 }).meta({ id: 'RiverGauge' });

@@ -1,6 +1,6 @@
 import { toPosition } from '@storm/core/geo/geometry';
 import { floorTo, MINUTE } from '@storm/core/time';
-import { isHighWater, rankOf, type FloodCategory } from '@storm/core/water/flood';
+import { isHighWater, rankOf } from '@storm/core/water/flood';
 import type { GaugesReply } from '@storm/core/water/reply';
 import { riverAt } from '@storm/core/water/river';
 import { tideCategory } from '@storm/core/water/tide';
@@ -21,19 +21,22 @@ const ID = 'gauges';
 
 interface Look {
   scheme: Scheme;
-  names: Record<FloodCategory, string>;
+  words: (typeof waterStrings)['en'];
   selectedId: string;
   now: number;
 }
 
 /** High water is a named triangle at every zoom. A low gauge is a dot, and one that says nothing is a hollow ring. */
-function gaugeOverlay({ tides, rivers }: GaugesReply, { scheme, names, selectedId, now }: Look): Overlay {
+function gaugeOverlay({ tides, rivers }: GaugesReply, { scheme, words, selectedId, now }: Look): Overlay {
   const [{ signs, link, outline, ink }, { halo, townName }] = [COLORS[scheme], PALETTES[scheme]];
   const gauges = [
-    ...tides.map((tide) => ({ ...tide, name: tide.station, category: tideCategory(tide, now) })),
+    ...tides.map((tide) => {
+      const category = tideCategory(tide, now);
+      return { ...tide, name: tide.station, category, observedCategory: category };
+    }),
     ...rivers.map((river) => riverAt(river, now)),
   ];
-  const features = gauges.map(({ id, name, category, ...point }) => ({
+  const features = gauges.map(({ id, name, category, observedCategory, ...point }) => ({
     geometry: { type: 'Point' as const, coordinates: toPosition(point) },
     properties: {
       id,
@@ -41,7 +44,10 @@ function gaugeOverlay({ tides, rivers }: GaugesReply, { scheme, names, selectedI
       isHigh: isHighWater(category),
       color: signs[FLOOD_TONES[category]].face,
       name,
-      status: names[category],
+      status:
+        category === observedCategory
+          ? words.categories[category]
+          : words.river.forecast(words.categories[category]),
     },
   }));
   const [isHigh, isUnknown]: [Expression, Expression] = [
@@ -83,7 +89,12 @@ function gaugeOverlay({ tides, rivers }: GaugesReply, { scheme, names, selectedI
         type: 'symbol',
         pressable: true,
         filter: isHigh,
-        layout: { 'icon-image': 'triangle', 'icon-allow-overlap': true, 'symbol-sort-key': ['get', 'rank'] },
+        layout: {
+          'icon-image': 'triangle',
+          'icon-size': ['interpolate', ['linear'], ['zoom'], 5, 0.55, 9, 1],
+          'icon-allow-overlap': true,
+          'symbol-sort-key': ['get', 'rank'],
+        },
         paint: { 'icon-color': ['get', 'color'], 'icon-halo-color': ink, 'icon-halo-width': 1.5 },
       },
       {
@@ -110,11 +121,11 @@ function gaugeOverlay({ tides, rivers }: GaugesReply, { scheme, names, selectedI
 export function useGaugeOverlay(): Overlay {
   const shown = useLayerShown('gauges');
   const { data } = useGauges(shown);
-  const [scheme, names, selection] = [useScheme(), useStrings(waterStrings).categories, useMapSelection()];
+  const [scheme, words, selection] = [useScheme(), useStrings(waterStrings), useMapSelection()];
   const selectedId = selection?.kind === 'gauge' ? selection.id : '';
   const now = floorTo(useNow(), 5 * MINUTE);
   return useMemo(
-    () => (shown && data ? gaugeOverlay(data, { scheme, names, selectedId, now }) : NO_OVERLAY),
-    [shown, data, scheme, names, selectedId, now],
+    () => (shown && data ? gaugeOverlay(data, { scheme, words, selectedId, now }) : NO_OVERLAY),
+    [shown, data, scheme, words, selectedId, now],
   );
 }

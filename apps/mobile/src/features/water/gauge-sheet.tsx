@@ -3,6 +3,7 @@ import type { TideGauge } from '@storm/core/water/tide';
 import { formatAge, type Reader } from '@storm/strings/format';
 import { shellStrings } from '@storm/strings/shell';
 import { waterStrings } from '@storm/strings/water';
+import { formatFeet } from '@storm/strings/water-wording';
 import type { ReactNode } from 'react';
 import { useActivePlace } from '@/data/saved-places.ts';
 import { Block } from '@/ui/layout.tsx';
@@ -52,8 +53,9 @@ function RiverSheet({ gauge, reader }: { gauge: RiverGauge; reader: Reader }): R
         </Text>
       )}
       {gauge.impact && (
-        <Text lang="en" variant="strong">
-          {gauge.impact}
+        <Text variant="strong">
+          {t.river.atStage(formatFeet(gauge.impact.stageFeet))}{' '}
+          <Text lang="en">{gauge.impact.statement}</Text>
         </Text>
       )}
       <Text variant="small" ink="quietInk">{`${t.river.notDepth} ${t.footnote}`}</Text>

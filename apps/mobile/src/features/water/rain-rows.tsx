@@ -1,4 +1,4 @@
-import { rainToCome, type FallenRain, type RainHour } from '@storm/core/water/rain';
+import { RAIN_HOURS, rainToCome, type FallenRain, type RainHour } from '@storm/core/water/rain';
 import type { Reader } from '@storm/strings/format';
 import { waterStrings } from '@storm/strings/water';
 import { formatInches, phraseFallenRain } from '@storm/strings/water-wording';
@@ -16,13 +16,15 @@ export function RainRows({
   reader: Reader;
 }): ReactNode {
   const t = useStrings(waterStrings).rain;
+  // A few dry hours say nothing of the day.
+  const isUnknown = fallen?.inches === 0 && fallen.hoursKnown < RAIN_HOURS;
   const coming = rainToCome(forecast, reader.now);
   return (
     <>
       <Row
         title={t.fallen}
         detail={fallen ? phraseFallenRain(fallen, reader) : t.unknown}
-        figure={fallen ? formatInches(fallen.inches) : undefined}
+        figure={fallen && !isUnknown ? formatInches(fallen.inches) : undefined}
       />
       <Row
         title={t.toCome}

@@ -68,6 +68,7 @@ function Curves({ plot, width, now }: { plot: TidePlot; width: number; now: numb
 
 function Labels({ plot, width, reader }: { plot: TidePlot; width: number; reader: Reader }): ReactNode {
   const t = useStrings(waterStrings);
+  const { surface } = useColors();
   const { xOf, yOf } = plot;
   const centred = (time: number): ViewStyle => ({
     left: xOf(time) - LABEL.width / 2,
@@ -75,7 +76,7 @@ function Labels({ plot, width, reader }: { plot: TidePlot; width: number; reader
     alignItems: 'center',
   });
   // The hours ahead have no measured line to run through a name.
-  const above = (feet: number): ViewStyle => ({ right: 0, top: yOf(feet) - LABEL.height });
+  const above = (feet: number): ViewStyle => ({ right: 0, top: yOf(feet) - LABEL.height - 1 });
   const roomy = plot.floods.filter(
     ({ feet }, at) => yOf(feet) - yOf(plot.floods[at + 1]?.feet ?? Infinity) >= LABEL.height - 3,
   );
@@ -85,7 +86,7 @@ function Labels({ plot, width, reader }: { plot: TidePlot; width: number; reader
   return (
     <>
       <Label text={t.chart.now} ink="ink" style={{ ...centred(reader.now), top: -LABEL.height }} />
-      <Label text={t.chart.highTide} style={above(0)} />
+      <Label text={t.chart.highTide} style={{ ...above(0), backgroundColor: `${surface}D9` }} />
       {roomy.map(({ name, feet }) => (
         <Label key={name} text={t.categories[name]} ink="danger" style={above(feet)} />
       ))}

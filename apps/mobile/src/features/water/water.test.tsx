@@ -35,7 +35,7 @@ const RIVER = {
   observedCategory: 'no_flooding',
   crest: { time: inHours(20), stageFeet: 12, category: 'minor' },
   floodStageFeet: 11,
-  impact: 'Water covers the boat ramp.',
+  impact: { stageFeet: 11.5, statement: 'Water covers the boat ramp.' },
 };
 const ROUTES = {
   '/water': {
@@ -70,7 +70,7 @@ test('the water is told in words, and a river opens on the map with what it floo
   for (const text of ['Thu 12:50 AM', 'Minor flooding forecast', '3.2 in'])
     expect(screen.getByText(text)).toBeTruthy();
   fireEvent.press(screen.getByText('Hillsborough River'));
-  await screen.findByText('Water covers the boat ramp.');
+  await screen.findByText('At 11.5 ft: Water covers the boat ramp.');
 });
 
 test('offline hours later, the reading is dated and the tide table still serves', async () => {

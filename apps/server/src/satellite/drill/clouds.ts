@@ -25,10 +25,10 @@ export function cloudsAt(scene: Scene, time: number): (point: LatLon) => number 
     const turns = spiral / (2 * Math.PI);
     const streaks = 0.6 * noise(16 * turns, km / 130, 16) + 0.25 * noise(64 * turns, km / 45 + hours, 64);
     const grain = 0.15 * noise(x / 16, y / 16 + hours);
-    const edgeKm = km * (1 + 0.2 * Math.cos(2 * spiral) * smoothStep(90, 300, km) + 0.2 * (streaks + grain));
-    const cover = smoothStep(REACH_KM * 0.75, 20, edgeKm) * smoothStep(REACH_KM, REACH_KM * 0.8, km);
+    const edgeKm = km * (1 + 0.38 * Math.cos(2 * spiral) * smoothStep(70, 220, km) + 0.4 * (streaks + grain));
+    const cover = smoothStep(REACH_KM * 0.62, 0, edgeKm) * smoothStep(REACH_KM, REACH_KM * 0.8, km);
     const eye = maturity * smoothStep(STORM.eyeRadiusKm * 1.7, STORM.eyeRadiusKm * 0.6, km);
-    const cooling = (88 + 12 * maturity) * Math.sqrt(cover) + 8 * cover * (streaks + grain);
+    const cooling = (88 + 12 * maturity) * Math.sqrt(cover) + 12 * cover * (streaks + grain);
     return Math.min(background + (SEA_K - background) * cover, SEA_K - cooling * (1 - 0.9 * eye));
   };
 }

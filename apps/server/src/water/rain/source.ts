@@ -43,9 +43,7 @@ function rainSource(bucket: string, ingest: Ingest<'qpe'>): Source<StoredFrame[]
         } catch (error) {
           reject(reasonOf(error));
           if (++failures === MOST_FAILURES) break;
-          continue;
         }
-        if (hours.length === 1 && now - validAt <= OVERDUE_MS) await publish(hours);
       }
       await ingest.frames.retain(SERIES.name, hours);
       if (now - (hours.at(-1)?.validAt ?? -Infinity) <= OVERDUE_MS) return hours;

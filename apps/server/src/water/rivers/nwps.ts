@@ -97,10 +97,12 @@ export async function gaugesIn(
 export interface FloodFacts {
   floodStageFeet: number | null;
   /** Highest first. */
-  impacts: { stage: number; statement: string }[];
+  impacts: NonNullable<RiverGauge['impact']>[];
 }
 
-const Impact = z.object({ stage: z.number().gt(-999), statement: z.string().trim().min(1).max(1000) });
+const Impact = z
+  .object({ stage: z.number().gt(-999), statement: z.string().trim().min(1).max(1000) })
+  .transform(({ stage, statement }) => ({ stageFeet: stage, statement }));
 const Details = z.object({
   flood: z.object({
     stageUnits: z.string(),
@@ -116,6 +118,6 @@ export async function floodFacts(upstream: Upstream, id: string): Promise<FloodF
     floodStageFeet: categories.minor.stage,
     impacts: impacts
       .flatMap((impact) => Impact.safeParse(impact).data ?? [])
-      .sort((a, b) => b.stage - a.stage),
+      .sort((a, b) => b.stageFeet - a.stageFeet),
   };
 }

@@ -30,7 +30,7 @@ const isInside = ([west, south, east, north]: Bounds, { lat, lon }: RiverGauge):
 function withFacts(gauge: RiverGauge, facts: FloodFacts | undefined): RiverGauge {
   if (!facts) return gauge;
   const highest = Math.max(gauge.stageFeet ?? -Infinity, gauge.crest?.stageFeet ?? -Infinity);
-  const impact = facts.impacts.find(({ stage }) => stage <= highest)?.statement ?? null;
+  const impact = facts.impacts.find(({ stageFeet }) => stageFeet <= highest) ?? null;
   return { ...gauge, floodStageFeet: facts.floodStageFeet, impact };
 }
 
