@@ -3,15 +3,13 @@ import { boundsAround, edgesIn, nearestOn, toPosition } from '@storm/core/geo/ge
 import { distanceKm } from '@storm/core/geo/point';
 import { mainLegs } from '@storm/core/roads/itinerary';
 import { milestonesAlong } from '@storm/core/roads/milestones';
-import { RoadNetwork } from '@storm/core/roads/network';
 import { Router } from '@storm/core/roads/router';
 import { positionAt } from '@storm/core/roads/ways';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { baseMapFeatures } from './base-map.ts';
 import { CITIES_BEYOND } from './cities-beyond.ts';
-import table from './generated/highways.ts';
-import { highways } from './highways.ts';
+import { highways, highwaysForFewDrives } from './highways.ts';
 import { INLAND_TOWNS } from './inland-towns.ts';
 import { TOWNS } from './towns.ts';
 
@@ -125,8 +123,8 @@ test('no town is sent across open water to reach its highway', () => {
   expect(cutOff.map(({ name }) => name)).toEqual([]);
 });
 
-test('landmarks only speed the search: without them it finds nothing quicker', () => {
-  const [guided, plain] = [highways(), new RoadNetwork(table, [])].map((network) => new Router(network, []));
+test("the server's search with landmarks finds drives as quick as a phone's without", () => {
+  const [guided, plain] = [highways(), highwaysForFewDrives()].map((network) => new Router(network, []));
   const place = fc.constantFrom(...PLACES);
   fc.assert(
     fc.property(place, place, (from, to) => {

@@ -13,7 +13,10 @@ const LANDMARKS = {
   raleigh: { lat: 35.78, lon: -78.64 },
 };
 
-let network: RoadNetwork | undefined;
+let [network, unguided]: (RoadNetwork | undefined)[] = [];
 
 /** Florida's highways, and its neighbours' as far as New Orleans, Nashville and Charlotte. */
 export const highways = (): RoadNetwork => (network ??= new RoadNetwork(table, Object.values(LANDMARKS)));
+
+/** The same for a phone, whose few searches would not repay the time that landmarks take to set up. */
+export const highwaysForFewDrives = (): RoadNetwork => (unguided ??= new RoadNetwork(table, []));

@@ -37,10 +37,11 @@ export const driveStrings = defineStrings({
     offHighway: (distance: string) => `About ${distance} of the drive is off that map.`,
     workedOutHere: 'Worked out on this phone, with the closures that it last heard of.',
     noRoads: 'Could not load the highway map. Use Directions, or follow the blue evacuation signs.',
-    blocked: (road: string) => `${road} is closed, and no other highway goes round`,
-    blockedAdvice: 'Call 511 before you set out, or choose another destination. Never drive round a barrier.',
+    blocked: (road: string) => `${road} is closed, and no other highway goes around`,
+    blockedAdvice:
+      'Call 511 before you set out, or choose another destination. Never drive around a barrier.',
     theRoad: 'The road',
-    goesRound: (roads: string) => `It goes round a closure on ${roads}.`,
+    goesRound: (roads: string) => `It goes around a closure on ${roads}.`,
     effects: { blocks: 'On your road', avoided: 'Avoided', near: 'Near your road' },
     reachedAt: (when: string) => `You could be there from ${when}`,
     passing: {

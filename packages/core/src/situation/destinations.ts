@@ -4,7 +4,7 @@ import { Freshness } from '../freshness.ts';
 import { LatLon } from '../geo/point.ts';
 import { HOUR } from '../time.ts';
 import { DestinationFacts } from './drive.ts';
-import { situationOf } from './situation.ts';
+import { situationOf, type Situation } from './situation.ts';
 import { evacuationHours, isPast } from './timing.ts';
 
 /** `water`: it is out of the ordered zones and the surge area. `winds`: out of the storm's likely winds too. */
@@ -46,4 +46,15 @@ export function escapeAt(facts: DestinationFacts, now: number): Escape | undefin
 export function beatsTheWinds({ outlooks }: DestinationFacts, km: number, now: number): boolean {
   const arrival = now + evacuationHours(km) * HOUR;
   return !outlooks?.some(({ winds }) => winds && isPast(winds.from, arrival));
+}
+
+/** "Get ready to leave" is for those who live there. Someone on the way to a shelter is told the warning behind it. */
+export function forVisitor(situation: Situation): Situation {
+  const { action, alert, reasons } = situation;
+  if (action !== 'prepare-to-leave' || !alert || alert.level === 'advisory') return situation;
+  return {
+    ...situation,
+    action: 'heed-alert',
+    reasons: ['alert', ...reasons.filter((each) => each !== 'alert')],
+  };
 }

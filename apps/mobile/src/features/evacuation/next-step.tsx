@@ -40,5 +40,9 @@ export function NextStep({ place, situation }: { place: SavedLocation; situation
     plan: { icon: Users, label: to ? t.seePlan : t.makePlan, onPress: openPlan },
   };
   const step = nextStepOf(situation, to !== undefined);
-  return step && <Button {...buttons[step]} />;
+  return (
+    step && (
+      <Button {...buttons[step]} look="solid" tone={situation.action === 'none' ? 'service' : 'plain'} />
+    )
+  );
 }

@@ -4,6 +4,7 @@ import { phraseSurge, phraseZone } from '@storm/strings/evacuation-answer';
 import { destinationStrings } from '@storm/strings/evacuation-destinations';
 import { driveStrings } from '@storm/strings/evacuation-drive';
 import { phraseSituation } from '@storm/strings/situation-wording';
+import Info from 'lucide-react-native/icons/info';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Waves from 'lucide-react-native/icons/waves';
@@ -35,24 +36,30 @@ export function AtDestination({ to, facts, isLive, isLoading }: AtDestinationPro
   const { orderMayStand } = useStrings(alertStrings);
   const reader = useHomeReader();
   const { situation, outlook } = thereOf(to, facts, isLive, reader);
+  const words = phraseSituation(situation, reader);
   const leading = leadingAlert(situation);
   const zone = phraseZone(facts.zone, reader.language);
   const surge = phraseSurge(situation.surge, to.isCityCentre, reader.language);
   const zoneDetails = to.isCityCentre && facts.zone.result !== 'unknown' ? [t.ofCityCentre] : zone.details;
   return (
     <Section title={t.atDestination}>
-      <Block>
-        <SituationSign
-          form="compact"
-          legend={to.name}
-          situation={{ ...situation, awaited: isLoading ? situation.unchecked : [] }}
-          timeZone={undefined}
-          onPress={leading && (() => openAlertAt(leading, to))}
-        />
-        {phraseSituation(situation, reader).orders.map((quote, index) => (
-          <Quotation key={index} quote={quote} />
-        ))}
-      </Block>
+      {/* The sign for nothing to do has a tick, which a destination never gets. */}
+      {situation.action === 'none' ? (
+        <Row icon={Info} title={words.headline} />
+      ) : (
+        <Block>
+          <SituationSign
+            form="compact"
+            legend={to.name}
+            situation={{ ...situation, awaited: isLoading ? situation.unchecked : [] }}
+            timeZone={undefined}
+            onPress={leading && (() => openAlertAt(leading, to))}
+          />
+          {words.orders.map((quote, index) => (
+            <Quotation key={index} quote={quote} />
+          ))}
+        </Block>
+      )}
       <Row icon={Wind} title={outlookTitle} detail={outlook} />
       {situation.alerts
         .filter((alert) => alert !== leading)

@@ -2,7 +2,7 @@ import { toInstant, HOUR, MINUTE } from '@storm/core/time';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { moveGpsPlace } from '@/features/places/gps-place.ts';
-import { order, report, shelter } from '../../../../../../packages/core/test/evac.mjs';
+import { order, report, shelter, SURGE } from '../../../../../../packages/core/test/evac.mjs';
 import { alertOf, evacOf, statusOf } from '../../../../test/alerts.mjs';
 import { FRESH, NOW, openApp } from '../../../../test/app.tsx';
 import { locatedAt, ORLANDO, SIESTA_KEY, TAMPA } from '../../../../test/places.mjs';
@@ -175,6 +175,12 @@ test('a shelter that was chosen and has since left the list is not gone to', asy
   expect(await screen.findByText('Do not go until it is announced open')).toBeOnTheScreen();
 });
 
+test('a destination in the surge area is given its warning, and no advice to leave it', async () => {
+  await openDrive([alertOf('Storm Surge Warning')], {}, { surge: SURGE });
+  expect(await screen.findByRole('button', { name: 'Orlando' })).toHaveTextContent(/Storm Surge Warning/);
+  expect(screen.queryByText('Get ready to leave')).toBeNull();
+});
+
 const LOADS_THE_GRAPH = { timeout: 20_000 };
 
 test('with no drive from the server, the phone finds the roads, and says that the only one is closed', async () => {
@@ -185,7 +191,7 @@ test('with no drive from the server, the phone finds the roads, and says that th
     routes: { '/evac/closures': { closures, routes: [], freshness: FRESH } },
   });
   expect(
-    await screen.findByText('US 1 is closed, and no other highway goes round', {}, LOADS_THE_GRAPH),
+    await screen.findByText('US 1 is closed, and no other highway goes around', {}, LOADS_THE_GRAPH),
   ).toBeOnTheScreen();
   expect(screen.getByText('US 1 north, Florida’s Turnpike north')).toBeOnTheScreen();
   expect(screen.getByText('Could not check for closures')).toBeOnTheScreen();

@@ -3,8 +3,8 @@ import type { RoadEvent } from '@storm/core/evac/features';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Itinerary } from '@storm/core/roads/itinerary';
 import { Router } from '@storm/core/roads/router';
-import { highways } from '@storm/florida/highways';
+import { highwaysForFewDrives } from '@storm/florida/highways';
 
 export function routeHere(from: LatLon, to: LatLon, closures: RoadEvent[]): Itinerary {
-  return new Router(highways(), closures).drive(from, to).itinerary;
+  return new Router(highwaysForFewDrives(), closures).drive(from, to).itinerary;
 }

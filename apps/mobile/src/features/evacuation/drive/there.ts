@@ -1,3 +1,4 @@
+import { forVisitor } from '@storm/core/situation/destinations';
 import type { DestinationFacts } from '@storm/core/situation/drive';
 import { savedSituation } from '@storm/core/situation/saved';
 import type { Situation } from '@storm/core/situation/situation';
@@ -21,7 +22,7 @@ export function thereOf(to: Destination, facts: DestinationFacts, isLive: boolea
     reader.now,
   );
   return {
-    situation,
+    situation: forVisitor(situation),
     outlook: phraseOutlook(facts.outlooks, !situation.unchecked.includes('storms'), reader),
   };
 }

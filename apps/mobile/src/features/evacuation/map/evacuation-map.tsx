@@ -6,12 +6,11 @@ import { destinationStrings } from '@storm/strings/evacuation-destinations';
 import { getDefaultStore } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useEvacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { openSheetAtom, showOnMap } from '@/features/map-state/selection.ts';
 import { EmbeddedMap } from '@/map/embedded-map.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { useOverlaysOf } from './use-overlays.ts';
-
-const LAYERS = { surge: true, zones: true, routes: true, shelters: true };
 
 const LAYER_OF = { surge: 'surge', zone: 'zones', route: 'routes', shelter: 'shelters' } as const;
 
@@ -23,14 +22,16 @@ function openTapped(centre: LatLon, targets: Target[]): void {
   showOnMap({ view: { centre, zoom: ZOOM.town }, selection, layer });
 }
 
-/** The place among its zones, surge, routes and shelters. */
+/** The place among its zones or else the surge area, with routes and shelters. */
 export function EvacuationMap({ place }: { place: SavedLocation }): ReactNode {
+  // The surge area's purple over the zones' own colours would hide both.
+  const hasZones = useEvacuation(place).data?.zone.result !== 'unknown';
   const view = { centre: { lat: place.lat, lon: place.lon }, zoom: ZOOM.town };
   return (
     <EmbeddedMap
       label={useStrings(destinationStrings).mapLabel}
       view={view}
-      overlays={useOverlaysOf(place, LAYERS)}
+      overlays={useOverlaysOf(place, { surge: !hasZones, zones: true, routes: true, shelters: true })}
       onPress={openTapped}
       style={styles.map}
     />
