@@ -1,7 +1,7 @@
 import type { County } from '@storm/florida/counties';
 
 /** The 35 that touch the Gulf or the Atlantic, round from Alabama to Georgia. */
-export const COASTAL_COUNTIES = new Set(
+const COASTAL_COUNTIES = new Set(
   `Escambia, Santa Rosa, Okaloosa, Walton, Bay, Gulf, Franklin, Wakulla, Jefferson, Taylor, Dixie, Levy, Citrus,
   Hernando, Pasco, Pinellas, Hillsborough, Manatee, Sarasota, Charlotte, Lee, Collier, Monroe, Miami-Dade, Broward,
   Palm Beach, Martin, St. Lucie, Indian River, Brevard, Volusia, Flagler, St. Johns, Duval, Nassau`.split(

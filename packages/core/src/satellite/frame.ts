@@ -5,7 +5,7 @@ import { RadarFrame } from '../radar/frame.ts';
 /** A cell is about 2.5 km wide over Florida, so deeper tiles hold no more detail. */
 export const SATELLITE_MAX_ZOOM = 7;
 
-export const SatelliteFrame = RadarFrame.pick({ validTime: true, tileUrlTemplate: true }).meta({
+const SatelliteFrame = RadarFrame.pick({ validTime: true, tileUrlTemplate: true }).meta({
   id: 'SatelliteFrame',
 });
 export type SatelliteFrame = z.infer<typeof SatelliteFrame>;
