@@ -1,4 +1,3 @@
-import * as Location from 'expo-location';
 import { locate } from './location.ts';
 
 // As on Android, where every request goes to the system's own activity, even for a permission that is granted.
@@ -17,5 +16,5 @@ jest.mock('expo-location', () => {
 test('a fix pauses the app only to ask for a permission that it lacks', async () => {
   for (let resumes = 0; resumes < 3; resumes++)
     expect(await locate()).toEqual({ lat: 28, lon: -82, accuracyM: 5 });
-  expect(Location.phone.pauses).toBe(1);
+  expect(jest.requireMock('expo-location').phone.pauses).toBe(1);
 });
