@@ -108,7 +108,7 @@ test('in Milton most of a phone is map, with the controls in reach and the forec
   await page.keyboard.press('Escape');
 
   await page.setViewportSize(DESKTOP.viewport);
-  const list = page.getByRole('region', { name: 'Tampa' });
+  const list = page.getByRole('region', { name: 'Tampa', exact: true });
   await expect(list).toContainText('Hurricane Warning');
   const [beside, map] = [await list.boundingBox(), await page.getByTestId('map').boundingBox()];
   expect(beside.x + beside.width).toBeLessThanOrEqual(map.x);

@@ -33,7 +33,7 @@ test('Acceptance 8: with the lightning layer on, positive strikes have their own
   await expect.poll(() => drawnPolarities('lightning-other')).toEqual(['negative']);
   const icons = (await mapLayers(page)).filter(({ id }) => id.startsWith('lightning-'));
   expect(icons.map(({ layout }) => layout['icon-image'])).toEqual(['bolt', 'plus']);
-  await expect(page.getByText('Lightning within 1 mi').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Forecast: .*Lightning within 1 mi/ })).toBeVisible();
 });
 
 test('a storm bound for Tampa is announced, told in words, and lists the towns in its path', async ({

@@ -88,7 +88,7 @@ export const TYPE = {
   strong: { size: 16, line: 22, weight: 700 },
   small: { size: 14, line: 19, weight: 400 },
   /** Only on the map's own controls. */
-  caption: { size: 13, line: 16, weight: 400 },
+  caption: { size: 13, line: 15, weight: 400 },
   /** Set in capitals, like the legend on a sign. */
   legend: { size: 12, line: 16, weight: 800 },
 } as const;

@@ -1,9 +1,14 @@
 // A phone renews most of what it shows at the same moments, such as on resume. Those reads travel together.
 import { BatchReply, isBatchable, MOST_BATCHED, type BatchPart } from '@storm/core/batch';
+import { MINUTE } from '@storm/core/time';
+import { deviceNow } from './clock.ts';
 
 /** Reads that are due together start a few timers apart. */
 const GATHER_MS = 20;
 const MOST_HELD = 32;
+/** A server that refuses a batch is busy or takes none, and is not asked for another soon. */
+const REST_MS = 10 * MINUTE;
+let refusedAt = -Infinity;
 
 /** The last reply to each path, the newest last. A path that is not here is asked for alone. */
 const held = new Map<string, { json: string; etag: string | undefined }>();
@@ -34,7 +39,8 @@ async function sendTogether(server: string, signal: AbortSignal): Promise<void> 
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify({ reads: reads.map(({ path, etag }) => ({ path, etag })) }),
     });
-    ({ parts } = BatchReply.parse(await response.json()));
+    if (response.ok) ({ parts } = BatchReply.parse(await response.json()));
+    else refusedAt = deviceNow();
   } catch {
     // Each read then meets the trouble by itself, and reports it as its own.
   } finally {
@@ -45,7 +51,8 @@ async function sendTogether(server: string, signal: AbortSignal): Promise<void> 
 /** A GET that shares a request with the others of its moment, when it renews an earlier reply. */
 export async function fetchRead(server: string, path: string, signal: AbortSignal): Promise<Response> {
   const last = held.get(path);
-  if (last && waiting.length < MOST_BATCHED) {
+  const isResting = Math.abs(deviceNow() - refusedAt) < REST_MS;
+  if (last && !isResting && waiting.length < MOST_BATCHED) {
     if (!waiting.length) setTimeout(() => void sendTogether(server, signal), GATHER_MS);
     const part = await new Promise<BatchPart | null>((answer) =>
       waiting.push({ path, etag: last.etag, answer }),

@@ -3,10 +3,14 @@ import type { SavedLocation } from '@storm/core/places/place';
 import { boundsOfAll, isInView, type Insets, type Size } from '@storm/map-style/camera';
 import { mapStrings } from '@storm/strings/map';
 import { placeStrings } from '@storm/strings/places';
+import { shellStrings } from '@storm/strings/shell';
 import { stormTitle } from '@storm/strings/storm-wording';
+import { router } from 'expo-router';
 import { getDefaultStore, useAtomValue } from 'jotai';
+import Backpack from 'lucide-react-native/icons/backpack';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { language } from '@/data/preferences.ts';
 import { HurricaneGlyph } from '@/features/map-state/hurricane-glyph.tsx';
@@ -19,7 +23,8 @@ import {
   showOnMap,
 } from '@/features/map-state/selection.ts';
 import { refreshGpsPlace } from '@/features/places/gps-place.ts';
-import { IconButton } from '@/ui/button.tsx';
+import { SLIM } from '@/map/zoom-buttons.tsx';
+import { IconButton, LabelledButton } from '@/ui/button.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
 import { useNearestStorm } from './home-view.ts';
@@ -53,6 +58,7 @@ export function StormButton({ place, frame }: { place: SavedLocation; frame: Map
   return (
     <IconButton
       raised
+      style={SLIM}
       label={t.show(stormTitle(storm, chosen))}
       icon={HurricaneGlyph}
       onPress={() => showOnMap({ view, layer: 'stormTracks' })}
@@ -70,6 +76,7 @@ export function RecentreButton({ place }: { place: SavedLocation }): ReactNode {
   return (
     <IconButton
       raised
+      style={SLIM}
       label={useStrings(mapStrings).recentre(place.name)}
       icon={LocateFixed}
       onPress={recentre}
@@ -82,10 +89,34 @@ export function LayersButton(): ReactNode {
   return (
     <IconButton
       raised
+      style={SLIM}
       label={useStrings(mapStrings).layers}
       aria-expanded={open}
       icon={Layers}
       onPress={() => selectOnMap(open ? null : { kind: 'layers' })}
     />
+  );
+}
+
+/** Those of every tab's header, in less room. A cog needs no word, and a backpack does. */
+export function MapShortcuts(): ReactNode {
+  const t = useStrings(shellStrings);
+  return (
+    <>
+      <LabelledButton
+        raised
+        style={SLIM}
+        label={t.prepare}
+        icon={Backpack}
+        onPress={() => router.push('/prepare')}
+      />
+      <IconButton
+        raised
+        style={SLIM}
+        label={t.settings}
+        icon={Settings}
+        onPress={() => router.push('/settings')}
+      />
+    </>
   );
 }

@@ -4,10 +4,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TimeBar } from '@/features/radar/time-bar.tsx';
 import { ZoomButtons } from '@/map/zoom-buttons.tsx';
-import { Shortcuts } from '@/ui/header.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { ForecastHandle } from './forecast-handle.tsx';
-import { LayersButton, RecentreButton, StormButton, zoomBy, type MapFrame } from './map-buttons.tsx';
+import {
+  LayersButton,
+  MapShortcuts,
+  RecentreButton,
+  StormButton,
+  zoomBy,
+  type MapFrame,
+} from './map-buttons.tsx';
 import { useMapLayout } from './map-layout.ts';
 import { PlaceChip } from './place-chip.tsx';
 import { PlaceSign } from './place-sign.tsx';
@@ -33,7 +39,7 @@ export function MapControls({ place, frame, isUnderSheet, isAway, onMeasured }: 
         {!beside && !(isUnderSheet && tight) && <PlaceSign place={place} />}
         <View style={[styles.row, isUnderSheet && styles.hidden]}>
           <View style={styles.chip}>{!beside && <PlaceChip place={place} />}</View>
-          <Shortcuts raised />
+          <MapShortcuts />
         </View>
       </View>
       {/* Hidden and not removed, so that the loop plays on above a sheet, and the keyboard has its way back. */}

@@ -60,7 +60,8 @@ export function PlaceChip({ place }: { place: SavedLocation }): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { maxWidth: '100%' },
-  chip: { justifyContent: 'center', minHeight: MAP_TOUCH, paddingHorizontal: 6 },
+  // With the panel's edge, it is as high as the buttons beside it.
+  chip: { justifyContent: 'center', minHeight: MAP_TOUCH, marginVertical: -1, paddingHorizontal: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   wind: { fontSize: 12 },
   name: { flexShrink: 1 },

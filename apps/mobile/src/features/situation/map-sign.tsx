@@ -77,7 +77,7 @@ export function MapSign({ place }: { place: SavedLocation }): ReactNode {
             {!cramped && <Icon glyph={ChevronRight} size={20} />}
           </View>
           {details !== '' && (
-            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" maxFontSizeMultiplier={1.15}>
               {details}
             </Text>
           )}
@@ -95,8 +95,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACE.s,
-    paddingTop: 2,
-    paddingBottom: 3,
+    paddingBottom: 2,
     borderWidth: 1.5,
     borderRadius: RADIUS.sign - KEYLINE_INSET,
   },

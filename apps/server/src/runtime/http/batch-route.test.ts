@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { testContext } from '../../../test/server.ts';
 import { serveBatches } from './batch-route.ts';
 import { BUSY } from './errors.ts';
@@ -47,6 +47,20 @@ test.each([
 ])('a batch with %s is refused', async (_, reads) => {
   const reply = await (await serverWith({}))(reads);
   expect([reply.statusCode, reply.json().message]).toEqual([400, expect.stringContaining('reads')]);
+});
+
+test('a server that is behind refuses a batch before it does any of its reads', async () => {
+  const { api } = await testContext();
+  const handler = vi.fn(() => ({}));
+  api.get('/storms', handler);
+  serveBatches(api);
+  vi.spyOn(api, 'isUnderPressure').mockReturnValue(true);
+  const reply = await api.inject({
+    method: 'POST',
+    url: '/batch',
+    payload: { reads: [{ path: '/storms' }] },
+  });
+  expect([reply.statusCode, handler.mock.calls]).toEqual([503, []]);
 });
 
 test("a batch's reads count against their routes' limits", async () => {

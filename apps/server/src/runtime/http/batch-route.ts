@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BatchReply, BatchRequest, type BatchPart, type BatchRead } from '@storm/core/batch';
 import type { Api } from './api.ts';
+import { BUSY } from './errors.ts';
 import { PreparedReply } from './prepared-reply.ts';
 
 /** A larger reply is better fetched alone: it is compressed once for everybody, and a CDN can keep it. */
@@ -28,6 +29,8 @@ export function serveBatches(api: Api): void {
     response: { 200: BatchReply },
   };
   api.post('/batch', { schema }, async ({ body, ip }, reply) => {
+    // Refused at once, the phone goes back to the GETs that a CDN answers.
+    if (api.isUnderPressure()) throw BUSY;
     const late = sleep(PATIENCE_MS, null, { ref: false });
     const parts = await Promise.all(
       body.reads.map((read) => Promise.race([partOf(read, ip).catch(() => null), late])),
