@@ -63,14 +63,17 @@ export class Destinations {
   /** Those that a closure cuts off come last. */
   #nearestByRoad(start: LatLon, towns: City[], wanted: Escape[]): OfferedTown[] {
     const router = routerFor(this.#subjects.evac.layers.routeStatuses());
+    const now = this.#subjects.clock.now();
     const [open, cutOff]: [OfferedTown[], OfferedTown[]] = [[], []];
     for (const town of towns) {
       if (open.length + cutOff.length === ROUTED) break;
       const { facts, escapes } = this.#standingOf(town);
       if (!escapes || !wanted.includes(escapes)) continue;
-      if (!beatsTheWinds(facts, distanceKm(start, town), this.#subjects.clock.now())) continue;
+      // No road is shorter than the straight line, which spares most searches.
+      if (!beatsTheWinds(facts, distanceKm(start, town), now)) continue;
       if ([...open, ...cutOff].some((other) => distanceKm(other, town) < APART_KM)) continue;
       const { itinerary } = router.drive(start, town);
+      if (!beatsTheWinds(facts, itinerary.distanceKm, now)) continue;
       const isCutOff = itinerary.closures.some(({ effect }) => effect === 'blocks');
       (isCutOff ? cutOff : open).push({ ...town, escapes, facts, distanceKm: itinerary.distanceKm });
     }
