@@ -119,7 +119,7 @@ test('with a full disk, a first start still leads to the warnings, and is saved 
   await drill.sourcesReady('nws-alerts');
   await page.goto(`${drill.url}/app/`);
   await page.getByRole('button', { name: 'Pick a city instead' }).click();
-  const database = page.workers().find((worker) => worker.url().includes('store.worker'));
+  const database = page.workers().find((worker) => worker.url().includes('/store-'));
   await database.evaluate(() => {
     const { put, add } = IDBObjectStore.prototype;
     const refuse = () => {
