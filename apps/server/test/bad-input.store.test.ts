@@ -20,6 +20,7 @@ const GOOD = {
   frame: 'national-0',
   id: `${'a'.repeat(43)}.mp3`,
   locationId: `${'a'.repeat(43)}.mp3`,
+  path: '/storms',
   source: 'nws',
   pushToken: 'ExponentPushToken[careless]',
 };

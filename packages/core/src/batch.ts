@@ -55,7 +55,7 @@ export const BatchReply = z.object({
   parts: z
     .array(Part.nullable())
     .describe(
-      'In the order asked. Null for a reply that is large, slow or an error: ask for that one by itself.',
+      'In the order asked. Null for a reply that is large, slow or an error, and for all when the server is behind: ask for that one by itself.',
     ),
 });
 export type BatchReply = z.infer<typeof BatchReply>;

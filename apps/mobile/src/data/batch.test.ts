@@ -45,8 +45,8 @@ test('a read with no company, and a route that no batch takes, go alone', async 
   expect(asked).not.toContain('/batch');
 });
 
-test('after a refusal each read goes alone, and so do the next', async () => {
-  const asked = serve(() => new Response('{"code":"busy"}', { status: 503 }));
+test('after a batch with no answer in it each read goes alone, and so do the next', async () => {
+  const asked = serve(() => new Response('{"parts":[null,null]}'));
   for (let round = 0; round < 2; round++) await read('/water', '/forecast');
   expect(await bodies(await read('/water', '/forecast'))).toEqual([{ times: 3 }, { times: 3 }]);
   expect(asked.filter((path) => path === '/batch')).toHaveLength(1);

@@ -6,7 +6,7 @@ import { deviceNow } from './clock.ts';
 /** Reads that are due together start a few timers apart. */
 const GATHER_MS = 20;
 const MOST_HELD = 32;
-/** A server that refuses a batch is busy or takes none, and is not asked for another soon. */
+/** A server that answers no part of a batch is busy or takes none, and is not asked for another soon. */
 const REST_MS = 10 * MINUTE;
 let refusedAt = -Infinity;
 
@@ -40,7 +40,7 @@ async function sendTogether(server: string, signal: AbortSignal): Promise<void> 
       body: JSON.stringify({ reads: reads.map(({ path, etag }) => ({ path, etag })) }),
     });
     if (response.ok) ({ parts } = BatchReply.parse(await response.json()));
-    else refusedAt = deviceNow();
+    if (!parts.some(Boolean)) refusedAt = deviceNow();
   } catch {
     // Each read then meets the trouble by itself, and reports it as its own.
   } finally {

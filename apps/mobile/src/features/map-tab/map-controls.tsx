@@ -35,7 +35,10 @@ export function MapControls({ place, frame, isUnderSheet, isAway, onMeasured }: 
   const { surface, rule } = useColors();
   return (
     <View style={styles.controls}>
-      <View style={styles.top} onLayout={({ nativeEvent }) => onMeasured({ top: nativeEvent.layout.height })}>
+      <View
+        style={styles.top}
+        onLayout={({ nativeEvent }) => isUnderSheet || onMeasured({ top: nativeEvent.layout.height })}
+      >
         {!beside && !(isUnderSheet && tight) && <PlaceSign place={place} />}
         <View style={[styles.row, isUnderSheet && styles.hidden]}>
           <View style={styles.chip}>{!beside && <PlaceChip place={place} />}</View>

@@ -44,15 +44,13 @@ function useMeasures(): [Measures, (measured: Partial<Measures>) => void] {
 
 function PlaceMap({ place }: { place: SavedLocation }): ReactNode {
   const t = useStrings(mapStrings);
-  const { beside } = useMapLayout();
+  const { beside, tight } = useMapLayout();
   const [sentView, sheet] = [useAtomValue(sentViewAtom), useAtomValue(openSheetAtom)];
   const [isPanned, setPanned] = useState(false);
   const [{ top, bottom, ...size }, measure] = useMeasures();
   const homeView = useHomeView(place, isPanned || sheet !== null, top + bottom);
-  const insetsUnder = (open: OpenSheet | null): Insets => ({
-    top,
-    bottom: open && !beside ? size.height * lowShareOf(open) : bottom,
-  });
+  const insetsUnder = (open: OpenSheet | null): Insets =>
+    open && !beside ? { top: tight ? 0 : top, bottom: size.height * lowShareOf(open) } : { top, bottom };
 
   /** A phone's sheet opens over the lower half of the map, so what was pressed there is slid up into view. */
   function keepInView(point: LatLon): void {

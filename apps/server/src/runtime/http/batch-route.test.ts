@@ -4,10 +4,11 @@ import { serveBatches } from './batch-route.ts';
 import { BUSY } from './errors.ts';
 import { PreparedReply } from './prepared-reply.ts';
 
-async function serverWith(routes, env) {
+async function serverWith(routes, { env, patienceMs = 60_000 } = {}) {
   const { api } = await testContext({ env });
   for (const [path, handler] of Object.entries(routes)) api.get(path, handler);
-  serveBatches(api);
+  serveBatches(api, patienceMs);
+  vi.spyOn(api, 'isUnderPressure').mockReturnValue(false);
   return (reads, more) => api.inject({ method: 'POST', url: '/batch', payload: { reads }, ...more });
 }
 
@@ -27,15 +28,19 @@ test('a batch brings what has changed, and only the time of what has not', async
   expect(JSON.parse((await batch(again)).json().parts[0].json).freshness.state).toBe('stale');
 });
 
-test('a read that is large, refused or never answered is left to the caller, and holds up no other', async () => {
+test('a read that is large or refused is left to the caller, and the others are answered', async () => {
   const batch = await serverWith({
     '/lightning': () => ({ strikes: 'x'.repeat(20_000) }),
     '/water': () => Promise.reject(BUSY),
-    '/forecast': () => new Promise(() => {}),
     '/alerts/shapes': () => ({ shapes: [] }),
   });
-  const reads = ['/lightning', '/water', '/forecast', '/alerts/shapes'].map((path) => ({ path }));
-  expect((await batch(reads)).json().parts).toEqual([null, null, null, { json: '{"shapes":[]}' }]);
+  const reads = ['/lightning', '/water', '/alerts/shapes'].map((path) => ({ path }));
+  expect((await batch(reads)).json().parts).toEqual([null, null, { json: '{"shapes":[]}' }]);
+});
+
+test('a read that is never answered does not hold up its batch', async () => {
+  const batch = await serverWith({ '/forecast': () => new Promise(() => {}) }, { patienceMs: 1 });
+  expect((await batch([{ path: '/forecast' }])).json().parts).toEqual([null]);
 });
 
 test.each([
@@ -49,7 +54,7 @@ test.each([
   expect([reply.statusCode, reply.json().message]).toEqual([400, expect.stringContaining('reads')]);
 });
 
-test('a server that is behind refuses a batch before it does any of its reads', async () => {
+test('a server that is behind does none of a batch’s reads, and leaves them to the caller', async () => {
   const { api } = await testContext();
   const handler = vi.fn(() => ({}));
   api.get('/storms', handler);
@@ -60,11 +65,11 @@ test('a server that is behind refuses a batch before it does any of its reads', 
     url: '/batch',
     payload: { reads: [{ path: '/storms' }] },
   });
-  expect([reply.statusCode, handler.mock.calls]).toEqual([503, []]);
+  expect([reply.json().parts, handler.mock.calls]).toEqual([[null], []]);
 });
 
 test("a batch's reads count against their routes' limits", async () => {
-  const batch = await serverWith({ '/storms': () => ({}) }, { REQUESTS_PER_SECOND: '1' });
+  const batch = await serverWith({ '/storms': () => ({}) }, { env: { REQUESTS_PER_SECOND: '1' } });
   const reads = Array.from({ length: 12 }, () => ({ path: '/storms' }));
   const { parts } = (await batch(reads, { remoteAddress: '192.0.2.1' })).json();
   expect(parts.filter(Boolean)).toHaveLength(10);

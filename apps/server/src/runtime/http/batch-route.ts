@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { BatchReply, BatchRequest, type BatchPart, type BatchRead } from '@storm/core/batch';
 import type { Api } from './api.ts';
-import { BUSY } from './errors.ts';
 import { PreparedReply } from './prepared-reply.ts';
 
 /** A larger reply is better fetched alone: it is compressed once for everybody, and a CDN can keep it. */
@@ -10,7 +9,7 @@ const LARGEST_PART_BYTES = 16 * 1024;
 const PATIENCE_MS = 400;
 
 /** Each read goes through its own route, with that route's checks and limits. */
-export function serveBatches(api: Api): void {
+export function serveBatches(api: Api, patienceMs = PATIENCE_MS): void {
   async function partOf({ path, etag }: BatchRead, remoteAddress: string): Promise<BatchPart | null> {
     const { statusCode, headers, rawPayload } = await api.inject({
       url: path,
@@ -29,9 +28,9 @@ export function serveBatches(api: Api): void {
     response: { 200: BatchReply },
   };
   api.post('/batch', { schema }, async ({ body, ip }, reply) => {
-    // Refused at once, the phone goes back to the GETs that a CDN answers.
-    if (api.isUnderPressure()) throw BUSY;
-    const late = sleep(PATIENCE_MS, null, { ref: false });
+    // With no part at all, the phone goes back for a while to the GETs that a CDN answers.
+    if (api.isUnderPressure()) return { parts: body.reads.map(() => null) };
+    const late = sleep(patienceMs, null, { ref: false });
     const parts = await Promise.all(
       body.reads.map((read) => Promise.race([partOf(read, ip).catch(() => null), late])),
     );
