@@ -17,7 +17,7 @@ const CELLS_IN_MEMORY = 500;
 const SPOTS_IN_MEMORY = 20_000;
 
 /** A spot's own cell, or the nearest on land. */
-export interface LandCell extends Cell {
+interface LandCell extends Cell {
   awayKm: number;
 }
 
