@@ -43,6 +43,7 @@ export const stormImpactStrings = defineStrings({
     movingAway: 'The center is moving away',
     roughly: 'roughly',
     estimate: (advisory: string, when: string) => `Our estimate from advisory ${advisory}, issued ${when}`,
+    ownDeadline: (advisory: string) => `The time to be ready is our estimate, from advisory ${advisory}`,
     canBeEarly: 'A storm can come hours early or late.',
     hurricaneNearMiss: 'Hurricane winds miss here on this exact track, but a shift could bring them.',
     inCone: 'Inside the cone.',
@@ -79,7 +80,8 @@ export const stormImpactStrings = defineStrings({
     after: (when: string) => `after ${when}`,
     ifTheyCome:
       'For winds of 39 mph, if they come. There is 1 chance in 10 that they come before the earliest time.',
-    mostLikelyBegin: (span: string) => `If storm winds come, the hurricane center expects them ${span}.`,
+    mostLikelyBegin: (span: string) =>
+      `If storm winds come, the hurricane center expects them ${span}. They can come sooner.`,
     ownTimes: 'These times are our estimates, for a storm that keeps to its track.',
     threats: 'Local threats',
     hazards: { wind: 'Wind', surge: 'Storm surge', rain: 'Flooding rain', tornado: 'Tornadoes' },
@@ -136,6 +138,7 @@ export const stormImpactStrings = defineStrings({
     movingAway: 'El centro se aleja',
     roughly: 'aprox.',
     estimate: (advisory, when) => `Estimación nuestra según el boletín ${advisory}, emitido: ${when}`,
+    ownDeadline: (advisory) => `La hora límite es estimación nuestra, según el boletín ${advisory}`,
     canBeEarly: 'Una tormenta puede adelantarse o atrasarse varias horas.',
     hurricaneNearMiss:
       'Con esta trayectoria exacta no llegan vientos de huracán, pero un desvío podría traerlos.',
@@ -173,7 +176,8 @@ export const stormImpactStrings = defineStrings({
     after: (when) => `después de ${when}`,
     ifTheyCome:
       'Para vientos de 39 mph, si llegan. Hay 1 probabilidad entre 10 de que lleguen antes de la hora más temprana.',
-    mostLikelyBegin: (span) => `Si llegan vientos de tormenta, el centro de huracanes los espera ${span}.`,
+    mostLikelyBegin: (span) =>
+      `Si llegan vientos de tormenta, el centro de huracanes los espera ${span}. Pueden adelantarse.`,
     ownTimes: 'Estas horas son estimaciones nuestras, si la tormenta sigue su trayectoria.',
     threats: 'Amenazas locales',
     hazards: {
@@ -233,6 +237,7 @@ export const stormImpactStrings = defineStrings({
     movingAway: 'Sant lan ap ale pi lwen',
     roughly: 'apeprè',
     estimate: (advisory, when) => `Estimasyon nou dapre bilten ${advisory}, ki soti ${when}`,
+    ownDeadline: (advisory) => `Lè pou w pare a se estimasyon pa nou, dapre bilten ${advisory}`,
     canBeEarly: 'Yon tanpèt ka rive plizyè èdtan pi bonè oswa pi ta.',
     hurricaneNearMiss: 'Sou chemen egzak sa a van siklòn pa rive isit la, men yon chanjman ka mennen yo.',
     inCone: 'Anndan kòn nan.',
@@ -268,7 +273,7 @@ export const stormImpactStrings = defineStrings({
     before: (when) => `anvan ${when}`,
     after: (when) => `apre ${when}`,
     ifTheyCome: 'Pou van 39 mph, si yo vini. Gen 1 chans sou 10 pou yo rive anvan lè ki pi bonè a.',
-    mostLikelyBegin: (span) => `Si van tanpèt vini, sant siklòn nan ap tann yo ${span}.`,
+    mostLikelyBegin: (span) => `Si van tanpèt vini, sant siklòn nan ap tann yo ${span}. Yo ka rive pi bonè.`,
     ownTimes: 'Lè sa yo se estimasyon pa nou, si tanpèt la rete sou chemen li.',
     threats: 'Menas lokal',
     hazards: { wind: 'Van', surge: 'Lanmè ki monte', rain: 'Lapli ak inondasyon', tornado: 'Tònad' },

@@ -35,7 +35,7 @@ function windLines(impact: StormImpact | null, reader: Reader): string[] {
       return `${(milestone.isForecast ? t.mayBegin : t.notRuledOut)(t.windNames[milestone.kt])}: ${when}`;
     });
   if (!impact.prepareBy) return [impactAnswer(impact, reader), ...toCome];
-  if (arrivalAhead(impact)?.mostLikely) return [windOutlook(impact, reader)!, t.canBeEarly];
+  if (arrivalAhead(impact)?.mostLikely) return [windOutlook(impact, reader)!];
   return impact.winds[34] ? [...toCome, t.ownTimes, t.canBeEarly] : [t.nearMiss];
 }
 

@@ -33,14 +33,14 @@ export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps)
   const isOfficeWord = impact?.phase === 'shelter' || impact?.phase === 'warned';
   const estimate = forecast && t.estimate(forecast.advisory, formatWhen(forecast.issuedAt, reader));
   const outlook = impact && windOutlook(impact, reader);
-  const isOutlookOurs = impact && !arrivalAhead(impact)?.mostLikely;
+  const isOutlookOfficial = outlook && arrivalAhead(impact)?.mostLikely;
   const ofPlace = { situation, timeZone: place.timeZone, onPress: () => openSituation(situation, place) };
   const { isTooLateToDrive, order } = situation;
   const isDecided = isTooLateToDrive || ['mandatory', 'unclear', 'voluntary'].includes(order.result);
 
   // Our "finish preparing by" must not stand in bold above a county's deadline, or above "too late".
   if (isDecided && couldAffect(impact)) {
-    const notes = isTooLateToDrive || !outlook ? [] : [outlook, isOutlookOurs ? estimate : null];
+    const notes = isTooLateToDrive || !outlook ? [] : [outlook, isOutlookOfficial ? null : estimate];
     return <SituationSign {...ofPlace} form="listed" legend={place.name} notes={notes} />;
   }
   const isTimeToPrepare = impact?.phase === 'prepare' || impact?.phase === 'hurry';
@@ -56,7 +56,9 @@ export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps)
           {impactAnswer(impact, reader)}
         </Text>
         {advice.length > 0 && <Text>{advice.join(' ')}</Text>}
-        {!isOfficeWord && estimate && <Text variant="small">{estimate}</Text>}
+        {!isOfficeWord && forecast && (
+          <Text variant="small">{isOutlookOfficial ? t.ownDeadline(forecast.advisory) : estimate}</Text>
+        )}
       </Sign>
       {(isDecided || couldAffect(impact)) && <SituationSign {...ofPlace} form="compact" />}
     </>

@@ -37,6 +37,9 @@ export const CHANCE_PLATES = {
   high: PLATES.red,
 };
 
+/** A letter, since a number would read as a hurricane's category. */
+export const markOfArea = (index: number): string => String.fromCharCode(65 + (index % 26));
+
 export function plateOfWind(windKt: number): PlateLook {
   if (windKt >= 50) return windKt >= 64 ? PLATES.red : PLATES.orange;
   return windKt >= 34 ? PLATES.yellow : PLATES.grey;

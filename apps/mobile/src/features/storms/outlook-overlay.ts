@@ -3,26 +3,26 @@ import { chanceLevel, type OutlookArea } from '@storm/core/storms/tropics';
 import { geoJsonSource, type Overlay } from '@storm/map-style/overlay';
 import { useMemo } from 'react';
 import { useColors } from '@/ui/theme.ts';
-import { CHANCE_PLATES } from './look.ts';
+import { CHANCE_PLATES, markOfArea } from './look.ts';
 
 function featuresOf({ geometry, position, chance7Day }: OutlookArea, index: number) {
   if (!geometry) return [];
   const [west, south, east, north] = boundsOf(geometry);
   const middle: Point = { type: 'Point', coordinates: [(west + east) / 2, (south + north) / 2] };
   const look = CHANCE_PLATES[chanceLevel(chance7Day)];
-  const words = { number: String(index + 1), label: chance7Day === null ? '' : `${chance7Day}%` };
+  const words = { letter: markOfArea(index), label: chance7Day === null ? '' : `${chance7Day}%` };
   return [
     { geometry, properties: { ...look } },
     { geometry: position ?? middle, properties: { ...look, ...words } },
   ];
 }
 
-/** The areas where a storm may form, numbered as in their list. Only the numbers take a press: an area can cover Florida. */
+/** The areas where a storm may form, lettered as in their list. Only the letters take a press: an area can cover Florida. */
 export function useOutlookOverlay(areas: readonly OutlookArea[]): Overlay {
   const { ink, surface } = useColors();
   return useMemo((): Overlay => {
     const source = 'storm-outlook';
-    const mark = { source, level: 'marks', filter: ['has', 'number'] } satisfies Partial<
+    const mark = { source, level: 'marks', filter: ['has', 'letter'] } satisfies Partial<
       Overlay['layers'][0]
     >;
     return {
@@ -61,9 +61,9 @@ export function useOutlookOverlay(areas: readonly OutlookArea[]): Overlay {
         },
         {
           ...mark,
-          id: 'storm-outlook-number',
+          id: 'storm-outlook-letter',
           type: 'symbol',
-          layout: { 'text-field': ['get', 'number'], 'text-size': 12, 'text-allow-overlap': true },
+          layout: { 'text-field': ['get', 'letter'], 'text-size': 12, 'text-allow-overlap': true },
           paint: { 'text-color': ['get', 'ink'] },
         },
         {

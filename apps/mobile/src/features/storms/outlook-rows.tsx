@@ -8,7 +8,7 @@ import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
-import { CHANCE_PLATES } from './look.ts';
+import { CHANCE_PLATES, markOfArea } from './look.ts';
 import { MarkPlate } from './mark-plate.tsx';
 
 function Chance({ days, percent }: { days: number; percent: number | null }): ReactNode {
@@ -31,12 +31,12 @@ function proseOf({ text, name }: OutlookArea): string {
   return body.replace(/(\* )?Formation chance through (48 hours|7 days)\D+\d+ percent\.?/g, '').trim();
 }
 
-export function AreaRow({ area, number }: { area: OutlookArea; number: number }): ReactNode {
+export function AreaRow({ area, index }: { area: OutlookArea; index: number }): ReactNode {
   const t = useStrings(stormOutlookStrings);
   const { cramped } = useScreenLayout();
   const level = chanceLevel(area.chance7Day);
   const prose = proseOf(area);
-  const plate = <MarkPlate mark={String(number)} look={CHANCE_PLATES[level]} />;
+  const plate = <MarkPlate mark={markOfArea(index)} look={CHANCE_PLATES[level]} />;
   return (
     <Row
       title={area.name ?? t.disturbance}

@@ -139,7 +139,7 @@ function layersFor({ ink, quietInk, surface }: Colors): OverlayLayer[] {
       type: 'line',
       paint: {
         'line-color': ['get', 'color'],
-        'line-width': 8,
+        'line-width': byZoom(2, 2, 4.5, 8),
         'line-dasharray': [1, 0.5],
         'line-opacity': coastOpacity,
       },
@@ -149,7 +149,11 @@ function layersFor({ ink, quietInk, surface }: Colors): OverlayLayer[] {
       level: 'lines',
       type: 'line',
       layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': ['get', 'color'], 'line-width': 4, 'line-opacity': coastOpacity },
+      paint: {
+        'line-color': ['get', 'color'],
+        'line-width': byZoom(2, 1.2, 4.5, 4),
+        'line-opacity': coastOpacity,
+      },
     },
     {
       ...of('past'),

@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { getDefaultStore } from 'jotai';
+import { cursorAtom } from '@/features/map-state/time-shown.ts';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { PENSACOLA, TAMPA } from '../../../test/places.mjs';
 
@@ -123,6 +125,7 @@ test("the center's arrival times are given as its own, and set the deadline when
   expect(
     screen.getByText(/hurricane center expects them between Fri 8 AM and Fri 8 PM EDT/),
   ).toBeOnTheScreen();
+  expect(screen.getByText('The time to be ready is our estimate, from advisory 5')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Finish preparing by Thu 8 PM EDT' })).toBeOnTheScreen();
 });
 
@@ -166,4 +169,19 @@ test('an area gives its chances and text, and an unknown chance is not 0', async
   expect(await screen.findByRole('heading', { name: '1 area to watch' })).toBeOnTheScreen();
   for (const words of ['High chance', 'Not known', '70%', 'A low may form.'])
     expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test('on the map, the hurricane is where it will be at the time shown', async () => {
+  await open('/', [STORM]);
+  const centre = () =>
+    screen.root
+      .findAll(({ props }) => props.id === 'storm-bodies' && props.data)[0]
+      ?.props.data.features.find(({ properties }) => properties.part === 'centre')?.geometry.coordinates;
+  fireEvent(await screen.findByTestId('map-frame'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+  await screen.findByTestId('maplibre-Camera', {}, { timeout: 30_000 });
+  await waitFor(() => expect(centre()).toEqual([-90.5, 27.9]));
+  act(() => getDefaultStore().set(cursorAtom, { validAt: Date.parse(inHours(6)) }));
+  await waitFor(() => expect(centre()).toEqual([-89.5, 27.9]));
 });

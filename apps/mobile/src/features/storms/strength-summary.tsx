@@ -79,13 +79,15 @@ interface OnArrivalProps {
 export function StrengthOnArrival({ place, strength, closestApproach }: OnArrivalProps): ReactNode {
   const t = useStrings(stormImpactStrings);
   const reader = useReader(place.timeZone);
+  const { cramped } = useScreenLayout();
   return (
     <Summary
       strength={{ ...strength, windKt: Math.max(strength.fromKt, strength.toKt) }}
       legend={t.forecastNear(place.name)}
       title={passingStrength(strength, reader.language)}
     >
-      <Text>{passingSentences(strength, closestApproach, reader).join(' ')}</Text>
+      {/* In large text this would push the sign off the screen, and the timeline has it too. */}
+      {!cramped && <Text>{passingSentences(strength, closestApproach, reader).join(' ')}</Text>}
     </Summary>
   );
 }

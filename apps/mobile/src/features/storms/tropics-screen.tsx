@@ -53,7 +53,7 @@ function OutlookRows({ answer, hasSign }: { answer: OutlookAnswer; hasSign: bool
       {!areas.length && !hasSign && <Row title={headline} detail={detail} />}
       {areas.some(({ text }) => text) && <LanguageNote style={styles.note} />}
       {areas.map((area, index) => (
-        <AreaRow key={index} area={area} number={index + 1} />
+        <AreaRow key={index} area={area} index={index} />
       ))}
       {notes.length > 0 && <Footnote>{notes.join(' ')}</Footnote>}
     </>
@@ -87,14 +87,7 @@ export function TropicsScreen(): ReactNode {
       {!hasSign && (
         <Section title={t.atlantic}>
           <AtlanticRows storms={storms} />
-          {atlantic.length > 0 && (
-            <>
-              <ModelsSwitch storms={atlantic} />
-              <Block>
-                <MapKey storms={atlantic} />
-              </Block>
-            </>
-          )}
+          {atlantic.length > 0 && <ModelsSwitch storms={atlantic} />}
         </Section>
       )}
       {isKnown && (!hasSign || written || answer.areas.length > 0) && (
@@ -108,6 +101,11 @@ export function TropicsScreen(): ReactNode {
             />
           )}
         </Section>
+      )}
+      {atlantic.length > 0 && (
+        <Block>
+          <MapKey storms={atlantic} />
+        </Block>
       )}
       {pacific.length > 0 && (
         <Section title={t.pacific}>
