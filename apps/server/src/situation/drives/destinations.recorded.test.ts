@@ -1,5 +1,6 @@
 import { DestinationsReply } from '@storm/core/situation/destinations';
 import { DriveReport } from '@storm/core/situation/drive';
+import { HOUR } from '@storm/core/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { startUpstream } from '../../../test/recordings.ts';
 import { testServer } from '../../../test/server.ts';
@@ -22,12 +23,15 @@ test('in Milton, Orlando is in the cone, and the towns offered are out of the su
   expect(destination.outlooks).toMatchObject([{ stormName: 'Milton', isInCone: true }]);
 
   const { towns } = DestinationsReply.parse(await server.json(`/evac/destinations?${SIESTA_KEY}`));
-  console.log(towns.map((t) => [t.name, t.escapes, t.distanceKm, JSON.stringify(t.facts.outlooks)]));
   expect(towns.length).toBeGreaterThan(0);
   for (const { facts } of towns)
     expect(facts).toMatchObject({ surge: { result: 'outside' }, shelterCalls: [] });
-  // The winds reach Broward County before a car could.
-  expect(towns.filter(({ facts }) => facts.county === 'Broward')).toEqual([]);
+  // Broward County is near as the crow flies, but the winds reach most of it before a car could at 25 mph.
+  const arrivalAfter = (km) => server.clock.now() + (km / 40.2) * HOUR;
+  const overtaken = towns.filter(
+    ({ distanceKm, facts }) => Date.parse(facts.winds?.from) < arrivalAfter(distanceKm),
+  );
+  expect(overtaken.map(({ name }) => name)).toEqual([]);
   expect(towns.at(-1)).toMatchObject({ escapes: 'winds', facts: { outlooks: [] } });
 });
 
