@@ -30,6 +30,15 @@ export class RoadNetwork {
   readonly #junctionsOf = new Map<Way, [start: number, end: number]>();
   readonly #edges: Edge[];
   readonly #index: Flatbush;
+  /** Of the search that is under way. */
+  #delayOf: ((pass: Pass) => number) | undefined;
+  readonly #costOf = (pass: Pass): number => hoursOf(pass) + (this.#delayOf?.(pass) ?? 0);
+  /** One for all searches, since it reuses its memory. */
+  readonly #finder = aStar(this.#graph, {
+    oriented: true,
+    distance: (_a, _b, { data }) => this.#costOf(data),
+    heuristic: (a, b) => leastHours(a.data, b.data),
+  });
 
   /** Searches are quickest with `landmarks` all round the edge. Any give the same answers. */
   constructor(packed: readonly PackedWay[], landmarks: readonly LatLon[]) {
@@ -73,17 +82,11 @@ export class RoadNetwork {
   }
 
   /** The quickest way, where `delayOf` adds hours to a pass. */
-  quickest(from: Spot, to: Spot, delayOf: (pass: Pass) => number = () => 0): Pass[] {
-    const costOf = (pass: Pass): number => hoursOf(pass) + delayOf(pass);
+  quickest(from: Spot, to: Spot, delayOf?: (pass: Pass) => number): Pass[] {
+    this.#delayOf = delayOf;
     this.#attach(from, to);
-    const junctions = aStar(this.#graph, {
-      oriented: true,
-      distance: (_a, _b, { data }) => costOf(data),
-      heuristic: (a, b) => leastHours(a.data, b.data),
-    })
-      .find(START, END)
-      .reverse();
-    const passes = junctions.slice(1).map((next, at) => quickestLink(junctions[at]!, next, costOf));
+    const junctions = this.#finder.find(START, END).reverse();
+    const passes = junctions.slice(1).map((next, at) => quickestLink(junctions[at]!, next, this.#costOf));
     for (const end of [START, END]) this.#graph.removeNode(end);
     return passes;
   }
