@@ -17,23 +17,13 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** The screens that have no tab, one tap from every tab. `raised` is for the map. */
-export function Shortcuts({ raised }: { raised?: boolean }): ReactNode {
+/** The screens that have no tab, one tap from every tab. */
+function Shortcuts(): ReactNode {
   const t = useStrings(shellStrings);
   return (
     <>
-      <LabelledButton
-        label={t.prepare}
-        icon={Backpack}
-        raised={raised}
-        onPress={() => router.push('/prepare')}
-      />
-      <LabelledButton
-        label={t.settings}
-        icon={Settings}
-        raised={raised}
-        onPress={() => router.push('/settings')}
-      />
+      <LabelledButton label={t.prepare} icon={Backpack} onPress={() => router.push('/prepare')} />
+      <LabelledButton label={t.settings} icon={Settings} onPress={() => router.push('/settings')} />
     </>
   );
 }
