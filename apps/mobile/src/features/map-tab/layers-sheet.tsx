@@ -12,9 +12,10 @@ import { Button } from '@/ui/button.tsx';
 import { Icon } from '@/ui/icon.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
-import { useColors, useScreenLayout } from '@/ui/theme.ts';
+import { useColors } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
+import { useMapLayout } from './map-layout.ts';
 
 const REGIONS = {
   state: FLORIDA_BOUNDS,
@@ -25,7 +26,7 @@ const REGIONS = {
 /** Three to a row, so that all of them fit in a sheet that leaves the map in view. */
 function LayerSwitch({ id }: { id: LayerId }): ReactNode {
   const { signs, outline, ink } = useColors();
-  const { cramped } = useScreenLayout();
+  const { stacked } = useMapLayout();
   const shown = useLayerShown(id);
   const face = shown
     ? { backgroundColor: signs.service.face, borderColor: signs.service.face }
@@ -35,11 +36,11 @@ function LayerSwitch({ id }: { id: LayerId }): ReactNode {
       role="switch"
       aria-checked={shown}
       onPress={() => showLayer(id, !shown)}
-      style={[styles.switch, cramped && styles.alone, face]}
+      style={[styles.switch, stacked && styles.alone, face]}
     >
       <InkContext value={shown ? signs.service.ink : ink}>
-        {!cramped && <Icon glyph={LAYERS[id].icon} size={18} />}
-        <Text variant="caption" style={!cramped && styles.centred}>
+        {!stacked && <Icon glyph={LAYERS[id].icon} size={18} />}
+        <Text variant="caption" style={!stacked && styles.centred}>
           {useStrings(mapStrings).layerNames[id]}
         </Text>
         <View style={styles.tick}>{shown && <Icon glyph={Check} size={14} />}</View>
@@ -50,14 +51,14 @@ function LayerSwitch({ id }: { id: LayerId }): ReactNode {
 
 export function LayersSheet(): ReactNode {
   const t = useStrings(mapStrings);
-  const { cramped } = useScreenLayout();
+  const { stacked } = useMapLayout();
   const hasLocalRadar = useLayerShown('localRadar');
   // The local radar's options stand under the row that holds its switch.
-  const endOfItsRow: LayerId = cramped ? 'localRadar' : 'satellite';
+  const endOfItsRow: LayerId = stacked ? 'localRadar' : 'satellite';
   return (
     <>
       <View style={styles.switches}>
-        {cramped && <Button label={t.sheets.key} onPress={() => selectOnMap({ kind: 'key' })} />}
+        {stacked && <Button label={t.sheets.key} onPress={() => selectOnMap({ kind: 'key' })} />}
         {(Object.keys(LAYERS) as LayerId[]).map((id) => (
           <Fragment key={id}>
             <LayerSwitch id={id} />

@@ -34,7 +34,7 @@ export function MapSheet({ sheet, room = 0 }: { sheet: OpenSheet; room?: number 
   const t = useStrings(mapStrings);
   const shell = useStrings(shellStrings);
   const { rule, outline } = useColors();
-  const [{ beside, tight }, { cramped }] = [useMapLayout(), useScreenLayout()];
+  const [{ beside, tight, stacked }, { cramped }] = [useMapLayout(), useScreenLayout()];
   const isOfMapThing = 'id' in sheet || sheet.kind === 'point';
   const [raised, setRaised] = useState(sheet.kind === 'forecast' || cramped || (tight && !isOfMapThing));
   const title = useRef<View>(null);
@@ -54,7 +54,7 @@ export function MapSheet({ sheet, room = 0 }: { sheet: OpenSheet; room?: number 
           {t.sheets[sheet.kind]}
         </Text>
       </View>
-      {sheet.kind === 'layers' && !cramped && (
+      {sheet.kind === 'layers' && !stacked && (
         <Button look="quiet" label={t.sheets.key} onPress={() => selectOnMap({ kind: 'key' })} />
       )}
       {!beside && (
