@@ -1,11 +1,19 @@
 import { COLORS, type Colors, type Scheme } from '@storm/design/tokens';
-import { useAtomValue } from 'jotai';
-import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { atom, useAtomValue } from 'jotai';
+import { Appearance, Platform, useWindowDimensions } from 'react-native';
 import { appearance, textScale } from '@/data/preferences.ts';
+
+// One listener for the app. With one in each component, a browser's change of scheme can reach only some of them.
+const systemSchemeAtom = atom(Appearance.getColorScheme());
+systemSchemeAtom.onMount = (set) => {
+  set(Appearance.getColorScheme());
+  const watching = Appearance.addChangeListener(({ colorScheme }) => set(colorScheme));
+  return () => watching.remove();
+};
 
 export function useScheme(): Scheme {
   const chosen = useAtomValue(appearance.atom);
-  const system = useColorScheme();
+  const system = useAtomValue(systemSchemeAtom);
   if (chosen !== 'system') return chosen;
   return system === 'dark' ? 'dark' : 'light';
 }
