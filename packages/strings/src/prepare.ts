@@ -17,7 +17,6 @@ export const prepareStrings = defineStrings({
     removed: (label: string) => `Deleted ${label}`,
     moveUp: (label: string) => `Move ${label} up`,
     moveDown: (label: string) => `Move ${label} down`,
-    shareFailed: 'This device could not share it.',
     problems: {
       'no-label': 'Type what you need.',
       'long-label': 'Use 80 characters or fewer.',
@@ -100,7 +99,6 @@ export const prepareStrings = defineStrings({
     removed: (label) => `Se eliminó ${label}`,
     moveUp: (label) => `Subir ${label}`,
     moveDown: (label) => `Bajar ${label}`,
-    shareFailed: 'Este dispositivo no pudo compartirlo.',
     problems: {
       'no-label': 'Escriba lo que necesita.',
       'long-label': 'Use 80 caracteres o menos.',
@@ -183,7 +181,6 @@ export const prepareStrings = defineStrings({
     removed: (label) => `${label} efase`,
     moveUp: (label) => `Monte ${label}`,
     moveDown: (label) => `Desann ${label}`,
-    shareFailed: 'Aparèy sa a pa t ka pataje l.',
     problems: {
       'no-label': 'Ekri sa ou bezwen an.',
       'long-label': 'Pa depase 80 karaktè.',
