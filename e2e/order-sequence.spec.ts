@@ -68,7 +68,7 @@ async function expectEverywhere({ page, pushes, place }, server, [headline, push
 
   await tab('Alerts');
   await expect(page.getByRole('region', { name: place.name }).getByRole('button').first()).toHaveText(
-    opensWith,
+    new RegExp(`^${place.name}\\s*${headline.source}`),
   );
   await tab('Map');
   await sign(page);
