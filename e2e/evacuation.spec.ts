@@ -47,7 +47,9 @@ test('a shelter opens on the map, with the caution before Directions', async ({ 
   await page.addInitScript(() => void (window.open = (url) => void (window.opened = url)));
   await openApp(page, milton, '/evacuation', { places: [SIESTA_KEY] });
   await page.getByRole('checkbox', { name: 'Special needs' }).click();
-  await expect(page.getByRole('link', { name: /Special Needs Registry/ })).toBeVisible();
+  await expect(
+    page.getByRole('link', { name: /^Special Needs Registry Special needs shelters take/ }),
+  ).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('checkbox', { name: 'Special needs' }).click();
 
