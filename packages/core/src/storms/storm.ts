@@ -36,8 +36,7 @@ export const ArrivalMap = Edition.extend({
 }).meta({ id: 'ArrivalMap' });
 export type ArrivalMap = z.infer<typeof ArrivalMap>;
 
-export const ArrivalMaps = z.object({ earliest: ArrivalMap.nullable(), mostLikely: ArrivalMap.nullable() });
-export type ArrivalMaps = z.infer<typeof ArrivalMaps>;
+const ArrivalMaps = z.object({ earliest: ArrivalMap.nullable(), mostLikely: ArrivalMap.nullable() });
 
 export const CoastalAlert = z.object({
   kind: z.enum(['hurricaneWarning', 'hurricaneWatch', 'tropicalStormWarning', 'tropicalStormWatch']),
