@@ -30,6 +30,12 @@ export interface Audience {
   by?: WrittenTime;
 }
 
+/** The last item that named any groups. `isSetting` if it opens the clause with "in". */
+interface Previous {
+  groups: Target[];
+  isSetting: boolean;
+}
+
 function scopeOf(words: Terms): Scope {
   const isCounty = has(words, 'ownCounty', 'county');
   if (has(words, 'rest')) return 'rest';
@@ -110,16 +116,18 @@ function addMeant(audience: Audience, item: Item, words: Terms, own: Group[], ha
   (isForSome ? some : groups).push(...own.map((group) => ({ ...group, isVague, isPremises })));
 }
 
-/** "Zone B (mobile homes only)", "In Zone C, only mobile homes", "In Zone C it covers only mobile homes". */
-function isOfLastZones({ role, after }: Item, words: Terms, previous: Target[]): boolean {
-  const isOnlyHomes = has(words, 'only') && has(words, ...HOMES) && !has(words, 'zone');
+/** "Zone B (mobile homes only)", "In Zone C it covers only mobile homes", "In Zone C, mobile homes must leave". */
+function isOfLastZones({ role, after, before }: Item, words: Terms, previous: Previous): boolean {
+  const isOfHomes = has(words, ...HOMES) && !has(words, 'zone');
+  if (!isOfHomes || !previous.groups.length || !previous.groups.every(({ zone }) => zone)) return false;
+  if (previous.isSetting && is(after, 'comma') && !!before && isCue(before)) return true;
   const isAttached =
     role === 'detail' || (!!after && isCue(after)) || (is(after, 'comma') && is(words[0], 'only'));
-  return isOnlyHomes && isAttached && previous.length > 0 && previous.every(({ zone }) => zone);
+  return isAttached && (has(words, 'only') || after?.word === 'limited');
 }
 
-/** `previous` has the groups of the item before, and `hasZone` is of the whole clause. */
-function add(audience: Audience, item: Item, words: Terms, previous: Target[], hasZone: boolean): void {
+/** `hasZone` is of the whole clause. */
+function add(audience: Audience, item: Item, words: Terms, previous: Previous, hasZone: boolean): void {
   const isNamed = has(words, ...NAMED);
   const own = isNamed ? namedIn(words) : placeIn(words, item, audience.groups.length > 0);
   const widen = (scope: Scope): void => {
@@ -130,10 +138,12 @@ function add(audience: Audience, item: Item, words: Terms, previous: Target[], h
   if (isOfSome) {
     if (item.role === 'meant') audience.some.push(...(isNamed ? own : [{ place: textOf(words) }]));
   } else if (item.role === 'except' || item.role === 'outside') {
-    audience.except.push(...own);
+    const isUnplaced = !own.length && item.role === 'except' && has(item.terms, 'people');
+    // Households that are let off in words that we cannot place may be any.
+    audience.except.push(...(isUnplaced ? [{ place: textOf(item.terms) }] : own));
     if (item.role === 'outside') widen('rest');
   } else if (isOfLastZones(item, words, previous)) {
-    for (const group of previous) group.home = own[0]!.home;
+    for (const group of previous.groups) group.home = own[0]!.home;
   } else if (item.role === 'detail') audience.groups.push(...describe(audience, item, words));
   else if (own.length) addMeant(audience, item, words, own, hasZone);
   else widen(scopeOf(words));
@@ -146,12 +156,14 @@ export function audienceOf(terms: Terms): Audience {
   const [hasIssuer, lastLabel] = [startsWithIssuer(terms), lastLabelIn(items)];
   const [namesOurCounty, hasZone] = [has(terms, 'ownCounty'), has(terms, 'zone')];
   let [counted, dated] = [0, 0];
+  let previous: Previous = { groups: [], isSetting: false };
 
   items.forEach((item, at) => {
     const words = wordsOfWho(item);
     const isSender = item.isBeforeCues && (hasIssuer || at <= lastLabel) && !has(words, ...NAMED);
     const isAbroad = namesOurCounty && has(words, 'otherCounty');
-    const previous = groups.slice(counted);
+    if (groups.length > counted)
+      previous = { groups: groups.slice(counted), isSetting: at === 1 && is(terms[0], 'in', 'near') };
     counted = groups.length;
     if (item.role !== 'away' && !isSender && !isAbroad) add(audience, item, words, previous, hasZone);
 

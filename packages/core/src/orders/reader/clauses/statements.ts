@@ -149,6 +149,13 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
         const isGuess = predicate.says === 'danger' && !has(clause.terms, ...NAMED, ...SITES, 'in');
         context.named = predicate.says === 'other' || isGuess ? [] : groups;
         context.addressed = isAddress(clause, predicate) ? groups : [];
+      } else if (
+        context.told &&
+        predicate.says === 'notOrdered' &&
+        is(without(clause.terms, 'comma')[0], 'except')
+      ) {
+        // ", except for those who are outside the zones".
+        context.told.except = distinct([...context.told.except, ...except]);
       } else if (isTelling(statement) && !statement.some.length) {
         statement.groups = groupsMeant(statement, clause, context);
         statement.isBorrowed = statement.groups.length > 0 && clause.startsSentence;

@@ -8,7 +8,7 @@ const ACTS = {
   order: 'order|orders|directive|directives|mandate',
   ordered: `ordered|ordering|directed|directs|directing|instructed|told|mandated|mandates|requires|requiring,
     require, commanded`,
-  mandatory: `mandatory|mand|mandatry|manditory|compulsory|obligatory|required, not optional,
+  mandatory: `mandatory|mand|compulsory|obligatory|required, not optional,
     no longer optional|voluntary, not a choice, not voluntary`,
   voluntary: `voluntary|vol|voluntarily|optional|precautionary|nonmandatory|recommended|recommendation,
     recommendations, non mandatory, evacuation|evac advisory|advisories, your choice, up to you`,

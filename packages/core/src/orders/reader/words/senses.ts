@@ -107,24 +107,6 @@ function isLandmark({ behind }: Around): boolean {
   return from >= 0 && has(behind.slice(from), 'article', 'name') && !has(behind.slice(from), 'zone', 'to');
 }
 
-const STARTS_SENTENCE: Kinds = [
-  'article',
-  'pronoun',
-  'people',
-  'everyone',
-  'rest',
-  'authority',
-  'not',
-  'exempt',
-  'if',
-];
-
-/** The point of "6 p.m." may end a sentence too, and a question is always one of its own. */
-function senseOfLine({ before, ahead }: Around): Kind {
-  const end = ahead.find((term) => is(term, 'stop', 'line', 'question'));
-  return is(end, 'question') || (is(before, 'time') && is(ahead[0], ...STARTS_SENTENCE)) ? 'stop' : 'line';
-}
-
 const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   evacuation: senseOfEvacuation,
   mandatory: senseOfStrength,
@@ -209,7 +191,12 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
     if (term.word === 'who') return (!before || is(before, 'stop', 'line', 'bullet')) && 'filler';
     return term.word === 'with' && (startsClause(before) || isCue(objectOf(ahead) ?? term)) && 'but';
   },
-  line: senseOfLine,
+  // A question is a sentence of its own.
+  line: ({ ahead }) =>
+    is(
+      ahead.find((term) => is(term, 'stop', 'line', 'question')),
+      'question',
+    ) && 'stop',
   // "You must leave if: ..." has a list after it.
   if: ({ ahead: [after] }) => is(after, 'colon') && 'filler',
 };

@@ -1,4 +1,5 @@
 // Text as a row of words, numbers and marks. Words are compared without case: phone texts are often in capitals.
+import { asMeant } from './slips.ts';
 
 export interface Token {
   /** In lower case and without accents. */
@@ -28,7 +29,7 @@ const MAY_END_SENTENCE = new Set(
   'st dr rd ave blvd hwy pkwy ln co evac vol mand a.m p.m mon tue tues wed thu thur thurs fri'.split(' '),
 );
 const STARTS_SENTENCE =
-  /^ (A|An|The|For|In|If|All|This|These|Those|Residents|People|Anyone|Everyone|It|We|You|No|Do)$/;
+  /^ (A|An|The|For|In|If|All|This|These|Those|There|Residents|People|Anyone|Everyone|It|We|You|No|Do)$/;
 const CONTRACTIONS: Record<string, string[]> = {
   "can't": ['can', 'not'],
   cant: ['can', 'not'],
@@ -51,7 +52,7 @@ function wordsIn(piece: string): string[] {
   const [stem = '', ending = ''] = word.split("'");
   const plain = /[à-ÿ]/.test(stem) ? stem.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : stem;
   return [
-    Object.hasOwn(MARKS, plain) ? MARKS[plain]! : plain,
+    Object.hasOwn(MARKS, plain) ? MARKS[plain]! : asMeant(plain),
     ...(Object.hasOwn(ENDINGS, ending) ? ENDINGS[ending]! : []),
   ];
 }

@@ -11,6 +11,13 @@ function isTooLateForOther(terms: Terms): boolean {
   );
 }
 
+/** "Do not try to shelter in place", "it is unsafe to shelter in place". */
+function forbidsSheltering(terms: Terms): boolean {
+  const before = has(terms, 'shelter') ? terms.slice(0, indexOf(terms, 'shelter')).slice(-4) : [];
+  const isUnsafe = /safe|dangerous|deadly/i.test(before.at(-2)?.text ?? '') && is(before.at(-2), 'hazard');
+  return is(before.at(-1), 'to') && (isUnsafe || (has(before, 'not') && !has(before, 'must', 'leave')));
+}
+
 /** What a clause with a word for sheltering, or for the time to leave, says. */
 export function ofSheltering(terms: Terms, { condition, isLater }: Setting): Predicate {
   // "The time to leave is now", "the window to leave closes at 6 PM", "the time to leave is short".
@@ -22,6 +29,7 @@ export function ofSheltering(terms: Terms, { condition, isLater }: Setting): Pre
   const isSoNow = has(terms, 'tooLate') && has(terms, 'be') && has(terms, 'now');
   const isToCome =
     (!!condition && !isSoNow) || (has(terms, 'will') && !is(terms[indexOf(terms, 'will') + 1], 'remain'));
+  if (forbidsSheltering(terms)) return { says: 'danger' };
   if (isToCome || isHedged(terms) || isDenied(terms)) return OTHER;
   if (has(terms, 'tooLate', 'window'))
     return isLater || isTooLateForOther(terms) ? OTHER : { says: 'shelter', force: 'tooLate' };
