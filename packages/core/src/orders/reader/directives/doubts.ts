@@ -38,6 +38,18 @@ function exceptedFromDenials(scene: Scene): Directive[] {
   );
 }
 
+/** "Voluntary for all, except in Zone A, where it is mandatory" excepts them for something firmer. */
+function exceptedFromAdvice(scene: Scene, read: readonly Directive[]): Directive[] {
+  const ordered = new Set(read.filter(({ action }) => action === 'mandatory').map(nameOf));
+  return saying(scene, 'leave')
+    .filter(
+      ({ predicate, words }) => predicate.level === 'voluntary' && has(words, 'mandatory', 'must', 'ordered'),
+    )
+    .flatMap(({ except }) =>
+      except.filter((group) => nameOf(group) && !ordered.has(nameOf(group))).map(doubtful),
+    );
+}
+
 /** What is coded as an order, follows no other and may lift one, may as well be one. */
 function perhapsNotLifted(scene: Scene, read: readonly Directive[]): Directive[] {
   const isOnlyLift = read.every(({ action, isDoubtful }) => action === 'lift' && isDoubtful);
@@ -109,6 +121,7 @@ export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
   const all = [...implied, ...unaccounted(scene, read)];
   return distinct([
     ...all.filter((directive) => !directed.has(nameOf(directive))),
+    ...exceptedFromAdvice(scene, read),
     ...perhapsNotLifted(scene, read),
   ]);
 }

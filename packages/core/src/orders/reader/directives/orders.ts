@@ -122,7 +122,8 @@ function newsIn(scene: Scene): Order[] {
   const afterLift = new Set(lift ? scene.statements.slice(scene.statements.indexOf(lift)) : []);
   return saying(scene, 'leave').flatMap((order) => {
     if (order.isAddition) return order;
-    return afterLift.has(order)
+    // "Cancelled: evacuate Zone A" only names what is cancelled.
+    return afterLift.has(order) && order.words[0]?.kind !== 'colon'
       ? revised(order, { isDoubtful: !namesSomeone(lift!) && !lift!.predicate.ends })
       : [];
   });

@@ -8,6 +8,8 @@ type Call = Saying<'shelter'>;
 
 const isTooLate = ({ predicate }: Call): boolean => predicate.force === 'tooLate';
 
+const isAtOnce = ({ words }: Call): boolean => words.some(({ text }) => /\b(now|immediately)$/i.test(text));
+
 /** A bare "Do not evacuate", as opposed to "you need not". */
 const forbidsLeaving = (scene: Scene): boolean =>
   saying(scene, 'notOrdered').some(
@@ -20,7 +22,7 @@ function isOfficial(call: Call, scene: Scene, ordersLeaving: boolean): boolean {
   if (force === 'indoors')
     return (scene.isCodedToShelter || scene.isIncident || forbidsLeaving(scene)) && !ordersLeaving;
   if (scene.isCodedToShelter) return true;
-  if (call.scope === 'rest' && !call.groups.length) return force === 'ordered';
+  if (call.scope === 'rest' && !call.groups.length) return force === 'ordered' || isAtOnce(call);
   if (call.isBorrowed || call.isForStayers) return !ordersLeaving;
   return namesSomeone(call) || force === 'ordered' || !ordersLeaving;
 }
