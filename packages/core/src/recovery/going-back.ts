@@ -43,6 +43,21 @@ function courseOf(orders: readonly Order[], home: Residence, endedAt: number) {
   return { isNew, lift };
 }
 
+const KEEPS_CLOSED = /\b(closed|no access|inaccessible|off.limits|not (yet )?(open|accessible))\b/i;
+const OF_BUILDINGS = /^\W*(\w+ ){0,2}(schools?|shelters?|offices?)\b/i;
+
+/** An order can be over while the islands are still shut, and only the county's words tell where. */
+function afterLift(lift: Order, notices: readonly PublicNotice[]): GoingBack {
+  const notice = notices.find(
+    ({ reentry, zones, area }) => reentry && reentry !== 'open' && (zones.length || (area && !lift.area)),
+  );
+  if (notice) return { answer: 'read', basis: { notice } };
+  const keepsClosed = lift.text
+    .split(/[.!?;\n]|\bbut\b/i)
+    .some((clause) => KEEPS_CLOSED.test(clause) && !OF_BUILDINGS.test(clause));
+  return { answer: keepsClosed ? 'read' : 'yes', basis: { order: lift, isLift: true } };
+}
+
 export interface AfterStorm {
   stormEndedAt: Instant;
   orders: readonly Order[];
@@ -76,5 +91,5 @@ export function goingBackTo(home: Residence, after: AfterStorm, now: number): Go
     };
   const lastNewsAt = Math.max(endedAt, lift ? Date.parse(lift.issuedAt) : 0);
   if (!notices.length && now >= lastNewsAt + AFTERMATH_MS) return undefined;
-  return lift ? { answer: 'yes', basis: { order: lift, isLift: true } } : { answer: 'unknown' };
+  return lift ? afterLift(lift, notices) : { answer: 'unknown' };
 }

@@ -176,6 +176,9 @@ describe('after a storm', () => {
   const after = (...notices) => ({ recovery: [{ county: 'Sarasota', stormEndedAt: hoursOn(-3), notices }] });
   const LIFT = order({ id: 'lift', issuedAt: hoursOn(-2), directives: [{ action: 'lift' }] });
   const LIFTED = { orders: [LIFT, order()] };
+  const liftedWith = (words) => ({ orders: [{ ...LIFT, text: `All orders are lifted. ${words}` }, order()] });
+  // prettier-ignore
+  const SIESTA_KEY = { type: 'Polygon', coordinates: [[[-82.6, 27.2], [-82.5, 27.2], [-82.5, 27.3], [-82.6, 27.3], [-82.6, 27.2]]] };
 
   // prettier-ignore
   test.each([
@@ -186,6 +189,13 @@ describe('after a storm', () => {
     ['stay-away', 'no', { ...after(notice('closed')), ...LIFTED }],
     ['recover', 'yes', { ...after(notice('closed', { zones: ['B'] })), ...LIFTED }],
     ['recover', 'read', { ...after(notice('open')), ...saying(ZONE_A) }],
+    // A county's lift replaces its earlier word for all, and does not open what was closed apart.
+    ['recover', 'yes', { ...after(notice('closed', { issuedAt: hoursOn(-2.5) })), ...LIFTED }],
+    ['recover', 'read', { ...after(notice('closed', { issuedAt: hoursOn(-2.5), zones: ['A'] })), ...LIFTED }],
+    ['recover', 'read', { ...after(notice('closed', { issuedAt: hoursOn(-2.5), area: SIESTA_KEY })), ...LIFTED }],
+    ['recover', 'read', { ...after(), ...liftedWith('The barrier islands remain closed.') }],
+    ['recover', 'read', { ...after(), ...liftedWith('There is no access to Siesta Key.') }],
+    ['recover', 'yes', { ...after(), ...liftedWith('Schools remain closed. Shelters will be closed at noon.') }],
     ['heed-alert', 'yes', { ...after(), ...LIFTED, alerts: [alert('Flood Warning', 'flood', 'warning')] }],
     ['stay-away', 'no', { ...after(), ...saying(ZONE_A), alerts: [alert('Hurricane Local Statement', 'hurricane', 'advisory')] }],
     // The next storm, or this one after all.
