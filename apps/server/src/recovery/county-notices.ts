@@ -51,7 +51,7 @@ export function countyNotices(received: readonly Received[]): PlacedNotice[] {
   let standing: (PlacedNotice & { from: Order })[] = [];
   for (const each of received) {
     const { order } = each;
-    const reading = readTopics(order.text);
+    const reading = readTopics(order.text, order.counties);
     standing = standing.flatMap((earlier) => {
       const { from, notice } = earlier;
       if (order.updates.includes(from.id)) return [];

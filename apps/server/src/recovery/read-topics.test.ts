@@ -37,3 +37,17 @@ test('only a lifting that names no area ends what was said before', () => {
   expect(readTopics('The boil water notice for Riviera Beach has been lifted.').ended).toEqual([]);
   expect(readTopics('The curfew has not been lifted.').ended).toEqual([]);
 });
+
+test.each([
+  ['The Gulfport boil water notice has been lifted.', ''],
+  ['St. Pete Beach: boil water notice lifted.', ''],
+  ['The curfew is lifted east of US 41.', ''],
+  ['The curfew is lifted tomorrow.', ''],
+  ['The Sarasota curfew has ended.', ''],
+  ['The precautionary boil-water advisory is no longer in effect.', 'boil-water'],
+  ['The countywide curfew has been lifted, effective immediately.', 'curfew'],
+  ['The curfew is lifted for the whole county.', 'curfew'],
+  ['The Sarasota County curfew has ended.', 'curfew'],
+])('%j ends %j for everybody', (text, topics) => {
+  expect(readTopics(text, ['Sarasota']).ended.join(' ')).toBe(topics);
+});

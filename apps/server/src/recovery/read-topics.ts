@@ -1,5 +1,6 @@
 // What a county's message is about, when it is a notice. Only the title rests on this: the words are always shown.
 import type { NoticeTopic } from '@storm/core/recovery/public-notice';
+import { plainWords } from '@storm/florida/spelling';
 import { BOIL_WATER } from '../alerts/local-rank.ts';
 
 const STATES: Record<NoticeTopic, RegExp> = {
@@ -14,6 +15,14 @@ const STATES: Record<NoticeTopic, RegExp> = {
 
 const IS_OVER = /\b(lifted|rescinded|cancell?ed|ended|expired|re-?opened|no longer)\b/i;
 const NOT_YET_OVER = /\b(not|until|when|once|will|remains?|still|except|but)\b/i;
+/** Any other word in a lifting may name a town, a side of a road or a later day. */
+const OF_NO_AREA = new Set(
+  `the a all is are was has have been now today effective immediately in effect for of whole entire county countywide
+  wide nightly overnight precautionary mandatory curfew curfews boil water re entry reentry notice notices advisory
+  advisories order orders restrictions lifted rescinded canceled cancelled ended expired no longer`.split(
+    /\s+/,
+  ),
+);
 const DENIED = /\b(no|not an?|not under an?) (\w+ )?(curfew|boil|bridge)|\b(do not|no) need to boil/i;
 /** "Will begin" is a curfew to plan for. "Will close" is a bridge that is still open. */
 const LIES_AHEAD = /\b(will|may|could|expected to|once you)\b/i;
@@ -33,13 +42,18 @@ export interface TopicReading {
 /** Splits at full stops but for those of "8 p.m. Wednesday" and "U.S. 41". */
 const sentencesOf = (text: string): string[] => text.split(/(?<!\b[A-Za-z]\.[A-Za-z]|\bSt)[.!?]\s+|\n+/);
 
-export function readTopics(text: string): TopicReading {
+/** `counties` are those that it was sent to, by name. */
+export function readTopics(text: string, counties: readonly string[] = []): TopicReading {
   const sentences = sentencesOf(text).filter((sentence) => !DENIED.test(sentence));
   const about = (topic: NoticeTopic): string[] =>
     sentences.filter((each) => STATES[topic].test(each) && !(topic === 'bridge' && LIES_AHEAD.test(each)));
   const isOver = (sentence: string): boolean => IS_OVER.test(sentence) && !NOT_YET_OVER.test(sentence);
   const isOverForAll = (sentence: string): boolean =>
-    isOver(sentence) && !/\b(for|in|on|at) (?!the (whole |entire )?county)/i.test(sentence);
+    isOver(sentence) &&
+    // Without "County", Sarasota is a city.
+    plainWords(counties.reduce((rest, name) => rest.replaceAll(`${name} County`, ''), sentence)).every(
+      (word) => OF_NO_AREA.has(word),
+    );
   const isPlainNo = (sentence: string): boolean =>
     KEEPS_OUT.test(sentence) &&
     !HAS_EXCEPTIONS.test(sentence) &&
