@@ -45,3 +45,14 @@ test("in winter, November's last areas are not shown as today's", () => {
     'off-season',
   ]);
 });
+
+test('out of season, a special outlook stands until the next day brings another', () => {
+  const special = { issuedAt: '2022-12-05T14:00:00.000Z', areas: [{ chance7Day: 50 }], freshness: FRESH };
+  const kindAt = (time) => outlookAnswer(special, undefined, Date.parse(time)).kind;
+  expect(['2022-12-06T13:00Z', '2022-12-09T13:00Z'].map(kindAt)).toEqual(['areas', 'off-season']);
+});
+
+test('a quiet map does not hide an area that a later text has', () => {
+  expect(outlookAnswer(map(8), written('', [WAVE]), NOW).kind).toBe('areas');
+  expect(outlookAnswer(map(1), written('', [WAVE]), NOW).kind).toBe('nothing');
+});

@@ -1,4 +1,4 @@
-import type { Instant } from '../time.ts';
+import { DAY, HOUR, type Instant } from '../time.ts';
 import type { StormsReply } from './storm.ts';
 import { outlookStanding, type OutlookArea, type TropicsReply } from './tropics.ts';
 
@@ -8,6 +8,11 @@ export interface OutlookAnswer {
   issuedAt: Instant | null;
   areas: OutlookArea[];
 }
+
+/** Out of season, outlooks on a system come as seldom as once a day. */
+const SPECIAL_LASTS_MS = 2 * DAY;
+/** The map and the text of one outlook are stamped minutes apart. */
+const SAME_OUTLOOK_MS = HOUR;
 
 type Written = Pick<StormsReply, 'outlook' | 'freshness'>;
 
@@ -23,7 +28,7 @@ function fromText({ outlook, freshness }: Written): TropicsReply | undefined {
   return { issuedAt: outlook!.issuedAt, areas, freshness };
 }
 
-/** What may form in the Atlantic, from the center's map, or from its text while the map is missing or old. */
+/** What may form in the Atlantic, from the center's map, or from its text while the map is missing, old or behind. */
 export function outlookAnswer(
   mapped: TropicsReply | undefined,
   written: Written | undefined,
@@ -32,11 +37,15 @@ export function outlookAnswer(
   const isCurrent = (reply?: TropicsReply): boolean =>
     !!reply && outlookStanding(reply.issuedAt, now) === 'current';
   const text = written && fromText(written);
-  const outlook = [mapped, text].find(isCurrent) ?? mapped;
+  const ageOf = (reply?: TropicsReply): number => now - Date.parse(reply?.issuedAt ?? '');
+  const isMapBehind =
+    !mapped?.areas.length && !!text?.areas.length && ageOf(mapped) - ageOf(text) > SAME_OUTLOOK_MS;
+  const outlook = isMapBehind ? text : ([mapped, text].find(isCurrent) ?? mapped);
   if (!outlook) return { kind: 'unknown', issuedAt: null, areas: [] };
   const { issuedAt, areas, freshness } = outlook;
   const standing = freshness.state === 'fresh' ? outlookStanding(issuedAt, now) : 'old';
-  if (standing === 'off-season') return { kind: 'off-season', issuedAt, areas: [] };
+  const isSpecial = areas.length > 0 && ageOf(outlook) < SPECIAL_LASTS_MS;
+  if (standing === 'off-season' && !isSpecial) return { kind: 'off-season', issuedAt, areas: [] };
   if (areas.length) return { kind: 'areas', issuedAt, areas };
   if (!issuedAt) return { kind: 'unknown', issuedAt, areas };
   return { kind: standing === 'current' ? 'nothing' : 'was-nothing', issuedAt, areas };
