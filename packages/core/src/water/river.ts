@@ -60,10 +60,11 @@ export function riversNear(gauges: readonly RiverGauge[], point: LatLon, now: nu
         : [];
     })
     .sort((a, b) => a.distanceKm - b.distanceKm);
-  const high = near
-    .filter(({ category }) => isHighWater(category))
-    .sort((a, b) => rankOf(b.category) - rankOf(a.category));
+  const worstFirst = (a: NearbyRiver, b: NearbyRiver): number => rankOf(b.category) - rankOf(a.category);
+  const high = near.filter(({ category }) => isHighWater(category));
+  // The nearest is the likeliest to reach the home, however many are worse.
+  const listed = [...high.slice(0, 1), ...high.slice(1).sort(worstFirst)].slice(0, MOST_LISTED.high);
   // The tide has its own chart, on another datum.
   const calm = near.filter(({ category, kind }) => !isHighWater(category) && kind !== 'tidal');
-  return [...high.slice(0, MOST_LISTED.high), ...calm.slice(0, MOST_LISTED.calm)];
+  return [...listed.sort(worstFirst), ...calm.slice(0, MOST_LISTED.calm)];
 }

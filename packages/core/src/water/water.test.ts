@@ -91,6 +91,12 @@ test('nearer calm gauges do not crowd out a flood', () => {
   ]);
 });
 
+test('worse floods farther off do not crowd out the one next door', () => {
+  const far = Array.from({ length: 9 }, (_, at) => river(`far ${at}`, 'major', { lat: 28.2 + at / 100 }));
+  const ids = riversNear([...far, river('near', 'minor')], { lat: 28, lon: -82 }, NOW).map(({ id }) => id);
+  expect([ids.length, ids[0], ids.at(-1)]).toEqual([8, 'far 0', 'near']);
+});
+
 test('a high tide is told when a threatening storm comes closest within 3 hours of it', () => {
   const highTides = [10, 22].map((hours) => ({ time: inHours(hours), feet: 0 }));
   const told = (hours, phase = 'prepare', when = 'ahead') =>
