@@ -62,6 +62,20 @@ test('warnings are those on the road, each timed for when the car could be in it
   });
 });
 
+test.each([
+  ['ends sooner', { ends: 45 }],
+  ['begins later', { onset: at(900), ends: 1200 }],
+])('a watch is in force on the road although its first stretch %s', async (_, times) => {
+  const server = await alertServer();
+  const watch = { event: 'Flood Watch', vtec: 'CON.KTBW.FA.A.0007' };
+  await server.list([
+    feature({ ...watch, zones: ['FLZ165'], geometry: box(-82, 26.5, -81.6, 26.7), ...times }),
+    feature({ ...watch, zones: ['FLZ070'], geometry: box(-81.2, 26.1, -80.8, 26.3), ends: 600 }),
+  ]);
+  const drive = await server.json(TAMPA_TO_FORT_LAUDERDALE);
+  expect(drive.alerts.map((alert) => passingOf(alert, drive, NOW).when)).toEqual(['in-force']);
+});
+
 async function withAlligatorAlley() {
   const mirror = await arcgisMirror();
   const server = await testServer({ mirror: mirror.url });

@@ -1,4 +1,4 @@
-import { byUrgency } from '@storm/core/alerts/alert';
+import { byUrgency, endOf } from '@storm/core/alerts/alert';
 import { boundsAround } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Milestone } from '@storm/core/roads/milestones';
@@ -17,6 +17,14 @@ const MOST_CELLS_KEPT = 200_000;
 const mattersOnTheRoad = ({ alert }: ActiveAlert): boolean =>
   alert.level !== 'advisory' && !['marine', 'rip-current', 'fire-weather'].includes(alert.hazard);
 
+/** An event's zones can begin and end at different times. It counts from the first until the last. */
+function spanOf(entries: Iterable<ActiveAlert>): Pick<MetAlert, 'onset' | 'expires' | 'untilFurtherNotice'> {
+  const alerts = [...entries].map(({ alert }) => alert);
+  const { onset } = alerts.reduce((a, b) => ((b.onset ?? '') < (a.onset ?? '') ? b : a));
+  const { expires, untilFurtherNotice } = alerts.reduce((a, b) => (endOf(b) > endOf(a) ? b : a));
+  return { onset, expires, untilFurtherNotice };
+}
+
 /** Which watches and warnings a drive runs through. Drives share their highways, so each spot is looked up once. */
 export class RoadAlerts {
   readonly #index: BoxIndex<ActiveAlert>;
@@ -31,21 +39,27 @@ export class RoadAlerts {
 
   /** Each event once, most urgent first. */
   along(milestones: readonly Milestone[]): MetAlert[] {
-    const met = new Map<string, { entry: ActiveAlert; fromKm: number; toKm: number }>();
+    const met = new Map<
+      string,
+      { entry: ActiveAlert; all: Set<ActiveAlert>; fromKm: number; toKm: number }
+    >();
     for (let first = 0, last = 0; first < milestones.length; first = ++last) {
       const entries = this.#around(milestones[first]!);
       while (last + 1 < milestones.length && this.#around(milestones[last + 1]!) === entries) last++;
       const [fromKm, toKm] = [milestones[first]!.alongKm, milestones[last]!.alongKm];
       for (const entry of entries) {
         const known = met.get(entry.alert.eventKey);
-        if (known) known.toKm = toKm;
-        else met.set(entry.alert.eventKey, { entry, fromKm, toKm });
+        if (known) {
+          known.all.add(entry);
+          known.toKm = toKm;
+        } else met.set(entry.alert.eventKey, { entry, all: new Set([entry]), fromKm, toKm });
       }
     }
     return [...met.values()]
       .sort((a, b) => byUrgency(a.entry.alert, b.entry.alert))
-      .map(({ entry, fromKm, toKm }) => ({
+      .map(({ entry, all, fromKm, toKm }) => ({
         ...this.#briefOf(entry),
+        ...spanOf(all),
         alongKm: Math.round(fromKm),
         untilKm: Math.round(toKm),
       }));
