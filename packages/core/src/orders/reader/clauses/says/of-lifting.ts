@@ -16,6 +16,8 @@ import { OTHER, type Predicate, type Setting } from './predicate.ts';
 /** A return that is only for a visit, and a "previous message" that could be any. */
 const LEAVES_DOUBT = /^(temporarily|temporary|briefly|belongings|daylight|disregard)$/;
 
+const KEEPS_OUT = /^(closed|prohibited|barred|banned|denied|restricted|suspended|delayed|postponed)$/;
+
 export const standing = (terms: Terms): Predicate => ({
   says: 'stands',
   isNamed: has(terms, 'evacuation'),
@@ -76,6 +78,7 @@ function isPlain(terms: Terms): boolean {
 
 /** What a clause with a word for lifting or returning says. One that is denied or still to come leaves the order. */
 export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predicate {
+  if (has(terms, 'return') && terms.some(({ word }) => KEEPS_OUT.test(word))) return standing(terms);
   const isEnded = has(terms, 'lift', 'noLonger', 'passed') || isOpened(terms);
   if (
     !isOfAnOrder(terms) ||
