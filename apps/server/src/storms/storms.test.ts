@@ -103,6 +103,19 @@ test('a forecast that stays behind the listed advisory for half an hour makes th
   expect(await stateAfter(0)).toBe('fresh');
 });
 
+test('a storm that is listed before its first forecast leaves every place unchecked at once', async () => {
+  const { issue, json } = await serverWithCenter();
+  const toOrlando = async () =>
+    (await json('/evac/drive?lat=27.95&lon=-82.46&toLat=28.54&toLon=-81.38')).destination;
+  await issue(advisory(1), { feed: feedOf(advisory(1, { stormId: 'AL042024' })), maps: false });
+  expect(await toOrlando()).toMatchObject({ outlooks: [], sources: { storms: 'stale' } });
+  await issue(advisory(1), { maps: false });
+  expect(await toOrlando()).toMatchObject({
+    outlooks: [{ stormName: 'Test' }],
+    sources: { storms: 'fresh' },
+  });
+});
+
 test("no place in another state is outside the surge area while its alerts' outlines are missing", async () => {
   const { issue, json, mirror, sources, clock } = await serverWithCenter();
   await issue(advisory(1));

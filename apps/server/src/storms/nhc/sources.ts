@@ -24,13 +24,13 @@ const POLL_EVERY_MS = 2 * MINUTE;
 /** A busy day's feed has about 70 kB. */
 const FEED_LIMITS = { maxBytes: 2 ** 20 };
 
-/** An advisory's products come out some minutes apart. */
+/** An advisory's products come out some minutes apart, and meanwhile the last forecast serves. */
 const FORECAST_GRACE_MS = 30 * MINUTE;
 
-/** Whether a storm is missing, or an Atlantic one is drawn from a forecast that has been superseded. */
+/** Whether a storm is missing, or an Atlantic one has no forecast or one that has been superseded. */
 export function isOutOfDate({ files, isComplete }: ActiveStorms, now: number): boolean {
-  const isBehind = ({ listed, behindSince = now }: StormFile): boolean =>
-    isAtlantic(listed) && now - behindSince > FORECAST_GRACE_MS;
+  const isBehind = ({ listed, texts, behindSince = now }: StormFile): boolean =>
+    isAtlantic(listed) && (!texts.forecast || now - behindSince > FORECAST_GRACE_MS);
   return !isComplete || files.some(isBehind);
 }
 
