@@ -19,6 +19,7 @@ test.each([
   ['a storm that could reach it', { outlooks: [inCone] }, 'water'],
   ['an old forecast', { sources: { ...report().sources, storms: 'stale' } }, 'water'],
   ['an order for a part of it', { orders: [order()], townZones: ['B'] }, undefined],
+  ['orders that could not be checked', { sources: { ...report().sources, orders: 'stale' } }, undefined],
   ['its centre in a zone', { zone: { result: 'in', zoneLetter: 'E' } }, undefined],
   ['surge', { surge: SURGE }, undefined],
   ['surge that could not be checked', { surge: { result: 'unknown' } }, undefined],

@@ -35,9 +35,9 @@ export function escapeAt(facts: DestinationFacts, now: number): Escape | undefin
     { isGeneralArea: true, household: {} },
     now,
   );
-  const isOrdered = ['mandatory', 'voluntary', 'unclear'].includes(order.result);
+  const mayBeOrdered = ['mandatory', 'voluntary', 'unclear', 'unknown'].includes(order.result);
   const isDry = facts.zone.result !== 'in' && (surge.result === 'outside' || surge.result === 'no_forecast');
-  if (isOrdered || !isDry || isTooLateToDrive) return undefined;
+  if (mayBeOrdered || !isDry || isTooLateToDrive) return undefined;
   const isWarned = alerts.some(({ hazard }) => hazard === 'hurricane' || hazard === 'tropical-storm');
   return facts.sources.storms === 'fresh' && facts.outlooks?.length === 0 && !isWarned ? 'winds' : 'water';
 }
