@@ -1,4 +1,10 @@
-import { DAYS_AHEAD, HOURS_AHEAD, type ForecastDay, type ForecastReply } from '@storm/core/forecast/forecast';
+import {
+  DAYS_AHEAD,
+  HOURS_AHEAD,
+  type ForecastDay,
+  type ForecastPeriod,
+  type ForecastReply,
+} from '@storm/core/forecast/forecast';
 import { localTime } from '@storm/core/forecast/local-time';
 import { highestOf, joinPeriods } from '@storm/core/forecast/sky';
 import { combineFreshness, UNAVAILABLE } from '@storm/core/freshness';
@@ -15,6 +21,10 @@ function sunOn(date: string, { lat, lon }: LatLon): Pick<ForecastDay, 'sunrise' 
   const toMinute = (time: Date | null): Instant | null =>
     time && toInstant(floorTo(time.getTime() + MINUTE / 2, MINUTE));
   return { sunrise: toMinute(sunrise), sunset: toMinute(sunset) };
+}
+
+function toForecastPeriod({ start, end, isDaytime, rainChance, sky, text }: Period): ForecastPeriod {
+  return { start, end, isDaytime, rainChance, sky, text };
 }
 
 function dayOf(periods: Period[], grid: Grid | undefined, point: LatLon, thisHour: number): ForecastDay {
@@ -37,23 +47,23 @@ function dayOf(periods: Period[], grid: Grid | undefined, point: LatLon, thisHou
     windMph: highestOf(values('windMph')),
     gustMph: highestOf(values('gustMph')),
     ...sunOn(date, point),
-    periods: periods.map(({ start, end, isDaytime, rainChance, sky, text }) => ({
-      start,
-      end,
-      isDaytime,
-      rainChance,
-      sky,
-      text,
-    })),
+    periods: periods.map(toForecastPeriod),
   };
 }
 
-function daysOf(all: Period[], { cell, grid }: CellForecast, point: LatLon, now: number): ForecastDay[] {
+/** What is left of last night, before 6 AM, has yesterday's date, and so no day of its own. */
+function daysOf(
+  all: Period[],
+  { cell, grid }: CellForecast,
+  point: LatLon,
+  now: number,
+): Pick<ForecastReply, 'days' | 'overnight'> {
   const today = localTime(now, cell.timeZone).day;
-  // What is left of last night, before 6 AM, is in the hours and has no day of its own.
-  const periods = all.filter(({ date, end }) => Date.parse(end) > now && Date.parse(date) >= today);
+  const isOfYesterday = ({ date }: Period): boolean => Date.parse(date) < today;
+  const ahead = all.filter(({ end }) => Date.parse(end) > now);
+  const [lastNight, periods] = [ahead.find(isOfYesterday), ahead.filter((each) => !isOfYesterday(each))];
   const dates = [...new Set(periods.map(({ date }) => date))].slice(0, DAYS_AHEAD);
-  return dates.map((date) =>
+  const days = dates.map((date) =>
     dayOf(
       periods.filter((period) => period.date === date),
       grid.value,
@@ -61,13 +71,14 @@ function daysOf(all: Period[], { cell, grid }: CellForecast, point: LatLon, now:
       floorTo(now, HOUR),
     ),
   );
+  return { days, overnight: lastNight && toForecastPeriod(lastNight) };
 }
 
 /** What is still ahead of a cell's forecast, for a point that it serves. */
 export function composeForecast(found: Found, point: LatLon, now: number): Omit<ForecastReply, 'severe'> {
   const [grid, periods] = [found?.grid.value, found?.periods.value];
   const hours = grid ? hoursOf(grid, floorTo(now, HOUR), HOURS_AHEAD) : [];
-  const days = found && periods ? daysOf(periods.periods, found, point, now) : [];
+  const { days, overnight } = found && periods ? daysOf(periods.periods, found, point, now) : { days: [] };
   const issuedAt = [grid, periods].flatMap((part) => part?.issuedAt ?? []).sort()[0];
   if (!found || !issuedAt || !(hours.length || days.length))
     return {
@@ -92,6 +103,7 @@ export function composeForecast(found: Found, point: LatLon, now: number): Omit<
     timeZone,
     hours,
     days,
+    overnight,
     awayKm,
     isCovered: true,
     freshness: { state: isSound ? state : 'stale', checkedAt },

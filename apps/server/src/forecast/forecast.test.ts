@@ -1,4 +1,5 @@
-import { ForecastReply } from '@storm/core/forecast/forecast';
+import { ForecastReply, stillAhead } from '@storm/core/forecast/forecast';
+import { headlineOf } from '@storm/core/forecast/headline';
 import { DAY, HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { describe, expect, test, vi } from 'vitest';
 import {
@@ -112,6 +113,29 @@ describe('days', () => {
     expect(days.map(({ highF }) => highF)).toEqual(dates.map((date, at) => (at || hasHigh ? 60 + Number(date.slice(8)) : null)));
     expect(days.slice(0, 6).map(({ lowF }) => lowF)).toEqual(dates.slice(0, 6).map((date) => 30 + Number(date.slice(8))));
     expect(reply.timeZone).toBe(timeZone);
+  });
+
+  test('after midnight, the hurricane of the running night is still the headline, until 6 AM', async () => {
+    const { mirror, server, forecast } = await setUp({ now: '2024-10-10T03:10:00Z' });
+    const night = {
+      shortForecast: 'Hurricane Conditions',
+      detailedForecast: 'Hurricane conditions expected.',
+    };
+    mirror.serve(
+      `${CELL}/forecast`,
+      periods('2024-10-10T03:00:00.000Z', undefined, (period, at) => (at ? period : { ...period, ...night })),
+    );
+    const headline = (saved) =>
+      headlineOf({ kind: 'unknown' }, stillAhead(saved, server.clock.now()), server.clock.now()).later;
+    server.clock.advance(2 * HOUR);
+    const saved = await forecast();
+    expect(saved.days[0]).toMatchObject({ date: '2024-10-10', sky: 'rain' });
+    expect(headline(saved)).toMatchObject({ sky: 'hurricane', isLikely: true });
+    expect((await server.get('/text?lat=27.95&lon=-82.46')).body).toContain(
+      'Hurricane conditions expected before dawn',
+    );
+    server.clock.advance(5 * HOUR);
+    expect([headline(saved).sky, headline(await forecast()).sky]).toEqual(['rain', 'rain']);
   });
 
   test('an odd period costs only itself, and a null chance is unknown', async () => {

@@ -78,6 +78,7 @@ export const Forecast = z.object({
   timeZone: z.string().nullable(),
   hours: z.array(ForecastHour).describe('From the present one'),
   days: z.array(ForecastDay),
+  overnight: ForecastPeriod.optional().describe("From midnight to 6 AM, the night of yesterday's date"),
   severe: SevereOutlook.nullable().describe("The Storm Prediction Center's outlook for the day"),
   awayKm: z.number().describe('How far off the forecast is for, as for a point over water. Mostly 0.'),
   isCovered: z.boolean().describe('False where the weather service makes no forecast'),
@@ -89,8 +90,9 @@ export type ForecastReply = z.infer<typeof ForecastReply>;
 
 /** What is left of a saved forecast by now. */
 export function stillAhead<Saved extends Forecast>(forecast: Saved, now: number): Saved {
+  const isAhead = ({ end }: ForecastPeriod): boolean => Date.parse(end) > now;
   const days = forecast.days.flatMap((day) => {
-    const periods = day.periods.filter(({ end }) => Date.parse(end) > now);
+    const periods = day.periods.filter(isAhead);
     if (!periods.length) return [];
     return periods.length === day.periods.length
       ? day
@@ -100,6 +102,7 @@ export function stillAhead<Saved extends Forecast>(forecast: Saved, now: number)
     ...forecast,
     hours: forecast.hours.filter(({ time }) => Date.parse(time) + HOUR > now),
     days,
+    overnight: forecast.overnight && isAhead(forecast.overnight) ? forecast.overnight : undefined,
     severe: forecast.severe && Date.parse(forecast.severe.until) > now ? forecast.severe : null,
   };
 }

@@ -43,13 +43,26 @@ function leading(stretches: readonly Stretch[], holds: (stretch: Stretch) => boo
   return stretches.slice(0, end < 0 ? undefined : end);
 }
 
+type Ahead = Pick<Forecast, 'hours' | 'days' | 'overnight'>;
+
+const periodsOf = ({ overnight, days }: Ahead): ForecastPeriod[] => [
+  ...(overnight ? [overnight] : []),
+  ...days.flatMap((day) => day.periods),
+];
+
 /** The hours as far as they are known, and then the periods. */
-function stretchesOf({ hours, days }: Pick<Forecast, 'hours' | 'days'>): Stretch[] {
-  const periods = days
-    .flatMap((day) => day.periods)
-    .map((period) => ({ ...period, from: Date.parse(period.start), to: Date.parse(period.end) }));
+function stretchesOf(forecast: Ahead): Stretch[] {
+  const periods = periodsOf(forecast).map((period) => ({
+    ...period,
+    from: Date.parse(period.start),
+    to: Date.parse(period.end),
+  }));
   const hourly = leading(
-    hours.map((hour) => ({ ...hour, from: Date.parse(hour.time), to: Date.parse(hour.time) + HOUR })),
+    forecast.hours.map((hour) => ({
+      ...hour,
+      from: Date.parse(hour.time),
+      to: Date.parse(hour.time) + HOUR,
+    })),
     ({ rainChance }) => rainChance !== null,
   );
   const end = hourly.at(-1)?.to ?? 0;
@@ -103,13 +116,9 @@ function tropicalIn(periods: readonly ForecastPeriod[]): Later | undefined {
 }
 
 /** Joins the nowcast and a forecast that has only what is still ahead. */
-export function headlineOf(
-  outlook: Outlook,
-  forecast: Pick<Forecast, 'hours' | 'days'>,
-  now: number,
-): Headline {
+export function headlineOf(outlook: Outlook, forecast: Ahead, now: number): Headline {
   const all = stretchesOf(forecast);
-  const tropical = tropicalIn(forecast.days.flatMap((day) => day.periods));
+  const tropical = tropicalIn(periodsOf(forecast));
   if (outlook.kind === 'unknown' || outlook.kind === 'dry')
     return { endsBy: undefined, later: tropical ?? laterIn(all, false) };
 
