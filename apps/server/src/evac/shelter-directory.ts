@@ -44,7 +44,9 @@ function onePerSite(rows: readonly ListedShelter[]): ListedShelter[] {
     const best = group.filter((row) => row.status === status);
     const flag = (name: 'takesPets' | 'specialNeeds'): boolean | undefined =>
       group.some((row) => row[name]) ? best.some((row) => row[name]) : best[0]![name];
-    return { ...best[0]!, takesPets: flag('takesPets'), specialNeeds: flag('specialNeeds') };
+    const specialNeeds = flag('specialNeeds');
+    const isAlsoGeneral = (specialNeeds && best.some((row) => !row.specialNeeds)) || undefined;
+    return { ...best[0]!, takesPets: flag('takesPets'), specialNeeds, isAlsoGeneral };
   });
 }
 
@@ -99,7 +101,9 @@ function decidingListing({ listings }: Site): Site['listings'][number] | undefin
 
 function statusOf(site: Site, statuses: ShelterInputs['staff']): Status | undefined {
   const listing = decidingListing(site);
-  const staff = site.ids.map((id) => statuses.get(id)).find(Boolean);
+  const [staff] = site.ids
+    .flatMap((id) => statuses.get(id) ?? [])
+    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
   if (staff && !isOvertaken(staff, listing?.row))
     return {
       status: staff.status,
@@ -165,6 +169,7 @@ export function toShelter(site: Site, inputs: ShelterInputs): Shelter {
     zoneLetter: placed.isApproximate ? undefined : (zones?.zoneAt(placed)?.name ?? site.zoneLetter),
     takesPets: first('takesPets') || undefined,
     specialNeeds: first('specialNeeds') || undefined,
+    isAlsoGeneral: rows.find(({ specialNeeds }) => specialNeeds !== undefined)?.isAlsoGeneral,
     ...(statusOf(site, staff) ?? { status: 'unknown', updatedAt: surveyedAt, inventoryYear }),
   };
   if (isOrderedOut(shelter, placed, inputs)) shelter.isOrderedOut = true;

@@ -12,6 +12,8 @@ export interface ShelterRow extends LatLon {
   address: string | undefined;
   takesPets: boolean | undefined;
   specialNeeds: boolean | undefined;
+  /** It stands for both a special needs row and a general one. */
+  isAlsoGeneral?: true;
   /** The point is only the middle of its town. */
   isApproximate?: true;
 }

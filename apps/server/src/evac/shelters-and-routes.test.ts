@@ -1,3 +1,4 @@
+import { nearestShelterFor } from '@storm/core/evac/shelters-first';
 import { HOUR, MINUTE, toInstant } from '@storm/core/time';
 import { describe, expect, test } from 'vitest';
 import { addressOf, arcgisLayer, arcgisMirror, pointRow, routeRow } from '../../test/arcgis.ts';
@@ -100,6 +101,47 @@ describe('shelters', () => {
     expect([open.isFull, open.takesPets]).toEqual([undefined, undefined]);
     staffStatus(server.evac.search('booker hs')[0].id, 'closed');
     expect((await statuses()).sort()).toEqual(['Booker HS: closed', 'Booker MS: unknown']);
+  });
+
+  test.each([
+    ['OPEN', 'OPEN', [true, true]],
+    ['FULL', 'OPEN', [false, true]],
+    ['OPEN', 'CLOSED', [true, false]],
+  ])(
+    'a site whose general row is %s and special needs row %s takes whom they take',
+    async (general, special, takes) => {
+      const { server, listed, report } = await withShelters();
+      const row = (SHELTER_NAME, SHELTER_STATUS) =>
+        pointRow([-82.5365, 27.3655], { SHELTER_NAME, SHELTER_STATUS });
+      await listed([row('Booker HS - Special Needs', special), row('Booker HS', general)]);
+      const { shelters } = await report();
+      const households = [{}, { medicalPower: true }];
+      expect(households.map((each) => !!nearestShelterFor(each, shelters, server.clock.now()))).toEqual(
+        takes,
+      );
+    },
+  );
+
+  test('of the statuses that staff gave a site under its several ids, the newest counts', async () => {
+    const { server, load, statuses } = await withShelters();
+    await load('fdem-shelter-inventory', 'SHELTER_INVENTORY_URL', INVENTORY.slice(2));
+    const [asListed] = server.evac.search('booker high');
+    await load('fdem-shelter-inventory', 'SHELTER_INVENTORY_URL', INVENTORY);
+    const [asSurveyed] = server.evac.search('booker high');
+    expect(asSurveyed.id).not.toBe(asListed.id);
+    const edit = ({ id }, status, ago) => {
+      const [editedAt, expiresAt] = [-ago, HOUR].map((ms) => toInstant(server.clock.now() + ms));
+      return { kind: 'status', subjectId: id, status, editedAt, expiresAt };
+    };
+    for (const [older, newer] of [
+      [asListed, asSurveyed],
+      [asSurveyed, asListed],
+    ]) {
+      await server.evac.readStaffRecords(
+        staffRecords({ edit: [edit(older, 'open', MINUTE), edit(newer, 'closed', 0)] }),
+      );
+      expect(await statuses()).toContain('Booker High School: closed');
+    }
   });
 
   test('one that stands in an ordered zone says so, for as long as the order stands', async () => {

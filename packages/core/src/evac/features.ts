@@ -24,6 +24,7 @@ export const Shelter = EvacFeature.extend({
   zoneLetter: z.string().optional().describe('The evacuation zone that the shelter itself stands in'),
   takesPets: z.literal(true).optional(),
   specialNeeds: z.literal(true).optional(),
+  isAlsoGeneral: z.literal(true).optional().describe('A special needs site that takes everyone else too'),
   isApproximate: z.literal(true).optional().describe('The point is only its town, so go by the address'),
   isFull: z.literal(true).optional().describe('A list says so, or counts as many people as places'),
   isOrderedOut: z.literal(true).optional().describe('An order to leave covers the shelter itself'),

@@ -21,8 +21,8 @@ export function nearestShelterFor(
   return shelters.find(
     (shelter) =>
       shelterState(shelter, now) === 'open' &&
-      // A special needs shelter takes only those who need it.
-      !!shelter.specialNeeds === !!medicalPower &&
+      // A special needs shelter takes only those who need it, unless a general one shares its site.
+      (medicalPower ? shelter.specialNeeds : !shelter.specialNeeds || shelter.isAlsoGeneral) &&
       (!pets || shelter.takesPets),
   );
 }
