@@ -18,6 +18,7 @@ const ROUTES = new Set([
   '/satellite',
   '/stations',
   '/storms',
+  '/storms/chances',
   '/storms/models',
   '/tropics',
   '/water',

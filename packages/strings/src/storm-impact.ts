@@ -60,6 +60,8 @@ export const stormImpactStrings = defineStrings({
     chancesFor: (site: string, distance: string) => `For ${site}, ${distance} away, over five days`,
     chancesHere: (site: string) => `For ${site}, over five days`,
     under: (percent: number) => `under ${percent}%`,
+    over: (percent: number) => `over ${percent}%`,
+    allStorms: 'all storms together',
     chancesUnlisted: (place: string) =>
       `The hurricane center lists no town near ${place}. That does not mean no chance.`,
     chancesUnread: 'They could not be read. They are also at hurricanes.gov.',
@@ -156,6 +158,8 @@ export const stormImpactStrings = defineStrings({
     chancesFor: (site, distance) => `Para ${site}, a ${distance}, en cinco días`,
     chancesHere: (site) => `Para ${site}, en cinco días`,
     under: (percent) => `menos del ${percent}%`,
+    over: (percent) => `más del ${percent}%`,
+    allStorms: 'todas las tormentas juntas',
     chancesUnlisted: (place) =>
       `El centro de huracanes no incluye ninguna localidad cerca de ${place}. Eso no significa que no haya riesgo.`,
     chancesUnread: 'No se pudieron leer. También están en hurricanes.gov.',
@@ -254,6 +258,8 @@ export const stormImpactStrings = defineStrings({
     chancesFor: (site, distance) => `Pou ${site}, a ${distance}, sou senk jou`,
     chancesHere: (site) => `Pou ${site}, sou senk jou`,
     under: (percent) => `mwens pase ${percent}%`,
+    over: (percent) => `plis pase ${percent}%`,
+    allStorms: 'tout tanpèt yo ansanm',
     chancesUnlisted: (place) =>
       `Sant siklòn nan pa bay chif pou okenn vil toupre ${place}. Sa pa vle di pa gen risk.`,
     chancesUnread: 'Nou pa t kapab li yo. Yo sou hurricanes.gov tou.',

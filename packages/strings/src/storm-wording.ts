@@ -3,6 +3,7 @@ import { arrivalAhead } from '@storm/core/storms/arrival';
 import { peakAhead } from '@storm/core/storms/course';
 import type {
   ArrivalWindow,
+  ChanceBand,
   ClosestApproach,
   ForecastChange,
   PassingStrength,
@@ -153,4 +154,11 @@ export function changePhrases(
     closerKm && (closerKm > 0 ? closer : farther)(formatMiles(Math.abs(closerKm))),
     soonerHours && (soonerHours > 0 ? sooner : later)(formatSpan(Math.abs(soonerHours) * HOUR, { language })),
   ].filter((phrase) => typeof phrase === 'string');
+}
+
+/** "under 5%", "60–70%" or "over 90%". */
+export function chanceBand({ from, to }: ChanceBand, language: Language): string {
+  const t = stormImpactStrings[language];
+  if (from === 0) return t.under(to);
+  return to === 100 ? t.over(from) : `${from}–${to}%`;
 }

@@ -9,10 +9,12 @@ import { serveGuidance } from './guidance/index.ts';
 import { toStorm } from './nhc/convert.ts';
 import { readOutlook } from './nhc/public-texts.ts';
 import { isOutOfDate, stormsSource, textId, textsSource, type PublicText } from './nhc/sources.ts';
+import type { MapReaders } from './nhc/storm-maps.ts';
 import { serveOutlook } from './outlook/index.ts';
 import { serveStormRoutes } from './routes.ts';
 import type { CenterText, Storms } from './storms.ts';
 import { surgeForecast } from './surge.ts';
+import { serveWindBands } from './wind-bands/index.ts';
 
 export type * from './storms.ts';
 
@@ -37,7 +39,8 @@ function outlookIn(texts: PublicText[] | undefined): Outlook | null {
 
 export async function serveStorms(context: Context, { alerts }: { alerts: Alerts }): Promise<Storms> {
   const { sources, workers, clock } = context;
-  const active = await sources.watch(stormsSource(workers('nhc-maps', { occasional: true })));
+  const readers: MapReaders = workers('nhc-maps', { occasional: true });
+  const active = await sources.watch(stormsSource(readers));
   const feed = await sources.watch(textsSource);
   const tropics = await serveOutlook(context);
   const withGuidance = await serveGuidance(context);
@@ -54,15 +57,17 @@ export async function serveStorms(context: Context, { alerts }: { alerts: Alerts
   const listed = (): Storm[] => withGuidance(sorted(active.value));
   const all = (): Storm[] =>
     annotated(listed(), ...notes.filter(({ expiresAt }) => Date.parse(expiresAt) > clock.now()));
+  const bandsAt = await serveWindBands(context, { readers, storms: all });
 
   const storms: Storms = {
     all,
     at(point) {
-      const alertsThere = alerts.at(point);
-      return all().map((storm) => ({
-        ...storm,
-        impact: placeImpact(storm, point, alertsThere, clock.now()),
-      }));
+      const [alertsThere, bandsThere] = [alerts.at(point), bandsAt(point)];
+      return all().map((storm) => {
+        const impact = placeImpact(storm, point, alertsThere, clock.now());
+        const bands = bandsThere.find(({ stormId }) => stormId === storm.id)?.bands ?? null;
+        return { ...storm, impact: impact && { ...impact, bands } };
+      });
     },
     freshness() {
       const freshness = active.freshness();

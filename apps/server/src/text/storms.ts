@@ -5,10 +5,12 @@ import type { OutlookAnswer } from '@storm/core/storms/outlook-answer';
 import type { Storm } from '@storm/core/storms/storm';
 import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT } from '@storm/core/storms/strength';
 import { timelineOf } from '@storm/core/storms/timeline';
+import { leadingBands } from '@storm/core/storms/wind-bands';
 import type { Reader } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { outlookWords, stormOutlookStrings } from '@storm/strings/storm-outlook';
 import {
+  chanceBand,
   formatHour,
   impactAnswer,
   passingStrength,
@@ -39,18 +41,27 @@ function windLines(impact: StormImpact | null, reader: Reader): string[] {
   return impact.winds[34] ? [...toCome, t.ownTimes, t.canBeEarly] : [t.nearMiss];
 }
 
+function chancesLine(impact: StormImpact, { language, now }: Reader): string | false {
+  const t = stormImpactStrings[language];
+  const [{ chances }, bands] = [impact, leadingBands(impact, now)];
+  const listed = WIND_THRESHOLDS_KT.flatMap((kt) => {
+    const figure = bands
+      ? chanceBand(bands.percent[kt], language)
+      : chances?.percent[kt] && `${chances.percent[kt]}%`;
+    return figure ? `${WIND_THRESHOLD_MPH[kt]} mph ${figure}` : [];
+  });
+  const whose = bands ? bands.isShared && t.allStorms : chances?.name;
+  return listed.length > 0 && `${t.chances}${whose ? ` (${whose})` : ''}: ${listed.join(', ')}`;
+}
+
 /** What the storm will be at the place, and the official chances of its winds there. */
 function threatLines(storm: Storm, reader: Reader): (string | false | undefined)[] {
   const t = stormImpactStrings[reader.language];
   const strength = storm.impact && strengthToCome(storm.impact);
   if (!strength) return [peakSentence(storm, reader)];
-  const { chances } = storm.impact!;
-  const listed = WIND_THRESHOLDS_KT.flatMap((kt) =>
-    chances?.percent[kt] ? `${WIND_THRESHOLD_MPH[kt]} mph ${chances.percent[kt]}%` : [],
-  );
   return [
     `${t.forecastHere}: ${passingStrength(strength, reader.language)}`,
-    listed.length > 0 && `${t.chances} (${chances!.name}): ${listed.join(', ')}`,
+    chancesLine(storm.impact!, reader),
   ];
 }
 

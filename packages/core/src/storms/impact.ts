@@ -32,6 +32,21 @@ export const WindChanceSite = LatLon.extend({
 });
 export type WindChanceSite = z.infer<typeof WindChanceSite>;
 
+/** In percent. The lowest is from 0 to 5, and the highest from 90 to 100. */
+export const ChanceBand = z.object({ from: z.number(), to: z.number() });
+export type ChanceBand = z.infer<typeof ChanceBand>;
+
+/** The official five-day chances of each wind speed in knots, read off the center's map at the place itself. */
+export const WindBands = z
+  .object({
+    advisory: z.string(),
+    issuedAt: Instant,
+    percent: z.object({ 34: ChanceBand, 50: ChanceBand, 64: ChanceBand }),
+    isShared: z.boolean().describe("True if another storm's winds may count toward them too"),
+  })
+  .meta({ id: 'WindBands' });
+export type WindBands = z.infer<typeof WindBands>;
+
 /** The forecast wind at the storm's core just before and just after it passes. It is not the wind at the place. */
 export const PassingStrength = z.object({
   fromKt: z.number(),
@@ -102,6 +117,7 @@ export const StormImpact = z
     winds: z.object({ 34: WindWindow, 50: WindWindow, 64: WindWindow }).describe('By wind speed in knots'),
     isInCone: z.boolean().nullable(),
     chances: WindChanceSite.extend({ distanceKm: z.number() }).nullable(),
+    bands: WindBands.nullish().describe('Null is unknown, not no chance'),
     threats: z.array(LocalThreat),
     change: ForecastChange.nullable(),
   })

@@ -1,10 +1,15 @@
 // What changes a few times a day, and so is asked for seldom.
+import { distanceKm, LatLon, roundPoint } from '@storm/core/geo/point';
+import type { SavedLocation } from '@storm/core/places/place';
+import type { WindBands } from '@storm/core/storms/impact';
 import { isCurrentCycle, ModelsReply } from '@storm/core/storms/models';
 import { outlookAnswer, type OutlookAnswer } from '@storm/core/storms/outlook-answer';
 import type { Storm } from '@storm/core/storms/storm';
 import { TropicsReply } from '@storm/core/storms/tropics';
+import { WindBandsReply } from '@storm/core/storms/wind-bands';
 import { floorTo, MINUTE } from '@storm/core/time';
 import { useMemo } from 'react';
+import { pointQuery } from '@/data/api.ts';
 import { useNow } from '@/data/clock.ts';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
 import { useLayerShown } from '@/features/map-state/layers.ts';
@@ -52,4 +57,20 @@ export function useModels(storms: readonly Storm[] | undefined): {
     [enabled, data, storms, now],
   );
   return { cycles, loading };
+}
+
+/** The GPS place keeps one saved copy as it moves, which holds for about one square of the center's map. */
+const SAME_BANDS_KM = 5;
+
+/** The storm's wind chances at the place itself. Undefined is unknown. */
+export function useWindBands(storm: Storm, place: SavedLocation): WindBands | undefined {
+  const query = {
+    path: `/storms/chances?${pointQuery(place)}`,
+    schema: WindBandsReply.extend({ asked: LatLon.default(roundPoint(place)) }),
+    cacheAs: `wind bands ${place.id}`,
+    refreshMs: 5 * MINUTE,
+  };
+  const { data } = useServerData(query, { enabled: storm.basin === 'atlantic' });
+  if (!data || distanceKm(data.asked, place) > SAME_BANDS_KM) return undefined;
+  return data.storms.find(({ stormId }) => stormId === storm.id)?.bands;
 }

@@ -2,11 +2,12 @@ import type { SavedLocation } from '@storm/core/places/place';
 import { arrivalAhead } from '@storm/core/storms/arrival';
 import { couldAffect, type ForecastImpact } from '@storm/core/storms/forecast-impact';
 import type { OfficialArrival } from '@storm/core/storms/impact';
-import type { Storm } from '@storm/core/storms/storm';
-import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT } from '@storm/core/storms/strength';
+import type { Edition, Storm } from '@storm/core/storms/storm';
+import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT, type WindThresholdKt } from '@storm/core/storms/strength';
+import { leadingBands } from '@storm/core/storms/wind-bands';
 import { formatMiles } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
-import { arrivalSpan } from '@storm/strings/storm-wording';
+import { arrivalSpan, chanceBand } from '@storm/strings/storm-wording';
 import { stormStrings } from '@storm/strings/storms';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +15,7 @@ import { Footnote } from '@/ui/footnote.tsx';
 import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
+import { useWindBands } from './guidance.ts';
 import { WIND_COLORS } from './look.ts';
 
 interface OddsProps {
@@ -28,8 +30,48 @@ const SAME_TOWN_KM = 8;
 
 const capitalized = (text: string): string => text[0]!.toUpperCase() + text.slice(1);
 
-function WindChances({ storm: { windChances }, place, impact }: OddsProps): ReactNode {
+interface ChanceRowsProps {
+  /** The chance in words, and how far to draw its bar. */
+  chanceOf: (kt: WindThresholdKt) => { figure: string; percent: number };
+  where: string;
+  edition: Edition;
+}
+
+function ChanceRows({ chanceOf, where, edition }: ChanceRowsProps): ReactNode {
   const [t, { center, advisory }] = [useStrings(stormImpactStrings), useStrings(stormStrings)];
+  return (
+    <Section title={t.chances}>
+      {WIND_THRESHOLDS_KT.map((kt) => {
+        const { figure, percent } = chanceOf(kt);
+        return (
+          <View key={kt}>
+            <Row title={t.windNames[kt]} detail={t.orMore(WIND_THRESHOLD_MPH[kt])} figure={figure} />
+            <View style={[styles.bar, { width: `${percent}%`, backgroundColor: WIND_COLORS[kt] }]} />
+          </View>
+        );
+      })}
+      <Footnote>{`${where}. ${center}, ${advisory(edition.advisory)}.`}</Footnote>
+    </Section>
+  );
+}
+
+function WindChances({ storm, place, impact }: OddsProps): ReactNode {
+  const [t, { language, now }] = [useStrings(stormImpactStrings), useReader(place.timeZone)];
+  const bands = leadingBands({ chances: impact.chances, bands: useWindBands(storm, place) }, now);
+  if (bands) {
+    const { percent, isShared } = bands;
+    return (
+      <ChanceRows
+        chanceOf={(kt) => ({
+          figure: chanceBand(percent[kt], language),
+          percent: (percent[kt].from + percent[kt].to) / 2,
+        })}
+        where={`${t.chancesHere(place.name)}${isShared ? `, ${t.allStorms}` : ''}`}
+        edition={bands}
+      />
+    );
+  }
+  const { windChances } = storm;
   if (!impact.chances || !windChances) {
     return (
       couldAffect(impact) && (
@@ -42,19 +84,14 @@ function WindChances({ storm: { windChances }, place, impact }: OddsProps): Reac
   const { name, distanceKm, percent } = impact.chances;
   const where = distanceKm < SAME_TOWN_KM ? t.chancesHere(name) : t.chancesFor(name, formatMiles(distanceKm));
   return (
-    <Section title={t.chances}>
-      {WIND_THRESHOLDS_KT.map((kt) => (
-        <View key={kt}>
-          <Row
-            title={t.windNames[kt]}
-            detail={t.orMore(WIND_THRESHOLD_MPH[kt])}
-            figure={percent[kt] === null ? t.under(LEAST_LISTED_PERCENT[kt]) : `${percent[kt]}%`}
-          />
-          <View style={[styles.bar, { width: `${percent[kt] ?? 0}%`, backgroundColor: WIND_COLORS[kt] }]} />
-        </View>
-      ))}
-      <Footnote>{`${where}. ${center}, ${advisory(windChances.advisory)}.`}</Footnote>
-    </Section>
+    <ChanceRows
+      chanceOf={(kt) => ({
+        figure: percent[kt] === null ? t.under(LEAST_LISTED_PERCENT[kt]) : `${percent[kt]}%`,
+        percent: percent[kt] ?? 0,
+      })}
+      where={where}
+      edition={windChances}
+    />
   );
 }
 

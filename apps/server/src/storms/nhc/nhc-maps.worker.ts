@@ -2,9 +2,11 @@ import { Area, Line, polygonsOf } from '@storm/core/geo/geometry';
 import { normalizeAdvisory } from '@storm/core/storms/advisory';
 import type { CoastalAlert, Edition } from '@storm/core/storms/storm';
 import type { PeakSurge, SurgeAlertArea } from '@storm/core/storms/surge';
-import shapefile from 'shpjs';
-import { readKml, readKmz, shapesOf, thinned, unzip, type Shape } from '../../formats/kml.ts';
+import { readKml, readKmz, thinned, unzip, type Shape } from '../../formats/kml.ts';
+import { readLayer } from '../../formats/shapefile.ts';
 import { readIssueTime } from './bulletin.ts';
+
+export { readBandZip } from '../wind-bands/band-map.ts';
 
 export interface Cone extends Edition {
   polygon: Area;
@@ -43,18 +45,8 @@ function coneOf(parts: Shape[], coasts: Shape[]): Cone {
 }
 
 export async function readConeZip(bytes: Uint8Array): Promise<Cone> {
-  // The .prj is left packed: it names a sphere, and the numbers are meant as plain degrees.
-  const files = Object.entries(unzip(bytes, /(_5day_pgn|_wwlin)\.(shp|dbf)$/i));
-  async function layer(suffix: string): Promise<Shape[]> {
-    const [shp, dbf] = ['shp', 'dbf'].map(
-      (type) => files.find(([name]) => name.endsWith(`${suffix}.${type}`))?.[1],
-    );
-    if (!shp) return [];
-    // The published types predate this form of the call.
-    const { features } = (await shapefile({ shp, dbf } as never)) as GeoJSON.FeatureCollection;
-    return shapesOf(features);
-  }
-  return coneOf(await layer('_5day_pgn'), await layer('_wwlin'));
+  const files = unzip(bytes, /(_5day_pgn|_wwlin)\.(shp|dbf)$/i);
+  return coneOf((await readLayer(files, '_5day_pgn')) ?? [], (await readLayer(files, '_wwlin')) ?? []);
 }
 
 export function readConeKmz({ cone, coasts }: { cone: Uint8Array; coasts: Uint8Array | undefined }): Cone {

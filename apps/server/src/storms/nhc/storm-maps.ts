@@ -25,7 +25,12 @@ const LIMITS = { maxBytes: 8 * 2 ** 20, timeoutMs: 30_000 };
 
 /** A corrected file keeps its address, so the time of its last change counts too. */
 export function versionOf(product: Product): string | undefined {
-  const link = product?.zipFile ?? product?.kmzFile ?? product?.peakSurgeKMLFile ?? product?.kmlFile;
+  const link =
+    product?.zipFile ??
+    product?.zipFile5km ??
+    product?.kmzFile ??
+    product?.peakSurgeKMLFile ??
+    product?.kmlFile;
   return link ? `${link} ${product?.fileUpdateTime}` : undefined;
 }
 
