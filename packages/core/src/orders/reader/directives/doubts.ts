@@ -5,7 +5,7 @@ import { namedIn } from '../clauses/groups.ts';
 import { distinct } from '../distinct.ts';
 import { has, is, NAMED, type Term, type Terms } from '../words/kinds.ts';
 import { zoneListOf, zonesUpTo } from '../words/zone-names.ts';
-import { groupOf, groupsOf, saying, type Scene } from './scene.ts';
+import { groupOf, groupsOf, saying, type Saying, type Scene } from './scene.ts';
 import { isExplained, isPressing, spares } from './spared.ts';
 
 const nameOf = ({ zone, home }: Group): string | undefined => zone ?? home;
@@ -38,16 +38,15 @@ function exceptedFromDenials(scene: Scene): Directive[] {
   );
 }
 
-/** "Voluntary for all, except in Zone A, where it is mandatory" excepts them for something firmer. */
-function exceptedFromAdvice(scene: Scene, read: readonly Directive[]): Directive[] {
-  const ordered = new Set(read.filter(({ action }) => action === 'mandatory').map(nameOf));
+/** "Voluntary for all, except in Zone A, where it is mandatory" excepts them for the other strength. */
+function exceptedForOther(scene: Scene, read: readonly Directive[]): Directive[] {
+  const directed = new Set(read.map(nameOf));
+  const namesOther = ({ predicate: { level }, words }: Saying<'leave'>): boolean =>
+    level === 'voluntary' ? has(words, 'mandatory', 'must', 'ordered') : has(words, 'voluntary', 'should');
   return saying(scene, 'leave')
-    .filter(
-      ({ predicate, words }) => predicate.level === 'voluntary' && has(words, 'mandatory', 'must', 'ordered'),
-    )
-    .flatMap(({ except }) =>
-      except.filter((group) => nameOf(group) && !ordered.has(nameOf(group))).map(doubtful),
-    );
+    .filter(namesOther)
+    .flatMap(({ except }) => except.filter((group) => nameOf(group) && !directed.has(nameOf(group))))
+    .map(doubtful);
 }
 
 /** What is coded as an order, follows no other and may lift one, may as well be one. */
@@ -121,7 +120,7 @@ export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
   const all = [...implied, ...unaccounted(scene, read)];
   return distinct([
     ...all.filter((directive) => !directed.has(nameOf(directive))),
-    ...exceptedFromAdvice(scene, read),
+    ...exceptedForOther(scene, read),
     ...perhapsNotLifted(scene, read),
   ]);
 }

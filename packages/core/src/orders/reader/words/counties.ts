@@ -21,8 +21,12 @@ export function countyAt(
   const isOwn = own.length > 0 && own.every((word, at) => tokens[start + at]?.word === word);
   const end = isOwn ? start + own.length : phraseAt(FLORIDA, tokens, start)?.end;
   if (end === undefined) return undefined;
-  if (entryAt(tokens, end).kind === 'county')
-    return { kind: isOwn || !own.length ? 'ownCounty' : 'otherCounty', end: end + 1 };
+  const kind = isOwn || !own.length ? 'ownCounty' : 'otherCounty';
+  if (entryAt(tokens, end).kind === 'county' || tokens[end]?.word === 'counties')
+    return { kind, end: end + 1 };
+  // "Levy and Citrus counties".
+  if (tokens[end]?.word === 'and' && tokens.slice(end, end + 4).some(({ word }) => word === 'counties'))
+    return { kind, end };
   // Alone, "Lake" and "Palm Beach" are as likely a place within the county.
   const isOnlyName = own.every((_, at) => entryAt(tokens, start + at).kind === 'word');
   return isOwn && isOnlyName ? { kind: 'ownCounty', end } : undefined;

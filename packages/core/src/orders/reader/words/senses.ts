@@ -107,6 +107,17 @@ function isLandmark({ behind }: Around): boolean {
   return from >= 0 && has(behind.slice(from), 'article', 'name') && !has(behind.slice(from), 'zone', 'to');
 }
 
+/** "Zone A must go", "must move to a shelter", "Disregard the evacuation alert". */
+function senseOfVerb({ term, before, ahead }: Around): Kind {
+  const [after] = ahead;
+  if (term.word === 'disregard')
+    return startsClause(before) && is(objectOf(ahead), 'evacuation') ? 'lift' : 'verb';
+  const sendsAway = is(before, 'must')
+    ? !is(after, 'article', 'topic', 'mobile', 'boat')
+    : is(before, 'should') && startsClause(after);
+  return /^(go|move)$/.test(term.word) && sendsAway ? 'leave' : 'verb';
+}
+
 const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   evacuation: senseOfEvacuation,
   mandatory: senseOfStrength,
@@ -114,13 +125,7 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   remain: senseOfRemain,
 
   leave: senseOfLeave,
-  // "Zone A must go", "must move to a shelter".
-  verb: ({ term, before, ahead: [after] }) =>
-    /^(go|move)$/.test(term.word) &&
-    (is(before, 'must')
-      ? !is(after, 'article', 'topic', 'mobile', 'boat')
-      : is(before, 'should') && startsClause(after)) &&
-    'leave',
+  verb: senseOfVerb,
   stay: ({ before, ahead: [after] }) =>
     is(after, 'inEffect') && isCommand(before)
       ? 'shelter'

@@ -19,6 +19,8 @@ export const HYPHEN = '‐';
 const IS_LINK = /www\.|:\/\/|\w@\w|\w\.(com|org|net|gov|us|info|ly)\b/i;
 const PIECE =
   /[ap]\.m\b|[uf]\.s\b|a1a|[a-zà-ÿ]+(?:['’][a-z]+)?|\d+(?:[:.]\d+)?(?:st|nd|rd|th)?|\.{2,}|-+|\S/gi;
+/** "ZoneA", but not "ZONED". */
+const ZONE_RUN_ON = /\b([Zz]ones?|[Ll]evels?|ZONES)(?=[A-M]\b)/g;
 const IS_BULLET = /^([-–—•*·▪●◦>]+|\(?\d{1,2}[.)])$/;
 const SHORTENED = new Set(
   `st ft mt dr rd ave blvd hwy pkwy ln co gov dept approx mand vol evac mfg incl u.s a.m p.m n s w
@@ -96,7 +98,8 @@ export function tokensOf(text: string): Token[] {
   };
 
   for (const line of text.split('\n')) {
-    const runs = line.replace(/^(\s*)[-*•](?=[a-z])/i, '$1- ').match(/\S+/g) ?? [];
+    const spaced = line.replace(/^(\s*)[-*•](?=[a-z])/i, '$1- ').replace(ZONE_RUN_ON, '$1 ');
+    const runs = spaced.match(/\S+/g) ?? [];
     if (!runs.length && tokens.at(-1)?.word !== ':') add('.', '');
     startsLine = tokens.length > 0;
     runs.forEach((run, at) => {
