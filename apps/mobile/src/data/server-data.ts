@@ -14,6 +14,10 @@ export interface ServerQuery<Reply> extends ApiRequest<Reply> {
   refreshMs: number;
   /** Coming back to the app or the screen asks again only once `refreshMs` has passed. Never for warnings. */
   seldomChanges?: true;
+  /** No warning rests on its source, so a failure there raises no toast. Say so where the data is shown. */
+  isEveryday?: true;
+  /** Whether a reply that has no data is the answer all the same, as for a place that no source covers. */
+  isSettled?: (reply: Reply) => boolean;
   /**
    * The slot of the offline copy, the path by default. Requests that share a slot show each other's last reply
    * until their own arrives, so share one only where that cannot mislead. False keeps no copy.
@@ -59,7 +63,10 @@ const noLongerFresh = (_key: string, value: unknown): unknown => (value === 'fre
 /** The query library would take a reply stamped in the future for current until that time came. */
 const staleAfter = (ms: number, receivedAt: number): number => (isAhead(receivedAt) ? -Infinity : ms);
 
-function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: ServerQuery<Reply>) {
+function optionsFor<Reply>(query: ServerQuery<Reply>) {
+  const { refreshMs, seldomChanges, isEveryday, isSettled, cacheAs, ...request } = query;
+  const sourceState = (reply: Reply | undefined): Freshness['state'] =>
+    (reply && isSettled?.(reply) ? undefined : freshnessIn(reply)?.state) ?? 'fresh';
   const slot = cacheAs ?? request.path;
   const copy = (): ReturnType<typeof cachedReply> => (slot ? cachedReply(slot) : undefined);
   const currentForMs = seldomChanges ? refreshMs : Math.min(refreshMs, 30 * SECOND);
@@ -70,9 +77,9 @@ function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: Se
         if (!(error instanceof ServerBusy)) noteFetchFailure('server', request.path, error);
         throw error;
       });
-      const state = freshnessIn(reply)?.state;
+      const state = sourceState(reply);
       const hasLasted = (queryClient.getQueryState(queryKey)?.dataUpdateCount ?? 0) >= FIRST_DATA_TRIES - 1;
-      if (state === 'stale' || (state === 'unavailable' && hasLasted))
+      if (!isEveryday && (state === 'stale' || (state === 'unavailable' && hasLasted)))
         noteFetchFailure('source', request.path);
       // A server with nothing must not wipe out what this phone already knows.
       const kept =
@@ -94,7 +101,7 @@ function optionsFor<Reply>({ refreshMs, seldomChanges, cacheAs, ...request }: Se
       // An interval of 0 would never fire.
       if (state.status === 'error')
         return (busyForMs(request.path) ?? Math.min(refreshMs, OFFLINE_RETRY_MS)) || 1;
-      const source = freshnessIn(state.data)?.state ?? 'fresh';
+      const source = sourceState(state.data);
       if (source === 'unavailable' && state.dataUpdateCount < FIRST_DATA_TRIES) return FIRST_DATA_RETRY_MS;
       return source === 'fresh' ? refreshMs : Math.min(refreshMs, SOURCE_RETRY_MS);
     },

@@ -1,5 +1,9 @@
+import { UNAVAILABLE } from '@storm/core/freshness';
 import { HOUR, MINUTE, toInstant } from '@storm/core/time';
+import { forecastStrings } from '@storm/strings/forecast';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { getDefaultStore } from 'jotai';
+import { fetchFailureAtom } from '@/data/fetch-failure.ts';
 import { selectOnMap } from '@/features/map-state/selection.ts';
 import { forecastOf } from '../../../../../packages/core/test/forecast.mjs';
 import { alertOf, statusOf } from '../../../test/alerts.mjs';
@@ -103,4 +107,23 @@ test('with no forecast the sheet says so, and promises no dry week', async () =>
   });
   expect(await screen.findByText('No se pudo obtener el pronóstico')).toBeOnTheScreen();
   expect(screen.queryByText(/Poca o ninguna lluvia/)).toBeNull();
+});
+
+test('a stale forecast says so in its sheet, and raises no toast', async () => {
+  const stale = forecastOf(START, { freshness: { ...FRESH, state: 'stale' } });
+  const [store, failures] = [getDefaultStore(), []];
+  store.sub(fetchFailureAtom, () => failures.push(store.get(fetchFailureAtom).route));
+  await openApp('/nearby', { routes: { '/forecast': stale, '/radar/point': radar(null) } });
+  await screen.findByText(/^Forecast from [12] hr ago/);
+  expect(failures).not.toContain('/forecast');
+});
+
+test('that a place has no forecast is an answer, and is not asked for again', async () => {
+  const none = { issuedAt: null, days: [], isCovered: false, freshness: UNAVAILABLE };
+  const { requests } = await openApp('/nearby', {
+    routes: { '/forecast': { ...forecastOf(START, none), hours: [] }, '/radar/point': radar(null) },
+  });
+  await screen.findByText(forecastStrings.en.notCovered);
+  for (let step = 0; step < 4; step++) await act(() => jest.advanceTimersByTimeAsync(MINUTE / 2));
+  expect(requests.filter(({ path }) => path === '/forecast')).toHaveLength(1);
 });

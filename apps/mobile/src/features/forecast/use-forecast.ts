@@ -24,6 +24,8 @@ function forecastQuery({ id, lat, lon }: SavedLocation): ServerQuery<ForecastRep
     cacheAs: `forecast ${id}`,
     refreshMs: REFRESH_MS.shown,
     seldomChanges: true,
+    isEveryday: true,
+    isSettled: ({ isCovered }) => !isCovered,
   };
 }
 

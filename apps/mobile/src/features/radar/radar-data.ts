@@ -51,7 +51,7 @@ export function useHourlyFrames(wanted: boolean): ServerData<RadarReply> {
 
 export function useSatelliteFrames(wanted: boolean): ServerData<SatelliteReply> {
   return useServerData(
-    { path: '/satellite', schema: SatelliteReply, refreshMs: 5 * MINUTE },
+    { path: '/satellite', schema: SatelliteReply, refreshMs: 5 * MINUTE, isEveryday: true },
     { enabled: useAtomValue(mayLoadRadarAtom) && wanted },
   );
 }

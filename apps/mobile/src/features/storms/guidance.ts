@@ -15,7 +15,7 @@ import { useServerData, type ServerData } from '@/data/server-data.ts';
 import { useLayerShown } from '@/features/map-state/layers.ts';
 import { useStorms } from './storms.ts';
 
-const SELDOM = { refreshMs: 30 * MINUTE, seldomChanges: true } as const;
+const SELDOM = { refreshMs: 30 * MINUTE, seldomChanges: true, isEveryday: true } as const;
 const TROPICS_QUERY = { path: '/tropics', schema: TropicsReply, ...SELDOM };
 const MODELS_QUERY = { path: '/storms/models', schema: ModelsReply, ...SELDOM };
 

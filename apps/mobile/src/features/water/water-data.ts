@@ -24,6 +24,8 @@ function queryFor(spot: Spot): ServerQuery<PlaceWater> {
     cacheAs: `water ${spot.id}`,
     refreshMs: REFRESH_MS,
     seldomChanges: true,
+    isEveryday: true,
+    isSettled: ({ isCovered }) => !isCovered,
   };
 }
 
@@ -35,7 +37,13 @@ export function useWater(spot: Spot, { isKept = true } = {}): ServerData<WaterRe
 
 export function useGauges(enabled: boolean): ServerData<GaugesReply> {
   return useServerData(
-    { path: '/water/gauges', schema: GaugesReply, refreshMs: REFRESH_MS, seldomChanges: true },
+    {
+      path: '/water/gauges',
+      schema: GaugesReply,
+      refreshMs: REFRESH_MS,
+      seldomChanges: true,
+      isEveryday: true,
+    },
     { enabled },
   );
 }
