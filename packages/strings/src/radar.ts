@@ -28,6 +28,14 @@ export const radarStrings = defineStrings({
     showDbz: 'Show dBZ',
     scaleEnds: { reflectivity: ['Light', 'Heavy'], velocity: ['Toward', 'Away'], clouds: ['Low', 'High'] },
     satellite: 'Satellite',
+    ofSatellite: {
+      loading: 'Loading satellite',
+      unavailable: 'Satellite unavailable',
+      unavailableDetail: 'An empty map does not mean no cloud.',
+      radarDidNotLoad: 'The satellite picture did not load.',
+      lowData: 'Satellite is off in low-data mode.',
+      load: 'Load satellite',
+    },
     clouds: {
       low: 'Low cloud',
       high: 'High, cold cloud, as over strong storms',
@@ -93,6 +101,14 @@ export const radarStrings = defineStrings({
       clouds: ['Bajas', 'Altas'],
     },
     satellite: 'Satélite',
+    ofSatellite: {
+      loading: 'Cargando el satélite',
+      unavailable: 'Satélite no disponible',
+      unavailableDetail: 'Un mapa vacío no significa que no haya nubes.',
+      radarDidNotLoad: 'La imagen del satélite no se cargó.',
+      lowData: 'El satélite está apagado para ahorrar datos.',
+      load: 'Cargar el satélite',
+    },
     clouds: {
       low: 'Nubes bajas',
       high: 'Nubes altas y frías, como sobre tormentas fuertes',
@@ -154,6 +170,14 @@ export const radarStrings = defineStrings({
     showDbz: 'Montre dBZ',
     scaleEnds: { reflectivity: ['Lejè', 'Fò'], velocity: ['Ap vini', 'Ap ale'], clouds: ['Ba', 'Wo'] },
     satellite: 'Satelit',
+    ofSatellite: {
+      loading: 'Satelit la ap chaje',
+      unavailable: 'Satelit pa disponib',
+      unavailableDetail: 'Yon kat vid pa vle di pa gen nyaj.',
+      radarDidNotLoad: 'Imaj satelit la pa chaje.',
+      lowData: 'Satelit la etenn pou ekonomize done.',
+      load: 'Chaje satelit la',
+    },
     clouds: {
       low: 'Nyaj ki ba',
       high: 'Nyaj ki wo e frèt, tankou anlè gwo tanpèt',

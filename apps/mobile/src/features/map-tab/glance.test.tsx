@@ -181,6 +181,14 @@ describe('the satellite', () => {
     expect(said()).toMatch(/2 min ago, Satellite$/);
   });
 
+  test('is what the notice names when it fails with the radar off', async () => {
+    const saved = { 'map-layers': { satellite: true, nationalRadar: false } };
+    await openMap({ saved, routes: { '/satellite': { frames: [], freshness: FRESH } } });
+    expect(screen.getByText('An empty map does not mean no cloud.')).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('button', { name: /^Forecast/ }));
+    expect(await screen.findByText(/^Satellite unavailable/)).toBeOnTheScreen();
+  });
+
   test('is named when it could not be checked', async () => {
     await openMap({ saved: { 'map-layers': { satellite: true } }, routes: { '/radar': routes['/radar'] } });
     expect(screen.getByText(/^Could not check: Satellite/)).toBeOnTheScreen();

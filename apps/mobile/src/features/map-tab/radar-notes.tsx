@@ -3,12 +3,12 @@ import { siteById } from '@storm/core/radar/sites';
 import { loopOf } from '@storm/core/radar/timeline';
 import { formatAge, type Reader } from '@storm/strings/format';
 import { mapStrings } from '@storm/strings/map';
-import { radarStrings } from '@storm/strings/radar';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useLayerShown } from '@/features/map-state/layers.ts';
 import { cursorAtom } from '@/features/map-state/time-shown.ts';
 import { DirectionSwitch } from '@/features/radar/direction-switch.tsx';
+import { usePictureWords, type PictureWords } from '@/features/radar/picture-words.ts';
 import {
   browsingAtom,
   frameStatusAtom,
@@ -33,14 +33,14 @@ function NotOfTimeShown(): ReactNode {
 }
 
 export function RadarNotes(): ReactNode {
-  const [t, reader, view] = [useStrings(radarStrings), useReader(), useRadarView()];
+  const [t, reader, view] = [usePictureWords(), useReader(), useRadarView()];
   const [status, playing] = [useAtomValue(frameStatusAtom), useAtomValue(playingAtom)];
   if (view.kind !== 'frames') return null;
   const { timeline, step, tooFar } = view;
   const isPassedOver = status.state === 'failed' && playing && status.showsTime;
   const notes = [
     !step && t.unavailableDetail,
-    status.state === 'failed' && !isPassedOver && describeFailure(status, reader),
+    status.state === 'failed' && !isPassedOver && describeFailure(status, t, reader),
     step && loopOf(timeline, step.direction).length < 2 && t.loopUnavailable,
     tooFar && t.tooFar(siteById(tooFar).name),
   ];
@@ -58,8 +58,12 @@ export function LoopSwitch(): ReactNode {
   return view.kind === 'frames' && (browsing || cursor) && <DirectionSwitch timeline={view.timeline} />;
 }
 
-function describeView(view: RadarView, status: FrameStatus, reader: Reader): string | undefined {
-  const t = radarStrings[reader.language];
+function describeView(
+  view: RadarView,
+  status: FrameStatus,
+  t: PictureWords,
+  reader: Reader,
+): string | undefined {
   switch (view.kind) {
     case 'off':
       return undefined;
@@ -74,14 +78,14 @@ function describeView(view: RadarView, status: FrameStatus, reader: Reader): str
     case 'frames': {
       if (!view.step) return `${t.unavailable}. ${t.unavailableDetail}`;
       const { when, detail } = describeStep(view.step, reader);
-      return describeMissing(status, reader) ?? `${when}, ${detail}`;
+      return describeMissing(status, t, reader) ?? `${when}, ${detail}`;
     }
   }
 }
 
 /** While a sheet hides the time bar, a forecast, an old picture or a missing one must still not pass for now. */
 export function RadarTimeTag(): ReactNode {
-  const text = describeView(useRadarView(), useAtomValue(frameStatusAtom), useReader());
+  const text = describeView(useRadarView(), useAtomValue(frameStatusAtom), usePictureWords(), useReader());
   return (
     <>
       <NotOfTimeShown />

@@ -8,6 +8,7 @@ import { Button } from '@/ui/button.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { askedForRadarAtom } from './choices.ts';
+import { usePictureWords } from './picture-words.ts';
 import { latestFrameStatusAtom, useLatestRadarView, type RadarView } from './radar-view.ts';
 import { describeMissing } from './step-words.ts';
 
@@ -28,7 +29,8 @@ function Words({ title, detail }: { title: string; detail?: string }): ReactNode
 
 /** Says why the map has no live radar on it, so that it is not read as no rain. */
 export function RadarNotice({ view, ofLoop }: { view: RadarView; ofLoop?: boolean }): ReactNode {
-  const t = useStrings(radarStrings);
+  const [ofRadar, ofMapTab] = [useStrings(radarStrings), usePictureWords()];
+  const t = ofLoop ? ofMapTab : ofRadar;
   const reader = useReader();
   const ask = useSetAtom(askedForRadarAtom);
   const loopNote = ofLoop ? `. ${t.loopUnavailable}` : '';
@@ -65,7 +67,7 @@ export function RadarCaption(): ReactNode {
   if (view.kind !== 'frames' || !view.step) return <RadarNotice view={view} />;
   return (
     <Text variant="small" ink={status.state === 'failed' ? 'danger' : 'quietInk'} maxFontSizeMultiplier={1.4}>
-      {describeMissing(status, reader) ?? t.radarFrom(formatAge(view.step.validAt, reader))}
+      {describeMissing(status, t, reader) ?? t.radarFrom(formatAge(view.step.validAt, reader))}
     </Text>
   );
 }

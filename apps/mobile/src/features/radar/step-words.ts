@@ -4,6 +4,7 @@ import { HOUR, MINUTE } from '@storm/core/time';
 import { calendarStrings } from '@storm/strings/calendar';
 import { formatAge, formatWhen, type Reader } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
+import type { PictureWords } from './picture-words.ts';
 import type { FrameStatus } from './radar-view.ts';
 
 /** In hours all the way to 48, where `formatSpan` would turn to days. */
@@ -32,15 +33,14 @@ export function describeStep(
 /** What happens next when a frame did not load, and how to read the map meanwhile. */
 export function describeFailure(
   { showsTime }: Extract<FrameStatus, { state: 'failed' }>,
+  t: PictureWords,
   reader: Reader,
 ): string {
-  const t = radarStrings[reader.language];
   return `${t.tryingAgain} ${showsTime ? t.mapShows(formatWhen(showsTime, reader)) : t.unavailableDetail}`;
 }
 
 /** Stands in for a frame's time and age where there is one line for them. Undefined once it has loaded. */
-export function describeMissing(status: FrameStatus, reader: Reader): string | undefined {
-  const t = radarStrings[reader.language];
-  if (status.state === 'failed') return `${t.radarDidNotLoad} ${describeFailure(status, reader)}`;
+export function describeMissing(status: FrameStatus, t: PictureWords, reader: Reader): string | undefined {
+  if (status.state === 'failed') return `${t.radarDidNotLoad} ${describeFailure(status, t, reader)}`;
   return status.state === 'loading' ? t.loading : undefined;
 }

@@ -12,6 +12,7 @@ import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { KeyButton } from './key-button.tsx';
+import { usePictureWords } from './picture-words.ts';
 import { RadarNotice } from './radar-caption.tsx';
 import { useFillingLists } from './radar-data.ts';
 import { frameStatusAtom, useRadarView, type RadarView } from './radar-view.ts';
@@ -42,7 +43,7 @@ function PlayButton({ playing, canPlay, toggle }: Playback): ReactNode {
 }
 
 function Controls({ timeline, step, list, hourlyList }: Extract<RadarView, { kind: 'frames' }>): ReactNode {
-  const t = useStrings(radarStrings);
+  const t = usePictureWords();
   const reader = useReader();
   const playback = usePlayback(timeline, step);
   useFillingLists(list, hourlyList);
