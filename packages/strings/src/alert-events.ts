@@ -2,6 +2,7 @@ import type { DamageThreat, Hazard, WarningAlert } from '@storm/core/alerts/aler
 import type { Language } from '@storm/core/language';
 import { defineStrings } from './define.ts';
 import { formatWhen, type Reader } from './format.ts';
+import { recoveryStrings } from './recovery.ts';
 
 /** The subject of an event's name, as in "Flood" of "Flood Watch". English shows the name as it was sent. */
 const SUBJECTS: Record<string, [es: string, ht: string]> = {
@@ -127,10 +128,13 @@ interface Named {
   event: string;
   hazard?: Hazard;
   damageThreat?: DamageThreat | null;
+  topics?: WarningAlert['topics'];
 }
 
 /** "Tornado Warning", or "Tornado Emergency" when it is one. An event with no template keeps its English name. */
-export function eventName({ event, hazard, damageThreat }: Named, language: Language): string {
+export function eventName({ event, hazard, damageThreat, topics }: Named, language: Language): string {
+  if (topics && event === 'Civil Emergency Message')
+    return topics.map((topic) => recoveryStrings[language].topics[topic]).join(', ');
   const { evacuation, evacuationLifted } = eventWords[language];
   if (event === 'Evacuation Immediate')
     return (hazard ?? 'evacuation') === 'evacuation' ? evacuation : evacuationLifted;

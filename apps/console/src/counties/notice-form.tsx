@@ -1,5 +1,5 @@
+import { NoticeTopic } from '@storm/core/alerts/alert';
 import { LONGEST_COUNTY_TEXT, LONGEST_NOTICE_HOURS, NoticeEntry } from '@storm/core/console/county';
-import { NoticeTopic } from '@storm/core/recovery/public-notice';
 import { MINUTE } from '@storm/core/time';
 import { COUNTIES } from '@storm/florida/counties';
 import { recoveryStrings } from '@storm/strings/recovery';

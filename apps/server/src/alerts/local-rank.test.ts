@@ -1,3 +1,5 @@
+import { WarningAlert } from '@storm/core/alerts/alert';
+import { eventName } from '@storm/strings/alert-events';
 import { expect, test } from 'vitest';
 import { IPAWS } from '../../test/alerts.ts';
 import { cap, feedOf } from '../../test/cap.ts';
@@ -68,4 +70,18 @@ test.each([
   ['', 'Hillsborough County'],
 ])('the sender "%s" is shown as "%s"', (given, shown) => {
   expect(alertOf(cap({ extra: `<senderName>${given}</senderName>` })).senderName).toBe(shown);
+});
+
+test.each([
+  ['A boil water notice is in effect after the flood.', 'Boil water'],
+  ['A curfew begins at 9 PM.', 'Curfew'],
+  ['The curfew is lifted.', 'Civil Emergency Message'],
+  ['The bridge is closed for a gas leak.', 'Civil Emergency Message'],
+  ['Zone A must evacuate now. A curfew begins at 9 PM.', 'Civil Emergency Message'],
+])('"%s" is named %s', async (description, name) => {
+  const server = await pushServer();
+  server.mirror.serve(IPAWS, feedOf(worded('CEM', 'Civil Emergency Message', 'Severe', description)));
+  await server.sources.poll('ipaws');
+  const { alerts } = await server.json('/alerts?lat=27.95&lon=-82.46');
+  expect(alerts.map((alert) => eventName(WarningAlert.parse(alert), 'en'))).toEqual([name]);
 });

@@ -1,5 +1,5 @@
 // A local authority types an event's name and picks its severity freely, so the code and the words decide.
-import type { Hazard } from '@storm/core/alerts/alert';
+import type { Hazard, NoticeTopic } from '@storm/core/alerts/alert';
 import { classify, type Rank } from '@storm/core/alerts/classify';
 import type { LocalMessage } from '@storm/core/orders/local-message';
 import { isTest } from '@storm/core/orders/reader/is-test';
@@ -11,10 +11,9 @@ import { TIME_ZONES } from '@storm/florida/tables';
 import { toLocalMessage } from './civil.ts';
 import { eventOfCodes } from './event-codes.ts';
 import type { Message } from './message.ts';
+import { BOIL_WATER, readTopics } from './read-topics.ts';
 import { senderNameOf } from './sender.ts';
 
-export const BOIL_WATER =
-  /\bboil(ing)?\b.{0,20}\bwater|\bwater\b.{0,30}\bboil|\bboil (notice|order|advisory)/i;
 const ROUTINE =
   /sand ?bag|water (main|pressure|service|restriction)|conserve water|\b(garbage|trash|recycling)\b|debris (pick|remov|collect)|\b(roads?|lanes?|streets?|schools?|offices?|parks?)\b.{0,30}\b(clos|reopen)|detour|burn ban|power outage|mosquito|\bdistribution\b/i;
 export const DEADLY =
@@ -58,6 +57,20 @@ function rankOf(message: LocalMessage, severity: Severity | null, directives: Di
   return rankAs('Advisory', severity === 'minor' ? severity : 'moderate', 'civil');
 }
 
+/** An order, or a message that tells of a danger, must not go by the name of a curfew or a bridge that it mentions. */
+function topicsOf(
+  message: LocalMessage,
+  { level }: Rank,
+  directives: Directive[],
+): NoticeTopic[] | undefined {
+  const { headline, description, instruction, phoneTexts, isCancel } = message;
+  const whole = [headline, description, instruction, ...phoneTexts].join('\n');
+  const isGrave = level === 'emergency' || DEADLY.test(whole) || (level !== 'advisory' && DANGER.test(whole));
+  if (isCancel || directives.length || isGrave) return undefined;
+  const { inForce } = readTopics(whole);
+  return inForce.length ? inForce : undefined;
+}
+
 /** A local authority's message as it is shown. `severity` is the sender's own. */
 export function rankedLocal(message: Message, severity: Severity | null = message.alert.severity): Message {
   const local = toLocalMessage(message, '');
@@ -65,9 +78,11 @@ export function rankedLocal(message: Message, severity: Severity | null = messag
   const { directives } = local.isCancel
     ? { directives: [] }
     : readOrder(local, { name, zones: [], timeZone });
+  const rank = rankOf(local, severity, directives);
   const alert = {
     ...message.alert,
-    ...rankOf(local, severity, directives),
+    ...rank,
+    topics: topicsOf(local, rank, directives),
     senderName: senderNameOf(local.senderName, local.counties),
     ...(directives.length > 0 && local.counties.length > 0 && { isOrder: true as const }),
   };

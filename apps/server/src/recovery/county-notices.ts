@@ -4,7 +4,7 @@ import type { Order } from '@storm/core/orders/order';
 import { isSameArea } from '@storm/core/orders/standing';
 import type { PublicNotice } from '@storm/core/recovery/public-notice';
 import { DEADLY } from '../alerts/local-rank.ts';
-import { readTopics, type TopicReading } from './read-topics.ts';
+import { readTopics, type TopicReading } from '../alerts/read-topics.ts';
 
 export interface PlacedNotice {
   notice: PublicNotice;

@@ -44,6 +44,12 @@ export const isTropical = ({ hazard }: { hazard: Hazard }): boolean => TROPICAL_
 export const DamageThreat = z.enum(['considerable', 'destructive', 'catastrophic']);
 export type DamageThreat = z.infer<typeof DamageThreat>;
 
+/** What a local authority's notice is about. Most pressing first. */
+export const NoticeTopic = z.enum(['re-entry', 'curfew', 'boil-water', 'bridge', 'supplies'], {
+  error: 'Choose what it is about.',
+});
+export type NoticeTopic = z.infer<typeof NoticeTopic>;
+
 export const AlertText = z.object({
   headline: z.string(),
   description: z.string(),
@@ -84,6 +90,7 @@ export const WarningAlert = AlertText.extend({
     .literal(true)
     .optional()
     .describe('It gives or lifts an order in Florida. Whom that means is in `orders`.'),
+  topics: z.array(NoticeTopic).optional().describe("Of a local authority's notice, such as a curfew"),
   approximate: z.boolean().optional().describe('Matched by county, because a zone outline is missing'),
   isPartOfTown: z
     .boolean()

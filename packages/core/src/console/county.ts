@@ -1,7 +1,8 @@
 // What staff enter for a county: its contacts, and notices that they relay.
 import { z } from 'zod';
+import { NoticeTopic } from '../alerts/alert.ts';
 import type { CountyContacts } from '../county/contacts.ts';
-import { NoticeTopic, Reentry, type PublicNotice } from '../recovery/public-notice.ts';
+import { Reentry, type PublicNotice } from '../recovery/public-notice.ts';
 import { line, paragraphs } from './text.ts';
 
 export const LONGEST_COUNTY_TEXT = 1000;

@@ -1,13 +1,8 @@
 import { z } from 'zod';
+import { NoticeTopic } from '../alerts/alert.ts';
 import { Area, contains, distanceToKm } from '../geo/geometry.ts';
 import { MAYBE, NO, YES, type Residence } from '../orders/covers.ts';
 import { Instant } from '../time.ts';
-
-/** Most pressing first. */
-export const NoticeTopic = z.enum(['re-entry', 'curfew', 'boil-water', 'bridge', 'supplies'], {
-  error: 'Choose what it is about.',
-});
-export type NoticeTopic = z.infer<typeof NoticeTopic>;
 
 /** `limited` takes in any words that are not a plain yes or no. */
 export const Reentry = z.enum(['open', 'limited', 'closed'], { error: 'Choose who may go back.' });

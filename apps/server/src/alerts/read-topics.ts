@@ -1,7 +1,9 @@
 // What a county's message is about, when it is a notice. Only the title rests on this: the words are always shown.
-import type { NoticeTopic } from '@storm/core/recovery/public-notice';
+import type { NoticeTopic } from '@storm/core/alerts/alert';
 import { plainWords } from '@storm/florida/spelling';
-import { BOIL_WATER } from '../alerts/local-rank.ts';
+
+export const BOIL_WATER =
+  /\bboil(ing)?\b.{0,20}\bwater|\bwater\b.{0,30}\bboil|\bboil (notice|order|advisory)/i;
 
 const STATES: Record<NoticeTopic, RegExp> = {
   're-entry': /\bre-?(entry|enter)\b|\b(not|no one|nobody)\b.{0,25}\b(return|go (back|home)|come back)\b/i,
