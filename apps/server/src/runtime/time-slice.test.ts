@@ -3,7 +3,7 @@ import { noteNewConnection, TimeSlice } from './time-slice.ts';
 
 /** Runs loops whose every item takes a millisecond, and gives the milliseconds of a turn in their midst. */
 async function turnMsOf(loops, onTurn = () => {}) {
-  let now = performance.now();
+  let now = performance.now() + 1000;
   const clock = vi.spyOn(performance, 'now').mockImplementation(() => now);
   onTestFinished(() => clock.mockRestore());
   const turnsAt = [];

@@ -8,7 +8,6 @@ export const SATELLITE_MAX_ZOOM = 7;
 const SatelliteFrame = RadarFrame.pick({ validTime: true, tileUrlTemplate: true }).meta({
   id: 'SatelliteFrame',
 });
-export type SatelliteFrame = z.infer<typeof SatelliteFrame>;
 
 export const SatelliteReply = z.object({
   frames: z.array(SatelliteFrame).describe('The past hour in infrared, oldest first'),

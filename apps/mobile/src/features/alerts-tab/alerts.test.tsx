@@ -124,11 +124,33 @@ test('a clock that is put back does not make an old all-clear current', async ()
 });
 
 const STORM = {
-  ...{ id: 'al142024', name: 'Milton', title: 'Hurricane Milton', basin: 'atlantic', classification: 'HU' },
-  ...{ category: 3, windKt: 100, windMph: 115, position: { lat: 22, lon: -93 }, movement: 'East at 10 mph' },
-  ...{ observedAt: NOW, advisoryTime: NOW, advisoryText: '', coastalAlerts: [], trackPoints: [], notes: [] },
-  ...{ pressureMb: null, motion: null, advisory: null, headline: null, update: null, discussion: null },
-  ...{ cone: null, conePolygon: null, forecast: null, previousForecast: null, windChances: null },
+  id: 'al142024',
+  name: 'Milton',
+  title: 'Hurricane Milton',
+  basin: 'atlantic',
+  classification: 'HU',
+  category: 3,
+  windKt: 100,
+  windMph: 115,
+  position: { lat: 22, lon: -93 },
+  movement: 'East at 10 mph',
+  observedAt: NOW,
+  advisoryTime: NOW,
+  advisoryText: '',
+  coastalAlerts: [],
+  trackPoints: [],
+  notes: [],
+  pressureMb: null,
+  motion: null,
+  advisory: null,
+  headline: null,
+  update: null,
+  discussion: null,
+  cone: null,
+  conePolygon: null,
+  forecast: null,
+  previousForecast: null,
+  windChances: null,
 };
 
 const FAMILY = {

@@ -23,7 +23,7 @@ const SIGNS = phrasesOf({
     test test, drill drill, exercise exercise, testing 1|testing, required weekly|monthly test,
     test of the|our|its? ${SYSTEM}, weekly|monthly|quarterly|annual test of, is|are testing the|our|its ${SYSTEM},
     simulated evacuation|emergency|hurricane|order|alert, for testing|training|exercise|test purposes,
-    no actual|real emergency|evacuation, this is not a|an actual|real emergency|evacuation|alert|order,
+    no actual|real emergency|evacuation, not a|an actual|real order|alert, this is not a|an actual|real emergency|evacuation|alert|order,
     had this been a|an actual|real, if this were|was a|an actual|real, if this had been a|an actual|real,
     es solo|solamente? una|un prueba|simulacro|ejercicio`,
   /** These declare a test only where they stand as a label, or beside an excuse. */

@@ -33,7 +33,9 @@ export function toShelter(scene: Scene, leaving: readonly Directive[]): Directiv
   );
   const calls = saying(scene, 'shelter').filter(
     (call) =>
-      isOfficial(call, scene, leaving.length > 0) && !call.some.length && (!isOver || namesSomeone(call)),
+      isOfficial(call, scene, leaving.length > 0) &&
+      !call.some.length &&
+      (!(isOver || scene.isCodedAllClear) || namesSomeone(call)),
   );
   const ordered = leaving.filter(({ action }) => action === 'mandatory').map(groupOf);
 

@@ -99,7 +99,7 @@ const VERBS = {
     coming|possibility|decision|decide|rumor|rumors|rumour|rumours|false|untrue|whether|hope|hopes|almost,
     nearly|usually|typically|always|normally|prepare|prepared|preparing|ready|planned|standby|monitor,
     evaluated|reviewed|assessed|watching|monitoring|monitored|discussed|discussing|discuss|weighing|vote,
-    meet|scam|scammers|claim|claims|claiming|claimed|alleged|alleges|supposedly, ruled out, under consideration|review,
+    meet|wrongly|incorrectly|erroneously|scam|scammers|claim|claims|claiming|claimed|alleged|alleges|supposedly, ruled out, under consideration|review,
     be next, be|get|stay ready|set, plan|plans|planning|intend|intends to|for|on, stand by, evacuation watch,
     stay|be|remain alert|tuned|informed|aware|vigilant|patient, make a? plan|plans|preparations, a chance,
     chance of|that, too early|soon to, last year|season, reports|posts of|that, evacuates first,
