@@ -8,13 +8,6 @@ const TOUR_MS = 4 * MINUTE;
 const SMALL = { width: 320, height: 640 };
 const LARGE_SPANISH = { language: 'es', 'text-scale': 2 };
 
-// Nothing here looks at the map's pixels, and without a graphics card painting them takes most of the time.
-test.beforeEach(({ page }) =>
-  page.addInitScript(() =>
-    Object.assign(WebGL2RenderingContext.prototype, { drawElements() {}, drawArrays() {} }),
-  ),
-);
-
 test('axe finds nothing on any screen, light or dark', async ({ page, drill }) => {
   test.setTimeout(TOUR_MS);
   for await (const screen of everyScreen(page, drill)) {

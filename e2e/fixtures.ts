@@ -28,6 +28,12 @@ async function startMilton({ env = {}, whole = false, arrange = async (_upstream
   return { ...server, upstream, stop: () => server.stop().then(upstream.close) };
 }
 
+/** Tests ask the map what it holds and never look at its pixels, which take most of the time without a graphics card. */
+export const skipPainting = (context) =>
+  context.addInitScript(() =>
+    Object.assign(WebGL2RenderingContext.prototype, { drawElements() {}, drawArrays() {} }),
+  );
+
 const shared = (start) => [
   async ({}, provide) => {
     const server = await start();
@@ -45,13 +51,14 @@ const shared = (start) => [
  */
 export const test = base.extend({
   milton: shared(() => startMilton({ whole: true })),
-  drill: shared(startDrill),
+  drill: shared(() => startDrill({ whole: true })),
   ownMilton: async ({}, provide) => {
     const started = [];
     await provide(async (options) => started[started.push(await startMilton(options)) - 1]);
     await Promise.all(started.map((server) => server.stop()));
   },
   page: async ({ page }, provide) => {
+    await skipPainting(page.context());
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
     await provide(page);

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { LAUNCH, PHONE } from './browser.ts';
-import { expect, openApp, SIESTA_KEY, TAMPA, test } from './fixtures.ts';
+import { expect, openApp, SIESTA_KEY, TAMPA, test, skipPainting } from './fixtures.ts';
 import { drawnIn } from './map.ts';
 
 const OFFLINE_BANNER = /^Updated .*\d:\d\d [AP]M, offline$/;
@@ -20,6 +20,7 @@ const withProfile = test.extend({
         serviceWorkers: 'allow',
         ...options,
       });
+      await skipPainting(context);
       return context.pages()[0];
     });
     await context.close();

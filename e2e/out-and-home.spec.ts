@@ -15,7 +15,7 @@ const HOME = {
 const SOURCES = ['fdem-zones', 'fdem-open-shelters', 'ipaws', 'nws-alerts', 'nhc-storms', 'nhc-texts'];
 
 test('a household is taken out and home again, partly offline', async ({ page, context }) => {
-  const server = await startDrill('five-days');
+  const server = await startDrill({ stage: 'five-days' });
   const answer = page.getByRole('heading', { level: 2 }).first();
   const text = (words) => page.getByText(words).filter({ visible: true }).first();
   const button = (name) => page.getByRole('button', { name }).first();
