@@ -30,8 +30,17 @@ test('a new release arrives on resume, though not over typed text, and the old p
   releases,
 }) => {
   const typing = await context.newPage();
+  await typing.addInitScript(() => {
+    const { postMessage } = ServiceWorker.prototype;
+    ServiceWorker.prototype.postMessage = function (message) {
+      window.hasAskedToKeep = true;
+      postMessage.call(this, message);
+    };
+  });
   await typing.goto(`${releases.url}/app/prepare/checklist`);
   await typing.getByLabel('New item').fill('Insulin');
+  // A worker that is woken just as it is replaced stays until it is idle again, which under a debugger is never.
+  await typing.waitForFunction(() => window.hasAskedToKeep);
   // A browser joins a look for an update to one under way, and the new tab's began before this release.
   await typing.evaluate(async () => (await (await navigator.serviceWorker.ready).update()).scope);
   releases.deploy('second', corrected);

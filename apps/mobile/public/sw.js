@@ -54,6 +54,9 @@ async function keptFile({ request, clientId }) {
 // Pushes need only a worker, so a first one downloads nothing until a page asks. One that would replace a kept
 // app must have all of the new one, or fail and leave the old in place.
 self.addEventListener('install', (event) => {
+  // Chrome replaces a worker only once it is idle, which the weather's requests would keep it from being.
+  const isWeather = { not: { urlPattern: `${new URL(self.registration.scope).pathname}*` } };
+  event.addRoutes?.({ condition: isWeather, source: 'network' }).catch(() => {});
   const isWhole = hasApp().then((isKept) => isKept && keepApp());
   event.waitUntil(isWhole.then(() => self.skipWaiting()));
 });

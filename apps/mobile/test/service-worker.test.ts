@@ -29,7 +29,10 @@ function startWorker(kept, { isOnline = true, pages = [] } = {}) {
     addEventListener: (type, listener) => listeners.push({ type, listener }),
     clients: { claim: async () => {}, matchAll: async () => pages.map((id) => ({ id, postMessage() {} })) },
     skipWaiting: jest.fn(),
-    registration: { pushManager: { subscribe: async () => ({ toJSON: () => ({ endpoint: 'next' }) }) } },
+    registration: {
+      scope: 'https://storm.example/app/',
+      pushManager: { subscribe: async () => ({ toJSON: () => ({ endpoint: 'next' }) }) },
+    },
   };
   const fetch = async (url, { body }) => posts.push([url, JSON.parse(body)]);
   function Response(text) {
