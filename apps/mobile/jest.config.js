@@ -24,5 +24,10 @@ const project = (platform) => {
   };
 };
 
-// With an empty cache, a worker's first test compiles the whole app, which takes a busy machine two minutes.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // With an empty cache, a worker's first test compiles the whole app, which takes a busy machine two minutes.
+  testTimeout: 300_000,
+  // A worker keeps each test file's copy of the app, and would near Node's limit by the end.
+  workerIdleMemoryLimit: '1500MB',
+};
