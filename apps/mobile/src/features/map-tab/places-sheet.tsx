@@ -14,8 +14,9 @@ import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 
 async function switchTo(id: string): Promise<void> {
-  await activatePlace(id);
+  // First, since a slow save would have it close whichever sheet was opened meanwhile.
   returnToPlace();
+  await activatePlace(id);
 }
 
 function add(): void {
