@@ -253,7 +253,7 @@ async function expectToFit(page, name) {
 test("the demo's one-time link opens a drill where edits and orders reach the desk, also at 320 px", async ({
   page,
 }) => {
-  const server = await startDrill();
+  const server = await startDrill({ whole: true });
   try {
     await server.sourcesReady('probsevere', 'nhc-storms', 'fdem-zones', 'fdem-shelter-inventory', 'ipaws');
     await page.goto(server.output().match(/sign-in: (\S+)/)[1]);

@@ -38,7 +38,7 @@ function startWorker(kept, { isOnline = true, pages = [] } = {}) {
   function Response(text) {
     this.json = async () => JSON.parse(text);
   }
-  const globals = { self, caches, fetch, Response, importScripts() {} };
+  const globals = { self, caches, fetch, Response, URL, importScripts() {} };
   runInNewContext(source('push-worker.js') + source('sw.js'), globals);
   function send(wanted, event) {
     const work = [];
