@@ -78,12 +78,14 @@ export function weakHomeAdvice(
   return { title: t.homeTitle, detail: surge.result === 'in' ? t.homeSurgeAdvice : t.homeAdvice };
 }
 
+const reporter = (source: string, name: string | undefined): string => (name ? `${source} (${name})` : source);
+
 /** "Open" with "Reported by FEMA 4 min ago", or "Not announced open" with "Do not go until it is announced open". */
 export function phraseShelter(shelter: Shelter, reader: Reader): { status: string; detail: string } {
   const t = evacuationStrings[reader.language];
-  const { statusBy, updatedAt } = shelter;
+  const { statusBy, setBy, updatedAt } = shelter;
   const state = shelterState(shelter, reader.now);
-  const reported = statusBy ? t.reportedBy(t.statusBy[statusBy], formatAge(updatedAt, reader)) : t.doNotGo;
+  const reported = statusBy ? t.reportedBy(reporter(t.statusBy[statusBy], setBy), formatAge(updatedAt, reader)) : t.doNotGo;
   return {
     status: t.shelterStates[state],
     detail: state === 'was-open' ? t.wasOpen(formatWhen(updatedAt, reader)) : reported,
@@ -92,7 +94,7 @@ export function phraseShelter(shelter: Shelter, reader: Reader): { status: strin
 
 /** "No closure reported" is said only while the road feeds are current. */
 export function phraseRoute(
-  { status, closure, updatedAt }: Pick<NearRoute, 'status' | 'closure' | 'updatedAt'>,
+  { status, closure, setBy, updatedAt }: Pick<NearRoute, 'status' | 'closure' | 'setBy' | 'updatedAt'>,
   areClosuresCurrent: boolean,
   reader: Reader,
 ): { status: string; detail: string | undefined } {
@@ -101,6 +103,6 @@ export function phraseRoute(
     return { status: t.routeStates[areClosuresCurrent ? 'unknown' : 'unchecked'], detail: undefined };
   const detail = closure
     ? `${closure.description} (${formatAge(closure.updatedAt, reader)})`
-    : t.reportedBy(t.statusBy.storm_center, formatAge(updatedAt, reader));
+    : t.reportedBy(reporter(t.statusBy.storm_center, setBy), formatAge(updatedAt, reader));
   return { status: t.routeStates[status], detail };
 }

@@ -13,6 +13,7 @@ const EvacFeature = z.object({
   status: FeatureStatus,
   updatedAt: Instant.describe('When its status was last confirmed, or else when its layer last changed'),
   note: z.string().optional().describe("The storm center's own words"),
+  setBy: z.string().optional().describe('Who at the storm center set its status'),
 });
 
 /** One site, however many buildings it has. A flag that is absent is not known. */

@@ -34,6 +34,7 @@ export const RouteStatus = z.object({
   status: z.enum(['open', 'closed']),
   updatedAt: Instant,
   note: z.string().optional(),
+  setBy: z.string().optional(),
   closure: RoadEvent.optional(),
 });
 export type RouteStatus = z.infer<typeof RouteStatus>;
