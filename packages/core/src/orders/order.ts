@@ -52,6 +52,7 @@ export const Order = Reading.extend({
   area: Area.nullable().describe("The message's own polygon"),
   text: z.string().describe('The exact words'),
   spanish: z.string().optional().describe("The sender's own Spanish text"),
+  creole: z.string().optional().describe('In Haitian Creole, if staff entered it so'),
   updates: z.array(z.string()).describe('The ids of the messages that it follows up or cancels'),
   cancels: z.boolean(),
   readBy: z.enum(['rules', 'staff']),
