@@ -58,6 +58,7 @@ export interface StaffAlert extends AlertText {
   /** Five-digit FIPS codes. */
   counties: string[];
   geometry: Area | null;
+  spanish?: AlertText;
 }
 
 /** What the orders subject has made of local messages and of staff's entries. */

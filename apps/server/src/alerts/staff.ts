@@ -24,7 +24,7 @@ async function toEntry(
       effective: given.sent,
       onset: null,
       motion: null,
-      spanish: null,
+      spanish: given.spanish ?? null,
     },
     digest: given.id,
     series: { kind: 'single' },

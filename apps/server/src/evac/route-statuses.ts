@@ -77,7 +77,14 @@ export class RouteStatuses {
     const staff = this.#staff.get(id);
     const closure = closures.find(({ updatedAt }) => staff?.status !== 'open' || updatedAt > staff.updatedAt);
     if (staff && (staff.status === 'closed' || !closure)) {
-      return { id, status: staff.status, updatedAt: staff.updatedAt, note: staff.note || undefined, closure };
+      return {
+        id,
+        status: staff.status,
+        updatedAt: staff.updatedAt,
+        note: staff.note || undefined,
+        setBy: staff.author,
+        closure,
+      };
     }
     return closure && { id, status: 'closed', updatedAt: closure.updatedAt, closure };
   }

@@ -79,7 +79,7 @@ export function joinSites(inventory: Reference<ShelterSite> | undefined, lists: 
   return sites;
 }
 
-type Status = Pick<Shelter, 'status' | 'statusBy' | 'updatedAt' | 'note' | 'isFull'>;
+type Status = Pick<Shelter, 'status' | 'statusBy' | 'updatedAt' | 'note' | 'setBy' | 'isFull'>;
 
 /** Staff's "open" does not cover a closing or filling that a list reports after it. */
 function isOvertaken(staff: StaffStatus, row: ListedShelter | undefined): boolean {
@@ -110,6 +110,7 @@ function statusOf(site: Site, statuses: ShelterInputs['staff']): Status | undefi
       statusBy: 'storm_center',
       updatedAt: staff.updatedAt,
       note: staff.note || undefined,
+      setBy: staff.author,
     };
   if (!listing) return undefined;
   const { row, list } = listing;

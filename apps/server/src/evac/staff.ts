@@ -7,6 +7,7 @@ export interface StaffStatus {
   featureId: string;
   status: 'open' | 'closed';
   note?: string | null;
+  author: string;
   updatedAt: Instant;
   expiresAt: Instant;
 }
@@ -24,10 +25,11 @@ export class StaffStatuses {
     this.#keepCurrent(
       edits
         .filter((edit) => edit.kind === 'status')
-        .map(({ subjectId, status, note, editedAt, expiresAt }) => ({
+        .map(({ subjectId, status, note, author, editedAt, expiresAt }) => ({
           featureId: subjectId,
           status,
           note: note || null,
+          author,
           updatedAt: editedAt,
           expiresAt,
         })),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Freshness } from '@storm/core/freshness';
 import { MINUTE, SECOND } from '@storm/core/time';
 import type { Kysely } from 'kysely';
+import pLimit from 'p-limit';
 import type { Context } from '../context.ts';
 import { ignoreOutage, StoreUnavailable } from '../store/unavailable.ts';
 import { LONGEST_WAIT_MS } from '../upstream/pace-table.ts';
@@ -43,6 +44,8 @@ export class Poller {
   readonly #leased = new Set<string>();
   /** A restart must not hurry a live service, but a mirror may be showing a new scene. */
   readonly #hurried = new Set<string>();
+  /** Of two reads of the store at once, the older could be taken in last. */
+  readonly #oneSyncAtATime = pLimit(1);
   #catchUpAt = 0;
 
   constructor(db: Kysely<SourceTables>, needs: Needs) {
@@ -100,7 +103,7 @@ export class Poller {
 
   /** Takes over what other processes have stored. */
   sync(): Promise<void> {
-    return this.#follow(this.#table);
+    return this.#oneSyncAtATime(() => this.#follow(this.#table));
   }
 
   async #follow(table: SourceTable): Promise<void> {
