@@ -1,6 +1,6 @@
 // The stores in test/released were written by commit f0baa09: three phones, a tornado warning, Sarasota's zones and
 // its voluntary order for zone C, staff's order for A and B, their lifting of B, and an update. Their keys were
-// made for them alone.
+// made for them alone. It wrote the rows of waiting.json on top of that store, with a second approver required.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
@@ -10,8 +10,10 @@ import { expect, test } from 'vitest';
 import { POINTS } from '../test/county.ts';
 import { pushServer, TAMPA, titles } from '../test/phones.ts';
 import { emptyStore, fakeClock } from '../test/server.ts';
+import WAITING from '../test/released/waiting.json' with { type: 'json' };
 import { signedIn } from '../test/staff.ts';
 import { backUp, restore } from './commands/backup.ts';
+import { consoleTables } from './console/tables.ts';
 import { sqliteFileIn } from './runtime/store/store.ts';
 
 const released = (name) => gunzipSync(readFileSync(new URL(`../test/released/${name}`, import.meta.url)));
@@ -42,6 +44,35 @@ test("the first release's store opens whole", async () => {
   expect(titles(await server.delivered()).sort()).toEqual(['a: Leave now: Home', 'c: Considere salir: Home']);
   const pushes = await server.issue([server.alert('TO.W', { number: 2 })]);
   expect(titles(pushes)).toEqual(['tampa: Tornado Warning: Tampa']);
+});
+
+test('what waited for approval in the first release can be approved, unless it has been overtaken', async () => {
+  const env = { CONSOLE_SECOND_APPROVER: 'all' };
+  const server = await pushServer({
+    store: await releasedStore(),
+    env,
+    clock: fakeClock('2024-10-09T21:00:00Z'),
+  });
+  const db = await consoleTables(server.store);
+  await db.insertInto('staff_records').values(WAITING).execute();
+  await db
+    .updateTable('staff_revision')
+    .set({ revision: WAITING.at(-1).revision })
+    .execute();
+
+  const ben = await signedIn(server, 'ben', 'Ben Cole');
+  const outcomes = [];
+  for (const { id, draft, summary } of (await ben.json('/desk')).waiting) {
+    const { phrase } = (await ben.post('/reviews', draft)).json();
+    const reply = (await ben.post(`/bulletins/${id}/approve`, { confirmation: phrase ?? '' })).json();
+    outcomes.push(`${summary}: ${reply.state ?? reply.code}`);
+  }
+  expect(outcomes).toEqual([
+    'Correction: Bands by 7 PM: released',
+    'Correction: Bands by 6 PM: outdated',
+    'Mandatory evacuation: Sarasota County zones A, B: released',
+    'Evacuation order lifted: Sarasota County zone A: outdated',
+  ]);
 });
 
 async function migrationsIn({ DATA_DIR, DATABASE_URL }) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { versionOfUpdate } from '@storm/core/console/versions';
 import { addAccount } from '../src/console/staff/accounts.ts';
 import { consoleTables } from '../src/console/tables.ts';
 
@@ -24,9 +25,16 @@ export async function consoleTab(server, { remoteAddress = '127.0.0.1', cookies 
     json: async (path) => (await tab.call('GET', path)).json(),
     post: (path, payload = {}) => tab.call('POST', path, payload),
     put: (path, payload) => tab.call('PUT', path, payload),
-    submit: (draft, { id = randomUUID(), confirmation = '' } = {}) =>
-      tab.post('/bulletins', { id, draft, confirmation }),
-    review: async (draft) => (await tab.post('/reviews', draft)).json(),
+    /** The draft as if its form had been opened just now, unless it has a basis already. */
+    async opened(draft) {
+      if (draft.countyFips)
+        return { basis: (await tab.json(`/orders/${draft.countyFips}`)).version, ...draft };
+      const update = draft.updateId && (await tab.json('/updates')).find(({ id }) => id === draft.updateId);
+      return update ? { basis: versionOfUpdate(update), ...draft } : draft;
+    },
+    submit: async (draft, { id = randomUUID(), confirmation = '' } = {}) =>
+      tab.post('/bulletins', { id, draft: await tab.opened(draft), confirmation }),
+    review: async (draft) => (await tab.post('/reviews', await tab.opened(draft))).json(),
   };
   await tab.call('GET', '/session');
   return tab;

@@ -1,11 +1,12 @@
 import { groupBy } from '@storm/core/group-by';
 import type { Language } from '@storm/core/language';
-import type { Directive, Group, Order, Reading } from '@storm/core/orders/order';
+import type { Directive, Group, Order, OrderLevel, Reading } from '@storm/core/orders/order';
 import { kindOf } from '@storm/core/orders/summary';
 import type { Situation } from '@storm/core/situation/situation';
 import { isPast } from '@storm/core/situation/timing';
 import { formatWhen, type Reader } from './format.ts';
 import { orderStrings } from './orders.ts';
+import { situationStrings } from './situation.ts';
 
 /** An official's own words, untranslated. */
 export interface Quote {
@@ -57,6 +58,17 @@ export function describeReading({ directives }: Pick<Reading, 'directives'>): st
   );
 }
 
+/** "Mandatory evacuation: Zones A, B. Leave by 8:00 PM EDT.", the part of an order that nobody has to translate. */
+export function fixedPartOf(
+  { level, groups, deadline }: { level: OrderLevel; groups: Group[]; deadline?: string | null },
+  reader: Reader,
+): string {
+  const who = orderStrings[reader.language][level](nameGroups(groups, reader.language));
+  const by =
+    deadline && situationStrings[reader.language].leaveBy(formatWhen(deadline, reader, { zone: true }));
+  return by ? `${who}. ${by}.` : `${who}.`;
+}
+
 const hasExpired = ({ expires }: Order, now: number): boolean => isPast(expires, now);
 
 /** What the orders to leave mean here, in one line with no full stop. Undefined when none is known. */
@@ -77,7 +89,7 @@ export function orderLine({ order, county }: Situation, { language, now }: Reade
 
 export function quoteOrder(order: Order, reader: Reader): Quote {
   const t = orderStrings[reader.language];
-  const spanish = reader.language === 'es' ? order.spanish : undefined;
+  const translated = { en: undefined, es: order.spanish, ht: order.creole }[reader.language];
   const kind = kindOf(order);
   // Zones picked out of a message's words are not put in its title, where a slip would look official.
   const who = order.readBy === 'staff' && kind && nameGroups(order.directives, reader.language);
@@ -85,8 +97,8 @@ export function quoteOrder(order: Order, reader: Reader): Quote {
   const isLapsed = kind !== 'lift' && hasExpired(order, reader.now);
   return {
     title: [t.titles[kind ?? 'unstated'], who].filter(Boolean).join(': '),
-    text: spanish ?? order.text,
-    language: spanish ? 'es' : 'en',
+    text: translated ?? order.text,
+    language: translated ? reader.language : 'en',
     byline: isLapsed ? `${issued}, ${t.notKnownLifted}` : issued,
   };
 }

@@ -15,6 +15,12 @@ export const useLinkToken = (): string =>
 
 const begin = (session: Session): void => void queryClient.setQueryData([SESSION_PATH], session);
 
+/** A tab that has stood open may hold the CSRF token of a session that is over, so it asks for a new one first. */
+async function signInAt(path: string, proof: object): Promise<Session> {
+  await queryClient.refetchQueries({ queryKey: [SESSION_PATH] });
+  return send('POST', path, proof);
+}
+
 export function SignInLayout({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <>
@@ -35,7 +41,7 @@ export function SignInForm(): ReactNode {
   const form = useSchemaForm(SignIn, { username: '', password: '', code: '' });
   const [needsCode, setNeedsCode] = useState(false);
   const signIn = useMutation({
-    mutationFn: (values: SignIn) => send<Session>('POST', '/session', values),
+    mutationFn: (values: SignIn) => signInAt('/session', values),
     onSuccess: begin,
     onError: (error) => setNeedsCode(needsCode || codeOf(error) === 'code_needed'),
   });
@@ -77,20 +83,22 @@ export function SignInForm(): ReactNode {
 /** It waits for a press, so that a mail scanner that opens the link does not use it up. */
 export function LinkSignIn({ token }: { token: string }): ReactNode {
   const signIn = useMutation({
-    mutationFn: () => send<Session>('POST', '/session/link', { token }),
+    mutationFn: (link: string) => signInAt('/session/link', { token: link }),
     onSuccess(session) {
       begin(session);
       history.replaceState(null, '', location.pathname);
     },
   });
+  // Another link in the same tab changes only the hash, and is not to blame for the last one's failure.
+  const error = signIn.variables === token ? signIn.error : null;
   return (
     <SignInLayout title="One-time sign-in">
       <p>This link works once.</p>
-      <Problem error={signIn.error} />
-      <button type="button" className="main" disabled={signIn.isPending} onClick={() => signIn.mutate()}>
+      <Problem error={error} />
+      <button type="button" className="main" disabled={signIn.isPending} onClick={() => signIn.mutate(token)}>
         Sign in
       </button>
-      {signIn.error && <Link href="/">Go on without the link</Link>}
+      {error && <Link href="/">Go on without the link</Link>}
     </SignInLayout>
   );
 }

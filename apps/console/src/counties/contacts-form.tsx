@@ -1,4 +1,5 @@
-import { CONTACT_LABELS, ContactsEntry, LONGEST_COUNTY_TEXT, toEntry } from '@storm/core/console/county';
+import { CONTACT_LABELS, ContactsChange, LONGEST_COUNTY_TEXT, toEntry } from '@storm/core/console/county';
+import { versionOfContacts } from '@storm/core/console/versions';
 import type { CountyContacts } from '@storm/core/county/contacts';
 import type { ReactNode } from 'react';
 import { send, useChange } from '../data/api.ts';
@@ -16,18 +17,14 @@ interface ContactsFormProps {
 
 export function ContactsForm({ county, known, onDone }: ContactsFormProps): ReactNode {
   const announce = useAnnounce();
-  // A draft of an older record must not hide what somebody has saved since.
-  const { form, kept } = useDraft(
-    `county ${county} ${known?.updatedAt}`,
-    ContactsEntry,
-    toEntry(county, known),
-  );
+  const start = { ...toEntry(county, known), basis: versionOfContacts(known) };
+  const { form, kept } = useDraft(`county ${county}`, ContactsChange, start);
   function close(): void {
     kept.discard();
     onDone();
   }
   const save = useChange(
-    (entry: ContactsEntry) => send('PUT', '/counties', { entries: [entry] }),
+    (entry: ContactsChange) => send('PUT', '/counties', { entries: [entry] }),
     () => {
       announce(`The app now shows these contacts for ${county} County.`);
       close();
@@ -47,7 +44,7 @@ export function ContactsForm({ county, known, onDone }: ContactsFormProps): Reac
         most={LONGEST_COUNTY_TEXT}
         rows={4}
       />
-      <SaveButtons save={save} onCancel={close} />
+      <SaveButtons save={save} kept={kept} onCancel={close} />
     </Form>
   );
 }

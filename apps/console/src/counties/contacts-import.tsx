@@ -4,6 +4,7 @@ import { useId, type ReactNode } from 'react';
 import { send, useChange } from '../data/api.ts';
 import { useAnnounce } from '../ui/notice.tsx';
 import { Row, Rows } from '../ui/page.tsx';
+import { Refusal } from '../ui/refusal.tsx';
 import { Problem } from '../ui/signs.tsx';
 
 async function preview(file: File): Promise<ImportPreview> {
@@ -14,7 +15,9 @@ async function preview(file: File): Promise<ImportPreview> {
 
 const counties = (amount: number): string => `${amount} ${amount === 1 ? 'county' : 'counties'}`;
 
-function Preview({ changes, unchanged, leftOut, onDone }: ImportPreview & { onDone: () => void }): ReactNode {
+type PreviewProps = ImportPreview & { onDone: () => void; onReadAgain: () => void };
+
+function Preview({ changes, unchanged, leftOut, onDone, onReadAgain }: PreviewProps): ReactNode {
   const announce = useAnnounce();
   const save = useChange(
     () => send('PUT', '/counties', { entries: changes.map(({ entry }) => entry) }),
@@ -42,7 +45,7 @@ function Preview({ changes, unchanged, leftOut, onDone }: ImportPreview & { onDo
           <b>Left out:</b> {leftOut.join(' ')}
         </p>
       )}
-      <Problem error={save.error} />
+      <Refusal error={save.error} onGoOn={onReadAgain} />
       <div className="buttons">
         {changes.length > 0 && (
           <button type="button" className="main" disabled={save.isPending} onClick={() => save.mutate()}>
@@ -79,7 +82,13 @@ export function ContactsImport(): ReactNode {
         </output>
       </div>
       <Problem error={reading.error} />
-      {reading.data && <Preview {...reading.data} onDone={reading.reset} />}
+      {reading.data && (
+        <Preview
+          {...reading.data}
+          onDone={reading.reset}
+          onReadAgain={() => reading.mutate(reading.variables)}
+        />
+      )}
     </>
   );
 }

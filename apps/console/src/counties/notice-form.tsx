@@ -1,19 +1,25 @@
 import { NoticeTopic } from '@storm/core/alerts/alert';
-import { LONGEST_COUNTY_TEXT, LONGEST_NOTICE_HOURS, NoticeEntry } from '@storm/core/console/county';
+import {
+  LONGEST_COUNTY_TEXT,
+  LONGEST_NOTICE_HOURS,
+  NoticeEntry,
+  type ListedNotice,
+} from '@storm/core/console/county';
+import { versionOfNotices } from '@storm/core/console/versions';
 import { MINUTE } from '@storm/core/time';
-import { COUNTIES } from '@storm/florida/counties';
+import { COUNTIES, countyByFips } from '@storm/florida/counties';
 import { recoveryStrings } from '@storm/strings/recovery';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { send, useChange } from '../data/api.ts';
 import { usePolled } from '../data/queries.ts';
-import { CountyField } from '../evacuation/order-forms.tsx';
 import { ChoiceField, durationsUpTo, SelectField, TextField, type Option } from '../ui/fields.tsx';
 import { Form } from '../ui/form.tsx';
 import { useAnnounce } from '../ui/notice.tsx';
 import { Loaded } from '../ui/page.tsx';
 import { SaveButtons } from '../ui/save-buttons.tsx';
-import { useDraft } from '../ui/use-draft.ts';
+import { useBasis, useDraft } from '../ui/use-draft.ts';
+import { CountyField } from './county-field.tsx';
 
 const TOPICS = NoticeTopic.options.map((value) => ({ value, label: recoveryStrings.en.topics[value] }));
 
@@ -41,11 +47,14 @@ function ZonesField({ countyFips }: { countyFips: string }): ReactNode {
   );
 }
 
-export function NoticeForm(): ReactNode {
+export function NoticeForm({ inForce }: { inForce: ListedNotice[] | undefined }): ReactNode {
   const announce = useAnnounce();
   const blank = { countyFips: '', zones: [], reentry: null, text: '', spanish: '', lastsHours: 24 };
   const { form, kept } = useDraft('public-notice', NoticeEntry, blank);
   const [countyFips, topic] = useWatch({ control: form.control, name: ['countyFips', 'topic'] });
+  const county = countyByFips(countyFips)?.name ?? '';
+  const own = inForce?.filter(({ counties }) => counties.includes(county));
+  useBasis(form, county && own ? versionOfNotices(own) : undefined, Boolean(topic));
   const save = useChange(
     (entry: NoticeEntry) => send('PUT', `/public-notices/${kept.id}`, entry),
     () => {
@@ -65,7 +74,7 @@ export function NoticeForm(): ReactNode {
       <TextField name="text" label="The county's words" most={LONGEST_COUNTY_TEXT} rows={4} />
       <TextField name="spanish" label="In Spanish (optional)" lang="es" most={LONGEST_COUNTY_TEXT} rows={2} />
       <SelectField name="lastsHours" label="Ends after" options={durationsUpTo(LONGEST_NOTICE_HOURS)} />
-      <SaveButtons save={save} />
+      <SaveButtons save={save} kept={kept} />
     </Form>
   );
 }

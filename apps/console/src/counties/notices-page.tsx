@@ -1,4 +1,5 @@
 import type { ListedNotice } from '@storm/core/console/county';
+import { versionOfNotices } from '@storm/core/console/versions';
 import { SECOND } from '@storm/core/time';
 import { recoveryStrings } from '@storm/strings/recovery';
 import { nameTopics } from '@storm/strings/recovery-wording';
@@ -7,12 +8,13 @@ import { send, useChange } from '../data/api.ts';
 import { usePolled } from '../data/queries.ts';
 import { ConfirmButton } from '../ui/confirm-button.tsx';
 import { Loaded, Page, Row, Rows, Section, When } from '../ui/page.tsx';
-import { Problem } from '../ui/signs.tsx';
+import { Refusal } from '../ui/refusal.tsx';
 import { NoticeForm } from './notice-form.tsx';
 
-function NoticeRow({ notice, counties, author }: ListedNotice): ReactNode {
+function NoticeRow(listed: ListedNotice): ReactNode {
+  const { notice, counties, author } = listed;
   const { id, zones, area, reentry, text, sender, issuedAt, endsAt } = notice;
-  const end = useChange(() => send('DELETE', `/public-notices/${id}`));
+  const end = useChange(() => send('DELETE', `/public-notices/${id}`, { basis: versionOfNotices([listed]) }));
   const part = zones.length ? `, zones ${zones.join(', ')}` : area ? ', in part' : '';
   const title = `${nameTopics([notice], { language: 'en' })}: ${counties.join(', ')}${part}`;
   return (
@@ -37,7 +39,7 @@ function NoticeRow({ notice, counties, author }: ListedNotice): ReactNode {
         {author ? `Entered by ${author}` : `Sent by ${sender}`}, <When time={issuedAt} /> • Until{' '}
         <When time={endsAt} />
       </p>
-      <Problem error={end.error} />
+      <Refusal error={end.error} />
     </Row>
   );
 }
@@ -48,7 +50,7 @@ export function NoticesPage(): ReactNode {
     <Page title="County notices">
       <div className="columns">
         <Section title="Relay a notice">
-          <NoticeForm />
+          <NoticeForm inForce={notices.data} />
         </Section>
         <Section title="Notices in force">
           <Loaded query={notices}>

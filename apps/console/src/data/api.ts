@@ -1,4 +1,5 @@
 import type { Session } from '@storm/core/console/staff';
+import type { Outdated } from '@storm/core/console/version';
 import { ApiError } from '@storm/core/server-info';
 import { SECOND } from '@storm/core/time';
 import { QueryClient, useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -7,15 +8,20 @@ const TIMEOUT_MS = { request: 30 * SECOND, upload: 300 * SECOND };
 
 class ApiFailure extends Error {
   readonly code: string;
+  readonly outdated: Outdated | undefined;
 
-  constructor({ code, message }: ApiError) {
+  constructor({ code, message }: ApiError, outdated?: Outdated) {
     super(message);
     this.code = code;
+    this.outdated = outdated;
   }
 }
 
 export const codeOf = (error: Error | null): string | undefined =>
   error instanceof ApiFailure ? error.code : undefined;
+
+export const outdatedOf = (error: Error | null): Outdated | undefined =>
+  error instanceof ApiFailure ? error.outdated : undefined;
 
 // By default the library holds a request while offline and sends it later, when nobody is looking.
 export const queryClient = new QueryClient({
@@ -23,6 +29,12 @@ export const queryClient = new QueryClient({
 });
 
 export const SESSION_PATH = '/console/api/session';
+
+function readAgain(): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/console/api/'),
+  });
+}
 
 export async function request<Reply>(path: string, init: RequestInit = {}): Promise<Reply> {
   const signal = AbortSignal.timeout(init.body instanceof Blob ? TIMEOUT_MS.upload : TIMEOUT_MS.request);
@@ -35,7 +47,10 @@ export async function request<Reply>(path: string, init: RequestInit = {}): Prom
   // The session has ended, or another tab has begun a new one with its own CSRF token.
   if (['signed_out', 'forbidden'].includes(failure.code))
     void queryClient.invalidateQueries({ queryKey: [SESSION_PATH] });
-  throw new ApiFailure(failure);
+  if (failure.code !== 'outdated') throw new ApiFailure(failure);
+  // What the page shows must not be older than the version that the refusal offers to go on from.
+  await readAgain();
+  throw new ApiFailure(failure, body);
 }
 
 /** Sends JSON, or a file's bytes, to one of the console's own routes. */
@@ -63,9 +78,7 @@ export function useChange<Input = void, Reply = void>(
   return useMutation({
     mutationFn: change,
     async onSuccess(reply) {
-      await queryClient.invalidateQueries({
-        predicate: ({ queryKey }) => String(queryKey[0]).startsWith('/console/api/'),
-      });
+      await readAgain();
       onDone?.(reply);
     },
   });

@@ -1,4 +1,5 @@
 import { LONGEST_EDIT_HOURS, LONGEST_NOTE, type Edit, type EditRequest } from '@storm/core/console/edit';
+import { versionOfEdit } from '@storm/core/console/versions';
 import type { ReactNode } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
@@ -28,7 +29,11 @@ export function EditForm<Request extends EditRequest>({
   const announce = useAnnounce();
   const { kind, subjectId } = blank;
   const present = useDesk().data?.edits.find((edit) => edit.kind === kind && edit.subjectId === subjectId);
-  const { form, kept } = useDraft(`${kind} ${subjectId}`, schema, { ...blank, ...present });
+  const { form, kept } = useDraft(`${kind} ${subjectId}`, schema, {
+    ...blank,
+    ...present,
+    basis: versionOfEdit(present),
+  });
   function close(): void {
     kept.discard();
     onDone();
@@ -46,7 +51,7 @@ export function EditForm<Request extends EditRequest>({
       <TextField
         name="note"
         label="Note"
-        hint={`The app shows it to the public${kind === 'status' ? '' : ` as from ${name}`}.`}
+        hint={`The app shows it to the public as from ${name}.`}
         most={LONGEST_NOTE}
         rows={3}
       />
@@ -55,7 +60,7 @@ export function EditForm<Request extends EditRequest>({
         label="Expires after"
         options={durationsUpTo(LONGEST_EDIT_HOURS[kind])}
       />
-      <SaveButtons save={save} onCancel={close} />
+      <SaveButtons save={save} kept={kept} onCancel={close} />
     </Form>
   );
 }

@@ -1,18 +1,26 @@
 import { effectOf, type Edit } from '@storm/core/console/edit';
+import { versionOfEdit } from '@storm/core/console/versions';
 import type { ReactNode } from 'react';
 import { send, useChange } from '../data/api.ts';
+import { useAnnounce } from '../ui/notice.tsx';
 import { Row, Rows, When } from '../ui/page.tsx';
-import { Problem } from '../ui/signs.tsx';
+import { Refusal } from '../ui/refusal.tsx';
 
 function EditRow({ edit }: { edit: Edit }): ReactNode {
-  const remove = useChange(() => send('DELETE', '/edits', { id: edit.id }));
+  const { id, editedAt, subjectName } = edit;
+  const announce = useAnnounce();
+  const remove = useChange(
+    () => send('DELETE', '/edits', { id, basis: versionOfEdit(edit) }),
+    () =>
+      announce(`Removed the edit of ${subjectName}.`, () => send('POST', '/edits/restore', { id, editedAt })),
+  );
   return (
     <Row
-      title={edit.subjectName}
+      title={subjectName}
       actions={
         <button
           type="button"
-          aria-label={`Remove the edit of ${edit.subjectName}`}
+          aria-label={`Remove the edit of ${subjectName}`}
           disabled={remove.isPending}
           onClick={() => remove.mutate()}
         >
@@ -24,9 +32,9 @@ function EditRow({ edit }: { edit: Edit }): ReactNode {
         <b>{effectOf(edit)}.</b> {edit.note}
       </p>
       <p className="quiet">
-        {edit.author}, <When time={edit.editedAt} /> • Until <When time={edit.expiresAt} />
+        {edit.author}, <When time={editedAt} /> • Until <When time={edit.expiresAt} />
       </p>
-      <Problem error={remove.error} />
+      <Refusal error={remove.error} />
     </Row>
   );
 }

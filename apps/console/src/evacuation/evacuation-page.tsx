@@ -1,25 +1,36 @@
 import type { Desk } from '@storm/core/console/desk';
+import { House, Siren } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link, useSearchParams } from 'wouter';
 import { useDesk } from '../data/queries.ts';
 import { EditRows } from '../edits/edit-rows.tsx';
 import { Loaded, Page, Section } from '../ui/page.tsx';
-import { LiftingForm, OrderForm } from './order-forms.tsx';
+import { LiftingForm } from './lifting-form.tsx';
+import { OrderForm } from './order-form.tsx';
 import { OrderRows } from './order-rows.tsx';
 import { StatusFinder } from './statuses.tsx';
 
 function Evacuation({ orders, edits }: Desk): ReactNode {
+  const isLifting = useSearchParams()[0].get('do') === 'lift';
   const standing = orders.filter(({ directives }) => directives.some(({ action }) => action !== 'lift'));
   return (
     <div className="columns">
-      <div className="stack loose">
-        <Section title="Enter or widen an order">
-          <OrderForm standing={standing} />
-        </Section>
-        {standing.length > 0 && (
-          <Section title="Lift an order">
-            <LiftingForm standing={standing} />
-          </Section>
-        )}
+      <div className="stack">
+        <div className="tabs">
+          <Link className="button" href="/evacuation" aria-current={!isLifting}>
+            <Siren aria-hidden /> Enter an order
+          </Link>
+          <Link className="button" href="/evacuation?do=lift" aria-current={isLifting}>
+            <House aria-hidden /> Lift an order
+          </Link>
+        </div>
+        <section aria-label={isLifting ? 'Lift an order' : 'Enter an order'}>
+          {isLifting ? (
+            <LiftingForm counties={standing.flatMap(({ order }) => order.counties)} />
+          ) : (
+            <OrderForm />
+          )}
+        </section>
       </div>
       <div className="stack loose">
         <Section title="Orders in force">

@@ -2,7 +2,9 @@ import type { FeatureMatch } from '@storm/core/console/desk';
 import { StatusReport } from '@storm/core/console/edit';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId, useState, type ReactNode } from 'react';
+import { useSearchParams } from 'wouter';
 import { request } from '../data/api.ts';
+import { useDesk } from '../data/queries.ts';
 import { EditForm } from '../edits/edit-form.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { ChoiceField, type Option } from '../ui/fields.tsx';
@@ -28,6 +30,11 @@ function Matches({
     queryFn: () => request<FeatureMatch[]>(path),
     placeholderData: keepPreviousData,
   });
+  const edits = useDesk().data?.edits;
+  function setBy({ id, status }: FeatureMatch): string | undefined {
+    const edit = edits?.find(({ subjectId }) => subjectId === id);
+    return edit?.kind === 'status' && edit.status === status ? ` • Set by ${edit.author}` : undefined;
+  }
   return (
     <Loaded query={matches}>
       {(features) => (
@@ -50,6 +57,7 @@ function Matches({
               <p className="quiet">
                 {feature.kind === 'shelter' ? 'Shelter' : 'Route'}
                 {feature.county && ` in ${feature.county} County`}
+                {setBy(feature)}
               </p>
             </Row>
           ))}
@@ -61,7 +69,7 @@ function Matches({
 
 export function StatusFinder(): ReactNode {
   const id = useId();
-  const [words, setWords] = useState('');
+  const [words, setWords] = useState(useSearchParams()[0].get('find') ?? '');
   const [chosen, choose] = useState<FeatureMatch>();
   const close = (): void => choose(undefined);
   return (

@@ -1,6 +1,7 @@
 import { isInDoubt, needsChecking, type InboxItem } from '@storm/core/console/order';
 import { describeReading } from '@storm/strings/order-wording';
 import { useState, type ReactNode } from 'react';
+import { useSearchParams } from 'wouter';
 import { useInbox } from '../data/queries.ts';
 import { Loaded, Page, Row, Rows, Section, When } from '../ui/page.tsx';
 import { Tag } from '../ui/signs.tsx';
@@ -13,17 +14,18 @@ function StateTag({ item }: { item: InboxItem }): ReactNode {
 }
 
 function Inbox({ items }: { items: InboxItem[] }): ReactNode {
+  const asked = useSearchParams()[0].get('message');
   // A message that arrives must not take the place of the one that is being read.
-  const [openId, open] = useState(items[0]?.order.id);
+  const [openId, open] = useState(asked ?? items[0]?.order.id);
   const opened = items.find(({ order }) => order.id === openId);
-  if (!opened && items[0]) open(items[0].order.id);
+  // Nor must another stand in for one that was linked to, and that this list has yet to get.
+  if (!opened && items[0] && openId !== asked) open(items[0].order.id);
   const openNext = (): void =>
     open((items.find((item) => item !== opened && needsChecking(item)) ?? opened)?.order.id);
   return (
     <>
-      {opened && (
-        <MessageReview key={`${opened.order.id} ${opened.checked?.at}`} item={opened} onSaved={openNext} />
-      )}
+      {opened && <MessageReview key={opened.order.id} item={opened} onSaved={openNext} />}
+      {!opened && asked && <p>The message that you followed is not in this list.</p>}
       <Section title="Messages of the past 10 days">
         <Rows empty="No county has sent a message that reached us.">
           {items.map((item) => (

@@ -1,13 +1,15 @@
-import { isInDoubt, type InboxItem, type StaffReading } from '@storm/core/console/order';
+import { isInDoubt, type InboxItem, type ReadingChange } from '@storm/core/console/order';
+import type { Version } from '@storm/core/console/version';
 import type { Reading } from '@storm/core/orders/order';
 import { describeReading } from '@storm/strings/order-wording';
 import { CircleQuestionMark, ListChecks } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { send, useChange } from '../data/api.ts';
+import { outdatedOf, send, useChange } from '../data/api.ts';
 import { Choice } from '../ui/fields.tsx';
 import { useAnnounce } from '../ui/notice.tsx';
 import { Section, When } from '../ui/page.tsx';
-import { Problem, Sign } from '../ui/signs.tsx';
+import { Refusal } from '../ui/refusal.tsx';
+import { Sign } from '../ui/signs.tsx';
 import { ReadingMap } from './reading-map.tsx';
 import { ReadingTable } from './reading-table.tsx';
 
@@ -15,13 +17,24 @@ import { ReadingTable } from './reading-table.tsx';
 export function MessageReview({ item, onSaved }: { item: InboxItem; onSaved: () => void }): ReactNode {
   const { order, zones, checked } = item;
   const announce = useAnnounce();
-  const [correction, correct] = useState<Reading>();
-  const reading = correction ?? order;
+  const [correction, setCorrection] = useState<{ reading: Reading; basis: Version }>();
+  const { reading, basis } = correction ?? { reading: order, basis: item.version };
+  const correct = (to: Reading): void => setCorrection({ reading: to, basis });
   const { directives, isIncident } = reading;
   const deadline = directives.find((directive) => directive.deadline)?.deadline;
   const save = useChange(
-    () => send('PUT', '/readings', { messageId: order.id, directives, isIncident } satisfies StaffReading),
-    () => [announce(`${correction ? 'Corrected' : 'Confirmed'}: ${describeReading(reading)}`), onSaved()],
+    () =>
+      send('PUT', '/readings', {
+        messageId: order.id,
+        basis,
+        directives,
+        isIncident,
+      } satisfies ReadingChange),
+    () => {
+      announce(`${correction ? 'Corrected' : 'Confirmed'}: ${describeReading(reading)}`);
+      setCorrection(undefined);
+      onSaved();
+    },
   );
   const isUnclear = isInDoubt({ ...order, directives });
   return (
@@ -48,18 +61,21 @@ export function MessageReview({ item, onSaved }: { item: InboxItem; onSaved: () 
             </>
           )}
         </Sign>
-        <Problem error={save.error} />
+        <Refusal
+          error={save.error}
+          onGoOn={({ now }) => [setCorrection(correction && { reading, basis: now }), save.reset()]}
+        />
         <div className="buttons">
           <button
             type="button"
             className={correction ? 'grave' : 'main'}
-            disabled={save.isPending}
+            disabled={save.isPending || Boolean(outdatedOf(save.error))}
             onClick={() => save.mutate()}
           >
             {correction ? 'Save the correction' : 'Confirm'}
           </button>
           {correction ? (
-            <button type="button" onClick={() => correct(undefined)}>
+            <button type="button" onClick={() => [setCorrection(undefined), save.reset()]}>
               Start over
             </button>
           ) : (

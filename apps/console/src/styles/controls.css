@@ -200,3 +200,99 @@ progress {
   width: 100%;
   accent-color: var(--link);
 }
+
+.choice.toned {
+  border-left-width: 0.5rem;
+
+  &:has(:checked) {
+    border-color: transparent;
+    outline: 2px solid;
+    outline-offset: -6px;
+
+    small {
+      color: inherit;
+    }
+    input {
+      accent-color: currentcolor;
+    }
+  }
+}
+
+/* The words of an order that come translated. */
+.fixed-part {
+  padding: var(--s) var(--m);
+  border-radius: var(--radius-tag);
+  font-weight: 700;
+}
+
+.tabs {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--s);
+
+  > .button {
+    flex: 1 1 10rem;
+  }
+  > .button[aria-current='true'] {
+    border-color: transparent;
+    background: var(--ink);
+    color: var(--surface);
+  }
+}
+
+.notice:has(button) {
+  flex-wrap: wrap;
+  align-items: center;
+
+  button {
+    min-height: 2.75rem;
+    pointer-events: auto;
+  }
+}
+
+/* A refused change, beside what has changed since it was begun. */
+.outdated {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  overflow: hidden;
+  border: 2px solid var(--watch-face);
+  border-radius: var(--radius-control);
+  background: var(--surface);
+
+  > p {
+    display: flex;
+    gap: var(--s);
+    padding: var(--m);
+    background: var(--watch-face);
+    color: var(--watch-ink);
+    font-weight: 700;
+  }
+  table {
+    table-layout: fixed;
+  }
+  thead th:first-child {
+    width: 22%;
+  }
+  tbody th::first-letter {
+    text-transform: uppercase;
+  }
+  small {
+    display: block;
+    color: var(--quietInk);
+  }
+  ins {
+    background: var(--watch-face);
+    color: var(--watch-ink);
+    text-decoration: none;
+  }
+  del {
+    color: var(--quietInk);
+  }
+  > .buttons {
+    padding: var(--m);
+
+    > p {
+      flex: 1 1 12rem;
+    }
+  }
+}

@@ -1,7 +1,9 @@
 import { lengthOf } from '@storm/core/console/text';
+import type { Tone } from '@storm/design/tokens';
 import { CircleAlert } from 'lucide-react';
-import { useId, type InputHTMLAttributes, type ReactNode, type Ref } from 'react';
+import { useEffect, useId, type InputHTMLAttributes, type ReactNode, type Ref } from 'react';
 import { useController } from 'react-hook-form';
+import { colorsOf } from './signs.tsx';
 
 interface FieldProps {
   name: string;
@@ -13,6 +15,8 @@ export interface Option {
   value: string | number | boolean | null;
   label: string;
   detail?: string;
+  /** It is then a sign of that colour once chosen. */
+  tone?: Tone;
 }
 
 export function FieldError({ id, message }: { id?: string; message: string | undefined }): ReactNode {
@@ -43,13 +47,13 @@ function useField({ name, hint }: FieldProps) {
   };
 }
 
-type TextProps = FieldProps & { most?: number; rows?: number } & Pick<
+type TextProps = FieldProps & { most?: number; rows?: number; lead?: ReactNode } & Pick<
     InputHTMLAttributes<unknown>,
     'type' | 'lang' | 'autoComplete' | 'inputMode' | 'autoCapitalize' | 'spellCheck'
   >;
 
 /** It counts up to `most` but never cuts: a paste that is too long stays whole, with an error. */
-export function TextField({ name, label, hint, most, rows, ...attributes }: TextProps): ReactNode {
+export function TextField({ name, label, hint, most, rows, lead, ...attributes }: TextProps): ReactNode {
   const { id, field, notes, aria } = useField({ name, label, hint });
   const control = { id, autoComplete: 'off', ...field, ...aria, ...attributes };
   const length = lengthOf(field.value);
@@ -63,6 +67,7 @@ export function TextField({ name, label, hint, most, rows, ...attributes }: Text
           </span>
         )}
       </div>
+      {lead}
       {rows ? <textarea rows={rows} {...control} /> : <input {...control} />}
       {notes}
     </div>
@@ -117,13 +122,16 @@ export function SelectField({
   );
 }
 
-type ChoiceProps = Pick<Option, 'label' | 'detail'> &
+type ChoiceProps = Pick<Option, 'label' | 'detail' | 'tone'> &
   InputHTMLAttributes<HTMLInputElement> & { ref?: Ref<HTMLInputElement> };
 
 /** A radio button or check box with its whole plate as the target. */
-export function Choice({ label, detail, ...input }: ChoiceProps): ReactNode {
+export function Choice({ label, detail, tone, ...input }: ChoiceProps): ReactNode {
   return (
-    <label className="choice">
+    <label
+      className={tone ? 'choice toned' : 'choice'}
+      style={tone && (input.checked ? colorsOf(tone) : { borderLeftColor: colorsOf(tone).backgroundColor })}
+    >
       <input {...input} />
       <span>
         <b>{label}</b> {detail && <small>{detail}</small>}
@@ -135,13 +143,19 @@ export function Choice({ label, detail, ...input }: ChoiceProps): ReactNode {
 export const toggled = <Item,>(list: readonly Item[], item: Item): Item[] =>
   list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
-/** One of the options, or with `many` a list of them. */
+/** One of the options, or with `many` a list of them. Only what is on offer counts: a box that goes is unticked. */
 export function ChoiceField({
   options,
   many,
   ...props
 }: FieldProps & { options: Option[]; many?: boolean }): ReactNode {
   const { id, field, notes, aria } = useField(props);
+  useEffect(() => {
+    const visible =
+      many && field.value.filter((chosen: unknown) => options.some(({ value }) => value === chosen));
+    if (visible && visible.length < field.value.length) field.onChange(visible);
+  });
+  if (!options.length && !props.hint) return null;
   return (
     <fieldset className="field" aria-describedby={aria['aria-describedby']}>
       <legend>{props.label}</legend>

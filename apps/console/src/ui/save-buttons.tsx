@@ -1,19 +1,28 @@
 import type { ReactNode } from 'react';
-import { Problem } from './signs.tsx';
+import { outdatedOf } from '../data/api.ts';
+import { Refusal } from './refusal.tsx';
+import type { KeptDraft } from './use-draft.ts';
 
 interface SaveButtonsProps {
-  save: { error: Error | null; isPending: boolean };
+  save: { error: Error | null; isPending: boolean; reset: () => void };
+  kept: KeptDraft;
+  label?: string;
   onCancel?: () => void;
 }
 
 /** The foot of a form whose contents go straight to the app. */
-export function SaveButtons({ save, onCancel }: SaveButtonsProps): ReactNode {
+export function SaveButtons({
+  save,
+  kept,
+  label = 'Show in the app',
+  onCancel,
+}: SaveButtonsProps): ReactNode {
   return (
     <>
-      <Problem error={save.error} />
+      <Refusal error={save.error} onGoOn={(outdated) => [kept.rebase(outdated), save.reset()]} />
       <div className="buttons">
-        <button className="main" disabled={save.isPending}>
-          Show in the app
+        <button className="main" disabled={save.isPending || Boolean(outdatedOf(save.error))}>
+          {label}
         </button>
         {onCancel && (
           <button type="button" onClick={onCancel}>

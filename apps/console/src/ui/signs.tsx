@@ -2,7 +2,7 @@ import type { Tone } from '@storm/design/tokens';
 import { CircleAlert, type LucideIcon } from 'lucide-react';
 import type { CSSProperties, ReactNode } from 'react';
 
-const colorsOf = (tone: Tone): CSSProperties => ({
+export const colorsOf = (tone: Tone): CSSProperties => ({
   backgroundColor: `var(--${tone}-face)`,
   color: `var(--${tone}-ink)`,
 });

@@ -1,3 +1,9 @@
+import {
+  differencesBetween,
+  untouchedFields,
+  type Outdated,
+  type Version,
+} from '@storm/core/console/version';
 import { useEffect, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -15,6 +21,8 @@ export interface KeptDraft {
   id: string;
   renewId(): void;
   discard(): void;
+  /** Goes on from the version that a refusal showed. What was typed stays, and the rest follows that version. */
+  rebase(outdated: Outdated): void;
 }
 
 /** A form whose contents stay in this browser until they are sent or discarded. */
@@ -29,7 +37,8 @@ export function useDraft<Input extends FieldValues, Output>(
     JSON.parse(localStorage.getItem(key) ?? 'null'),
   );
   const [id, setId] = useState(() => stored?.id ?? newBulletinId());
-  const form = useSchemaForm(schema, stored?.values ?? blank);
+  // Stored words keep the basis that they were written on, even if that was none.
+  const form = useSchemaForm(schema, stored ? Object.assign({}, blank, { basis: [] }, stored.values) : blank);
   const store = (under: string): void =>
     localStorage.setItem(key, JSON.stringify({ id: under, values: form.getValues() }));
 
@@ -49,6 +58,24 @@ export function useDraft<Input extends FieldValues, Output>(
         localStorage.removeItem(key);
         setId(newBulletinId());
       },
+      rebase({ now, differences }) {
+        const { getValues, setValue } = form as unknown as UseFormReturn;
+        for (const { field, text } of untouchedFields(differences, getValues)) setValue(field, text);
+        setValue('basis', now);
+      },
     },
   };
+}
+
+/**
+ * For a form that picks its subject itself, such as a county. Its basis follows what the page shows until something
+ * is decided, and stays from then on.
+ */
+export function useBasis(form: object, shown: Version | undefined, isDecided: boolean): void {
+  const { getValues, setValue } = form as UseFormReturn;
+  useEffect(() => {
+    const basis: Version | undefined = getValues('basis');
+    if (shown && (!basis || (!isDecided && differencesBetween(basis, shown).length)))
+      setValue('basis', shown);
+  });
 }

@@ -1,3 +1,4 @@
+import { versionOfNotices } from '@storm/core/console/versions';
 import { HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { countyServer, POINTS } from '../../test/county.ts';
@@ -69,9 +70,11 @@ test("staff's notice answers for its zones until it ends, and sent twice it is o
   expect(status.recovery.flatMap(({ notices }) => notices)).toMatchObject([{ text: 'Not yet.' }]);
 
   server.clock.advance(HOUR);
-  await ana.put('/public-notices/second-one', { ...notice, zones: [], reentry: 'open' });
+  const basis = versionOfNotices(await ana.json('/public-notices'));
+  await ana.put('/public-notices/second-one', { ...notice, basis, zones: [], reentry: 'open' });
   expect(answers()).toEqual(['yes', 'yes']);
-  await ana.call('DELETE', '/public-notices/second-one');
+  const [second] = await ana.json('/public-notices');
+  await ana.call('DELETE', '/public-notices/second-one', { basis: versionOfNotices([second]) });
   expect(answers()).toEqual(['no', 'unknown']);
   server.clock.advance(HOUR);
   expect(answers()).toEqual(['unknown', 'unknown']);

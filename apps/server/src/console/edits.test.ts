@@ -1,3 +1,4 @@
+import { versionOfEdit } from '@storm/core/console/versions';
 import { HOUR, MINUTE } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { fakeClock, testServer } from '../../test/server.ts';
@@ -33,7 +34,7 @@ test('edits show in the app with name and time, are listed for the next shift, a
     'not_found',
   ]);
   await ana.put('/edits', { ...cell, subjectId: steered.id, note: 'Turning right.', motion });
-  await ana.put('/edits', { ...cell, subjectId: hidden.id, hidden: true });
+  const hiding = (await ana.put('/edits', { ...cell, subjectId: hidden.id, hidden: true })).json();
   await ana.put('/edits', { kind: 'storm', subjectId: storm.id, note: 'Wobbling north.', lastsHours: 1 });
   await ana.put('/edits', {
     kind: 'status',
@@ -56,7 +57,7 @@ test('edits show in the app with name and time, are listed for the next shift, a
   expect((await server.json('/alerts')).alerts).toEqual(warnings);
   expect((await ana.json('/desk')).edits).toMatchObject(Array(4).fill(signed));
 
-  await ana.call('DELETE', '/edits', { id: `cell ${hidden.id}` });
+  await ana.call('DELETE', '/edits', { id: hiding.id, basis: versionOfEdit(hiding) });
   expect(await shownCell(hidden)).toMatchObject({ reviews: [] });
   clock.advance(HOUR + MINUTE);
   expect(await shownNotes()).toEqual([]);

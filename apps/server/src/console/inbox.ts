@@ -1,6 +1,8 @@
-import { byNeed, StaffReading, type InboxItem } from '@storm/core/console/order';
+import { byNeed, ReadingChange, type InboxItem } from '@storm/core/console/order';
 import { CountyFips } from '@storm/core/console/target';
+import { versionOf, type Version } from '@storm/core/console/version';
 import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
+import type { Reading } from '@storm/core/orders/order';
 import { toInstant } from '@storm/core/time';
 import { describeReading } from '@storm/strings/order-wording';
 import { z } from 'zod';
@@ -9,6 +11,7 @@ import type { Orders } from '../orders/index.ts';
 import type { Clock } from '../runtime/clock.ts';
 import type { Api } from '../runtime/http/api.ts';
 import { HttpError } from '../runtime/http/errors.ts';
+import { requireCurrent } from './outdated.ts';
 import type { StaffRecords } from './staff-records.ts';
 import { accountOf } from './staff/sessions.ts';
 
@@ -17,15 +20,25 @@ interface Subjects {
   evac: Evac;
 }
 
+function versionOfReading(reading: Reading, checked: InboxItem['checked']): Version {
+  return versionOf([
+    { label: 'Reading', text: describeReading(reading) },
+    { label: 'A local incident', text: reading.isIncident ? 'Yes' : '' },
+    { label: 'Checked by', text: checked?.author ?? '', at: checked?.at },
+  ]);
+}
+
 export function inboxOf(records: StaffRecords, { orders, evac }: Subjects): InboxItem[] {
   const items = orders.received().map(({ message, order }): InboxItem => {
     const reading = records.get('reading', message.id);
+    const checked = reading ? { author: reading.author, at: reading.at } : null;
     return {
       order,
       event: message.event,
       countyFips: message.counties,
       zones: [...new Set(message.counties.flatMap(evac.zonesOf))],
-      checked: reading ? { author: reading.author, at: reading.at } : null,
+      checked,
+      version: versionOfReading(order, checked),
     };
   });
   return items.sort(byNeed);
@@ -36,27 +49,31 @@ export function serveInbox(api: Api, records: StaffRecords, clock: Clock, subjec
   const { evac } = subjects;
   api.get('/inbox', async () => inboxOf(records, subjects));
 
-  api.put('/readings', { schema: { body: StaffReading } }, async (request, reply) => {
-    const { messageId: id, ...reading } = request.body;
-    const item = inboxOf(records, subjects).find(({ order }) => order.id === id);
-    if (!item) throw new HttpError(404, 'not_found', 'That message is no longer in the inbox.');
-    const { order, zones } = item;
-    const known = [...zones, ...order.directives.map(({ zone }) => zone)];
-    const stray = reading.directives.find(({ zone }) => zone && !known.includes(zone));
-    if (stray)
-      throw new HttpError(400, 'invalid_request', `directives: the county has no zone ${stray.zone}.`);
-
+  api.put('/readings', { schema: { body: ReadingChange } }, async (request, reply) => {
+    const { messageId: id, basis, ...reading } = request.body;
     const { username, name } = accountOf(request);
-    const [was, is] = [describeReading(order), describeReading(reading)];
-    const value = { ...request.body, author: name, at: toInstant(clock.now()) };
-    await records.change(() => ({
-      writes: [{ kind: 'reading', id, value, keepUntil: Date.parse(order.issuedAt) + ORDERS_KEPT_MS }],
-      log: {
-        actor: username,
-        action: was === is ? 'Confirmed a reading' : 'Corrected a reading',
-        detail: `${order.sender}: ${is} (message ${id})`,
-      },
-    }));
+    await records.change(() => {
+      const item = inboxOf(records, subjects).find(({ order }) => order.id === id);
+      if (!item) throw new HttpError(404, 'not_found', 'That message is no longer in the inbox.');
+      const { order, zones, version } = item;
+      const known = [...zones, ...order.directives.map(({ zone }) => zone)];
+      const stray = reading.directives.find(({ zone }) => zone && !known.includes(zone));
+      if (stray)
+        throw new HttpError(400, 'invalid_request', `directives: the county has no zone ${stray.zone}.`);
+
+      const checked = { author: name, at: toInstant(clock.now()) };
+      requireCurrent(basis, version, { outcome: versionOfReading(reading, checked) });
+      const [was, is] = [describeReading(order), describeReading(reading)];
+      const value = { messageId: id, ...reading, ...checked };
+      return {
+        writes: [{ kind: 'reading', id, value, keepUntil: Date.parse(order.issuedAt) + ORDERS_KEPT_MS }],
+        log: {
+          actor: username,
+          action: was === is ? 'Confirmed a reading' : 'Corrected a reading',
+          detail: `${order.sender}: ${is} (message ${id})`,
+        },
+      };
+    });
     return reply.code(204).send();
   });
 

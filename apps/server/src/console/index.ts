@@ -18,8 +18,10 @@ import { Publisher } from './bulletins/publisher.ts';
 import { serveBulletins } from './bulletins/routes.ts';
 import { Clips } from './clips.ts';
 import { serveCountyContacts } from './county-contacts.ts';
+import { serveCountyOrders } from './county-orders.ts';
 import { serveEdits } from './edits.ts';
 import { serveInbox } from './inbox.ts';
+import { explainOutdated } from './outdated.ts';
 import { serveOverview } from './overview.ts';
 import { servePublicNotices } from './public-notices.ts';
 import { StaffRecords } from './staff-records.ts';
@@ -41,7 +43,7 @@ type Subjects = {
 };
 
 export async function serveConsole(context: Context, push: Push, subjects: Subjects): Promise<void> {
-  const { api, clock, jobs, settings } = context;
+  const { api, clock, jobs, settings, sources } = context;
   const { CONSOLE_SECOND_APPROVER: policy } = readEnv(context.env, {
     CONSOLE_SECOND_APPROVER: ApprovalPolicy.default('off'),
   });
@@ -49,7 +51,15 @@ export async function serveConsole(context: Context, push: Push, subjects: Subje
   let isShared = false;
   async function shareRecords(): Promise<void> {
     isShared = false;
-    for (const subject of Object.values(subjects)) await subject.readStaffRecords(records);
+    const failures: unknown[] = [];
+    // Changes are checked against what the subjects hold, so one that fails must not leave the others behind.
+    for (const subject of Object.values(subjects))
+      try {
+        await subject.readStaffRecords(records);
+      } catch (error) {
+        failures.push(error);
+      }
+    if (failures.length) throw failures[0];
     isShared = true;
   }
   // A subject that fails to take its part must not stop staff from publishing. The job tries again, and logs.
@@ -89,13 +99,19 @@ export async function serveConsole(context: Context, push: Push, subjects: Subje
       staffApi.addHook('onRoute', (route) => void (route.schema = { ...route.schema, hide: true }));
       await guard(staffApi, db, context);
       // A balancer may send the next request to a process that has not yet seen the last one's change.
-      staffApi.addHook('preHandler', () => records.sync());
+      staffApi.addHook('preHandler', async ({ account, method }) => {
+        // Nor the county message that another has just polled, which a change is checked against.
+        if (account && method !== 'GET') await sources.sync();
+        await records.sync();
+      });
+      explainOutdated(staffApi);
       const attempt = await limitAttempts(staffApi, db);
       serveSessions(staffApi, db, attempt);
       serveOwnAccount(staffApi, db, attempt);
       serveBulletins(staffApi, db, publisher, gateway);
       serveEdits(staffApi, records, clock, subjects);
       serveInbox(staffApi, records, clock, subjects);
+      serveCountyOrders(staffApi, records, subjects);
       serveCountyContacts(staffApi, records, clock, subjects.counties);
       servePublicNotices(staffApi, records, clock, subjects);
       serveOverview(staffApi, db, records, clock, { ...subjects, push });

@@ -67,6 +67,29 @@ test('mobile homes in the instructions are part of the order', async () => {
   expect((await server.ask(inland, '&home=mobile')).order.result).toBe('mandatory');
 });
 
+test("the form's deadline, mobile homes and translations reach each reader, and homes are lifted alone", async () => {
+  const { server, ana, draft, lift } = await desk();
+  for (const language of ['en', 'es', 'ht']) await server.live(language, inland, 'mobile', { language });
+  const send = (more) =>
+    ana.submit({ ...draft([]), homes: ['mobile'], ...more }, { confirmation: 'REPLAY EVACUATE' });
+  for (const deadline of ['2024-10-09T12:00:00.000Z', '2025-10-09T12:00:00.000Z'])
+    expect((await send({ deadline })).json().message).toMatch(/^deadline/);
+
+  await send({ deadline: '2024-10-09T23:00:00.000Z', spanish: 'Vaya al este.', creole: 'Ale nan lès.' });
+  const pushes = Object.fromEntries((await server.delivered()).map((push) => [push.phone, push]));
+  expect(pushes).toMatchObject({
+    en: { title: 'Leave by 7 PM EDT: Home', body: expect.stringContaining('“Leave by 8 PM.”') },
+    es: { body: expect.stringMatching(/casas móviles.*“Vaya al este.”/) },
+    ht: { body: expect.stringMatching(/kay mobil.*“Ale nan lès.”/) },
+  });
+
+  await send({ zones: ['A'], spanish: 'Vaya al este.' });
+  expect(server.alerts.at(A)).toMatchObject([{ spanish: { description: 'Vaya al este.' } }]);
+  await lift([], { homes: ['mobile'] });
+  const results = [await server.ask(inland, '&home=mobile'), await server.ask(A)];
+  expect(results.map(({ order }) => order.result)).toEqual(['elsewhere', 'mandatory']);
+});
+
 test("staff's copy of a county's order sounds on no phone again", async () => {
   const { server, order, pushed } = await desk();
   await server.send('A mandatory evacuation is ordered for Zone A.');
@@ -111,8 +134,9 @@ test('the inbox has doubtful messages first, and a correction wins, is pushed an
   expect(await inbox()).toEqual(['m1 undefined', 'm2 undefined', 'm3 undefined']);
   expect(await results()).toEqual(Array(3).fill('unclear'));
 
+  const [{ version: basis }] = await ana.json('/inbox');
   const read = (messageId, ...directives) =>
-    ana.put('/readings', { messageId, directives, isIncident: false });
+    ana.put('/readings', { messageId, basis, directives, isIncident: false });
   expect(failure(await read('gone'))).toEqual([404, 'not_found']);
   expect(failure(await read('m1', { action: 'mandatory', zone: 'Q' }))).toEqual([400, 'invalid_request']);
   await read('m1', { action: 'mandatory', zone: 'A' });

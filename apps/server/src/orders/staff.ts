@@ -18,6 +18,8 @@ export interface StaffOrder {
   countyFips: string;
   directives: Directive[];
   text: string;
+  spanish?: string;
+  creole?: string;
   issuedAt: Instant;
   /** By zone, for the map. They are kept with the order, so that it is drawn even while the state's map is away. */
   outlines?: Record<string, Area>;
@@ -79,7 +81,8 @@ export function readInstructions(
   };
 }
 
-export function fromStaff({ id, countyFips, directives, text, issuedAt }: StaffOrder): Order {
+export function fromStaff(entry: StaffOrder): Order {
+  const { id, countyFips, directives, text, spanish, creole, issuedAt } = entry;
   const { name } = countyByFips(countyFips)!;
   return {
     id,
@@ -93,6 +96,8 @@ export function fromStaff({ id, countyFips, directives, text, issuedAt }: StaffO
     counties: [name],
     area: null,
     text,
+    ...(spanish && { spanish }),
+    ...(creole && { creole }),
     updates: [],
     cancels: false,
   };
@@ -100,7 +105,7 @@ export function fromStaff({ id, countyFips, directives, text, issuedAt }: StaffO
 
 /** The mandatory zones of an entry that still stand, as an alert for `/alerts` and the map. */
 export function toAlert(entry: StaffOrder, standing: readonly Standing[]): StaffAlert | undefined {
-  const { id, countyFips, text, issuedAt, outlines = {} } = entry;
+  const { id, countyFips, text, spanish, issuedAt, outlines = {} } = entry;
   const own = standing.filter(
     ({ order, directive }) =>
       order.id === id && directive.action === 'mandatory' && outlines[directive.zone ?? ''],
@@ -108,10 +113,9 @@ export function toAlert(entry: StaffOrder, standing: readonly Standing[]): Staff
   if (!own.length) return undefined;
   const zones = own.map(({ directive }) => directive.zone!);
   const { sender, eventKey } = own[0]!.order;
-  const areaDesc = `${sender}, ${nameGroups(
-    zones.map((zone) => ({ zone })),
-    'en',
-  )}`;
+  const groups = zones.map((zone) => ({ zone }));
+  const areaDesc = `${sender}, ${nameGroups(groups, 'en')}`;
+  const spanishHeadline = orderStrings.es.mandatory(nameGroups(groups, 'es'));
   return {
     id: `${id}:${zones.join('-')}`,
     eventKey: eventKey!,
@@ -120,6 +124,7 @@ export function toAlert(entry: StaffOrder, standing: readonly Standing[]): Staff
     headline: orderStrings.en.mandatory(areaDesc),
     description: text,
     instruction: null,
+    ...(spanish && { spanish: { headline: spanishHeadline, description: spanish, instruction: null } }),
     sent: issuedAt,
     expires: issuedAt,
     untilFurtherNotice: true,

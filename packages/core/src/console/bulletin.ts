@@ -4,17 +4,21 @@ import type { Language } from '../language.ts';
 import { OrderLevel } from '../orders/order.ts';
 import type { Tone } from '../push/kinds.ts';
 import type { Wording } from '../push/message.ts';
-import type { Instant } from '../time.ts';
+import { Instant } from '../time.ts';
 import { CountyFips, Target } from './target.ts';
 import { line, paragraphs } from './text.ts';
 import { LONGEST_UPDATE_HOURS, UpdateContent } from './update.ts';
+import { Basis } from './version.ts';
 
 /** The browser makes it up with the draft, which is why a retry cannot publish twice. */
 export const BulletinId = z.string().regex(/^[\w-]{16,64}$/, 'expected 16 to 64 letters, digits or dashes');
 
 const Hours = z.number().min(0.5).max(LONGEST_UPDATE_HOURS);
 const Zones = z.array(z.string().max(40)).max(50);
-const NO_ZONE = 'Choose at least one zone.';
+const Homes = z.array(z.literal('mobile')).max(1).optional();
+const NOBODY = { path: ['zones'], error: 'Choose at least one zone or kind of home.' };
+
+export const LONGEST_INSTRUCTIONS = 1000;
 
 export const NewUpdate = z.object({
   kind: z.literal('update'),
@@ -22,11 +26,14 @@ export const NewUpdate = z.object({
   target: Target,
   lastsHours: Hours,
   push: z.boolean(),
+  /** The declined or lapsed bulletin that it replaces. */
+  reworks: BulletinId.optional(),
 });
 
 export const Correction = z.object({
   kind: z.literal('correction'),
   updateId: BulletinId,
+  basis: Basis,
   content: UpdateContent,
   /** Null keeps the update's expiry. */
   lastsHours: Hours.nullable(),
@@ -35,25 +42,36 @@ export const Correction = z.object({
 export const Retraction = z.object({
   kind: z.literal('retraction'),
   updateId: BulletinId,
+  basis: Basis,
   reason: paragraphs(300, 'Tell readers why, and what holds instead.'),
 });
 
-export const NewOrder = z.object({
-  kind: z.literal('order'),
-  countyFips: CountyFips,
-  zones: Zones.min(1, NO_ZONE),
-  level: OrderLevel,
-  text: paragraphs(1000, "Give the county's instructions."),
-});
+export const NewOrder = z
+  .object({
+    kind: z.literal('order'),
+    countyFips: CountyFips,
+    basis: Basis,
+    zones: Zones,
+    /** Wherever in the county they stand. */
+    homes: Homes,
+    level: OrderLevel,
+    deadline: Instant.nullish(),
+    text: paragraphs(LONGEST_INSTRUCTIONS, "Give the county's instructions."),
+    spanish: paragraphs(LONGEST_INSTRUCTIONS).optional(),
+    creole: paragraphs(LONGEST_INSTRUCTIONS).optional(),
+  })
+  .refine(({ zones, homes }) => zones.length || homes?.length, NOBODY);
 
 export const Lifting = z
   .object({
     kind: z.literal('lifting'),
     countyFips: CountyFips,
+    basis: Basis,
     zones: Zones,
+    homes: Homes,
     everything: z.boolean().optional(),
   })
-  .refine(({ zones, everything }) => everything || zones.length > 0, { path: ['zones'], error: NO_ZONE });
+  .refine(({ zones, homes, everything }) => everything || zones.length || homes?.length, NOBODY);
 
 /** Anything that staff send to the public. Each kind is reviewed, confirmed and approved the same way. */
 export const Draft = z.discriminatedUnion('kind', [NewUpdate, Correction, Retraction, NewOrder, Lifting]);

@@ -5,6 +5,7 @@ import { confirms, safeguardsFor } from './safeguards.ts';
 import { Target } from './target.ts';
 import { line, paragraphs } from './text.ts';
 import { UpdateContent } from './update.ts';
+import { differencesBetween, untouchedFields } from './version.ts';
 
 const messageOf = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 
@@ -96,4 +97,34 @@ test("a correction replaces what a group was told, keeps the deadline, and ends 
     directives[0],
     { action: 'mandatory', zone: 'B', deadline },
   ]);
+});
+
+describe('versions', () => {
+  test('two differ exactly when they hold other facts, in whatever order', () => {
+    const fact = fc.record({ label: fc.constantFrom('a', 'b'), text: fc.constantFrom('x', 'y', 'x,y') });
+    const sorted = (facts) => facts.map(({ label, text }) => `${label} ${text}`).sort();
+    fc.assert(
+      fc.property(fc.array(fact, { maxLength: 3 }), fc.array(fact, { maxLength: 3 }), (was, now) => {
+        expect(differencesBetween(was, was.toReversed())).toEqual([]);
+        expect(differencesBetween(was, now).length === 0).toBe(
+          sorted(was).join('|') === sorted(now).join('|'),
+        );
+      }),
+      { seed: 19, numRuns: 300 },
+    );
+  });
+
+  test("going on takes a colleague's text only into the fields that were left alone", () => {
+    const version = (texts) => Object.entries(texts).map(([field, text]) => ({ label: field, field, text }));
+    const differences = differencesBetween(
+      version({ title: 'Old', body: 'Old', note: 'Old' }),
+      version({ title: 'Theirs', body: 'Theirs', spanish: 'Suyo' }),
+    );
+    const typed = { title: 'Old', body: 'Mine', note: 'Old', spanish: '' };
+    expect(untouchedFields(differences, (field) => typed[field])).toEqual([
+      { field: 'title', text: 'Theirs' },
+      { field: 'spanish', text: 'Suyo' },
+      { field: 'note', text: '' },
+    ]);
+  });
 });

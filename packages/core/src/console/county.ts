@@ -4,6 +4,7 @@ import { NoticeTopic } from '../alerts/alert.ts';
 import type { CountyContacts } from '../county/contacts.ts';
 import { Reentry, type PublicNotice } from '../recovery/public-notice.ts';
 import { line, paragraphs } from './text.ts';
+import { Basis } from './version.ts';
 
 export const LONGEST_COUNTY_TEXT = 1000;
 export const LARGEST_IMPORT_KB = 500;
@@ -48,6 +49,9 @@ export const ContactsEntry = z.object({
 export type ContactsEntry = z.infer<typeof ContactsEntry>;
 export type ContactField = Exclude<keyof ContactsEntry, 'county'>;
 
+export const ContactsChange = ContactsEntry.extend({ basis: Basis });
+export type ContactsChange = z.infer<typeof ContactsChange>;
+
 /** The form's labels, and the import's column names. */
 export const CONTACT_LABELS: Record<ContactField, string> = {
   phone: 'Phone',
@@ -67,7 +71,7 @@ export function toEntry(county: string, known: CountyContacts | undefined): Cont
 /** A file as it was read. Nothing is saved until staff have seen it. */
 export interface ImportPreview {
   /** Only the counties that it changes. A blank cell changes nothing. */
-  changes: { entry: ContactsEntry; changed: ContactField[] }[];
+  changes: { entry: ContactsChange; changed: ContactField[] }[];
   unchanged: number;
   /** Columns and lines that were left out, as sentences. */
   leftOut: string[];
@@ -76,6 +80,7 @@ export interface ImportPreview {
 export const NoticeEntry = z
   .object({
     countyFips: z.string().min(1, 'Choose a county.'),
+    basis: Basis,
     zones: z.array(line(40)).max(30),
     topic: NoticeTopic,
     reentry: Reentry.nullable(),

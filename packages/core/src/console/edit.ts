@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { LatLon } from '../geo/point.ts';
 import type { Instant } from '../time.ts';
 import { paragraphs } from './text.ts';
+import { Basis } from './version.ts';
 
 export const LONGEST_NOTE = 500;
 
@@ -10,6 +11,7 @@ export const LONGEST_EDIT_HOURS = { cell: 2, storm: 24, status: 72 } as const;
 
 const about = (kind: keyof typeof LONGEST_EDIT_HOURS) => ({
   subjectId: z.string().min(1).max(200),
+  basis: Basis,
   lastsHours: z.number().min(0.25).max(LONGEST_EDIT_HOURS[kind]),
 });
 
@@ -65,7 +67,11 @@ export type Edit = Signature &
   );
 
 /** Edits are stored as one kind of record. Each subject picks out its own. */
-export type EditRecords = { edit: Edit };
+export type EditRecords = {
+  edit: Edit;
+  /** Kept until it would have expired, so that its removal can be undone. */
+  'removed-edit': Edit;
+};
 
 /** What an edit does, without its note. */
 export function effectOf(edit: EditRequest): string {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { Directive, type Group, type Order, type Reading } from '../orders/order.ts';
+import { Directive, type Group, type NamedHome, type Order, type Reading } from '../orders/order.ts';
 import { isSameGroup } from '../orders/standing.ts';
 import type { Instant } from '../time.ts';
+import { Basis, type Version } from './version.ts';
 
 /** An order of which something stands, or a lift that staff entered. */
 export interface ListedOrder {
@@ -10,6 +11,19 @@ export interface ListedOrder {
   directives: Directive[];
   /** Who entered it, if the county did not send it itself. */
   author: string | undefined;
+}
+
+/** What an order or a lifting for a county is made from. */
+export interface CountyOrders {
+  /** Those that it has on the state's map. */
+  zones: string[];
+  standing: Directive[];
+  version: Version;
+}
+
+/** Those that were ticked in the form of an order or a lifting. */
+export function groupsIn({ zones, homes = [] }: { zones: string[]; homes?: NamedHome[] }): Group[] {
+  return [...[...new Set(zones)].map((zone) => ({ zone })), ...[...new Set(homes)].map((home) => ({ home }))];
 }
 
 /** A county's message in the console's inbox. */
@@ -21,6 +35,8 @@ export interface InboxItem {
   /** Those that its counties have on the state's map. */
   zones: string[];
   checked: { author: string; at: Instant } | null;
+  /** Of the reading. */
+  version: Version;
 }
 
 const MOST_DIRECTIVES = 200;
@@ -31,6 +47,9 @@ export const StaffReading = z.object({
   isIncident: z.boolean(),
 });
 export type StaffReading = z.infer<typeof StaffReading>;
+
+export const ReadingChange = StaffReading.extend({ basis: Basis });
+export type ReadingChange = z.infer<typeof ReadingChange>;
 
 /** Some households can only be told to read it for themselves. */
 export const isInDoubt = ({ directives, area }: Order): boolean =>

@@ -1,16 +1,19 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { DraftOf } from '@storm/core/console/bulletin';
+import { groupsIn } from '@storm/core/console/order';
+import { APPROVAL_WAIT_MS } from '@storm/core/console/safeguards';
 import type { Area } from '@storm/core/geo/geometry';
-import type { Directive } from '@storm/core/orders/order';
+import type { Directive, Group } from '@storm/core/orders/order';
 import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
-import type { Standing } from '@storm/core/orders/standing';
+import { isSameGroup, type Standing } from '@storm/core/orders/standing';
 import { ORDER_RANKS } from '@storm/core/push/orders';
 import { nothingKnown } from '@storm/core/situation/known';
 import { situationOf } from '@storm/core/situation/situation';
-import { toInstant } from '@storm/core/time';
+import { toInstant, type Instant } from '@storm/core/time';
 import type { County } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
 import { wordLift, wordOrder } from '@storm/strings/order-pushes';
-import { nameGroups } from '@storm/strings/order-wording';
+import { describeGroup, nameGroups } from '@storm/strings/order-wording';
 import { orderStrings } from '@storm/strings/orders';
 import type { Evac } from '../../evac/index.ts';
 import type { Orders, StaffOrder } from '../../orders/index.ts';
@@ -67,6 +70,29 @@ function planEntry(
   };
 }
 
+/** What was ticked, and the homes and the deadline that are only in the instructions, which must not be lost. */
+function termsOf(draft: DraftOf<'order'>, now: number): { groups: Group[]; deadline: Instant | undefined } {
+  const read = readInstructions(draft.text, requireCounty(draft.countyFips), toInstant(now));
+  return {
+    groups: groupsIn({ zones: draft.zones, homes: [...(draft.homes ?? []), ...read.homes] }),
+    deadline: draft.deadline ?? read.deadline,
+  };
+}
+
+/** Whom a draft is about. None is the whole county. */
+export function groupsOf(draft: DraftOf<'order' | 'lifting'>, now: number): Group[] {
+  if (draft.kind === 'order') return termsOf(draft, now).groups;
+  return draft.everything ? [] : groupsIn(draft);
+}
+
+function requireTimely(deadline: Instant, now: number): void {
+  // One that passes while the order waits for approval must not hold the order back.
+  if (Date.parse(deadline) < now - APPROVAL_WAIT_MS)
+    throw new HttpError(400, 'invalid_request', 'deadline: It has passed. Choose a later one, or none.');
+  if (Date.parse(deadline) > now + ORDERS_KEPT_MS)
+    throw new HttpError(400, 'invalid_request', 'deadline: The order would lapse before it.');
+}
+
 /** Phones are told only what is news to them, so an order that the county has sent itself does not sound twice. */
 export async function planOrder(
   draft: DraftOf<'order'>,
@@ -80,41 +106,45 @@ export async function planOrder(
   const unknown = zones.find((zone) => !Object.hasOwn(outlines, zone));
   if (unknown)
     throw new HttpError(400, 'invalid_request', `zones: ${county.name} County has no zone ${unknown}.`);
+  if (draft.deadline) requireTimely(draft.deadline, now);
 
-  const standing = subjects.orders.standingIn(county.name);
-  const standingFor = (zone: string): Standing[] =>
-    standing.filter(({ directive }) => directive.zone === zone);
-  const isEntered = (zone: string): boolean =>
-    standingFor(zone).some(({ directive, order }) => directive.action === level && order.text === text);
-  if (zones.every(isEntered))
-    throw new HttpError(409, 'no_change', 'These zones are under this order already.');
+  const { groups, deadline } = termsOf(draft, now);
+  const [spanish, creole] = [draft.spanish || undefined, draft.creole || undefined];
+  const standingFor = (group: Group): Standing[] =>
+    subjects.orders.standingIn(county.name).filter(({ directive }) => isSameGroup(directive, group));
+  const isEntered = ({ directive, order }: Standing): boolean =>
+    directive.action === level &&
+    (!draft.deadline || directive.deadline === draft.deadline) &&
+    isDeepStrictEqual([order.text, order.spanish, order.creole], [text, spanish, creole]);
+  if (groups.every((group) => standingFor(group).some(isEntered)))
+    throw new HttpError(409, 'no_change', 'They are under this order already.');
 
-  const issuedAt = issuedAfter(subjects, county, now);
-  const { deadline, homes } = readInstructions(text, county, issuedAt);
-  const ordered = [...zones.map((zone) => ({ zone })), ...homes.map((home) => ({ home }))];
   // Staff can lower their own order. The county's may be newer than what they are relaying.
-  function isOursToLower(zone: string): boolean {
-    const mandatory = standingFor(zone).filter(({ directive }) => directive.action === 'mandatory');
+  function isOursToLower(group: Group): boolean {
+    const mandatory = standingFor(group).filter(({ directive }) => directive.action === 'mandatory');
     return mandatory.length > 0 && mandatory.every(({ since }) => inputs.records.get('entry', since));
   }
-  const stepsDown = zones
-    .filter((zone) => level === 'voluntary' && isOursToLower(zone))
-    .map((zone): Directive => ({ action: 'lift', zone, ends: 'mandatory' }));
-  const directives = [...stepsDown, ...ordered.map((group) => ({ ...group, action: level, deadline }))];
-  const entry = { id, countyFips, directives, text, issuedAt, outlines };
+  // Homes that the instructions only mention may be named there because they still have to go.
+  const stepsDown = groupsIn(draft)
+    .filter((group) => level === 'voluntary' && isOursToLower(group))
+    .map((group): Directive => ({ ...group, action: 'lift', ends: 'mandatory' }));
+  const directives = [...stepsDown, ...groups.map((group) => ({ ...group, action: level, deadline }))];
+  const issuedAt = issuedAfter(subjects, county, now);
+  const entry = { id, countyFips, directives, text, spanish, creole, issuedAt, outlines };
 
   const facts = {
     ...nothingKnown(county, county.name),
-    zone: { result: 'in', zoneLetter: zones[0]! } as const,
+    ...(zones[0] && { zone: { result: 'in', zoneLetter: zones[0] } as const }),
     orders: [fromStaff(entry)],
   };
-  const situation = situationOf(facts, { isGeneralArea: false, household: { home: 'house' } }, now);
+  const household = { home: zones.length ? 'house' : 'mobile' } as const;
+  const situation = situationOf(facts, { isGeneralArea: false, household }, now);
   const { titles } = orderStrings.en;
   return planEntry(
     entry,
     inputs,
     stepsDown.length ? 'Lowered to a voluntary evacuation' : titles[level],
-    joinAreas(Object.values(outlines)),
+    zones.length ? joinAreas(Object.values(outlines)) : outlineOf(county),
     {
       kind: 'order',
       severity: ORDER_RANKS[level].severity,
@@ -132,25 +162,29 @@ export async function planLifting(
   inputs: PlanInputs,
   subjects: Subjects,
 ): Promise<Plan> {
-  const { countyFips, everything } = draft;
+  const { countyFips } = draft;
   const { id, now } = inputs;
-  const [county, zones] = [requireCounty(countyFips), everything ? [] : [...new Set(draft.zones)]];
+  const [county, groups] = [requireCounty(countyFips), groupsOf(draft, now)];
   const standing = subjects.orders.standingIn(county.name);
-  const free = zones.find((zone) => !standing.some(({ directive }) => directive.zone === zone));
+  const free = groups.find(
+    ({ zone, home }) =>
+      !standing.some(({ directive }) => (zone ? directive.zone === zone : directive.home === home)),
+  );
   if (free || !standing.length)
     throw new HttpError(
       409,
       'no_order',
-      `${free ? `Zone ${free}` : `${county.name} County`} has no order to lift.`,
+      `There is no order to lift for ${free ? describeGroup(free) : `${county.name} County`}.`,
     );
 
-  const directives = (everything ? [{}] : zones.map((zone) => ({ zone }))).map((group): Directive => ({
+  const directives = (groups.length ? groups : [{}]).map((group): Directive => ({
     ...group,
     action: 'lift',
   }));
   const entry = { id, countyFips, directives, text: '', issuedAt: issuedAfter(subjects, county, now) };
+  const zones = groups.flatMap(({ zone }) => zone ?? []);
   const outlines = Object.values(await outlinesOf(subjects, county, zones));
-  const area = outlines.length ? joinAreas(outlines) : outlineOf(county);
+  const area = outlines.length && zones.length === groups.length ? joinAreas(outlines) : outlineOf(county);
   return planEntry(entry, inputs, orderStrings.en.lifted, area, {
     kind: 'order-lifted',
     severity: 'severe',

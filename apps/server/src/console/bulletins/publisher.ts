@@ -12,6 +12,7 @@ import { HttpError } from '../../runtime/http/errors.ts';
 import type { Change, Write } from '../staff-records.ts';
 import type { Clips } from '../clips.ts';
 import type { StaffRecords } from '../staff-records.ts';
+import { requireCurrentDraft, withBasis } from './basis.ts';
 import type { PushGateway } from './gateway.ts';
 import { planLifting, planOrder } from './plan-orders.ts';
 import { planCorrection, planRetraction, planUpdate } from './plan-updates.ts';
@@ -33,6 +34,8 @@ interface Parts {
 
 /** For this long a retry is known for what it is. */
 const BULLETIN_KEPT_MS = 30 * DAY;
+
+const PREVIEW_ID = 'preview';
 
 function save(bulletin: Bulletin): Write {
   const keepUntil = Date.parse(bulletin.submittedAt) + BULLETIN_KEPT_MS;
@@ -112,7 +115,7 @@ export class Publisher {
       if (bulletin.author.username === approver.username) {
         throw new HttpError(403, 'own_bulletin', 'Someone else has to approve what you wrote.');
       }
-      const plan = await this.plan(bulletin.draft, bulletin.author, id);
+      const plan = await this.plan(withBasis(bulletin, this.#parts), bulletin.author, id);
       requireConfirmation(confirmation, plan);
       return {
         writes: this.#release({ ...bulletin, decidedBy: approver.name }, plan),
@@ -134,11 +137,13 @@ export class Publisher {
   }
 
   /** What releasing the draft now would do, and what it takes. Throws if it cannot be released. */
-  async plan(draft: Draft, author: Person, id = 'preview'): Promise<GuardedPlan> {
+  async plan(draft: Draft, author: Person, id = PREVIEW_ID): Promise<GuardedPlan> {
     const { clips, mode, policy } = this.#parts;
     if ('content' in draft && draft.content.clipId && !(await clips.has(draft.content.clipId))) {
       throw new HttpError(400, 'unknown_clip', 'The audio clip is no longer stored. Upload it again.');
     }
+    // A preview of a bulletin from release 0.1.0 has no basis to check. Its approval does.
+    if (id !== PREVIEW_ID || ('basis' in draft && draft.basis)) requireCurrentDraft(draft, this.#parts);
     const plan = await this.#planByKind(draft, author, id);
     const stakes = {
       kind: draft.kind,

@@ -17,8 +17,8 @@ import type { Db } from '../tables.ts';
 import type { PushGateway } from './gateway.ts';
 import type { Publisher } from './publisher.ts';
 
-/** Room for the longest text in three languages, even if all of it were emoji. */
-const bodyLimit = 128 * 1024;
+/** Room for the longest text in three languages and its basis, even if all of it were emoji. */
+const bodyLimit = 256 * 1024;
 const params = z.object({ id: BulletinId });
 
 function personOf(request: FastifyRequest): Bulletin['author'] {
