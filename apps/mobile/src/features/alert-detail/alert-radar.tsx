@@ -1,9 +1,9 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import { boundsAround, boundsOf } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import { middleOf } from '@storm/map-style/layers/alerts';
 import { alertStrings } from '@storm/strings/alerts';
 import { useMemo, type ReactNode } from 'react';
-import { middleOf } from '@/features/alerts/alert-overlay.ts';
 import { scopeAround, useShapes } from '@/features/alerts/alerts-layer.ts';
 import { RadarWithAlerts } from '@/features/radar/radar-with-alerts.tsx';
 import { useStrings } from '@/ui/wording.ts';

@@ -3,6 +3,7 @@ import { NEAR_FLORIDA, ShapesReply, type AlertShape, type ShapeScope } from '@st
 import { boundsOf } from '@storm/core/geo/geometry';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import type { Camera } from '@storm/map-style/camera';
+import { alertMark, alertOverlay, isStormBased, middleOf } from '@storm/map-style/layers/alerts';
 import { NO_OVERLAY, type Overlay, type Properties } from '@storm/map-style/overlay';
 import { eventName } from '@storm/strings/alert-events';
 import { useAtomValue } from 'jotai';
@@ -14,7 +15,6 @@ import { useLayerShown } from '@/features/map-state/layers.ts';
 import { selectOnMap, useMapSelection } from '@/features/map-state/selection.ts';
 import { useTimeShown } from '@/features/map-state/time-shown.ts';
 import { useScheme } from '@/ui/theme.ts';
-import { alertMark, alertOverlay, isStormBased, middleOf } from './alert-overlay.ts';
 import { ALERTS_REFRESH_MS } from './status.ts';
 
 const NO_SHAPES: AlertShape[] = [];

@@ -1,5 +1,4 @@
-import { shownLevel, type AlertLevel, type Hazard, type WarningAlert } from '@storm/core/alerts/alert';
-import type { Tone } from '@storm/design/tokens';
+import type { Hazard } from '@storm/core/alerts/alert';
 import CloudFog from 'lucide-react-native/icons/cloud-fog';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudRainWind from 'lucide-react-native/icons/cloud-rain-wind';
@@ -17,15 +16,7 @@ import WavesRising from 'lucide-react-native/icons/waves-arrow-up';
 import Wind from 'lucide-react-native/icons/wind';
 import type { Glyph } from '@/ui/icon.tsx';
 
-export const TONES: Record<AlertLevel, Tone> = {
-  emergency: 'emergency',
-  warning: 'warning',
-  watch: 'watch',
-  advisory: 'plain',
-};
-
-/** One hazard has one colour: on a sign, in a list, in the banner and on the map. */
-export const toneOf = (alert: Pick<WarningAlert, 'level' | 'hazard'>): Tone => TONES[shownLevel(alert)];
+export { toneOf, TONES } from '@storm/core/alerts/tone';
 
 export const GLYPHS: Record<Hazard, Glyph> = {
   tornado: Tornado,

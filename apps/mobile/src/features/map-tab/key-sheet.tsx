@@ -1,14 +1,14 @@
 import type { AlertLevel } from '@storm/core/alerts/alert';
 import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT } from '@storm/core/storms/strength';
+import { ALERT_INKS } from '@storm/map-style/layers/alerts';
+import { WIND_COLORS } from '@storm/map-style/layers/storm-look';
 import { mapStrings } from '@storm/strings/map';
 import type { ReactNode } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
-import { ALERT_INKS } from '@/features/alerts/alert-overlay.ts';
 import { LightningKey } from '@/features/lightning/lightning-key.tsx';
 import { useLayerShown, type LayerId } from '@/features/map-state/layers.ts';
 import { RadarKey, SatelliteKey } from '@/features/radar/radar-key.tsx';
 import { GuidanceKey } from '@/features/storms/guidance-key.tsx';
-import { WIND_COLORS } from '@/features/storms/look.ts';
 import { GaugeKey } from '@/features/water/gauge-key.tsx';
 import { KeyGroup, KeyLine } from '@/map/key-line.tsx';
 import { Block } from '@/ui/layout.tsx';

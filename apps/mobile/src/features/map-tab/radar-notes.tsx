@@ -1,6 +1,7 @@
 // What the time bar has no room to say, in tags on the map.
 import { siteById } from '@storm/core/radar/sites';
 import { loopOf } from '@storm/core/radar/timeline';
+import type { FrameStatus } from '@storm/map-style/layers/frame-loading';
 import { formatAge, type Reader } from '@storm/strings/format';
 import { mapStrings } from '@storm/strings/map';
 import { useAtomValue } from 'jotai';
@@ -14,7 +15,6 @@ import {
   frameStatusAtom,
   playingAtom,
   useRadarView,
-  type FrameStatus,
   type RadarView,
 } from '@/features/radar/radar-view.ts';
 import { describeFailure, describeMissing, describeStep } from '@/features/radar/step-words.ts';

@@ -9,6 +9,7 @@ import {
   type Step,
   type Timeline,
 } from '@storm/core/radar/timeline';
+import type { FrameStatus } from '@storm/map-style/layers/frame-loading';
 import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useNow } from '@/data/clock.ts';
@@ -24,15 +25,6 @@ import { useHourlyFrames, useRadarFrames, useSatelliteFrames, useSketch } from '
 export const playingAtom = atom(false);
 /** Whether the user has been using the time bar lately, so that the frames ahead are worth loading. */
 export const browsingAtom = atom(false);
-
-/** What has become of the frame that is wanted. Only a `loaded` one may be given an age. */
-export type FrameStatus =
-  | { state: 'loaded' | 'loading' }
-  | {
-      state: 'failed';
-      /** The time of the whole picture that stays on the map meanwhile, if there is one. */
-      showsTime: string | undefined;
-    };
 
 /** Of the Map tab. */
 export const frameStatusAtom = atom<FrameStatus>({ state: 'loading' });

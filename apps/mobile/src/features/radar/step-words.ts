@@ -1,11 +1,11 @@
 import { siteById } from '@storm/core/radar/sites';
 import type { Step } from '@storm/core/radar/timeline';
 import { HOUR, MINUTE } from '@storm/core/time';
+import type { FrameStatus } from '@storm/map-style/layers/frame-loading';
 import { calendarStrings } from '@storm/strings/calendar';
 import { formatAge, formatWhen, type Reader } from '@storm/strings/format';
 import { radarStrings } from '@storm/strings/radar';
 import type { PictureWords } from './picture-words.ts';
-import type { FrameStatus } from './radar-view.ts';
 
 /** In hours all the way to 48, where `formatSpan` would turn to days. */
 function formatLead(ms: number, { language }: Reader): string {

@@ -1,6 +1,7 @@
 import type { AlertBrief } from '@storm/core/situation/facts';
 import type { Action } from '@storm/core/situation/rules';
 import type { Situation } from '@storm/core/situation/situation';
+import { situationTone } from '@storm/core/situation/tone';
 import type { Tone } from '@storm/design/tokens';
 import { alertStrings } from '@storm/strings/alerts';
 import type { Reader } from '@storm/strings/format';
@@ -17,7 +18,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { GLYPHS, toneOf, TONES } from '@/features/alerts/look.ts';
+import { GLYPHS } from '@/features/alerts/look.ts';
 import type { Glyph } from '@/ui/icon.tsx';
 import type { KnownSituation } from './use-situation.ts';
 
@@ -50,7 +51,7 @@ export interface SignWords extends PhrasedSituation {
 
 /** A situation's words and look. What is still on its way is being checked, and has not failed. */
 export function signWords(situation: KnownSituation, reader: Reader): SignWords {
-  const { action, level, awaited } = situation;
+  const { action, awaited } = situation;
   const unchecked = situation.unchecked.filter((source) => !awaited.includes(source));
   const words = phraseSituation({ ...situation, unchecked }, reader);
   if (action === 'unchecked' && !unchecked.length) {
@@ -60,7 +61,7 @@ export function signWords(situation: KnownSituation, reader: Reader): SignWords 
   const alert = leadingAlert(situation);
   return {
     ...words,
-    tone: alert ? toneOf(alert) : level ? TONES[level] : action === 'none' ? 'plain' : 'unknown',
+    tone: situationTone(situation),
     glyph: alert ? GLYPHS[alert.hazard] : ACTION_GLYPHS[action],
   };
 }

@@ -1,3 +1,4 @@
+import { CHANCE_PLATES, MODEL_COLORS, WIND_COLORS } from '@storm/map-style/layers/storm-look';
 import { stormOutlookStrings } from '@storm/strings/storm-outlook';
 import { stormStrings } from '@storm/strings/storms';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { useLayerShown } from '@/features/map-state/layers.ts';
 import { KeyLine } from '@/map/key-line.tsx';
 import { useColors, useScheme } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
-import { CHANCE_PLATES, MODEL_COLORS, WIND_COLORS } from './look.ts';
 
 /** For the Map tab's key: what the hurricane layer draws besides the forecast. */
 export function GuidanceKey(): ReactNode {

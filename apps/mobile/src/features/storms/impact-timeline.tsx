@@ -2,6 +2,7 @@ import type { ForecastImpact } from '@storm/core/storms/forecast-impact';
 import { WIND_THRESHOLD_MPH } from '@storm/core/storms/strength';
 import { timelineOf, type Milestone } from '@storm/core/storms/timeline';
 import { SPACE } from '@storm/design/tokens';
+import { WIND_COLORS } from '@storm/map-style/layers/storm-look';
 import { formatClock, formatDirection, formatMiles, type Reader } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { formatHour } from '@storm/strings/storm-wording';
@@ -9,7 +10,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/ui/text.tsx';
 import { useColors, useScreenLayout } from '@/ui/theme.ts';
-import { WIND_COLORS } from './look.ts';
 
 function wordsFor(
   milestone: Milestone,

@@ -1,6 +1,7 @@
 import type { CoastalAlert, Storm } from '@storm/core/storms/storm';
 import { WIND_THRESHOLDS_KT } from '@storm/core/storms/strength';
 import { SPACE } from '@storm/design/tokens';
+import { COAST_LOOKS, WIND_COLORS } from '@storm/map-style/layers/storm-look';
 import { formatWhen } from '@storm/strings/format';
 import { mapStrings } from '@storm/strings/map';
 import { shellStrings } from '@storm/strings/shell';
@@ -15,7 +16,6 @@ import { useColors } from '@/ui/theme.ts';
 import { ToggleRow } from '@/ui/toggle-row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useModels } from './guidance.ts';
-import { COAST_LOOKS, WIND_COLORS } from './look.ts';
 
 function Key({ label, look }: { label: string; look: ViewStyle }): ReactNode {
   return (

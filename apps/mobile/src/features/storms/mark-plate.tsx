@@ -1,8 +1,8 @@
 import { RADIUS } from '@storm/design/tokens';
+import type { PlateLook } from '@storm/map-style/layers/storm-look';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InkContext, Text } from '@/ui/text.tsx';
-import type { PlateLook } from './look.ts';
 
 /** A small square sign with the number or letter that the map shows for the same thing. The words beside it say more. */
 export function MarkPlate({

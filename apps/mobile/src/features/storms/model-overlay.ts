@@ -1,10 +1,10 @@
 import type { Position } from '@storm/core/geo/geometry';
 import type { ModelCycle } from '@storm/core/storms/models';
 import { nearLon } from '@storm/core/storms/track';
+import { MODEL_COLORS } from '@storm/map-style/layers/storm-look';
 import { geoJsonSource, type Overlay } from '@storm/map-style/overlay';
 import { useMemo } from 'react';
 import { useColors, useScheme } from '@/ui/theme.ts';
-import { MODEL_COLORS } from './look.ts';
 
 /** Thin and all alike, so that none passes for the forecast. List it before the storms, to lie beneath them. */
 export function useModelOverlay(cycles: readonly ModelCycle[]): Overlay {

@@ -1,9 +1,9 @@
 import { boundsOf, type Point } from '@storm/core/geo/geometry';
 import { chanceLevel, type OutlookArea } from '@storm/core/storms/tropics';
+import { CHANCE_PLATES, markOfArea } from '@storm/map-style/layers/storm-look';
 import { geoJsonSource, type Overlay } from '@storm/map-style/overlay';
 import { useMemo } from 'react';
 import { useColors } from '@/ui/theme.ts';
-import { CHANCE_PLATES, markOfArea } from './look.ts';
 
 function featuresOf({ geometry, position, chance7Day }: OutlookArea, index: number) {
   if (!geometry) return [];

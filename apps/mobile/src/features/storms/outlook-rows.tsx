@@ -1,5 +1,6 @@
 import { chanceLevel, type OutlookArea } from '@storm/core/storms/tropics';
 import { SPACE } from '@storm/design/tokens';
+import { CHANCE_PLATES, markOfArea } from '@storm/map-style/layers/storm-look';
 import { stormOutlookStrings } from '@storm/strings/storm-outlook';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import { Row } from '@/ui/row.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
-import { CHANCE_PLATES, markOfArea } from './look.ts';
 import { MarkPlate } from './mark-plate.tsx';
 
 function Chance({ days, percent }: { days: number; percent: number | null }): ReactNode {

@@ -1,6 +1,7 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { couldAffect } from '@storm/core/storms/forecast-impact';
 import type { Storm, StormsReply } from '@storm/core/storms/storm';
+import { markOf, plateOfWind, strengthNow } from '@storm/map-style/layers/storm-look';
 import { formatWhen } from '@storm/strings/format';
 import {
   impactAnswer,
@@ -19,7 +20,7 @@ import { Tag } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { lookOf, markOf, plateOfWind, strengthNow } from './look.ts';
+import { lookOf } from './look.ts';
 import { MarkPlate } from './mark-plate.tsx';
 import { openStorm, useAlertsFor, useImpact } from './storms.ts';
 

@@ -2,6 +2,7 @@ import type { SavedLocation } from '@storm/core/places/place';
 import type { ClosestApproach, PassingStrength } from '@storm/core/storms/impact';
 import type { Storm } from '@storm/core/storms/storm';
 import { SPACE } from '@storm/design/tokens';
+import { markOf, plateOfWind, strengthNow, type Strength } from '@storm/map-style/layers/storm-look';
 import { formatWhen } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import {
@@ -18,7 +19,6 @@ import { Block } from '@/ui/layout.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { markOf, plateOfWind, strengthNow, type Strength } from './look.ts';
 import { MarkPlate } from './mark-plate.tsx';
 
 interface SummaryProps {

@@ -5,6 +5,7 @@ import type { OfficialArrival } from '@storm/core/storms/impact';
 import type { Edition, Storm } from '@storm/core/storms/storm';
 import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT, type WindThresholdKt } from '@storm/core/storms/strength';
 import { leadingBands } from '@storm/core/storms/wind-bands';
+import { WIND_COLORS } from '@storm/map-style/layers/storm-look';
 import { formatMiles } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { arrivalSpan, chanceBand } from '@storm/strings/storm-wording';
@@ -16,7 +17,6 @@ import { Section } from '@/ui/layout.tsx';
 import { Row } from '@/ui/row.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { useWindBands } from './guidance.ts';
-import { WIND_COLORS } from './look.ts';
 
 interface OddsProps {
   storm: Storm;

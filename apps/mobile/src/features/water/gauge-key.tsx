@@ -1,4 +1,5 @@
 import { FloodCategory, isHighWater } from '@storm/core/water/flood';
+import { FLOOD_TONES } from '@storm/map-style/layers/gauges';
 import { mapStrings } from '@storm/strings/map';
 import { waterStrings } from '@storm/strings/water';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { Circle, Path } from 'react-native-svg';
 import { KeyGroup, KeyLine } from '@/map/key-line.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
-import { FLOOD_TONES } from './flood-tag.tsx';
 
 function Mark({ category }: { category: FloodCategory }): ReactNode {
   const { signs, ink, link, outline } = useColors();

@@ -1,10 +1,10 @@
+import { redraw } from '@storm/map-style/browser/redraw';
 import { geoJsonSource } from '@storm/map-style/overlay';
 import { drawingOf } from '@storm/map-style/style';
 import { keepingUnchanged } from '@storm/map-style/unchanged';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { MapCanvas as MapboxCanvas } from './map-canvas.mapbox.tsx';
 import { MapCanvas as MapLibreCanvas } from './map-canvas.tsx';
-import { redraw } from './redraw.web.ts';
 
 const mockFiles = new Map();
 jest.mock('expo-file-system', () => {

@@ -1,12 +1,11 @@
+import { loadArtwork, queryAt, watchTiles, whenReady } from '@storm/map-style/browser/maplibre';
+import { redraw } from '@storm/map-style/browser/redraw';
 import { ZOOM } from '@storm/map-style/camera';
-import icons from '@storm/map-style/generated/icons';
 import { PALETTES } from '@storm/map-style/palette';
-import { boxAround, hitsOf } from '@storm/map-style/press';
-import { blankStyle, FONT, LAND_LAYER, NOTHING_DRAWN } from '@storm/map-style/style';
+import { blankStyle, LAND_LAYER, NOTHING_DRAWN } from '@storm/map-style/style';
 import { Map as MapLibreMap, prewarm, setWorkerCount, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { CanvasProps } from './canvas-props.ts';
-import { redraw } from './redraw.web.ts';
 
 setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
 // With one, the warnings would wait in line behind the base map.
@@ -16,19 +15,6 @@ prewarm();
 
 /** Browsers make no request to Mapbox, whose library for them cannot draw without its servers. */
 export const mapboxToken: string | undefined = undefined;
-
-/** The icons by name. Letters are drawn once and kept, so it also waits for the typeface. */
-async function loadArtwork(): Promise<[string, HTMLImageElement][]> {
-  const images = Object.entries(icons).map(([name, src]): [string, HTMLImageElement] => [
-    name,
-    Object.assign(new Image(), { src }),
-  ]);
-  await Promise.allSettled([
-    document.fonts.load(`12px ${FONT}`),
-    ...images.map(([, image]) => image.decode()),
-  ]);
-  return images;
-}
 
 function createMap(container: HTMLElement, { scheme, camera }: CanvasProps): MapLibreMap {
   const map = new MapLibreMap({
@@ -68,39 +54,18 @@ export function MapCanvas(props: CanvasProps): ReactNode {
     const artwork = loadArtwork();
     const created = createMap(container.current!, latest());
     const pointOf = ({ lngLat }: MapMouseEvent) => ({ lat: lngLat.lat, lon: lngLat.wrap().lng });
-    created.on('click', (event) =>
-      latest().onPress(pointOf(event), (layerId, reach) => {
-        const { x, y } = event.point;
-        return hitsOf(created.queryRenderedFeatures(boxAround(x, y, reach), { layers: [layerId] }));
-      }),
-    );
+    created.on('click', (event) => latest().onPress(pointOf(event), queryAt(created, event.point)));
     created.on('contextmenu', (event) => latest().onLongPress(pointOf(event)));
     created.on('moveend', () => {
       const { lat, lng } = created.getCenter().wrap();
       latest().onMoved({ centre: { lat, lon: lng }, zoom: created.getZoom() });
     });
-    created.on('idle', () => latest().onSettled());
-    created.on('error', (event) => {
-      if ('sourceId' in event) latest().onTilesFailed(String(event.sourceId));
-      else console.error(event.error);
+    watchTiles(created, {
+      onSettled: (sourceId) => latest().onSettled(sourceId),
+      onTilesFailed: (sourceId) => latest().onTilesFailed(sourceId),
     });
-    created.on('sourcedata', ({ sourceId, source, tile, isSourceLoaded }) => {
-      if (!tile || source.type !== 'raster') return;
-      // The library takes a 404 for a gap in the data, and no error. Our rasters have no gaps.
-      if (tile.state === 'errored') latest().onTilesFailed(sourceId);
-      else if (isSourceLoaded) latest().onSettled(sourceId);
-    });
-    let removed = false;
-    void created
-      .once('style.load')
-      .then(() => artwork)
-      .then((images) => {
-        if (removed) return;
-        for (const [name, image] of images) created.addImage(name, image, { sdf: true, pixelRatio: 2 });
-        setMap(created);
-      });
+    whenReady(created, artwork, () => setMap(created));
     return () => {
-      removed = true;
       drawn.current = NOTHING_DRAWN;
       created.remove();
     };

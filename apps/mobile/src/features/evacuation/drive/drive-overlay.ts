@@ -3,9 +3,9 @@ import type { LatLon } from '@storm/core/geo/point';
 import { mainLegs, milestonesOf, type Itinerary } from '@storm/core/roads/itinerary';
 import { milestoneAt } from '@storm/core/roads/milestones';
 import type { Scheme } from '@storm/design/tokens';
+import { closureMarks } from '@storm/map-style/layers/closures';
+import { inksFor, labelPaint } from '@storm/map-style/layers/look';
 import { geoJsonSource, type Overlay } from '@storm/map-style/overlay';
-import { closureMarks } from '../map/closure-marks.ts';
-import { inksFor, labelPaint } from '../map/look.ts';
 
 const ID = 'evac-drive';
 

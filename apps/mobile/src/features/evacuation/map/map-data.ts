@@ -1,15 +1,7 @@
 import type { Shelter } from '@storm/core/evac/features';
-import {
-  ClosuresReply,
-  SheltersReply,
-  SurgeReply,
-  TILE_ZOOMS,
-  type TileLayer,
-} from '@storm/core/evac/map-data';
+import { ClosuresReply, SheltersReply, SurgeReply } from '@storm/core/evac/map-data';
 import { MINUTE } from '@storm/core/time';
-import type { Source } from '@storm/map-style/overlay';
 import { useMemo } from 'react';
-import { SERVER_URL } from '@/data/api.ts';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
 
 const REFRESH_MS = 2 * MINUTE;
@@ -35,9 +27,4 @@ export function useShelters(nearby: readonly Shelter[] | undefined, enabled = tr
       byId.set(shelter.id, { ...shelter, address: shelter.address ?? byId.get(shelter.id)?.address });
     return [...byId.values()];
   }, [all, nearby]);
-}
-
-export function tileSource(layer: TileLayer): Source {
-  const tiles = [`${SERVER_URL}/evac/tiles/${layer}/{z}/{x}/{y}`];
-  return { type: 'vector', tiles, minzoom: TILE_ZOOMS.min, maxzoom: TILE_ZOOMS.max };
 }

@@ -2,11 +2,12 @@ import type { Route } from '@storm/core/evac/features';
 import type { ClosuresReply } from '@storm/core/evac/map-data';
 import { stretchesIn, type EvacPack } from '@storm/core/situation/offline-pack';
 import type { Scheme } from '@storm/design/tokens';
+import { closureMarks } from '@storm/map-style/layers/closures';
+import { tileSource } from '@storm/map-style/layers/evac-tiles';
+import { byZoom, inksFor, labelPaint } from '@storm/map-style/layers/look';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
+import { SERVER_URL } from '@/data/api.ts';
 import { selectOnMap } from '@/features/map-state/selection.ts';
-import { closureMarks } from './closure-marks.ts';
-import { byZoom, inksFor, labelPaint } from './look.ts';
-import { tileSource } from './map-data.ts';
 
 export interface RoutesState {
   /** Drawn instead of the server's tiles. */
@@ -46,7 +47,10 @@ export function routesOverlay(
   const round = { 'line-cap': 'round', 'line-join': 'round' } as const;
   const marks = closureMarks('evac-closures', closed?.closures ?? [], scheme);
   return {
-    sources: { [id]: saved ? geoJsonSource(saved) : tileSource('routes'), [marks.layer.id]: marks.source },
+    sources: {
+      [id]: saved ? geoJsonSource(saved) : tileSource(SERVER_URL, 'routes'),
+      [marks.layer.id]: marks.source,
+    },
     layers: [
       {
         ...from,

@@ -4,6 +4,7 @@ import { toLatLon } from '@storm/core/geo/geometry';
 import { distanceKm } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
 import { RADIUS } from '@storm/design/tokens';
+import { ZONE_COLORS } from '@storm/map-style/layers/look';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { formatFeet } from '@storm/strings/evacuation-answer';
 import { evacuationFactStrings } from '@storm/strings/evacuation-facts';
@@ -21,7 +22,6 @@ import { useStrings } from '@/ui/wording.ts';
 import { destinationOf, Directions } from '../directions.tsx';
 import { SeeAnswer } from '../see-answer.tsx';
 import { inventoryLine, RouteStatus, ShelterStatus, type RouteCondition } from '../statuses.tsx';
-import { ZONE_COLORS } from './look.ts';
 import { useClosures, useShelters, useSurgeAreas } from './map-data.ts';
 
 interface SheetProps {

@@ -1,9 +1,9 @@
 import type { SurgeFeature } from '@storm/core/evac/map-data';
 import type { Scheme } from '@storm/design/tokens';
+import { byZoom, labelPaint, SURGE_COLORS } from '@storm/map-style/layers/look';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
 import { formatFeet } from '@storm/strings/evacuation-answer';
 import { selectOnMap } from '@/features/map-state/selection.ts';
-import { byZoom, labelPaint, SURGE_COLORS } from './look.ts';
 
 const ID = 'evac-surge';
 

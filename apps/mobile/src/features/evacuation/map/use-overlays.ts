@@ -1,5 +1,6 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { floorTo, MINUTE } from '@storm/core/time';
+import { sheltersOverlay } from '@storm/map-style/layers/shelters';
 import { NO_OVERLAY, type Overlay } from '@storm/map-style/overlay';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
@@ -8,16 +9,17 @@ import { lowData } from '@/data/preferences.ts';
 import { usePackAt } from '@/features/evacuation-report/offline-packs.ts';
 import { useEvacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { useLayerShown } from '@/features/map-state/layers.ts';
-import { useMapSelection } from '@/features/map-state/selection.ts';
+import { selectOnMap, useMapSelection } from '@/features/map-state/selection.ts';
 import { useScheme } from '@/ui/theme.ts';
 import { useClosures, useShelters, useSurgeAreas } from './map-data.ts';
 import { radarFadeOverlay } from './radar-fade-overlay.ts';
 import { routesOverlay } from './routes-overlay.ts';
-import { sheltersOverlay } from './shelters-overlay.ts';
 import { surgeOverlay } from './surge-overlay.ts';
 import { zonesOverlay } from './zones-overlay.ts';
 
 type Shown = Record<'surge' | 'zones' | 'routes' | 'shelters', boolean>;
+
+const openShelter: Overlay['onPress'] = ([hit]) => selectOnMap({ kind: 'shelter', id: String(hit!.id) });
 
 /** Those that the Map tab has switched on. */
 export function useEvacuationOverlays(place: SavedLocation): Overlay[] {
@@ -59,7 +61,12 @@ export function useOverlaysOf(place: SavedLocation, { surge, zones, routes, shel
     ),
     useMemo(
       () =>
-        shelters ? sheltersOverlay(scheme, { shelters: sites, selectedId: shelterId, now }) : NO_OVERLAY,
+        shelters
+          ? {
+              ...sheltersOverlay(scheme, { shelters: sites, selectedId: shelterId, now }),
+              onPress: openShelter,
+            }
+          : NO_OVERLAY,
       [shelters, scheme, sites, shelterId, now],
     ),
   ];

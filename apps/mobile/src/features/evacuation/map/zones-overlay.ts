@@ -1,10 +1,11 @@
 import { zonesIn, type EvacPack } from '@storm/core/situation/offline-pack';
 import { zoneRank } from '@storm/core/evac/zones';
 import type { Scheme } from '@storm/design/tokens';
+import { tileSource } from '@storm/map-style/layers/evac-tiles';
+import { labelPaint, ZONE_COLORS } from '@storm/map-style/layers/look';
 import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
+import { SERVER_URL } from '@/data/api.ts';
 import { selectOnMap } from '@/features/map-state/selection.ts';
-import { labelPaint, ZONE_COLORS } from './look.ts';
-import { tileSource } from './map-data.ts';
 
 const [FIRST, ...LATER] = ZONE_COLORS;
 const COLOR: Expression = [
@@ -22,7 +23,7 @@ export function zonesOverlay(scheme: Scheme, pack: EvacPack | undefined): Overla
     pack &&
     zonesIn(pack).map(({ name, area }) => ({ geometry: area, properties: { name, rank: zoneRank(name) } }));
   return {
-    sources: { [id]: saved ? geoJsonSource(saved.reverse()) : tileSource('zones') },
+    sources: { [id]: saved ? geoJsonSource(saved.reverse()) : tileSource(SERVER_URL, 'zones') },
     layers: [
       {
         ...from,

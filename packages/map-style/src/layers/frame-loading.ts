@@ -1,7 +1,6 @@
 // Which frames the map holds. A frame whose tiles are missing is blank, and blank looks like no rain, so the
 // picture before it stays until the map says that it has drawn everything, and none of it failed.
-import { stepsAfter, type Frame } from '@storm/core/radar/timeline';
-import type { FrameStatus, RadarView } from './radar-view.ts';
+import { stepsAfter, type Frame, type Step, type Timeline } from '@storm/core/radar/timeline';
 
 /** All of the past loop, or a few seconds of the forecast. */
 const FRAMES_AHEAD = 12;
@@ -22,6 +21,21 @@ export interface FrameLoads {
   seen: FrameLoad | undefined;
 }
 
+/** The frames that there are, and the one that is wanted. */
+export interface Reel {
+  timeline: Timeline;
+  step: Step | undefined;
+}
+
+/** What has become of the frame that is wanted. Only a `loaded` one may be given an age. */
+export type FrameStatus =
+  | { state: 'loaded' | 'loading' }
+  | {
+      state: 'failed';
+      /** The time of the whole picture that stays on the map meanwhile, if there is one. */
+      showsTime: string | undefined;
+    };
+
 export const NOTHING_HELD: FrameLoads = { held: [], wanted: undefined, seen: undefined };
 
 /** No renderer can be told to ask for failed tiles again, but each asks for those of a new source. */
@@ -33,9 +47,9 @@ export const needsRetry = ({ state }: FrameLoad): boolean => state === 'late' ||
 const isOnFirstTry = ({ state, retries }: FrameLoad): boolean => state === 'coming' && !retries;
 
 /** The wanted frame loads first and alone. Others are held only while `browsing`, or a pan would fetch them all. */
-export function nextLoading(before: FrameLoads, view: RadarView, browsing: boolean): FrameLoads {
-  if (view.kind !== 'frames' || !view.step) return NOTHING_HELD;
-  const { timeline, step } = view;
+export function nextLoading(before: FrameLoads, reel: Reel | undefined, browsing: boolean): FrameLoads {
+  if (!reel?.step) return NOTHING_HELD;
+  const { timeline, step } = reel;
   const known = new Map(before.held.map((load) => [load.frame.tileUrlTemplate, load]));
   const loadOf = (frame: Frame): FrameLoad =>
     known.get(frame.tileUrlTemplate) ?? { frame, retries: 0, state: 'coming' };

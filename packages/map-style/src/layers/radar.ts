@@ -2,39 +2,43 @@ import { colorAt, NO_COVERAGE_COLOR, PALETTES, channelsOf, type Palette } from '
 import { shapesOf, type Sketch } from '@storm/core/radar/sketch';
 import type { Frame } from '@storm/core/radar/timeline';
 import { SATELLITE_MAX_ZOOM } from '@storm/core/satellite/frame';
-import { geoJsonSource, type Overlay, type Source } from '@storm/map-style/overlay';
-import { SERVER_URL } from '@/data/api.ts';
+import { geoJsonSource, type Overlay, type Source } from '../overlay.ts';
 import { sourceIdOf, type FrameLoad } from './frame-loading.ts';
 
 const OPACITY = 0.88;
 
 /** Past `maxzoom` a tile holds no more detail, so the map enlarges the last one. */
-function sourceOf({ layer, model, tileUrlTemplate }: Frame, palette: Palette): Source {
+function sourceOf({ layer, model, tileUrlTemplate }: Frame, serverUrl: string, palette: Palette): Source {
   if (layer === 'satellite')
     return {
       type: 'raster',
-      tiles: [SERVER_URL + tileUrlTemplate],
+      tiles: [serverUrl + tileUrlTemplate],
       tileSize: 256,
       maxzoom: SATELLITE_MAX_ZOOM,
     };
-  const tiles = [SERVER_URL + tileUrlTemplate + (palette === 'standard' ? '' : `?palette=${palette}`)];
+  const tiles = [serverUrl + tileUrlTemplate + (palette === 'standard' ? '' : `?palette=${palette}`)];
   // A model's cells are 3 km or more. Drawing its tiles at twice the size lets a phone hold all 48 hours.
   if (layer === 'future' && model !== 'nowcast') return { type: 'raster', tiles, tileSize: 512, maxzoom: 9 };
   return { type: 'raster', tiles, tileSize: 256, maxzoom: layer === 'local' ? 13 : 11 };
 }
 
 /** Every frame of `held` has its tiles, so that a step of the loop changes only which can be seen. */
-export function frameLayers(held: readonly FrameLoad[], seen: FrameLoad, palette: Palette): Overlay {
+export function frameLayers(
+  held: readonly FrameLoad[],
+  seen: FrameLoad | undefined,
+  serverUrl: string,
+  palette: Palette,
+): Overlay {
   const byId = new Map(held.map((load) => [sourceIdOf(load), load.frame]));
   return {
-    sources: Object.fromEntries([...byId].map(([id, frame]) => [id, sourceOf(frame, palette)])),
+    sources: Object.fromEntries([...byId].map(([id, frame]) => [id, sourceOf(frame, serverUrl, palette)])),
     layers: [...byId.keys()].sort().map((id) => ({
       id,
       source: id,
       type: 'raster',
       level: 'radar',
       paint: {
-        'raster-opacity': id === sourceIdOf(seen) ? OPACITY : 0,
+        'raster-opacity': seen && id === sourceIdOf(seen) ? OPACITY : 0,
         'raster-opacity-transition': { duration: 0 },
         'raster-fade-duration': 0,
       },

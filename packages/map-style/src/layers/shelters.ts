@@ -1,18 +1,21 @@
 import type { Shelter } from '@storm/core/evac/features';
 import { shelterState } from '@storm/core/evac/shelters';
 import type { Scheme } from '@storm/design/tokens';
-import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
-import { selectOnMap } from '@/features/map-state/selection.ts';
-import { byZoom, inksFor, labelPaint } from './look.ts';
+import { geoJsonSource, type Expression, type Overlay } from '../overlay.ts';
+import { byZoom, captionOf, inksFor, labelPaint, selectionRing } from './look.ts';
 
 const ID = 'evac-shelters';
 
 /** An open shelter is a house at every zoom. Any other is a small ring, and only from nearby. */
 export function sheltersOverlay(
   scheme: Scheme,
-  { shelters, selectedId, now }: { shelters: Shelter[]; selectedId: string | undefined; now: number },
+  {
+    shelters,
+    selectedId,
+    now,
+  }: { shelters: readonly Shelter[]; selectedId: string | undefined; now: number },
 ): Overlay {
-  const { open, quiet, halo, route } = inksFor(scheme);
+  const { open, quiet, halo } = inksFor(scheme);
   const isOpen: Expression = ['==', ['get', 'state'], 'open'];
   const from = { source: ID, level: 'marks' as const };
   const features = shelters.map((shelter) => ({
@@ -22,18 +25,7 @@ export function sheltersOverlay(
   return {
     sources: { [ID]: geoJsonSource(features) },
     layers: [
-      {
-        ...from,
-        id: `${ID}-selected`,
-        type: 'circle',
-        filter: ['==', ['get', 'id'], selectedId ?? ''],
-        paint: {
-          'circle-radius': 20,
-          'circle-color': halo,
-          'circle-stroke-color': route,
-          'circle-stroke-width': 3,
-        },
-      },
+      selectionRing(ID, selectedId, scheme),
       {
         ...from,
         id: `${ID}-others`,
@@ -67,15 +59,9 @@ export function sheltersOverlay(
         id: `${ID}-names`,
         type: 'symbol',
         minzoom: 11.5,
-        layout: {
-          'text-field': ['get', 'name'],
-          'text-size': 12,
-          'text-anchor': 'top',
-          'text-offset': [0, 1.9],
-        },
+        layout: captionOf('name', 1.9),
         paint: labelPaint(scheme),
       },
     ],
-    onPress: ([hit]) => selectOnMap({ kind: 'shelter', id: String(hit!.id) }),
   };
 }

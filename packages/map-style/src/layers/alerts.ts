@@ -4,9 +4,9 @@ import { boundsOf, toPosition, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Language } from '@storm/core/language';
 import { COLORS, type Scheme } from '@storm/design/tokens';
-import { geoJsonSource, type Expression, type Overlay, type OverlayLayer } from '@storm/map-style/overlay';
 import { eventName, eventWords } from '@storm/strings/alert-events';
 import { formatClock } from '@storm/strings/format';
+import { geoJsonSource, type Expression, type Overlay, type OverlayLayer } from '../overlay.ts';
 
 /** The signs' colours, adjusted to stand out as thin lines on each map. */
 export const ALERT_INKS: Record<Scheme, Record<AlertLevel | 'casing', string>> = {
@@ -168,8 +168,8 @@ export function alertOverlay(shapes: readonly AlertShape[], scheme: Scheme, lang
   return { sources: { alerts: geoJsonSource(features.reverse()) }, layers: layersFor(inks.casing) };
 }
 
-/** A heavy outline around the alert whose sheet is open, above all the others. */
-export function alertMark(shapes: readonly AlertShape[], scheme: Scheme): Overlay {
+/** A heavy outline around what is chosen, above all the other lines. */
+export function outlineMark(edges: readonly Feature[], scheme: Scheme): Overlay {
   const { ink, surface } = COLORS[scheme];
   const line = (id: string, color: string, width: number): OverlayLayer => ({
     id,
@@ -179,12 +179,15 @@ export function alertMark(shapes: readonly AlertShape[], scheme: Scheme): Overla
     layout: { 'line-join': 'round' },
     paint: { 'line-color': color, 'line-width': width },
   });
-  const edges = shapes.map(({ eventKey, edge, geometry }) => ({
-    geometry: edge ?? geometry,
-    properties: { eventKey },
-  }));
   return {
     sources: { 'alerts-mark': geoJsonSource(edges) },
     layers: [line('alerts-mark-casing', surface, 8), line('alerts-mark-edge', ink, 4)],
   };
 }
+
+/** Around the alert whose sheet is open. */
+export const alertMark = (shapes: readonly AlertShape[], scheme: Scheme): Overlay =>
+  outlineMark(
+    shapes.map(({ eventKey, edge, geometry }) => ({ geometry: edge ?? geometry, properties: { eventKey } })),
+    scheme,
+  );

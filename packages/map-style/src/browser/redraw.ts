@@ -1,7 +1,7 @@
-import type { Layer } from '@storm/map-style/overlay';
-import type { Drawing } from '@storm/map-style/style';
-import { areEqual } from '@storm/map-style/unchanged';
 import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
+import type { Layer } from '../overlay.ts';
+import type { Drawing } from '../style.ts';
+import { areEqual } from '../unchanged.ts';
 
 function changedEntries(before: object = {}, after: object = {}): [never, never][] {
   const [was, is] = [new Map(Object.entries(before)), new Map(Object.entries(after))];

@@ -1,7 +1,7 @@
 import type { RoadEvent } from '@storm/core/evac/features';
 import { toPosition } from '@storm/core/geo/geometry';
 import type { Scheme } from '@storm/design/tokens';
-import { geoJsonSource, type OverlayLayer, type Source } from '@storm/map-style/overlay';
+import { geoJsonSource, type OverlayLayer, type Source } from '../overlay.ts';
 import { inksFor } from './look.ts';
 
 export function closureMarks(

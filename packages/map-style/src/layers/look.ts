@@ -1,6 +1,8 @@
 import { COLORS, type Scheme } from '@storm/design/tokens';
-import type { Expression } from '@storm/map-style/overlay';
-import { PALETTES } from '@storm/map-style/palette';
+import type { Expression, OverlayLayer } from '../overlay.ts';
+import { PALETTES } from '../palette.ts';
+
+type SymbolLayout = Extract<OverlayLayer, { type: 'symbol' }>['layout'];
 
 /** By `zoneRank`, in the order that Florida's counties print them. Each zone is also lettered. */
 export const ZONE_COLORS = ['#D7263D', '#F47B20', '#E9C000', '#3FA34D', '#8B5CC7', '#3B8EDE'];
@@ -39,3 +41,29 @@ export const byZoom = (far: number | Expression, near: number | Expression): Exp
   14,
   near,
 ];
+
+/** Behind the mark whose `id` this is, while its details are open. */
+export function selectionRing(source: string, selectedId: string | undefined, scheme: Scheme): OverlayLayer {
+  const { halo, route } = inksFor(scheme);
+  return {
+    id: `${source}-selected`,
+    source,
+    level: 'marks',
+    type: 'circle',
+    filter: ['==', ['get', 'id'], selectedId ?? ''],
+    paint: {
+      'circle-radius': 20,
+      'circle-color': halo,
+      'circle-stroke-color': route,
+      'circle-stroke-width': 3,
+    },
+  };
+}
+
+/** The layout of a property's text, `ems` below its mark. */
+export const captionOf = (property: string, ems: number): SymbolLayout => ({
+  'text-field': ['get', property],
+  'text-size': 12,
+  'text-anchor': 'top',
+  'text-offset': [0, ems],
+});
