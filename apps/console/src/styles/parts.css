@@ -180,7 +180,146 @@ dialog {
   }
 }
 
-.feed-preview > *,
+.preview {
+  h2 {
+    color: var(--quietInk);
+    font-size: 0.8125rem;
+    letter-spacing: 0.08em;
+    text-transform: uppercase;
+  }
+  .phones {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
+    gap: var(--s);
+    font-size: 0.875rem;
+  }
+  figure {
+    min-height: 10rem;
+    overflow: hidden;
+    border: 1px solid var(--rule);
+    border-radius: var(--radius-sign);
+    background: var(--surface);
+  }
+  figcaption {
+    padding: var(--s) var(--m) var(--xs);
+    font-size: 0.75rem;
+    font-weight: 700;
+  }
+
+  /* A phone's wallpaper is the same by day and night. */
+  .lock-screen {
+    background: #22303c;
+    color: #f3f5f7;
+
+    > p {
+      padding: var(--s) var(--m);
+    }
+  }
+  .notification {
+    gap: var(--s);
+    margin: 0 var(--s) var(--s);
+    padding: var(--s);
+    color: var(--ink);
+
+    .written {
+      display: -webkit-box;
+      overflow: hidden;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 4;
+    }
+  }
+  :is(.notification, .app-row) > .lucide {
+    width: 1.75rem;
+    height: 1.75rem;
+    padding: var(--xs);
+  }
+}
+
+.app-row {
+  display: flex;
+  gap: var(--s);
+  padding: var(--s) var(--m);
+  border-top: 1px solid var(--rule);
+
+  > .lucide {
+    border: 1px solid var(--outline);
+    border-radius: var(--radius-control);
+  }
+  .legend {
+    color: var(--quietInk);
+    font-size: 0.6875rem;
+    font-weight: 800;
+    letter-spacing: 0.08em;
+    text-transform: uppercase;
+  }
+}
+
+.switch {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--xs);
+  padding: 0;
+  border: 0;
+
+  button {
+    min-height: 2rem;
+    padding: 2px var(--s) 0;
+    font-size: 0.875rem;
+  }
+  [aria-pressed='true'],
+  [aria-pressed='true']:hover {
+    background: var(--ink);
+    color: var(--surface);
+  }
+}
+
+/* Beside a translation that the English has left behind. */
+.behind {
+  padding-left: var(--m);
+  box-shadow: inset 4px 0 var(--watch-face);
+}
+
+.tally {
+  display: grid;
+  gap: var(--xs);
+
+  .reached {
+    background: var(--good);
+  }
+  .held {
+    background: var(--watch-face);
+  }
+  .failed {
+    background: var(--danger);
+  }
+  .waiting {
+    background: var(--outline);
+  }
+}
+.tally-bar {
+  display: flex;
+  gap: 2px;
+  height: 0.5rem;
+
+  /* One failure in a million still shows. */
+  > i {
+    min-width: 3px;
+  }
+}
+.tally-key {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 var(--m);
+  font-size: 0.875rem;
+
+  i {
+    display: inline-block;
+    width: 0.6em;
+    height: 0.6em;
+  }
+}
+
+div.feed-preview > *,
 p.feed-preview {
   padding: var(--m) var(--l);
 }

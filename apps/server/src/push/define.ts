@@ -22,7 +22,7 @@ export function defineKind<About>(
     word: composer.word,
   });
   return async (notice) => {
-    const { id, about, label, to, subjectId = id, eventKey = id, thread = eventKey } = notice;
+    const { id, about, label, to, subjectId = id, eventKey = id, thread = eventKey, edition } = notice;
     const { expiresAt = clock.now() + PUSH_KINDS[kind].lifetimeMs } = notice;
     await notices.add(db, {
       ...pushableOfKind(kind, notice.severity),
@@ -32,9 +32,11 @@ export function defineKind<About>(
       eventKey: to ? id : eventKey,
       thread,
       threat: 0,
-      round: 0,
-      parts: [{ subjectId, about, expiresAt }],
+      round: to ? 0 : (edition ?? 0),
+      // No edition is news to a phone for reaching another of its places.
+      parts: [{ subjectId, about, expiresAt, since: 0 }],
       to,
+      toldBefore: edition,
     });
     signals.match.wake();
   };

@@ -16,6 +16,7 @@ import { Rechecker } from './matching/rechecker.ts';
 import { pushMornings } from './morning/index.ts';
 import type { ProviderCheck, Push } from './notice.ts';
 import { pushOrders, type OrderPushes } from './orders/index.ts';
+import { progressOf } from './progress.ts';
 import type { Provider } from './providers/provider.ts';
 import { routeDevices } from './routes.ts';
 import { LongestWait } from './sending/longest-wait.ts';
@@ -78,10 +79,11 @@ export async function servePush(
     define: (kind, composer) => defineKind(pushContext, kind, composer),
     followOrders: (subjects) => void (orderPushes = pushOrders(pushContext, subjects)),
     followForecasts: (forecasts) => pushMornings(pushContext, { forecasts, alerts }),
-    count: (kind, coverage, severity) => countAudience(pushContext, pushableOfKind(kind, severity), coverage),
+    count: (kind, coverage, severity, eventKey) =>
+      countAudience(pushContext, pushableOfKind(kind, severity), coverage, eventKey),
     knowsPhone: async (phoneCode) => (await devices.find(phoneCode)) !== undefined,
     stop: (id) => notices.stop(id).then(() => sender.dropStale()),
-    progress: (ids) => notices.progress(ids),
+    progress: (ids) => progressOf(pushContext, ids),
     checkProviders: () =>
       Promise.all([...providers.values()].filter(({ name }) => name !== 'mailbox').map(check)),
     problems: () => [

@@ -41,6 +41,11 @@ export interface Notice<About> {
   eventKey?: string;
   /** Pushes with the same thread replace each other on the phone. The event key by default. */
   thread?: string;
+  /**
+   * How often the event has been corrected. A notice to its recipients leaves out the phones that first got it in this
+   * edition, so that it and one to the area reach nobody twice, whichever is matched first.
+   */
+  edition?: number;
   severity?: Severity;
   expiresAt?: number;
   /** In place of the composer's coverage, and whatever their preferences: those who got an event, or one phone. */
@@ -63,8 +68,8 @@ export interface Push {
   followOrders(subjects: OrderSubjects): void;
   /** Call it once, at start-up. From then on the phones that ask for it get the morning summary. */
   followForecasts(forecasts: Forecasts): void;
-  /** How many phones a notice would reach now. */
-  count(kind: PushKind, coverage: Coverage, severity?: Severity): Promise<number>;
+  /** How many phones a notice would reach now, without those that have been told of `eventKey`. */
+  count(kind: PushKind, coverage: Coverage, severity?: Severity, eventKey?: string): Promise<number>;
   /** Whether a phone shows this code under "Will alerts reach me?". Case, spaces and dashes do not matter. */
   knowsPhone(phoneCode: string): Promise<boolean>;
   /** Drops whatever of a notice has not left yet. */

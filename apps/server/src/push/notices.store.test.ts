@@ -1,6 +1,6 @@
-import { DAY, HOUR, MINUTE } from '@storm/core/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@storm/core/time';
 import { expect, test } from 'vitest';
-import { boxAround, ORLANDO, pushServer, TAMPA, titles } from '../../test/phones.ts';
+import { boxAround, ORLANDO, pushServer, TAMPA, timeTravel, titles } from '../../test/phones.ts';
 import { emptyStore } from '../../test/server.ts';
 import { PUSH_MIGRATIONS } from './tables.ts';
 import { LEDGER_MS, SILENT_DEVICE_MS } from './upkeep.ts';
@@ -66,6 +66,58 @@ test('quiet hours hold a notice until they end, unless it is stopped or expires 
   await server.push.stop('stopped');
   server.clock.advance(2 * HOUR);
   expect(titles(await server.delivered())).toEqual(['ana: lasting Tampa']);
+});
+
+test('progress counts each phone once, as sent, held, failed or waiting, and is done when none is to come', async () => {
+  const server = await pushServer();
+  const wait = timeTravel(server);
+  const places = [TAMPA, { ...TAMPA, id: 'work' }];
+  const quiet = (locationId) => ({
+    locationId,
+    source: 'storm_center',
+    quietStart: '16:00',
+    quietEnd: '18:00',
+  });
+  await server.register('asleep', places, { prefs: [quiet('tampa'), quiet('work')] });
+  await server.register('awake-at-work', places, { prefs: [quiet('tampa')] });
+  for (const name of ['gone', 'busy', 'late-gone']) await server.register(name, places);
+  const send = senderOf(server, 'storm-center');
+  async function progress(id = 'update') {
+    const [{ state, sent, held, failed, waiting }] = await server.push.progress([id]);
+    return [state, { sent, held, failed, waiting }];
+  }
+
+  await send('update');
+  await server.delivered();
+  expect(await progress()).toEqual(['sending', { sent: 2, held: 1, failed: 1, waiting: 1 }]);
+  await wait(2 * SECOND);
+  expect(await progress()).toEqual(['held', { sent: 3, held: 1, failed: 1, waiting: 0 }]);
+  await wait(15 * MINUTE);
+  await server.jobs.run('push-receipts');
+  expect(await progress()).toEqual(['held', { sent: 2, held: 1, failed: 2, waiting: 0 }]);
+
+  await send('brief', { expiresAt: server.clock.now() + MINUTE });
+  await server.delivered();
+  await wait(2 * SECOND);
+  expect(await progress('brief')).toEqual(['done', { sent: 2, held: 1, failed: 0, waiting: 0 }]);
+
+  // Its quiet hours are over, but the held phone has not been queued yet.
+  server.clock.advance(HOUR);
+  expect((await progress())[0]).toBe('held');
+  await server.delivered();
+  expect(await progress()).toEqual(['done', { sent: 3, held: 0, failed: 2, waiting: 0 }]);
+});
+
+test('a phone that is held for one place and told for another counts once, however far apart they are read', async () => {
+  const server = await pushServer();
+  const places = [{ ...TAMPA, isCurrentGps: true }, ORLANDO];
+  for (const { id: locationId } of places) {
+    const prefs = [{ locationId, source: 'storm_center', quietStart: '16:00', quietEnd: '18:00' }];
+    await server.register(`quiet-in-${locationId}`, places, { prefs });
+  }
+  await senderOf(server, 'storm-center')('update', { around: places });
+  await server.delivered();
+  expect(await server.push.progress()).toMatchObject([{ state: 'done', sent: 2, held: 0 }]);
 });
 
 test('radar pushes are for where one is, cool down across kinds and days, and have a daily cap', async () => {

@@ -1,8 +1,7 @@
 import { Hazard } from '@storm/core/alerts/alert';
 import type { Pushable } from '@storm/core/push/decision';
-import { Tone, type PushKind, type PushSource } from '@storm/core/push/kinds';
+import { Tone, type PushKind } from '@storm/core/push/kinds';
 import type { Wording } from '@storm/core/push/message';
-import type { PushProgress } from '@storm/core/push/progress';
 import type { Reader } from '@storm/strings/format';
 import { LRUCache } from 'lru-cache';
 import type { LatLon } from '@storm/core/geo/point';
@@ -33,6 +32,8 @@ export interface Draft extends Pushable, News {
   thread: string;
   parts: Part[];
   to?: Notice<unknown>['to'];
+  /** With `to`: leaves out the phones that first heard of the event in this round or a later one. */
+  toldBefore?: number;
   /** A notice to an earlier one's recipients is otherwise sent whatever their preferences. */
   heedsChoices?: true;
 }
@@ -61,15 +62,10 @@ export interface KindRules {
 
 export type Kinds = Map<PushKind, KindRules>;
 
-const LATEST_LISTED = 50;
-/** A summer afternoon makes one for every storm cell. */
-const LATEST_RADAR_LISTED = 5;
-/** Each is for a few phones, and they would crowd out the pushes that staff want to follow. */
-const UNLISTED: PushKind[] = ['summary', 'test', 'canary'];
 export const CATCH_UP_LABEL = 'Catching up';
 
 /** A notice's place in the queue: by loudness, then by hazard. Any tornado warning goes with the emergencies. */
-function priorityOf({ tone, hazard = 'other' }: Pushable): number {
+export function priorityOf({ tone, hazard = 'other' }: Pushable): number {
   const loudness = Tone.options.indexOf(tone === 'warning' && hazard === 'tornado' ? 'emergency' : tone);
   return (Tone.options.length - 1 - loudness) * 100 + Hazard.options.indexOf(hazard);
 }
@@ -163,45 +159,5 @@ export class Notices {
       .where('event_key', '=', eventKey)
       .where('expires_at', '>', now)
       .execute();
-  }
-
-  async progress(names?: readonly string[]): Promise<PushProgress[]> {
-    if (names?.length === 0) return [];
-    const all = this.#db
-      .selectFrom('push_notices')
-      .select(['name', 'kind', 'source', 'label', 'created_at', 'expires_at', 'match_due_at', 'stopped'])
-      .select(['matched', 'sent', 'failed', 'passed_over'])
-      .orderBy('id', 'desc');
-    const latestRadar = this.#db
-      .selectFrom('push_notices')
-      .select('id')
-      .where('source', '=', 'radar')
-      .where('matched', '>', 0)
-      .orderBy('id', 'desc')
-      .limit(LATEST_RADAR_LISTED);
-    const query = names
-      ? all.where('name', 'in', names)
-      : all
-          .where('kind', 'not in', UNLISTED)
-          .where('label', '!=', CATCH_UP_LABEL)
-          .where('matched', '>', 0)
-          .where((row) => row.or([row('source', '!=', 'radar'), row('id', 'in', latestRadar)]))
-          .limit(LATEST_LISTED);
-    return (await query.execute()).map(({ name, label, matched, sent, failed, ...row }) => {
-      const isMatching = row.match_due_at !== null && row.expires_at > this.#clock.now();
-      const running = isMatching ? 'matching' : sent + failed < matched ? 'sending' : 'done';
-      return {
-        id: name,
-        kind: row.kind as PushKind,
-        source: row.source as PushSource,
-        label,
-        startedAt: row.created_at,
-        state: row.stopped ? 'stopped' : running,
-        matched,
-        sent,
-        failed,
-        passedOver: JSON.parse(row.passed_over),
-      };
-    });
   }
 }

@@ -33,6 +33,9 @@ export interface PushTables {
     matched: Generated<number>;
     sent: Generated<number>;
     failed: Generated<number>;
+    /** Phones that quiet hours keep from it, and the last time at which one of them is to get it. */
+    held: Generated<number>;
+    held_until: Generated<number>;
     passed_over: Generated<string>;
   };
   push_events: {
@@ -201,5 +204,17 @@ export const PUSH_MIGRATIONS: Migration<PushTables>[] = [
       .alterTable('push_events')
       .addColumn('areas', 'text', (column) => column.notNull().defaultTo('{}'))
       .execute();
+  },
+  async ({ schema }) => {
+    const steps = [
+      schema.alterTable('push_notices').addColumn('held', 'integer', counter),
+      schema.alterTable('push_notices').addColumn('held_until', 'bigint', counter),
+      schema
+        .createIndex('push_rechecks_notice')
+        .on('push_rechecks')
+        .column('notice_id')
+        .where('notice_id', 'is not', null),
+    ];
+    for (const step of steps) await step.execute();
   },
 ];

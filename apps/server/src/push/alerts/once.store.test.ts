@@ -158,7 +158,8 @@ test('each phone that stays quiet has its reason counted, and switching a source
   expect(titles(await server.issue([server.alert('RP.S')]))).toEqual(['ana: Rip Current Statement: Tampa']);
   expect(await server.push.progress()).toMatchObject([
     {
-      state: 'done',
+      state: 'held',
+      held: 1,
       matched: 1,
       sent: 1,
       passedOver: { 'source-off': 1, 'below-minimum': 1, muted: 1, 'quiet-hours': 1, 'already-sent': 1 },

@@ -7,7 +7,8 @@ import { deviceOf, slotOf } from '../devices/grid.ts';
 import type { Profiles } from '../devices/profiles.ts';
 import type { PushContext } from '../context.ts';
 import type { StoredNotice } from '../notices.ts';
-import { noteEvent, noteCapped, capKey, type EventLedger, type Verdict } from './once.ts';
+import { knowsOfThreat, noteEvent, noteCapped, capKey, type EventLedger, type Verdict } from './once.ts';
+import { PhoneSet } from './phone-set.ts';
 import { CAUGHT_UP, phonesOf, recheckRows, storeRechecks, type Recipient } from './rechecks.ts';
 import type { Candidate } from './scan.ts';
 
@@ -77,6 +78,8 @@ export class FanOut {
   readonly notice: StoredNotice;
   readonly #context: PushContext;
   readonly #decisions: ProfileDecisions;
+  readonly #heldPhones = new PhoneSet();
+  #heldUntil = 0;
 
   constructor(notice: StoredNotice, context: PushContext) {
     this.notice = notice;
@@ -84,8 +87,8 @@ export class FanOut {
     this.#decisions = new ProfileDecisions(judgedAs(notice), () => context.clock.now());
   }
 
-  /** Resolves to false once the notice has been stopped. */
-  async queue(candidates: readonly Candidate[]): Promise<boolean> {
+  /** Resolves to false once the notice has been stopped. With `wereHeld`, their quiet hours have just ended. */
+  async queue(candidates: readonly Candidate[], { wereHeld = false } = {}): Promise<boolean> {
     if (!candidates.length) return true;
     const { ledger, outbox, profiles, clock, signals } = this.#context;
     const { notice } = this;
@@ -104,15 +107,43 @@ export class FanOut {
       const rechecks = [...held].flatMap(([until, recipients]) => this.#holding(recipients, until));
       await storeRechecks(db, rechecks);
       const count = await outbox.add(db, notice, queued);
+      const moreHeld = wereHeld ? -count : this.#countHeld(held, queued, ledgerOf);
       return db
         .updateTable('push_notices')
-        .set((is) => ({ matched: is('matched', '+', count) }))
+        .set((is) => ({
+          matched: is('matched', '+', count),
+          held: is('held', '+', moreHeld),
+          ...(this.#heldUntil > 0 && { held_until: this.#heldUntil }),
+        }))
         .where('id', '=', notice.id)
         .returning('stopped')
         .executeTakeFirstOrThrow();
     });
     signals.send.wake();
     return !stopped;
+  }
+
+  /** By how many a chunk changes the number of phones that have the notice for none of their places. */
+  #countHeld(
+    held: Map<number, Recipient[]>,
+    queued: Map<ProviderName, Recipient[]>,
+    ledgerOf: (key: string) => EventLedger,
+  ): number {
+    const { kind, eventKey, threat, parts } = this.notice;
+    // Such a notice is over in minutes, and is kept for nobody.
+    if (PUSH_KINDS[kind].frequencyCap) return 0;
+    const [phones, before] = [this.#heldPhones, this.#heldPhones.size];
+    if (before)
+      for (const recipients of queued.values())
+        for (const { place } of recipients) phones.delete(deviceOf(place));
+    for (const [until, recipients] of held) {
+      for (const { place, part } of recipients) {
+        if (knowsOfThreat(ledgerOf(eventKey).get(deviceOf(place)), threat)) continue;
+        phones.add(deviceOf(place));
+        if (parts[part]!.expiresAt > until) this.#heldUntil = Math.max(this.#heldUntil, until);
+      }
+    }
+    return phones.size - before;
   }
 
   #holding(recipients: Recipient[], until: number): ReturnType<typeof recheckRows> {

@@ -8,7 +8,7 @@ import type { PushContext } from '../context.ts';
 import type { StoredNotice } from '../notices.ts';
 import type { PushTables } from '../tables.ts';
 import { FanOut } from './fan-out.ts';
-import { knewOfSlot } from './once.ts';
+import { knewOfSlot, wasToldBefore } from './once.ts';
 import { scan, type Candidate } from './scan.ts';
 
 /** Another process starts over after this long. That wastes work but repeats no push. */
@@ -83,7 +83,8 @@ export class Matcher {
     const leasedUntil = clock.wallNow() + LEASE_MS;
     const { numUpdatedRows } = await db
       .updateTable('push_notices')
-      .set({ match_due_at: leasedUntil })
+      // A scan that starts over counts the held phones again.
+      .set({ match_due_at: leasedUntil, held: 0 })
       .where('id', '=', notice.id)
       .where('match_due_at', '<=', clock.wallNow())
       .executeTakeFirst();
@@ -165,7 +166,9 @@ export class Matcher {
       for await (const entries of ledger.recipients(notice.to.recipientsOf, RECIPIENTS_PER_CHUNK)) {
         await yieldToEventLoop();
         yield [...(await devices.places([...entries.keys()]))].flatMap(([id, places]) => {
-          const known = places.filter(({ slot }) => knewOfSlot(entries.get(id)!, slot));
+          const entry = entries.get(id)!;
+          if (notice.toldBefore && !wasToldBefore(entry, notice.toldBefore)) return [];
+          const known = places.filter(({ slot }) => knewOfSlot(entry, slot));
           return candidateAt(id, choose(notice, known.length ? known : places));
         });
       }

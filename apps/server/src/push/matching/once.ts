@@ -22,6 +22,11 @@ const entryOf = (slots: number, tally: number, stamp: number): LedgerEntry =>
 
 export const knewOfSlot = (entry: LedgerEntry, slot: number): boolean => (entry & (1 << slot)) !== 0;
 
+export const wasToldBefore = (entry: LedgerEntry, round: number): boolean => stampOf(entry) < round;
+
+export const knowsOfThreat = (entry: LedgerEntry, threat: number): boolean =>
+  entry !== 0 && threat <= tallyOf(entry);
+
 /** One event's part of the ledger, or one day's of a frequency cap. */
 export interface EventLedger {
   get(device: number): LedgerEntry;

@@ -92,6 +92,6 @@ export class Rechecker {
         ?.find(({ slot }) => slot === slotOf(recipient.place));
       return place ? { ...recipient, profile: place.profile } : [];
     });
-    await new FanOut(await notices.get(noticeId), this.#context).queue(candidates);
+    await new FanOut(await notices.get(noticeId), this.#context).queue(candidates, { wereHeld: true });
   }
 }

@@ -76,6 +76,18 @@ async function heedFailures(
     await ledger.update(eventsOf(undelivered), (db, ledgerOf) => takeBack(db, ledgerOf, undelivered));
 }
 
+/** They were counted as sent when Expo took them. */
+async function countFailures(db: PushDb, failures: BatchTickets[]): Promise<void> {
+  // In the order in which `settle` takes these rows, so that the two cannot wait for each other.
+  for (const { noticeId, tickets } of failures.toSorted((a, b) => a.noticeId - b.noticeId)) {
+    await db
+      .updateTable('push_notices')
+      .set((is) => ({ sent: is('sent', '-', tickets.length), failed: is('failed', '+', tickets.length) }))
+      .where('id', '=', noticeId)
+      .execute();
+  }
+}
+
 function report({ log, providerHealth }: PushContext, receipts: Outcome[]): void {
   const sent = receipts.filter(({ result }) => result === 'sent').length;
   providerHealth.note('expo', { sent, failed: receipts.filter(isOurFault).length }, 'receipts');
@@ -115,12 +127,15 @@ export async function readReceipts(
     report(context, [...receipts.values()]);
 
     const unready = whose(batches, receipts, (receipt) => !receipt);
-    const change = unready.length
-      ? db
-          .updateTable('push_receipts')
-          .set({ tickets: unready.map(packTickets).join('\n') })
-          .where('id', '=', row.id)
-      : db.deleteFrom('push_receipts').where('id', '=', row.id);
-    await change.execute();
+    await db.transaction().execute(async (transaction) => {
+      const change = unready.length
+        ? transaction
+            .updateTable('push_receipts')
+            .set({ tickets: unready.map(packTickets).join('\n') })
+            .where('id', '=', row.id)
+        : transaction.deleteFrom('push_receipts').where('id', '=', row.id);
+      await change.execute();
+      await countFailures(transaction, whose(batches, receipts, isFailure));
+    });
   }
 }
