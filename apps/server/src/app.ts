@@ -44,9 +44,9 @@ async function wire(context: Context) {
   const orders = serveOrders(context, { alerts, evac });
   const recovery = await serveRecovery(context, { alerts, storms, orders });
   const counties = serveCounties();
-  const situations = serveSituations(context, { alerts, storms, evac, orders, recovery, counties });
-  const radio = await serveRadio(context);
   const feeds = await serveFeeds(context, { alerts, storms, evac });
+  const situations = serveSituations(context, { alerts, storms, evac, orders, recovery, counties, feeds });
+  const radio = await serveRadio(context);
   const push = await servePush(context, { alerts, storms, cells, lightning });
   await serveConsole(context, push, { feeds, cells, storms, evac, orders, recovery, counties });
   push.followOrders({ orders, evac, situations });

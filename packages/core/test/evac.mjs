@@ -59,6 +59,7 @@ export const report = (more = {}) => ({
   order: { result: 'none_known' },
   mustShelter: false,
   shelterCalls: [],
+  updates: [],
   winds: null,
   recovery: [],
   contacts: null,

@@ -11,6 +11,7 @@ import { goingBackLine, nameTopics, quoteNotice } from './recovery-wording.ts';
 import { recoveryStrings } from './recovery.ts';
 import { situationStrings } from './situation.ts';
 import { formatHour } from './storm-wording.ts';
+import { quoteUpdate } from './update-wording.ts';
 
 /** Every line but the headline is a whole sentence. */
 export interface PhrasedSituation {
@@ -32,6 +33,8 @@ export interface PhrasedSituation {
   /** Shown with the orders or without, because a list of them is never known to be whole. */
   ordersNote: string;
   notices: Quote[];
+  /** The storm center's. */
+  updates: Quote[];
 }
 
 type Line = string | false | undefined | null | 0;
@@ -92,6 +95,8 @@ function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
       return [eventName(alert!, language), whatToDo(alert!, language)];
     case 'prepare':
       return [t.prepare(storm!.stormName), t.prepareAdvice];
+    case 'read-update':
+      return [t.update.headline];
     case 'stay-alert':
       return [t.stayAlert, t.stayAlertAdvice];
     case 'not-covered':
@@ -105,7 +110,7 @@ function headlineAndAdvice(situation: Situation, reader: Reader): Line[] {
 
 function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line {
   const t = situationStrings[reader.language].reasons;
-  const { alert, order, household, storm, reasons, goingBack, notices } = situation;
+  const { alert, order, household, storm, reasons, goingBack, notices, updates } = situation;
   switch (reason) {
     case 'alert': {
       const name = reasons[0] === 'alert' ? '' : `${eventName(alert!, reader.language)}. `;
@@ -124,6 +129,10 @@ function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line 
     case 'notice':
       if (reasons[0] === 'notice') return `${quoteNotice(notices[0]!, reader).byline}.`;
       return recoveryStrings[reader.language].noticeList(nameTopics(notices, reader).toLowerCase());
+    case 'update': {
+      const title = quoteUpdate(updates[0]!, reader).title.replace(/([^.!?])$/u, '$1.');
+      return reasons[0] === 'update' ? title : `${situationStrings[reader.language].update.source}: ${title}`;
+    }
     default:
       return t[reason];
   }
@@ -192,5 +201,6 @@ export function phraseSituation(situation: Situation, reader: Reader): PhrasedSi
     orders: situation.orders.map((order) => quoteOrder(order, reader)),
     ordersNote: ordersNote.join(' '),
     notices: situation.notices.map((notice) => quoteNotice(notice, reader)),
+    updates: situation.updates.map((update) => quoteUpdate(update, reader)),
   };
 }

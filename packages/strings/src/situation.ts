@@ -28,6 +28,11 @@ export const situationStrings = defineStrings({
     prepareAdvice: 'Check your supplies, and decide where you would go.',
     stayAlert: 'Evacuation order for others nearby',
     stayAlertAdvice: 'Orders can widen. Keep alerts on.',
+    update: {
+      headline: 'Storm center update',
+      source: 'Storm center',
+      corrected: (when: string) => `Corrected ${when}`,
+    },
     notCovered: 'No warnings are available here',
     notCoveredAdvice: 'None of our sources covers this place. Follow its own weather service.',
     unchecked: 'Could not check',
@@ -98,6 +103,11 @@ export const situationStrings = defineStrings({
     unchecked: 'No se pudo comprobar',
     uncheckedAdvice: 'Puede haber avisos u órdenes aquí. Escuche la radio o a las autoridades locales.',
     none: 'No hay vigilancias ni avisos',
+    update: {
+      headline: 'Novedad del centro de tormentas',
+      source: 'Centro de tormentas',
+      corrected: (when) => `Corregido ${when}`,
+    },
     reasons: {
       winds: 'Los vientos de la tormenta pueden haber comenzado.',
       shelterOrder: 'Las autoridades locales piden refugiarse donde está.',
@@ -163,6 +173,11 @@ export const situationStrings = defineStrings({
     unchecked: 'Nou pa t ka verifye',
     uncheckedAdvice: 'Ka gen avètisman oswa lòd isit la. Koute radyo oswa otorite lokal yo.',
     none: 'Pa gen siveyans ni avètisman',
+    update: {
+      headline: 'Nouvèl sant tanpèt la',
+      source: 'Sant tanpèt',
+      corrected: (when) => `Korije ${when}`,
+    },
     reasons: {
       winds: 'Van tanpèt la ka deja kòmanse.',
       shelterOrder: 'Otorite lokal yo di pou rete alabri kote ou ye a.',

@@ -1,3 +1,5 @@
+import type { Language } from '@storm/core/language';
+import type { Wording } from '@storm/core/push/message';
 import { defineStrings } from './define.ts';
 
 /** The words that the server puts around what staff write. */
@@ -21,3 +23,7 @@ export const stormCenterPushStrings = defineStrings({
     disregard: 'Pa okipe mesaj sa a.',
   },
 });
+
+export function asCorrection({ title, body }: Wording, language: Language): Wording {
+  return { title: stormCenterPushStrings[language].correction(title), body };
+}

@@ -1,5 +1,6 @@
 import type { AlertText, WarningAlert } from '@storm/core/alerts/alert';
 import type { EndReason } from '@storm/core/alerts/status';
+import type { UpdateFinder } from '@storm/core/feeds/place-update';
 import type { Freshness } from '@storm/core/freshness';
 import type { Area, Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
@@ -126,4 +127,6 @@ export interface Alerts {
   setOrders(given: GivenOrders): Promise<void>;
   /** For `/status`. `read` gives the same array until it changes. */
   followRecovery(read: () => readonly CountyRecovery[]): void;
+  /** For `/status` too. */
+  followUpdates(read: () => UpdateFinder): void;
 }

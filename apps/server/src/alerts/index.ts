@@ -1,5 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
+import type { UpdateFinder } from '@storm/core/feeds/place-update';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import type { CountyRecovery } from '@storm/core/recovery/public-notice';
@@ -16,6 +17,8 @@ import { StaffEntries } from './staff.ts';
 
 export type * from './alerts.ts';
 
+const noUpdates: UpdateFinder = () => [];
+
 export async function serveAlerts(context: Context): Promise<Alerts> {
   const { clock } = context;
   const zones = await openZones(context);
@@ -24,6 +27,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
   const listeners: (() => unknown)[] = [];
   let orders: readonly Order[] = [];
   let readRecovery = (): readonly CountyRecovery[] => [];
+  let readUpdates = (): UpdateFinder => noUpdates;
   let ended: ReadonlySet<string> = new Set();
 
   function ledgers(): Ledgers {
@@ -117,6 +121,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
       if ((await staff.replace(given.entered)) || endsOthers) await announce();
     },
     followRecovery: (read) => void (readRecovery = read),
+    followUpdates: (read) => void (readUpdates = read),
   };
   routeAlerts(context.api, {
     alerts,
@@ -124,6 +129,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
     current,
     orders: () => orders,
     recovery: () => readRecovery(),
+    updates: () => readUpdates(),
     findAt,
   });
   return alerts;

@@ -1,6 +1,7 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
 import type { EventReply, ShapeScope } from '@storm/core/alerts/status';
 import type { StatusReply } from '@storm/core/situation/status';
+import type { UpdateFinder } from '@storm/core/feeds/place-update';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import type { CountyRecovery } from '@storm/core/recovery/public-notice';
@@ -46,10 +47,17 @@ type Local = Pick<StatusReply, 'localAlerts' | 'localMissingBefore'>;
 export class Replies {
   readonly snapshot: Snapshot;
   readonly #orders: NearbyOrders;
+  readonly #updatesAt: UpdateFinder;
   readonly #prepared = new ReplyCache(24);
   readonly #shapes: Partial<Record<ShapeScope, Promise<PreparedReply>>> = {};
 
-  constructor(snapshot: Snapshot, orders: readonly Order[], recovery: readonly CountyRecovery[]) {
+  constructor(
+    snapshot: Snapshot,
+    orders: readonly Order[],
+    recovery: readonly CountyRecovery[],
+    updatesAt: UpdateFinder,
+  ) {
+    this.#updatesAt = updatesAt;
     this.#orders = new NearbyOrders(orders, recovery);
     this.snapshot = snapshot;
   }
@@ -98,18 +106,22 @@ export class Replies {
 
   status(points: LatLon[], found: Finding[], withGeometry: boolean, local: Local): PreparedReply {
     const counties = this.#orders.countiesNear(points);
+    const updatesOf = points.map(this.#updatesAt);
+    const updateIds = updatesOf.map((updates) => updates.map(({ id }) => id)).join(';');
     return this.#prepared.get(
-      `status ${withGeometry} ${local.localAlerts} ${local.localMissingBefore} ${counties.join()} ${nameOf(found)}`,
+      `status ${withGeometry} ${local.localAlerts} ${local.localMissingBefore} ${counties.join()} ${updateIds} ${nameOf(found)}`,
       () => {
         const positions = [
           ...new Set(found.flatMap(({ hits }) => hits.map(({ position }) => position))),
         ].sort((a, b) => a - b);
         const indexOf = ({ position }: Hit): number => positions.indexOf(position);
+        const updates = [...new Set(updatesOf.flat())];
         const status: Omit<StatusReply, 'freshness' | 'alerts'> = {
-          locations: found.map(({ hits, partial, isCovered }) => ({
+          locations: found.map(({ hits, partial, isCovered }, place) => ({
             alerts: hits.map(indexOf),
             approximate: hits.filter(({ how }) => how === 'approximate').map(indexOf),
             partOfTown: hits.filter(({ how }) => how === 'part-of-town').map(indexOf),
+            updates: updates.length ? updatesOf[place]!.map((update) => updates.indexOf(update)) : undefined,
             // An app that does not know `isCovered` must not call such a place clear either.
             partial: partial || !isCovered,
             isCovered,
@@ -121,7 +133,11 @@ export class Replies {
           written(this.snapshot.active[position]!.alert, withGeometry),
         );
         return new PreparedReply(
-          { ...status, alerts: jsonList(alerts) },
+          {
+            ...status,
+            alerts: jsonList(alerts),
+            updates: updates.length ? jsonList(updates.map((update) => sharedJson(update))) : undefined,
+          },
           { sharedSeconds: 0, compression: 'quick' },
         );
       },

@@ -1,5 +1,6 @@
 import { AlertsReply, EventReply, ShapeScope, ShapesReply } from '@storm/core/alerts/status';
 import { StatusReply, StatusRequest } from '@storm/core/situation/status';
+import type { UpdateFinder } from '@storm/core/feeds/place-update';
 import type { Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
@@ -24,13 +25,17 @@ interface Needs {
   current: () => Snapshot;
   orders: () => readonly Order[];
   recovery: () => readonly CountyRecovery[];
+  updates: () => UpdateFinder;
   findAt: (snapshot: Snapshot, point: LatLon) => Finding;
 }
 
-export function routeAlerts(api: Api, { alerts, feeds, current, orders, recovery, findAt }: Needs): void {
+export function routeAlerts(
+  api: Api,
+  { alerts, feeds, current, orders, recovery, updates, findAt }: Needs,
+): void {
   const freshness = (isUnread: boolean): Freshness => doubted(feeds.freshness(), isUnread);
   const repliesOf = derived((...inputs: ConstructorParameters<typeof Replies>) => new Replies(...inputs));
-  const replies = (): Replies => repliesOf(current(), orders(), recovery());
+  const replies = (): Replies => repliesOf(current(), orders(), recovery(), updates());
 
   api.get(
     '/alerts',

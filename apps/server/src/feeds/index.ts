@@ -5,6 +5,7 @@ import {
   type FeedItem,
   type StormCenterUpdate,
 } from '@storm/core/feeds/item';
+import type { UpdateFinder } from '@storm/core/feeds/place-update';
 import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import { SECOND, toInstant } from '@storm/core/time';
@@ -23,9 +24,12 @@ import { countyFeed, CountyFeedList } from './county-feeds/index.ts';
 import { newestFirst, type FeedView } from './feed.ts';
 import { officeProducts, OFFICES, type Office } from './office-products/index.ts';
 import { latestUpdates, toFeedUpdate, type UpdateRecords } from './staff.ts';
+import { StandingUpdates } from './standing-updates.ts';
 import { emergencyView, hurricaneCenterView, mergedView, officeView, transportView } from './views.ts';
 
-export type Feeds = FollowsStaff<UpdateRecords>;
+export interface Feeds extends FollowsStaff<UpdateRecords> {
+  updateFinder(): UpdateFinder;
+}
 
 const FeedQuery = OptionalPointQuery.extend({
   source: FeedSource.optional(),
@@ -45,6 +49,7 @@ export async function serveFeeds(
   for (const office of Object.keys(OFFICES))
     offices.set(office, await sources.watch(officeProducts(office as Office)));
 
+  const standing = new StandingUpdates();
   let updates: StormCenterUpdate[] | undefined;
   let ownFreshness = { at: -Infinity, freshness: UNAVAILABLE };
 
@@ -99,5 +104,15 @@ export async function serveFeeds(
     return page.reply.send(reply, view.freshness);
   });
 
-  return { readStaffRecords: (records) => void (updates = latestUpdates(records).map(toFeedUpdate)) };
+  const updateFinder = (): UpdateFinder => standing.finderAt(clock.now());
+  alerts.followUpdates(updateFinder);
+
+  return {
+    updateFinder,
+    readStaffRecords(records) {
+      const latest = latestUpdates(records);
+      updates = latest.map(toFeedUpdate);
+      standing.replace(latest, clock.now());
+    },
+  };
 }

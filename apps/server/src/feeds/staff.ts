@@ -1,4 +1,4 @@
-import type { Update } from '@storm/core/console/update';
+import { translationIn, type Update } from '@storm/core/console/update';
 import type { StormCenterUpdate } from '@storm/core/feeds/item';
 import type { StaffRecordReader } from '../runtime/staff-records.ts';
 
@@ -15,18 +15,19 @@ export function latestUpdates(records: StaffRecordReader<UpdateRecords>): Update
 
 export function toFeedUpdate(update: Update): StormCenterUpdate {
   const { id, content, areaDesc, author, publishedAt, expiresAt, correctedAt, retraction } = update;
-  const { en, es, ht, severity, clipId } = content;
+  const { en, severity, clipId } = content;
+  const [es, ht] = [translationIn(content, 'es'), translationIn(content, 'ht')];
   return {
     id,
     ...en,
     areaDesc,
-    author,
+    author: retraction?.by ?? author,
     publishedAt,
     expiresAt,
     correctedAt,
-    retraction,
+    retraction: retraction && { at: retraction.at, reason: retraction.reason },
     severity,
-    translations: { ...(es.title && { es }), ...(ht.title && { ht }) },
+    translations: { ...(es && { es }), ...(ht && { ht }) },
     audioUrl: clipId && !retraction ? `/clips/${clipId}` : null,
   };
 }

@@ -8,6 +8,7 @@ import type { Storm } from '@storm/core/storms/storm';
 import type { Alerts } from '../alerts/index.ts';
 import type { Counties } from '../counties/index.ts';
 import type { Evac } from '../evac/index.ts';
+import type { Feeds } from '../feeds/index.ts';
 import type { Orders } from '../orders/index.ts';
 import type { Recovery } from '../recovery/index.ts';
 import type { Clock } from '../runtime/clock.ts';
@@ -21,6 +22,7 @@ export interface Subjects {
   orders: Orders;
   recovery: Recovery;
   counties: Counties;
+  feeds: Feeds;
 }
 
 const HURRICANE_KT = 64;
@@ -67,6 +69,7 @@ export function factsAt(subjects: Subjects, point: LatLon): Facts {
     ordersMissingBefore: alerts.localGapUntil(),
     winds: firstWinds(stormsThere),
     recovery: recovery.all().filter((each) => isNear(each.county)),
+    updates: subjects.feeds.updateFinder()(point),
     contacts: subjects.counties.all().get(county ?? '') ?? null,
     sources: {
       alerts: alerts.freshnessAt(point).state,

@@ -42,7 +42,7 @@ const CLOCK_STEP_MS = 20 * SECOND;
 
 /** Everything that a report depends on. While each stays the same object, so does every report. */
 export function inputsOf(
-  { clock, alerts, storms, orders, recovery, counties, evac: { layers, surge } }: Subjects,
+  { clock, alerts, storms, orders, recovery, counties, feeds, evac: { layers, surge } }: Subjects,
   { sources }: Currency,
 ): unknown[] {
   return [
@@ -53,6 +53,7 @@ export function inputsOf(
     orders.all(),
     recovery.all(),
     counties.all(),
+    feeds.updateFinder(),
     storms.all(),
     storms.freshness().state,
     storms.surge().freshness.state,

@@ -11,17 +11,20 @@ export interface Detail {
   /** Of the forecast. With none, its section goes. */
   mostDays: number;
   mostWaterLines: number;
+  /** The storm center's. */
+  mostUpdates: number;
+  updateCharacters: number;
 }
 
 /** Tried in turn until the page fits. A county's words go last, since the answer can be to read them. */
 // prettier-ignore
 export const DETAILS: Detail[] = [
-  { orderCharacters: 2000, mostOrders: 3, quoteCharacters: 420, mostAlerts: 12, mostWays: 3, mostDays: 4, mostWaterLines: 4 },
-  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 160, mostAlerts: 12, mostWays: 3, mostDays: 2, mostWaterLines: 3 },
-  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 8,  mostWays: 2, mostDays: 1, mostWaterLines: 2 },
-  { orderCharacters: 1200, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 5,  mostWays: 1, mostDays: 0, mostWaterLines: 1 },
-  { orderCharacters: 600,  mostOrders: 2, quoteCharacters: 0,   mostAlerts: 4,  mostWays: 1, mostDays: 0, mostWaterLines: 1 },
-  { orderCharacters: 300,  mostOrders: 1, quoteCharacters: 0,   mostAlerts: 3,  mostWays: 1, mostDays: 0, mostWaterLines: 0 },
+  { orderCharacters: 2000, mostOrders: 3, quoteCharacters: 420, mostAlerts: 12, mostWays: 3, mostDays: 4, mostWaterLines: 4, mostUpdates: 3, updateCharacters: 600 },
+  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 160, mostAlerts: 12, mostWays: 3, mostDays: 2, mostWaterLines: 3, mostUpdates: 2, updateCharacters: 340 },
+  { orderCharacters: 2000, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 8,  mostWays: 2, mostDays: 1, mostWaterLines: 2, mostUpdates: 1, updateCharacters: 340 },
+  { orderCharacters: 1200, mostOrders: 2, quoteCharacters: 0,   mostAlerts: 5,  mostWays: 1, mostDays: 0, mostWaterLines: 1, mostUpdates: 1, updateCharacters: 200 },
+  { orderCharacters: 600,  mostOrders: 2, quoteCharacters: 0,   mostAlerts: 4,  mostWays: 1, mostDays: 0, mostWaterLines: 1, mostUpdates: 1, updateCharacters: 120 },
+  { orderCharacters: 300,  mostOrders: 1, quoteCharacters: 0,   mostAlerts: 3,  mostWays: 1, mostDays: 0, mostWaterLines: 0, mostUpdates: 1, updateCharacters: 0 },
 ];
 
 export const clip = (text: string, most: number): string =>

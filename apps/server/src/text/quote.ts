@@ -12,7 +12,7 @@ export function quote(text: string, language: Language, characters: number, read
     <blockquote lang="${language}">${clip(text, characters)}</blockquote>`;
 }
 
-/** A county's order or notice, under its title. */
+/** A county's order or notice, or an update, under its title. */
 export function countyWords(
   { title, text, language, byline }: Quote,
   characters: number,

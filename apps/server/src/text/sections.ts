@@ -51,6 +51,14 @@ function answerSection({
   </section>`;
 }
 
+function updatesSection({ updates }: PhrasedSituation, reader: Reader, detail: Detail): Content {
+  return (
+    updates.length > 0 &&
+    html`<h2>${situationStrings[reader.language].update.source}</h2>
+      ${updates.slice(0, detail.mostUpdates).map((update) => countyWords(update, detail.updateCharacters, reader))}`
+  );
+}
+
 function evacuationSection(
   { situation }: PlaceStatus,
   { orders, ordersNote }: PhrasedSituation,
@@ -144,6 +152,7 @@ export function statusSections(
     : [forecastSection, stormsSection, waterSection, sheltersSection, routesSection, radioSection];
   return [
     answerSection(phrased),
+    updatesSection(phrased, reader, detail),
     recoverySection(status.situation, phrased, reader, detail),
     choices,
     isAboutAlert || !phrased.orders.length ? dangers : dangers.toReversed(),

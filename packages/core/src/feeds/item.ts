@@ -3,6 +3,7 @@ import { AlertLevel } from '../alerts/alert.ts';
 import { Freshness } from '../freshness.ts';
 import { Severity } from '../severity.ts';
 import { Instant } from '../time.ts';
+import { Translations } from './place-update.ts';
 
 export const FeedSource = z.enum(['nws_office', 'nhc', 'transport', 'storm_center', 'emergency_mgmt']);
 export type FeedSource = z.infer<typeof FeedSource>;
@@ -10,13 +11,11 @@ export type FeedSource = z.infer<typeof FeedSource>;
 /** Links open outside the app, so no other scheme is ever passed on. */
 export const WebAddress = z.url({ protocol: /^https?$/ });
 
-const Translation = z.object({ title: z.string(), body: z.string() });
-
 /** What only the storm center's own updates have. */
 const StaffFields = z.object({
   severity: Severity,
   expiresAt: Instant.nullable(),
-  translations: z.object({ es: Translation.optional(), ht: Translation.optional() }),
+  translations: Translations,
   audioUrl: z.string().nullable().describe('A path on this server'),
   correctedAt: Instant.nullable(),
   retraction: z.object({ at: Instant, reason: z.string() }).nullable(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { WarningAlert } from '../alerts/alert.ts';
 import { CountyContacts } from '../county/contacts.ts';
 import { ShelterCall, StormWinds, SurgeAnswer, ZoneAnswer } from '../evac/findings.ts';
+import { PlaceUpdate } from '../feeds/place-update.ts';
 import { Freshness } from '../freshness.ts';
 import { LatLon } from '../geo/point.ts';
 import { Order } from '../orders/order.ts';
@@ -47,6 +48,7 @@ export const Facts = z.object({
     .describe("Counties' messages sent before then may have been missed"),
   winds: StormWinds.nullable(),
   recovery: z.array(CountyRecovery).default([]).describe('Of `county` and `nearCounties`'),
+  updates: z.array(PlaceUpdate).default([]).describe("The storm center's, the gravest first"),
   contacts: CountyContacts.nullable().default(null),
   sources: z.object({
     alerts: SourceState.default('unavailable'),

@@ -1,6 +1,7 @@
 // What the facts about a point come to for one household at one time.
 import { isOver, isTropical } from '../alerts/alert.ts';
 import type { ShelterCall, StormWinds, SurgeAnswer, ZoneAnswer } from '../evac/findings.ts';
+import type { PlaceUpdate } from '../feeds/place-update.ts';
 import { orderAt, type OrderAnswer, type OrderResult } from '../orders/answer.ts';
 import type { Residence } from '../orders/covers.ts';
 import { currentOrders } from '../orders/current.ts';
@@ -42,6 +43,8 @@ export interface Findings extends Pick<Facts, 'isCovered' | 'county' | 'contacts
   deadline: Deadline | undefined;
   /** In force for this home, most pressing first. */
   notices: PublicNotice[];
+  /** The storm center's that stand for this point, the gravest first. */
+  updates: PlaceUpdate[];
   /** Only after a storm. An order that stands is then one not to go back, and no longer one to leave. */
   goingBack: GoingBack | undefined;
   /** Silence from these sources says nothing. */
@@ -112,6 +115,7 @@ export function findingsOf(facts: Facts, { isGeneralArea, household }: Asker, no
     isTooLateToDrive,
     deadline: isTooLateToDrive || goingBack ? undefined : deadlineOf(order.deadline, storm, now),
     notices,
+    updates: facts.updates.filter(({ expiresAt }) => now < Date.parse(expiresAt)),
     goingBack,
     unchecked: (['alerts', 'orders', 'storms'] as const).filter((source) => sources[source] !== 'fresh'),
   };

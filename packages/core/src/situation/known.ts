@@ -30,6 +30,7 @@ export function nothingKnown(point: LatLon, county: string | null): Facts {
     ordersMissingBefore: null,
     winds: null,
     recovery: [],
+    updates: [],
     contacts: null,
     sources: { alerts: 'unavailable', orders: 'unavailable', storms: 'unavailable' },
   };
@@ -50,6 +51,8 @@ export interface Status extends Pick<Facts, 'isCovered' | 'orders' | 'ordersMiss
   alerts: readonly WarningAlert[];
   /** A copy that an earlier release saved has none. */
   recovery?: Facts['recovery'];
+  /** Left out when none stands. */
+  updates?: Facts['updates'];
   sources: Pick<Facts['sources'], 'alerts' | 'orders'>;
 }
 
@@ -60,7 +63,7 @@ function together<Item>(newer: Item[], older: Item[], keyOf: (item: Item) => str
 
 /** A report with a later status. Only a fresh source takes away what the report had. */
 export function withStatus(facts: Facts, status: Status): Facts {
-  const { isCovered, ordersMissingBefore, recovery = facts.recovery, sources } = status;
+  const { isCovered, ordersMissingBefore, recovery = facts.recovery, updates = [], sources } = status;
   const kept = sources.alerts === 'fresh' ? { alerts: [], shelterCalls: [] } : facts;
   const orders =
     sources.orders === 'fresh' ? status.orders : together(status.orders, facts.orders, ({ id }) => id);
@@ -72,6 +75,7 @@ export function withStatus(facts: Facts, status: Status): Facts {
     orders,
     ordersMissingBefore,
     recovery,
+    updates,
     alerts: together<AlertBrief>(alerts, kept.alerts, ({ eventKey }) => eventKey),
     shelterCalls: distinctCalls([...shelterCallsIn(alerts), ...kept.shelterCalls]),
     surge: decidedBy ? { ...facts.surge, result: 'in', decidedBy } : facts.surge,

@@ -10,7 +10,8 @@ export function nextStepOf(situation: Situation, hasDestination: boolean): NextS
   // A flash flood warning, say, is no time to be sent out on the road.
   if (reasons[0] === 'alert' && (level === 'warning' || level === 'emergency')) return 'read-alert';
   if (goingBack) return goingBack.answer === 'yes' && hasDestination ? 'go-back' : undefined;
-  if (action === 'not-covered' || reasons[0] === 'shelter-order') return undefined;
+  if (action === 'not-covered' || action === 'read-update' || reasons[0] === 'shelter-order')
+    return undefined;
   if (!zone && action !== 'leave') return 'find-zone';
   if (action === 'read-order') return undefined;
   const mayLeave = ['leave', 'consider-leaving', 'prepare-to-leave'].includes(action);

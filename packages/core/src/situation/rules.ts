@@ -1,6 +1,7 @@
 // Which one thing to do, when several things are so at once.
 import type { AlertLevel, Hazard } from '../alerts/alert.ts';
 import type { OrderResult } from '../orders/answer.ts';
+import { isAtLeast, type Severity } from '../severity.ts';
 import type { AlertBrief } from './facts.ts';
 import type { Findings } from './findings.ts';
 
@@ -23,6 +24,8 @@ export type Action =
   | 'prepare'
   // After a storm, whether or not people may go back.
   | 'recover'
+  // Our meteorologists have written about this place.
+  | 'read-update'
   // Orders stand for others in the county.
   | 'stay-alert'
   // A curfew, a notice to boil water or the like, on any other day.
@@ -32,7 +35,16 @@ export type Action =
   | 'none';
 
 export type Reason =
-  'shelter-order' | 'winds' | 'alert' | 'order' | 'surge' | 'weak-home' | 'storm' | 'notice' | 'going-back';
+  | 'shelter-order'
+  | 'winds'
+  | 'alert'
+  | 'order'
+  | 'surge'
+  | 'weak-home'
+  | 'storm'
+  | 'notice'
+  | 'going-back'
+  | 'update';
 
 export interface Rule {
   action: Action;
@@ -74,7 +86,12 @@ const ordered =
   ({ order, goingBack }: Findings): boolean =>
     order.result === result && !goingBack;
 
-/** Most pressing first. Shelter outranks leave. */
+const updated =
+  (least: Severity) =>
+  ({ updates }: Findings): boolean =>
+    updates.some(({ severity }) => isAtLeast(severity, least));
+
+/** Most pressing first. Shelter outranks leave, and an official watch outranks our own word. */
 // prettier-ignore
 export const RULES: Rule[] = [
   { action: 'take-cover',       level: 'emergency', reason: 'alert',         applies: briefCall, alertIn: alertOfBriefCall },
@@ -95,9 +112,11 @@ export const RULES: Rule[] = [
   { action: 'recover',          level: 'watch',     reason: 'going-back',    applies: ({ goingBack }) => goingBack },
   heed(({ level }) => level === 'watch'),
   { action: 'prepare',          level: 'watch',     reason: 'storm',         applies: ({ storm }) => storm },
+  { action: 'read-update',      level: 'warning',   reason: 'update',        applies: updated('severe') },
   { action: 'stay-alert',       level: 'advisory',  reason: 'order',         applies: ordered('elsewhere') },
   { action: 'heed-notice',      level: 'advisory',  reason: 'notice',        applies: ({ notices }) => notices.length },
   heed(() => true),
+  { action: 'read-update',      level: 'advisory',  reason: 'update',        applies: updated('moderate') },
   { action: 'not-covered', applies: ({ isCovered }) => !isCovered },
   { action: 'unchecked',   applies: ({ unchecked }) => unchecked.length },
   { action: 'none',        applies: () => true },

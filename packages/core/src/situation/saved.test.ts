@@ -33,6 +33,27 @@ test("an old status takes nothing from a newer report's order", () => {
   });
 });
 
+const UPDATE = { id: 'bands', severity: 'moderate', expiresAt: '2024-10-09T23:00:00Z' };
+
+test('an update stays offline until it expires, leaves with a newer status, and never leads an order', () => {
+  const offline = (update) => at({ status: statusOf(90, { updates: [{ ...UPDATE, ...update }] }) });
+  expect(offline()).toMatchObject({
+    action: 'read-update',
+    level: 'advisory',
+    unchecked: ['alerts', 'orders', 'storms'],
+  });
+  expect(offline({ severity: 'severe' }).level).toBe('warning');
+  expect(offline({ severity: 'minor' })).toMatchObject({ action: 'unchecked', updates: [{ id: 'bands' }] });
+  expect(offline({ expiresAt: '2024-10-09T20:50:00Z' }).updates).toEqual([]);
+  expect(at({ status: statusOf(0), report: reportOf(5, { updates: [UPDATE] }) }).updates).toEqual([]);
+
+  const updates = [{ ...UPDATE, severity: 'extreme' }];
+  expect(at({ report: reportOf(0, { updates, orders: [order()] }) })).toMatchObject({
+    action: 'leave',
+    reasons: ['order', 'update'],
+  });
+});
+
 test('losing the signal does not bring back an order that the last status had dropped', () => {
   expect(at({ status: statusOf(5), report: reportOf(20, { orders: [order()] }) })).toMatchObject({
     action: 'unchecked',

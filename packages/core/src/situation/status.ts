@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { WarningAlert } from '../alerts/alert.ts';
 import { IsCovered, IsPartial } from '../alerts/status.ts';
+import { PlaceUpdate } from '../feeds/place-update.ts';
 import { Freshness } from '../freshness.ts';
 import { LatLon } from '../geo/point.ts';
 import { Order } from '../orders/order.ts';
@@ -25,6 +26,7 @@ export const StatusReply = z.object({
           .array(z.int())
           .default([])
           .describe('Those that cover a part of the town whose centre this is'),
+        updates: z.array(z.int()).optional().describe('Positions in `updates`, the gravest first'),
         partial: IsPartial,
         isCovered: IsCovered.default(true),
       }),
@@ -33,6 +35,7 @@ export const StatusReply = z.object({
   alerts: z.array(WarningAlert),
   orders: z.array(Order).default([]).describe('Of the counties in or near which the locations lie'),
   recovery: z.array(CountyRecovery).optional().describe('Of those counties too'),
+  updates: z.array(PlaceUpdate).optional().describe("The storm center's. Left out when none stands here."),
   localAlerts: Freshness.shape.state.describe("Of local authorities' alerts"),
   localMissingBefore: Instant.nullable()
     .default(null)

@@ -33,6 +33,7 @@ const ACTION_GLYPHS: Record<Action, Glyph> = {
   'heed-alert': TriangleAlert,
   prepare: Clock,
   recover: TriangleAlert,
+  'read-update': Megaphone,
   'stay-alert': Megaphone,
   'heed-notice': Megaphone,
   'not-covered': Info,
