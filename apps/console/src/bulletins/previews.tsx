@@ -1,8 +1,19 @@
 import type { Review } from '@storm/core/console/bulletin';
-import type { UpdateContent } from '@storm/core/console/update';
+import {
+  isOutdated,
+  TRANSLATED,
+  translationIn,
+  wordingIn,
+  type UpdateContent,
+} from '@storm/core/console/update';
 import { Language } from '@storm/core/language';
 import type { Tone } from '@storm/core/push/kinds';
-import { CloudLightning } from 'lucide-react';
+import type { Wording } from '@storm/core/push/message';
+import type { Severity } from '@storm/core/severity';
+import { SEVERITY_TONES } from '@storm/design/tokens';
+import { shellStrings } from '@storm/strings/shell';
+import { situationStrings } from '@storm/strings/situation';
+import { CloudLightning, Megaphone } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -18,6 +29,52 @@ const SOUNDS: Record<Tone, string> = {
   emergency: 'It sounds like an emergency, even in quiet hours.',
 };
 
+type Shown = Wording & { lang: Language };
+
+/** A lock screen shows only the first lines, unless it is pressed. */
+export function Notification({ title, body, lang, note }: Shown & { note?: string }): ReactNode {
+  return (
+    <div className="notification">
+      <CloudLightning aria-hidden />
+      <div>
+        {note && <p className="quiet">{note}</p>}
+        <p lang={lang}>
+          <b>{title}</b>
+        </p>
+        <p lang={lang} className="written">
+          {body}
+        </p>
+      </div>
+    </div>
+  );
+}
+
+/** The row that the app puts under a place's situation, before it is unfolded. */
+export function AppRow({
+  title,
+  body,
+  lang,
+  reader,
+  severity,
+}: Shown & { reader: Language; severity: Severity }): ReactNode {
+  const tone = SEVERITY_TONES[severity];
+  return (
+    <div className="app-row" lang={reader}>
+      <Megaphone aria-hidden style={{ background: `var(--${tone}-face)`, color: `var(--${tone}-ink)` }} />
+      <div>
+        <p className="legend">{situationStrings[reader].update.source}</p>
+        <p lang={lang}>
+          <b>{title}</b>
+        </p>
+        {lang !== reader && <p className="legend">{shellStrings[reader].inEnglish}</p>}
+        <p lang={lang} className="written excerpt">
+          {body}
+        </p>
+      </div>
+    </div>
+  );
+}
+
 /** As the phones will show it. Languages that get the same words share one picture. */
 export function NotificationPreviews({ notifications, tone }: NonNullable<Review['push']>): ReactNode {
   const readsEnglish = (language: Language): boolean =>
@@ -29,21 +86,12 @@ export function NotificationPreviews({ notifications, tone }: NonNullable<Review
       {Language.options
         .filter((language) => !untranslated.includes(language))
         .map((language) => (
-          <figure
-            key={language}
-            className="notification"
-            aria-label={`Notification in ${LANGUAGE_NAMES[language]}`}
-          >
-            <CloudLightning aria-hidden />
-            <div>
-              <p className="quiet">Storm Radar Alert • {LANGUAGE_NAMES[language]}</p>
-              <p lang={language}>
-                <b>{notifications[language].title}</b>
-              </p>
-              <p lang={language} className="written">
-                {notifications[language].body}
-              </p>
-            </div>
+          <figure key={language} aria-label={`Notification in ${LANGUAGE_NAMES[language]}`}>
+            <Notification
+              {...notifications[language]}
+              lang={language}
+              note={`Storm Radar Alert • ${LANGUAGE_NAMES[language]}`}
+            />
           </figure>
         ))}
       <p className="quiet">
@@ -64,15 +112,20 @@ export function FeedPreview({ content }: { content: UpdateContent }): ReactNode 
   return (
     <div className="rows feed-preview">
       {Language.options
-        .filter((language) => content[language].title)
+        .filter((language) => language === 'en' || translationIn(content, language))
         .map((language) => (
           <div key={language} lang={language}>
             <p>
-              <b>{content[language].title}</b>
+              <b>{wordingIn(content, language).title}</b>
             </p>
-            <p className="written">{content[language].body}</p>
+            <p className="written">{wordingIn(content, language).body}</p>
           </div>
         ))}
+      {TRANSLATED.filter((language) => isOutdated(content, language)).map((language) => (
+        <p key={language} className="behind">
+          <b>The {LANGUAGE_NAMES[language]} is outdated, and is left out.</b> Its readers get the English.
+        </p>
+      ))}
       {content.clipId && <ClipPlayer clipId={content.clipId} />}
     </div>
   );

@@ -1,5 +1,6 @@
 import type { Bulletin, Draft, Review } from '@storm/core/console/bulletin';
 import { confirms } from '@storm/core/console/safeguards';
+import type { Outdated } from '@storm/core/console/version';
 import { boundsOf } from '@storm/core/geo/geometry';
 import { SEVERITY_TONES } from '@storm/design/tokens';
 import { useQuery } from '@tanstack/react-query';
@@ -12,7 +13,8 @@ import { RadarMap } from '../map/radar-map.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { useAnnounce } from '../ui/notice.tsx';
 import { count, Section } from '../ui/page.tsx';
-import { Problem, Sign, Tag } from '../ui/signs.tsx';
+import { Refusal } from '../ui/refusal.tsx';
+import { Sign, Tag } from '../ui/signs.tsx';
 import type { KeptDraft } from '../ui/use-draft.ts';
 import { FeedPreview, NotificationPreviews } from './previews.tsx';
 import { TestSendForm } from './test-send.tsx';
@@ -33,8 +35,16 @@ const OUTCOMES: Record<Bulletin['state'], string> = {
 const RECIPIENTS = {
   area: '',
   'earlier-recipients': 'Those that got the original, for ',
-  both: 'Those that have the original so far. It is still sending, so the corrected text also goes to the rest of ',
+  both: 'Those that have the original get a correction. The corrected text also goes to those that were still to get it, or now qualify, in ',
 };
+
+/** An author goes back to the form, on the present version. An approver can only decline. */
+function goingOn({
+  origin,
+  onClose,
+}: Omit<ReviewProps, 'draft'>): ((outdated: Outdated) => void) | undefined {
+  return 'kept' in origin ? (outdated) => [origin.kept.rebase(outdated), onClose()] : undefined;
+}
 
 function Audience({ push, areaDesc, phrase }: Review): ReactNode {
   if (!push) {
@@ -78,13 +88,13 @@ function Release({ draft, origin, onClose, review }: ReviewProps & { review: Rev
     : 'Publish to the feed';
   return (
     <div className="release stack tight">
-      <Problem error={release.error}>
+      <Refusal error={release.error} onGoOn={goingOn({ origin, onClose })}>
         {'kept' in origin && codeOf(release.error) === 'already_submitted' && (
           <button type="button" onClick={() => [origin.kept.renewId(), release.reset()]}>
             Treat this as a second bulletin
           </button>
         )}
-      </Problem>
+      </Refusal>
       {codeOf(release.error) === 'no_answer' && <p>It is safe to press again: it cannot go out twice.</p>}
       {asksApproval && <p>Nothing goes out until a colleague approves it on their desk.</p>}
       <div className="field-and-button">
@@ -170,11 +180,11 @@ export function ReviewDialog(props: ReviewProps): ReactNode {
       onClose={onClose}
     >
       {review.isPending && <output className="quiet">Counting phones…</output>}
-      <Problem error={review.error}>
+      <Refusal error={review.error} onGoOn={goingOn(props)}>
         <button type="button" onClick={() => void review.refetch()}>
           Check again
         </button>
-      </Problem>
+      </Refusal>
       {review.data && (
         <>
           <Details draft={draft} review={review.data} />

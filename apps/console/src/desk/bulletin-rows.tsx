@@ -68,7 +68,9 @@ export function UnsentRow({
       {draft.kind === 'correction' && <p className="written">{draft.content.en.body}</p>}
       <p className="quiet">
         {author.name}, <When time={submittedAt} /> •{' '}
-        {decidedBy ? `Declined by ${decidedBy}` : 'Nobody approved it in time'}
+        {decidedBy
+          ? `${decidedBy === author.name ? 'Withdrawn' : 'Declined'} by ${decidedBy}`
+          : 'Nobody approved it in time'}
       </p>
     </Row>
   );

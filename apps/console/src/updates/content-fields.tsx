@@ -1,10 +1,7 @@
-import { LONGEST_BODY, LONGEST_TITLE } from '@storm/core/console/update';
-import type { Language } from '@storm/core/language';
-import { useState, type ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
-import { LANGUAGE_NAMES } from '../bulletins/previews.tsx';
-import { ChoiceField, TextField, type Option } from '../ui/fields.tsx';
-import { ClipField } from './clip-field.tsx';
+import { LONGEST_BODY, LONGEST_TITLE, LONGEST_UPDATE_HOURS } from '@storm/core/console/update';
+import type { ReactNode } from 'react';
+import { ChoiceField, durationsUpTo, TextField, type Option } from '../ui/fields.tsx';
+import { TranslationFields } from './translation-fields.tsx';
 
 const SEVERITIES: Option[] = [
   { value: 'minor', label: 'Minor', detail: 'Silent. Most phones leave it out.' },
@@ -13,32 +10,13 @@ const SEVERITIES: Option[] = [
   { value: 'extreme', label: 'Extreme', detail: 'Wakes people up.' },
 ];
 
-function Translation({ language }: { language: Language }): ReactNode {
-  const { getValues, getFieldState, formState } = useFormContext();
-  const [path, name] = [`content.${language}`, LANGUAGE_NAMES[language]];
-  const [wasWritten] = useState(() => Boolean(getValues(`${path}.title`) || getValues(`${path}.body`)));
-  const [isOpen, setOpen] = useState(wasWritten);
-  return (
-    <details
-      open={isOpen || getFieldState(path, formState).invalid}
-      onToggle={({ currentTarget }) => setOpen(currentTarget.open)}
-    >
-      <summary>{name} (optional)</summary>
-      <div className="stack">
-        <TextField name={`${path}.title`} label={`${name} title`} most={LONGEST_TITLE} lang={language} />
-        <TextField
-          name={`${path}.body`}
-          label={`${name} text`}
-          most={LONGEST_BODY}
-          rows={5}
-          lang={language}
-        />
-      </div>
-    </details>
-  );
-}
+const NO_WORDS = { title: '', body: '' };
 
-/** The fields that a new update and a correction share. `children` come before the optional ones. */
+export const BLANK_CONTENT = { en: NO_WORDS, es: NO_WORDS, ht: NO_WORDS, severity: 'moderate' } as const;
+
+export const DURATIONS = durationsUpTo(LONGEST_UPDATE_HOURS);
+
+/** The fields that an update, a correction and a template share. `children` come before the translations. */
 export function ContentFields({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
@@ -53,10 +31,9 @@ export function ContentFields({ children }: { children: ReactNode }): ReactNode 
       <ChoiceField name="content.severity" label="Severity" options={SEVERITIES} />
       {children}
       <div className="rows">
-        <Translation language="es" />
-        <Translation language="ht" />
+        <TranslationFields language="es" />
+        <TranslationFields language="ht" />
       </div>
-      <ClipField />
     </>
   );
 }

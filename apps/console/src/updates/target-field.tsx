@@ -1,5 +1,5 @@
 import { polygonThrough, type Target } from '@storm/core/console/target';
-import { toPosition, type Geometry } from '@storm/core/geo/geometry';
+import { boundsAround, boundsOf, toPosition, type Bounds, type Geometry } from '@storm/core/geo/geometry';
 import { roundPoint, type LatLon } from '@storm/core/geo/point';
 import { COUNTIES, FLORIDA_BOUNDS } from '@storm/florida/counties';
 import { countyAt, outlineOf } from '@storm/florida/county-outlines';
@@ -20,6 +20,8 @@ const KINDS: { label: string; blank: Target }[] = [
 /** The base map leaves them out at the zoom of the whole state. */
 const COUNTY_LINES = COUNTIES.map(outlineOf);
 
+const ROOM_KM = 15;
+
 function shapesOf(target: Target): Geometry[] {
   if (target.kind !== 'polygon') {
     return COUNTIES.filter(({ fips }) => target.kind === 'state' || target.counties.includes(fips)).map(
@@ -29,6 +31,15 @@ function shapesOf(target: Target): Geometry[] {
   const { corners } = target;
   if (corners.length > 2) return [polygonThrough(corners)];
   return corners.length === 2 ? [{ type: 'LineString', coordinates: corners.map(toPosition) }] : [];
+}
+
+/** An area that the page opens with fills the map, with room around it to move its corners. */
+function boundsFor(target: Target): Bounds {
+  if (target.kind !== 'polygon' || target.corners.length < 3) return FLORIDA_BOUNDS;
+  const [west, south, east, north] = boundsOf(polygonThrough(target.corners));
+  const low = boundsAround({ lat: south, lon: west }, ROOM_KM);
+  const high = boundsAround({ lat: north, lon: east }, ROOM_KM);
+  return [low[0], low[1], high[2], high[3]];
 }
 
 function withPick(target: Target, point: LatLon): Target {
@@ -73,6 +84,7 @@ export function TargetField(): ReactNode {
   } = useController<{ target: Target }, 'target'>({ name: 'target' });
   // A slip onto another kind must not cost a carefully drawn area.
   const [earlier, setEarlier] = useState<Partial<Record<Target['kind'], Target>>>({});
+  const [bounds] = useState(() => boundsFor(value));
   const chosen = useMemo(() => shapesOf(value), [value]);
   const errors = fieldState.error as FieldErrors<{ counties: string; corners: string }> | undefined;
   const corners = value.kind === 'polygon' ? value.corners : undefined;
@@ -104,7 +116,7 @@ export function TargetField(): ReactNode {
       </fieldset>
       <RadarMap
         label="Map for choosing the area"
-        bounds={FLORIDA_BOUNDS}
+        bounds={bounds}
         chosen={chosen}
         guides={COUNTY_LINES}
         onPick={(point) => onChange(withPick(value, point))}

@@ -1,10 +1,19 @@
-import type { Update } from '@storm/core/console/update';
+import { isOutdated, TRANSLATED, type Update, type UpdateWords } from '@storm/core/console/update';
 import { SEVERITY_TONES } from '@storm/design/tokens';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
+import { LANGUAGE_NAMES } from '../bulletins/previews.tsx';
 import { useNow } from '../data/queries.ts';
 import { Row, When } from '../ui/page.tsx';
 import { Tag } from '../ui/signs.tsx';
+
+export function OutdatedTags({ words }: { words: UpdateWords }): ReactNode {
+  return TRANSLATED.filter((language) => isOutdated(words, language)).map((language) => (
+    <Tag key={language} tone="watch">
+      {LANGUAGE_NAMES[language]} outdated
+    </Tag>
+  ));
+}
 
 export function UpdateRow({ update, readOnly }: { update: Update; readOnly?: boolean }): ReactNode {
   const { id, content, retraction, correctedAt, expiresAt } = update;
@@ -21,6 +30,7 @@ export function UpdateRow({ update, readOnly }: { update: Update; readOnly?: boo
             <Tag tone={SEVERITY_TONES[content.severity]}>{content.severity}</Tag>
           )}
           {correctedAt && !retraction && <Tag>Corrected</Tag>}
+          {!retraction && <OutdatedTags words={content} />}
         </>
       }
       actions={
@@ -37,7 +47,11 @@ export function UpdateRow({ update, readOnly }: { update: Update; readOnly?: boo
         )
       }
     >
-      <p className="excerpt">{retraction ? `Reason: ${retraction.reason}` : body}</p>
+      <p className="excerpt">
+        {retraction
+          ? `${retraction.by ? `Retracted by ${retraction.by}` : 'Reason'}: ${retraction.reason}`
+          : body}
+      </p>
       <p className="quiet">
         {update.areaDesc} • {update.pushIds.length ? 'Pushed' : 'Feed only'} • {update.author},{' '}
         <When time={correctedAt ?? update.publishedAt} /> • {hasExpired ? 'Expired' : 'Until'}{' '}

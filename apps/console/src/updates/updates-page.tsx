@@ -1,4 +1,4 @@
-import { PenLine } from 'lucide-react';
+import { FileText, PenLine } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useUpdates } from '../data/queries.ts';
@@ -15,7 +15,17 @@ export function WriteLink(): ReactNode {
 
 export function UpdatesPage(): ReactNode {
   return (
-    <Page title="Updates" action={<WriteLink />}>
+    <Page
+      title="Updates"
+      action={
+        <div className="buttons">
+          <Link className="button" href="/templates">
+            <FileText aria-hidden /> Templates
+          </Link>
+          <WriteLink />
+        </div>
+      }
+    >
       <Loaded query={useUpdates()}>
         {(updates) => (
           <Rows empty="Nothing has been published in the past 30 days.">

@@ -1,20 +1,30 @@
 import { NewUpdate, type DraftOf } from '@storm/core/console/bulletin';
-import { LONGEST_UPDATE_HOURS } from '@storm/core/console/update';
-import type { ReactNode } from 'react';
-import { Redirect } from 'wouter';
+import type { Occasion, Opening } from '@storm/core/console/opening';
+import type { Template } from '@storm/core/console/template';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Link, useSearchParams } from 'wouter';
 import { DraftForm } from '../bulletins/draft-form.tsx';
+import { request } from '../data/api.ts';
 import { useDesk } from '../data/queries.ts';
-import { ChoiceField, durationsUpTo, SelectField, type Option } from '../ui/fields.tsx';
+import { ChoiceField, SelectField, type Option } from '../ui/fields.tsx';
 import { Loaded, Page } from '../ui/page.tsx';
+import { Problem } from '../ui/signs.tsx';
 import { useDraft } from '../ui/use-draft.ts';
-import { ContentFields } from './content-fields.tsx';
+import { ClipField } from './clip-field.tsx';
+import { BLANK_CONTENT, ContentFields, DURATIONS } from './content-fields.tsx';
+import { LivePreview } from './live-preview.tsx';
+import { OccasionPicker } from './occasion-picker.tsx';
 import { TargetField } from './target-field.tsx';
+import { TemplatePicker } from './template-picker.tsx';
+import { occasionIn, targetIn } from './write-address.ts';
 
-const NO_WORDS = { title: '', body: '' };
+const TITLE = 'Write an update';
 
 const BLANK: DraftOf<'update'> = {
   kind: 'update',
-  content: { en: NO_WORDS, es: NO_WORDS, ht: NO_WORDS, severity: 'moderate', clipId: null },
+  content: { ...BLANK_CONTENT, clipId: null },
   target: { kind: 'counties', counties: [] },
   lastsHours: 6,
   push: false,
@@ -25,49 +35,106 @@ const DELIVERIES: Option[] = [
   { value: true, label: 'Feed and push' },
 ];
 
-function UpdateForm({ name, start }: { name: string; start: DraftOf<'update'> }): ReactNode {
-  return (
-    <DraftForm {...useDraft(name, NewUpdate, start)}>
-      <div className="columns">
-        <div className="stack">
-          <ContentFields>
-            <div className="pair">
-              <ChoiceField name="push" label="Delivery" options={DELIVERIES} />
-              <SelectField
-                name="lastsHours"
-                label="Expires after"
-                options={durationsUpTo(LONGEST_UPDATE_HOURS)}
-              />
-            </div>
-          </ContentFields>
-        </div>
-        <TargetField />
-      </div>
-    </DraftForm>
-  );
+interface UpdateFormProps {
+  title: string;
+  /** Of its draft in this browser. */
+  name: string;
+  start: DraftOf<'update'>;
+  blanks?: Opening['blanks'];
 }
 
-export function WritePage(): ReactNode {
+function UpdateForm({ title, name, start, blanks = {} }: UpdateFormProps): ReactNode {
+  const { form, kept } = useDraft(name, NewUpdate, start);
+  const [isPushed, words] = useWatch({ control: form.control, name: ['push', 'content.en'] });
+  function takeTemplate({ content, lastsHours }: Template): void {
+    form.setValue('content', { ...form.getValues('content'), ...content }, { shouldValidate: true });
+    form.setValue('lastsHours', lastsHours);
+  }
+  const starters = (
+    <div className="buttons">
+      <OccasionPicker />
+      <TemplatePicker known={blanks} hasWords={Boolean(words.title || words.body)} onUse={takeTemplate} />
+    </div>
+  );
   return (
-    <Page title="Write an update">
-      <UpdateForm name="update" start={BLANK} />
+    <Page title={title} action={starters}>
+      <DraftForm form={form} kept={kept}>
+        <div className="columns">
+          <div className="stack">
+            <ContentFields>
+              <div className="pair">
+                <ChoiceField name="push" label="Delivery" options={DELIVERIES} />
+                <SelectField name="lastsHours" label="Expires after" options={DURATIONS} />
+              </div>
+            </ContentFields>
+            <ClipField />
+          </div>
+          <div className="stack">
+            <LivePreview isPushed={isPushed} />
+            <TargetField />
+          </div>
+        </div>
+      </DraftForm>
     </Page>
   );
 }
 
-/** Starts from an update that was not approved, without touching the draft of the Write page. */
-export function RewritePage({ bulletinId }: { bulletinId: string }): ReactNode {
+/** The shortest choice that lasts as long. */
+const listedHours = (hours: number): number =>
+  DURATIONS.map(({ value }) => Number(value)).find((listed) => listed >= hours) ?? BLANK.lastsHours;
+
+function FromOccasion({ occasion, name }: { occasion: Occasion; name: string }): ReactNode {
+  const { data, error } = useQuery({
+    queryKey: ['opening', occasion],
+    queryFn: () => request<Opening>(`/console/api/opening?${new URLSearchParams(occasion).toString()}`),
+    gcTime: 0,
+    // The form takes it once.
+    staleTime: Infinity,
+  });
+  if (data) {
+    const { content, target, lastsHours, blanks } = data;
+    const start = { ...BLANK, content, target, lastsHours: listedHours(lastsHours) };
+    return <UpdateForm title={`Write about: ${data.name}`} name={name} start={start} blanks={blanks} />;
+  }
   return (
-    <Page title="Rework an update">
-      <Loaded query={useDesk()}>
-        {({ unsent }) => {
-          const draft = unsent.find(({ id }) => id === bulletinId)?.draft;
-          return draft?.kind === 'update' ? (
-            <UpdateForm name={`update ${bulletinId}`} start={draft} />
-          ) : (
-            <Redirect to="/write" />
-          );
-        }}
+    <Page title={TITLE}>
+      {!error && <output className="quiet">Loading…</output>}
+      <Problem error={error}>
+        <Link href="/write">Start from nothing</Link>
+      </Problem>
+    </Page>
+  );
+}
+
+/** Each starting point has a draft of its own, so that following a link costs nobody their words. */
+export function WritePage(): ReactNode {
+  const [query] = useSearchParams();
+  const name = `update ${query.toString()}`.trim();
+  const occasion = occasionIn(query);
+  if (occasion) return <FromOccasion key={name} occasion={occasion} name={name} />;
+  return <UpdateForm key={name} title={TITLE} name={name} start={{ ...BLANK, target: targetIn(query) }} />;
+}
+
+/** Starts from an update that was not approved, and takes its place on the Desk once it is submitted. */
+export function RewritePage({ bulletinId }: { bulletinId: string }): ReactNode {
+  const title = 'Rework an update';
+  const desk = useDesk();
+  const listed = desk.data?.unsent.find(({ id }) => id === bulletinId)?.draft;
+  // If a colleague is quicker, the form stays, and the review says so.
+  const [draft, setDraft] = useState(listed);
+  if (listed && !draft) setDraft(listed);
+  if (draft?.kind === 'update')
+    return (
+      <UpdateForm title={title} name={`update ${bulletinId}`} start={{ ...draft, reworks: bulletinId }} />
+    );
+  return (
+    <Page title={title}>
+      <Loaded query={desk}>
+        {() => (
+          <p>
+            It has been reworked already, or is over 12 hours old. <Link href="/">Go to the desk</Link>
+          </p>
+        )}
       </Loaded>
     </Page>
   );

@@ -1,5 +1,6 @@
 import type { Bulletin } from '@storm/core/console/bulletin';
 import type { EditRecords } from '@storm/core/console/edit';
+import type { Template } from '@storm/core/console/template';
 import type { CountyRecords } from '../counties/index.ts';
 import type { UpdateRecords } from '../feeds/staff.ts';
 import type { OrderRecords } from '../orders/index.ts';
@@ -12,6 +13,8 @@ export type RecordKinds = UpdateRecords &
   CountyRecords &
   EditRecords & {
     bulletin: Bulletin;
+    /** One that comes with the server would return if its removal were not kept. */
+    template: Template | 'removed';
     /** A push that is released but not yet with the gateway. They are handed over by `position`. */
     outgoing: PlannedPush & { position: number };
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { isUnderWay } from '@storm/core/console/desk';
 import { polygonThrough } from '@storm/core/console/target';
+import { isUnfinished } from '@storm/core/push/progress';
 import { COUNTIES } from '@storm/florida/counties';
 import { boundsWithCoast, countyAt, outlineOf } from '@storm/florida/county-outlines';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
@@ -43,16 +43,25 @@ export class PushGateway {
     this.#send = push.define('storm-center', COMPOSER);
   }
 
-  async countPhones({ kind, audience, severity }: PlannedPush): Promise<number> {
-    if (audience.kind !== 'earlier-recipients') return this.#push.count(kind, coverageOf(audience), severity);
-    return (await this.#push.progress(audience.pushIds)).reduce((sum, { sent }) => sum + sent, 0);
+  /** A correction's push to the area leaves out those who have the original, so no phone is counted twice. */
+  async countPhones(...pushes: PlannedPush[]): Promise<number> {
+    let phones = 0;
+    for (const { kind, audience, severity, eventKey } of pushes) {
+      if (audience.kind !== 'earlier-recipients') {
+        phones += await this.#push.count(kind, coverageOf(audience), severity, eventKey);
+      } else {
+        for (const { sent, waiting } of await this.#push.progress(audience.pushIds)) phones += sent + waiting;
+      }
+    }
+    return phones;
   }
 
   /** Whether some phones may be still to get one of these, if only when their quiet hours end. */
   async isSending(ids: string[]): Promise<boolean> {
     if (ids.some((id) => this.#records.get('outgoing', id))) return true;
     return (await this.#push.progress(ids)).some(
-      (push) => isUnderWay(push) || (push.state === 'done' && 'quiet-hours' in push.passedOver),
+      // A push that an earlier release matched has no count of held phones.
+      (push) => isUnfinished(push) || (push.state === 'done' && 'quiet-hours' in push.passedOver),
     );
   }
 
@@ -78,12 +87,13 @@ export class PushGateway {
    */
   async flush(): Promise<void> {
     for (const outgoing of this.#records.all('outgoing').sort((a, b) => a.position - b.position)) {
-      const { id, eventKey, wordings, audience, subjectId, severity, expiresAt } = outgoing;
+      const { id, eventKey, edition, wordings, audience, subjectId, severity, expiresAt } = outgoing;
       for (const superseded of outgoing.supersedes) await this.#push.stop(superseded);
       if (isOurs(outgoing))
         await this.#send({
           id,
           eventKey,
+          edition,
           about: { wordings, audience },
           label: wordings.en.title,
           subjectId,

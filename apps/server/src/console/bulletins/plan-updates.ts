@@ -1,8 +1,9 @@
 import type { DraftOf } from '@storm/core/console/bulletin';
-import { wordingIn, type Update } from '@storm/core/console/update';
+import { reworkOf } from '@storm/core/console/rework';
+import { tracedTo, wordingIn, type Update } from '@storm/core/console/update';
 import { isAtLeast } from '@storm/core/severity';
 import { DAY, HOUR, toInstant } from '@storm/core/time';
-import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
+import { asCorrection, stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
 import { HttpError } from '../../runtime/http/errors.ts';
 import type { Write } from '../staff-records.ts';
 import type { PushGateway } from './gateway.ts';
@@ -26,10 +27,19 @@ function standingUpdate({ records }: PlanInputs, id: string): Update {
   return update;
 }
 
+/** Two people who each rework the same bulletin would otherwise both send it. */
+function requireFirstRework({ reworks }: DraftOf<'update'>, { records, id }: PlanInputs): void {
+  const first = reworks && reworkOf(reworks, records.all('bulletin'));
+  if (!first || first.id === id) return;
+  const message = `${first.author.name} has already reworked this update, as "${first.summary}". See the Desk.`;
+  throw new HttpError(409, 'already_reworked', message);
+}
+
 function pushToArea(id: string, update: Update): PlannedPush {
   return {
     id,
     eventKey: update.id,
+    edition: update.followUpIds.length,
     kind: 'storm-center',
     severity: update.content.severity,
     wordings: inEachLanguage((language) => wordingIn(update.content, language)),
@@ -45,12 +55,13 @@ function followUp(original: Update, push: Pick<PlannedPush, 'id' | 'severity' | 
   const { id, pushIds, followUpIds } = original;
   if (pushIds.length === 0) return [];
   const audience = { kind: 'earlier-recipients', of: id, pushIds } as const;
-  return [
-    { ...push, kind: 'storm-center', subjectId: id, audience, supersedes: [...pushIds, ...followUpIds] },
-  ];
+  const [edition, supersedes] = [followUpIds.length + 1, [...pushIds, ...followUpIds]];
+  return [{ ...push, kind: 'storm-center', edition, subjectId: id, audience, supersedes }];
 }
 
-export function planUpdate(draft: DraftOf<'update'>, { id, author, now }: PlanInputs): Plan {
+export function planUpdate(draft: DraftOf<'update'>, inputs: PlanInputs): Plan {
+  requireFirstRework(draft, inputs);
+  const { id, author, now } = inputs;
   const { content, target } = draft;
   const reach = reachOf(target);
   const update: Update = {
@@ -79,26 +90,26 @@ export async function planCorrection(
   inputs: PlanInputs,
   gateway: PushGateway,
 ): Promise<Plan> {
-  const { content, lastsHours } = draft;
   const { id, author, now } = inputs;
   const original = standingUpdate(inputs, draft.updateId);
+  const content = tracedTo(original.content, draft.content);
   const { severity } = original.content;
+  const isRaised = !isAtLeast(severity, content.severity);
+  const expiresAt = draft.lastsHours === null ? original.expiresAt : toInstant(now + draft.lastsHours * HOUR);
   const followUps = followUp(original, {
     id,
     // Never quieter than the original: whoever it woke has to hear that it was wrong.
-    severity: isAtLeast(content.severity, severity) ? content.severity : severity,
-    wordings: inEachLanguage((language) => {
-      const { title, body } = wordingIn(content, language);
-      return { title: strings[language].correction(title), body };
-    }),
+    severity: isRaised ? content.severity : severity,
+    wordings: inEachLanguage((language) => asCorrection(wordingIn(content, language), language)),
   });
-  // The wrong words stop going out, and the phones that were still to get them get the right ones.
-  const restIds = (await gateway.isSending(original.pushIds)) ? [restIdOf(id)] : [];
+  // The wrong words stop going out. The right ones go to the phones that were still to get them, or that now qualify.
+  const mayGoOn = followUps.length > 0 && Date.parse(expiresAt) > now;
+  const restIds = mayGoOn && (isRaised || (await gateway.isSending(original.pushIds))) ? [restIdOf(id)] : [];
   const corrected: Update = {
     ...original,
     content,
     author,
-    expiresAt: lastsHours === null ? original.expiresAt : toInstant(now + lastsHours * HOUR),
+    expiresAt,
     correctedAt: toInstant(now),
     pushIds: [...original.pushIds, ...restIds],
     followUpIds: [...original.followUpIds, ...followUps.map((push) => push.id)],
@@ -116,7 +127,7 @@ export function planRetraction({ updateId, reason }: DraftOf<'retraction'>, inpu
   return {
     summary: strings.en.retraction(original.content.en.title),
     reach: reachOf(original.target),
-    writes: save({ ...original, retraction: { at: toInstant(inputs.now), reason } }),
+    writes: save({ ...original, retraction: { at: toInstant(inputs.now), reason, by: inputs.author } }),
     pushes: followUp(original, {
       id: inputs.id,
       severity: original.content.severity,

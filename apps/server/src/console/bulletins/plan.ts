@@ -11,6 +11,8 @@ export interface PlannedPush {
   id: string;
   /** Pushes with the same key reach a phone once. */
   eventKey?: string;
+  /** How often its update has been corrected. */
+  edition?: number;
   kind: 'storm-center' | 'order' | 'order-lifted';
   severity: Severity;
   wordings: Record<Language, Wording>;
