@@ -21,6 +21,7 @@ const EVENTS = {
   'SV.W': ['Severe Thunderstorm Warning', 'Severe'],
   'FF.W': ['Flash Flood Warning', 'Severe'],
   'HU.W': ['Hurricane Warning', 'Extreme'],
+  'SS.W': ['Storm Surge Warning', 'Extreme'],
   'TR.W': ['Tropical Storm Warning', 'Severe'],
   'FA.A': ['Flood Watch', 'Severe'],
   'FA.Y': ['Flood Advisory', 'Minor'],

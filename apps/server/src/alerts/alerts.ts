@@ -14,6 +14,8 @@ export interface ActiveAlert {
   alert: WarningAlert;
   /** It names a Florida county or zone. */
   touchesFlorida: boolean;
+  /** The FIPS codes of those that its message names. */
+  floridaCounties(): string[];
   /** Every point in these is covered. */
   inside: Area[];
   /** Every covered point is inside one of these or within `marginKm` of one. */

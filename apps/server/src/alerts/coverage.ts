@@ -191,6 +191,7 @@ export function coverageOf(entry: Entry, zones: Zones): Coverage {
       threat: threat + (entry.renewals ?? 0),
     },
     touchesFlorida: entry.message.zones.some(isInFlorida),
+    floridaCounties: () => floridaCountiesOf(entry.message),
     bounds: boundsOfAll([...rule.areas, ...touched.map(({ area }) => area)], rule.marginKm),
     namedArea,
     // Of all that `byZones` and `byPolygon` read from the entry.

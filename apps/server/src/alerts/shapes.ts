@@ -8,7 +8,7 @@ import { outerEdges } from './outer-edges.ts';
 const FIELDS = AlertShape.omit({ edge: true }).keyof().options;
 
 /** Marine and minor alerts outnumber the rest and would hide the radar, unless they follow a storm. */
-function isDrawn({ alert }: ActiveAlert): boolean {
+export function isDrawn({ alert }: ActiveAlert): boolean {
   if (!alert.geometry) return false;
   return alert.motion !== null || (alert.hazard !== 'marine' && alert.level !== 'advisory');
 }

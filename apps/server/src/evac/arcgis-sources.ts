@@ -12,8 +12,7 @@ export interface Reference<Item> {
   readAt: number;
 }
 
-interface ReferenceRules<Item> {
-  id: string;
+interface ReferenceRules<Item> extends Pick<Source<unknown>, 'id' | 'name'> {
   addresses: readonly string[];
   options?: LayerOptions;
   read(layer: ArcgisLayer, poll: Poll<Reference<Item>>): Promise<Item[]>;
@@ -22,12 +21,14 @@ interface ReferenceRules<Item> {
 /** Downloads a large layer only when it has been edited, or after a week in case an edit did not show. */
 export function referenceSource<Item>({
   id,
+  name,
   addresses,
   options,
   read,
 }: ReferenceRules<Item>): Source<Reference<Item>> {
   return {
     id,
+    name,
     pollEveryMs: HOUR,
     staleAfterMs: DAY,
     poll: (poll) =>
@@ -59,8 +60,7 @@ export interface LiveList<Item> {
   readAt: number;
 }
 
-interface LiveRules<Item> {
-  id: string;
+interface LiveRules<Item> extends Pick<Source<unknown>, 'id' | 'name'> {
   /** A list that had entries and suddenly has none counts as a failure for this long. */
   doubtEmptyForMs: number;
   read(poll: Poll<LiveList<Item>>): Promise<Item[]>;
@@ -68,9 +68,15 @@ interface LiveRules<Item> {
 
 const READ_AT_STEP_MS = 10 * MINUTE;
 
-export function liveSource<Item>({ id, doubtEmptyForMs, read }: LiveRules<Item>): Source<LiveList<Item>> {
+export function liveSource<Item>({
+  id,
+  name,
+  doubtEmptyForMs,
+  read,
+}: LiveRules<Item>): Source<LiveList<Item>> {
   return {
     id,
+    name,
     pollEveryMs: 2 * MINUTE,
     staleAfterMs: 10 * MINUTE,
     async poll(poll) {

@@ -42,6 +42,7 @@ function pagedSource(
 ): Source<Reference<string>> {
   return referenceSource({
     id: `fdem-${layer}`,
+    name: `State evacuation ${layer}`,
     addresses,
     options: { firstPageRows: FIRST_PAGE_ROWS[layer], timeoutMs: MINUTE },
     async read(service, { previous, reject }) {

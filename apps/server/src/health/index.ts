@@ -24,7 +24,7 @@ const Health = z.object({
   unreadAlerts: z.number().describe('Records of the last polls that could not be read'),
   sources: z.record(
     z.string(),
-    Freshness.extend({ problem: z.string().nullable(), unread: z.number().optional() }),
+    Freshness.extend({ name: z.string(), problem: z.string().nullable(), unread: z.number().optional() }),
   ),
 });
 

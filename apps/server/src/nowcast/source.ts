@@ -26,6 +26,7 @@ export function nowcastSource(radar: Radar, workers: OpenWorkers): Source<Nowcas
 
   return {
     id: 'nowcast',
+    name: 'Rain in the next hour',
     pollEveryMs: 10 * SECOND,
     staleAfterMs: 5 * MINUTE,
     async poll({ previous, now }) {

@@ -30,6 +30,7 @@ export function satelliteSource({ env, workers }: Context, frames: FrameStore): 
   );
   return {
     id: 'satellite',
+    name: 'GOES satellite',
     pollEveryMs: 2 * MINUTE,
     staleAfterMs: 10 * MINUTE,
     async poll(poll) {

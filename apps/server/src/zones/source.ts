@@ -72,6 +72,7 @@ export function zoneSource(
 
   return {
     id: 'nws-zones',
+    name: 'NWS zone outlines',
     pollEveryMs: 10 * SECOND,
     staleAfterMs: 10 * MINUTE,
     async poll({ previous, now, publish }) {

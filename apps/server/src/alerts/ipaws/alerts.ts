@@ -72,6 +72,7 @@ function merge({ isOwnNewer, storedReadAt, ...copies }: Copies<StoredIpaws>, oth
 export function ipawsSource({ address, read, lastReadAt, list }: Needs): Source<StoredIpaws> {
   return {
     id: 'ipaws',
+    name: 'County messages (IPAWS)',
     pollEveryMs: 2 * MINUTE,
     merge: (copies) => merge(copies, list().entries),
     async poll({ upstream, previous, now, reject }) {

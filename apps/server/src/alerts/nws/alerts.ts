@@ -33,6 +33,7 @@ const CANCELS_LOOK_BACK_MS = { least: 30 * MINUTE, most: 6 * HOUR };
 export function nwsAlertSource({ read, ipaws, lastReadAt, mode }: Needs): Source<NwsAlerts> {
   return {
     id: 'nws-alerts',
+    name: 'NWS watches and warnings',
     pollEveryMs: 30 * SECOND,
     merge: ({ stored, own, isOwnNewer }) => ({
       ...(isOwnNewer ? own : stored),

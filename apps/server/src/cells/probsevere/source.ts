@@ -22,6 +22,7 @@ export function probSevereSource(env: Env, decoders: CellDecoders): Source<ProbS
   const bucket = mrmsBucket(env);
   return {
     id: 'probsevere',
+    name: 'ProbSevere storm cells',
     pollEveryMs: MINUTE,
     async poll({ upstream, previous, now, reject }) {
       const span = { dayPrefix: probSevereDayPrefix, since: now - LONGEST_SILENCE_MS, until: now };

@@ -47,6 +47,7 @@ export function stormTrackingSource(env: Env, decoders: CellDecoders): Source<Si
 
   return {
     id: 'storm-tracking',
+    name: 'NEXRAD storm tracks',
     pollEveryMs: 2 * MINUTE,
     async poll(poll) {
       const sites = await Promise.all(

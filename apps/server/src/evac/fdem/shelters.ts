@@ -47,6 +47,7 @@ function onePerSite(buildings: ShelterSite[]): ShelterSite[] {
 export function shelterInventory(addresses: readonly string[]): Source<Reference<ShelterSite>> {
   return referenceSource({
     id: 'fdem-shelter-inventory',
+    name: 'State shelter inventory',
     addresses,
     read: async (layer, { reject }) => onePerSite(await layer.rows(toSite, reject)),
   });
@@ -65,6 +66,7 @@ const OPEN_FIELDS = {
 export function stateOpenShelters(addresses: readonly string[]): Source<LiveList<ListedShelter>> {
   return liveSource({
     id: 'fdem-open-shelters',
+    name: 'State list of open shelters',
     doubtEmptyForMs: DOUBT_NO_SHELTERS_FOR_MS,
     read: (poll) =>
       firstThatAnswers(addresses, (address) =>

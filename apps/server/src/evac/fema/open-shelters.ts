@@ -19,6 +19,7 @@ const OPTIONS = { where: "state='FL'", timeoutMs: 8 * SECOND, tries: 3 };
 export function femaOpenShelters(addresses: readonly string[]): Source<LiveList<ListedShelter>> {
   return liveSource({
     id: 'fema-open-shelters',
+    name: 'FEMA list of open shelters',
     doubtEmptyForMs: DOUBT_NO_SHELTERS_FOR_MS,
     read: (poll) =>
       firstThatAnswers(addresses, (address) =>

@@ -50,6 +50,7 @@ const STATE_LAYERS = ['closure', 'crash', 'fire', 'other', 'crash', 'congestion'
 export function stateRoadEvents(services: readonly string[]): Source<Events> {
   return liveSource({
     id: 'fdem-road-events',
+    name: 'State road closures',
     doubtEmptyForMs: DOUBT_EMPTY_FOR_MS,
     read: (poll) =>
       firstThatAnswers(services, async (service) => {
@@ -67,6 +68,7 @@ export function stateRoadEvents(services: readonly string[]): Source<Events> {
 export function transportationRoadEvents(addresses: readonly string[]): Source<Events> {
   return liveSource({
     id: 'fdot-road-events',
+    name: 'FDOT road closures',
     doubtEmptyForMs: DOUBT_EMPTY_FOR_MS,
     read: (poll) =>
       firstThatAnswers(addresses, (address) =>

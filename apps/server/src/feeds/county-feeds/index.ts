@@ -30,6 +30,7 @@ export const CountyFeedList = z.string().transform((text, context): CountyFeed[]
 export function countyFeed({ county, url }: CountyFeed): Source<FeedItem[]> {
   return {
     id: `county-feed-${county.toLowerCase().replace(/\W+/g, '-')}-${digestOf(url).slice(0, 4)}`,
+    name: `${county} County news`,
     pollEveryMs: 5 * MINUTE,
     async poll({ upstream, previous, now, reject }) {
       function convert({ guid, title, description, link, publishedAt }: RssItem): FeedItem {

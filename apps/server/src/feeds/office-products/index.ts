@@ -73,6 +73,7 @@ async function readProducts(
 export function officeProducts(office: Office): Source<FeedItem[]> {
   return {
     id: `nws-office-${office.toLowerCase()}`,
+    name: `NWS ${OFFICES[office]} discussions`,
     pollEveryMs: 5 * MINUTE,
     async poll(poll) {
       const items: FeedItem[] = [];

@@ -91,6 +91,7 @@ function readLayer<Value>(
 /** The day's outlook comes out at 06:00 UTC, six hours before the last one ends. Tornadoes kill most at night, so both are kept. */
 export const severeOutlooks: Source<Outlook[]> = {
   id: 'spc-outlook',
+  name: 'SPC severe weather outlook',
   pollEveryMs: 10 * MINUTE,
   async poll({ upstream, previous = [], now, reject }) {
     const risks = readLayer(

@@ -27,6 +27,7 @@ export function baronLightningSource(
   const [west, south, east, north] = REGION;
   return {
     id: 'baron-lightning',
+    name: 'Baron lightning',
     pollEveryMs: MINUTE,
     async poll({ upstream, previous, now, reject }) {
       const since = Math.max(now - STRIKE_LIFETIME_MS, (previous?.askedAt ?? 0) - OVERLAP_MS);

@@ -25,6 +25,7 @@ export function glmSource({ env, workers }: Pick<Context, 'env' | 'workers'>): S
   const pool = workers<typeof import('./glm.worker.ts')>('glm', { occasional: true });
   return {
     id: 'glm',
+    name: 'GOES lightning',
     pollEveryMs: MINUTE,
     async poll({ upstream, previous, now, reject, publish }) {
       const since = now - STRIKE_LIFETIME_MS;

@@ -90,6 +90,7 @@ export function baronRadarSource(account: BaronAccount, env: Env): Source<BaronR
   } = readEnv(env, SETTINGS);
   return {
     id: 'baron-radar',
+    name: 'Baron radar',
     pollEveryMs: 2 * MINUTE,
     async poll(poll) {
       const instances = await listInstances(account, poll, `tiles/product-instances/${radar}`, 70);

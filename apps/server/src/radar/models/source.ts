@@ -63,6 +63,7 @@ export function modelsSource(env: Env, ingest: Ingest): Source<ForecastFrame[]> 
   );
   return {
     id: 'future-radar',
+    name: 'Future radar',
     pollEveryMs: 10 * MINUTE,
     async poll(poll) {
       // An hour more than is shown, so that the far end is there when the clock passes the hour.

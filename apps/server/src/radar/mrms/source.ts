@@ -11,6 +11,7 @@ const SERIES: Series = { name: 'national', format: 'mrms', product: 'reflectivit
 export function mrmsSource(bucket: string, ingest: Ingest): Source<StoredFrame[]> {
   return {
     id: 'mrms',
+    name: 'National radar (MRMS)',
     pollEveryMs: MINUTE,
     staleAfterMs: 6 * MINUTE,
     async poll(poll) {

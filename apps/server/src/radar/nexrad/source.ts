@@ -32,6 +32,7 @@ const EVERY_SERIES = RadarProduct.options.flatMap((product) =>
 export function nexradSource(bucket: string, ingest: Ingest): Source<Scans> {
   return {
     id: 'nexrad',
+    name: 'Local radars (NEXRAD)',
     pollEveryMs: 2 * MINUTE,
     async poll(poll) {
       const { upstream, now, reject, publish } = poll;

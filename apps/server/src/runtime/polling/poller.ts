@@ -16,6 +16,7 @@ import { WatchedSource } from './watched-source.ts';
 type Needs = Pick<Context, 'settings' | 'clock' | 'log' | 'upstream' | 'jobs' | 'store'>;
 
 export interface SourceHealth extends Freshness {
+  name: string;
   /** Why the last poll failed. */
   problem: string | null;
 }
@@ -83,7 +84,7 @@ export class Poller {
     return Object.fromEntries(
       [...this.#sources].map(([id, { watched }]) => [
         id,
-        { ...watched.freshness(), problem: watched.outcome.problem },
+        { ...watched.freshness(), name: watched.source.name, problem: watched.outcome.problem },
       ]),
     );
   }

@@ -16,12 +16,12 @@ const DECKS = 'https://ftp.nhc.noaa.gov/atcf';
 
 /** A source that holds one thing for each listed storm. A storm whose file fails keeps what it had. */
 function forEachStorm<Held>(
-  id: string,
+  names: Pick<Source<unknown>, 'id' | 'name'>,
   pollEveryMs: number,
   read: (storm: ListedStorm, held: Held | undefined, poll: Poll<unknown>) => Promise<Held | undefined>,
 ): Source<ByStorm<Held>> {
   return {
-    id,
+    ...names,
     pollEveryMs,
     async poll(poll) {
       const { storms, unreadable } = await fetchStormList(poll);
@@ -49,18 +49,22 @@ function forEachStorm<Held>(
 }
 
 export const pastTracksSource = forEachStorm<PastPoint[]>(
-  'nhc-past-tracks',
+  { id: 'nhc-past-tracks', name: 'NHC past tracks' },
   10 * MINUTE,
   async ({ id }, _, { upstream }) =>
     pastTrackOf(readDeck(await upstream.text(`${DECKS}/btk/b${id}.dat`, { maxBytes: 2 ** 20 }))),
 );
 
 export function modelsSource(readers: Readers): Source<ByStorm<ModelCycle>> {
-  return forEachStorm<ModelCycle>('nhc-models', 15 * MINUTE, async (storm, _, { upstream }) => {
-    if (!isAtlantic(storm)) return undefined;
-    const bytes = await upstream.bytes(`${DECKS}/aid_public/a${storm.id}.dat.gz`, { timeoutMs: MINUTE });
-    return (await readers.run('readModelDeck', bytes)) ?? undefined;
-  });
+  return forEachStorm<ModelCycle>(
+    { id: 'nhc-models', name: 'Hurricane model tracks' },
+    15 * MINUTE,
+    async (storm, _, { upstream }) => {
+      if (!isAtlantic(storm)) return undefined;
+      const bytes = await upstream.bytes(`${DECKS}/aid_public/a${storm.id}.dat.gz`, { timeoutMs: MINUTE });
+      return (await readers.run('readModelDeck', bytes)) ?? undefined;
+    },
+  );
 }
 
 const ARRIVAL_PRODUCTS = {
@@ -72,8 +76,11 @@ export function arrivalSource(
   kind: keyof typeof ARRIVAL_PRODUCTS,
   readers: Readers,
 ): Source<ByStorm<Download<ArrivalMap>>> {
-  const id = kind === 'earliest' ? 'nhc-earliest-arrival' : 'nhc-likely-arrival';
-  return forEachStorm<Download<ArrivalMap>>(id, 2 * MINUTE, async (storm, held, { upstream }) => {
+  const names =
+    kind === 'earliest'
+      ? { id: 'nhc-earliest-arrival', name: 'NHC earliest wind arrival' }
+      : { id: 'nhc-likely-arrival', name: 'NHC likely wind arrival' };
+  return forEachStorm<Download<ArrivalMap>>(names, 2 * MINUTE, async (storm, held, { upstream }) => {
     const product = storm[ARRIVAL_PRODUCTS[kind]];
     const version = versionOf(product);
     if (!isAtlantic(storm) || !product?.kmzFile || !version || version === held?.version) return held;

@@ -37,6 +37,7 @@ export function isOutOfDate({ files, isComplete }: ActiveStorms, now: number): b
 export function stormsSource(readers: MapReaders): Source<ActiveStorms> {
   return {
     id: 'nhc-storms',
+    name: 'NHC advisories',
     pollEveryMs: POLL_EVERY_MS,
     async poll({ upstream, previous, now, reject, publish }) {
       const [{ storms, unreadable }, feed] = await Promise.all([
@@ -91,6 +92,7 @@ export function textId({ stormId, kind, advisory, issuedAt }: FeedBulletin): str
 /** The Atlantic texts that are written for the public, newest first. The feed has only the latest of each. */
 export const textsSource: Source<PublicText[]> = {
   id: 'nhc-texts',
+  name: 'NHC texts',
   pollEveryMs: POLL_EVERY_MS,
   async poll({ upstream, previous = [], reject, now }) {
     const current = readFeed(await upstream.text(FEED_URL, FEED_LIMITS), reject).filter(isPublic);

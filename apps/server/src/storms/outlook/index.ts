@@ -14,6 +14,7 @@ export async function serveOutlook({ sources, workers, api, clock }: Context): P
   const reader = workers<typeof import('./nhc-outlook.worker.ts')>('nhc-outlook', { occasional: true });
   const outlook = await sources.watch<AreaOutlook>({
     id: 'nhc-outlook',
+    name: 'NHC tropical outlook',
     pollEveryMs: 10 * MINUTE,
     poll: async ({ upstream }) =>
       reader.run('readOutlookKmz', await upstream.bytes(OUTLOOK_URL, { maxBytes: 2 ** 20 })),

@@ -11,6 +11,7 @@ const LIMITS = { maxBytes: 8 * 2 ** 20, timeoutMs: 30_000 };
 export function windBandsSource(readers: MapReaders): Source<{ map?: Download<BandMap> }> {
   return {
     id: 'nhc-wind-bands',
+    name: 'NHC wind chances',
     pollEveryMs: 2 * MINUTE,
     async poll({ upstream, reject, previous = {} }) {
       const storms = (await fetchStormList({ upstream, reject })).storms.filter(isAtlantic);

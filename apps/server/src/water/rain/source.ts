@@ -27,6 +27,7 @@ function lastDayOf<Item extends { validAt: number }>(items: readonly Item[]): It
 function rainSource(bucket: string, ingest: Ingest<'qpe'>): Source<StoredFrame[]> {
   return {
     id: 'rainfall',
+    name: 'MRMS rainfall totals',
     pollEveryMs: 10 * MINUTE,
     async poll({ upstream, previous = [], now, reject, publish }) {
       const span = { since: now - RAIN_HOURS * HOUR - OVERDUE_MS, until: now };

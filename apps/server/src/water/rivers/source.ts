@@ -43,6 +43,7 @@ export function riversSource({ lookup, upstream }: Context): Source<RiverGauge[]
   });
   return {
     id: 'rivers',
+    name: 'River gauges',
     pollEveryMs: 15 * MINUTE,
     async poll(poll) {
       const inTurn = pLimit(REQUESTS_AT_ONCE);

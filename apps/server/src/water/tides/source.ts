@@ -79,6 +79,7 @@ export function tidesSource({ lookup, upstream, clock }: Context): Source<Statio
 
   return {
     id: 'tides',
+    name: 'Tide gauges',
     pollEveryMs: STEP_MINUTES * MINUTE,
     async poll({ previous, now, reject, publish }) {
       const stations = (await stationsIn('florida')).value;
