@@ -50,7 +50,7 @@ export function GroupFields({ zones, offersHomes, standing }: GroupsProps): Reac
   }
   const homes = [{ value: 'mobile', label: 'Mobile homes and RVs', ...nowFor({ home: 'mobile' }) }];
   return (
-    <>
+    <div className="stack groups">
       <ChoiceField
         many
         name="zones"
@@ -59,6 +59,6 @@ export function GroupFields({ zones, offersHomes, standing }: GroupsProps): Reac
         options={zones.map((zone) => ({ value: zone, label: `Zone ${zone}`, ...nowFor({ zone }) }))}
       />
       <ChoiceField many name="homes" label="Anywhere in the county" options={offersHomes ? homes : []} />
-    </>
+    </div>
   );
 }

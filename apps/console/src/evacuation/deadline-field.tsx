@@ -17,7 +17,9 @@ function timesByDay(from: number, chosen: string | null, timeZone: string): Map<
     day: 'numeric',
     timeZone,
   });
-  const coming = Array.from({ length: AHEAD_MS / STEP_MS }, (_, step) => toInstant(from + step * STEP_MS));
+  const coming = Array.from({ length: AHEAD_MS / STEP_MS }, (_, step) => from + step * STEP_MS)
+    // People take "12:00 AM Thursday" for the end of Thursday, and would leave a day late.
+    .map((time) => toInstant(formatClock(time, { timeZone }) === '12:00 AM' ? time - MINUTE : time));
   const times = [...new Set(chosen ? [chosen, ...coming] : coming)].sort();
   return groupBy(times, (time) => days.format(new Date(time)));
 }
@@ -34,7 +36,8 @@ export function DeadlineField({ timeZone }: { timeZone: string }): ReactNode {
 
   function pickDay(picked: string): void {
     const own = days.get(picked) ?? [];
-    field.onChange(own.find((time) => deadline && clockOf(time) === clockOf(deadline)) ?? own[0] ?? null);
+    const wanted = deadline ? clockOf(deadline) : '12:00 PM';
+    field.onChange(own.find((time) => clockOf(time).startsWith(wanted)) ?? own[0] ?? null);
   }
   return (
     <div className="pair">

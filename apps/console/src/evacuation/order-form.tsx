@@ -20,7 +20,7 @@ const LEVELS: Option[] = [
   {
     value: 'mandatory',
     label: 'Mandatory',
-    detail: 'Must leave. Wakes people up.',
+    detail: 'Wakes people up.',
     tone: LEVEL_TONES.mandatory,
   },
   { value: 'voluntary', label: 'Voluntary', detail: 'Respects quiet hours.', tone: LEVEL_TONES.voluntary },

@@ -14,7 +14,7 @@ export const INSTRUCTIONS = [
     field: 'text',
     language: 'en',
     label: "The county's instructions",
-    hint: 'Where to go and how. The app itself says who must leave and by when, in each language.',
+    hint: 'Who must leave and by when comes translated. What you write goes out in English wherever you leave a language empty.',
   },
   { field: 'spanish', language: 'es', label: 'In Spanish (optional)', hint: undefined },
   { field: 'creole', language: 'ht', label: 'In Haitian Creole (optional)', hint: undefined },

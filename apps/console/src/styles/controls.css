@@ -201,6 +201,11 @@ progress {
   accent-color: var(--link);
 }
 
+/* Zones keep their places whether or not an order stands in them. */
+.groups .choice {
+  flex: 1 1 9.25rem;
+}
+
 .choice.toned {
   border-left-width: 0.5rem;
 
