@@ -48,7 +48,12 @@ async function wire(context: Context) {
   const situations = serveSituations(context, { alerts, storms, evac, orders, recovery, counties, feeds });
   const radio = await serveRadio(context);
   const push = await servePush(context, { alerts, storms, cells, lightning });
-  await serveConsole(context, push, { feeds, cells, storms, evac, orders, recovery, counties });
+  await serveConsole(
+    context,
+    push,
+    { feeds, cells, storms, evac, orders, recovery, counties },
+    { alerts, water },
+  );
   push.followOrders({ orders, evac, situations });
   push.followForecasts(forecasts);
   serveText(context, { places, alerts, storms, situations, radio, forecasts, water });

@@ -1,5 +1,6 @@
 import { ApprovalPolicy } from '@storm/core/console/safeguards';
 import { HOUR, SECOND } from '@storm/core/time';
+import type { Alerts } from '../alerts/index.ts';
 import type { Cells } from '../cells/index.ts';
 import type { Counties } from '../counties/index.ts';
 import type { Evac } from '../evac/index.ts';
@@ -12,6 +13,7 @@ import type { Api } from '../runtime/http/api.ts';
 import { readEnv } from '../runtime/settings.ts';
 import { ignoreOutage } from '../runtime/store/unavailable.ts';
 import type { Storms } from '../storms/index.ts';
+import type { Water } from '../water/index.ts';
 import { pruneAudit } from './audit.ts';
 import { PushGateway } from './bulletins/gateway.ts';
 import { Publisher } from './bulletins/publisher.ts';
@@ -19,6 +21,7 @@ import { serveBulletins } from './bulletins/routes.ts';
 import { Clips } from './clips.ts';
 import { serveCountyContacts } from './county-contacts.ts';
 import { serveCountyOrders } from './county-orders.ts';
+import { serveDesk } from './desk/routes.ts';
 import { serveEdits } from './edits.ts';
 import { serveInbox } from './inbox.ts';
 import { explainOutdated } from './outdated.ts';
@@ -42,7 +45,12 @@ type Subjects = {
   counties: Counties;
 };
 
-export async function serveConsole(context: Context, push: Push, subjects: Subjects): Promise<void> {
+export async function serveConsole(
+  context: Context,
+  push: Push,
+  subjects: Subjects,
+  onlyWatched: { alerts: Alerts; water: Water },
+): Promise<void> {
   const { api, clock, jobs, settings, sources } = context;
   const { CONSOLE_SECOND_APPROVER: policy } = readEnv(context.env, {
     CONSOLE_SECOND_APPROVER: ApprovalPolicy.default('off'),
@@ -115,6 +123,7 @@ export async function serveConsole(context: Context, push: Push, subjects: Subje
       serveCountyContacts(staffApi, records, clock, subjects.counties);
       servePublicNotices(staffApi, records, clock, subjects);
       serveOverview(staffApi, db, records, clock, { ...subjects, push });
+      serveDesk(staffApi, context, records, push, { ...subjects, ...onlyWatched });
       clips.serveToStaff(staffApi);
     },
     { prefix: '/console/api' },

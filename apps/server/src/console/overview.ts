@@ -42,12 +42,14 @@ function ordersInForce(records: StaffRecords, orders: Orders): ListedOrder[] {
 
 function deskAt(records: StaffRecords, subjects: Subjects, now: number): Desk {
   const stands = ({ expiresAt }: { expiresAt: string }): boolean => Date.parse(expiresAt) > now;
-  const unreleased = newestFirst(records.all('bulletin'), ({ submittedAt }) => submittedAt).filter(
-    ({ state, submittedAt }) => state !== 'released' && Date.parse(submittedAt) > now - SHIFT_MS,
+  const ofShift = newestFirst(records.all('bulletin'), ({ submittedAt }) => submittedAt).filter(
+    ({ submittedAt }) => Date.parse(submittedAt) > now - SHIFT_MS,
   );
+  const unreleased = ofShift.filter(({ state }) => state !== 'released');
   return {
     waiting: unreleased.filter((bulletin) => isWaiting(bulletin, now)),
     unsent: unreleased.filter((bulletin) => !isWaiting(bulletin, now)),
+    sent: ofShift.filter(({ state }) => state === 'released'),
     updates: latestUpdates(records).filter((update) => stands(update) && !update.retraction),
     orders: ordersInForce(records, subjects.orders),
     messagesToCheck: inboxOf(records, subjects).filter(needsChecking).length,

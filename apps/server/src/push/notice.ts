@@ -6,6 +6,7 @@ import type { PushProgress } from '@storm/core/push/progress';
 import type { Severity } from '@storm/core/severity';
 import type { Reader } from '@storm/strings/format';
 import type { Forecasts } from '../forecast/index.ts';
+import type { CensusTaker } from './census.ts';
 import type { OrderSubjects } from './orders/index.ts';
 
 /** The places that a notice is for. With neither field it is for nobody. */
@@ -70,6 +71,8 @@ export interface Push {
   followForecasts(forecasts: Forecasts): void;
   /** How many phones a notice would reach now, without those that have been told of `eventKey`. */
   count(kind: PushKind, coverage: Coverage, severity?: Severity, eventKey?: string): Promise<number>;
+  /** For counting the phones under many areas at once. It gives way to pushes. */
+  startCensus(): CensusTaker;
   /** Whether a phone shows this code under "Will alerts reach me?". Case, spaces and dashes do not matter. */
   knowsPhone(phoneCode: string): Promise<boolean>;
   /** Drops whatever of a notice has not left yet. */

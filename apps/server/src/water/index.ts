@@ -1,6 +1,7 @@
 import { combineFreshness, type Freshness } from '@storm/core/freshness';
 import type { LatLon } from '@storm/core/geo/point';
 import { floorTo, MINUTE } from '@storm/core/time';
+import { gaugeMarks, type GaugeMark } from '@storm/core/water/gauges';
 import { GaugesReply, WaterReply } from '@storm/core/water/reply';
 import { riverAt } from '@storm/core/water/river';
 import type { Radar } from '../radar/index.ts';
@@ -17,6 +18,7 @@ import { tidesSource } from './tides/source.ts';
 export interface Water {
   /** From memory: it asks nobody, and never waits. */
   at(point: LatLon): WaterReply;
+  gauges(): GaugeMark[];
 }
 
 export async function serveWater(context: Context, { radar }: { radar: Radar }): Promise<Water> {
@@ -71,5 +73,8 @@ export async function serveWater(context: Context, { radar }: { radar: Radar }):
     })).send(reply, freshness()),
   );
 
-  return { at: (point) => ({ ...waterAt(known(), point, clock.now()), freshness: freshness() }) };
+  return {
+    at: (point) => ({ ...waterAt(known(), point, clock.now()), freshness: freshness() }),
+    gauges: () => gaugeMarks({ tides: tides.value ?? [], rivers: rivers.value ?? [] }, clock.now()),
+  };
 }

@@ -11,6 +11,8 @@ export interface Desk {
   waiting: Bulletin[];
   /** Those of the past 12 hours that were declined, or that nobody approved in time. */
   unsent: Bulletin[];
+  /** Those that went out in the past 12 hours. */
+  sent: Bulletin[];
   /** Those that have neither expired nor been retracted. */
   updates: Update[];
   orders: ListedOrder[];
@@ -30,8 +32,6 @@ export interface FeatureMatch {
   county: string | null;
   status: FeatureStatus;
 }
-
-export const isUnderWay = ({ state }: PushProgress): boolean => state === 'matching' || state === 'sending';
 
 /** Staff can stop these and no others, so that an official warning or order can never be held back. */
 export const isStaffPush = ({ kind }: PushProgress): boolean => kind === 'storm-center';

@@ -44,7 +44,7 @@ const inGroup = (group: Group, home: Residence): number =>
   group.home && group.home !== home.kind ? NO : Math.min(inZone(group, home), inPlace(group, home));
 
 /** With zones or two kinds of directive in it, a message's polygon only says whose phones were to ring. */
-const drawsItsPlace = ({ area, directives }: Order): boolean =>
+export const drawsItsPlace = ({ area, directives }: Order): boolean =>
   area !== null &&
   directives.every(({ action, zone, place }) => action === directives[0]!.action && (place || !zone));
 

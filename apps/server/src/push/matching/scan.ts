@@ -123,6 +123,15 @@ export async function* scan(
   }
 }
 
+/** The entries of every place in the cells that a box touches. Each list is from one row of the grid. */
+export async function* entriesWithin(db: PushDb, box: Bounds): AsyncGenerator<number[][]> {
+  const index = new CoverIndex([{ nearby: { boxes: [box], covers: () => true } }]);
+  for (const layer of layersOf('alert')) {
+    const cursors = await occupiedRuns(db, index, layer);
+    while (cursors.length) yield await readChunk(db, cursors, CHUNK_ROWS.most / 2);
+  }
+}
+
 /** Whether any phone has a place in the cells that the boxes touch. */
 export async function anyoneNear(db: PushDb, boxes: Bounds[]): Promise<boolean> {
   const index = new CoverIndex([{ nearby: { boxes, covers: () => true } }]);
