@@ -12,6 +12,8 @@ import { InboxPage } from '../inbox/inbox-page.tsx';
 import { LogPage } from '../status/log-page.tsx';
 import { StatusPage } from '../status/status-page.tsx';
 import { StormsPage } from '../storms/storms-page.tsx';
+import { TemplatePage } from '../templates/template-page.tsx';
+import { TemplatesPage } from '../templates/templates-page.tsx';
 import { Page } from '../ui/page.tsx';
 import { Problem } from '../ui/signs.tsx';
 import { CorrectPage, RetractPage } from '../updates/amend-pages.tsx';
@@ -50,6 +52,8 @@ export function App(): ReactNode {
         <Route path="/updates" component={UpdatesPage} />
         <Route path="/updates/:id/correct">{({ id }) => <CorrectPage id={id} />}</Route>
         <Route path="/updates/:id/retract">{({ id }) => <RetractPage id={id} />}</Route>
+        <Route path="/templates" component={TemplatesPage} />
+        <Route path="/templates/:id">{({ id }) => <TemplatePage key={id} id={id} />}</Route>
         <Route path="/storms" component={StormsPage} />
         <Route path="/inbox" component={InboxPage} />
         <Route path="/evacuation" component={EvacuationPage} />

@@ -2,6 +2,7 @@ import { isStaffPush, type Desk } from '@storm/core/console/desk';
 import { needsChecking, type ListedOrder } from '@storm/core/console/order';
 import { kindOf } from '@storm/core/orders/summary';
 import type { PushProgress } from '@storm/core/push/progress';
+import { reworkOf } from '@storm/core/console/rework';
 import { isWaiting } from '@storm/core/console/safeguards';
 import { line } from '@storm/core/console/text';
 import { HOUR } from '@storm/core/time';
@@ -48,7 +49,9 @@ function deskAt(records: StaffRecords, subjects: Subjects, now: number): Desk {
   const unreleased = ofShift.filter(({ state }) => state !== 'released');
   return {
     waiting: unreleased.filter((bulletin) => isWaiting(bulletin, now)),
-    unsent: unreleased.filter((bulletin) => !isWaiting(bulletin, now)),
+    unsent: unreleased.filter(
+      (bulletin) => !isWaiting(bulletin, now) && !reworkOf(bulletin.id, records.all('bulletin')),
+    ),
     sent: ofShift.filter(({ state }) => state === 'released'),
     updates: latestUpdates(records).filter((update) => stands(update) && !update.retraction),
     orders: ordersInForce(records, subjects.orders),
