@@ -9,6 +9,8 @@ import './styles/base.css';
 import './styles/controls.css';
 import './styles/layout.css';
 import './styles/parts.css';
+import './styles/desk.css';
+import './styles/print.css';
 import { followScheme } from './ui/theme.ts';
 
 followScheme();

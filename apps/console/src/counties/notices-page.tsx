@@ -11,7 +11,7 @@ import { Loaded, Page, Row, Rows, Section, When } from '../ui/page.tsx';
 import { Refusal } from '../ui/refusal.tsx';
 import { NoticeForm } from './notice-form.tsx';
 
-function NoticeRow(listed: ListedNotice): ReactNode {
+export function NoticeRow(listed: ListedNotice): ReactNode {
   const { notice, counties, author } = listed;
   const { id, zones, area, reentry, text, sender, issuedAt, endsAt } = notice;
   const end = useChange(() => send('DELETE', `/public-notices/${id}`, { basis: versionOfNotices([listed]) }));

@@ -1,98 +1,69 @@
-import { isOrderPush, isStaffPush, isUnderWay, type Desk } from '@storm/core/console/desk';
-import { HOUR } from '@storm/core/time';
-import { CloudOff } from 'lucide-react';
-import type { ReactNode } from 'react';
-import { useDesk, useHealth, useNow, usePushes } from '../data/queries.ts';
-import { EditRows } from '../edits/edit-rows.tsx';
-import { OrderRows } from '../evacuation/order-rows.tsx';
-import { PushRow } from '../status/push-row.tsx';
-import { failingSources } from '../status/sources.tsx';
-import { count, Loaded, Page, Rows, Section } from '../ui/page.tsx';
-import { Sign } from '../ui/signs.tsx';
-import { UpdateRow } from '../updates/update-row.tsx';
+import { Minimize, MonitorPlay } from 'lucide-react';
+import { useEffect, type ReactNode } from 'react';
+import { Link } from 'wouter';
+import { useDesk } from '../data/queries.ts';
+import { Loaded, Page, Section } from '../ui/page.tsx';
 import { WriteLink } from '../updates/updates-page.tsx';
-import { UnsentRow, useApproval, WaitingRow } from './bulletin-rows.tsx';
+import { Board } from './board.tsx';
+import { OwnPushes, Standing, Unsent } from './standing.tsx';
 
-function SourceTrouble(): ReactNode {
-  const failing = failingSources(useHealth().data);
-  return (
-    failing.length > 0 && (
-      <Sign tone="unknown" icon={CloudOff} title={`${count(failing.length, 'source')} not answering`}>
-        The app may show old data from {failing.join(', ')}.
-      </Sign>
-    )
-  );
-}
-
-function RecentPushes(): ReactNode {
-  const now = useNow();
-  return (
-    <Loaded query={usePushes()}>
-      {(pushes) => (
-        <Rows empty="No update or order was pushed in the past hour.">
-          {pushes
-            .filter(
-              (push) =>
-                (isStaffPush(push) || isOrderPush(push)) && (isUnderWay(push) || push.startedAt > now - HOUR),
-            )
-            .map((push) => (
-              <PushRow key={push.id} push={push} />
-            ))}
-        </Rows>
-      )}
-    </Loaded>
-  );
-}
-
-function Handover({ waiting, unsent, updates, orders, edits }: Desk): ReactNode {
-  const { approve, dialog } = useApproval();
-  return (
-    <>
-      {waiting.length + unsent.length > 0 && (
-        <Section title="Approvals">
-          <ul className="rows">
-            {waiting.map((bulletin) => (
-              <WaitingRow key={bulletin.id} bulletin={bulletin} onReview={() => approve(bulletin)} />
-            ))}
-            {unsent.map((bulletin) => (
-              <UnsentRow key={bulletin.id} bulletin={bulletin} />
-            ))}
-          </ul>
-        </Section>
-      )}
-      <div className="columns">
-        <div className="stack loose">
-          <Section title="Pushes of updates and orders">
-            <RecentPushes />
-          </Section>
-          <Section title="Updates in effect">
-            <Rows empty="No update is in effect.">
-              {updates.map((update) => (
-                <UpdateRow key={update.id} update={update} />
-              ))}
-            </Rows>
-          </Section>
-        </div>
-        <div className="stack loose">
-          <Section title="Evacuation orders">
-            <OrderRows orders={orders} />
-          </Section>
-          <Section title="Edits in effect">
-            <EditRows edits={edits} empty="No cell, hurricane, shelter or route has an edit." />
-          </Section>
-        </div>
-      </div>
-      {dialog}
-    </>
-  );
-}
-
-/** Everything that the storm center has out at the moment: where a shift starts. */
+/** The situation and what needs a person, above everything that the storm center has out. */
 export function DeskPage(): ReactNode {
+  const actions = (
+    <div className="buttons">
+      <Link className="button" href="/wall">
+        <MonitorPlay aria-hidden /> Wall screen
+      </Link>
+      <WriteLink />
+    </div>
+  );
   return (
-    <Page title="Desk" action={<WriteLink />}>
-      <SourceTrouble />
-      <Loaded query={useDesk()}>{(desk) => <Handover {...desk} />}</Loaded>
+    <Page title="Desk" action={actions}>
+      <Board screen="desk" />
+      <div className="columns">
+        <Section title="Pushes of updates and orders">
+          <OwnPushes hours={1} />
+        </Section>
+        <Loaded query={useDesk()}>
+          {(desk) => (
+            <>
+              <Unsent {...desk} />
+              <Standing {...desk} />
+            </>
+          )}
+        </Loaded>
+      </div>
     </Page>
+  );
+}
+
+/** A browser drops the lock when its tab is hidden, and may refuse it or lack it. The screen then sleeps as usual. */
+function useScreenKeptAwake(): void {
+  useEffect(() => {
+    let lock: Promise<WakeLockSentinel | undefined> | undefined;
+    const request = (): void => void (lock = navigator.wakeLock?.request().catch(() => undefined));
+    request();
+    document.addEventListener('visibilitychange', request);
+    return () => {
+      document.removeEventListener('visibilitychange', request);
+      void lock?.then((held) => held?.release());
+    };
+  }, []);
+}
+
+/** The board alone, in type that grows with the screen. */
+export function WallPage(): ReactNode {
+  useScreenKeptAwake();
+  const leave = (
+    <Link className="button" href="/">
+      <Minimize aria-hidden /> Back to the desk
+    </Link>
+  );
+  return (
+    <div className="wall">
+      <Page title="Wall screen" action={leave}>
+        <Board screen="wall" />
+      </Page>
+    </div>
   );
 }

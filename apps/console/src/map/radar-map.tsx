@@ -1,33 +1,14 @@
-import type { ShapesReply } from '@storm/core/alerts/status';
 import type { Geometry } from '@storm/core/geo/geometry';
-import type { RadarReply } from '@storm/core/radar/frame';
-import { SECOND } from '@storm/core/time';
 import { COLORS } from '@storm/design/tokens';
+import { alertOverlay, isStormBased } from '@storm/map-style/layers/alerts';
 import type { Overlay } from '@storm/map-style/overlay';
-import { formatAge } from '@storm/strings/format';
-import { Component, lazy, Suspense, useMemo, type ReactNode } from 'react';
-import { useNow, usePolled } from '../data/queries.ts';
+import { useMemo, type ReactNode } from 'react';
+import { useShapes } from '../data/queries.ts';
 import { useScheme } from '../ui/theme.ts';
-import { chosenOverlay, linesOverlay, radarOverlay, warningsOverlay } from './overlays.ts';
+import { MapFrame } from './map-frame.tsx';
+import { chosenOverlay, linesOverlay } from './overlays.ts';
+import { usePicture } from './pictures.ts';
 import type { RendererProps } from './renderer.tsx';
-
-const Renderer = lazy(() => import('./renderer.tsx'));
-
-/** A browser without WebGL must still be able to publish. */
-class UnlessBroken extends Component<{ children: ReactNode }, { isBroken: boolean }> {
-  override state = { isBroken: false };
-
-  static getDerivedStateFromError(): { isBroken: boolean } {
-    return { isBroken: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.isBroken) return this.props.children;
-    return (
-      <p className="empty">The map could not be drawn. Everything but drawing an area works without it.</p>
-    );
-  }
-}
 
 interface RadarMapProps extends Omit<RendererProps, 'overlays'> {
   chosen: readonly Geometry[];
@@ -42,36 +23,29 @@ interface RadarMapProps extends Omit<RendererProps, 'overlays'> {
 /** The latest radar and the storm warnings, under whatever is being worked on. */
 export function RadarMap({ chosen, others, guides, filled, ...renderer }: RadarMapProps): ReactNode {
   const scheme = useScheme();
-  const now = useNow();
-  const frame = usePolled<RadarReply>('/radar', 30 * SECOND).data?.frames.findLast(
-    ({ layer }) => layer === 'national',
+  const radar = usePicture('radar', { isShown: !filled });
+  const shapes = useShapes().data?.shapes;
+  // The outlines of a hurricane's warnings would bury what is being worked on.
+  const warnings = useMemo(
+    () => alertOverlay(shapes?.filter(isStormBased) ?? [], scheme, 'en'),
+    [shapes, scheme],
   );
-  const shapes = usePolled<ShapesReply>('/alerts/shapes', 30 * SECOND).data?.shapes;
   const overlays = useMemo(
     () => [
-      ...(filled ?? [radarOverlay(frame)]),
+      ...(filled ?? [radar.overlay]),
       linesOverlay('guides', guides ?? [], COLORS[scheme].outline, 0.6),
       linesOverlay('others', others ?? [], COLORS[scheme].ink, 1.25),
-      warningsOverlay(shapes ?? [], scheme),
+      warnings,
       chosenOverlay(chosen, scheme),
     ],
-    [frame, shapes, chosen, others, guides, filled, scheme],
+    [radar.overlay, warnings, chosen, others, guides, filled, scheme],
   );
   return (
     <figure className="map">
-      <div className="map-frame">
-        <UnlessBroken>
-          <Suspense>
-            <Renderer overlays={overlays} {...renderer} />
-          </Suspense>
-        </UnlessBroken>
-      </div>
+      <MapFrame overlays={overlays} {...renderer} />
       <figcaption className="quiet">
-        {!filled &&
-          (frame
-            ? `Radar: ${formatAge(frame.validTime, { language: 'en', now })}.`
-            : 'No radar picture.')}{' '}
-        Red outlines are official storm warnings.
+        {!filled && `Radar: ${radar.trouble ?? radar.age}.`} Red and magenta outlines are official storm
+        warnings.
       </figcaption>
     </figure>
   );

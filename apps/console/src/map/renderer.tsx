@@ -1,7 +1,12 @@
 import type { Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import { loadArtwork, queryAt, watchTiles, whenReady } from '@storm/map-style/browser/maplibre';
+import { redraw } from '@storm/map-style/browser/redraw';
 import type { Overlay } from '@storm/map-style/overlay';
-import { loadBundledBase, mapStyle } from '@storm/map-style/style';
+import { PALETTES } from '@storm/map-style/palette';
+import { targetsAt, type Target } from '@storm/map-style/press';
+import { blankStyle, drawingOf, LAND_LAYER, loadBundledBase, NOTHING_DRAWN } from '@storm/map-style/style';
+import { keepingUnchanged } from '@storm/map-style/unchanged';
 import { Map as MapLibre, Marker, NavigationControl, setWorkerUrl, type LngLat } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
@@ -18,8 +23,10 @@ export interface RendererProps {
   overlays: Overlay[];
   /** The map moves here whenever these numbers change. */
   bounds: Bounds;
-  /** For a click, or for Enter, which picks the middle of the map. */
-  onPick?: (point: LatLon) => void;
+  /** A new one moves the map to `bounds` again, after somebody has panned away. */
+  visit?: number;
+  /** For a click, or for Enter, which picks the middle of the map. `targets` lie there, the likeliest first. */
+  onPick?: (point: LatLon, targets: Target[]) => void;
   /** Points that can be dragged. */
   handles?: readonly LatLon[];
   onMoveHandle?: (index: number, point: LatLon) => void;
@@ -29,6 +36,7 @@ export default function Renderer({
   label,
   overlays,
   bounds,
+  visit,
   onPick,
   handles,
   onMoveHandle,
@@ -37,12 +45,22 @@ export default function Renderer({
   const [map, setMap] = useState<MapLibre>();
   const scheme = useScheme();
   const [west, south, east, north] = bounds;
-  const pick = useEffectEvent((point: LngLat) => onPick?.(toLatLon(point)));
+  const drawn = useRef(NOTHING_DRAWN);
+  const latest = useEffectEvent(() => ({ overlays, scheme, bounds }));
+  const pick = useEffectEvent((on: MapLibre, at: LngLat) => {
+    const point = toLatLon(at);
+    // A map that is still blank has none of the layers to ask.
+    const asked = drawn.current === NOTHING_DRAWN ? [] : overlays;
+    void targetsAt(asked, point, queryAt(on, on.project(at))).then((targets) => onPick?.(point, targets));
+  });
   const moveHandle = useEffectEvent((index: number, point: LngLat) => onMoveHandle?.(index, toLatLon(point)));
 
   useEffect(() => {
     const created = new MapLibre({
       container: container.current!,
+      style: blankStyle(latest().scheme),
+      bounds: latest().bounds,
+      fitBoundsOptions: FIT,
       attributionControl: false,
       dragRotate: false,
       // A double click while drawing is two corners, not a wish to zoom.
@@ -51,14 +69,39 @@ export default function Renderer({
     });
     const canvas = created.getCanvas();
     created.addControl(new NavigationControl({ showCompass: false }));
-    created.on('click', ({ lngLat, originalEvent }) => originalEvent.target === canvas && pick(lngLat));
-    canvas.addEventListener('keydown', ({ key }) => key === 'Enter' && pick(created.getCenter()));
-    setMap(created);
-    return () => created.remove();
+    created.on(
+      'click',
+      ({ lngLat, originalEvent }) => originalEvent.target === canvas && pick(created, lngLat),
+    );
+    canvas.addEventListener('keydown', ({ key }) => key === 'Enter' && pick(created, created.getCenter()));
+    watchTiles(created, {
+      onSettled: (sourceId) => latest().overlays.forEach((overlay) => overlay.onSettled?.(sourceId)),
+      onTilesFailed: (sourceId) => latest().overlays.forEach((overlay) => overlay.onTilesFailed?.(sourceId)),
+    });
+    whenReady(created, loadArtwork(), () => setMap(created));
+    // For the browser tests, which cannot see into a canvas.
+    Object.assign(container.current!, { map: created });
+    return () => {
+      drawn.current = NOTHING_DRAWN;
+      setMap(undefined);
+      created.remove();
+    };
   }, [label]);
 
-  useEffect(() => void map?.setStyle(mapStyle({ scheme, base, overlays })), [map, scheme, overlays]);
-  useEffect(() => void map?.fitBounds([west, south, east, north], FIT), [map, west, south, east, north]);
+  useEffect(() => {
+    if (!map) return;
+    const drawing = keepingUnchanged(drawn.current, drawingOf({ scheme, base, overlays }));
+    redraw(map, drawn.current, drawing);
+    drawn.current = drawing;
+  }, [map, scheme, overlays]);
+  useEffect(
+    () => void map?.setPaintProperty(LAND_LAYER, 'background-color', PALETTES[scheme].land),
+    [map, scheme],
+  );
+  useEffect(
+    () => void map?.fitBounds([west, south, east, north], FIT),
+    [map, west, south, east, north, visit],
+  );
 
   useEffect(() => {
     if (!map || !handles) return;

@@ -6,7 +6,8 @@ import { SignInLayout, LinkSignIn, SignInForm, useLinkToken } from '../account/s
 import { CountiesPage } from '../counties/counties-page.tsx';
 import { NoticesPage } from '../counties/notices-page.tsx';
 import { useInfo, useSession } from '../data/queries.ts';
-import { DeskPage } from '../desk/desk-page.tsx';
+import { DeskPage, WallPage } from '../desk/desk-page.tsx';
+import { HandoverPage } from '../desk/handover-page.tsx';
 import { EvacuationPage } from '../evacuation/evacuation-page.tsx';
 import { InboxPage } from '../inbox/inbox-page.tsx';
 import { LogPage } from '../status/log-page.tsx';
@@ -47,6 +48,8 @@ export function App(): ReactNode {
     <Shell key={staff.username}>
       <Switch>
         <Route path="/" component={DeskPage} />
+        <Route path="/wall" component={WallPage} />
+        <Route path="/handover" component={HandoverPage} />
         <Route path="/write" component={WritePage} />
         <Route path="/write/:id">{({ id }) => <RewritePage bulletinId={id} />}</Route>
         <Route path="/updates" component={UpdatesPage} />

@@ -1,3 +1,4 @@
+import { failingAmong } from '@storm/core/console/needs';
 import { formatClock } from '@storm/strings/format';
 import { useMutation } from '@tanstack/react-query';
 import {
@@ -10,6 +11,7 @@ import {
   Newspaper,
   PenLine,
   Phone,
+  Radar,
   ScrollText,
   Signpost,
   UserRound,
@@ -18,7 +20,6 @@ import type { ReactNode } from 'react';
 import { Link, useLocation } from 'wouter';
 import { send } from '../data/api.ts';
 import { useDesk, useHealth, useMode, useNow, useStaff } from '../data/queries.ts';
-import { failingSources } from '../status/sources.tsx';
 import { ModeBand } from '../ui/mode-band.tsx';
 import { Notices } from '../ui/notice.tsx';
 import { Problem, Tag } from '../ui/signs.tsx';
@@ -28,7 +29,7 @@ function Navigation(): ReactNode {
   const [location] = useLocation();
   const waiting = useDesk().data?.waiting.length;
   const toCheck = useDesk().data?.messagesToCheck;
-  const failing = failingSources(useHealth().data).length;
+  const failing = failingAmong(Object.values(useHealth().data?.sources ?? {})).length;
   const signOut = useMutation({
     mutationFn: () => send('DELETE', '/session'),
     onSuccess: () => window.location.assign('/console/'),
@@ -37,7 +38,7 @@ function Navigation(): ReactNode {
     {
       href: '/',
       label: 'Desk',
-      icon: ClipboardList,
+      icon: Radar,
       tag: waiting ? <Tag tone="watch">{waiting} waiting</Tag> : null,
     },
     { href: '/write', label: 'Write', icon: PenLine },
@@ -58,6 +59,7 @@ function Navigation(): ReactNode {
       icon: Activity,
       tag: failing ? <Tag tone="unknown">{failing} down</Tag> : null,
     },
+    { href: '/handover', label: 'Handover', icon: ClipboardList },
     { href: '/log', label: 'Log', icon: ScrollText },
     { href: '/account', label: useStaff().name, icon: UserRound },
   ];

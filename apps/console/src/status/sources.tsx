@@ -11,14 +11,14 @@ const STATES: Record<Freshness['state'], { word: string; tone: Tone; rank: numbe
   fresh: { word: 'Fresh', tone: 'guide', rank: 2 },
 };
 
-export function failingSources(health: Health | undefined): string[] {
-  return Object.entries(health?.sources ?? {}).flatMap(([id, { state }]) => (state === 'fresh' ? [] : id));
+export function SourceState({ state }: Pick<Freshness, 'state'>): ReactNode {
+  return <Tag tone={STATES[state].tone}>{STATES[state].word}</Tag>;
 }
 
 export function SourceTable({ sources }: Pick<Health, 'sources'>): ReactNode {
   const now = useNow();
   const worstFirst = Object.entries(sources).sort(
-    ([, a], [, b]) => STATES[a.state].rank - STATES[b.state].rank,
+    ([, a], [, b]) => STATES[a.state].rank - STATES[b.state].rank || a.name.localeCompare(b.name),
   );
   return (
     <table>
@@ -30,13 +30,13 @@ export function SourceTable({ sources }: Pick<Health, 'sources'>): ReactNode {
         </tr>
       </thead>
       <tbody>
-        {worstFirst.map(([id, { state, checkedAt, problem }]) => (
+        {worstFirst.map(([id, { name, state, checkedAt, problem }]) => (
           <tr key={id}>
             <th scope="row">
-              {id} {problem && <p className="quiet">{problem}</p>}
+              {name} <p className="quiet">{problem ? `${id}: ${problem}` : id}</p>
             </th>
             <td>
-              <Tag tone={STATES[state].tone}>{STATES[state].word}</Tag>
+              <SourceState state={state} />
             </td>
             <td className="nowrap">{checkedAt ? formatAge(checkedAt, { language: 'en', now }) : 'never'}</td>
           </tr>
