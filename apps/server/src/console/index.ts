@@ -34,6 +34,7 @@ import { serveOwnAccount } from './staff/own-account.ts';
 import { guard, serveSessions } from './staff/sessions.ts';
 import { pruneTokens } from './staff/tokens.ts';
 import { consoleTables } from './tables.ts';
+import { serveTemplates } from './templates/routes.ts';
 
 type Subjects = {
   feeds: Feeds;
@@ -117,6 +118,7 @@ export async function serveConsole(
       serveSessions(staffApi, db, attempt);
       serveOwnAccount(staffApi, db, attempt);
       serveBulletins(staffApi, db, publisher, gateway);
+      serveTemplates(staffApi, records, clock);
       serveEdits(staffApi, records, clock, subjects);
       serveInbox(staffApi, records, clock, subjects);
       serveCountyOrders(staffApi, records, subjects);

@@ -69,7 +69,7 @@ export class Publisher {
       area: reach.area,
       push: push
         ? {
-            phones: await gateway.countPhones(push),
+            phones: await gateway.countPhones(...pushes),
             to: push.audience.kind !== 'earlier-recipients' ? 'area' : rest ? 'both' : 'earlier-recipients',
             tone: toneOfKind(push.kind, push.severity),
             notifications: inEachLanguage((language) => finishWording(push.wordings[language], mode)),
