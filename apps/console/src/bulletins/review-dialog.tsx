@@ -16,6 +16,7 @@ import { count, Section } from '../ui/page.tsx';
 import { Refusal } from '../ui/refusal.tsx';
 import { Sign, Tag } from '../ui/signs.tsx';
 import type { KeptDraft } from '../ui/use-draft.ts';
+import { OrderPreview } from './order-preview.tsx';
 import { FeedPreview, NotificationPreviews } from './previews.tsx';
 import { TestSendForm } from './test-send.tsx';
 
@@ -149,15 +150,7 @@ function Details({ draft, review }: { draft: Draft; review: Review }): ReactNode
             <FeedPreview content={draft.content} />
           </Section>
         )}
-        {draft.kind === 'order' && (
-          <Section title="In the Evacuation answer">
-            <p className="rows feed-preview written">{draft.text}</p>
-            <p className="quiet">
-              The notification is that of a home in these zones. The rest of the county is told quietly that
-              others are ordered out, and nobody is told again what they know.
-            </p>
-          </Section>
-        )}
+        {draft.kind === 'order' && <OrderPreview draft={draft} />}
       </div>
     </div>
   );

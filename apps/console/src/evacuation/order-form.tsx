@@ -14,7 +14,7 @@ import { colorsOf } from '../ui/signs.tsx';
 import { useDraft } from '../ui/use-draft.ts';
 import { GroupFields, useCountyOrders } from './county-orders.tsx';
 import { DeadlineField } from './deadline-field.tsx';
-import { INSTRUCTIONS, LEVEL_TONES } from './order-preview.tsx';
+import { INSTRUCTIONS, LEVEL_TONES } from '../bulletins/order-preview.tsx';
 
 const LEVELS: Option[] = [
   {
