@@ -19,7 +19,7 @@ import { useAnnounce } from '../ui/notice.tsx';
 import { Loaded } from '../ui/page.tsx';
 import { SaveButtons } from '../ui/save-buttons.tsx';
 import { useBasis, useDraft } from '../ui/use-draft.ts';
-import { CountyField } from './county-field.tsx';
+import { CountyField } from '../evacuation/county-field.tsx';
 
 const TOPICS = NoticeTopic.options.map((value) => ({ value, label: recoveryStrings.en.topics[value] }));
 

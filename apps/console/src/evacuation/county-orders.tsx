@@ -8,7 +8,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useSearchParams } from 'wouter';
-import { pickCounty } from '../counties/county-field.tsx';
+import { pickCounty } from './county-field.tsx';
 import { request } from '../data/api.ts';
 import { ChoiceField, type Option } from '../ui/fields.tsx';
 import { useBasis } from '../ui/use-draft.ts';

@@ -4,7 +4,7 @@ import { COUNTIES } from '@storm/florida/counties';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DraftForm } from '../bulletins/draft-form.tsx';
-import { CountyField } from '../counties/county-field.tsx';
+import { CountyField } from './county-field.tsx';
 import { ChoiceField, type Option } from '../ui/fields.tsx';
 import { Loaded } from '../ui/page.tsx';
 import { useDraft } from '../ui/use-draft.ts';

@@ -6,7 +6,7 @@ import { fixedPartOf } from '@storm/strings/order-wording';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DraftForm } from '../bulletins/draft-form.tsx';
-import { CountyField } from '../counties/county-field.tsx';
+import { CountyField } from './county-field.tsx';
 import { useNow } from '../data/queries.ts';
 import { ChoiceField, TextField, type Option } from '../ui/fields.tsx';
 import { Loaded } from '../ui/page.tsx';

@@ -301,3 +301,7 @@ progress {
     }
   }
 }
+/* A long difference has to scroll with the dialog. */
+.release:has(.outdated) {
+  position: static;
+}
