@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE } from '@storm/core/time';
 import { describe, expect, test, vi } from 'vitest';
 import { emptyStore, fakeClock, testServer } from '../../test/server.ts';
 import { registerPhone, signedIn, takePushes, updateDraft, wavClip } from '../../test/staff.ts';
+import { PUSH_MIGRATIONS } from '../push/tables.ts';
 
 const PLACES = {
   tampa: { lat: 27.95, lon: -82.46 },
@@ -231,6 +232,58 @@ describe('corrections and retractions', () => {
     expect(await pushed()).toEqual({ asleep: ['Bands at 7'] });
   });
 
+  test('a translation that the English has left behind is neither pushed nor shown, until it is checked', async () => {
+    const { server, ana, addPhone, pushed } = await stormCenter();
+    await addPhone('spanish', PLACES.tampa, { language: 'es' });
+    const es = { title: 'Bandas a las 6', body: 'Evite los puentes.' };
+    const { id } = (await ana.submit(updateDraft({ title: 'Bands at 6', content: { es } }))).json();
+    await pushed();
+    async function correct(content) {
+      await ana.submit({ ...correction(id), content: updateDraft({ title: 'Bands at 4', content }).content });
+      return [(await pushed()).spanish, (await feed(server))[0].translations];
+    }
+    expect(await correct({ es })).toEqual([['Corrección: Bands at 4'], {}]);
+    // A second correction that leaves both as they are does not make it current.
+    expect(await correct({ es, severity: 'minor' })).toEqual([['Corrección: Bands at 4'], {}]);
+    const translates = { title: ' Bands at 4 ', body: 'Stay off the bridges.' };
+    expect(await correct({ es: { ...es, translates } })).toEqual([['Corrección: Bandas a las 6'], { es }]);
+    const reworded = { ...es, title: 'Bandas a las 4' };
+    expect(await correct({ es: reworded })).toEqual([['Corrección: Bandas a las 4'], { es: reworded }]);
+  });
+
+  test.each([
+    ['severe', 'the correction is matched first'],
+    ['extreme', 'the area is matched first'],
+  ])(
+    'a severity raised to %s warns the phones that now qualify, and nobody twice, when %s',
+    async (severity) => {
+      const { server, ana, addPhone, pushed } = await stormCenter();
+      const prefs = [{ locationId: 'home', source: 'storm_center', minSeverity: 'severe' }];
+      await addPhone('strict', PLACES.tampa, { prefs });
+      const { id } = (await ana.submit(updateDraft())).json();
+      expect(await pushed()).not.toHaveProperty('strict');
+
+      const raise = { ...correction(id), content: updateDraft({ content: { severity } }).content };
+      expect((await ana.review(raise)).push).toMatchObject({ phones: 4, to: 'both' });
+      const raised = (await ana.submit(raise, { confirmation: 'REPLAY EXTREME' })).json();
+      if (severity === 'extreme') {
+        // As when two processes take one each.
+        const db = await server.store.tables('push', PUSH_MIGRATIONS);
+        await db.updateTable('push_notices').set({ priority: 999 }).where('name', '=', raised.id).execute();
+      }
+      const corrected = ['Correction: Bands moving in'];
+      expect(await pushed()).toEqual({
+        tampa: corrected,
+        stPete: corrected,
+        skyway: corrected,
+        strict: ['Bands moving in'],
+      });
+
+      await ana.submit({ kind: 'retraction', updateId: id, reason: 'Wrong day.' });
+      expect((await pushed()).strict).toEqual(['Retracted: Bands moving in']);
+    },
+  );
+
   test('an update for the feed alone is corrected without a push', async () => {
     const { server, ana, pushed } = await stormCenter();
     const { id } = (await ana.submit(updateDraft({ push: false }))).json();
@@ -268,6 +321,24 @@ test('with a second approver, an extreme push waits for someone else, and not fo
   expect(await feed(server)).toMatchObject([{ title: 'Approved', author: 'Ana Ruiz' }]);
   const { waiting, unsent } = await ana.json('/desk');
   expect([waiting, unsent.map(({ summary }) => summary).sort()]).toEqual([[], ['Declined', 'Forgotten']]);
+});
+
+test('a declined update that is reworked takes the state of its rework, of which there is one', async () => {
+  const { server, ana, pushed } = await stormCenter({ env: { CONSOLE_SECOND_APPROVER: 'all' } });
+  const bo = await signedIn(server, 'bo', 'Bo Pierre');
+  async function desk() {
+    const { waiting, unsent, updates } = await ana.json('/desk');
+    return [waiting, unsent].map((list) => list.map(({ summary }) => summary)).concat(updates.length);
+  }
+  const first = (await ana.submit(updateDraft({ title: 'First' }))).json();
+  await bo.post(`/bulletins/${first.id}/decline`);
+  expect(await desk()).toEqual([[], ['First'], 0]);
+
+  const second = (await ana.submit(updateDraft({ title: 'Second', reworks: first.id }))).json();
+  expect(await desk()).toEqual([['Second'], [], 0]);
+  expect(failure(await bo.submit(updateDraft({ reworks: first.id })))).toEqual([409, 'already_reworked']);
+  await bo.post(`/bulletins/${second.id}/approve`);
+  expect([await desk(), (await pushed()).tampa]).toEqual([[[], [], 1], ['Second']]);
 });
 
 describe('the store', () => {

@@ -56,6 +56,7 @@ export function AlertsScreen(): ReactNode {
     ([first, other]) =>
       other || first!.place !== places[0]!.place || first!.alert.eventKey !== onSign?.eventKey,
   );
+  const updateIds = places.map(({ place }) => situations[place.id]?.updates.map(({ id }) => id) ?? []);
   const sources = data?.localAlerts === 'fresh' ? t.checked : t.checkedWithoutLocal;
   // Advice for the days after a storm must not push a warning out of view.
   const isWarned = worst?.level === 'warning' || worst?.level === 'emergency';
@@ -76,6 +77,7 @@ export function AlertsScreen(): ReactNode {
           of={each}
           isWorst={rank === 0}
           mayTick={!!storms && !storms.some(({ basin }) => basin === 'atlantic')}
+          updatesAbove={updateIds.slice(0, rank).flat()}
         />
       ))}
       {places.length ? (

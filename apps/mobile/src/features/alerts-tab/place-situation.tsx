@@ -10,6 +10,7 @@ import type { PlaceAlerts } from '@/features/alerts/status.ts';
 import { GpsPlaceNote } from '@/features/notifications/follow-me.tsx';
 import { openSituation } from '@/features/situation/open-situation.ts';
 import { SituationSign } from '@/features/situation/situation-sign.tsx';
+import { UpdateRows } from '@/features/situation/update-rows.tsx';
 import { useSituation } from '@/features/situation/use-situation.ts';
 import { leadingAlert, signWords } from '@/features/situation/words.ts';
 import { Block } from '@/ui/layout.tsx';
@@ -23,10 +24,12 @@ export interface PlaceSituationProps {
   isWorst: boolean;
   /** With a storm about, nothing to do yet is not worth a tick. */
   mayTick: boolean;
+  /** The ids of the updates that stand under a place higher up. */
+  updatesAbove: string[];
 }
 
 /** One place and the one thing to do there. */
-export function PlaceSituation({ of, isWorst, mayTick }: PlaceSituationProps): ReactNode {
+export function PlaceSituation({ of, isWorst, mayTick, updatesAbove }: PlaceSituationProps): ReactNode {
   const t = useStrings(alertStrings);
   const { place, alerts, partial, isForEarlierSpot, freshness } = of;
   const reader = useReader(place.timeZone);
@@ -36,7 +39,9 @@ export function PlaceSituation({ of, isWorst, mayTick }: PlaceSituationProps): R
   const leading = alerts.find(({ eventKey }) => eventKey === leadingAlert(situation)?.eventKey);
   const checkedAt = action === 'unchecked' && unchecked.length > 0 && freshness.checkedAt;
   const lastChecked = checkedAt && t.lastChecked(formatWhen(checkedAt, reader));
-  const open = level && ((): Promise<void> => openSituation(situation, place));
+  // An update's text is on this screen.
+  const open =
+    level && action !== 'read-update' ? (): Promise<void> => openSituation(situation, place) : undefined;
   const threat = leading?.damageThreat && eventWords[reader.language].damage[leading.damageThreat];
   // Without its warnings, "Could not check" needs no list of what else is missing.
   const missing = lastChecked && situation.unchecked.includes('alerts') ? [] : unchecked;
@@ -69,6 +74,10 @@ export function PlaceSituation({ of, isWorst, mayTick }: PlaceSituationProps): R
       {place.isCurrentGps && <GpsPlaceNote />}
       {isForEarlierSpot && <Row icon={CloudOff} title={t.forEarlierSpot} />}
       {partial && <Row icon={CloudOff} title={t.partial} />}
+      <UpdateRows
+        updates={situation.updates.filter(({ id }) => !updatesAbove.includes(id))}
+        timeZone={place.timeZone}
+      />
     </View>
   );
 }

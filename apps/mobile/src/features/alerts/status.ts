@@ -95,6 +95,7 @@ function alertsOf(
     alerts,
     orders,
     recovery: data.recovery,
+    updates: answer.updates?.map((index) => data.updates![index]!),
     ordersMissingBefore: data.localMissingBefore,
     sources: {
       alerts: isDoubtful ? 'stale' : data.freshness.state,

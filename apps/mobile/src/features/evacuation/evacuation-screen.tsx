@@ -14,6 +14,7 @@ import { useStatus } from '@/features/alerts/status.ts';
 import { useEvacuation, type Evacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { HouseholdRow } from '@/features/household/household-row.tsx';
 import { FamilyPlanRow } from '@/features/prepare/family-plan-row.tsx';
+import { UpdateRows } from '@/features/situation/update-rows.tsx';
 import { useSituation, type KnownSituation } from '@/features/situation/use-situation.ts';
 import { signWords } from '@/features/situation/words.ts';
 import { Button } from '@/ui/button.tsx';
@@ -92,6 +93,7 @@ function Details({ place, evacuation, situation }: PartProps): ReactNode {
     <>
       <RecoverySection situation={situation} timeZone={place.timeZone} />
       {mustRead && <OfficialWords words={words} />}
+      <UpdateRows updates={situation.updates} timeZone={place.timeZone} />
       {couldGo && household.hasCar === false && (
         <Section title={t.noCar}>
           <RideRows situation={situation} />

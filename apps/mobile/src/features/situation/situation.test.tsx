@@ -102,3 +102,31 @@ test('a warning over part of a town says so', async () => {
     /Covers part of Siesta Key/,
   );
 });
+
+test("the storm center's update is on the Map's sign, and whole on Alerts and Evacuation, also offline", async () => {
+  const update = {
+    id: 'bands',
+    title: 'Bands by 6 PM',
+    body: 'Stay off the bridges.',
+    translations: {},
+    severity: 'severe',
+    author: 'Ana Ruiz',
+    areaDesc: 'Sarasota County',
+    publishedAt: '2024-10-09T20:00:00.000Z',
+    correctedAt: null,
+    expiresAt: '2024-10-10T02:00:00.000Z',
+  };
+  const locations = [{ alerts: [], approximate: [], partial: false, updates: [0] }];
+  const { routes } = await open('/', statusWith({ locations, updates: [update] }));
+  const sign = await screen.findByRole('button', { name: /Storm center update/ });
+  expect(sign).toHaveTextContent(/Bands by 6 PM/);
+
+  for (const path of ['/status', '/evac']) delete routes[path];
+  await wait(31 * SECOND);
+  fireEvent.press(sign);
+  const listed = within(await screen.findByLabelText('Siesta Key'));
+  expect(listed.getByRole('button', { expanded: false })).toHaveTextContent(/Stay off the bridges.*Ana Ruiz/);
+  act(() => router.navigate('/evacuation'));
+  expect(await screen.findByRole('heading', { name: 'Storm center update' })).toBeOnTheScreen();
+  expect(screen.getByText('Stay off the bridges.')).toBeOnTheScreen();
+});
