@@ -7,7 +7,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Newspaper, Smartphone } from 'lucide-react';
 import { useId, useMemo, useState, type ReactNode } from 'react';
 import { useLocation } from 'wouter';
-import { codeOf, send, useChange } from '../data/api.ts';
+import { codeOf, outdatedOf, send, useChange } from '../data/api.ts';
 import { useMode } from '../data/queries.ts';
 import { RadarMap } from '../map/radar-map.tsx';
 import { Dialog } from '../ui/dialog.tsx';
@@ -64,6 +64,31 @@ function Audience({ push, areaDesc, phrase }: Review): ReactNode {
   );
 }
 
+/** An approver cannot go on from a newer version, since the words are somebody else's. */
+function DeclineOutdated({
+  error,
+  origin,
+  onClose,
+}: Omit<ReviewProps, 'draft'> & { error: Error | null }): ReactNode {
+  const decline = useChange((id: string) => send('POST', `/bulletins/${id}/decline`), onClose);
+  if ('kept' in origin || !outdatedOf(error)) return null;
+  return (
+    <>
+      <Refusal error={decline.error} />
+      <div className="buttons">
+        <button
+          type="button"
+          disabled={decline.isPending}
+          onClick={() => decline.mutate(origin.approving.id)}
+        >
+          Decline it
+        </button>
+        <p className="quiet">If it is still wanted, it has to be written again.</p>
+      </div>
+    </>
+  );
+}
+
 function Release({ draft, origin, onClose, review }: ReviewProps & { review: Review }): ReactNode {
   const id = useId();
   const mode = useMode();
@@ -96,6 +121,7 @@ function Release({ draft, origin, onClose, review }: ReviewProps & { review: Rev
           </button>
         )}
       </Refusal>
+      <DeclineOutdated error={release.error} origin={origin} onClose={onClose} />
       {codeOf(release.error) === 'no_answer' && <p>It is safe to press again: it cannot go out twice.</p>}
       {asksApproval && <p>Nothing goes out until a colleague approves it on their desk.</p>}
       <div className="field-and-button">
@@ -114,7 +140,9 @@ function Release({ draft, origin, onClose, review }: ReviewProps & { review: Rev
         <button
           type="button"
           className={phrase ? 'grave' : 'main'}
-          disabled={!confirms(confirmation, phrase) || release.isPending}
+          disabled={
+            !confirms(confirmation, phrase) || release.isPending || Boolean(outdatedOf(release.error))
+          }
           onClick={() => release.mutate()}
         >
           {asksApproval ? 'Ask for approval' : action}
@@ -178,6 +206,7 @@ export function ReviewDialog(props: ReviewProps): ReactNode {
           Check again
         </button>
       </Refusal>
+      <DeclineOutdated error={review.error} {...props} />
       {review.data && (
         <>
           <Details draft={draft} review={review.data} />
