@@ -1,7 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Agent, fetch, request } from 'undici';
@@ -18,7 +17,8 @@ function serverLine({ url }) {
 
 /** nginx on loopback with the shipped configuration and a throwaway certificate, in front of `servers`. */
 export async function startProxy(servers) {
-  const folder = mkdtempSync(join(tmpdir(), 'storm-proxy-'));
+  // In memory, as compose.yaml has it. On the database's disk, nginx would wait for each of its commits.
+  const folder = mkdtempSync('/dev/shm/storm-proxy-');
   chmodSync(folder, 0o755);
   const inFolder = (name) => join(folder, name);
   const certify = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
@@ -33,7 +33,7 @@ export async function startProxy(servers) {
     SERVERS: servers.map(serverLine).join(' '),
     CERTIFICATES: folder,
     CACHE: folder,
-    WORKERS: '1',
+    WORKERS: 'auto',
     ACCESS_LOG: inFolder('access.log'),
   };
   const config = readFileSync(TEMPLATE, 'utf8').replace(/\$\{(\w+)\}/g, (_, name) => values[name]);
