@@ -91,7 +91,12 @@ async function buildServer() {
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    // Bundled packages load twice as fast. Only those that read their own files or binaries are `dependencies`.
     external: Object.keys(JSON.parse(readFileSync('package.json', 'utf8')).dependencies),
+    // Bundled CommonJS asks for Node's own modules with `require`.
+    banner: {
+      js: "const require = globalThis.process.getBuiltinModule('module').createRequire(import.meta.url);",
+    },
     logLevel: 'warning',
   });
 }
