@@ -24,6 +24,7 @@ import { serveCountyOrders } from './county-orders.ts';
 import { serveDesk } from './desk/routes.ts';
 import { serveEdits } from './edits.ts';
 import { serveInbox } from './inbox.ts';
+import { serveOpenings } from './openings.ts';
 import { explainOutdated } from './outdated.ts';
 import { serveOverview } from './overview.ts';
 import { servePublicNotices } from './public-notices.ts';
@@ -119,6 +120,7 @@ export async function serveConsole(
       serveOwnAccount(staffApi, db, attempt);
       serveBulletins(staffApi, db, publisher, gateway);
       serveTemplates(staffApi, records, clock);
+      serveOpenings(staffApi, clock, { ...subjects, ...onlyWatched });
       serveEdits(staffApi, records, clock, subjects);
       serveInbox(staffApi, records, clock, subjects);
       serveCountyOrders(staffApi, records, subjects);
