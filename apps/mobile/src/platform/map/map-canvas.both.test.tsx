@@ -1,8 +1,10 @@
+import { stack } from '@maplibre/maplibre-react-native';
 import { redraw } from '@storm/map-style/browser/redraw';
-import { geoJsonSource } from '@storm/map-style/overlay';
+import { geoJsonSource, LEVELS } from '@storm/map-style/overlay';
 import { drawingOf } from '@storm/map-style/style';
 import { keepingUnchanged } from '@storm/map-style/unchanged';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { MapCanvas as MapboxCanvas } from './map-canvas.mapbox.tsx';
 import { MapCanvas as MapLibreCanvas } from './map-canvas.tsx';
 
@@ -51,6 +53,19 @@ test('MapLibre gets the radar under the lines, and letters from the device', () 
   const range = (name) => mockFiles.get(glyphs.replace('{fontstack}', font).replace('{range}', name));
   expect(Buffer.from(range('0-255'), 'base64').toString('latin1')).toContain('Overpass');
   expect(range('19968-20223')).toBe('');
+});
+
+test('MapLibre keeps every layer, in order, as others come and go around it', () => {
+  const overlays = [...LEVELS, 'radar', 'places'].map((level, index) => ({
+    sources: { [`source-${index}`]: base },
+    layers: ['a', 'b'].map((name) => ({ id: name + index, source: `source-${index}`, type: 'fill', level })),
+  }));
+  render(<MapLibreCanvas {...props} />);
+  for (const shown of fc.sample(fc.subarray(overlays), { numRuns: 30, seed: 20 })) {
+    const drawing = drawingOf({ scheme: 'dark', base, overlays: shown });
+    screen.rerender(<MapLibreCanvas {...props} drawing={drawing} />);
+    expect(stack).toEqual(drawing.layers.map(({ id }) => id));
+  }
 });
 
 test('Mapbox gets the same drawing in its own words', () => {

@@ -42,8 +42,10 @@ LogManager.onLog(({ message }) => {
 });
 
 const Group = memo(({ id, source, layers }: SourceGroup): ReactNode => {
+  // A layer with a new neighbour is made anew. When `beforeId` changes, iOS takes the layer off and never puts it back,
+  // and Android throws if it has become the top one.
   const children = layers.map(({ layer, below }) => (
-    <Layer key={layer.id} {...(layer as LayerProps)} beforeId={below} />
+    <Layer key={`${layer.id} ${below}`} {...(layer as LayerProps)} beforeId={below} />
   ));
   if (source.type === 'geojson') {
     const { type: _, ...options } = source;
