@@ -13,8 +13,14 @@ import { showToast } from '@/ui/toast.tsx';
 const tileFailedAtAtom = atom(0);
 let hasShownToast = false;
 
+/**
+ * A stored answer proves nothing, and a phone's `fetch` has no `cache` option. So the address changes, but only by the
+ * minute, which lets the tile server's CDN give all phones one answer.
+ */
 async function reach(url: string): Promise<true> {
-  const response = await fetch(url, { cache: 'no-cache' });
+  const address = new URL(url);
+  address.searchParams.set('minute', String(Math.floor(deviceNow() / MINUTE)));
+  const response = await fetch(address.href);
   if (!response.ok) throw new Error(`The tile server answered ${response.status}`);
   return true;
 }
