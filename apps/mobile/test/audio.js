@@ -1,17 +1,32 @@
 // Stands in for expo-audio. A test moves a player's `currentTime` and calls its `report(status)`.
 const players = [];
 
-function createAudioPlayer({ uri }) {
+/** iOS's one audio session, as AudioModule.swift drives it. */
+const session = {
+  reset: () => Object.assign(session, { playsInSilentMode: false, isActive: false, isInCall: false }),
+};
+
+function createAudioPlayer({ uri }, { keepAudioSessionActive } = {}) {
   const player = {
     uri,
     currentTime: 0,
     paused: false,
     isBuffering: false,
     addListener: (_, listener) => ((player.report = listener), { remove() {} }),
-    setActiveForLockScreen: jest.fn(),
+    setActiveForLockScreen: jest.fn((_, metadata) => (player.lockScreen = metadata)),
+    updateLockScreenMetadata: (metadata) => (player.lockScreen = metadata),
     clearLockScreenControls() {},
-    play() {},
-    pause() {},
+    play() {
+      if (session.isInCall) throw new Error('Session activation failed');
+      [session.isActive, player.paused] = [true, false];
+    },
+    pause() {
+      player.paused = true;
+      if (keepAudioSessionActive) return;
+      // Speech, and a player that is still buffering, do not count as playing.
+      const isHeard = ({ paused, currentTime }) => !paused && currentTime > 0;
+      setTimeout(() => (session.isActive = players.some(isHeard)), 100);
+    },
     remove() {},
     release: jest.fn(),
     replace: jest.fn((source) => Object.assign(player, source, { currentTime: 0 })),
@@ -20,4 +35,9 @@ function createAudioPlayer({ uri }) {
   return player;
 }
 
-module.exports = { players, createAudioPlayer, setAudioModeAsync: async () => {} };
+async function setAudioModeAsync({ playsInSilentMode }) {
+  await Promise.resolve();
+  session.playsInSilentMode = playsInSilentMode;
+}
+
+module.exports = { players, session, createAudioPlayer, setAudioModeAsync };

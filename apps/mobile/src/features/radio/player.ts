@@ -1,9 +1,11 @@
 import type { Station } from '@storm/core/radio/station';
 import { SECOND } from '@storm/core/time';
+import { radioStrings } from '@storm/strings/radio';
 import { getNetworkStateAsync } from 'expo-network';
 import { atom, getDefaultStore } from 'jotai';
 import { AppState, Platform, type NativeEventSubscription } from 'react-native';
-import { playSound, type Sound } from '@/platform/audio';
+import { language } from '@/data/preferences.ts';
+import { playSound, type Flow, type Sound } from '@/platform/audio';
 
 export type PlayerState = 'connecting' | 'playing' | 'paused' | 'reconnecting' | 'no-connection';
 
@@ -28,7 +30,7 @@ let interruption: { stop(): void; isRadioWaiting: boolean } | undefined;
 
 /**
  * Behind the lock screen Android stops timers, and iOS suspends an app that has gone silent. There a retry follows
- * each error at once, and silence without an error goes unnoticed until the app is in front.
+ * each error or stall at once, and when those are spent the lock screen says so.
  */
 const mayWait = (): boolean => Platform.OS === 'web' || AppState.currentState !== 'background';
 
@@ -57,16 +59,31 @@ export function playStation(station: Station): void {
   silence();
   show(station, 'connecting');
   const addresses = [station.streamUrl, ...station.spareStreamUrls];
+  const frequency = station.frequencyMhz.toFixed(1);
   let [failures, heardSeconds, silentMs, isWaiting] = [0, 0, 0, false];
   const opened = (sound = playSound({
     url: station.streamUrl,
-    title: `${station.callSign} ${station.frequencyMhz.toFixed(1)} FM`,
+    title: `${station.callSign} ${frequency} FM`,
     artist: station.city,
     live: true,
     onEnd: lose,
+    onFlow: follow,
   }));
-  leaving = AppState.addEventListener('change', () => isWaiting && !mayWait() && retry());
+  leaving = AppState.addEventListener('change', () => {
+    if (mayWait()) return;
+    if (isWaiting) retry();
+    else if (opened.isStalled()) lose();
+  });
   listen();
+
+  function follow(flow: Flow): void {
+    if (flow === 'stalled') return mayWait() ? undefined : lose();
+    opened.tell(undefined);
+    if (mayWait()) return;
+    // A stream that was given up can come back by itself.
+    listen();
+    show(station, 'playing');
+  }
 
   function listen(): void {
     clearTimeout(timer);
@@ -86,6 +103,8 @@ export function playStation(station: Station): void {
     if (failures > RETRIES) {
       isWaiting = true;
       timer = setTimeout(retry, OUTAGE_RETRY_MS);
+      const t = radioStrings[language.get()];
+      opened.tell(`${t.states['no-connection']}. ${t.tuneTo(frequency)}`);
       return show(station, 'no-connection');
     }
     show(station, 'reconnecting');

@@ -111,6 +111,7 @@ test('one voice at a time: a clip and a reading each silence the other, and then
   fireEvent.press(screen.getByRole('button', { name: 'Play recording' }));
   fireEvent.press(screen.getByRole('button', { name: 'Read aloud' }));
   expect(audible()).toEqual([]);
+  await wait(0);
   await act(async () => Speech.speak.mock.lastCall[1].onDone());
   expect(audible()).toEqual(['wusf']);
 });
