@@ -17,6 +17,7 @@ export const settingsStrings = defineStrings({
       'This app does not replace Wireless Emergency Alerts or NOAA Weather Radio. Keep them on, and follow your local officials.',
     privacy:
       'There are no accounts. Your places are rounded to about 100 yards before they leave this device.',
+    privacyPolicy: 'Privacy policy',
     credits:
       'Weather data comes from NOAA, which does not endorse this app. Evacuation data comes from the Florida Division of Emergency Management and FEMA.',
   },
@@ -35,6 +36,7 @@ export const settingsStrings = defineStrings({
     keepEmergencyAlerts:
       'Esta app no sustituye las Alertas Inalámbricas de Emergencia ni la radio meteorológica de la NOAA. Manténgalas activas y siga a sus autoridades locales.',
     privacy: 'No hay cuentas. Sus lugares se redondean a unos 100 metros antes de salir de este dispositivo.',
+    privacyPolicy: 'Política de privacidad',
     credits:
       'Los datos del tiempo son de la NOAA, que no respalda esta app. Los de evacuación son de la División de Manejo de Emergencias de Florida y de FEMA.',
   },
@@ -53,6 +55,7 @@ export const settingsStrings = defineStrings({
     keepEmergencyAlerts:
       'App sa a pa ranplase Alèt Ijans San Fil yo ni radyo meteyo NOAA. Kite yo limen, epi koute otorite lokal yo.',
     privacy: 'Pa gen kont. Nou awondi kote ou yo a anviwon 100 mèt anvan yo kite aparèy sa a.',
+    privacyPolicy: 'Règleman sou vi prive',
     credits:
       'Done meteyo yo soti nan NOAA, ki pa andose app sa a. Done evakyasyon yo soti nan Divizyon Jesyon Ijans Florid ak FEMA.',
   },

@@ -5,14 +5,16 @@ import { LONGEST_SEARCH } from '@storm/core/places/replies';
 import { ApiError } from '@storm/core/server-info';
 import { SECOND } from '@storm/core/time';
 import { textPageStrings } from '@storm/strings/text-page';
-import type { FastifyRequest, onSendHookHandler } from 'fastify';
+import type { onSendHookHandler } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Places } from '../places/index.ts';
 import type { Context } from '../runtime/context.ts';
 import { PreparedReply } from '../runtime/http/prepared-reply.ts';
 import { OptionalPointQuery, pointOf } from '../runtime/http/query.ts';
+import { languageOf, PAGE_HEADERS } from './document.ts';
 import { askingPage, statusPage, type Frame } from './page.ts';
+import { servePrivacy } from './privacy.ts';
 import { statusAt, untilForecast, type PlaceStatus, type Subjects } from './status.ts';
 import { atAddress, atPoint, findTown, isStreetAddress, type Found } from './where.ts';
 
@@ -30,26 +32,15 @@ const TextQuery = OptionalPointQuery.extend({
   lang: Language.optional(),
 });
 
-const HEADERS = {
-  'content-security-policy':
-    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; frame-ancestors 'none'",
-  // This page's own address can hold the reader's.
-  'referrer-policy': 'no-referrer',
-};
 const HTML = 'text/html; charset=utf-8';
 const PAGE_LASTS_MS = 5 * SECOND;
 
-/** It also serves for a request whose query was refused. */
-function languageOf({ query, headers }: FastifyRequest): Language {
-  const preferred = /\b(en|es|ht)\b/.exec(headers['accept-language'] ?? '')?.[1];
-  return Language.safeParse((query as { lang?: unknown }).lang).data ?? Language.catch('en').parse(preferred);
-}
-
 /** A place's whole status as one small page, for a connection that can carry nothing else. */
-export function serveText(
-  { api, clock, settings: { mode } }: Context,
-  { places, ...subjects }: Subjects & { places: Places },
-): void {
+export function serveText(context: Context, { places, ...subjects }: Subjects & { places: Places }): void {
+  const { api, clock } = context;
+  const { mode } = context.settings;
+  servePrivacy(context);
+
   function pageFor(frame: Frame, typed: string | undefined, found: Found): string | Promise<string> {
     const { where } = found;
     if (!where) return askingPage({ ...frame, typed }, found);
@@ -78,7 +69,7 @@ export function serveText(
     const t = textPageStrings[language];
     const notice =
       code === 'invalid_request' ? `${t.badValue(message.split(':')[0]!)} (${message})` : t.tryAgain;
-    void reply.headers(HEADERS).type(HTML);
+    void reply.headers(PAGE_HEADERS).type(HTML);
     done(null, askingPage({ mode, language, home: undefined }, { notice, others: [] }));
   };
 
@@ -93,7 +84,7 @@ export function serveText(
     const { q, county, rough, home, lang } = request.query;
     const frame = { mode, language: languageOf(request), home };
     const [t, point] = [textPageStrings[frame.language], pointOf(request.query)];
-    void reply.headers(HEADERS);
+    void reply.headers(PAGE_HEADERS);
 
     if (!point && q && isStreetAddress(q)) {
       void reply.header('cache-control', 'no-store').type(HTML);

@@ -6,6 +6,7 @@ import { settingsStrings } from '@storm/strings/settings';
 import { shellStrings } from '@storm/strings/shell';
 import { textPageStrings } from '@storm/strings/text-page';
 import { DETAILS, short } from './detail.ts';
+import { documentOf, inARow } from './document.ts';
 import { html, type Content, type Html } from './html.ts';
 import { statusSections } from './sections.ts';
 import type { PlaceStatus } from './status.ts';
@@ -27,8 +28,6 @@ function link({ language, home }: Frame, where: Where | undefined, label: string
   return html`<a href="/text?${query.toString()}">${short(label)}</a>`;
 }
 
-const inARow = (items: Content[]): Content => items.map((item, index) => [index > 0 && ' · ', item]);
-
 function page(frame: Frame, where: Where | undefined, content: Content): string {
   const { mode, language, home, typed = '' } = frame;
   const t = textPageStrings[language];
@@ -41,68 +40,18 @@ function page(frame: Frame, where: Where | undefined, content: Content): string 
           >${link({ ...frame, language: other }, where, settingsStrings[other].ownName)}</span
         >`,
     );
-  return html`<!doctype html>
-    <html lang="${language}">
-      <meta charset="utf-8" />
-      <meta name="viewport" content="width=device-width" />
-      <meta name="color-scheme" content="light dark" />
-      <link rel="icon" href="data:," />
-      <title>${title}</title>
-      <style>
-        body {
-          font: 1.1em/1.4 sans-serif;
-          max-width: 40em;
-          margin: auto;
-          padding: 16px;
-          overflow-wrap: anywhere;
-          background: Canvas;
-          color: CanvasText;
-        }
-        h1 {
-          font-size: max(1em, min(1.4em, 10vw));
-        }
-        h2 {
-          font-size: max(1em, min(1.3em, 9vw));
-          border-bottom: 2px solid;
-        }
-        section {
-          border: 4px solid;
-          padding: 0 0.7em;
-        }
-        section h2 {
-          border: 0;
-          margin: 0.5em 0;
-        }
-        a {
-          display: inline-block;
-          padding: 0.55em 0;
-        }
-        blockquote {
-          margin: 0;
-          padding-left: 0.7em;
-          border-left: 3px solid;
-        }
-        input,
-        button {
-          font: inherit;
-          padding: 0.5em;
-          max-width: 90%;
-        }
-      </style>
-      <main>
-        ${mode !== 'live' && html`<p><mark>${shellStrings[language].modes[mode]}</mark></p>`}
-        <h1>${title}</h1>
-        ${content}
-        <hr />
-        <form action="/text">
-          <input type="hidden" name="lang" value="${language}" />
-          ${home && html`<input type="hidden" name="home" value="${home}" />`}
-          <label>${t.searchLabel}<br /><input name="q" maxlength="100" value="${typed}" /></label>
-          <button>${t.search}</button>
-        </form>
-        <p>${inARow([...languages, html`<a href="/app/">${t.fullApp}</a>`])}</p>
-      </main>
-    </html>`.markup;
+  const main = html`${mode !== 'live' && html`<p><mark>${shellStrings[language].modes[mode]}</mark></p>`}
+    <h1>${title}</h1>
+    ${content}
+    <hr />
+    <form action="/text">
+      <input type="hidden" name="lang" value="${language}" />
+      ${home && html`<input type="hidden" name="home" value="${home}" />`}
+      <label>${t.searchLabel}<br /><input name="q" maxlength="100" value="${typed}" /></label>
+      <button>${t.search}</button>
+    </form>
+    <p>${inARow([...languages, html`<a href="/app/">${t.fullApp}</a>`])}</p>`;
+  return documentOf(language, title, main);
 }
 
 const linksTo = (frame: Frame, places: Where[]): Content =>
