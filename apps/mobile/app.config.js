@@ -3,7 +3,7 @@ const { version } = require('../../package.json');
 const APP_ID = process.env.APP_ID ?? 'org.stormradaralert.app';
 const SIGN_BLUE = '#0A4A9E';
 const FOLLOW_ME_REASON =
-  'Follow me sends you the warnings for wherever you are, also while the app is closed.';
+  'Follow me sends your location to our server, also while the app is closed, so that you get the warnings for wherever you are.';
 // Apple grants this entitlement only on request.
 const criticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
@@ -31,6 +31,8 @@ module.exports = {
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // Without it the app is not offered Do Not Disturb access, which warnings need to sound through.
+    permissions: ['android.permission.ACCESS_NOTIFICATION_POLICY'],
     // Expo's template asks for these, and the app needs none.
     blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
       (name) => `android.permission.${name}`,

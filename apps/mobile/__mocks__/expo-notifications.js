@@ -6,12 +6,17 @@ const fresh = () => ({
   token: 'a'.repeat(64),
   channels: {},
   muted: [],
+  hasDoNotDisturbAccess: true,
   tray: [],
   lastResponse: null,
+  /** A tap comes on another thread, and so can fall between two lines of the app's. */
+  tapAfterFirstLook: null,
 });
 const phone = {
   ...fresh(),
   reset: (given) => Object.assign(phone, fresh(), given),
+  /** The library keeps a tap, and then announces it. */
+  tap: (response) => phone.emit('response', (phone.lastResponse = response)),
   emit: (name, event) => listeners[name].forEach((listener) => listener(event)),
 };
 
@@ -33,7 +38,11 @@ module.exports = {
   requestPermissionsAsync: async () => ((phone.permission = phone.answer), status()),
   getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[phone]' }),
   getDevicePushTokenAsync: async () => (phone.emit('token', { data: phone.token }), { data: phone.token }),
-  setNotificationChannelAsync: async (id, channel) => void (phone.channels[id] = channel),
+  // Android ignores `bypassDnd` from an app without the access.
+  async setNotificationChannelAsync(id, channel) {
+    const { bypassDnd = false } = phone.hasDoNotDisturbAccess ? channel : (phone.channels[id] ?? {});
+    phone.channels[id] = { ...channel, bypassDnd };
+  },
   getNotificationChannelsAsync: async () =>
     Object.entries(phone.channels).map(([id, channel]) => ({
       id,
@@ -45,7 +54,12 @@ module.exports = {
   getPresentedNotificationsAsync: async () => phone.tray,
   dismissNotificationAsync: async (id) =>
     void (phone.tray = phone.tray.filter(({ request }) => request.identifier !== id)),
-  getLastNotificationResponse: () => phone.lastResponse,
+  getLastNotificationResponse() {
+    const { lastResponse, tapAfterFirstLook } = phone;
+    phone.tapAfterFirstLook = null;
+    if (tapAfterFirstLook) phone.tap(tapAfterFirstLook);
+    return lastResponse;
+  },
   clearLastNotificationResponse: () => void (phone.lastResponse = null),
   addNotificationReceivedListener: listen('received'),
   addNotificationResponseReceivedListener: listen('response'),

@@ -36,6 +36,7 @@ const CHECKS = {
       'ACCESS_BACKGROUND_LOCATION',
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NOTIFICATION_POLICY',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
@@ -53,6 +54,14 @@ test(
   'a store build asks for what it needs, with reasons, and has its background modes and links',
   CHECKS[Platform.OS],
 );
+
+test('only an Android build links the module that listens for headphones', () => {
+  const cli = require.resolve('expo/bin/autolinking');
+  const json = execFileSync(process.execPath, [cli, 'resolve', '--platform', Platform.OS, '--json'], {
+    cwd: join(__dirname, '..'),
+  });
+  expect(String(json).includes('headphones.HeadphonesModule')).toBe(Platform.OS === 'android');
+});
 
 test("every native module is at its Expo SDK's version", () => {
   const wanted = require('expo/bundledNativeModules.json');

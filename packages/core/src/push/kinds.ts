@@ -74,7 +74,7 @@ export const PUSH_KINDS: Record<PushKind, KindPolicy> = {
   order:          { source: 'emergency_mgmt', severity: 'extreme',  loudest: 'emergency', lifetimeMs: 12 * HOUR,   screen: 'evacuation' },
   'order-lifted': { source: 'emergency_mgmt', severity: 'severe',   loudest: 'watch',     lifetimeMs: 12 * HOUR,   screen: 'evacuation' },
   morning:        { source: 'nws',            severity: 'minor',    loudest: 'quiet',     lifetimeMs: 4 * HOUR,    screen: 'forecast', onlyWhereYouAre: true },
-  test:           { source: 'storm_center',   severity: 'severe',   loudest: 'watch',     lifetimeMs: 5 * MINUTE,  screen: 'reach' },
+  test:           { source: 'storm_center',   severity: 'extreme',  loudest: 'warning',   lifetimeMs: 5 * MINUTE,  screen: 'reach' },
   canary:         { source: 'nws',            severity: 'extreme',  loudest: 'warning',   lifetimeMs: 5 * MINUTE,  screen: 'alerts' },
 };
 

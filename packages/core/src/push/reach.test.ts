@@ -10,6 +10,7 @@ const TAMPA = { name: 'Tampa', sourcesOff: [], minSeverity: 'moderate' };
 const SOUND = {
   isAllowed: true,
   isMutedByPhone: false,
+  isSilencedByDoNotDisturb: false,
   onlyReplays: false,
   registration: 'current',
   weatherAlerts: 'fresh',
@@ -25,6 +26,7 @@ test.each([
   [{ places: [{ ...TAMPA, minSeverity: 'minor' }] }, []],
   [{ isAllowed: false }, ['not-allowed']],
   [{ isMutedByPhone: true }, ['muted-by-phone']],
+  [{ isSilencedByDoNotDisturb: true }, ['do-not-disturb']],
   [{ onlyReplays: true }, ['only-replays']],
   [{ registration: 'behind' }, ['unregistered']],
   [{ registration: 'checking' }, ['registering']],

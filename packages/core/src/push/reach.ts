@@ -9,6 +9,8 @@ export interface ReachFacts {
   isAllowed: boolean;
   /** The phone's own settings hide or silence warnings. */
   isMutedByPhone: boolean;
+  /** Do Not Disturb would silence warnings, and the phone lets its user change that. */
+  isSilencedByDoNotDisturb: boolean;
   /** The build plays built-in messages and gets no real ones. */
   onlyReplays: boolean;
   /** Whether the server has the present places and choices. */
@@ -26,6 +28,7 @@ export interface ReachFacts {
 /** A reason why alerts may not arrive. `check` is the part of the path that it is about. */
 export type ReachGap =
   | { check: 'permission'; kind: 'not-allowed' | 'muted-by-phone' }
+  | { check: 'do-not-disturb'; kind: 'do-not-disturb' }
   | { check: 'registration'; kind: 'only-replays' | 'unregistered' | 'registering' }
   | { check: 'sources'; kind: 'asking' | 'weather-down' | 'local-down' }
   | { check: 'test'; kind: 'test-failed' }
@@ -64,6 +67,7 @@ export function reachGaps(facts: ReachFacts): ReachGap[] {
       ({ sourcesOff, minSeverity }) =>
         facts.sleepsThroughWarnings || minSeverity === 'extreme' || sourcesOff.includes('emergency_mgmt'),
     ),
+    facts.isSilencedByDoNotDisturb && { check: 'do-not-disturb', kind: 'do-not-disturb' },
     where('sources-off', ({ sourcesOff }) =>
       sourcesOff.some((off) => off !== 'nws' && off !== 'emergency_mgmt'),
     ),

@@ -23,6 +23,8 @@ export const registered = savedValue({
       prefsHash: z.string(),
       updatedAt: Instant,
       phoneCode: z.string(),
+      /** The phone that registered. Release 0.1.0 did not note it. */
+      deviceId: z.string().optional(),
     })
     .nullable(),
   initial: null,

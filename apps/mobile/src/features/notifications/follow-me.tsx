@@ -5,11 +5,12 @@ import { useQuery } from '@tanstack/react-query';
 import Car from 'lucide-react-native/icons/car';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Alert, Linking } from 'react-native';
 import { savedPlaces, usePlaces } from '@/data/saved-places.ts';
 import { follow, FOLLOWING } from '@/features/places/following.ts';
 import { addGpsPlace } from '@/features/places/gps-place.ts';
 import { useIsGpsLost } from '@/features/places/gps-state.ts';
+import { PrivacyLink } from '@/features/places/privacy-link.tsx';
 import { canFollow } from '@/platform/push/background';
 import { Button } from '@/ui/button.tsx';
 import { Row } from '@/ui/row.tsx';
@@ -54,10 +55,22 @@ export function FollowMe(): ReactNode {
     if (!(await setFollowing(wanted)))
       showToast(t.refused, { label: off.openSettings, onPress: () => Linking.openSettings() });
   }
+  function askFirst(): void {
+    Alert.alert(t.title, t.disclosure, [
+      { text: t.notNow, style: 'cancel' },
+      { text: t.agree, onPress: () => void change(true) },
+    ]);
+  }
   return (
     <>
       {canFollow && (
-        <ToggleRow icon={Car} title={t.title} detail={t.reason} value={following} onChange={change} />
+        <ToggleRow
+          icon={Car}
+          title={t.title}
+          detail={t.reason}
+          value={following}
+          onChange={(wanted) => (wanted ? askFirst() : change(false))}
+        />
       )}
       <GpsPlaceNote />
     </>
@@ -68,9 +81,10 @@ export function FollowMe(): ReactNode {
 export function FollowMeStep({ onDone }: { onDone: () => void }): ReactNode {
   const t = useStrings(followMeStrings);
   return (
-    <Step icon={Car} title={t.question} reason={t.reason}>
+    <Step icon={Car} title={t.question} reason={t.disclosure}>
       <Button look="solid" label={t.title} onPress={() => void setFollowing(true).then(onDone)} />
       <Button label={t.decline} onPress={onDone} />
+      <PrivacyLink />
     </Step>
   );
 }

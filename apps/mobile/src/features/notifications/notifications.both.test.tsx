@@ -1,13 +1,16 @@
 import { Registration } from '@storm/core/push/registration';
+import { focusManager } from '@tanstack/react-query';
 import { fireEventAsync } from '@testing-library/react-native';
+import { device } from 'expo-application';
 import * as Location from 'expo-location';
 import { phone } from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { tasks } from 'expo-task-manager';
-import { Linking, Platform } from 'react-native';
+import { Alert, AppState, Linking, Platform } from 'react-native';
 import { savedPlaces } from '@/data/saved-places.ts';
 import * as savedValues from '@/data/saved-value.ts';
 import { addPlace } from '@/features/places/change-places.ts';
+import { tray } from '@/platform/push/device';
 import '@/shell/background-work';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, ORLANDO, SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
@@ -15,22 +18,25 @@ import { choose } from './choices.ts';
 import { syncRegistration } from './registration.ts';
 
 jest.mock('expo-location', () => {
-  const state = { following: false };
+  // Android keeps the task through a reboot, but starts its service only for an app that is in front.
+  const state = { following: false, hasService: false };
   const granted = async () => ({ granted: true });
   return {
+    state,
     Accuracy: {},
     getForegroundPermissionsAsync: async () => ({ granted: false }),
     requestForegroundPermissionsAsync: granted,
     getBackgroundPermissionsAsync: granted,
-    requestBackgroundPermissionsAsync: granted,
+    requestBackgroundPermissionsAsync: jest.fn(granted),
     getCurrentPositionAsync: async () => ({ coords: { latitude: 27.95, longitude: -82.46 } }),
     hasStartedLocationUpdatesAsync: async () => state.following,
-    startLocationUpdatesAsync: async () => void (state.following = true),
-    stopLocationUpdatesAsync: async () => void (state.following = false),
+    startLocationUpdatesAsync: async () => void (state.following = state.hasService = true),
+    stopLocationUpdatesAsync: async () => void (state.following = state.hasService = false),
   };
 });
 
 const PATIENTLY = { timeout: 60_000, interval: 250 };
+const DISCLOSURE = /collects location data .* even when the app is closed or not in use/;
 const DATA = {
   alertId: 'old-id',
   locationId: 'tampa',
@@ -157,6 +163,7 @@ test('onboarding offers follow me, and a move while the app is closed reaches th
   const server = await openApp('/onboarding', { places: [], routes: routesWith() });
   await press(/Use my location/);
   await press('Turn on notifications');
+  await screen.findByText(DISCLOSURE, {}, PATIENTLY);
   await press('Follow me');
   await expectRegistered(server, {
     pushToken: 'ExponentPushToken[phone]',
@@ -187,6 +194,11 @@ test('Acceptance 6: quiet hours hold a moderate alert and let an extreme one thr
     () => expect(shown()).toEqual(['TEST: a moderate alert', 'TEST: an extreme alert']),
     PATIENTLY,
   );
+
+  expect(phone.tray[1].request).toMatchObject({
+    content: { sound: 'warning.wav' },
+    trigger: Platform.OS === 'android' ? { channelId: 'warning' } : null,
+  });
 
   await press(/^Weather warnings/);
   await press(/^Use quiet hours/, 'switch');
@@ -263,4 +275,80 @@ test('follow me does not hide a GPS that gives no fix, and it ends with the GPS 
   expect(await Location.hasStartedLocationUpdatesAsync()).toBe(false);
   fireEvent.press(screen.getByText('Undo'));
   await waitFor(async () => expect(await Location.hasStartedLocationUpdatesAsync()).toBe(true));
+});
+
+const returnToApp = () =>
+  act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+test('a tap that lands while the app starts to listen is heard, once', () => {
+  phone.tapAfterFirstLook = { notification: notificationOf(DATA) };
+  const heard = jest.fn();
+  for (let mounts = 0; mounts < 2; mounts++) {
+    const stop = tray.onTap(heard);
+    expect(heard.mock.calls).toEqual([[DATA]]);
+    stop();
+  }
+});
+
+test.each(['granted', 'denied'])(
+  'a phone restored from a backup, with notifications %s, leaves the first phone registered',
+  async (permission) => {
+    const server = await openApp('/settings', { routes: routesWith(['fcm', 'apns']) });
+    await act(() => syncRegistration({ force: true }));
+    const [{ body: first }] = devicesCalls(server);
+    screen.unmount();
+    server.requests.length = 0;
+    device.id += '-restored';
+    phone.reset({ permission, token: 'c'.repeat(64) });
+    expect(await syncRegistration({ force: true })).toBe(true);
+    expect(JSON.stringify(server.requests)).not.toContain(first.pushToken);
+    expect(devicesCalls(server)).toHaveLength(permission === 'granted' ? 1 : 0);
+  },
+);
+
+test('Settings links to the policy, and says what follow me collects before the system asks', async () => {
+  await Location.stopLocationUpdatesAsync();
+  const [alert, openURL] = [jest.spyOn(Alert, 'alert'), jest.spyOn(Linking, 'openURL').mockResolvedValue()];
+  Location.requestBackgroundPermissionsAsync.mockClear();
+  await openApp('/settings', { places: [locatedAt(TAMPA)], routes: routesWith() });
+  await press('Privacy policy', 'link');
+  expect(openURL).toHaveBeenLastCalledWith('http://localhost:8080/privacy?lang=en');
+
+  await press(/^Follow me/, 'switch');
+  expect(Location.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
+  const [, words, [, agree]] = alert.mock.lastCall;
+  expect(words).toMatch(DISCLOSURE);
+  await act(async () => agree.onPress());
+  await screen.findByRole('switch', { name: /^Follow me/, checked: true }, PATIENTLY);
+});
+
+describe('on Android', () => {
+  if (Platform.OS !== 'android') return;
+
+  test('follow me gets its service back after a reboot, without a question', async () => {
+    const state = Object.assign(jest.requireMock('expo-location').state, {
+      following: true,
+      hasService: false,
+    });
+    Location.requestBackgroundPermissionsAsync.mockClear();
+    await openApp('/settings', { places: [locatedAt(TAMPA)], routes: routesWith() });
+    await waitFor(() => expect(state.hasService).toBe(true));
+    expect(Location.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('the check fails until warnings get through Do Not Disturb, and leads to the setting', async () => {
+    phone.hasDoNotDisturbAccess = false;
+    const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+    AppState.addEventListener.mockClear();
+    await openApp('/settings/reach', { routes: routesWith() });
+    await screen.findByText('Not in Do Not Disturb', {}, PATIENTLY);
+    await press('Let warnings through');
+    expect(sendIntent).toHaveBeenCalledWith('android.settings.NOTIFICATION_POLICY_ACCESS_SETTINGS');
+
+    phone.hasDoNotDisturbAccess = true;
+    await act(async () => focusManager.setFocused(false));
+    await returnToApp();
+    await screen.findByText('Set up to reach you', {}, PATIENTLY);
+    expect([phone.channels.warning.bypassDnd, phone.channels.emergency.bypassDnd]).toEqual([true, true]);
+  });
 });

@@ -10,7 +10,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { tray } from '@/platform/push/device';
 import { Button } from '@/ui/button.tsx';
 import { Icon } from '@/ui/icon.tsx';
@@ -46,13 +46,17 @@ function Verdict({ gap, isProven }: { gap: ReachGap | undefined; isProven: boole
       />
     );
   // Yellow is for what the user has set and can change, and grey for what could not be confirmed.
-  const isOwnDoing = gap.check === 'choices' || gap.check === 'permission';
+  const isOwnDoing = ['choices', 'permission', 'do-not-disturb'].includes(gap.check);
   return (
     <VerdictSign
       tone={isOwnDoing ? 'watch' : 'unknown'}
       icon={isOwnDoing ? BellOff : CircleQuestionMark}
       {...describeGap(gap, language)}
-    />
+    >
+      {gap.kind === 'do-not-disturb' && (
+        <Button label={t.doNotDisturb.allow} onPress={() => void tray.doNotDisturb?.openSetting()} />
+      )}
+    </VerdictSign>
   );
 }
 
@@ -64,6 +68,7 @@ export function ReachScreen(): ReactNode {
     gaps.flatMap((gap) => (gap.check === check ? describeGap(gap, reader.language).detail : [])).join(' ');
   const isAllowed = !gaps.some(({ kind }) => kind === 'not-allowed');
   const isMuted = gaps.some(({ kind }) => kind === 'muted-by-phone');
+  const isSilenced = gaps.some(({ kind }) => kind === 'do-not-disturb');
   const isCurrent = isAllowed && !detailsOf('registration');
   const record = useAtomValue(registered.atom);
   const { data: test, isPending, mutate: sendTest } = useTestPush();
@@ -89,6 +94,11 @@ export function ReachScreen(): ReactNode {
             disabled={isPending}
             onPress={sendTest}
           />
+          {Platform.OS !== 'web' && (
+            <Text variant="small" ink="quietInk">
+              {t.testIsLoud}
+            </Text>
+          )}
           <View role="status">{result ? <Text variant="strong">{result}</Text> : null}</View>
         </Block>
       )}
@@ -99,6 +109,14 @@ export function ReachScreen(): ReactNode {
           detail={!isAllowed ? t.notAllowed : isMuted ? t.muted : t.allowed}
           onPress={isMuted ? tray.openSettings : undefined}
         />
+        {tray.doNotDisturb && (
+          <Check
+            passes={!isSilenced}
+            title={t.doNotDisturb.title}
+            detail={isSilenced ? t.doNotDisturb.how : t.doNotDisturb.allowed}
+            onPress={isSilenced ? () => void tray.doNotDisturb?.openSetting() : undefined}
+          />
+        )}
         <Check passes={isCurrent && !!record} title={t.registration} detail={registration} />
         <Check
           passes={isCurrent && !!record}

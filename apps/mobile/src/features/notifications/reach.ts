@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useStatus } from '@/features/alerts/status.ts';
 import { tray } from '@/platform/push/device';
+import { useReader } from '@/ui/wording.ts';
 import { hasFailedTest } from './arrivals.ts';
 import { channelAtom } from './channels.ts';
 import { choices, choicesAt } from './choices.ts';
@@ -14,12 +15,18 @@ import { permissionAtom, registrationStateAtom } from './registration.ts';
 export function useReachGaps(): ReachGap[] {
   const { places, loading, data } = useStatus();
   const chosen = useAtomValue(choices.atom);
-  // Asked of the system again on every resume.
+  const { language } = useReader();
+  // Both are asked of the system again on every resume.
   const muted = useQuery({ queryKey: ['mutes-warnings'], queryFn: () => tray.mutesWarnings() });
+  const silenced = useQuery({
+    queryKey: ['do-not-disturb'],
+    queryFn: () => tray.doNotDisturb?.silencesWarnings(language) ?? false,
+  });
   const isFresh = places.length > 0 && places.every(({ freshness }) => freshness.state === 'fresh');
   return reachGaps({
     isAllowed: useAtomValue(permissionAtom) === 'granted',
     isMutedByPhone: Boolean(muted.data),
+    isSilencedByDoNotDisturb: silenced.data ?? Boolean(tray.doNotDisturb),
     onlyReplays: Boolean(useAtomValue(channelAtom)?.replay),
     registration: useAtomValue(registrationStateAtom),
     weatherAlerts: loading ? 'checking' : isFresh ? 'fresh' : 'stale',
@@ -41,6 +48,8 @@ export function describeGap(gap: ReachGap, language: Language): { title: string;
       return { title: t.unsure, detail: t.notAllowed };
     case 'muted-by-phone':
       return { title: t.muted, detail: t.mutedDetail };
+    case 'do-not-disturb':
+      return { title: t.doNotDisturb.silences, detail: t.doNotDisturb.silencesDetail };
     case 'only-replays':
       return { title: t.unsure, detail: t.onlyReplays };
     case 'unregistered':

@@ -11,6 +11,7 @@ import { knownServer, now } from '@/data/clock.ts';
 import { language } from '@/data/preferences.ts';
 import { savedPlaces } from '@/data/saved-places.ts';
 import { areSavedValuesLoaded } from '@/data/saved-value.ts';
+import { deviceId } from '@/platform/device-id';
 import type { Permission, PushChannel } from '@/platform/push/channel.ts';
 import { deviceChannel, tray } from '@/platform/push/device';
 import { channelAtom, registered } from './channels.ts';
@@ -73,7 +74,8 @@ async function tellServer(channel: PushChannel, pushToken: string, force: boolea
   });
   // A server of release 0.1.0 ignores that field.
   if (previousToken) await removeFromServer(previousToken);
-  await registered.set({ pushToken, locationIds: body.locations.map(({ id }) => id), prefsHash, ...reply });
+  const locationIds = body.locations.map(({ id }) => id);
+  await registered.set({ pushToken, locationIds, prefsHash, deviceId: await deviceId(), ...reply });
   await channel.keepRecord?.({ url: `${SERVER_URL}/devices`, record: body });
 }
 
@@ -89,9 +91,16 @@ async function withdraw(): Promise<void> {
   await registered.set(null);
 }
 
+/** A backup brings its phone's record along. That phone may still be in use, so its token is not ours to end. */
+async function dropInheritedRecord(): Promise<void> {
+  const record = registered.get();
+  if (record && record.deviceId !== (await deviceId())) await registered.set(null);
+}
+
 async function register(force: boolean): Promise<void> {
   const permission = await tray.permission();
   store.set(permissionAtom, permission);
+  await dropInheritedRecord();
   if (permission !== 'granted') return withdraw();
   // Registering replaces the server's record, which may hold places that cannot be read here.
   if (!areSavedValuesLoaded()) throw new Error('The saved places could not be read');

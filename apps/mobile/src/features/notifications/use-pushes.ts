@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { useStatus } from '@/features/alerts/status.ts';
+import { keepFollowing } from '@/features/places/following.ts';
 import { scheduleRefresh } from '@/platform/push/background';
 import { tray } from '@/platform/push/device';
 import { dismissLeftovers, receivePushes } from './arrivals.ts';
@@ -13,6 +14,7 @@ export function usePushes(): void {
   const channel = useAtomValue(channelAtom);
   const { data: status } = useStatus();
   useEffect(() => keepRegistered(), []);
+  useEffect(() => keepFollowing(), []);
   useEffect(() => channel && receivePushes(channel), [channel]);
   useEffect(() => tray.onTap((data) => void openPush(data)), []);
   // A phone may forbid background work or reading its tray. Pushes depend on neither.

@@ -15,6 +15,7 @@ import { changeHousehold } from '@/features/household/households.ts';
 import { FollowMeStep } from '@/features/notifications/follow-me.tsx';
 import { askForNotifications } from '@/features/notifications/registration.ts';
 import { addGpsPlace } from '@/features/places/gps-place.ts';
+import { PrivacyLink } from '@/features/places/privacy-link.tsx';
 import { LanguageChoice } from '@/features/settings/language-choice.tsx';
 import { canFollow } from '@/platform/push/background';
 import { Button } from '@/ui/button.tsx';
@@ -52,6 +53,7 @@ function LocationStep({ onDone, onDecline }: { onDone: () => void; onDecline: ()
     <Step icon={Navigation} title={t.title} reason={t.reason}>
       <Button look="solid" label={busy ? locating : useGps} disabled={busy} onPress={share} />
       <Button label={t.decline} onPress={onDecline} />
+      <PrivacyLink />
     </Step>
   );
 }

@@ -5,8 +5,10 @@ import type { ReactNode } from 'react';
 import { lowData } from '@/data/preferences.ts';
 import { NotificationsSection } from '@/features/notifications/notifications-section.tsx';
 import { UnsentStrip } from '@/features/notifications/unsent-strip.tsx';
+import { privacyUrl } from '@/features/places/privacy-link.tsx';
 import { PaletteRow } from '@/features/radar/palette-row.tsx';
 import { Block, Section } from '@/ui/layout.tsx';
+import { LinkRow } from '@/ui/link.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { Text } from '@/ui/text.tsx';
 import { ToggleRow } from '@/ui/toggle-row.tsx';
@@ -41,6 +43,7 @@ export function SettingsScreen(): ReactNode {
         />
       </Section>
       <Section title={t.about}>
+        <LinkRow title={t.privacyPolicy} url={privacyUrl()} />
         <Block>
           {[t.keepEmergencyAlerts, t.privacy, t.credits].map((paragraph) => (
             <Text key={paragraph} variant="small" ink="quietInk">

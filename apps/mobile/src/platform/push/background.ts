@@ -47,7 +47,18 @@ export async function isFollowing(): Promise<boolean> {
 /** Asks for permission if need be, and does nothing if it is refused. */
 export async function startFollowing(language: Language): Promise<void> {
   if (!(await Location.requestForegroundPermissionsAsync()).granted) return;
-  if (!(await Location.requestBackgroundPermissionsAsync()).granted) return;
+  if ((await Location.requestBackgroundPermissionsAsync()).granted) await startUpdates(language);
+}
+
+/**
+ * After a reboot or an update, Android brings the task back without its foreground service, which only an app that is
+ * in front may start. The task still counts as started, and starting it again mends it.
+ */
+export async function resumeFollowing(language: Language): Promise<void> {
+  if (await isFollowing()) await startUpdates(language);
+}
+
+async function startUpdates(language: Language): Promise<void> {
   const { title, running } = followMeStrings[language];
   await Location.startLocationUpdatesAsync(FOLLOW_TASK, {
     accuracy: Location.Accuracy.Balanced,

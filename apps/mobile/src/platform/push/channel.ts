@@ -25,6 +25,8 @@ export interface Tray {
   permission(): Promise<Permission>;
   /** A phone lets its user hide or silence warnings while the permission stays. */
   mutesWarnings(): Promise<boolean>;
+  /** Only Android tells an app whether its warnings get through Do Not Disturb. */
+  doNotDisturb?: { silencesWarnings(language: Language): Promise<boolean>; openSetting(): Promise<void> };
   /** Call it straight from a tap: a browser asks only then. */
   ask(language: Language): Promise<Permission>;
   /** Missing in a browser, where no page may open the settings. */

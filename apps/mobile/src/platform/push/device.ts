@@ -1,5 +1,5 @@
 import type { Language } from '@storm/core/language';
-import { SOUND_OF_TONE, soundsAsWarning, Tone } from '@storm/core/push/kinds';
+import { PUSH_KINDS, SOUND_OF_TONE, soundsAsWarning, Tone } from '@storm/core/push/kinds';
 import { PushData, PushMessage } from '@storm/core/push/message';
 import { notificationStrings } from '@storm/strings/notifications';
 import Constants from 'expo-constants';
@@ -27,11 +27,35 @@ async function createChannels(language: Language): Promise<void> {
       lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
       // Leaving the sound out gives the phone's own.
       ...(tone !== 'watch' && { sound: SOUND_OF_TONE[tone] ?? null }),
-      ...(soundsAsWarning(tone) && { enableVibrate: true, vibrationPattern: WARNING_VIBRATION_MS }),
-      ...(tone === 'emergency' && { bypassDnd: true }),
+      ...(soundsAsWarning(tone) && {
+        enableVibrate: true,
+        vibrationPattern: WARNING_VIBRATION_MS,
+        bypassDnd: true,
+      }),
     });
   }
 }
+
+async function warningChannels(): Promise<Notifications.NotificationChannel[]> {
+  const loud: string[] = Tone.options.filter(soundsAsWarning);
+  return (await Notifications.getNotificationChannelsAsync()).filter(({ id }) => loud.includes(id));
+}
+
+const doNotDisturb: Tray['doNotDisturb'] = {
+  async silencesWarnings(language) {
+    // Android heeds `bypassDnd` only when a channel is saved while the app has Do Not Disturb access.
+    await createChannels(language);
+    return (await warningChannels()).some(({ bypassDnd }) => !bypassDnd);
+  },
+  async openSetting() {
+    // The access has no effect on a channel that its user has changed, which only its own page can then let through.
+    const hasAccess = (await warningChannels()).some(({ bypassDnd }) => bypassDnd);
+    if (hasAccess) return Linking.openSettings();
+    await Linking.sendIntent('android.settings.NOTIFICATION_POLICY_ACCESS_SETTINGS').catch(() =>
+      Linking.openSettings(),
+    );
+  },
+};
 
 function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
   return granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
@@ -59,10 +83,10 @@ export const tray: Tray = {
       const { ios } = await Notifications.getPermissionsAsync();
       return ios?.allowsSound === false || ios?.allowsAlert === false;
     }
-    const loud: string[] = Tone.options.filter(soundsAsWarning);
-    const channels = await Notifications.getNotificationChannelsAsync();
-    return channels.some(({ id, importance }) => loud.includes(id) && importance < AndroidImportance.DEFAULT);
+    const channels = await warningChannels();
+    return channels.some(({ importance, sound }) => importance < AndroidImportance.DEFAULT || sound === null);
   },
+  doNotDisturb: Platform.OS === 'android' ? doNotDisturb : undefined,
   async ask(language) {
     await createChannels(language);
     const allowCriticalAlerts = Boolean(Constants.expoConfig?.extra?.criticalAlerts);
@@ -73,20 +97,25 @@ export const tray: Tray = {
     );
   },
   openSettings: () => Linking.openSettings(),
-  async show(content, language) {
-    const trigger = Platform.OS === 'android' ? { channelId: 'watch' satisfies Tone } : null;
+  async show(message, language) {
+    const tone: Tone = message.data.kind === 'test' ? PUSH_KINDS.test.loudest : 'watch';
+    const content = { ...message, sound: SOUND_OF_TONE[tone] };
+    const trigger = Platform.OS === 'android' ? { channelId: tone } : null;
     await createChannels(language);
     await Notifications.scheduleNotificationAsync({ identifier: content.data.eventKey, content, trigger });
   },
   onTap(handler) {
-    function tapped(response: Notifications.NotificationResponse | null): void {
+    // The library keeps each tap and then announces it, from another thread. Listening before the first look misses
+    // none, and clearing what was taken repeats none.
+    function takeTap(): void {
+      const response = Notifications.getLastNotificationResponse();
       const data = response && dataOf(response.notification);
       if (!data) return;
       Notifications.clearLastNotificationResponse();
       handler(data);
     }
-    tapped(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(tapped);
+    const subscription = Notifications.addNotificationResponseReceivedListener(takeTap);
+    takeTap();
     return () => subscription.remove();
   },
   async dismiss(isOver) {

@@ -1,0 +1,2 @@
+// No backup carries a site's storage to another browser.
+export const deviceId = async (): Promise<string | undefined> => undefined;
