@@ -9,11 +9,11 @@ import { versionOfNotices } from '@storm/core/console/versions';
 import { MINUTE } from '@storm/core/time';
 import { COUNTIES, countyByFips } from '@storm/florida/counties';
 import { recoveryStrings } from '@storm/strings/recovery';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { send, useChange } from '../data/api.ts';
 import { usePolled } from '../data/queries.ts';
-import { ChoiceField, durationsUpTo, SelectField, TextField, type Option } from '../ui/fields.tsx';
+import { Choice, ChoiceField, durationsUpTo, SelectField, TextField, type Option } from '../ui/fields.tsx';
 import { Form } from '../ui/form.tsx';
 import { useAnnounce } from '../ui/notice.tsx';
 import { Loaded } from '../ui/page.tsx';
@@ -47,7 +47,14 @@ function ZonesField({ countyFips }: { countyFips: string }): ReactNode {
   );
 }
 
-export function NoticeForm({ inForce }: { inForce: ListedNotice[] | undefined }): ReactNode {
+interface NoticeFormProps {
+  inForce: ListedNotice[] | undefined;
+  /** Opens the review of a push for the notice that has just been posted. */
+  onPush: (id: string) => void;
+}
+
+export function NoticeForm({ inForce, onPush }: NoticeFormProps): ReactNode {
+  const [isToPush, setToPush] = useState(false);
   const announce = useAnnounce();
   const blank = { countyFips: '', zones: [], reentry: null, text: '', spanish: '', lastsHours: 24 };
   const { form, kept } = useDraft('public-notice', NoticeEntry, blank);
@@ -59,12 +66,13 @@ export function NoticeForm({ inForce }: { inForce: ListedNotice[] | undefined })
     (entry: NoticeEntry) => send('PUT', `/public-notices/${kept.id}`, entry),
     () => {
       announce('The app now shows the notice.');
+      if (isToPush) onPush(kept.id);
       kept.discard();
     },
   );
   return (
     <Form form={form} onValid={save.mutate}>
-      <p>It shows in the app and on the text page. To ring phones too, write an update with a push.</p>
+      <p>It shows in the app and on the text page.</p>
       <CountyField counties={COUNTIES} />
       {countyFips && <ZonesField countyFips={countyFips} />}
       <ChoiceField name="topic" label="About" options={TOPICS} />
@@ -74,6 +82,13 @@ export function NoticeForm({ inForce }: { inForce: ListedNotice[] | undefined })
       <TextField name="text" label="The county's words" most={LONGEST_COUNTY_TEXT} rows={4} />
       <TextField name="spanish" label="In Spanish (optional)" lang="es" most={LONGEST_COUNTY_TEXT} rows={2} />
       <SelectField name="lastsHours" label="Ends after" options={durationsUpTo(LONGEST_NOTICE_HOURS)} />
+      <Choice
+        type="checkbox"
+        label="Push it too"
+        detail="The review opens next."
+        checked={isToPush}
+        onChange={() => setToPush(!isToPush)}
+      />
       <SaveButtons save={save} kept={kept} />
     </Form>
   );

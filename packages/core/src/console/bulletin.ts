@@ -73,8 +73,18 @@ export const Lifting = z
   })
   .refine(({ zones, homes, everything }) => everything || zones.length || homes?.length, NOBODY);
 
+/** The push of a county notice that staff have posted. */
+export const NoticePush = z.object({ kind: z.literal('notice'), noticeId: z.string().max(64) });
+
 /** Anything that staff send to the public. Each kind is reviewed, confirmed and approved the same way. */
-export const Draft = z.discriminatedUnion('kind', [NewUpdate, Correction, Retraction, NewOrder, Lifting]);
+export const Draft = z.discriminatedUnion('kind', [
+  NewUpdate,
+  Correction,
+  Retraction,
+  NewOrder,
+  Lifting,
+  NoticePush,
+]);
 export type Draft = z.infer<typeof Draft>;
 export type DraftOf<Kind extends Draft['kind']> = Extract<Draft, { kind: Kind }>;
 

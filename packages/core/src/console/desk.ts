@@ -34,6 +34,6 @@ export interface FeatureMatch {
 }
 
 /** Staff can stop these and no others, so that an official warning or order can never be held back. */
-export const isStaffPush = ({ kind }: PushProgress): boolean => kind === 'storm-center';
+export const isStaffPush = ({ kind }: PushProgress): boolean => kind === 'storm-center' || kind === 'notice';
 
 export const isOrderPush = ({ kind }: PushProgress): boolean => kind === 'order' || kind === 'order-lifted';

@@ -24,13 +24,13 @@ function presentFor(draft: Draft, { records, orders }: Stores): Version | undefi
 
 export function requireCurrentDraft(draft: Draft, stores: Stores): void {
   const present = presentFor(draft, stores);
-  if (!present || draft.kind === 'update') return;
+  if (!present || draft.kind === 'update' || draft.kind === 'notice') return;
   const groups = 'countyFips' in draft ? groupsOf(draft, stores.clock.now()) : [];
   requireCurrent(draft.basis, present, { matters: groups.length ? mattersTo(groups) : undefined });
 }
 
 /** Release 0.1.0 stored no basis with a bulletin. It was made from whatever dates from before it. */
 export function withBasis({ draft, submittedAt }: Bulletin, stores: Stores): Draft {
-  if (draft.kind === 'update' || draft.basis) return draft;
+  if (draft.kind === 'update' || draft.kind === 'notice' || draft.basis) return draft;
   return { ...draft, basis: presentFor(draft, stores)?.filter(({ at }) => !at || at <= submittedAt) };
 }

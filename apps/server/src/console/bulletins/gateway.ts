@@ -7,9 +7,10 @@ import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-p
 import type { Composer, Coverage, Push, SendNotice } from '../../push/index.ts';
 import { HttpError } from '../../runtime/http/errors.ts';
 import type { StaffRecords } from '../staff-records.ts';
+import { standingNotice } from './plan-notices.ts';
 import { inEachLanguage, isOurs, type PlannedPush } from './plan.ts';
 
-type About = Pick<PlannedPush, 'wordings' | 'audience'>;
+type About = Pick<PlannedPush, 'wordings' | 'audience'> & { noticeId?: string };
 
 function coverageOf(audience: About['audience']): Coverage {
   if (audience.kind === 'earlier-recipients') return {};
@@ -36,11 +37,17 @@ export class PushGateway {
   readonly #push: Push;
   readonly #records: StaffRecords;
   readonly #send: SendNotice<About>;
+  readonly #sendCountyNotice: SendNotice<About>;
 
   constructor(push: Push, records: StaffRecords) {
     this.#push = push;
     this.#records = records;
     this.#send = push.define('storm-center', COMPOSER);
+    this.#sendCountyNotice = push.define<About>('notice', {
+      ...COMPOSER,
+      // Quiet hours can hold a push until after its notice has been ended or overtaken.
+      word: (about, ...reader) => standingNotice(records, about.noticeId!) && COMPOSER.word(about, ...reader),
+    });
   }
 
   /** A correction's push to the area leaves out those who have the original, so no phone is counted twice. */
@@ -89,12 +96,13 @@ export class PushGateway {
     for (const outgoing of this.#records.all('outgoing').sort((a, b) => a.position - b.position)) {
       const { id, eventKey, edition, wordings, audience, subjectId, severity, expiresAt } = outgoing;
       for (const superseded of outgoing.supersedes) await this.#push.stop(superseded);
+      const isNotice = outgoing.kind === 'notice';
       if (isOurs(outgoing))
-        await this.#send({
+        await (isNotice ? this.#sendCountyNotice : this.#send)({
           id,
           eventKey,
           edition,
-          about: { wordings, audience },
+          about: { wordings, audience, ...(isNotice && { noticeId: subjectId }) },
           label: wordings.en.title,
           subjectId,
           severity,

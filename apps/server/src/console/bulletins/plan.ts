@@ -13,7 +13,7 @@ export interface PlannedPush {
   eventKey?: string;
   /** How often its update has been corrected. */
   edition?: number;
-  kind: 'storm-center' | 'order' | 'order-lifted';
+  kind: 'storm-center' | 'notice' | 'order' | 'order-lifted';
   severity: Severity;
   wordings: Record<Language, Wording>;
   /** What a tap opens. */
@@ -26,7 +26,7 @@ export interface PlannedPush {
 }
 
 /** The console only previews the push of an order, which goes out in words for each place as a county's does. */
-export const isOurs = ({ kind }: PlannedPush): boolean => kind === 'storm-center';
+export const isOurs = ({ kind }: PlannedPush): boolean => kind === 'storm-center' || kind === 'notice';
 
 /** What releasing a draft does. The review shows the same plan that the release then carries out. */
 export interface Plan {

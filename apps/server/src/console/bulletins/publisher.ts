@@ -14,6 +14,7 @@ import type { Clips } from '../clips.ts';
 import type { StaffRecords } from '../staff-records.ts';
 import { requireCurrentDraft, withBasis } from './basis.ts';
 import type { PushGateway } from './gateway.ts';
+import { planNoticePush } from './plan-notices.ts';
 import { planLifting, planOrder } from './plan-orders.ts';
 import { planCorrection, planRetraction, planUpdate } from './plan-updates.ts';
 import { inEachLanguage, isOurs, type Plan } from './plan.ts';
@@ -164,6 +165,8 @@ export class Publisher {
         return planCorrection(draft, inputs, gateway);
       case 'retraction':
         return planRetraction(draft, inputs);
+      case 'notice':
+        return planNoticePush(draft, inputs, evac);
       case 'order':
         return planOrder(draft, inputs, { evac, orders });
       case 'lifting':

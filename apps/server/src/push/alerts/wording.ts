@@ -19,6 +19,7 @@ export type AlertGist = Pick<
   | 'expires'
   | 'untilFurtherNotice'
   | 'isPartOfTown'
+  | 'topics'
 > & {
   /** A local authority's event names say little, and the same one can give an order or lift it. */
   headline?: string;
@@ -39,6 +40,7 @@ export function gistOf(alert: WarningAlert): AlertGist {
     expires,
     untilFurtherNotice,
     isPartOfTown,
+    topics: alert.topics,
     headline,
   };
 }
