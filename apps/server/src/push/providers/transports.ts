@@ -46,7 +46,7 @@ export function http1(upstream: Upstream, clock: Clock): Transport {
     async post(url, headers, body) {
       const { origin, pathname, search } = new URL(upstream.locate(url));
       agent ??= import('undici').then(
-        ({ Agent }) => new Agent({ connections: 256, maxResponseSize: MOST_REPLY_BYTES }),
+        ({ default: { Agent } }) => new Agent({ connections: 256, maxResponseSize: MOST_REPLY_BYTES }),
       );
       return exchange(await agent, { origin, path: pathname + search, method: 'POST', headers, body }, clock);
     },
