@@ -19,6 +19,6 @@ mkdir -p "$scratch"
 )
 
 # Each step reads what the one before it wrote.
-for step in counties county-lines places base-map coverage highways inland-towns; do
+for step in counties county-lines states places base-map coverage highways inland-towns; do
   npx tsx "$scripts/$step.mjs" "$scratch"
 done

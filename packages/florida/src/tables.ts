@@ -26,6 +26,10 @@ export const LINE_STEPS_PER_DEGREE = 5000;
 /** Each county's pieces of land, by FIPS code. */
 export type CountyLineTable = Record<string, EncodedPath[]>;
 
+export const STATE_STEPS_PER_DEGREE = 200;
+/** Each state's pieces of land, by FIPS code. */
+export type StateTable = Record<string, EncodedPath[]>;
+
 export const COVERAGE_STEPS_PER_DEGREE = 1000;
 export interface CoverageTable {
   /** The states and territories, out to the edge of the territorial sea. */

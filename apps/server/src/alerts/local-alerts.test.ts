@@ -170,3 +170,20 @@ test('a staff order is matched by its whole shape and sent as a sketch', async (
   await enter([]);
   expect(server.alerts.at(TAMPA)).toEqual([]);
 });
+
+test('a message for the whole of another state covers that state, and no other', async () => {
+  const server = await alertServer();
+  const danger = { event: 'Civil Danger Warning', code: 'CDW', description: 'Stay off the roads.' };
+  await server.ipaws(cap({ ...danger, county: '013000' }));
+  const [atlanta, savannah, dothan] = [
+    { lat: 33.75, lon: -84.39 },
+    { lat: 32.08, lon: -81.09 },
+    { lat: 31.22, lon: -85.39 },
+  ];
+  expect([atlanta, savannah, dothan, TAMPA].map(server.eventsAt)).toEqual([
+    [danger.event],
+    [danger.event],
+    [],
+    [],
+  ]);
+});

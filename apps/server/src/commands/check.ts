@@ -52,6 +52,7 @@ function onDemandChecks({ api }: App): [string, Check][] {
       async () =>
         `${(await ask<{ temperatureF: number }>('/conditions?lat=27.95&lon=-82.46')).temperatureF} °F in Tampa`,
     ],
+    ['nws-forecast', async () => describe(await ask('/forecast?lat=27.95&lon=-82.46'))],
     [
       'census-geocoder',
       async () => describe(await ask('/addresses', { address: '400 S Monroe St, Tallahassee, FL 32399' })),

@@ -1,12 +1,13 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import { outlineOfState } from '@storm/florida/states';
 import pLimit from 'p-limit';
 import type { Context } from '../runtime/context.ts';
 import { zoneSource } from './source.ts';
 import { fetchTimes, ZONE_MIGRATIONS } from './tables.ts';
 import { floridaShapes, PointZones } from './point-zones.ts';
-import type { Outline, ZoneKey } from './zone.ts';
+import { wholeStateOf, type Outline, type ZoneKey } from './zone.ts';
 
 interface FetchedZone {
   fetchedAt: number;
@@ -27,6 +28,13 @@ export interface Zones {
 }
 
 const ROWS_AT_ONCE = 25;
+
+/** The weather service has no outline for a whole state. */
+function bundledZone(key: ZoneKey): FetchedZone | undefined {
+  const state = wholeStateOf(key);
+  const area = state && outlineOfState(state);
+  return area ? { fetchedAt: 0, outline: { area, sketch: area, office: undefined } } : undefined;
+}
 
 export async function openZones(context: Context): Promise<Zones> {
   const db = await context.store.tables('zones', ZONE_MIGRATIONS);
@@ -73,10 +81,10 @@ export async function openZones(context: Context): Promise<Zones> {
   catalogue.onChange(sync);
   if (catalogue.value) await sync();
   return {
-    get: (key) => held.get(key),
+    get: (key) => held.get(key) ?? bundledZone(key),
     locate: (point) => new PointZones(point, shapes),
     async need(keys) {
-      needed = new Set(keys);
+      needed = new Set([...keys].filter((key) => !wholeStateOf(key)));
       await sync();
     },
     sketch: (area) => pool.run('sketchOf', area),

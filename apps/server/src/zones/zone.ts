@@ -40,4 +40,10 @@ export function countyZone(fips: string): ZoneKey | undefined {
   return state ? `county/${state}C${fips.slice(2)}` : undefined;
 }
 
+/** The FIPS code of the state that a code such as GAC000 names as a whole. */
+export function wholeStateOf(key: ZoneKey): string | undefined {
+  const [, named] = /\/(\w\w)[CZ]000$/.exec(key) ?? [];
+  return named && [...STATES].find(([, state]) => state === named)?.[0];
+}
+
 export const floridaFipsOf = (county: ZoneKey): string => `12${county.slice(-3)}`;
