@@ -6,18 +6,22 @@ import { defineStrings } from './define.ts';
 export const stormCenterPushStrings = defineStrings({
   en: {
     test: (title: string) => `TEST: ${title}`,
+    /** So that staff's word on a warning does not pass for a new one. */
+    about: (event: string) => `Update: ${event}`,
     correction: (title: string) => `Correction: ${title}`,
     retraction: (title: string) => `Retracted: ${title}`,
     disregard: 'Disregard this update.',
   },
   es: {
     test: (title) => `PRUEBA: ${title}`,
+    about: (event) => `Novedad: ${event}`,
     correction: (title) => `Corrección: ${title}`,
     retraction: (title) => `Retirado: ${title}`,
     disregard: 'No tenga en cuenta este aviso.',
   },
   ht: {
     test: (title) => `TÈS: ${title}`,
+    about: (event) => `Nouvèl: ${event}`,
     correction: (title) => `Koreksyon: ${title}`,
     retraction: (title) => `Anile: ${title}`,
     disregard: 'Pa okipe mesaj sa a.',

@@ -189,16 +189,20 @@ dialog {
   }
   .phones {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(min(15rem, 100%), 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(min(13rem, 100%), 1fr));
     gap: var(--s);
-    font-size: 0.875rem;
+    font-size: 0.8125rem;
+    line-height: 1.3;
   }
   figure {
-    min-height: 10rem;
+    min-height: 9rem;
     overflow: hidden;
     border: 1px solid var(--rule);
     border-radius: var(--radius-sign);
     background: var(--surface);
+  }
+  .buttons:empty {
+    display: none;
   }
   figcaption {
     padding: var(--s) var(--m) var(--xs);

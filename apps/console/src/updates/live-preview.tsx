@@ -6,6 +6,7 @@ import { useId, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AppRow, LANGUAGE_NAMES, Notification } from '../bulletins/previews.tsx';
 import { useMode } from '../data/queries.ts';
+import { OutdatedTags } from './update-row.tsx';
 
 const UNWRITTEN = { title: 'Title', body: 'The first lines of the text.' };
 
@@ -56,6 +57,9 @@ export function LivePreview({ isPushed, isCorrection }: LivePreviewProps): React
           <figcaption>In the app, with each place</figcaption>
           <AppRow {...wording} lang={lang} reader={language} severity={content.severity} />
         </figure>
+      </div>
+      <div className="buttons">
+        <OutdatedTags words={content} />
       </div>
     </section>
   );

@@ -19,6 +19,7 @@ import { whatToDo } from '@storm/strings/alert-advice';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import { cellMovement } from '@storm/strings/cell-wording';
 import { cellStrings } from '@storm/strings/cells';
+import { stormCenterPushStrings } from '@storm/strings/storm-center-pushes';
 import { stormMovement, stormStrength, stormTitle } from '@storm/strings/storm-wording';
 import type { ActiveAlert, Alerts } from '../alerts/index.ts';
 import type { Cells } from '../cells/index.ts';
@@ -68,7 +69,7 @@ function ofWarning(messages: ActiveAlert[], now: number): Opening {
     (each) => each.alert.expires === alert.expires && each.alert.onset === alert.onset,
   );
   const word = (language: Language): Wording => ({
-    title: eventName(alert, language),
+    title: stormCenterPushStrings[language].about(eventName(alert, language)),
     body: sentences(
       whatToDo(alert, language),
       hasOnePeriod && eventPeriod(alert, { language, timeZone, now }),
@@ -153,16 +154,20 @@ function openingOf(
 }
 
 /** Hurricanes, then Florida's alerts with the most urgent first, then strong cells. Orders have their own page. */
-function occasionsOf({ alerts, storms, cells }: Subjects): ListedOccasion[] {
+function occasionsOf({ alerts, storms, cells }: Subjects, now: number): ListedOccasion[] {
   const inFlorida = alerts.active().filter(({ alert, touchesFlorida }) => touchesFlorida && !alert.isOrder);
-  const warnings = [...groupBy(inFlorida, ({ alert }) => alert.eventKey)].map(([warning, messages]) => ({
-    occasion: { warning },
-    name: eventName(messages[0]!.alert, 'en'),
-    detail:
-      countiesOf(messages)
-        .map((fips) => countyByFips(fips)?.name)
-        .join(', ') || messages[0]!.alert.areaDesc,
-  }));
+  const warnings = [...groupBy(inFlorida, ({ alert }) => alert.eventKey)].map(([warning, messages]) => {
+    const { name, blanks } = ofWarning(messages, now);
+    return {
+      occasion: { warning },
+      // In an outbreak one county has several at once.
+      name: blanks.place ? `${name} near ${blanks.place}` : name,
+      detail:
+        countiesOf(messages)
+          .map((fips) => countyByFips(fips)?.name)
+          .join(', ') || messages[0]!.alert.areaDesc,
+    };
+  });
   const hurricanes = storms
     .all()
     .filter(({ basin }) => basin === 'atlantic')
@@ -184,7 +189,7 @@ function occasionsOf({ alerts, storms, cells }: Subjects): ListedOccasion[] {
 
 /** First drafts of updates about the present weather. */
 export function serveOpenings(api: Api, clock: Clock, subjects: Subjects): void {
-  api.get('/occasions', async () => occasionsOf(subjects));
+  api.get('/occasions', async () => occasionsOf(subjects, clock.now()));
   api.get('/opening', { schema: { querystring: Occasion } }, async ({ query }) => {
     const opening = openingOf(query, subjects, clock.now());
     if (!opening) throw new HttpError(404, 'not_found', 'That warning or storm is no longer listed.');

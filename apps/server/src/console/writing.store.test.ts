@@ -74,8 +74,8 @@ test("an update starts from a warning's polygon or counties, in its words, until
   const opening = (await open(tornado)).json();
   expect(opening.content).toMatchObject({
     severity: 'severe',
-    en: { title: 'Tornado Warning', body: expect.stringMatching(/Until \d:\d\d PM EDT\.$/) },
-    es: { title: 'Aviso de tornado' },
+    en: { title: 'Update: Tornado Warning', body: expect.stringMatching(/Until \d:\d\d PM EDT\.$/) },
+    es: { title: 'Novedad: Aviso de tornado' },
   });
   expect(contains(polygonThrough(opening.target.corners), TAMPA)).toBe(true);
   expect(counties.detail).toBe('Hillsborough, Pinellas');
