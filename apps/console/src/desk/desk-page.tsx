@@ -1,9 +1,10 @@
-import { Minimize, MonitorPlay } from 'lucide-react';
+import { Minimize, MonitorPlay, Pentagon } from 'lucide-react';
 import { useEffect, type ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useDesk } from '../data/queries.ts';
 import { Loaded, Page, Section } from '../ui/page.tsx';
 import { WriteLink } from '../updates/updates-page.tsx';
+import { writeAddress } from '../updates/write-address.ts';
 import { Board } from './board.tsx';
 import { OwnPushes, Standing, Unsent } from './standing.tsx';
 
@@ -13,6 +14,9 @@ export function DeskPage(): ReactNode {
     <div className="buttons">
       <Link className="button" href="/wall">
         <MonitorPlay aria-hidden /> Wall screen
+      </Link>
+      <Link className="button" href={writeAddress({ corners: [] })}>
+        <Pentagon aria-hidden /> Draw an area
       </Link>
       <WriteLink />
     </div>

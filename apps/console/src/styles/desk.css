@@ -1,16 +1,23 @@
 /* The board fills the window, so the desk's page has narrow margins and small controls. */
 .shell > main:has(.board) {
+  --control-height: 2.25rem;
+
   gap: var(--m);
   max-width: none;
   padding: var(--m) var(--l) var(--xl);
 
   :is(.page-head, .board) :is(button, .button):not(.maplibregl-ctrl *, dialog *) {
-    min-height: 2.25rem;
+    min-height: var(--control-height);
     padding-inline: var(--m);
   }
   > .columns {
     margin-top: var(--xl);
   }
+}
+
+/* Its panels reach the window's foot, and showing a row of theirs must not scroll the page. */
+html:has(.board) {
+  scroll-padding-bottom: 0;
 }
 
 .board {
@@ -121,6 +128,11 @@
     height: auto;
   }
 }
+@media (prefers-color-scheme: dark) {
+  .maplibregl-ctrl-group {
+    filter: invert(0.88);
+  }
+}
 .view-all {
   position: absolute;
   top: 10px;
@@ -198,6 +210,10 @@
     font-weight: 800;
     letter-spacing: 0.08em;
     text-transform: uppercase;
+
+    label {
+      min-height: 1.75rem;
+    }
   }
   ul {
     padding: 0;
@@ -208,9 +224,11 @@
     border-top: 1px solid var(--rule);
   }
   li > button {
+    --control-height: 1.875rem;
+
     justify-content: start;
     width: 100%;
-    padding-block: var(--xs);
+    padding-block: 3px 2px;
     border: 0;
     border-radius: 0;
     font-size: 0.9375rem;
@@ -223,7 +241,7 @@
     }
   }
   li li > button > :first-child {
-    margin-left: calc(0.875rem + var(--s));
+    margin-left: calc(1rem + var(--s));
   }
   li:has(> .thing) {
     border-left: 4px solid var(--ink);
@@ -234,10 +252,44 @@
   }
   .swatch {
     flex: none;
-    width: 0.875rem;
-    height: 0.875rem;
+    width: 1rem;
+    height: 1rem;
+    background: currentColor;
+  }
+  [data-mark='area'] .swatch {
     border: 1px solid var(--outline);
     border-radius: 2px;
+  }
+  [data-mark='cone'] .swatch {
+    background: var(--quietInk);
+    clip-path: polygon(0 100%, 45% 0, 100% 0, 100% 55%);
+  }
+  [data-mark='dashes'] .swatch {
+    height: 0;
+    border-top: 2px dashed var(--ink);
+    background: none;
+  }
+  [data-mark='house'] .swatch {
+    clip-path: polygon(50% 0, 100% 50%, 85% 50%, 85% 100%, 15% 100%, 15% 50%, 0 50%);
+  }
+  [data-mark='cross'] .swatch {
+    clip-path: polygon(
+      20% 0,
+      50% 30%,
+      80% 0,
+      100% 20%,
+      70% 50%,
+      100% 80%,
+      80% 100%,
+      50% 70%,
+      20% 100%,
+      0 80%,
+      30% 50%,
+      0 20%
+    );
+  }
+  [data-mark='triangle'] .swatch {
+    clip-path: polygon(50% 0, 100% 100%, 0 100%);
   }
   .figure {
     flex: none;

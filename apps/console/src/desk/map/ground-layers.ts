@@ -18,7 +18,6 @@ import { formatAge, type Reader } from '@storm/strings/format';
 import { describeReading } from '@storm/strings/order-wording';
 import { waterStrings } from '@storm/strings/water';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { Construction, House, Signpost, WavesArrowUp } from 'lucide-react';
 import { useMemo } from 'react';
 import { usePolled } from '../../data/queries.ts';
 import { count } from '../../ui/page.tsx';
@@ -47,7 +46,7 @@ export function useOrdersLayer(query: UseQueryResult<DeskMap>, scheme: Scheme): 
   const orders = query.data?.orders ?? NO_ORDERS;
   return {
     name: 'Orders',
-    icon: Signpost,
+    mark: 'area',
     state: stateOf(query),
     empty: 'No order is known. Counties may still have issued some.',
     kinds: [...groupBy(orders, ({ action }) => action)].map(([action, own]) => ({
@@ -82,7 +81,7 @@ export function useSheltersLayer(scheme: Scheme, reader: Reader): Layer {
   const byState = groupBy(shelters, (shelter) => shelterState(shelter, now));
   return {
     name: 'Shelters',
-    icon: House,
+    mark: 'house',
     state: stateOf(query),
     empty: 'None is announced open.',
     kinds: SHELTER_TONES.filter(([state]) => byState.has(state)).map(([state, tone]) => ({
@@ -120,7 +119,7 @@ export function useClosuresLayer(scheme: Scheme, reader: Reader): Layer {
   }));
   return {
     name: 'Closures',
-    icon: Construction,
+    mark: 'cross',
     state: stateOf(query),
     empty: 'No closure is reported.',
     kinds: things.length ? [{ name: 'Road closed', tone: 'work', things }] : [],
@@ -148,7 +147,7 @@ export function useGaugesLayer(scheme: Scheme, { now }: Reader): Layer {
   const silent = all.filter(({ category }) => category === 'unknown').length;
   return {
     name: 'Gauges',
-    icon: WavesArrowUp,
+    mark: 'triangle',
     state: stateOf(query),
     empty: `No gauge reports high water.${silent ? ` Not known for ${count(silent, 'gauge')}.` : ''}`,
     kinds: [...groupBy(gauges, ({ category }) => category)].map(([category, own]) => ({

@@ -4,7 +4,6 @@ import { ChevronDown, ChevronRight, Eye } from 'lucide-react';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Link } from 'wouter';
 import { useNow } from '../../data/queries.ts';
-import { count } from '../../ui/page.tsx';
 import { Tag } from '../../ui/signs.tsx';
 import type { Kind, Layer, Thing } from './layer.ts';
 
@@ -20,7 +19,7 @@ interface ListProps extends Choosing {
 }
 
 function Swatch({ tone }: Pick<Kind, 'tone'>): ReactNode {
-  return <span className="swatch" style={{ background: `var(--${tone}-face)` }} />;
+  return <span className="swatch" style={{ color: `var(--${tone}-face)` }} />;
 }
 
 function Phones({ amount }: { amount: number | undefined }): ReactNode {
@@ -130,15 +129,15 @@ export function LayerList({ layers, hidden, onToggle, ...list }: LayerListProps)
     <div className="layer-list">
       <p className="quiet">
         {phones
-          ? `Figures are phones, of ${count(phones.total, 'phone')} counted ${formatAge(phones.countedAt, { language: 'en', now })}.`
+          ? `Phones under each, of ${phones.total.toLocaleString('en-US')}, ${formatAge(phones.countedAt, { language: 'en', now })}.`
           : 'Phones are not counted yet.'}
       </p>
-      {layers.map(({ name, icon: Icon, state, empty, kinds }) => (
-        <section key={name} aria-label={name}>
+      {layers.map(({ name, mark, state, empty, kinds }) => (
+        <section key={name} aria-label={name} data-mark={mark}>
           <header>
             <label>
               <input type="checkbox" checked={!hidden.includes(name)} onChange={() => onToggle(name)} />
-              <Icon aria-hidden /> {name}
+              {name}
             </label>
             {(state === 'stale' || state === 'unavailable') && <Tag tone="unknown">{STATE_WORDS[state]}</Tag>}
           </header>

@@ -3,7 +3,6 @@ import type { Geometry } from '@storm/core/geo/geometry';
 import type { Tone } from '@storm/design/tokens';
 import type { Overlay, Properties } from '@storm/map-style/overlay';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { LucideIcon } from 'lucide-react';
 
 /** One thing that the map draws, as its list tells of it. */
 export interface Thing {
@@ -30,7 +29,8 @@ export interface Kind {
 
 export interface Layer {
   name: string;
-  icon: LucideIcon;
+  /** The shape of its things on the map, which makes the list the map's key. */
+  mark: 'area' | 'cone' | 'dashes' | 'house' | 'cross' | 'triangle';
   state: Freshness['state'] | 'loading';
   /** Said only of a fresh layer. */
   empty: string;

@@ -50,6 +50,8 @@ export function ordersOverlay(all: readonly OrderArea[], scheme: Scheme): Overla
     };
   });
   const fill = { type: 'fill', level: 'areas', pressable: true } as const;
+  const isOrdered: Expression = ['has', zoneKey, ['literal', zoneColors]];
+  const ofZones = { source: 'order-zones', 'source-layer': 'zones', filter: isOrdered };
   const { halo } = inksFor(scheme);
   return {
     sources: {
@@ -66,11 +68,18 @@ export function ordersOverlay(all: readonly OrderArea[], scheme: Scheme): Overla
       },
       {
         ...fill,
+        ...ofZones,
         id: 'order-zones',
-        source: 'order-zones',
-        'source-layer': 'zones',
-        filter: ['has', zoneKey, ['literal', zoneColors]],
         paint: { 'fill-color': ['to-color', ['get', zoneKey, ['literal', zoneColors]]], 'fill-opacity': 0.9 },
+      },
+      // The edge keeps a red zone apart from a red storm.
+      {
+        ...ofZones,
+        id: 'order-edges',
+        type: 'line',
+        level: 'areas',
+        minzoom: 8,
+        paint: { 'line-color': halo, 'line-width': byZoom(0.2, 1.5) },
       },
       {
         id: 'order-marks',

@@ -11,7 +11,6 @@ import { useStormTracks } from '@storm/map-style/layers/storms';
 import { eventPeriod } from '@storm/strings/alert-events';
 import type { Reader } from '@storm/strings/format';
 import { formatHour, stormStrength } from '@storm/strings/storm-wording';
-import { Cone, TriangleAlert, Wind } from 'lucide-react';
 import { useMemo } from 'react';
 import { useShapes, useStorms } from '../../data/queries.ts';
 import { writeAddress } from '../../updates/write-address.ts';
@@ -52,7 +51,7 @@ export function useWarningsLayer(
   }));
   return {
     name: 'Warnings',
-    icon: TriangleAlert,
+    mark: 'area',
     state: stateOf(query),
     empty: 'No watch or warning is in effect.',
     kinds,
@@ -79,7 +78,7 @@ export function useConesLayer(scheme: Scheme, reader: Reader): Layer {
   const storms = useAtlanticStorms();
   return {
     name: 'Cones',
-    icon: Cone,
+    mark: 'cone',
     state: stateOf(useStorms()),
     empty: 'The Atlantic has no storm.',
     kinds: storms.map((storm) => ({
@@ -112,7 +111,7 @@ export function useArrivalLayer(scheme: Scheme, reader: Reader): Layer {
   );
   return {
     name: 'Wind arrival',
-    icon: Wind,
+    mark: 'dashes',
     state: stateOf(useStorms()),
     empty: 'We hold no map of arrival times.',
     kinds: maps.map(({ id, storm, advisory, lines, reach }) => ({

@@ -47,7 +47,7 @@ export function TheirScreen({ situation, reader }: { situation: Situation; reade
         {words.household.map((line) => (
           <li key={line}>{line}</li>
         ))}
-        {[...words.calls, ...words.orders, ...words.notices].map((quote, index) => (
+        {[...words.calls, ...words.orders, ...words.notices, ...words.updates].map((quote, index) => (
           <li key={index}>
             <b>{quote.title}</b>
             <p lang={quote.language} className="written">
