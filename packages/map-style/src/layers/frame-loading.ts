@@ -22,10 +22,7 @@ export interface FrameLoads {
 }
 
 /** The frames that there are, and the one that is wanted. */
-export interface Reel {
-  timeline: Timeline;
-  step: Step | undefined;
-}
+export type Reel = { timeline: Timeline; step: Step | undefined } | 'being-renewed';
 
 /** What has become of the frame that is wanted. Only a `loaded` one may be given an age. */
 export type FrameStatus =
@@ -48,6 +45,8 @@ const isOnFirstTry = ({ state, retries }: FrameLoad): boolean => state === 'comi
 
 /** The wanted frame loads first and alone. Others are held only while `browsing`, or a pan would fetch them all. */
 export function nextLoading(before: FrameLoads, reel: Reel | undefined, browsing: boolean): FrameLoads {
+  // An old picture must not pass for now meanwhile, but the new list may well end with it.
+  if (reel === 'being-renewed') return { ...NOTHING_HELD, held: before.seen ? [before.seen] : before.held };
   if (!reel?.step) return NOTHING_HELD;
   const { timeline, step } = reel;
   const known = new Map(before.held.map((load) => [load.frame.tileUrlTemplate, load]));

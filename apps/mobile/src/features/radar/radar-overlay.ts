@@ -21,7 +21,7 @@ import {
 /** Keeps `toldAtom` up to date with what is really on the map. */
 function useOverlayOf(view: RadarView, browsing: boolean, toldAtom: PrimitiveAtom<FrameStatus>): Overlay {
   const palette = useAtomValue(radarPalette.atom);
-  const reel = view.kind === 'frames' ? view : undefined;
+  const reel = view.kind === 'frames' ? view : view.kind === 'loading' ? 'being-renewed' : undefined;
   const { overlay, status } = useFrames(reel, { browsing, serverUrl: SERVER_URL, palette });
   const setStatus = useSetAtom(toldAtom);
   useEffect(() => setStatus((last) => (areEqual(last, status) ? last : status)), [status, setStatus]);

@@ -1,5 +1,6 @@
 import { LogManager } from '@maplibre/maplibre-react-native';
 import { HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
+import { focusManager } from '@tanstack/react-query';
 import { fireEventAsync } from '@testing-library/react-native';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { FRESH, NOW, openApp, refusal } from '../../../test/app.tsx';
@@ -17,14 +18,24 @@ const FUTURE = Array.from({ length: 49 }, (_, hours) =>
   frame('future', 10 * MINUTE + hours * HOUR, { model: 'HRRR' }),
 );
 
-async function openMap(frames, nowcast = [], routes = {}) {
-  await openApp('/', {
-    routes: { ...routes, '/radar': { frames, nowcast, site: null, workingSites: [], freshness: FRESH } },
-  });
+const listOf = (frames, nowcast = []) => ({
+  frames,
+  nowcast,
+  site: null,
+  workingSites: [],
+  freshness: FRESH,
+});
+
+async function layOutMap() {
   await fireEventAsync(await screen.findByTestId('map-frame'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
   return screen.findByRole('slider', { name: 'Radar time' });
+}
+
+async function openMap(frames, nowcast = [], routes = {}) {
+  await openApp('/', { routes: { ...routes, '/radar': listOf(frames, nowcast) } });
+  return layOutMap();
 }
 
 const said = () => screen.getByRole('slider').props['aria-valuetext'].replace(/^[^,]*, /, '');
@@ -60,13 +71,36 @@ test('one frame is shown with its age, but is no loop', async () => {
   expect(screen.getByRole('button', { name: 'Play radar' })).toBeDisabled();
 });
 
+const settle = async () =>
+  fireEvent(await screen.findByLabelText('Weather map around Tampa'), 'didFinishRenderingFrameFully');
+const radarLayers = () =>
+  screen.root.findAll(({ type, props }) => type === 'MapLibreLayer' && props.id.startsWith('radar-'));
+const seenSource = () => radarLayers().find(({ props }) => props.paint['raster-opacity'] > 0).props.source;
+const sources = () => radarLayers().map(({ props }) => props.source);
+
+test('a resume keeps the newest frame, and hides it only until the list is renewed', async () => {
+  const { routes } = await openApp('/', { routes: { '/radar': listOf(PAST) } });
+  await layOutMap();
+  await settle();
+  const newest = seenSource();
+  let answer;
+  act(() => focusManager.setFocused(false));
+  await pass(4 * MINUTE);
+  const answered = new Promise((resolve) => (answer = resolve));
+  routes['/radar'] = () => answered;
+  act(() => focusManager.setFocused(true));
+  await pass(SECOND);
+  expect(radarLayers().map(({ props }) => [props.source, props.paint['raster-opacity']])).toEqual([
+    [newest, 0],
+  ]);
+
+  answer(listOf(PAST));
+  await pass(SECOND);
+  expect(seenSource()).toBe(newest);
+  expect(screen.getByText(/^\d min ago, National$/)).toBeOnTheScreen();
+});
+
 describe('a frame whose tiles do not come', () => {
-  const settle = async () =>
-    fireEvent(await screen.findByLabelText('Weather map around Tampa'), 'didFinishRenderingFrameFully');
-  const radarLayers = () =>
-    screen.root.findAll(({ type, props }) => type === 'MapLibreLayer' && props.id.startsWith('radar-'));
-  const seenSource = () => radarLayers().find(({ props }) => props.paint['raster-opacity'] > 0).props.source;
-  const sources = () => radarLayers().map(({ props }) => props.source);
   /** In MapLibre Native's own words. */
   const failTile = (source) =>
     act(() =>
