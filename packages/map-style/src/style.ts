@@ -66,9 +66,12 @@ export function blankStyle(scheme: Scheme): StyleSpecification {
   };
 }
 
+export function styleOf(scheme: Scheme, { sources, layers }: Drawing): StyleSpecification {
+  const blank = blankStyle(scheme);
+  return { ...blank, sources, layers: [...blank.layers, ...layers] };
+}
+
 /** The whole map as one style, for a renderer that works out the changes itself. */
 export function mapStyle(contents: MapContents): StyleSpecification {
-  const blank = blankStyle(contents.scheme);
-  const { sources, layers } = drawingOf(contents);
-  return { ...blank, sources, layers: [...blank.layers, ...layers] };
+  return styleOf(contents.scheme, drawingOf(contents));
 }

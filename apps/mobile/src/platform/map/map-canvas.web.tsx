@@ -2,7 +2,7 @@ import { loadArtwork, queryAt, watchTiles, whenReady } from '@storm/map-style/br
 import { redraw } from '@storm/map-style/browser/redraw';
 import { ZOOM } from '@storm/map-style/camera';
 import { PALETTES } from '@storm/map-style/palette';
-import { blankStyle, LAND_LAYER, NOTHING_DRAWN } from '@storm/map-style/style';
+import { LAND_LAYER, styleOf } from '@storm/map-style/style';
 import { Map as MapLibreMap, prewarm, setWorkerCount, setWorkerUrl, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import type { CanvasProps } from './canvas-props.ts';
@@ -16,10 +16,12 @@ prewarm();
 /** Browsers make no request to Mapbox, whose library for them cannot draw without its servers. */
 export const mapboxToken: string | undefined = undefined;
 
-function createMap(container: HTMLElement, { scheme, camera }: CanvasProps): MapLibreMap {
+function createMap(container: HTMLElement, { scheme, drawing, camera }: CanvasProps): MapLibreMap {
   const map = new MapLibreMap({
     container,
-    style: blankStyle(scheme),
+    // Whole, because each layer that is added later is checked against a copy of the style.
+    style: styleOf(scheme, drawing),
+    validateStyle: __DEV__,
     center: [camera.centre.lon, camera.centre.lat],
     zoom: camera.zoom,
     minZoom: ZOOM.least,
@@ -44,15 +46,17 @@ function createMap(container: HTMLElement, { scheme, camera }: CanvasProps): Map
 }
 
 export function MapCanvas(props: CanvasProps): ReactNode {
-  const { label, scheme, drawing, camera, glideMs } = props;
+  const { label, scheme, drawing, camera } = props;
   const container = useRef<HTMLDivElement>(null);
-  const drawn = useRef(NOTHING_DRAWN);
+  const drawn = useRef(drawing);
+  const aimed = useRef(camera);
   const [map, setMap] = useState<MapLibreMap>();
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
     const artwork = loadArtwork();
     const created = createMap(container.current!, latest());
+    [drawn.current, aimed.current] = [latest().drawing, latest().camera];
     const pointOf = ({ lngLat }: MapMouseEvent) => ({ lat: lngLat.lat, lon: lngLat.wrap().lng });
     created.on('click', (event) => latest().onPress(pointOf(event), queryAt(created, event.point)));
     created.on('contextmenu', (event) => latest().onLongPress(pointOf(event)));
@@ -65,10 +69,7 @@ export function MapCanvas(props: CanvasProps): ReactNode {
       onTilesFailed: (sourceId) => latest().onTilesFailed(sourceId),
     });
     whenReady(created, artwork, () => setMap(created));
-    return () => {
-      drawn.current = NOTHING_DRAWN;
-      created.remove();
-    };
+    return () => created.remove();
   }, []);
 
   useEffect(() => {
@@ -81,15 +82,16 @@ export function MapCanvas(props: CanvasProps): ReactNode {
     [map, scheme],
   );
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
-  useEffect(
-    () =>
-      void map?.easeTo({
-        center: [camera.centre.lon, camera.centre.lat],
-        zoom: camera.zoom,
-        duration: glideMs,
-      }),
-    [map, camera, glideMs],
-  );
+  useEffect(() => {
+    // A glide to where the map already is would draw it at every frame all the same.
+    if (!map || camera === aimed.current) return;
+    aimed.current = camera;
+    map.easeTo({
+      center: [camera.centre.lon, camera.centre.lat],
+      zoom: camera.zoom,
+      duration: latest().glideMs,
+    });
+  }, [map, camera]);
 
   return (
     <div
