@@ -1,7 +1,8 @@
 import { Mode } from '@storm/core/server-info';
 import { MINUTE, SECOND } from '@storm/core/time';
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import { z } from 'zod';
+import { hookFor } from './atom-hook.ts';
 import { savedValue } from './saved-value.ts';
 
 /** What the server last said of itself. It is kept, so that offline a drill is still marked as one. */
@@ -29,10 +30,10 @@ tickAtom.onMount = (tick) => {
   return () => clearInterval(timer);
 };
 
-export const deviceNowAtom = atom((get) => get(tickAtom));
+/** `deviceNow()` as of the last tick. */
+export const useDeviceTick = hookFor(tickAtom);
+
 const nowAtom = atom((get) => get(tickAtom) + (get(knownServer.atom)?.clockOffsetMs ?? 0));
 
 /** `now()` for a component, which then renders again every ten seconds. */
-export function useNow(): number {
-  return useAtomValue(nowAtom);
-}
+export const useNow = hookFor(nowAtom);

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import type { Entry } from './database.ts';
 import { openStore } from './open-store';
 
@@ -40,6 +41,17 @@ export async function loadReplyCache(): Promise<void> {
 
 export function cachedReply(key: string): Entry | undefined {
   return replies.get(key);
+}
+
+const checked = new WeakMap<Entry, { schema: z.ZodType; reply: unknown }>();
+
+/** Undefined unless the reply fits the schema. Checking a large one is slow, so it is done once. */
+export function readReply<Reply>(key: string, schema: z.ZodType<Reply>): Reply | undefined {
+  const entry = replies.get(key);
+  if (!entry) return undefined;
+  if (checked.get(entry)?.schema !== schema)
+    checked.set(entry, { schema, reply: schema.safeParse(JSON.parse(entry.json)).data });
+  return checked.get(entry)!.reply as Reply | undefined;
 }
 
 async function store(entry: Entry): Promise<void> {

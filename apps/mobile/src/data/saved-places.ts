@@ -1,6 +1,7 @@
 import { SavedLocation } from '@storm/core/places/place';
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import { z } from 'zod';
+import { hookFor } from './atom-hook.ts';
 import { savedValue } from './saved-value.ts';
 
 export const savedPlaces = savedValue<SavedLocation[]>({
@@ -14,11 +15,7 @@ export const activePlaceAtom = atom((get) => {
   return places.find((place) => place.isActive) ?? places[0];
 });
 
-export function usePlaces(): SavedLocation[] {
-  return useAtomValue(savedPlaces.atom);
-}
+export const usePlaces = hookFor(savedPlaces.atom);
 
 /** Undefined only before onboarding. */
-export function useActivePlace(): SavedLocation | undefined {
-  return useAtomValue(activePlaceAtom);
-}
+export const useActivePlace = hookFor(activePlaceAtom);

@@ -1,14 +1,13 @@
 import { UNAVAILABLE, type Freshness } from '@storm/core/freshness';
 import { MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useAtomValue } from 'jotai';
 import { createContext, use, useMemo } from 'react';
 import { callServer, type ApiRequest } from './api.ts';
 import { busyForMs, ServerBusy } from './busy.ts';
-import { deviceNow, deviceNowAtom, isAhead, now } from './clock.ts';
+import { deviceNow, isAhead, now, useDeviceTick } from './clock.ts';
 import { noteFetchFailure } from './fetch-failure.ts';
 import { queryClient } from './query-client.ts';
-import { cachedReply, cacheReply } from './reply-cache.ts';
+import { cachedReply, cacheReply, readReply } from './reply-cache.ts';
 
 export interface ServerQuery<Reply> extends ApiRequest<Reply> {
   refreshMs: number;
@@ -92,7 +91,7 @@ function optionsFor<Reply>(query: ServerQuery<Reply>) {
       return reply;
     },
     // A copy from an older release that no longer fits the schema is simply fetched again.
-    initialData: () => request.schema.safeParse(JSON.parse(copy()?.json ?? 'null')).data,
+    initialData: () => (slot ? readReply(slot, request.schema) : undefined),
     initialDataUpdatedAt: () => copy()?.stamp,
     staleTime: ({ state }) => staleAfter(state.dataUpdateCount ? currentForMs : 0, state.dataUpdatedAt),
     // A warning can be issued in the few seconds that the app was away.
@@ -113,23 +112,22 @@ export const InFrontContext = createContext(true);
 
 /** Shows the offline copy at once, then keeps it current while its screen is in front. */
 export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true } = {}): ServerData<Reply> {
-  const { data, dataUpdatedAt, isError, errorUpdateCount, isFetching, refetch } = useQuery({
-    ...optionsFor(query),
-    enabled: use(InFrontContext) && enabled,
-  });
+  const result = useQuery({ ...optionsFor(query), enabled: use(InFrontContext) && enabled });
+  const { data, dataUpdatedAt, isError, errorUpdateCount, refetch } = result;
   // With no data, each new attempt clears the error. Times are not compared, because a clock can go back.
   const unanswered = isError || (data === undefined && errorUpdateCount > 0);
   const busy = unanswered && busyForMs(query.path) !== undefined;
   // The last tick is old just after a resume.
-  const time = Math.max(useAtomValue(deviceNowAtom), deviceNow());
+  const time = Math.max(useDeviceTick(), deviceNow());
   const outdated = time - dataUpdatedAt > query.refreshMs + MINUTE || isAhead(dataUpdatedAt, time);
+  // Read last: the library renders again only for what was read, and most fetches change nothing as they start.
+  const loading = !unanswered && (data === undefined || outdated) && result.isFetching;
   return useMemo(() => {
     const receivedAt = toInstant(dataUpdatedAt + now() - deviceNow());
     const own =
       data === undefined ? UNAVAILABLE : (freshnessIn(data) ?? { state: 'fresh', checkedAt: receivedAt });
     const freshness: Freshness =
       own.state === 'fresh' && (unanswered || outdated) ? { ...own, state: 'stale' } : own;
-    const loading = isFetching && !unanswered && (data === undefined || outdated);
     const isLive = data !== undefined && !unanswered && !outdated && !(data as { isKept?: true }).isKept;
     const offline = unanswered && !busy;
     return {
@@ -142,7 +140,7 @@ export function useServerData<Reply>(query: ServerQuery<Reply>, { enabled = true
       loading,
       refresh: refetch,
     };
-  }, [data, dataUpdatedAt, unanswered, busy, outdated, isFetching, refetch]);
+  }, [data, dataUpdatedAt, unanswered, busy, outdated, loading, refetch]);
 }
 
 /** Renews the offline copy without a screen, unless it is younger than `refreshMs`. Never rejects. */

@@ -1,7 +1,7 @@
 import { Redirect, useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { onboarded } from '@/data/preferences.ts';
 import { InFrontContext } from '@/data/server-data.ts';
@@ -14,10 +14,12 @@ const UNDRAWN = Platform.OS === 'web' && ({ contentVisibility: 'hidden' } as Vie
 
 function Tab({ children }: { children: ReactNode }): ReactNode {
   const [focused, { ground }] = [useIsFocused(), useColors()];
+  // The tab that opens is shown before the one that was left is told to rest.
+  const isInFront = useDeferredValue(focused) || focused;
   // A browser only stacks a hidden tab behind the others, where the keyboard would still reach it.
   return (
     <View {...{ inert: !focused }} style={[{ flex: 1, backgroundColor: ground }, !focused && UNDRAWN]}>
-      <InFrontContext value={focused}>{children}</InFrontContext>
+      <InFrontContext value={isInFront}>{children}</InFrontContext>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { SPACE } from '@storm/design/tokens';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
@@ -26,6 +26,11 @@ export function Section({ title, children }: { title: string; children: ReactNod
       {children}
     </View>
   );
+}
+
+/** The part of a long screen that is out of view as it opens. The screen shows first, and this follows at once. */
+export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
 }
 
 const styles = StyleSheet.create({

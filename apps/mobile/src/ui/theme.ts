@@ -1,6 +1,7 @@
 import { COLORS, type Colors, type Scheme } from '@storm/design/tokens';
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import { Appearance, Platform, useWindowDimensions } from 'react-native';
+import { hookFor } from '@/data/atom-hook.ts';
 import { appearance, textScale } from '@/data/preferences.ts';
 
 // One listener for the app. With one in each component, a browser's change of scheme can reach only some of them.
@@ -11,12 +12,13 @@ systemSchemeAtom.onMount = (set) => {
   return () => watching.remove();
 };
 
-export function useScheme(): Scheme {
-  const chosen = useAtomValue(appearance.atom);
-  const system = useAtomValue(systemSchemeAtom);
+const schemeAtom = atom((get): Scheme => {
+  const chosen = get(appearance.atom);
   if (chosen !== 'system') return chosen;
-  return system === 'dark' ? 'dark' : 'light';
-}
+  return get(systemSchemeAtom) === 'dark' ? 'dark' : 'light';
+});
+
+export const useScheme = hookFor(schemeAtom);
 
 export function useColors(): Colors {
   return COLORS[useScheme()];
@@ -27,9 +29,7 @@ const BROWSER_SCALE =
   Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
 
 /** What the app multiplies its font sizes by. */
-export function useTextScale(): number {
-  return useAtomValue(textScale.atom) * BROWSER_SCALE;
-}
+export const useTextScale = hookFor(atom((get) => get(textScale.atom) * BROWSER_SCALE));
 
 export interface ScreenLayout {
   /** A desktop or a tablet on its side. */

@@ -61,15 +61,29 @@ export function stretchesIn(pack: EvacPack): Stretch[] {
 /** How far a pack's outlines may be from the state's. */
 const PACK_ERROR_KM = 0.005;
 
+interface ZoneAround {
+  name: string;
+  isIn: boolean;
+  edgeKm: number;
+}
+
+/** Measuring walks every outline, and each sign and list of a place asks again. */
+const measured = new WeakMap<EvacPack, WeakMap<LatLon, ZoneAround[]>>();
+
 /** A pack's zones as seen from a point, first to leave first. */
-function zonesAround(pack: EvacPack, point: LatLon): { name: string; isIn: boolean; edgeKm: number }[] {
-  return zonesIn(pack)
-    .sort((a, b) => compareZones(a.name, b.name))
-    .map(({ name, area }) => ({
-      name,
-      isIn: contains(area, point),
-      edgeKm: nearestOn(area, point).distanceKm,
-    }));
+function zonesAround(pack: EvacPack, point: LatLon): ZoneAround[] {
+  const byPoint = measured.get(pack) ?? new WeakMap<LatLon, ZoneAround[]>();
+  const zones =
+    byPoint.get(point) ??
+    zonesIn(pack)
+      .sort((a, b) => compareZones(a.name, b.name))
+      .map(({ name, area }) => ({
+        name,
+        isIn: contains(area, point),
+        edgeKm: nearestOn(area, point).distanceKm,
+      }));
+  measured.set(pack, byPoint.set(point, zones));
+  return zones;
 }
 
 /** Nearer than this to an outline, a pack cannot tell which side of it the place is on. */

@@ -6,12 +6,13 @@ import { Order } from '@storm/core/orders/order';
 import type { SavedLocation } from '@storm/core/places/place';
 import type { Saved } from '@storm/core/situation/saved';
 import { SECOND } from '@storm/core/time';
-import { useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import { useMemo } from 'react';
 import { z } from 'zod';
+import { hookFor } from '@/data/atom-hook.ts';
 import { knownServer, useNow } from '@/data/clock.ts';
 import { receivedAt } from '@/data/received-at.ts';
-import { usePlaces } from '@/data/saved-places.ts';
+import { savedPlaces, usePlaces } from '@/data/saved-places.ts';
 import { useServerData, type ServerData, type ServerQuery } from '@/data/server-data.ts';
 import { withUnreadOrders } from './unread-orders.ts';
 
@@ -59,11 +60,7 @@ export interface PlaceAlerts {
   status?: Omit<NonNullable<Saved['status']>, 'ageMs'> & { receivedAt: number };
 }
 
-function alertsOf(
-  place: SavedLocation,
-  { data, freshness, isLive }: ServerData<Status>,
-  now: number,
-): PlaceAlerts {
+function alertsOf(place: SavedLocation, { data, freshness, isLive, now }: StatusNow): PlaceAlerts {
   const position = data?.asked.findIndex(({ id }) => id === place.id) ?? -1;
   const [asked, answer] = [data?.asked[position], data?.locations[position]];
   const movedKm = asked ? distanceKm(asked, roundPoint(place)) : Infinity;
@@ -115,31 +112,52 @@ function alertsOf(
   };
 }
 
-export interface AlertStatus extends ServerData<Status> {
-  /** The active place comes first. */
-  places: PlaceAlerts[];
+interface StatusNow extends ServerData<Status> {
   /** The time by which alerts and orders are over. */
   now: number;
 }
 
-/** The alerts of every saved place. All its users share one request, every 30 s and on resume. */
-export function useStatus(): AlertStatus {
-  const saved = usePlaces();
-  const query = useMemo(() => statusQuery(saved), [saved]);
+export interface AlertStatus extends StatusNow {
+  /** The active place comes first. */
+  places: PlaceAlerts[];
+}
+
+const useRequest = hookFor(
+  atom((get) => {
+    const saved = get(savedPlaces.atom);
+    return { saved, query: statusQuery(saved), asked: JSON.stringify(askedFor(saved)) };
+  }),
+);
+const useIsClockKnown = hookFor(atom((get) => get(knownServer.atom) !== null));
+
+function useStatusNow(): StatusNow {
+  const { saved, query, asked } = useRequest();
   const status = useServerData(query, { enabled: saved.length > 0 });
   const clock = useNow();
   // Until the server's clock is known, a phone that runs fast must not hide what the server has just listed.
-  const isClockKnown = useAtomValue(knownServer.atom) !== null;
-  const now = isClockKnown ? clock : Date.parse(status.freshness.checkedAt ?? '') || clock;
+  const now = useIsClockKnown() ? clock : Date.parse(status.freshness.checkedAt ?? '') || clock;
+  return useMemo(() => {
+    // The saved copy may be from before a place was added or moved.
+    const isForOthers = JSON.stringify(status.data?.asked) !== asked;
+    return { ...status, loading: status.loading || (isForOthers && !status.unanswered), now };
+  }, [asked, status, now]);
+}
+
+/** The alerts of every saved place. All its users share one request, every 30 s and on resume. */
+export function useStatus(): AlertStatus {
+  const [saved, status] = [usePlaces(), useStatusNow()];
   return useMemo(() => {
     const activeFirst = [...saved].sort((a, b) => Number(b.isActive) - Number(a.isActive));
-    // The saved copy may be from before a place was added or moved.
-    const isForOthers = JSON.stringify(status.data?.asked) !== JSON.stringify(askedFor(saved));
-    const loading = status.loading || (isForOthers && !status.unanswered);
-    return { ...status, loading, now, places: activeFirst.map((place) => alertsOf(place, status, now)) };
-  }, [saved, status, now]);
+    return { ...status, places: activeFirst.map((place) => alertsOf(place, status)) };
+  }, [saved, status]);
+}
+
+/** As `useStatus`, with only one place worked out. It has no `alerts` unless it is saved. */
+export function useStatusAt(id: string | undefined): StatusNow & { alerts: PlaceAlerts | undefined } {
+  const [place, status] = [usePlaces().find((each) => each.id === id), useStatusNow()];
+  return useMemo(() => ({ ...status, alerts: place && alertsOf(place, status) }), [place, status]);
 }
 
 export function usePlaceAlerts(place: Pick<SavedLocation, 'id'> | undefined): PlaceAlerts | undefined {
-  return useStatus().places.find((each) => each.place.id === place?.id);
+  return useStatusAt(place?.id).alerts;
 }

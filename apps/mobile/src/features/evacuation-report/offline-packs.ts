@@ -5,12 +5,11 @@ import type { SavedLocation } from '@storm/core/places/place';
 import { DAY, HOUR, MINUTE, SECOND } from '@storm/core/time';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import type { z } from 'zod';
 import { pointQuery } from '@/data/api.ts';
 import { knownServer } from '@/data/clock.ts';
 import { lowData } from '@/data/preferences.ts';
 import { receivedAt } from '@/data/received-at.ts';
-import { cachedReply } from '@/data/reply-cache.ts';
+import { readReply } from '@/data/reply-cache.ts';
 import { savedPlaces, usePlaces } from '@/data/saved-places.ts';
 import { keepServerData, type ServerQuery } from '@/data/server-data.ts';
 
@@ -27,15 +26,6 @@ export function reportQuery(place: SavedLocation): ServerQuery<EvacReport> {
   };
 }
 
-const parsed = new WeakMap<object, unknown>();
-
-function saved<Reply>(slot: string, schema: z.ZodType<Reply>): Reply | undefined {
-  const entry = cachedReply(slot);
-  if (!entry) return undefined;
-  if (!parsed.has(entry)) parsed.set(entry, schema.safeParse(JSON.parse(entry.json)).data);
-  return parsed.get(entry) as Reply | undefined;
-}
-
 export const reportReceivedAt = (place: SavedLocation): number => receivedAt(reportSlot(place));
 
 /** Storm winds, warnings and open shelters are much the same over this distance. */
@@ -45,7 +35,7 @@ const NEIGHBOUR_KM = 15;
 export function savedReportNear(point: LatLon): EvacReport | undefined {
   return savedPlaces
     .get()
-    .flatMap((place) => saved(reportSlot(place), EvacReport) ?? [])
+    .flatMap((place) => readReply(reportSlot(place), EvacReport) ?? [])
     .filter((report) => distanceKm(report.point, point) <= NEIGHBOUR_KM)
     .sort((a, b) => distanceKm(a.point, point) - distanceKm(b.point, point))[0];
 }
@@ -59,7 +49,7 @@ const packAtAtom = atom((get) => {
   const places = get(savedPlaces.atom);
   return (point: LatLon): EvacPack | undefined => {
     for (const place of [...places].sort((a, b) => distanceKm(a, point) - distanceKm(b, point))) {
-      const pack = saved(packSlot(place), EvacPack);
+      const pack = readReply(packSlot(place), EvacPack);
       if (pack && packCovers(pack, point)) return pack;
     }
     return undefined;
@@ -78,14 +68,14 @@ const KEEP_REPORT_MS = { usual: 20 * MINUTE, lowData: 3 * HOUR };
 const PACK_MARGIN_KM = 2;
 
 function keepReport(place: SavedLocation): Promise<void> {
-  const report = saved(reportSlot(place), EvacReport);
+  const report = readReply(reportSlot(place), EvacReport);
   const isFromHere = report && distanceKm(report.point, place) <= PACK_MARGIN_KM;
   const refreshMs = isFromHere ? KEEP_REPORT_MS[lowData.get() ? 'lowData' : 'usual'] : 0;
   return keepServerData({ ...reportQuery(place), refreshMs });
 }
 
 async function keepPack(place: SavedLocation): Promise<void> {
-  const pack = saved(packSlot(place), EvacPack);
+  const pack = readReply(packSlot(place), EvacPack);
   const surrounds =
     pack && [0, 90, 180, 270].every((bearing) => packCovers(pack, travel(place, bearing, PACK_MARGIN_KM)));
   await keepServerData({
@@ -95,7 +85,8 @@ async function keepPack(place: SavedLocation): Promise<void> {
     cacheAs: packSlot(place),
     timeoutMs: MINUTE,
   });
-  if (saved(packSlot(place), EvacPack) !== pack) getDefaultStore().set(renewalsAtom, (count) => count + 1);
+  if (readReply(packSlot(place), EvacPack) !== pack)
+    getDefaultStore().set(renewalsAtom, (count) => count + 1);
 }
 
 /**

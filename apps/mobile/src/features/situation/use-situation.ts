@@ -7,7 +7,7 @@ import { MINUTE } from '@storm/core/time';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { lowData } from '@/data/preferences.ts';
-import { useStatus } from '@/features/alerts/status.ts';
+import { useStatusAt } from '@/features/alerts/status.ts';
 import { useEvacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { useHousehold } from '@/features/household/households.ts';
 import { useDriveKm } from '@/features/places/destination.ts';
@@ -24,8 +24,8 @@ const RENEW_REPORT_MS = { usual: 10 * MINUTE, lowData: REASSURES_FOR_MS - 5 * MI
 export function useSituation(place: SavedLocation, { asks = true } = {}): KnownSituation {
   const refreshMs = RENEW_REPORT_MS[useAtomValue(lowData.atom) ? 'lowData' : 'usual'];
   const report = useEvacuation(place, { asks, refreshMs });
-  const { places, now, loading } = useStatus();
-  const status = places.find((each) => each.place.id === place.id)?.status;
+  const { alerts, now, loading } = useStatusAt(place.id);
+  const status = alerts?.status;
   const household = useHousehold(place);
   const driveKm = useDriveKm(place.id);
   const { data: facts, receivedAt, loading: awaitsReport } = report;
