@@ -8,6 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { loadStoredData } from '@/data/load.ts';
 import { language } from '@/data/preferences.ts';
 import { queryClient, refreshWithDevice } from '@/data/query-client.ts';
+import { AboveKeyboard } from '@/ui/above-keyboard.tsx';
 import { DoubleTapShield } from '@/ui/double-tap.tsx';
 import { useFontsReady } from '@/ui/fonts.ts';
 import { useColors, useScheme } from '@/ui/theme.ts';
@@ -50,14 +51,16 @@ function Screens(): ReactNode {
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View role="main" style={[styles.fill, { backgroundColor: surface }]}>
-        <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-          <ServerStrip />
-          <NewWarningBanner />
-          <UnreadNotice />
-          <NewRelease />
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
-          <Dock at="window" />
-        </SafeAreaView>
+        <AboveKeyboard>
+          <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+            <ServerStrip />
+            <NewWarningBanner />
+            <UnreadNotice />
+            <NewRelease />
+            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />
+            <Dock at="window" />
+          </SafeAreaView>
+        </AboveKeyboard>
         <DoubleTapShield />
         <Upkeep />
       </View>
