@@ -64,6 +64,12 @@ test('a new release arrives on resume, though not over typed text, and the old p
   await expect.poll(() => keptReleases(typing)).toBe(1);
 });
 
+test('the server names the release of the app that it serves', async ({ page, drill }) => {
+  await page.goto(`${drill.url}/app/`);
+  const { appRelease } = await (await fetch(`${drill.url}/info`)).json();
+  await expect(page.locator('meta[name=release]')).toHaveAttribute('content', appRelease);
+});
+
 test('a release that does not arrive whole changes nothing', async ({ page, releases }) => {
   rmSync(join(releases.deploy('second', corrected), 'maplibre-gl-worker.mjs'));
   await page.evaluate(async () => {

@@ -10,7 +10,8 @@ import {
 } from 'node:fs';
 import { createServer, request as forward } from 'node:http';
 import { tmpdir } from 'node:os';
-import { extname, join } from 'node:path';
+import { dirname, extname, join } from 'node:path';
+import { appReleaseIn } from '../apps/server/src/runtime/http/web-apps.ts';
 import { DIST_DIR } from '../apps/server/test/process.ts';
 import { listOfflineFiles } from '../scripts/build.mjs';
 
@@ -45,6 +46,14 @@ export async function startReleases(server) {
   let current;
   const front = createServer((request, response) => {
     const path = request.url.split('?')[0];
+    if (path === '/info') {
+      return void fetch(`${server.url}/info`)
+        .then((reply) => reply.json())
+        .then(
+          (info) => response.end(JSON.stringify({ ...info, appRelease: appReleaseIn(dirname(current)) })),
+          () => response.destroy(),
+        );
+    }
     if (!path.startsWith('/app/')) {
       const passed = forward(
         server.url + request.url,
@@ -64,8 +73,8 @@ export async function startReleases(server) {
     url: `http://127.0.0.1:${front.address().port}`,
     /** Returns the release's folder. */
     deploy(name, reword = (text) => text) {
-      writeRelease(join(root, name), name, reword);
-      return (current = join(root, name));
+      writeRelease(join(root, name, 'app'), name, reword);
+      return (current = join(root, name, 'app'));
     },
     disconnect,
     stop() {

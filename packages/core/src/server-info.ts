@@ -11,6 +11,7 @@ export const ServerInfo = z.object({
   reachesSources: z
     .boolean()
     .describe('False while no source is fresh and at least half of them are failing'),
+  appRelease: z.string().optional().describe('A hash of the web app that is served, if one is built'),
   errorReports: z
     .object({ endpoint: z.string(), accessToken: z.string() })
     .optional()

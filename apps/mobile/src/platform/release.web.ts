@@ -5,6 +5,8 @@ const PAGE = '/app/index.html';
 const releaseOf = (page: Document): string | undefined =>
   page.querySelector<HTMLMetaElement>('meta[name=release]')?.content;
 
+export const isThisRelease = (release: string | undefined): boolean => release === releaseOf(document);
+
 /** Resolves once the worker is in charge, or has failed to get all of its files. */
 function tookOver(worker: ServiceWorker): Promise<void> {
   return new Promise((resolve) => {
@@ -16,11 +18,11 @@ function tookOver(worker: ServiceWorker): Promise<void> {
   });
 }
 
-/**
- * Fetches a newer release if there is one, and tells where a reload would get it: `kept` needs no connection.
- * Undefined when a reload would give this one again.
- */
-export async function findNewRelease(): Promise<'kept' | 'online' | undefined> {
+/** Where a reload would get a newer release: `kept` needs no connection. */
+export type ReleaseSource = 'kept' | 'online';
+
+/** Fetches a newer release if there is one. Undefined when a reload would give this one again. */
+export async function findNewRelease(): Promise<ReleaseSource | undefined> {
   const registration = await navigator.serviceWorker?.getRegistration('/app/');
   // Offline, another tab may have fetched it already.
   await registration?.update().catch(() => {});
@@ -28,7 +30,7 @@ export async function findNewRelease(): Promise<'kept' | 'online' | undefined> {
   if (arriving) await tookOver(arriving);
   const page = await (await fetch(PAGE)).text();
   const release = releaseOf(new DOMParser().parseFromString(page, 'text/html'));
-  if (!release || release === releaseOf(document)) return undefined;
+  if (!release || isThisRelease(release)) return undefined;
   const isKept =
     navigator.serviceWorker?.controller && (await caches.match(PAGE, { cacheName: `app-${release}` }));
   return isKept ? 'kept' : 'online';

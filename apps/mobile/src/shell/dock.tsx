@@ -3,10 +3,12 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MiniPlayer } from '@/features/radio/mini-player.tsx';
-import { playerAtom } from '@/features/radio/player.ts';
+import { playerAtom } from '@/features/radio/playing.ts';
 import { useScreenLayout } from '@/ui/theme.ts';
 import { ToastHost, useHasToast } from '@/ui/toast.tsx';
+import { later } from './later.tsx';
+
+const MiniPlayer = later('MiniPlayer', null);
 
 /**
  * The toasts and the radio's player, under whatever screen shows. It has two places and shows in one:

@@ -7,6 +7,7 @@ import type { Alerts } from '../alerts/index.ts';
 import type { Push } from '../push/index.ts';
 import type { Context } from '../runtime/context.ts';
 import { RecentTraffic } from '../runtime/http/traffic.ts';
+import { appReleaseIn } from '../runtime/http/web-apps.ts';
 import { ROLLBAR_URL } from '../runtime/log.ts';
 import { readEnv } from '../runtime/settings.ts';
 import { Canary, startWatchdog } from './watchdog.ts';
@@ -97,10 +98,12 @@ export function serveHealth(context: Context, uses: { alerts: Alerts; push: Push
     z.object({ live: z.boolean() }),
     () => ({ live: true }),
   );
+  const appRelease = appReleaseIn(context.distDir);
   answerNow('/info', "The server's mode and clock", ServerInfo, () => ({
     mode,
     now: toInstant(clock.now()),
     reachesSources,
+    appRelease,
     errorReports,
   }));
   answerNow('/health', 'Whether warnings get through, and the freshness of every source', Health, () => {

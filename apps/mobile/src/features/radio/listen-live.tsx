@@ -4,7 +4,7 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { playerAtom } from './player.ts';
+import { playerAtom } from './playing.ts';
 import { turnOff, turnOn, useSelectedStation } from './stations.ts';
 import { StopGlyph } from './stop-glyph.tsx';
 

@@ -11,7 +11,7 @@ import { InkContext, Text } from '@/ui/text.tsx';
 import { useColors } from '@/ui/theme.ts';
 import { Touchable } from '@/ui/touchable.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { playerAtom } from './player.ts';
+import { playerAtom } from './playing.ts';
 import { stationName } from './station-sign.tsx';
 import { turnOff } from './stations.ts';
 import { StopGlyph } from './stop-glyph.tsx';

@@ -2,15 +2,11 @@ import type { Station } from '@storm/core/radio/station';
 import { SECOND } from '@storm/core/time';
 import { radioStrings } from '@storm/strings/radio';
 import { getNetworkStateAsync } from 'expo-network';
-import { atom, getDefaultStore } from 'jotai';
+import { getDefaultStore } from 'jotai';
 import { AppState, Platform, type NativeEventSubscription } from 'react-native';
 import { language } from '@/data/preferences.ts';
 import { playSound, type Flow, type Sound } from '@/platform/audio';
-
-export type PlayerState = 'connecting' | 'playing' | 'paused' | 'reconnecting' | 'no-connection';
-
-/** Undefined while the radio is off. */
-export const playerAtom = atom<{ station: Station; state: PlayerState } | undefined>(undefined);
+import { playerAtom, type PlayerState } from './playing.ts';
 
 const RETRIES = 3;
 const RETRY_AFTER_MS = 5 * SECOND;

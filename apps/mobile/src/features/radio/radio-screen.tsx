@@ -17,7 +17,8 @@ import { Screen } from '@/ui/screen.tsx';
 import { Tag } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { playerAtom, playStation } from './player.ts';
+import { playStation } from './player.ts';
+import { playerAtom } from './playing.ts';
 import { stationName, StationSign } from './station-sign.tsx';
 import {
   pickedStation,

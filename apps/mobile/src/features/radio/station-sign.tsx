@@ -8,7 +8,7 @@ import { Button } from '@/ui/button.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { playerAtom } from './player.ts';
+import { playerAtom } from './playing.ts';
 import { turnOff, turnOn } from './stations.ts';
 import { StopGlyph } from './stop-glyph.tsx';
 import { TuneTo } from './tune-to.tsx';

@@ -7,7 +7,8 @@ import { useActivePlace, usePlaces } from '@/data/saved-places.ts';
 import { savedValue } from '@/data/saved-value.ts';
 import { useServerData, type ServerData } from '@/data/server-data.ts';
 import { useIsGpsLost } from '@/features/places/gps-state.ts';
-import { playerAtom, playStation, stopRadio } from './player.ts';
+import { playStation, stopRadio } from './player.ts';
+import { playerAtom } from './playing.ts';
 
 export const STATIONS = { path: '/stations', schema: StationsReply, refreshMs: HOUR };
 

@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
@@ -57,6 +58,13 @@ async function serveWebApp({ api, distDir, settings }: Context, name: string): P
     },
     { prefix: `/${name}` },
   );
+}
+
+/** The build writes it into the app's page. An open page that has another one looks for the new release. */
+export function appReleaseIn(distDir: string): string | undefined {
+  const page = join(distDir, 'app/index.html');
+  if (!existsSync(page)) return undefined;
+  return readFileSync(page, 'utf8').match(/<meta name="release" content="(\w+)"/)?.[1];
 }
 
 /** Serves the built app at /app/ and the console at /console/. */
