@@ -17,7 +17,6 @@ export const mapStrings = defineStrings({
     unchecked: (layers: string) => `Could not check: ${layers}`,
     closures: 'Road closures',
     couldNotDraw: 'The map could not be drawn',
-    couldNotOpen: 'This could not be opened',
     alertsStillWork: 'Alerts and Evacuation work without it.',
     tilesFailed: 'Street detail could not be loaded. Showing the basic map.',
     jumpTo: { label: 'Show', state: 'All of Florida', basin: 'Gulf and Atlantic', country: 'United States' },
@@ -83,7 +82,6 @@ export const mapStrings = defineStrings({
     unchecked: (layers) => `No se pudo comprobar: ${layers}`,
     closures: 'Cierres de carreteras',
     couldNotDraw: 'No se pudo dibujar el mapa',
-    couldNotOpen: 'No se pudo abrir',
     alertsStillWork: 'Alertas y Evacuación funcionan sin él.',
     tilesFailed: 'No se pudieron cargar las calles. Se muestra el mapa básico.',
     jumpTo: {
@@ -154,7 +152,6 @@ export const mapStrings = defineStrings({
     unchecked: (layers) => `Nou pa t ka verifye: ${layers}`,
     closures: 'Wout ki fèmen',
     couldNotDraw: 'Kat la pa ka parèt',
-    couldNotOpen: 'Sa a pa ka louvri',
     alertsStillWork: 'Alèt ak Evakyasyon mache san li.',
     tilesFailed: 'Detay lari yo pa ka chaje. Men kat debaz la.',
     jumpTo: { label: 'Montre', state: 'Tout Florid', basin: 'Gòlf ak Atlantik', country: 'Etazini' },

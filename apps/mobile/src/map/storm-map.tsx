@@ -1,4 +1,3 @@
-import { loadBundledBase } from '@storm/map-style/bundled-base';
 import type { Size } from '@storm/map-style/camera';
 import { PALETTES } from '@storm/map-style/palette';
 import { mapStrings } from '@storm/strings/map';
@@ -10,16 +9,12 @@ import { Button } from '@/ui/button.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { useScheme } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
+import { loadMap } from './load-map.ts';
 import type { MapProps } from './loaded-map.tsx';
 import { useLoaded } from './use-loaded.ts';
 
 export interface StormMapProps extends MapProps {
   style?: StyleProp<ViewStyle>;
-}
-
-async function loadMap() {
-  const [{ LoadedMap }, base] = await Promise.all([import('./loaded-map.tsx'), loadBundledBase()]);
-  return { LoadedMap, base };
 }
 
 /** A browser with no WebGL throws as the map is made. The warnings around it must stay. */

@@ -1,9 +1,13 @@
 // One file, so that the bundler makes one download of it. What two downloads share would go into the first.
+export { AlertScreen } from '@/features/alert-detail/alert-screen.tsx';
 export { DriveScreen } from '@/features/evacuation/drive/drive-screen.tsx';
 export { EvacuationScreen } from '@/features/evacuation/evacuation-screen.tsx';
 export { PlanScreen } from '@/features/family/plan-screen.tsx';
 export { FeedsScreen } from '@/features/feeds/feeds-screen.tsx';
 export { HouseholdScreen } from '@/features/household/household-screen.tsx';
+export { SheetContent } from '@/features/map-tab/sheet-content.tsx';
+export { UncheckedLayers } from '@/features/map-tab/unchecked-layers.tsx';
+export { WeatherMap } from '@/features/map-tab/weather-map.tsx';
 export { NotificationsScreen } from '@/features/notifications/notifications-screen.tsx';
 export { PlaceNotificationsScreen } from '@/features/notifications/place-screen.tsx';
 export { ReachScreen } from '@/features/notifications/reach-screen.tsx';
@@ -13,8 +17,11 @@ export { ArticleScreen } from '@/features/prepare/article-screen.tsx';
 export { ChecklistScreen } from '@/features/prepare/checklist-screen.tsx';
 export { KitScreen } from '@/features/prepare/kit-screen.tsx';
 export { PrepareScreen } from '@/features/prepare/prepare-screen.tsx';
+export { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
+export { MiniPlayer } from '@/features/radio/mini-player.tsx';
 export { RadioScreen } from '@/features/radio/radio-screen.tsx';
 export { SettingsScreen } from '@/features/settings/settings-screen.tsx';
 export { StormScreen } from '@/features/storms/storm-screen.tsx';
 export { TropicsScreen } from '@/features/storms/tropics-screen.tsx';
+export { TropicsSection } from '@/features/storms/tropics-section.tsx';
 export { Upkeep } from './upkeep.ts';

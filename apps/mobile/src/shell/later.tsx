@@ -1,6 +1,7 @@
-// The first download holds only the screens that a warning opens. The rest of the app follows it at once.
+// The first download holds only what the app opens on. The rest follows it at once.
 import { MINUTE, SECOND } from '@storm/core/time';
-import { Suspense, use, type ComponentType, type ReactNode } from 'react';
+import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import type { ComponentType, ReactNode } from 'react';
 import { Loading } from '@/ui/message.tsx';
 import type * as LaterCode from './later-code.ts';
 
@@ -16,24 +17,21 @@ function fetchCode(retryMs = RETRY_MS.first): Promise<Code> {
   });
 }
 
-let loading: Promise<Code> | undefined;
-let loaded: Code | undefined;
+/** State and not Suspense, because React leaves a fallback up for at least 300 ms. */
+const codeAtom = atom<Code | undefined>(undefined);
+codeAtom.onMount = () => void loadLaterCode();
 
-export const loadLaterCode = (): Promise<Code> => (loading ??= fetchCode().then((code) => (loaded = code)));
+let loading: Promise<void> | undefined;
 
-/** Unlike `lazy`, this does not wait a turn for code that is already here. */
-function Part({ name }: { name: keyof Code }): ReactNode {
-  const Component: ComponentType = (loaded ?? use(loadLaterCode()))[name];
-  return <Component />;
+export function loadLaterCode(): Promise<void> {
+  return (loading ??= fetchCode().then((code) => getDefaultStore().set(codeAtom, code)));
 }
 
 /** A component of `later-code.ts`. */
-export function later(name: keyof Code, fallback: ReactNode = <Loading />): () => ReactNode {
-  return function Later() {
-    return (
-      <Suspense fallback={fallback}>
-        <Part name={name} />
-      </Suspense>
-    );
-  };
+export function later<Name extends keyof Code>(name: Name, fallback: ReactNode = <Loading />): Code[Name] {
+  function Later(props: object): ReactNode {
+    const Part = useAtomValue(codeAtom)?.[name] as ComponentType | undefined;
+    return Part ? <Part {...props} /> : fallback;
+  }
+  return Later as Code[Name];
 }

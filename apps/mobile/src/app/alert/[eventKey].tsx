@@ -1,1 +1,3 @@
-export { AlertScreen as default } from '@/features/alert-detail/alert-screen.tsx';
+import { later } from '@/shell/later.tsx';
+
+export default later('AlertScreen');

@@ -16,20 +16,26 @@ import { useStatus, type PlaceAlerts } from '@/features/alerts/status.ts';
 import { UnsentStrip } from '@/features/notifications/unsent-strip.tsx';
 import { startAdding } from '@/features/places/adding.ts';
 import { AfterStorm } from '@/features/prepare/after-storm.tsx';
-import { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
+import type { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
 import { situationsAtom, type Situations } from '@/features/situation/situations.tsx';
 import { leadingAlert } from '@/features/situation/words.ts';
 import { useStorms } from '@/features/storms/storms.ts';
-import { TropicsSection } from '@/features/storms/tropics-section.tsx';
+import type { TropicsSection } from '@/features/storms/tropics-section.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Footnote } from '@/ui/footnote.tsx';
-import { Section, Wrap } from '@/ui/layout.tsx';
+import { BelowTheFold, Section, Wrap } from '@/ui/layout.tsx';
 import { Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { NotificationsOff } from './notifications-off.tsx';
 import { PlaceSituation } from './place-situation.tsx';
 import { shareSituations } from './share-situations.ts';
+
+/** The warnings do not wait for these, so the route gives them: they are not in the first download. */
+export interface AlertsParts {
+  TropicsSection: typeof TropicsSection;
+  WeatherAround: typeof WeatherAround;
+}
 
 function worstFirst(places: PlaceAlerts[], situations: Situations): PlaceAlerts[] {
   return [...places].sort((first, second) => {
@@ -39,7 +45,7 @@ function worstFirst(places: PlaceAlerts[], situations: Situations): PlaceAlerts[
 }
 
 /** A line for each place with its situation, the worst first, and then each event once. */
-export function AlertsScreen(): ReactNode {
+export function AlertsScreen(parts: AlertsParts): ReactNode {
   const t = useStrings(alertStrings);
   const { tabs, share } = useStrings(shellStrings);
   const reader = useReader();
@@ -66,7 +72,7 @@ export function AlertsScreen(): ReactNode {
       tab
       title={tabs.alerts}
       data={places.length ? status : undefined}
-      beside={!isLowData && <WeatherAround places={places.map(({ place }) => place)} />}
+      beside={!isLowData && <parts.WeatherAround places={places.map(({ place }) => place)} />}
     >
       <NotificationsOff />
       <UnsentStrip />
@@ -95,16 +101,18 @@ export function AlertsScreen(): ReactNode {
           <Button look="solid" {...add} />
         </Message>
       )}
-      {events.length > 0 && (
-        <Section title={t.inEffect}>
-          {events.map((covered) => (
-            <EventRow key={covered[0]!.alert.eventKey} covered={covered} namesPlaces={places.length > 1} />
-          ))}
-        </Section>
-      )}
-      {freshness.checkedAt && <Footnote>{sources(formatWhen(freshness.checkedAt, reader))}</Footnote>}
-      {isWarned && <AfterStorm />}
-      <TropicsSection />
+      <BelowTheFold>
+        {events.length > 0 && (
+          <Section title={t.inEffect}>
+            {events.map((covered) => (
+              <EventRow key={covered[0]!.alert.eventKey} covered={covered} namesPlaces={places.length > 1} />
+            ))}
+          </Section>
+        )}
+        {freshness.checkedAt && <Footnote>{sources(formatWhen(freshness.checkedAt, reader))}</Footnote>}
+        {isWarned && <AfterStorm />}
+        <parts.TropicsSection />
+      </BelowTheFold>
     </Screen>
   );
 }

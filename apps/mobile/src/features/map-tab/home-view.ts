@@ -2,7 +2,6 @@ import type { AlertShape } from '@storm/core/alerts/status';
 import { boundsAround, boundsOf, distanceToKm } from '@storm/core/geo/geometry';
 import { distanceKm, type LatLon } from '@storm/core/geo/point';
 import type { SavedLocation } from '@storm/core/places/place';
-import type { Storm } from '@storm/core/storms/storm';
 import { boundsOfAll, ZOOM, type MapView } from '@storm/map-style/camera';
 import { isStormBased } from '@storm/map-style/layers/alerts';
 import { useAtomValue } from 'jotai';
@@ -12,18 +11,13 @@ import { useLayerShown } from '@/features/map-state/layers.ts';
 import { homecomingsAtom, placeKeyOf } from '@/features/map-state/selection.ts';
 import { useSituation } from '@/features/situation/use-situation.ts';
 import { leadingAlert } from '@/features/situation/words.ts';
-import { useStorms } from '@/features/storms/storms.ts';
+import { useNearestStorm } from './nearest-storm.ts';
 
 /** A storm this close has its rain bands over the place, and is why the app was opened. */
 const CLOSE_STORM_KM = 400;
 /** Any closer, and the storm that is on its way is off the screen. */
 const CLOSEST_ZOOM = 8.6;
 const AROUND_KM = { place: 15, eye: 50 };
-
-export function useNearestStorm(place: LatLon): Storm | undefined {
-  const storms = useStorms().data?.storms.filter(({ basin }) => basin === 'atlantic');
-  return storms?.sort((a, b) => distanceKm(place, a.position) - distanceKm(place, b.position))[0];
-}
 
 /** The outline of the place's worst warning, and whether that is what its sign is about. */
 function useWarning(place: SavedLocation): { shape: AlertShape | undefined; leads: boolean } {

@@ -27,7 +27,7 @@ import { SLIM } from '@/map/zoom-buttons.tsx';
 import { IconButton, LabelledButton } from '@/ui/button.tsx';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
-import { useNearestStorm } from './home-view.ts';
+import { useNearestStorm } from './nearest-storm.ts';
 
 const AROUND_STORM_KM = 160;
 const AROUND_PLACE_KM = 70;

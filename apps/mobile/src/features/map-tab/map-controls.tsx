@@ -1,7 +1,9 @@
 import type { SavedLocation } from '@storm/core/places/place';
 import { SPACE } from '@storm/design/tokens';
+import { atom, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { cameraAtom } from '@/features/map-state/selection.ts';
 import { TimeBar } from '@/features/radar/time-bar.tsx';
 import { ZoomButtons } from '@/map/zoom-buttons.tsx';
 import { useColors } from '@/ui/theme.ts';
@@ -18,7 +20,8 @@ import { useMapLayout } from './map-layout.ts';
 import { PlaceChip } from './place-chip.tsx';
 import { PlaceSign } from './place-sign.tsx';
 import { LoopSwitch, RadarNotes, RadarTimeTag } from './radar-notes.tsx';
-import { UncheckedLayers } from './unchecked-layers.tsx';
+
+const hasCameraAtom = atom((get) => !!get(cameraAtom));
 
 interface MapControlsProps {
   place: SavedLocation;
@@ -26,13 +29,23 @@ interface MapControlsProps {
   isUnderSheet: boolean;
   /** The map has left the view that it opens on. */
   isAway: boolean;
+  /** The tags of layers that could not be checked. */
+  unchecked: ReactNode;
   onMeasured: (heights: { top: number } | { bottom: number }) => void;
 }
 
 /** What lies over the map: the sign above, the time and the forecast below, and as little as will do between. */
-export function MapControls({ place, frame, isUnderSheet, isAway, onMeasured }: MapControlsProps): ReactNode {
+export function MapControls({
+  place,
+  frame,
+  isUnderSheet,
+  isAway,
+  unchecked,
+  onMeasured,
+}: MapControlsProps): ReactNode {
   const { beside, tight } = useMapLayout();
   const { surface, rule } = useColors();
+  const isMapDrawn = useAtomValue(hasCameraAtom);
   return (
     <View style={styles.controls}>
       <View
@@ -49,13 +62,13 @@ export function MapControls({ place, frame, isUnderSheet, isAway, onMeasured }: 
       <View style={[styles.bottom, isUnderSheet && styles.hidden]}>
         <View style={[styles.row, styles.overDock]}>
           <View style={styles.notes}>
-            {!isUnderSheet && <UncheckedLayers place={place} />}
+            {!isUnderSheet && unchecked}
             {!isUnderSheet && <RadarNotes />}
             <LoopSwitch />
           </View>
           <View style={tight ? styles.row : styles.column}>
             {beside && !tight && <ZoomButtons onZoom={zoomBy} />}
-            <StormButton place={place} frame={frame} />
+            {isMapDrawn && <StormButton place={place} frame={frame} />}
             {(isAway || place.isCurrentGps) && <RecentreButton place={place} />}
             <LayersButton />
           </View>
@@ -70,7 +83,7 @@ export function MapControls({ place, frame, isUnderSheet, isAway, onMeasured }: 
       </View>
       {isUnderSheet && (
         <View style={[styles.aboveSheet, { bottom: frame.insets.bottom }]}>
-          <UncheckedLayers place={place} />
+          {unchecked}
           <RadarTimeTag />
         </View>
       )}

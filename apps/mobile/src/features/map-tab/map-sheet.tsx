@@ -16,7 +16,6 @@ import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { useStrings } from '@/ui/wording.ts';
 import { AlsoHere } from './also-here.tsx';
 import { useMapLayout } from './map-layout.ts';
-import { SheetBody } from './sheet-body.tsx';
 
 const close = (): void => selectOnMap(null);
 
@@ -29,8 +28,15 @@ function moveFocusTo(view: View | null): void {
   else if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }
 
+interface MapSheetProps {
+  sheet: OpenSheet;
+  /** The height of the map. */
+  room: number;
+  children: ReactNode;
+}
+
 /** Over the lower half of a phone's map, or in the list beside a wide one. The map stays usable behind it. */
-export function MapSheet({ sheet, room = 0 }: { sheet: OpenSheet; room?: number }): ReactNode {
+export function MapSheet({ sheet, room, children }: MapSheetProps): ReactNode {
   const t = useStrings(mapStrings);
   const shell = useStrings(shellStrings);
   const { rule, outline } = useColors();
@@ -70,7 +76,7 @@ export function MapSheet({ sheet, room = 0 }: { sheet: OpenSheet; room?: number 
   const content = (
     <>
       <AlsoHere sheet={sheet} />
-      <SheetBody sheet={sheet} />
+      {children}
     </>
   );
 
