@@ -3,7 +3,8 @@ import * as Speech from 'expo-speech';
 import { getDefaultStore } from 'jotai';
 import { AppState, Platform } from 'react-native';
 import { players, session } from '../../../test/audio.js';
-import { playerAtom, playStation, stopRadio } from './player.ts';
+import { playStation, stopRadio } from './player.ts';
+import { playerAtom } from './playing.ts';
 import { ReadAloud } from './read-aloud.tsx';
 
 const mockUnplugListeners = new Set();
