@@ -12,6 +12,7 @@ import type { Provider } from './providers/provider.ts';
 import { storedWebPushKeys, type WebPushKeys } from './providers/web-push.ts';
 import { Outbox } from './sending/outbox.ts';
 import { ProviderHealth } from './sending/provider-health.ts';
+import type { Standing } from './sending/waiting.ts';
 import { PUSH_MIGRATIONS, type PushDb } from './tables.ts';
 
 /** What the stages of a push share. */
@@ -24,6 +25,8 @@ export interface PushContext extends Pick<Context, 'clock' | 'jobs' | 'log' | 's
   ledger: Ledger;
   outbox: Outbox;
   kinds: Kinds;
+  /** Each lists what is in effect now. */
+  standing: (() => Standing[])[];
   providers: Map<ProviderName, Provider>;
   providerHealth: ProviderHealth;
   webPushKeys: () => Promise<WebPushKeys>;
@@ -49,6 +52,7 @@ export async function openPushContext(context: Context): Promise<PushContext> {
     ledger: new Ledger(db, clock),
     outbox: new Outbox(db, clock),
     kinds: new Map(),
+    standing: [],
     providers: openProviders(context, db, webPushKeys),
     providerHealth: new ProviderHealth(clock),
     webPushKeys,

@@ -5,6 +5,7 @@ import type { PushContext } from '../context.ts';
 import { Announcer } from './announcer.ts';
 import { Endings } from './endings.ts';
 import { outdatedAlert } from './outdated.ts';
+import { standingAlerts } from './standing.ts';
 import { wordSummary } from './wording.ts';
 
 export interface AlertPushes {
@@ -23,6 +24,7 @@ export function pushAlerts(
   const { clock } = context;
   const announcer = new Announcer(context, alerts);
   const endings = new Endings(context, alerts);
+  context.standing.push(standingAlerts(alerts));
   context.kinds.set('summary', {
     locate: () => [],
     word: wordSummary,

@@ -26,7 +26,7 @@ export const eventKeyOf = (since: string): string => `order:${since}`;
 const threadOf = ({ counties }: Order, isOwn: boolean): string =>
   `${isOwn ? 'order' : 'orders-nearby'}:${counties.join()}`;
 
-export function pushableOf({ rank }: OrderNews): Pushable {
+export function pushableOf({ rank }: Pick<OrderNews, 'rank'>): Pushable {
   const { severity, tone } = ORDER_RANKS[rank];
   const hazard = rank === 'shelter' || rank === 'may-shelter' ? 'shelter-in-place' : 'evacuation';
   return { source: PUSH_KINDS.order.source, severity, tone, hazard };

@@ -19,6 +19,7 @@ import { announcements } from './announcements.ts';
 import { isSavedCity, newsOf, type NewsAt } from './audience.ts';
 import { catchUpOnOrders } from './catch-up.ts';
 import type { About, AboutLift } from './drafts.ts';
+import { standingOrders } from './standing.ts';
 
 export interface OrderSubjects {
   orders: Orders;
@@ -81,6 +82,7 @@ export function pushOrders(context: PushContext, { orders, evac, situations }: O
     );
   }
 
+  context.standing.push(() => (orders.all().length ? standingOrders(current().newsAt) : []));
   const knows = (name: string): boolean => current().drafts.has(name);
   kinds.set('order', {
     knows,

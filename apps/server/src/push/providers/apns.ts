@@ -44,12 +44,12 @@ async function signProviderToken({ key, keyId, teamId }: ApnsSettings, now: numb
     .sign(key);
 }
 
-function payloadOf({ title, body, data, tone }: Outgoing, criticalAlerts: boolean): object {
+function payloadOf({ title, subtitle, body, data, tone }: Outgoing, criticalAlerts: boolean): object {
   const level = interruptionLevel(tone, criticalAlerts);
   const name = SOUND_OF_TONE[tone];
   const sound = level === 'critical' ? { critical: 1, name, volume: 1 } : name;
   // expo-notifications hands the app whatever is under `body`.
-  return { aps: { alert: { title, body }, sound, 'interruption-level': level }, body: data };
+  return { aps: { alert: { title, subtitle, body }, sound, 'interruption-level': level }, body: data };
 }
 
 export function apnsProvider(transport: Transport, settings: ApnsSettings, clock: Clock): Provider {
@@ -75,7 +75,7 @@ export function apnsProvider(transport: Transport, settings: ApnsSettings, clock
     const headers = {
       'apns-priority': '10',
       'apns-collapse-id': push.collapseId,
-      'apns-expiration': String(Math.floor(clock.wallNow() / SECOND) + push.ttlSeconds),
+      'apns-expiration': String(push.ttlSeconds && Math.floor(clock.wallNow() / SECOND) + push.ttlSeconds),
     };
     const answer = await post(
       push.to.slice(PREFIX.length),

@@ -46,7 +46,7 @@ function outcomeOf(ticket: Ticket | null): Outcome {
 }
 
 function messageOf(
-  { to, title, body, data, tone, collapseId, ttlSeconds }: Outgoing,
+  { to, title, subtitle, body, data, tone, collapseId, ttlSeconds }: Outgoing,
   criticalAlerts: boolean,
 ): Message {
   const level = interruptionLevel(tone, criticalAlerts);
@@ -55,6 +55,7 @@ function messageOf(
     to,
     data,
     title,
+    subtitle,
     body,
     ttl: ttlSeconds,
     priority: 'high',

@@ -15,6 +15,7 @@ export interface PackedPushes {
 /** Whether two pushes differ in no more than their token, place and title. The push id stands for the notice. */
 const areAlike = (a: Outgoing, b: Outgoing): boolean =>
   a.body === b.body &&
+  a.subtitle === b.subtitle &&
   a.ttlSeconds === b.ttlSeconds &&
   a.data.alertId === b.data.alertId &&
   a.data.pushId === b.data.pushId;

@@ -8,7 +8,10 @@ export interface Outgoing extends PushMessage {
   tone: Tone;
   /** A push replaces an earlier one with the same id, on its way and on the phone. */
   collapseId: string;
+  /** With 0 it is tried once and not stored, so it takes no other push's place. */
   ttlSeconds: number;
+  /** A line under the title, which only an iPhone shows. */
+  subtitle?: string;
 }
 
 export type Outcome =

@@ -40,6 +40,7 @@ const largest = (to) =>
   pushTo(to, {
     ...finishWording({ title: '風'.repeat(999), body: '\u0001'.repeat(9999) }, 'drill'),
     data: { ...data, alertId: 'x'.repeat(200), eventKey: 'x'.repeat(200), locationId: '風'.repeat(64) },
+    subtitle: '風'.repeat(140),
     ttlSeconds: 10 ** 8,
   });
 
@@ -208,6 +209,14 @@ describe('APNs', () => {
     expect(results(await provider.send([largest(device(4))]))).toEqual(['sent']);
   });
 
+  test('a push that must not wait has the one expiration that Apple does not store', async () => {
+    const { apns, provider } = await setUp();
+    await provider.send([pushTo(device(4), { ttlSeconds: 0, subtitle: 'Subtitle' })]);
+    expect(apns.accepted).toMatchObject([
+      { headers: { 'apns-expiration': '0' }, payload: { aps: { alert: { subtitle: 'Subtitle' } } } },
+    ]);
+  });
+
   test('keeps within the stream limit, outlives GOAWAY, and renews its token neither early nor late', async () => {
     const { apns, provider } = await setUp();
     const hundred = Array.from({ length: 100 }, () => pushTo(device(4)));
@@ -295,7 +304,8 @@ describe('settings', () => {
     });
     await server.post('/devices/test', { pushToken });
     await server.push.drain();
-    expect(apns.accepted).toMatchObject([{ payload: { body: { kind: 'test', locationId: 'home' } } }]);
+    const aps = { sound: 'warning.wav', 'interruption-level': 'time-sensitive' };
+    expect(apns.accepted).toMatchObject([{ payload: { aps, body: { kind: 'test', locationId: 'home' } } }]);
   });
 
   test('half a set-up is refused at start', async () => {

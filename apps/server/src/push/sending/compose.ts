@@ -11,6 +11,7 @@ import type { Recipient } from '../matching/rechecks.ts';
 import type { StoredNotice } from '../notices.ts';
 import { providerOfToken, type Outgoing } from '../providers/provider.ts';
 import { WITHDRAWN, type Dropped } from './dropped.ts';
+import { deferenceOf } from './waiting.ts';
 
 /** Ids come from outside, and a push has only so much room. */
 const LONGEST_ID = 200;
@@ -18,11 +19,8 @@ const LONGEST_ID = 200;
 type Compose = (notice: StoredNotice, recipients: Recipient[]) => Promise<(Outgoing | Dropped)[]>;
 
 /** Words the pushes of one lease, from the records of its phones. */
-export function composer(
-  { kinds, settings, clock }: PushContext,
-  through: ProviderName,
-  records: Map<number, string>,
-): Compose {
+export function composer(context: PushContext, through: ProviderName, records: Map<number, string>): Compose {
+  const { kinds, settings, clock } = context;
   const now = clock.now();
   // An order's words are worked out for each place.
   const slice = new TimeSlice();
@@ -36,6 +34,7 @@ export function composer(
   return async (notice, recipients) => {
     const { name, kind, tone, thread, parts } = notice;
     const { word, outdated } = kinds.get(kind)!;
+    const deferenceFor = await deferenceOf(context, notice, through, recipients, records);
     const droppedAt = outdated?.(notice);
     const [pushId, collapseId, eventKey] = [digestOf(name), digestOf(thread), thread.slice(0, LONGEST_ID)];
     function pushTo({ place, part }: Recipient): Outgoing | Dropped {
@@ -56,7 +55,7 @@ export function composer(
         eventKey,
         pushId,
       };
-      return {
+      const push = {
         to: addressee.token,
         title,
         body,
@@ -65,6 +64,7 @@ export function composer(
         collapseId,
         ttlSeconds: Math.ceil((expiresAt - now) / SECOND),
       };
+      return deferenceFor ? Object.assign(push, deferenceFor(deviceOf(place), addressee.language)) : push;
     }
     const pushes: (Outgoing | Dropped)[] = [];
     for (const recipient of recipients) {

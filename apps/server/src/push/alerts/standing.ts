@@ -1,0 +1,21 @@
+import { pushableOf } from '@storm/core/push/decision';
+import { eventName } from '@storm/strings/alert-events';
+import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
+import { derived } from '../../runtime/derived.ts';
+import type { Standing } from '../sending/waiting.ts';
+
+function standingOf({ alert, covers, bounds: [west, south, east, north] }: ActiveAlert): Standing {
+  return {
+    ...pushableOf(alert),
+    name: (language) => eventName(alert, language),
+    // The list is the whole country's, and the bounds rule out most of it.
+    covers: (at) => at.lon >= west && at.lon <= east && at.lat >= south && at.lat <= north && covers(at),
+  };
+}
+
+export function standingAlerts(alerts: Alerts): () => Standing[] {
+  const among = derived((active: readonly ActiveAlert[]) =>
+    active.filter(({ alert }) => !alert.isOrder).map(standingOf),
+  );
+  return () => among(alerts.active());
+}
