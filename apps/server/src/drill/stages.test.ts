@@ -1,4 +1,4 @@
-import { DAY } from '@storm/core/time';
+import { DAY, MINUTE } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { emptyStore, fakeClock, testServer } from '../../test/server.ts';
 import { createScene } from './scene.ts';
@@ -26,6 +26,16 @@ test.each([
   expect(report.shelters.some(({ status }) => status === 'open')).toBe(hasShelters);
   expect(server.situations.at(BEACH, HOUSE).goingBack?.answer).toBe(GOING_BACK[stage]);
   expect(server.logs.filter(({ level }) => level >= 40)).toEqual([]);
+});
+
+test('five days out, when the lightning is mostly too far off to list, its source still answers', async () => {
+  const server = await testServer({ drill: true, env: { DRILL_STAGE: 'five-days' } });
+  for (let minute = 0; minute < 20; minute++) {
+    await server.sources.poll('baron-lightning');
+    server.clock.advance(MINUTE);
+  }
+  expect(server.logs.filter(({ level }) => level >= 40)).toEqual([]);
+  expect((await server.json('/lightning')).freshness.state).toBe('fresh');
 });
 
 test('a run lasts from five days before landfall to three days after, and then starts over', () => {

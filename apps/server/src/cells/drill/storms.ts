@@ -1,6 +1,7 @@
 // The thunderstorms of the drill's outer bands, and their lightning.
 import { toPosition, type Area } from '@storm/core/geo/geometry';
 import { bearingDegrees, distanceKm, roundPoint, travel } from '@storm/core/geo/point';
+import { isInRegion } from '@storm/core/nowcast/region';
 import { floorTo, HOUR, MINUTE, SECOND, toInstant } from '@storm/core/time';
 import { KM_PER_NAUTICAL_MILE } from '@storm/core/units';
 import type { Scene } from '../../drill/scene.ts';
@@ -58,7 +59,7 @@ export function stormsAt(scene: Scene, time: number): DrillStorm[] {
   });
 }
 
-/** As Baron's strike report is assumed to give them. About one in twelve is positive, and lands farther out. */
+/** As Baron's strike report is assumed to give them for the region. One in twelve is positive, and lands farther out. */
 export function strikesBetween(scene: Scene, since: number, until: number): object[] {
   const strikes: object[] = [];
   for (let time = floorTo(since, FLASH_STEP_MS); time <= until; time += FLASH_STEP_MS) {
@@ -67,6 +68,7 @@ export function strikesBetween(scene: Scene, since: number, until: number): obje
       if (roll(0) >= (flashesPerMinuteOf(core) * FLASH_STEP_MS) / MINUTE) continue;
       const isPositive = roll(1) < 1 / 12;
       const { lat, lon } = travel(core, 360 * roll(2), (isPositive ? 18 : 11) * roll(3));
+      if (!isInRegion({ lat, lon })) continue;
       strikes.push({
         coordinates: [lon, lat],
         time: toInstant(time),
