@@ -44,5 +44,12 @@ export const useStorms = (): UseQueryResult<StormsReply> => usePolled('/storms',
 export const useMode = (): Mode => useInfo().data!.mode;
 export const useStaff = (): Staff => useSession().data!.staff!;
 
-/** By the server's clock, which in a replay is not the browser's. */
-export const useNow = (): number => Date.parse(useInfo().data!.now);
+/** For how long a query has failed to renew its data. */
+export const unansweredMs = ({ dataUpdatedAt, errorUpdatedAt }: UseQueryResult): number =>
+  Math.max(0, errorUpdatedAt - dataUpdatedAt);
+
+/** By the server's clock, which in a replay is not the browser's. It goes on while the server is silent, so ages grow. */
+export function useNow(): number {
+  const info = useInfo();
+  return Date.parse(info.data!.now) + unansweredMs(info);
+}

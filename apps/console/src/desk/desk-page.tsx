@@ -6,7 +6,7 @@ import { Loaded, Page, Section } from '../ui/page.tsx';
 import { WriteLink } from '../updates/updates-page.tsx';
 import { writeAddress } from '../updates/write-address.ts';
 import { Board } from './board.tsx';
-import { OwnPushes, Standing, Unsent } from './standing.tsx';
+import { OrdersAndEdits, OwnPushes, Unsent, UpdatesInEffect } from './standing.tsx';
 
 /** The situation and what needs a person, above everything that the storm center has out. */
 export function DeskPage(): ReactNode {
@@ -24,19 +24,22 @@ export function DeskPage(): ReactNode {
   return (
     <Page title="Desk" action={actions}>
       <Board screen="desk" />
-      <div className="columns">
-        <Section title="Pushes of updates and orders">
-          <OwnPushes hours={1} />
-        </Section>
-        <Loaded query={useDesk()}>
-          {(desk) => (
-            <>
+      <Loaded query={useDesk()}>
+        {(desk) => (
+          <div className="columns">
+            <div className="stack loose">
+              <Section title="Pushes of updates and orders">
+                <OwnPushes hours={1} />
+              </Section>
               <Unsent {...desk} />
-              <Standing {...desk} />
-            </>
-          )}
-        </Loaded>
-      </div>
+              <UpdatesInEffect {...desk} />
+            </div>
+            <div className="stack loose">
+              <OrdersAndEdits {...desk} />
+            </div>
+          </div>
+        )}
+      </Loaded>
     </Page>
   );
 }

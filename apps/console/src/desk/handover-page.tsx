@@ -7,7 +7,7 @@ import { NoticeRow } from '../counties/notices-page.tsx';
 import { useDesk, useNow, usePolled, useStaff } from '../data/queries.ts';
 import { Loaded, Page, Row, Rows, Section, When } from '../ui/page.tsx';
 import { NeedsList, NeedsSign } from './needs.tsx';
-import { OwnPushes, Standing, Unsent } from './standing.tsx';
+import { OrdersAndEdits, OwnPushes, Unsent, UpdatesInEffect } from './standing.tsx';
 
 function SentRow({
   bulletin: { summary, author, submittedAt, decidedBy },
@@ -55,7 +55,14 @@ export function HandoverPage(): ReactNode {
           {desk.data && <Unsent {...desk.data} />}
         </Part>
         <Part title="What stands">
-          <Loaded query={desk}>{(data) => <Standing {...data} />}</Loaded>
+          <Loaded query={desk}>
+            {(data) => (
+              <>
+                <UpdatesInEffect {...data} />
+                <OrdersAndEdits {...data} />
+              </>
+            )}
+          </Loaded>
           <Section title="County notices">
             <Loaded query={notices}>
               {(all) => (

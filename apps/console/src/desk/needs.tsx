@@ -40,6 +40,20 @@ function useMsSince(time: number): number {
   return now - time;
 }
 
+/** "1 approval, 5 counties", since a long list may hide its own end. */
+function tallyOf({ approvals, messages, unorderedCounties, fullShelters, failingSources }: Needs): string {
+  const counties = unorderedCounties.length;
+  return [
+    approvals.length && count(approvals.length, 'approval'),
+    messages.length && count(messages.length, 'message'),
+    counties && `${counties} ${counties === 1 ? 'county' : 'counties'}`,
+    fullShelters.length && count(fullShelters.length, 'shelter'),
+    failingSources.length && count(failingSources.length, 'source'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
 /** The desk's one answer: whether anything needs a person, or that we cannot tell. */
 export function NeedsSign(): ReactNode {
   const { data: needs, error, dataUpdatedAt } = useNeeds();
@@ -63,7 +77,7 @@ export function NeedsSign(): ReactNode {
     const title = amount
       ? `${count(amount, 'thing')} ${amount === 1 ? 'needs' : 'need'} you`
       : 'Nothing needs you';
-    return { verdict, title, detail: unchecked && `There may be more: could not check ${unchecked}.` };
+    return { verdict, title, detail: tallyOf(needs) + (unchecked && `. Could not check ${unchecked}.`) };
   }
   const { verdict, title, detail } = words();
   return (
@@ -103,9 +117,8 @@ function Messages({ messages }: Pick<Needs, 'messages'>): ReactNode {
         </Link>
       }
     >
-      <p>{describeReading(order)}</p>
       <p className="quiet">
-        Sent <When time={order.issuedAt} />
+        {describeReading(order)} <When time={order.issuedAt} />
       </p>
     </Row>
   ));
@@ -120,16 +133,16 @@ export function NeedsList(): ReactNode {
   const { messages, approvals, unorderedCounties, fullShelters, failingSources } = needs;
   return (
     <div className="needs stack">
-      <Group title="County messages to confirm" amount={messages.length}>
-        <ul className="rows">
-          <Messages messages={messages} />
-        </ul>
-      </Group>
       <Group title="Approvals" amount={approvals.length}>
         <ul className="rows">
           {approvals.map((bulletin) => (
             <WaitingRow key={bulletin.id} bulletin={bulletin} onReview={() => approve(bulletin)} />
           ))}
+        </ul>
+      </Group>
+      <Group title="County messages to confirm" amount={messages.length}>
+        <ul className="rows">
+          <Messages messages={messages} />
         </ul>
       </Group>
       <Group title="Surge warning, no known order" amount={unorderedCounties.length}>

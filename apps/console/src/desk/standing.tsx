@@ -10,17 +10,21 @@ import { Loaded, Rows, Section } from '../ui/page.tsx';
 import { UpdateRow } from '../updates/update-row.tsx';
 import { UnsentRow } from './bulletin-rows.tsx';
 
-/** All that the storm center has out, or has relayed. */
-export function Standing({ updates, orders, edits }: Desk): ReactNode {
+export function UpdatesInEffect({ updates }: Desk): ReactNode {
+  return (
+    <Section title="Updates in effect">
+      <Rows empty="No update is in effect.">
+        {updates.map((update) => (
+          <UpdateRow key={update.id} update={update} />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+export function OrdersAndEdits({ orders, edits }: Desk): ReactNode {
   return (
     <>
-      <Section title="Updates in effect">
-        <Rows empty="No update is in effect.">
-          {updates.map((update) => (
-            <UpdateRow key={update.id} update={update} />
-          ))}
-        </Rows>
-      </Section>
       <Section title="Evacuation orders">
         <OrderRows orders={orders} />
       </Section>

@@ -55,6 +55,8 @@ html:has(.board) {
   gap: var(--m);
   padding: var(--m) 1.25rem;
 
+  font-size: 0.875rem;
+
   .sign-title {
     font-size: 1.5rem;
   }
@@ -355,6 +357,14 @@ html:has(.board) {
   }
 }
 
+/* The longest part stands beside the other two, until all three fit side by side. */
+.handover {
+  grid-template-rows: auto 1fr;
+
+  > :nth-child(2) {
+    grid-row: span 2;
+  }
+}
 .handover-part > h2 {
   border-bottom: 3px solid var(--ink);
 }

@@ -14,6 +14,7 @@
     font-size: 9.5pt;
   }
   * {
+    border-color: black !important;
     background: none !important;
     color: black !important;
   }

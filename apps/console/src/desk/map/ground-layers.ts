@@ -23,9 +23,7 @@ import { usePolled } from '../../data/queries.ts';
 import { count } from '../../ui/page.tsx';
 import { orderAddress, statusAddress } from '../addresses.ts';
 import { joined, stateOf, type Layer, type Thing } from './layer.ts';
-import { countyOutline, lookOf, ordersOverlay, shutSheltersOverlay } from './overlays.ts';
-
-const NO_ORDERS: OrderArea[] = [];
+import { countyOutline, gravestFirst, lookOf, ordersOverlay, shutSheltersOverlay } from './overlays.ts';
 
 function orderThing(order: OrderArea): Thing {
   const { id, county, zones, polygons, isExact } = order;
@@ -43,7 +41,8 @@ function orderThing(order: OrderArea): Thing {
 }
 
 export function useOrdersLayer(query: UseQueryResult<DeskMap>, scheme: Scheme): Layer {
-  const orders = query.data?.orders ?? NO_ORDERS;
+  const all = query.data?.orders;
+  const orders = useMemo(() => all?.toSorted(gravestFirst) ?? [], [all]);
   return {
     name: 'Orders',
     mark: 'area',

@@ -19,7 +19,9 @@ interface ListProps extends Choosing {
 }
 
 function Swatch({ tone }: Pick<Kind, 'tone'>): ReactNode {
-  return <span className="swatch" style={{ color: `var(--${tone}-face)` }} />;
+  return (
+    <span className="swatch" style={{ color: tone === 'guide' ? 'var(--good)' : `var(--${tone}-face)` }} />
+  );
 }
 
 function Phones({ amount }: { amount: number | undefined }): ReactNode {

@@ -21,15 +21,18 @@ export const lookOf = ({ action }: Pick<OrderArea, 'action'>): (typeof ACTIONS)[
 
 export const countyOutline = (name: string): Geometry => outlineOf(countyNamed(name)!);
 
-/** Where two orders cover a spot, the later one here shows. */
-const BY_WEIGHT = ['voluntary', 'mandatory', 'shelter'];
+const BY_WEIGHT = ['shelter', 'mandatory', 'voluntary'];
+
+export const gravestFirst = (a: OrderArea, b: OrderArea): number =>
+  BY_WEIGHT.indexOf(a.action) - BY_WEIGHT.indexOf(b.action);
 
 /**
  * Zones are slivers from afar, so a county with an order also has its name on a mark in the order's colour.
  * A zone's feature has the properties `county` and `name`, and any other the `id` of its order.
  */
 export function ordersOverlay(all: readonly OrderArea[], scheme: Scheme): Overlay {
-  const orders = all.toSorted((a, b) => BY_WEIGHT.indexOf(a.action) - BY_WEIGHT.indexOf(b.action));
+  // What comes last is drawn on top.
+  const orders = all.toSorted(gravestFirst).reverse();
   const colorOf = (order: OrderArea): string => COLORS[scheme].signs[lookOf(order).tone].face;
   const properties = (order: OrderArea) => ({ id: order.id, county: order.county, color: colorOf(order) });
   const zoneColors = Object.fromEntries(

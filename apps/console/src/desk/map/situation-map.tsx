@@ -61,6 +61,9 @@ const asBackdrop = (clouds: Overlay): Overlay => ({
   ),
 });
 
+const listed = (trouble: string, layers: Layer[]): string | undefined =>
+  layers.length ? `${trouble}: ${layers.map(({ name }) => name).join(', ')}` : undefined;
+
 export function SituationMap({
   layers,
   hidden,
@@ -84,10 +87,18 @@ export function SituationMap({
   const troubles = [
     loop.radar.trouble && `Radar: ${loop.radar.trouble}`,
     loop.satellite.trouble && `Satellite: ${loop.satellite.trouble}`,
-    ...layers.map(({ name, state }) => {
-      if (hidden.includes(name)) return `${name}: hidden`;
-      return (state === 'stale' || state === 'unavailable') && `${name}: ${STATE_WORDS[state]}`;
-    }),
+    listed(
+      STATE_WORDS.unavailable,
+      shown.filter(({ state }) => state === 'unavailable'),
+    ),
+    listed(
+      STATE_WORDS.stale,
+      shown.filter(({ state }) => state === 'stale'),
+    ),
+    listed(
+      'Hidden',
+      layers.filter((layer) => !shown.includes(layer)),
+    ),
   ].filter((trouble) => typeof trouble === 'string');
   return (
     <section className="situation-map" aria-label="Situation map">

@@ -3,7 +3,7 @@ import { savedSituation } from '@storm/core/situation/saved';
 import { SECOND } from '@storm/core/time';
 import { timeZoneAt } from '@storm/florida/county-outlines';
 import { useState, type ReactNode } from 'react';
-import { useNow, usePolled } from '../../data/queries.ts';
+import { unansweredMs, useNow, usePolled } from '../../data/queries.ts';
 import { Loaded } from '../../ui/page.tsx';
 import { HouseholdPicker, type Viewer } from './household-picker.tsx';
 import { PlaceSearch, type Spot } from './place-search.tsx';
@@ -20,7 +20,7 @@ function Answer({ spot, viewer: { household, language } }: { spot: Spot; viewer:
     <Loaded query={query}>
       {(facts) => {
         const { point, county } = facts;
-        const report = { facts, ageMs: Math.max(0, query.errorUpdatedAt - query.dataUpdatedAt) };
+        const report = { facts, ageMs: unansweredMs(query) };
         const asker = { isGeneralArea: spot.isGeneralArea, household };
         return (
           <>
