@@ -40,8 +40,14 @@ function inPlace({ place, isCoast }: Group, { zones }: Residence): number {
   return isCoast && zones?.length === 0 ? NO : MAYBE;
 }
 
+/** Any home could be low-lying, for all we know. */
+function isOfKind({ home }: Group, { kind }: Residence): number {
+  if (home === 'low-lying') return MAYBE;
+  return !home || home === kind ? YES : NO;
+}
+
 const inGroup = (group: Group, home: Residence): number =>
-  group.home && group.home !== home.kind ? NO : Math.min(inZone(group, home), inPlace(group, home));
+  Math.min(isOfKind(group, home), inZone(group, home), inPlace(group, home));
 
 /** With zones or two kinds of directive in it, a message's polygon only says whose phones were to ring. */
 export const drawsItsPlace = ({ area, directives }: Order): boolean =>

@@ -136,6 +136,15 @@ describe('a home that cannot be placed exactly', () => {
     expect(answer(both, undefined, onTheLine).result).toBe('mandatory');
   });
 
+  test('may be low-lying, so is never told that an order for such homes is for others', () => {
+    const orders = sent([...must('A'), { action: 'mandatory', home: 'low-lying' }]);
+    expect(['A', 'C', undefined].map((zone) => answer(orders, zone).result)).toEqual([
+      'mandatory',
+      'unclear',
+      'unclear',
+    ]);
+  });
+
   test('is told of the kinds of home that it could be', () => {
     const named = sent([...must('A'), MOBILE, { action: 'mandatory', home: 'low-lying' }]);
     expect(answer(named, 'C', { kind: undefined }).alsoOrdered).toEqual(['mobile', 'low-lying']);

@@ -1,7 +1,7 @@
 // Whether a message is for a fire, a leak or the like. Such an order lasts only as long as its message.
 import type { Statement } from './clauses/statement.ts';
 import { isTelling } from './clauses/statements.ts';
-import { has, type Terms } from './words/kinds.ts';
+import { has, hasWord, type Terms } from './words/kinds.ts';
 
 /** Fire, hazardous materials, law enforcement, nuclear plant and radiological warnings. */
 const INCIDENT_CODES = new Set(['FRW', 'HMW', 'LEW', 'NUW', 'RHW']);
@@ -13,8 +13,7 @@ export function isIncident(codes: readonly string[], terms: Terms, texts: readon
   if (isOfStorm && namesZones) return false;
 
   // A storm's order may warn of fires further down. An incident's leads with its cause, or gives it as the reason.
-  const mustLead =
-    isOfStorm || namesZones || has(terms, 'tooLate', 'window') || terms.some(({ word }) => word === 'winds');
+  const mustLead = isOfStorm || namesZones || has(terms, 'tooLate', 'window') || hasWord(terms, /^winds$/);
   const isCause = (statement: Statement, at: number): boolean =>
     !!statement.tellsOfIncident && (!mustLead || at === 0 || isTelling(statement));
   if (texts.some((statements) => statements.some(isCause))) return true;

@@ -132,6 +132,18 @@ test('a zone that an order names among unknown words and marks is never left wit
   fc.assert(fc.property(frame, around, name, around, fc.boolean(), isDirected), { ...RUNS, numRuns: 2000 });
 });
 
+test.each([
+  '[Update] The evacuation order for Zone A has been lifted',
+  '[Update] Residents of Zone A may return',
+  '[CEM] A mandatory evacuation is in effect for Zone A',
+])('"%s" is certain of nothing with an unknown word between any two of its phrases', (written) => {
+  const isCertain = (text) => read(text).directives.some(({ isDoubtful, place }) => !isDoubtful && !place);
+  const gaps = [...written.matchAll(/ (?=[a-z]+\b)(?!effect)|$/g)].map(({ index }) => index);
+  const texts = gaps.map((at) => `${written.slice(0, at)} forthrightly${written.slice(at)}`);
+  expect(isCertain(written)).toBe(true);
+  expect(texts.filter(isCertain)).toEqual([]);
+});
+
 const KNOWN = Object.values(ENGLISH).map((phrases) => phrases.split(',')[0].replace(/\|\S+|\?/g, ''));
 const jumble = fc
   .array(

@@ -2,12 +2,16 @@
 //   words       the text as terms, by the vocabulary in english.ts and spanish.ts and the county's own zones
 //   clauses     the terms as statements, each of which says one thing of some groups
 //   directives  all the statements, with the message's codes, as what each group is to do
+// It fails safe. A clause is certain only with no words left over (clauses/left-over.ts, directives/proof.ts), whoever
+// is named is spared only in plain words (doubts.ts), and a second, simpler reading must agree (second-reading.ts).
 // To teach it a wording, add a line to test/wordings and, most often, a word to the vocabulary.
 import { toInstant } from '../../time.ts';
 import type { LocalMessage } from '../local-message.ts';
 import type { Reading } from '../order.ts';
+import { splitAtStops } from './clauses/sentences.ts';
 import { statementsOf } from './clauses/statements.ts';
 import { directivesOf } from './directives/index.ts';
+import type { Scene } from './directives/scene.ts';
 import { withoutSummaries } from './directives/summaries.ts';
 import { distinct } from './distinct.ts';
 import { isIncident } from './incident.ts';
@@ -51,6 +55,12 @@ function speaksOfShelters(terms: Terms): boolean {
   );
 }
 
+function vouchedBy({ codes, responses, references }: LocalMessage): Scene['vouchesFor'] {
+  const isFirst = !references.length && !responses.includes('AllClear');
+  if (responses.includes('Evacuate') || (isFirst && codes.includes('EVI'))) return 'leave';
+  return responses.includes('Shelter') || (isFirst && codes.includes('SPW')) ? 'shelter' : undefined;
+}
+
 /** What a local authority's message tells whom to do. */
 export function readOrder(message: LocalMessage, { name, zones, timeZone }: County): Reading {
   const { codes, responses } = message;
@@ -70,8 +80,10 @@ export function readOrder(message: LocalMessage, { name, zones, timeZone }: Coun
   const isTornado = !isCodedToLeave && isCallForCover(statements);
   const scene = {
     statements: isTornado ? statements.map(asCallForCover) : statements,
+    sentences: termsByText.flatMap(splitAtStops),
     isCodedToLeave,
     isCodedToShelter: codes.includes('SPW') || (responses.includes('Shelter') && !speaksOfShelters(terms)),
+    vouchesFor: vouchedBy(message),
     isCodedAllClear: responses.includes('AllClear'),
     isOfEvacuating: isCodedToLeave || speaksOfEvacuating(terms),
     isIncident: isTornado || isIncident(codes, terms, statementsByText),

@@ -1,10 +1,11 @@
 // Who a clause is about.
 import { distinct } from '../distinct.ts';
 import type { Group } from '../../order.ts';
-import { has, HOMES, is, isBoundary, isCue, NAMED, SITES, type Terms } from '../words/kinds.ts';
+import { has, hasWord, HOMES, is, isBoundary, isCue, NAMED, SITES, type Terms } from '../words/kinds.ts';
 import type { WrittenTime } from '../words/times.ts';
 import { namedIn, placeIn, textOf, wordsOfWho } from './groups.ts';
 import { itemsOf, type Item } from './items.ts';
+import { hasUnknown } from './left-over.ts';
 
 export interface Target extends Group {
   by?: WrittenTime;
@@ -14,6 +15,8 @@ export interface Target extends Group {
   isPremises?: boolean;
   /** Named only as one of all: "everyone, including mobile homes". */
   isExample?: boolean;
+  /** Listed among words that we do not know, which may say something else of it. */
+  isDoubtful?: true;
 }
 
 /** Who is meant when no group is named, the most telling first. */
@@ -28,6 +31,8 @@ export interface Audience {
   scope: Scope;
   /** A deadline that follows no group. */
   by?: WrittenTime;
+  /** How many parts of the clause no rule has used. */
+  leftOver: number;
 }
 
 /** The last item that named any groups. `isSetting` if it opens the clause with "in". */
@@ -107,8 +112,7 @@ function addMeant(audience: Audience, item: Item, words: Terms, own: Group[], ha
 
   const isVague = !isNamed && !has(words, 'name', 'number', 'between') && !words.some(isBoundary);
   // "Two zones, A and B", "homes and condos in Zone A", "Zone A, in cities and unincorporated areas".
-  const isKindOfPlace =
-    has(words, 'zoneWord', 'premises') || words.some(({ word }) => word === 'unincorporated');
+  const isKindOfPlace = has(words, 'zoneWord', 'premises') || hasWord(words, /^unincorporated$/);
   if (isVague && isKindOfPlace && hasZone) return;
   const isPremises = !isNamed && has(words, 'premises') && !has(words, 'bearing', 'coast');
   // "Only workers may return to Zone A."
@@ -149,12 +153,24 @@ function add(audience: Audience, item: Item, words: Terms, previous: Previous, h
   else widen(scopeOf(words));
 }
 
+/** Unknown words in a list put their own item in doubt, or name somebody else. Elsewhere they are left over. */
+function noteUnknown(audience: Audience, { terms, after, before }: Item, own: Target[]): void {
+  const isInList = audience.groups.length > own.length;
+  if (own.some(({ place }) => place) || has(terms, 'some')) return;
+  if (isInList && own.length) for (const group of own) group.isDoubtful = true;
+  else if (isInList && (is(after, 'and') || (is(after, 'comma') && is(before, 'comma', 'and'))))
+    audience.groups.push({ place: textOf(terms), isDoubtful: true });
+  // What follows "Zone A must leave" or "Take cover" says how or where to.
+  else if (own.length || !is(after, 'leave', 'shelter', 'indoors')) audience.leftOver++;
+}
+
 export function audienceOf(terms: Terms): Audience {
   const items = itemsOf(terms);
-  const audience: Audience = { groups: [], except: [], some: [], scope: 'none' };
+  const audience: Audience = { groups: [], except: [], some: [], scope: 'none', leftOver: 0 };
   const { groups, except, some } = audience;
   const [hasIssuer, lastLabel] = [startsWithIssuer(terms), lastLabelIn(items)];
   const [namesOurCounty, hasZone] = [has(terms, 'ownCounty'), has(terms, 'zone')];
+  const isOursToIssue = has(terms, 'authority', 'ownCounty', 'county');
   let [counted, dated] = [0, 0];
   let previous: Previous = { groups: [], isSetting: false };
 
@@ -166,6 +182,8 @@ export function audienceOf(terms: Terms): Audience {
       previous = { groups: groups.slice(counted), isSetting: at === 1 && is(terms[0], 'in', 'near') };
     counted = groups.length;
     if (item.role !== 'away' && !isSender && !isAbroad) add(audience, item, words, previous, hasZone);
+    if (at > lastLabel && !(isSender && isOursToIssue) && hasUnknown(item))
+      noteUnknown(audience, item, groups.slice(counted));
 
     // A deadline is for the groups since the last one: "Zone A by 6 PM and Zone B by noon".
     const by = deadlineIn(item);

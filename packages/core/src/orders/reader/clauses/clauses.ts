@@ -1,6 +1,7 @@
 // A sentence as clauses that each say one thing.
 import {
   has,
+  hasWord,
   is,
   isAnchor,
   isGroup,
@@ -106,7 +107,7 @@ function share(left: Clause, right: Clause): void {
       right.borrowed = verbsOf(earlier);
   } else if (isJoined && !has(earlier, ...VERBS) && isOfOrder(earlier) && subjectOf(later).some(isAnchor)) {
     // "The order for A [is lifted] and the order for B are lifted", but not "Order for A and schools cancelled".
-    const isPlural = later.some(({ word }) => /^(are|have|were)$/.test(word));
+    const isPlural = hasWord(later, /^(are|have|were)$/);
     const isOneSubject = earlier.some(isGroup)
       ? isOfOrder(later) && isPlural
       : isOfOrder(later) || !later.some(isGroup);

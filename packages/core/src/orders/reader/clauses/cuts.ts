@@ -2,6 +2,7 @@
 import {
   COMMANDS,
   has,
+  hasWord,
   is,
   isCue,
   isGroup,
@@ -77,7 +78,7 @@ function goesOn(draft: Draft, step: Step): boolean {
   )
     return true;
   // "We advise, for safety, that Zone B leave."
-  if (lacksNoun && is(anchor, 'leave') && gap.some(({ word }) => word === 'that')) return true;
+  if (lacksNoun && is(anchor, 'leave') && hasWord(gap, /^that$/)) return true;
   if (lacksNoun && !draft.hasGroup && is(anchor, 'topic') && is(gap[0], 'colon')) return true;
   // "The nearest shelter, Mills Elementary, is in Zone E."
   const isAfterInsert =

@@ -85,6 +85,8 @@ function narrows(words: Terms): boolean {
   if (has(words, 'bearing', 'between', 'part') || has(before, 'site') || has(after, 'site', 'premises'))
     return true;
   if (has(before, ...SITES) && is(before.at(-1), 'in', 'for')) return true;
+  // "The Gulf side of Zone B".
+  if (before.at(-1)?.word === 'of' && is(before.at(-2), 'word') && is(words[0], 'article')) return true;
   if (has(after, 'coast') && (has(after, 'only') || !has(words, 'zone'))) return true;
   return after.some((term, at) => is(term, 'name') && is(after[at - 1], 'in', 'near'));
 }

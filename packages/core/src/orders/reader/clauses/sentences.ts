@@ -78,7 +78,8 @@ function endOfClause(terms: Terms, start: number): number {
     const isSameVerb = is(before, 'and') || (is(before, ...HELPERS) && !is(term, 'must', 'should'));
     if (isVerb && hasVerb && !isSameVerb)
       return is(before, 'people', 'pronoun', 'everyone') && before.word !== 'home' ? at - 1 : at;
-    hasVerb ||= isVerb;
+    // "Until officials announce that it is over" has a clause of its own inside.
+    hasVerb = isVerb || (hasVerb && (isPhrase || term.word !== 'that'));
   }
   return terms.length;
 }
@@ -119,7 +120,7 @@ function withRemarksApart(terms: Terms): Term[][] {
   return [main, ...remarks];
 }
 
-export function sentencesOf(terms: Terms): Term[][] {
+export function splitAtStops(terms: Terms): Term[][] {
   const sentences: Term[][] = [[]];
   for (const term of terms) {
     const sentence = sentences.at(-1)!;
@@ -128,7 +129,11 @@ export function sentencesOf(terms: Terms): Term[][] {
     if (term.kind !== 'stop') sentence.push(isHeading ? { ...term, kind: 'colon' } : term);
     if (is(term, 'stop', 'question') && !isHeading) sentences.push([]);
   }
-  return sentences
+  return sentences;
+}
+
+export function sentencesOf(terms: Terms): Term[][] {
+  return splitAtStops(terms)
     .flatMap(withRemarksApart)
     .filter((sentence) => sentence.length)
     .map(withAsides);

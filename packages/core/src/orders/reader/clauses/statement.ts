@@ -2,6 +2,7 @@
 import {
   DANGERS,
   has,
+  hasWord,
   indexOf,
   is,
   isAnchor,
@@ -18,6 +19,7 @@ import {
 import type { WrittenTime } from '../words/times.ts';
 import { audienceOf, type Audience } from './audience.ts';
 import type { Clause } from './clauses.ts';
+import { hasForeign } from './left-over.ts';
 import { predicateOf } from './says/index.ts';
 import { OTHER, type Predicate, type Setting } from './says/predicate.ts';
 
@@ -58,6 +60,9 @@ function wordsFrom(aside: Terms): Term[] {
   if (!is(opener, 'if', 'who', 'unless')) return [];
   const [test, where] = [testOf(aside), words.filter((word) => !isCue(word))];
   if (is(opener, 'unless')) return test === 'lives' ? [{ ...opener!, kind: 'except' }, ...where] : [];
+  // Nobody that we can find: to the list, that is a word that we do not know.
+  if (is(opener, 'who') && test === 'something' && !has(words, 'some', 'hazard'))
+    return [{ ...opener!, kind: 'word' }];
   return test === 'lives' || (test !== 'something' && has(where, ...NAMED, ...SITES)) ? where : [];
 }
 
@@ -73,24 +78,10 @@ function conditionOf(terms: Terms): Setting['condition'] {
   return events.length ? 'when' : undefined;
 }
 
-/** "During Hurricane Ian", "for the last storm", "two years ago". */
-function isOfEarlierStorm(terms: Terms, isPast: boolean): boolean {
-  const words = terms.flatMap((term) => term.terms ?? term);
-  const isOfNow =
-    has(terms, 'be', 'must', 'now', 'time') || words.some(({ word }) => /^(since|as)$/.test(word));
-  if (isOfNow || !(isPast || has(terms, 'ordered', 'issue'))) return false;
-  return words.some(
-    ({ word }, at) =>
-      (/^(during|last|previous|past)$/.test(word) && has(words.slice(at + 1, at + 3), 'storm')) ||
-      (/^(years?|months?)$/.test(word) && (words[at + 1]?.word === 'ago' || words[at - 1]?.word === 'last')),
-  );
-}
-
 function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audience): Predicate {
   const words = [...borrowed, ...without(terms, 'aside')];
   const main = predicateOf(words, setting);
   if (main.says === 'lift') return main;
-  if (main.says === 'leave' && isOfEarlierStorm(terms, !!main.isPast)) return { says: 'notYet' };
   // An order for a zone that hangs on neither the storm nor another order may well be one now.
   const isOfFuture = asidesOf(terms, 'if', 'when').some((aside) =>
     has(aside, ...OF_LEAVING, ...DANGERS, 'issue'),
@@ -105,19 +96,15 @@ function saidBy({ terms, borrowed }: Clause, setting: Setting, { groups }: Audie
   if (main.says !== 'leave' && main.says !== 'shelter' && remark?.says === 'leave' && !remark.isPast)
     return remark;
 
-  // "Those who need a ride" are nobody that we can find, and "Zone C residents who use oxygen" only some of it.
-  if (!asks(asidesOf(terms, 'who'), 'something')) return main;
-  if (!groups.length) return OTHER;
-  const isOfWho =
-    !asidesOf(terms, 'who').some((aside) => has(aside, 'name', ...DANGERS)) && !has(terms, 'and', 'comma');
-  return main.says === 'leave' && isOfWho ? { ...main, isDoubtful: true } : main;
+  // "Those who need a ride" are nobody that we can find.
+  return !groups.length && asks(asidesOf(terms, 'who'), 'something') ? OTHER : main;
 }
 
 function tellsOfIncident(terms: Terms, { condition }: Setting): boolean {
   const reasons = asidesOf(terms, 'because').filter(([opener]) => opener!.word !== 'to');
   const isAdvice =
     condition === 'if' ||
-    terms.some(({ word }) => word === 'can') ||
+    hasWord(terms, /^can$/) ||
     (has(terms, 'verb') && is(terms.find(isAnchor), 'verb', 'topic', 'be', 'not'));
   return !isAdvice && [terms, ...reasons].some((words) => has(words, 'incident'));
 }
@@ -134,7 +121,7 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
   if (has(terms, 'window')) audience.by ??= terms.find(({ time }) => time?.minutes !== undefined)?.time;
   if (predicate.says === 'lift') audience.groups = audience.groups.filter(({ isExample }) => !isExample);
   // "Shelter in place in the middle of your home" says where to go, and not who.
-  const isIndoors = terms.some(({ word }) => word === 'your') && !has(terms, ...SITES, 'area', 'zoneWord');
+  const isIndoors = hasWord(terms, /^your$/) && !has(terms, 'site', 'coast', 'area', 'zoneWord');
   if (
     predicate.says === 'shelter' &&
     isIndoors &&
@@ -151,9 +138,12 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
     const { groups } = audienceOf(words.filter((term) => is(term, ...NAMED, 'and', 'comma', 'in')));
     audience.groups = groups.filter(({ zone, home }) => zone ?? home);
   }
+  const isOfRemark =
+    predicate.says === 'leave' && !has(terms, ...OF_LEAVING) && asidesOf(terms, 'which').length > 0;
   return {
     ...audience,
     predicate,
+    leftOver: isOfRemark ? 0 : audience.leftOver + Number(hasForeign(terms, predicate)),
     words: terms.flatMap((term) => term.terms ?? term),
     isAddition:
       has(terms, 'also', 'add', 'remain', 'replaces', 'change', 'upgrade', 'downgrade') ||

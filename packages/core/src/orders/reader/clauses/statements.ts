@@ -73,12 +73,6 @@ function goingOn(
   return { ...statement, groups, predicate: isForAll && !isAddition ? OTHER : told.predicate };
 }
 
-/** "A post says that Zone A must leave. That is false." */
-const isRetraction = ({ terms }: Clause): boolean =>
-  has(terms, 'be') &&
-  !has(terms, 'not', ...NAMED) &&
-  terms.some(({ word }) => /^(false|untrue|hoax|fake)$/.test(word));
-
 /** "They" and "these zones" are those last named. "It" and "this order" are only where the clause has news of them. */
 function refersBack({ predicate, isAddition }: Statement, { terms, startsSentence }: Clause): boolean {
   const isOfPeople = terms.some((term) => is(term, 'pronoun') && !/^\s*(it|this)('s)?$/i.test(term.text));
@@ -140,8 +134,6 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
     .map((clause) => {
       const statement = goingOn(statementOf(clause, isLater), clause, context);
       const { groups, except, predicate } = statement;
-      if (context.previous && isTelling(context.previous) && isRetraction(clause))
-        context.previous.predicate = { says: 'notYet' };
       if (statement.scope === 'rest') context.addressed = [];
       if (groups.length) {
         if (context.previous && isAsideOf(context.previous, clause)) context.previous.groups = groups;

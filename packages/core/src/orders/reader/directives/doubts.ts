@@ -3,13 +3,12 @@
 import type { Directive, Group } from '../../order.ts';
 import { namedIn } from '../clauses/groups.ts';
 import { distinct } from '../distinct.ts';
-import { has, is, NAMED, type Term, type Terms } from '../words/kinds.ts';
+import { has, hasWord, is, NAMED, type Term, type Terms } from '../words/kinds.ts';
 import { zoneListOf, zonesUpTo } from '../words/zone-names.ts';
-import { groupOf, groupsOf, saying, type Saying, type Scene } from './scene.ts';
-import { isExplained, isPressing, spares } from './spared.ts';
+import { doubt, groupOf, groupsOf, nameOf, saying, type Scene } from './scene.ts';
+import { isOtherBusiness, spares } from './spared.ts';
 
-const nameOf = ({ zone, home }: Group): string | undefined => zone ?? home;
-const doubtful = (group: Group): Directive => ({ action: 'mandatory', ...groupOf(group), isDoubtful: true });
+const doubtful = (group: Group): Directive => doubt('mandatory', group);
 const hasAction = (read: readonly Directive[], ...actions: Directive['action'][]): boolean =>
   read.some(({ action }) => actions.includes(action));
 
@@ -38,17 +37,6 @@ function exceptedFromDenials(scene: Scene): Directive[] {
   );
 }
 
-/** "Voluntary for all, except in Zone A, where it is mandatory" excepts them for the other strength. */
-function exceptedForOther(scene: Scene, read: readonly Directive[]): Directive[] {
-  const directed = new Set(read.map(nameOf));
-  const namesOther = ({ predicate: { level }, words }: Saying<'leave'>): boolean =>
-    level === 'voluntary' ? has(words, 'mandatory', 'must', 'ordered') : has(words, 'voluntary', 'should');
-  return saying(scene, 'leave')
-    .filter(namesOther)
-    .flatMap(({ except }) => except.filter((group) => nameOf(group) && !directed.has(nameOf(group))))
-    .map(doubtful);
-}
-
 /** What is coded as an order, follows no other and may lift one, may as well be one. */
 function perhapsNotLifted(scene: Scene, read: readonly Directive[]): Directive[] {
   const isOnlyLift = read.every(({ action, isDoubtful }) => action === 'lift' && isDoubtful);
@@ -58,7 +46,8 @@ function perhapsNotLifted(scene: Scene, read: readonly Directive[]): Directive[]
 /** Surge floods the first zones first, so "a Level C evacuation" and "seaward of Zone C" may take in A and B. */
 function nearerTheWater(scene: Scene): Directive[] {
   const isCumulative = (term: Term, at: number, words: Terms): boolean =>
-    term.word === 'seaward' || (term.word === 'level' && is(words[at + 1], 'evacuation'));
+    (/^(seaward|through|thru)$/.test(term.word) && has(words.slice(at, at + 2), 'zone')) ||
+    (term.word === 'level' && is(words[at + 1], 'evacuation'));
   const names = zoneListOf(scene.zones);
   return saying(scene, 'leave')
     .filter(({ words }) => !scene.isFollowUp && words.some(isCumulative))
@@ -93,8 +82,13 @@ function unaccounted(scene: Scene, read: readonly Directive[]): Directive[] {
   return scene.statements.flatMap((statement, at) => {
     const { predicate, words, groups } = statement;
     const next = scene.statements[at + 1];
-    const mayOrder = scene.isOfEvacuating && (predicate.says === 'unread' || isPressing(statement, next));
-    const isLeftOver = (isForSome || mayOrder) && !isExplained(statement, next);
+    const mayOrder =
+      scene.isOfEvacuating &&
+      (predicate.says === 'unread' ||
+        (predicate.says === 'notYet' && !hasWord(words, /^always$/)) ||
+        (predicate.says === 'notOrdered' && !!predicate.isDoubtful));
+    const isLeftOver =
+      (isForSome || mayOrder) && !spares(statement, next) && !isOtherBusiness(statement, next);
     // Mobile homes that an order calls unsafe.
     const endangered = isOrder && predicate.says === 'danger' ? groups.filter(({ zone }) => !zone) : [];
     const kept = new Set([...groups, ...read].flatMap(({ zone, home }) => [zone, home]));
@@ -120,7 +114,6 @@ export function inDoubt(scene: Scene, read: readonly Directive[]): Directive[] {
   const all = [...implied, ...unaccounted(scene, read)];
   return distinct([
     ...all.filter((directive) => !directed.has(nameOf(directive))),
-    ...exceptedForOther(scene, read),
     ...perhapsNotLifted(scene, read),
   ]);
 }

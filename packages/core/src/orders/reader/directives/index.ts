@@ -6,14 +6,17 @@ import { inDoubt } from './doubts.ts';
 import { toLeave } from './leave.ts';
 import { toLift } from './lift.ts';
 import { onMap } from './on-map.ts';
+import { withDoubts } from './proof.ts';
+import { checked } from './second-reading.ts';
 import { saying, type Scene } from './scene.ts';
 import { toShelter } from './shelter.ts';
 
-function allIn(scene: Scene): Directive[] {
+function allIn(written: Scene): Directive[] {
+  const scene = withDoubts(written);
   const leaving = toLeave(scene);
   const told = [...leaving, ...toShelter(scene, leaving)];
   const read = [...toLift(scene, told), ...told];
-  return onMap(distinct([...read, ...inDoubt(scene, read)]), scene.zones);
+  return onMap(checked(distinct([...read, ...inDoubt(scene, read)]), scene), scene.zones);
 }
 
 /** What is said of another county is left out. If nothing is said of ours, it may have been meant for us. */

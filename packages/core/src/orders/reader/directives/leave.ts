@@ -1,7 +1,7 @@
 // Orders as directives: one strength for each group, with its deadline and its exceptions.
 import type { Directive, Group } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import { ordersIn, type Order } from './orders.ts';
+import { ordersIn, revised, type Order } from './orders.ts';
 import {
   groupOf,
   groupsOf,
@@ -30,7 +30,10 @@ function sparedFrom({ zone, home, place }: Group, denied: readonly Group[]): Gro
 
 export function toLeave(scene: Scene): Directive[] {
   const claims = ordersIn(scene).flatMap((order) =>
-    targetsOf(order, scene).map((target) => ({ order, target })),
+    targetsOf(order, scene).map((target) => ({
+      order: target.isDoubtful ? revised(order, { isDoubtful: true }) : order,
+      target,
+    })),
   );
   const winners = new Map<string, Order>();
   for (const { order, target } of claims) {

@@ -23,6 +23,7 @@ const BY_CODE: Lift = {
   except: [],
   some: [],
   scope: 'none',
+  leftOver: 0,
 };
 
 const saysWho = (lift: Lift): boolean => namesSomeone(lift) || !!lift.predicate.isOfAll;
@@ -125,7 +126,12 @@ export function toLift(scene: Scene, others: readonly Directive[]): Directive[] 
   const ofShelter = lifts.filter((lift) => endsSheltering(lift, scene, isOfSheltering));
   const ofLeaving = lifts.filter((lift) => !endsSheltering(lift, scene, isOfSheltering));
   const allClears = counted(ofShelter, scene).flatMap((lift) =>
-    freedBy(lift).flatMap((group) => withExcept({ action: 'lift', ends: 'shelter', ...group }, lift.except)),
+    freedBy(lift).flatMap((group) =>
+      withExcept(
+        { action: 'lift', ends: 'shelter', ...group, ...(lift.predicate.isDoubtful && { isDoubtful: true }) },
+        lift.except,
+      ),
+    ),
   );
   return distinct([
     ...allClears,

@@ -3,7 +3,17 @@ import { THIS_AREA, type Group } from '../../order.ts';
 import { FIRMNESS, type ToLeave } from '../clauses/says/predicate.ts';
 import type { Statement } from '../clauses/statement.ts';
 import { has, ORDER_NOUNS } from '../words/kinds.ts';
-import { groupsOf, highest, isWide, keyOf, namesSomeone, saying, type Saying, type Scene } from './scene.ts';
+import {
+  deniesAny,
+  groupsOf,
+  highest,
+  isWide,
+  keyOf,
+  namesSomeone,
+  saying,
+  type Saying,
+  type Scene,
+} from './scene.ts';
 
 export type Order = Saying<'leave'>;
 
@@ -14,11 +24,12 @@ const BY_CODE: Order = {
   except: [],
   some: [],
   scope: 'none',
+  leftOver: 0,
 };
 
 const firmnessOf = ({ predicate }: Order): number => FIRMNESS.indexOf(predicate.firmness);
 const isFirm = ({ predicate: { firmness } }: Order): boolean => firmness === 'named' || firmness === 'must';
-const revised = (order: Order, changes: Partial<ToLeave>): Order => ({
+export const revised = (order: Order, changes: Partial<ToLeave>): Order => ({
   ...order,
   predicate: { ...order.predicate, ...changes },
 });
@@ -144,13 +155,10 @@ function withoutSpared(orders: Order[], scene: Scene): Order[] {
 /** Each with its groups and its strength. */
 export function ordersIn(scene: Scene): Order[] {
   const hasLift = saying(scene, 'lift').length > 0;
-  // "There are no evacuation orders in the county."
-  const deniesAny = saying(scene, 'notOrdered').some(
-    ({ groups, predicate }) => !groups.length && predicate.isOfAny,
-  );
+  const isDenied = deniesAny(scene);
   const isOvertaken = hasLift || (scene.isCodedToShelter && !scene.isCodedToLeave);
   const all = (scene.isCancel ? newsIn(scene) : saying(scene, 'leave')).filter(
-    ({ predicate }) => !(predicate.isPast && isOvertaken) && !(predicate.isDoubtful && deniesAny),
+    ({ predicate }) => !(predicate.isPast && isOvertaken) && !(predicate.isDoubtful && isDenied),
   );
   const orders = statedIn(withoutSpared(all, scene), scene);
   // "Should leave", with the code for an order and no other word on its strength, could be either.

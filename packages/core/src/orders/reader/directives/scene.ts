@@ -5,14 +5,19 @@ import type { Scope, Target } from '../clauses/audience.ts';
 import type { Predicate } from '../clauses/says/predicate.ts';
 import type { Statement } from '../clauses/statement.ts';
 import { distinct } from '../distinct.ts';
+import type { Terms } from '../words/kinds.ts';
 import type { WrittenTime } from '../words/times.ts';
 
 export interface Scene {
   statements: readonly Statement[];
+  /** The terms of each sentence, before any grammar. */
+  sentences: readonly Terms[];
   /** By its event code or its `responseType`. */
   isCodedToLeave: boolean;
   isCodedToShelter: boolean;
   isCodedAllClear: boolean;
+  /** What those codes call for. A follow-up keeps its order's event code even to end it, so there that counts for nothing. */
+  vouchesFor: 'leave' | 'shelter' | undefined;
   /** By a code or by any word. */
   isOfEvacuating: boolean;
   isIncident: boolean;
@@ -32,6 +37,10 @@ export type Saying<What extends Says> = Statement & { predicate: Predicate & { s
 
 export const saying = <What extends Says>({ statements }: Scene, ...what: What[]): Saying<What>[] =>
   statements.filter(({ predicate }) => what.includes(predicate.says as What)) as Saying<What>[];
+
+/** "There are no evacuation orders in the county." */
+export const deniesAny = (scene: Scene): boolean =>
+  saying(scene, 'notOrdered').some(({ groups, predicate }) => !groups.length && predicate.isOfAny);
 
 export function highest<Each>(all: readonly Each[], rank: (each: Each) => number): Each | undefined {
   return all.reduce<Each | undefined>(
@@ -54,6 +63,14 @@ export const groupOf = ({ zone, home, place, isCoast }: Group): Group => ({
   ...(home && { home }),
   ...(place && { place }),
   ...(isCoast && { isCoast }),
+});
+
+export const nameOf = ({ zone, home }: Group): string | undefined => zone ?? home;
+
+export const doubt = (action: Directive['action'], group: Group = {}): Directive => ({
+  action,
+  ...groupOf(group),
+  isDoubtful: true,
 });
 
 export const groupsOf = (statements: readonly Statement[]): Group[] =>

@@ -27,7 +27,7 @@ function isOfficial(call: Call, scene: Scene, ordersLeaving: boolean): boolean {
   return namesSomeone(call) || force === 'ordered' || !ordersLeaving;
 }
 
-export function toShelter(scene: Scene, leaving: readonly Directive[]): Directive[] {
+function calledFor(scene: Scene, leaving: readonly Directive[]): Directive[] {
   const isOver = saying(scene, 'lift').some(
     ({ predicate }) => predicate.ends === 'shelter' || predicate.isAllClear,
   );
@@ -37,7 +37,10 @@ export function toShelter(scene: Scene, leaving: readonly Directive[]): Directiv
       !call.some.length &&
       (!(isOver || scene.isCodedAllClear) || namesSomeone(call)),
   );
-  const ordered = leaving.filter(({ action }) => action === 'mandatory').map(groupOf);
+  // Whoever may be ordered out may also be called on to shelter.
+  const ordered = leaving
+    .filter(({ action }) => action === 'mandatory')
+    .map((each) => ({ ...(each.isDoubtful && THIS_AREA), ...groupOf(each) }));
 
   // "Move to the top floor if you are in Zone A" takes nobody out of a call to shelter.
   const firm = calls.filter(({ predicate }) => predicate.force !== 'indoors');
@@ -65,4 +68,10 @@ export function toShelter(scene: Scene, leaving: readonly Directive[]): Directiv
   const isLocal = scene.isIncident || (!isTooLateForAll && calls.some(({ scope }) => scope === 'area'));
   const except = [...calls.flatMap((call) => call.except), ...(isTooLateForAll ? [] : ordered)];
   return withExcept({ action: 'shelter', ...(isLocal && THIS_AREA) }, except);
+}
+
+export function toShelter(scene: Scene, leaving: readonly Directive[]): Directive[] {
+  const calls = saying(scene, 'shelter');
+  const isProven = scene.vouchesFor === 'shelter' || calls.some(({ predicate }) => !predicate.isDoubtful);
+  return calledFor(scene, leaving).map((each) => (isProven ? each : { ...each, isDoubtful: true }));
 }

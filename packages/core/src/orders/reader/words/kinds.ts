@@ -31,6 +31,8 @@ export type Kinds = readonly Kind[];
 
 export const is = (term: Term | undefined, ...kinds: Kinds): boolean => !!term && kinds.includes(term.kind);
 export const has = (terms: Terms, ...kinds: Kinds): boolean => terms.some(({ kind }) => kinds.includes(kind));
+export const hasWord = (terms: Terms, pattern: RegExp): boolean =>
+  terms.some(({ word }) => pattern.test(word));
 export const without = (terms: Terms, ...kinds: Kinds): Term[] =>
   terms.filter(({ kind }) => !kinds.includes(kind));
 

@@ -85,7 +85,9 @@ function senseOfHome({ term, ahead: [after] }: Around): Kind {
 function senseOfLeave({ term, before, ahead }: Around): Kind {
   const [after, next] = ahead;
   if (term.word === 'out')
-    return is(before, 'zone', 'colon') && (startsClause(after) || is(after, 'by')) ? 'leave' : 'word';
+    return is(before, 'zone', 'mobile', 'people', 'colon') && (startsClause(after) || is(after, 'by'))
+      ? 'leave'
+      : 'word';
   const hasObject =
     is(objectOf(ahead), 'topic', 'word') ||
     (is(after, 'storm') && is(next, 'topic')) ||
@@ -117,6 +119,9 @@ function senseOfVerb({ term, before, ahead }: Around): Kind {
     : is(before, 'should') && startsClause(after);
   return /^(go|move)$/.test(term.word) && sendsAway ? 'leave' : 'verb';
 }
+
+/** "You must leave if: ...", "WHERE: Zone A". */
+const asLabel = ({ ahead: [after] }: Around): Kind | false => is(after, 'colon') && 'filler';
 
 const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   evacuation: senseOfEvacuation,
@@ -178,9 +183,6 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   lowLying: ({ ahead: [after] }) => is(after, 'zone') && 'filler',
   // "Section 2", "half a million people".
   part: ({ ahead: [after, next] }) => (is(after, 'number') || next?.word === 'million') && 'filler',
-  // "Evacuate north on I-75".
-  bearing: ({ term, before, ahead: [after] }) =>
-    is(before, 'leave') && !isBoundary(term) && !is(after, 'name', 'ownCounty', 'zone') && 'to',
   name: ({ before }) => {
     if (is(before, 'must', 'can', 'will')) return 'word';
     return is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard';
@@ -202,8 +204,9 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
       ahead.find((term) => is(term, 'stop', 'line', 'question')),
       'question',
     ) && 'stop',
-  // "You must leave if: ..." has a list after it.
-  if: ({ ahead: [after] }) => is(after, 'colon') && 'filler',
+  if: asLabel,
+  when: asLabel,
+  which: asLabel,
 };
 
 /** A line that ends or starts with one of these was only wrapped. */
@@ -260,6 +263,8 @@ function isWrap(terms: Terms, at: number): boolean {
   const partsOneName = is(before, ...STRENGTHS, 'evacuation') && is(after, 'evacuation', 'order');
   return (
     partsOneName ||
+    // "St. Johns", but not "Main St. Zone B".
+    (before?.word === 'st' && !is(terms[at - 2], 'name', 'number')) ||
     is(before, ...CANNOT_END_LINE) ||
     (is(after, ...CANNOT_START_LINE) && !(is(before, 'time') && is(after, 'for')))
   );

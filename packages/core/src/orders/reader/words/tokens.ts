@@ -42,7 +42,13 @@ const CONTRACTIONS: Record<string, string[]> = {
   "that's": ['that', 'is'],
   "there's": ['there', 'is'],
 };
-const ENDINGS: Record<string, string[]> = { re: ['are'], ve: ['have'], ll: ['will'], m: ['am'] };
+const ENDINGS: Record<string, string[]> = {
+  re: ['are'],
+  ve: ['have'],
+  ll: ['will'],
+  m: ['am'],
+  d: ['would'],
+};
 const MARKS: Record<string, string> = { '–': '-', '—': '-', '…': '-', '[': '(', ']': ')', '·': BULLET };
 const IS_IGNORED = /^["“”'‘’*_#¡¿]$/;
 

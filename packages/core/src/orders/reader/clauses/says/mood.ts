@@ -6,11 +6,9 @@ import {
   indexOf,
   is,
   isCue,
-  NAMED,
   OF_LEAVING,
   OTHER_NOUNS,
   SLIGHT,
-  VERBS,
   without,
   type Kinds,
   type Terms,
@@ -66,35 +64,6 @@ export function isHedged(terms: Terms): boolean {
     const isOfDanger = at > order && is(term, 'hedge') && is(object, ...DANGERS);
     return is(term, 'hedge', 'question') && !isOfDanger;
   });
-}
-
-/** With this many unknown words between its cues and its groups, a clause may say anything. */
-const TOO_MANY_UNKNOWN = 4;
-
-/** "Evacuation of Zone B is being discussed", "declined to order", "refuses to lift": any of them could undo it. */
-export function hasUnknownVerb(all: Terms): boolean {
-  const terms = without(all, ...SLIGHT);
-  const isKey = (term: Terms[number] | undefined): boolean => is(term, ...OF_LEAVING, 'lift', 'return');
-  const isInVerbsPlace = terms.some((term, at) => {
-    if (!is(term, 'word', 'name')) return false;
-    const [before, after] = [terms[at - 1], terms[at + 1]];
-    const leadsToKey =
-      is(after, 'to', 'in', 'for', 'from') && isKey(without(terms.slice(at + 2, at + 4), 'article')[0]);
-    return (
-      (is(before, 'be', 'was', 'will') && (is(term, 'word') || !is(after, 'name', 'site', 'coast'))) ||
-      (leadsToKey && is(term, 'word'))
-    );
-  });
-  const isKeyOrGroup = (term: Terms[number]): boolean => isKey(term) || is(term, ...NAMED);
-  const between = terms.slice(terms.findIndex(isKeyOrGroup), terms.findLastIndex(isKeyOrGroup));
-  const isWordy = between.filter((term) => is(term, 'word')).length >= TOO_MANY_UNKNOWN;
-  // "Zone B narrowly avoided an order" has no verb of ours at all.
-  const isOnlyVerb =
-    is(between[0], 'zone') &&
-    has(between, 'word') &&
-    !has(terms, ...VERBS) &&
-    !has(between, 'open', 'colon', 'dash');
-  return isInVerbsPlace || isOnlyVerb || (isWordy && !has(between, 'open', 'including', 'colon', 'dash'));
 }
 
 /** In the order written, without the one that is given up in "from voluntary" and "replaces the voluntary order". */

@@ -1,6 +1,6 @@
 import type { OrderLevel } from '../../../order.ts';
 import { has, indexOf, is, isCue, NAMED, STRENGTHS, without, type Terms } from '../../words/kinds.ts';
-import { hasUnknownVerb, isDenied, isHedged, strengthIn, strengthsIn } from './mood.ts';
+import { isDenied, isHedged, strengthIn, strengthsIn } from './mood.ts';
 import { standing } from './of-lifting.ts';
 import type { Predicate, Setting, ToLeave } from './predicate.ts';
 
@@ -12,9 +12,8 @@ function changedTo(terms: Terms): OrderLevel | undefined {
   const hasBoth = has(terms, 'mandatory') && has(terms, 'voluntary');
   if (hasBoth && has(terms, 'change', 'replaces', 'reduce', 'from', 'now', 'to')) return last;
   if (last === 'voluntary' && has(terms, 'reduce', 'change')) return last;
-  // "What was advice is now an order", "evacuation of Zone C is now voluntary".
+  // "Evacuation of Zone C is now voluntary".
   const afterNow = without(terms.slice(indexOf(terms, 'now') + 1), 'only');
-  if (has(terms, 'was') && has(afterNow, 'order') && !has(afterNow, 'voluntary')) return 'mandatory';
   return is(afterNow[0], 'voluntary') && !is(afterNow[1], 'evacuation') ? 'voluntary' : undefined;
 }
 
@@ -50,14 +49,6 @@ export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
   if (isHedged(terms) || condition === 'if' || hangsOnEvent || (isPromised && !isSettled))
     return { says: 'notYet' };
 
-  // It may be too late, or no longer needed.
-  if (
-    terms.some(
-      ({ word }, at) => /^(suspended|halted|paused|stopped)$/.test(word) && is(terms[at - 1], 'be', 'now'),
-    )
-  )
-    return { says: 'stands', isNamed: true };
-
   const level = changedTo(terms);
   if (level)
     return {
@@ -75,7 +66,7 @@ export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
     says: 'leave',
     ...strengthOf(terms),
     isPast: has(terms, 'was'),
-    isDoubtful: isPromised || (has(terms, ...STRENGTHS) && !strengthIn(terms)) || hasUnknownVerb(terms),
+    isDoubtful: isPromised || (has(terms, ...STRENGTHS) && !strengthIn(terms)),
     change: isNarrowed ? 'narrowed' : undefined,
   };
 }

@@ -1,5 +1,6 @@
 import {
   has,
+  hasWord,
   indexOf,
   is,
   NAMED,
@@ -10,11 +11,8 @@ import {
   without,
   type Terms,
 } from '../../words/kinds.ts';
-import { hasUnknownVerb, isDenied, isHedged, strengthIn } from './mood.ts';
+import { isDenied, isHedged, strengthIn } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
-
-/** A return that is only for a visit, and a "previous message" that could be any. */
-const LEAVES_DOUBT = /^(temporarily|temporary|briefly|belongings|daylight|disregard)$/;
 
 const KEEPS_OUT = /^(closed|prohibited|barred|banned|denied|restricted|suspended|delayed|postponed)$/;
 
@@ -24,13 +22,12 @@ export const standing = (terms: Terms): Predicate => ({
   level: strengthIn(terms),
 });
 
-const hasWord = (terms: Terms, wanted: string): boolean => terms.some(({ word }) => word === wanted);
 const isOpened = (terms: Terms): boolean =>
-  has(terms, 'reopened') || (hasWord(terms, 'open') && !has(terms, 'remain', 'stay'));
+  has(terms, 'reopened') || (hasWord(terms, /^open$/) && !has(terms, 'remain', 'stay'));
 
 export function speaksOfLifting(terms: Terms): boolean {
   if (has(terms, 'upgrade')) return false;
-  const isOver = has(terms, 'passed') && hasWord(terms, 'over') && has(terms, 'evacuation', 'order');
+  const isOver = has(terms, 'passed') && hasWord(terms, /^over$/) && has(terms, 'evacuation', 'order');
   return (
     isOver ||
     (isOpened(terms) && has(terms, 'zone') && !has(terms, ...OF_LEAVING)) ||
@@ -41,7 +38,7 @@ export function speaksOfLifting(terms: Terms): boolean {
 /** Whether what has ended is an order, and not a parking ban, a meeting on the evacuation or the safety of a road. */
 function isOfAnOrder(all: Terms): boolean {
   const terms = without(all, ...SLIGHT, 'article');
-  if (hasWord(terms, 'available')) return false;
+  if (hasWord(terms, /^available$/)) return false;
   const order = indexOf(terms, ...OF_LEAVING);
   const isInPassing = is(terms[order - 1], 'for', 'in') && is(terms[order - 2], 'word', 'name');
   if (order < Infinity) return !isInPassing;
@@ -57,28 +54,9 @@ function isOfAnOrder(all: Terms): boolean {
   );
 }
 
-/** "Re-entry is cancelled", "the all-clear was sent in error". */
-function takesBackLift(terms: Terms): boolean {
-  const [first, ...others] = terms.filter((term) => is(term, 'lift', 'return', 'allClear'));
-  const isNoun = is(first, 'allClear') || /^(re|reentry|lifting|lift)$/.test(first?.word ?? '');
-  return (
-    (isNoun && has(others, 'lift')) ||
-    (is(first, 'lift') && hasWord(terms, 'mistake') && hasWord(terms, 'that'))
-  );
-}
-
-/** A false lift keeps people at home, so one is certain only where we know every word that leads up to it. */
-function isPlain(terms: Terms): boolean {
-  const subject = terms.slice(0, indexOf(terms, 'lift', 'noLonger', 'passed', 'reopened', 'return'));
-  // "No longer advised to leave" may mean that it is too late.
-  if (has(terms, 'noLonger') && has(terms, 'should')) return false;
-  const isOfOrder = has(subject, ...OF_LEAVING);
-  return !isOfOrder || !has(subject.slice(0, indexOf(subject, ...OF_LEAVING)), 'word', 'verb', 'not');
-}
-
 /** What a clause with a word for lifting or returning says. One that is denied or still to come leaves the order. */
 export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predicate {
-  if (has(terms, 'return') && terms.some(({ word }) => KEEPS_OUT.test(word))) return standing(terms);
+  if (has(terms, 'return') && hasWord(terms, KEEPS_OUT)) return standing(terms);
   const isEnded = has(terms, 'lift', 'noLonger', 'passed') || isOpened(terms);
   if (
     !isOfAnOrder(terms) ||
@@ -91,13 +69,13 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     ({ time }) => !time || (!time.daysAhead && (time.weekday ?? time.dayOfMonth) === undefined),
   );
   const isAboutToBe =
-    isLater && ((isToday && has(terms, 'lift')) || has(terms, 'now') || hasWord(terms, 'today'));
+    isLater && ((isToday && has(terms, 'lift')) || has(terms, 'now') || hasWord(terms, /^today$/));
   const isToCome =
     has(terms, 'will') ||
     (isLater && !isAboutToBe) ||
     condition === 'if' ||
     (condition === 'when' && !isEnded);
-  if (isToCome || isDenied(terms) || isHedged(terms) || takesBackLift(terms)) return standing(terms);
+  if (isToCome || isDenied(terms) || isHedged(terms)) return standing(terms);
   if (!isEnded && !has(terms, 'can', 'allowed', 'inEffect', 'allClear')) return OTHER;
   return {
     says: 'lift',
@@ -107,8 +85,7 @@ export function ofLifting(terms: Terms, { condition, isLater }: Setting): Predic
     isAllClear: !isEnded && !has(terms, 'return'),
     isDoubtful:
       isAboutToBe ||
-      !isPlain(terms) ||
-      hasUnknownVerb(terms) ||
-      terms.some(({ word }) => LEAVES_DOUBT.test(word)),
+      // "No longer advised to leave" may mean that it is too late.
+      (has(terms, 'noLonger') && has(terms, 'should')),
   };
 }

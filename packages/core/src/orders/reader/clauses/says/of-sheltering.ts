@@ -1,4 +1,4 @@
-import { has, indexOf, is, PEOPLE, SLIGHT, VERBS, without, type Terms } from '../../words/kinds.ts';
+import { has, hasWord, indexOf, is, PEOPLE, SLIGHT, VERBS, without, type Terms } from '../../words/kinds.ts';
 import { isDenied, isHedged } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
@@ -30,6 +30,9 @@ export function ofSheltering(terms: Terms, { condition, isLater }: Setting): Pre
   const isToCome =
     (!!condition && !isSoNow) || (has(terms, 'will') && !is(terms[indexOf(terms, 'will') + 1], 'remain'));
   if (forbidsSheltering(terms)) return { says: 'danger' };
+  // "The shelter-in-place order has not been lifted."
+  if (!isToCome && has(terms, 'shelter') && has(terms, 'lift') && isDenied(terms))
+    return { says: 'shelter', force: 'ordered' };
   if (isToCome || isHedged(terms) || isDenied(terms)) return OTHER;
   if (has(terms, 'tooLate', 'window'))
     return isLater || isTooLateForOther(terms) ? OTHER : { says: 'shelter', force: 'tooLate' };
@@ -40,7 +43,7 @@ export function ofSheltering(terms: Terms, { condition, isLater }: Setting): Pre
   if (has(subject, 'word', 'evacuation') && !has(subject, ...PEOPLE, 'zone', 'authority')) return OTHER;
   // "Zone D may shelter in place" says that it need not leave.
   if (has(terms, 'can', 'allowed')) return has(terms, 'zone') ? { says: 'notOrdered' } : OTHER;
-  if (isLater && !has(terms, 'now', 'remain') && !terms.some(({ word }) => word === 'through')) return OTHER;
+  if (isLater && !has(terms, 'now', 'remain') && !hasWord(terms, /^through$/)) return OTHER;
   if (!has(terms, 'shelter')) return { says: 'shelter', force: 'indoors' };
   const isOrder = has(terms, 'must', 'order', 'ordered', 'mandatory', 'issue', 'inEffect');
   return { says: 'shelter', force: isOrder ? 'ordered' : 'told' };

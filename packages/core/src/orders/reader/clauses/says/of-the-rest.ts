@@ -1,6 +1,7 @@
 import {
   DANGERS,
   has,
+  hasWord,
   indexOf,
   is,
   isGroup,
@@ -13,7 +14,7 @@ import {
 import { isDenied, isHedged } from './mood.ts';
 import { OTHER, type Predicate, type Setting } from './predicate.ts';
 
-export const MAY_MEAN_LEAVING = /^(go|head|move|get|seek|pack)$/;
+const MAY_MEAN_LEAVING = /^(go|head|move|get|seek|pack)$/;
 
 /** A clause with no word for leaving, sheltering or returning can still go on from the one before. */
 export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
@@ -29,8 +30,7 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
   if (has(terms, ...DANGERS)) return { says: 'danger' };
   if (has(terms, 'verb')) {
     const fromVerb = terms.slice(indexOf(terms, 'verb'));
-    const mayMeanLeaving =
-      fromVerb.some(({ word }) => MAY_MEAN_LEAVING.test(word)) && !fromVerb.some(isGroup);
+    const mayMeanLeaving = hasWord(fromVerb, MAY_MEAN_LEAVING) && !fromVerb.some(isGroup);
     // "We would like Zone B to go."
     const isOnlyGo = without(fromVerb, ...SLIGHT, 'comma').length === 1 && fromVerb[0]!.word === 'go';
     if (isOnlyGo && has(terms, 'should') && has(terms, ...NAMED))
@@ -56,7 +56,7 @@ export function ofTheRest(terms: Terms, { condition }: Setting): Predicate {
       has(terms, ...NAMED, 'cover') ||
       is(terms.at(-1), 'to') ||
       (has(terms, 'pronoun') && is(terms.at(-1), 'should'));
-    const firmness = terms.some(({ word }) => word === 'should') ? 'should' : 'urged';
+    const firmness = hasWord(terms, /^should$/) ? 'should' : 'urged';
     return isOfLeaving ? { says: 'leave', level: 'voluntary', firmness } : OTHER;
   }
   // "Zone A includes the islands" only says where the zone is.

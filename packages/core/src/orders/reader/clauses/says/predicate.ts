@@ -4,17 +4,21 @@ import type { Directive, OrderLevel } from '../../../order.ts';
 /** The word that gives an order its strength, the weakest evidence first. "Leave now" is `bare`. */
 export const FIRMNESS = ['bare', 'should', 'order', 'urged', 'must', 'named'] as const;
 
-export interface ToLeave {
+interface Guess {
+  /** The clause may say something else. */
+  isDoubtful?: boolean;
+}
+
+export interface ToLeave extends Guess {
   says: 'leave';
   level: OrderLevel;
   firmness: (typeof FIRMNESS)[number];
-  isDoubtful?: boolean;
   isPast?: boolean;
   /** From mandatory to voluntary, or from more zones to these. */
   change?: 'stepDown' | 'narrowed';
 }
 
-export type Predicate =
+type Said =
   | ToLeave
   /** `told` is a plain "shelter in place", and `indoors` what any storm message might add. */
   | { says: 'shelter'; force: 'tooLate' | 'ordered' | 'told' | 'indoors' }
@@ -24,7 +28,6 @@ export type Predicate =
       namesOrder?: boolean;
       isOfAll?: boolean;
       isAllClear?: boolean;
-      isDoubtful?: boolean;
     }
   /** An order goes on, or is spoken of in passing. `isNamed`: as an evacuation, and not only as "the order". */
   | { says: 'stands'; isNamed?: boolean; level?: OrderLevel }
@@ -34,6 +37,8 @@ export type Predicate =
   | { says: 'notYet' | 'keepOut' }
   /** It warns of a danger, is about something else altogether, or says nothing that we understand. */
   | { says: 'danger' | 'other' | 'unread' };
+
+export type Predicate = Said & Guess;
 
 /** What the clause's surroundings add. */
 export interface Setting {
