@@ -60,6 +60,14 @@ export interface PlaceAlerts {
   status?: Omit<NonNullable<Saved['status']>, 'ageMs'> & { receivedAt: number };
 }
 
+const matched = new WeakMap<WarningAlert, Record<string, WarningAlert>>();
+
+/** The same object for as long as the alert stands, since what its pages of text say is remembered by object. */
+function asMatched(alert: WarningAlert, approximate: boolean, isPartOfTown: boolean): WarningAlert {
+  if (!matched.has(alert)) matched.set(alert, {});
+  return (matched.get(alert)![`${approximate} ${isPartOfTown}`] ??= { ...alert, approximate, isPartOfTown });
+}
+
 function alertsOf(place: SavedLocation, { data, freshness, isLive, now }: StatusNow): PlaceAlerts {
   const position = data?.asked.findIndex(({ id }) => id === place.id) ?? -1;
   const [asked, answer] = [data?.asked[position], data?.locations[position]];
@@ -75,11 +83,9 @@ function alertsOf(place: SavedLocation, { data, freshness, isLive, now }: Status
   if (!data || !answer) return unknown;
 
   const listed = answer.alerts
-    .map((index) => ({
-      ...data.alerts[index]!,
-      approximate: answer.approximate.includes(index),
-      isPartOfTown: answer.partOfTown.includes(index),
-    }))
+    .map((index) =>
+      asMatched(data.alerts[index]!, answer.approximate.includes(index), answer.partOfTown.includes(index)),
+    )
     .filter((alert) => !isOver(alert, now));
   const { alerts, orders } =
     data.orders || !place.county ? { alerts: listed, orders: data.orders ?? [] } : withUnreadOrders(listed);
