@@ -29,7 +29,14 @@ async function check(server, env, { providers = {}, date = new Date() } = {}) {
 
 test('a server that is wholly set up has only the agreement left, which nobody can check', async () => {
   const store = await emptyStore();
-  const env = { ...store, PUBLIC_URL, TRUST_PROXY: 'loopback', BACKUP_DIR: join(store.DATA_DIR, 'backups') };
+  const env = {
+    ...store,
+    PUBLIC_URL,
+    TRUST_PROXY: 'loopback',
+    BACKUP_DIR: join(store.DATA_DIR, 'backups'),
+    OPERATOR_NAME: 'Gulf Radio',
+    CONTACT: 'news@example.org',
+  };
   const server = await testServer({ store, env });
   await (
     await signedIn(server)
@@ -59,6 +66,7 @@ test('an untrusted proxy, a fast clock, a failing provider and an empty console 
     'iPhone app pushes',
     'Console staff',
     'Backups',
+    'Privacy policy',
     'IPAWS agreement',
   ]);
   expect(text).toMatch(/It is 6\d\d s fast[^]*It failed[^]*four APNS_ settings[^]*accounts add/);

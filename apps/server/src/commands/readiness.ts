@@ -120,6 +120,12 @@ function backupStep(env: Env): Step {
   );
 }
 
+function policyStep({ OPERATOR_NAME, CONTACT }: Env): Step {
+  return OPERATOR_NAME && CONTACT
+    ? ready('Privacy policy', `/privacy names ${OPERATOR_NAME}.`)
+    : toDo('Privacy policy', 'Set OPERATOR_NAME and CONTACT, so that /privacy says who runs the service.');
+}
+
 /** `env` is the operator's own, and `working` says of each push provider that is set up whether it answered. */
 export async function readiness(
   context: Context,
@@ -132,6 +138,7 @@ export async function readiness(
     ...providerSteps(working),
     await staffStep(env),
     backupStep(env),
+    policyStep(env),
     toDo(
       'IPAWS agreement',
       "We cannot check this. FEMA's IPAWS office asks users of its feed to sign a free memorandum of agreement.",
