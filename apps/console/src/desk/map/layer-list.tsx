@@ -7,7 +7,7 @@ import { useNow } from '../../data/queries.ts';
 import { Tag } from '../../ui/signs.tsx';
 import type { Kind, Layer, Thing } from './layer.ts';
 
-export interface Choosing {
+interface Choosing {
   chosenKey: string | undefined;
   onChoose: (thing: Thing | undefined) => void;
   /** Present if the chosen thing was picked at a spot on the map. */
