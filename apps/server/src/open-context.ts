@@ -46,6 +46,8 @@ export async function openContext({ env, distDir, drill, ...given }: ServerOptio
   const log = await openLog(asked, env, given.logTo);
   const jobs = new Jobs(log);
   setMaxListeners(0, jobs.signal);
+  // A stop cuts short every request under way, which is no fault of the services.
+  jobs.signal.addEventListener('abort', () => log.isLevelEnabled('warn') && (log.level = 'error'));
   const store = new Store(asked, log, distDir);
   // The drill's own time is kept in the store.
   await (drill ? store.openOrRefuse() : store.open());

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { MINUTE } from '@storm/core/time';
 import { expect, test, vi } from 'vitest';
 import { emptyStore, testContext } from '../../../test/server.ts';
@@ -47,4 +48,14 @@ test('what memory has let go of is still kept, and reading it asks nobody', asyn
   expect(reports.known('KTPA').value).toBeUndefined();
   expect(await reports.kept('KTPA')).toMatchObject({ value: 'KTPA is calm', freshness: { state: 'stale' } });
   expect(load).toHaveBeenCalledTimes(2);
+});
+
+test('a stop that cuts a lookup short does not blame the service', async () => {
+  const { lookup, jobs, logs } = await testContext();
+  const load = () => once(jobs.signal, 'abort').then(() => Promise.reject(new Error('cut short')));
+  let loading;
+  const asked = lookup({ kind: 'slow', freshForMs: 1, keepForMs: 1, load: () => (loading = load()) })('key');
+  await vi.waitFor(() => expect(loading).toBeDefined());
+  await Promise.all([jobs.stop(), asked]);
+  expect(logs).toEqual([]);
 });
