@@ -19,6 +19,12 @@ function shared(parts: readonly Int32Array[]): Int32Array {
   return all;
 }
 
+/** Whether a push, in any process, is still looking for its phones. */
+export async function isMatching(db: PushDb): Promise<boolean> {
+  const unmatched = db.selectFrom('push_notices').select('id').where('match_due_at', 'is not', null);
+  return (await unmatched.limit(1).executeTakeFirst()) !== undefined;
+}
+
 /** Reads where every phone's places are, once, so that any number of areas can be counted without the database. */
 export class CensusTaker {
   readonly #db: PushDb;
@@ -35,7 +41,7 @@ export class CensusTaker {
 
   /** Undefined as soon as a push is looking for its phones. Call it again later, and it goes on from there. */
   async readOn(signal: AbortSignal): Promise<Census | undefined> {
-    while (!signal.aborted && !(await this.#isMatching())) {
+    while (!signal.aborted && !(await isMatching(this.#db))) {
       const startedAt = performance.now();
       const { done, value } = await this.#reading.next();
       if (done) {
@@ -46,11 +52,6 @@ export class CensusTaker {
       await sleep(Math.min(REST * (performance.now() - startedAt), 1000));
     }
     return undefined;
-  }
-
-  async #isMatching(): Promise<boolean> {
-    const unmatched = this.#db.selectFrom('push_notices').select('id').where('match_due_at', 'is not', null);
-    return (await unmatched.limit(1).executeTakeFirst()) !== undefined;
   }
 
   #keep(entries: number[]): void {

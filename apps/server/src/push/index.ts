@@ -8,7 +8,7 @@ import type { Storms } from '../storms/index.ts';
 import { catchUp } from './alerts/catch-up.ts';
 import { pushAlerts } from './alerts/index.ts';
 import { canaryOf } from './canary.ts';
-import { CensusTaker } from './census.ts';
+import { CensusTaker, isMatching } from './census.ts';
 import { defineKind, pushableOfKind } from './define.ts';
 import { openPushContext } from './context.ts';
 import { countAudience } from './matching/audience.ts';
@@ -83,6 +83,7 @@ export async function servePush(
     count: (kind, coverage, severity, eventKey) =>
       countAudience(pushContext, pushableOfKind(kind, severity), coverage, eventKey),
     startCensus: () => new CensusTaker(pushContext.db),
+    isMatching: () => isMatching(pushContext.db),
     knowsPhone: async (phoneCode) => (await devices.find(phoneCode)) !== undefined,
     stop: (id) => notices.stop(id).then(() => sender.dropStale()),
     progress: (ids) => progressOf(pushContext, ids),

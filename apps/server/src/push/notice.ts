@@ -73,6 +73,8 @@ export interface Push {
   count(kind: PushKind, coverage: Coverage, severity?: Severity, eventKey?: string): Promise<number>;
   /** For counting the phones under many areas at once. It gives way to pushes. */
   startCensus(): CensusTaker;
+  /** Whether a push is looking for its phones, which work that can wait should leave the machine to. */
+  isMatching(): Promise<boolean>;
   /** Whether a phone shows this code under "Will alerts reach me?". Case, spaces and dashes do not matter. */
   knowsPhone(phoneCode: string): Promise<boolean>;
   /** Drops whatever of a notice has not left yet. */

@@ -88,7 +88,7 @@ test('phones are counted once under each thing, whatever their settings, and aga
   expect((await map()).phones.under['order Sarasota mandatory']).toBe(4);
 });
 
-test('the census gives way while a push looks for its phones, and the handover lists what was sent', async () => {
+test('counting gives way while a push looks for its phones, and the handover lists what was sent', async () => {
   const { server, ana, map } = await desk();
   await server.live('one', A);
   await server.delivered();
@@ -97,7 +97,15 @@ test('the census gives way while a push looks for its phones, and the handover l
   expect((await map()).phones).toBeNull();
   await server.delivered();
   expect((await map()).phones.total).toBe(1);
-  expect((await ana.json('/desk')).sent).toMatchObject([
-    { author: { name: 'Ana Ruiz' }, draft: { kind: 'update' } },
-  ]);
+
+  server.serveList([server.alert('SS.W', COAST)]);
+  await server.sources.poll('nws-alerts');
+  await ana.submit(updateDraft({ title: 'Another' }));
+  await server.jobs.run('console-sync');
+  expect((await map()).phones.under).toEqual({});
+  await server.delivered();
+  expect(Object.values((await map()).phones.under)).toEqual([1]);
+  expect((await ana.json('/desk')).sent).toMatchObject(
+    Array(2).fill({ author: { name: 'Ana Ruiz' }, draft: { kind: 'update' } }),
+  );
 });

@@ -39,6 +39,8 @@ export class PhoneCounter {
   readonly #worker: WorkerPool<typeof import('./desk-phones.worker.ts')>;
   #askedAt = -Infinity;
   #taker: CensusTaker | undefined;
+  /** A new census, until everything has been counted from it. */
+  #next: Taken | undefined;
   #taken: Taken | undefined;
 
   constructor(context: Context, push: Push, things: () => Thing[]) {
@@ -60,12 +62,12 @@ export class PhoneCounter {
   async #catchUp(): Promise<void> {
     const now = this.#context.clock.now();
     if (now - this.#askedAt > UNWATCHED_AFTER_MS) {
-      this.#taken = this.#taker = undefined;
+      this.#taken = this.#next = this.#taker = undefined;
       return;
     }
-    const taken =
-      (!this.#taken || isOld(this.#taken, now) ? await this.#takeCensus() : undefined) ?? this.#taken;
-    if (taken) this.#taken = await this.#counted(taken);
+    if (!this.#taken || isOld(this.#taken, now)) this.#next ??= await this.#takeCensus();
+    if (this.#next && (await this.#count(this.#next))) [this.#taken, this.#next] = [this.#next, undefined];
+    else if (this.#taken) await this.#count(this.#taken);
   }
 
   async #takeCensus(): Promise<Taken | undefined> {
@@ -79,17 +81,15 @@ export class PhoneCounter {
     return { census, at: clock.now(), total, counts: new Map() };
   }
 
-  async #counted(taken: Taken): Promise<Taken> {
-    const counts: Taken['counts'] = new Map();
-    for (const { key, version, ground } of this.#things()) {
-      if (this.#context.jobs.signal.aborted) break;
-      const known = taken.counts.get(key);
-      const phones =
-        known?.version === version
-          ? known.phones
-          : await this.#worker.run('phonesOn', { census: taken.census, ground });
-      counts.set(key, { version, phones });
+  /** Counts what is new or has changed. False if it had to stop for a push. */
+  async #count({ census, counts }: Taken): Promise<boolean> {
+    const things = new Map(this.#things().map((thing) => [thing.key, thing]));
+    for (const [key, { version }] of counts) if (things.get(key)?.version !== version) counts.delete(key);
+    for (const { key, version, ground } of things.values()) {
+      if (counts.has(key)) continue;
+      if (this.#context.jobs.signal.aborted || (await this.#push.isMatching())) return false;
+      counts.set(key, { version, phones: await this.#worker.run('phonesOn', { census, ground }) });
     }
-    return { ...taken, counts };
+    return true;
   }
 }

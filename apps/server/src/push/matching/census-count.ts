@@ -22,13 +22,20 @@ export function countPhones(
 ): number {
   const [west, south, east, north] = bounds.map((degrees) => degrees * CENSUS_STEPS_PER_DEGREE) as Bounds;
   const counted = new Uint8Array(lastPhone + 1);
-  let count = 0;
+  let [count, lastLat, lastLon, isCovered] = [0, NaN, NaN, false];
   for (let page = 0; page < pages.length; page += 3) {
     if (pages[page + 1]! > north || pages[page + 2]! < south) continue;
     for (let at = pages[page - 3] ?? 0; at < pages[page]!; at += 3) {
-      const [phone, lat, lon] = [places[at]!, places[at + 1]!, places[at + 2]!];
+      const phone = places[at]!;
+      const lat = places[at + 1]!;
+      const lon = places[at + 2]!;
       if (lon < west || lon > east || lat < south || lat > north || counted[phone]) continue;
-      if (!covers({ lat: lat / CENSUS_STEPS_PER_DEGREE, lon: lon / CENSUS_STEPS_PER_DEGREE })) continue;
+      // Everyone who saved a city has the same point.
+      if (lat !== lastLat || lon !== lastLon)
+        isCovered = covers({ lat: lat / CENSUS_STEPS_PER_DEGREE, lon: lon / CENSUS_STEPS_PER_DEGREE });
+      lastLat = lat;
+      lastLon = lon;
+      if (!isCovered) continue;
       counted[phone] = 1;
       count++;
     }
