@@ -37,13 +37,20 @@ test("the first release's store opens whole", async () => {
   expect((await server.json('/feeds?source=storm_center')).items).toMatchObject([
     { title: 'Bands moving in' },
   ]);
-  const { orders } = await (await signedIn(server, 'ben', 'Ben Cole')).json('/desk');
+  const ben = await signedIn(server, 'ben', 'Ben Cole');
+  const { orders } = await ben.json('/desk');
   expect(orders.map(({ author }) => author)).toEqual(['Staff', undefined, 'Ana Ruiz']);
 
   // Orders are told once more, now in words for each place. The tornado warning is not.
   expect(titles(await server.delivered()).sort()).toEqual(['a: Leave now: Home', 'c: Considere salir: Home']);
   const pushes = await server.issue([server.alert('TO.W', { number: 2 })]);
   expect(titles(pushes)).toEqual(['tampa: Tornado Warning: Tampa']);
+
+  const [{ id: updateId, title }] = server.situations.reportAt(TAMPA).updates;
+  expect(await server.push.progress([updateId])).toMatchObject([{ state: 'done', sent: 1, held: 0 }]);
+  const content = { en: { title, body: 'Stay inside.' }, severity: 'severe' };
+  await ben.submit({ kind: 'correction', updateId, content, lastsHours: null });
+  expect(titles(await server.delivered())).toEqual(['tampa: Correction: Bands moving in']);
 });
 
 test('what waited for approval in the first release can be approved, unless it has been overtaken', async () => {

@@ -21,6 +21,7 @@ export { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
 export { MiniPlayer } from '@/features/radio/mini-player.tsx';
 export { RadioScreen } from '@/features/radio/radio-screen.tsx';
 export { SettingsScreen } from '@/features/settings/settings-screen.tsx';
+export { UpdateRows } from '@/features/situation/update-rows.tsx';
 export { StormScreen } from '@/features/storms/storm-screen.tsx';
 export { TropicsScreen } from '@/features/storms/tropics-screen.tsx';
 export { TropicsSection } from '@/features/storms/tropics-section.tsx';

@@ -200,6 +200,8 @@ describe('corrections and retractions', () => {
     await ana.submit(correction(id, 'Bands at 6'));
     const corrected = ['Correction: Bands at 6'];
     expect(await pushed()).toEqual({ tampa: corrected, stPete: corrected, skyway: corrected });
+    // The original had reached everybody, so there was nothing of it to stop.
+    expect(await server.push.progress([id])).toMatchObject([{ state: 'done', sent: 3 }]);
 
     await ana.submit({ kind: 'retraction', updateId: id, reason: 'The bands weakened.' });
     const retracted = ['Retracted: Bands at 6'];

@@ -141,8 +141,25 @@ export class Notices {
     return Boolean(await query.executeTakeFirst());
   }
 
+  /** One that has nothing left to send stays done. */
   async stop(name: string): Promise<void> {
-    await this.#db.updateTable('push_notices').set({ stopped: 1 }).where('name', '=', name).execute();
+    await this.#db
+      .updateTable('push_notices')
+      .set({ stopped: 1 })
+      .where('name', '=', name)
+      .where((is) =>
+        is.or([
+          is('match_due_at', 'is not', null),
+          is(is('sent', '+', is.ref('failed')), '<', is.ref('matched')),
+          is('held', '>', 0),
+          is(
+            'id',
+            'in',
+            is.selectFrom('push_rechecks').select('notice_id').where('notice_id', 'is not', null),
+          ),
+        ]),
+      )
+      .execute();
   }
 
   async isStopped(id: number): Promise<boolean> {

@@ -4,6 +4,7 @@ import { later } from '@/shell/later.tsx';
 
 const PARTS: AlertsParts = {
   TropicsSection: later('TropicsSection', null),
+  UpdateRows: later('UpdateRows', null),
   WeatherAround: later('WeatherAround'),
 };
 

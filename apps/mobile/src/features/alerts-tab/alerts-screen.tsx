@@ -1,4 +1,5 @@
 import { eventsOver } from '@storm/core/alerts/events';
+import type { PlaceUpdate } from '@storm/core/feeds/place-update';
 import { byGravity } from '@storm/core/situation/gravity';
 import { SPACE } from '@storm/design/tokens';
 import { alertStrings } from '@storm/strings/alerts';
@@ -18,6 +19,7 @@ import { startAdding } from '@/features/places/adding.ts';
 import { AfterStorm } from '@/features/prepare/after-storm.tsx';
 import type { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
 import { situationsAtom, type Situations } from '@/features/situation/situations.tsx';
+import type { UpdateRows } from '@/features/situation/update-rows.tsx';
 import { leadingAlert } from '@/features/situation/words.ts';
 import { useStorms } from '@/features/storms/storms.ts';
 import type { TropicsSection } from '@/features/storms/tropics-section.tsx';
@@ -34,6 +36,7 @@ import { shareSituations } from './share-situations.ts';
 /** The warnings do not wait for these, so the route gives them: they are not in the first download. */
 export interface AlertsParts {
   TropicsSection: typeof TropicsSection;
+  UpdateRows: typeof UpdateRows;
   WeatherAround: typeof WeatherAround;
 }
 
@@ -42,6 +45,12 @@ function worstFirst(places: PlaceAlerts[], situations: Situations): PlaceAlerts[
     const [a, b] = [situations[first.place.id], situations[second.place.id]];
     return a && b ? byGravity(a, b) : Number(!a) - Number(!b);
   });
+}
+
+/** An update that stands for several places is listed under the first. */
+function firstMentions(byPlace: PlaceUpdate[][]): PlaceUpdate[][] {
+  const listed = new Set<string>();
+  return byPlace.map((updates) => updates.filter(({ id }) => !listed.has(id) && listed.add(id)));
 }
 
 /** A line for each place with its situation, the worst first, and then each event once. */
@@ -62,7 +71,7 @@ export function AlertsScreen(parts: AlertsParts): ReactNode {
     ([first, other]) =>
       other || first!.place !== places[0]!.place || first!.alert.eventKey !== onSign?.eventKey,
   );
-  const updateIds = places.map(({ place }) => situations[place.id]?.updates.map(({ id }) => id) ?? []);
+  const updates = firstMentions(places.map(({ place }) => situations[place.id]?.updates ?? []));
   const sources = data?.localAlerts === 'fresh' ? t.checked : t.checkedWithoutLocal;
   // Advice for the days after a storm must not push a warning out of view.
   const isWarned = worst?.level === 'warning' || worst?.level === 'emergency';
@@ -83,8 +92,9 @@ export function AlertsScreen(parts: AlertsParts): ReactNode {
           of={each}
           isWorst={rank === 0}
           mayTick={!!storms && !storms.some(({ basin }) => basin === 'atlantic')}
-          updatesAbove={updateIds.slice(0, rank).flat()}
-        />
+        >
+          <parts.UpdateRows updates={updates[rank]!} timeZone={each.place.timeZone} />
+        </PlaceSituation>
       ))}
       {places.length ? (
         <Wrap style={styles.actions}>

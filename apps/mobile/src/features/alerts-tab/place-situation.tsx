@@ -10,7 +10,6 @@ import type { PlaceAlerts } from '@/features/alerts/status.ts';
 import { GpsPlaceNote } from '@/features/notifications/follow-me.tsx';
 import { openSituation } from '@/features/situation/open-situation.ts';
 import { SituationSign } from '@/features/situation/situation-sign.tsx';
-import { UpdateRows } from '@/features/situation/update-rows.tsx';
 import { useSituation } from '@/features/situation/use-situation.ts';
 import { leadingAlert, signWords } from '@/features/situation/words.ts';
 import { Block } from '@/ui/layout.tsx';
@@ -24,12 +23,12 @@ export interface PlaceSituationProps {
   isWorst: boolean;
   /** With a storm about, nothing to do yet is not worth a tick. */
   mayTick: boolean;
-  /** The ids of the updates that stand under a place higher up. */
-  updatesAbove: string[];
+  /** What the storm center says about it. */
+  children: ReactNode;
 }
 
 /** One place and the one thing to do there. */
-export function PlaceSituation({ of, isWorst, mayTick, updatesAbove }: PlaceSituationProps): ReactNode {
+export function PlaceSituation({ of, isWorst, mayTick, children }: PlaceSituationProps): ReactNode {
   const t = useStrings(alertStrings);
   const { place, alerts, partial, isForEarlierSpot, freshness } = of;
   const reader = useReader(place.timeZone);
@@ -74,10 +73,7 @@ export function PlaceSituation({ of, isWorst, mayTick, updatesAbove }: PlaceSitu
       {place.isCurrentGps && <GpsPlaceNote />}
       {isForEarlierSpot && <Row icon={CloudOff} title={t.forEarlierSpot} />}
       {partial && <Row icon={CloudOff} title={t.partial} />}
-      <UpdateRows
-        updates={situation.updates.filter(({ id }) => !updatesAbove.includes(id))}
-        timeZone={place.timeZone}
-      />
+      {children}
     </View>
   );
 }

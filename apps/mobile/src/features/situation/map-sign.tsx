@@ -25,7 +25,7 @@ const asSentences = (lines: Line[]): string =>
 
 /** Why the headline is what it is. Whatever leads, an order that may be for this place is always named. */
 function reasonsOf(situation: KnownSituation, words: SignWords, reader: Reader): Line[] {
-  const { action, level, reasons, order, alert, isTooLateToDrive } = situation;
+  const { action, reasons, order, alert, isTooLateToDrive } = situation;
   const mayBeOrdered = reasons.includes('order') && order.result !== 'elsewhere';
   return [
     // "Leave by" has the deadline already, and a forecast's deadline names its storm.
@@ -34,7 +34,7 @@ function reasonsOf(situation: KnownSituation, words: SignWords, reader: Reader):
     // An order "for others" may be for this home, if its kind is not known. The advice then opens with that.
     order.alsoOrdered.length > 0 && !isTooLateToDrive && words.advice[0],
     !mayBeOrdered && !leadingAlert(situation) && alert && eventName(alert, reader.language),
-    level !== 'emergency' && words.reasons[reasons.indexOf('update')],
+    action !== 'take-cover' && words.reasons[reasons.indexOf('update')],
   ];
 }
 
