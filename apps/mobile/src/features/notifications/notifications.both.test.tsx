@@ -6,7 +6,7 @@ import * as Location from 'expo-location';
 import { phone } from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { tasks } from 'expo-task-manager';
-import { Alert, AppState, Linking, Platform } from 'react-native';
+import { Alert, AppState, DeviceEventEmitter, Linking, Platform, StyleSheet } from 'react-native';
 import { savedPlaces } from '@/data/saved-places.ts';
 import * as savedValues from '@/data/saved-value.ts';
 import { addPlace } from '@/features/places/change-places.ts';
@@ -350,5 +350,19 @@ describe('on Android', () => {
     await returnToApp();
     await screen.findByText('Set up to reach you', {}, PATIENTLY);
     expect([phone.channels.warning.bypassDnd, phone.channels.emergency.bypassDnd]).toEqual([true, true]);
+  });
+
+  test('a field ends above the keyboard, although the window does not shrink', async () => {
+    await openApp('/places/add', { routes: routesWith() });
+    const [field] = await screen.findAllByDisplayValue('', {}, PATIENTLY);
+    const around = (element) => (element ? [element, ...around(element.parent)] : []);
+    const views = () => around(field).filter(({ type }) => type === 'View');
+    const layout = { x: 0, y: 0, width: 390, height: 844 };
+    await act(async () => {
+      for (const { props } of views()) await props.onLayout?.({ persist() {}, nativeEvent: { layout } });
+      const endCoordinates = { screenX: 0, screenY: 520, width: 390, height: 300 };
+      DeviceEventEmitter.emit('keyboardDidShow', { duration: 0, easing: 'keyboard', endCoordinates });
+    });
+    expect(views().map(({ props }) => StyleSheet.flatten(props.style)?.paddingBottom)).toContain(844 - 520);
   });
 });

@@ -6,7 +6,7 @@ import { placeStrings } from '@storm/strings/places';
 import { useAtomValue } from 'jotai';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActivePlace, usePlaces } from '@/data/saved-places.ts';
 import { StormMap } from '@/map/storm-map.tsx';
@@ -61,7 +61,12 @@ export function PinScreen(): ReactNode {
 
   return (
     <Screen title={start?.address ? t.add : t.dropPin} fixed>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'ios'}
+        behavior="padding"
+        keyboardVerticalOffset={top}
+        style={styles.fill}
+      >
         <View style={styles.mapArea}>
           <StormMap
             label={t.pinMap}
