@@ -61,7 +61,17 @@ test('what waited for approval in the first release can be approved, unless it h
     clock: fakeClock('2024-10-09T21:00:00Z'),
   });
   const db = await consoleTables(server.store);
-  await db.insertInto('staff_records').values(WAITING).execute();
+  // They were written on SQLite, and PostgreSQL's copy has the same update under another id.
+  const update = await db
+    .selectFrom('staff_records')
+    .select('id')
+    .where('kind', '=', 'update')
+    .executeTakeFirst();
+  const rows = WAITING.map((row) => ({
+    ...row,
+    value: row.value.replace(/(?<="updateId":")[^"]+/, update.id),
+  }));
+  await db.insertInto('staff_records').values(rows).execute();
   await db
     .updateTable('staff_revision')
     .set({ revision: WAITING.at(-1).revision })
