@@ -17,6 +17,7 @@ import {
 } from '../words/kinds.ts';
 import { cutIn } from './cuts.ts';
 import { Draft } from './draft.ts';
+import { isDefinite, isEcho, isMention, partsOf } from './mentions.ts';
 
 export interface Clause {
   terms: Term[];
@@ -29,7 +30,8 @@ export interface Clause {
 
 const LOOK_AHEAD = 12;
 const LONGEST_CONDITION = 30;
-const SHARED_VERBS: Kinds = ['lift', 'hedge', 'not', 'noLonger', 'will', 'was', 'remain'];
+const SHARED_VERBS: Kinds = ['lift', 'hedge', 'not', 'noLonger', 'will', 'was', 'remain', 'time'];
+const LONGEST_PREDICATE = 30;
 
 /** Up to the next joint. A colon only brings in what the anchor is about. */
 function termsAfter(sentence: Terms, at: number): Term[] {
@@ -66,7 +68,6 @@ const subjectOf = (terms: Term[]): Term[] =>
       terms.findIndex((term) => is(term, ...VERBS)),
     ),
   );
-const isOfOrder = (terms: Term[]): boolean => is(terms.find(isAnchor), ...ORDER_NOUNS);
 
 /** Fills in what two neighbours leave out because they share it. */
 function share(left: Clause, right: Clause): void {
@@ -100,18 +101,47 @@ function share(left: Clause, right: Clause): void {
           is(term, 'must', 'should', 'ordered') || (is(term, 'hedge') && is(earlier[at + 1], 'to')),
       ),
     );
-  } else if (isJoined && !has(later, ...VERBS) && isOfOrder(later)) {
+  } else if (is(later[0], 'and', 'comma') && isMention(later) && takesVerbOf(earlier, later)) {
     // "Has lifted the order for A and [has lifted] the order for B."
-    const isObject = !isOfOrder(earlier) && has(earlier, ...ORDER_NOUNS) && !subjectOf(earlier).some(isGroup);
-    if ((isObject && has(later, 'evacuation', 'order')) || later[0]!.word === 'as')
-      right.borrowed = verbsOf(earlier);
-  } else if (isJoined && !has(earlier, ...VERBS) && isOfOrder(earlier) && subjectOf(later).some(isAnchor)) {
-    // "The order for A [is lifted] and the order for B are lifted", but not "Order for A and schools cancelled".
-    const isPlural = hasWord(later, /^(are|have|were)$/);
-    const isOneSubject = earlier.some(isGroup)
-      ? isOfOrder(later) && isPlural
-      : isOfOrder(later) || !later.some(isGroup);
-    if (isOneSubject) left.borrowed = verbsOf(later);
+    right.borrowed = verbsOf(earlier);
+  }
+}
+
+/** Whether `later` is one more object of the verb before it, or follows "as is" or "along with". */
+function takesVerbOf(earlier: Terms, later: Terms): boolean {
+  const joint = is(later[0], 'and') ? later[0]!.text : '';
+  if (isEcho(later) || /\b(as|so)\b/i.test(joint) || (/with/i.test(joint) && isDefinite(later))) return true;
+  const [subject, predicate] = partsOf(earlier);
+  const isActive = !subject.some((term) => isAnchor(term) || isGroup(term));
+  if (isDefinite(later)) return isActive && has(predicate, ...ORDER_NOUNS, 'shelter', 'topic');
+  return !!joint && isActive && has(predicate, ...ORDER_NOUNS) && has(later, 'evacuation', 'order');
+}
+
+/** Whether `earlier` is one subject of the verb in `later`. It is not in "Order for A and schools cancelled". */
+function isSubjectOf(earlier: Terms, later: Terms): boolean {
+  const [subject, predicate] = partsOf(later);
+  if (!isMention(earlier) || !subject.some(isAnchor) || predicate.length > LONGEST_PREDICATE) return false;
+  // "The order for A, and the curfew is lifted" has one subject to its verb.
+  const isSingular = /^(is|has|was|remains)$/.test(predicate[0]?.word ?? '') && later[0]!.word === 'and';
+  // In "the order and the curfew for Zone A", the zone may be of both or of one.
+  if (subject.some(isGroup) && !earlier.some(isGroup))
+    return [earlier, subject].every((terms) => is(terms.find(isAnchor), ...ORDER_NOUNS));
+  if (isDefinite(earlier) && !isSingular) return true;
+  const isOfOrders = is(subject.find(isAnchor), ...ORDER_NOUNS, 'shelter');
+  if (!is(later[0], 'and') || is(earlier.find(isAnchor), 'topic')) return false;
+  return earlier.some(isGroup)
+    ? isOfOrders && hasWord(predicate, /^(are|have|were)$/)
+    : isOfOrders || !later.some(isGroup);
+}
+
+/** "The order for A [is lifted], the curfew [is lifted] and the order for B are lifted." */
+function sharePredicates(clauses: Clause[]): void {
+  let isInList = false;
+  for (let at = clauses.length - 1; at > 0; at--) {
+    const [left, right] = [clauses[at - 1]!, clauses[at]!];
+    const isJoined: boolean = is(right.terms[0], 'and') || (isInList && is(right.terms[0], 'comma'));
+    isInList = isJoined && isSubjectOf(left.terms, right.terms);
+    if (isInList) left.terms = [...left.terms, ...partsOf(right.terms)[1]];
   }
 }
 
@@ -122,6 +152,7 @@ export function clausesOf(sentence: Terms): Clause[] {
     sharesSubject: false,
     startsSentence: at === 0,
   }));
+  sharePredicates(clauses);
   for (let at = 1; at < clauses.length; at++) share(clauses[at - 1]!, clauses[at]!);
   return clauses;
 }

@@ -65,7 +65,7 @@ function goesOn(draft: Draft, step: Step): boolean {
   if (draft.hasVerb && isCue(anchor) && is(weighty(gap).at(-1), 'to')) return true;
   if (draft.has('ordered') && is(anchor, 'left', 'leave') && !draft.has('leave', 'evacuation')) return true;
   // "Mandatory and voluntary orders", "has lifted the mandatory and the voluntary order".
-  const isOpen = !draft.hasVerb || (draft.has('lift') && !draft.has('evacuation', 'order'));
+  const isOpen = !draft.hasVerb || (draft.has('lift') && !draft.has('evacuation', 'order', 'topic'));
   if (is(anchor, ...STRENGTHS) && weighty(gap).length === 1 && is(gap[0], 'and') && !draft.hasGroup && isOpen)
     return true;
   // "CANCELLED: evacuation of Zone A", "has placed Zones A and B under an order".

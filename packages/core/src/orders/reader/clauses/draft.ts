@@ -5,6 +5,7 @@ export class Draft {
   private readonly kinds = new Set<Term['kind']>();
   /** Its first anchor: a verb, or a noun that says what it is about. */
   first: Term | undefined;
+  private last: Term | undefined;
   hasGroup = false;
   leadsWithGroup = false;
   /** "The order for Zone A" needs a verb, where the headline "Order for Zone A" does not. */
@@ -23,6 +24,9 @@ export class Draft {
       this.needsVerb ||= is(term, 'article', 'all') || term.word === 'this';
       if (isAnchor(term)) this.first = term;
     }
+    // In "the shelter-in-place order", sheltering was no verb after all.
+    if (is(term, 'order') && is(this.first, 'shelter') && this.last === this.first) this.hasVerb = false;
+    this.last = term;
     if (is(term, ...VERBS)) {
       const isParticiple = is(term, 'issue', 'inEffect', 'ordered', 'was') && this.has(...ORDER_NOUNS);
       this.hasOnlyParticiple =

@@ -1,12 +1,12 @@
 // The words of a clause that no rule has used. Any of them could turn its sense: "proposed", "dissolving", "minus".
 // A word counts unless it is known to be harmless, so wording that nobody foresaw ends in doubt.
-import { has, hasWord, indexOf, is, OF_LEAVING, type Kinds, type Terms } from '../words/kinds.ts';
+import { has, hasWord, indexOf, is, OF_LEAVING, STRENGTHS, type Kinds, type Terms } from '../words/kinds.ts';
 import type { Item } from './items.ts';
 import type { Predicate } from './says/predicate.ts';
 
 const HARMLESS = new Set(
   `red orange yellow green blue purple alone basis entirely completely fall falls lie lies makes goes went out moves
-  takes puts gives runs come go follows followed remind reminds confirms say report happy glad pleased good news
+  takes puts gives runs go follows followed remind reminds confirms say report happy glad pleased good news
   address addresses type city cities town council chair chairman leaders team residential permanent sturdy sturdier
   safer solid place ground indoors away through listed lists time hour hours hrs day days shown marked shaded
   outlined highlighted alerted receiving lowest lying working visiting phase meeting session pls`.split(
@@ -33,18 +33,22 @@ export function hasForeign(terms: Terms, { says }: Predicate): boolean {
     0,
     indexOf(terms, ...OF_LEAVING, 'return', 'lift', 'shelter', 'indoors', 'tooLate'),
   );
-  // "Ends only when the sheriff says so", "has ended because it is now mandatory".
+  // "Ends only when the sheriff says so", "has ended because it is now mandatory", "was to be lifted", "is lifted to voluntary".
   if (says === 'lift')
     return (
       hasStray(subject, 'verb') ||
       terms.filter((term) => is(term, 'lift', 'return', 'allClear')).length > 1 ||
       hasWord(terms, /^(when|once|until|should|disregard|belongings)$/) ||
+      terms.some(
+        (term, at) =>
+          is(term, 'to') && (is(terms[at - 1], 'was') || has(terms.slice(at, at + 3), ...STRENGTHS)),
+      ) ||
       (has(terms, 'now') && has(terms, 'mandatory') && has(terms, 'voluntary'))
     );
   // "An order depends on the track", "were under an order", "for every hurricane".
   return (
     says === 'leave' &&
-    (hasStray(has(terms, 'leave') ? subject : terms, 'verb') ||
+    (hasStray(has(terms, 'leave') ? subject : terms, 'verb', 'passed') ||
       (has(terms, 'was') && !has(terms, 'issue', 'ordered', 'leave', 'add', 'upgrade', 'downgrade', 'now')) ||
       hasWord(terms, /^ago$/) ||
       (has(terms, 'was') && hasWord(terms, /^during$/)) ||

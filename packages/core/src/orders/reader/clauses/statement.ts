@@ -20,6 +20,7 @@ import type { WrittenTime } from '../words/times.ts';
 import { audienceOf, type Audience } from './audience.ts';
 import type { Clause } from './clauses.ts';
 import { hasForeign } from './left-over.ts';
+import { isMention } from './mentions.ts';
 import { predicateOf } from './says/index.ts';
 import { OTHER, type Predicate, type Setting } from './says/predicate.ts';
 
@@ -27,6 +28,9 @@ export interface Statement extends Audience {
   predicate: Predicate;
   /** Every term of its clause, asides included, whatever was made of it. */
   words: Terms;
+  startsSentence?: boolean;
+  /** It has no verb, its own or a neighbour's. */
+  isMention?: boolean;
   /** Its groups are those of an earlier clause. */
   isBorrowed?: boolean;
   /** It says "also", or that what it orders is new or goes on. */
@@ -111,9 +115,13 @@ function tellsOfIncident(terms: Terms, { condition }: Setting): boolean {
 
 export function statementOf(clause: Clause, isLater: IsLater): Statement {
   const { terms } = clause;
+  const words = [...clause.borrowed, ...terms];
   const setting: Setting = {
     condition: conditionOf(terms),
-    isLater: terms.some(({ time }) => time && isLater(time)),
+    // What "was lifted at 9 PM" was lifted yesterday, if that hour is still to come.
+    isLater:
+      words.some(({ time }) => time && isLater(time)) &&
+      !(hasWord(words, /^(was|were)$/) && has(words, 'lift')),
   };
   const audience = audienceOf(terms.flatMap((term) => (term.terms ? wordsFrom(term.terms) : term)));
   const predicate = saidBy(clause, setting, audience);
@@ -134,8 +142,8 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
     audience.groups = audience.groups.filter(({ isVague }) => !isVague);
   // "Leave now because of surge in Zone A", "The order, which was issued for Zone A, is lifted".
   if (!audience.groups.length && audience.scope === 'none' && predicate.says !== 'shelter') {
-    const words = asidesOf(terms, 'because', 'which').flat();
-    const { groups } = audienceOf(words.filter((term) => is(term, ...NAMED, 'and', 'comma', 'in')));
+    const asides = asidesOf(terms, 'because', 'which').flat();
+    const { groups } = audienceOf(asides.filter((term) => is(term, ...NAMED, 'and', 'comma', 'in')));
     audience.groups = groups.filter(({ zone, home }) => zone ?? home);
   }
   const isOfRemark =
@@ -145,6 +153,8 @@ export function statementOf(clause: Clause, isLater: IsLater): Statement {
     predicate,
     leftOver: isOfRemark ? 0 : audience.leftOver + Number(hasForeign(terms, predicate)),
     words: terms.flatMap((term) => term.terms ?? term),
+    startsSentence: clause.startsSentence,
+    isMention: !clause.borrowed.length && isMention(terms),
     isAddition:
       has(terms, 'also', 'add', 'remain', 'replaces', 'change', 'upgrade', 'downgrade') ||
       is(terms[indexOf(terms, 'now') - 1], 'be', 'must'),

@@ -1,7 +1,19 @@
 // One text as statements, with "they", "this" and what stands under a heading filled in from what came before.
 import type { Group } from '../../order.ts';
 import { distinct } from '../distinct.ts';
-import { has, indexOf, is, isCue, NAMED, SITES, STRENGTHS, without, type Terms } from '../words/kinds.ts';
+import {
+  has,
+  hasWord,
+  indexOf,
+  is,
+  isCue,
+  NAMED,
+  OF_LEAVING,
+  SITES,
+  STRENGTHS,
+  without,
+  type Terms,
+} from '../words/kinds.ts';
 import { clausesOf, type Clause } from './clauses.ts';
 import { OTHER, type Predicate } from './says/predicate.ts';
 import { sentencesOf } from './sentences.ts';
@@ -20,6 +32,8 @@ interface Context {
   /** `told` has a colon, so a list may follow it. */
   isUnderHeading?: boolean;
   hasMandatory?: boolean;
+  /** The last thing that anyone was told to do is not to leave. */
+  isOfOtherAct?: boolean;
 }
 
 /** Whether a clause has no more than its groups, like a line of a list under a heading. */
@@ -37,7 +51,7 @@ function isListed({ terms }: Clause): boolean {
 function goingOn(
   statement: Statement,
   clause: Clause,
-  { told, previous, named, isUnderHeading, hasMandatory }: Context,
+  { told, previous, named, isUnderHeading, hasMandatory, isOfOtherAct }: Context,
 ): Statement {
   const { predicate, scope } = statement;
   // "The curfew is lifted for Zone A. It has ended for Zone B too."
@@ -50,11 +64,18 @@ function goingOn(
     ['lift', 'leave', 'likewise'].includes(predicate.says)
   )
     return { ...statement, predicate: OTHER };
+  // "Zone A must shelter. Zone B is urged to do the same."
+  const namesAct = has(statement.words, ...OF_LEAVING, 'window') || hasWord(clause.terms, /^go$/);
+  if (isOfOtherAct && predicate.says === 'leave' && !namesAct)
+    return { ...statement, predicate: { says: 'unread' } };
   const isItem = predicate.says === 'unread' && previous === told && isListed(clause);
   if (!isItem && predicate.says !== 'likewise') return statement;
   // "The order for Zone B has ended and the one for Zone A is extended."
   if (told?.predicate.says === 'lift' && clause.terms.some(({ word }) => word.startsWith('extend')))
     return { ...statement, predicate: { says: 'stands' } };
+  // "Zone B need not, but mobile homes must" says the opposite of the clause before.
+  if (told?.predicate.says === 'notOrdered' && (has(clause.terms, 'must') || is(clause.terms[0], 'but')))
+    return { ...statement, predicate: { says: 'unread' } };
   // The places that zones "include" describe them.
   const isAddition = predicate.says !== 'likewise' || predicate.isAddition;
   const describes = isItem
@@ -91,7 +112,12 @@ function groupsMeant(statement: Statement, clause: Clause, context: Context): Gr
   if (clause.sharesSubject) return previous?.groups ?? [];
   if (!named.length && clause.terms.some(({ text }) => /^ ?(that|th[eo]se) zones?$/i.test(text)))
     return previous?.groups ?? [];
-  if (scope === 'pronoun') return refersBack(statement, clause) ? named : [];
+  // "Zone B need not leave. It is recommended, though."
+  const isUrgedInstead =
+    predicate.says === 'leave' &&
+    predicate.level === 'voluntary' &&
+    previous?.predicate.says === 'notOrdered';
+  if (scope === 'pronoun') return isUrgedInstead || refersBack(statement, clause) ? named : [];
 
   // "Zone C is no longer under an order, but leaving is still advised."
   const isInstead =
@@ -157,6 +183,12 @@ export function statementsOf(terms: Terms, isLater: IsLater): Statement[] {
       }
       if (isTelling(statement)) context.told = statement;
       context.hasMandatory ||= predicate.says === 'leave' && predicate.level === 'mandatory';
+      if (predicate.says === 'leave') context.isOfOtherAct = false;
+      else if (
+        predicate.says === 'shelter' ||
+        (predicate.says === 'other' && has(clause.terms, 'must', 'should'))
+      )
+        context.isOfOtherAct = true;
       if (clause.terms.some(isCue)) context.isUnderHeading = has(clause.terms, 'colon');
       return (context.previous = statement);
     });

@@ -6,7 +6,7 @@ import { distinct } from '../distinct.ts';
 import { has, hasWord, is, NAMED, type Term, type Terms } from '../words/kinds.ts';
 import { zoneListOf, zonesUpTo } from '../words/zone-names.ts';
 import { doubt, groupOf, groupsOf, nameOf, saying, type Scene } from './scene.ts';
-import { isOtherBusiness, spares } from './spared.ts';
+import { isOtherBusiness, sequelsOf, spares } from './spared.ts';
 
 const doubtful = (group: Group): Directive => doubt('mandatory', group);
 const hasAction = (read: readonly Directive[], ...actions: Directive['action'][]): boolean =>
@@ -76,19 +76,21 @@ function unaccounted(scene: Scene, read: readonly Directive[]): Directive[] {
   const isForSome = (isOrder || scene.isCodedToShelter || hasAction(read, 'shelter')) && !isForAll;
   const isOfHomes = !scene.isIncident && !hasAction(read, 'lift', 'shelter');
   const excepted = scene.statements.flatMap(({ except }) => except).filter(({ place }) => !place);
-  const sparing = scene.statements.filter((statement, at) => spares(statement, scene.statements[at + 1]));
+  const sparing = scene.statements.filter((statement, at) =>
+    spares(statement, sequelsOf(scene.statements, at)),
+  );
   const spared = new Set([...groupsOf(sparing), ...excepted].map(nameOf));
 
   return scene.statements.flatMap((statement, at) => {
     const { predicate, words, groups } = statement;
-    const next = scene.statements[at + 1];
+    const sequels = sequelsOf(scene.statements, at);
     const mayOrder =
       scene.isOfEvacuating &&
       (predicate.says === 'unread' ||
         (predicate.says === 'notYet' && !hasWord(words, /^always$/)) ||
         (predicate.says === 'notOrdered' && !!predicate.isDoubtful));
     const isLeftOver =
-      (isForSome || mayOrder) && !spares(statement, next) && !isOtherBusiness(statement, next);
+      (isForSome || mayOrder) && !spares(statement, sequels) && !isOtherBusiness(statement, sequels);
     // Mobile homes that an order calls unsafe.
     const endangered = isOrder && predicate.says === 'danger' ? groups.filter(({ zone }) => !zone) : [];
     const kept = new Set([...groups, ...read].flatMap(({ zone, home }) => [zone, home]));

@@ -133,10 +133,13 @@ export function toLift(scene: Scene, others: readonly Directive[]): Directive[] 
       ),
     ),
   );
-  return distinct([
+  const all = distinct([
     ...allClears,
     ...ofOrders(ofLeaving, scene, others),
     ...ofChanges(scene),
     ...ofCorrection(scene, others),
   ]);
+  // What is lifted for certain is not in doubt as well.
+  const certain = new Set(all.filter(({ isDoubtful }) => !isDoubtful).map((each) => JSON.stringify(each)));
+  return all.filter(({ isDoubtful, ...rest }) => !isDoubtful || !certain.has(JSON.stringify(rest)));
 }

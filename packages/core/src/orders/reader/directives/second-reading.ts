@@ -99,6 +99,27 @@ const lostLift: Check = (sentences, read, scene) => {
   return groups.filter(isOpen).map((group) => doubt('lift', group));
 };
 
+/** An evacuation in a list of things that have ended, or an all-clear for a zone, of which no lift came. */
+const lostEnding: Check = (sentences, read, { isFollowUp, vouchesFor, isCodedToShelter }) => {
+  const mayEnd = (sentence: Terms): boolean => {
+    if (has(sentence, 'hedge', 'can', 'if', 'when', 'will', 'until', 'but', 'exempt')) return false;
+    if (has(sentence, 'not'))
+      return hasWord(sentence, /^neither$/) && has(sentence, 'evacuation') && has(sentence, 'inEffect');
+    if (has(sentence, 'allClear'))
+      return has(sentence, 'zone') && !has(sentence, 'shelter') && !isCodedToShelter;
+    const isInList = has(sentence, 'evacuation') && has(sentence, 'and');
+    return (
+      isInList && has(sentence, 'lift') && !has(sentence, 'remain', 'inEffect', 'issue', 'ordered', 'add')
+    );
+  };
+  const isRead = read.some(({ action, ends }) => action === 'lift' && ends !== 'shelter');
+  if (!isFollowUp || vouchesFor || isRead) return [];
+  return sentences
+    .filter(mayEnd)
+    .flatMap((each) => (has(each, 'zone', 'mobile') ? groupsIn(each) : {}))
+    .map((group) => doubt('lift', group));
+};
+
 /** The zones of a sentence with a strength that none of them was given, or with a limit that none was. */
 function disputedIn(sentence: Terms, read: Directive[]): Group[] {
   if (!isPlain(sentence) || has(sentence, ...CHANGING, 'time', 'outside')) return [];
@@ -140,6 +161,6 @@ export function checked(read: Directive[], scene: Scene): Directive[] {
     const liftsAll = each.action === 'lift' && each.ends !== 'shelter' && !nameOf(each) && !each.place;
     return liftsAll ? withExcept(each, [...(each.except ?? []), ...held]) : [each];
   });
-  const checks = [lostGroups, lostOrder, lostCounty, lostShelter, lostAllClear, lostLift];
+  const checks = [lostGroups, lostOrder, lostCounty, lostShelter, lostAllClear, lostLift, lostEnding];
   return distinct([...revised, ...checks.flatMap((check) => check(sentences, read, scene))]);
 }

@@ -53,7 +53,8 @@ const ACTS = {
     the? deadline to evacuate|leave`,
   lift: `lifted|lifts|lift|lifting|rescinded|rescinds|rescind|rescinding|cancelled|canceled|cancels|cancel,
     cancelling|canceling|cancellation|terminated|withdrawn|revoked|discontinued|repealed|removed|released,
-    dropped|ended|ends|ending|expired|mistakenly, called off, in error, by mistake,
+    dropped|ended|ends|ending|expired|mistakenly|concluded|termination, called off, in error, by mistake,
+    come|comes|came to an end,
     will not go ahead|forward, will not take place, disregard the|our? previous|last|earlier|prior`,
   return: 'return|returning|reenter|reentry, re enter|entry, go|come|head back, go|come|head home, back in',
   allowed: 'allowed|permitted|cleared|safe|able|ok|okay|authorized|free|welcome',
@@ -82,7 +83,7 @@ const VERBS = {
   inEffect: `under|underway|active|affected|impacted|begin|begins|began|begun|start|starts,
     in|into effect|force, in place, subject to, take|takes|took|taking effect,
     go|goes|went|going into|in effect`,
-  remain: `remain|remains|remaining|continue|continues|still|stand|stands|unchanged,
+  remain: `remain|remains|remaining|continue|continues|still|nonetheless|nevertheless|stand|stands|unchanged,
     stay|stays in effect|force, stay|stays under, stays in place, no change|changes, not changed`,
   cover: `includes|include|included|covers|cover|covered|applies|apply|affects|affect|encompasses|means,
     same goes|applies, do the same, limited to, do so, same is true, take|takes in,
@@ -115,7 +116,7 @@ const VERBS = {
     tell|share|learn|look|watch|get|finish|protect|reach|respond|come|approaches|arrive|arrives|need|needs,
     feel|feels|rely|relies|depend|depends|want|wants|choose|chooses|plan|face|faces|threatens|refuse|show,
     carry|expire|expires|act|heed|obey|comply|ignore|disregard|allow|confuse|exercise|prevent|unplug|charge,
-    review|stock|fill|notify|inspect|stow|store|ignored, board up, do not wait for, stay with`,
+    review|stock|fill|notify|inspect|stow|store|ignored, board up, do not wait for, ask for, stay with`,
 };
 
 /** Who is meant. */
@@ -233,7 +234,7 @@ const GRAMMAR = {
   dash: '-',
   open: '(',
   close: ')',
-  and: 'and|or|&|+|/|plus, and / or, as well as, along|together with, in addition to, as has|have|is|are',
+  and: 'and|or|&|+|/|plus, and / or, as well as, along|together with, in addition to, as has|have|is|are, and? so is|are|has',
   but: 'but|however|while|whereas|so|then|therefore|otherwise|although|though|despite',
   if: 'if, in case, in the event, should you|they|it|conditions|the|an|a',
   when: 'when|once|after|whenever|during, as soon as',

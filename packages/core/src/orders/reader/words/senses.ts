@@ -120,6 +120,19 @@ function senseOfVerb({ term, before, ahead }: Around): Kind {
   return /^(go|move)$/.test(term.word) && sendsAway ? 'leave' : 'verb';
 }
 
+/** "Moved to voluntary status", "dropped from mandatory". */
+function senseOfMoving({ term, ahead }: Around): Kind | false {
+  const [way, object] = without(ahead, 'article').filter(({ word }) => word !== 'back');
+  const isMove = /^(move[sd]|switche[sd]|shift(s|ed)|raised|dropped|(return|revert)(s|ed)|goes|went)$/;
+  const hasGoal = is(way, 'to') || (is(way, 'from') && has(ahead.slice(0, 5), 'to'));
+  return hasGoal && is(object, ...STRENGTHS) && isMove.test(term.word) && 'change';
+}
+
+const senseOfUnknown = (around: Around): Kind | false =>
+  around.term.word === 'status'
+    ? is(around.before, ...STRENGTHS, 'evacuation') && 'filler'
+    : senseOfMoving(around);
+
 /** "You must leave if: ...", "WHERE: Zone A". */
 const asLabel = ({ ahead: [after] }: Around): Kind | false => is(after, 'colon') && 'filler';
 
@@ -137,10 +150,11 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
       : (is(after, 'inEffect') || is(before, 'order', 'evacuation')) && 'remain',
   order: senseOfOrder,
   // "Has released an order", but "Zone A is released from it".
-  lift: ({ term, ahead: [after, next] }) =>
-    term.word === 'released' &&
-    [after, next].some((each) => is(each, 'evacuation', 'order', ...STRENGTHS)) &&
-    'issue',
+  lift: (around) =>
+    around.term.word === 'released'
+      ? has(around.ahead.slice(0, 2), 'evacuation', 'order', ...STRENGTHS) && 'issue'
+      : senseOfMoving(around),
+  word: senseOfUnknown,
 
   // "Possible storm surge" casts no doubt on the order.
   hedge: ({ term, before, ahead: [after] }) =>
@@ -183,9 +197,11 @@ const SENSES: Partial<Record<Kind, (around: Around) => Kind | false>> = {
   lowLying: ({ ahead: [after] }) => is(after, 'zone') && 'filler',
   // "Section 2", "half a million people".
   part: ({ ahead: [after, next] }) => (is(after, 'number') || next?.word === 'million') && 'filler',
-  name: ({ before }) => {
+  name: (around) => {
+    const { before } = around;
     if (is(before, 'must', 'can', 'will')) return 'word';
-    return is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word) && 'hazard';
+    const isOfStorm = is(before, 'storm') && /^(hurricane|tropical|huracan)$/.test(before!.word);
+    return isOfStorm ? 'hazard' : senseOfUnknown(around);
   },
   // "Every zone but E".
   but: ({ term, before, ahead: [after] }) =>

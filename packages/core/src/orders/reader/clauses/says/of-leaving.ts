@@ -27,7 +27,7 @@ function strengthOf(terms: Terms): Pick<ToLeave, 'level' | 'firmness'> {
 }
 
 /** What a clause with a word for leaving says. */
-export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
+export function ofLeaving(terms: Terms, { condition, isLater }: Setting): Predicate {
   const isNoneLeft =
     terms.find(isCue)?.word === 'no' && has(terms, 'remain') && has(terms, 'evacuation', 'order');
   if (isNoneLeft) return { says: 'lift', namesOrder: true, isOfAll: true };
@@ -50,6 +50,9 @@ export function ofLeaving(terms: Terms, { condition }: Setting): Predicate {
     return { says: 'notYet' };
 
   const level = changedTo(terms);
+  // A step down is a lift in part, so it counts only once it has come.
+  if (level === 'voluntary' && (has(terms, 'will') || (isLater && !has(terms, 'by', 'now'))))
+    return { says: 'leave', level, firmness: 'named', isDoubtful: true };
   if (level)
     return {
       says: 'leave',
