@@ -78,14 +78,17 @@ export function weakHomeAdvice(
   return { title: t.homeTitle, detail: surge.result === 'in' ? t.homeSurgeAdvice : t.homeAdvice };
 }
 
-const reporter = (source: string, name: string | undefined): string => (name ? `${source} (${name})` : source);
+const reporter = (source: string, name: string | undefined): string =>
+  name ? `${source} (${name})` : source;
 
 /** "Open" with "Reported by FEMA 4 min ago", or "Not announced open" with "Do not go until it is announced open". */
 export function phraseShelter(shelter: Shelter, reader: Reader): { status: string; detail: string } {
   const t = evacuationStrings[reader.language];
   const { statusBy, setBy, updatedAt } = shelter;
   const state = shelterState(shelter, reader.now);
-  const reported = statusBy ? t.reportedBy(reporter(t.statusBy[statusBy], setBy), formatAge(updatedAt, reader)) : t.doNotGo;
+  const reported = statusBy
+    ? t.reportedBy(reporter(t.statusBy[statusBy], setBy), formatAge(updatedAt, reader))
+    : t.doNotGo;
   return {
     status: t.shelterStates[state],
     detail: state === 'was-open' ? t.wasOpen(formatWhen(updatedAt, reader)) : reported,
@@ -105,4 +108,13 @@ export function phraseRoute(
     ? `${closure.description} (${formatAge(closure.updatedAt, reader)})`
     : t.reportedBy(reporter(t.statusBy.storm_center, setBy), formatAge(updatedAt, reader));
   return { status: t.routeStates[status], detail };
+}
+
+/** What comes before any directions. A tornado is soon over, and "too late" would keep people from leaving after it. */
+export function driveCaution(situation: Situation, language: Language): string | undefined {
+  const { isTooLateToDrive, action, areWindsHere, order } = situation;
+  const t = evacuationStrings[language];
+  const isToldToStay = order.shelter?.isCertain && !order.shelter.standing.order.isIncident;
+  if (!isTooLateToDrive) return undefined;
+  return action === 'take-cover' && !areWindsHere && !isToldToStay ? t.coverFirst : t.driveCaution;
 }

@@ -33,7 +33,7 @@ export const evacuationStrings = defineStrings({
     doNotGo: 'Do not go until it is announced open',
     inZone: (zone: string) => `In Zone ${zone}`,
     inventory: (year: number) => `From the state’s shelter inventory of ${year}.`,
-    undatedInventory: 'From the state’s shelter inventory, whose year it does not give.',
+    undatedInventory: 'From the state’s shelter inventory, which is undated.',
     orderedOut: 'An evacuation order covers this building. Call the county before you go.',
     nearestForYou: 'Nearest that can take your household',
     noneForYou: 'No open shelter that we know of takes your whole household. Call the county.',
@@ -69,6 +69,7 @@ export const evacuationStrings = defineStrings({
     directions: 'Directions',
     directionsTo: (name: string) => `Directions to ${name}`,
     directionsAnyway: 'Directions anyway',
+    coverFirst: 'Do not drive now. Take cover until the danger has passed.',
     driveCaution: 'It may be too late to drive. The road can be more dangerous than where you are.',
     notListed: 'This is no longer listed.',
     zoneMeaning:
@@ -143,6 +144,7 @@ export const evacuationStrings = defineStrings({
     directions: 'Cómo llegar',
     directionsTo: (name) => `Cómo llegar a ${name}`,
     directionsAnyway: 'Ver la ruta de todos modos',
+    coverFirst: 'No conduzca ahora. Protéjase hasta que pase el peligro.',
     driveCaution:
       'Puede que ya sea tarde para conducir. La carretera puede ser más peligrosa que donde está.',
     notListed: 'Ya no figura en la lista.',
@@ -219,6 +221,7 @@ export const evacuationStrings = defineStrings({
     directions: 'Direksyon',
     directionsTo: (name) => `Direksyon pou ${name}`,
     directionsAnyway: 'Ban m direksyon kanmenm',
+    coverFirst: 'Pa kondui kounye a. Mete w alabri jiskaske danje a pase.',
     driveCaution: 'Li ka twò ta pou kondui. Wout la ka pi danjere pase kote ou ye a.',
     notListed: 'Li pa sou lis la ankò.',
     zoneMeaning:

@@ -3,7 +3,7 @@ import { isRuledOut, shelterState } from '@storm/core/evac/shelters';
 import { nearestShelterFor } from '@storm/core/evac/shelters-first';
 import type { Household } from '@storm/core/places/household';
 import { evacuationStrings } from '@storm/strings/evacuation';
-import { phraseRoute, phraseShelter } from '@storm/strings/evacuation-answer';
+import { driveCaution, phraseRoute, phraseShelter } from '@storm/strings/evacuation-answer';
 import { formatMiles, type Reader } from '@storm/strings/format';
 import { textPageStrings } from '@storm/strings/text-page';
 import { sentences, short, type Detail } from './detail.ts';
@@ -48,7 +48,7 @@ export function sheltersSection(
   const t = evacuationStrings[reader.language];
   const listed = sheltersToList(waysOut.shelters, situation.household, mostWays, reader.now);
   const cautions = sentences(
-    situation.isTooLateToDrive && t.driveCaution,
+    driveCaution(situation, reader.language),
     waysOut.sources.openShelters !== 'fresh' && t.openUnchecked,
   );
   return html`<h2>${t.shelters}</h2>

@@ -2,6 +2,7 @@ import type { Shelter } from '@storm/core/evac/features';
 import { toLatLon } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { evacuationStrings } from '@storm/strings/evacuation';
+import { driveCaution } from '@storm/strings/evacuation-answer';
 import { situationStrings } from '@storm/strings/situation';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
@@ -9,18 +10,21 @@ import type { KnownSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
-import { useStrings } from '@/ui/wording.ts';
+import { useReader, useStrings } from '@/ui/wording.ts';
 import { openDirections } from './links.ts';
 
 export function destinationOf({ isApproximate, address, geometry }: Shelter): LatLon | string {
   return isApproximate && address ? `${address}, FL` : toLatLon(geometry.coordinates);
 }
 
-export function DriveCaution(): ReactNode {
+export function DriveCaution({ situation }: { situation: KnownSituation }): ReactNode {
+  const caution = driveCaution(situation, useReader().language);
   return (
-    <Sign tone="emergency" compact>
-      <Text variant="strong">{useStrings(evacuationStrings).driveCaution}</Text>
-    </Sign>
+    caution && (
+      <Sign tone="emergency" compact>
+        <Text variant="strong">{caution}</Text>
+      </Sign>
+    )
   );
 }
 
@@ -39,7 +43,7 @@ export function Directions({ to, situation, isAdvisedAgainst }: DirectionsProps)
   const isUnchecked = unchecked.some((source) => !awaited.includes(source));
   return (
     <>
-      {isTooLate && <DriveCaution />}
+      <DriveCaution situation={situation} />
       {!isTooLate && isUnchecked && (
         <Sign tone="unknown" compact>
           <Text variant="strong">{drivingUnchecked}</Text>

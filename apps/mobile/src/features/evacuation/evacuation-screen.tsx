@@ -46,12 +46,7 @@ function Shelters({ evacuation, situation }: Omit<PartProps, 'place'>): ReactNod
   const { data: report, unanswered, isCurrent, refresh } = evacuation;
   if (report) {
     return (
-      <ShelterList
-        shelters={report.shelters}
-        household={situation.household}
-        isCurrent={isCurrent('openShelters')}
-        isTooLate={situation.isTooLateToDrive}
-      />
+      <ShelterList shelters={report.shelters} situation={situation} isCurrent={isCurrent('openShelters')} />
     );
   }
   if (!unanswered) return <Loading />;

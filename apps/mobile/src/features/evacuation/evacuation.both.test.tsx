@@ -120,6 +120,8 @@ test('a saved answer takes in the dangers of alerts that came after it', async (
   expect(screen.getByRole('heading', { name: 'Tornado Warning: take cover now' })).toBeOnTheScreen();
   expect(screen.getByText('In surge area')).toBeOnTheScreen();
   expect(screen.getByText(/Zone A must leave now/)).toBeOnTheScreen();
+  expect(screen.getByText('Do not drive now. Take cover until the danger has passed.')).toBeOnTheScreen();
+  expect(screen.queryByText(/too late to drive/)).toBeNull();
 });
 
 const BLOWING = { stormName: 'Milton', mayHaveBegun: true, from: null, until: null, prepareBy: null };

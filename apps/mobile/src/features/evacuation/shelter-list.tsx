@@ -2,11 +2,11 @@ import { STATE_CONTACTS } from '@storm/core/county/contacts';
 import type { NearShelter } from '@storm/core/evac/features';
 import { passesFilter, type ShelterFilter } from '@storm/core/evac/shelters';
 import { nearestShelterFor, shelterNeeds, sheltersFirstFor } from '@storm/core/evac/shelters-first';
-import type { Household } from '@storm/core/places/household';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
 import { useNow } from '@/data/clock.ts';
+import type { KnownSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
 import { Chip } from '@/ui/choice.tsx';
 import { Block, Section, Wrap } from '@/ui/layout.tsx';
@@ -25,12 +25,13 @@ const NO_FILTER: ShelterFilter = { open: false, pets: false, specialNeeds: false
 export interface ShelterListProps {
   /** Nearest first. */
   shelters: NearShelter[];
-  household: Household;
+  situation: KnownSituation;
   isCurrent: boolean;
-  isTooLate: boolean;
 }
 
-export function ShelterList({ shelters, household, ...conditions }: ShelterListProps): ReactNode {
+export function ShelterList({ shelters, situation, isCurrent }: ShelterListProps): ReactNode {
+  const { household, isTooLateToDrive: isTooLate } = situation;
+  const conditions = { isCurrent, isTooLate };
   const t = useStrings(evacuationStrings);
   const now = useNow();
   const [filter, setFilter] = useState(NO_FILTER);
@@ -47,9 +48,9 @@ export function ShelterList({ shelters, household, ...conditions }: ShelterListP
   const surveyed = shown.find(({ statusBy }) => !statusBy);
   return (
     <Section title={t.shelters}>
-      {(best || conditions.isTooLate) && (
+      {(best || isTooLate) && (
         <Block>
-          {conditions.isTooLate && <DriveCaution />}
+          <DriveCaution situation={situation} />
           {best && <Text variant="legend">{t.nearestForYou}</Text>}
         </Block>
       )}

@@ -13,6 +13,7 @@ import type { Destination } from '@/features/places/destination.ts';
 import { PLACE_ICONS } from '@/features/places/place-row.tsx';
 import { SearchField } from '@/features/places/search-field.tsx';
 import { useGazetteer } from '@/features/places/use-gazetteer.ts';
+import { useSituation } from '@/features/situation/use-situation.ts';
 import { EmbeddedMap } from '@/map/embedded-map.tsx';
 import { Footnote } from '@/ui/footnote.tsx';
 import { Block } from '@/ui/layout.tsx';
@@ -22,6 +23,7 @@ import { Text } from '@/ui/text.tsx';
 import { useScreenLayout } from '@/ui/theme.ts';
 import { showToast } from '@/ui/toast.tsx';
 import { useStrings } from '@/ui/wording.ts';
+import { DriveCaution } from '../directions.tsx';
 import { Offers } from './offers.tsx';
 
 const MOST_TOWNS = 6;
@@ -38,6 +40,7 @@ export function ChoosingScreen({ from, onChoose }: ChoosingScreenProps): ReactNo
   const { title, nearIsBetter } = useStrings(destinationStrings);
   const { county } = useStrings(evacuationStrings);
   const { split } = useScreenLayout();
+  const situation = useSituation(from);
   const [typed, setTyped] = useState('');
   const { data: gazetteer, isPending } = useGazetteer();
   const saved = usePlaces().filter(({ id }) => id !== from.id);
@@ -62,6 +65,7 @@ export function ChoosingScreen({ from, onChoose }: ChoosingScreenProps): ReactNo
   return (
     <Screen title={title} beside={map}>
       <Block>
+        <DriveCaution situation={situation} />
         <SearchField
           label={t.search}
           value={typed}

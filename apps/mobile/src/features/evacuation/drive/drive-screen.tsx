@@ -32,11 +32,13 @@ interface DrivePageProps {
   from: LatLon & { name: string };
   to: Destination;
   drive: Drive;
+  /** What matters more than the drive. */
+  above?: ReactNode;
   /** What to know and do before setting out. */
   children: ReactNode;
 }
 
-function DrivePage({ from, to, drive, children }: DrivePageProps): ReactNode {
+function DrivePage({ from, to, drive, above, children }: DrivePageProps): ReactNode {
   const t = useStrings(driveStrings);
   const { split } = useScreenLayout();
   const { report, itinerary, isWorkedOutHere } = drive;
@@ -52,6 +54,7 @@ function DrivePage({ from, to, drive, children }: DrivePageProps): ReactNode {
   return (
     <Screen title={t.title} data={report} beside={map}>
       <Block>
+        {above}
         <DriveSign from={from.name} to={to.name} drive={drive} />
         {children}
       </Block>
@@ -87,22 +90,23 @@ function WayOut({ home, to, situation, turn }: WayProps): ReactNode {
   const reader = useReader(home.timeZone);
   const shelter = useChosenShelter(home, to);
   const drive = useChosenDrive(home, to);
-  const { action, departure } = situation;
+  const { action, departure, isTooLateToDrive } = situation;
   const isBlocked = drive.itinerary?.closures.some(({ effect }) => effect === 'blocks');
   const isShut = to.shelterId !== undefined && (!shelter || isRuledOut(shelter));
+  const atHome = action !== 'none' && (
+    <SituationSign
+      form="compact"
+      legend={home.name}
+      situation={situation}
+      timeZone={home.timeZone}
+      notes={[departure && phraseDeparture(departure, reader)]}
+      onPress={() => openSituation(situation, home)}
+    />
+  );
   return (
-    <DrivePage from={home} to={to} drive={drive}>
+    <DrivePage from={home} to={to} drive={drive} above={isTooLateToDrive && atHome}>
       {to.shelterId && <ChosenShelterStatus from={home} to={to} />}
-      {action !== 'none' && (
-        <SituationSign
-          form="compact"
-          legend={home.name}
-          situation={situation}
-          timeZone={home.timeZone}
-          notes={[departure && phraseDeparture(departure, reader)]}
-          onPress={() => openSituation(situation, home)}
-        />
-      )}
+      {!isTooLateToDrive && atHome}
       <Directions
         to={shelter ? destinationOf(shelter) : to}
         situation={situation}
