@@ -14,7 +14,7 @@ import { Wrap } from '@/ui/layout.tsx';
 import { Sign } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { lookOf } from './look.ts';
+import { isDecided, lookOf } from './look.ts';
 import { useAlertsFor } from './storms.ts';
 
 interface ImpactSignProps {
@@ -35,12 +35,10 @@ export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps)
   const outlook = impact && windOutlook(impact, reader);
   const isOutlookOfficial = outlook && arrivalAhead(impact)?.mostLikely;
   const ofPlace = { situation, timeZone: place.timeZone, onPress: () => openSituation(situation, place) };
-  const { isTooLateToDrive, order } = situation;
-  const isDecided = isTooLateToDrive || ['mandatory', 'unclear', 'voluntary'].includes(order.result);
 
-  // Our "finish preparing by" must not stand in bold above a county's deadline, or above "too late".
-  if (isDecided && couldAffect(impact)) {
-    const notes = isTooLateToDrive || !outlook ? [] : [outlook, isOutlookOfficial ? null : estimate];
+  if (isDecided(situation) && couldAffect(impact)) {
+    const notes =
+      situation.isTooLateToDrive || !outlook ? [] : [outlook, isOutlookOfficial ? null : estimate];
     return <SituationSign {...ofPlace} form="listed" legend={place.name} notes={notes} />;
   }
   const isTimeToPrepare = impact?.phase === 'prepare' || impact?.phase === 'hurry';
@@ -60,7 +58,7 @@ export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps)
           <Text variant="small">{isOutlookOfficial ? t.ownDeadline(forecast.advisory) : estimate}</Text>
         )}
       </Sign>
-      {(isDecided || couldAffect(impact)) && <SituationSign {...ofPlace} form="compact" />}
+      {(isDecided(situation) || couldAffect(impact)) && <SituationSign {...ofPlace} form="compact" />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { WarningAlert } from '@storm/core/alerts/alert';
+import type { Situation } from '@storm/core/situation/situation';
 import type { ForecastImpact } from '@storm/core/storms/forecast-impact';
 import type { Phase } from '@storm/core/storms/impact';
 import type { Tone } from '@storm/design/tokens';
@@ -25,6 +26,10 @@ const PHASE_LOOKS: Record<Phase, SignLook> = {
   passed: { tone: 'plain', icon: Info },
   outdated: { tone: 'unknown', icon: CloudOff },
 };
+
+/** Our "finish preparing" must not stand beside a county's order, or beside "too late". */
+export const isDecided = ({ isTooLateToDrive, order }: Situation): boolean =>
+  isTooLateToDrive || ['mandatory', 'unclear', 'voluntary'].includes(order.result);
 
 /** `alerts` are the place's own for this storm. Under a warning, nothing is yellow. */
 export function lookOf(impact: ForecastImpact | null, alerts: readonly WarningAlert[]): SignLook {

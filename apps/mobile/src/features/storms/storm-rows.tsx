@@ -15,12 +15,14 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { usePlaces } from '@/data/saved-places.ts';
 import type { ServerData } from '@/data/server-data.ts';
+import { useSituation } from '@/features/situation/use-situation.ts';
+import { signWords } from '@/features/situation/words.ts';
 import { Row } from '@/ui/row.tsx';
 import { Tag } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
 import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { lookOf } from './look.ts';
+import { isDecided, lookOf } from './look.ts';
 import { MarkPlate } from './mark-plate.tsx';
 import { openStorm, useAlertsFor, useImpact } from './storms.ts';
 
@@ -28,7 +30,12 @@ function PlaceTag({ storm, place }: { storm: Storm; place: SavedLocation }): Rea
   const reader = useReader(place.timeZone);
   const impact = useImpact(storm, place);
   const look = lookOf(impact, useAlertsFor(storm, place));
+  const situation = useSituation(place);
   if (!couldAffect(impact)) return null;
+  if (isDecided(situation)) {
+    const { tone, glyph, headline } = signWords(situation, reader);
+    return <Tag sentence tone={tone} icon={glyph} label={`${place.name}: ${headline}`} />;
+  }
   return <Tag sentence {...look} label={`${place.name}: ${impactAnswer(impact, reader)}`} />;
 }
 

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getDefaultStore } from 'jotai';
 import { cursorAtom } from '@/features/map-state/time-shown.ts';
+import { order } from '../../../../../packages/core/test/evac.mjs';
+import { evacOf, statusWith } from '../../../test/alerts.mjs';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
-import { PENSACOLA, TAMPA } from '../../../test/places.mjs';
+import { PENSACOLA, SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
 
 const inHours = (hours) => new Date(Date.parse('2024-10-09T21:00Z') + hours * 3_600_000).toISOString();
 const track = (lat, windKt) =>
@@ -72,6 +74,21 @@ test('Storm Detail gives the deadline, what changed and the note, and then anoth
   expect(
     await screen.findByRole('heading', { name: 'Storm winds are not in this forecast' }),
   ).toBeOnTheScreen();
+});
+
+test('the list of storms tells a place that is ordered out to leave, and not to finish preparing', async () => {
+  const status = statusWith({ orders: [order()] }, [SIESTA_KEY]);
+  await openApp('/storm', {
+    places: [SIESTA_KEY, TAMPA],
+    routes: {
+      '/storms': { storms: [STORM], outlook: null, freshness: FRESH },
+      '/status': status,
+      '/evac': (request) =>
+        evacOf(request.query.get('lat') === '27.95' && { county: 'Hillsborough' })(request),
+    },
+  });
+  expect(await screen.findByText('Siesta Key: Leave now')).toBeOnTheScreen();
+  expect(screen.getByText(/^Tampa: Finish preparing by/)).toBeOnTheScreen();
 });
 
 test('a storm without a forecast is not called harmless', async () => {
