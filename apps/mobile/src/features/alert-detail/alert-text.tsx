@@ -25,6 +25,7 @@ import { ReadAloud } from '@/features/radio/read-aloud.tsx';
 import { openSituation } from '@/features/situation/open-situation.ts';
 import { SituationSign } from '@/features/situation/situation-sign.tsx';
 import { useSituation } from '@/features/situation/use-situation.ts';
+import { outranks } from '@/features/situation/words.ts';
 import { Blocks, Bulletin, LanguageNote } from '@/ui/bulletin.tsx';
 import { Button } from '@/ui/button.tsx';
 import { Block, Wrap } from '@/ui/layout.tsx';
@@ -43,8 +44,9 @@ function Heading({ children }: { children: string }): ReactNode {
   );
 }
 
-function WhatItMeans({ place }: { place: SavedLocation }): ReactNode {
+function WhatItMeans({ alert, place }: { alert: WarningAlert; place: SavedLocation }): ReactNode {
   const situation = useSituation(place);
+  if (!alert.isOrder && !outranks(situation, alert)) return null;
   return (
     <SituationSign
       form="compact"
@@ -80,7 +82,7 @@ function FullAlert({ alert, place }: { alert: WarningAlert; place: SavedLocation
   }
   return (
     <Block>
-      {alert.isOrder && place && <WhatItMeans place={place} />}
+      {place && <WhatItMeans alert={alert} place={place} />}
       <AlertSign alert={alert} timeZone={place?.timeZone} town={place?.name} />
       {isOver(alert, reader.now) && <Text variant="strong">{t.orderLapsed}</Text>}
       {motion && motion.speedKt > 0 && (

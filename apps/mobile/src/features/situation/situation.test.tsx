@@ -69,6 +69,16 @@ test("the county's deadline leads on the Map, whose sign opens Evacuation, and a
   expect(listed.queryByText(/Leave|No watches or warnings/)).toBeNull();
 });
 
+test('once it is too late to drive, that stands above a warning whose advice is to move', async () => {
+  const winds = { ...COMING, mayHaveBegun: true, from: null, prepareBy: null };
+  await open('/alert/Flash.Flood Warning', statusUnder([], alertOf('Flash Flood Warning')), { winds });
+  await screen.findByText('Too late to drive');
+  expect(screen.getAllByText(/^(Too late to drive|Move to higher ground)/)[0]).toHaveTextContent(
+    'Too late to drive',
+  );
+  expect(screen.getByText(/^Move to higher ground/)).toBeOnTheScreen();
+});
+
 test('an order whose message has run out still leads Alerts', async () => {
   await open('/alerts', statusUnder([order({ expires: '2024-10-09T18:00:00.000Z' })]));
   expect(await screen.findByRole('button', { name: 'Leave now' })).toHaveTextContent(

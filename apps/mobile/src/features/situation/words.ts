@@ -45,6 +45,10 @@ const ACTION_GLYPHS: Record<Action, Glyph> = {
 export const leadingAlert = ({ reasons, alert }: Situation): AlertBrief | undefined =>
   reasons[0] === 'alert' ? alert : undefined;
 
+/** An event's usual advice can be to go, which must not stand above "Too late to drive". */
+export const outranks = (situation: Situation, { eventKey }: { eventKey: string }): boolean =>
+  situation.isTooLateToDrive && leadingAlert(situation)?.eventKey !== eventKey;
+
 export interface SignWords extends PhrasedSituation {
   tone: Tone;
   glyph: Glyph;

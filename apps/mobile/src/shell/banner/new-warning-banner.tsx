@@ -15,7 +15,7 @@ import { openAlert } from '@/features/alerts/open-alert.ts';
 import { openSituation } from '@/features/situation/open-situation.ts';
 import { situationsAtom, SituationWatchers } from '@/features/situation/situations.tsx';
 import type { KnownSituation } from '@/features/situation/use-situation.ts';
-import { leadingAlert, signWords } from '@/features/situation/words.ts';
+import { leadingAlert, outranks, signWords } from '@/features/situation/words.ts';
 import { IconButton } from '@/ui/button.tsx';
 import { Icon, type Glyph } from '@/ui/icon.tsx';
 import { InkContext, Text } from '@/ui/text.tsx';
@@ -84,8 +84,7 @@ function WarningBanner({ warnings, situation, onSeen }: WarningBannerProps): Rea
   const names = warnings.map(({ alert: { isPartOfTown }, place: { name } }) =>
     isPartOfTown ? pushStrings[language].partOf(name) : name,
   );
-  // An event's usual advice can be to go, which must not stand above "Too late to drive".
-  const isOutranked = situation?.isTooLateToDrive && leadingAlert(situation)?.eventKey !== alert.eventKey;
+  const isOutranked = situation && outranks(situation, alert);
   return (
     <Banner
       tone={toneOf(alert)}
