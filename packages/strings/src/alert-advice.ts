@@ -169,6 +169,8 @@ export function whatToDo(
   language: Language,
 ): string {
   const { act, prepare, special } = adviceStrings[language];
+  // A storm's statements go on while it blows and after it, when "get ready" is wrong.
+  if (level === 'advisory' && (hazard === 'tropical-storm' || hazard === 'hurricane')) return act.other;
   if (level === 'watch' || level === 'advisory') return prepare[hazard] ?? act[hazard];
   // An order to leave or to shelter can come under any event's name.
   const isOrder = hazard === 'evacuation' || hazard === 'shelter-in-place';

@@ -42,6 +42,7 @@ test("times are the place's own, and an order's message expiry is never shown as
 
 test('a watch does not send people to shelter', () => {
   expect(whatToDo({ hazard: 'tornado', level: 'watch' }, 'en')).toMatch(/^Tornadoes are possible/);
+  expect(whatToDo({ hazard: 'tropical-storm', level: 'advisory' }, 'en')).toMatch(/^Read the full message/);
   expect(whatToDo({ hazard: 'tornado', level: 'emergency' }, 'en')).toMatch(/^Take shelter now/);
 });
 
