@@ -26,6 +26,12 @@ test('the list leads with the nearest that takes the dog, and one tap leads to n
   expect(openURL).not.toHaveBeenCalled();
 });
 
+test('under "do not go", directions are not the main action', async () => {
+  await open({ shelters: [shelter('Surveyed Hall', [-82.5, 27.3], { distanceKm: 1 })] });
+  fireEvent.press(await screen.findByText('Surveyed Hall'));
+  expect(await screen.findByRole('button', { name: 'Directions anyway' })).toBeOnTheScreen();
+});
+
 test.each([
   [null, '1-800-342-3557', 'tel:18003423557'],
   [{ county: 'Sarasota', phone: '941-555-0100 ext. 2' }, '941-555-0100 ext. 2', 'tel:9415550100,2'],

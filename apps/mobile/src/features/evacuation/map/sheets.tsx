@@ -58,7 +58,11 @@ function ShelterSheet({ selection, place }: SheetProps): ReactNode {
         {!shelter.statusBy && <Text variant="small">{inventoryLine(shelter, t)}</Text>}
         {shelter.isApproximate && <Text variant="small">{t.approximate}</Text>}
       </View>
-      <Directions to={destinationOf(shelter)} situation={situation} isAdvisedAgainst={isRuledOut(shelter)} />
+      <Directions
+        to={destinationOf(shelter)}
+        situation={situation}
+        isAdvisedAgainst={isRuledOut(shelter) || !shelter.statusBy}
+      />
     </>
   );
 }
