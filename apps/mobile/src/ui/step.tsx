@@ -5,6 +5,7 @@ import { Icon, type Glyph } from './icon.tsx';
 import { Block } from './layout.tsx';
 import { Sign } from './sign.tsx';
 import { Text } from './text.tsx';
+import { useScreenLayout } from './theme.ts';
 
 export interface StepProps {
   icon: Glyph;
@@ -18,11 +19,12 @@ export interface StepProps {
 
 /** One question of onboarding, with the reason for asking it. */
 export function Step({ icon, title, reason, level = 2, children }: StepProps): ReactNode {
+  const { short } = useScreenLayout();
   return (
     <Block>
       <View aria-live="polite">
         <Sign tone="service" style={styles.sign}>
-          <Icon glyph={icon} size={36} />
+          {!short && <Icon glyph={icon} size={36} />}
           <Text variant="display" level={level}>
             {title}
           </Text>

@@ -38,10 +38,12 @@ export interface ScreenLayout {
   split: boolean;
   /** Text is large for this screen, so what would sit side by side should stack. */
   cramped: boolean;
+  /** A small phone, where ornament would push the main action out of sight. */
+  short: boolean;
 }
 
 export function useScreenLayout(): ScreenLayout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const room = width / (fontScale * useTextScale());
-  return { wide: width >= 900, split: width >= 760 && room >= 560, cramped: room < 280 };
+  return { wide: width >= 900, split: width >= 760 && room >= 560, cramped: room < 280, short: height < 700 };
 }

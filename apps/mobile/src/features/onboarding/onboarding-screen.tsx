@@ -29,9 +29,10 @@ import { CityStep } from './city-step.tsx';
 import { HomeStep, HouseholdStep } from './home-step.tsx';
 
 function Welcome(): ReactNode {
+  const { short } = useScreenLayout();
   return (
-    <Block style={styles.welcome}>
-      <Image source={logo} alt="" aria-hidden style={styles.logo} />
+    <Block style={!short && styles.welcome}>
+      {!short && <Image source={logo} alt="" aria-hidden style={styles.logo} />}
       <Text variant="title" level={1}>
         Storm Radar Alert
       </Text>
@@ -86,7 +87,7 @@ type Stage = 'location' | 'city' | 'notifications' | 'home' | 'household' | 'ans
 /** Asks for location or a city, notifications and the household's home. Someone left with no place then picks a city. */
 export function OnboardingScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const { cramped } = useScreenLayout();
+  const { cramped, short } = useScreenLayout();
   const [stage, setStage] = useState<Stage>('location');
   const [household, setHousehold] = useState<Household>({});
   const placeId = useActivePlace()?.id;
@@ -119,7 +120,7 @@ export function OnboardingScreen(): ReactNode {
     household: <HouseholdStep onDone={saveHousehold} />,
     answered: !placeId && <CityStep />,
   };
-  const isWelcomed = stage === 'location' || (stage === 'notifications' && !cramped);
+  const isWelcomed = stage === 'location' || (stage === 'notifications' && !cramped && !short);
   const isForm = stage === 'city' || stage === 'household' || stage === 'answered';
   return (
     <ScrollView
@@ -140,7 +141,7 @@ export function OnboardingScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, width: '100%', maxWidth: 480, alignSelf: 'center' },
-  questions: { flexGrow: 1, justifyContent: 'center', gap: SPACE.l },
-  welcome: { paddingTop: SPACE.xxl },
+  questions: { flexGrow: 1, justifyContent: 'center' },
+  welcome: { paddingVertical: SPACE.xxl },
   logo: { width: 72, height: 72 },
 });
