@@ -48,7 +48,7 @@ export const driveStrings = defineStrings({
       'ends-before': 'Due to end before you get there',
       'begins-after': 'Due to begin after you have passed',
     },
-    passingNote: 'For a start now. Distances are from the start.',
+    passingNote: 'If you leave now. Distances are from where you start.',
     wayBack: 'Show the way back',
     wayOut: 'Show the way out',
   },

@@ -8,7 +8,7 @@ import type { Wording } from '@storm/core/push/message';
 import { DAY } from '@storm/core/time';
 import { whatToDo } from './alert-advice.ts';
 import { forecastStrings, type PartOfDay } from './forecast.ts';
-import { formatClock, formatWhen, type Reader } from './format.ts';
+import { capitalized, formatClock, formatWhen, type Reader } from './format.ts';
 import { outlookWords } from './outlook-wording.ts';
 
 /** Days and nights change at these hours, as in the weather service's periods. */
@@ -26,8 +26,6 @@ export const formatClockHour = (time: number | string, reader: Reader): string =
   formatClock(time, reader).replace(':00', '');
 
 const present = (phrases: Phrase[]): string[] => phrases.filter((phrase): phrase is string => !!phrase);
-const capitalised = (words: string): string => words[0]!.toUpperCase() + words.slice(1);
-
 /** One phrase stands alone, and several become sentences. */
 export function joinPhrases(...phrases: Phrase[]): string {
   const given = present(phrases);
@@ -98,8 +96,8 @@ export function headlineWords(outlook: Outlook, { endsBy, later }: Headline, rea
 export function dayName({ date, periods }: Pick<ForecastDay, 'date' | 'periods'>, reader: Reader): string {
   const t = forecastStrings[reader.language];
   const ahead = daysUntil(Date.parse(date), reader);
-  if (ahead > 0) return capitalised(t.weekdays[new Date(date).getUTCDay()]!);
-  return capitalised(ahead < 0 ? t.beforeDawn : t.today[periods[0]?.isDaytime ? 'day' : 'night']);
+  if (ahead > 0) return capitalized(t.weekdays[new Date(date).getUTCDay()]!);
+  return capitalized(ahead < 0 ? t.beforeDawn : t.today[periods[0]?.isDaytime ? 'day' : 'night']);
 }
 
 /** "Storms, 40%" or "Partly cloudy". */

@@ -90,3 +90,5 @@ export function formatMiles(km: number): string {
 export function formatDirection(bearing: number, { language }: Pick<Reader, 'language'>): string {
   return compassStrings[language][compassPoint(bearing)];
 }
+
+export const capitalized = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);

@@ -59,7 +59,7 @@ export const waterStrings = defineStrings({
       fallen: 'Rain that has fallen',
       until: (hours: number, when: string) => `${hours} hours, up to ${when}`,
       partial: (known: number) => `Only ${known} of them could be read, so more may have fallen`,
-      lastHour: (inches: string) => `${inches} in the last of them`,
+      lastHour: (inches: string) => `${inches} fell in the final hour`,
       toCome: 'Rain to come',
       nextHours: (hours: number) => `Next ${hours} hr, by the forecast`,
       unknown: 'Could not check',

@@ -1,4 +1,4 @@
-import { formatAge, formatClock } from '@storm/strings/format';
+import { capitalized, formatAge, formatClock } from '@storm/strings/format';
 import { lightningStrings } from '@storm/strings/lightning';
 import { formatOffset } from '@storm/strings/offset';
 import type { ReactNode } from 'react';
@@ -34,7 +34,11 @@ export function StrikeSheet({ selection }: { selection: MapSelection }): ReactNo
       <Text variant="title" level={2}>
         {t.kinds[strike.polarity]}
       </Text>
-      {place && <Text variant="strong">{t.fromPlace(formatOffset(place, strike, reader), place.name)}</Text>}
+      {place && (
+        <Text variant="strong">
+          {capitalized(t.fromPlace(formatOffset(place, strike, reader), place.name))}
+        </Text>
+      )}
       <Text>{notes.filter(Boolean).join(' ')}</Text>
       <Text variant="small" ink="quietInk">
         {`${formatClock(strike.time, reader)}, ${formatAge(strike.time, reader)}. ${t.providers[data.provider]}`}

@@ -6,7 +6,7 @@ import type { Edition, Storm } from '@storm/core/storms/storm';
 import { WIND_THRESHOLD_MPH, WIND_THRESHOLDS_KT, type WindThresholdKt } from '@storm/core/storms/strength';
 import { leadingBands } from '@storm/core/storms/wind-bands';
 import { WIND_COLORS } from '@storm/map-style/layers/storm-look';
-import { formatMiles } from '@storm/strings/format';
+import { capitalized, formatMiles } from '@storm/strings/format';
 import { stormImpactStrings } from '@storm/strings/storm-impact';
 import { arrivalSpan, chanceBand } from '@storm/strings/storm-wording';
 import { stormStrings } from '@storm/strings/storms';
@@ -27,8 +27,6 @@ interface OddsProps {
 /** The center leaves out a wind speed whose chance is below this. */
 const LEAST_LISTED_PERCENT = { 34: 3, 50: 3, 64: 1 };
 const SAME_TOWN_KM = 8;
-
-const capitalized = (text: string): string => text[0]!.toUpperCase() + text.slice(1);
 
 interface ChanceRowsProps {
   /** The chance in words, and how far to draw its bar. */

@@ -18,6 +18,7 @@ import { useEvacuation } from '@/features/evacuation-report/use-evacuation.ts';
 import { useHousehold } from '@/features/household/households.ts';
 import type { Destination } from '@/features/places/destination.ts';
 import { signWords } from '@/features/situation/words.ts';
+import { Loading } from '@/ui/message.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Tag } from '@/ui/sign.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -120,6 +121,7 @@ export function Offers({ from, onChoose }: OffersProps): ReactNode {
             <ShelterOffer key={offer.to.name} {...offer} from={from} onPress={() => onChoose(offer.to)} />
           ),
         )}
+      {!data && !unanswered && <Loading />}
       {towns.length === 0 && (data || unanswered) && <Row icon={CloudOff} title={t.couldNotSuggest} />}
     </>
   );
