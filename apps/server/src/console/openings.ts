@@ -19,8 +19,9 @@ import { whatToDo } from '@storm/strings/alert-advice';
 import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import { cellMovement } from '@storm/strings/cell-wording';
 import { cellStrings } from '@storm/strings/cells';
+import { formatDirection } from '@storm/strings/format';
 import { stormCenterPushStrings } from '@storm/strings/storm-center-pushes';
-import { stormMovement, stormStrength, stormTitle } from '@storm/strings/storm-wording';
+import { stormStrength, stormTitle } from '@storm/strings/storm-wording';
 import type { ActiveAlert, Alerts } from '../alerts/index.ts';
 import type { Cells } from '../cells/index.ts';
 import type { Clock } from '../runtime/clock.ts';
@@ -87,9 +88,16 @@ function ofWarning(messages: ActiveAlert[], now: number): Opening {
 }
 
 function ofStorm(storm: Storm, storms: Storms): Opening {
+  const movement = (language: Language): string =>
+    storm.motion
+      ? cellStrings[language].moving(
+          formatDirection(storm.motion.towardDegrees, { language }),
+          Math.round(storm.motion.speedMph),
+        )
+      : '';
   const word = (language: Language): Wording => ({
     title: stormTitle(storm, language),
-    body: sentences(stormStrength(storm, language), stormMovement(storm, language)),
+    body: sentences(stormStrength(storm, language), movement(language)),
   });
   const counties = COUNTIES.filter((county) =>
     couldAffect(storms.at(county).find(({ id }) => id === storm.id)?.impact ?? null),

@@ -152,9 +152,9 @@ export function statusSections(
     : [forecastSection, stormsSection, waterSection, sheltersSection, routesSection, radioSection];
   return [
     answerSection(phrased),
-    updatesSection(phrased, reader, detail),
     recoverySection(status.situation, phrased, reader, detail),
     choices,
+    updatesSection(phrased, reader, detail),
     isAboutAlert || !phrased.orders.length ? dangers : dangers.toReversed(),
     countySection(status.situation, reader, detail),
     rest.map((section) => section(status, reader, detail)),
