@@ -22,6 +22,7 @@ import { Block, Section } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Row } from '@/ui/row.tsx';
 import { Screen } from '@/ui/screen.tsx';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { AnswerDetails } from './answer-details.tsx';
 import { AnswerSign } from './answer-sign.tsx';
@@ -121,8 +122,10 @@ function PlaceScreen({ place }: { place: SavedLocation }): ReactNode {
   const status = useStatus();
   const evacuation = { ...ofPlace, refresh: () => Promise.all([ofPlace.refresh(), status.refresh()]) };
   const { data: report, freshness, unanswered } = evacuation;
+  const { cramped } = useScreenLayout();
   const about = [
-    place.county && t.county(place.county),
+    // In large text it would push the answer out of sight.
+    place.county && !cramped && t.county(place.county),
     place.isCurrentGps && places.located(formatAge(place.locatedAt, reader)),
     freshness.checkedAt && t.checked(formatAge(freshness.checkedAt, reader)),
   ];

@@ -15,7 +15,7 @@ import { signWords, type SignWords } from './words.ts';
 export interface SituationSignProps {
   situation: KnownSituation;
   timeZone: string | undefined;
-  /** `compact` stands on the map, `listed` leads a list, and `full` is a screen's own answer. */
+  /** `compact` stands beside another sign, `listed` leads a list, and `full` is a screen's own answer. */
   form: 'compact' | 'listed' | 'full';
   /** Says whose situation it is, or how grave. */
   legend?: string;
@@ -26,9 +26,6 @@ export interface SituationSignProps {
   children?: ReactNode;
   footer?: ReactNode;
 }
-
-/** How far large text may grow on the map, which the sign must not hide. */
-const COMPACT_SCALE = { title: 1.3, details: 1.1 };
 
 const sentences = (lines: SituationSignProps['notes'] = []): string =>
   lines.flatMap((line) => (line ? (line.endsWith('.') ? line : `${line}.`) : [])).join(' ');
@@ -54,18 +51,8 @@ function Compact({ situation, words, notes = [], onPress }: FormProps): ReactNod
   const details = sentences([notices || why, mayBeOrdered && words.advice[0], ...notes, ...words.unchecked]);
   return (
     <>
-      <SignTitle
-        variant="heading"
-        mostScale={COMPACT_SCALE.title}
-        glyph={words.glyph}
-        title={words.headline}
-        leads={!!onPress}
-      />
-      {details !== '' && (
-        <Text variant="small" maxFontSizeMultiplier={COMPACT_SCALE.details}>
-          {details}
-        </Text>
-      )}
+      <SignTitle variant="heading" glyph={words.glyph} title={words.headline} leads={!!onPress} />
+      {details !== '' && <Text variant="small">{details}</Text>}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useActivePlace, usePlaces } from '@/data/saved-places.ts';
 import { useSituation } from '@/features/situation/use-situation.ts';
 import { Button } from '@/ui/button.tsx';
@@ -16,6 +17,7 @@ import { Choice } from '@/ui/choice.tsx';
 import { Block } from '@/ui/layout.tsx';
 import { Loading, Message } from '@/ui/message.tsx';
 import { Screen } from '@/ui/screen.tsx';
+import { useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
 import { ForecastMap, ForecastMapSection } from './forecast-map.tsx';
 import { ImpactDetails } from './impact-details.tsx';
@@ -77,6 +79,7 @@ export function StormScreen(): ReactNode {
   const { id, place: placeId } = useLocalSearchParams<{ id: string; place?: string }>();
   const [t, { yourPlaces }] = [useStrings(stormStrings), useStrings(stormImpactStrings)];
   const { language } = useReader();
+  const { split } = useScreenLayout();
   const storms = useStorms();
   const storm = storms.data?.storms.find((listed) => listed.id === id.toLowerCase());
   const [places, activePlace] = [usePlaces(), useActivePlace()];
@@ -104,14 +107,17 @@ export function StormScreen(): ReactNode {
   return (
     <Screen title={stormTitle(storm, language)} data={storms} beside={map}>
       {place && places.length > 1 && (
-        <Block>
-          <Choice
-            label={yourPlaces}
-            options={places.map((saved) => ({ value: saved.id, label: saved.name }))}
-            value={place.id}
-            onChange={(value) => router.setParams({ place: value })}
-          />
-        </Block>
+        // On a phone, ten places in rows would push the answer out of sight.
+        <ScrollView horizontal={!split} style={styles.places}>
+          <Block>
+            <Choice
+              label={yourPlaces}
+              options={places.map((saved) => ({ value: saved.id, label: saved.name }))}
+              value={place.id}
+              onChange={(value) => router.setParams({ place: value })}
+            />
+          </Block>
+        </ScrollView>
       )}
       {place ? (
         <ForPlace storm={storm} place={place} />
@@ -128,3 +134,5 @@ export function StormScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ places: { flexGrow: 0, flexShrink: 0 } });
