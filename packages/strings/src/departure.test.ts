@@ -43,6 +43,6 @@ test.each([
   expect(wordsFor(driveKm)).toMatchObject({
     headline,
     departure,
-    deadline: 'Milton: finish preparing, or be gone, by Thu 8 AM EDT.',
+    deadline: 'Milton: be gone by Thu 8 AM EDT, ahead of its winds.',
   });
 });

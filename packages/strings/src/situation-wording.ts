@@ -144,8 +144,9 @@ function deadlineLine({ action, deadline, storm }: Situation, reader: Reader): s
   const when = deadlineTime(deadline, reader);
   if (deadline.setBy === 'county')
     return (deadline.hasPassed ? t.countyDeadlinePassed : t.countyDeadline)(when);
-  if (!deadline.hasPassed) return t.finishBy(storm!.stormName, when);
-  return (action === 'leave' ? t.windsSoon : t.finishNow)(storm!.stormName);
+  // Under an order to leave, preparing to stay is not one of the choices.
+  const [ahead, passed] = action === 'leave' ? [t.goneBy, t.windsSoon] : [t.finishBy, t.finishNow];
+  return deadline.hasPassed ? passed(storm!.stormName) : ahead(storm!.stormName, when);
 }
 
 function householdLines(situation: Situation, { language }: Reader): Line[] {

@@ -24,7 +24,7 @@ test('Acceptance 11: a point inside the surge data reads "In surge area"', async
   expect(await screen.findByText('In surge area')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Leave by 8 PM EDT' })).toBeOnTheScreen();
   expect(screen.getByText('Sarasota County Emergency Management, issued 10:00 AM EDT')).toBeOnTheScreen();
-  expect(screen.getByText('Milton: finish preparing, or be gone, by 8 PM EDT.')).toBeOnTheScreen();
+  expect(screen.getByText('Milton: be gone by 8 PM EDT, ahead of its winds.')).toBeOnTheScreen();
   expect(String(requests.find(({ path }) => path === '/evac').query)).toBe('lat=27.268&lon=-82.545');
 });
 
