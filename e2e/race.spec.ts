@@ -3,6 +3,7 @@ import { updateDraft } from '../apps/server/test/staff.ts';
 import { api, button, choosePassword, field, goTo, linkFrom } from './console.ts';
 import { expect, expectAccessibleInBothSchemes } from './fixtures.ts';
 import { pointIn, test } from './race-room.ts';
+import { UPDATE_ROWS } from './update-rows.ts';
 
 // In turn and in one worker, so that the servers start once.
 test.describe.configure({ mode: 'default' });
@@ -232,6 +233,8 @@ test("a shelter's status has the name of who set it last", async ({ room: { ana,
   const shelters = async () => (await read(request, `/evac?${pointIn('Sarasota', 'C')}`)).shelters;
   await expect.poll(shelters).toMatchObject([{ status: 'closed', setBy: 'Bo Pierre' }]);
 });
+
+for (const [name, row] of Object.entries(UPDATE_ROWS)) test(name, ({ room }) => row(room));
 
 test('a fresh sign-in link works in a tab whose session has ended, also after a spent one', async ({
   room,
