@@ -50,7 +50,7 @@ function tallyOf({ approvals, messages, unorderedCounties, fullShelters, failing
     fullShelters.length && count(fullShelters.length, 'shelter'),
     failingSources.length && count(failingSources.length, 'source'),
   ]
-    .filter(Boolean)
+    .flatMap((part) => (part ? part.replace(' ', '\u00a0') : []))
     .join(', ');
 }
 
@@ -118,7 +118,7 @@ function Messages({ messages }: Pick<Needs, 'messages'>): ReactNode {
       }
     >
       <p className="quiet">
-        {describeReading(order)} <When time={order.issuedAt} />
+        {describeReading(order)} Sent <When time={order.issuedAt} />.
       </p>
     </Row>
   ));

@@ -82,7 +82,7 @@ export function ordersOverlay(all: readonly OrderArea[], scheme: Scheme): Overla
         type: 'line',
         level: 'areas',
         minzoom: 8,
-        paint: { 'line-color': halo, 'line-width': byZoom(0.2, 1.5) },
+        paint: { 'line-color': COLORS.light.surface, 'line-width': byZoom(0.1, 1.5) },
       },
       {
         id: 'order-marks',
