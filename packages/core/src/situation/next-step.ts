@@ -6,7 +6,7 @@ export type NextStep = 'call-911' | 'read-alert' | 'find-zone' | 'call-for-ride'
 /** Undefined where the next step is to read the words that follow the answer. */
 export function nextStepOf(situation: Situation, hasDestination: boolean): NextStep | undefined {
   const { action, level, zone, household, goingBack, isTooLateToDrive, reasons } = situation;
-  if (isTooLateToDrive) return 'call-911';
+  if (isTooLateToDrive && action !== 'take-cover') return 'call-911';
   // A flash flood warning, say, is no time to be sent out on the road.
   if (reasons[0] === 'alert' && (level === 'warning' || level === 'emergency')) return 'read-alert';
   if (goingBack) return goingBack.answer === 'yes' && hasDestination ? 'go-back' : undefined;

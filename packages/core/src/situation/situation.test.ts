@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { AT, order, report, SURGE } from '../../test/evac.mjs';
 import { HOUR, MINUTE, toInstant } from '../time.ts';
 import { aged, nothingKnown, withStatus } from './known.ts';
+import { nextStepOf } from './next-step.ts';
 import { situationOf } from './situation.ts';
 
 const NOW = Date.parse(AT);
@@ -219,4 +220,9 @@ describe('after a storm', () => {
     };
     expect(situation(facts, { after: 250 * HOUR }).goingBack.answer).toBe('unknown');
   });
+});
+
+test('under a tornado warning the one action is to read it, and not to call 911', () => {
+  const stepOf = (facts) => nextStepOf(situation(facts), false);
+  expect([TORNADO, { shelterCalls: [CALL] }].map(stepOf)).toEqual(['read-alert', 'call-911']);
 });
