@@ -74,7 +74,7 @@ export async function serveConsole(
   }
   // A subject that fails to take its part must not stop staff from publishing. The job tries again, and logs.
   const records = new StaffRecords(db, () => shareRecords().catch(() => {}));
-  const gateway = new PushGateway(push, records);
+  const gateway = new PushGateway(push, records, subjects.recovery);
   const clips = new Clips(db, settings.dataDir);
   const publisher = new Publisher({
     records,
@@ -82,6 +82,7 @@ export async function serveConsole(
     clips,
     orders: subjects.orders,
     evac: subjects.evac,
+    recovery: subjects.recovery,
     clock,
     mode: settings.mode,
     policy,

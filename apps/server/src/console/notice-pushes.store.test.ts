@@ -44,3 +44,22 @@ test("a county's own notice is pushed under the name of what it is about", async
   await server.send('A curfew is in effect from 8 PM to 6 AM.', message);
   expect(titles(await server.delivered())).toEqual(['a: Curfew: Home']);
 });
+
+test("a notice gives way to any later word on its topic for its ground, the county's included", async () => {
+  const server = await countyServer();
+  const ana = await signedIn(server);
+  async function post(noticeId, zones, reentry) {
+    server.clock.advance(MINUTE);
+    const basis = versionOfNotices(await ana.json('/public-notices'));
+    const entry = { basis, countyFips: '12115', zones, topic: 're-entry', reentry, lastsHours: 24 };
+    await ana.put(`/public-notices/${noticeId}`, { ...entry, text: 'By order of the sheriff.', spanish: '' });
+    return { kind: 'notice', noticeId };
+  }
+  const refusalOf = async (draft) => (await ana.review(draft)).code;
+
+  const [openA, openC] = [await post('open-zone-a', ['A'], 'open'), await post('open-zone-c', ['C'], 'open')];
+  await post('closed-a-and-b', ['A', 'B'], 'closed');
+  expect([await refusalOf(openA), await refusalOf(openC)]).toEqual(['notice_over', undefined]);
+  await server.send('Re-entry is not yet allowed.', { code: 'CEM', event: 'Civil Emergency Message' });
+  expect(await refusalOf(openC)).toBe('notice_over');
+});

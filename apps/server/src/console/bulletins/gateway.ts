@@ -5,6 +5,7 @@ import { COUNTIES } from '@storm/florida/counties';
 import { boundsWithCoast, countyAt, outlineOf } from '@storm/florida/county-outlines';
 import { stormCenterPushStrings as strings } from '@storm/strings/storm-center-pushes';
 import type { Composer, Coverage, Push, SendNotice } from '../../push/index.ts';
+import type { Recovery } from '../../recovery/index.ts';
 import { HttpError } from '../../runtime/http/errors.ts';
 import type { StaffRecords } from '../staff-records.ts';
 import { standingNotice } from './plan-notices.ts';
@@ -39,14 +40,15 @@ export class PushGateway {
   readonly #send: SendNotice<About>;
   readonly #sendCountyNotice: SendNotice<About>;
 
-  constructor(push: Push, records: StaffRecords) {
+  constructor(push: Push, records: StaffRecords, recovery: Recovery) {
     this.#push = push;
     this.#records = records;
     this.#send = push.define('storm-center', COMPOSER);
     this.#sendCountyNotice = push.define<About>('notice', {
       ...COMPOSER,
       // Quiet hours can hold a push until after its notice has been ended or overtaken.
-      word: (about, ...reader) => standingNotice(records, about.noticeId!) && COMPOSER.word(about, ...reader),
+      word: (about, ...reader) =>
+        standingNotice(records, recovery, about.noticeId!) && COMPOSER.word(about, ...reader),
     });
   }
 

@@ -1,10 +1,12 @@
 import type { DraftOf } from '@storm/core/console/bulletin';
+import type { PublicNotice } from '@storm/core/recovery/public-notice';
 import { countyNamed } from '@storm/florida/counties';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { pushStrings } from '@storm/strings/pushes';
 import { recoveryStrings } from '@storm/strings/recovery';
 import { quoteNotice } from '@storm/strings/recovery-wording';
 import type { Evac } from '../../evac/index.ts';
+import type { Recovery } from '../../recovery/index.ts';
 import { HttpError } from '../../runtime/http/errors.ts';
 import type { RecordKinds } from '../record-kinds.ts';
 import type { StaffRecords } from '../staff-records.ts';
@@ -13,24 +15,27 @@ import { reachOf } from './reach.ts';
 
 type Posted = RecordKinds['public-notice'];
 
-const subjectOf = ({ counties, notice }: Posted): string => [counties, notice.topics, notice.zones].join(' ');
+const shareAny = <Item>(a: Item[], b: Item[]): boolean => a.some((item) => b.includes(item));
 
-/** A notice that staff have neither ended nor followed with a later word on the same thing. */
-export function standingNotice(records: StaffRecords, id: string): Posted | undefined {
+function overtakes(later: PublicNotice, { issuedAt, topics, zones }: PublicNotice): boolean {
+  const mayOverlap = !zones.length || !later.zones.length || shareAny(later.zones, zones);
+  return later.issuedAt > issuedAt && shareAny(later.topics, topics) && mayOverlap;
+}
+
+/** A notice that staff have not ended, and that nobody has followed with a later word on its topic and ground. */
+export function standingNotice(records: StaffRecords, recovery: Recovery, id: string): Posted | undefined {
   const posted = records.get('public-notice', id);
-  if (!posted) return undefined;
-  const isLater = (other: Posted): boolean =>
-    other.notice.issuedAt > posted.notice.issuedAt && subjectOf(other) === subjectOf(posted);
-  return records.all('public-notice').some(isLater) ? undefined : posted;
+  const others = recovery.all().find(({ county }) => posted?.counties.includes(county))?.notices ?? [];
+  return posted && others.some((other) => overtakes(other, posted.notice)) ? undefined : posted;
 }
 
 /** The push of a notice that the app already shows. */
 export async function planNoticePush(
   { noticeId }: DraftOf<'notice'>,
   { records, id, now }: PlanInputs,
-  evac: Evac,
+  { evac, recovery }: { evac: Evac; recovery: Recovery },
 ): Promise<Plan> {
-  const posted = standingNotice(records, noticeId);
+  const posted = standingNotice(records, recovery, noticeId);
   if (!posted || Date.parse(posted.notice.endsAt) <= now)
     throw new HttpError(409, 'notice_over', 'That notice has ended, or a later one has taken its place.');
   const { notice } = posted;

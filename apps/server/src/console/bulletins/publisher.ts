@@ -7,6 +7,7 @@ import type { Mode } from '@storm/core/server-info';
 import { DAY, toInstant } from '@storm/core/time';
 import type { Evac } from '../../evac/index.ts';
 import type { Orders } from '../../orders/index.ts';
+import type { Recovery } from '../../recovery/index.ts';
 import type { Clock } from '../../runtime/clock.ts';
 import { HttpError } from '../../runtime/http/errors.ts';
 import type { Change, Write } from '../staff-records.ts';
@@ -28,6 +29,7 @@ interface Parts {
   clips: Clips;
   orders: Orders;
   evac: Evac;
+  recovery: Recovery;
   clock: Clock;
   mode: Mode;
   policy: ApprovalPolicy;
@@ -156,7 +158,7 @@ export class Publisher {
   }
 
   #planByKind(draft: Draft, author: Person, id: string): Plan | Promise<Plan> {
-    const { records, clock, orders, evac, gateway } = this.#parts;
+    const { records, clock, orders, evac, recovery, gateway } = this.#parts;
     const inputs = { records, id, author: author.name, now: clock.now() };
     switch (draft.kind) {
       case 'update':
@@ -166,7 +168,7 @@ export class Publisher {
       case 'retraction':
         return planRetraction(draft, inputs);
       case 'notice':
-        return planNoticePush(draft, inputs, evac);
+        return planNoticePush(draft, inputs, { evac, recovery });
       case 'order':
         return planOrder(draft, inputs, { evac, orders });
       case 'lifting':
