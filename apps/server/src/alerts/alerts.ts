@@ -94,6 +94,8 @@ export interface Alerts {
   freshnessAt(...points: LatLon[]): Freshness;
   /** That of IPAWS, but never fresh where a message that could not be read may apply. */
   localFreshnessAt(...points: LatLon[]): Freshness;
+  /** That of a source, but never fresh while a record that could not be read may apply in Florida. */
+  floridaFreshness(source: 'nws' | 'emergency_mgmt'): Freshness;
   /** The end of the latest stretch of the past three days whose local messages we could not read. */
   localGapUntil(): Instant | null;
   /** False where no source warns, so that an empty list says nothing. */

@@ -94,6 +94,7 @@ export async function serveAlerts(context: Context): Promise<Alerts> {
         !unread.isEmpty && points.some((point) => unread.holds(zones.locate(point))),
       );
     },
+    floridaFreshness: (source) => doubted(feeds.freshness(source), feeds.unreadArea(source).touchesFlorida),
     active: () => current().active,
     endings: () => current().endings,
     freshness: feeds.freshness,

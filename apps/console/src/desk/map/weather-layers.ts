@@ -53,7 +53,7 @@ export function useWarningsLayer(
     name: 'Warnings',
     mark: 'area',
     state: stateOf(query),
-    empty: 'No watch or warning is in effect.',
+    empty: 'No watch or warning to draw. Most marine ones are left out.',
     kinds,
     overlay: useMemo(() => alertOverlay(shapes, scheme, 'en'), [shapes, scheme]),
     keyOf: ({ eventKey }) => thingKey('alert', String(eventKey)),

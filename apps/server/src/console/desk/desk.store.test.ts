@@ -109,3 +109,9 @@ test('counting gives way while a push looks for its phones, and the handover lis
     Array(2).fill({ author: { name: 'Ana Ruiz' }, draft: { kind: 'update' } }),
   );
 });
+
+test("a county's message that cannot be read leaves messages unchecked", async () => {
+  const { server, ana } = await desk();
+  await server.serve('<alert><identifier>broken</identifier></alert>');
+  expect((await ana.json('/needs')).unchecked).toContain('messages');
+});

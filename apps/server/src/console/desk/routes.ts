@@ -31,8 +31,8 @@ function needsAt({ clock, sources }: Context, records: StaffRecords, subjects: S
       shelters: evac.layers.shelters(),
       sources: Object.values(sources.health()),
       checks: {
-        messages: alerts.freshness('emergency_mgmt').state,
-        warnings: alerts.freshness('nws').state,
+        messages: alerts.floridaFreshness('emergency_mgmt').state,
+        warnings: alerts.floridaFreshness('nws').state,
         shelters: evac.layers.openSheltersFreshness().state,
       },
     },
@@ -56,7 +56,7 @@ export function serveDesk(
       orders: orderAreas(subjects),
       alertCounties: Object.fromEntries(events.map(([key, messages]) => [key, countiesOf(messages)])),
       phones: phones.latest(),
-      freshness: subjects.alerts.freshness('emergency_mgmt'),
+      freshness: subjects.alerts.floridaFreshness('emergency_mgmt'),
     };
   });
 }
