@@ -12,8 +12,12 @@ const LEVELS: (AlertLevel | 'unchecked' | undefined)[] = [
   undefined,
 ];
 
-const levelRank = ({ level, action }: Situation): number =>
-  LEVELS.indexOf(action === 'unchecked' ? action : level);
+function levelRank({ level, action }: Situation): number {
+  // Our own word may wear a warning's colour, but it yields to an official watch.
+  if (action === 'read-update' && level === 'warning') return LEVELS.indexOf('watch');
+  return LEVELS.indexOf(action === 'unchecked' ? action : level);
+}
+
 const ruleRank = (situation: Situation): number => RULES.findIndex(({ applies }) => applies(situation));
 
 /** Sorts places' situations, the worst first. */

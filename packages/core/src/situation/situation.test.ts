@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { AT, order, report, SURGE } from '../../test/evac.mjs';
 import { HOUR, MINUTE, toInstant } from '../time.ts';
+import { byGravity } from './gravity.ts';
 import { aged, nothingKnown, withStatus } from './known.ts';
 import { nextStepOf } from './next-step.ts';
 import { situationOf } from './situation.ts';
@@ -225,4 +226,12 @@ describe('after a storm', () => {
 test('under a tornado warning the one action is to read it, and not to call 911', () => {
   const stepOf = (facts) => nextStepOf(situation(facts), false);
   expect([TORNADO, { shelterCalls: [CALL] }].map(stepOf)).toEqual(['read-alert', 'call-911']);
+});
+
+test("among places, a county's voluntary order comes before the storm center's own word", () => {
+  const update = { id: 'u', severity: 'severe', issuedAt: AT, expiresAt: hoursOn(1) };
+  const places = [{ updates: [update] }, saying({ action: 'voluntary', zone: 'A' })].map((facts) =>
+    situation(facts),
+  );
+  expect(places.toSorted(byGravity).map(({ action }) => action)).toEqual(['consider-leaving', 'read-update']);
 });
