@@ -179,3 +179,18 @@ test("the place's warning shows even if the map's code never arrives", async ({ 
   await press(page, 'Try again');
   await expect.poll(() => townsOn(page, 'base-towns')).toContain('Tampa');
 });
+
+test('without the later code a warning can still be read, and other screens say what they lack', async ({
+  page,
+  milton,
+}) => {
+  await page.route('**/later-code-*.js', (route) => route.abort());
+  await openApp(page, milton, '/settings');
+  await expect(page.getByText('This part of the app has not arrived')).toBeVisible();
+  await page.getByRole('button', { name: 'Alerts' }).click();
+  await page
+    .getByRole('button', { name: /Hurricane Warning/ })
+    .last()
+    .click();
+  await expect(page.getByRole('heading', { name: 'Full message' })).toBeVisible();
+});

@@ -1,5 +1,5 @@
 // One file, so that the bundler makes one download of it. What two downloads share would go into the first.
-export { AlertScreen } from '@/features/alert-detail/alert-screen.tsx';
+export { AlertRadar } from '@/features/alert-detail/alert-radar.tsx';
 export { DriveScreen } from '@/features/evacuation/drive/drive-screen.tsx';
 export { EvacuationScreen } from '@/features/evacuation/evacuation-screen.tsx';
 export { PlanScreen } from '@/features/family/plan-screen.tsx';
@@ -21,7 +21,6 @@ export { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
 export { MiniPlayer } from '@/features/radio/mini-player.tsx';
 export { RadioScreen } from '@/features/radio/radio-screen.tsx';
 export { SettingsScreen } from '@/features/settings/settings-screen.tsx';
-export { UpdateRows } from '@/features/situation/update-rows.tsx';
 export { StormScreen } from '@/features/storms/storm-screen.tsx';
 export { TropicsScreen } from '@/features/storms/tropics-screen.tsx';
 export { TropicsSection } from '@/features/storms/tropics-section.tsx';

@@ -4,7 +4,6 @@ import { later } from '@/shell/later.tsx';
 
 const PARTS: AlertsParts = {
   TropicsSection: later('TropicsSection', null),
-  UpdateRows: later('UpdateRows', null),
   WeatherAround: later('WeatherAround'),
 };
 

@@ -20,7 +20,7 @@ import { Block, Section } from '@/ui/layout.tsx';
 import { Screen } from '@/ui/screen.tsx';
 import { useColors, useScreenLayout } from '@/ui/theme.ts';
 import { useReader, useStrings } from '@/ui/wording.ts';
-import { AlertRadar } from './alert-radar.tsx';
+import type { AlertRadar } from './alert-radar.tsx';
 import { AlertText } from './alert-text.tsx';
 import { useEvent } from './event.ts';
 
@@ -56,7 +56,7 @@ function useAlertToRead({ eventKey, place: placeId, message: messageId }: Wanted
 }
 
 /** An alert's text above the radar, or beside it on a wide screen. */
-export function AlertScreen(): ReactNode {
+export function AlertScreen({ RadarMap }: { RadarMap: typeof AlertRadar }): ReactNode {
   const wanted = useLocalSearchParams<Wanted>();
   const { eventKey } = wanted;
   const t = useStrings(alertStrings);
@@ -124,7 +124,7 @@ export function AlertScreen(): ReactNode {
               { flex: radarLarge ? 3 : radarShare, borderColor: outline },
             ]}
           >
-            <AlertRadar eventKey={eventKey} name={name} alert={outlined} point={point} />
+            <RadarMap eventKey={eventKey} name={name} alert={outlined} point={point} />
             {!wide && (
               <IconButton
                 raised

@@ -1,6 +1,6 @@
 import { eventsOver } from '@storm/core/alerts/events';
-import type { PlaceUpdate } from '@storm/core/feeds/place-update';
 import { byGravity } from '@storm/core/situation/gravity';
+import type { Situation } from '@storm/core/situation/situation';
 import { SPACE } from '@storm/design/tokens';
 import { alertStrings } from '@storm/strings/alerts';
 import { formatWhen } from '@storm/strings/format';
@@ -19,7 +19,7 @@ import { startAdding } from '@/features/places/adding.ts';
 import { AfterStorm } from '@/features/prepare/after-storm.tsx';
 import type { WeatherAround } from '@/features/radar/radar-with-alerts.tsx';
 import { situationsAtom, type Situations } from '@/features/situation/situations.tsx';
-import type { UpdateRows } from '@/features/situation/update-rows.tsx';
+import { UpdateRows } from '@/features/situation/update-rows.tsx';
 import { leadingAlert } from '@/features/situation/words.ts';
 import { useStorms } from '@/features/storms/storms.ts';
 import type { TropicsSection } from '@/features/storms/tropics-section.tsx';
@@ -36,7 +36,6 @@ import { shareSituations } from './share-situations.ts';
 /** The warnings do not wait for these, so the route gives them: they are not in the first download. */
 export interface AlertsParts {
   TropicsSection: typeof TropicsSection;
-  UpdateRows: typeof UpdateRows;
   WeatherAround: typeof WeatherAround;
 }
 
@@ -47,10 +46,14 @@ function worstFirst(places: PlaceAlerts[], situations: Situations): PlaceAlerts[
   });
 }
 
-/** An update that stands for several places is listed under the first. */
-function firstMentions(byPlace: PlaceUpdate[][]): PlaceUpdate[][] {
+/** An update that stands for several places is listed under the first, and wherever it is the answer. */
+function firstMentions(byPlace: (Situation | undefined)[]): Situation['updates'][] {
   const listed = new Set<string>();
-  return byPlace.map((updates) => updates.filter(({ id }) => !listed.has(id) && listed.add(id)));
+  return byPlace.map((situation) => {
+    const all = situation?.updates ?? [];
+    const unlisted = all.filter(({ id }) => !listed.has(id) && listed.add(id));
+    return situation?.action === 'read-update' ? all : unlisted;
+  });
 }
 
 /** A line for each place with its situation, the worst first, and then each event once. */
@@ -71,7 +74,7 @@ export function AlertsScreen(parts: AlertsParts): ReactNode {
     ([first, other]) =>
       other || first!.place !== places[0]!.place || first!.alert.eventKey !== onSign?.eventKey,
   );
-  const updates = firstMentions(places.map(({ place }) => situations[place.id]?.updates ?? []));
+  const updates = firstMentions(places.map(({ place }) => situations[place.id]));
   const sources = data?.localAlerts === 'fresh' ? t.checked : t.checkedWithoutLocal;
   // Advice for the days after a storm must not push a warning out of view.
   const isWarned = worst?.level === 'warning' || worst?.level === 'emergency';
@@ -93,7 +96,7 @@ export function AlertsScreen(parts: AlertsParts): ReactNode {
           isWorst={rank === 0}
           mayTick={!!storms && !storms.some(({ basin }) => basin === 'atlantic')}
         >
-          <parts.UpdateRows updates={updates[rank]!} timeZone={each.place.timeZone} />
+          <UpdateRows updates={updates[rank]!} timeZone={each.place.timeZone} />
         </PlaceSituation>
       ))}
       {places.length ? (
