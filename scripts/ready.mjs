@@ -75,7 +75,7 @@ const justInstalled =
 const install = { inputs: ['package-lock.json'], settings: process.versions.modules, output: 'node_modules' };
 await unlessDone('install', install, async () => {
   if (justInstalled) return;
-  console.error('The first start takes about two minutes.');
+  console.error('The first start takes two or three minutes.');
   await withProgress('Installing packages', () => npm('ci --include=dev --ignore-scripts'));
   // Compiling SQLite, where no build of it can be downloaded, takes as long as building the app.
   await Promise.all([withProgress('Setting up SQLite', () => npm('rebuild')), buildParts()]);
