@@ -25,6 +25,10 @@ test.each([
     'with a code and a number',
     'FIPS,Re-entry rules,Phone,Website\n12109,"ID, or un pase de señal",9045550110.0,N/A',
   ],
+  [
+    "with a terminal's colours",
+    PLAIN.replace(/County|St. Johns|904-555-0110|un pase/g, '\x1b[31m$&\x1b[0m\x07'),
+  ],
   ['with the number kept as text', PLAIN.replace('904-555-0110', '"=""19045550110"""')],
 ])('a sheet saved %s reads the same', (_, file) => {
   expect(read(file).changes).toMatchObject([

@@ -1,5 +1,6 @@
 // Counties' contacts from a CSV file, as spreadsheets save one.
 import { isUtf8 } from 'node:buffer';
+import { stripVTControlCharacters } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import {
   CONTACT_FIELDS,
@@ -8,6 +9,7 @@ import {
   toEntry,
   type ImportPreview,
 } from '@storm/core/console/county';
+import { tidy } from '@storm/core/console/text';
 import type { CountyContacts } from '@storm/core/county/contacts';
 import { countyByFips, countyNamed } from '@storm/florida/counties';
 import { CsvError, parse } from 'csv-parse/sync';
@@ -48,8 +50,7 @@ const refusal = (message: string): HttpError =>
 
 /** Without the marks by which a spreadsheet keeps a number as text, and blank for the ways of writing "none". */
 const bare = (cell: string): string =>
-  cell
-    .trim()
+  tidy(cell)
     .replace(/^="(.*)"$|^'(?=[\d+(])/s, '$1')
     .replace(/^(\d+)[.,]0+$/, '$1')
     .replace(/^(#?n\/?a|none|null|unknown|tbd|\p{Pd}+)$/iu, '');
@@ -125,7 +126,9 @@ function readRow(
 
 /** What a file would change in `known`. One bad cell refuses it whole, with every problem's line. */
 export function readSpreadsheet(bytes: Buffer, known: ReadonlyMap<string, CountyContacts>): ImportPreview {
-  const [header, ...rows] = tableIn(legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252'));
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  // Before it is split, since a colour's code can hold a semicolon.
+  const [header, ...rows] = tableIn(stripVTControlCharacters(text));
   const columns = columnsIn(header!);
   const leftOut = header!.cells.flatMap((cell, at) => (cell && !columns[at] ? `The column “${cell}”.` : []));
   const problems: string[] = [];

@@ -16,6 +16,12 @@ describe('text', () => {
     expect(line(50).parse(' Storm\r\n  update\u00a0')).toBe('Storm update');
   });
 
+  test("a terminal's colours and links leave nothing behind, nor do marks that turn text round", () => {
+    const pasted =
+      '\x1b[1;31mBring ID\x1b[0m [2 kinds] \x1b]8;;https://a.example\x1b\\to\x1b]8;;\x07 \u202eexit 5';
+    expect(line(50).parse(pasted)).toBe('Bring ID [2 kinds] to exit 5');
+  });
+
   test('an emoji counts once, and invisible characters count as nothing', () => {
     expect(line(3).parse('🌀🌀🌀')).toBe('🌀🌀🌀');
     expect(messageOf(line(3), '🌀🌀🌀🌀')).toBe('Shorten it to 3 characters.');

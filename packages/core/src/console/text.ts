@@ -4,12 +4,17 @@ import { z } from 'zod';
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 /** Word's list bullet, which only its Symbol font can draw. */
 const SYMBOL_BULLET = /\uf0b7/g;
-const UNPRINTABLE = /[^\P{Cc}\n\t]|[\ufeff\u200b]/gu;
+/** A terminal's colours and links. Dropping their control characters alone would leave "[31m". */
+// oxlint-disable-next-line no-control-regex
+const TERMINAL_CODE = /(?:\x1b\[|\x9b)[0-?]*[ -/]*[@-~]|\x1b\][^\x07\x1b]*(?:\x07|\x1b\\)/g;
+const UNPRINTABLE = /[^\P{Cc}\n\t]|[\ufeff\u200b\p{Bidi_Control}]/gu;
 
-function tidy(text: string): string {
+/** Text as it reads, without what the program that it came from put in. */
+export function tidy(text: string): string {
   return text
     .replace(LINE_BREAK, '\n')
     .replace(SYMBOL_BULLET, '•')
+    .replace(TERMINAL_CODE, '')
     .replace(UNPRINTABLE, '')
     .normalize()
     .trim();
