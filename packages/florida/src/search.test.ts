@@ -7,6 +7,14 @@ import { TOWNS } from './towns.ts';
 const names = (typed) => searchPlaces(typed).map(({ name }) => name);
 
 test.each([
+  ['Vilano Beach', /^Vill?ano/],
+  ['Westwood Lakes', /^Westwood Lake/],
+])('%s is listed once, with its people', (name, spellings) => {
+  const listed = TOWNS.filter((town) => spellings.test(town.name));
+  expect(listed.map((town) => [town.name, town.population > 0])).toEqual([[name, true]]);
+});
+
+test.each([
   ['TAMPA', 'Tampa'],
   ['  tampa ,  fl ', 'Tampa'],
   ['Tampa, Florida, USA', 'Tampa'],
