@@ -32,6 +32,8 @@ export const destinationStrings = defineStrings({
     hurricaneWindsNow: 'Storm winds may have begun, and could reach hurricane force.',
     stormWindsNow: 'Storm winds may have begun.',
     onAShift: (storm: string) => `${storm} could bring storm winds if its track shifts.`,
+    hurricaneOnAShift: (storm: string, category: number) =>
+      `If its track shifts, ${storm} could come near as a Category ${category} hurricane.`,
     noStorm: 'No storm’s winds are forecast here.',
     outlook: 'Storm outlook',
     mapLabel: 'Map of zones, surge and shelters',
@@ -66,6 +68,8 @@ export const destinationStrings = defineStrings({
     hurricaneWindsNow: 'Los vientos pueden haber comenzado y podrían llegar a fuerza de huracán.',
     stormWindsNow: 'Los vientos de la tormenta pueden haber comenzado.',
     onAShift: (storm) => `${storm} podría traer vientos de tormenta si cambia su trayectoria.`,
+    hurricaneOnAShift: (storm, category) =>
+      `Si cambia su trayectoria, ${storm} podría acercarse como huracán de categoría ${category}.`,
     noStorm: 'No se pronostican vientos de tormenta aquí.',
     outlook: 'Pronóstico de la tormenta',
     mapLabel: 'Mapa de zonas, marejada y refugios',
@@ -100,6 +104,8 @@ export const destinationStrings = defineStrings({
     hurricaneWindsNow: 'Van tanpèt la ka deja kòmanse, epi li ka rive nan fòs siklòn.',
     stormWindsNow: 'Van tanpèt la ka deja kòmanse.',
     onAShift: (storm) => `${storm} ka pote van tanpèt si li chanje wout.`,
+    hurricaneOnAShift: (storm, category) =>
+      `Si wout li chanje, ${storm} ka pwoche kòm yon siklòn kategori ${category}.`,
     noStorm: 'Yo pa prevwa van tanpèt isit la.',
     outlook: 'Previzyon tanpèt la',
     mapLabel: 'Kat zòn, lanmè ak abri',

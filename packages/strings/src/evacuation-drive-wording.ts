@@ -26,9 +26,9 @@ export function phraseBlock({ closures }: Itinerary, { language }: InLanguage): 
   return closure && t.blocked(closure.road ?? t.theRoad);
 }
 
-function windsLine({ stormName, winds }: StormOutlook, reader: Reader): string {
+function windsLine({ stormName, category, winds }: StormOutlook, reader: Reader): string {
   const t = destinationStrings[reader.language];
-  if (!winds) return t.onAShift(stormName);
+  if (!winds) return category ? t.hurricaneOnAShift(stormName, category) : t.onAShift(stormName);
   if (isPast(winds.from, reader.now)) return winds.isHurricaneForce ? t.hurricaneWindsNow : t.stormWindsNow;
   return (winds.isHurricaneForce ? t.hurricaneWinds : t.stormWinds)(
     formatHour(winds.from, reader, { zone: true }),

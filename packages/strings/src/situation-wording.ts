@@ -123,7 +123,7 @@ function reasonLine(reason: Reason, situation: Situation, reader: Reader): Line 
     case 'weak-home':
       return household.home === 'boat' ? t.boat : t.mobile;
     case 'storm':
-      return t.storm(storm!.stormName);
+      return storm!.category ? t.hurricane(storm!.stormName, storm!.category) : t.storm(storm!.stormName);
     case 'going-back':
       return goingBackLine(goingBack!, reader);
     case 'notice':

@@ -53,6 +53,7 @@ export type ShelterCall = z.infer<typeof ShelterCall>;
 export const StormWinds = z.object({
   stormName: z.string(),
   isHurricane: z.boolean().default(true).describe('Now, or at some time in its forecast'),
+  category: z.number().optional().describe('As it passes the place, if it is to be a hurricane then'),
   mayHaveBegun: z.boolean(),
   from: Instant.nullable().describe('Null if they would reach the place only on a shift of the track'),
   until: Instant.nullable(),

@@ -1,12 +1,13 @@
 // What the storms mean for a place that someone might go to.
 import { z } from 'zod';
-import { couldAffect } from '../storms/forecast-impact.ts';
+import { categoryToCome, couldAffect } from '../storms/forecast-impact.ts';
 import type { StormImpact } from '../storms/impact.ts';
 import { Instant } from '../time.ts';
 
 export const StormOutlook = z.object({
   stormName: z.string(),
   isInCone: z.boolean(),
+  category: z.number().optional().describe('As it passes the place, if it is to be a hurricane then'),
   winds: z
     .object({ isHurricaneForce: z.boolean(), from: Instant, until: Instant })
     .nullable()
@@ -22,6 +23,7 @@ export function outlooksOf(storms: readonly { name: string; impact?: StormImpact
     return {
       stormName: name,
       isInCone: impact.isInCone === true,
+      category: categoryToCome(impact),
       winds: storm && { isHurricaneForce: hurricane !== null, from: storm.from, until: storm.until },
     };
   });

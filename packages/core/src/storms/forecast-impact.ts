@@ -5,7 +5,7 @@ import { officialArrival } from './arrival.ts';
 import { strengthAround } from './course.ts';
 import type { ForecastChange, StormImpact } from './impact.ts';
 import type { Storm } from './storm.ts';
-import { windMph } from './strength.ts';
+import { strengthOf, windMph } from './strength.ts';
 import { Passage } from './passage.ts';
 
 /** Storms run early and late. Milton passed Tampa over five hours before advisory 17 had it there. */
@@ -136,4 +136,12 @@ export function couldAffect(impact: ForecastImpact | null): boolean {
 export function strengthToCome(impact: ForecastImpact): ForecastImpact['strength'] {
   const isComing = impact.phase !== 'outdated' && impact.closestApproach.when !== 'moving_away';
   return isComing && couldAffect(impact) ? impact.strength : undefined;
+}
+
+/** Its category then, if it is to be a hurricane. */
+export function categoryToCome(impact: ForecastImpact): number | undefined {
+  const strength = strengthToCome(impact);
+  if (!strength || strength.isPostTropical) return undefined;
+  const category = strengthOf(Math.max(strength.fromKt, strength.toKt));
+  return category > 0 ? category : undefined;
 }
