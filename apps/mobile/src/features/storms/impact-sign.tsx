@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { openSituation } from '@/features/situation/open-situation.ts';
 import { SituationSign } from '@/features/situation/situation-sign.tsx';
 import type { KnownSituation } from '@/features/situation/use-situation.ts';
+import { signWords } from '@/features/situation/words.ts';
 import { Icon } from '@/ui/icon.tsx';
 import { Wrap } from '@/ui/layout.tsx';
 import { Sign } from '@/ui/sign.tsx';
@@ -23,6 +24,9 @@ interface ImpactSignProps {
   impact: ForecastImpact | null;
   situation: KnownSituation;
 }
+
+const isOnlyAbout = ({ name }: Storm, { action, storm, order }: KnownSituation): boolean =>
+  action === 'prepare' && storm?.stormName === name && order.alsoOrdered.length === 0;
 
 /** What this storm's forecast means for one place. Whether to leave or shelter is the situation's to say. */
 export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps): ReactNode {
@@ -43,6 +47,9 @@ export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps)
   }
   const isTimeToPrepare = impact?.phase === 'prepare' || impact?.phase === 'hurry';
   const advice = [outlook, !isTimeToPrepare && impactAdvice(impact, reader.language)].filter(Boolean);
+  // The place's own sign would only give this deadline again.
+  const isWholeAnswer = isTimeToPrepare && isOnlyAbout(storm, situation);
+  const unchecked = isWholeAnswer ? signWords(situation, reader).unchecked : [];
   return (
     <>
       <Sign tone={tone}>
@@ -54,11 +61,14 @@ export function ImpactSign({ storm, place, impact, situation }: ImpactSignProps)
           {impactAnswer(impact, reader)}
         </Text>
         {advice.length > 0 && <Text>{advice.join(' ')}</Text>}
+        {unchecked.length > 0 && <Text variant="small">{unchecked.join(' ')}</Text>}
         {!isOfficeWord && forecast && (
           <Text variant="small">{isOutlookOfficial ? t.ownDeadline(forecast.advisory) : estimate}</Text>
         )}
       </Sign>
-      {(isDecided(situation) || couldAffect(impact)) && <SituationSign {...ofPlace} form="compact" />}
+      {!isWholeAnswer && (isDecided(situation) || couldAffect(impact)) && (
+        <SituationSign {...ofPlace} form="compact" />
+      )}
     </>
   );
 }

@@ -76,6 +76,17 @@ test('Storm Detail gives the deadline, what changed and the note, and then anoth
   ).toBeOnTheScreen();
 });
 
+test('days ahead, one sign gives the deadline, with what could not be checked', async () => {
+  const prepareBy = inHours(30);
+  const winds = { stormName: 'Test', mayHaveBegun: false, from: inHours(44), until: inHours(52), prepareBy };
+  await open('/storm/al142024', [STORM], FRESH, {
+    '/status': statusWith({ localAlerts: 'unavailable' }),
+    '/evac': evacOf({ winds, county: 'Hillsborough' }),
+  });
+  expect(await screen.findByText(/Could not check for evacuation orders/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/by Thu 11 PM EDT/)).toHaveLength(1);
+});
+
 test('the list of storms tells a place that is ordered out to leave, and not to finish preparing', async () => {
   const status = statusWith({ orders: [order()] }, [SIESTA_KEY]);
   await openApp('/storm', {
