@@ -109,7 +109,9 @@ test('in the drill, a drive out of state is drawn on its highways, and offline t
   await page.getByRole('button', { name: 'Atlanta, GA' }).click();
   await expect(page.getByRole('button', { name: /^Hurricane Warning/ }).first()).toBeVisible();
   await expect(shown(page, 'WUFT, Gainesville')).toBeVisible();
-  await expect(page.getByText(/^I-275 north, I-75 north/)).toBeVisible();
+  const roads = page.getByText(/^I-275 north, I-75 north/);
+  await expect(roads).toBeVisible();
+  await expect(roads.getByText('I-275', { exact: true })).toHaveCSS('white-space', 'nowrap');
   await expect.poll(async () => (await drawnIn(page, 'evac-drive-line')).length).toBeGreaterThan(0);
   await expectAccessible(page);
   expect(scripts.filter((url) => url.includes('own-routing'))).toEqual([]);

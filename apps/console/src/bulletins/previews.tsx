@@ -15,6 +15,7 @@ import { shellStrings } from '@storm/strings/shell';
 import { situationStrings } from '@storm/strings/situation';
 import { CloudLightning, Megaphone } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { unbroken } from '../ui/unbroken.tsx';
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
@@ -42,7 +43,7 @@ export function Notification({ title, body, lang, note }: Shown & { note?: strin
           <b>{title}</b>
         </p>
         <p lang={lang} className="written">
-          {body}
+          {unbroken(body)}
         </p>
       </div>
     </div>
@@ -68,7 +69,7 @@ export function AppRow({
         </p>
         {lang !== reader && <p className="legend">{shellStrings[reader].inEnglish}</p>}
         <p lang={lang} className="written excerpt">
-          {body}
+          {unbroken(body)}
         </p>
       </div>
     </div>
@@ -118,7 +119,7 @@ export function FeedPreview({ content }: { content: UpdateContent }): ReactNode 
             <p>
               <b>{wordingIn(content, language).title}</b>
             </p>
-            <p className="written">{wordingIn(content, language).body}</p>
+            <p className="written">{unbroken(wordingIn(content, language).body)}</p>
           </div>
         ))}
       {TRANSLATED.filter((language) => isOutdated(content, language)).map((language) => (

@@ -7,6 +7,7 @@ import { Link } from 'wouter';
 import { ACTIONS } from '../inbox/actions.ts';
 import { Row, Rows, When } from '../ui/page.tsx';
 import { Tag } from '../ui/signs.tsx';
+import { unbroken } from '../ui/unbroken.tsx';
 
 export function OrderRows({ orders }: { orders: ListedOrder[] }): ReactNode {
   return (
@@ -34,7 +35,9 @@ export function OrderRows({ orders }: { orders: ListedOrder[] }): ReactNode {
             }
           >
             <p>{describeReading({ directives })}</p>
-            {order.text && <p className="excerpt quiet">{order.text}</p>}
+            {order.text && (
+              <p className="excerpt written quiet">{unbroken(order.text.replace(/\n+/g, '\n'))}</p>
+            )}
             <p className="quiet">
               {author ? `${isLift ? 'Lifted' : 'Entered'} by ${author}` : order.sender},{' '}
               <When time={order.issuedAt} />

@@ -6,6 +6,7 @@ import { LANGUAGE_NAMES } from '../bulletins/previews.tsx';
 import { useNow } from '../data/queries.ts';
 import { Row, When } from '../ui/page.tsx';
 import { Tag } from '../ui/signs.tsx';
+import { unbroken } from '../ui/unbroken.tsx';
 
 export function OutdatedTags({ words }: { words: UpdateWords }): ReactNode {
   return TRANSLATED.filter((language) => isOutdated(words, language)).map((language) => (
@@ -50,7 +51,7 @@ export function UpdateRow({ update, readOnly }: { update: Update; readOnly?: boo
       <p className="excerpt">
         {retraction
           ? `${retraction.by ? `Retracted by ${retraction.by}` : 'Reason'}: ${retraction.reason}`
-          : body}
+          : unbroken(body)}
       </p>
       <p className="quiet">
         {update.areaDesc} • {update.pushIds.length ? 'Pushed' : 'Feed only'} • {update.author},{' '}

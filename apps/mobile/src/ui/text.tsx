@@ -1,4 +1,5 @@
 import { TYPE, type TypeStyle } from '@storm/design/tokens';
+import { withHighways } from '@storm/strings/highway-names';
 import { createContext, use, type ReactNode } from 'react';
 import {
   Platform,
@@ -40,11 +41,24 @@ export interface TextProps extends NativeTextProps {
   lang?: string;
 }
 
-export function Text({ variant = 'body', ink, level, lang, style, ...rest }: TextProps): ReactNode {
+function unbroken(children: ReactNode): ReactNode {
+  if (Platform.OS !== 'web' || typeof children !== 'string') return children;
+  return withHighways(children, (name, key) => (
+    <span key={key} style={{ whiteSpace: 'nowrap' }}>
+      {name}
+    </span>
+  ));
+}
+
+export function Text({ variant = 'body', ink, level, lang, style, children, ...rest }: TextProps): ReactNode {
   const type = useTypeStyle(variant, rest.maxFontSizeMultiplier ?? undefined);
   // Overpass sits high in its line, which shows beside an icon.
   const look = [type, { color: useInk(ink), top: Math.round(type.fontSize! / 12) }, style];
   const heading = level && { role: 'heading' as const, 'aria-level': level };
   const spoken = lang && (Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang });
-  return <NativeText {...heading} {...spoken} {...rest} style={look} />;
+  return (
+    <NativeText {...heading} {...spoken} {...rest} style={look}>
+      {unbroken(children)}
+    </NativeText>
+  );
 }
