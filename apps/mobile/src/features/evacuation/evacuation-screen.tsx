@@ -87,8 +87,8 @@ function Details({ place, evacuation, situation }: PartProps): ReactNode {
   const mustRead = action === 'read-order' || isTooLateToDrive;
   return (
     <>
-      <RecoverySection situation={situation} timeZone={place.timeZone} />
       {mustRead && <OfficialWords words={words} />}
+      <RecoverySection situation={situation} timeZone={place.timeZone} />
       <UpdateRows updates={situation.updates} timeZone={place.timeZone} />
       {couldGo && household.hasCar === false && (
         <Section title={t.noCar}>

@@ -46,7 +46,7 @@ function Heading({
   const byline = [
     formatWhen(item.publishedAt, reader),
     item.author,
-    !item.author.includes(item.areaDesc ?? '') && item.areaDesc,
+    ![item.author, title].some((said) => said.includes(item.areaDesc ?? '')) && item.areaDesc,
     distanceKm !== undefined && formatMiles(distanceKm),
   ];
   const hasExpired = expiresAt && Date.parse(expiresAt) < reader.now;
