@@ -86,7 +86,10 @@ export function StatusFinder(): ReactNode {
       </div>
       {words.trim().length > 1 && <Matches words={words.trim()} onChoose={choose} />}
       {chosen && (
-        <Dialog title={chosen.name} onClose={close}>
+        <Dialog
+          title={chosen.county ? `${chosen.name}, ${chosen.county} County` : chosen.name}
+          onClose={close}
+        >
           <EditForm
             schema={StatusReport}
             blank={{ kind: 'status', subjectId: chosen.id, note: '', lastsHours: 12 }}
@@ -95,7 +98,7 @@ export function StatusFinder(): ReactNode {
             <ChoiceField
               name="status"
               label="Status"
-              hint="It outranks the public lists until it expires."
+              hint={`It outranks the public lists until it expires${chosen.kind === 'route' ? ', for the whole route in this county' : ''}.`}
               options={STATUSES}
             />
           </EditForm>

@@ -1,5 +1,6 @@
 // What the desk's map shows beside the public layers: where orders stand, and how many phones lie under each thing.
 import type { Shelter } from '../evac/features.ts';
+import type { Road } from '../evac/routes.ts';
 import { shelterState } from '../evac/shelters.ts';
 import type { Freshness } from '../freshness.ts';
 import type { Area } from '../geo/geometry.ts';
@@ -10,7 +11,7 @@ import type { Standing } from '../orders/standing.ts';
 import type { Instant } from '../time.ts';
 
 export type ThingKind =
-  'alert' | 'alerts' | 'cone' | 'wind' | 'order' | 'orders' | 'shelter' | 'closure' | 'gauge';
+  'alert' | 'alerts' | 'cone' | 'wind' | 'order' | 'orders' | 'shelter' | 'closure' | 'route' | 'gauge';
 
 /**
  * Names a thing on the map. An alert goes by its event key, and a cone or a wind map by its storm's id.
@@ -44,8 +45,16 @@ export interface OrderArea {
   isExact: boolean;
 }
 
+/** Staff close a route for its whole length in a county, so it has no point to mark. */
+export interface ClosedRoute extends Road {
+  note?: string | null;
+  author: string;
+  updatedAt: Instant;
+}
+
 export interface DeskMap {
   orders: OrderArea[];
+  closedRoutes: ClosedRoute[];
   /** The Florida counties of each alert, by event key. */
   alertCounties: Record<string, string[]>;
   /** Null until the first count is done. */

@@ -1,4 +1,11 @@
-import { hasOutline, isInUse, thingKey, type DeskMap, type OrderArea } from '@storm/core/console/desk-map';
+import {
+  hasOutline,
+  isInUse,
+  thingKey,
+  type ClosedRoute,
+  type DeskMap,
+  type OrderArea,
+} from '@storm/core/console/desk-map';
 import type { ClosuresReply, SheltersReply } from '@storm/core/evac/map-data';
 import { shelterState, type ShelterState } from '@storm/core/evac/shelters';
 import { toPosition } from '@storm/core/geo/geometry';
@@ -23,7 +30,14 @@ import { usePolled } from '../../data/queries.ts';
 import { count } from '../../ui/page.tsx';
 import { orderAddress, statusAddress } from '../addresses.ts';
 import { joined, stateOf, type Layer, type Thing } from './layer.ts';
-import { countyOutline, gravestFirst, lookOf, ordersOverlay, shutSheltersOverlay } from './overlays.ts';
+import {
+  closedRoutesOverlay,
+  countyOutline,
+  gravestFirst,
+  lookOf,
+  ordersOverlay,
+  shutSheltersOverlay,
+} from './overlays.ts';
 
 function orderThing(order: OrderArea): Thing {
   const { id, county, zones, polygons, isExact } = order;
@@ -106,7 +120,18 @@ export function useSheltersLayer(scheme: Scheme, reader: Reader): Layer {
   };
 }
 
-export function useClosuresLayer(scheme: Scheme, reader: Reader): Layer {
+function routeThing({ id, name, county, note, author, updatedAt }: ClosedRoute, reader: Reader): Thing {
+  return {
+    key: thingKey('route', id),
+    where: [name, county].filter(Boolean).join(', '),
+    detail: `Set by ${author}, ${formatAge(updatedAt, reader)}. ${note ?? ''}`,
+    shapes: county ? [countyOutline(county)] : [],
+    counted: false,
+    action: { label: 'Set its status', href: statusAddress(`${name} ${county ?? ''}`.trim()) },
+  };
+}
+
+export function useClosuresLayer(routes: ClosedRoute[] | undefined, scheme: Scheme, reader: Reader): Layer {
   const query = usePolled<ClosuresReply>('/evac/closures', MINUTE / 2);
   const closures = query.data?.closures;
   const things = (closures ?? []).map((closure): Thing => ({
@@ -121,12 +146,20 @@ export function useClosuresLayer(scheme: Scheme, reader: Reader): Layer {
     mark: 'cross',
     state: stateOf(query),
     empty: 'No closure is reported.',
-    kinds: things.length ? [{ name: 'Road closed', tone: 'work', things }] : [],
+    kinds: [
+      { name: 'Road closed', tone: 'work' as const, things },
+      {
+        name: 'Route closed by staff',
+        tone: 'work' as const,
+        things: (routes ?? []).map((route) => routeThing(route, reader)),
+      },
+    ].filter((kind) => kind.things.length),
     overlay: useMemo((): Overlay => {
       const { source, layer } = closureMarks('closures', closures ?? [], scheme);
-      return { sources: { closures: source }, layers: [{ ...layer, pressable: true }] };
-    }, [closures, scheme]),
-    keyOf: ({ id }) => thingKey('closure', String(id)),
+      const marks = { sources: { closures: source }, layers: [{ ...layer, pressable: true }] };
+      return joined(closedRoutesOverlay(routes ?? [], scheme), marks);
+    }, [closures, routes, scheme]),
+    keyOf: ({ id }) => thingKey(routes?.some((route) => route.id === id) ? 'route' : 'closure', String(id)),
   };
 }
 

@@ -1,5 +1,5 @@
 // What only the desk draws. Every other layer is the app's, from @storm/map-style.
-import type { OrderArea } from '@storm/core/console/desk-map';
+import type { ClosedRoute, OrderArea } from '@storm/core/console/desk-map';
 import type { Shelter } from '@storm/core/evac/features';
 import type { Geometry } from '@storm/core/geo/geometry';
 import type { ArrivalMap } from '@storm/core/storms/storm';
@@ -10,7 +10,7 @@ import { outlineMark } from '@storm/map-style/layers/alerts';
 import { tileSource } from '@storm/map-style/layers/evac-tiles';
 import { byZoom, captionOf, inksFor, labelPaint, selectionRing } from '@storm/map-style/layers/look';
 import { MODEL_COLORS } from '@storm/map-style/layers/storm-look';
-import { geoJsonSource, type Expression, type Overlay } from '@storm/map-style/overlay';
+import { geoJsonSource, NO_OVERLAY, type Expression, type Overlay } from '@storm/map-style/overlay';
 import type { Reader } from '@storm/strings/format';
 import { formatHour } from '@storm/strings/storm-wording';
 import { ACTIONS } from '../../inbox/actions.ts';
@@ -165,6 +165,33 @@ export function shutSheltersOverlay(shelters: readonly Shelter[], scheme: Scheme
         layout: { 'icon-image': 'shelter', 'icon-size': byZoom(0.75, 1.3), 'icon-allow-overlap': true },
         paint: { 'icon-color': shut, 'icon-halo-color': text, 'icon-halo-width': 1.2 },
       },
+    ],
+  };
+}
+
+/** Dashed as in the app, and wide enough to see over the whole state. A feature has its route's `id`. */
+export function closedRoutesOverlay(routes: readonly ClosedRoute[], scheme: Scheme): Overlay {
+  if (!routes.length) return NO_OVERLAY;
+  const { shut, text } = inksFor(scheme);
+  const id = 'closed-routes';
+  const isClosed: Expression = ['in', ['get', 'id'], ['literal', routes.map((route) => route.id)]];
+  const line = {
+    source: id,
+    'source-layer': 'routes',
+    filter: isClosed,
+    type: 'line',
+    level: 'lines',
+  } as const;
+  return {
+    sources: { [id]: tileSource(location.origin, 'routes') },
+    layers: [
+      {
+        ...line,
+        id: `${id}-casing`,
+        pressable: true,
+        paint: { 'line-color': text, 'line-width': byZoom(5, 8) },
+      },
+      { ...line, id, paint: { 'line-color': shut, 'line-width': byZoom(3, 5), 'line-dasharray': [1.5, 1] } },
     ],
   };
 }

@@ -39,7 +39,7 @@ interface SituationMapProps {
 
 function useBounds({ shapes }: View): Bounds {
   const storms = useAtlanticStorms().filter(isNearFlorida);
-  if (shapes) return boundsOfAll(shapes.map(boundsOf));
+  if (shapes?.length) return boundsOfAll(shapes.map(boundsOf));
   // In whole degrees, or each advisory would move a map that somebody is using.
   const around = storms.map(({ position: { lat, lon } }) =>
     boundsAround({ lat: Math.round(lat), lon: Math.round(lon) }, AROUND_STORM_KM),

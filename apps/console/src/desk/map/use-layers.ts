@@ -21,7 +21,7 @@ export function useLayers(): { layers: Layer[]; phones: PhoneCounts | undefined 
       useConesLayer(scheme, reader),
       useArrivalLayer(scheme, reader),
       useSheltersLayer(scheme, reader),
-      useClosuresLayer(scheme, reader),
+      useClosuresLayer(query.data?.closedRoutes, scheme, reader),
       useGaugesLayer(scheme, reader),
     ],
     phones: query.data?.phones ?? undefined,

@@ -8,7 +8,7 @@ import type { Storm } from '@storm/core/storms/storm';
 import { COLORS, type Scheme } from '@storm/design/tokens';
 import { alertOverlay } from '@storm/map-style/layers/alerts';
 import { useStormTracks } from '@storm/map-style/layers/storms';
-import { eventPeriod } from '@storm/strings/alert-events';
+import { eventName, eventPeriod } from '@storm/strings/alert-events';
 import type { Reader } from '@storm/strings/format';
 import { formatHour, stormStrength } from '@storm/strings/storm-wording';
 import { useMemo } from 'react';
@@ -42,7 +42,7 @@ export function useWarningsLayer(
   const [all, { now }] = [query.data?.shapes, reader];
   const shapes = useMemo(() => all?.filter((shape) => !isOver(shape, now)) ?? [], [all, now]);
   const kinds = [...groupBy(shapes, ({ event }) => event)].map(([name, own]): Kind => ({
-    name,
+    name: eventName({ event: name }, 'en'),
     tone: toneOf(own[0]!),
     key: thingKey('alerts', name),
     things: [...groupBy(own, ({ eventKey }) => eventKey)].map(([key, messages]) =>

@@ -1,7 +1,7 @@
 import { MINUTE } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { box } from '../../../test/alerts.ts';
-import { addressOf, arcgisLayer, pointRow } from '../../../test/arcgis.ts';
+import { addressOf, arcgisLayer, pointRow, routeRow } from '../../../test/arcgis.ts';
 import { countyServer, POINTS } from '../../../test/county.ts';
 import { signedIn, updateDraft } from '../../../test/staff.ts';
 
@@ -114,4 +114,35 @@ test("a county's message that cannot be read leaves messages unchecked", async (
   const { server, ana } = await desk();
   await server.serve('<alert><identifier>broken</identifier></alert>');
   expect((await ana.json('/needs')).unchecked).toContain('messages');
+});
+
+test('a route that staff close is on the map, though no closure marks a point of it', async () => {
+  const { server, ana } = await desk();
+  const path = [A, inland].map(({ lat, lon }) => [lon, lat]);
+  server.mirror.serve(addressOf('EVAC_ROUTES_URL'), arcgisLayer([routeRow('Clark Rd', path)]));
+  await server.sources.poll('fdem-routes');
+  const [{ id }] = await ana.json('/features?q=clark');
+  await ana.put('/edits', {
+    kind: 'status',
+    subjectId: id,
+    status: 'closed',
+    note: 'Flooded.',
+    lastsHours: 1,
+  });
+  expect((await ana.json('/map')).closedRoutes).toMatchObject([
+    { id, name: 'Clark Rd', county: 'Sarasota', note: 'Flooded.', author: 'Ana Ruiz' },
+  ]);
+});
+
+test('a phone on an island too small to draw is counted under its county’s watch', async () => {
+  const { server, map } = await desk();
+  const parts = [COAST.geometry, box(-82.753, 27.2, -82.75, 27.203)];
+  const geometry = { type: 'MultiPolygon', coordinates: parts.map(({ coordinates }) => coordinates) };
+  server.mirror.serve('api.weather.gov/zones/', ({ address }) =>
+    address.endsWith('/FLC115') ? { geometry } : { features: [{ properties: { id: 'FLC115' } }] },
+  );
+  await server.sources.poll('nws-zones');
+  await server.live('island', { lat: 27.2015, lon: -82.7515 });
+  await server.issue([server.alert('TO.A', { zones: ['FLC115'], geometry: null })]);
+  expect(Object.values((await map()).phones.under)).toEqual([1]);
 });

@@ -54,6 +54,7 @@ export function serveDesk(
     const events = [...groupBy(drawnAlerts(subjects.alerts), ({ alert }) => alert.eventKey)];
     return {
       orders: orderAreas(subjects),
+      closedRoutes: subjects.evac.layers.routeStatuses().closedByStaff(),
       alertCounties: Object.fromEntries(events.map(([key, messages]) => [key, countiesOf(messages)])),
       phones: phones.latest(),
       freshness: subjects.alerts.floridaFreshness('emergency_mgmt'),

@@ -57,7 +57,8 @@ const alertThing = (kind: ThingKind, id: string, messages: ActiveAlert[]): Thing
     kind,
     id,
     messages.map(({ footprint }) => footprint).join(),
-    messages.map(({ alert }) => alert.geometry!),
+    // The drawing of a zone leaves out islets and cuts the corners of the coast, where many live.
+    messages.flatMap(({ inside, alert }) => (inside.length ? inside : alert.geometry!)),
   );
 
 function orderThing(kind: ThingKind, id: string, orders: OrderArea[], evac: Evac): Thing {
