@@ -260,7 +260,8 @@ test("the demo's one-time link opens a drill where edits and orders reach the de
     );
     await expectAccessibleInBothSchemes(page);
     await button(orderForm, 'Review').click();
-    await expect(page.getByRole('dialog')).toContainText('DRILL: Leave by 8 PM EDT: Home');
+    // The winds are due before the county's deadline, and the review has the words that phones will get.
+    await expect(page.getByRole('dialog')).toContainText('DRILL: Leave now: Home');
     await expect(page.getByRole('dialog')).toContainText('“Ale lwen lanmè a.”');
     await page.getByLabel('Type DRILL EVACUATE to confirm').fill('DRILL EVACUATE');
     await button(page, 'Send DRILL push').click();

@@ -88,6 +88,14 @@ test('a lifting and a voluntary order that waited are refused after a newer mand
   expect(await orderAt(request, 'Sarasota', 'A')).toBe('mandatory');
   await button(bo, 'Decline it').click();
   await expect(bo.getByRole('dialog')).toHaveCount(0);
+
+  // Its rework keeps the words, and starts from the order that outdated it.
+  await ana.goto('/console/');
+  await rowOf(ana, 'Voluntary evacuation: Sarasota').getByRole('link', { name: 'Rework' }).click();
+  await expect(ana.getByLabel("The county's instructions")).toHaveValue('Go inland.');
+  await expect(ana.getByRole('checkbox', { name: /Zone A.*Now mandatory/ })).toBeChecked();
+  await button(ana, 'Review').click();
+  await expect(ana.getByLabel('Type REPLAY EVACUATE to confirm')).toBeVisible();
 });
 
 test("a county's message is confirmed in two clicks from the desk", async ({ room: { ana, request } }) => {

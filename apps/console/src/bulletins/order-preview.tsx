@@ -37,8 +37,8 @@ export function OrderPreview({ draft }: { draft: DraftOf<'order'> }): ReactNode 
         </div>
       ))}
       <p className="quiet">
-        The notification is that of a home under this order. The rest of the county is told quietly that
-        others are ordered out, and nobody is told again what they know.
+        The notification is that of one home under this order, in the weather that it has now. The rest of the
+        county is told quietly that others are ordered out, and nobody is told again what they know.
       </p>
     </Section>
   );

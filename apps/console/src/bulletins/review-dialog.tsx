@@ -83,7 +83,7 @@ function DeclineOutdated({
         >
           Decline it
         </button>
-        <p className="quiet">If it is still wanted, it has to be written again.</p>
+        <p className="quiet">If it is still wanted, it has to be reworked or written again.</p>
       </div>
     </>
   );

@@ -19,7 +19,7 @@ export function WaitingRow({ bulletin, onReview }: { bulletin: Bulletin; onRevie
       actions={
         <>
           {!isMine && (
-            <button type="button" className="main" onClick={onReview}>
+            <button type="button" className="main" aria-label={`Review ${summary}`} onClick={onReview}>
               Review
             </button>
           )}
@@ -57,7 +57,7 @@ export function UnsentRow({
       title={summary}
       tags={<Tag tone="unknown">Not sent</Tag>}
       actions={
-        draft.kind === 'update' && (
+        ['update', 'order', 'lifting'].includes(draft.kind) && (
           <Link className="button" href={`/write/${id}`}>
             Rework
           </Link>

@@ -38,11 +38,13 @@ export function useCountyOrders(): UseQueryResult<CountyOrders> {
 
 interface GroupsProps {
   zones: string[];
+  /** Why there is none to choose. */
+  noZones: string;
   offersHomes: boolean;
   standing: Directive[];
 }
 
-export function GroupFields({ zones, offersHomes, standing }: GroupsProps): ReactNode {
+export function GroupFields({ zones, noZones, offersHomes, standing }: GroupsProps): ReactNode {
   function nowFor(group: Group): Pick<Option, 'detail'> {
     const own = standing.filter((directive) => isToLeave(directive) && isSameGroup(directive, group));
     const order = own.find(({ action, isDoubtful }) => action === 'mandatory' && !isDoubtful) ?? own[0];
@@ -55,7 +57,7 @@ export function GroupFields({ zones, offersHomes, standing }: GroupsProps): Reac
         many
         name="zones"
         label="Zones"
-        hint={zones.length ? undefined : 'There is no zone to choose.'}
+        hint={zones.length ? undefined : noZones}
         options={zones.map((zone) => ({ value: zone, label: `Zone ${zone}`, ...nowFor({ zone }) }))}
       />
       <ChoiceField many name="homes" label="Anywhere in the county" options={offersHomes ? homes : []} />

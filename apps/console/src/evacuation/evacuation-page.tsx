@@ -1,3 +1,4 @@
+import type { DraftOf } from '@storm/core/console/bulletin';
 import type { Desk } from '@storm/core/console/desk';
 import { House, Siren } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -10,8 +11,13 @@ import { OrderForm } from './order-form.tsx';
 import { OrderRows } from './order-rows.tsx';
 import { StatusFinder } from './statuses.tsx';
 
-function Evacuation({ orders, edits }: Desk): ReactNode {
-  const isLifting = useSearchParams()[0].get('do') === 'lift';
+interface EvacuationProps {
+  /** What the form starts from, in place of a blank. */
+  rework?: DraftOf<'order' | 'lifting'>;
+}
+
+function Evacuation({ orders, edits, rework }: Desk & EvacuationProps): ReactNode {
+  const isLifting = useSearchParams()[0].get('do') === 'lift' || rework?.kind === 'lifting';
   const standing = orders.filter(({ directives }) => directives.some(({ action }) => action !== 'lift'));
   return (
     <div className="columns">
@@ -26,9 +32,12 @@ function Evacuation({ orders, edits }: Desk): ReactNode {
         </div>
         <section aria-label={isLifting ? 'Lift an order' : 'Enter an order'}>
           {isLifting ? (
-            <LiftingForm counties={standing.flatMap(({ order }) => order.counties)} />
+            <LiftingForm
+              counties={standing.flatMap(({ order }) => order.counties)}
+              rework={rework?.kind === 'lifting' ? rework : undefined}
+            />
           ) : (
-            <OrderForm />
+            <OrderForm rework={rework?.kind === 'order' ? rework : undefined} />
           )}
         </section>
       </div>
@@ -45,10 +54,10 @@ function Evacuation({ orders, edits }: Desk): ReactNode {
   );
 }
 
-export function EvacuationPage(): ReactNode {
+export function EvacuationPage({ rework }: EvacuationProps): ReactNode {
   return (
-    <Page title="Evacuation">
-      <Loaded query={useDesk()}>{(desk) => <Evacuation {...desk} />}</Loaded>
+    <Page title={rework ? `Rework ${rework.kind === 'order' ? 'an order' : 'a lifting'}` : 'Evacuation'}>
+      <Loaded query={useDesk()}>{(desk) => <Evacuation {...desk} rework={rework} />}</Loaded>
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { Lifting } from '@storm/core/console/bulletin';
+import { Lifting, type DraftOf } from '@storm/core/console/bulletin';
 import type { Directive } from '@storm/core/orders/order';
 import { COUNTIES } from '@storm/florida/counties';
 import type { ReactNode } from 'react';
@@ -23,7 +23,14 @@ function Extent({ standing }: { standing: Directive[] }): ReactNode {
     <>
       {standing.length === 0 && <p>No order is known to stand in this county.</p>}
       <ChoiceField name="everything" label="Lift" options={EXTENTS} />
-      {!everything && <GroupFields zones={zones} offersHomes={offersHomes} standing={standing} />}
+      {!everything && (
+        <GroupFields
+          zones={zones}
+          noZones="No order here names a zone."
+          offersHomes={offersHomes}
+          standing={standing}
+        />
+      )}
     </>
   );
 }
@@ -42,14 +49,20 @@ function LiftingFields({ counties }: { counties: string[] }): ReactNode {
   );
 }
 
-/** `counties` names those in which an order stands. */
-export function LiftingForm({ counties }: { counties: string[] }): ReactNode {
-  const draft = useDraft('lifting', Lifting, {
+interface LiftingProps {
+  /** The names of those in which an order stands. */
+  counties: string[];
+  rework: DraftOf<'lifting'> | undefined;
+}
+
+export function LiftingForm({ counties, rework }: LiftingProps): ReactNode {
+  const draft = useDraft(rework ? `lifting ${rework.reworks}` : 'lifting', Lifting, {
     kind: 'lifting',
     countyFips: '',
     zones: [],
     homes: [],
     everything: false,
+    ...rework,
   });
   return (
     <DraftForm {...draft}>

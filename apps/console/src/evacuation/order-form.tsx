@@ -1,4 +1,4 @@
-import { LONGEST_INSTRUCTIONS, NewOrder } from '@storm/core/console/bulletin';
+import { LONGEST_INSTRUCTIONS, NewOrder, type DraftOf } from '@storm/core/console/bulletin';
 import { groupsIn } from '@storm/core/console/order';
 import type { OrderLevel } from '@storm/core/orders/order';
 import { COUNTIES, countyByFips } from '@storm/florida/counties';
@@ -25,6 +25,8 @@ const LEVELS: Option[] = [
   },
   { value: 'voluntary', label: 'Voluntary', detail: 'Respects quiet hours.', tone: LEVEL_TONES.voluntary },
 ];
+
+const NO_ZONES = "We have none for this county from the state's map. For a part of it, write an update.";
 
 function Instructions({ timeZone }: { timeZone: string | undefined }): ReactNode {
   const now = useNow();
@@ -61,7 +63,9 @@ function OrderFields(): ReactNode {
       {county && (
         <>
           <Loaded query={orders}>
-            {({ zones, standing }) => <GroupFields zones={zones} offersHomes standing={standing} />}
+            {({ zones, standing }) => (
+              <GroupFields zones={zones} noZones={NO_ZONES} offersHomes standing={standing} />
+            )}
           </Loaded>
           <DeadlineField timeZone={county.timeZone} />
         </>
@@ -71,8 +75,8 @@ function OrderFields(): ReactNode {
   );
 }
 
-export function OrderForm(): ReactNode {
-  const draft = useDraft('order', NewOrder, {
+export function OrderForm({ rework }: { rework: DraftOf<'order'> | undefined }): ReactNode {
+  const draft = useDraft(rework ? `order ${rework.reworks}` : 'order', NewOrder, {
     kind: 'order',
     countyFips: '',
     zones: [],
@@ -81,6 +85,7 @@ export function OrderForm(): ReactNode {
     text: '',
     spanish: '',
     creole: '',
+    ...rework,
   });
   return (
     <DraftForm {...draft}>

@@ -3,6 +3,7 @@ import { Link, Route, Switch } from 'wouter';
 import { AccountPage } from '../account/account-page.tsx';
 import { PasswordForm } from '../account/password-form.tsx';
 import { SignInLayout, LinkSignIn, SignInForm, useLinkToken } from '../account/sign-in.tsx';
+import { ReworkPage } from '../bulletins/rework-page.tsx';
 import { CountiesPage } from '../counties/counties-page.tsx';
 import { NoticesPage } from '../counties/notices-page.tsx';
 import { useInfo, useSession } from '../data/queries.ts';
@@ -19,7 +20,7 @@ import { Page } from '../ui/page.tsx';
 import { Problem } from '../ui/signs.tsx';
 import { CorrectPage, RetractPage } from '../updates/amend-pages.tsx';
 import { UpdatesPage } from '../updates/updates-page.tsx';
-import { RewritePage, WritePage } from '../updates/write-page.tsx';
+import { WritePage } from '../updates/write-page.tsx';
 import { Shell } from './shell.tsx';
 
 export function App(): ReactNode {
@@ -51,7 +52,7 @@ export function App(): ReactNode {
         <Route path="/wall" component={WallPage} />
         <Route path="/handover" component={HandoverPage} />
         <Route path="/write" component={WritePage} />
-        <Route path="/write/:id">{({ id }) => <RewritePage bulletinId={id} />}</Route>
+        <Route path="/write/:id">{({ id }) => <ReworkPage key={id} bulletinId={id} />}</Route>
         <Route path="/updates" component={UpdatesPage} />
         <Route path="/updates/:id/correct">{({ id }) => <CorrectPage id={id} />}</Route>
         <Route path="/updates/:id/retract">{({ id }) => <RetractPage id={id} />}</Route>
@@ -59,7 +60,9 @@ export function App(): ReactNode {
         <Route path="/templates/:id">{({ id }) => <TemplatePage key={id} id={id} />}</Route>
         <Route path="/storms" component={StormsPage} />
         <Route path="/inbox" component={InboxPage} />
-        <Route path="/evacuation" component={EvacuationPage} />
+        <Route path="/evacuation">
+          <EvacuationPage />
+        </Route>
         <Route path="/notices" component={NoticesPage} />
         <Route path="/counties" component={CountiesPage} />
         <Route path="/status" component={StatusPage} />

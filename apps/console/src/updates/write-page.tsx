@@ -2,14 +2,13 @@ import { NewUpdate, type DraftOf } from '@storm/core/console/bulletin';
 import type { Occasion, Opening } from '@storm/core/console/opening';
 import type { Template } from '@storm/core/console/template';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Link, useSearchParams } from 'wouter';
 import { DraftForm } from '../bulletins/draft-form.tsx';
 import { request } from '../data/api.ts';
-import { useDesk } from '../data/queries.ts';
 import { ChoiceField, SelectField, type Option } from '../ui/fields.tsx';
-import { Loaded, Page } from '../ui/page.tsx';
+import { Page } from '../ui/page.tsx';
 import { Problem } from '../ui/signs.tsx';
 import { useDraft } from '../ui/use-draft.ts';
 import { ClipField } from './clip-field.tsx';
@@ -43,7 +42,7 @@ interface UpdateFormProps {
   blanks?: Opening['blanks'];
 }
 
-function UpdateForm({ title, name, start, blanks = {} }: UpdateFormProps): ReactNode {
+export function UpdateForm({ title, name, start, blanks = {} }: UpdateFormProps): ReactNode {
   const { form, kept } = useDraft(name, NewUpdate, start);
   const [isPushed, words] = useWatch({ control: form.control, name: ['push', 'content.en'] });
   function takeTemplate({ content, lastsHours }: Template): void {
@@ -113,29 +112,4 @@ export function WritePage(): ReactNode {
   const occasion = occasionIn(query);
   if (occasion) return <FromOccasion key={name} occasion={occasion} name={name} />;
   return <UpdateForm key={name} title={TITLE} name={name} start={{ ...BLANK, target: targetIn(query) }} />;
-}
-
-/** Starts from an update that was not approved, and takes its place on the Desk once it is submitted. */
-export function RewritePage({ bulletinId }: { bulletinId: string }): ReactNode {
-  const title = 'Rework an update';
-  const desk = useDesk();
-  const listed = desk.data?.unsent.find(({ id }) => id === bulletinId)?.draft;
-  // If a colleague is quicker, the form stays, and the review says so.
-  const [draft, setDraft] = useState(listed);
-  if (listed && !draft) setDraft(listed);
-  if (draft?.kind === 'update')
-    return (
-      <UpdateForm title={title} name={`update ${bulletinId}`} start={{ ...draft, reworks: bulletinId }} />
-    );
-  return (
-    <Page title={title}>
-      <Loaded query={desk}>
-        {() => (
-          <p>
-            It has been reworked already, or is over 12 hours old. <Link href="/">Go to the desk</Link>
-          </p>
-        )}
-      </Loaded>
-    </Page>
-  );
 }

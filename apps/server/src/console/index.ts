@@ -12,6 +12,7 @@ import type { Context } from '../runtime/context.ts';
 import type { Api } from '../runtime/http/api.ts';
 import { readEnv } from '../runtime/settings.ts';
 import { ignoreOutage } from '../runtime/store/unavailable.ts';
+import { factsAt } from '../situation/facts.ts';
 import type { Storms } from '../storms/index.ts';
 import type { Water } from '../water/index.ts';
 import { pruneAudit } from './audit.ts';
@@ -83,6 +84,7 @@ export async function serveConsole(
     orders: subjects.orders,
     evac: subjects.evac,
     recovery: subjects.recovery,
+    factsAt: (point) => factsAt({ ...subjects, ...onlyWatched, clock }, point),
     clock,
     mode: settings.mode,
     policy,

@@ -1,7 +1,7 @@
 import { HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { countyServer, POINTS } from '../../test/county.ts';
-import { titles } from '../../test/phones.ts';
+import { boxAround, titles } from '../../test/phones.ts';
 import { emptyStore } from '../../test/server.ts';
 import { signedIn } from '../../test/staff.ts';
 
@@ -102,6 +102,7 @@ test("staff can lower their own order, but a voluntary one leaves the county's m
   const { server, order, results } = await desk();
   await server.send('A mandatory evacuation is ordered for Zone A.');
   await order(['B']);
+  expect(failure(await order(['A'], 'voluntary'))).toEqual([409, 'no_change']);
   await order(['A', 'B', 'C'], 'voluntary');
   expect(await results()).toEqual(['mandatory', 'voluntary', 'voluntary']);
 });
@@ -148,4 +149,42 @@ test('the inbox has doubtful messages first, and a correction wins, is pushed an
     actor: 'ana',
     action: 'Corrected a reading',
   });
+});
+
+test('a declined order or lifting is reworked once, and its rework takes its place', async () => {
+  const { server, ana, draft, results } = await desk({ env: { CONSOLE_SECOND_APPROVER: 'critical' } });
+  const bo = await signedIn(server, 'bo', 'Bo Pierre');
+  async function rework(first, second, confirmation) {
+    const { id: reworks } = (await ana.submit(first, { confirmation })).json();
+    await bo.post(`/bulletins/${reworks}/decline`);
+    const { id } = (await ana.submit({ ...second, reworks }, { confirmation })).json();
+    expect((await ana.json('/desk')).unsent).toEqual([]);
+    expect(failure(await bo.submit({ ...first, reworks }, { confirmation }))).toEqual([
+      409,
+      'already_reworked',
+    ]);
+    await bo.post(`/bulletins/${id}/approve`, { confirmation });
+    return results();
+  }
+  const lifting = (zones) => ({ kind: 'lifting', countyFips, zones });
+  expect(await rework(draft(['C']), draft(['A', 'B']), 'REPLAY EVACUATE')).toEqual([
+    'mandatory',
+    'mandatory',
+    'elsewhere',
+  ]);
+  expect(await rework(lifting(['A']), lifting(['B']), 'REPLAY LIFT ORDER')).toEqual([
+    'mandatory',
+    'elsewhere',
+    'elsewhere',
+  ]);
+});
+
+test("an order's review has the words that its phones get in the weather of the hour", async () => {
+  const { server, ana, draft, order } = await desk();
+  await server.issue([server.alert('TO.W', { zones: ['FLC115'], geometry: boxAround(A) })]);
+  const { en } = (await ana.review(draft(['A']))).push.notifications;
+  await order(['A']);
+  const { title, body } = (await server.delivered()).find(({ phone }) => phone === 'a');
+  expect(title).toMatch(/take cover/i);
+  expect(en).toEqual({ title, body });
 });

@@ -339,6 +339,7 @@ test('a declined update that is reworked takes the state of its rework, of which
   const second = (await ana.submit(updateDraft({ title: 'Second', reworks: first.id }))).json();
   expect(await desk()).toEqual([['Second'], [], 0]);
   expect(failure(await bo.submit(updateDraft({ reworks: first.id })))).toEqual([409, 'already_reworked']);
+  expect(await bo.review(second.draft)).toMatchObject({ summary: 'Second' });
   await bo.post(`/bulletins/${second.id}/approve`);
   expect([await desk(), (await pushed()).tampa]).toEqual([[[], [], 1], ['Second']]);
 });

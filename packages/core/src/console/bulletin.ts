@@ -13,6 +13,8 @@ import { Basis } from './version.ts';
 /** The browser makes it up with the draft, which is why a retry cannot publish twice. */
 export const BulletinId = z.string().regex(/^[\w-]{16,64}$/, 'expected 16 to 64 letters, digits or dashes');
 
+/** The declined or lapsed bulletin that a draft replaces. */
+const Reworked = BulletinId.optional();
 const Hours = z.number().min(0.5).max(LONGEST_UPDATE_HOURS);
 const Zones = z.array(z.string().max(40)).max(50);
 const Homes = z.array(z.literal('mobile')).max(1).optional();
@@ -26,8 +28,7 @@ export const NewUpdate = z.object({
   target: Target,
   lastsHours: Hours,
   push: z.boolean(),
-  /** The declined or lapsed bulletin that it replaces. */
-  reworks: BulletinId.optional(),
+  reworks: Reworked,
 });
 
 export const Correction = z.object({
@@ -59,6 +60,7 @@ export const NewOrder = z
     text: paragraphs(LONGEST_INSTRUCTIONS, "Give the county's instructions."),
     spanish: paragraphs(LONGEST_INSTRUCTIONS).optional(),
     creole: paragraphs(LONGEST_INSTRUCTIONS).optional(),
+    reworks: Reworked,
   })
   .refine(({ zones, homes }) => zones.length || homes?.length, NOBODY);
 
@@ -70,6 +72,7 @@ export const Lifting = z
     zones: Zones,
     homes: Homes,
     everything: z.boolean().optional(),
+    reworks: Reworked,
   })
   .refine(({ zones, homes, everything }) => everything || zones.length || homes?.length, NOBODY);
 

@@ -2,11 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import type { DraftOf } from '@storm/core/console/bulletin';
 import { groupsIn } from '@storm/core/console/order';
 import { APPROVAL_WAIT_MS } from '@storm/core/console/safeguards';
-import type { Area } from '@storm/core/geo/geometry';
+import { pathsOf, toLatLon, type Area } from '@storm/core/geo/geometry';
+import type { LatLon } from '@storm/core/geo/point';
 import type { Directive, Group } from '@storm/core/orders/order';
 import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
 import { isSameGroup, type Standing } from '@storm/core/orders/standing';
 import { ORDER_RANKS } from '@storm/core/push/orders';
+import type { Facts } from '@storm/core/situation/facts';
 import { nothingKnown } from '@storm/core/situation/known';
 import { situationOf } from '@storm/core/situation/situation';
 import { toInstant, type Instant } from '@storm/core/time';
@@ -97,7 +99,7 @@ function requireTimely(deadline: Instant, now: number): void {
 export async function planOrder(
   draft: DraftOf<'order'>,
   inputs: PlanInputs,
-  subjects: Subjects,
+  subjects: Subjects & { factsAt: (point: LatLon) => Facts },
 ): Promise<Plan> {
   const { countyFips, level, text } = draft;
   const { id, now } = inputs;
@@ -124,6 +126,15 @@ export async function planOrder(
     const mandatory = standingFor(group).filter(({ directive }) => directive.action === 'mandatory');
     return mandatory.length > 0 && mandatory.every(({ since }) => inputs.records.get('entry', since));
   }
+  const staysMandatory = (group: Group): boolean =>
+    level === 'voluntary' &&
+    !isOursToLower(group) &&
+    standingFor(group).some(({ directive }) => directive.action === 'mandatory' && !directive.isDoubtful);
+  if (groups.every(staysMandatory)) {
+    const message =
+      "They are under the county's mandatory order. If the county has lowered it, lift it first.";
+    throw new HttpError(409, 'no_change', message);
+  }
   // Homes that the instructions only mention may be named there because they still have to go.
   const stepsDown = groupsIn(draft)
     .filter((group) => level === 'voluntary' && isOursToLower(group))
@@ -132,8 +143,14 @@ export async function planOrder(
   const issuedAt = issuedAfter(subjects, county, now);
   const entry = { id, countyFips, directives, text, spanish, creole, issuedAt, outlines };
 
+  // Once the winds have begun, phones are told to stay, and whoever sends the order has to see that.
+  const home = zones[0] ? toLatLon(pathsOf(outlines[zones[0]]!)[0]![0]!) : county;
+  const { alerts, shelterCalls, winds } = subjects.factsAt(home);
   const facts = {
-    ...nothingKnown(county, county.name),
+    ...nothingKnown(home, county.name),
+    alerts,
+    shelterCalls,
+    winds,
     ...(zones[0] && { zone: { result: 'in', zoneLetter: zones[0] } as const }),
     orders: [fromStaff(entry)],
   };

@@ -1,5 +1,4 @@
 import type { DraftOf } from '@storm/core/console/bulletin';
-import { reworkOf } from '@storm/core/console/rework';
 import { tracedTo, wordingIn, type Update } from '@storm/core/console/update';
 import { isAtLeast } from '@storm/core/severity';
 import { DAY, HOUR, toInstant } from '@storm/core/time';
@@ -27,14 +26,6 @@ function standingUpdate({ records }: PlanInputs, id: string): Update {
   return update;
 }
 
-/** Two people who each rework the same bulletin would otherwise both send it. */
-function requireFirstRework({ reworks }: DraftOf<'update'>, { records, id }: PlanInputs): void {
-  const first = reworks && reworkOf(reworks, records.all('bulletin'));
-  if (!first || first.id === id) return;
-  const message = `${first.author.name} has already reworked this update, as "${first.summary}". See the Desk.`;
-  throw new HttpError(409, 'already_reworked', message);
-}
-
 function pushToArea(id: string, update: Update): PlannedPush {
   return {
     id,
@@ -60,7 +51,6 @@ function followUp(original: Update, push: Pick<PlannedPush, 'id' | 'severity' | 
 }
 
 export function planUpdate(draft: DraftOf<'update'>, inputs: PlanInputs): Plan {
-  requireFirstRework(draft, inputs);
   const { id, author, now } = inputs;
   const { content, target } = draft;
   const reach = reachOf(target);

@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Bulletin, Draft, Review, Submission } from '@storm/core/console/bulletin';
+import { reworkOf } from '@storm/core/console/rework';
 import { confirms, isWaiting, safeguardsFor, type ApprovalPolicy } from '@storm/core/console/safeguards';
+import type { LatLon } from '@storm/core/geo/point';
 import { toneOfKind } from '@storm/core/push/kinds';
 import { finishWording } from '@storm/core/push/message';
 import type { Mode } from '@storm/core/server-info';
+import type { Facts } from '@storm/core/situation/facts';
 import { DAY, toInstant } from '@storm/core/time';
 import type { Evac } from '../../evac/index.ts';
 import type { Orders } from '../../orders/index.ts';
@@ -30,6 +33,7 @@ interface Parts {
   orders: Orders;
   evac: Evac;
   recovery: Recovery;
+  factsAt: (point: LatLon) => Facts;
   clock: Clock;
   mode: Mode;
   policy: ApprovalPolicy;
@@ -145,6 +149,7 @@ export class Publisher {
     if ('content' in draft && draft.content.clipId && !(await clips.has(draft.content.clipId))) {
       throw new HttpError(400, 'unknown_clip', 'The audio clip is no longer stored. Upload it again.');
     }
+    this.#requireFirstRework(draft, id);
     // A preview of a bulletin from release 0.1.0 has no basis to check. Its approval does.
     if (id !== PREVIEW_ID || ('basis' in draft && draft.basis)) requireCurrentDraft(draft, this.#parts);
     const plan = await this.#planByKind(draft, author, id);
@@ -157,8 +162,19 @@ export class Publisher {
     return { ...plan, ...safeguardsFor(stakes, mode, policy) };
   }
 
+  /** Two people who each rework the same bulletin would otherwise both send it. */
+  #requireFirstRework(draft: Draft, id: string): void {
+    const first =
+      'reworks' in draft && draft.reworks && reworkOf(draft.reworks, this.#parts.records.all('bulletin'));
+    if (!first || first.id === id) return;
+    // An approver's review names no bulletin, only its draft.
+    if (id === PREVIEW_ID && first.state === 'waiting' && isDeepStrictEqual(first.draft, draft)) return;
+    const message = `${first.author.name} has already reworked this ${draft.kind}, as "${first.summary}". See the Desk.`;
+    throw new HttpError(409, 'already_reworked', message);
+  }
+
   #planByKind(draft: Draft, author: Person, id: string): Plan | Promise<Plan> {
-    const { records, clock, orders, evac, recovery, gateway } = this.#parts;
+    const { records, clock, orders, evac, recovery, gateway, factsAt } = this.#parts;
     const inputs = { records, id, author: author.name, now: clock.now() };
     switch (draft.kind) {
       case 'update':
@@ -170,7 +186,7 @@ export class Publisher {
       case 'notice':
         return planNoticePush(draft, inputs, { evac, recovery });
       case 'order':
-        return planOrder(draft, inputs, { evac, orders });
+        return planOrder(draft, inputs, { evac, orders, factsAt });
       case 'lifting':
         return planLifting(draft, inputs, { evac, orders });
     }
