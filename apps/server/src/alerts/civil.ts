@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AlertText } from '@storm/core/alerts/alert';
 import { contains, pathsOf, toLatLon } from '@storm/core/geo/geometry';
 import type { LocalMessage } from '@storm/core/orders/local-message';
+import { shareAny } from '@storm/core/share-any';
 import { MINUTE } from '@storm/core/time';
 import { COUNTIES, countyByFips } from '@storm/florida/counties';
 import { countyAt } from '@storm/florida/county-outlines';
@@ -23,9 +24,9 @@ const OF_LEAVING = /\bevac|\bshelter|\b(must|to) leave\b|\bleave (now|immediatel
 export function isLeftOut(text: Worded, { codes, responses, phoneTexts }: CapCodes): boolean {
   const { event, headline, description, instruction } = text;
   if (codes.includes('EVI')) return false;
-  if (codes.some((code) => TEST_CODES.includes(code)) || A_TEST.test(event)) return true;
+  if (shareAny(codes, TEST_CODES) || A_TEST.test(event)) return true;
   const isSearch =
-    codes.some((code) => SEARCH_CODES.includes(code)) ||
+    shareAny(codes, SEARCH_CODES) ||
     ABOUT_A_PERSON.test(`${event}\n${headline}\n${description.slice(0, 160)}`);
   return (
     isSearch &&
@@ -95,7 +96,7 @@ export function isRepeat(message: Message, earlier: Message): boolean {
 /** The weather service repeats local messages, under their own id or under a new one with a preface. */
 export function isCopy(a: Message, b: Message): boolean {
   if (a.alert.id === b.alert.id) return true;
-  if (!a.counties.some((county) => b.counties.includes(county))) return false;
+  if (!shareAny(a.counties, b.counties)) return false;
   if (!areClose(a, b)) return false;
   const [shorter, longer] = [lettersOf(a.alert), lettersOf(b.alert)].sort((x, y) => x.length - y.length);
   return shorter !== '' && longer!.endsWith(shorter!);

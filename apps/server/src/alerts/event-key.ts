@@ -1,3 +1,4 @@
+import { shareAny } from '@storm/core/share-any';
 import { digestOf } from '../runtime/digest.ts';
 import { isCopy } from './civil.ts';
 import type { EntryIndex } from './entry-index.ts';
@@ -29,7 +30,7 @@ export function eventKeyFor(message: Message, own: EntryIndex, others: EntryInde
   }
 
   const relatives = [...others.inSeriesOf(message), ...own.inSeriesOf(message)];
-  const sharesZone = (entry: Entry): boolean => entry.message.zones.some((zone) => zones.includes(zone));
+  const sharesZone = (entry: Entry): boolean => shareAny(entry.message.zones, zones);
   const closest = relatives.findLast(isReferenced) ?? relatives.findLast(sharesZone);
   if (series.kind === 'reissued') {
     const earlier = closest ?? (references.size ? own.all.findLast(isReferenced) : undefined);

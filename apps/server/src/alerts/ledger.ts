@@ -4,6 +4,7 @@ import type { Area } from '@storm/core/geo/geometry';
 import { ORDERS_KEPT_MS } from '@storm/core/orders/fold';
 import { DAY, HOUR } from '@storm/core/time';
 import { groupBy } from '@storm/core/group-by';
+import { shareAny } from '@storm/core/share-any';
 import type { ZoneKey } from '../zones/zone.ts';
 import { floridaCountiesOf, isCopy, isLocal, isRepeat } from './civil.ts';
 import { eventKeyFor } from './event-key.ts';
@@ -110,7 +111,7 @@ function admit(given: Message, own: EntryIndex, elsewhere: EntryIndex): Entry {
   const event = [...own.ofEvent(eventKey), ...elsewhere.ofEvent(eventKey)];
   if (message.isLast && !message.alert.geometry) {
     // Without its polygon, a warning's last minutes would cover whole counties.
-    const last = event.findLast(({ zones }) => zones.some((zone) => given.zones.includes(zone)));
+    const last = event.findLast(({ zones }) => shareAny(zones, given.zones));
     message = { ...message, alert: { ...message.alert, geometry: last?.message.alert.geometry ?? null } };
   }
   const copy = isLocal(message)

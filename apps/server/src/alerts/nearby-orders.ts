@@ -2,6 +2,7 @@ import { boundsAround, boundsOf, overlaps, type Bounds } from '@storm/core/geo/g
 import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import type { CountyRecovery } from '@storm/core/recovery/public-notice';
+import { shareAny } from '@storm/core/share-any';
 import { countyNamed } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
 
@@ -35,7 +36,7 @@ export class NearbyOrders {
 
   of(counties: string[]): { orders: Order[]; recovery: CountyRecovery[] } {
     return {
-      orders: this.#orders.filter((order) => order.counties.some((name) => counties.includes(name))),
+      orders: this.#orders.filter((order) => shareAny(order.counties, counties)),
       recovery: this.#recovery.filter(({ county }) => counties.includes(county)),
     };
   }

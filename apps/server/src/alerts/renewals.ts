@@ -1,5 +1,6 @@
 // An event is pushed once unless its threat rises. A tropical warning that comes back is news although it ranks as before.
 import { isTropical } from '@storm/core/alerts/alert';
+import { shareAny } from '@storm/core/share-any';
 import type { Entry } from './ledger.ts';
 import type { Message } from './message.ts';
 
@@ -10,9 +11,8 @@ function comesBack(message: Message, before: Message): boolean {
 
 /** How often the event has been news again for this message's area. `event` holds its other messages. */
 export function renewalsOf(message: Message, event: readonly Entry[]): number {
-  const sharesArea = ({ zones }: Message): boolean => zones.some((zone) => message.zones.includes(zone));
   const [last] = event
-    .filter((entry) => sharesArea(entry.message))
+    .filter((entry) => shareAny(entry.message.zones, message.zones))
     .sort((a, b) => b.message.alert.sent.localeCompare(a.message.alert.sent));
   if (!last) return 0;
   return (

@@ -1,4 +1,5 @@
 // A record that we cannot read may be a warning, so no answer is fresh for the area that it may cover.
+import { shareAny } from '@storm/core/share-any';
 import type { Instant } from '@storm/core/time';
 import { reasonOf } from '../runtime/polling/source.ts';
 import type { PointZones } from '../zones/point-zones.ts';
@@ -47,8 +48,8 @@ export function mayStandFor(record: Unread, { alert, zones, counties }: Message)
   return (
     record.id === alert.id ||
     isUnplaced(record) ||
-    record.zones.some((zone) => zones.includes(zone)) ||
-    record.counties.some((county) => counties.includes(county))
+    shareAny(record.zones, zones) ||
+    shareAny(record.counties, counties)
   );
 }
 

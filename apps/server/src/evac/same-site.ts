@@ -1,4 +1,5 @@
 import { distanceKm, KM_PER_DEGREE } from '@storm/core/geo/point';
+import { shareAny } from '@storm/core/share-any';
 import { plainWords } from '@storm/florida/spelling';
 import type { ShelterRow } from './shelter-rows.ts';
 
@@ -39,8 +40,7 @@ function traitsOf(row: ShelterRow): Traits {
 
 const couldBeWithin = (km: number, a: ShelterRow, b: ShelterRow): boolean =>
   Math.abs(a.lat - b.lat) * KM_PER_DEGREE <= km;
-const sharesWord = (a: Traits, b: Traits): boolean =>
-  a.tellingWords.some((word) => b.tellingWords.includes(word));
+const sharesWord = (a: Traits, b: Traits): boolean => shareAny(a.tellingWords, b.tellingWords);
 const sharesNumber = (a: Traits, b: Traits): boolean =>
   a.houseNumber !== undefined && a.houseNumber === b.houseNumber;
 

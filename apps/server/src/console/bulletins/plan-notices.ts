@@ -1,5 +1,6 @@
 import type { DraftOf } from '@storm/core/console/bulletin';
 import type { PublicNotice } from '@storm/core/recovery/public-notice';
+import { shareAny } from '@storm/core/share-any';
 import { countyNamed } from '@storm/florida/counties';
 import { evacuationStrings } from '@storm/strings/evacuation';
 import { pushStrings } from '@storm/strings/pushes';
@@ -14,8 +15,6 @@ import { inEachLanguage, type Plan, type PlanInputs } from './plan.ts';
 import { reachOf } from './reach.ts';
 
 type Posted = RecordKinds['public-notice'];
-
-const shareAny = <Item>(a: Item[], b: Item[]): boolean => a.some((item) => b.includes(item));
 
 function overtakes(later: PublicNotice, { issuedAt, topics, zones }: PublicNotice): boolean {
   const mayOverlap = !zones.length || !later.zones.length || shareAny(later.zones, zones);
