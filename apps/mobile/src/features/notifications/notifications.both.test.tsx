@@ -14,6 +14,7 @@ import { tray } from '@/platform/push/device';
 import '@/shell/background-work';
 import { FRESH, NOW, openApp } from '../../../test/app.tsx';
 import { locatedAt, ORLANDO, SIESTA_KEY, TAMPA } from '../../../test/places.mjs';
+import { registered } from './channels.ts';
 import { choose } from './choices.ts';
 import { syncRegistration } from './registration.ts';
 
@@ -305,6 +306,23 @@ test.each(['granted', 'denied'])(
     expect(devicesCalls(server)).toHaveLength(permission === 'granted' ? 1 : 0);
   },
 );
+
+test.each([
+  ['made here is withdrawn', (own) => own, true],
+  ['made here through Expo is withdrawn', () => 'ExponentPushToken[phone]', true],
+  ['that came with a backup is left to its phone', (own) => `${own}-other`, false],
+])('with notifications off, a registration of release 0.1.0 %s', async (_, tokenFrom, isWithdrawn) => {
+  const server = await openApp('/settings', { routes: routesWith(['fcm', 'apns']) });
+  await act(() => syncRegistration({ force: true }));
+  screen.unmount();
+  const pushToken = tokenFrom(registered.get().pushToken);
+  await registered.set({ ...registered.get(), pushToken, deviceId: undefined });
+  server.requests.length = 0;
+  phone.permission = 'denied';
+  expect(await syncRegistration()).toBe(true);
+  expect(devicesCalls(server, 'DELETE').map(({ body }) => body)).toEqual(isWithdrawn ? [{ pushToken }] : []);
+  expect(registered.get()).toBeNull();
+});
 
 test('Settings links to the policy, and says what follow me collects before the system asks', async () => {
   await Location.stopLocationUpdatesAsync();

@@ -35,16 +35,17 @@ export const unsentAtom = atom(false);
 
 let held: { channel: PushChannel; token: string } | undefined;
 
+function inTime<Answer>(asked: Promise<Answer>): Promise<Answer> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The push service gave no token')), TOKEN_TIMEOUT_MS);
+    void asked.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 async function tokenOf(channel: PushChannel): Promise<string> {
   const config = (): Promise<PushConfig> => callServer({ path: '/devices/config', schema: PushConfig });
   if (held?.channel === channel) return held.token;
-  const token = await new Promise<string>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The push service gave no token')), TOKEN_TIMEOUT_MS);
-    void channel
-      .register(config, language.get())
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  const token = await inTime(channel.register(config, language.get()));
   held = { channel, token };
   return token;
 }
@@ -94,7 +95,13 @@ async function withdraw(): Promise<void> {
 /** A backup brings its phone's record along. That phone may still be in use, so its token is not ours to end. */
 async function dropInheritedRecord(): Promise<void> {
   const record = registered.get();
-  if (record && record.deviceId !== (await deviceId())) await registered.set(null);
+  if (!record) return;
+  const id = await deviceId();
+  if (record.deviceId === id) return;
+  // Release 0.1.0 noted no phone, so only the token can tell.
+  const isOwn =
+    !record.deviceId && deviceChannel.owns && (await inTime(deviceChannel.owns(record.pushToken)));
+  await registered.set(isOwn ? { ...record, deviceId: id } : null);
 }
 
 async function register(force: boolean): Promise<void> {

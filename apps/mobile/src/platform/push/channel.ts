@@ -11,6 +11,8 @@ export type Unsubscribe = () => void;
 export interface PushChannel {
   /** Resolves to the device's token. `config` asks the server which push services it has. */
   register(config: () => Promise<PushConfig>, language: Language): Promise<string>;
+  /** Only a phone has this, since only its backups carry tokens elsewhere. It needs no permission. */
+  owns?(token: string): Promise<boolean>;
   /** For pushes that arrive while the app is running. */
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
   onNewToken?(handler: () => void): Unsubscribe;

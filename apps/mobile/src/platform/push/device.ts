@@ -129,15 +129,18 @@ export const tray: Tray = {
   },
 };
 
+const nativeService = (): 'apns' | 'fcm' => (Platform.OS === 'ios' ? 'apns' : 'fcm');
+const nativeToken = async (): Promise<string> =>
+  `${nativeService()}:${(await Notifications.getDevicePushTokenAsync()).data}`;
+const expoToken = async (): Promise<string> => (await Notifications.getExpoPushTokenAsync()).data;
+
 export const deviceChannel: PushChannel = {
   async register(config, language) {
     await createChannels(language);
     // Expo's service takes 600 pushes a second, so it is only for a server that has nothing faster.
-    const native = Platform.OS === 'ios' ? 'apns' : 'fcm';
-    if (!(await config()).providers.includes(native))
-      return (await Notifications.getExpoPushTokenAsync()).data;
-    return `${native}:${(await Notifications.getDevicePushTokenAsync()).data}`;
+    return (await config()).providers.includes(nativeService()) ? nativeToken() : expoToken();
   },
+  owns: async (token) => token === (await (token.startsWith('Expo') ? expoToken() : nativeToken())),
   onMessage(handler) {
     const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
       const message = PushMessage.safeParse(request.content).data;
