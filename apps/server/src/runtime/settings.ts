@@ -5,13 +5,18 @@ import { StartupError } from './startup-error.ts';
 
 export type Env = Readonly<Record<string, string | undefined>>;
 
+const wordError: z.core.$ZodErrorMap = (issue) =>
+  issue.code === 'invalid_value' ? `expected one of ${issue.values.join(', ')}` : undefined;
+
 /** Reads a subject's settings from the environment. A blank value counts as unset. */
 export function readEnv<Shape extends z.ZodRawShape>(env: Env, shape: Shape): z.infer<z.ZodObject<Shape>> {
   const given = Object.keys(shape).map((name) => [name, env[name]?.trim() || undefined]);
-  const result = z.object(shape).safeParse(Object.fromEntries(given));
+  const result = z.object(shape).safeParse(Object.fromEntries(given), { error: wordError });
   if (result.success) return result.data;
-  const { path, message } = result.error.issues[0]!;
-  throw new StartupError(`${String(path[0])} is not valid: ${message}.`);
+  const lines = result.error.issues.map(
+    ({ path, message }) => `${String(path[0])} is not valid: ${message}.`,
+  );
+  throw new StartupError([...new Set(lines)].join('\n'));
 }
 
 export const httpUrl = z
@@ -27,7 +32,12 @@ const BASICS = {
   PORT: wholeNumber(0, 65535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().optional(),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'expected a postgres:// address' }).optional(),
+  DATABASE_URL: z
+    .url({
+      protocol: /^postgres(ql)?$/,
+      error: 'expected a postgres:// address, with its password percent-encoded',
+    })
+    .optional(),
   UPSTREAM_MIRROR: httpUrl.optional(),
   CLOCK_START: z.iso
     .datetime({ offset: true, error: 'expected a time like 2024-10-09T20:50:00Z' })
