@@ -43,6 +43,33 @@ test('stale alerts show in /health and call the operator once, and so does their
   expect(posted('pager.example').map(({ status }) => status)).toEqual(['failing', 'ok']);
 });
 
+test('without a webhook, the log still tells of a problem and of its end, once each', async () => {
+  const { server, listAlerts } = await watched({ OPERATOR_WEBHOOK: undefined });
+  server.clock.advance(3 * MINUTE);
+  await server.jobs.run('call-operator');
+  await server.jobs.run('call-operator');
+  listAlerts();
+  await server.sources.poll('nws-alerts');
+  await server.jobs.run('call-operator');
+  expect(server.logs.filter(({ source }) => source === 'health')).toMatchObject([
+    { problem: 'Weather service alerts are stale.' },
+    { msg: 'Working again' },
+  ]);
+});
+
+test('a webhook that refuses is logged by name, and called until it takes the message', async () => {
+  const { mirror, server, posted } = await watched();
+  mirror.fail('pager.example');
+  server.clock.advance(3 * MINUTE);
+  await server.jobs.run('call-operator');
+  await server.jobs.run('call-operator');
+  expect(server.logs.filter(({ msg }) => msg.includes('OPERATOR_WEBHOOK'))).toHaveLength(1);
+  mirror.serve('pager.example', 'ok');
+  await server.jobs.run('call-operator');
+  await server.jobs.run('call-operator');
+  expect(posted('pager.example')).toHaveLength(3);
+});
+
 test('the canary crosses the pipeline, and fails when the database does', async () => {
   const { server, listAlerts, posted } = await watched();
   const flight = server.jobs.run('canary');

@@ -4,8 +4,8 @@ import type { Alerts } from '../alerts/index.ts';
 import type { Push } from '../push/index.ts';
 import type { Context } from '../runtime/context.ts';
 import { reasonOf } from '../runtime/polling/source.ts';
-import { httpUrl, readEnv } from '../runtime/settings.ts';
 import { StoreUnavailable } from '../runtime/store/unavailable.ts';
+import { Alarm } from './alarm.ts';
 
 const CANARY_EVERY_MS = 5 * MINUTE;
 /** So that an outage is not reported for minutes after it is over. */
@@ -24,14 +24,11 @@ export interface Watchdog {
 }
 
 /** Proves again and again that a warning would get through, and calls the operator when it would not. */
-export function startWatchdog(
-  { env, clock, jobs, log, upstream, settings, store }: Context,
-  { alerts, push }: { alerts: Alerts; push: Push },
-): Watchdog {
-  const { OPERATOR_WEBHOOK } = readEnv(env, { OPERATOR_WEBHOOK: httpUrl.optional() });
+export function startWatchdog(context: Context, { alerts, push }: { alerts: Alerts; push: Push }): Watchdog {
+  const { clock, jobs, log, store } = context;
+  const alarm = new Alarm(context);
   const startedAt = clock.now();
   let canary: ReturnType<Watchdog['canary']> = null;
-  let told = '';
 
   function problems(): string[] {
     const { checkedAt } = alerts.freshness();
@@ -66,19 +63,9 @@ export function startWatchdog(
     }
   });
 
-  // A call that fails is made again, because `told` moves on only after it.
   jobs.every('call-operator', 10 * SECOND, async () => {
-    const current = problems();
     // After a restart the stored alerts are old until the first poll.
-    if (!OPERATOR_WEBHOOK || current.join(' ') === told || clock.now() - startedAt < 30 * SECOND) return;
-    const text = `Storm Radar Alert (${settings.publicUrl ?? settings.mode}): ${current.join(' ') || 'Working again.'}`;
-    const body = JSON.stringify({ text, status: current.length ? 'failing' : 'ok', problems: current });
-    await upstream.bytes(OPERATOR_WEBHOOK, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body,
-    });
-    told = current.join(' ');
+    if (clock.now() - startedAt >= 30 * SECOND) await alarm.tell(problems());
   });
 
   return { canary: () => canary, problems };
