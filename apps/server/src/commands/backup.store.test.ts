@@ -1,4 +1,4 @@
-import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { readdirSync, statSync, utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
@@ -31,12 +31,15 @@ test('nothing is written over, and a file that is no backup is refused', async (
   );
 });
 
-test('a backup is made each day, and only the oldest of ours are removed', async () => {
+test('a backup is made each day, and only our oldest and unfinished ones are removed', async () => {
   const store = await emptyStore();
   const BACKUP_DIR = join(store.DATA_DIR, 'backups');
   const context = await testContext({ store, env: { BACKUP_DIR, BACKUPS_KEPT: '2' } });
   await context.store.fact('key', () => 'the original');
   await backUp(store, join(BACKUP_DIR, 'before-upgrade.backup'));
+  const cutShort = join(BACKUP_DIR, 'daily-2024-10-01.backup.0123abcd.partial');
+  writeFileSync(cutShort, '');
+  utimesSync(cutShort, 0, 0);
   backUpDaily(context);
   for (const hours of [0, 1, 24, 24]) {
     context.clock.advance(hours * HOUR);
@@ -50,4 +53,18 @@ test('a backup is made each day, and only the oldest of ours are removed', async
   const restored = await emptyStore();
   await restore(restored, join(BACKUP_DIR, 'daily-2024-10-11.backup'));
   expect(await (await testContext({ store: restored })).store.fact('key', () => 'new')).toBe('the original');
+});
+
+test('a daily backup that fails is logged with its cause', async () => {
+  const store = await emptyStore();
+  writeFileSync(join(store.DATA_DIR, 'a-file'), '');
+  const context = await testContext({
+    store,
+    env: { BACKUP_DIR: join(store.DATA_DIR, 'a-file', 'backups') },
+  });
+  backUpDaily(context);
+  await context.jobs.run('daily-backup');
+  expect(context.logs).toMatchObject([
+    { source: 'daily-backup', problem: expect.stringMatching(/^Could not back up the store: ENOTDIR.*\.$/) },
+  ]);
 });

@@ -25,14 +25,14 @@ function describe(value: unknown): string {
   return counts.join(', ') || 'answered';
 }
 
-function sourceChecks({ sources }: App): [string, Check][] {
+function sourceChecks({ sources }: App, leftOut: ReadonlyMap<string, string>): [string, Check][] {
   return Object.keys(sources.health()).map((id) => [
     id,
     async () => {
       await sources.poll(id);
       const { problem } = sources.health()[id]!;
       if (problem) throw new Error(problem);
-      return describe(sources.latest(id));
+      return describe(sources.latest(id)) + (leftOut.get(id) ?? '');
     },
   ]);
 }
@@ -113,17 +113,23 @@ export async function checkSources(options: ServerOptions, print: (line: string)
     DATA_DIR,
     DATABASE_URL: undefined,
     ROLLBAR_TOKEN: undefined,
-    LOG_LEVEL: 'silent',
+    LOG_LEVEL: 'warn',
   };
-  const outcomes: boolean[] = [];
+  // A source that has changed in part still answers, and only the log says what it lost.
+  const leftOut = new Map<string, string>();
+  function write(line: string): void {
+    const { source, count, first } = JSON.parse(line) as { source: string; count?: number; first?: string };
+    if (first) leftOut.set(source, `, but left out ${count}, such as ${first}`);
+  }
+  const outcomes = new Map<string, boolean>();
   function note(name: string, ok: boolean, detail: string): void {
-    outcomes.push(ok);
+    outcomes.set(name, ok);
     print(`${ok ? 'ok    ' : 'FAILED'} ${name.padEnd(26)} ${detail}`);
   }
   try {
-    const app = await createApp({ ...options, env });
+    const app = await createApp({ ...options, env, logTo: { write } });
     const checks = [
-      ...sourceChecks(app),
+      ...sourceChecks(app, leftOut),
       ...onDemandChecks(app),
       ...streamChecks(app),
       ...operatorChecks(app, options.env),
@@ -136,12 +142,11 @@ export async function checkSources(options: ServerOptions, print: (line: string)
     );
     const providers = await app.push.checkProviders();
     for (const { provider, ok, detail } of providers) note(`push-${provider}`, ok, detail);
-    print(`${outcomes.filter(Boolean).length} of ${outcomes.length} services answered.`);
-    const working = new Map(providers.map(({ provider, ok }) => [provider, ok]));
-    for (const line of readinessLines(await readiness(app, options.env, working))) print(line);
+    print(`${[...outcomes.values()].filter(Boolean).length} of ${outcomes.size} services answered.`);
+    for (const line of readinessLines(await readiness(app, options.env, outcomes))) print(line);
     await app.close();
   } finally {
     rmSync(DATA_DIR, { recursive: true, force: true });
   }
-  return outcomes.every(Boolean);
+  return [...outcomes.values()].every(Boolean);
 }

@@ -1,4 +1,6 @@
+import { utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { testMirror } from '../../test/mirror.ts';
 import { emptyStore, testContext, testServer } from '../../test/server.ts';
@@ -9,7 +11,7 @@ import { readiness, readinessLines } from './readiness.ts';
 const PUBLIC_URL = 'https://storm.example.org';
 
 /** Checks `server`, which stands behind a proxy at the public address. */
-async function check(server, env, { providers = {}, date = new Date() } = {}) {
+async function check(server, env, { answered = {}, date = new Date() } = {}) {
   const mirror = await testMirror();
   if (server)
     mirror.serve(
@@ -20,7 +22,7 @@ async function check(server, env, { providers = {}, date = new Date() } = {}) {
     response.writeHead(200, { date: date.toUTCString() }).end(),
   );
   const context = await testContext({ mirror: mirror.url, env: { PUBLIC_URL: env.PUBLIC_URL } });
-  const steps = await readiness(context, env, new Map(Object.entries(providers)));
+  const steps = await readiness(context, env, new Map(Object.entries(answered)));
   return {
     toDo: steps.filter((step) => !step.isReady).map(({ name }) => name),
     text: readinessLines(steps).join('\n'),
@@ -35,7 +37,7 @@ test('a server that is wholly set up has only the agreement left, which nobody c
     TRUST_PROXY: 'loopback',
     BACKUP_DIR: join(store.DATA_DIR, 'backups'),
     OPERATOR_NAME: 'Gulf Radio',
-    CONTACT: 'news@example.org',
+    CONTACT: 'news@gulfradio.test',
   };
   const server = await testServer({ store, env });
   await (
@@ -44,7 +46,13 @@ test('a server that is wholly set up has only the agreement left, which nobody c
   backUpDaily(server);
   await server.jobs.run('daily-backup');
   const { toDo, text } = await check(server, env, {
-    providers: { webpush: true, fcm: true, apns: true, expo: true },
+    answered: {
+      'push-webpush': true,
+      'push-fcm': true,
+      'push-apns': true,
+      'push-expo': true,
+      'operator-webhook': true,
+    },
   });
   expect(toDo).toEqual(['IPAWS agreement']);
   expect(text).toMatch(
@@ -57,7 +65,10 @@ test('an untrusted proxy, a fast clock, a failing provider and an empty console 
   const { toDo, text } = await check(
     await testServer({ store }),
     { ...store, PUBLIC_URL },
-    { providers: { webpush: true, fcm: false, expo: true }, date: new Date(Date.now() - 600_000) },
+    {
+      answered: { 'push-webpush': true, 'push-fcm': false, 'push-expo': true },
+      date: new Date(Date.now() - 600_000),
+    },
   );
   expect(toDo).toEqual([
     'Proxy trust',
@@ -66,6 +77,7 @@ test('an untrusted proxy, a fast clock, a failing provider and an empty console 
     'iPhone app pushes',
     'Console staff',
     'Backups',
+    'Alarm',
     'Privacy policy',
     'IPAWS agreement',
   ]);
@@ -79,3 +91,21 @@ test.each([[undefined], [PUBLIC_URL]])(
     expect(toDo.slice(0, 3)).toEqual(['Public address', 'TLS', 'Proxy trust']);
   },
 );
+
+test("backups that have stopped, and the example's contact, are not called ready", async () => {
+  const store = await emptyStore();
+  const [file, then] = [join(store.DATA_DIR, 'daily-2024-10-06.backup'), new Date(Date.now() - 3 * DAY)];
+  writeFileSync(file, '');
+  utimesSync(file, then, then);
+  const env = { BACKUP_DIR: store.DATA_DIR, OPERATOR_NAME: 'Gulf Radio', CONTACT: 'engineer@example.org' };
+  const { toDo, text } = await check(undefined, { ...store, ...env });
+  expect(toDo).toEqual(expect.arrayContaining(['Backups', 'Privacy policy']));
+  expect(text).toContain('daily-2024-10-06.backup, is 3 days old');
+});
+
+test('a folder without a store, and a public address with a path, are named as the cause', async () => {
+  const { DATA_DIR } = await emptyStore();
+  const { text } = await check(undefined, { DATA_DIR, PUBLIC_URL: `${PUBLIC_URL}/` });
+  expect(text).toContain(`There is no store in ${DATA_DIR}`);
+  expect(text).toContain(`Write PUBLIC_URL as ${PUBLIC_URL},`);
+});

@@ -1,7 +1,7 @@
 // What stands between a server that runs and one that the public can rely on.
 import { existsSync } from 'node:fs';
-import { basename } from 'node:path';
-import { SECOND } from '@storm/core/time';
+import { basename, resolve } from 'node:path';
+import { DAY, HOUR, SECOND } from '@storm/core/time';
 import Sqlite from 'better-sqlite3';
 import pg from 'pg';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ import { reasonOf } from '../runtime/polling/source.ts';
 import type { Context } from '../runtime/context.ts';
 import { readSettings, type Env } from '../runtime/settings.ts';
 import { sqliteFileIn } from '../runtime/store/store.ts';
-import { dailyBackups } from './daily-backups.ts';
+import { ageOfFileMs, dailyBackups } from './daily-backups.ts';
 
 export interface Step {
   name: string;
@@ -21,14 +21,23 @@ export interface Step {
 
 const ready = (name: string, detail: string): Step => ({ name, isReady: true, detail });
 const toDo = (name: string, detail: string): Step => ({ name, isReady: false, detail });
+const couldNotCheck =
+  (name: string) =>
+  (error: unknown): Step =>
+    toDo(name, `Could not check: ${reasonOf(error)}.`);
+
+const FAILED_ABOVE = 'It failed. See its line above.';
 
 /** A reply's date is in whole seconds, and takes a while to arrive. */
 const CLOCK_TOLERANCE_MS = 30 * SECOND;
 
+/** The server looks each hour whether today's is missing. */
+const BACKUP_OVERDUE_MS = DAY + 2 * HOUR;
+
 const RunningServer = z.object({ requests: RecentTraffic });
 
 /** Asks the running server as a phone would. That request is among those that it then reports on. */
-async function fromOutside({ settings: { publicUrl }, upstream }: Context): Promise<Step[]> {
+async function fromOutside({ settings: { publicUrl }, upstream }: Context, env: Env): Promise<Step[]> {
   const unchecked = (name: string): Step => toDo(name, 'Could not check without the public address.');
   const failing = (detail: string): Step[] => [
     toDo('Public address', detail),
@@ -49,9 +58,11 @@ async function fromOutside({ settings: { publicUrl }, upstream }: Context): Prom
     ];
   } catch (error) {
     const reason = error instanceof z.ZodError ? 'it is another site' : reasonOf(error);
-    return failing(
-      `${publicUrl} did not answer as this server (${reason}). Start it, and check the name and ports 80 and 443.`,
-    );
+    // Caddy serves only the path in its address, even if that is a lone slash.
+    const advice = /\/\/.*\//.test(env.PUBLIC_URL ?? '')
+      ? `Write PUBLIC_URL as ${new URL(publicUrl).origin}, with nothing after it.`
+      : 'Start it, and check the name and ports 80 and 443.';
+    return failing(`${publicUrl} did not answer as this server (${reason}). ${advice}`);
   }
 }
 
@@ -77,8 +88,8 @@ const PROVIDERS = {
 
 const providerSteps = (working: ReadonlyMap<string, boolean>): Step[] =>
   Object.entries(PROVIDERS).map(([provider, name]) => {
-    if (working.get(provider)) return ready(name, 'Set up.');
-    if (working.has(provider)) return toDo(name, 'It failed. See its line above.');
+    if (working.get(`push-${provider}`)) return ready(name, 'Set up.');
+    if (working.has(`push-${provider}`)) return toDo(name, FAILED_ABOVE);
     return toDo(name, `Set ${KEYS[provider as keyof typeof KEYS]} before the store apps have 36,000 users.`);
   });
 
@@ -91,7 +102,6 @@ async function countStaff(env: Env): Promise<number> {
     await client.connect();
     return (await client.query(query).finally(() => client.end())).rows.length;
   }
-  if (!existsSync(sqliteFileIn(dataDir))) return 0;
   const store = new Sqlite(sqliteFileIn(dataDir), { readonly: true });
   try {
     return store.prepare(query).all().length;
@@ -100,44 +110,61 @@ async function countStaff(env: Env): Promise<number> {
   }
 }
 
-function staffStep(env: Env): Promise<Step> {
+async function staffStep(env: Env): Promise<Step> {
   const name = 'Console staff';
+  const { databaseUrl, dataDir } = readSettings(env);
+  if (!databaseUrl && !existsSync(sqliteFileIn(dataDir)))
+    return toDo(name, `There is no store in ${resolve(dataDir)}. Start the server, or give its DATA_DIR.`);
   return countStaff(env).then(
     (count) =>
       count
         ? ready(name, `${count} can sign in.`)
         : toDo(name, "Nobody can confirm a county's order. Run `accounts add`, and open its link."),
-    (error: unknown) => toDo(name, `Could not check: ${reasonOf(error)}.`),
+    couldNotCheck(name),
   );
 }
 
-function backupStep(env: Env): Step {
+async function backupStep(env: Env): Promise<Step> {
+  const name = 'Backups';
   const backups = dailyBackups(env);
-  if (backups?.length) return ready('Backups', `The newest is ${basename(backups.at(-1)!)}.`);
-  return toDo(
-    'Backups',
-    backups ? 'BACKUP_DIR has none. The server makes one as it starts.' : 'Set BACKUP_DIR.',
-  );
+  if (!backups) return toDo(name, 'Set BACKUP_DIR.');
+  const advice = 'The running server makes one each day, or logs why not under daily-backup.';
+  const newest = backups.at(-1);
+  if (!newest) return toDo(name, `BACKUP_DIR has none. ${advice}`);
+  const ageMs = ageOfFileMs(newest);
+  if (ageMs < BACKUP_OVERDUE_MS) return ready(name, `The newest is ${basename(newest)}.`);
+  const age = ageMs < 2 * DAY ? 'over a day' : `${Math.floor(ageMs / DAY)} days`;
+  return toDo(name, `The newest, ${basename(newest)}, is ${age} old. ${advice}`);
+}
+
+function alarmStep(working: ReadonlyMap<string, boolean>): Step {
+  if (!working.has('operator-webhook'))
+    return toDo('Alarm', 'Set OPERATOR_WEBHOOK, or nobody is told when warnings stop getting through.');
+  return working.get('operator-webhook') ? ready('Alarm', 'Set up.') : toDo('Alarm', FAILED_ABOVE);
 }
 
 function policyStep({ OPERATOR_NAME, CONTACT }: Env): Step {
-  return OPERATOR_NAME && CONTACT
-    ? ready('Privacy policy', `/privacy names ${OPERATOR_NAME}.`)
-    : toDo('Privacy policy', 'Set OPERATOR_NAME and CONTACT, so that /privacy says who runs the service.');
+  const name = 'Privacy policy';
+  if (!OPERATOR_NAME || !CONTACT)
+    return toDo(name, 'Set OPERATOR_NAME and CONTACT, so that /privacy says who runs the service.');
+  return /\bexample\.(org|com|net)\b/.test(CONTACT)
+    ? toDo(name, `CONTACT is still ${CONTACT}. Give an address that you read.`)
+    : ready(name, `/privacy names ${OPERATOR_NAME}.`);
 }
 
-/** `env` is the operator's own, and `working` says of each push provider that is set up whether it answered. */
+/** `env` is the operator's own, and `working` says of each service that was called, by its line's name, whether it answered. */
 export async function readiness(
   context: Context,
   env: Env,
   working: ReadonlyMap<string, boolean>,
 ): Promise<Step[]> {
   return [
-    ...(await fromOutside(context)),
+    ...(await fromOutside(context, env)),
     await clockStep(context),
     ...providerSteps(working),
     await staffStep(env),
-    backupStep(env),
+    await backupStep(env).catch(couldNotCheck('Backups')),
+    alarmStep(working),
     policyStep(env),
     toDo(
       'IPAWS agreement',

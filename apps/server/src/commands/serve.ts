@@ -14,11 +14,13 @@ const SERVING: Record<Mode, string> = {
 export async function serve(options: ServerOptions): Promise<void> {
   const app = await createApp(options);
   backUpDaily(app);
+  const stopAsked = new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
   const { host, port, mode } = app.settings;
   const address = await app.api.listen({ host, port }).catch(async (error: NodeJS.ErrnoException) => {
     await app.close();
+    const advice = error.code === 'EADDRINUSE' ? 'Stop the program that has it, or choose' : 'Choose';
     throw new StartupError(
-      `Could not listen on HOST ${host} and PORT ${port} (${error.code}). Choose another.`,
+      `Could not listen on HOST ${host} and PORT ${port} (${error.code}). ${advice} another.`,
     );
   });
   // One stray promise must not stop the warnings.
@@ -26,6 +28,6 @@ export async function serve(options: ServerOptions): Promise<void> {
   app.jobs.start();
   console.log(`Serving ${SERVING[mode]}. App: ${address}/app/  Console: ${address}/console/`);
 
-  await new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
+  await stopAsked;
   await app.close();
 }
