@@ -1,6 +1,8 @@
 #!/usr/bin/env -S MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072 node --heap-growing-percent=50
 // Without the two variables, glibc keeps some 300 MB that ended worker threads have freed. It reads them only at start-up.
 // Without the option, V8 lets each heap grow to four times what is in use before it collects.
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
 import { program } from 'commander';
 import { version } from '../../../package.json';
 import { accountCommands } from './console/commands.ts';
@@ -13,10 +15,22 @@ const drilling = () => import('./commands/demo.ts');
 const checking = () => import('./commands/check.ts');
 const backups = () => import('./commands/backup.ts');
 
+// Node takes an option named --env-file for its own, wherever it stands.
+function loadSettings(file: string | undefined): void {
+  if (file === undefined) return;
+  try {
+    Object.assign(process.env, { ...parseEnv(readFileSync(file, 'utf8')), ...process.env });
+  } catch (error) {
+    throw new StartupError(`Could not read the settings: ${(error as Error).message}.`);
+  }
+}
+
 program
   .name('storm-radar-alert')
   .version(version)
-  .description('Storm radar, warnings and evacuation help for Florida');
+  .description('Storm radar, warnings and evacuation help for Florida')
+  .option('--settings <file>', 'read NAME=value lines from a file; the environment wins over it')
+  .hook('preAction', () => loadSettings(program.opts().settings));
 program
   .command('start')
   .description('serve live weather, the app and the console')
