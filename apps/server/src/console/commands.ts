@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { StaffName, Username } from '@storm/core/console/staff';
 import { Command, InvalidArgumentError } from 'commander';
 import { pino } from 'pino';
@@ -5,7 +7,7 @@ import type { z } from 'zod';
 import type { Context } from '../runtime/context.ts';
 import { readSettings } from '../runtime/settings.ts';
 import { StartupError } from '../runtime/startup-error.ts';
-import { openStore } from '../runtime/store/store.ts';
+import { openStore, sqliteFileIn } from '../runtime/store/store.ts';
 import {
   addAccount,
   disableAccount,
@@ -47,6 +49,11 @@ export function accountCommands({ env, distDir }: Pick<Context, 'env' | 'distDir
     const invite = (token: string): string =>
       `This link signs in to the ${settings.mode} console once, within 24 hours, to choose a password:\n` +
       signInLink(origin, token);
+    if (!settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir))) {
+      console.warn(
+        `There was no store in ${resolve(settings.dataDir)}, so this makes one. If the server has another DATA_DIR, run this again with that.`,
+      );
+    }
     const store = await openStore(settings, pino({ level: 'silent' }), distDir);
     try {
       console.log(await work(await consoleTables(store), invite));

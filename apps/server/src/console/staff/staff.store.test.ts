@@ -41,6 +41,14 @@ async function signIn(server, values, from) {
 }
 
 describe('accounts', () => {
+  test("the command says when it makes a store, which may not be the server's", async () => {
+    const { DATA_DIR } = await emptyStore();
+    const warn = vi.spyOn(console, 'warn').mockImplementation(() => {});
+    await accounts({ DATA_DIR }, 'add', 'ana', '--name', 'Ana Ruiz');
+    await accounts({ DATA_DIR }, 'list');
+    expect(warn).toHaveBeenCalledExactlyOnceWith(expect.stringContaining(`no store in ${DATA_DIR}`));
+  });
+
   test('the command adds, disables and resets an account, and its links work once', async () => {
     const store = await emptyStore();
     const server = await testServer({ store });
