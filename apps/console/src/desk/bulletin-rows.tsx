@@ -1,4 +1,4 @@
-import type { Bulletin } from '@storm/core/console/bulletin';
+import type { Bulletin, Draft } from '@storm/core/console/bulletin';
 import { APPROVAL_WAIT_MS } from '@storm/core/console/safeguards';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'wouter';
@@ -47,6 +47,13 @@ export function useApproval(): { approve: (bulletin: Bulletin) => void; dialog: 
   return { approve, dialog };
 }
 
+/** Where each kind that can be reworked has its form. */
+const FORMS: Partial<Record<Draft['kind'], string>> = {
+  update: '/write',
+  order: '/evacuation',
+  lifting: '/evacuation',
+};
+
 export function UnsentRow({
   bulletin: { id, summary, draft, author, submittedAt, decidedBy },
 }: {
@@ -57,8 +64,8 @@ export function UnsentRow({
       title={summary}
       tags={<Tag tone="unknown">Not sent</Tag>}
       actions={
-        ['update', 'order', 'lifting'].includes(draft.kind) && (
-          <Link className="button" href={`/write/${id}`}>
+        draft.kind in FORMS && (
+          <Link className="button" href={`${FORMS[draft.kind]}/${id}`}>
             Rework
           </Link>
         )

@@ -3,12 +3,12 @@ import { Link, Route, Switch } from 'wouter';
 import { AccountPage } from '../account/account-page.tsx';
 import { PasswordForm } from '../account/password-form.tsx';
 import { SignInLayout, LinkSignIn, SignInForm, useLinkToken } from '../account/sign-in.tsx';
-import { ReworkPage } from '../bulletins/rework-page.tsx';
 import { CountiesPage } from '../counties/counties-page.tsx';
 import { NoticesPage } from '../counties/notices-page.tsx';
 import { useInfo, useSession } from '../data/queries.ts';
 import { DeskPage, WallPage } from '../desk/desk-page.tsx';
 import { HandoverPage } from '../desk/handover-page.tsx';
+import { ReworkPage } from '../desk/rework-page.tsx';
 import { EvacuationPage } from '../evacuation/evacuation-page.tsx';
 import { InboxPage } from '../inbox/inbox-page.tsx';
 import { LogPage } from '../status/log-page.tsx';
@@ -63,6 +63,7 @@ export function App(): ReactNode {
         <Route path="/evacuation">
           <EvacuationPage />
         </Route>
+        <Route path="/evacuation/:id">{({ id }) => <ReworkPage key={id} bulletinId={id} />}</Route>
         <Route path="/notices" component={NoticesPage} />
         <Route path="/counties" component={CountiesPage} />
         <Route path="/status" component={StatusPage} />
