@@ -34,6 +34,20 @@ export const skipPainting = (context) =>
     Object.assign(WebGL2RenderingContext.prototype, { drawElements() {}, drawArrays() {} }),
   );
 
+/**
+ * A toast moves the controls above it as it comes and goes. A finger keeps the control that it came down on, and this
+ * has the mouse do the same. Otherwise a click is lost if that happens between the button's fall and its rise.
+ */
+const keepPressedControl = (context) =>
+  context.addInitScript(() =>
+    addEventListener(
+      'pointerdown',
+      ({ target, pointerId }) =>
+        target.closest('button, [role=switch], [role=tab]')?.setPointerCapture(pointerId),
+      { capture: true },
+    ),
+  );
+
 const shared = (start) => [
   async ({}, provide) => {
     const server = await start();
@@ -59,6 +73,7 @@ export const test = base.extend({
   },
   page: async ({ page }, provide) => {
     await skipPainting(page.context());
+    await keepPressedControl(page.context());
     const crashes = [];
     page.on('pageerror', (error) => crashes.push(error.message));
     await provide(page);

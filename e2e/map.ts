@@ -1,5 +1,6 @@
 // Ways to see into the map's canvas. Each waits for the map that is on the screen.
 import { expect } from '@playwright/test';
+import { shellStrings } from '@storm/strings/shell';
 
 const onMap = (page, read, given) => page.locator('[data-testid=map]:visible').evaluate(read, given);
 
@@ -31,6 +32,8 @@ export const onScreen = (page, point) =>
   );
 
 export async function tapMap(page, point) {
+  // The map grows as a toast leaves, which would move the point.
+  await expect(page.getByText(shellStrings.en.fetchFailures.source)).toBeHidden();
   const { x, y } = await onScreen(page, point);
   await page.mouse.click(x, y);
 }
