@@ -4,8 +4,8 @@ import { containsIndexed } from '@storm/core/geo/banded-area';
 import {
   boundsAround,
   boundsOf,
+  isInBounds,
   nearestOn,
-  overlaps,
   polygonsOf,
   type Area,
   type Bounds,
@@ -77,7 +77,7 @@ const shapeOf = (area: Area, edgeKm: number): Shape => ({
 /** Whether the point is in an area, or within `edgeKm` of it and not in a Florida zone, which settles its own. */
 function reaches({ area, bounds, edgeKm }: Shape, where: PointZones): boolean {
   const { point } = where;
-  if (!overlaps(bounds, [point.lon, point.lat, point.lon, point.lat])) return false;
+  if (!isInBounds(point, bounds)) return false;
   if (containsIndexed(area, point)) return true;
   return edgeKm > 0 && !where.isOnFloridaLand && outlineDistanceKm(area, point, edgeKm) <= edgeKm;
 }

@@ -1,6 +1,6 @@
 // When a storm left each county. No source keeps that: an ended warning is simply no longer listed.
 import { isTropical } from '@storm/core/alerts/alert';
-import { overlaps } from '@storm/core/geo/geometry';
+import { isInBounds } from '@storm/core/geo/geometry';
 import { COUNTIES } from '@storm/florida/counties';
 import { TOWNS } from '@storm/florida/towns';
 import type { Kysely } from 'kysely';
@@ -28,10 +28,7 @@ const knownCounties = new WeakMap<ActiveAlert, string[]>();
 
 function countiesUnder(active: ActiveAlert): string[] {
   if (!knownCounties.has(active)) {
-    const covered = SAMPLE_POINTS.filter(
-      (point) =>
-        overlaps(active.bounds, [point.lon, point.lat, point.lon, point.lat]) && active.covers(point),
-    );
+    const covered = SAMPLE_POINTS.filter((point) => isInBounds(point, active.bounds) && active.covers(point));
     knownCounties.set(active, [...new Set(covered.map(({ county }) => county))]);
   }
   return knownCounties.get(active)!;

@@ -128,12 +128,15 @@ const ORDER_OF_LEVELS: Record<AlertLevel, number> = { emergency: 0, warning: 1, 
 const standing = ({ level, hazard }: Ranked): number =>
   level === 'warning' && hazard === 'tornado' ? ORDER_OF_LEVELS.emergency : ORDER_OF_LEVELS[level];
 
-/** Sorts the most urgent first. Severity cannot: the weather service rates a Tornado Watch extreme. */
-export function byUrgency(a: Ranked, b: Ranked): number {
+/** Sorts the worst first. Severity cannot: the weather service rates a Tornado Watch extreme. */
+export function byDanger(a: Ranked, b: Ranked): number {
   return (
     standing(a) - standing(b) ||
     Hazard.options.indexOf(a.hazard) - Hazard.options.indexOf(b.hazard) ||
-    b.threat - a.threat ||
-    Date.parse(b.sent) - Date.parse(a.sent)
+    b.threat - a.threat
   );
 }
+
+/** The worst first, and of equals the newest. */
+export const byUrgency = (a: Ranked, b: Ranked): number =>
+  byDanger(a, b) || Date.parse(b.sent) - Date.parse(a.sent);

@@ -72,6 +72,10 @@ export function boundsAround({ lat, lon }: LatLon, km: number): Bounds {
   return [lon - east, lat - north, lon + east, lat + north];
 }
 
+export function isInBounds({ lat, lon }: LatLon, bounds: Bounds): boolean {
+  return lon >= bounds[0] && lat >= bounds[1] && lon <= bounds[2] && lat <= bounds[3];
+}
+
 export function overlaps(a: Bounds, b: Bounds): boolean {
   return a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { byUrgency, type WarningAlert } from '@storm/core/alerts/alert';
+import { byDanger, type WarningAlert } from '@storm/core/alerts/alert';
 import { groupBy } from '@storm/core/group-by';
 import { goesOnItsOwn, pushableOf } from '@storm/core/push/decision';
 import type { Alerts } from '../../alerts/index.ts';
@@ -36,7 +36,7 @@ function departures(alerts: Alerts, rechecks: Recheck[], places: Map<number, Dev
 
 /** Worst first, and of one event's places the one where the person is. */
 const worstFirst = (a: AlertFinding, b: AlertFinding): number =>
-  byUrgency(a.subject, { ...b.subject, sent: a.subject.sent }) || a.place.layer - b.place.layer;
+  byDanger(a.subject, b.subject) || a.place.layer - b.place.layer;
 
 function summaryPart(news: AlertFinding[], now: number): Part {
   const about: Summary = news.map(({ subject, place }) => ({ gist: gistOf(subject), placeName: place.name }));

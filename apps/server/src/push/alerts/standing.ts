@@ -4,12 +4,12 @@ import type { ActiveAlert, Alerts } from '../../alerts/index.ts';
 import { derived } from '../../runtime/derived.ts';
 import type { Standing } from '../sending/waiting.ts';
 
-function standingOf({ alert, covers, bounds: [west, south, east, north] }: ActiveAlert): Standing {
+function standingOf({ alert, covers, bounds }: ActiveAlert): Standing {
   return {
     ...pushableOf(alert),
     name: (language) => eventName(alert, language),
-    // The list is the whole country's, and the bounds rule out most of it.
-    covers: (at) => at.lon >= west && at.lon <= east && at.lat >= south && at.lat <= north && covers(at),
+    boxes: [bounds],
+    covers,
   };
 }
 

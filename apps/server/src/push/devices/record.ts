@@ -63,18 +63,16 @@ class Fields {
   }
 }
 
-function placeOf(packed: string): DevicePlace {
-  const fields = new Fields(packed, 0);
-  return {
-    slot: Number(fields.next()),
-    ...fields.nextPlace(),
-    layer: Number(fields.next()) as Layer,
-    profile: Number(fields.next()),
-  };
-}
-
 export function placesIn(record: string): DevicePlace[] {
-  return record.split(PLACE).slice(1).map(placeOf);
+  const places: DevicePlace[] = [];
+  for (let at = 0; (at = record.indexOf(PLACE, at) + 1);) {
+    const fields = new Fields(record, at);
+    const slot = Number(fields.next());
+    const { id, name, timeZone, lat, lon } = fields.nextPlace();
+    const layer = Number(fields.next()) as Layer;
+    places.push({ slot, id, name, timeZone, lat, lon, layer, profile: Number(fields.next()) });
+  }
+  return places;
 }
 
 const SLOT_MARKS = Array.from({ length: SLOTS }, (_, slot) => PLACE + slot + FIELD);

@@ -1,6 +1,7 @@
 // What catching up on alerts and catching up on orders share.
 import { addTo, groupBy } from '@storm/core/group-by';
 import { decide, type Pushable } from '@storm/core/push/decision';
+import { TimeSlice } from '../../runtime/time-slice.ts';
 import type { PushContext } from '../context.ts';
 import { placeNumber } from '../devices/grid.ts';
 import type { Profile } from '../devices/profiles.ts';
@@ -29,7 +30,9 @@ export async function examine<Subject>(
   const findings: Finding<Subject>[] = [];
   const held = new Map<number, Recheck[]>();
   const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
+  const slice = new TimeSlice();
   for (const { device, newSlots } of rechecks) {
+    if (slice.isOver) await slice.yield();
     const wakings = new Set<number>();
     for (const place of places.get(device) ?? []) {
       const rules = rulesById.get(place.profile)!;

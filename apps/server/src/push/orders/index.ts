@@ -4,7 +4,6 @@ import type { Wording } from '@storm/core/push/message';
 import { isBinding, type OrderNews } from '@storm/core/push/orders';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import { countyNamed } from '@storm/florida/counties';
-import { boundsWithCoast } from '@storm/florida/county-outlines';
 import type { Reader } from '@storm/strings/format';
 import { wordLift, wordOrder } from '@storm/strings/order-pushes';
 import pLimit from 'p-limit';
@@ -16,7 +15,7 @@ import type { PushContext } from '../context.ts';
 import type { Recheck } from '../matching/rechecks.ts';
 import type { NamedPlace } from '../notice.ts';
 import { announcements } from './announcements.ts';
-import { isSavedCity, newsOf, type NewsAt } from './audience.ts';
+import { boxesOf, isSavedCity, newsOf, type NewsAt } from './audience.ts';
 import { catchUpOnOrders } from './catch-up.ts';
 import type { About, AboutLift } from './drafts.ts';
 import { standingOrders } from './standing.ts';
@@ -82,7 +81,7 @@ export function pushOrders(context: PushContext, { orders, evac, situations }: O
     );
   }
 
-  context.standing.push(() => (orders.all().length ? standingOrders(current().newsAt) : []));
+  context.standing.push(() => (orders.all().length ? standingOrders(orders.all(), current().newsAt) : []));
   const knows = (name: string): boolean => current().drafts.has(name);
   kinds.set('order', {
     knows,
@@ -91,7 +90,7 @@ export function pushOrders(context: PushContext, { orders, evac, situations }: O
       return [
         {
           nearby: {
-            boxes: about.counties.map((name) => boundsWithCoast(countyNamed(name)!)),
+            boxes: boxesOf(about.counties),
             covers: (point) => isNewsAt(point, about),
           },
         },

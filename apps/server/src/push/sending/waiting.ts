@@ -1,5 +1,7 @@
 // Which push waits for an iPhone that is offline. It is worked out from what is in effect, so nothing is stored.
+import { isInBounds, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
+import { addTo } from '@storm/core/group-by';
 import type { Language } from '@storm/core/language';
 import type { HomeKind } from '@storm/core/places/household';
 import { decide, type Pushable } from '@storm/core/push/decision';
@@ -16,10 +18,14 @@ import type { Outgoing } from '../providers/provider.ts';
 /** An alert or an order that is in effect. */
 export interface Standing extends Pushable {
   name(language: Language): string;
+  /** They hold every covered place, and rule out most of the country's alerts cheaply. */
+  boxes: Bounds[];
   covers(place: LatLon, home: HomeKind | undefined): boolean;
 }
 
 type Deference = Pick<Partial<Outgoing>, 'ttlSeconds' | 'subtitle'>;
+
+const isNear = ({ boxes }: Standing, place: LatLon): boolean => boxes.some((box) => isInBounds(place, box));
 
 /** An Expo token does not say which kind of phone it is for. */
 const THROUGH_APPLE: ProviderName[] = ['apns', 'expo'];
@@ -43,16 +49,24 @@ export async function deferenceOf(
   if (!graver.length) return undefined;
 
   const places = new Map<number, DevicePlace[]>();
-  for (const { place } of recipients)
-    places.set(deviceOf(place), placesIn(records.get(deviceOf(place)) ?? ''));
-  const rulesById = await profiles.load([...places.values()].flat().map(({ profile }) => profile));
+  const profileIds = new Set<number>();
+  for (const device of recipients.map(({ place }) => deviceOf(place))) {
+    for (const place of placesIn(records.get(device) ?? '')) {
+      if (!graver.some((other) => isNear(other, place))) continue;
+      addTo(places, device, place);
+      profileIds.add(place.profile);
+    }
+  }
+  const rulesById = await profiles.load(profileIds);
   const now = clock.now();
   return (device, language) => {
-    const own = places.get(device)!;
+    const own = places.get(device);
+    if (!own) return undefined;
     for (const other of graver) {
       for (const place of own) {
         const rules = rulesById.get(place.profile)!;
-        if (!other.covers(place, rules.home) || !decide(other, rules, now).send) continue;
+        if (!isNear(other, place) || !other.covers(place, rules.home)) continue;
+        if (!decide(other, rules, now).send) continue;
         return isWarning(notice)
           ? { subtitle: pushStrings[language].stillInEffect(other.name(language), place.name) }
           : { ttlSeconds: 0 };

@@ -1,7 +1,7 @@
 import type { StormCell } from '@storm/core/cells/cell';
 import { arrivalAt, centreAt, firstToArrive, PATH_MARGIN_KM, roughMinutes } from '@storm/core/cells/path';
 import { isStrong, signsOf } from '@storm/core/cells/signs';
-import { boundsAround, boundsOf, type Bounds } from '@storm/core/geo/geometry';
+import { boundsAround, boundsOf, isInBounds, type Bounds } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import { cellStrings } from '@storm/strings/cells';
@@ -29,10 +29,8 @@ function reachOf(cell: StormCell, time: number): Bounds {
   ];
 }
 
-function cellsReaching({ storms }: StrongStorms, { lat, lon }: LatLon): StormCell[] {
-  return storms
-    .filter(({ reach }) => lon >= reach[0] && lat >= reach[1] && lon <= reach[2] && lat <= reach[3])
-    .map(({ cell }) => cell);
+function cellsReaching({ storms }: StrongStorms, point: LatLon): StormCell[] {
+  return storms.filter(({ reach }) => isInBounds(point, reach)).map(({ cell }) => cell);
 }
 
 const composer: Composer<StrongStorms> = {

@@ -1,6 +1,6 @@
 import { NEAR_FLORIDA } from '@storm/core/alerts/status';
 import { containsIndexed } from '@storm/core/geo/banded-area';
-import { overlaps, polygonsOf, type Area } from '@storm/core/geo/geometry';
+import { isInBounds, polygonsOf, type Area } from '@storm/core/geo/geometry';
 import type { LatLon } from '@storm/core/geo/point';
 import type { ChanceBand } from '@storm/core/storms/impact';
 import type { Edition, Storm } from '@storm/core/storms/storm';
@@ -57,7 +57,7 @@ export function bandsLookup(map: BandMap | undefined, storms: Storm[]): BandsAt 
   }));
 
   return (place) => {
-    if (!overlaps([place.lon, place.lat, place.lon, place.lat], NEAR_FLORIDA)) return [];
+    if (!isInBounds(place, NEAR_FLORIDA)) return [];
     const [at34, at50, at64] = layers.map((bandAt) => bandAt(place));
     if (!at34 || !at50 || !at64) return [];
     const percent = { 34: at34, 50: at50, 64: at64 };

@@ -1,4 +1,4 @@
-import type { Bounds } from '@storm/core/geo/geometry';
+import { isInBounds, type Bounds } from '@storm/core/geo/geometry';
 import { DAY, MINUTE, SECOND } from '@storm/core/time';
 import { isHighWater } from '@storm/core/water/flood';
 import type { RiverGauge } from '@storm/core/water/river';
@@ -24,9 +24,6 @@ const REQUESTS_AT_ONCE = 3;
 /** The readings wait this long for flood stages. In a wet week the rest come with later polls. */
 const DETAILS_MS = 20 * SECOND;
 
-const isInside = ([west, south, east, north]: Bounds, { lat, lon }: RiverGauge): boolean =>
-  lon >= west && lon <= east && lat >= south && lat <= north;
-
 function withFacts(gauge: RiverGauge, facts: FloodFacts | undefined): RiverGauge {
   if (!facts) return gauge;
   const highest = Math.max(gauge.stageFeet ?? -Infinity, gauge.crest?.stageFeet ?? -Infinity);
@@ -51,7 +48,7 @@ export function riversSource({ lookup, upstream }: Context): Source<RiverGauge[]
       const lists = await inTurn.map(BOXES, (box) =>
         gaugesIn(box, poll).catch((error) => {
           problems.push(reasonOf(error));
-          return poll.previous?.filter((gauge) => isInside(box, gauge)) ?? [];
+          return poll.previous?.filter((gauge) => isInBounds(gauge, box)) ?? [];
         }),
       );
       const gauges = [...new Map(lists.flat().map((gauge) => [gauge.id, gauge])).values()];
