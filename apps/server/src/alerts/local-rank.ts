@@ -11,7 +11,7 @@ import { TIME_ZONES } from '@storm/florida/tables';
 import { toLocalMessage } from './civil.ts';
 import { eventOfCodes } from './event-codes.ts';
 import type { Message } from './message.ts';
-import { BOIL_WATER, readTopics } from './read-topics.ts';
+import { BOIL_WATER, readTopics, SUPPLIES } from './read-topics.ts';
 import { senderNameOf } from './sender.ts';
 
 const ROUTINE =
@@ -50,7 +50,7 @@ function rankOf(message: LocalMessage, severity: Severity | null, directives: Di
     ? !DEADLY.test(whole)
     : coded.level !== 'emergency' &&
       !codes.includes('LEW') &&
-      ROUTINE.test(subject) &&
+      (ROUTINE.test(subject) || SUPPLIES.test(subject)) &&
       !DEADLY.test(whole) &&
       !DANGER.test(whole);
   if (!isRoutine || (coded.hazard !== 'civil' && coded.hazard !== 'other')) return coded;

@@ -4,6 +4,8 @@ import { plainWords } from '@storm/florida/spelling';
 
 export const BOIL_WATER =
   /\bboil(ing)?\b.{0,20}\bwater|\bwater\b.{0,30}\bboil|\bboil (notice|order|advisory)/i;
+export const SUPPLIES =
+  /\b(water|ice|tarps|food|meals|supplies)\b.{0,60}\b(hand(ed|ing) out|given out|distribut|available at)|\b(distributing|handing out)\b.{0,30}\b(water|ice|tarps|food|meals|supplies)\b|\bpoints? of distribution|\bdistribution (site|point|center)/i;
 
 const STATES: Record<NoticeTopic, RegExp> = {
   're-entry': /\bre-?(entry|enter)\b|\b(not|no one|nobody)\b.{0,25}\b(return|go (back|home)|come back)\b/i,
@@ -11,8 +13,7 @@ const STATES: Record<NoticeTopic, RegExp> = {
   'boil-water': BOIL_WATER,
   bridge:
     /\b(bridges?|causeways?|skyway)\b.*\b(closed|closures?|impassable|washed out|collapsed|re-?opened)\b|\bclos(ed|ure of)\b.{0,40}\b(bridges?|causeways?)\b/i,
-  supplies:
-    /\b(water|ice|tarps|food|meals|supplies)\b.{0,60}\b(hand(ed|ing) out|given out|distribut|available at)|\b(distributing|handing out)\b.{0,30}\b(water|ice|tarps|food|meals|supplies)\b|\bpoints? of distribution|\bdistribution (site|point|center)/i,
+  supplies: SUPPLIES,
 };
 
 const IS_OVER = /\b(lifted|rescinded|cancell?ed|ended|expired|re-?opened|no longer)\b/i;

@@ -3,7 +3,7 @@ import { shelterCallsIn } from '@storm/core/evac/shelter-call';
 import type { LatLon } from '@storm/core/geo/point';
 import { AlertBrief, type Facts } from '@storm/core/situation/facts';
 import { besideOrders } from '@storm/core/situation/known';
-import { couldAffect } from '@storm/core/storms/forecast-impact';
+import { categoryToCome, couldAffect } from '@storm/core/storms/forecast-impact';
 import type { Storm } from '@storm/core/storms/storm';
 import type { Alerts } from '../alerts/index.ts';
 import type { Counties } from '../counties/index.ts';
@@ -35,6 +35,7 @@ function firstWinds(storms: Storm[]): StormWinds | null {
     return {
       stormName: name,
       isHurricane: trackPoints.some(({ windKt }) => windKt >= HURRICANE_KT),
+      category: categoryToCome(impact),
       mayHaveBegun: impact.phase === 'winds',
       from,
       until,

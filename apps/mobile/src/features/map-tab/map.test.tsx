@@ -46,6 +46,15 @@ test('a surge layer that could not be checked says so, and one that is freshly e
   expect(screen.queryByText(/^Could not check:/)).toBeNull();
 });
 
+test('the zones layer says why it is empty in a county that has none', async () => {
+  const zone = { result: 'unknown', zoneLetter: null, because: 'no-county-data' };
+  await openMap({
+    saved: { 'map-layers': { zones: true } },
+    routes: { '/evac': evacOf({ county: 'Orange', zone }) },
+  });
+  expect(screen.getByText('The state maps no evacuation zones in this county')).toBeOnTheScreen();
+});
+
 test("warning areas and local officials' alerts that could not be checked are named", async () => {
   await openMap({
     saved: { 'map-layers': { lightning: false, cells: false, stormTracks: false } },

@@ -33,7 +33,7 @@ const isBlank = (layer: ServerData<unknown>, drawn: unknown[] | undefined): bool
 
 /** Names the layers whose emptiness says nothing, and dates old lightning. It shares their requests. Radar has its own words. */
 export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode {
-  const { layerNames: names, unchecked, closures: closuresName } = useStrings(mapStrings);
+  const { layerNames: names, unchecked, closures: closuresName, noZones } = useStrings(mapStrings);
   const [mayLoadRadar, isLowData] = [useAtomValue(mayLoadRadarAtom), useAtomValue(lowData.atom)];
   const { sources } = useStrings(alertStrings);
   const [{ asOf }, reader] = [useStrings(lightningStrings), useReader()];
@@ -83,6 +83,7 @@ export function UncheckedLayers({ place }: { place: SavedLocation }): ReactNode 
     <>
       {oldStrikesAt && <MapTag text={asOf(formatWhen(oldStrikesAt, reader))} />}
       {oldCloudsAt && <MapTag text={`${names.satellite}: ${formatWhen(oldCloudsAt, reader)}`} />}
+      {shown.zones && report.data?.zone.because === 'no-county-data' && <MapTag text={noZones} />}
       {blank.length > 0 && <MapTag text={unchecked(blank.join(', '))} />}
     </>
   );
