@@ -312,7 +312,10 @@ describe('settings', () => {
     const { APNS_KEY_FILE } = await apnsEnv(generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey);
     await expect(pushServer({ env: { APNS_KEY_FILE } })).rejects.toThrow('APNs needs all of');
     await expect(pushServer({ env: { FCM_SERVICE_ACCOUNT_FILE: APNS_KEY_FILE } })).rejects.toThrow(
-      "FCM_SERVICE_ACCOUNT_FILE is not valid: expected the path of a service account's JSON key.",
+      "FCM_SERVICE_ACCOUNT_FILE is not valid: expected the path of a service account's JSON key, but that file holds something else.",
+    );
+    await expect(pushServer({ env: { APNS_KEY_FILE: `${APNS_KEY_FILE}.gone` } })).rejects.toThrow(
+      'cannot read that (ENOENT)',
     );
   });
 });

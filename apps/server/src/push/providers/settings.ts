@@ -21,13 +21,17 @@ export interface ServiceSettings {
 
 const rate = wholeNumber(1, 100_000_000);
 
-/** The error never quotes the file, which holds a secret. */
+/** The error quotes neither the file nor its path, where a key may have been pasted. */
 function secretFile<Secret>(expected: string, read: (text: string) => Secret): z.ZodType<Secret, string> {
   return z.string().transform((path, context) => {
     try {
       return read(readFileSync(path, 'utf8'));
-    } catch {
-      context.addIssue({ code: 'custom', message: `expected the path of ${expected}` });
+    } catch (error) {
+      const { syscall, code } = error as NodeJS.ErrnoException;
+      const found = syscall
+        ? `user ${process.getuid?.()} cannot read that (${code})`
+        : 'that file holds something else';
+      context.addIssue({ code: 'custom', message: `expected the path of ${expected}, but ${found}` });
       return z.NEVER;
     }
   });

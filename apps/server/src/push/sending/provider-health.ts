@@ -7,6 +7,9 @@ const REMEMBERED_MS = 20 * MINUTE;
 /** A few bad tokens on a quiet day are no outage. */
 const LEAST_FAILURES = 10;
 
+/** `retries` are for pushes that a provider could not take just then, and `answers` for those that it refused. */
+type Evidence = 'answers' | 'retries' | 'receipts';
+
 interface Debt {
   provider: ProviderName;
   pushes: number;
@@ -17,7 +20,7 @@ interface Debt {
 export class ProviderHealth {
   readonly #clock: Clock;
   /** Each failure adds to a debt, and each success pays one off. A good ticket does not pay for a bad receipt. */
-  readonly #debts = new Map<`${ProviderName} ${'answers' | 'receipts'}`, Debt>();
+  readonly #debts = new Map<`${ProviderName} ${Evidence}`, Debt>();
   /** Pushes taken less tokens refused, since the process began with its present settings. */
   readonly #balances = new Map<ProviderName, number>();
   readonly #workedAt = new Map<ProviderName, number>();
@@ -33,10 +36,13 @@ export class ProviderHealth {
   note(
     provider: ProviderName,
     { sent, failed }: { sent: number; failed: number },
-    by: 'answers' | 'receipts' = 'answers',
+    by: Evidence = 'answers',
   ): void {
     const debt = this.#debts.get(`${provider} ${by}`);
-    const pushes = Math.max(0, Math.min(10 * LEAST_FAILURES, this.#owed(debt) + failed - sent));
+    // One push fails many times in an outage and is taken once, so it could never pay for itself.
+    const isOutageOver = by === 'retries' && sent > 0 && !failed;
+    const owed = isOutageOver ? 0 : this.#owed(debt) + failed - sent;
+    const pushes = Math.max(0, Math.min(10 * LEAST_FAILURES, owed));
     const failedAt = failed ? this.#clock.now() : (debt?.failedAt ?? 0);
     this.#debts.set(`${provider} ${by}`, { provider, pushes, failedAt });
     if (sent && by === 'answers') this.#workedAt.set(provider, this.#clock.now());

@@ -78,3 +78,13 @@ test('/health gives the age of the oldest waiting push, and fails while that is 
   mend();
   expect(await healthAfter(2)).toEqual([0, 'ok', []]);
 });
+
+test('a provider stops counting as failing once it takes the pushes that waited', async () => {
+  const { server, pass, mend } = await outage(12);
+  await server.issue([server.alert('HU.W')]);
+  await pass(1);
+  expect(server.push.problems()).toEqual(['Pushes through expo are failing.']);
+  mend();
+  expect(await pass(1)).toHaveLength(12);
+  expect(server.push.problems()).toEqual([]);
+});

@@ -52,8 +52,10 @@ function report(
 ): void {
   const { batch, notice, sent, failed, again, givenUp, withdrawn, refused, refusedForUs, reasons } = delivery;
   const { kind, createdAt } = notice;
-  if (provider !== 'none')
-    providerHealth.note(provider, { sent, failed: again.length + givenUp.length + refusedForUs.length });
+  if (provider !== 'none') {
+    providerHealth.note(provider, { sent, failed: refusedForUs.length });
+    providerHealth.note(provider, { sent, failed: again.length + givenUp.length }, 'retries');
+  }
   if (sent) metrics.delay.observe({ kind }, (clock.now() - createdAt) / SECOND);
   for (const [result, pushes] of Object.entries({ sent, failed, retried: again.length })) {
     if (pushes) metrics.pushes.inc({ provider, result }, pushes);

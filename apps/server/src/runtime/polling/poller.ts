@@ -72,8 +72,8 @@ export class Poller {
 
   /** Puts a source on the schedule. Resolves with its stored value already loaded, if the database is there. */
   async watch<Value>(source: Source<Value>): Promise<Watched<Value>> {
-    const { settings, clock, log } = this.#needs;
-    const watched = new WatchedSource(source, clock, log);
+    const { settings, clock, log, jobs } = this.#needs;
+    const watched = new WatchedSource(source, clock, log, jobs.signal);
     this.#sources.set(source.id, new SharedSource(watched as WatchedSource<unknown>));
     if (settings.mirror) this.#hurried.add(source.id);
     await this.sync().catch(ignoreOutage);

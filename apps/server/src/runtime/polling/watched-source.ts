@@ -16,13 +16,15 @@ export class WatchedSource<Value> implements Watched<Value> {
   readonly #interrupted = new Set<(value: Value) => unknown>();
   readonly #clock: Clock;
   readonly #log: Logger;
+  readonly #stopping: AbortSignal;
   #fresh = UNAVAILABLE;
   #stale = UNAVAILABLE;
 
-  constructor(source: Source<Value>, clock: Clock, log: Logger) {
+  constructor(source: Source<Value>, clock: Clock, log: Logger, stopping: AbortSignal) {
     this.source = source;
     this.#clock = clock;
     this.#log = log;
+    this.#stopping = stopping;
   }
 
   freshness(): Freshness {
@@ -62,7 +64,9 @@ export class WatchedSource<Value> implements Watched<Value> {
       await listener(value);
     } catch (error) {
       if (error instanceof StoreUnavailable) this.#interrupted.add(listener);
-      else this.#log.error({ source: this.source.id, err: error }, 'Could not act on new data');
+      // A stop ends the worker threads under their tasks.
+      else if (!this.#stopping.aborted)
+        this.#log.error({ source: this.source.id, err: error }, 'Could not act on new data');
     }
   }
 }
