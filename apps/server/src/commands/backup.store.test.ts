@@ -27,7 +27,7 @@ test('nothing is written over, and a file that is no backup is refused', async (
   await expect(restore(store, file)).rejects.toThrow(/already (has a store|exists)/);
   writeFileSync(file, 'a shopping list '.repeat(100));
   await expect(restore(await emptyStore(), file)).rejects.toThrow(
-    /not a database|not appear to be a valid archive/,
+    /not a database.*a backup of SQLite|not appear to be a valid archive.*a backup of PostgreSQL/,
   );
 });
 

@@ -46,9 +46,9 @@ async function writeWhole(file: string, write: (partial: string) => Promise<void
 }
 
 const failed =
-  (what: string) =>
+  (what: string, advice = '') =>
   (error: unknown): never => {
-    throw new StartupError(`Could not ${what}: ${reasonOf(error)}.`);
+    throw new StartupError(`Could not ${what}: ${reasonOf(error)}. ${advice}`.trim());
   };
 
 export async function backUp(env: Env, file: string): Promise<string> {
@@ -74,10 +74,13 @@ export async function restore(env: Env, file: string): Promise<string> {
       `${dataDir} already has a store. Move it away, or set DATA_DIR to an empty folder.`,
     );
   }
+  const advice = databaseUrl
+    ? 'With DATABASE_URL, it takes a backup of PostgreSQL and an empty database.'
+    : 'Without DATABASE_URL, it takes a backup of SQLite.';
   await (
     databaseUrl
       ? runPostgres('pg_restore', databaseUrl, ['--single-transaction', '--no-owner', '--', file])
       : writeWhole(target, (partial) => copySqlite(file, partial))
-  ).catch(failed(`restore ${file}`));
+  ).catch(failed(`restore ${file}`, advice));
   return `Restored the store from ${file}.`;
 }
