@@ -2,6 +2,7 @@ import { Hazard } from '@storm/core/alerts/alert';
 import type { Pushable } from '@storm/core/push/decision';
 import { Tone, type PushKind } from '@storm/core/push/kinds';
 import type { Wording } from '@storm/core/push/message';
+import { MINUTE } from '@storm/core/time';
 import type { Reader } from '@storm/strings/format';
 import { LRUCache } from 'lru-cache';
 import type { LatLon } from '@storm/core/geo/point';
@@ -63,6 +64,8 @@ export interface KindRules {
 export type Kinds = Map<PushKind, KindRules>;
 
 export const CATCH_UP_LABEL = 'Catching up';
+/** A notice's pushes can wait in the queue, and be retried. */
+const SENT_WITHIN_MS = 10 * MINUTE;
 
 /** A notice's place in the queue: by loudness, then by hazard. Any tornado warning goes with the emergencies. */
 export function priorityOf({ tone, hazard = 'other' }: Pushable): number {
@@ -139,6 +142,24 @@ export class Notices {
       .where((is) => is.or([is('matched', '>', 0), is('passed_over', '!=', '{}')]))
       .whereRef('given_up_at', '<', 'created_at');
     return Boolean(await query.executeTakeFirst());
+  }
+
+  /** Those of `others` whose pushes had all left before the event's first, each with the time that they run out. */
+  async pushedBefore(eventKey: string, others: string[]): Promise<Map<string, number>> {
+    const rows = await this.#db
+      .selectFrom('push_notices')
+      .select(({ fn }) => [
+        'event_key',
+        fn.min('created_at').as('first'),
+        fn.max('created_at').as('last'),
+        fn.max('expires_at').as('until'),
+      ])
+      .where('event_key', 'in', [eventKey, ...others])
+      .groupBy('event_key')
+      .execute();
+    const began = rows.find((row) => row.event_key === eventKey)?.first ?? -Infinity;
+    const earlier = rows.filter(({ last }) => last < began - SENT_WITHIN_MS);
+    return new Map(earlier.map(({ event_key, until }) => [event_key, until]));
   }
 
   /** One that has nothing left to send stays done. */

@@ -9,7 +9,7 @@ function standingOf({ alert, covers, bounds }: ActiveAlert): Standing {
     ...pushableOf(alert),
     name: (language) => eventName(alert, language),
     boxes: [bounds],
-    covers,
+    eventAt: (place) => (covers(place) ? alert.eventKey : undefined),
   };
 }
 

@@ -3,7 +3,7 @@ import { ORDER_RANKS, type OrderRank } from '@storm/core/push/orders';
 import { pushStrings } from '@storm/strings/pushes';
 import type { Standing } from '../sending/waiting.ts';
 import { boxesOf, type NewsAt } from './audience.ts';
-import { pushableOf } from './drafts.ts';
+import { eventKeyOf, pushableOf } from './drafts.ts';
 
 /** One for each thing that the orders can mean for a home. */
 export function standingOrders(orders: readonly Order[], newsAt: NewsAt): Standing[] {
@@ -13,6 +13,9 @@ export function standingOrders(orders: readonly Order[], newsAt: NewsAt): Standi
     name: (language) =>
       pushStrings[language].orders[rank === 'mandatory' || rank === 'shelter' ? rank : 'other'],
     boxes,
-    covers: (place, home) => newsAt(place, home).some((news) => news.rank === rank),
+    eventAt(place, home) {
+      const news = newsAt(place, home).find((each) => each.rank === rank);
+      return news && eventKeyOf(news.since);
+    },
   }));
 }

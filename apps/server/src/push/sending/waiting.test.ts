@@ -1,3 +1,4 @@
+import { HOUR } from '@storm/core/time';
 import { expect, test } from 'vitest';
 import { countyServer, POINTS } from '../../../test/county.ts';
 import { boxAround, ORLANDO, pushServer, TAMPA, tokenOf } from '../../../test/phones.ts';
@@ -53,6 +54,29 @@ test('a warning always waits and names a graver one, and the last to end gives w
   await issue('FF.W', { action: 'CAN' });
   await issue('TO.W', { action: 'CAN' });
   expect(waiting('ana')).toMatch(/^Ended: /);
+});
+
+test('a warning that took the place of an earlier one gives it back through its ending', async () => {
+  const { server, pushes, issue, waiting } = await storm();
+  await server.register('ana');
+  await issue('HU.W', { minutes: 8 * 60 });
+  server.clock.advance(HOUR);
+  await issue('TO.W');
+  expect(waiting('ana')).toBe('Tornado Warning: Tampa');
+  await issue('TO.W', { action: 'CAN' });
+  expect(waiting('ana')).toMatch(/^Ended: .* \/ Hurricane Warning still in effect: Tampa$/);
+  expect(pushes.at(-1).ttl).toBeGreaterThan(6 * 3600);
+});
+
+test('an ending leaves a later warning waiting, also where an earlier one is graver', async () => {
+  const { server, issue, waiting } = await storm();
+  await server.register('ana');
+  await issue('HU.W', { minutes: 8 * 60 });
+  server.clock.advance(HOUR);
+  await issue('TO.W');
+  await issue('TR.W');
+  await issue('TO.W', { action: 'CAN' });
+  expect(waiting('ana')).toMatch(/^Tropical Storm Warning: Tampa/);
 });
 
 test('an evacuation order keeps its place, but not one for other homes', async () => {

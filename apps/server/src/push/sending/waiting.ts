@@ -7,6 +7,7 @@ import type { HomeKind } from '@storm/core/places/household';
 import { decide, type Pushable } from '@storm/core/push/decision';
 import type { ProviderName } from '@storm/core/push/registration';
 import { givesWayTo, isWarning } from '@storm/core/push/waiting';
+import { SECOND } from '@storm/core/time';
 import { pushStrings } from '@storm/strings/pushes';
 import type { PushContext } from '../context.ts';
 import { deviceOf } from '../devices/grid.ts';
@@ -20,7 +21,14 @@ export interface Standing extends Pushable {
   name(language: Language): string;
   /** They hold every covered place, and rule out most of the country's alerts cheaply. */
   boxes: Bounds[];
-  covers(place: LatLon, home: HomeKind | undefined): boolean;
+  /** The key of its event, if it covers the place. */
+  eventAt(place: LatLon, home: HomeKind | undefined): string | undefined;
+}
+
+interface Match {
+  other: Standing;
+  place: DevicePlace;
+  eventKey: string;
 }
 
 type Deference = Pick<Partial<Outgoing>, 'ttlSeconds' | 'subtitle'>;
@@ -32,10 +40,11 @@ const THROUGH_APPLE: ProviderName[] = ['apns', 'expo'];
 
 /**
  * What to change in a notice's push, for a phone that wanted to hear of something graver which still stands. A warning
- * may take that one's place, and so names it. Anything else is delivered now or never.
+ * may take that one's place, and so names it. So does the ending of a warning that has taken it. Anything else is
+ * delivered now or never.
  */
 export async function deferenceOf(
-  { standing, profiles, clock }: PushContext,
+  { standing, profiles, notices, clock }: PushContext,
   notice: StoredNotice,
   through: ProviderName,
   recipients: Recipient[],
@@ -59,19 +68,37 @@ export async function deferenceOf(
   }
   const rulesById = await profiles.load(profileIds);
   const now = clock.now();
-  return (device, language) => {
-    const own = places.get(device);
-    if (!own) return undefined;
+
+  /** The gravest first. */
+  function matchesOf(own: DevicePlace[], most = Infinity): Match[] {
+    const matches: Match[] = [];
     for (const other of graver) {
       for (const place of own) {
         const rules = rulesById.get(place.profile)!;
-        if (!isNear(other, place) || !other.covers(place, rules.home)) continue;
-        if (!decide(other, rules, now).send) continue;
-        return isWarning(notice)
-          ? { subtitle: pushStrings[language].stillInEffect(other.name(language), place.name) }
-          : { ttlSeconds: 0 };
+        const eventKey = isNear(other, place) && other.eventAt(place, rules.home);
+        if (!eventKey || !decide(other, rules, now).send) continue;
+        if (matches.push({ other, place, eventKey }) === most) return matches;
       }
     }
-    return undefined;
+    return matches;
+  }
+
+  async function displacedByEnded(): Promise<Map<string, number>> {
+    const eventKeys = new Set(matchesOf([...places.values()].flat()).map(({ eventKey }) => eventKey));
+    return eventKeys.size ? notices.pushedBefore(notice.thread, [...eventKeys]) : new Map();
+  }
+  const displaced = notice.kind === 'ended' ? await displacedByEnded() : undefined;
+
+  return (device, language) => {
+    const own = places.get(device);
+    const gravest = own && matchesOf(own, 1)[0];
+    if (!gravest) return undefined;
+    const subtitle = (): string =>
+      pushStrings[language].stillInEffect(gravest.other.name(language), gravest.place.name);
+    if (isWarning(notice)) return { subtitle: subtitle() };
+    const leftMs = (displaced?.get(gravest.eventKey) ?? 0) - now;
+    // A warning that came after the ended one may itself be waiting, with its sound.
+    const mayWait = leftMs > 0 && matchesOf(own).every(({ eventKey }) => displaced?.has(eventKey));
+    return mayWait ? { subtitle: subtitle(), ttlSeconds: Math.ceil(leftMs / SECOND) } : { ttlSeconds: 0 };
   };
 }
