@@ -76,10 +76,17 @@ export function noteEvent(
   return verdict;
 }
 
-/** Takes back a push that never left, so that the event is news again. A phone that had an earlier one stays listed. */
-export function unnoteEvent(ledger: EventLedger, device: number, slot: number): void {
+/**
+ * Takes back a push that never left, so that the event is news again. A phone that had another one stays listed, and
+ * if that was of a higher threat it still counts as told of that.
+ */
+export function unnoteEvent(ledger: EventLedger, device: number, slot: number, threat: number): void {
   const entry = ledger.get(device);
-  ledger.set(device, entry & PUSHED_AGAIN ? PUSHED_AGAIN | (slotsOf(entry) & ~(1 << slot)) : 0);
+  const graver = tallyOf(entry) > threat ? tallyOf(entry) : 0;
+  ledger.set(
+    device,
+    entry & PUSHED_AGAIN && PUSHED_AGAIN | entryOf(slotsOf(entry) & ~(1 << slot), graver, 0),
+  );
 }
 
 /** For a place that has moved out of an event, so that it is news if the event follows. The phone stays listed. */

@@ -1,10 +1,10 @@
 import { roundPoint } from '@storm/core/geo/point';
-import { HOUR } from '@storm/core/time';
+import { HOUR, MINUTE } from '@storm/core/time';
 import { TOWNS } from '@storm/florida/towns';
 import { expect, test } from 'vitest';
 import { addressOf, arcgisLayer, zoneRow } from '../../../test/arcgis.ts';
 import { countyServer, POINTS } from '../../../test/county.ts';
-import { boxAround } from '../../../test/phones.ts';
+import { boxAround, failWith, timeTravel } from '../../../test/phones.ts';
 
 const { A, B, C, inland } = POINTS;
 const CIVIL = { code: 'CEM', event: 'Civil Emergency Message' };
@@ -115,6 +115,21 @@ test('an order that is lifted while its push waits is not sent', async () => {
   server.clock.advance(1.5 * HOUR);
   await server.serve();
   expect(await heard(server)).toEqual(['a: Consider leaving']);
+});
+
+test('a lesser push that never leaves does not bring back the graver one that overtook it', async () => {
+  const server = await countyServer();
+  const wait = timeTravel(server);
+  await server.live('mover', C, 'house');
+  await server.delivered();
+  server.expo.before = failWith(503, { 'retry-after': '30' });
+  await server.send(ORDER);
+  await server.delivered();
+  server.expo.before = () => undefined;
+
+  await server.live('mover', A, 'house');
+  expect(await heard(server)).toEqual(['mover: Leave now!']);
+  expect([...(await wait(MINUTE)), ...(await wait(MINUTE))]).toEqual([]);
 });
 
 test("a saved city is not lent its centre's zone, but an exact pin near that centre has its own", async () => {

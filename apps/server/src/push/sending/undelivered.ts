@@ -16,14 +16,15 @@ export interface Undelivered {
   awaits?: ProviderName;
 }
 
-function entriesOf({
-  notice: { kind, parts, eventKey },
-  recipients,
-}: Undelivered): [key: string, place: number][] {
+type Entry = [key: string, place: number, threat: number];
+
+function entriesOf({ notice: { kind, parts, eventKey, threat }, recipients }: Undelivered): Entry[] {
   if (PUSH_KINDS[kind].frequencyCap) return [];
-  return recipients.flatMap(({ place, part }) =>
-    (parts[part]!.eventKeys ?? [eventKey]).map((key): [string, number] => [key, place]),
-  );
+  return recipients.flatMap(({ place, part }): Entry[] => {
+    // A summary does not keep the threat of each of its events, so all that was noted of them is taken back.
+    const summarised = parts[part]!.eventKeys?.map((key): Entry => [key, place, Infinity]);
+    return summarised ?? [[eventKey, place, threat]];
+  });
 }
 
 /** The events whose ledgers `takeBack` needs. */
@@ -35,8 +36,8 @@ export async function takeBack(
   ledgerOf: (key: string) => EventLedger,
   undelivered: Undelivered[],
 ): Promise<void> {
-  for (const [key, place] of undelivered.flatMap(entriesOf))
-    unnoteEvent(ledgerOf(key), deviceOf(place), slotOf(place));
+  for (const [key, place, threat] of undelivered.flatMap(entriesOf))
+    unnoteEvent(ledgerOf(key), deviceOf(place), slotOf(place), threat);
   const givenUp = [...new Set(eventsOf(undelivered.filter(({ awaits }) => awaits)))];
   // Opening their ledgers has just set `active_at` to now.
   const marked = db.updateTable('push_events').set((is) => ({ given_up_at: is.ref('active_at') }));
