@@ -35,11 +35,21 @@ export function wordOrder(situation: Situation, rank: OrderRank, placeName: stri
   };
 }
 
-export function wordLift(lift: Order, of: OrderRank, placeName: string, reader: Reader): Wording {
+/** While it is unsafe to be out, that leads, and nothing speaks of going back. */
+export function wordLift(
+  situation: Situation,
+  lift: Order,
+  of: OrderRank,
+  placeName: string,
+  reader: Reader,
+): Wording {
   const { lifted, shelterEnded, beforeReturning } = orderStrings[reader.language];
+  const { atPlace } = pushStrings[reader.language];
+  const news = isOfShelter(of) ? shelterEnded : lifted;
+  if (situation.isTooLateToDrive || situation.action === 'take-cover') {
+    const { headline, advice } = phraseSituation(situation, reader);
+    return { title: atPlace(headline, placeName), body: joined([`${news}.`, advice[0]]) };
+  }
   const { text } = quoteOrder(lift, reader);
-  return {
-    title: pushStrings[reader.language].atPlace(isOfShelter(of) ? shelterEnded : lifted, placeName),
-    body: joined([beforeReturning, text && `“${text}”`]),
-  };
+  return { title: atPlace(news, placeName), body: joined([beforeReturning, text && `“${text}”`]) };
 }

@@ -188,3 +188,17 @@ test("an order's review has the words that its phones get in the weather of the 
   expect(title).toMatch(/take cover/i);
   expect(en).toEqual({ title, body });
 });
+
+test('a lifting does not speak of going out to a home that must take cover', async () => {
+  const { server, ana, order, lift } = await desk();
+  await order(['A']);
+  await server.issue([server.alert('TO.W', { zones: ['FLC115'], geometry: boxAround(A) })]);
+  await server.delivered();
+  const { en } = (await ana.review({ kind: 'lifting', countyFips, zones: ['A'] })).push.notifications;
+  await lift(['A']);
+  const { title, body } = (await server.delivered()).find(({ phone }) => phone === 'a');
+  expect(title).toMatch(/take cover/i);
+  expect(body).toMatch(/^Evacuation order lifted\. /);
+  expect(body).not.toMatch(/before you return/);
+  expect(en).toEqual({ title, body });
+});

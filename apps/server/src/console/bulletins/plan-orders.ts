@@ -10,7 +10,7 @@ import { isSameGroup, type Standing } from '@storm/core/orders/standing';
 import { ORDER_RANKS } from '@storm/core/push/orders';
 import type { Facts } from '@storm/core/situation/facts';
 import { nothingKnown } from '@storm/core/situation/known';
-import { situationOf } from '@storm/core/situation/situation';
+import { situationOf, type Situation } from '@storm/core/situation/situation';
 import { toInstant, type Instant } from '@storm/core/time';
 import type { County } from '@storm/florida/counties';
 import { outlineOf } from '@storm/florida/county-outlines';
@@ -27,10 +27,34 @@ import { joinAreas, requireCounty } from './reach.ts';
 interface Subjects {
   evac: Evac;
   orders: Orders;
+  factsAt: (point: LatLon) => Facts;
 }
 
 /** Stands for the name of the reader's place in a preview. */
 const ANY_PLACE = 'Home';
+
+/** Of one home in the first zone. Once the winds have begun, phones are told to stay, and the sender must see that. */
+function situationUnder(
+  entry: StaffOrder,
+  county: County,
+  outlines: Record<string, Area>,
+  subjects: Subjects,
+  now: number,
+): Situation {
+  const [zoneLetter, outline] = Object.entries(outlines)[0] ?? [];
+  const home = outline ? toLatLon(pathsOf(outline)[0]![0]!) : county;
+  const { alerts, shelterCalls, winds } = subjects.factsAt(home);
+  const facts = {
+    ...nothingKnown(home, county.name),
+    alerts,
+    shelterCalls,
+    winds,
+    ...(zoneLetter && { zone: { result: 'in', zoneLetter } as const }),
+    orders: [fromStaff(entry)],
+  };
+  const household = { home: zoneLetter ? 'house' : 'mobile' } as const;
+  return situationOf(facts, { isGeneralArea: false, household }, now);
+}
 
 /** After all that the county has said, even if the county's clock runs ahead of ours. */
 function issuedAfter({ orders }: Subjects, { name }: County, now: number): string {
@@ -99,7 +123,7 @@ function requireTimely(deadline: Instant, now: number): void {
 export async function planOrder(
   draft: DraftOf<'order'>,
   inputs: PlanInputs,
-  subjects: Subjects & { factsAt: (point: LatLon) => Facts },
+  subjects: Subjects,
 ): Promise<Plan> {
   const { countyFips, level, text } = draft;
   const { id, now } = inputs;
@@ -143,19 +167,7 @@ export async function planOrder(
   const issuedAt = issuedAfter(subjects, county, now);
   const entry = { id, countyFips, directives, text, spanish, creole, issuedAt, outlines };
 
-  // Once the winds have begun, phones are told to stay, and whoever sends the order has to see that.
-  const home = zones[0] ? toLatLon(pathsOf(outlines[zones[0]]!)[0]![0]!) : county;
-  const { alerts, shelterCalls, winds } = subjects.factsAt(home);
-  const facts = {
-    ...nothingKnown(home, county.name),
-    alerts,
-    shelterCalls,
-    winds,
-    ...(zones[0] && { zone: { result: 'in', zoneLetter: zones[0] } as const }),
-    orders: [fromStaff(entry)],
-  };
-  const household = { home: zones.length ? 'house' : 'mobile' } as const;
-  const situation = situationOf(facts, { isGeneralArea: false, household }, now);
+  const situation = situationUnder(entry, county, outlines, subjects, now);
   const { titles } = orderStrings.en;
   return planEntry(
     entry,
@@ -200,13 +212,19 @@ export async function planLifting(
   }));
   const entry = { id, countyFips, directives, text: '', issuedAt: issuedAfter(subjects, county, now) };
   const zones = groups.flatMap(({ zone }) => zone ?? []);
-  const outlines = Object.values(await outlinesOf(subjects, county, zones));
-  const area = outlines.length && zones.length === groups.length ? joinAreas(outlines) : outlineOf(county);
+  const outlines = await outlinesOf(subjects, county, zones);
+  const drawn = Object.values(outlines);
+  const area = drawn.length && zones.length === groups.length ? joinAreas(drawn) : outlineOf(county);
+  const situation = situationUnder(entry, county, outlines, subjects, now);
   return planEntry(entry, inputs, orderStrings.en.lifted, area, {
     kind: 'order-lifted',
     severity: 'severe',
     wordings: inEachLanguage((language) =>
-      wordLift(fromStaff(entry), 'mandatory', ANY_PLACE, { language, now }),
+      wordLift(situation, fromStaff(entry), 'mandatory', ANY_PLACE, {
+        language,
+        timeZone: county.timeZone,
+        now,
+      }),
     ),
     audience: { kind: 'zones', area },
   });

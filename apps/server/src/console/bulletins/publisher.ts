@@ -188,7 +188,7 @@ export class Publisher {
       case 'order':
         return planOrder(draft, inputs, { evac, orders, factsAt });
       case 'lifting':
-        return planLifting(draft, inputs, { evac, orders });
+        return planLifting(draft, inputs, { evac, orders, factsAt });
     }
   }
 

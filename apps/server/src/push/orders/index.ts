@@ -2,6 +2,7 @@ import type { LatLon } from '@storm/core/geo/point';
 import type { Order } from '@storm/core/orders/order';
 import type { Wording } from '@storm/core/push/message';
 import { isBinding, type OrderNews } from '@storm/core/push/orders';
+import type { Situation } from '@storm/core/situation/situation';
 import { floorTo, MINUTE, SECOND } from '@storm/core/time';
 import { countyNamed } from '@storm/florida/counties';
 import type { Reader } from '@storm/strings/format';
@@ -69,16 +70,13 @@ export function pushOrders(context: PushContext, { orders, evac, situations }: O
     return order;
   }
 
+  const situationAt = (place: LatLon, { home }: Pick<About, 'home'>): Situation =>
+    situations.at(place, { isGeneralArea: isSavedCity(place), household: { home: home ?? undefined } });
+
   function wordOrderAt(about: About, place: NamedPlace, reader: Reader): Wording | undefined {
     if (about.since) requireOrder(about.since);
     if (!isNewsAt(place, about)) return undefined;
-    const household = { home: about.home ?? undefined };
-    return wordOrder(
-      situations.at(place, { isGeneralArea: isSavedCity(place), household }),
-      about.rank,
-      place.name,
-      reader,
-    );
+    return wordOrder(situationAt(place, about), about.rank, place.name, reader);
   }
 
   context.standing.push(() => (orders.all().length ? standingOrders(orders.all(), current().newsAt) : []));
@@ -104,7 +102,7 @@ export function pushOrders(context: PushContext, { orders, evac, situations }: O
     choose: ({ parts }, notified) => notified.find((place) => liftedAt(place, parts[0]!.about as AboutLift)),
     word(about: AboutLift, place, reader) {
       const [lift, lifted] = [requireOrder(about.liftId), liftedAt(place, about)];
-      return lifted && wordLift(lift, lifted.rank, place.name, reader);
+      return lifted && wordLift(situationAt(place, about), lift, lifted.rank, place.name, reader);
     },
   });
 
