@@ -64,8 +64,8 @@ export interface KindRules {
 export type Kinds = Map<PushKind, KindRules>;
 
 export const CATCH_UP_LABEL = 'Catching up';
-/** A notice's pushes can wait in the queue, and be retried. */
-const SENT_WITHIN_MS = 10 * MINUTE;
+/** How long a push is tried before it is dropped. */
+export const RETRY_WINDOW_MS = 10 * MINUTE;
 
 /** A notice's place in the queue: by loudness, then by hazard. Any tornado warning goes with the emergencies. */
 export function priorityOf({ tone, hazard = 'other' }: Pushable): number {
@@ -158,7 +158,7 @@ export class Notices {
       .groupBy('event_key')
       .execute();
     const began = rows.find((row) => row.event_key === eventKey)?.first ?? -Infinity;
-    const earlier = rows.filter(({ last }) => last < began - SENT_WITHIN_MS);
+    const earlier = rows.filter(({ last }) => last < began - RETRY_WINDOW_MS);
     return new Map(earlier.map(({ event_key, until }) => [event_key, until]));
   }
 

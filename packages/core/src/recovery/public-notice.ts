@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { NoticeTopic } from '../alerts/alert.ts';
 import { Area, contains, distanceToKm } from '../geo/geometry.ts';
 import { MAYBE, NO, YES, type Residence } from '../orders/covers.ts';
+import { shareAny } from '../share-any.ts';
 import { Instant } from '../time.ts';
 
 /** `limited` takes in any words that are not a plain yes or no. */
@@ -46,7 +47,7 @@ export function noticeCovers({ area, zones, readBy }: PublicNotice, home: Reside
   if (area) return contains(area, home.point) ? YES : NO;
   // A county sends to all of its phones what its words keep to one island.
   if (!zones.length) return readBy === 'staff' ? YES : MAYBE;
-  if (home.zones && !home.zones.some((zone) => zones.includes(zone))) return NO;
+  if (home.zones && !shareAny(home.zones, zones)) return NO;
   return home.zones && !home.isGeneralArea ? YES : MAYBE;
 }
 

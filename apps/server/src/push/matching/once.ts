@@ -83,10 +83,8 @@ export function noteEvent(
 export function unnoteEvent(ledger: EventLedger, device: number, slot: number, threat: number): void {
   const entry = ledger.get(device);
   const graver = tallyOf(entry) > threat ? tallyOf(entry) : 0;
-  ledger.set(
-    device,
-    entry & PUSHED_AGAIN && PUSHED_AGAIN | entryOf(slotsOf(entry) & ~(1 << slot), graver, 0),
-  );
+  const others = entryOf(slotsOf(entry) & ~(1 << slot), graver, 0);
+  ledger.set(device, entry & PUSHED_AGAIN ? PUSHED_AGAIN | others : 0);
 }
 
 /** For a place that has moved out of an event, so that it is news if the event follows. The phone stays listed. */

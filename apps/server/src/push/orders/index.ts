@@ -79,7 +79,8 @@ export function pushOrders(context: PushContext, { orders, evac, situations }: O
     return wordOrder(situationAt(place, about), about.rank, place.name, reader);
   }
 
-  context.standing.push(() => (orders.all().length ? standingOrders(orders.all(), current().newsAt) : []));
+  const standingOf = derived(standingOrders);
+  context.standing.push(() => (orders.all().length ? standingOf(orders.all(), current().newsAt) : []));
   const knows = (name: string): boolean => current().drafts.has(name);
   kinds.set('order', {
     knows,

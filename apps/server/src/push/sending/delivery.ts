@@ -3,7 +3,7 @@ import type { ProviderName } from '@storm/core/push/registration';
 import { MINUTE, SECOND } from '@storm/core/time';
 import type { Clock } from '../../runtime/clock.ts';
 import type { Recipient } from '../matching/rechecks.ts';
-import type { StoredNotice } from '../notices.ts';
+import { RETRY_WINDOW_MS, type StoredNotice } from '../notices.ts';
 import type { Outcome } from '../providers/provider.ts';
 import type { Dropped } from './dropped.ts';
 import type { Batch } from './outbox.ts';
@@ -11,8 +11,6 @@ import { packTickets, type Ticket } from './tickets.ts';
 
 /** One for each recipient of a batch. */
 export type Outcomes = (Outcome | Dropped)[];
-
-const RETRY_WINDOW_MS = 10 * MINUTE;
 
 const backoffMs = (attempts: number): number =>
   Math.min(SECOND * 2 ** (attempts - 1), MINUTE) * (1 + Math.random() / 4);
